@@ -1,0 +1,88 @@
+import type { ComponentType } from 'react';
+
+export type Unsubscribe = () => void;
+
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
+
+export type SqlValue = string | number | null;
+
+/** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
+export interface SqlConnection {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+}
+
+export type HapticKind = 'selection' | 'success' | 'warning' | 'error';
+
+export interface SharedFile {
+  /** File name with its extension, as the receiving app shows it. */
+  fileName: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+export interface PickedDocument {
+  fileName: string;
+  sizeBytes: number;
+  /** Deferred, so that the caller can refuse an oversized file without loading it. */
+  readBytes(): Promise<Uint8Array>;
+}
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface Notifications {
+  getPermission(): Promise<NotificationPermission>;
+  /** `channelName` is the label of the Android channel in the system settings. */
+  requestPermission(channelName: string): Promise<NotificationPermission>;
+  /** Resolves with the FCM or APNs token. Rejects when the push service is unavailable. */
+  getPushToken(): Promise<{ token: string; platform: 'android' | 'ios' }>;
+}
+
+/** A modal picker that is open while mounted. Dates are `YYYY-MM-DD`. */
+export interface DatePickerProps {
+  date: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  language: string;
+  title: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  onConfirm(date: string): void;
+  onCancel(): void;
+}
+
+/** Counts, codes and entity names only: never a payload or a customer's details. */
+export type ErrorContext = Record<string, string | number | boolean>;
+
+/** Everything that the app needs from the phone. An entry point constructs it for `<App>`. */
+export interface Device {
+  /** Server origin without a trailing slash. */
+  apiUrl: string;
+  getNow(): Date;
+  createUuid(): string;
+  secureStore: SecureStore;
+  openDatabase(databaseName: string): Promise<SqlConnection>;
+  addNetworkListener(listener: (isConnected: boolean) => void): Unsubscribe;
+  addAppStateListener(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** ISO 639 codes in the user's order of preference, such as `['mr', 'en']`. */
+  getLanguageCodes(): string[];
+  triggerHaptic(kind: HapticKind): void;
+  /** Rejects when the share sheet cannot open. Dismissing the sheet is not an error. */
+  shareText(text: string): Promise<void>;
+  /** Saves the file in the cache directory and shares it. Rejects like `shareText`. */
+  shareFile(file: SharedFile): Promise<void>;
+  /** Rejects when no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+  notifications: Notifications;
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Resolves with `null` when the user cancels. */
+  pickDocument(mimeTypes: string[]): Promise<PickedDocument | null>;
+  /** Never throws. Does nothing when crash reporting is not configured. */
+  reportError(error: unknown, context?: ErrorContext): void;
+}
