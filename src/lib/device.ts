@@ -15,6 +15,7 @@ export interface SqlConnection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+  closeAsync(): Promise<void>;
 }
 
 export type HapticKind = 'selection' | 'success' | 'warning' | 'error';
@@ -67,6 +68,8 @@ export interface Device {
   createUuid(): string;
   secureStore: SecureStore;
   openDatabase(databaseName: string): Promise<SqlConnection>;
+  /** Rejects when the database is open or does not exist. */
+  deleteDatabase(databaseName: string): Promise<void>;
   addNetworkListener(listener: (isConnected: boolean) => void): Unsubscribe;
   addAppStateListener(listener: (isForeground: boolean) => void): Unsubscribe;
   /** ISO 639 codes in the user's order of preference, such as `['mr', 'en']`. */

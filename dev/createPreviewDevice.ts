@@ -1,0 +1,36 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import { parseApiUrl } from '../src/lib/apiUrl';
+import type { Device } from '../src/lib/device';
+import { getLanguageCodes } from '../src/lib/locale';
+import { addAppStateListener, addNetworkListener } from '../src/lib/systemEvents';
+import { getPreviewSettings } from './previewSettings';
+import { BrowserDatePicker } from './standIns/BrowserDatePicker';
+import { pickDocument } from './standIns/documentPicker';
+import { notifications } from './standIns/notifications';
+import { secureStore } from './standIns/secureStore';
+import { shareFile, shareText } from './standIns/sharing';
+
+/** The phone's adapters where they run in a browser, and stand-ins for the others. */
+export function createPreviewDevice(): Device {
+  return {
+    apiUrl: parseApiUrl(getPreviewSettings().apiUrl ?? process.env.EXPO_PUBLIC_API_URL, true),
+    getNow: () => new Date(Date.now() + (getPreviewSettings().clockOffsetMs ?? 0)),
+    createUuid: () => crypto.randomUUID(),
+    secureStore,
+    openDatabase: openDatabaseAsync,
+    deleteDatabase: deleteDatabaseAsync,
+    addNetworkListener,
+    addAppStateListener,
+    getLanguageCodes,
+    triggerHaptic: () => undefined,
+    shareText,
+    shareFile,
+    openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
+    openAppSettings: async () => window.alert('A phone opens its system settings here.'),
+    notifications,
+    DatePicker: BrowserDatePicker,
+    pickDocument,
+    reportError: (error, context) => console.warn('Crash report:', error, context),
+  };
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'expo-crypto';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import { parseApiUrl } from './apiUrl';
+import { startCrashReporter } from './crashReporter';
+import type { Device } from './device';
+import { pickDocument } from './documentPicker';
+import { triggerHaptic } from './haptics';
+import { openAppSettings, openUrl } from './links';
+import { getLanguageCodes } from './locale';
+import { NativeDatePicker } from './NativeDatePicker';
+import { enableForegroundNotifications, notifications } from './notifications';
+import { secureStore } from './secureStore';
+import { shareFile, shareText } from './sharing';
+import { addAppStateListener, addNetworkListener } from './systemEvents';
+
+export function createPhoneDevice(): Device {
+  const reportError = startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  enableForegroundNotifications();
+
+  return {
+    apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL, __DEV__),
+    getNow: () => new Date(),
+    createUuid: randomUUID,
+    secureStore,
+    openDatabase: openDatabaseAsync,
+    deleteDatabase: deleteDatabaseAsync,
+    addNetworkListener,
+    addAppStateListener,
+    getLanguageCodes,
+    triggerHaptic,
+    shareText,
+    shareFile,
+    openUrl,
+    openAppSettings,
+    notifications,
+    DatePicker: NativeDatePicker,
+    pickDocument,
+    reportError,
+  };
+}
