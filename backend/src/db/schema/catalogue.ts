@@ -1,0 +1,72 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  numeric,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import type { ReturnableType, Unit } from '../../domain/enums.ts';
+import { businesses } from './accounts.ts';
+import { QUANTITY_COLUMN, referenceWithinBusiness, syncedColumns } from './columns.ts';
+import { customers } from './customers.ts';
+
+export const products = pgTable(
+  'products',
+  {
+    ...syncedColumns,
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    category: text().notNull(),
+    unit: text().$type<Unit>().notNull(),
+    packSize: numeric(QUANTITY_COLUMN).notNull(),
+    quantityStep: numeric(QUANTITY_COLUMN).notNull(),
+    returnableType: text().$type<ReturnableType>().notNull(),
+    lowStockThreshold: numeric(QUANTITY_COLUMN).notNull(),
+    tracksStock: boolean().notNull(),
+    /** The stored sum of the product's stock movements. */
+    stockBalance: numeric(QUANTITY_COLUMN).notNull().default(0),
+    hsnCode: text(),
+    gstRatePercent: numeric({ precision: 6, scale: 3, mode: 'number' }).notNull(),
+    active: boolean().notNull(),
+  },
+  (table) => [unique('products_business_id_unique').on(table.businessId, table.id)],
+);
+
+export const priceVersions = pgTable(
+  'price_versions',
+  {
+    ...syncedColumns,
+    productId: uuid().notNull(),
+    customerId: uuid(),
+    effectiveFrom: date().notNull(),
+    pricePaise: integer(),
+    weekdayPricesPaise: integer().array(),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'price_versions_product_fk',
+      [table.businessId, table.productId],
+      products,
+    ),
+    referenceWithinBusiness(
+      'price_versions_customer_fk',
+      [table.businessId, table.customerId],
+      customers,
+    ),
+    index('price_versions_customer_index').on(table.businessId, table.customerId),
+    index('price_versions_sync_index').on(table.businessId, table.syncVersion, table.id),
+    check(
+      'price_versions_list_price_required',
+      sql`${table.customerId} is not null or ${table.pricePaise} is not null`,
+    ),
+  ],
+);

@@ -1,0 +1,80 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import type { Language } from '../../domain/enums.ts';
+import { businesses, members } from './accounts.ts';
+import { referenceWithinBusiness, syncedColumns } from './columns.ts';
+
+export const routes = pgTable(
+  'routes',
+  {
+    ...syncedColumns,
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    assigneeMemberId: uuid(),
+    assumeDelivered: boolean().notNull().default(false),
+    /** The first date that `assumeDelivered` fills, so that turning it on bills no earlier day. */
+    assumeDeliveredFrom: date(),
+  },
+  (table) => [
+    unique('routes_business_id_unique').on(table.businessId, table.id),
+    referenceWithinBusiness(
+      'routes_assignee_fk',
+      [table.businessId, table.assigneeMemberId],
+      members,
+    ).onDelete('no action'),
+  ],
+);
+
+export const customers = pgTable(
+  'customers',
+  {
+    ...syncedColumns,
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    phone: text(),
+    addressLine: text().notNull(),
+    landmark: text(),
+    routeId: uuid(),
+    sequence: integer().notNull(),
+    notes: text(),
+    language: text().$type<Language>(),
+    gstin: text(),
+    monthlyChargePaise: integer(),
+    active: boolean().notNull().default(true),
+    // Stored sums of the ledger, deposit and returnable entries, updated in the same transaction.
+    balancePaise: bigint({ mode: 'number' }).notNull().default(0),
+    depositPaise: bigint({ mode: 'number' }).notNull().default(0),
+    bottleCount: integer().notNull().default(0),
+    canCount: integer().notNull().default(0),
+    crateCount: integer().notNull().default(0),
+    /** The `periodEndDate` of each final invoice. */
+    lockedThroughDates: date().array().notNull().default([]),
+  },
+  (table) => [
+    unique('customers_business_id_unique').on(table.businessId, table.id),
+    referenceWithinBusiness(
+      'customers_route_fk',
+      [table.businessId, table.routeId],
+      routes,
+    ).onDelete('no action'),
+    index('customers_route_index').on(table.routeId, table.sequence),
+    index('customers_sync_index').on(table.businessId, table.syncVersion, table.id),
+    check('customers_deposit_not_negative', sql`${table.depositPaise} >= 0`),
+  ],
+);

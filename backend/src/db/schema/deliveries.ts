@@ -1,0 +1,72 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  check,
+  date,
+  foreignKey,
+  index,
+  integer,
+  numeric,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import type { DeliveryLineStatus, MarkSource, Shift, SkipReason } from '../../domain/enums.ts';
+import { members } from './accounts.ts';
+import { products } from './catalogue.ts';
+import { identityColumns, QUANTITY_COLUMN, referenceWithinBusiness } from './columns.ts';
+import { customers } from './customers.ts';
+import { subscriptions } from './schedules.ts';
+
+export const deliveries = pgTable(
+  'deliveries',
+  {
+    ...identityColumns,
+    customerId: uuid().notNull(),
+    productId: uuid().notNull(),
+    subscriptionId: uuid(),
+    date: date().notNull(),
+    shift: text().$type<Shift>().notNull(),
+    expectedQty: numeric(QUANTITY_COLUMN).notNull(),
+    extraQty: numeric(QUANTITY_COLUMN).notNull().default(0),
+    deliveredQty: numeric(QUANTITY_COLUMN).notNull().default(0),
+    status: text().$type<DeliveryLineStatus>().notNull().default('pending'),
+    skipReason: text().$type<SkipReason>(),
+    unitPricePaise: integer(),
+    markSource: text().$type<MarkSource>(),
+    markedBy: uuid(),
+    markedAt: timestamp({ withTimezone: true }),
+    clientId: uuid(),
+    /** Null while only the schedule has written the row: phones compute those lines themselves. */
+    syncVersion: bigint({ mode: 'number' }),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'deliveries_customer_fk',
+      [table.businessId, table.customerId],
+      customers,
+    ),
+    referenceWithinBusiness('deliveries_product_fk', [table.businessId, table.productId], products),
+    referenceWithinBusiness('deliveries_member_fk', [table.businessId, table.markedBy], members),
+    foreignKey({
+      name: 'deliveries_subscription_fk',
+      columns: [table.customerId, table.subscriptionId],
+      foreignColumns: [subscriptions.customerId, subscriptions.id],
+    }).onDelete('cascade'),
+    index('deliveries_customer_index').on(table.customerId, table.date),
+    index('deliveries_date_index').on(table.businessId, table.date),
+    index('deliveries_pending_index')
+      .on(table.businessId, table.date)
+      .where(sql`${table.status} = 'pending'`),
+    index('deliveries_sync_index')
+      .on(table.businessId, table.syncVersion, table.id)
+      .where(sql`${table.syncVersion} is not null`),
+    check('deliveries_quantity_in_range', sql`${table.deliveredQty} between 0 and 99`),
+    check(
+      'deliveries_delivered_has_price',
+      sql`${table.status} <> 'delivered' or ${table.unitPricePaise} is not null`,
+    ),
+  ],
+);

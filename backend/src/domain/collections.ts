@@ -1,0 +1,23 @@
+/** `Map.groupBy`, which Node 20 and Hermes lack. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** For integers such as paise and counts. Quantities use `sumQuantities`. */
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}

@@ -1,0 +1,72 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+
+// A date is a `YYYY-MM-DD` string in Asia/Kolkata and a month is `YYYY-MM`, so both compare with
+// `<` and `>`. Arithmetic runs in UTC, which makes it independent of the host's time zone.
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+/** India has no daylight saving. dayjs's timezone plugin returns wrong dates on Hermes. */
+const INDIA_OFFSET_MINUTES = 330;
+
+/** A `Date`, an ISO 8601 timestamp or epoch milliseconds. */
+export type Instant = Date | string | number;
+
+export function getBusinessDate(instant: Instant): string {
+  return dayjs.utc(instant).add(INDIA_OFFSET_MINUTES, 'minute').format(DATE_FORMAT);
+}
+
+/** Returns the 24-hour `HH:mm` time in Asia/Kolkata. */
+export function getBusinessTime(instant: Instant): string {
+  return dayjs.utc(instant).add(INDIA_OFFSET_MINUTES, 'minute').format('HH:mm');
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+}
+
+export function countDaysBetween(fromDate: string, toDate: string): number {
+  return dayjs.utc(toDate).diff(dayjs.utc(fromDate), 'day');
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(date: string): number {
+  return dayjs.utc(date).day();
+}
+
+/** Both bounds are inclusive. The list is empty when `toDate` precedes `fromDate`. */
+export function listDates(fromDate: string, toDate: string): string[] {
+  const length = Math.max(0, countDaysBetween(fromDate, toDate) + 1);
+  return Array.from({ length }, (_, index) => addDays(fromDate, index));
+}
+
+/** Both bounds are inclusive. A null `toDate` is an open range. */
+export function isDateInRange(date: string, fromDate: string, toDate: string | null): boolean {
+  return fromDate <= date && (toDate === null || date <= toDate);
+}
+
+export function getEarlierDate(firstDate: string, secondDate: string): string {
+  return firstDate < secondDate ? firstDate : secondDate;
+}
+
+export function getLaterDate(firstDate: string, secondDate: string): string {
+  return firstDate > secondDate ? firstDate : secondDate;
+}
+
+export function getMonth(date: string): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+export function getMonthStartDate(month: string): string {
+  return `${month}-01`;
+}
+
+export function getMonthEndDate(month: string): string {
+  return dayjs.utc(getMonthStartDate(month)).endOf('month').format(DATE_FORMAT);
+}
+
+export function addMonths(month: string, monthCount: number): string {
+  return dayjs.utc(getMonthStartDate(month)).add(monthCount, 'month').format('YYYY-MM');
+}

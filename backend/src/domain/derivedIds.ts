@@ -1,0 +1,20 @@
+import { v5 as createUuidV5 } from 'uuid';
+
+// A row with a natural key takes a UUIDv5 of that key as its id, so that every phone and the
+// server name the same row without coordination. Stored ids depend on these exact inputs.
+
+export function getDeliveryId(subscriptionId: string, date: string): string {
+  return createUuidV5(date, subscriptionId);
+}
+
+export function getSubscriptionVersionId(subscriptionId: string, effectiveFrom: string): string {
+  return createUuidV5(`version:${effectiveFrom}`, subscriptionId);
+}
+
+export function getPriceVersionId(key: {
+  productId: string;
+  customerId: string | null;
+  effectiveFrom: string;
+}): string {
+  return createUuidV5(`${key.customerId ?? 'list'}:${key.effectiveFrom}`, key.productId);
+}

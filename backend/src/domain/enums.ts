@@ -1,0 +1,47 @@
+export const LANGUAGES = ['en', 'hi', 'mr'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const ROLES = ['owner', 'manager', 'staff'] as const;
+export type MemberRole = (typeof ROLES)[number];
+
+export const MEMBER_STATUSES = ['invited', 'active', 'removed'] as const;
+export type MemberStatus = (typeof MEMBER_STATUSES)[number];
+
+export const UNITS = ['L', 'ml', 'kg', 'g', 'piece', 'pack'] as const;
+export type Unit = (typeof UNITS)[number];
+
+export const CONTAINER_TYPES = ['bottle', 'can', 'crate'] as const;
+export type ContainerType = (typeof CONTAINER_TYPES)[number];
+
+export const RETURNABLE_TYPES = ['none', ...CONTAINER_TYPES] as const;
+export type ReturnableType = (typeof RETURNABLE_TYPES)[number];
+
+export const PATTERNS = ['daily', 'alternate', 'weekdays', 'custom'] as const;
+export type Pattern = (typeof PATTERNS)[number];
+
+export const SHIFTS = ['morning', 'evening'] as const;
+export type Shift = (typeof SHIFTS)[number];
+
+export const DELIVERY_LINE_STATUSES = ['pending', 'delivered', 'skipped'] as const;
+export type DeliveryLineStatus = (typeof DELIVERY_LINE_STATUSES)[number];
+
+export const SKIP_REASONS = ['customer_away', 'refused', 'closed', 'other'] as const;
+export type SkipReason = (typeof SKIP_REASONS)[number];
+
+export const MARK_SOURCES = ['manual', 'bulk', 'assumed'] as const;
+export type MarkSource = (typeof MARK_SOURCES)[number];
+
+export const PAYMENT_MODES = ['cash', 'upi', 'bank', 'other'] as const;
+export type PaymentMode = (typeof PAYMENT_MODES)[number];
+
+export const STOCK_MOVEMENT_TYPES = ['inward', 'delivered', 'adjust'] as const;
+export type StockMovementType = (typeof STOCK_MOVEMENT_TYPES)[number];
+
+export const DEPOSIT_ENTRY_KINDS = ['received', 'refunded', 'applied'] as const;
+export type DepositEntryKind = (typeof DEPOSIT_ENTRY_KINDS)[number];
+
+export const LEDGER_ENTRY_KINDS = ['invoice', 'payment', 'adjustment'] as const;
+export type LedgerEntryKind = (typeof LEDGER_ENTRY_KINDS)[number];
+
+export const INVOICE_STATUSES = ['draft', 'final', 'void'] as const;
+export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];

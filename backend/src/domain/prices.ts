@@ -1,0 +1,118 @@
+import { groupBy } from './collections.ts';
+import { getEarlierDate, getWeekday } from './dates.ts';
+import { getPriceVersionId } from './derivedIds.ts';
+import type { Payload } from './payloads.ts';
+import type { PriceVersion } from './rows.ts';
+import { findVersionInForce } from './versions.ts';
+
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+/** Price versions grouped by product and customer. */
+export type PriceIndex = ReadonlyMap<string, readonly PriceVersion[]>;
+
+export interface PriceQuery {
+  productId: string;
+  /** Null asks for the list price. */
+  customerId: string | null;
+  date: string;
+}
+
+function getIndexKey(productId: string, customerId: string | null): string {
+  return customerId === null ? productId : `${productId}:${customerId}`;
+}
+
+export function buildPriceIndex(versions: readonly PriceVersion[]): PriceIndex {
+  return groupBy(versions, (version) => getIndexKey(version.productId, version.customerId));
+}
+
+function findListVersion(
+  index: PriceIndex,
+  productId: string,
+  date: string,
+): PriceVersion | undefined {
+  const versions = index.get(getIndexKey(productId, null));
+  if (!versions) return undefined;
+  const firstDate = versions.map((version) => version.effectiveFrom).reduce(getEarlierDate);
+  return findVersionInForce(versions, date < firstDate ? firstDate : date);
+}
+
+/** The customer's own version wins. A date before the first list version uses that version. */
+export function findPriceVersion(
+  index: PriceIndex,
+  { productId, customerId, date }: PriceQuery,
+): PriceVersion | undefined {
+  const ownVersion = findVersionInForce(index.get(getIndexKey(productId, customerId)) ?? [], date);
+  return ownVersion && ownVersion.pricePaise !== null
+    ? ownVersion
+    : findListVersion(index, productId, date);
+}
+
+function getWeekdayPricePaise(version: PriceVersion, weekday: number): number {
+  return version.weekdayPricesPaise?.[weekday] ?? version.pricePaise ?? 0;
+}
+
+/** Returns null when `index` has no price for the product, as without `view_billing`. */
+export function resolveUnitPricePaise(index: PriceIndex, query: PriceQuery): number | null {
+  const version = findPriceVersion(index, query);
+  if (!version) return null;
+  return version.weekdayPricesPaise
+    ? getWeekdayPricePaise(version, getWeekday(query.date))
+    : version.pricePaise;
+}
+
+/** Moves `ownVersion` by the difference between the two list versions, weekday by weekday. */
+function moveOwnPrice(
+  ownVersion: PriceVersion,
+  oldList: PriceVersion,
+  newList: PriceVersion,
+): PriceVersion {
+  const movePrice = (getPrice: (version: PriceVersion) => number): number =>
+    Math.max(0, getPrice(ownVersion) + getPrice(newList) - getPrice(oldList));
+  const pricePaise = movePrice((version) => version.pricePaise ?? 0);
+  const weekdayPrices = WEEKDAYS.map((weekday) =>
+    movePrice((version) => getWeekdayPricePaise(version, weekday)),
+  );
+  const key = {
+    productId: ownVersion.productId,
+    customerId: ownVersion.customerId,
+    effectiveFrom: newList.effectiveFrom,
+  };
+  return {
+    ...key,
+    id: getPriceVersionId(key),
+    pricePaise,
+    weekdayPricesPaise: weekdayPrices.every((price) => price === pricePaise) ? null : weekdayPrices,
+  };
+}
+
+/**
+ * Returns the versions that `change` writes: its own, and with `movesCustomerPrices` one for each
+ * customer whose own price is in force on `effectiveFrom`.
+ */
+export function planPriceChange(
+  productVersions: readonly PriceVersion[],
+  change: Payload<'priceVersion'>,
+): PriceVersion[] {
+  const { productId, customerId, effectiveFrom, pricePaise, weekdayPricesPaise } = change;
+  const newVersion = {
+    id: getPriceVersionId(change),
+    productId,
+    customerId,
+    effectiveFrom,
+    pricePaise,
+    weekdayPricesPaise,
+  };
+  const index = buildPriceIndex(productVersions);
+  const oldList = findListVersion(index, productId, effectiveFrom);
+  if (!change.movesCustomerPrices || customerId !== null || !oldList) return [newVersion];
+
+  const ownVersions = [...index.values()]
+    .flatMap((versions) => findVersionInForce(versions, effectiveFrom) ?? [])
+    .filter(
+      (version) =>
+        version.productId === productId &&
+        version.customerId !== null &&
+        version.pricePaise !== null,
+    );
+  return [newVersion, ...ownVersions.map((version) => moveOwnPrice(version, oldList, newVersion))];
+}

@@ -1,0 +1,43 @@
+import type { Unit } from './enums.ts';
+
+export const MAX_LINE_QUANTITY = 99;
+
+/** A quantity has at most three decimals, so arithmetic on integer thousandths is exact. */
+export function toThousandths(quantity: number): number {
+  return Math.round(quantity * 1000);
+}
+
+export function sumQuantities(quantities: readonly number[]): number {
+  return quantities.reduce((total, quantity) => total + toThousandths(quantity), 0) / 1000;
+}
+
+export function addQuantities(first: number, second: number): number {
+  return sumQuantities([first, second]);
+}
+
+export function subtractQuantities(minuend: number, subtrahend: number): number {
+  return sumQuantities([minuend, -subtrahend]);
+}
+
+const QUANTITY_FORMAT = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 3 });
+
+/** Uses Indian grouping and Latin digits in every language. */
+export function formatNumber(value: number): string {
+  return QUANTITY_FORMAT.format(value);
+}
+
+export interface Packaging {
+  unit: Unit;
+  packSize: number;
+}
+
+/** Returns "1.5 L" for a pack size of 1 and "2 × 500 ml" otherwise. */
+export function formatPackQuantity(
+  quantity: number,
+  { unit, packSize }: Packaging,
+  translateUnit: (unit: Unit, count: number) => string,
+): string {
+  return packSize === 1
+    ? `${formatNumber(quantity)} ${translateUnit(unit, quantity)}`
+    : `${formatNumber(quantity)} × ${formatNumber(packSize)} ${translateUnit(unit, packSize)}`;
+}

@@ -1,0 +1,85 @@
+import { groupBy } from './collections.ts';
+import { countDaysBetween, getWeekday, isDateInRange } from './dates.ts';
+import type { Holiday, Pause, Subscription, SubscriptionVersion } from './rows.ts';
+import { findVersionInForce } from './versions.ts';
+
+/** One subscription with everything that decides when it is due, and for how much. */
+export interface Schedule {
+  subscription: Subscription;
+  versions: readonly SubscriptionVersion[];
+  pauses: readonly Pause[];
+  /** Only the holidays that apply to this subscription's product and route. */
+  holidays: readonly Holiday[];
+}
+
+export interface ScheduleRows {
+  /** `routeId` is the current route of the subscription's customer. */
+  subscriptions: readonly (Subscription & { routeId: string | null })[];
+  versions: readonly SubscriptionVersion[];
+  pauses: readonly Pause[];
+  holidays: readonly Holiday[];
+}
+
+export type SubscriptionStatus = 'active' | 'paused' | 'ended';
+
+export function buildSchedules(rows: ScheduleRows): Schedule[] {
+  const versionsBySubscriptionId = groupBy(rows.versions, (version) => version.subscriptionId);
+  const pausesBySubscriptionId = groupBy(rows.pauses, (pause) => pause.subscriptionId);
+  return rows.subscriptions.map((subscription) => ({
+    subscription,
+    versions: versionsBySubscriptionId.get(subscription.id) ?? [],
+    pauses: pausesBySubscriptionId.get(subscription.id) ?? [],
+    holidays: rows.holidays.filter(
+      (holiday) =>
+        (holiday.routeId === null || holiday.routeId === subscription.routeId) &&
+        (holiday.productId === null || holiday.productId === subscription.productId),
+    ),
+  }));
+}
+
+function matchesPattern(subscription: Subscription, date: string): boolean {
+  switch (subscription.pattern) {
+    case 'daily':
+      return true;
+    case 'alternate':
+      return countDaysBetween(subscription.startDate, date) % 2 === 0;
+    case 'weekdays':
+      return subscription.weekdays?.includes(getWeekday(date)) ?? false;
+    case 'custom':
+      return subscription.customDates?.includes(date) ?? false;
+  }
+}
+
+export function isPausedOn({ pauses }: Schedule, date: string): boolean {
+  return pauses.some((pause) => isDateInRange(date, pause.fromDate, pause.toDate));
+}
+
+export function isHolidayOn({ holidays }: Schedule, date: string): boolean {
+  return holidays.some((holiday) => isDateInRange(date, holiday.fromDate, holiday.toDate));
+}
+
+export function isDueOn(schedule: Schedule, date: string): boolean {
+  const { subscription } = schedule;
+  return (
+    isDateInRange(date, subscription.startDate, subscription.endDate) &&
+    !isPausedOn(schedule, date) &&
+    !isHolidayOn(schedule, date) &&
+    matchesPattern(subscription, date)
+  );
+}
+
+/** The subscribed quantity in force on `date`, whether or not a delivery is due. */
+export function getQuantityInForce({ subscription, versions }: Schedule, date: string): number {
+  return findVersionInForce(versions, date)?.quantity ?? subscription.quantity;
+}
+
+/** Returns 0 when nothing is due on `date`. */
+export function getExpectedQuantity(schedule: Schedule, date: string): number {
+  return isDueOn(schedule, date) ? getQuantityInForce(schedule, date) : 0;
+}
+
+export function getSubscriptionStatus(schedule: Schedule, today: string): SubscriptionStatus {
+  const { startDate, endDate } = schedule.subscription;
+  if (endDate !== null && (endDate < today || endDate < startDate)) return 'ended';
+  return isPausedOn(schedule, today) ? 'paused' : 'active';
+}

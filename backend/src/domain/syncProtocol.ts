@@ -1,0 +1,59 @@
+import type { z } from 'zod';
+
+import { addDays } from './dates.ts';
+import {
+  alertSchema,
+  businessSchema,
+  customerSchema,
+  deliverySchema,
+  holidaySchema,
+  memberSchema,
+  pauseSchema,
+  paymentSchema,
+  priceVersionSchema,
+  productSchema,
+  returnableTxnSchema,
+  routeSchema,
+  stockMovementSchema,
+  subscriptionSchema,
+  subscriptionVersionSchema,
+} from './rows.ts';
+
+export const MAX_OUTBOX_BATCH_SIZE = 50;
+const RETAINED_DAY_COUNT = 7;
+
+/** The keys of `changes` in a pull, which are also the phone's table names. */
+export const SYNCED_ROW_SCHEMAS = {
+  businesses: businessSchema,
+  members: memberSchema,
+  routes: routeSchema,
+  products: productSchema,
+  customers: customerSchema,
+  priceVersions: priceVersionSchema,
+  subscriptions: subscriptionSchema,
+  subscriptionVersions: subscriptionVersionSchema,
+  pauses: pauseSchema,
+  holidays: holidaySchema,
+  deliveries: deliverySchema,
+  payments: paymentSchema,
+  returnableTxns: returnableTxnSchema,
+  stockMovements: stockMovementSchema,
+  alerts: alertSchema,
+};
+
+export type SyncedTable = keyof typeof SYNCED_ROW_SCHEMAS;
+export type SyncedRow<Table extends SyncedTable> = z.infer<(typeof SYNCED_ROW_SCHEMAS)[Table]>;
+export const SYNCED_TABLES = Object.keys(SYNCED_ROW_SCHEMAS) as SyncedTable[];
+
+/** The phone holds the rows of these tables from `getEarliestRetainedDate` onward. */
+export const DATED_TABLES = [
+  'deliveries',
+  'payments',
+  'returnableTxns',
+  'stockMovements',
+  'alerts',
+] as const satisfies SyncedTable[];
+
+export function getEarliestRetainedDate(today: string): string {
+  return addDays(today, -RETAINED_DAY_COUNT);
+}

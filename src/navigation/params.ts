@@ -1,0 +1,75 @@
+import type { Shift } from '@domain/enums';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Today: undefined;
+  Customers: undefined;
+  Billing: undefined;
+  Stock: undefined;
+  More: undefined;
+  SettingsTab: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  SyncIssues: undefined;
+
+  /** A null `routeId` selects the customers without a route. */
+  RouteRun: { routeId: string | null; date: string; shift?: Shift };
+  /** Without `routeId`, all accessible routes together. */
+  PickList: { routeId?: string | null; date: string; shift?: Shift };
+
+  CustomerDetail: {
+    customerId: string;
+    tab?: 'subscriptions' | 'deliveries' | 'ledger' | 'returnables' | 'invoices';
+  };
+  CustomerEditor: { customerId?: string; routeId?: string; afterCustomerId?: string } | undefined;
+  QuickAdd: undefined;
+  SubscriptionEditor: { customerId: string; subscriptionId?: string };
+
+  Invoice: { invoiceId: string };
+  SendBills: { month: string };
+  Dues: undefined;
+  Payments: undefined;
+  PaymentEditor: { customerId?: string } | undefined;
+  CashCollected: { date?: string } | undefined;
+  UpiQr: { customerId: string };
+  /** With `delivery`, corrects that locked delivery to `deliveredQty`. */
+  Adjustment: {
+    customerId: string;
+    delivery?: {
+      id: string;
+      productId: string;
+      subscriptionId: string | null;
+      date: string;
+      deliveredQty: number;
+    };
+  };
+  CloseAccount: { customerId: string };
+  NeedsReview: undefined;
+
+  Catalogue: undefined;
+  ProductEditor: { productId?: string } | undefined;
+  ProductPrices: { productId: string };
+  CustomerPrices: { customerId: string };
+  PriceCorrection: { productId: string; customerId?: string };
+  StockHistory: { productId?: string } | undefined;
+  Routes: undefined;
+  RouteEditor: { routeId?: string } | undefined;
+  Holidays: undefined;
+
+  Team: undefined;
+  MemberDetail: { memberId: string };
+  Settings: undefined;
+  BusinessDetails: undefined;
+
+  Reports: undefined;
+  Import: { kind?: 'customers' | 'prices' } | undefined;
+  Export: undefined;
+};
+
+export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
