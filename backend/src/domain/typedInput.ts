@@ -2,7 +2,8 @@ const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 
 /** Plain digits, Indian grouping (1,00,000) or Western grouping (100,000). "1,5" matches none. */
 const DECIMAL_PATTERN = /^[-+]?(\d+|[1-9]\d?(,\d{2})*,\d{3}|[1-9]\d{0,2}(,\d{3})+)?(\.\d*)?$/;
-const CURRENCY_MARKS = /₹|rs\.?|inr|रुपये|रु\.?|रू\.?|\/-$/gi;
+/** A currency prefix (group 1 keeps a minus sign before it), or a currency suffix. */
+const CURRENCY_MARKS = /(^-?)\s*(?:₹|inr|रुपये|(?:rs|रु|रू)\.?)\s*|(?:₹|rs|inr|रुपये|रु|रू|\/-)\.?$/gi;
 const PHONE_PATTERN = /^(?:\+91|0091|91|0)?([6-9]\d{9})$/;
 
 export function toLatinDigits(text: string): string {
@@ -18,12 +19,7 @@ export function parseDecimal(text: string): number | null {
 
 /** Parses "1,500", "₹ 60.5" or "Rs. 200/-". Returns null for a fraction of a paisa. */
 export function parseRupeesToPaise(text: string): number | null {
-  const rupees = parseDecimal(
-    text
-      .trim()
-      .replace(CURRENCY_MARKS, '')
-      .replace(/^\s*-\s+/, '-'),
-  );
+  const rupees = parseDecimal(text.trim().replace(CURRENCY_MARKS, '$1'));
   if (rupees === null) return null;
   const amountPaise = Math.round(rupees * 100);
   return amountPaise / 100 === rupees ? amountPaise : null;

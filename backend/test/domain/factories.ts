@@ -1,0 +1,62 @@
+import { createPendingLine } from '../../src/domain/deliveryLines.ts';
+import { SUBSCRIPTION_DEFAULTS } from '../../src/domain/newRows.ts';
+import type { Delivery, Holiday, Subscription } from '../../src/domain/rows.ts';
+import { buildSchedules, type Schedule } from '../../src/domain/schedule.ts';
+
+export const SUBSCRIPTION_ID = '6f1c2a54-3b0e-4c57-9d1a-0e8f5b7a2c10';
+
+interface ScheduleOptions extends Partial<Subscription> {
+  pauses?: [fromDate: string, toDate: string | null][];
+  versions?: [effectiveFrom: string, quantity: number][];
+  holidays?: Omit<Holiday, 'id' | 'note'>[];
+}
+
+export function createSchedule({
+  pauses = [],
+  versions = [],
+  holidays = [],
+  ...fields
+}: ScheduleOptions = {}): Schedule {
+  const subscriptionId = SUBSCRIPTION_ID;
+  return buildSchedules({
+    subscriptions: [
+      {
+        ...SUBSCRIPTION_DEFAULTS,
+        id: subscriptionId,
+        customerId: 'customer',
+        productId: 'milk',
+        routeId: 'route-a',
+        quantity: 1,
+        pattern: 'daily',
+        startDate: '2026-11-01',
+        ...fields,
+      },
+    ],
+    pauses: pauses.map(([fromDate, toDate]) => ({
+      id: fromDate,
+      subscriptionId,
+      fromDate,
+      toDate,
+    })),
+    versions: versions.map(([effectiveFrom, quantity]) => ({
+      id: effectiveFrom,
+      subscriptionId,
+      effectiveFrom,
+      quantity,
+    })),
+    holidays: holidays.map((holiday) => ({ ...holiday, id: holiday.fromDate, note: null })),
+  })[0] as Schedule;
+}
+
+export function createLine(fields: Partial<Delivery> = {}): Delivery {
+  const line = createPendingLine({
+    id: 'line',
+    customerId: 'customer',
+    productId: 'milk',
+    subscriptionId: SUBSCRIPTION_ID,
+    date: '2026-11-10',
+    shift: 'morning',
+    expectedQty: 1,
+  });
+  return { ...line, ...fields };
+}
