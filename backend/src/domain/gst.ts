@@ -1,0 +1,56 @@
+import { groupBy, sumBy } from './collections.ts';
+import { toThousandths } from './quantities.ts';
+
+export type DocumentType = 'bill' | 'billOfSupply' | 'taxInvoice' | 'invoiceCumBillOfSupply';
+
+export interface TaxableLine {
+  /** Includes the tax. */
+  amountPaise: number;
+  gstRatePercent: number;
+}
+
+export interface TaxBreakdown extends TaxableLine {
+  taxablePaise: number;
+  cgstPaise: number;
+  sgstPaise: number;
+  /** What equal CGST and SGST leave over, so that the parts add up to `amountPaise`. */
+  roundOffPaise: number;
+}
+
+/** Rates are scaled to integer thousandths of a percent, so that only the divisions round. */
+const HUNDRED_PERCENT = toThousandths(100);
+
+export function getDocumentType(
+  lines: readonly TaxableLine[],
+  gstins: { sellerGstin: string | null; buyerGstin: string | null },
+): DocumentType {
+  if (gstins.sellerGstin === null) return 'bill';
+  const exemptLineCount = lines.filter((line) => line.gstRatePercent === 0).length;
+  if (exemptLineCount === lines.length) return 'billOfSupply';
+  return exemptLineCount > 0 && gstins.buyerGstin === null
+    ? 'invoiceCumBillOfSupply'
+    : 'taxInvoice';
+}
+
+function splitTax({ amountPaise, gstRatePercent }: TaxableLine): TaxBreakdown {
+  const rate = toThousandths(gstRatePercent);
+  const taxablePaise = Math.round((amountPaise * HUNDRED_PERCENT) / (HUNDRED_PERCENT + rate));
+  const halfTaxPaise = Math.round((taxablePaise * rate) / (2 * HUNDRED_PERCENT));
+  return {
+    gstRatePercent,
+    amountPaise,
+    taxablePaise,
+    cgstPaise: halfTaxPaise,
+    sgstPaise: halfTaxPaise,
+    roundOffPaise: amountPaise - taxablePaise - 2 * halfTaxPaise,
+  };
+}
+
+/** Returns one breakdown per rate, lowest rate first, for a supply within one state. */
+export function calculateTaxBreakdowns(lines: readonly TaxableLine[]): TaxBreakdown[] {
+  return [...groupBy(lines, (line) => line.gstRatePercent)]
+    .map(([gstRatePercent, rateLines]) =>
+      splitTax({ gstRatePercent, amountPaise: sumBy(rateLines, (line) => line.amountPaise) }),
+    )
+    .sort((first, second) => first.gstRatePercent - second.gstRatePercent);
+}

@@ -1,0 +1,27 @@
+export interface UpiRequest {
+  /** A value that passed `upiIdField`, so it has no character that needs escaping. */
+  upiId: string;
+  payeeName: string;
+  /** Null lets the payer type the amount. */
+  amountPaise: number | null;
+  note: string;
+}
+
+/** Some UPI apps refuse a request whose note is longer. */
+const MAX_TEXT_LENGTH = 50;
+
+function encodeText(text: string): string {
+  return encodeURIComponent([...text].slice(0, MAX_TEXT_LENGTH).join('').trim());
+}
+
+/** Avoids `URLSearchParams`, which writes a space as "+": UPI apps show that plus sign. */
+export function buildUpiUri({ upiId, payeeName, amountPaise, note }: UpiRequest): string {
+  const parameters = [
+    `pa=${upiId}`,
+    `pn=${encodeText(payeeName)}`,
+    ...(amountPaise === null ? [] : [`am=${(amountPaise / 100).toFixed(2)}`]),
+    'cu=INR',
+    `tn=${encodeText(note)}`,
+  ];
+  return `upi://pay?${parameters.join('&')}`;
+}
