@@ -1,0 +1,79 @@
+import { AppError } from '../api/appError';
+import type { SqlConnection, SqlValue, Unsubscribe } from '../lib/device';
+import { createMutex } from './mutex';
+import type { TableName } from './tables';
+
+export interface Reader {
+  getAll<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+}
+
+export interface Transaction extends Reader {
+  run(sql: string, params?: SqlValue[]): Promise<void>;
+  /** Runs several statements that have no parameters. */
+  execute(sql: string): Promise<void>;
+  /** Reported to commit listeners, so that they refresh only what depends on these tables. */
+  changedTables: Set<TableName>;
+}
+
+type CommitListener = (changedTables: ReadonlySet<TableName>) => void;
+
+/** `work` must not call `read` or `write` itself: the nested call would deadlock. */
+export interface Database {
+  read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
+  write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  addCommitListener(listener: CommitListener): Unsubscribe;
+  close(): Promise<void>;
+}
+
+export function throwStorageError(cause: unknown): never {
+  throw new AppError('STORAGE_FAILED', 'SQLite statement failed', { cause });
+}
+
+/**
+ * Runs reads and writes one at a time. They share one connection, so an interleaved read would see
+ * uncommitted rows, and an interleaved write would join the open transaction.
+ */
+export function createDatabase(connection: SqlConnection): Database {
+  const listeners = new Set<CommitListener>();
+  const runExclusively = createMutex();
+  const reader: Reader = {
+    getAll: <Row>(sql: string, params: SqlValue[] = []) =>
+      connection.getAllAsync<Row>(sql, params).catch(throwStorageError),
+  };
+
+  function execute(sql: string): Promise<void> {
+    return connection.execAsync(sql).catch(throwStorageError);
+  }
+
+  async function run(sql: string, params: SqlValue[] = []): Promise<void> {
+    await connection.runAsync(sql, params).catch(throwStorageError);
+  }
+
+  async function runTransaction<Result>(
+    work: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const changedTables = new Set<TableName>();
+    let result: Result;
+    await execute('BEGIN');
+    try {
+      result = await work({ ...reader, run, execute, changedTables });
+      await execute('COMMIT');
+    } catch (error) {
+      // After SQLITE_FULL or SQLITE_IOERR, SQLite may have rolled back already and ROLLBACK fails.
+      await execute('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+    listeners.forEach((listener) => listener(changedTables));
+    return result;
+  }
+
+  return {
+    read: (work) => runExclusively(() => work(reader)),
+    write: (work) => runExclusively(() => runTransaction(work)),
+    close: () => runExclusively(() => connection.closeAsync()),
+    addCommitListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

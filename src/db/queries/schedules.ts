@@ -1,0 +1,81 @@
+import { buildDeliveryLines } from '@domain/deliveryLines';
+import type { Delivery, Pause, Subscription } from '@domain/rows';
+import { buildSchedules, type Schedule } from '@domain/schedule';
+
+import type { SqlValue } from '../../lib/device';
+import type { Reader } from '../database';
+import { JSON_LIST, selectRows } from '../rows';
+import { listHolidays } from './masterData';
+
+/** One customer, one route (null for customers without a route), or with neither, everyone. */
+export interface CustomerScope {
+  customerId?: string;
+  routeId?: string | null;
+}
+
+function getScopeFilter({ customerId, routeId }: CustomerScope): {
+  where: string;
+  params: SqlValue[];
+} {
+  if (customerId !== undefined) return { where: 'WHERE customers.id = ?', params: [customerId] };
+  if (routeId !== undefined) return { where: 'WHERE customers.routeId IS ?', params: [routeId] };
+  return { where: 'WHERE true', params: [] };
+}
+
+export async function listSchedules(
+  reader: Reader,
+  scope: CustomerScope = {},
+): Promise<Schedule[]> {
+  const { where, params } = getScopeFilter(scope);
+  const byCustomer = `JOIN customers ON customers.id = customerId ${where}`;
+  const bySubscription = `JOIN subscriptions ON subscriptions.id = subscriptionId ${byCustomer}`;
+  const customers = await reader.getAll<{ id: string; routeId: string | null }>(
+    `SELECT id, routeId FROM customers ${where}`,
+    params,
+  );
+  const routeIdsByCustomerId = new Map(customers.map(({ id, routeId }) => [id, routeId]));
+  const subscriptions = await selectRows(reader, 'subscriptions', byCustomer, params);
+  return buildSchedules({
+    subscriptions: subscriptions.map((subscription) => ({
+      ...subscription,
+      routeId: routeIdsByCustomerId.get(subscription.customerId) ?? null,
+    })),
+    versions: await selectRows(reader, 'subscriptionVersions', bySubscription, params),
+    pauses: await selectRows(reader, 'pauses', bySubscription, params),
+    holidays: await listHolidays(reader),
+  });
+}
+
+/** Returns the stored rows only. `listDeliveryLines` adds the pending lines of the schedule. */
+export function listStoredDeliveries(
+  reader: Reader,
+  date: string,
+  scope: CustomerScope = {},
+): Promise<Delivery[]> {
+  const { where, params } = getScopeFilter(scope);
+  const clause = `JOIN customers ON customers.id = customerId ${where} AND date = ?`;
+  return selectRows(reader, 'deliveries', clause, [...params, date]);
+}
+
+export async function listDeliveryLines(
+  reader: Reader,
+  date: string,
+  scope: CustomerScope = {},
+): Promise<Delivery[]> {
+  const schedules = await listSchedules(reader, scope);
+  return buildDeliveryLines(schedules, await listStoredDeliveries(reader, date, scope), date);
+}
+
+export function listSubscriptionsBy(
+  reader: Reader,
+  column: 'customerId' | 'productId',
+  id: string,
+): Promise<Subscription[]> {
+  return selectRows(reader, 'subscriptions', `WHERE ${column} = ?`, [id]);
+}
+
+export function listPauses(reader: Reader, subscriptionIds: readonly string[]): Promise<Pause[]> {
+  return selectRows(reader, 'pauses', `WHERE subscriptionId IN ${JSON_LIST}`, [
+    JSON.stringify(subscriptionIds),
+  ]);
+}

@@ -1,0 +1,86 @@
+import type { SyncedRow, SyncedTable } from '@domain/syncProtocol';
+
+import { AppError } from '../api/appError';
+import type { SqlValue } from '../lib/device';
+import type { Reader, Transaction } from './database';
+import { TABLE_COLUMNS } from './tables';
+
+/** The right side of `IN` for a list of any length. Its parameter is `JSON.stringify(list)`. */
+export const JSON_LIST = '(SELECT value FROM json_each(?))';
+
+/** `clause` follows `FROM table`, and may join other tables. Values belong in `params`. */
+export async function selectRows<Table extends SyncedTable>(
+  reader: Reader,
+  table: Table,
+  clause = '',
+  params: SqlValue[] = [],
+): Promise<SyncedRow<Table>[]> {
+  const { booleanNames, arrayNames } = TABLE_COLUMNS[table];
+  const rows = await reader.getAll<Record<string, unknown>>(
+    `SELECT ${table}.* FROM ${table} ${clause}`,
+    params,
+  );
+  for (const row of rows) {
+    for (const name of booleanNames) row[name] = row[name] === 1;
+    for (const name of arrayNames) {
+      if (typeof row[name] === 'string') row[name] = JSON.parse(row[name]);
+    }
+  }
+  return rows as SyncedRow<Table>[];
+}
+
+export function selectRowsByIds<Table extends SyncedTable>(
+  reader: Reader,
+  table: Table,
+  ids: readonly string[],
+): Promise<SyncedRow<Table>[]> {
+  return selectRows(reader, table, `WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+}
+
+export async function findRow<Table extends SyncedTable>(
+  reader: Reader,
+  table: Table,
+  id: string,
+): Promise<SyncedRow<Table> | null> {
+  const [row] = await selectRows(reader, table, 'WHERE id = ?', [id]);
+  return row ?? null;
+}
+
+export async function getRow<Table extends SyncedTable>(
+  reader: Reader,
+  table: Table,
+  id: string,
+): Promise<SyncedRow<Table>> {
+  const row = await findRow(reader, table, id);
+  if (!row) throw new AppError('NOT_FOUND', `${table} has no row with id ${id}`);
+  return row;
+}
+
+/** Stores any number of rows with one statement: SQLite unpacks them from one JSON parameter. */
+export async function upsertRows(
+  transaction: Transaction,
+  table: SyncedTable,
+  rows: readonly { id: string }[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const { names } = TABLE_COLUMNS[table];
+  const values = names.map((name) => `value ->> '${name}'`);
+  const updates = names.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`);
+  // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
+  await transaction.run(
+    `INSERT INTO ${table} (${names.join()}) SELECT ${values.join()} FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
+    [JSON.stringify(rows)],
+  );
+  transaction.changedTables.add(table);
+}
+
+export async function deleteRows(
+  transaction: Transaction,
+  table: SyncedTable,
+  ids: readonly string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  await transaction.run(`DELETE FROM ${table} WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+  transaction.changedTables.add(table);
+}

@@ -1,0 +1,108 @@
+import { createPendingLine } from '@domain/deliveryLines';
+import type { DeliveryLineStatus, Shift, SkipReason } from '@domain/enums';
+import { positiveLineQuantityField } from '@domain/fields';
+import type { LineChange } from '@domain/marks';
+import { addQuantities } from '@domain/quantities';
+import type { Delivery } from '@domain/rows';
+import { z } from 'zod';
+
+import { changeLines } from './deliveryChanges';
+import { parseInput } from './inputs';
+import type { ServiceContext } from './serviceContext';
+
+interface MarkInput {
+  lines: readonly Delivery[];
+  status: Exclude<DeliveryLineStatus, 'pending'>;
+  skipReason?: SkipReason;
+}
+
+interface OrderInput {
+  customerId: string;
+  productId: string;
+  date: string;
+  quantity: number;
+  shift?: Shift;
+  isDelivered?: boolean;
+}
+
+const orderSchema = z.object({ quantity: positiveLineQuantityField });
+
+/** Ignores lines that already have this manual mark, so a double tap queues one item. */
+export function markStop(
+  context: ServiceContext,
+  { lines, status, skipReason }: MarkInput,
+): Promise<void> {
+  return changeLines(context, lines, (line) => {
+    const isRepeat =
+      line.status === status &&
+      line.markSource === 'manual' &&
+      line.skipReason === (skipReason ?? line.skipReason);
+    return isRepeat ? null : { status, skipReason };
+  });
+}
+
+export function undoStop(
+  context: ServiceContext,
+  { lines }: { lines: readonly Delivery[] },
+): Promise<void> {
+  return changeLines(context, lines, (line) =>
+    line.status === 'pending' ? null : { status: 'pending' },
+  );
+}
+
+/** Fills the lines that are still pending. They may belong to many customers and dates. */
+export function markRestDelivered(
+  context: ServiceContext,
+  { lines }: { lines: readonly Delivery[] },
+): Promise<void> {
+  return changeLines(
+    context,
+    lines,
+    (line) => (line.status === 'pending' ? { status: 'delivered' } : null),
+    'bulk',
+  );
+}
+
+/** Adds the signed `quantity` to the line's stored extra, so that no quick tap is lost. */
+export function addExtra(
+  context: ServiceContext,
+  { line, quantity }: { line: Delivery; quantity: number },
+): Promise<void> {
+  return changeLines(context, [line], ({ extraQty }) => ({
+    extraQty: addQuantities(extraQty, quantity),
+  }));
+}
+
+/** Sets the given fields of each line. An omitted field keeps its value. */
+export function editLines(
+  context: ServiceContext,
+  edits: readonly ({ line: Delivery } & Partial<LineChange>)[],
+): Promise<void> {
+  const editsByLineId = new Map(edits.map((edit) => [edit.line.id, edit]));
+  return changeLines(
+    context,
+    edits.map(({ line }) => line),
+    (line) => editsByLineId.get(line.id) ?? null,
+  );
+}
+
+/** A one-off order is a delivery without a subscription. */
+export async function addOrder(context: ServiceContext, input: OrderInput): Promise<void> {
+  const { quantity } = parseInput(orderSchema, input);
+  const line = createPendingLine({
+    ...input,
+    id: context.createUuid(),
+    subscriptionId: null,
+    shift: input.shift ?? 'morning',
+    expectedQty: quantity,
+  });
+  await editLines(context, [{ line, status: input.isDelivered ? 'delivered' : undefined }]);
+}
+
+export function cancelOrder(context: ServiceContext, { line }: { line: Delivery }): Promise<void> {
+  return changeLines(context, [line], ({ status }) => ({
+    status: status === 'pending' ? undefined : 'pending',
+    expectedQty: 0,
+    extraQty: 0,
+  }));
+}
