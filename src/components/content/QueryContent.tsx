@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { getErrorCode } from '../../api/appError';
+import { theme } from '../../constants/theme';
+import { useColors } from '../../hooks/useColors';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { EmptyListMessage } from './EmptyListMessage';
+
+/** The part of a TanStack query result that plain and infinite queries share. */
+interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  isFetching: boolean;
+  isPaused: boolean;
+  refetch: () => unknown;
+}
+
+interface QueryContentProps<Data> {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Loaded data stays on screen when a later refetch fails. */
+export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
+  return query.data === undefined ? <QueryFallback query={query} /> : children(query.data);
+}
+
+export function QueryFallback({ query }: { query: QueryState<unknown> }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const getErrorMessage = useErrorMessage();
+  const retryAction = { label: t('common.retry'), onPress: (): void => void query.refetch() };
+
+  if (query.isFetching || (!query.isPaused && !query.error)) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size="large"
+        color={colors.primary}
+        style={styles.spinner}
+      />
+    );
+  }
+  if (query.isPaused || getErrorCode(query.error) === 'OFFLINE') {
+    return (
+      <EmptyListMessage
+        icon="cloud-offline-outline"
+        title={t('common.offlineTitle')}
+        message={t('common.offlineMessage')}
+        action={retryAction}
+      />
+    );
+  }
+  return (
+    <EmptyListMessage
+      icon="alert-circle-outline"
+      title={t('common.loadFailed')}
+      message={getErrorMessage(query.error)}
+      action={retryAction}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: theme.spacing.xxl },
+});

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { Button } from '../basics/Button';
+import { Fill, Row } from '../basics/Flex';
+import { ErrorNotice } from '../content/ErrorNotice';
+import { InlineNotice } from '../content/InlineNotice';
+import { BottomSheet, type BottomSheetProps } from '../sheets/BottomSheet';
+import type { FormContainerProps } from './formContainerProps';
+
+interface FormSheetProps<Input extends FieldValues, Output extends FieldValues>
+  extends FormContainerProps<Input, Output>, Omit<BottomSheetProps, 'footer' | 'isScrollable'> {
+  isDestructive?: boolean;
+}
+
+/** Closes after a successful submit, and asks before closing with unsaved changes. */
+export function FormSheet<Input extends FieldValues, Output extends FieldValues>({
+  form,
+  onSubmit,
+  submitLabel,
+  isDestructive = false,
+  onClose,
+  children,
+  ...sheetProps
+}: FormSheetProps<Input, Output>): ReactElement {
+  const { t } = useTranslation();
+  const { isDirty } = useFormState({ control: form.control });
+  const { run, isRunning, error } = useAsyncAction();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  async function submitAndClose(values: Output): Promise<void> {
+    await onSubmit(values);
+    onClose();
+  }
+
+  function requestClose(): void {
+    if (isRunning) return;
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  const discardFooter = (
+    <>
+      <InlineNotice tone="warning" message={t('common.discardTitle')} />
+      <Row>
+        <Button label={t('common.discard')} variant="danger" onPress={onClose} />
+        <Fill>
+          <Button
+            label={t('common.keepEditing')}
+            variant="outline"
+            onPress={() => setIsConfirmingDiscard(false)}
+          />
+        </Fill>
+      </Row>
+    </>
+  );
+  const submitFooter = (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        label={submitLabel ?? t('common.save')}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isRunning}
+        onPress={() => void run(form.handleSubmit(submitAndClose))}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      onClose={requestClose}
+      footer={isConfirmingDiscard ? discardFooter : submitFooter}
+    >
+      {children}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { useColors } from '../../hooks/useColors';
+import { Typography } from '../basics/Typography';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { InputBox, inputStyles } from './InputBox';
+
+export interface TextFieldProps extends TextInputProps, FieldProps {
+  prefix?: string;
+  suffix?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  isOptional,
+  prefix,
+  suffix,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame label={label} hint={hint} error={error} isOptional={isOptional}>
+      <InputBox isFocused={isFocused} isInvalid={error !== undefined}>
+        {prefix !== undefined && (
+          <Typography variant="subheading" color="textSecondary">
+            {prefix}
+          </Typography>
+        )}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            inputStyles.control,
+            inputStyles.text,
+            { color: colors.text },
+            inputProps.multiline && styles.multiline,
+            style,
+          ]}
+        />
+        {suffix !== undefined && <Typography color="textSecondary">{suffix}</Typography>}
+      </InputBox>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 76, textAlignVertical: 'top' },
+});

@@ -1,0 +1,11 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createFormatters, type Formatters } from '../i18n/formatters';
+import { useDevice } from '../lib/DeviceContext';
+
+export function useFormatters(): Formatters {
+  const { t } = useTranslation();
+  const device = useDevice();
+  return useMemo(() => createFormatters(t, () => device.getNow()), [t, device]);
+}

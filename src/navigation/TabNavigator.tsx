@@ -1,0 +1,61 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Typography } from '../components';
+import { theme } from '../constants/theme';
+import { useMember } from '../hooks/useSession';
+import type { TabParamList } from './params';
+import { TabIcon } from './TabIcon';
+import { listTabs } from './tabs';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const HEIGHT_WITHOUT_LABEL = 44;
+const MAX_LABEL_FONT_SCALE = 1.3;
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const member = useMember();
+  const insets = useSafeAreaInsets();
+  // The default bar height clips Mukta, whose lines are taller than the system font's.
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE);
+  const height =
+    HEIGHT_WITHOUT_LABEL + theme.typography.small.lineHeight * fontScale + insets.bottom;
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height, paddingTop: 2 },
+      }}
+    >
+      {listTabs(member).map(({ name, labelKey, icon, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(labelKey),
+            tabBarAccessibilityLabel: t(labelKey),
+            tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
+            tabBarLabel: ({ focused, children }) => (
+              <Typography
+                variant="small"
+                color={focused ? 'primary' : 'textSecondary'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                adjustsFontSizeToFit
+              >
+                {children}
+              </Typography>
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
