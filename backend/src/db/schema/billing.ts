@@ -1,0 +1,3 @@
+export * from './corrections.ts';
+export * from './invoices.ts';
+export * from './ledger.ts';

@@ -1,0 +1,106 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  date,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import type { ReviewReason, ReviewStatus } from '../../domain/billingEnums.ts';
+import type { Payload } from '../../domain/payloads.ts';
+import { members } from './accounts.ts';
+import { products } from './catalogue.ts';
+import {
+  entryOrderColumns,
+  identityColumns,
+  QUANTITY_COLUMN,
+  referenceWithinBusiness,
+} from './columns.ts';
+import { customers } from './customers.ts';
+
+export const adjustments = pgTable(
+  'adjustments',
+  {
+    ...identityColumns,
+    ...entryOrderColumns,
+    customerId: uuid().notNull(),
+    /** Positive raises the customer's dues. */
+    amountPaise: bigint({ mode: 'number' }).notNull(),
+    note: text(),
+    createdBy: uuid().notNull(),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'adjustments_customer_fk',
+      [table.businessId, table.customerId],
+      customers,
+    ),
+    referenceWithinBusiness('adjustments_member_fk', [table.businessId, table.createdBy], members),
+    index('adjustments_customer_index').on(table.businessId, table.customerId),
+  ],
+);
+
+/** The locked delivery that an adjustment corrects. The delivery row itself is not changed. */
+export const deliveryAdjustments = pgTable(
+  'delivery_adjustments',
+  {
+    id: uuid()
+      .primaryKey()
+      .references(() => adjustments.id, { onDelete: 'cascade' }),
+    businessId: uuid().notNull(),
+    /** Not a foreign key: an order that first arrives after the lock has no delivery row. */
+    deliveryId: uuid().notNull(),
+    productId: uuid().notNull(),
+    date: date().notNull(),
+    previousQty: numeric(QUANTITY_COLUMN).notNull(),
+    deliveredQty: numeric(QUANTITY_COLUMN).notNull(),
+    unitPricePaise: integer().notNull(),
+    /** Set when the delivery is edited after its invoice was voided. */
+    reversedAt: timestamp({ withTimezone: true }),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'delivery_adjustments_product_fk',
+      [table.businessId, table.productId],
+      products,
+    ),
+    index('delivery_adjustments_delivery_index').on(table.businessId, table.deliveryId),
+  ],
+);
+
+export type ReviewedChange =
+  | { entity: 'delivery'; payload: Payload<'delivery'> }
+  | { entity: 'payment'; payload: Payload<'payment'> };
+
+/** An outbox item that was not applied, and waits for a decision in Needs review. */
+export const reviewItems = pgTable(
+  'review_items',
+  {
+    ...identityColumns,
+    ...entryOrderColumns,
+    customerId: uuid().notNull(),
+    /** The sender. */
+    memberId: uuid().notNull(),
+    reason: text().$type<ReviewReason>().notNull(),
+    change: jsonb().$type<ReviewedChange>().notNull(),
+    status: text().$type<ReviewStatus>().notNull().default('pending'),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'review_items_customer_fk',
+      [table.businessId, table.customerId],
+      customers,
+    ),
+    referenceWithinBusiness('review_items_member_fk', [table.businessId, table.memberId], members),
+    index('review_items_customer_index').on(table.businessId, table.customerId),
+    index('review_items_pending_index')
+      .on(table.businessId, table.entryNo)
+      .where(sql`${table.status} = 'pending'`),
+  ],
+);

@@ -1,0 +1,125 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import type { LedgerReason } from '../../domain/billingEnums.ts';
+import type { DepositEntryKind, LedgerEntryKind, PaymentMode } from '../../domain/enums.ts';
+import { members } from './accounts.ts';
+import {
+  entryOrderColumns,
+  identityColumns,
+  referenceWithinBusiness,
+  syncedColumns,
+} from './columns.ts';
+import { customers } from './customers.ts';
+
+const customerEntryColumns = {
+  ...identityColumns,
+  ...entryOrderColumns,
+  customerId: uuid().notNull(),
+  date: date().notNull(),
+};
+
+/** Append-only. `customers.balancePaise` stores each customer's debits minus credits. */
+export const ledgerEntries = pgTable(
+  'ledger_entries',
+  {
+    ...customerEntryColumns,
+    id: uuid().primaryKey().defaultRandom(),
+    kind: text().$type<LedgerEntryKind>().notNull(),
+    reason: text().$type<LedgerReason>().notNull(),
+    debitPaise: bigint({ mode: 'number' }).notNull(),
+    creditPaise: bigint({ mode: 'number' }).notNull(),
+    /** The row that `reason` names, or the customer for an opening balance. */
+    refId: uuid().notNull(),
+    note: text(),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'ledger_entries_customer_fk',
+      [table.businessId, table.customerId],
+      customers,
+    ),
+    index('ledger_entries_customer_index').on(table.customerId, table.entryNo),
+    index('ledger_entries_date_index').on(table.businessId, table.date),
+    check('ledger_entries_one_side', sql`least(${table.debitPaise}, ${table.creditPaise}) = 0`),
+  ],
+);
+
+export const payments = pgTable(
+  'payments',
+  {
+    ...customerEntryColumns,
+    ...syncedColumns,
+    amountPaise: integer().notNull(),
+    mode: text().$type<PaymentMode>().notNull(),
+    reference: text(),
+    recordedBy: uuid().notNull(),
+    /** Set once the payment is reversed. */
+    reversalReason: text(),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'payments_customer_fk',
+      [table.businessId, table.customerId],
+      customers,
+    ),
+    referenceWithinBusiness('payments_member_fk', [table.businessId, table.recordedBy], members),
+    index('payments_customer_index').on(table.customerId, table.date),
+    index('payments_date_index').on(table.businessId, table.date, table.entryNo),
+    index('payments_sync_index').on(table.businessId, table.syncVersion, table.id),
+    check('payments_amount_positive', sql`${table.amountPaise} > 0`),
+  ],
+);
+
+/** Append-only. `customers.depositPaise` stores received minus refunded and applied. */
+export const depositEntries = pgTable(
+  'deposit_entries',
+  {
+    ...customerEntryColumns,
+    kind: text().$type<DepositEntryKind>().notNull(),
+    amountPaise: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'deposit_entries_customer_fk',
+      [table.businessId, table.customerId],
+      customers,
+    ),
+    index('deposit_entries_customer_index').on(table.businessId, table.customerId, table.entryNo),
+    check('deposit_entries_amount_positive', sql`${table.amountPaise} > 0`),
+  ],
+);
+
+/** The outcome of each Close account, which a repeated request gets back. */
+export const accountClosures = pgTable(
+  'account_closures',
+  {
+    ...identityColumns,
+    customerId: uuid().notNull(),
+    invoiceIds: uuid().array().notNull(),
+    billedPaise: bigint({ mode: 'number' }).notNull(),
+    containerChargePaise: bigint({ mode: 'number' }).notNull(),
+    depositAppliedPaise: bigint({ mode: 'number' }).notNull(),
+    depositRefundedPaise: bigint({ mode: 'number' }).notNull(),
+    balancePaise: bigint({ mode: 'number' }).notNull(),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'account_closures_customer_fk',
+      [table.businessId, table.customerId],
+      customers,
+    ),
+    index('account_closures_customer_index').on(table.customerId),
+  ],
+);

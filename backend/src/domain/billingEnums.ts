@@ -1,0 +1,46 @@
+import type { LedgerEntryKind } from './enums.ts';
+
+/** Why a ledger entry was posted. The app translates each one. */
+export const LEDGER_REASONS = [
+  'invoice',
+  'invoice_void',
+  'payment',
+  'payment_reversal',
+  'opening_balance',
+  'manual_adjustment',
+  'delivery_adjustment',
+  'delivery_adjustment_reversal',
+  'lost_container',
+  'deposit_applied',
+] as const;
+export type LedgerReason = (typeof LEDGER_REASONS)[number];
+
+export const LEDGER_KIND_BY_REASON: Record<LedgerReason, LedgerEntryKind> = {
+  invoice: 'invoice',
+  invoice_void: 'invoice',
+  payment: 'payment',
+  payment_reversal: 'payment',
+  opening_balance: 'adjustment',
+  manual_adjustment: 'adjustment',
+  delivery_adjustment: 'adjustment',
+  delivery_adjustment_reversal: 'adjustment',
+  lost_container: 'adjustment',
+  deposit_applied: 'adjustment',
+};
+
+/** An entry with one of these reasons cancels the earlier entry with the same `refId`. */
+export const REVERSAL_REASONS = [
+  'invoice_void',
+  'payment_reversal',
+  'delivery_adjustment_reversal',
+] as const satisfies LedgerReason[];
+
+export const PAID_STATES = ['unpaid', 'partly_paid', 'paid'] as const;
+export type PaidState = (typeof PAID_STATES)[number];
+
+/** The error codes of outbox items that go to Needs review. */
+export const REVIEW_REASONS = ['PERIOD_LOCKED', 'ROUTE_NOT_ASSIGNED', 'MEMBER_REMOVED'] as const;
+export type ReviewReason = (typeof REVIEW_REASONS)[number];
+
+export const REVIEW_STATUSES = ['pending', 'accepted', 'dismissed'] as const;
+export type ReviewStatus = (typeof REVIEW_STATUSES)[number];

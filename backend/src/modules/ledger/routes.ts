@@ -1,0 +1,3 @@
+import type { Endpoint } from '../../http/defineEndpoint.ts';
+
+export const ledgerEndpoints: Endpoint[] = [];

@@ -1,0 +1,130 @@
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  isNull,
+  lte,
+  or,
+  type SQL,
+  sql,
+  sum,
+} from 'drizzle-orm';
+
+import type { MemberReadContext, ReadContext, WriteContext } from '../../db/contexts.ts';
+import { customers, members, payments } from '../../db/schema/index.ts';
+import { isCustomerInScope, isRouteInScope } from '../../db/scope.ts';
+import type { Payload } from '../../domain/payloads.ts';
+import { hasPermission } from '../../domain/permissions.ts';
+import type { CashCollection, PaymentListQuery, PaymentSortKey } from './schemas.ts';
+
+export type PaymentRecord = typeof payments.$inferSelect;
+export type NamedPaymentRecord = PaymentRecord & {
+  customerName: string | null;
+  recordedByName: string;
+};
+
+export const memberDisplayName = sql<string>`coalesce(${members.name}, ${members.phone})`;
+
+/** Without `view_billing`, a member sees only the payments that they recorded. */
+function isPaymentVisible({ businessId, member }: MemberReadContext): SQL | undefined {
+  const isInScope = hasPermission(member, 'view_billing')
+    ? isCustomerInScope(member, payments.customerId)
+    : undefined;
+  return and(
+    eq(payments.businessId, businessId),
+    or(eq(payments.recordedBy, member.id), isInScope),
+  );
+}
+
+/** Not filtered by business, so that the caller can refuse an id that another business uses. */
+export async function findPayment(
+  { transaction }: ReadContext,
+  id: string,
+): Promise<PaymentRecord | undefined> {
+  const [payment] = await transaction.select().from(payments).where(eq(payments.id, id));
+  return payment;
+}
+
+export async function insertPayment(
+  { transaction, businessId, syncVersion, now }: WriteContext,
+  payment: Payload<'payment'>,
+  recordedBy: string,
+): Promise<void> {
+  await transaction
+    .insert(payments)
+    .values({ ...payment, recordedBy, businessId, syncVersion, createdAt: now });
+}
+
+export async function setReversalReason(
+  { transaction, businessId, syncVersion }: WriteContext,
+  id: string,
+  reversalReason: string,
+): Promise<void> {
+  await transaction
+    .update(payments)
+    .set({ reversalReason, syncVersion })
+    .where(and(eq(payments.businessId, businessId), eq(payments.id, id)));
+}
+
+/** Newest first. */
+export function selectPayments(
+  context: MemberReadContext,
+  filter: Omit<PaymentListQuery, 'cursor'> & { id?: string; before?: PaymentSortKey },
+): Promise<NamedPaymentRecord[]> {
+  const { id, customerId, recordedBy, mode, fromDate, toDate, before } = filter;
+  return context.transaction
+    .select({
+      ...getTableColumns(payments),
+      customerName: customers.name,
+      recordedByName: memberDisplayName,
+    })
+    .from(payments)
+    .innerJoin(members, eq(members.id, payments.recordedBy))
+    .leftJoin(
+      customers,
+      and(eq(customers.id, payments.customerId), isRouteInScope(context.member, customers.routeId)),
+    )
+    .where(
+      and(
+        isPaymentVisible(context),
+        id ? eq(payments.id, id) : undefined,
+        customerId ? eq(payments.customerId, customerId) : undefined,
+        recordedBy ? eq(payments.recordedBy, recordedBy) : undefined,
+        mode ? eq(payments.mode, mode) : undefined,
+        fromDate ? gte(payments.date, fromDate) : undefined,
+        toDate ? lte(payments.date, toDate) : undefined,
+        before &&
+          sql`(${payments.date}, ${payments.entryNo}) < (${before.date}, ${before.entryNo})`,
+      ),
+    )
+    .orderBy(desc(payments.date), desc(payments.entryNo))
+    .limit(filter.limit);
+}
+
+export function sumCashByMember(
+  context: MemberReadContext,
+  date: string,
+): Promise<CashCollection[]> {
+  return context.transaction
+    .select({
+      memberId: members.id,
+      memberName: memberDisplayName,
+      amountPaise: sum(payments.amountPaise).mapWith(Number),
+      paymentCount: count(),
+    })
+    .from(payments)
+    .innerJoin(members, eq(members.id, payments.recordedBy))
+    .where(
+      and(
+        isPaymentVisible(context),
+        eq(payments.date, date),
+        eq(payments.mode, 'cash'),
+        isNull(payments.reversalReason),
+      ),
+    )
+    .groupBy(members.id)
+    .orderBy(({ amountPaise }) => [desc(amountPaise), members.id]);
+}
