@@ -1,0 +1,41 @@
+import express, { Router } from 'express';
+import { z } from 'zod';
+import { jobDefinitions } from '../src/jobs/definitions.ts';
+import { runQueuedJobs } from '../src/jobs/runner.ts';
+import type { DevDependencies } from './dependencies.ts';
+
+const clockSettingSchema = z.object({
+  now: z.iso.datetime({ offset: true }),
+  isFrozen: z.boolean().default(false),
+});
+
+/** Lets a test in another process read the stand-ins, set the clock and trigger scheduled jobs. */
+export function createControlRouter(dependencies: DevDependencies): Router {
+  const { clock, codeSender, pushGateway } = dependencies;
+  const router = Router();
+
+  router.get('/dev/codes/:phone', (request, response) => {
+    const code = codeSender.getLastCode(request.params.phone);
+    response.status(code ? 200 : 404).json({ code });
+  });
+
+  router.get('/dev/pushes', (_request, response) => {
+    response.json({ items: pushGateway.messages });
+  });
+
+  router.put('/dev/clock', express.json(), (request, response) => {
+    const { now, isFrozen } = clockSettingSchema.parse(request.body);
+    clock.setNow(now, { isFrozen });
+    response.sendStatus(204);
+  });
+
+  for (const job of jobDefinitions.filter(({ schedule }) => schedule)) {
+    router.post(`/dev/jobs/${job.name}`, async (_request, response) => {
+      await job.run(dependencies, {});
+      await runQueuedJobs(dependencies);
+      response.sendStatus(204);
+    });
+  }
+
+  return router;
+}

@@ -1,0 +1,58 @@
+import { pino, stdSerializers, type Logger } from 'pino';
+import { parseConfig, serverConfigSchema } from '../src/config.ts';
+import { openDatabase } from '../src/db/database.ts';
+import { createWriteQueue } from '../src/db/writeQueue.ts';
+import type { Dependencies } from '../src/dependencies.ts';
+import { createFakeCodeSender, type FakeCodeSender } from './fakeCodeSender.ts';
+import { createFakePushGateway, type FakePushGateway } from './fakePushGateway.ts';
+import { createSettableClock, type SettableClock } from './settableClock.ts';
+
+export type Environment = Record<string, string | undefined>;
+
+export interface DevDependencies extends Dependencies {
+  clock: SettableClock;
+  codeSender: FakeCodeSender;
+  pushGateway: FakePushGateway;
+}
+
+export const DEV_AUTH_SECRET = 'development-only-secret-that-protects-nothing';
+
+/** Automated runs send every request from one address, far faster than a person. */
+export const TEST_ENVIRONMENT: Environment = {
+  HOST: '127.0.0.1',
+  PORT: '0',
+  DATABASE_POOL_SIZE: '6',
+  REQUESTS_PER_MINUTE: '1000000',
+  CODE_REQUESTS_PER_PHONE_PER_HOUR: '1000000',
+  CODE_REQUESTS_PER_IP_PER_HOUR: '1000000',
+};
+
+/** Unlike the production logger, this one prints error messages in full. */
+export function createDevLogger(level: string): Logger {
+  return pino({
+    level,
+    base: null,
+    timestamp: false,
+    errorKey: 'error',
+    serializers: { error: stdSerializers.err },
+  });
+}
+
+export function createDevDependencies(environment: Environment, logger: Logger): DevDependencies {
+  const config = parseConfig(serverConfigSchema, {
+    ...environment,
+    AUTH_SECRET: environment.AUTH_SECRET || DEV_AUTH_SECRET,
+    PUBLIC_URL: environment.PUBLIC_URL || `http://localhost:${environment.PORT || 3000}`,
+  });
+  const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+
+  return {
+    config,
+    logger,
+    database,
+    writeQueue: createWriteQueue(),
+    clock: createSettableClock(),
+    codeSender: createFakeCodeSender(logger),
+    pushGateway: createFakePushGateway(database, logger),
+  };
+}

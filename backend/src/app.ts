@@ -1,0 +1,23 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies.ts';
+import { endpoints } from './endpoints.ts';
+import { createErrorHandler } from './http/errorHandler.ts';
+import { HttpError } from './http/httpError.ts';
+import { createRequestLogger } from './http/requestLogger.ts';
+import { createEndpointRouter } from './http/router.ts';
+
+export function createApp(dependencies: Dependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.TRUSTED_PROXY_COUNT);
+  // Responses are sent with `no-store`, so hashing them for an ETag would be wasted work.
+  app.set('etag', false);
+  app.use(createRequestLogger(dependencies.logger), helmet(), compression());
+  app.use(createEndpointRouter(endpoints, dependencies));
+  app.use(() => {
+    throw new HttpError(404, 'NOT_FOUND', 'no endpoint matches the method and path');
+  });
+  app.use(createErrorHandler(dependencies.logger));
+  return app;
+}

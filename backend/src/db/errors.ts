@@ -1,0 +1,25 @@
+import pg from 'pg';
+
+/** Returns PostgreSQL's error, with its SQLSTATE `code` and `constraint`. Drizzle wraps it. */
+export function findDatabaseError(error: unknown): pg.DatabaseError | undefined {
+  if (error instanceof pg.DatabaseError) return error;
+  return error instanceof Error ? findDatabaseError(error.cause) : undefined;
+}
+
+/** SQLSTATE classes: connection exception, rollback, insufficient resources, operator intervention. */
+const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
+/** pg reports a lost connection and a pool timeout without a code. */
+const CONNECTION_FAILURE_MESSAGE =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+const SOCKET_ERROR_CODES: unknown[] = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
+
+/** True if the database was unreachable or overloaded, so the same request may succeed later. */
+export function isTransientDatabaseError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  if (error instanceof pg.DatabaseError) return TRANSIENT_SQLSTATE.test(error.code ?? '');
+  return (
+    ('code' in error && SOCKET_ERROR_CODES.includes(error.code)) ||
+    CONNECTION_FAILURE_MESSAGE.test(error.message) ||
+    isTransientDatabaseError(error.cause)
+  );
+}

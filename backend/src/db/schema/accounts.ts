@@ -1,0 +1,142 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  timestamp,
+  unique,
+  uniqueIndex,
+  uuid,
+  varchar,
+} from 'drizzle-orm/pg-core';
+import type { Language, MemberRole, MemberStatus } from '../../domain/enums.ts';
+import type { Permission } from '../../domain/permissions.ts';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  phone: text().notNull().unique('users_phone_unique'),
+  language: text().$type<Language>().notNull().default('en'),
+  createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+});
+
+/** One row per phone: a new request replaces the previous code. */
+export const signInCodes = pgTable('sign_in_codes', {
+  phone: text().primaryKey(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull().default(0),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+/** One row per signed-in device, holding its current and previous refresh token. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    refreshTokenHash: text().notNull(),
+    previousRefreshTokenHash: text(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [
+    uniqueIndex('sessions_refresh_token_unique').on(table.refreshTokenHash),
+    index('sessions_previous_refresh_token_index').on(table.previousRefreshTokenHash),
+    index('sessions_user_index').on(table.userId),
+  ],
+);
+
+/** Column names and order are those that rate-limiter-flexible's PostgreSQL store expects. */
+export const rateLimits = pgTable('rate_limits', {
+  key: varchar({ length: 255 }).primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});
+
+export const businesses = pgTable(
+  'businesses',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    language: text().$type<Language>().notNull(),
+    gstin: text(),
+    address: text(),
+    phone: text(),
+    upiId: text(),
+    invoicePrefix: text().notNull(),
+    nextInvoiceNo: integer().notNull().default(1),
+    currency: text().$type<'INR'>().notNull().default('INR'),
+    monthlyChargePaise: integer().notNull().default(0),
+    /** Incremented first by every write transaction, which also serializes those transactions. */
+    syncVersion: bigint({ mode: 'number' }).notNull().default(0),
+    /** Part of every sync cursor. Replaced after a database restore to force a full sync. */
+    syncEpoch: uuid().notNull().defaultRandom(),
+    /** The last date whose pending deliveries exist. */
+    generatedThroughDate: date().notNull(),
+    createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+  },
+  (table) => [
+    check('businesses_next_invoice_no_positive', sql`${table.nextInvoiceNo} > 0`),
+    check('businesses_monthly_charge_not_negative', sql`${table.monthlyChargePaise} >= 0`),
+  ],
+);
+
+export const members = pgTable(
+  'members',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id, { onDelete: 'cascade' }),
+    /** Null until the invitation is accepted, and after the user deletes their account. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    name: text(),
+    phone: text().notNull(),
+    role: text().$type<MemberRole>().notNull(),
+    perms: text().array().$type<Permission[]>().notNull(),
+    routeIds: uuid().array().notNull().default([]),
+    status: text().$type<MemberStatus>().notNull(),
+    removedAt: timestamp({ withTimezone: true }),
+    lastSyncedAt: timestamp({ withTimezone: true }),
+    /** Part of the member's sync cursor. Incremented when the set of rows they may read changes. */
+    scopeVersion: integer().notNull().default(1),
+    syncVersion: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [
+    unique('members_business_id_unique').on(table.businessId, table.id),
+    uniqueIndex('members_active_user_unique')
+      .on(table.userId)
+      .where(sql`${table.status} = 'active'`),
+    uniqueIndex('members_phone_unique')
+      .on(table.phone, table.businessId)
+      .where(sql`${table.status} <> 'removed'`),
+    index('members_user_index').on(table.userId),
+    check(
+      'members_removed_at_matches_status',
+      sql`(${table.status} = 'removed') = (${table.removedAt} is not null)`,
+    ),
+  ],
+);
+
+/** Push tokens. Signing out deletes the session, and the token with it. */
+export const devices = pgTable(
+  'devices',
+  {
+    sessionId: uuid()
+      .primaryKey()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id, { onDelete: 'cascade' }),
+    token: text().notNull(),
+    platform: text().$type<'android' | 'ios'>().notNull(),
+  },
+  (table) => [
+    index('devices_member_index').on(table.memberId),
+    index('devices_token_index').on(table.token),
+  ],
+);

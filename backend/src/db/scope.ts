@@ -1,0 +1,19 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { hasPermission } from '../domain/permissions.ts';
+import { isAnyOf } from './bulk.ts';
+import type { MemberRecord } from './contexts.ts';
+
+/** True for rows on the member's routes. Rows without a route need `view_all_routes`. */
+export function isRouteInScope(member: MemberRecord, routeIdColumn: SQLWrapper): SQL {
+  if (hasPermission(member, 'view_all_routes')) return sql`true`;
+  return isAnyOf(routeIdColumn, member.routeIds);
+}
+
+/** True for rows of customers on the member's routes. The caller still filters by business. */
+export function isCustomerInScope(member: MemberRecord, customerIdColumn: SQLWrapper): SQL {
+  if (hasPermission(member, 'view_all_routes')) return sql`true`;
+  return sql`${customerIdColumn} in (
+    select scoped.id from customers as scoped
+    where scoped.business_id = ${member.businessId}
+      and ${isRouteInScope(member, sql`scoped.route_id`)})`;
+}

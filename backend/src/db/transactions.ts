@@ -1,0 +1,93 @@
+import { eq, sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
+import type { Dependencies } from '../dependencies.ts';
+import { getBusinessDate } from '../domain/dates.ts';
+import { HttpError } from '../http/httpError.ts';
+import type {
+  MemberReadContext,
+  MemberRecord,
+  MemberWriteContext,
+  ReadContext,
+  WriteContext,
+} from './contexts.ts';
+import { DRIZZLE_OPTIONS, type Database, type Transaction } from './database.ts';
+import { businesses } from './schema/accounts.ts';
+
+type TransactionDependencies = Pick<Dependencies, 'database' | 'writeQueue' | 'clock'>;
+type MemberDependencies = TransactionDependencies & { member: MemberRecord };
+
+/**
+ * Use this, not `database.transaction`: Drizzle never returns the connection to the pool when
+ * BEGIN fails, so a database restart would shrink the pool for good.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  callback: (transaction: Transaction) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback, config);
+  } finally {
+    client.release();
+  }
+}
+
+/**
+ * Increments the business's `syncVersion` first. That row lock serializes the business's writes,
+ * so versions commit in order and a sync cursor never passes an uncommitted row. Not reentrant.
+ */
+export function runBusinessTransaction<Result>(
+  { database, writeQueue, clock }: TransactionDependencies,
+  businessId: string,
+  callback: (context: WriteContext) => Promise<Result>,
+): Promise<Result> {
+  return writeQueue.enqueueWrite(businessId, () =>
+    runTransaction(database, async (transaction) => {
+      const [business] = await transaction
+        .update(businesses)
+        .set({ syncVersion: sql`${businesses.syncVersion} + 1` })
+        .where(eq(businesses.id, businessId))
+        .returning({ syncVersion: businesses.syncVersion });
+      if (!business) throw new HttpError(404, 'NOT_FOUND', `business ${businessId} does not exist`);
+      const now = clock.getNow();
+      const { syncVersion } = business;
+      return callback({ transaction, businessId, syncVersion, now, today: getBusinessDate(now) });
+    }),
+  );
+}
+
+export function runMemberTransaction<Result>(
+  dependencies: MemberDependencies,
+  callback: (context: MemberWriteContext) => Promise<Result>,
+): Promise<Result> {
+  const { member } = dependencies;
+  return runBusinessTransaction(dependencies, member.businessId, (context) =>
+    callback({ ...context, member }),
+  );
+}
+
+/** Runs every query of `callback` in one read-only snapshot, without taking the business's lock. */
+export function runBusinessRead<Result>(
+  { database, clock }: TransactionDependencies,
+  businessId: string,
+  callback: (context: ReadContext) => Promise<Result>,
+): Promise<Result> {
+  const now = clock.getNow();
+  return runTransaction(
+    database,
+    (transaction) => callback({ transaction, businessId, now, today: getBusinessDate(now) }),
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+}
+
+export function runMemberRead<Result>(
+  dependencies: MemberDependencies,
+  callback: (context: MemberReadContext) => Promise<Result>,
+): Promise<Result> {
+  const { member } = dependencies;
+  return runBusinessRead(dependencies, member.businessId, (context) =>
+    callback({ ...context, member }),
+  );
+}

@@ -1,0 +1,28 @@
+import { createTransport } from 'nodemailer';
+import type { SmsConfig } from '../config.ts';
+import type { CodeSender } from './codeSender.ts';
+
+/**
+ * Mails the code to a mail-to-SMS gateway. The text is configuration, because Indian operators
+ * deliver only messages that match a registered template.
+ */
+export function createSmtpCodeSender(config: SmsConfig): CodeSender {
+  const transport = createTransport({
+    url: config.SMTP_URL,
+    dnsTimeout: config.SMTP_TIMEOUT_MS,
+    connectionTimeout: config.SMTP_TIMEOUT_MS,
+    greetingTimeout: config.SMTP_TIMEOUT_MS,
+    socketTimeout: config.SMTP_TIMEOUT_MS,
+  });
+
+  return {
+    async sendCode(phone, code) {
+      await transport.sendMail({
+        from: config.SMS_FROM,
+        to: config.SMS_RECIPIENT_TEMPLATE.replaceAll('{phone}', phone),
+        subject: config.SMS_SUBJECT,
+        text: config.SMS_BODY_TEMPLATE.replaceAll('{code}', code),
+      });
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import type { MemberRecord } from '../db/contexts.ts';
+import type { Dependencies } from '../dependencies.ts';
+import type { Language } from '../domain/enums.ts';
+
+export interface AuthenticatedUser {
+  id: string;
+  phone: string;
+  language: Language;
+}
+
+/** Read with the member in the authentication query, so an idle pull needs no query of its own. */
+export interface BusinessSyncState {
+  syncVersion: number;
+  syncEpoch: string;
+  generatedThroughDate: string;
+}
+
+export interface PublicRequestContext extends Dependencies {
+  ipAddress: string;
+}
+
+export interface UserRequestContext extends PublicRequestContext {
+  user: AuthenticatedUser;
+  sessionId: string;
+}
+
+export interface MemberRequestContext extends UserRequestContext {
+  member: MemberRecord;
+  business: BusinessSyncState;
+}
+
+export interface RequestContextByAccess {
+  public: PublicRequestContext;
+  /** Signed in, with or without a business. */
+  user: UserRequestContext;
+  member: MemberRequestContext;
+  owner: MemberRequestContext;
+  /** Also admits a recently removed member. The handler must check `member.status`. */
+  memberOrRecentlyRemoved: MemberRequestContext;
+}
+
+export type Access = keyof RequestContextByAccess;

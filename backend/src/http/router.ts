@@ -1,0 +1,59 @@
+import { Router, type Request } from 'express';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { Dependencies } from '../dependencies.ts';
+import { loadIdentity } from '../modules/auth/sessionService.ts';
+import { verifyAccessToken } from '../modules/auth/tokens.ts';
+import { authorizeMember } from './authorization.ts';
+import { readBody, sendResult } from './bodies.ts';
+import type { Endpoint } from './defineEndpoint.ts';
+import { parseInput } from './httpError.ts';
+import { consumeRateLimit } from './rateLimit.ts';
+import type { PublicRequestContext } from './requestContext.ts';
+import { memberHeadersSchema } from './schemas.ts';
+
+export function createEndpointRouter(
+  endpoints: readonly Endpoint[],
+  dependencies: Dependencies,
+): Router {
+  // Counted per process: a shared counter would add a database write to every request.
+  const requestLimiter = new RateLimiterMemory({
+    points: dependencies.config.REQUESTS_PER_MINUTE,
+    duration: 60,
+  });
+
+  async function createRequestContext(
+    endpoint: Endpoint,
+    request: Request,
+  ): Promise<PublicRequestContext> {
+    const context = { ...dependencies, ipAddress: request.ip ?? 'unknown' };
+    if (endpoint.access === 'public') {
+      await consumeRateLimit(requestLimiter, context.ipAddress);
+      return context;
+    }
+    const accessToken = request.get('authorization')?.match(/^Bearer (.+)$/i)?.[1] ?? '';
+    const sessionId = await verifyAccessToken(dependencies, accessToken);
+    await consumeRateLimit(requestLimiter, sessionId);
+    const memberId = parseInput(memberHeadersSchema, request.headers)['x-member-id'];
+    const identity = await loadIdentity(dependencies, sessionId, memberId);
+    if (endpoint.access !== 'user') {
+      authorizeMember(endpoint, identity.member, dependencies.clock.getNow());
+    }
+    return { ...context, ...identity };
+  }
+
+  const router = Router();
+  for (const endpoint of endpoints) {
+    router[endpoint.method](endpoint.path, async (request, response) => {
+      response.locals.operationId = endpoint.operationId;
+      // Access is checked first, so an anonymous caller cannot make the server buffer an upload.
+      const context = await createRequestContext(endpoint, request);
+      const input = {
+        params: endpoint.params && parseInput(endpoint.params, request.params),
+        query: endpoint.query && parseInput(endpoint.query, request.query),
+        body: await readBody(endpoint, request, response),
+      };
+      await sendResult(endpoint, await endpoint.handle(input, context), response);
+    });
+  }
+  return router;
+}

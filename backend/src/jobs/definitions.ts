@@ -1,0 +1,5 @@
+import { deleteExpiredCredentialsJob } from '../modules/auth/cleanUpJob.ts';
+import type { JobDefinition } from './jobs.ts';
+import { sendPushJob } from './push.ts';
+
+export const jobDefinitions: readonly JobDefinition[] = [sendPushJob, deleteExpiredCredentialsJob];

@@ -1,0 +1,78 @@
+import { and, eq, gt, lt, or, sql, type SQL } from 'drizzle-orm';
+import type { MemberRecord } from '../../db/contexts.ts';
+import type { Queryable } from '../../db/database.ts';
+import { businesses, members, sessions, users } from '../../db/schema/accounts.ts';
+import type { AuthenticatedUser, BusinessSyncState } from '../../http/requestContext.ts';
+
+export interface Identity {
+  sessionId: string;
+  user: AuthenticatedUser;
+  member: MemberRecord | null;
+  business: BusinessSyncState | null;
+}
+
+/** Without `memberId`, the member is the active one, or else the most recently removed one. */
+export async function findIdentity(
+  database: Queryable,
+  sessionId: string,
+  memberId: string | undefined,
+): Promise<Identity | undefined> {
+  const [identity] = await database
+    .select({
+      sessionId: sessions.id,
+      user: { id: users.id, phone: users.phone, language: users.language },
+      member: members,
+      business: {
+        syncVersion: businesses.syncVersion,
+        syncEpoch: businesses.syncEpoch,
+        generatedThroughDate: businesses.generatedThroughDate,
+      },
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(
+      members,
+      and(eq(members.userId, users.id), memberId ? eq(members.id, memberId) : undefined),
+    )
+    .leftJoin(businesses, eq(businesses.id, members.businessId))
+    .where(eq(sessions.id, sessionId))
+    .orderBy(sql`${members.removedAt} desc nulls first`)
+    .limit(1);
+  return identity;
+}
+
+export async function insertSession(
+  database: Queryable,
+  session: typeof sessions.$inferInsert,
+): Promise<void> {
+  await database.insert(sessions).values(session);
+}
+
+function hasRefreshToken(tokenHash: string): SQL | undefined {
+  return or(
+    eq(sessions.refreshTokenHash, tokenHash),
+    eq(sessions.previousRefreshTokenHash, tokenHash),
+  );
+}
+
+/** Returns the id of the unexpired session that holds `previousRefreshTokenHash`, if any. */
+export async function rotateRefreshToken(
+  database: Queryable,
+  rotation: { previousRefreshTokenHash: string; refreshTokenHash: string; expiresAt: Date },
+  now: Date,
+): Promise<string | undefined> {
+  const [session] = await database
+    .update(sessions)
+    .set(rotation)
+    .where(and(hasRefreshToken(rotation.previousRefreshTokenHash), gt(sessions.expiresAt, now)))
+    .returning({ id: sessions.id });
+  return session?.id;
+}
+
+export async function deleteSession(database: Queryable, refreshTokenHash: string): Promise<void> {
+  await database.delete(sessions).where(hasRefreshToken(refreshTokenHash));
+}
+
+export async function deleteExpiredSessions(database: Queryable, now: Date): Promise<void> {
+  await database.delete(sessions).where(lt(sessions.expiresAt, now));
+}

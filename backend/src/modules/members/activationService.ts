@@ -1,0 +1,41 @@
+import type { WriteContext } from '../../db/contexts.ts';
+import { findDatabaseError } from '../../db/errors.ts';
+import { runBusinessTransaction } from '../../db/transactions.ts';
+import { DEFAULT_PERMISSIONS } from '../../domain/permissions.ts';
+import { HttpError } from '../../http/httpError.ts';
+import type { AuthenticatedUser, UserRequestContext } from '../../http/requestContext.ts';
+import type { Account } from '../accounts/schemas.ts';
+import { getAccount } from '../accounts/service.ts';
+import { findInvitingBusinessId, insertMember, updateMember } from './repository.ts';
+import { getCurrentMember } from './scopeService.ts';
+
+/** Two businesses share no lock, so a unique index enforces one active membership per user. */
+function translateMembershipConflict(error: unknown): never {
+  if (findDatabaseError(error)?.constraint !== 'members_active_user_unique') throw error;
+  throw new HttpError(409, 'ALREADY_MEMBER', 'user already has an active membership');
+}
+
+export async function addOwner(context: WriteContext, user: AuthenticatedUser): Promise<void> {
+  await insertMember(context, {
+    userId: user.id,
+    phone: user.phone,
+    role: 'owner',
+    perms: [...DEFAULT_PERMISSIONS.owner],
+    status: 'active',
+  }).catch(translateMembershipConflict);
+}
+
+/** Safe to repeat. Only the user whose phone was invited can accept. */
+export async function acceptInvitation(
+  request: UserRequestContext,
+  memberId: string,
+): Promise<Account> {
+  const { database, user } = request;
+  const businessId = await findInvitingBusinessId(database, memberId, user.phone);
+  if (!businessId) throw new HttpError(404, 'NOT_FOUND', `member ${memberId} does not exist`);
+  await runBusinessTransaction(request, businessId, async (context) => {
+    const member = await getCurrentMember(context, memberId);
+    await updateMember(context, member.id, { userId: user.id, status: 'active' });
+  }).catch(translateMembershipConflict);
+  return getAccount(request);
+}

@@ -1,0 +1,64 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { ServerConfig } from './config.ts';
+import type { Dependencies } from './dependencies.ts';
+import { startJobRunner } from './jobs/runner.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
+/** Longer than a phone's 30 s pull interval and the 60 s idle timeout of common proxies. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** Frees what a stalled upload or download holds. */
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
+
+export interface RunningServer {
+  port: number;
+  /** Refuses new connections and resolves when the work in progress has finished. */
+  stop: () => Promise<void>;
+}
+
+export async function startHttpServer(
+  app: RequestListener,
+  { HOST, PORT }: ServerConfig,
+): Promise<RunningServer> {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  server.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
+  await once(server.listen(PORT, HOST), 'listening');
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    async stop() {
+      // A keep-alive connection that is busy now would otherwise stay open after its response.
+      const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      await once(server.close(), 'close');
+      clearInterval(idleCheck);
+      clearTimeout(timeout);
+    },
+  };
+}
+
+/** Serves `app` and runs jobs. Stopping it also closes the database pool. */
+export async function startServer(
+  app: RequestListener,
+  dependencies: Dependencies,
+): Promise<RunningServer> {
+  const httpServer = await startHttpServer(app, dependencies.config);
+  const jobRunner = await startJobRunner(dependencies);
+
+  return {
+    port: httpServer.port,
+    async stop() {
+      await Promise.all([httpServer.stop(), jobRunner.stop()]);
+      await dependencies.database.$client.end();
+    },
+  };
+}
+
+/** The listeners stay, because npm and a terminal can each deliver the same signal. */
+export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+}

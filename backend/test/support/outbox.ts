@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import type { ErrorCode } from '../../src/domain/errorCodes.ts';
+import type { OutboxEntity, PayloadInput } from '../../src/domain/payloads.ts';
+import { MAX_OUTBOX_BATCH_SIZE } from '../../src/domain/syncProtocol.ts';
+import type { ApiClient } from './apiClient.ts';
+
+/** Loosely typed, so that a test can send an invalid item. */
+export interface TestItem {
+  clientId?: string;
+  entity: string;
+  payload: unknown;
+}
+
+export interface TestItemResult {
+  clientId: string;
+  status: 'applied' | 'superseded' | 'rejected';
+  syncVersion: number;
+  error?: { code: ErrorCode; message: string; details?: Record<string, unknown> };
+}
+
+export async function pushItems(
+  client: ApiClient,
+  testItems: readonly TestItem[],
+): Promise<TestItemResult[]> {
+  const results: TestItemResult[] = [];
+  for (let offset = 0; offset < testItems.length; offset += MAX_OUTBOX_BATCH_SIZE) {
+    const items = testItems
+      .slice(offset, offset + MAX_OUTBOX_BATCH_SIZE)
+      .map((item) => ({ clientId: randomUUID(), ...item }));
+    const { body } = await client.post('/outbox', { items }).expect(200);
+    results.push(...body.results);
+  }
+  return results;
+}
+
+export async function pushItem<Entity extends OutboxEntity>(
+  client: ApiClient,
+  entity: Entity,
+  payload: PayloadInput<Entity>,
+): Promise<TestItemResult> {
+  const [result] = await pushItems(client, [{ entity, payload }]);
+  if (!result) throw new Error(`POST /outbox returned no result for the ${entity} item`);
+  return result;
+}
+
+/** For arranging data: throws unless every item is applied. */
+export async function applyItems(client: ApiClient, items: readonly TestItem[]): Promise<void> {
+  const results = await pushItems(client, items);
+  const failure = results.find((result) => result.status !== 'applied');
+  if (failure) throw new Error(`outbox item was not applied: ${JSON.stringify(failure)}`);
+}
+
+export function applyItem<Entity extends OutboxEntity>(
+  client: ApiClient,
+  entity: Entity,
+  payload: PayloadInput<Entity>,
+): Promise<void> {
+  return applyItems(client, [{ entity, payload }]);
+}
