@@ -1,0 +1,6 @@
+export const crash = {
+  appName: 'Pheri',
+  title: 'Something went wrong',
+  message: 'Everything you saved is safe on this phone.',
+  restart: 'Open Pheri again',
+};
