@@ -45,6 +45,7 @@ export * from './inputs/TabStrip';
 export * from './inputs/TextField';
 export * from './inputs/choices';
 export * from './layout/PageHeader';
+export * from './layout/QueryScreen';
 export * from './layout/ScreenFooter';
 export * from './layout/ScreenLayout';
 export * from './layout/UiProvider';

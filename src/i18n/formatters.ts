@@ -28,7 +28,7 @@ export interface Formatters {
 // Names come from the translations because `Intl` prints Devanagari digits for Marathi.
 export function createFormatters(t: TFunction, getNow: () => Date): Formatters {
   const getName = (list: 'weekdays' | 'months' | 'shortMonths', index: number): string =>
-    t(`common.${list}.${index}`);
+    t(`common.${list}`, { returnObjects: true })[index] ?? '';
   const getYear = (date: string): string => date.slice(0, 4);
   const getMonthIndex = (date: string): number => Number(date.slice(5, 7)) - 1;
   const formatWeekday = (weekday: number): string => getName('weekdays', weekday);

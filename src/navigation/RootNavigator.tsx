@@ -12,17 +12,15 @@ import { customerScreens } from './groups/customerScreens';
 import { reportScreens } from './groups/reportScreens';
 import { roundScreens } from './groups/roundScreens';
 import { syncScreens } from './groups/syncScreens';
-import type { RootStackParamList } from './params';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
-// React Navigation's documented way to type `useNavigation()`.
-declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- the library declares this namespace
-  namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
-    interface RootParamList extends RootStackParamList {}
-  }
+type RootStack = typeof Stack;
+
+// Gives `useNavigation()` the routes and params of RootStack.
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
+  interface RootNavigator extends RootStack {}
 }
 
 function createNavigationTheme(colors: Palette): Theme {

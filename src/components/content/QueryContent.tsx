@@ -9,7 +9,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { EmptyListMessage } from './EmptyListMessage';
 
 /** The part of a TanStack query result that plain and infinite queries share. */
-interface QueryState<Data> {
+export interface QueryState<Data> {
   data: Data | undefined;
   error: unknown;
   isFetching: boolean;

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { isValidationCode } from '../../i18n/translateError';
 import type { FieldProps } from '../inputs/FieldFrame';
 
-interface FieldBinding<Values extends FieldValues> {
+export interface FieldBinding<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;
   name: FieldPath<Values>;
 }

@@ -3,6 +3,7 @@ import type { AppErrorCode } from '../../api/appError';
 export const errors = {
   heldContainers_one: 'Only {{containers}} is with this customer.',
   heldContainers_other: 'Only {{containers}} are with this customer.',
+  openUrlFailed: 'This phone has no app that can open this.',
   noneHeld: 'This customer has none to return.',
   depositAmount: 'The deposit is only {{amount}}.',
   retryAfterMinutes_one: 'Too many tries. Try again in {{count}} minute.',

@@ -3,6 +3,7 @@ import type { errors as source } from '../en/errors';
 export const errors: typeof source = {
   heldContainers_one: 'इस ग्राहक के पास सिर्फ़ {{containers}} है।',
   heldContainers_other: 'इस ग्राहक के पास सिर्फ़ {{containers}} हैं।',
+  openUrlFailed: 'इसे खोलने वाला ऐप इस फ़ोन में नहीं है।',
   noneHeld: 'इस ग्राहक के पास लौटाने को कुछ नहीं है।',
   depositAmount: 'डिपॉज़िट सिर्फ़ {{amount}} है।',
   retryAfterMinutes_one: 'बहुत बार कोशिश हो गई। {{count}} मिनट बाद फिर करें।',

@@ -3,6 +3,7 @@ import type { errors as source } from '../en/errors';
 export const errors: typeof source = {
   heldContainers_one: 'या ग्राहकाकडे फक्त {{containers}} आहे.',
   heldContainers_other: 'या ग्राहकाकडे फक्त {{containers}} आहेत.',
+  openUrlFailed: 'हे उघडणारे ॲप या फोनमध्ये नाही.',
   noneHeld: 'या ग्राहकाकडे परत करायला काही नाही.',
   depositAmount: 'डिपॉझिट फक्त {{amount}} आहे.',
   retryAfterMinutes_one: 'खूप वेळा प्रयत्न झाले. {{count}} मिनिटाने पुन्हा करा.',
