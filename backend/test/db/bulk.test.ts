@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { expect, it } from 'vitest';
+import { insertRows, updateRows, upsertRows } from '../../src/db/bulk.ts';
+import { routes } from '../../src/db/schema/customers.ts';
+import { createOwner } from '../support/accounts.ts';
+import { setUpTestServer } from '../support/testServer.ts';
+
+const server = setUpTestServer();
+
+async function insertRoutes(names) {
+  const { businessId } = await createOwner(server);
+  const rows = names.map((name) => ({ id: randomUUID(), businessId, syncVersion: 1, name }));
+  await insertRows(server.database, routes, rows);
+  return { businessId, rows };
+}
+
+async function listRouteNames(businessId) {
+  const rows = await server.database.select().from(routes).where(eq(routes.businessId, businessId));
+  return rows.map(({ name }) => name).sort();
+}
+
+const OVERWRITES = [
+  ['upsertRows', (row) => upsertRows(server.database, routes, [row], ['id'])],
+  [
+    'updateRows',
+    (row) =>
+      updateRows({ transaction: server.database, businessId: row.businessId }, routes, [row]),
+  ],
+];
+
+it('inserts more values than a statement may have parameters', async () => {
+  const { businessId } = await insertRoutes(Array(17_000).fill('Route'));
+
+  expect(await listRouteNames(businessId)).toHaveLength(17_000);
+});
+
+it('stores quotes, backslashes and Devanagari unchanged', async () => {
+  const { businessId } = await insertRoutes([`D'Souza "श्री" \\ $1`]);
+
+  expect(await listRouteNames(businessId)).toEqual([`D'Souza "श्री" \\ $1`]);
+});
+
+it.each(OVERWRITES)('%s changes the row with the same id', async (_functionName, overwriteRow) => {
+  const { businessId, rows } = await insertRoutes(['A', 'B']);
+
+  await overwriteRow({ ...rows[0], name: 'Renamed' });
+
+  expect(await listRouteNames(businessId)).toEqual(['B', 'Renamed']);
+});
+
+it.each(OVERWRITES)(
+  "%s leaves another business's row unchanged",
+  async (_functionName, overwriteRow) => {
+    const { businessId, rows } = await insertRoutes(['A']);
+    const otherOwner = await createOwner(server);
+
+    await overwriteRow({ ...rows[0], businessId: otherOwner.businessId, name: 'Renamed' });
+
+    expect(await listRouteNames(businessId)).toEqual(['A']);
+  },
+);
+
+it('refuses an update that would set an omitted column to NULL', async () => {
+  const { businessId, rows } = await insertRoutes(['A', 'B']);
+  const changes = [{ id: rows[0].id, name: 'Renamed' }, { id: rows[1].id }];
+
+  await expect(
+    updateRows({ transaction: server.database, businessId }, routes, changes),
+  ).rejects.toThrow('only some rows define name');
+});
