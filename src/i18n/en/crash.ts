@@ -1,5 +1,4 @@
 export const crash = {
-  appName: 'Pheri',
   title: 'Something went wrong',
   message: 'Everything you saved is safe on this phone.',
   restart: 'Open Pheri again',

@@ -8,7 +8,7 @@ import { useDevice } from '../../lib/DeviceContext';
 function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScreenLayout title={t('crash.appName')}>
+    <ScreenLayout title={t('common.appName')}>
       <EmptyListMessage
         icon="alert-circle-outline"
         title={t('crash.title')}

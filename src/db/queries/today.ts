@@ -1,0 +1,67 @@
+import type { Product } from '@domain/rows';
+import { isLowStock } from '@domain/stockLevels';
+
+import type { Reader } from '../database';
+import { selectRows } from '../rows';
+import { listProducts } from './masterData';
+
+export interface SetupProgress {
+  hasProduct: boolean;
+  hasRoute: boolean;
+  hasCustomer: boolean;
+}
+
+export interface CollectionTotals {
+  /** The sum of the balances that are due. An advance does not offset another customer's due. */
+  pendingPaise: number;
+  cashPaise: number;
+}
+
+export interface LowStockWarning {
+  product: Product;
+  /** Null until the server has raised today's alert. */
+  alertId: string | null;
+}
+
+export async function getSetupProgress(reader: Reader): Promise<SetupProgress> {
+  const hasRow = async (table: 'products' | 'routes' | 'customers'): Promise<boolean> =>
+    (await selectRows(reader, table, 'LIMIT 1')).length > 0;
+  return {
+    hasProduct: await hasRow('products'),
+    hasRoute: await hasRow('routes'),
+    hasCustomer: await hasRow('customers'),
+  };
+}
+
+export async function getCollectionTotals(
+  reader: Reader,
+  memberId: string,
+  date: string,
+): Promise<CollectionTotals> {
+  const [totals] = await reader.getAll<Record<keyof CollectionTotals, number | null>>(
+    `SELECT
+       (SELECT sum(balancePaise) FROM customers WHERE balancePaise > 0) AS pendingPaise,
+       (SELECT sum(amountPaise) FROM payments
+        WHERE date = ? AND recordedBy = ? AND mode = 'cash' AND reversalReason IS NULL) AS cashPaise`,
+    [date, memberId],
+  );
+  return { pendingPaise: totals?.pendingPaise ?? 0, cashPaise: totals?.cashPaise ?? 0 };
+}
+
+/** Follows the balance on the phone, so a warning appears offline and ends with a stock inward. */
+export async function listLowStockWarnings(
+  reader: Reader,
+  memberId: string,
+  today: string,
+): Promise<LowStockWarning[]> {
+  const alerts = await selectRows(reader, 'alerts');
+  const products = await listProducts(reader);
+  return products.filter(isLowStock).flatMap((product) => {
+    const productAlerts = alerts.filter((alert) => alert.productId === product.id);
+    const currentAlert = productAlerts.find((alert) => alert.date === today);
+    const isUnused =
+      product.stockBalance === 0 && product.lowStockThreshold === 0 && productAlerts.length === 0;
+    if (isUnused || currentAlert?.readBy.includes(memberId)) return [];
+    return { product, alertId: currentAlert?.id ?? null };
+  });
+}

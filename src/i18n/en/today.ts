@@ -1,0 +1,51 @@
+export const today = {
+  title: 'Today',
+  pastDate: 'You are viewing an earlier day.',
+  futureDate: 'You are viewing a day ahead.',
+  backToToday: 'Go to today',
+  pendingCollection: 'Pending collection',
+  cashCollected: 'Your cash today',
+  stopCount_one: '{{count}} stop',
+  stopCount_other: '{{count}} stops',
+  statusCounts: {
+    pending: '{{stopCount}} pending',
+    delivered: '{{stopCount}} done',
+    skipped: '{{stopCount}} skipped',
+  },
+  noRouteTitle: 'You have no route yet',
+  noRouteMessage: 'Ask the owner to give you a route, then pull down to refresh.',
+  quickActions: 'Quick actions',
+  tomorrowPickList: "Tomorrow's pick-list",
+  recordPayment: 'Record payment',
+  setup: {
+    title: 'Set up your round',
+    askOwner: 'The owner does this step',
+    product: {
+      title: 'Add product',
+      hint: 'What you deliver, and its price',
+    },
+    route: {
+      title: 'Add route',
+      hint: 'An area covered in one round',
+    },
+    customer: {
+      title: 'Add customer',
+      hint: 'Who takes it, and on which days',
+    },
+  },
+  lowStock: {
+    title: 'Low stock: {{product}}',
+    left: '{{quantity}} left',
+    negative: 'Below zero: {{quantity}}',
+    dismiss: 'Hide for today',
+    moreCount_one: '{{count}} more product is low',
+    moreCount_other: '{{count}} more products are low',
+  },
+  notifications: {
+    channelName: 'Stock alerts',
+    offer: 'Get a notification when stock runs low.',
+    turnOn: 'Turn on',
+    denied: 'Notifications are off. Low stock still shows on this screen.',
+    openSettings: 'Open phone settings',
+  },
+};

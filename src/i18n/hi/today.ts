@@ -1,0 +1,53 @@
+import type { today as source } from '../en/today';
+
+export const today: typeof source = {
+  title: 'आज',
+  pastDate: 'आप पिछला दिन देख रहे हैं।',
+  futureDate: 'आप आगे का दिन देख रहे हैं।',
+  backToToday: 'आज पर जाएँ',
+  pendingCollection: 'कुल उधारी',
+  cashCollected: 'आज आपने लिया नकद',
+  stopCount_one: '{{count}} घर',
+  stopCount_other: '{{count}} घर',
+  statusCounts: {
+    pending: '{{stopCount}} बाकी',
+    delivered: '{{stopCount}} दिया',
+    skipped: '{{stopCount}} नागा',
+  },
+  noRouteTitle: 'आपको अभी कोई लाइन नहीं मिली',
+  noRouteMessage: 'मालिक से लाइन देने को कहें, फिर स्क्रीन नीचे खींचें।',
+  quickActions: 'झटपट काम',
+  tomorrowPickList: 'कल की माल सूची',
+  recordPayment: 'पैसे जमा करें',
+  setup: {
+    title: 'अपनी फेरी शुरू करें',
+    askOwner: 'यह काम मालिक करेंगे',
+    product: {
+      title: 'सामान जोड़ें',
+      hint: 'आप क्या देते हैं और उसका भाव',
+    },
+    route: {
+      title: 'लाइन जोड़ें',
+      hint: 'एक फेरी में आने वाला इलाका',
+    },
+    customer: {
+      title: 'ग्राहक जोड़ें',
+      hint: 'कौन लेता है और किस-किस दिन',
+    },
+  },
+  lowStock: {
+    title: 'स्टॉक कम है: {{product}}',
+    left: '{{quantity}} बचा है',
+    negative: 'शून्य से कम: {{quantity}}',
+    dismiss: 'आज के लिए छिपाएँ',
+    moreCount_one: '{{count}} और सामान कम है',
+    moreCount_other: '{{count}} और सामान कम हैं',
+  },
+  notifications: {
+    channelName: 'स्टॉक की सूचना',
+    offer: 'स्टॉक कम होने पर सूचना पाएँ।',
+    turnOn: 'चालू करें',
+    denied: 'सूचनाएँ बंद हैं। कम स्टॉक इस स्क्रीन पर दिखता रहेगा।',
+    openSettings: 'फ़ोन की सेटिंग खोलें',
+  },
+};

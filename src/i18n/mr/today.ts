@@ -1,0 +1,53 @@
+import type { today as source } from '../en/today';
+
+export const today: typeof source = {
+  title: 'आज',
+  pastDate: 'तुम्ही मागचा दिवस पाहत आहात.',
+  futureDate: 'तुम्ही पुढचा दिवस पाहत आहात.',
+  backToToday: 'आजचे पाहा',
+  pendingCollection: 'एकूण उधारी',
+  cashCollected: 'आज तुम्ही घेतलेली रोख',
+  stopCount_one: '{{count}} घर',
+  stopCount_other: '{{count}} घरे',
+  statusCounts: {
+    pending: '{{stopCount}} बाकी',
+    delivered: '{{stopCount}} दिले',
+    skipped: '{{stopCount}} खाडा',
+  },
+  noRouteTitle: 'तुम्हाला अजून लाइन दिलेली नाही',
+  noRouteMessage: 'मालकांना लाइन द्यायला सांगा, मग स्क्रीन खाली ओढा.',
+  quickActions: 'झटपट कामे',
+  tomorrowPickList: 'उद्याची माल यादी',
+  recordPayment: 'पैसे जमा करा',
+  setup: {
+    title: 'तुमची फेरी सुरू करा',
+    askOwner: 'हे काम मालक करतील',
+    product: {
+      title: 'माल जोडा',
+      hint: 'तुम्ही काय देता आणि त्याचा दर',
+    },
+    route: {
+      title: 'लाइन जोडा',
+      hint: 'एका फेरीत होणारा भाग',
+    },
+    customer: {
+      title: 'ग्राहक जोडा',
+      hint: 'कोण घेते आणि कोणत्या दिवशी',
+    },
+  },
+  lowStock: {
+    title: 'स्टॉक कमी: {{product}}',
+    left: '{{quantity}} शिल्लक',
+    negative: 'शून्याखाली: {{quantity}}',
+    dismiss: 'आजपुरते लपवा',
+    moreCount_one: 'आणखी {{count}} माल कमी आहे',
+    moreCount_other: 'आणखी {{count}} माल कमी आहेत',
+  },
+  notifications: {
+    channelName: 'स्टॉकच्या सूचना',
+    offer: 'स्टॉक कमी झाल्यावर सूचना मिळवा.',
+    turnOn: 'सुरू करा',
+    denied: 'सूचना बंद आहेत. कमी स्टॉक या स्क्रीनवर दिसत राहील.',
+    openSettings: 'फोनची सेटिंग उघडा',
+  },
+};

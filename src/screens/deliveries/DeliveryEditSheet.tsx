@@ -1,0 +1,82 @@
+import { indexById } from '@domain/collections';
+import { isDateLocked } from '@domain/periodLocks';
+import type { Customer, Delivery } from '@domain/rows';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet, Button, Typography } from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePermission } from '../../hooks/useSession';
+import { attachProducts, type StopLine } from '../../services/stops';
+import { LineEditFormSheet } from './LineEditFormSheet';
+import { OneOffOrderSheet } from './OneOffOrderSheet';
+import { ProductLoader } from './ProductLoader';
+import { ReadOnlyLines } from './ReadOnlyLines';
+
+interface DeliveryEditSheetProps {
+  customer: Customer;
+  date: string;
+  /** The customer's lines on `date`. May be empty. */
+  lines: readonly Delivery[];
+  onClose: () => void;
+}
+
+export function DeliveryEditSheet({
+  customer,
+  date,
+  lines,
+  onClose,
+}: DeliveryEditSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatWeekdayDate } = useFormatters();
+  const [isAddingOrder, setIsAddingOrder] = useState(false);
+  const isLocked = isDateLocked(customer.lockedThroughDates, date);
+  const isEditable = usePermission('mark_deliveries') && !isLocked;
+
+  if (isAddingOrder) {
+    return (
+      <OneOffOrderSheet customer={customer} date={date} shift={lines[0]?.shift} onClose={onClose} />
+    );
+  }
+
+  const sheetProps = { title: customer.name, subtitle: formatWeekdayDate(date), onClose };
+  const orderButton = isEditable && (
+    <Button
+      label={t('deliveries.order')}
+      icon="add"
+      variant="secondary"
+      size="compact"
+      onPress={() => setIsAddingOrder(true)}
+    />
+  );
+
+  function renderSheet(stopLines: StopLine[]): ReactElement {
+    if (isEditable && stopLines.length > 0) {
+      return (
+        <LineEditFormSheet {...sheetProps} lines={stopLines}>
+          {orderButton}
+        </LineEditFormSheet>
+      );
+    }
+    return (
+      <BottomSheet {...sheetProps}>
+        {stopLines.length === 0 && (
+          <Typography color="textSecondary">{t('deliveries.nothingDue')}</Typography>
+        )}
+        <ReadOnlyLines
+          customerId={customer.id}
+          lines={stopLines}
+          isLocked={isLocked}
+          onClose={onClose}
+        />
+        {orderButton}
+      </BottomSheet>
+    );
+  }
+
+  return (
+    <ProductLoader onClose={onClose}>
+      {(products) => renderSheet(attachProducts(lines, indexById(products)))}
+    </ProductLoader>
+  );
+}

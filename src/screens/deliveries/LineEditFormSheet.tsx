@@ -1,0 +1,109 @@
+import { DELIVERY_LINE_STATUSES, SKIP_REASONS } from '@domain/enums';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Divider, FormChoiceField, FormSheet, FormStepperField } from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useService } from '../../hooks/useService';
+import { useToday } from '../../hooks/useToday';
+import { useZodForm } from '../../hooks/useZodForm';
+import { editLines } from '../../services/deliveries';
+import type { StopLine } from '../../services/stops';
+import { lineFormSchema, toLineChange, toLineValues, type LineFormValues } from './lineEdits';
+import { useLineTitle } from './useLineTitle';
+
+interface LineEditFormSheetProps {
+  title: string;
+  subtitle: string;
+  lines: readonly StopLine[];
+  onClose: () => void;
+  children: ReactNode;
+}
+
+interface LineFieldsProps {
+  control: Control<LineFormValues>;
+  index: number;
+  line: StopLine;
+  title: string;
+}
+
+export function LineEditFormSheet({
+  lines: currentLines,
+  children,
+  ...sheetProps
+}: LineEditFormSheetProps): ReactElement {
+  // Form values are matched to lines by index, so a sync must not change the list while it is open.
+  const [lines] = useState(currentLines);
+  const form = useZodForm(lineFormSchema, { lines: lines.map(toLineValues) });
+  const getLineTitle = useLineTitle(lines);
+  const saveEdits = useService(editLines);
+
+  function submitEdits(values: LineFormValues): Promise<void> {
+    const edits = lines.flatMap((line, index) => {
+      const lineValues = values.lines[index];
+      const change = lineValues && toLineChange(line, lineValues);
+      return change ? { line, ...change } : [];
+    });
+    return saveEdits(edits);
+  }
+
+  return (
+    <FormSheet {...sheetProps} form={form} onSubmit={submitEdits}>
+      {lines.map((line, index) => (
+        <Fragment key={line.id}>
+          <LineFields control={form.control} index={index} line={line} title={getLineTitle(line)} />
+          <Divider />
+        </Fragment>
+      ))}
+      {children}
+    </FormSheet>
+  );
+}
+
+function LineFields({ control, index, line, title }: LineFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatters();
+  const isFuture = line.date > useToday();
+  const status = useWatch({ control, name: `lines.${index}.status` });
+
+  const markOptions = DELIVERY_LINE_STATUSES.filter(
+    (value) => !isFuture || value === 'pending',
+  ).map((value) => ({ value, label: t(`common.deliveryStatuses.${value}`) }));
+  const cancelOption = { value: 'cancelled' as const, label: t('deliveries.cancelled') };
+  const statusOptions = line.subscriptionId === null ? [...markOptions, cancelOption] : markOptions;
+  const hasStatusField = statusOptions.length > 1;
+
+  return (
+    <>
+      {hasStatusField && (
+        <FormChoiceField
+          control={control}
+          name={`lines.${index}.status`}
+          label={title}
+          options={statusOptions}
+        />
+      )}
+      {(status === 'pending' || status === 'delivered') && (
+        <FormStepperField
+          control={control}
+          name={`lines.${index}.quantity`}
+          label={hasStatusField ? t('common.quantity') : title}
+          step={line.product.quantityStep}
+          formatValue={(quantity) => formatQuantity(quantity, line.product)}
+        />
+      )}
+      {status === 'skipped' && (
+        <FormChoiceField
+          control={control}
+          name={`lines.${index}.skipReason`}
+          label={t('common.reason')}
+          options={SKIP_REASONS.map((value) => ({
+            value,
+            label: t(`common.skipReasons.${value}`),
+          }))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import { SHIFTS, type Shift } from '@domain/enums';
+import { dateField, idField, positiveLineQuantityField } from '@domain/fields';
+import type { Customer, Product } from '@domain/rows';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import {
+  FormChoiceField,
+  FormDateField,
+  FormSelectField,
+  FormSheet,
+  FormStepperField,
+  FormSwitchField,
+  MoreOptions,
+} from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useService } from '../../hooks/useService';
+import { useToast } from '../../hooks/useToast';
+import { useToday } from '../../hooks/useToday';
+import { useZodForm } from '../../hooks/useZodForm';
+import { addOrder } from '../../services/deliveries';
+import { ProductLoader } from './ProductLoader';
+
+interface OneOffOrderSheetProps {
+  customer: Customer;
+  date: string;
+  shift?: Shift;
+  onClose: () => void;
+}
+
+const orderFormSchema = z.object({
+  productId: idField,
+  quantity: positiveLineQuantityField,
+  date: dateField,
+  shift: z.enum(SHIFTS),
+  isDelivered: z.boolean(),
+});
+
+export function OneOffOrderSheet(props: OneOffOrderSheetProps): ReactElement {
+  return (
+    <ProductLoader onClose={props.onClose}>
+      {(products) => <OrderForm {...props} products={products.filter(({ active }) => active)} />}
+    </ProductLoader>
+  );
+}
+
+function OrderForm({
+  customer,
+  date,
+  shift = 'morning',
+  products,
+  onClose,
+}: OneOffOrderSheetProps & { products: Product[] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatPackSize, formatQuantity } = useFormatters();
+  const showToast = useToast();
+  const today = useToday();
+  const saveOrder = useService(addOrder);
+  const form = useZodForm(orderFormSchema, {
+    productId: products.length === 1 ? products[0]?.id : undefined,
+    quantity: 1,
+    date,
+    shift,
+    isDelivered: false,
+  });
+  const { control } = form;
+  const [productId, orderDate] = useWatch({ control, name: ['productId', 'date'] });
+  const product = products.find(({ id }) => id === productId);
+  const canBeDelivered = orderDate <= today;
+
+  async function submitOrder(values: z.output<typeof orderFormSchema>): Promise<void> {
+    const isDelivered = canBeDelivered && values.isDelivered;
+    await saveOrder({ ...values, customerId: customer.id, isDelivered });
+    showToast(t('deliveries.orderAdded'));
+  }
+
+  return (
+    <FormSheet
+      title={t('deliveries.order')}
+      subtitle={customer.name}
+      form={form}
+      onSubmit={submitOrder}
+      onClose={onClose}
+    >
+      <FormSelectField
+        control={control}
+        name="productId"
+        label={t('common.product')}
+        options={products.map((option) => ({
+          value: option.id,
+          label: option.name,
+          description: formatPackSize(option),
+        }))}
+      />
+      <FormStepperField
+        control={control}
+        name="quantity"
+        label={t('common.quantity')}
+        step={product?.quantityStep}
+        min={product?.quantityStep ?? 1}
+        formatValue={product && ((quantity) => formatQuantity(quantity, product))}
+      />
+      <FormDateField control={control} name="date" label={t('common.date')} />
+      {canBeDelivered && (
+        <FormSwitchField
+          control={control}
+          name="isDelivered"
+          label={t('deliveries.alreadyDelivered')}
+        />
+      )}
+      <MoreOptions>
+        <FormChoiceField
+          control={control}
+          name="shift"
+          label={t('deliveries.shift')}
+          options={SHIFTS.map((value) => ({ value, label: t(`common.shifts.${value}`) }))}
+        />
+      </MoreOptions>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,98 @@
+import { SHIFTS, type Shift } from '@domain/enums';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  DateField,
+  EmptyListMessage,
+  InlineNotice,
+  QueryFallback,
+  ScreenLayout,
+  SegmentedControl,
+} from '../../components';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDeliveryRoute } from '../../hooks/useDeliveryRoute';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRound } from '../../hooks/useRound';
+import { useSyncNow } from '../../hooks/useSync';
+import { useDevice } from '../../lib/DeviceContext';
+import type { StackScreenProps } from '../../navigation/params';
+import { hasBothShifts } from '../../services/stops';
+import { CategoryCard } from './CategoryCard';
+import { calculatePickList } from './pickListTotals';
+
+export function PickListScreen({ route: { params } }: StackScreenProps<'PickList'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatQuantity, formatWeekdayDate } = useFormatters();
+  const device = useDevice();
+  const syncNow = useSyncNow();
+  const sharing = useAsyncAction();
+  const routeName = useDeliveryRoute(params.routeId).name;
+  const [date, setDate] = useState(params.date);
+  const [selectedShift, setSelectedShift] = useState<Shift | 'all'>(params.shift ?? 'all');
+  const round = useRound({ date, routeId: params.routeId });
+
+  const lines = round.data?.stops.flatMap((stop) => stop.lines) ?? [];
+  const isSplitByShift = hasBothShifts(lines);
+  const shift = isSplitByShift && selectedShift !== 'all' ? selectedShift : undefined;
+  const categories = calculatePickList(lines.filter((line) => !shift || line.shift === shift));
+
+  function shareList(): Promise<void> {
+    const scope = [routeName, formatWeekdayDate(date), shift && t(`common.shifts.${shift}`)];
+    const heading = [t('pickList.title'), scope.filter(Boolean).join(' · ')];
+    const sections = categories.map(({ category, totals }) => [
+      category,
+      ...totals.map(
+        ({ product, quantity }) => `• ${product.name}: ${formatQuantity(quantity, product)}`,
+      ),
+    ]);
+    return device.shareText(
+      [heading, ...sections].map((rows) => rows.join('\n').trim()).join('\n\n'),
+    );
+  }
+
+  const footer = categories.length > 0 && (
+    <>
+      {sharing.error !== null && <InlineNotice tone="danger" message={t('pickList.shareFailed')} />}
+      <Button
+        label={t('common.share')}
+        icon="share-social-outline"
+        onPress={() => void sharing.run(shareList)}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={t('pickList.title')}
+      subtitle={routeName}
+      footer={footer}
+      onRefresh={syncNow}
+    >
+      <DateField label={t('common.date')} value={date} onChange={setDate} />
+      {isSplitByShift && (
+        <SegmentedControl
+          label={t('deliveries.shift')}
+          options={[
+            { value: 'all', label: t('common.all') },
+            ...SHIFTS.map((value) => ({ value, label: t(`common.shifts.${value}`) })),
+          ]}
+          value={selectedShift}
+          onChange={setSelectedShift}
+        />
+      )}
+      {!round.data && <QueryFallback query={round} />}
+      {round.data && categories.length === 0 && (
+        <EmptyListMessage
+          icon="clipboard-outline"
+          title={t('pickList.emptyTitle')}
+          message={t('pickList.emptyMessage')}
+        />
+      )}
+      {categories.map((totals) => (
+        <CategoryCard key={totals.category} {...totals} />
+      ))}
+    </ScreenLayout>
+  );
+}

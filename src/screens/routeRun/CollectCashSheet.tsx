@@ -1,0 +1,54 @@
+import { positiveAmountPaiseField } from '@domain/fields';
+import { formatRupees } from '@domain/money';
+import type { Customer } from '@domain/rows';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormAmountField, FormSheet, LabelValueRow } from '../../components';
+import { useService } from '../../hooks/useService';
+import { useToast } from '../../hooks/useToast';
+import { useToday } from '../../hooks/useToday';
+import { useZodForm } from '../../hooks/useZodForm';
+import { recordPayment } from '../../services/payments';
+
+interface CollectCashSheetProps {
+  customer: Customer;
+  onClose: () => void;
+}
+
+const cashFormSchema = z.object({ amountPaise: positiveAmountPaiseField });
+
+export function CollectCashSheet({ customer, onClose }: CollectCashSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const today = useToday();
+  const savePayment = useService(recordPayment);
+  const form = useZodForm(cashFormSchema, {});
+  const duePaise = customer.balancePaise ?? 0;
+
+  async function submitCash({ amountPaise }: z.output<typeof cashFormSchema>): Promise<void> {
+    await savePayment({ customerId: customer.id, amountPaise, mode: 'cash', date: today });
+    showToast(t('routeRun.cashSaved', { amount: formatRupees(amountPaise) }));
+  }
+
+  return (
+    <FormSheet
+      title={t('routeRun.collectCash')}
+      subtitle={customer.name}
+      form={form}
+      onSubmit={submitCash}
+      onClose={onClose}
+    >
+      {duePaise > 0 && (
+        <LabelValueRow isEmphasized label={t('common.due')} value={formatRupees(duePaise)} />
+      )}
+      <FormAmountField
+        autoFocus
+        control={form.control}
+        name="amountPaise"
+        label={t('common.amount')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, CardContainer, Row, StatusTag } from '../../components';
+import { theme } from '../../constants/theme';
+import type { StopViewProps } from './stopActions';
+import { StopHeading } from './StopHeading';
+import { StopLineRow } from './StopLineRow';
+
+export function PendingStop({ stop, access, actions }: StopViewProps): ReactElement {
+  const { t } = useTranslation();
+  const [showsSteppers, setShowsSteppers] = useRecyclingState(false, [stop.customer.id]);
+
+  /** With several lines, the user picks the line with its stepper. */
+  function addExtra(): void {
+    const [firstLine] = stop.lines;
+    if (firstLine && stop.lines.length === 1) actions.stepQuantity(firstLine, 1);
+    setShowsSteppers(true);
+  }
+
+  return (
+    <CardContainer style={styles.card}>
+      <StopHeading customer={stop.customer} onOpenMenu={() => actions.openSheet(stop, 'menu')} />
+      {stop.lines.map((line, index) => (
+        <StopLineRow
+          // FlashList recycles the card for other stops, and an id key would remount the row.
+          key={index}
+          line={line}
+          onStep={showsSteppers && access.canChangeQuantity ? actions.stepQuantity : undefined}
+        />
+      ))}
+      <Row wrap>
+        {access.canMark && (
+          <>
+            <Button
+              label={t('common.deliveryStatuses.delivered')}
+              icon="checkmark"
+              onPress={() => actions.markDelivered(stop)}
+              style={styles.deliveredButton}
+            />
+            <Button
+              label={t('common.deliveryStatuses.skipped')}
+              variant="outline"
+              size="compact"
+              onPress={() => actions.openSheet(stop, 'skip')}
+              style={styles.secondaryButton}
+            />
+          </>
+        )}
+        {access.canChangeQuantity && (
+          <Button
+            label={t('routeRun.extra')}
+            variant="secondary"
+            size="compact"
+            onPress={addExtra}
+            style={styles.secondaryButton}
+          />
+        )}
+        {access.isLocked && (
+          <StatusTag
+            label={t('deliveries.lockedTitle')}
+            tone="neutral"
+            icon="lock-closed-outline"
+          />
+        )}
+      </Row>
+    </CardContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: theme.spacing.xs, padding: theme.spacing.md },
+  deliveredButton: { flexGrow: 4 },
+  secondaryButton: { flexGrow: 1, alignSelf: 'stretch' },
+});

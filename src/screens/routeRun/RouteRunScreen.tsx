@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  EmptyListMessage,
+  Fill,
+  QueryFallback,
+  ScreenFooter,
+  ScreenLayout,
+  Typography,
+} from '../../components';
+import { useDeliveryRoute } from '../../hooks/useDeliveryRoute';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRound } from '../../hooks/useRound';
+import { usePermission } from '../../hooks/useSession';
+import type { RootStackParamList, StackScreenProps } from '../../navigation/params';
+import { RoundFooter } from './RoundFooter';
+import { StopList } from './StopList';
+
+type RoundContentProps = RootStackParamList['RouteRun'] & { assumesDelivered: boolean };
+
+export function RouteRunScreen({
+  navigation,
+  route: { params },
+}: StackScreenProps<'RouteRun'>): ReactElement {
+  const { t } = useTranslation();
+  const dateText = useFormatters().formatRelativeDate(params.date);
+  const { name, route } = useDeliveryRoute(params.routeId);
+  const hasFooter = usePermission('mark_deliveries');
+
+  return (
+    <ScreenLayout
+      title={name}
+      subtitle={params.shift ? `${dateText} · ${t(`common.shifts.${params.shift}`)}` : dateText}
+      actions={
+        <Button
+          label={t('pickList.title')}
+          icon="clipboard-outline"
+          variant="ghost"
+          size="compact"
+          onPress={() => navigation.navigate('PickList', params)}
+        />
+      }
+      isScrollable={false}
+      hasBottomInset={!hasFooter}
+    >
+      <RoundContent {...params} assumesDelivered={route?.assumeDelivered ?? false} />
+    </ScreenLayout>
+  );
+}
+
+/** Separate from the screen, so that a mark does not re-render the header. */
+function RoundContent({ routeId, date, shift, assumesDelivered }: RoundContentProps): ReactElement {
+  const { t } = useTranslation();
+  const canMarkDeliveries = usePermission('mark_deliveries');
+  const query = useRound({ routeId, date, shift });
+  const round = query.data;
+  if (!round) return <QueryFallback query={query} />;
+
+  return (
+    <>
+      <Fill>
+        {round.stops.length > 0 ? (
+          <StopList stops={round.stops} />
+        ) : (
+          <EmptyListMessage
+            icon="bicycle-outline"
+            title={t('routeRun.noStops')}
+            message={t('routeRun.noStopsHint')}
+          />
+        )}
+      </Fill>
+      {canMarkDeliveries && (
+        <ScreenFooter>
+          {assumesDelivered && (
+            <Typography variant="caption" color="textSecondary" align="center">
+              {t('routeRun.assumedHint')}
+            </Typography>
+          )}
+          <RoundFooter round={round} date={date} shift={shift} />
+        </ScreenFooter>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { getHeldCount } from '@domain/containers';
+import { CONTAINER_TYPES } from '@domain/enums';
+import type { Customer } from '@domain/rows';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Fill, IconButton, Row, Typography } from '../../components';
+import { theme } from '../../constants/theme';
+import { useColors } from '../../hooks/useColors';
+import { useFormatters } from '../../hooks/useFormatters';
+
+interface StopHeadingProps {
+  customer: Customer;
+  onOpenMenu: () => void;
+}
+
+export function StopHeading({ customer, onOpenMenu }: StopHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatContainerCounts } = useFormatters();
+  const backgroundColor = useColors().tones.primary.background;
+  const address = [customer.addressLine, customer.landmark].filter(Boolean).join(' · ');
+  const heldCounts = CONTAINER_TYPES.map((type) => getHeldCount(customer, type));
+
+  return (
+    <Row align="flex-start">
+      <View style={[styles.sequence, { backgroundColor }]}>
+        <Typography variant="bodyStrong" color="primary">
+          {customer.sequence}
+        </Typography>
+      </View>
+      <Fill>
+        <Typography variant="subheading">{customer.name}</Typography>
+        {address !== '' && (
+          <Typography variant="caption" color="textSecondary">
+            {address}
+          </Typography>
+        )}
+        {heldCounts.some((count) => count !== 0) && (
+          <Typography
+            variant="label"
+            color={heldCounts.some((count) => count < 0) ? 'danger' : 'info'}
+          >
+            {t('routeRun.held', { containers: formatContainerCounts(customer) })}
+          </Typography>
+        )}
+      </Fill>
+      <IconButton
+        icon="ellipsis-vertical"
+        label={t('common.moreActions')}
+        color="textSecondary"
+        onPress={onOpenMenu}
+        style={styles.menuButton}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  sequence: {
+    minWidth: theme.spacing.xxl,
+    minHeight: theme.spacing.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: theme.spacing.xs,
+    borderRadius: theme.radii.md,
+  },
+  menuButton: { marginTop: -theme.spacing.sm, marginRight: -theme.spacing.md },
+});

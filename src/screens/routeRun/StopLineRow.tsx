@@ -1,0 +1,72 @@
+import { getPlannedQuantity } from '@domain/marks';
+import { formatNumber, MAX_LINE_QUANTITY } from '@domain/quantities';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconButton, Row, StatusTag, Typography } from '../../components';
+import { theme } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { StopLine } from '../../services/stops';
+import { STATUS_STYLES } from '../deliveries/statusStyles';
+import type { StopActions } from './stopActions';
+
+interface StopLineRowProps {
+  line: StopLine;
+  /** The stepper is shown only when this is set. */
+  onStep?: StopActions['stepQuantity'];
+}
+
+export function StopLineRow({ line, onStep }: StopLineRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatters();
+  const { product, status, extraQty } = line;
+  const quantity = getPlannedQuantity(line);
+
+  return (
+    <Row style={styles.row}>
+      <Row wrap style={styles.description}>
+        <Typography aria-live="polite" variant="title">
+          {formatQuantity(quantity, product)}
+        </Typography>
+        <Typography variant="subheading" style={styles.name}>
+          {product.name}
+        </Typography>
+        {extraQty !== 0 && (
+          <Typography
+            variant="label"
+            color="warning"
+          >{`${extraQty > 0 ? '+' : ''}${formatNumber(extraQty)}`}</Typography>
+        )}
+        {status !== 'pending' && (
+          <StatusTag label={t(`common.deliveryStatuses.${status}`)} {...STATUS_STYLES[status]} />
+        )}
+      </Row>
+      {onStep && status !== 'skipped' && (
+        <>
+          <IconButton
+            icon="remove"
+            variant="tinted"
+            label={t('common.decrease', { label: product.name })}
+            disabled={quantity === 0}
+            onPress={() => onStep(line, -1)}
+          />
+          <IconButton
+            icon="add"
+            variant="tinted"
+            label={t('common.increase', { label: product.name })}
+            disabled={quantity === MAX_LINE_QUANTITY}
+            onPress={() => onStep(line, 1)}
+          />
+        </>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall as the stepper, so that showing it does not move +Extra from under the thumb.
+  row: { minHeight: theme.touchTargetSize },
+  description: { flex: 1, rowGap: 0 },
+  name: { flexShrink: 1 },
+});

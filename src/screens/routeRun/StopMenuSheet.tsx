@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenuSheet } from '../../components';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useBusiness, useMember } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import type { Stop } from '../../services/stops';
+import { getStopAccess, type StopSheetName } from './stopActions';
+
+interface StopMenuSheetProps {
+  stop: Stop;
+  onOpenSheet: (sheetName: StopSheetName) => void;
+  onClose: () => void;
+}
+
+export function StopMenuSheet({ stop, onOpenSheet, onClose }: StopMenuSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openUrl = useOpenUrl();
+  const { upiId } = useBusiness();
+  const access = getStopAccess(stop, useMember(), useToday());
+  const { id: customerId, name, phone } = stop.customer;
+
+  return (
+    <ActionMenuSheet
+      title={name}
+      onClose={onClose}
+      actions={[
+        phone !== null && {
+          icon: 'call-outline',
+          label: t('common.call'),
+          onPress: () => openUrl(`tel:+91${phone}`),
+        },
+        access.canRecordReturn && {
+          icon: 'return-down-back-outline',
+          label: t('routeRun.recordReturn'),
+          onPress: () => onOpenSheet('containers'),
+        },
+        access.canCollectCash && {
+          icon: 'cash-outline',
+          label: t('routeRun.collectCash'),
+          onPress: () => onOpenSheet('cash'),
+        },
+        upiId !== null && {
+          icon: 'qr-code-outline',
+          label: t('routeRun.showUpiQr'),
+          onPress: () => navigation.navigate('UpiQr', { customerId }),
+        },
+        (access.canChangeQuantity || access.isLocked) && {
+          icon: 'create-outline',
+          label: t('routeRun.editDelivery'),
+          onPress: () => onOpenSheet('edit'),
+        },
+        access.canChangeQuantity && {
+          icon: 'bag-add-outline',
+          label: t('deliveries.order'),
+          onPress: () => onOpenSheet('order'),
+        },
+        {
+          icon: 'person-outline',
+          label: t('routeRun.openCustomer'),
+          onPress: () => navigation.navigate('CustomerDetail', { customerId }),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { CONTAINER_TYPES, type SkipReason } from '@domain/enums';
+import { getHeldCount } from '@domain/containers';
+import { isDateLocked } from '@domain/periodLocks';
+import { hasPermission, type MemberAccess } from '@domain/permissions';
+
+import type { Stop, StopLine } from '../../services/stops';
+
+export type StopSheetName = 'menu' | 'skip' | 'edit' | 'order' | 'containers' | 'cash';
+
+/** One stable object serves every card, so that a card re-renders only when its stop changes. */
+export interface StopActions {
+  markDelivered: (stop: Stop) => void;
+  markSkipped: (stop: Stop, skipReason: SkipReason) => void;
+  undoMark: (stop: Stop) => void;
+  /** `direction` is 1 to add one quantity step, and -1 to remove one. */
+  stepQuantity: (line: StopLine, direction: 1 | -1) => void;
+  openSheet: (stop: Stop, sheetName: StopSheetName) => void;
+}
+
+export interface StopAccess {
+  isLocked: boolean;
+  canChangeQuantity: boolean;
+  canMark: boolean;
+  canRecordReturn: boolean;
+  canCollectCash: boolean;
+}
+
+export function getStopAccess(
+  { customer, date }: Stop,
+  member: MemberAccess,
+  today: string,
+): StopAccess {
+  const isLocked = isDateLocked(customer.lockedThroughDates, date);
+  const canMarkDeliveries = hasPermission(member, 'mark_deliveries');
+  const holdsContainers = CONTAINER_TYPES.some((type) => getHeldCount(customer, type) > 0);
+  return {
+    isLocked,
+    canChangeQuantity: canMarkDeliveries && !isLocked,
+    canMark: canMarkDeliveries && !isLocked && date <= today,
+    canRecordReturn: canMarkDeliveries && holdsContainers && date <= today,
+    canCollectCash: hasPermission(member, 'collect_cash'),
+  };
+}
+
+export interface StopViewProps {
+  stop: Stop;
+  access: StopAccess;
+  actions: StopActions;
+}

@@ -1,0 +1,66 @@
+import { getPlannedQuantity } from '@domain/marks';
+import type { Delivery } from '@domain/rows';
+import { useMemo, type RefObject } from 'react';
+
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useService } from '../../hooks/useService';
+import { useToast } from '../../hooks/useToast';
+import type { HapticKind } from '../../lib/device';
+import { useDevice } from '../../lib/DeviceContext';
+import { addExtra, markStop, undoStop } from '../../services/deliveries';
+import type { Stop } from '../../services/stops';
+import type { DoubleTapGuardHandle } from './DoubleTapGuard';
+import type { StopActions } from './stopActions';
+
+/** A line that someone has already marked keeps its mark. */
+function listPendingLines(stop: Stop): Delivery[] {
+  return stop.lines.filter((line) => line.status === 'pending');
+}
+
+export function useStopActions(
+  guardRef: RefObject<DoubleTapGuardHandle | null>,
+  openSheet: StopActions['openSheet'],
+): StopActions {
+  const device = useDevice();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const saveMark = useService(markStop);
+  const saveUndo = useService(undoStop);
+  const saveExtra = useService(addExtra);
+
+  return useMemo(() => {
+    async function reportOutcome(write: Promise<void>, haptic: HapticKind): Promise<void> {
+      try {
+        await write;
+        device.triggerHaptic(haptic);
+      } catch (error) {
+        device.triggerHaptic('error');
+        showToast(getErrorMessage(error), 'danger');
+      }
+    }
+
+    function trackStatusChange(write: Promise<void>, haptic: HapticKind): void {
+      const outcome = reportOutcome(write, haptic);
+      guardRef.current?.blockTouchesDuring(outcome);
+    }
+
+    return {
+      openSheet,
+      markDelivered: (stop) =>
+        trackStatusChange(
+          saveMark({ lines: listPendingLines(stop), status: 'delivered' }),
+          'success',
+        ),
+      markSkipped: (stop, skipReason) =>
+        trackStatusChange(
+          saveMark({ lines: listPendingLines(stop), status: 'skipped', skipReason }),
+          'warning',
+        ),
+      undoMark: (stop) => trackStatusChange(saveUndo({ lines: stop.lines }), 'selection'),
+      stepQuantity: (line, direction) => {
+        const quantity = Math.max(direction * line.product.quantityStep, -getPlannedQuantity(line));
+        void reportOutcome(saveExtra({ line, quantity }), 'selection');
+      },
+    };
+  }, [device, getErrorMessage, guardRef, openSheet, saveExtra, saveMark, saveUndo, showToast]);
+}

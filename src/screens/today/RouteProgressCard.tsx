@@ -1,0 +1,62 @@
+import { DELIVERY_LINE_STATUSES } from '@domain/enums';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  CardContainer,
+  Fill,
+  Icon,
+  IconTile,
+  ProgressBar,
+  Row,
+  StatusTag,
+  Typography,
+} from '../../components';
+import { STATUS_STYLES } from '../deliveries/statusStyles';
+import type { RouteSummary } from './routeSummaries';
+
+interface RouteProgressCardProps {
+  summary: RouteSummary;
+  onPress: () => void;
+}
+
+const SHIFT_ICONS = { morning: 'sunny-outline', evening: 'moon-outline' } as const;
+
+export function RouteProgressCard({
+  summary: { route, shift, counts },
+  onPress,
+}: RouteProgressCardProps): ReactElement {
+  const { t } = useTranslation();
+  const name = route?.name ?? t('common.noRoute');
+  const stopCountText =
+    counts.total > 0 ? t('today.stopCount', { count: counts.total }) : t('routeRun.noStops');
+
+  return (
+    <CardContainer onPress={onPress}>
+      <Row gap="md">
+        <IconTile icon={shift ? SHIFT_ICONS[shift] : 'bicycle-outline'} />
+        <Fill>
+          <Typography variant="subheading">{name}</Typography>
+          <Typography variant="caption" color="textSecondary">
+            {shift ? `${t(`common.shifts.${shift}`)} · ${stopCountText}` : stopCountText}
+          </Typography>
+        </Fill>
+        <Icon name="chevron-forward" color="textSecondary" />
+      </Row>
+      {counts.total > 0 && (
+        <>
+          <ProgressBar label={t('routeRun.progress')} value={1 - counts.pending / counts.total} />
+          <Row wrap>
+            {DELIVERY_LINE_STATUSES.map((status) => (
+              <StatusTag
+                key={status}
+                label={t(`today.statusCounts.${status}`, { stopCount: counts[status] })}
+                tone={counts[status] > 0 ? STATUS_STYLES[status].tone : 'neutral'}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+    </CardContainer>
+  );
+}

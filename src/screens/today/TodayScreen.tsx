@@ -1,0 +1,60 @@
+import { hasPermission } from '@domain/permissions';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InlineNotice, ScreenLayout } from '../../components';
+import { getSetupProgress } from '../../db/queries/today';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useMember } from '../../hooks/useSession';
+import { useSyncNow } from '../../hooks/useSync';
+import { useToday } from '../../hooks/useToday';
+import { ClockSkewNotice } from '../syncIssues/ClockSkewNotice';
+import { CollectionTiles } from './CollectionTiles';
+import { LowStockBanners } from './LowStockBanners';
+import { NotificationNotice } from './NotificationNotice';
+import { QuickActions } from './QuickActions';
+import { RouteList } from './RouteList';
+import { SetupPrompts } from './SetupPrompts';
+import { TodayHeader } from './TodayHeader';
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const member = useMember();
+  const today = useToday();
+  const syncNow = useSyncNow();
+  const setup = useLocalQuery(['setupProgress'], getSetupProgress).data;
+
+  // A selection expires at midnight, so that the next round is never marked on an old date.
+  const [selection, setSelection] = useState({ date: today, selectedOn: today });
+  const date = selection.selectedOn === today ? selection.date : today;
+  const selectDate = (newDate: string): void => setSelection({ date: newDate, selectedOn: today });
+
+  // Routes are optional: customers without one are listed under "No route".
+  const isSetUp = setup?.hasProduct && setup.hasCustomer;
+  const receivesPushes = member.role !== 'staff';
+
+  return (
+    <ScreenLayout
+      header={<TodayHeader date={date} onChangeDate={selectDate} />}
+      onRefresh={syncNow}
+    >
+      <ClockSkewNotice />
+      {date !== today && (
+        <InlineNotice
+          tone="info"
+          icon="calendar-outline"
+          message={t(date < today ? 'today.pastDate' : 'today.futureDate')}
+          action={{ label: t('today.backToToday'), onPress: () => selectDate(today) }}
+        />
+      )}
+      {(receivesPushes || hasPermission(member, 'manage_stock')) && <LowStockBanners />}
+      {setup && !isSetUp && hasPermission(member, 'view_all_routes') && (
+        <SetupPrompts progress={setup} />
+      )}
+      {isSetUp && date === today && <CollectionTiles />}
+      <RouteList date={date} />
+      {isSetUp && <QuickActions />}
+      {receivesPushes && <NotificationNotice />}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,68 @@
+import { indexById } from '@domain/collections';
+import { buildDeliveryLines } from '@domain/deliveryLines';
+import { SHIFTS, type DeliveryLineStatus, type Shift } from '@domain/enums';
+import type { Customer, Delivery } from '@domain/rows';
+
+import type { ProductSummary, StopRows } from '../db/queries/rounds';
+
+export interface StopLine extends Delivery {
+  product: ProductSummary;
+}
+
+/** One customer's lines on one date. */
+export interface Stop {
+  customer: Customer;
+  date: string;
+  status: DeliveryLineStatus;
+  lines: StopLine[];
+}
+
+export type StopCounts = Record<DeliveryLineStatus | 'total', number>;
+
+interface StopOptions {
+  date: string;
+  shift: Shift | undefined;
+  productsById: ReadonlyMap<string, ProductSummary>;
+  /** The server's rows, for a date that the phone no longer stores. */
+  serverLines: readonly Delivery[];
+}
+
+export function getStopStatus(lines: readonly Pick<Delivery, 'status'>[]): DeliveryLineStatus {
+  if (lines.some((line) => line.status === 'pending')) return 'pending';
+  return lines.some((line) => line.status === 'delivered') ? 'delivered' : 'skipped';
+}
+
+export function countStops(statuses: readonly DeliveryLineStatus[]): StopCounts {
+  const counts = { pending: 0, delivered: 0, skipped: 0, total: statuses.length };
+  for (const status of statuses) counts[status] += 1;
+  return counts;
+}
+
+export function hasBothShifts(lines: readonly Pick<Delivery, 'shift'>[]): boolean {
+  return SHIFTS.every((shift) => lines.some((line) => line.shift === shift));
+}
+
+/** Omits a line whose product has not been pulled yet. */
+export function attachProducts(
+  lines: readonly Delivery[],
+  productsById: ReadonlyMap<string, ProductSummary>,
+): StopLine[] {
+  return lines.flatMap((line) => {
+    const product = productsById.get(line.productId);
+    return product ? { ...line, product } : [];
+  });
+}
+
+/** Returns null when the customer has no line on `date` in `shift`. */
+export function buildStop(
+  { customer, schedules, storedLines }: StopRows,
+  { date, shift, productsById, serverLines }: StopOptions,
+): Stop | null {
+  // A stored row for a date that the phone does not retain is an unsynced edit, so it wins.
+  const knownLines = [...indexById([...serverLines, ...storedLines]).values()];
+  const shiftLines = buildDeliveryLines(schedules, knownLines, date).filter(
+    (line) => shift === undefined || line.shift === shift,
+  );
+  const lines = attachProducts(shiftLines, productsById);
+  return lines.length > 0 ? { customer, date, status: getStopStatus(lines), lines } : null;
+}
