@@ -24,7 +24,7 @@ const clientErrorSchema = z.object({
   limit: z.int().optional(),
 });
 
-function toHttpError(error: unknown): HttpError {
+export function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
   const clientError = clientErrorSchema.safeParse(error).data;
   if (clientError?.status === 413) {

@@ -1,0 +1,57 @@
+import { insertRows, updateRows } from '../../db/bulk.ts';
+import type { WriteContext } from '../../db/contexts.ts';
+import { deliveries } from '../../db/schema/index.ts';
+import type { Delivery } from '../../domain/rows.ts';
+import { reverseDeliveryAdjustments } from '../adjustments/reversalService.ts';
+import { postDeliveryEffects } from './effectsService.ts';
+import type { StoredDelivery } from './repository.ts';
+
+export interface LineUpdate {
+  /** Undefined for a line that has no row yet. */
+  stored: StoredDelivery | undefined;
+  line: Delivery;
+  /** The outbox item that made the change. */
+  clientId?: string;
+}
+
+/** Phones compute a line that only the schedule has written, so its row is not sent to them. */
+function isSyncedLine({ stored, line }: LineUpdate): boolean {
+  const wasSynced = stored !== undefined && stored.syncVersion !== null;
+  return (
+    wasSynced || line.subscriptionId === null || line.markSource !== null || line.extraQty !== 0
+  );
+}
+
+function toRow(context: WriteContext, update: LineUpdate): typeof deliveries.$inferInsert {
+  const { stored, line, clientId } = update;
+  return {
+    ...line,
+    businessId: context.businessId,
+    markedAt: line.markedAt === null ? null : new Date(line.markedAt),
+    clientId: clientId ?? stored?.clientId ?? null,
+    syncVersion: isSyncedLine(update) ? context.syncVersion : null,
+  };
+}
+
+/** Writes delivery rows together with their stock and container differences. */
+export async function saveLineUpdates(
+  context: WriteContext,
+  updates: readonly LineUpdate[],
+): Promise<void> {
+  if (updates.length === 0) return;
+  const editedIds = updates
+    .filter((update) => update.stored ?? isSyncedLine(update))
+    .map(({ line }) => line.id);
+  await reverseDeliveryAdjustments(context, editedIds);
+
+  const newRows = updates.filter(({ stored }) => !stored).map((update) => toRow(context, update));
+  const changedRows = updates
+    .filter(({ stored }) => stored)
+    .map((update) => toRow(context, update));
+  await insertRows(context.transaction, deliveries, newRows);
+  await updateRows(context, deliveries, changedRows);
+  await postDeliveryEffects(
+    context,
+    updates.map(({ stored, line }) => ({ ...line, previousQty: stored?.deliveredQty ?? 0 })),
+  );
+}

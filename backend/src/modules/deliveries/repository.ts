@@ -1,0 +1,118 @@
+import { and, eq, gte, lte, not, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../../db/bulk.ts';
+import { hideAmount, selectRowColumns } from '../../db/businessRows.ts';
+import type { MemberReadContext, ReadContext } from '../../db/contexts.ts';
+import { customers, deliveries, routes } from '../../db/schema/index.ts';
+import { isCustomerInScope } from '../../db/scope.ts';
+import { deliverySchema, type Customer, type Delivery } from '../../domain/rows.ts';
+import { matchesLineFilter, type LineFilter } from '../subscriptions/repository.ts';
+import type { DeliverySortKey } from './schemas.ts';
+
+/** Both bounds are inclusive. */
+export interface DateRange {
+  fromDate: string;
+  toDate: string;
+}
+
+/** A null `toDate` is an open range. */
+export interface OpenDateRange {
+  fromDate: string;
+  toDate: string | null;
+}
+
+export type StoredDelivery = Delivery & { clientId: string | null; syncVersion: number | null };
+
+/** The facts about a customer that decide how their lines may change. */
+export type StopPolicy = Pick<Customer, 'id' | 'routeId' | 'active' | 'lockedThroughDates'> & {
+  assumeDeliveredFrom: string | null;
+};
+
+/** A pending row with `expectedQty` 0 is cancelled, and counts nowhere. */
+export const isPendingLine = sql`(${deliveries.status} = 'pending' and ${deliveries.expectedQty} > 0)`;
+const isCancelled = sql`(${deliveries.status} = 'pending' and ${deliveries.expectedQty} = 0)`;
+
+const DELIVERY_COLUMNS = selectRowColumns(deliveries, deliverySchema);
+
+function selectStoredDeliveries(
+  { transaction, businessId }: ReadContext,
+  condition: SQL | undefined,
+): Promise<StoredDelivery[]> {
+  const { clientId, syncVersion } = deliveries;
+  return transaction
+    .select({ ...DELIVERY_COLUMNS, clientId, syncVersion })
+    .from(deliveries)
+    .where(and(eq(deliveries.businessId, businessId), condition));
+}
+
+function isSelected(filter: LineFilter, { fromDate, toDate }: OpenDateRange): SQL | undefined {
+  return and(
+    gte(deliveries.date, fromDate),
+    toDate ? lte(deliveries.date, toDate) : undefined,
+    matchesLineFilter(deliveries, filter),
+  );
+}
+
+export function findDeliveries(
+  context: ReadContext,
+  ids: readonly string[],
+): Promise<StoredDelivery[]> {
+  return selectStoredDeliveries(context, isAnyOf(deliveries.id, ids));
+}
+
+export function listStoredLines(
+  context: ReadContext,
+  filter: LineFilter,
+  range: DateRange,
+): Promise<StoredDelivery[]> {
+  return selectStoredDeliveries(context, isSelected(filter, range));
+}
+
+export function listPendingLines(
+  context: ReadContext,
+  filter: LineFilter,
+  range: OpenDateRange,
+): Promise<StoredDelivery[]> {
+  return selectStoredDeliveries(context, and(isSelected(filter, range), isPendingLine));
+}
+
+export function listStopPolicies(
+  { transaction, businessId }: ReadContext,
+  { customerIds, routeIds }: LineFilter,
+): Promise<StopPolicy[]> {
+  const { id, routeId, active, lockedThroughDates } = customers;
+  const { assumeDeliveredFrom } = routes;
+  return transaction
+    .select({ id, routeId, active, lockedThroughDates, assumeDeliveredFrom })
+    .from(customers)
+    .leftJoin(routes, and(eq(routes.businessId, businessId), eq(routes.id, routeId)))
+    .where(
+      and(
+        eq(customers.businessId, businessId),
+        customerIds && isAnyOf(id, customerIds),
+        routeIds && isAnyOf(routeId, routeIds),
+      ),
+    );
+}
+
+export function selectVisibleDeliveries(
+  { transaction, businessId, member }: MemberReadContext,
+  filter: LineFilter,
+  range: DateRange,
+  { after, limit }: { after: DeliverySortKey | undefined; limit: number },
+): Promise<Delivery[]> {
+  const { id, date } = deliveries;
+  return transaction
+    .select({ ...DELIVERY_COLUMNS, unitPricePaise: hideAmount(member, deliveries.unitPricePaise) })
+    .from(deliveries)
+    .where(
+      and(
+        eq(deliveries.businessId, businessId),
+        isCustomerInScope(member, deliveries.customerId),
+        isSelected(filter, range),
+        not(isCancelled),
+        after && sql`(${date}, ${id}) > (${after.date}, ${after.id})`,
+      ),
+    )
+    .orderBy(date, id)
+    .limit(limit);
+}

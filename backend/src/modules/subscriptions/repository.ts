@@ -1,0 +1,110 @@
+import { and, eq, gte, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { isAnyOf } from '../../db/bulk.ts';
+import { selectRowColumns } from '../../db/businessRows.ts';
+import type { ReadContext } from '../../db/contexts.ts';
+import {
+  customers,
+  holidays,
+  pauses,
+  subscriptions,
+  subscriptionVersions,
+} from '../../db/schema/index.ts';
+import {
+  holidaySchema,
+  pauseSchema,
+  subscriptionSchema,
+  subscriptionVersionSchema,
+} from '../../domain/rows.ts';
+import { buildSchedules, type Schedule, type ScheduleRows } from '../../domain/schedule.ts';
+
+/** Selects subscriptions and their delivery lines. The empty filter selects the whole business. */
+export interface LineFilter {
+  subscriptionIds?: readonly string[];
+  customerIds?: readonly string[];
+  routeIds?: readonly string[];
+  productId?: string;
+}
+
+export function matchesLineFilter(
+  columns: Record<'subscriptionId' | 'customerId' | 'productId', PgColumn>,
+  { subscriptionIds, customerIds, routeIds, productId }: LineFilter,
+): SQL | undefined {
+  return and(
+    subscriptionIds && isAnyOf(columns.subscriptionId, subscriptionIds),
+    customerIds && isAnyOf(columns.customerId, customerIds),
+    routeIds &&
+      sql`${columns.customerId} in (
+        select stop.id from ${customers} as stop where ${isAnyOf(sql`stop.route_id`, routeIds)})`,
+    productId ? eq(columns.productId, productId) : undefined,
+  );
+}
+
+function isOpenOrOnOrAfter(endDateColumn: PgColumn, date: string): SQL | undefined {
+  return or(isNull(endDateColumn), gte(endDateColumn, date));
+}
+
+function isRunning(businessId: string, filter: LineFilter, fromDate: string): SQL | undefined {
+  const { id: subscriptionId, customerId, productId } = subscriptions;
+  return and(
+    eq(subscriptions.businessId, businessId),
+    matchesLineFilter({ subscriptionId, customerId, productId }, filter),
+    isOpenOrOnOrAfter(subscriptions.endDate, fromDate),
+  );
+}
+
+/** Lists the subscriptions that have not ended before `fromDate`. */
+export function listRunningSubscriptions(
+  { transaction, businessId }: ReadContext,
+  filter: LineFilter,
+  fromDate: string,
+): Promise<ScheduleRows['subscriptions']> {
+  return transaction
+    .select({ ...selectRowColumns(subscriptions, subscriptionSchema), routeId: customers.routeId })
+    .from(subscriptions)
+    .innerJoin(
+      customers,
+      and(eq(customers.businessId, businessId), eq(customers.id, subscriptions.customerId)),
+    )
+    .where(isRunning(businessId, filter, fromDate));
+}
+
+/** The schedules are complete for `fromDate` and later. Nothing else is due on those dates. */
+export async function loadSchedules(
+  context: ReadContext,
+  filter: LineFilter,
+  fromDate: string,
+): Promise<Schedule[]> {
+  if (filter.subscriptionIds?.length === 0) return [];
+  const { transaction, businessId } = context;
+  const subscriptionIds = transaction
+    .select({ id: subscriptions.id })
+    .from(subscriptions)
+    .where(isRunning(businessId, filter, fromDate));
+  return buildSchedules({
+    subscriptions: await listRunningSubscriptions(context, filter, fromDate),
+    versions: await transaction
+      .select(selectRowColumns(subscriptionVersions, subscriptionVersionSchema))
+      .from(subscriptionVersions)
+      .where(
+        and(
+          eq(subscriptionVersions.businessId, businessId),
+          inArray(subscriptionVersions.subscriptionId, subscriptionIds),
+        ),
+      ),
+    pauses: await transaction
+      .select(selectRowColumns(pauses, pauseSchema))
+      .from(pauses)
+      .where(
+        and(
+          eq(pauses.businessId, businessId),
+          inArray(pauses.subscriptionId, subscriptionIds),
+          isOpenOrOnOrAfter(pauses.toDate, fromDate),
+        ),
+      ),
+    holidays: await transaction
+      .select(selectRowColumns(holidays, holidaySchema))
+      .from(holidays)
+      .where(and(eq(holidays.businessId, businessId), gte(holidays.toDate, fromDate))),
+  });
+}

@@ -1,0 +1,96 @@
+import { eq, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgColumn, SelectedFieldsFlat } from 'drizzle-orm/pg-core';
+import type { MemberRecord } from '../../db/contexts.ts';
+import { hideAmount, selectRowColumns, type VersionedTable } from '../../db/businessRows.ts';
+import * as tables from '../../db/schema/index.ts';
+import { isCustomerInScope, isRouteInScope } from '../../db/scope.ts';
+import { hasPermission } from '../../domain/permissions.ts';
+import { SYNCED_ROW_SCHEMAS, type SyncedTable } from '../../domain/syncProtocol.ts';
+
+/** The business row is not paged: its version changes with every write, so every page carries it. */
+type PagedTable = Exclude<SyncedTable, 'businesses'>;
+export type SourceName = PagedTable | 'tombstones';
+
+/** The rows and columns of one table that a member may read. */
+export interface SyncSource {
+  name: SourceName;
+  table: VersionedTable & { date?: PgColumn; customerId?: PgColumn };
+  columns: SelectedFieldsFlat;
+  isVisible: SQL | undefined;
+}
+
+const ALL_ROWS = undefined;
+const NO_ROWS = sql`false`;
+
+function isSubscriptionInScope(member: MemberRecord, idColumn: SQLWrapper): SQL | undefined {
+  if (hasPermission(member, 'view_all_routes')) return ALL_ROWS;
+  return sql`${idColumn} in (
+    select parent.id from ${tables.subscriptions} as parent
+    where ${isCustomerInScope(member, sql`parent.customer_id`)})`;
+}
+
+function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL | undefined> {
+  const { holidays, payments, priceVersions } = tables;
+  const canViewBilling = hasPermission(member, 'view_billing');
+  const canViewTeam = member.role !== 'staff' || hasPermission(member, 'manage_routes');
+  return {
+    members: canViewTeam ? ALL_ROWS : eq(tables.members.id, member.id),
+    routes: isRouteInScope(member, tables.routes.id),
+    products: ALL_ROWS,
+    customers: isRouteInScope(member, tables.customers.routeId),
+    priceVersions: canViewBilling
+      ? or(isNull(priceVersions.customerId), isCustomerInScope(member, priceVersions.customerId))
+      : NO_ROWS,
+    subscriptions: isCustomerInScope(member, tables.subscriptions.customerId),
+    subscriptionVersions: isSubscriptionInScope(member, tables.subscriptionVersions.subscriptionId),
+    pauses: isSubscriptionInScope(member, tables.pauses.subscriptionId),
+    holidays: or(isNull(holidays.routeId), isRouteInScope(member, holidays.routeId)),
+    deliveries: isCustomerInScope(member, tables.deliveries.customerId),
+    payments: or(
+      eq(payments.recordedBy, member.id),
+      canViewBilling ? isCustomerInScope(member, payments.customerId) : NO_ROWS,
+    ),
+    returnableTxns: isCustomerInScope(member, tables.returnableTxns.customerId),
+    stockMovements: hasPermission(member, 'manage_stock') ? ALL_ROWS : NO_ROWS,
+    alerts: ALL_ROWS,
+  };
+}
+
+function getAmountColumns(member: MemberRecord): Partial<Record<PagedTable, SelectedFieldsFlat>> {
+  const { customers, deliveries } = tables;
+  return {
+    customers: {
+      balancePaise: hideAmount(member, customers.balancePaise),
+      depositPaise: hideAmount(member, customers.depositPaise),
+      monthlyChargePaise: hideAmount(member, customers.monthlyChargePaise),
+    },
+    deliveries: { unitPricePaise: hideAmount(member, deliveries.unitPricePaise) },
+  };
+}
+
+/**
+ * Cursors hold an index into this list. Tombstones come first, so a row that one transaction
+ * deleted and created again is never followed by its own tombstone.
+ */
+export function listSyncSources(member: MemberRecord): SyncSource[] {
+  const conditions = getVisibilityConditions(member);
+  const amountColumns = getAmountColumns(member);
+  const { tombstones } = tables;
+  return [
+    {
+      name: 'tombstones',
+      table: tombstones,
+      columns: { table: tombstones.tableName, id: tombstones.id },
+      isVisible: ALL_ROWS,
+    },
+    ...(Object.keys(conditions) as PagedTable[]).map((name) => ({
+      name,
+      table: tables[name],
+      columns: {
+        ...selectRowColumns(tables[name], SYNCED_ROW_SCHEMAS[name]),
+        ...amountColumns[name],
+      },
+      isVisible: conditions[name],
+    })),
+  ];
+}
