@@ -14,7 +14,7 @@ export interface TokenStore {
 interface AuthenticationOptions {
   tokenStore: TokenStore;
   /** Called when the server refuses the refresh token, and never for a network failure. */
-  onSessionExpired(): void;
+  onSessionExpired(): Promise<void>;
 }
 
 /** Adds the access token to each request, and repeats a request once after refreshing it. */
@@ -32,7 +32,7 @@ export function addAuthentication(
       const newTokens = await send<Tokens>({ method: 'post', url: '/auth/refresh', data });
       if (isSameSession()) await tokenStore.saveTokens(newTokens);
     } catch (error) {
-      if (getErrorCode(error) === 'UNAUTHENTICATED' && isSameSession()) onSessionExpired();
+      if (getErrorCode(error) === 'UNAUTHENTICATED' && isSameSession()) await onSessionExpired();
       throw error;
     }
   }

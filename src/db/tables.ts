@@ -1,7 +1,7 @@
 import { SYNCED_ROW_SCHEMAS, SYNCED_TABLES, type SyncedTable } from '@domain/syncProtocol';
 import { z } from 'zod';
 
-export type TableName = SyncedTable | 'outbox';
+export type TableName = SyncedTable | 'outbox' | 'syncState';
 
 interface TableColumns {
   names: string[];

@@ -1,3 +1,4 @@
+import { getDepositChangePaise } from '@domain/deposits';
 import { depositEntryPayloadSchema, type PayloadInput } from '@domain/payloads';
 
 import { AppError } from '../api/appError';
@@ -14,7 +15,7 @@ export async function recordDepositEntry(
   const { customerId, kind, amountPaise } = payload;
   const depositPaise =
     (await getRow(context.transaction, 'customers', customerId)).depositPaise ?? 0;
-  const depositChangePaise = kind === 'received' ? amountPaise : -amountPaise;
+  const depositChangePaise = getDepositChangePaise(payload);
   if (depositPaise + depositChangePaise < 0) {
     throw new AppError(
       'AMOUNT_EXCEEDS_DEPOSIT',

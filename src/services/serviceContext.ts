@@ -1,10 +1,12 @@
 import { getBusinessDate } from '@domain/dates';
 import type { OutboxEntity, Payload } from '@domain/payloads';
 
+import { getErrorCode } from '../api/appError';
 import type { Database, Transaction } from '../db/database';
 import type { Effect } from '../db/effects';
 import { insertOutboxItems } from '../db/outbox';
 import type { Device } from '../lib/device';
+import { reportFailure } from './reportFailure';
 
 export interface ServiceContext {
   transaction: Transaction;
@@ -21,7 +23,7 @@ export type Service<Input, Result> = (context: ServiceContext, input: Input) => 
 interface ServiceDependencies {
   database: Database;
   memberId: string;
-  device: Pick<Device, 'getNow' | 'createUuid'>;
+  device: Pick<Device, 'getNow' | 'createUuid' | 'reportError'>;
 }
 
 export interface Change<Entity extends OutboxEntity> {
@@ -29,7 +31,7 @@ export interface Change<Entity extends OutboxEntity> {
   effects: Effect[];
 }
 
-export function runService<Input, Result>(
+export async function runService<Input, Result>(
   { database, memberId, device }: ServiceDependencies,
   service: Service<Input, Result>,
   input: Input,
@@ -41,7 +43,13 @@ export function runService<Input, Result>(
     today: getBusinessDate(now),
     createUuid: () => device.createUuid(),
   };
-  return database.write((transaction) => service({ ...context, transaction }, input));
+  try {
+    return await database.write((transaction) => service({ ...context, transaction }, input));
+  } catch (error) {
+    const isBusinessRule = !['STORAGE_FAILED', 'UNEXPECTED'].includes(getErrorCode(error));
+    if (!isBusinessRule) reportFailure(device, error, { operation: 'write' });
+    throw error;
+  }
 }
 
 /** Queues one outbox item for each change, and applies its effects to the local rows. */

@@ -1,0 +1,83 @@
+import type { Product } from '@domain/rows';
+
+import type { Reader } from '../database';
+import { listOutboxItems, type OutboxItem } from '../outbox';
+import { findRow } from '../rows';
+import { listProducts } from './masterData';
+
+export interface SyncIssue {
+  item: OutboxItem;
+  /** The customer, product or route that the item is about, if the phone still has it. */
+  subjectName: string | null;
+}
+
+export interface SyncIssueList {
+  issues: SyncIssue[];
+  products: Product[];
+}
+
+async function findName(
+  reader: Reader,
+  table: 'customers' | 'products' | 'routes',
+  id: string | null | undefined,
+): Promise<string | null> {
+  const row = id ? await findRow(reader, table, id) : null;
+  return row?.name ?? null;
+}
+
+async function findSubscriberName(
+  reader: Reader,
+  subscriptionId: string | undefined,
+): Promise<string | null> {
+  const subscription = subscriptionId
+    ? await findRow(reader, 'subscriptions', subscriptionId)
+    : null;
+  return findName(reader, 'customers', subscription?.customerId);
+}
+
+async function findSubjectName(
+  reader: Reader,
+  { entity, payload }: OutboxItem,
+): Promise<string | null> {
+  switch (entity) {
+    case 'delivery':
+    case 'payment':
+    case 'returnableTxn':
+    case 'depositEntry':
+      return findName(reader, 'customers', payload.customerId);
+    case 'customer':
+      return payload.name ?? findName(reader, 'customers', payload.id);
+    case 'subscription':
+      return (
+        (await findName(reader, 'customers', payload.customerId)) ??
+        findSubscriberName(reader, payload.id)
+      );
+    case 'subscriptionVersion':
+      return findSubscriberName(reader, payload.subscriptionId);
+    case 'pause':
+      return findSubscriberName(
+        reader,
+        ((await findRow(reader, 'pauses', payload.id)) ?? payload).subscriptionId,
+      );
+    case 'product':
+      return payload.name ?? findName(reader, 'products', payload.id);
+    case 'priceVersion':
+    case 'stockMovement':
+      return findName(reader, 'products', payload.productId);
+    case 'alert':
+      return findName(reader, 'products', (await findRow(reader, 'alerts', payload.id))?.productId);
+    case 'route':
+      return payload.name ?? findName(reader, 'routes', payload.id);
+    case 'stopOrder':
+    case 'holiday':
+      return findName(reader, 'routes', payload.routeId);
+  }
+}
+
+export async function listSyncIssues(reader: Reader): Promise<SyncIssueList> {
+  const issues: SyncIssue[] = [];
+  for (const item of await listOutboxItems(reader, 'rejected')) {
+    issues.push({ item, subjectName: await findSubjectName(reader, item) });
+  }
+  return { issues, products: await listProducts(reader) };
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ErrorNotice } from '../../components';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSessionAction } from '../../hooks/useSessionAction';
+import { signOut } from '../../services/session/signOut';
+
+export function ChangeNumberButton(): ReactElement {
+  const { t } = useTranslation();
+  const endSession = useSessionAction(signOut);
+  const { run, error } = useAsyncAction();
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        label={t('auth.changeNumber')}
+        variant="ghost"
+        size="compact"
+        onPress={() => void run(endSession)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Invitation } from '../../api/onboarding';
+import {
+  Button,
+  Column,
+  Divider,
+  ErrorNotice,
+  Fill,
+  IconTile,
+  Row,
+  Typography,
+} from '../../components';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSessionAction } from '../../hooks/useSessionAction';
+import { joinBusiness, loadAccount } from '../../services/session/signIn';
+import { AuthLayout } from './AuthLayout';
+import { ChangeNumberButton } from './ChangeNumberButton';
+import type { AuthScreenProps } from './params';
+
+function InvitationOffer({ invitation }: { invitation: Invitation }): ReactElement {
+  const { id, role, businessName } = invitation;
+  const { t } = useTranslation();
+  const acceptInvitation = useSessionAction(joinBusiness);
+  const { run, isRunning, error } = useAsyncAction();
+  return (
+    <Column>
+      <Row gap="md">
+        <IconTile icon="storefront-outline" />
+        <Fill>
+          <Typography variant="subheading">
+            {t(role === 'staff' ? 'auth.joinAsStaff' : 'auth.joinAsManager', { businessName })}
+          </Typography>
+        </Fill>
+      </Row>
+      <ErrorNotice error={error} />
+      <Button
+        label={t('auth.join')}
+        isLoading={isRunning}
+        onPress={() => void run(() => acceptInvitation(id))}
+      />
+    </Column>
+  );
+}
+
+function CheckAgainButton(): ReactElement {
+  const { t } = useTranslation();
+  const reloadAccount = useSessionAction(loadAccount);
+  const { run, isRunning, error } = useAsyncAction();
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        label={t('auth.checkAgain')}
+        icon="refresh"
+        isLoading={isRunning}
+        onPress={() => void run(reloadAccount)}
+      />
+    </>
+  );
+}
+
+export function InvitationScreen({ navigation }: AuthScreenProps<'Invitation'>): ReactElement {
+  const { t } = useTranslation();
+  const invitations = useAppSelector(({ session }) => session.invitations);
+  const isInvited = invitations.length > 0;
+  return (
+    <AuthLayout
+      title={t(isInvited ? 'auth.invitationTitle' : 'auth.noInvitationTitle')}
+      subtitle={t(isInvited ? 'auth.invitationSubtitle' : 'auth.noInvitationSubtitle')}
+    >
+      {invitations.map((invitation) => (
+        <InvitationOffer key={invitation.id} invitation={invitation} />
+      ))}
+      {!isInvited && <CheckAgainButton />}
+      <Divider />
+      <Column gap="sm">
+        <Button
+          label={t('auth.startOwnBusiness')}
+          variant="outline"
+          size="compact"
+          onPress={() => navigation.navigate('BusinessSetup', undefined, { pop: true })}
+        />
+        <ChangeNumberButton />
+      </Column>
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,47 @@
+import { phoneField } from '@domain/fields';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button, ErrorNotice, FormPhoneField, LanguageSwitch } from '../../components';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useSessionAction } from '../../hooks/useSessionAction';
+import { useZodForm } from '../../hooks/useZodForm';
+import { sendSignInCode } from '../../services/session/signIn';
+import { AuthLayout } from './AuthLayout';
+import type { AuthScreenProps } from './params';
+
+const phoneSchema = z.object({ phone: phoneField });
+
+export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const { language, setLanguage } = useLanguage();
+  const form = useZodForm(phoneSchema, { phone: '' });
+  const sendCode = useSessionAction(sendSignInCode);
+  const { run, isRunning, error } = useAsyncAction();
+
+  function submitPhone(): void {
+    void run(
+      form.handleSubmit(async ({ phone }) => {
+        await sendCode(phone);
+        navigation.navigate('SignInCode', { phone });
+      }),
+    );
+  }
+
+  return (
+    <AuthLayout hasLargeHero title={t('auth.signIn')} subtitle={t('auth.signInSubtitle')}>
+      <LanguageSwitch value={language} onChange={(value) => void setLanguage(value)} />
+      <FormPhoneField
+        control={form.control}
+        name="phone"
+        label={t('auth.phone')}
+        autoComplete="tel"
+        onSubmitEditing={submitPhone}
+      />
+      <ErrorNotice error={error} />
+      <Button label={t('auth.sendCode')} isLoading={isRunning} onPress={submitPhone} />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,88 @@
+import { SYNCED_TABLES } from '@domain/syncProtocol';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Column,
+  ConfirmationSheet,
+  EmptyListMessage,
+  IconButton,
+  QueryContent,
+  ScreenLayout,
+  SectionTitle,
+  VirtualList,
+} from '../../components';
+import { listSyncIssues } from '../../db/queries/syncIssues';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useService } from '../../hooks/useService';
+import { useSyncNow } from '../../hooks/useSync';
+import { discardRejectedItems } from '../../services/sync/rejectedItems';
+import { SyncIssueCard } from './SyncIssueCard';
+import { SyncStatusCard } from './SyncStatusCard';
+
+export function SyncIssuesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useLocalQuery(['syncIssues'], listSyncIssues, {
+    tables: ['outbox', ...SYNCED_TABLES],
+  });
+  const discardItems = useService(discardRejectedItems);
+  const syncNow = useSyncNow();
+  const [idsToDiscard, setIdsToDiscard] = useState<string[]>([]);
+  const allIds = query.data?.issues.map(({ item }) => item.clientId) ?? [];
+
+  return (
+    <ScreenLayout
+      title={t('sync.title')}
+      isScrollable={false}
+      actions={
+        allIds.length > 1 && (
+          <IconButton
+            icon="trash-outline"
+            label={t('sync.discardAll')}
+            onPress={() => setIdsToDiscard(allIds)}
+          />
+        )
+      }
+    >
+      <QueryContent query={query}>
+        {({ issues, products }) => (
+          <VirtualList
+            data={issues}
+            keyExtractor={({ item }) => item.clientId}
+            renderItem={({ item: issue }) => (
+              <SyncIssueCard
+                issue={issue}
+                products={products}
+                onDiscard={() => setIdsToDiscard([issue.item.clientId])}
+              />
+            )}
+            header={
+              <Column>
+                <SyncStatusCard />
+                {issues.length > 0 && <SectionTitle title={t('sync.notAccepted')} />}
+              </Column>
+            }
+            empty={
+              <EmptyListMessage
+                icon="checkmark-done-outline"
+                title={t('sync.emptyTitle')}
+                message={t('sync.emptyMessage')}
+              />
+            }
+            onRefresh={syncNow}
+          />
+        )}
+      </QueryContent>
+      {idsToDiscard.length > 0 && (
+        <ConfirmationSheet
+          title={t('sync.discardTitle', { count: idsToDiscard.length })}
+          message={t('sync.discardMessage')}
+          confirmLabel={t('sync.discard')}
+          isDestructive
+          onConfirm={() => discardItems(idsToDiscard)}
+          onClose={() => setIdsToDiscard([])}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

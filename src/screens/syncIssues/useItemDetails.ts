@@ -1,0 +1,56 @@
+import { getBusinessDate } from '@domain/dates';
+import { getPlannedQuantity } from '@domain/marks';
+import { formatRupees } from '@domain/money';
+import type { DeliveryLinePayload } from '@domain/payloads';
+import { formatNumber } from '@domain/quantities';
+import type { Product } from '@domain/rows';
+import { useTranslation } from 'react-i18next';
+
+import type { OutboxItem } from '../../db/outbox';
+import { useFormatters } from '../../hooks/useFormatters';
+
+/** Describes what the user entered, such as "10 Nov · ₹500 · Cash", so that they can enter it again. */
+export function useItemDetails(item: OutboxItem, products: readonly Product[]): string {
+  const { t } = useTranslation();
+  const { formatDay, formatQuantity } = useFormatters();
+
+  function describeQuantity(productId: string, quantity: number): string {
+    const product = products.find(({ id }) => id === productId);
+    return product
+      ? `${product.name} ${formatQuantity(quantity, product)}`
+      : formatNumber(quantity);
+  }
+
+  function describeLine(line: DeliveryLinePayload): string[] {
+    const quantityText = describeQuantity(line.productId, getPlannedQuantity(line));
+    return line.status
+      ? [quantityText, t(`common.deliveryStatuses.${line.status}`)]
+      : [quantityText];
+  }
+
+  function listFacts({ entity, payload }: OutboxItem): string[] {
+    switch (entity) {
+      case 'delivery':
+        return payload.lines.flatMap(describeLine);
+      case 'payment':
+        return [formatRupees(payload.amountPaise), t(`common.paymentModes.${payload.mode}`)];
+      case 'depositEntry':
+        return [formatRupees(payload.amountPaise)];
+      case 'priceVersion':
+        return payload.pricePaise === null ? [] : [formatRupees(payload.pricePaise)];
+      case 'returnableTxn':
+        return [
+          t(`common.containerCounts.${payload.type}`, {
+            count: payload.returned + payload.lost || payload.issued,
+          }),
+        ];
+      case 'stockMovement':
+        return [describeQuantity(payload.productId, payload.qty)];
+      default:
+        return [];
+    }
+  }
+
+  const date = 'date' in item.payload ? item.payload.date : getBusinessDate(item.createdAt);
+  return [formatDay(date), ...listFacts(item)].join(' · ');
+}

@@ -1,0 +1,40 @@
+import type { HttpClient } from '../../api/client';
+import type { Transport } from '../../api/transport';
+import type { Database } from '../../db/database';
+import type { Device } from '../../lib/device';
+import type { AppStore } from '../../store/store';
+import type { SyncEngine } from '../sync/syncEngine';
+import type { SessionStorage } from './sessionStorage';
+
+export type RuntimeDevice = Pick<
+  Device,
+  | 'apiUrl'
+  | 'getNow'
+  | 'createUuid'
+  | 'secureStore'
+  | 'openDatabase'
+  | 'deleteDatabase'
+  | 'getLanguageCodes'
+  | 'reportError'
+>;
+
+/** The open database of one membership, with the client and the engine that sync it. */
+export interface Workspace {
+  memberId: string;
+  device: RuntimeDevice;
+  database: Database;
+  api: HttpClient;
+  syncEngine: SyncEngine;
+  close(): Promise<void>;
+}
+
+/** The app without its user interface. It is created once for each launch. */
+export interface Runtime {
+  device: RuntimeDevice;
+  store: AppStore;
+  sessionStorage: SessionStorage;
+  send: Transport;
+  /** For calls that need no membership. */
+  api: HttpClient;
+  workspace: Workspace | null;
+}

@@ -1,0 +1,49 @@
+import type { Tokens, TokenStore } from '../../api/authentication';
+import type { SecureStore } from '../../lib/device';
+
+const TOKENS_KEY = 'tokens';
+const USER_ID_KEY = 'userId';
+
+export interface SessionStorage extends TokenStore {
+  loadTokens(): Promise<Tokens | null>;
+  saveUserId(userId: string | null): Promise<void>;
+  /** The membership whose database the current user has on this phone. It outlives a session. */
+  loadMemberId(): Promise<string | null>;
+  saveMemberId(memberId: string | null): Promise<void>;
+}
+
+export function createSessionStorage(secureStore: SecureStore): SessionStorage {
+  let currentTokens: Tokens | null = null;
+
+  function saveItem(key: string, value: string | null): Promise<void> {
+    return value === null ? secureStore.deleteItem(key) : secureStore.setItem(key, value);
+  }
+
+  async function loadMemberIdKey(): Promise<string | null> {
+    const userId = await secureStore.getItem(USER_ID_KEY);
+    return userId && `memberId.${userId}`;
+  }
+
+  return {
+    getTokens: () => currentTokens,
+    async loadTokens() {
+      const json = await secureStore.getItem(TOKENS_KEY);
+      currentTokens = json === null ? null : (JSON.parse(json) as Tokens);
+      return currentTokens;
+    },
+    async saveTokens(tokens) {
+      // Using new tokens invalidates the old ones, so they are stored before anything can use them.
+      await saveItem(TOKENS_KEY, tokens && JSON.stringify(tokens));
+      currentTokens = tokens;
+    },
+    saveUserId: (userId) => saveItem(USER_ID_KEY, userId),
+    async loadMemberId() {
+      const key = await loadMemberIdKey();
+      return key && secureStore.getItem(key);
+    },
+    async saveMemberId(memberId) {
+      const key = await loadMemberIdKey();
+      if (key) await saveItem(key, memberId);
+    },
+  };
+}

@@ -1,0 +1,120 @@
+import { getErrorCode } from '../../api/appError';
+import { requestSignInCode, verifySignInCode } from '../../api/auth';
+import {
+  acceptInvitation,
+  createBusiness,
+  getAccount,
+  type Account,
+  type NewBusiness,
+} from '../../api/onboarding';
+import { sessionActions } from '../../store/sessionSlice';
+import { reportFailure } from '../reportFailure';
+import { pushFinalItems } from '../sync/push';
+import { restoreLanguage } from './language';
+import { createMemberClient, deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
+import type { Runtime } from './runtime';
+import { closeWorkspace, openWorkspace } from './workspace';
+
+/** For a membership that ended while its user was signed out on this phone. */
+async function retireMembership(runtime: Runtime, memberId: string): Promise<void> {
+  const database = await openMemberDatabase(runtime, memberId);
+  try {
+    await pushFinalItems({
+      database,
+      api: createMemberClient(runtime, memberId),
+      device: runtime.device,
+    });
+  } finally {
+    await database.close();
+  }
+  await deleteMemberDatabase(runtime);
+}
+
+async function applyAccount(
+  runtime: Runtime,
+  { user, member, invitations }: Account,
+): Promise<void> {
+  const { sessionStorage, store } = runtime;
+  const hasSignedOutMeanwhile = sessionStorage.getTokens() === null;
+  if (hasSignedOutMeanwhile) return;
+
+  await sessionStorage.saveUserId(user.id);
+  const storedMemberId = await sessionStorage.loadMemberId();
+  if (storedMemberId !== null && storedMemberId !== member?.id)
+    await retireMembership(runtime, storedMemberId);
+  if (member) {
+    await sessionStorage.saveMemberId(member.id);
+    await openWorkspace(runtime, member.id);
+  } else {
+    store.dispatch(sessionActions.requireBusiness(invitations));
+  }
+}
+
+/** Returns false if the current user has no database on this phone. Needs no network. */
+async function openStoredWorkspace(runtime: Runtime): Promise<boolean> {
+  const memberId = await runtime.sessionStorage.loadMemberId();
+  if (memberId !== null) await openWorkspace(runtime, memberId);
+  return memberId !== null;
+}
+
+export async function loadAccount(runtime: Runtime): Promise<void> {
+  await applyAccount(runtime, await getAccount(runtime.api));
+}
+
+/** Runs at launch, without the network. After a storage failure, `connectSession` can try again. */
+export async function restoreSession(runtime: Runtime): Promise<void> {
+  const { device, sessionStorage, store } = runtime;
+  try {
+    await restoreLanguage(runtime);
+    if ((await sessionStorage.loadTokens()) === null) {
+      store.dispatch(sessionActions.endSession(null));
+      return;
+    }
+    if (await openStoredWorkspace(runtime)) return;
+  } catch (error) {
+    reportFailure(device, error, { operation: 'restore' });
+  }
+  store.dispatch(sessionActions.startConnecting(null));
+}
+
+/** Leaves the `connecting` status, or rejects and can be called again. */
+export async function connectSession(runtime: Runtime): Promise<void> {
+  await closeWorkspace(runtime);
+  if ((await runtime.sessionStorage.loadTokens()) === null) {
+    runtime.store.dispatch(sessionActions.endSession(null));
+  } else if (!(await openStoredWorkspace(runtime))) {
+    await loadAccount(runtime);
+  }
+}
+
+export function sendSignInCode({ api }: Runtime, phone: string): Promise<void> {
+  return requestSignInCode(api, phone);
+}
+
+export async function signIn(
+  runtime: Runtime,
+  input: { phone: string; code: string },
+): Promise<void> {
+  const tokens = await verifySignInCode(runtime.api, input);
+  // Otherwise these tokens would open the database of the phone's previous user.
+  await runtime.sessionStorage.saveUserId(null);
+  await runtime.sessionStorage.saveTokens(tokens);
+  runtime.store.dispatch(sessionActions.startConnecting(null));
+}
+
+async function enterBusiness(runtime: Runtime, request: Promise<Account>): Promise<void> {
+  const account = await request.catch((error: unknown) => {
+    // An earlier attempt succeeded, but its response was lost.
+    if (getErrorCode(error) === 'ALREADY_MEMBER') return getAccount(runtime.api);
+    throw error;
+  });
+  await applyAccount(runtime, account);
+}
+
+export function startBusiness(runtime: Runtime, business: NewBusiness): Promise<void> {
+  return enterBusiness(runtime, createBusiness(runtime.api, business));
+}
+
+export function joinBusiness(runtime: Runtime, invitationId: string): Promise<void> {
+  return enterBusiness(runtime, acceptInvitation(runtime.api, invitationId));
+}

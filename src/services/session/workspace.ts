@@ -1,0 +1,101 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import type { Reader } from '../../db/database';
+import { countOutboxItems } from '../../db/outbox';
+import { findRow } from '../../db/rows';
+import { readSyncState } from '../../db/syncState';
+import { sessionActions, type Membership } from '../../store/sessionSlice';
+import { syncActions } from '../../store/syncSlice';
+import { reportFailure } from '../reportFailure';
+import { createSyncEngine } from '../sync/syncEngine';
+import { createMemberClient, deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
+import type { Runtime, RuntimeDevice, Workspace } from './runtime';
+
+/** Returns null until the first pull is complete: a partial copy would show a wrong round. */
+async function readMembership(reader: Reader, memberId: string): Promise<Membership | null> {
+  const { lastSyncedAt } = await readSyncState(reader);
+  const member = lastSyncedAt === null ? null : await findRow(reader, 'members', memberId);
+  const business = member && (await findRow(reader, 'businesses', member.businessId));
+  return member && business && { member, business };
+}
+
+export function getWorkspace({ workspace }: Runtime): Workspace {
+  if (!workspace) throw new Error('No member is signed in');
+  return workspace;
+}
+
+export async function closeWorkspace(runtime: Runtime): Promise<void> {
+  const { workspace, store } = runtime;
+  runtime.workspace = null;
+  await workspace?.close();
+  store.dispatch(syncActions.resetStatus());
+}
+
+async function endMembership(runtime: Runtime): Promise<void> {
+  const { store } = runtime;
+  const hasDeletedBusiness = store.getState().session.membership?.member.role === 'owner';
+  store.dispatch(sessionActions.suspend());
+  try {
+    await closeWorkspace(runtime);
+    await deleteMemberDatabase(runtime);
+  } finally {
+    store.dispatch(sessionActions.startConnecting(hasDeletedBusiness ? null : 'membershipEnded'));
+  }
+}
+
+/** Opens the member's database, and keeps the store's session and sync status in step with it. */
+export async function openWorkspace(runtime: Runtime, memberId: string): Promise<void> {
+  const database = await openMemberDatabase(runtime, memberId);
+  const api = createMemberClient(runtime, memberId);
+
+  // A sync that is under way at sign-out fails on the closed database, which concerns nobody.
+  let isOpen = true;
+  function dispatch(action: UnknownAction): void {
+    if (isOpen) runtime.store.dispatch(action);
+  }
+  const device: RuntimeDevice = {
+    ...runtime.device,
+    reportError(error, context) {
+      if (isOpen) runtime.device.reportError(error, context);
+    },
+  };
+
+  async function publishOutboxCounts(reader: Reader): Promise<void> {
+    dispatch(syncActions.updateStatus(await countOutboxItems(reader)));
+  }
+  async function publishMembership(reader: Reader): Promise<void> {
+    dispatch(
+      sessionActions.setMembership({
+        memberId,
+        membership: await readMembership(reader, memberId),
+      }),
+    );
+  }
+  function startPublishing(publish: (reader: Reader) => Promise<void>): void {
+    database.read(publish).catch((error) => reportFailure(device, error, { operation: 'read' }));
+  }
+
+  database.addCommitListener((changedTables) => {
+    if (changedTables.has('outbox')) startPublishing(publishOutboxCounts);
+    if (changedTables.has('syncState')) startPublishing(publishMembership);
+  });
+  const syncEngine = createSyncEngine({
+    api,
+    database,
+    device,
+    onStatusChange: (change) => dispatch(syncActions.updateStatus(change)),
+    onMembershipEnded: async () => (isOpen ? endMembership(runtime) : undefined),
+  });
+  function close(): Promise<void> {
+    isOpen = false;
+    return database.close();
+  }
+  runtime.workspace = { memberId, device, database, api, syncEngine, close };
+
+  await database.read(async (reader) => {
+    const { lastSyncedAt } = await readSyncState(reader);
+    dispatch(syncActions.updateStatus({ lastSyncedAt }));
+    await publishOutboxCounts(reader);
+    await publishMembership(reader);
+  });
+}

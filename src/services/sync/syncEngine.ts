@@ -1,0 +1,50 @@
+import { getErrorCode } from '../../api/appError';
+import { createMutex } from '../../db/mutex';
+import { pullChanges } from './pull';
+import { isMembershipEnded, pushFinalItems, pushOutbox } from './push';
+import type { SyncDependencies } from './syncDependencies';
+
+/** Runs one operation at a time. Both reject with the error that ended them. */
+export interface SyncEngine {
+  push(): Promise<void>;
+  /** Resolves after a push and a pull that both started after this call. */
+  sync(): Promise<void>;
+}
+
+async function pushAndPull(dependencies: SyncDependencies): Promise<void> {
+  try {
+    await pushOutbox(dependencies);
+    await pullChanges(dependencies);
+  } catch (error) {
+    if (!isMembershipEnded(error)) throw error;
+    await pushFinalItems(dependencies);
+    await dependencies.onMembershipEnded();
+  }
+}
+
+async function runSync(dependencies: SyncDependencies): Promise<void> {
+  dependencies.onStatusChange({ isSyncing: true });
+  try {
+    await pushAndPull(dependencies);
+    dependencies.onStatusChange({ isSyncing: false, errorCode: null });
+  } catch (error) {
+    dependencies.onStatusChange({ isSyncing: false, errorCode: getErrorCode(error) });
+    throw error;
+  }
+}
+
+export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
+  const runExclusively = createMutex();
+  let waitingSync: Promise<void> | null = null;
+  return {
+    push: () => runExclusively(() => pushOutbox(dependencies)),
+    sync() {
+      // Calls made during one sync share the next one.
+      waitingSync ??= runExclusively(() => {
+        waitingSync = null;
+        return runSync(dependencies);
+      });
+      return waitingSync;
+    },
+  };
+}
