@@ -1,4 +1,5 @@
 import type { Shift } from '@domain/enums';
+import type { ImportKind } from '@domain/importFields';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -65,7 +66,7 @@ export type RootStackParamList = {
   BusinessDetails: undefined;
 
   Reports: undefined;
-  Import: { kind?: 'customers' | 'prices' } | undefined;
+  Import: { kind?: ImportKind } | undefined;
   Export: undefined;
 };
 

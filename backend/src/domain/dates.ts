@@ -11,6 +11,9 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 /** India has no daylight saving. dayjs's timezone plugin returns wrong dates on Hermes. */
 const INDIA_OFFSET_MINUTES = 330;
 
+/** Sunday through Saturday. */
+export const WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
+
 /** A `Date`, an ISO 8601 timestamp or epoch milliseconds. */
 export type Instant = Date | string | number;
 

@@ -1,11 +1,9 @@
 import { groupBy } from './collections.ts';
-import { getEarlierDate, getWeekday } from './dates.ts';
+import { getEarlierDate, getWeekday, WEEKDAYS } from './dates.ts';
 import { getPriceVersionId } from './derivedIds.ts';
 import type { Payload } from './payloads.ts';
 import type { PriceVersion } from './rows.ts';
 import { findVersionInForce } from './versions.ts';
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 /** Price versions grouped by product and customer. */
 export type PriceIndex = ReadonlyMap<string, readonly PriceVersion[]>;
@@ -60,6 +58,20 @@ export function resolveUnitPricePaise(index: PriceIndex, query: PriceQuery): num
     : version.pricePaise;
 }
 
+type OwnPrice = PriceVersion & { customerId: string };
+
+/** Returns the version of each customer who has their own price for the product on `date`. */
+export function listOwnPricesInForce(
+  index: PriceIndex,
+  productId: string,
+  date: string,
+): OwnPrice[] {
+  return [...index.values()]
+    .flatMap((versions) => findVersionInForce(versions, date) ?? [])
+    .filter((version): version is OwnPrice => version.customerId !== null)
+    .filter((version) => version.productId === productId && version.pricePaise !== null);
+}
+
 /** Moves `ownVersion` by the difference between the two list versions, weekday by weekday. */
 function moveOwnPrice(
   ownVersion: PriceVersion,
@@ -106,13 +118,6 @@ export function planPriceChange(
   const oldList = findListVersion(index, productId, effectiveFrom);
   if (!change.movesCustomerPrices || customerId !== null || !oldList) return [newVersion];
 
-  const ownVersions = [...index.values()]
-    .flatMap((versions) => findVersionInForce(versions, effectiveFrom) ?? [])
-    .filter(
-      (version) =>
-        version.productId === productId &&
-        version.customerId !== null &&
-        version.pricePaise !== null,
-    );
+  const ownVersions = listOwnPricesInForce(index, productId, effectiveFrom);
   return [newVersion, ...ownVersions.map((version) => moveOwnPrice(version, oldList, newVersion))];
 }

@@ -1,0 +1,17 @@
+import type { HttpClient } from './client';
+import type { RequestBody } from './operations';
+
+export async function updateBusiness(
+  api: HttpClient,
+  { id, ...body }: RequestBody<'/businesses/{id}', 'patch'> & { id: string },
+): Promise<void> {
+  await api.patch('/businesses/{id}', { path: { id }, body });
+}
+
+export async function deleteBusiness(api: HttpClient, id: string): Promise<void> {
+  await api.delete('/businesses/{id}', { path: { id } });
+}
+
+export async function deleteAccount(api: HttpClient): Promise<void> {
+  await api.delete('/me');
+}

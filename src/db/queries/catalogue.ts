@@ -1,0 +1,71 @@
+import type { Customer, PriceVersion, Product } from '@domain/rows';
+
+import type { Reader } from '../database';
+import { getRow, selectRows, selectRowsByIds } from '../rows';
+import { listPriceVersions, listProductPriceVersions, listProducts } from './masterData';
+
+export interface PricedProducts {
+  products: Product[];
+  priceVersions: PriceVersion[];
+}
+
+export async function getCatalogue(reader: Reader): Promise<PricedProducts> {
+  return {
+    products: await selectRows(
+      reader,
+      'products',
+      'ORDER BY active DESC, category, name COLLATE NOCASE',
+    ),
+    priceVersions: await listPriceVersions(reader),
+  };
+}
+
+export interface ProductEditorData extends PricedProducts {
+  /** Null for a new product. `priceVersions` holds only this product's versions. */
+  product: Product | null;
+}
+
+export async function getProductEditorData(
+  reader: Reader,
+  productId: string | undefined,
+): Promise<ProductEditorData> {
+  return {
+    product: productId ? await getRow(reader, 'products', productId) : null,
+    products: await listProducts(reader),
+    priceVersions: productId ? await listProductPriceVersions(reader, productId) : [],
+  };
+}
+
+export interface ProductPrices {
+  product: Product;
+  priceVersions: PriceVersion[];
+  /** The customers that `priceVersions` refers to. */
+  customers: Customer[];
+}
+
+export async function getProductPrices(reader: Reader, productId: string): Promise<ProductPrices> {
+  const priceVersions = await listProductPriceVersions(reader, productId);
+  const customerIds = priceVersions.flatMap((version) => version.customerId ?? []);
+  return {
+    product: await getRow(reader, 'products', productId),
+    priceVersions,
+    customers: await selectRowsByIds(reader, 'customers', customerIds),
+  };
+}
+
+export async function getCustomerPrices(
+  reader: Reader,
+  customerId: string,
+): Promise<PricedProducts & { customer: Customer }> {
+  return {
+    customer: await getRow(reader, 'customers', customerId),
+    products: await selectRows(
+      reader,
+      'products',
+      `WHERE active ORDER BY id IN (SELECT productId FROM subscriptions WHERE customerId = ?) DESC,
+        name COLLATE NOCASE`,
+      [customerId],
+    ),
+    priceVersions: await listPriceVersions(reader, [customerId]),
+  };
+}

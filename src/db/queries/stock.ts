@@ -1,0 +1,35 @@
+import type { Product, StockMovement } from '@domain/rows';
+
+import type { Reader } from '../database';
+import { selectRows } from '../rows';
+
+/** An inactive product stays listed until its balance is cleared. */
+export function listStockedProducts(reader: Reader): Promise<Product[]> {
+  return selectRows(
+    reader,
+    'products',
+    'WHERE tracksStock AND (active OR stockBalance <> 0) ORDER BY category, name COLLATE NOCASE',
+  );
+}
+
+export type StockHistoryEntry = Omit<StockMovement, 'createdAt'>;
+
+/** The movements on the phone, newest first, with deliveries summed per product and day. */
+export function listLocalStockHistory(
+  reader: Reader,
+  productId: string | null,
+): Promise<StockHistoryEntry[]> {
+  return reader.getAll<StockHistoryEntry>(
+    `SELECT id, productId, type, qty, date, note FROM (
+      SELECT id, productId, type, qty, date, note, createdAt FROM stockMovements
+      UNION ALL
+      SELECT min(id), productId, 'delivered', -round(sum(deliveredQty), 3), date, NULL, max(markedAt)
+      FROM deliveries
+      WHERE deliveredQty > 0 AND productId IN (SELECT id FROM products WHERE tracksStock)
+      GROUP BY productId, date
+    )
+    WHERE productId = coalesce(?, productId)
+    ORDER BY date DESC, createdAt DESC`,
+    [productId],
+  );
+}

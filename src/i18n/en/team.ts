@@ -1,0 +1,31 @@
+export const team = {
+  title: 'Team',
+  introduction:
+    'Invite the people who deliver for you. They see only their own routes, and no prices.',
+  inviteMember: 'Invite member',
+  invite: 'Invite',
+  invited: 'Not joined yet',
+  phoneHint: 'Ask them to sign in to Pheri with this number.',
+  role: 'Role',
+  roleHint: 'A manager sees every route, price and due.',
+  routesHint: 'For a substitute, turn the same route on for a second person.',
+  lastSynced: 'Last sync: {{date}}, {{time}}',
+  removeMember: 'Remove from team',
+  removeMessage:
+    '{{name}} loses access at once. Deliveries and cash still on their phone come to you for review for 7 days.',
+  removed: 'Removed from the team',
+  permissionsTitle: 'What they can do',
+  permissions: {
+    mark_deliveries: 'Mark deliveries and containers',
+    collect_cash: 'Collect cash',
+    view_all_routes: 'See all routes',
+    manage_customers: 'Add and edit customers',
+    manage_subscriptions: 'Change and pause subscriptions',
+    manage_stock: 'Record stock',
+    manage_payments: 'Record and correct payments',
+    view_billing: 'See prices, bills and dues',
+    manage_catalogue: 'Change products and prices',
+    manage_routes: 'Change routes',
+    manage_billing: 'Make and cancel bills',
+  },
+};

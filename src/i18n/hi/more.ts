@@ -1,0 +1,9 @@
+import type { more as source } from '../en/more';
+
+export const more: typeof source = {
+  title: 'और',
+  deliverySection: 'डिलीवरी',
+  moneySection: 'हिसाब',
+  businessSection: 'व्यापार',
+  cashCollected: 'वसूला हुआ नकद',
+};

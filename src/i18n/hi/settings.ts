@@ -1,0 +1,30 @@
+import type { settings as source } from '../en/settings';
+
+export const settings: typeof source = {
+  title: 'सेटिंग',
+  businessDetails: 'व्यापार की जानकारी',
+  businessDetailsHint: 'पता, UPI ID, GST, बिल के अक्षर ({{prefix}})',
+  printedOnBills: 'आपके बिलों पर छपती है',
+  businessName: 'व्यापार का नाम',
+  address: 'पता',
+  upiId: 'UPI ID',
+  upiIdHint: 'ग्राहक बिल का QR कोड स्कैन करके इस ID पर पैसे भेजेंगे।',
+  invoicePrefix: 'बिल नंबर के पहले अक्षर',
+  invoicePrefixHint: 'GD से बिल नंबर GD-2611-0001 जैसा बनेगा।',
+  billLanguage: 'बिल की भाषा',
+  gstin: 'GST नंबर',
+  monthlyCharge: 'महीने का डिलीवरी चार्ज',
+  monthlyChargeHint: 'हर बिल में महीने में एक बार जुड़ेगा। किसी ग्राहक के लिए अलग भी रख सकते हैं।',
+  syncIssues: 'सिंक',
+  syncIssuesHint: 'जो एंट्री अभी भेजी नहीं गईं',
+  signOut: 'साइन आउट',
+  signOutMessage: 'दोबारा साइन इन करने के लिए नया कोड लगेगा।',
+  unsyncedWarning_one: '{{count}} एंट्री अभी भेजी नहीं गई। पहले इंटरनेट चालू करें, ताकि वह खो न जाए।',
+  unsyncedWarning_other: '{{count}} एंट्री अभी भेजी नहीं गईं। पहले इंटरनेट चालू करें, ताकि वे खो न जाएँ।',
+  deleteBusiness: 'व्यापार हटाएँ',
+  deleteBusinessMessage:
+    '{{name}} और उसके सभी ग्राहक, डिलीवरी, बिल और जमा सबके लिए मिट जाएँगे। यह वापस नहीं होगा। पहले अपना डेटा निकाल लें।',
+  deleteAccount: 'मेरा खाता हटाएँ',
+  deleteAccountMessage:
+    'आपका खाता मिट जाएगा और आप {{name}} से बाहर हो जाएँगे। आपकी दर्ज की हुई डिलीवरी और नकद उसके हिसाब में रहेंगे।',
+};

@@ -1,0 +1,35 @@
+import type { prices as source } from '../en/prices';
+
+export const prices: typeof source = {
+  title: 'दर',
+  price: 'दर',
+  listPrice: 'नेहमीचा दर',
+  ownPrice: 'खास दर',
+  ownPrices: 'खास दर असलेले ग्राहक',
+  changePrice: 'दर बदला',
+  setOwnPrice: 'खास दर लावा',
+  useListPrice: 'पुन्हा नेहमीचा दर लावा',
+  useListPriceMessage: 'आजपासून या ग्राहकाला नेहमीचा दर लागेल.',
+  addProductFirst: 'आधी मालाच्या यादीत माल जोडा.',
+  fromDate: '{{date}} पासून',
+  effectiveFromHint: 'नोंद झालेल्या डिलिव्हरीचा दर बदलणार नाही.',
+  moveOwnPrices: 'खास दरही बदला',
+  moveOwnPricesHint_one: '{{count}} ग्राहकाचा दर तेवढ्यानेच बदलेल.',
+  moveOwnPricesHint_other: '{{count}} ग्राहकांचा दर तेवढ्यानेच बदलेल.',
+  weekdayPricesHint: 'ज्या वारांचा दर वेगळा आहे तेवढेच भरा.',
+  deletePrice: '{{date}} पासूनचा दर हटवा',
+  deleteMessage: 'नोंद झालेल्या डिलिव्हरीचा दर बदलणार नाही. बाकीच्यांना याआधीचा दर लागेल.',
+  correctPast: 'मागचा दर दुरुस्त करा',
+  correctPastHint: 'दर चुकीचा लिहिला गेला असेल तर',
+  correctionNotice:
+    'आधी बरोबर दर, तो ज्या तारखेपासून लागायला हवा होता तिथून सेव्ह करा. मग या तारखांमधल्या डिलिव्हरीला तो दर लागेल.',
+  nothingToCorrect:
+    'या तारखांमध्ये बदलण्यासारखी एकही डिलिव्हरी नाही. बरोबर दर बरोबर तारखेपासून सेव्ह आहे का ते पाहा.',
+  lockedDeliveries_one: '{{count}} डिलिव्हरी पक्क्या बिलात आहे, ती बदलणार नाही.',
+  lockedDeliveries_other: '{{count}} डिलिव्हरी पक्क्या बिलांत आहेत, त्या बदलणार नाहीत.',
+  checkCorrection: 'तपासा',
+  correctionMessage: 'नक्की करण्याआधी हे आकडे तपासा.',
+  deliveryCount: 'डिलिव्हरी',
+  difference: 'बिलांमधला फरक',
+  corrected: 'डिलिव्हरी दुरुस्त झाल्या',
+};

@@ -1,0 +1,95 @@
+import { buildPriceIndex, findPriceVersion } from '@domain/prices';
+import type { Product } from '@domain/rows';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  CardContainer,
+  EmptyListMessage,
+  ListRow,
+  QueryContent,
+  ScreenLayout,
+  StatusTag,
+  Typography,
+  VirtualList,
+} from '../../components';
+import { getCatalogue } from '../../db/queries/catalogue';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { usePermission } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import type { StackScreenProps } from '../../navigation/params';
+import { formatPriceRange } from '../prices/priceText';
+import { filterByCategory } from './categories';
+import { CategoryFilter } from './CategoryFilter';
+
+export function CatalogueScreen({ navigation }: StackScreenProps<'Catalogue'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatPackSize } = useFormatters();
+  const today = useToday();
+  const canEdit = usePermission('manage_catalogue');
+  const query = useLocalQuery(['catalogue'], getCatalogue);
+  const [category, setCategory] = useState<string | null>(null);
+  const priceIndex = buildPriceIndex(query.data?.priceVersions ?? []);
+
+  function renderProduct(product: Product): ReactElement {
+    const productId = product.id;
+    const price = findPriceVersion(priceIndex, { productId, customerId: null, date: today });
+    return (
+      <CardContainer
+        onPress={canEdit ? () => navigation.navigate('ProductEditor', { productId }) : undefined}
+      >
+        <ListRow
+          icon="pricetag-outline"
+          tone={product.active ? 'primary' : 'neutral'}
+          title={product.name}
+          subtitle={[formatPackSize(product), product.category].filter(Boolean).join(' · ')}
+          trailing={
+            product.active ? (
+              <Typography variant="subheading">{formatPriceRange(price)}</Typography>
+            ) : (
+              <StatusTag tone="neutral" label={t('common.inactive')} />
+            )
+          }
+        />
+      </CardContainer>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={t('catalogue.title')}
+      isScrollable={false}
+      footer={
+        canEdit && (
+          <Button
+            icon="add"
+            label={t('catalogue.addProduct')}
+            onPress={() => navigation.navigate('ProductEditor')}
+          />
+        )
+      }
+    >
+      <QueryContent query={query}>
+        {({ products }) => (
+          <VirtualList
+            data={filterByCategory(products, category)}
+            keyExtractor={(product) => product.id}
+            renderItem={({ item }) => renderProduct(item)}
+            header={
+              <CategoryFilter products={products} category={category} onChange={setCategory} />
+            }
+            empty={
+              <EmptyListMessage
+                icon="pricetags-outline"
+                title={t('catalogue.emptyTitle')}
+                message={t(canEdit ? 'catalogue.emptyMessage' : 'catalogue.askOwner')}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </ScreenLayout>
+  );
+}

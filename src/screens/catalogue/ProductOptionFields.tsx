@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  FormChoiceField,
+  FormDecimalField,
+  FormSwitchField,
+  FormTextField,
+  MoreOptions,
+} from '../../components';
+import { useBusiness } from '../../hooks/useSession';
+import type { ProductFormValues } from './productFormSchema';
+
+const QUANTITY_STEP_OPTIONS = [1, 0.5, 0.25].map((value) => ({ value, label: String(value) }));
+
+export function ProductOptionFields({
+  control,
+}: {
+  control: Control<ProductFormValues>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const business = useBusiness();
+  const tracksStock = useWatch({ control, name: 'tracksStock' });
+  return (
+    <>
+      <FormDecimalField
+        control={control}
+        name="lowStockThreshold"
+        label={t('catalogue.lowStockThreshold')}
+        hint={t(tracksStock ? 'catalogue.lowStockThresholdHint' : 'catalogue.stockNotTracked')}
+      />
+      <MoreOptions>
+        <FormSwitchField
+          control={control}
+          name="tracksStock"
+          label={t('catalogue.tracksStock')}
+          hint={t('catalogue.tracksStockHint')}
+        />
+        <FormChoiceField
+          control={control}
+          name="quantityStep"
+          label={t('catalogue.quantityStep')}
+          hint={t('catalogue.quantityStepHint')}
+          options={QUANTITY_STEP_OPTIONS}
+        />
+        {business.gstin !== null && (
+          <>
+            <FormTextField
+              isOptional
+              control={control}
+              name="hsnCode"
+              label={t('catalogue.hsnCode')}
+              inputMode="numeric"
+            />
+            <FormDecimalField
+              control={control}
+              name="gstRatePercent"
+              label={t('catalogue.gstRate')}
+              hint={t('catalogue.gstRateHint')}
+              suffix="%"
+            />
+          </>
+        )}
+      </MoreOptions>
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import type { Holiday } from '@domain/rows';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  CardContainer,
+  ConfirmationSheet,
+  EmptyListMessage,
+  IconButton,
+  ListRow,
+  QueryContent,
+  ScreenLayout,
+  VirtualList,
+} from '../../components';
+import { listHolidays, listProducts, listRoutes } from '../../db/queries/masterData';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useService } from '../../hooks/useService';
+import { useToday } from '../../hooks/useToday';
+import { deleteHoliday } from '../../services/holidays';
+import { HolidaySheet } from './HolidaySheet';
+
+export function HolidayListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay, formatFullDate } = useFormatters();
+  const today = useToday();
+  const query = useLocalQuery(['holidays'], listHolidays);
+  const routes = useLocalQuery(['routes'], listRoutes).data ?? [];
+  const products = useLocalQuery(['products'], listProducts).data ?? [];
+  const removeHoliday = useService(deleteHoliday);
+  const [isAdding, setIsAdding] = useState(false);
+  const [holidayToDelete, setHolidayToDelete] = useState<Holiday | null>(null);
+
+  function formatDates({ fromDate, toDate }: Holiday): string {
+    return fromDate === toDate
+      ? formatFullDate(toDate)
+      : `${formatDay(fromDate)} – ${formatFullDate(toDate)}`;
+  }
+
+  function describeHoliday({ routeId, productId, note }: Holiday): string {
+    const routeName = routes.find((route) => route.id === routeId)?.name ?? t('holidays.allRoutes');
+    const productName =
+      products.find((product) => product.id === productId)?.name ?? t('holidays.allProducts');
+    return [note, routeName, productName].filter(Boolean).join(' · ');
+  }
+
+  return (
+    <ScreenLayout
+      title={t('holidays.title')}
+      isScrollable={false}
+      footer={
+        <Button icon="add" label={t('holidays.addHoliday')} onPress={() => setIsAdding(true)} />
+      }
+    >
+      <QueryContent query={query}>
+        {(holidays) => (
+          <VirtualList
+            data={holidays}
+            keyExtractor={(holiday) => holiday.id}
+            renderItem={({ item }) => (
+              <CardContainer>
+                <ListRow
+                  icon="calendar-clear-outline"
+                  tone={item.toDate < today ? 'neutral' : 'info'}
+                  title={formatDates(item)}
+                  subtitle={describeHoliday(item)}
+                  trailing={
+                    <IconButton
+                      icon="trash-outline"
+                      color="danger"
+                      label={t('holidays.deleteHoliday')}
+                      onPress={() => setHolidayToDelete(item)}
+                    />
+                  }
+                />
+              </CardContainer>
+            )}
+            empty={
+              <EmptyListMessage
+                icon="calendar-clear-outline"
+                title={t('holidays.emptyTitle')}
+                message={t('holidays.emptyMessage')}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+      {isAdding && (
+        <HolidaySheet routes={routes} products={products} onClose={() => setIsAdding(false)} />
+      )}
+      {holidayToDelete && (
+        <ConfirmationSheet
+          isDestructive
+          title={t('holidays.deleteHoliday')}
+          message={t('holidays.deleteMessage', { dates: formatDates(holidayToDelete) })}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => removeHoliday(holidayToDelete.id)}
+          onClose={() => setHolidayToDelete(null)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

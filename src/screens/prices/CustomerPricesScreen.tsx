@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyListMessage, QueryContent, ScreenLayout, VirtualList } from '../../components';
+import { getCustomerPrices } from '../../db/queries/catalogue';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import type { StackScreenProps } from '../../navigation/params';
+import { CustomerPriceCard } from './CustomerPriceCard';
+
+export function CustomerPricesScreen({ route }: StackScreenProps<'CustomerPrices'>): ReactElement {
+  const { customerId } = route.params;
+  const { t } = useTranslation();
+  const query = useLocalQuery(['customerPrices', customerId], (reader) =>
+    getCustomerPrices(reader, customerId),
+  );
+  return (
+    <ScreenLayout
+      title={t('prices.title')}
+      subtitle={query.data?.customer.name}
+      isScrollable={false}
+    >
+      <QueryContent query={query}>
+        {({ products, priceVersions }) => (
+          <VirtualList
+            data={products}
+            keyExtractor={(product) => product.id}
+            renderItem={({ item }) => (
+              <CustomerPriceCard
+                product={item}
+                customerId={customerId}
+                priceVersions={priceVersions}
+              />
+            )}
+            empty={
+              <EmptyListMessage
+                icon="pricetags-outline"
+                title={t('catalogue.emptyTitle')}
+                message={t('prices.addProductFirst')}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,51 @@
+import type { PriceVersion } from '@domain/rows';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationSheet, IconButton, ListRow } from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useService } from '../../hooks/useService';
+import { deletePrice } from '../../services/prices';
+import { formatPriceRange } from './priceText';
+
+export function PriceVersionRow({
+  version,
+  canDelete,
+}: {
+  version: PriceVersion;
+  canDelete: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatFullDate } = useFormatters();
+  const removePrice = useService(deletePrice);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const date = formatFullDate(version.effectiveFrom);
+  return (
+    <>
+      <ListRow
+        title={formatPriceRange(version) || t('prices.listPrice')}
+        subtitle={t('prices.fromDate', { date })}
+        trailing={
+          canDelete && (
+            <IconButton
+              icon="trash-outline"
+              color="danger"
+              label={t('prices.deletePrice', { date })}
+              onPress={() => setIsConfirming(true)}
+            />
+          )
+        }
+      />
+      {isConfirming && (
+        <ConfirmationSheet
+          isDestructive
+          title={t('prices.deletePrice', { date })}
+          message={t('prices.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => removePrice(version)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

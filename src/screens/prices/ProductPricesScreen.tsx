@@ -1,0 +1,109 @@
+import { indexById } from '@domain/collections';
+import { buildPriceIndex, findPriceVersion, listOwnPricesInForce } from '@domain/prices';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  CardContainer,
+  ListRow,
+  QueryContent,
+  ScreenLayout,
+  SectionTitle,
+  Typography,
+  VirtualList,
+} from '../../components';
+import { getProductPrices } from '../../db/queries/catalogue';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useToday } from '../../hooks/useToday';
+import type { StackScreenProps } from '../../navigation/params';
+import { PriceSheet } from './PriceSheet';
+import { formatPriceRange } from './priceText';
+import { PriceVersionRow } from './PriceVersionRow';
+
+export function ProductPricesScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ProductPrices'>): ReactElement {
+  const { productId } = route.params;
+  const { t } = useTranslation();
+  const today = useToday();
+  const query = useLocalQuery(['productPrices', productId], (reader) =>
+    getProductPrices(reader, productId),
+  );
+  const [isChanging, setIsChanging] = useState(false);
+
+  const versions = query.data?.priceVersions ?? [];
+  const priceIndex = buildPriceIndex(versions);
+  const listVersions = versions.filter((version) => version.customerId === null).reverse();
+  const ownPrices = listOwnPricesInForce(priceIndex, productId, today);
+  const customersById = indexById(query.data?.customers ?? []);
+
+  const header = (
+    <>
+      <CardContainer title={t('prices.listPrice')}>
+        {listVersions.map((version) => (
+          <PriceVersionRow key={version.id} version={version} canDelete={listVersions.length > 1} />
+        ))}
+      </CardContainer>
+      <CardContainer>
+        <ListRow
+          icon="construct-outline"
+          tone="warning"
+          title={t('prices.correctPast')}
+          subtitle={t('prices.correctPastHint')}
+          onPress={() => navigation.navigate('PriceCorrection', { productId })}
+        />
+      </CardContainer>
+      {ownPrices.length > 0 && <SectionTitle title={t('prices.ownPrices')} />}
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={t('prices.title')}
+      subtitle={query.data?.product.name}
+      isScrollable={false}
+      footer={<Button label={t('prices.changePrice')} onPress={() => setIsChanging(true)} />}
+    >
+      <QueryContent query={query}>
+        {({ product }) => (
+          <>
+            <VirtualList
+              header={header}
+              data={ownPrices}
+              keyExtractor={(version) => version.id}
+              renderItem={({ item }) => (
+                <CardContainer
+                  onPress={() =>
+                    navigation.navigate('CustomerPrices', { customerId: item.customerId })
+                  }
+                >
+                  <ListRow
+                    title={customersById.get(item.customerId)?.name ?? ''}
+                    trailing={
+                      <Typography variant="subheading">{formatPriceRange(item)}</Typography>
+                    }
+                  />
+                </CardContainer>
+              )}
+            />
+            {isChanging && (
+              <PriceSheet
+                product={product}
+                customerId={null}
+                currentPrice={findPriceVersion(priceIndex, {
+                  productId,
+                  customerId: null,
+                  date: today,
+                })}
+                ownPriceCount={ownPrices.length}
+                onClose={() => setIsChanging(false)}
+              />
+            )}
+          </>
+        )}
+      </QueryContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  CardContainer,
+  InitialsAvatar,
+  LanguageSwitch,
+  ListRow,
+  ScreenLayout,
+} from '../../components';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useBusiness, useMember } from '../../hooks/useSession';
+import { AccountActions } from './AccountActions';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const business = useBusiness();
+  const member = useMember();
+  const { language, setLanguage } = useLanguage();
+
+  return (
+    <ScreenLayout title={t('settings.title')}>
+      <CardContainer>
+        <ListRow
+          leading={<InitialsAvatar name={business.name} size={56} />}
+          title={business.name}
+          subtitle={`${t(`common.roles.${member.role}`)} · ${member.phone}`}
+        />
+      </CardContainer>
+      <CardContainer title={t('common.language')}>
+        <LanguageSwitch value={language} onChange={setLanguage} />
+      </CardContainer>
+      <CardContainer>
+        {member.role === 'owner' && (
+          <ListRow
+            icon="storefront-outline"
+            title={t('settings.businessDetails')}
+            subtitle={t('settings.businessDetailsHint', { prefix: business.invoicePrefix })}
+            onPress={() => navigation.navigate('BusinessDetails')}
+          />
+        )}
+        <ListRow
+          icon="sync-outline"
+          title={t('settings.syncIssues')}
+          subtitle={t('settings.syncIssuesHint')}
+          onPress={() => navigation.navigate('SyncIssues')}
+        />
+      </CardContainer>
+      <AccountActions />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,97 @@
+import { isLowStock } from '@domain/stockLevels';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmptyListMessage,
+  IconButton,
+  InlineNotice,
+  MetricTile,
+  QueryContent,
+  Row,
+  ScreenLayout,
+  VirtualList,
+} from '../../components';
+import { listStockedProducts } from '../../db/queries/stock';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { usePermission } from '../../hooks/useSession';
+import { useSyncNow } from '../../hooks/useSync';
+import { filterByCategory } from '../catalogue/categories';
+import { CategoryFilter } from '../catalogue/CategoryFilter';
+import { StockCard } from './StockCard';
+import { StockMovementSheet, type MovementTarget } from './StockMovementSheet';
+
+export function StockScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const syncNow = useSyncNow();
+  const canAddProduct = usePermission('manage_catalogue');
+  const query = useLocalQuery(['stockedProducts'], listStockedProducts);
+  const [category, setCategory] = useState<string | null>(null);
+  const [movementTarget, setMovementTarget] = useState<MovementTarget | null>(null);
+
+  const products = query.data ?? [];
+  const lowProducts = products.filter(isLowStock);
+  const negativeCount = products.filter((product) => product.stockBalance < 0).length;
+  const addProductAction = {
+    label: t('catalogue.addProduct'),
+    onPress: (): void => navigation.navigate('ProductEditor'),
+  };
+
+  const header = (
+    <>
+      <Row>
+        <MetricTile tone="primary" label={t('stock.productCount')} value={products.length} />
+        <MetricTile tone="warning" label={t('stock.low')} value={lowProducts.length} />
+        <MetricTile tone="danger" label={t('stock.negative')} value={negativeCount} />
+      </Row>
+      {lowProducts.length > 0 && (
+        <InlineNotice
+          tone="warning"
+          title={t('stock.orderSoon')}
+          message={lowProducts.map((product) => product.name).join(', ')}
+        />
+      )}
+      <CategoryFilter products={products} category={category} onChange={setCategory} />
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={t('stock.title')}
+      isScrollable={false}
+      actions={
+        <IconButton
+          variant="tinted"
+          icon="time-outline"
+          label={t('stock.history')}
+          onPress={() => navigation.navigate('StockHistory')}
+        />
+      }
+    >
+      <QueryContent query={query}>
+        {() => (
+          <VirtualList
+            data={filterByCategory(products, category)}
+            keyExtractor={(product) => product.id}
+            renderItem={({ item }) => <StockCard product={item} onRecord={setMovementTarget} />}
+            header={products.length > 0 && header}
+            empty={
+              <EmptyListMessage
+                icon="cube-outline"
+                title={t('stock.emptyTitle')}
+                message={t('stock.emptyMessage')}
+                action={canAddProduct ? addProductAction : undefined}
+              />
+            }
+            onRefresh={syncNow}
+          />
+        )}
+      </QueryContent>
+      {movementTarget && (
+        <StockMovementSheet {...movementTarget} onClose={() => setMovementTarget(null)} />
+      )}
+    </ScreenLayout>
+  );
+}

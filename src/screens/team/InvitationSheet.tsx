@@ -1,0 +1,53 @@
+import { invitationInputSchema } from '@domain/accountInputs';
+import type { Route } from '@domain/rows';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { inviteMember } from '../../api/members';
+import { FormPhoneField, FormSheet, FormTextField } from '../../components';
+import { useServerMutation } from '../../hooks/useServerMutation';
+import { useZodForm } from '../../hooks/useZodForm';
+import { RoleField, RouteAccessField } from './memberFields';
+
+export function InvitationSheet({
+  routes,
+  onClose,
+}: {
+  routes: readonly Route[];
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const sendInvitation = useServerMutation(inviteMember);
+  const form = useZodForm(invitationInputSchema, {
+    phone: '',
+    name: null,
+    role: 'staff',
+    routeIds: [],
+  });
+  const { control } = form;
+  return (
+    <FormSheet
+      title={t('team.inviteMember')}
+      submitLabel={t('team.invite')}
+      form={form}
+      onSubmit={sendInvitation}
+      onClose={onClose}
+    >
+      <FormPhoneField
+        control={control}
+        name="phone"
+        label={t('common.phone')}
+        hint={t('team.phoneHint')}
+      />
+      <FormTextField
+        isOptional
+        control={control}
+        name="name"
+        label={t('common.name')}
+        autoCapitalize="words"
+      />
+      <RoleField control={control} name="role" />
+      <RouteAccessField control={control} name="routeIds" routes={routes} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listTeamMembers } from '../../api/members';
+import { Button, InlineNotice, QueryContent, ScreenLayout, VirtualList } from '../../components';
+import { listRoutes } from '../../db/queries/masterData';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import type { StackScreenProps } from '../../navigation/params';
+import { InvitationSheet } from './InvitationSheet';
+import { MemberCard } from './MemberCard';
+
+export function TeamScreen({ navigation }: StackScreenProps<'Team'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useServerQuery(['team'], listTeamMembers);
+  const routes = useLocalQuery(['routes'], listRoutes).data ?? [];
+  const [isInviting, setIsInviting] = useState(false);
+
+  return (
+    <ScreenLayout
+      title={t('team.title')}
+      isScrollable={false}
+      footer={
+        query.data && (
+          <Button
+            icon="person-add-outline"
+            label={t('team.inviteMember')}
+            onPress={() => setIsInviting(true)}
+          />
+        )
+      }
+    >
+      <QueryContent query={query}>
+        {(members) => (
+          <VirtualList
+            data={members}
+            keyExtractor={(member) => member.id}
+            header={
+              members.length === 1 && <InlineNotice tone="info" message={t('team.introduction')} />
+            }
+            renderItem={({ item }) => (
+              <MemberCard
+                member={item}
+                routes={routes}
+                onPress={
+                  item.role === 'owner'
+                    ? undefined
+                    : () => navigation.navigate('MemberDetail', { memberId: item.id })
+                }
+              />
+            )}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryContent>
+      {isInviting && <InvitationSheet routes={routes} onClose={() => setIsInviting(false)} />}
+    </ScreenLayout>
+  );
+}
