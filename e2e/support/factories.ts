@@ -67,15 +67,15 @@ export async function createStop(
   return { product, route, customer, subscription };
 }
 
-/** Adds "Customer 1" to "Customer <stopCount>" to a route, each taking one pack daily from today. */
+/** Adds "Customer 1" to "Customer <stopCount>" to a route, each subscribed daily from today. */
 export async function createNumberedStops(
   user: TestUser,
-  options: { routeId: string; productId: string; stopCount: number; namePrefix?: string },
+  options: { routeId: string; productId: string; stopCount: number; quantity?: number },
 ): Promise<TestSubscription[]> {
-  const { routeId, productId, stopCount, namePrefix = 'Customer' } = options;
+  const { routeId, productId, stopCount, quantity = 1 } = options;
   const customers = Array.from({ length: stopCount }, (_, index) => ({
     id: randomUUID(),
-    name: `${namePrefix} ${index + 1}`,
+    name: `Customer ${index + 1}`,
     addressLine: `${index + 1} Shanti Nagar`,
     routeId,
   }));
@@ -83,7 +83,7 @@ export async function createNumberedStops(
     id: randomUUID(),
     customerId: customer.id,
     productId,
-    quantity: 1,
+    quantity,
     pattern: 'daily' as const,
     startDate: user.server.getToday(),
   }));

@@ -6,21 +6,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import {
-  FormChoiceField,
-  FormDateField,
-  FormSelectField,
-  FormSheet,
-  FormStepperField,
-  FormSwitchField,
-  MoreOptions,
-} from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { FormDateField, FormSheet, FormSwitchField, MoreOptions } from '../../components';
 import { useService } from '../../hooks/useService';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
 import { useZodForm } from '../../hooks/useZodForm';
 import { addOrder } from '../../services/deliveries';
+import { ProductField, ProductQuantityField, ShiftField } from '../subscriptions/productFields';
 import { ProductLoader } from './ProductLoader';
 
 interface OneOffOrderSheetProps {
@@ -54,7 +46,6 @@ function OrderForm({
   onClose,
 }: OneOffOrderSheetProps & { products: Product[] }): ReactElement {
   const { t } = useTranslation();
-  const { formatPackSize, formatQuantity } = useFormatters();
   const showToast = useToast();
   const today = useToday();
   const saveOrder = useService(addOrder);
@@ -84,24 +75,8 @@ function OrderForm({
       onSubmit={submitOrder}
       onClose={onClose}
     >
-      <FormSelectField
-        control={control}
-        name="productId"
-        label={t('common.product')}
-        options={products.map((option) => ({
-          value: option.id,
-          label: option.name,
-          description: formatPackSize(option),
-        }))}
-      />
-      <FormStepperField
-        control={control}
-        name="quantity"
-        label={t('common.quantity')}
-        step={product?.quantityStep}
-        min={product?.quantityStep ?? 1}
-        formatValue={product && ((quantity) => formatQuantity(quantity, product))}
-      />
+      <ProductField control={control} name="productId" products={products} />
+      {product && <ProductQuantityField control={control} name="quantity" product={product} />}
       <FormDateField control={control} name="date" label={t('common.date')} />
       {canBeDelivered && (
         <FormSwitchField
@@ -111,12 +86,7 @@ function OrderForm({
         />
       )}
       <MoreOptions>
-        <FormChoiceField
-          control={control}
-          name="shift"
-          label={t('deliveries.shift')}
-          options={SHIFTS.map((value) => ({ value, label: t(`common.shifts.${value}`) }))}
-        />
+        <ShiftField control={control} name="shift" />
       </MoreOptions>
     </FormSheet>
   );

@@ -9,6 +9,7 @@ import { Fill, IconButton, Row, Typography } from '../../components';
 import { theme } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { useFormatters } from '../../hooks/useFormatters';
+import { formatAddress } from '../customers/formatAddress';
 
 interface StopHeadingProps {
   customer: Customer;
@@ -19,7 +20,7 @@ export function StopHeading({ customer, onOpenMenu }: StopHeadingProps): ReactEl
   const { t } = useTranslation();
   const { formatContainerCounts } = useFormatters();
   const backgroundColor = useColors().tones.primary.background;
-  const address = [customer.addressLine, customer.landmark].filter(Boolean).join(' · ');
+  const address = formatAddress(customer);
   const heldCounts = CONTAINER_TYPES.map((type) => getHeldCount(customer, type));
 
   return (

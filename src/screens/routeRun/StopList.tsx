@@ -8,6 +8,7 @@ import { useSearchResults } from '../../hooks/useSearchResults';
 import { useSyncNow } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
 import { countStops, type Stop } from '../../services/stops';
+import { getCustomerSearchTexts } from '../customers/customerFilters';
 import { DoubleTapGuard, type DoubleTapGuardHandle } from './DoubleTapGuard';
 import { RoundProgress } from './RoundProgress';
 import type { StopSheetName } from './stopActions';
@@ -16,10 +17,7 @@ import { StopFilterBar, type StatusFilter } from './StopFilterBar';
 import { StopSheet } from './StopSheet';
 import { useStopActions } from './useStopActions';
 
-function getSearchTexts({ customer }: Stop): (string | null)[] {
-  return [customer.name, customer.phone, customer.addressLine, customer.landmark];
-}
-
+const getSearchTexts = (stop: Stop): (string | null)[] => getCustomerSearchTexts(stop.customer);
 const getStopKey = (stop: Stop): string => stop.customer.id;
 
 export function StopList({ stops }: { stops: readonly Stop[] }): ReactElement {

@@ -1,0 +1,174 @@
+import { listAccessibilityViolations } from './support/accessibility';
+import type { AppDriver } from './support/appDriver';
+import {
+  createCustomer,
+  createProduct,
+  createRoute,
+  createStop,
+  markDeliveries,
+  receiveStock,
+} from './support/factories';
+import { expect, test } from './support/fixtures';
+import { createRound, getStopButton, getStopCard, openRouteRun } from './support/rounds';
+import { listServerRows } from './support/serverData';
+
+async function swipeStop(app: AppDriver, customerName: string, direction: 'left' | 'right') {
+  const [startX, endX] = direction === 'right' ? [80, 260] : [260, 80];
+  const top = await getStopCard(app, customerName).evaluate(
+    (card) => card.getBoundingClientRect().top,
+  );
+  await app.page.mouse.move(startX, top + 8);
+  await app.page.mouse.down();
+  await app.page.mouse.move(endX, top + 8, { steps: 10 });
+  await app.page.mouse.up();
+}
+
+test('acceptance check 3: +Extra twice and Delivered give 3 L and lower the stock by 3', async ({
+  app,
+  owner,
+}) => {
+  const { product } = await createStop(owner, { subscription: { quantity: 1 } });
+  await receiveStock(owner, { productId: product.id, qty: 20 });
+  await openRouteRun(app, owner);
+
+  await app.getButton('+Extra').dblclick();
+  await app.pressButton('Delivered');
+
+  await expect.poll(() => listServerRows(owner, 'deliveries')).toMatchObject([{ deliveredQty: 3 }]);
+  expect(await listServerRows(owner, 'products')).toMatchObject([{ stockBalance: 17 }]);
+});
+
+test('acceptance check 8: returning 3 of 2 held bottles is refused', async ({ app, owner }) => {
+  await createStop(owner, { customer: { openingContainers: { bottle: 2 } } });
+  await openRouteRun(app, owner);
+
+  await app.pressButton('More actions');
+  await app.pressButton('Take back empties');
+  await app.getSheet().getByRole('textbox').fill('3');
+  await app.pressButton('Save');
+
+  await expect(app.getSheet()).toContainText('Only 2 bottles');
+  expect(await listServerRows(owner, 'customers')).toMatchObject([{ bottleCount: 2 }]);
+});
+
+test('a swipe to the right records returned containers', async ({ app, owner }) => {
+  await createStop(owner, { customer: { openingContainers: { bottle: 3 } } });
+  await openRouteRun(app, owner);
+
+  await swipeStop(app, 'Asha Patil', 'right');
+  await app.getSheet().getByRole('textbox').fill('2');
+  await app.pressButton('Save');
+
+  await expect.poll(() => listServerRows(owner, 'customers')).toMatchObject([{ bottleCount: 1 }]);
+});
+
+test('a swipe to the left records cash', async ({ app, owner }) => {
+  await createStop(owner);
+  await openRouteRun(app, owner);
+
+  await swipeStop(app, 'Asha Patil', 'left');
+  await app.getField('Amount').fill('250');
+  await app.pressButton('Save');
+
+  await expect
+    .poll(() => listServerRows(owner, 'payments'))
+    .toMatchObject([{ amountPaise: 25_000, mode: 'cash' }]);
+});
+
+test('a double tap does not reach the stop that moves under the thumb', async ({ app, owner }) => {
+  await createRound(owner, 2);
+  await app.page.clock.install();
+  await openRouteRun(app, owner);
+  await expect(getStopCard(app, 'Customer 2')).toBeVisible();
+  await app.page.clock.pauseAt(Date.now() + 60_000);
+
+  await getStopButton(app, 'Customer 1', 'Delivered').click();
+  await expect(async () => {
+    await app.page.clock.runFor(5);
+    expect(await app.getButton('Undo').count()).toBe(1);
+  }).toPass();
+  await getStopButton(app, 'Customer 2', 'Delivered').click({ force: true });
+  await app.page.clock.resume();
+
+  await expect(app.getText('Synced')).toBeVisible();
+  await expect(app.getText('1 of 2 marked')).toBeVisible();
+});
+
+test('a 200-stop round with three skips takes 9 taps', async ({ app, owner }) => {
+  await createRound(owner, 200);
+  let tapCount = 0;
+  await app.page.exposeFunction('countTap', () => (tapCount += 1));
+  await app.page.addInitScript('addEventListener("pointerdown", () => countTap(), true)');
+
+  await openRouteRun(app, owner);
+  for (const customerName of ['Customer 1', 'Customer 3', 'Customer 4']) {
+    await getStopButton(app, customerName, 'Skipped').click();
+    await app.pressButton('Customer away');
+  }
+  await app.pressButton('Mark the rest delivered');
+  await app.pressButton('Mark delivered');
+
+  await expect
+    .poll(() => listServerRows(owner, 'products'))
+    .toMatchObject([{ stockBalance: -197 }]);
+  await expect(app.getText('200 of 200 marked')).toBeVisible();
+  expect(tapCount).toBe(9);
+});
+
+test('a route reopens at its first pending stop', async ({ app, owner }) => {
+  const subscriptions = await createRound(owner, 30);
+  for (const subscription of subscriptions.slice(0, 20)) await markDeliveries(owner, subscription);
+
+  await openRouteRun(app, owner);
+
+  await expect(getStopCard(app, 'Customer 21')).toBeInViewport({ ratio: 0.95 });
+});
+
+test('a customer with nothing due gets a stop from a one-off order', async ({ app, owner }) => {
+  await createProduct(owner);
+  await createCustomer(owner, { routeId: (await createRoute(owner)).id });
+  await openRouteRun(app, owner);
+
+  await app.pressButton('One-off order');
+  await app.page.getByRole('radio', { name: 'Asha Patil' }).click();
+  await app.pressButton('Increase Quantity');
+  await app.pressButton('Save');
+  await app.pressButton('Delivered');
+
+  await expect
+    .poll(() => listServerRows(owner, 'deliveries'))
+    .toMatchObject([{ subscriptionId: null, deliveredQty: 2 }]);
+});
+
+test('a date that the phone no longer stores can be marked', async ({ app, owner, server }) => {
+  await createStop(owner);
+  await server.setDate('2026-11-25');
+  await app.open(owner);
+  await app.pressButton(/^Date/);
+  await app.pickDate('2026-11-12');
+  await app.pressButton(/^Route A/);
+
+  await app.pressButton('Delivered');
+
+  await expect.poll(() => listServerRows(owner, 'products')).toMatchObject([{ stockBalance: -1 }]);
+  await expect(app.getText('Synced')).toBeVisible();
+  await expect(app.getText('Delivered · 1 L')).toBeVisible();
+});
+
+for (const { view, buttonName } of [
+  { view: 'Route Run', buttonName: '+Extra' },
+  { view: 'the pick-list', buttonName: 'Pick-list' },
+  { view: 'the skip sheet', buttonName: 'Skipped' },
+  { view: 'the delivery editor', buttonName: /^Customer 2/ },
+]) {
+  test(`${view} has no accessibility violation`, async ({ app, owner }) => {
+    const [, second, third] = await createRound(owner, 3);
+    await markDeliveries(owner, second);
+    await markDeliveries(owner, third, { status: 'skipped' });
+    await openRouteRun(app, owner);
+
+    await app.pressButton(buttonName);
+
+    expect(await listAccessibilityViolations(app.page)).toEqual([]);
+  });
+}
