@@ -23,6 +23,10 @@ export function createControlRouter(dependencies: DevDependencies): Router {
     response.json({ items: pushGateway.messages });
   });
 
+  router.get('/dev/memory', (_request, response) => {
+    response.json({ peakMegabytes: process.resourceUsage().maxRSS / 1024 });
+  });
+
   router.put('/dev/clock', express.json(), (request, response) => {
     const { now, isFrozen } = clockSettingSchema.parse(request.body);
     clock.setNow(now, { isFrozen });

@@ -4,6 +4,8 @@ import { waitForShutdownSignal } from '../src/server.ts';
 import { createDevDependencies, createDevLogger } from './dependencies.ts';
 import { startDevServer } from './devServer.ts';
 import { createDevDatabaseIfMissing, getDevDatabaseUrl } from './postgres.ts';
+import { SEED_LOGINS } from './seed/logins.ts';
+import { seedDairyIfMissing } from './seed/seedDairy.ts';
 
 await runCommand(async () => {
   await createDevDatabaseIfMissing();
@@ -14,8 +16,11 @@ await runCommand(async () => {
     { CODE_REQUESTS_PER_PHONE_PER_HOUR: '30', ...process.env, DATABASE_URL: getDevDatabaseUrl() },
     createDevLogger('info'),
   );
+  await seedDairyIfMissing(dependencies);
   const server = await startDevServer(dependencies);
   dependencies.logger.info(`Pheri server listening on http://localhost:${server.port}`);
+  const logins = Object.entries(SEED_LOGINS).map(([role, { phone }]) => `${role} ${phone}`);
+  dependencies.logger.info(`Sample logins: ${logins.join(', ')}. Codes appear in this log.`);
 
   await waitForShutdownSignal();
   await server.stop();

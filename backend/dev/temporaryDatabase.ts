@@ -13,6 +13,8 @@ export interface TemporaryDatabase {
 
 /** The name holds a hash of the migrations, so editing one builds a new template. */
 async function prepareTemplate(client: pg.Client): Promise<string> {
+  // Held until `client` disconnects, so overlapping test runs share the template safely.
+  await client.query(`select pg_advisory_lock(hashtext('${TEMPLATE_PREFIX}'))`);
   const migrationHashes = listMigrations().map((migration) => migration.hash);
   const templateName =
     TEMPLATE_PREFIX + createHash('sha1').update(migrationHashes.join()).digest('hex');
@@ -30,15 +32,14 @@ async function prepareTemplate(client: pg.Client): Promise<string> {
   return templateName;
 }
 
+/** Copies the database `templateName`, by default one that is migrated and empty. */
 export async function createTemporaryDatabase({
-  isMigrated = true,
-} = {}): Promise<TemporaryDatabase> {
+  templateName,
+}: { templateName?: string } = {}): Promise<TemporaryDatabase> {
   const name = `pheri_test_${randomBytes(6).toString('hex')}`;
   await withAdminClient(async (client) => {
-    // Held until this connection closes, so overlapping test runs share the template safely.
-    await client.query(`select pg_advisory_lock(hashtext('${TEMPLATE_PREFIX}'))`);
-    const templateName = isMigrated ? await prepareTemplate(client) : 'template0';
-    await client.query(`create database ${name} encoding 'UTF8' template ${templateName}`);
+    const sourceName = templateName ?? (await prepareTemplate(client));
+    await client.query(`create database ${name} encoding 'UTF8' template ${sourceName}`);
   });
 
   return {
@@ -50,4 +51,16 @@ export async function createTemporaryDatabase({
       );
     },
   };
+}
+
+export async function withTemporaryDatabase(
+  options: { templateName?: string },
+  callback: (database: TemporaryDatabase) => Promise<void>,
+): Promise<void> {
+  const database = await createTemporaryDatabase(options);
+  try {
+    await callback(database);
+  } finally {
+    await database.drop();
+  }
 }

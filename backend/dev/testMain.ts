@@ -1,4 +1,5 @@
-// The server that browser tests and the simulation spawn: a temporary database and control routes.
+// The server process that tests and benchmarks spawn, with control routes. It creates and drops a
+// temporary database, unless SHARED_DATABASE_URL names one that the caller manages.
 import { waitForShutdownSignal } from '../src/server.ts';
 import { createControlRouter } from './controlRouter.ts';
 import { createDevDependencies, createDevLogger, TEST_ENVIRONMENT } from './dependencies.ts';
@@ -6,9 +7,11 @@ import { startDevServer } from './devServer.ts';
 import { createTemporaryDatabase } from './temporaryDatabase.ts';
 
 const shutdownSignal = waitForShutdownSignal();
-const database = await createTemporaryDatabase();
+const sharedDatabaseUrl = process.env.SHARED_DATABASE_URL;
+const temporaryDatabase = sharedDatabaseUrl ? undefined : await createTemporaryDatabase();
 try {
-  const environment = { ...TEST_ENVIRONMENT, ...process.env, DATABASE_URL: database.url };
+  const databaseUrl = temporaryDatabase?.url ?? sharedDatabaseUrl;
+  const environment = { ...TEST_ENVIRONMENT, ...process.env, DATABASE_URL: databaseUrl };
   const dependencies = createDevDependencies(environment, createDevLogger('warn'));
   const server = await startDevServer(dependencies, createControlRouter(dependencies));
   // With PORT=0, the address is known only once the server is listening.
@@ -18,5 +21,5 @@ try {
   await shutdownSignal;
   await server.stop();
 } finally {
-  await database.drop();
+  await temporaryDatabase?.drop();
 }

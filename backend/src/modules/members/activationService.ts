@@ -1,4 +1,4 @@
-import type { WriteContext } from '../../db/contexts.ts';
+import type { MemberRecord, WriteContext } from '../../db/contexts.ts';
 import { findDatabaseError } from '../../db/errors.ts';
 import { runBusinessTransaction } from '../../db/transactions.ts';
 import { DEFAULT_PERMISSIONS } from '../../domain/permissions.ts';
@@ -15,14 +15,28 @@ function translateMembershipConflict(error: unknown): never {
   throw new HttpError(409, 'ALREADY_MEMBER', 'user already has an active membership');
 }
 
-export async function addOwner(context: WriteContext, user: AuthenticatedUser): Promise<void> {
-  await insertMember(context, {
+export function addOwner(
+  context: WriteContext,
+  user: Pick<AuthenticatedUser, 'id' | 'phone'>,
+): Promise<MemberRecord> {
+  return insertMember(context, {
     userId: user.id,
     phone: user.phone,
     role: 'owner',
     perms: [...DEFAULT_PERMISSIONS.owner],
     status: 'active',
   }).catch(translateMembershipConflict);
+}
+
+export async function activateMember(
+  context: WriteContext,
+  memberId: string,
+  userId: string,
+): Promise<MemberRecord> {
+  const member = await getCurrentMember(context, memberId);
+  return updateMember(context, member.id, { userId, status: 'active' }).catch(
+    translateMembershipConflict,
+  );
 }
 
 /** Safe to repeat. Only the user whose phone was invited can accept. */
@@ -33,9 +47,8 @@ export async function acceptInvitation(
   const { database, user } = request;
   const businessId = await findInvitingBusinessId(database, memberId, user.phone);
   if (!businessId) throw new HttpError(404, 'NOT_FOUND', `member ${memberId} does not exist`);
-  await runBusinessTransaction(request, businessId, async (context) => {
-    const member = await getCurrentMember(context, memberId);
-    await updateMember(context, member.id, { userId: user.id, status: 'active' });
-  }).catch(translateMembershipConflict);
+  await runBusinessTransaction(request, businessId, (context) =>
+    activateMember(context, memberId, user.id),
+  );
   return getAccount(request);
 }

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { MemberRecord, MemberWriteContext, WriteContext } from '../../src/db/contexts.ts';
+import { users } from '../../src/db/schema/accounts.ts';
+import { runTransaction } from '../../src/db/transactions.ts';
+import type { Dependencies } from '../../src/dependencies.ts';
+import {
+  addDays,
+  addMonths,
+  getBusinessDate,
+  getMonth,
+  getMonthStartDate,
+  listDates,
+} from '../../src/domain/dates.ts';
+import { findOrCreateUser } from '../../src/modules/accounts/repository.ts';
+import { insertBusiness } from '../../src/modules/businesses/repository.ts';
+import { activateMember, addOwner } from '../../src/modules/members/activationService.ts';
+import { changeMember } from '../../src/modules/members/scopeService.ts';
+import { inviteMember } from '../../src/modules/members/service.ts';
+import { seedMorning, seedRounds } from './dailyActivity.ts';
+import { SEED_LOGINS } from './logins.ts';
+import { getSampleId, seedMasterData, type Team } from './masterData.ts';
+import { applySeedItems, buildItem } from './outbox.ts';
+import { SAMPLE_BUSINESS } from './sampleData.ts';
+
+async function seedMember(context: WriteContext, role: 'manager' | 'staff'): Promise<MemberRecord> {
+  const { id, phone } = await inviteMember(context, { role, ...SEED_LOGINS[role] });
+  return activateMember(context, id, await findOrCreateUser(context.transaction, phone));
+}
+
+async function seedTeam(context: WriteContext): Promise<Team> {
+  const { name, phone } = SEED_LOGINS.owner;
+  const owner = await addOwner(context, {
+    id: await findOrCreateUser(context.transaction, phone),
+    phone,
+  });
+  return {
+    owner: await changeMember(context, owner, { name }),
+    manager: await seedMember(context, 'manager'),
+    staff: await seedMember(context, 'staff'),
+  };
+}
+
+/** Takes one product below its threshold, so that Today shows a low-stock banner. */
+async function seedWastage(context: MemberWriteContext): Promise<void> {
+  await applySeedItems(context, [
+    buildItem('stockMovement', {
+      id: randomUUID(),
+      productId: getSampleId(context, 'paneer'),
+      type: 'adjust',
+      qty: -7,
+      date: context.today,
+      note: 'Past its date',
+    }),
+  ]);
+}
+
+/**
+ * Replays a dairy's books from the first of last month, and leaves today's round pending. It is one
+ * transaction, so an interrupted start leaves nothing half seeded.
+ */
+export async function seedDairyIfMissing({ database, clock }: Dependencies): Promise<void> {
+  if (await database.$count(users, eq(users.phone, SEED_LOGINS.owner.phone))) return;
+  const now = clock.getNow();
+  const today = getBusinessDate(now);
+  const startDate = getMonthStartDate(addMonths(getMonth(today), -1));
+
+  await runTransaction(database, async (transaction) => {
+    const { id: businessId, syncVersion } = await insertBusiness(transaction, {
+      ...SAMPLE_BUSINESS,
+      phone: SEED_LOGINS.owner.phone,
+      syncVersion: 1,
+      generatedThroughDate: startDate,
+    });
+    const todayContext: WriteContext = { transaction, businessId, syncVersion, now, today };
+    const getPastContext = (date: string): WriteContext => ({
+      ...todayContext,
+      now: new Date(`${date}T06:30+05:30`),
+      today: date,
+    });
+
+    const team = await seedTeam(getPastContext(startDate));
+    await seedMasterData({ ...getPastContext(startDate), member: team.owner }, team);
+    for (const date of listDates(startDate, addDays(today, -1))) {
+      await seedMorning(getPastContext(date), team);
+      await seedRounds(getPastContext(date), team);
+    }
+    await seedWastage({ ...todayContext, member: team.owner });
+    await seedMorning(todayContext, team);
+  });
+}

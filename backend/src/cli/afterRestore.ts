@@ -1,0 +1,25 @@
+// Run once after restoring a backup, before any server starts: `npm run after-restore [-- --skip=N]`.
+import { parseArgs } from 'node:util';
+import { z } from 'zod';
+import { databaseConfigSchema, parseConfig } from '../config.ts';
+import { openDatabase } from '../db/database.ts';
+import { migrateDatabase } from '../db/migrate.ts';
+import { createLogger } from '../logger.ts';
+import { advanceRestoredCounters } from '../modules/businesses/restoreRepository.ts';
+import { runCommand } from './runCommand.ts';
+
+const optionsSchema = z.object({ skip: z.coerce.number().int().min(0).max(100_000).default(1000) });
+
+await runCommand(async () => {
+  const { DATABASE_URL } = parseConfig(databaseConfigSchema, process.env);
+  const { values } = parseArgs({ options: { skip: { type: 'string' } } });
+  const { skip } = parseConfig(optionsSchema, values);
+
+  await migrateDatabase(DATABASE_URL);
+  const database = openDatabase(DATABASE_URL, 1, createLogger('warn'));
+  const businessCount = await advanceRestoredCounters(database, skip);
+  await database.$client.end();
+  process.stdout.write(
+    `Reset the sync cursors and advanced the invoice numbers of ${businessCount} business(es). Take a new backup now.\n`,
+  );
+});
