@@ -44,7 +44,7 @@ test('acceptance check 8: returning 3 of 2 held bottles is refused', async ({ ap
 
   await app.pressButton('More actions');
   await app.pressButton('Take back empties');
-  await app.getSheet().getByRole('textbox').fill('3');
+  await app.getButton(/^Increase/).dblclick();
   await app.pressButton('Save');
 
   await expect(app.getSheet()).toContainText('Only 2 bottles');
@@ -56,7 +56,7 @@ test('a swipe to the right records returned containers', async ({ app, owner }) 
   await openRouteRun(app, owner);
 
   await swipeStop(app, 'Asha Patil', 'right');
-  await app.getSheet().getByRole('textbox').fill('2');
+  await app.pressButton(/^Increase/);
   await app.pressButton('Save');
 
   await expect.poll(() => listServerRows(owner, 'customers')).toMatchObject([{ bottleCount: 1 }]);

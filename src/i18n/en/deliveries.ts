@@ -3,7 +3,6 @@ export const deliveries = {
   orderAdded: 'Order added',
   alreadyDelivered: 'Already delivered',
   cancelled: 'Cancelled',
-  shift: 'Shift',
   nothingDue: 'No delivery on this day.',
   lockedTitle: 'This day is on a final bill',
   lockedAdjust: 'It cannot be changed. Add an adjustment to correct the account.',

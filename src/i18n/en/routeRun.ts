@@ -13,7 +13,6 @@ export const routeRun = {
     containers: 'Empties',
     cash: 'Cash',
   },
-  recordReturn: 'Take back empties',
   collectCash: 'Collect cash',
   cashSaved: '{{amount}} collected',
   showUpiQr: 'Show UPI QR',

@@ -5,7 +5,6 @@ export const deliveries: typeof source = {
   orderAdded: 'ऑर्डर जुड़ गया',
   alreadyDelivered: 'दे दिया है',
   cancelled: 'रद्द',
-  shift: 'समय',
   nothingDue: 'इस दिन कोई डिलीवरी नहीं है।',
   lockedTitle: 'इस दिन का बिल पक्का हो चुका है',
   lockedAdjust: 'इसे बदला नहीं जा सकता। हिसाब ठीक करने के लिए सुधार जोड़ें।',

@@ -15,7 +15,6 @@ export const routeRun: typeof source = {
     containers: 'खाली वापस',
     cash: 'नकद',
   },
-  recordReturn: 'खाली वापस लें',
   collectCash: 'नकद जमा करें',
   cashSaved: '{{amount}} जमा हुए',
   showUpiQr: 'UPI QR दिखाएँ',

@@ -5,7 +5,6 @@ export const deliveries: typeof source = {
   orderAdded: 'ऑर्डर जोडली',
   alreadyDelivered: 'आधीच दिले आहे',
   cancelled: 'रद्द',
-  shift: 'वेळ',
   nothingDue: 'या दिवशी डिलिव्हरी नाही.',
   lockedTitle: 'या दिवसाचे बिल पक्के झाले आहे',
   lockedAdjust: 'यात बदल करता येत नाही. हिशोब बरोबर करण्यासाठी दुरुस्ती जोडा.',

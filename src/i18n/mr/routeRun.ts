@@ -15,7 +15,6 @@ export const routeRun: typeof source = {
     containers: 'रिकामे परत',
     cash: 'रोख',
   },
-  recordReturn: 'रिकामे परत घ्या',
   collectCash: 'रोख जमा करा',
   cashSaved: '{{amount}} जमा झाले',
   showUpiQr: 'UPI QR दाखवा',

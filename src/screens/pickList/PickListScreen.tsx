@@ -73,7 +73,7 @@ export function PickListScreen({ route: { params } }: StackScreenProps<'PickList
       <DateField label={t('common.date')} value={date} onChange={setDate} />
       {isSplitByShift && (
         <SegmentedControl
-          label={t('deliveries.shift')}
+          label={t('subscriptions.shift')}
           options={[
             { value: 'all', label: t('common.all') },
             ...SHIFTS.map((value) => ({ value, label: t(`common.shifts.${value}`) })),

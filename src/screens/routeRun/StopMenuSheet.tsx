@@ -35,7 +35,7 @@ export function StopMenuSheet({ stop, onOpenSheet, onClose }: StopMenuSheetProps
         },
         access.canRecordReturn && {
           icon: 'return-down-back-outline',
-          label: t('routeRun.recordReturn'),
+          label: t('returnables.recordReturn'),
           onPress: () => onOpenSheet('containers'),
         },
         access.canCollectCash && {
