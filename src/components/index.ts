@@ -27,6 +27,7 @@ export * from './forms/UnsavedChangesGuard';
 export * from './forms/selectionFields';
 export * from './forms/textFields';
 export * from './forms/useFormField';
+export * from './inputs/CalendarCard';
 export * from './inputs/CalendarDayCell';
 export * from './inputs/ChipGroup';
 export * from './inputs/ChoiceChip';

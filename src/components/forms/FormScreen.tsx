@@ -19,6 +19,8 @@ import type { FormContainerProps, SubmitValues } from './formContainerProps';
 interface FormScreenProps<Input extends FieldValues, Output extends FieldValues>
   extends FormContainerProps<Input, Output>, Omit<PageHeaderProps, 'onBack'> {
   secondarySubmit?: { label: string; onSubmit: SubmitValues<Output> };
+  /** Pass false when `children` holds its own list; the content then has no padding. */
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
@@ -27,6 +29,7 @@ export function FormScreen<Input extends FieldValues, Output extends FieldValues
   onSubmit,
   submitLabel,
   secondarySubmit,
+  isScrollable = true,
   children,
   ...headerProps
 }: FormScreenProps<Input, Output>): ReactElement {
@@ -38,13 +41,17 @@ export function FormScreen<Input extends FieldValues, Output extends FieldValues
 
   return (
     <ScreenLayout {...headerProps} isScrollable={false} hasBottomInset={false}>
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight - insets.bottom + theme.spacing.xxl}
-        contentContainerStyle={screenStyles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight - insets.bottom + theme.spacing.xxl}
+          contentContainerStyle={screenStyles.content}
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <Fill>{children}</Fill>
+      )}
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           <ErrorNotice error={error} />

@@ -8,6 +8,7 @@ import { Column } from '../basics/Flex';
 
 interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   header?: ReactNode;
+  footer?: ReactNode;
   empty?: ReactElement | null;
   onRefresh?: () => Promise<unknown>;
   ref?: Ref<FlashListRef<Item>>;
@@ -22,6 +23,7 @@ function RowSeparator(): ReactElement {
 
 export function VirtualList<Item>({
   header,
+  footer,
   empty,
   onRefresh,
   ...listProps
@@ -35,6 +37,13 @@ export function VirtualList<Item>({
       refreshControl={useRefreshControl(onRefresh)}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      ListFooterComponent={
+        footer ? (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null
+      }
       ListEmptyComponent={empty}
       {...listProps}
     />
@@ -44,5 +53,6 @@ export function VirtualList<Item>({
 const styles = StyleSheet.create({
   content: { padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
   header: { paddingBottom: theme.spacing.md },
+  footer: { paddingTop: theme.spacing.md },
   separator: { height: theme.spacing.sm },
 });

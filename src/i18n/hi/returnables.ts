@@ -1,0 +1,32 @@
+import type { returnables as source } from '../en/returnables';
+
+export const returnables: typeof source = {
+  held: 'ग्राहक के पास',
+  heldBy: '{{name}} के पास {{containers}}',
+  negativeCount: 'दिए से ज़्यादा वापस आए हैं। हाल की डिलीवरी जाँचें।',
+  types: { bottle: 'बोतलें', can: 'कैन', crate: 'क्रेट' },
+  recordReturn: 'वापसी दर्ज करें',
+  returnAll: 'सभी {{total}}',
+  otherEntries: 'दिए या खोए',
+  entryTitles: { issued: 'बिना डिलीवरी के दिए', lost: 'खो गए या टूट गए' },
+  type: 'क्या',
+  containerCount: 'कितने',
+  charge: 'कुल चार्ज',
+  chargeHint: 'ग्राहक की बाकी में जुड़ेगा।',
+  movements: {
+    issued: 'दिए: {{containers}}',
+    corrected: 'सुधार: {{containers}}',
+    returned: 'वापस: {{containers}}',
+    lost: 'खोए: {{containers}}',
+  },
+  noEntries: 'अभी कोई एंट्री नहीं',
+  emptyMessage: 'हर डिलीवरी के साथ बोतल, कैन और क्रेट अपने आप गिने जाते हैं।',
+  deposit: 'डिपॉज़िट',
+  depositHint: 'महीने के बिल से अलग',
+  depositAmount: 'डिपॉज़िट {{amount}}',
+  depositEntry: 'डिपॉज़िट दर्ज करें',
+  depositKind: 'क्या हुआ',
+  depositKinds: { received: 'मिला', refunded: 'लौटाया', applied: 'बाकी में काटा' },
+  history: 'पुरानी एंट्री',
+  depositHistory: 'डिपॉज़िट की एंट्री',
+};

@@ -1,0 +1,32 @@
+import type { returnables as source } from '../en/returnables';
+
+export const returnables: typeof source = {
+  held: 'ग्राहकाकडे',
+  heldBy: '{{name}} यांच्याकडे {{containers}}',
+  negativeCount: 'दिल्यापेक्षा जास्त परत आले आहेत. अलीकडच्या डिलिव्हरी तपासा.',
+  types: { bottle: 'बाटल्या', can: 'कॅन', crate: 'क्रेट' },
+  recordReturn: 'परत आल्याची नोंद',
+  returnAll: 'सर्व {{total}}',
+  otherEntries: 'दिले किंवा हरवले',
+  entryTitles: { issued: 'डिलिव्हरीशिवाय दिले', lost: 'हरवले किंवा फुटले' },
+  type: 'काय',
+  containerCount: 'किती',
+  charge: 'एकूण चार्ज',
+  chargeHint: 'ग्राहकाच्या बाकीत जोडला जाईल.',
+  movements: {
+    issued: 'दिले: {{containers}}',
+    corrected: 'दुरुस्ती: {{containers}}',
+    returned: 'परत: {{containers}}',
+    lost: 'हरवले: {{containers}}',
+  },
+  noEntries: 'अजून नोंदी नाहीत',
+  emptyMessage: 'प्रत्येक डिलिव्हरीसोबत बाटल्या, कॅन आणि क्रेट आपोआप मोजले जातात.',
+  deposit: 'डिपॉझिट',
+  depositHint: 'महिन्याच्या बिलापेक्षा वेगळे',
+  depositAmount: 'डिपॉझिट {{amount}}',
+  depositEntry: 'डिपॉझिटची नोंद',
+  depositKind: 'काय झाले',
+  depositKinds: { received: 'मिळाले', refunded: 'परत केले', applied: 'बाकीत वळते केले' },
+  history: 'जुन्या नोंदी',
+  depositHistory: 'डिपॉझिटच्या नोंदी',
+};

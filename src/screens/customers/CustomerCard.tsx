@@ -1,0 +1,54 @@
+import type { Customer } from '@domain/rows';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  BalanceText,
+  CardContainer,
+  Fill,
+  InitialsAvatar,
+  StatusTag,
+  Typography,
+} from '../../components';
+import { theme } from '../../constants/theme';
+import { usePermission } from '../../hooks/useSession';
+import { formatAddress } from './formatAddress';
+
+export const CustomerCard = memo(function CustomerCard({
+  customer,
+}: {
+  customer: Customer;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canViewBilling = usePermission('view_billing');
+  const subtitle = formatAddress(customer) || customer.phone;
+  return (
+    <CardContainer
+      onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
+      style={styles.card}
+    >
+      <InitialsAvatar name={customer.name} />
+      <Fill>
+        <Typography variant="subheading" numberOfLines={2}>
+          {customer.name}
+        </Typography>
+        {subtitle !== null && (
+          <Typography variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Typography>
+        )}
+        {!customer.active && <StatusTag label={t('common.inactive')} tone="neutral" />}
+      </Fill>
+      {canViewBilling && customer.balancePaise !== null && (
+        <BalanceText balancePaise={customer.balancePaise} />
+      )}
+    </CardContainer>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: theme.spacing.md },
+});

@@ -1,0 +1,97 @@
+import type { Customer } from '@domain/rows';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  ChipGroup,
+  Column,
+  EmptyListMessage,
+  SearchField,
+  VirtualList,
+  type ChoiceOption,
+} from '../../components';
+import { theme } from '../../constants/theme';
+import type { CustomerDirectory } from '../../db/queries/customers';
+import { useSearchResults } from '../../hooks/useSearchResults';
+import { useSyncNow } from '../../hooks/useSync';
+import { CustomerCard } from './CustomerCard';
+import { filterCustomers, getCustomerSearchTexts, type CustomerFilter } from './customerFilters';
+
+/** Offers a filter only when it would shorten the list without emptying it. */
+function useFilterOptions({
+  customers,
+  routes,
+}: CustomerDirectory): ChoiceOption<CustomerFilter>[] {
+  const { t } = useTranslation();
+  return useMemo(() => {
+    const options: ChoiceOption<CustomerFilter>[] = [
+      { value: 'due', label: t('customers.withDues') },
+      ...routes.map((route) => ({ value: `route:${route.id}` as const, label: route.name })),
+      { value: 'noRoute', label: t('common.noRoute') },
+      { value: 'inactive', label: t('common.inactive') },
+    ];
+    return options.filter(({ value }) => {
+      const matchCount = filterCustomers(customers, value).length;
+      return matchCount > 0 && matchCount < customers.length;
+    });
+  }, [customers, routes, t]);
+}
+
+export function CustomerList({ directory }: { directory: CustomerDirectory }): ReactElement {
+  const { t } = useTranslation();
+  const syncNow = useSyncNow();
+  const listRef = useRef<FlashListRef<Customer>>(null);
+  const [searchText, setSearchText] = useState('');
+  const [selectedFilter, setSelectedFilter] = useState<CustomerFilter>('all');
+  const filterOptions = useFilterOptions(directory);
+  const filter = filterOptions.some(({ value }) => value === selectedFilter)
+    ? selectedFilter
+    : 'all';
+  const searchResults = useSearchResults(directory.customers, searchText, getCustomerSearchTexts);
+  const customers = useMemo(() => filterCustomers(searchResults, filter), [searchResults, filter]);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [searchText, filter]);
+
+  return (
+    <>
+      <Column gap="xs" style={styles.controls}>
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('customers.searchPlaceholder')}
+        />
+        {filterOptions.length > 0 && (
+          <ChipGroup
+            isScrollable
+            label={t('customers.filter')}
+            options={[{ value: 'all', label: t('common.all') }, ...filterOptions]}
+            value={filter}
+            onChange={setSelectedFilter}
+          />
+        )}
+      </Column>
+      <VirtualList
+        ref={listRef}
+        data={customers}
+        keyExtractor={(customer) => customer.id}
+        renderItem={({ item }) => <CustomerCard customer={item} />}
+        onRefresh={syncNow}
+        empty={
+          <EmptyListMessage
+            icon="search-outline"
+            title={t('common.noResults')}
+            message={t('customers.noResultsMessage')}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.xs },
+});

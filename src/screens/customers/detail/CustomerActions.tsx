@@ -1,0 +1,97 @@
+import { hasPermission, type Permission } from '@domain/permissions';
+import type { Customer } from '@domain/rows';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionMenuSheet,
+  ConfirmationSheet,
+  IconButton,
+  type MenuAction,
+} from '../../../components';
+import { useService } from '../../../hooks/useService';
+import { useMember } from '../../../hooks/useSession';
+import { useToday } from '../../../hooks/useToday';
+import { saveCustomer } from '../../../services/customers';
+import { OneOffOrderSheet } from '../../deliveries/OneOffOrderSheet';
+
+/** The header buttons of the customer screen, limited to what the member may do. */
+export function CustomerActions({ customer }: { customer: Customer }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const member = useMember();
+  const today = useToday();
+  const save = useService(saveCustomer);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'order' | 'activation' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const isAllowed = (permission: Permission): boolean => hasPermission(member, permission);
+  const { id: customerId, active } = customer;
+  const activationKey = active ? 'customers.deactivate' : 'customers.activate';
+
+  const actions: (MenuAction | false)[] = [
+    isAllowed('manage_payments') && {
+      icon: 'cash-outline',
+      label: t('customers.recordPayment'),
+      onPress: () => navigation.navigate('PaymentEditor', { customerId }),
+    },
+    isAllowed('mark_deliveries') &&
+      active && {
+        icon: 'bag-add-outline',
+        label: t('customers.oneOffOrder'),
+        onPress: () => setOpenSheet('order'),
+      },
+    isAllowed('view_billing') && {
+      icon: 'pricetag-outline',
+      label: t('customers.ownPrices'),
+      onPress: () => navigation.navigate('CustomerPrices', { customerId }),
+    },
+    isAllowed('manage_customers') && {
+      icon: active ? 'ban-outline' : 'checkmark-circle-outline',
+      label: t(`${activationKey}.label`),
+      isDestructive: active,
+      onPress: () => setOpenSheet('activation'),
+    },
+    isAllowed('manage_billing') && {
+      icon: 'exit-outline',
+      label: t('customers.closeAccount'),
+      isDestructive: true,
+      onPress: () => navigation.navigate('CloseAccount', { customerId }),
+    },
+  ];
+
+  return (
+    <>
+      {isAllowed('manage_customers') && (
+        <IconButton
+          icon="create-outline"
+          label={t('customers.edit')}
+          onPress={() => navigation.navigate('CustomerEditor', { customerId })}
+        />
+      )}
+      {actions.some(Boolean) && (
+        <IconButton
+          icon="ellipsis-vertical"
+          label={t('common.moreActions')}
+          onPress={() => setOpenSheet('menu')}
+        />
+      )}
+      {openSheet === 'menu' && (
+        <ActionMenuSheet title={customer.name} actions={actions} onClose={closeSheet} />
+      )}
+      {openSheet === 'order' && (
+        <OneOffOrderSheet customer={customer} date={today} onClose={closeSheet} />
+      )}
+      {openSheet === 'activation' && (
+        <ConfirmationSheet
+          title={t(`${activationKey}.title`, { name: customer.name })}
+          message={t(`${activationKey}.message`)}
+          confirmLabel={t(`${activationKey}.label`)}
+          isDestructive={active}
+          onConfirm={() => save({ id: customerId, active: !active })}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

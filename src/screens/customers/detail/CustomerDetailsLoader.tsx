@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyListMessage, QueryScreen, ScreenLayout } from '../../../components';
+import { findCustomerDetails, type CustomerDetails } from '../../../db/queries/customers';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
+
+interface CustomerDetailsLoaderProps {
+  customerId: string;
+  children: (details: CustomerDetails) => ReactElement;
+}
+
+export function CustomerDetailsLoader({
+  customerId,
+  children,
+}: CustomerDetailsLoaderProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useLocalQuery(['customerDetails', customerId], (reader) =>
+    findCustomerDetails(reader, customerId),
+  );
+  const unavailableScreen = (
+    <ScreenLayout title={t('common.customer')}>
+      <EmptyListMessage icon="person-outline" title={t('errors.codes.ROUTE_NOT_ASSIGNED')} />
+    </ScreenLayout>
+  );
+  return (
+    <QueryScreen title={t('common.customer')} query={query}>
+      {(details) => (details ? children(details) : unavailableScreen)}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import { formatRupees } from '@domain/money';
+import type { Customer } from '@domain/rows';
+import { buildWhatsAppUrl } from '@domain/whatsApp';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BalanceText,
+  Button,
+  CardContainer,
+  Fill,
+  InitialsAvatar,
+  InlineNotice,
+  Row,
+  StatusTag,
+  Typography,
+} from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { usePermission } from '../../../hooks/useSession';
+import { formatAddress } from '../formatAddress';
+
+function ContactButtons({ phone }: { phone: string }): ReactElement {
+  const { t } = useTranslation();
+  const openUrl = useOpenUrl();
+  return (
+    <Row>
+      <Fill>
+        <Button
+          label={t('common.call')}
+          icon="call-outline"
+          variant="outline"
+          size="compact"
+          onPress={() => openUrl(`tel:+91${phone}`)}
+        />
+      </Fill>
+      <Fill>
+        <Button
+          label={t('common.whatsApp')}
+          icon="logo-whatsapp"
+          variant="outline"
+          size="compact"
+          onPress={() => openUrl(buildWhatsAppUrl(phone))}
+        />
+      </Fill>
+    </Row>
+  );
+}
+
+export function CustomerSummaryCard({ customer }: { customer: Customer }): ReactElement {
+  const { t } = useTranslation();
+  const canViewBilling = usePermission('view_billing');
+  const heldContainers = useFormatters().formatContainerCounts(customer);
+  const address = formatAddress(customer);
+  const depositPaise = customer.depositPaise ?? 0;
+  const hasTags = !customer.active || depositPaise > 0 || heldContainers !== '';
+
+  return (
+    <CardContainer>
+      <Row gap="md">
+        <InitialsAvatar name={customer.name} size={52} />
+        <Fill>
+          <Typography selectable color={address ? 'text' : 'textSecondary'}>
+            {address || t('customers.noAddress')}
+          </Typography>
+          {customer.phone !== null && (
+            <Typography selectable variant="caption" color="textSecondary">
+              {customer.phone}
+            </Typography>
+          )}
+        </Fill>
+        {canViewBilling && (
+          <BalanceText balancePaise={customer.balancePaise ?? 0} variant="heading" />
+        )}
+      </Row>
+      {hasTags && (
+        <Row wrap>
+          {!customer.active && (
+            <StatusTag tone="warning" icon="ban-outline" label={t('common.inactive')} />
+          )}
+          {heldContainers !== '' && (
+            <StatusTag tone="info" icon="water-outline" label={heldContainers} />
+          )}
+          {depositPaise > 0 && (
+            <StatusTag
+              tone="neutral"
+              icon="wallet-outline"
+              label={t('returnables.depositAmount', { amount: formatRupees(depositPaise) })}
+            />
+          )}
+        </Row>
+      )}
+      {customer.notes ? (
+        <InlineNotice tone="neutral" icon="document-text-outline" message={customer.notes} />
+      ) : null}
+      {customer.phone !== null && <ContactButtons phone={customer.phone} />}
+    </CardContainer>
+  );
+}

@@ -1,0 +1,116 @@
+import { getMonth, getMonthStartDate } from '@domain/dates';
+import { formatNumber, sumQuantities } from '@domain/quantities';
+import type { Delivery } from '@domain/rows';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import {
+  CalendarCard,
+  CardContainer,
+  ChipGroup,
+  Column,
+  LabelValueRow,
+  screenStyles,
+  type CalendarDay,
+} from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { usePermission } from '../../../hooks/useSession';
+import { useSyncNow } from '../../../hooks/useSync';
+import { useToday } from '../../../hooks/useToday';
+import { DeliveryEditSheet } from '../../deliveries/DeliveryEditSheet';
+import { CalendarLegend, DAY_STATE_STYLES } from './CalendarLegend';
+import type { CustomerTabProps } from './customerTabs';
+import { listMonthProducts, summarizeDay } from './deliveryCalendar';
+import { OlderHistoryNotice } from './OlderHistoryNotice';
+import { useMonthDeliveries } from './useMonthDeliveries';
+
+/** A month grid of one product's daily quantities. */
+export function DeliveriesTab({ details, header }: CustomerTabProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { formatQuantity } = useFormatters();
+  const refreshControl = useRefreshControl(useSyncNow());
+  const canMark = usePermission('mark_deliveries');
+  const [month, setMonth] = useState(getMonth(today));
+  const [selectedProductId, setSelectedProductId] = useState<string | null>(null);
+  const [editedDate, setEditedDate] = useState<string | null>(null);
+  const { linesByDate, historyQuery } = useMonthDeliveries(details, month);
+
+  const monthLines = [...linesByDate.values()].flat();
+  const products = listMonthProducts(details, monthLines, month);
+  const product = products.find(({ id }) => id === selectedProductId) ?? products[0];
+  const schedules = details.schedules.filter((schedule) => schedule.product.id === product?.id);
+  const isProductLine = (line: Delivery): boolean => line.productId === product?.id;
+  const deliveredQuantity = sumQuantities(
+    monthLines.filter(isProductLine).map((line) => line.deliveredQty),
+  );
+
+  function getDay(date: string): CalendarDay {
+    const lines = linesByDate.get(date);
+    if (!lines) return { isDisabled: true, description: t('customers.dayUnavailable') };
+    const summary = summarizeDay(lines.filter(isProductLine), { schedules, date, today });
+    if (!summary || !product) return { isToday: date === today };
+
+    const day = {
+      ...DAY_STATE_STYLES[summary.state],
+      isToday: date === today,
+      description: t(`customers.dayStates.${summary.state}`),
+    };
+    if (summary.quantity === 0) return day;
+    return {
+      ...day,
+      caption: formatNumber(summary.quantity),
+      description: `${day.description}, ${formatQuantity(summary.quantity, product)}`,
+    };
+  }
+
+  return (
+    <ScrollView
+      contentContainerStyle={screenStyles.content}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+    >
+      <Column>
+        {header}
+        {products.length > 1 && (
+          <ChipGroup
+            isScrollable
+            label={t('common.product')}
+            options={products.map(({ id, name }) => ({ value: id, label: name }))}
+            value={product?.id}
+            onChange={setSelectedProductId}
+          />
+        )}
+        {historyQuery.error && (
+          <OlderHistoryNotice error={historyQuery.error} onRetry={historyQuery.refetch} />
+        )}
+        <CalendarCard
+          month={month}
+          onChangeMonth={setMonth}
+          getDay={getDay}
+          onPressDay={canMark ? setEditedDate : undefined}
+        />
+        {product && linesByDate.has(getMonthStartDate(month)) && (
+          <CardContainer>
+            <LabelValueRow
+              isEmphasized
+              label={t('customers.deliveredTotal', { product: product.name })}
+              value={formatQuantity(deliveredQuantity, product)}
+            />
+          </CardContainer>
+        )}
+        <CalendarLegend />
+      </Column>
+      {editedDate !== null && (
+        <DeliveryEditSheet
+          customer={details.customer}
+          date={editedDate}
+          lines={linesByDate.get(editedDate) ?? []}
+          onClose={() => setEditedDate(null)}
+        />
+      )}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,93 @@
+import { groupBy, indexById } from '@domain/collections';
+import { getLaterDate, getMonthEndDate, getMonthStartDate, listDates } from '@domain/dates';
+import { buildDeliveryLines, isCancelledLine } from '@domain/deliveryLines';
+import { addQuantities, sumQuantities } from '@domain/quantities';
+import type { Delivery, Product } from '@domain/rows';
+import type { Schedule } from '@domain/schedule';
+import { getEarliestRetainedDate } from '@domain/syncProtocol';
+
+import { isSuspendedOn } from '../../subscriptions/scheduleState';
+
+export const DAY_STATES = ['delivered', 'skipped', 'paused', 'unmarked', 'scheduled'] as const;
+export type DayState = (typeof DAY_STATES)[number];
+
+export interface DaySummary {
+  state: DayState;
+  /** What was delivered plus what is still expected. */
+  quantity: number;
+}
+
+interface MonthSources {
+  month: string;
+  today: string;
+  schedules: readonly Schedule[];
+  localRows: readonly Delivery[];
+  /** The month's rows from before the retained dates, or undefined until they have loaded. */
+  serverRows: readonly Delivery[] | undefined;
+}
+
+/** A date whose rows are unavailable has no entry, so that it is never mistaken for pending. */
+export function buildLinesByDate({
+  month,
+  today,
+  schedules,
+  localRows,
+  serverRows,
+}: MonthSources): Map<string, Delivery[]> {
+  // Local rows come last and win, because they include unsynced edits of older dates.
+  const rows = [...indexById([...(serverRows ?? []), ...localRows]).values()];
+  const rowsByDate = groupBy(rows, (row) => row.date);
+  const earliestRetainedDate = getEarliestRetainedDate(today);
+  const linesByDate = new Map<string, Delivery[]>();
+
+  for (const date of listDates(getMonthStartDate(month), getMonthEndDate(month))) {
+    const storedLines = rowsByDate.get(date) ?? [];
+    if (date >= earliestRetainedDate) {
+      linesByDate.set(date, buildDeliveryLines(schedules, storedLines, date));
+    } else if (serverRows) {
+      linesByDate.set(
+        date,
+        storedLines.filter((line) => !isCancelledLine(line)),
+      );
+    }
+  }
+  return linesByDate;
+}
+
+/** Returns null for a day with nothing due and no pause. */
+export function summarizeDay(
+  lines: readonly Delivery[],
+  { schedules, date, today }: { schedules: readonly Schedule[]; date: string; today: string },
+): DaySummary | null {
+  const quantity = sumQuantities(
+    lines.map((line) =>
+      line.status === 'pending'
+        ? addQuantities(line.expectedQty, line.extraQty)
+        : line.deliveredQty,
+    ),
+  );
+  if (lines.some((line) => line.status === 'pending'))
+    return { state: date < today ? 'unmarked' : 'scheduled', quantity };
+  if (lines.some((line) => line.status === 'delivered')) return { state: 'delivered', quantity };
+  if (lines.length > 0) return { state: 'skipped', quantity };
+  return schedules.some((schedule) => isSuspendedOn(schedule, date))
+    ? { state: 'paused', quantity }
+    : null;
+}
+
+/** Returns the products subscribed to during `month`, then those that were only ordered in it. */
+export function listMonthProducts(
+  { schedules, products }: { schedules: readonly Schedule[]; products: readonly Product[] },
+  monthLines: readonly Delivery[],
+  month: string,
+): Product[] {
+  const subscriptions = schedules
+    .map((schedule) => schedule.subscription)
+    .filter(
+      ({ startDate, endDate }) =>
+        startDate <= getMonthEndDate(month) &&
+        (endDate === null || endDate >= getLaterDate(startDate, getMonthStartDate(month))),
+    );
+  const productIds = new Set([...subscriptions, ...monthLines].map((row) => row.productId));
+  return [...productIds].flatMap((productId) => products.find(({ id }) => id === productId) ?? []);
+}

@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  FormPhoneField,
+  FormScreen,
+  FormSelectField,
+  FormTextField,
+  MoreOptions,
+  QueryScreen,
+} from '../../../components';
+import { getCustomerFormData, type CustomerFormData } from '../../../db/queries/customers';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import { useService } from '../../../hooks/useService';
+import { useToast } from '../../../hooks/useToast';
+import { useZodForm } from '../../../hooks/useZodForm';
+import type { StackScreenProps } from '../../../navigation/params';
+import { saveCustomer } from '../../../services/customers';
+import { listContainerTypes } from '../../returnables/containerTypes';
+import { AdditionalCustomerFields } from './AdditionalCustomerFields';
+import {
+  customerFormSchema,
+  NEW_CUSTOMER_VALUES,
+  toFormValues,
+  toSaveInput,
+  type CustomerFormValues,
+} from './customerForm';
+import { StopPositionField } from './StopPositionField';
+import { useRouteChoices } from './useRouteChoices';
+
+type CustomerEditorProps = StackScreenProps<'CustomerEditor'>;
+
+function CustomerForm({
+  navigation,
+  route: { params },
+  formData,
+}: CustomerEditorProps & { formData: CustomerFormData }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const save = useService(saveCustomer);
+  const { defaultRouteId, routeFieldProps } = useRouteChoices(formData.routes);
+  const [original] = useState(formData.customer);
+  const form = useZodForm(
+    customerFormSchema,
+    original
+      ? toFormValues(original)
+      : {
+          ...NEW_CUSTOMER_VALUES,
+          routeId: params?.routeId ?? defaultRouteId,
+          position: params?.afterCustomerId ?? 'last',
+        },
+  );
+  const { control } = form;
+
+  async function submitCustomer(values: CustomerFormValues): Promise<void> {
+    const customerId = await save(toSaveInput(values, original));
+    showToast(t('common.saved'));
+    if (original) navigation.goBack();
+    else navigation.replace('CustomerDetail', { customerId });
+  }
+
+  return (
+    <FormScreen
+      title={t(original ? 'customers.edit' : 'customers.add')}
+      form={form}
+      onSubmit={submitCustomer}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={!original}
+      />
+      <FormPhoneField control={control} name="phone" label={t('common.phone')} isOptional />
+      <FormTextField
+        control={control}
+        name="addressLine"
+        label={t('customers.address')}
+        autoCapitalize="words"
+        multiline
+      />
+      <FormTextField control={control} name="landmark" label={t('customers.landmark')} isOptional />
+      {formData.routes.length > 0 && (
+        <FormSelectField
+          {...routeFieldProps}
+          control={control}
+          name="routeId"
+          onValueChange={(routeId) =>
+            form.setValue('position', routeId === original?.routeId ? 'unchanged' : 'last')
+          }
+        />
+      )}
+      <StopPositionField control={control} customer={original} />
+      <MoreOptions>
+        <AdditionalCustomerFields
+          control={control}
+          isNew={!original}
+          containerTypes={listContainerTypes(formData.products)}
+        />
+      </MoreOptions>
+    </FormScreen>
+  );
+}
+
+export function CustomerEditorScreen(props: CustomerEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const customerId = props.route.params?.customerId;
+  const query = useLocalQuery(['customerFormData', customerId], (reader) =>
+    getCustomerFormData(reader, customerId),
+  );
+  return (
+    <QueryScreen title={t(customerId ? 'customers.edit' : 'customers.add')} query={query}>
+      {(formData) => <CustomerForm {...props} formData={formData} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,187 @@
+import { SHIFTS } from '@domain/enums';
+import { dateField, idField, positiveLineQuantityField } from '@domain/fields';
+import { getEarliestReconciledDate } from '@domain/scheduleChanges';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import {
+  FormDateField,
+  FormPhoneField,
+  FormScreen,
+  FormSelectField,
+  FormTextField,
+  MoreOptions,
+  QueryScreen,
+} from '../../../components';
+import { getCustomerFormData, type CustomerFormData } from '../../../db/queries/customers';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import { useService } from '../../../hooks/useService';
+import { usePermission } from '../../../hooks/useSession';
+import { useToast } from '../../../hooks/useToast';
+import { useToday } from '../../../hooks/useToday';
+import { useZodForm } from '../../../hooks/useZodForm';
+import { quickAddCustomer } from '../../../services/customers';
+import { ProductField, ProductQuantityField, ShiftField } from '../../subscriptions/productFields';
+import { basicCustomerSchema, getOpeningBalancePaise } from './customerForm';
+import { OpeningBalanceFields } from './OpeningBalanceFields';
+import { useRouteChoices } from './useRouteChoices';
+
+const quickAddSchema = basicCustomerSchema.extend({
+  productId: idField.nullable(),
+  quantity: positiveLineQuantityField,
+  shift: z.enum(SHIFTS),
+  startDate: dateField,
+});
+type QuickAddValues = z.infer<typeof quickAddSchema>;
+
+/** Reset after each save. The route, product, shift and start date carry over. */
+const PER_CUSTOMER_DEFAULTS = {
+  name: '',
+  addressLine: '',
+  phone: null,
+  quantity: 1,
+  openingAmountPaise: null,
+  openingKind: 'due',
+} satisfies Partial<QuickAddValues>;
+
+function QuickAddForm({ routes, products }: CustomerFormData): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const showToast = useToast();
+  const addCustomer = useService(quickAddCustomer);
+  const canManagePayments = usePermission('manage_payments');
+  const canSubscribe = usePermission('manage_subscriptions');
+  const defaultProduct = canSubscribe ? products.find((product) => product.active) : undefined;
+  const { defaultRouteId, routeFieldProps } = useRouteChoices(routes);
+  const [addedCount, setAddedCount] = useState(0);
+  const form = useZodForm(quickAddSchema, {
+    ...PER_CUSTOMER_DEFAULTS,
+    routeId: defaultRouteId,
+    productId: defaultProduct?.id ?? null,
+    shift: 'morning',
+    startDate: today,
+  });
+  const { control } = form;
+  const selectedProductId = useWatch({ control, name: 'productId' });
+  const product = products.find(({ id }) => id === selectedProductId);
+
+  async function saveCustomer(values: QuickAddValues): Promise<void> {
+    const { name, addressLine, phone, routeId, productId, quantity, shift, startDate } = values;
+    await addCustomer({
+      customer: {
+        name,
+        addressLine,
+        phone,
+        routeId,
+        openingBalancePaise: getOpeningBalancePaise(values),
+      },
+      subscriptions:
+        productId === null ? [] : [{ productId, quantity, shift, startDate, pattern: 'daily' }],
+    });
+    showToast(t('customers.added', { name }));
+  }
+
+  async function saveAndReset(values: QuickAddValues): Promise<void> {
+    await saveCustomer(values);
+    form.reset({ ...values, ...PER_CUSTOMER_DEFAULTS });
+    setAddedCount(addedCount + 1);
+  }
+
+  async function saveAndClose(values: QuickAddValues): Promise<void> {
+    await saveCustomer(values);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('customers.quickAdd')}
+      subtitle={
+        addedCount === 0
+          ? t('customers.quickAddHint')
+          : t('customers.addedCount', { count: addedCount })
+      }
+      form={form}
+      onSubmit={saveAndReset}
+      submitLabel={t('customers.saveAndAddNext')}
+      secondarySubmit={{ label: t('common.save'), onSubmit: saveAndClose }}
+    >
+      {/* A new key remounts the field, which returns the focus to it for the next customer. */}
+      <FormTextField
+        key={addedCount}
+        control={control}
+        name="name"
+        label={t('common.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('addressLine')}
+      />
+      <FormTextField
+        control={control}
+        name="addressLine"
+        label={t('customers.address')}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <FormPhoneField control={control} name="phone" label={t('common.phone')} isOptional />
+      {defaultProduct && (
+        <ProductField
+          control={control}
+          name="productId"
+          products={products}
+          emptyLabel={t('customers.noSubscription')}
+          onValueChange={() => form.setValue('quantity', Math.ceil(form.getValues('quantity')))}
+        />
+      )}
+      {product && (
+        <ProductQuantityField
+          control={control}
+          name="quantity"
+          label={t('customers.dailyQuantity')}
+          product={product}
+        />
+      )}
+      {canManagePayments && (
+        <OpeningBalanceFields
+          control={control}
+          amountName="openingAmountPaise"
+          kindName="openingKind"
+        />
+      )}
+      {routes.length > 0 && (
+        <FormSelectField {...routeFieldProps} control={control} name="routeId" />
+      )}
+      {product && (
+        <MoreOptions>
+          <ShiftField control={control} name="shift" />
+          <FormDateField
+            control={control}
+            name="startDate"
+            label={t('subscriptions.startDate')}
+            minDate={getEarliestReconciledDate(today)}
+          />
+        </MoreOptions>
+      )}
+    </FormScreen>
+  );
+}
+
+export function QuickAddScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useLocalQuery(['quickAddFormData'], (reader) => getCustomerFormData(reader), {
+    tables: ['routes', 'products'],
+  });
+  return (
+    <QueryScreen title={t('customers.quickAdd')} query={query}>
+      {(formData) => <QuickAddForm {...formData} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { DEPOSIT_ENTRY_KINDS } from '@domain/enums';
+import { formatRupees } from '@domain/money';
+import { depositEntryPayloadSchema } from '@domain/payloads';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormAmountField, FormChoiceField, FormDateField, FormSheet } from '../../components';
+import { useService } from '../../hooks/useService';
+import { useToday } from '../../hooks/useToday';
+import { useZodForm } from '../../hooks/useZodForm';
+import { recordDepositEntry } from '../../services/deposits';
+
+const depositEntrySchema = depositEntryPayloadSchema.omit({ id: true });
+
+interface DepositEntrySheetProps {
+  customerId: string;
+  depositPaise: number;
+  onClose: () => void;
+}
+
+export function DepositEntrySheet({
+  customerId,
+  depositPaise,
+  onClose,
+}: DepositEntrySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const record = useService(recordDepositEntry);
+  const form = useZodForm(depositEntrySchema, { customerId, kind: 'received', date: today });
+  const kindOptions = DEPOSIT_ENTRY_KINDS.map((kind) => ({
+    value: kind,
+    label: t(`returnables.depositKinds.${kind}`),
+  }));
+  return (
+    <FormSheet
+      title={t('returnables.depositEntry')}
+      subtitle={t('returnables.depositAmount', { amount: formatRupees(depositPaise) })}
+      form={form}
+      onSubmit={record}
+      onClose={onClose}
+    >
+      {depositPaise > 0 && (
+        <FormChoiceField
+          control={form.control}
+          name="kind"
+          label={t('returnables.depositKind')}
+          options={kindOptions}
+        />
+      )}
+      <FormAmountField control={form.control} name="amountPaise" label={t('common.amount')} />
+      <FormDateField control={form.control} name="date" label={t('common.date')} maxDate={today} />
+    </FormSheet>
+  );
+}

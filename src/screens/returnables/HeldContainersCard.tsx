@@ -1,0 +1,103 @@
+import { getHeldCount } from '@domain/containers';
+import type { ContainerType } from '@domain/enums';
+import type { Customer } from '@domain/rows';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionMenuSheet,
+  Button,
+  CardContainer,
+  Fill,
+  IconButton,
+  InlineNotice,
+  MetricTile,
+  Row,
+} from '../../components';
+import { usePermission } from '../../hooks/useSession';
+import { ContainerEntrySheet } from './ContainerEntrySheet';
+import { ReturnContainersSheet } from './ReturnContainersSheet';
+
+interface HeldContainersCardProps {
+  customer: Customer;
+  types: readonly ContainerType[];
+}
+
+export function HeldContainersCard({ customer, types }: HeldContainersCardProps): ReactElement {
+  const { t } = useTranslation();
+  const canMark = usePermission('mark_deliveries');
+  const canManageCustomers = usePermission('manage_customers');
+  const [openSheet, setOpenSheet] = useState<'returned' | 'menu' | 'issued' | 'lost' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const heldTypes = types.filter((type) => getHeldCount(customer, type) > 0);
+  const isNegative = (type: ContainerType): boolean => getHeldCount(customer, type) < 0;
+
+  return (
+    <CardContainer title={t('returnables.held')}>
+      <Row>
+        {types.map((type) => (
+          <MetricTile
+            key={type}
+            label={t(`returnables.types.${type}`)}
+            value={getHeldCount(customer, type)}
+            tone={isNegative(type) ? 'danger' : 'info'}
+          />
+        ))}
+      </Row>
+      {types.some(isNegative) && (
+        <InlineNotice tone="warning" message={t('returnables.negativeCount')} />
+      )}
+      {(canMark || canManageCustomers) && (
+        <Row>
+          <Fill>
+            <Button
+              label={t('returnables.recordReturn')}
+              icon="return-down-back-outline"
+              size="compact"
+              disabled={heldTypes.length === 0}
+              onPress={() => setOpenSheet('returned')}
+            />
+          </Fill>
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('returnables.otherEntries')}
+            onPress={() => setOpenSheet('menu')}
+          />
+        </Row>
+      )}
+      {openSheet === 'menu' && (
+        <ActionMenuSheet
+          title={t('returnables.otherEntries')}
+          onClose={closeSheet}
+          actions={[
+            {
+              icon: 'add-circle-outline',
+              label: t('returnables.entryTitles.issued'),
+              onPress: () => setOpenSheet('issued'),
+            },
+            heldTypes.length > 0 && {
+              icon: 'close-circle-outline',
+              label: t('returnables.entryTitles.lost'),
+              isDestructive: true,
+              onPress: () => setOpenSheet('lost'),
+            },
+          ]}
+        />
+      )}
+      {openSheet === 'returned' && (
+        <ReturnContainersSheet customer={customer} onClose={closeSheet} />
+      )}
+      {openSheet === 'issued' && (
+        <ContainerEntrySheet customer={customer} kind="issued" types={types} onClose={closeSheet} />
+      )}
+      {openSheet === 'lost' && (
+        <ContainerEntrySheet
+          customer={customer}
+          kind="lost"
+          types={heldTypes}
+          onClose={closeSheet}
+        />
+      )}
+    </CardContainer>
+  );
+}

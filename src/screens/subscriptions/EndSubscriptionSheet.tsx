@@ -1,0 +1,49 @@
+import { addDays } from '@domain/dates';
+import { dateField } from '@domain/fields';
+import { calculateEndDate } from '@domain/scheduleChanges';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormSheet } from '../../components';
+import type { ProductSchedule } from '../../db/queries/customers';
+import { useService } from '../../hooks/useService';
+import { useToday } from '../../hooks/useToday';
+import { useZodForm } from '../../hooks/useZodForm';
+import { updateSubscription } from '../../services/subscriptions';
+import { EffectiveDateField } from './EffectiveDateField';
+
+const endSchema = z.object({ stopDate: dateField });
+
+interface EndSubscriptionSheetProps {
+  schedule: ProductSchedule;
+  onClose: () => void;
+}
+
+export function EndSubscriptionSheet({
+  schedule: { subscription, product },
+  onClose,
+}: EndSubscriptionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const update = useService(updateSubscription);
+  const form = useZodForm(endSchema, { stopDate: addDays(useToday(), 1) });
+  return (
+    <FormSheet
+      isDestructive
+      title={t('subscriptions.end')}
+      subtitle={product.name}
+      form={form}
+      submitLabel={t('subscriptions.end')}
+      onSubmit={({ stopDate }) =>
+        update({ id: subscription.id, endDate: calculateEndDate(subscription, stopDate) })
+      }
+      onClose={onClose}
+    >
+      <EffectiveDateField
+        control={form.control}
+        name="stopDate"
+        label={t('subscriptions.stopDate')}
+      />
+    </FormSheet>
+  );
+}

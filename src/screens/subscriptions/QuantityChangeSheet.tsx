@@ -1,0 +1,46 @@
+import { addDays, getLaterDate } from '@domain/dates';
+import { subscriptionVersionPayloadSchema } from '@domain/payloads';
+import { getQuantityInForce } from '@domain/schedule';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormSheet } from '../../components';
+import type { ProductSchedule } from '../../db/queries/customers';
+import { useService } from '../../hooks/useService';
+import { useToday } from '../../hooks/useToday';
+import { useZodForm } from '../../hooks/useZodForm';
+import { changeQuantity } from '../../services/subscriptions';
+import { EffectiveDateField } from './EffectiveDateField';
+import { ProductQuantityField } from './productFields';
+
+interface QuantityChangeSheetProps {
+  schedule: ProductSchedule;
+  onClose: () => void;
+}
+
+export function QuantityChangeSheet({ schedule, onClose }: QuantityChangeSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const saveQuantity = useService(changeQuantity);
+  const effectiveFrom = getLaterDate(addDays(useToday(), 1), schedule.subscription.startDate);
+  const form = useZodForm(subscriptionVersionPayloadSchema, {
+    subscriptionId: schedule.subscription.id,
+    quantity: getQuantityInForce(schedule, effectiveFrom),
+    effectiveFrom,
+  });
+  return (
+    <FormSheet
+      title={t('subscriptions.changeQuantity')}
+      subtitle={schedule.product.name}
+      form={form}
+      onSubmit={saveQuantity}
+      onClose={onClose}
+    >
+      <ProductQuantityField control={form.control} name="quantity" product={schedule.product} />
+      <EffectiveDateField
+        control={form.control}
+        name="effectiveFrom"
+        label={t('common.fromDate')}
+      />
+    </FormSheet>
+  );
+}

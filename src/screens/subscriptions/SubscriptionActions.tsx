@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenuSheet, Button, Fill, IconButton, Row } from '../../components';
+import type { ProductSchedule } from '../../db/queries/customers';
+import { EndSubscriptionSheet } from './EndSubscriptionSheet';
+import { PauseSheet } from './PauseSheet';
+import { QuantityChangeSheet } from './QuantityChangeSheet';
+import { ResumeSheet } from './ResumeSheet';
+
+interface SubscriptionActionsProps {
+  schedule: ProductSchedule;
+  isPaused: boolean;
+}
+
+export function SubscriptionActions({
+  schedule,
+  isPaused,
+}: SubscriptionActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [openSheet, setOpenSheet] = useState<
+    'pause' | 'resume' | 'quantity' | 'menu' | 'end' | null
+  >(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const { id: subscriptionId, customerId } = schedule.subscription;
+  const pauseAction = isPaused ? 'resume' : 'pause';
+
+  return (
+    <>
+      <Row>
+        <Fill>
+          <Button
+            label={t(`subscriptions.${pauseAction}`)}
+            icon={isPaused ? 'play-outline' : 'pause-outline'}
+            variant="secondary"
+            size="compact"
+            onPress={() => setOpenSheet(pauseAction)}
+          />
+        </Fill>
+        <Fill>
+          <Button
+            label={t('common.quantity')}
+            icon="swap-vertical-outline"
+            variant="outline"
+            size="compact"
+            onPress={() => setOpenSheet('quantity')}
+          />
+        </Fill>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('subscriptions.moreActions', { product: schedule.product.name })}
+          onPress={() => setOpenSheet('menu')}
+        />
+      </Row>
+      {openSheet === 'menu' && (
+        <ActionMenuSheet
+          title={schedule.product.name}
+          onClose={closeSheet}
+          actions={[
+            {
+              icon: 'create-outline',
+              label: t('subscriptions.edit'),
+              onPress: () =>
+                navigation.navigate('SubscriptionEditor', { customerId, subscriptionId }),
+            },
+            {
+              icon: 'stop-circle-outline',
+              label: t('subscriptions.end'),
+              isDestructive: true,
+              onPress: () => setOpenSheet('end'),
+            },
+          ]}
+        />
+      )}
+      {openSheet === 'pause' && <PauseSheet schedules={[schedule]} onClose={closeSheet} />}
+      {openSheet === 'resume' && <ResumeSheet schedules={[schedule]} onClose={closeSheet} />}
+      {openSheet === 'quantity' && <QuantityChangeSheet schedule={schedule} onClose={closeSheet} />}
+      {openSheet === 'end' && <EndSubscriptionSheet schedule={schedule} onClose={closeSheet} />}
+    </>
+  );
+}

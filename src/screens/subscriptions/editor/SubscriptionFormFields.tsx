@@ -1,0 +1,102 @@
+import { PATTERNS } from '@domain/enums';
+import type { Product } from '@domain/rows';
+import type { Schedule } from '@domain/schedule';
+import type { ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  FieldFrame,
+  FormChoiceField,
+  FormDateField,
+  FormSwitchField,
+  MoreOptions,
+} from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { EffectiveDateField } from '../EffectiveDateField';
+import { ProductField, ProductQuantityField, ShiftField } from '../productFields';
+import { SchedulePreview } from '../SchedulePreview';
+import { CustomDatesField, WeekdaysField } from './patternFields';
+import type { EditBaseline } from './subscriptionEditPlan';
+import type { SubscriptionFormValues } from './subscriptionForm';
+
+interface SubscriptionFormFieldsProps {
+  form: UseFormReturn<SubscriptionFormValues>;
+  products: readonly Product[];
+  /** Omitted for a new subscription. */
+  baseline?: EditBaseline;
+  previewSchedule: (values: SubscriptionFormValues) => Schedule;
+}
+
+export function SubscriptionFormFields({
+  form,
+  products,
+  baseline,
+  previewSchedule,
+}: SubscriptionFormFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const { control } = form;
+  const values = useWatch({ control, compute: (allValues: SubscriptionFormValues) => allValues });
+  const product = products.find(({ id }) => id === values.productId);
+  const patternOptions = PATTERNS.map((pattern) => ({
+    value: pattern,
+    label: t(`subscriptions.patterns.${pattern}`),
+  }));
+  const canSwapDays =
+    baseline?.hasStarted &&
+    baseline.values.pattern === 'alternate' &&
+    values.pattern === 'alternate';
+
+  return (
+    <>
+      <ProductField
+        control={control}
+        name="productId"
+        products={products}
+        onValueChange={() => form.setValue('quantity', Math.ceil(values.quantity))}
+      />
+      {product && <ProductQuantityField control={control} name="quantity" product={product} />}
+      <FormChoiceField
+        control={control}
+        name="pattern"
+        label={t('subscriptions.pattern')}
+        options={patternOptions}
+      />
+      {values.pattern === 'weekdays' && <WeekdaysField control={control} />}
+      {values.pattern === 'custom' && <CustomDatesField control={control} />}
+      {canSwapDays && (
+        <FormSwitchField
+          control={control}
+          name="swapsAlternateDays"
+          label={t('subscriptions.swapDays')}
+        />
+      )}
+      <EffectiveDateField
+        control={control}
+        name="startDate"
+        label={t(baseline?.hasStarted ? 'subscriptions.changeDate' : 'subscriptions.startDate')}
+        minDate={baseline?.earliestChangeDate}
+      />
+      {product && (
+        <FieldFrame label={t('subscriptions.preview', { date: formatDay(values.startDate) })}>
+          <SchedulePreview
+            schedule={previewSchedule(values)}
+            product={product}
+            fromDate={values.startDate}
+          />
+        </FieldFrame>
+      )}
+      <MoreOptions isInitiallyOpen={values.endDate !== null || values.shift === 'evening'}>
+        <ShiftField control={control} name="shift" />
+        <FormDateField
+          control={control}
+          name="endDate"
+          label={t('subscriptions.endDate')}
+          placeholder={t('subscriptions.noEndDate')}
+          isOptional
+        />
+      </MoreOptions>
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import type { Subscription } from '@domain/rows';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+
+/** Returns text such as "Daily" or "Mon, Thu · Evening". The default morning shift is omitted. */
+export function useScheduleSummary({ pattern, weekdays, shift }: Subscription): string {
+  const { t } = useTranslation();
+  const { formatWeekday } = useFormatters();
+  const days =
+    pattern === 'weekdays' && weekdays
+      ? weekdays.map(formatWeekday).join(', ')
+      : t(`subscriptions.patterns.${pattern}`);
+  return shift === 'morning' ? days : `${days} · ${t(`common.shifts.${shift}`)}`;
+}
