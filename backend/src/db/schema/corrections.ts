@@ -61,6 +61,8 @@ export const deliveryAdjustments = pgTable(
     previousQty: numeric(QUANTITY_COLUMN).notNull(),
     deliveredQty: numeric(QUANTITY_COLUMN).notNull(),
     unitPricePaise: integer().notNull(),
+    /** When the person made the correction. Of two corrections, the later one wins. */
+    markedAt: timestamp({ withTimezone: true }).notNull(),
     /** Set when the delivery is edited after its invoice was voided. */
     reversedAt: timestamp({ withTimezone: true }),
   },

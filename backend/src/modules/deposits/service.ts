@@ -1,8 +1,10 @@
-import type { WriteContext } from '../../db/contexts.ts';
+import type { MemberReadContext, WriteContext } from '../../db/contexts.ts';
 import { indexById } from '../../domain/collections.ts';
 import { getDepositChangePaise } from '../../domain/deposits.ts';
-import type { Payload } from '../../domain/payloads.ts';
 import { HttpError } from '../../http/httpError.ts';
+import type { Page, PageQuery } from '../../http/pagination.ts';
+import { requireCustomerInScope } from '../customers/access.ts';
+import { loadEntryNoPage } from '../../http/numberedPages.ts';
 import { isRepeatedWrite } from '../ledger/idempotency.ts';
 import { addToStoredAmounts } from '../ledger/repository.ts';
 import { postLedgerEntries } from '../ledger/service.ts';
@@ -10,9 +12,9 @@ import {
   findDepositEntries,
   findDepositsByCustomerId,
   insertDepositEntries,
+  selectDepositEntries,
 } from './repository.ts';
-
-type DepositEntry = Payload<'depositEntry'>;
+import type { DepositEntry } from './schemas.ts';
 
 async function filterNewEntries(
   context: WriteContext,
@@ -77,4 +79,16 @@ export async function recordDepositEntries(
         refId: id,
       })),
   );
+}
+
+export async function listDepositEntries(
+  context: MemberReadContext,
+  customerId: string,
+  query: PageQuery,
+): Promise<Page<DepositEntry>> {
+  await requireCustomerInScope(context, customerId);
+  const { items, nextCursor } = await loadEntryNoPage(query, (beforeEntryNo, limit) =>
+    selectDepositEntries(context, customerId, beforeEntryNo, limit),
+  );
+  return { items: items.map(({ businessId, entryNo, createdAt, ...entry }) => entry), nextCursor };
 }

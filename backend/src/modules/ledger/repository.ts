@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { insertRows } from '../../db/bulk.ts';
 import type { WriteContext } from '../../db/contexts.ts';
+import { getOnlyRow } from '../../db/rows.ts';
 import { customers, ledgerEntries } from '../../db/schema/index.ts';
 
 export async function insertLedgerEntries(
@@ -28,4 +29,12 @@ export async function addToStoredAmounts(
         group by customer_id) as changes`,
     )
     .where(and(eq(customers.businessId, businessId), eq(customers.id, sql`changes.customer_id`)));
+}
+
+/** Returns a number above every existing `entryNo` and below every later one. */
+export async function reserveEntryNo({ transaction }: WriteContext): Promise<number> {
+  const { rows } = await transaction.execute<{ entryNo: number }>(
+    sql`select nextval(pg_get_serial_sequence('ledger_entries', 'entry_no')) as "entryNo"`,
+  );
+  return getOnlyRow(rows).entryNo;
 }

@@ -1,30 +1,16 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  gte,
-  isNull,
-  lte,
-  or,
-  type SQL,
-  sql,
-  sum,
-} from 'drizzle-orm';
+import { and, count, desc, eq, gte, isNull, lte, or, type SQL, sql, sum } from 'drizzle-orm';
 
+import { selectRowColumns } from '../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext, WriteContext } from '../../db/contexts.ts';
 import { customers, members, payments } from '../../db/schema/index.ts';
 import { isCustomerInScope, isRouteInScope } from '../../db/scope.ts';
 import type { Payload } from '../../domain/payloads.ts';
 import { hasPermission } from '../../domain/permissions.ts';
-import type { CashCollection, PaymentListQuery, PaymentSortKey } from './schemas.ts';
+import { paymentSchema } from '../../domain/rows.ts';
+import type { EntrySortKey } from '../../http/entryPages.ts';
+import type { CashCollection, PaymentListQuery } from './schemas.ts';
 
 export type PaymentRecord = typeof payments.$inferSelect;
-export type NamedPaymentRecord = PaymentRecord & {
-  customerName: string | null;
-  recordedByName: string;
-};
 
 export const memberDisplayName = sql<string>`coalesce(${members.name}, ${members.phone})`;
 
@@ -72,12 +58,13 @@ export async function setReversalReason(
 /** Newest first. */
 export function selectPayments(
   context: MemberReadContext,
-  filter: Omit<PaymentListQuery, 'cursor'> & { id?: string; before?: PaymentSortKey },
-): Promise<NamedPaymentRecord[]> {
+  filter: Omit<PaymentListQuery, 'cursor'> & { id?: string; before?: EntrySortKey },
+): Promise<(PaymentDetail & EntrySortKey)[]> {
   const { id, customerId, recordedBy, mode, fromDate, toDate, before } = filter;
   return context.transaction
     .select({
-      ...getTableColumns(payments),
+      ...selectRowColumns(payments, paymentSchema),
+      entryNo: payments.entryNo,
       customerName: customers.name,
       recordedByName: memberDisplayName,
     })

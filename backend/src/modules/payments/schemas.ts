@@ -14,9 +14,6 @@ export const paymentListQuerySchema = pageQuerySchema.extend({
 });
 export type PaymentListQuery = z.infer<typeof paymentListQuerySchema>;
 
-export const paymentSortKeySchema = z.object({ date: dateField, entryNo: z.int() });
-export type PaymentSortKey = z.infer<typeof paymentSortKeySchema>;
-
 export const paymentDetailSchema = z
   .object({
     ...paymentSchema.shape,
@@ -38,3 +35,8 @@ export const cashCollectionSchema = z
   })
   .meta({ id: 'CashCollection' });
 export type CashCollection = z.infer<typeof cashCollectionSchema>;
+
+export const cashCollectedSchema = z
+  .object({ date: z.iso.date(), items: z.array(cashCollectionSchema), totalPaise: z.int() })
+  .meta({ id: 'CashCollected' });
+export type CashCollected = z.infer<typeof cashCollectedSchema>;

@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+
+import type { MemberReadContext, MemberWriteContext } from '../../db/contexts.ts';
+import { sumBy } from '../../domain/collections.ts';
+import { getMonth, getMonthEndDate } from '../../domain/dates.ts';
+import { type DepositSettlement, settleDeposit } from '../../domain/deposits.ts';
+import { returnableTxnPayloadSchema } from '../../domain/payloads.ts';
+import { isDateLocked } from '../../domain/periodLocks.ts';
+import { HttpError, parseInput } from '../../http/httpError.ts';
+import { requireCustomerInScope } from '../customers/access.ts';
+import { deactivateCustomer } from '../customers/service.ts';
+import { catchUpDeliveries } from '../deliveries/generationService.ts';
+import { generateInvoices, issueInvoices } from '../invoices/monthCloseService.ts';
+import {
+  countUnmarkedStopsByDate,
+  listDeliveryMonths,
+  sumUnbilledPaise,
+} from '../invoices/summaryRepository.ts';
+import { isRepeatedWrite } from '../ledger/idempotency.ts';
+import { recordDepositEntries } from '../deposits/service.ts';
+import { recordReturnableTxn } from '../returnables/service.ts';
+import { findClosure, insertClosure } from './repository.ts';
+import {
+  type ClosurePreview,
+  type ClosureRequest,
+  type ClosureResult,
+  closureResultSchema,
+} from './schemas.ts';
+
+export async function previewClosure(
+  context: MemberReadContext,
+  customerId: string,
+): Promise<ClosurePreview> {
+  const { balancePaise, depositPaise, bottleCount, canCount, crateCount } =
+    await requireCustomerInScope(context, customerId);
+  let unbilledPaise = 0;
+  for (const month of await listOpenMonths(context, customerId)) {
+    unbilledPaise += await sumUnbilledPaise(context, customerId, month);
+  }
+  const unmarkedDates = await countUnmarkedStopsByDate(context, { customerId });
+  const unmarkedStopCount = sumBy(unmarkedDates, (day) => day.stopCount);
+  return {
+    balancePaise,
+    unbilledPaise,
+    unmarkedStopCount,
+    depositPaise,
+    bottleCount,
+    canCount,
+    crateCount,
+  };
+}
+
+/** The months that are not billed to their end, oldest first. */
+async function listOpenMonths(context: MemberReadContext, customerId: string): Promise<string[]> {
+  const { lockedThroughDates } = await requireCustomerInScope(context, customerId);
+  const months = await listDeliveryMonths(context, getMonth(context.today));
+  return months.filter((month) => !isDateLocked(lockedThroughDates, getMonthEndDate(month)));
+}
+
+async function settleContainers(
+  context: MemberWriteContext,
+  customerId: string,
+  containers: ClosureRequest['containers'],
+): Promise<void> {
+  for (const counts of containers) {
+    if (counts.returned + counts.lost + counts.chargePaise === 0) continue;
+    const txn = { ...counts, id: randomUUID(), customerId, date: context.today };
+    await recordReturnableTxn(context, parseInput(returnableTxnPayloadSchema, txn));
+  }
+}
+
+async function recordSettlement(
+  context: MemberWriteContext,
+  customerId: string,
+  { depositAppliedPaise, depositRefundedPaise }: DepositSettlement,
+): Promise<void> {
+  const date = context.today;
+  await recordDepositEntries(context, [
+    { id: randomUUID(), customerId, date, kind: 'applied', amountPaise: depositAppliedPaise },
+    { id: randomUUID(), customerId, date, kind: 'refunded', amountPaise: depositRefundedPaise },
+  ]);
+}
+
+/** Returns the ids of the new invoices. */
+async function billToDate(context: MemberWriteContext, customerId: string): Promise<string[]> {
+  const invoiceIds: string[] = [];
+  for (const month of await listOpenMonths(context, customerId)) {
+    const selection = { month, customerIds: [customerId] };
+    await generateInvoices(context, selection);
+    const invoices = await issueInvoices(context, selection);
+    invoiceIds.push(...invoices.map((invoice) => invoice.id));
+  }
+  return invoiceIds;
+}
+
+export async function closeAccount(
+  context: MemberWriteContext,
+  customerId: string,
+  request: ClosureRequest,
+): Promise<ClosureResult> {
+  await catchUpDeliveries(context);
+  const { balancePaise, unbilledPaise, depositPaise, unmarkedStopCount } = await previewClosure(
+    context,
+    customerId,
+  );
+  const stored = await findClosure(context, request.id);
+  if (isRepeatedWrite(stored, { customerId })) return closureResultSchema.parse(stored);
+  if (unmarkedStopCount > 0 && !request.ignoresUnmarkedStops) {
+    const message = `unmarkedStopCount is ${unmarkedStopCount} and ignoresUnmarkedStops is false`;
+    throw new HttpError(409, 'UNMARKED_DELIVERIES', message, { unmarkedStopCount });
+  }
+
+  const containerChargePaise = sumBy(request.containers, (counts) => counts.chargePaise);
+  const duePaise = balancePaise + unbilledPaise + containerChargePaise;
+  const settlement = settleDeposit(duePaise, depositPaise, request.depositAction);
+  await deactivateCustomer(context, customerId, context.today);
+  await settleContainers(context, customerId, request.containers);
+  await recordSettlement(context, customerId, settlement);
+  // Billing comes last, so that the final invoice's total is what is left to collect.
+  const invoiceIds = await billToDate(context, customerId);
+
+  const result = { invoiceIds, billedPaise: unbilledPaise, containerChargePaise, ...settlement };
+  await insertClosure(context, { ...result, id: request.id, customerId });
+  return result;
+}

@@ -1,0 +1,111 @@
+import type { MemberReadContext, MemberWriteContext } from '../../db/contexts.ts';
+import { requireRow } from '../../db/businessRows.ts';
+import { products, subscriptions } from '../../db/schema/index.ts';
+import { getLineId } from '../../domain/marks.ts';
+import { isDateLocked } from '../../domain/periodLocks.ts';
+import { HttpError } from '../../http/httpError.ts';
+import { requireCustomerInScope } from '../customers/access.ts';
+import { isRepeatedWrite } from '../ledger/idempotency.ts';
+import { postLedgerEntries } from '../ledger/service.ts';
+import {
+  type AdjustedLine,
+  type LineKey,
+  loadAdjustedLines,
+  postCorrection,
+  previewCorrection,
+} from './lineService.ts';
+import { findAdjustment, insertAdjustment } from './repository.ts';
+import type {
+  Adjustment,
+  AdjustmentPreview,
+  AdjustmentPreviewRequest,
+  AdjustmentRequest,
+} from './schemas.ts';
+
+async function requireLineReferences(
+  context: MemberReadContext,
+  { customerId, productId, subscriptionId }: LineKey,
+): Promise<void> {
+  await requireRow(context, products, productId);
+  if (subscriptionId === null) return;
+  const subscription = await requireRow(context, subscriptions, subscriptionId);
+  if (subscription.customerId !== customerId || subscription.productId !== productId) {
+    throw new HttpError(
+      404,
+      'NOT_FOUND',
+      `subscription ${subscriptionId} has another customerId or productId`,
+    );
+  }
+}
+
+async function requireLockedLine(
+  context: MemberReadContext,
+  { customerId, delivery }: AdjustmentPreviewRequest,
+): Promise<AdjustedLine> {
+  const { productId, subscriptionId, date } = delivery;
+  const key = { id: getLineId(delivery, date), customerId, productId, subscriptionId, date };
+  const { lockedThroughDates } = await requireCustomerInScope(context, customerId);
+  await requireLineReferences(context, key);
+  if (!isDateLocked(lockedThroughDates, date)) {
+    throw new HttpError(
+      409,
+      'PERIOD_NOT_LOCKED',
+      `date (${date}) is not locked, so edit the delivery itself`,
+    );
+  }
+
+  const getAdjustedLine = await loadAdjustedLines(context, [key]);
+  const line = getAdjustedLine(key);
+  if (line.customerId !== customerId || line.productId !== productId || line.date !== date) {
+    throw new HttpError(
+      409,
+      'ID_CONFLICT',
+      `delivery ${line.id} has another customerId, productId or date`,
+    );
+  }
+  return line;
+}
+
+export async function previewAdjustment(
+  context: MemberReadContext,
+  request: AdjustmentPreviewRequest,
+): Promise<AdjustmentPreview> {
+  return previewCorrection(
+    await requireLockedLine(context, request),
+    request.delivery.deliveredQty,
+  );
+}
+
+async function postManualAdjustment(
+  context: MemberWriteContext,
+  adjustment: Adjustment,
+): Promise<Adjustment> {
+  const { id, customerId, amountPaise, note } = adjustment;
+  await insertAdjustment(context, adjustment);
+  await postLedgerEntries(context, [
+    { customerId, date: context.today, reason: 'manual_adjustment', amountPaise, refId: id, note },
+  ]);
+  return adjustment;
+}
+
+/** A repeated `id` changes nothing, and returns the stored adjustment. */
+export async function createAdjustment(
+  context: MemberWriteContext,
+  request: AdjustmentRequest,
+): Promise<Adjustment> {
+  const { delivery, ...requested } = request;
+  const { id, customerId, note } = requested;
+  await requireCustomerInScope(context, customerId);
+  const stored = await findAdjustment(context, id);
+  if (stored && isRepeatedWrite(stored, { ...requested, businessId: context.businessId })) {
+    return { ...requested, amountPaise: stored.amountPaise };
+  }
+  if (!delivery)
+    return postManualAdjustment(context, { ...requested, amountPaise: requested.amountPaise ?? 0 });
+
+  const line = await requireLockedLine(context, { customerId, delivery });
+  const preview = previewCorrection(line, delivery.deliveredQty);
+  const amountPaise = requested.amountPaise ?? preview.amountPaise;
+  await postCorrection(context, line, { ...preview, id, note, amountPaise, markedAt: context.now });
+  return { ...requested, amountPaise };
+}

@@ -1,0 +1,32 @@
+import { type SQL, sql } from 'drizzle-orm';
+
+import type { MemberReadContext } from '../../db/contexts.ts';
+import { isRouteInScope } from '../../db/scope.ts';
+import { toLatinDigits } from '../../domain/typedInput.ts';
+
+export interface CustomerFilter {
+  customerId?: string;
+  /** Null selects the customers without a route. */
+  routeId?: string | null;
+  /** Part of the name or phone number. */
+  search?: string;
+}
+
+/** A condition on the unaliased `customers` table. It includes the business and the member's scope. */
+export function matchesCustomerFilter(
+  { businessId, member }: MemberReadContext,
+  { customerId, routeId, search }: CustomerFilter,
+): SQL {
+  const conditions = [
+    sql`customers.business_id = ${businessId}`,
+    isRouteInScope(member, sql`customers.route_id`),
+  ];
+  if (customerId) conditions.push(sql`customers.id = ${customerId}`);
+  if (routeId) conditions.push(sql`customers.route_id = ${routeId}`);
+  if (routeId === null) conditions.push(sql`customers.route_id is null`);
+  if (search) {
+    conditions.push(sql`(strpos(lower(customers.name), lower(${search})) > 0
+      or strpos(customers.phone, ${toLatinDigits(search)}) > 0)`);
+  }
+  return sql.join(conditions, sql` and `);
+}

@@ -1,0 +1,20 @@
+import { sql } from 'drizzle-orm';
+
+import { isAnyOf } from '../../db/bulk.ts';
+import { REVERSAL_REASONS } from '../../domain/billingEnums.ts';
+
+// SQL conditions on a row of `ledger_entries`.
+
+export const isEntryReversed = sql<boolean>`exists (
+  select from ledger_entries as reversal
+  where reversal.customer_id = ledger_entries.customer_id
+    and reversal.entry_no > ledger_entries.entry_no
+    and (reversal.kind, reversal.ref_id) = (ledger_entries.kind, ledger_entries.ref_id)
+    and ${isAnyOf(sql`reversal.reason`, REVERSAL_REASONS)})`;
+
+/** Neither reversed nor a reversal. */
+export const isEntryInForce = sql`(not ${isAnyOf(sql`ledger_entries.reason`, REVERSAL_REASONS)}
+  and not ${isEntryReversed})`;
+
+/** Payments settle the oldest charges first, so a positive balance consists of the newest ones. */
+export const isCharge = sql`(ledger_entries.debit_paise > 0 and ${isEntryInForce})`;

@@ -1,0 +1,55 @@
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
+
+import type { ReadContext } from '../../db/contexts.ts';
+import { deliveryAdjustments, invoices, ledgerEntries, payments } from '../../db/schema/index.ts';
+import { isEntryReversed } from './conditions.ts';
+import type { LedgerEntry } from './schemas.ts';
+
+/** Newest first, in posting order, so that the balance after an invoice equals its total. */
+export function selectLedgerEntries(
+  { transaction, businessId }: ReadContext,
+  customerId: string,
+  beforeEntryNo: number | undefined,
+  limit: number,
+): Promise<(LedgerEntry & { entryNo: number })[]> {
+  const { entryNo, debitPaise, creditPaise, refId } = ledgerEntries;
+  return transaction
+    .select({
+      id: ledgerEntries.id,
+      entryNo,
+      customerId: ledgerEntries.customerId,
+      date: ledgerEntries.date,
+      kind: ledgerEntries.kind,
+      reason: ledgerEntries.reason,
+      debitPaise,
+      creditPaise,
+      balancePaise: sql<number>`sum(${debitPaise} - ${creditPaise}) over (order by ${entryNo})`,
+      refId,
+      isReversed: isEntryReversed,
+      note: ledgerEntries.note,
+      invoiceNumber: invoices.number,
+      paymentMode: payments.mode,
+      delivery: {
+        productId: deliveryAdjustments.productId,
+        date: deliveryAdjustments.date,
+        previousQty: deliveryAdjustments.previousQty,
+        deliveredQty: deliveryAdjustments.deliveredQty,
+      },
+    })
+    .from(ledgerEntries)
+    .leftJoin(invoices, and(eq(invoices.businessId, businessId), eq(invoices.id, refId)))
+    .leftJoin(payments, and(eq(payments.businessId, businessId), eq(payments.id, refId)))
+    .leftJoin(
+      deliveryAdjustments,
+      and(eq(deliveryAdjustments.businessId, businessId), eq(deliveryAdjustments.id, refId)),
+    )
+    .where(
+      and(
+        eq(ledgerEntries.businessId, businessId),
+        eq(ledgerEntries.customerId, customerId),
+        beforeEntryNo === undefined ? undefined : lt(entryNo, beforeEntryNo),
+      ),
+    )
+    .orderBy(desc(entryNo))
+    .limit(limit);
+}

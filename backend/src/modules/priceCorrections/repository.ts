@@ -1,0 +1,71 @@
+import { type SQL, sql } from 'drizzle-orm';
+
+import type { MemberReadContext, MemberWriteContext } from '../../db/contexts.ts';
+import { matchesCustomerFilter } from '../customers/customerFilter.ts';
+import { isDeliveryLocked } from '../invoices/expressions.ts';
+import type { PriceCorrectionRequest } from './schemas.ts';
+
+/** Deliveries that share a copied price and also resolve to one price in force. */
+export type PriceGroup = {
+  /** Null groups the customers who never had their own price for the product. */
+  customerId: string | null;
+  date: string;
+  unitPricePaise: number;
+  isLocked: boolean;
+  deliveryCount: number;
+  qty: number;
+};
+
+/** A skipped line can hold a copied price too, which it would bill if it were marked again. */
+function isSelected(
+  context: MemberReadContext,
+  { productId, customerId, fromDate, toDate }: PriceCorrectionRequest,
+): SQL {
+  return sql`deliveries.business_id = ${context.businessId} and deliveries.product_id = ${productId}
+    and deliveries.date between ${fromDate} and ${toDate} and deliveries.unit_price_paise is not null
+    and customers.id = deliveries.customer_id
+    and ${matchesCustomerFilter(context, { customerId: customerId ?? undefined })}`;
+}
+
+export async function selectPriceGroups(
+  context: MemberReadContext,
+  request: PriceCorrectionRequest,
+): Promise<PriceGroup[]> {
+  const { rows } = await context.transaction.execute<PriceGroup>(sql`
+    select ${buildPriceOwnerId(context, request)} as "customerId", deliveries.date,
+      deliveries.unit_price_paise as "unitPricePaise", ${isDeliveryLocked} as "isLocked",
+      count(*) filter (where deliveries.delivered_qty > 0) as "deliveryCount",
+      sum(deliveries.delivered_qty) as qty
+    from deliveries, customers
+    where ${isSelected(context, request)}
+    group by 1, 2, 3, 4`);
+  return rows;
+}
+
+function buildPriceOwnerId(
+  { businessId }: MemberReadContext,
+  { productId }: PriceCorrectionRequest,
+): SQL {
+  return sql`case when deliveries.customer_id in (
+    select customer_id from price_versions where business_id = ${businessId} and product_id = ${productId})
+    then deliveries.customer_id end`;
+}
+
+/** Gives the unlocked deliveries of each group its `pricePaise`. */
+export async function updateCopiedPrices(
+  context: MemberWriteContext,
+  request: PriceCorrectionRequest,
+  groups: readonly (PriceGroup & { pricePaise: number })[],
+): Promise<void> {
+  const { productId } = request;
+  // The product's id stands in for a null customer id, which keeps the join hashable.
+  await context.transaction.execute(sql`
+    update deliveries
+    set unit_price_paise = price_group."pricePaise", sync_version = ${context.syncVersion}
+    from customers, json_to_recordset(${JSON.stringify(groups)}::json)
+      as price_group ("customerId" uuid, date date, "unitPricePaise" integer, "pricePaise" integer)
+    where ${isSelected(context, request)} and not ${isDeliveryLocked}
+      and (deliveries.date, deliveries.unit_price_paise) = (price_group.date, price_group."unitPricePaise")
+      and coalesce(${buildPriceOwnerId(context, request)}, ${productId})
+        = coalesce(price_group."customerId", ${productId})`);
+}
