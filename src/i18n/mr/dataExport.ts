@@ -1,0 +1,30 @@
+import type { dataExport as source } from '../en/dataExport';
+
+export const dataExport: typeof source = {
+  title: 'Excel मध्ये काढा',
+  subtitle: 'तुमच्यासाठी आणि अकाउंटंटसाठी',
+  period: 'कालावधी',
+  ownDates: 'खालील तारखा',
+  periods: {
+    thisMonth: 'हा महिना',
+    lastMonth: 'मागचा महिना',
+    thisFinancialYear: 'हे आर्थिक वर्ष',
+    lastFinancialYear: 'मागचे आर्थिक वर्ष',
+  },
+  kinds: {
+    invoices: 'बिले',
+    payments: 'जमा',
+    ledger: 'खाते',
+    deliveries: 'डिलिव्हरी',
+    customers: 'ग्राहक',
+  },
+  descriptions: {
+    invoices: 'या काळात केलेली, GST सह',
+    payments: 'कसे आले आणि कोणी घेतले',
+    ledger: 'प्रत्येक ग्राहकाच्या नोंदी आणि बाकी',
+    deliveries: 'प्रत्येक दिवसाचे प्रमाण आणि दर',
+    customers: 'आजचे सर्व ग्राहक, रतीब आणि बाकीसह',
+  },
+  tooManyRows: 'इतक्या ओळी Excel मध्ये उघडणार नाहीत. कमी कालावधी निवडा.',
+  shareFailed: 'फाइल पाठवता आली नाही. पुन्हा प्रयत्न करा.',
+};
