@@ -10,6 +10,8 @@ import { Row } from '../basics/Flex';
 import { IconButton } from '../basics/IconButton';
 import { Typography } from '../basics/Typography';
 
+const LONG_PRESS_STEP_COUNT = 10;
+
 export interface QuantityStepperProps {
   label: string;
   value: number;
@@ -50,6 +52,7 @@ export function QuantityStepper({
         label={t('common.decrease', { label })}
         disabled={value <= min}
         onPress={() => changeValue(-step)}
+        onLongPress={() => changeValue(-step * LONG_PRESS_STEP_COUNT)}
       />
       <Typography aria-live="polite" variant="heading" align="center" style={styles.value}>
         {formatValue(value)}
@@ -60,6 +63,7 @@ export function QuantityStepper({
         label={t('common.increase', { label })}
         disabled={value >= max}
         onPress={() => changeValue(step)}
+        onLongPress={() => changeValue(step * LONG_PRESS_STEP_COUNT)}
       />
     </Row>
   );

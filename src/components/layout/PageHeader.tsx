@@ -24,7 +24,12 @@ export function PageHeader({ title, subtitle, actions, onBack }: PageHeaderProps
           {title}
         </Typography>
         {subtitle !== undefined && (
-          <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+          <Typography
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            style={styles.subtitle}
+          >
             {subtitle}
           </Typography>
         )}
@@ -35,6 +40,7 @@ export function PageHeader({ title, subtitle, actions, onBack }: PageHeaderProps
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingVertical: theme.spacing.xs, paddingHorizontal: theme.spacing.lg },
+  header: { minHeight: 64, paddingVertical: theme.spacing.sm, paddingHorizontal: theme.spacing.lg },
+  subtitle: { marginTop: -theme.spacing.xs },
   headerWithBack: { paddingLeft: theme.spacing.xs, paddingRight: theme.spacing.sm },
 });

@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
   },
   fullHeight: { flexGrow: 1 },
   header: {
-    paddingTop: theme.spacing.md,
+    paddingTop: theme.spacing.lg,
     paddingLeft: theme.spacing.lg,
     paddingRight: theme.spacing.sm,
   },

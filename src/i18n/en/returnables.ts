@@ -1,5 +1,5 @@
 export const returnables = {
-  held: 'With the customer',
+  held: { bottle: 'Bottles held', can: 'Cans held', crate: 'Crates held' },
   heldBy: '{{name}} has {{containers}}',
   negativeCount: 'More came back than went out. Check the recent deliveries.',
   types: { bottle: 'Bottles', can: 'Cans', crate: 'Crates' },

@@ -1,7 +1,7 @@
 import type { returnables as source } from '../en/returnables';
 
 export const returnables: typeof source = {
-  held: 'ग्राहक के पास',
+  held: { bottle: 'ग्राहक के पास बोतलें', can: 'ग्राहक के पास कैन', crate: 'ग्राहक के पास क्रेट' },
   heldBy: '{{name}} के पास {{containers}}',
   negativeCount: 'दिए से ज़्यादा वापस आए हैं। हाल की डिलीवरी जाँचें।',
   types: { bottle: 'बोतलें', can: 'कैन', crate: 'क्रेट' },

@@ -1,7 +1,7 @@
 import type { returnables as source } from '../en/returnables';
 
 export const returnables: typeof source = {
-  held: 'ग्राहकाकडे',
+  held: { bottle: 'ग्राहकाकडे बाटल्या', can: 'ग्राहकाकडे कॅन', crate: 'ग्राहकाकडे क्रेट' },
   heldBy: '{{name}} यांच्याकडे {{containers}}',
   negativeCount: 'दिल्यापेक्षा जास्त परत आले आहेत. अलीकडच्या डिलिव्हरी तपासा.',
   types: { bottle: 'बाटल्या', can: 'कॅन', crate: 'क्रेट' },

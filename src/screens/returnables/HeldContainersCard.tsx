@@ -11,7 +11,7 @@ import {
   Fill,
   IconButton,
   InlineNotice,
-  MetricTile,
+  LabelValueRow,
   Row,
 } from '../../components';
 import { usePermission } from '../../hooks/useSession';
@@ -33,17 +33,17 @@ export function HeldContainersCard({ customer, types }: HeldContainersCardProps)
   const isNegative = (type: ContainerType): boolean => getHeldCount(customer, type) < 0;
 
   return (
-    <CardContainer title={t('returnables.held')}>
-      <Row>
-        {types.map((type) => (
-          <MetricTile
-            key={type}
-            label={t(`returnables.types.${type}`)}
-            value={getHeldCount(customer, type)}
-            tone={isNegative(type) ? 'danger' : 'info'}
-          />
-        ))}
-      </Row>
+    <CardContainer>
+      {types.map((type) => (
+        <LabelValueRow
+          key={type}
+          isEmphasized
+          icon="water-outline"
+          label={t(`returnables.held.${type}`)}
+          value={getHeldCount(customer, type)}
+          tone={isNegative(type) ? 'danger' : undefined}
+        />
+      ))}
       {types.some(isNegative) && (
         <InlineNotice tone="warning" message={t('returnables.negativeCount')} />
       )}

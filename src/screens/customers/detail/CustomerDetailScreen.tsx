@@ -5,8 +5,6 @@ import { Column, ScreenLayout, TabStrip } from '../../../components';
 import type { CustomerDetails } from '../../../db/queries/customers';
 import { usePermission } from '../../../hooks/useSession';
 import type { StackScreenProps } from '../../../navigation/params';
-import { CustomerInvoicesTab } from '../../billing/CustomerInvoicesTab';
-import { LedgerTab } from '../../ledger/LedgerTab';
 import { ReturnablesTab } from '../../returnables/ReturnablesTab';
 import { SubscriptionsTab } from '../../subscriptions/SubscriptionsTab';
 import { CustomerActions } from './CustomerActions';
@@ -25,12 +23,8 @@ function TabContent({
       return <SubscriptionsTab details={details} header={header} />;
     case 'deliveries':
       return <DeliveriesTab details={details} header={header} />;
-    case 'ledger':
-      return <LedgerTab customerId={details.customer.id} header={header} />;
-    case 'returnables':
+    default:
       return <ReturnablesTab details={details} header={header} />;
-    case 'invoices':
-      return <CustomerInvoicesTab customerId={details.customer.id} header={header} />;
   }
 }
 

@@ -18,7 +18,6 @@ import {
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { usePermission } from '../../../hooks/useSession';
-import { formatAddress } from '../formatAddress';
 
 function ContactButtons({ phone }: { phone: string }): ReactElement {
   const { t } = useTranslation();
@@ -51,21 +50,25 @@ export function CustomerSummaryCard({ customer }: { customer: Customer }): React
   const { t } = useTranslation();
   const canViewBilling = usePermission('view_billing');
   const heldContainers = useFormatters().formatContainerCounts(customer);
-  const address = formatAddress(customer);
+  const contactText = [customer.landmark, customer.phone].filter(Boolean).join('\n');
   const depositPaise = customer.depositPaise ?? 0;
   const hasTags = !customer.active || depositPaise > 0 || heldContainers !== '';
 
   return (
     <CardContainer>
       <Row gap="md">
-        <InitialsAvatar name={customer.name} size={52} />
+        <InitialsAvatar name={customer.name} size={48} />
         <Fill>
-          <Typography selectable color={address ? 'text' : 'textSecondary'}>
-            {address || t('customers.noAddress')}
+          <Typography
+            selectable
+            variant="bodyStrong"
+            color={customer.addressLine ? 'text' : 'textSecondary'}
+          >
+            {customer.addressLine || t('customers.noAddress')}
           </Typography>
-          {customer.phone !== null && (
+          {contactText !== '' && (
             <Typography selectable variant="caption" color="textSecondary">
-              {customer.phone}
+              {contactText}
             </Typography>
           )}
         </Fill>

@@ -74,14 +74,18 @@ function planReplacement(baseline: EditBaseline, values: SubscriptionFormValues)
     ...values,
     startDate: getReplacementStartDate(baseline, values),
   });
-  const laterVersions = versions.filter(
-    (version) => version.effectiveFrom > getLaterDate(values.startDate, baseline.values.startDate),
-  );
+  const isSameProduct = values.productId === subscription.productId;
+  // An untouched quantity follows any version that takes effect before the chosen date.
+  const quantity =
+    isSameProduct && values.quantity === baseline.values.quantity
+      ? getQuantityInForce(baseline.schedule, values.startDate)
+      : values.quantity;
+  const laterVersions = versions.filter((version) => version.effectiveFrom > values.startDate);
   return {
     subscriptionId: subscription.id,
     changedFields: { endDate: calculateEndDate(subscription, stopDate) },
-    replacement: { ...fields, customerId: subscription.customerId },
-    versions: values.productId === subscription.productId ? laterVersions : [],
+    replacement: { ...fields, quantity, customerId: subscription.customerId },
+    versions: isSameProduct ? laterVersions : [],
   };
 }
 

@@ -1,0 +1,62 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { renderWithProviders } from '../../../test/support/render';
+import { ConfirmationSheet } from './ConfirmationSheet';
+import { SelectSheet } from './SelectSheet';
+
+describe('ConfirmationSheet', () => {
+  async function renderConfirmation(props) {
+    await renderWithProviders(
+      <ConfirmationSheet
+        title="Delete business?"
+        message="This cannot be undone."
+        confirmLabel="Delete"
+        {...props}
+      />,
+    );
+    return screen.findByRole('button', { name: 'Delete' });
+  }
+
+  it('enables the button once the confirmation text is typed', async () => {
+    const button = await renderConfirmation({ confirmationText: 'Gokul Dairy' });
+    expect(button).toBeDisabled();
+
+    await fireEventAsync.changeText(
+      screen.getByLabelText('Type Gokul Dairy to confirm'),
+      'gokul dairy ',
+    );
+
+    expect(button).toBeEnabled();
+  });
+
+  it('shows the error and stays open when the action fails', async () => {
+    const onClose = jest.fn();
+    const button = await renderConfirmation({
+      onConfirm: jest.fn().mockRejectedValue({ code: 'NOT_FOUND' }),
+      onClose,
+    });
+
+    await fireEventAsync.press(button);
+
+    expect(screen.getByText('This is no longer available.')).toBeVisible();
+    expect(onClose).not.toHaveBeenCalled();
+  });
+});
+
+describe('SelectSheet', () => {
+  it('selects the option that a search in the other script finds', async () => {
+    const options = [
+      ...Array.from({ length: 20 }, (_, index) => ({ value: index, label: `Customer ${index}` })),
+      { value: 20, label: 'आशा पाटील' },
+    ];
+    const onSelect = jest.fn();
+    await renderWithProviders(
+      <SelectSheet title="Customer" options={options} onSelect={onSelect} onClose={jest.fn()} />,
+    );
+
+    await fireEventAsync.changeText(await screen.findByLabelText('Search'), 'patil');
+    await fireEventAsync.press(screen.getByRole('radio'));
+
+    expect(onSelect).toHaveBeenCalledWith(20);
+  });
+});
