@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { jobDefinitions } from '../src/jobs/definitions.ts';
 import { runQueuedJobs } from '../src/jobs/runner.ts';
 import type { DevDependencies } from './dependencies.ts';
+import { seedDairyIfMissing } from './seed/seedDairy.ts';
 
 const clockSettingSchema = z.object({
   now: z.iso.datetime({ offset: true }),
@@ -30,6 +31,11 @@ export function createControlRouter(dependencies: DevDependencies): Router {
   router.put('/dev/clock', express.json(), (request, response) => {
     const { now, isFrozen } = clockSettingSchema.parse(request.body);
     clock.setNow(now, { isFrozen });
+    response.sendStatus(204);
+  });
+
+  router.post('/dev/seed', async (_request, response) => {
+    await seedDairyIfMissing(dependencies);
     response.sendStatus(204);
   });
 
