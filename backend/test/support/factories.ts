@@ -20,9 +20,9 @@ function getToday(client: UserClient): string {
   return getBusinessDate(client.server.clock.getNow());
 }
 
-async function createRow<Entity extends OutboxEntity, Fields extends Overrides<Entity>>(
+async function createRow<Fields extends object>(
   client: UserClient,
-  entity: Entity,
+  entity: OutboxEntity,
   fields: Fields,
 ): Promise<Omit<Fields, 'id'> & { id: string }> {
   const payload = { id: randomUUID(), ...fields };
