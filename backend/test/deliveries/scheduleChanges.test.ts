@@ -1,0 +1,226 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { createRoute, createSubscription, markDelivery } from '../support/factories.ts';
+import { applyItem, pushItem } from '../support/outbox.ts';
+import { fetchDeliveries, fetchDeliveryDays, pullRows } from '../support/sync.ts';
+import { setUpTestServer } from '../support/testServer.ts';
+import { buildOrder, createStop, type TestStop } from '../support/stops.ts';
+
+const server = setUpTestServer();
+
+/** The stop has unmarked lines from the 1st through today, the 5th. */
+async function createUnmarkedStop(overrides?: Parameters<typeof createStop>[1]) {
+  const stop = await createStop(server, overrides);
+  server.clock.setDate('2026-11-05');
+  return stop;
+}
+
+function fetchDays(owner: TestStop['owner']): Promise<number[]> {
+  return fetchDeliveryDays(owner, '2026-11-01', '2026-11-30');
+}
+
+describe('pauses', () => {
+  async function createPausedStop(fromDate: string, toDate?: string) {
+    const { owner, subscriptionId } = await createUnmarkedStop();
+    const id = randomUUID();
+    await applyItem(owner, 'pause', { id, subscriptionId, fromDate, toDate });
+    return { owner, id };
+  }
+
+  it('cancels the lines of its dates, both bounds included', async () => {
+    const { owner } = await createPausedStop('2026-11-02', '2026-11-04');
+
+    expect(await fetchDays(owner)).toEqual([1, 5]);
+  });
+
+  it("restores today's line once when a pause from today is deleted", async () => {
+    const { owner, id } = await createPausedStop('2026-11-05');
+    expect(await fetchDays(owner)).toEqual([1, 2, 3, 4]);
+
+    await applyItem(owner, 'pause', { id, isDeleted: true });
+
+    expect(await fetchDays(owner)).toEqual([1, 2, 3, 4, 5]);
+  });
+
+  it('makes the dates after a new toDate due again', async () => {
+    const { owner, id } = await createPausedStop('2026-11-02');
+
+    await applyItem(owner, 'pause', { id, toDate: '2026-11-03' });
+
+    expect(await fetchDays(owner)).toEqual([1, 4, 5]);
+  });
+
+  it('refuses a toDate before the stored fromDate', async () => {
+    const { owner, id } = await createPausedStop('2026-11-02');
+
+    const result = await pushItem(owner, 'pause', { id, toDate: '2026-11-01' });
+
+    expect(result.error?.details).toEqual({
+      issues: [{ path: 'toDate', message: 'END_BEFORE_START' }],
+    });
+  });
+
+  it('supersedes an edit of a pause that was deleted', async () => {
+    const { owner, id } = await createPausedStop('2026-11-02');
+    await applyItem(owner, 'pause', { id, isDeleted: true });
+
+    expect((await pushItem(owner, 'pause', { id, toDate: '2026-11-03' })).status).toBe(
+      'superseded',
+    );
+  });
+
+  it.each(['manual', 'bulk'] as const)('keeps a %s mark', async (markSource) => {
+    const { owner, subscription, subscriptionId } = await createUnmarkedStop();
+    await markDelivery(owner, subscription, { date: '2026-11-03', markSource });
+
+    await applyItem(owner, 'pause', { id: randomUUID(), subscriptionId, fromDate: '2026-11-01' });
+
+    expect(await fetchDays(owner)).toEqual([3]);
+  });
+});
+
+describe('subscriptions', () => {
+  it('resizes pending lines from the date of a version', async () => {
+    const { owner, subscriptionId } = await createUnmarkedStop();
+
+    await applyItem(owner, 'subscriptionVersion', {
+      subscriptionId,
+      quantity: 2,
+      effectiveFrom: '2026-11-04',
+    });
+
+    const lines = await fetchDeliveries(owner, '2026-11-03', '2026-11-05');
+    expect(lines.map((line) => line.expectedQty)).toEqual([1, 2, 2]);
+  });
+
+  it.each([
+    ['2026-11-02', [1, 2]],
+    ['2026-10-31', []],
+    [null, [1, 2, 3, 4, 5]],
+  ])('moving the endDate from the 3rd to %s leaves the days %o', async (endDate, expectedDays) => {
+    const { owner, subscriptionId } = await createUnmarkedStop({
+      subscription: { endDate: '2026-11-03' },
+    });
+
+    await applyItem(owner, 'subscription', { id: subscriptionId, endDate });
+
+    expect(await fetchDays(owner)).toEqual(expectedDays);
+  });
+
+  it('follows changed custom dates', async () => {
+    const { owner, subscriptionId: id } = await createUnmarkedStop({
+      subscription: { pattern: 'custom', customDates: ['2026-11-01', '2026-11-02'] },
+    });
+
+    await applyItem(owner, 'subscription', { id, customDates: ['2026-11-01', '2026-11-04'] });
+
+    expect(await fetchDays(owner)).toEqual([1, 4]);
+  });
+
+  it.each([{ quantity: 2 }, { startDate: '2026-10-01' }, { endDate: '2026-10-30' }])(
+    'refuses the change %o',
+    async (change) => {
+      const { owner, subscriptionId } = await createStop(server);
+
+      const result = await pushItem(owner, 'subscription', { id: subscriptionId, ...change });
+
+      expect(result.error?.code).toBe('VALIDATION_FAILED');
+    },
+  );
+
+  it('ends a replaced subscription the day before its replacement starts', async () => {
+    const { owner, subscriptionId, customerId, productId } = await createUnmarkedStop();
+
+    await createSubscription(owner, {
+      customerId,
+      productId,
+      shift: 'evening',
+      startDate: '2026-11-05',
+      replacesSubscriptionId: subscriptionId,
+    });
+
+    const lines = await fetchDeliveries(owner, '2026-11-04', '2026-11-05');
+    expect(lines.map((line) => line.shift)).toEqual(['morning', 'evening']);
+  });
+
+  it('creates the lines of a back-dated start from the first of last month at most', async () => {
+    const { owner } = await createStop(server, { subscription: { startDate: '2026-01-01' } });
+
+    expect(await fetchDeliveryDays(owner, '2026-01-01', '2026-10-02')).toEqual([1, 2]);
+  });
+});
+
+describe('holidays', () => {
+  const dates = { fromDate: '2026-11-02', toDate: '2026-11-05' };
+
+  it.each([
+    ['the business', () => ({})],
+    ['the route', ({ routeId }: TestStop) => ({ routeId })],
+    ['the product', ({ productId }: TestStop) => ({ productId })],
+  ])('cancels the lines of %s', async (_description, getScope) => {
+    const stop = await createUnmarkedStop();
+
+    await applyItem(stop.owner, 'holiday', { id: randomUUID(), ...dates, ...getScope(stop) });
+
+    expect(await fetchDays(stop.owner)).toEqual([1]);
+  });
+
+  it.each([
+    [{ isDeleted: true }, [1, 2, 3, 4, 5]],
+    [{ fromDate: '2026-11-01', toDate: '2026-11-03' }, [4, 5]],
+  ])('after the change %o leaves the days %o', async (change, expectedDays) => {
+    const { owner } = await createUnmarkedStop();
+    const id = randomUUID();
+    await applyItem(owner, 'holiday', { id, ...dates });
+
+    await applyItem(owner, 'holiday', { id, ...change });
+
+    expect(await fetchDays(owner)).toEqual(expectedDays);
+  });
+
+  it('applies to a customer only from the day on which they join its route', async () => {
+    const { owner, customerId } = await createUnmarkedStop();
+    const { id: routeId } = await createRoute(owner);
+    await applyItem(owner, 'holiday', { id: randomUUID(), routeId, ...dates });
+
+    await applyItem(owner, 'customer', { id: customerId, routeId, actionDate: '2026-11-04' });
+
+    expect(await fetchDays(owner)).toEqual([1, 2, 3]);
+  });
+});
+
+describe.each([
+  { entity: 'customer', idKey: 'customerId', code: 'CUSTOMER_INACTIVE' },
+  { entity: 'product', idKey: 'productId', code: 'PRODUCT_INACTIVE' },
+] as const)('deactivating a $entity', ({ entity, idKey, code }) => {
+  async function createDeactivatedStop() {
+    const stop = await createUnmarkedStop();
+    const { owner, subscription } = stop;
+    await applyItem(owner, 'delivery', buildOrder(owner, subscription, { date: '2026-11-20' }));
+    await applyItem(owner, entity, { id: stop[idKey], active: false, actionDate: '2026-11-04' });
+    return stop;
+  }
+
+  it('ends subscriptions and cancels orders from actionDate', async () => {
+    const { owner } = await createDeactivatedStop();
+
+    expect(await pullRows(owner, 'subscriptions')).toMatchObject([{ endDate: '2026-11-03' }]);
+    expect(await fetchDays(owner)).toEqual([1, 2, 3]);
+  });
+
+  it('refuses a new subscription', async () => {
+    const { owner, subscription } = await createDeactivatedStop();
+
+    const result = await pushItem(owner, 'subscription', { ...subscription, id: randomUUID() });
+
+    expect(result.error?.code).toBe(code);
+  });
+
+  it('refuses to extend an ended subscription', async () => {
+    const { owner, subscriptionId } = await createDeactivatedStop();
+
+    const result = await pushItem(owner, 'subscription', { id: subscriptionId, endDate: null });
+
+    expect(result.error?.code).toBe(code);
+  });
+});

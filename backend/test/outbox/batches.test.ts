@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { createOwner } from '../support/accounts.ts';
+import { buildMark, createCustomer, createSubscribedCustomer } from '../support/factories.ts';
+import { failInserts } from '../support/failingTrigger.ts';
+import { pushItems, type TestItemResult } from '../support/outbox.ts';
+import { pullRow, pullRows } from '../support/sync.ts';
+import { setUpTestServer } from '../support/testServer.ts';
+
+const server = setUpTestServer();
+
+const INTERNAL_ERROR_SQLSTATE = 'XX000';
+const DEADLOCK_SQLSTATE = '40P01';
+
+function buildItem(entity: string, fields: object = { name: 'Shivaji Nagar' }) {
+  return { clientId: randomUUID(), entity, payload: { id: randomUUID(), ...fields } };
+}
+
+function buildPaymentItem(customerId: string) {
+  return buildItem('payment', { customerId, amountPaise: 500, mode: 'cash', date: '2026-11-01' });
+}
+
+function listOutcomes(results: TestItemResult[]): string[] {
+  return results.map((result) => result.error?.code ?? result.status);
+}
+
+it('applies items in order, so one can refer to an earlier one', async () => {
+  const owner = await createOwner(server);
+  const customerItem = buildItem('customer');
+  const { id } = customerItem.payload;
+
+  const results = await pushItems(owner, [
+    buildPaymentItem(id),
+    customerItem,
+    buildPaymentItem(id),
+  ]);
+
+  expect(listOutcomes(results)).toEqual(['NOT_FOUND', 'applied', 'applied']);
+});
+
+it.each([
+  ['an unknown entity', buildItem('invoice')],
+  ['an entity named like an Object method', buildItem('constructor')],
+  ['a NUL byte in the entity', buildItem('route\0')],
+  ['no payload', { entity: 'route', payload: undefined }],
+  ['a NUL byte in a value', buildItem('route', { name: 'A\0' })],
+  ['a NUL byte in a key', buildItem('customer', { name: 'A', openingContainers: { '\0': 1 } })],
+  [
+    'an unpaired surrogate in a key',
+    buildItem('customer', { name: 'A', openingContainers: { '\ud800': 1 } }),
+  ],
+  ['an impossible date', buildItem('holiday', { fromDate: '2026-02-30', toDate: '2026-03-01' })],
+])('rejects only the item with %s', async (_description, badItem) => {
+  const owner = await createOwner(server);
+
+  const results = await pushItems(owner, [buildItem('route'), badItem, buildItem('route')]);
+
+  expect(listOutcomes(results)).toEqual(['applied', 'VALIDATION_FAILED', 'applied']);
+});
+
+it('rejects only the bad item among consecutive deliveries', async () => {
+  const owner = await createOwner(server);
+  const { subscription, product } = await createSubscribedCustomer(owner);
+  server.clock.setDate('2026-11-02');
+  const items = ['2026-11-01', '2026-11-03', '2026-11-02'].map((date) => ({
+    entity: 'delivery',
+    payload: buildMark(owner, subscription, { date }),
+  }));
+
+  const results = await pushItems(owner, items);
+
+  expect(listOutcomes(results)).toEqual(['applied', 'DATE_IN_FUTURE', 'applied']);
+  expect(await pullRow(owner, 'products', product.id)).toMatchObject({ stockBalance: -2 });
+});
+
+it('rolls back and rejects only the item that raises an unexpected error', async () => {
+  const owner = await createOwner(server);
+  await failInserts(owner, 'ledger_entries', INTERNAL_ERROR_SQLSTATE);
+  const failingItem = buildItem('customer', { name: 'Meera Joshi', openingBalancePaise: 100 });
+
+  const results = await pushItems(owner, [buildItem('route'), failingItem, buildItem('route')]);
+
+  expect(listOutcomes(results)).toEqual(['applied', 'INTERNAL_ERROR', 'applied']);
+  expect(await pullRows(owner, 'customers')).toEqual([]);
+});
+
+it("logs an unexpected error without the item's personal data", async () => {
+  const owner = await createOwner(server);
+  await failInserts(owner, 'customers', INTERNAL_ERROR_SQLSTATE);
+
+  await pushItems(owner, [buildItem('customer', { name: 'Meera Joshi', phone: '9876543210' })]);
+
+  expect(server.logLines.join()).toContain('outbox item failed');
+  expect(server.logLines.join()).not.toMatch(/Meera|9876543210/);
+});
+
+it('answers 503 to a transient database error, and applies the batch when it is resent', async () => {
+  const owner = await createOwner(server);
+  const items = [buildItem('route'), buildItem('customer')];
+  const restoreInserts = await failInserts(owner, 'customers', DEADLOCK_SQLSTATE);
+  await owner.post('/outbox', { items }).expect(503);
+  await restoreInserts();
+
+  expect(listOutcomes(await pushItems(owner, items))).toEqual(['applied', 'applied']);
+});
+
+it('returns a stored rejection even when the item would now be valid', async () => {
+  const owner = await createOwner(server);
+  const customerId = randomUUID();
+  const item = buildPaymentItem(customerId);
+  await pushItems(owner, [item]);
+  await createCustomer(owner, { id: customerId });
+
+  expect(listOutcomes(await pushItems(owner, [item]))).toEqual(['NOT_FOUND']);
+});
+
+it('applies only the first of two items that share a clientId in one batch', async () => {
+  const owner = await createOwner(server);
+  const first = buildItem('route', { name: 'First' });
+  const second = { ...buildItem('route', { name: 'Second' }), clientId: first.clientId };
+
+  const results = await pushItems(owner, [first, second]);
+
+  expect(listOutcomes(results)).toEqual(['applied', 'applied']);
+  expect(await pullRows(owner, 'routes')).toMatchObject([{ name: 'First' }]);
+});
+
+it('gives concurrent copies of a batch the same result', async () => {
+  const owner = await createOwner(server);
+  const items = [buildPaymentItem((await createCustomer(owner)).id)];
+
+  const [first, second] = await Promise.all([pushItems(owner, items), pushItems(owner, items)]);
+
+  expect(second).toEqual(first);
+});
+
+it('refuses a batch of more than 50 items', async () => {
+  const owner = await createOwner(server);
+  const items = Array.from({ length: 51 }, () => buildItem('route'));
+
+  await owner.post('/outbox', { items }).expect(400);
+
+  expect(await pullRows(owner, 'routes')).toEqual([]);
+});

@@ -1,0 +1,180 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import type { OutboxEntity, PayloadInput } from '../../src/domain/payloads.ts';
+import type { Changes } from '../../src/modules/sync/schemas.ts';
+import { createOwner } from '../support/accounts.ts';
+import {
+  createCustomer,
+  createRoute,
+  createSubscribedCustomer,
+  buildMark,
+} from '../support/factories.ts';
+import { applyItem, applyItems, pushItems } from '../support/outbox.ts';
+import { createReplica, pullPage, pullRows } from '../support/sync.ts';
+import { setUpTestServer } from '../support/testServer.ts';
+
+const server = setUpTestServer();
+const date = '2026-11-01';
+
+async function createFixture() {
+  const owner = await createOwner(server);
+  const { id: routeId } = await createRoute(owner);
+  const { subscription } = await createSubscribedCustomer(owner, { customer: { routeId } });
+  const { customerId, productId, id: subscriptionId } = subscription;
+  const neighbour = await createCustomer(owner, { routeId });
+  await applyItem(owner, 'stockMovement', {
+    id: randomUUID(),
+    productId,
+    type: 'adjust',
+    qty: -1,
+    date,
+  });
+  const [alert] = await pullRows(owner, 'alerts');
+  const ids = { routeId, customerId, productId, subscriptionId, neighbourId: neighbour.id };
+  return { owner, subscription, ...ids, alertId: alert?.id ?? '', id: randomUUID() };
+}
+
+type Fixture = Awaited<ReturnType<typeof createFixture>>;
+
+const CASES: {
+  [Entity in OutboxEntity]: {
+    buildPayload: (fixture: Fixture) => PayloadInput<Entity>;
+    expectedChanges: { [Table in keyof Changes]?: Partial<Changes[Table][number]>[] };
+  };
+} = {
+  product: {
+    buildPayload: ({ id }) => ({ id, name: 'Curd', unit: 'kg', pricePaise: 9000 }),
+    expectedChanges: { products: [{ name: 'Curd' }], priceVersions: [{ pricePaise: 9000 }] },
+  },
+  priceVersion: {
+    buildPayload: ({ productId }) => ({ productId, effectiveFrom: '2026-11-16', pricePaise: 6200 }),
+    expectedChanges: { priceVersions: [{ effectiveFrom: '2026-11-16', pricePaise: 6200 }] },
+  },
+  route: {
+    buildPayload: ({ id }) => ({ id, name: 'Route B' }),
+    expectedChanges: { routes: [{ name: 'Route B' }] },
+  },
+  stopOrder: {
+    buildPayload: ({ routeId, customerId, neighbourId }) => ({
+      routeId,
+      customerIds: [neighbourId, customerId],
+    }),
+    expectedChanges: { customers: [{ active: true }, { active: true }] },
+  },
+  customer: {
+    buildPayload: ({ id }) => ({ id, name: 'Meera Joshi', openingBalancePaise: 20_000 }),
+    expectedChanges: { customers: [{ name: 'Meera Joshi', balancePaise: 20_000 }] },
+  },
+  subscription: {
+    buildPayload: ({ id, subscription }) => ({ ...subscription, id, shift: 'evening' }),
+    expectedChanges: { subscriptions: [{ shift: 'evening' }], deliveries: [] },
+  },
+  subscriptionVersion: {
+    buildPayload: ({ subscriptionId }) => ({ subscriptionId, quantity: 2, effectiveFrom: date }),
+    expectedChanges: { subscriptionVersions: [{ quantity: 2 }], deliveries: [] },
+  },
+  pause: {
+    buildPayload: ({ id, subscriptionId }) => ({ id, subscriptionId, fromDate: date }),
+    expectedChanges: { pauses: [{ fromDate: date, toDate: null }], deliveries: [] },
+  },
+  holiday: {
+    buildPayload: ({ id }) => ({ id, fromDate: date, toDate: date, note: 'Diwali' }),
+    expectedChanges: { holidays: [{ note: 'Diwali' }], deliveries: [] },
+  },
+  delivery: {
+    buildPayload: ({ owner, subscription }) => buildMark(owner, subscription),
+    expectedChanges: { deliveries: [{ deliveredQty: 1 }], products: [{ stockBalance: -2 }] },
+  },
+  payment: {
+    buildPayload: ({ id, customerId }) => ({ id, customerId, amountPaise: 500, mode: 'upi', date }),
+    expectedChanges: { payments: [{ amountPaise: 500 }], customers: [{ balancePaise: -500 }] },
+  },
+  returnableTxn: {
+    buildPayload: ({ id, customerId }) => ({ id, customerId, type: 'can', issued: 2, date }),
+    expectedChanges: { returnableTxns: [{ issued: 2 }], customers: [{ canCount: 2 }] },
+  },
+  depositEntry: {
+    buildPayload: ({ id, customerId }) => ({
+      id,
+      customerId,
+      kind: 'received',
+      amountPaise: 300,
+      date,
+    }),
+    expectedChanges: { customers: [{ depositPaise: 300, balancePaise: 0 }] },
+  },
+  stockMovement: {
+    buildPayload: ({ id, productId }) => ({ id, productId, type: 'inward', qty: 10, date }),
+    expectedChanges: { stockMovements: [{ qty: 10 }], products: [{ stockBalance: 9 }] },
+  },
+  alert: {
+    buildPayload: ({ alertId }) => ({ id: alertId }),
+    expectedChanges: { alerts: [{ readBy: [expect.any(String)] }] },
+  },
+};
+
+describe.each(Object.entries(CASES))('%s item', (entity, { buildPayload, expectedChanges }) => {
+  async function prepareItem() {
+    const fixture = await createFixture();
+    const item = { clientId: randomUUID(), entity, payload: buildPayload(fixture) };
+    return { owner: fixture.owner, item };
+  }
+
+  it('appears in the next pull', async () => {
+    const { owner, item } = await prepareItem();
+    const { cursor } = await pullPage(owner);
+
+    await applyItems(owner, [item]);
+
+    expect((await pullPage(owner, { since: cursor })).changes).toMatchObject(expectedChanges);
+  });
+
+  it('leaves an incremental pull equal to a full sync', async () => {
+    const { owner, item } = await prepareItem();
+    const replica = createReplica(owner);
+    await replica.pullAllPages();
+
+    await applyItems(owner, [item]);
+
+    expect(await replica.pullAllPages()).toEqual(await createReplica(owner).pullAllPages());
+  });
+
+  it('is not applied again when its clientId is repeated', async () => {
+    const { owner, item } = await prepareItem();
+    const firstResults = await pushItems(owner, [item]);
+    const { cursor } = await pullPage(owner);
+
+    expect(await pushItems(owner, [item])).toEqual(firstResults);
+    const { businesses, ...changes } = (await pullPage(owner, { since: cursor })).changes;
+    expect(Object.values(changes).flat()).toEqual([]);
+  });
+
+  it('counts once when it is retried under a new clientId', async () => {
+    const { owner, item } = await prepareItem();
+    await applyItems(owner, [item]);
+    const { changes } = await pullPage(owner);
+
+    await applyItems(owner, [{ ...item, clientId: randomUUID() }]);
+
+    expect((await pullPage(owner)).changes).toEqual(changes);
+  });
+
+  it('is rejected without effect when another business replays it', async () => {
+    const { owner, item } = await prepareItem();
+    await applyItems(owner, [item]);
+    const { changes } = await pullPage(owner);
+
+    const [result] = await pushItems(await createOwner(server), [item]);
+
+    expect(result?.error?.code).toMatch(/^(NOT_FOUND|ID_CONFLICT)$/);
+    expect((await pullPage(owner)).changes).toEqual(changes);
+  });
+
+  it('is rejected with a malformed payload', async () => {
+    const items = [{}, null, 'text'].map((payload) => ({ entity, payload }));
+
+    const results = await pushItems(await createOwner(server), items);
+
+    expect(results.map((result) => result.error?.code)).toEqual(Array(3).fill('VALIDATION_FAILED'));
+  });
+});
