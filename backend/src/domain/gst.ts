@@ -54,3 +54,17 @@ export function calculateTaxBreakdowns(lines: readonly TaxableLine[]): TaxBreakd
     )
     .sort((first, second) => first.gstRatePercent - second.gstRatePercent);
 }
+
+/** A delivery charge is part of a composite supply, so it takes the rate of the largest line. */
+export function listTaxableLines(invoice: {
+  lines: readonly TaxableLine[];
+  deliveryChargePaise: number;
+}): readonly TaxableLine[] {
+  const { lines, deliveryChargePaise } = invoice;
+  const [largestLine] = [...lines].sort((first, second) => second.amountPaise - first.amountPaise);
+  if (!largestLine || deliveryChargePaise === 0) return lines;
+  return [
+    ...lines,
+    { amountPaise: deliveryChargePaise, gstRatePercent: largestLine.gstRatePercent },
+  ];
+}

@@ -1,0 +1,165 @@
+import { describe, expect, it } from 'vitest';
+import { createMember, createOwner } from '../support/accounts.ts';
+import type { ApiClient } from '../support/apiClient.ts';
+import {
+  adjustDelivery,
+  billMonth,
+  createBilledAccount,
+  createDeliveredAccount,
+  generateDrafts,
+  NOVEMBER,
+  voidInvoice,
+} from '../support/billing.ts';
+import {
+  createRoute,
+  createSubscribedCustomer,
+  markDelivery,
+  recordPayment,
+} from '../support/factories.ts';
+import { applyItem } from '../support/outbox.ts';
+import { setUpTestServer } from '../support/testServer.ts';
+import { readPageTexts, readText, scanQrCode } from './pdfReader.ts';
+
+const server = setUpTestServer();
+
+async function downloadPdf(client: ApiClient, invoiceId = ''): Promise<Buffer> {
+  return (await client.get(`/invoices/${invoiceId}/pdf`).expect(200)).body;
+}
+
+describe('GET /invoices/:id/pdf', () => {
+  it('names the file after the invoice number', async () => {
+    const { owner, invoice } = await createBilledAccount(server);
+
+    const { headers } = await owner.get(`/invoices/${invoice.id}/pdf`).expect(200);
+
+    expect(headers).toMatchObject({
+      'content-type': 'application/pdf',
+      'content-disposition': 'attachment; filename="GD-2611-0001.pdf"',
+    });
+  });
+
+  it('requests the total, with the previous due, in the QR code', async () => {
+    const { owner, invoice } = await createBilledAccount(server, {
+      business: { upiId: 'gokul@okbank' },
+      customer: { openingBalancePaise: 20_000 },
+    });
+
+    expect(await scanQrCode(await downloadPdf(owner, invoice.id))).toContain(
+      'pa=gokul@okbank&pn=Gokul%20Dairy&am=2000.00',
+    );
+  });
+
+  it('lists the entries that make up the previous due', async () => {
+    const { owner, customer, subscription } = await createBilledAccount(server);
+    await recordPayment(owner, { customerId: customer.id, amountPaise: 150_000 });
+    await adjustDelivery(owner, subscription, '2026-11-12', 0);
+    await markDelivery(owner, subscription);
+    const invoice = await billMonth(owner, '2026-12');
+
+    expect(await readText(await downloadPdf(owner, invoice.id))).toContain(
+      [
+        'Previous due ₹240.00',
+        'Last bill GD-2611-0001 ₹1,800.00',
+        'Payment, 1 December − ₹1,500.00',
+        'Delivery corrected, 12 November − ₹60.00',
+      ].join(' '),
+    );
+  });
+
+  it.each([
+    { businessLanguage: 'hi', customerLanguage: null, expectedText: 'कुल बाकी' },
+    { businessLanguage: 'hi', customerLanguage: 'mr', expectedText: 'एकूण बाकी' },
+    { businessLanguage: 'mr', customerLanguage: 'en', expectedText: 'Total to pay' },
+  ] as const)(
+    'prints "$expectedText" for business language $businessLanguage and customer language $customerLanguage',
+    async ({ businessLanguage, customerLanguage, expectedText }) => {
+      const { owner, invoice } = await createBilledAccount(server, {
+        business: { language: businessLanguage },
+        customer: { language: customerLanguage },
+      });
+
+      const text = await readText(await downloadPdf(owner, invoice.id));
+
+      // The reader inserts spaces around vowel signs that are positioned separately.
+      expect(text.replaceAll(' ', '')).toContain(expectedText.replaceAll(' ', ''));
+    },
+  );
+
+  it('is unchanged by later edits and payments', async () => {
+    const { owner, invoice, customer, product } = await createBilledAccount(server);
+    const originalText = await readText(await downloadPdf(owner, invoice.id));
+
+    await owner.patch(`/businesses/${owner.businessId}`, { name: 'New Dairy' }).expect(200);
+    await applyItem(owner, 'customer', {
+      id: customer.id,
+      name: 'New name',
+      addressLine: 'New address',
+    });
+    await applyItem(owner, 'product', { id: product.id, name: 'New product', pricePaise: 9900 });
+    await recordPayment(owner, {
+      customerId: customer.id,
+      amountPaise: 50_000,
+      date: '2026-11-15',
+    });
+
+    expect(await readText(await downloadPdf(owner, invoice.id))).toBe(originalText);
+  });
+
+  it('renders a draft', async () => {
+    const { owner } = await createDeliveredAccount(server);
+    const [draft] = await generateDrafts(owner);
+
+    expect(await readText(await downloadPdf(owner, draft?.id))).toContain('DRAFT');
+  });
+});
+
+describe('GET /route-invoices/pdf', () => {
+  async function createBilledRoute() {
+    const owner = await createOwner(server);
+    const { id: routeId } = await createRoute(owner);
+    for (const customer of [
+      { name: 'Asha', routeId },
+      { name: 'Meena', routeId },
+      { name: 'Zoya', routeId, afterCustomerId: null },
+      { name: 'Unrouted' },
+    ]) {
+      await markDelivery(owner, (await createSubscribedCustomer(owner, { customer })).subscription);
+    }
+    return { owner, routeId, firstInvoice: await billMonth(owner) };
+  }
+
+  async function listPrintedNames(client: ApiClient, routeId?: string) {
+    const { body } = await client
+      .get('/route-invoices/pdf', { month: NOVEMBER, routeId })
+      .expect(200);
+    return (await readPageTexts(body)).map((text) => /Bill to (\w+)/.exec(text)?.[1]);
+  }
+
+  it('prints one page per stop, in stop order', async () => {
+    const { owner, routeId } = await createBilledRoute();
+
+    expect(await listPrintedNames(owner, routeId)).toEqual(['Zoya', 'Asha', 'Meena']);
+  });
+
+  it('prints the customers without a route when routeId is omitted', async () => {
+    const { owner } = await createBilledRoute();
+
+    expect(await listPrintedNames(owner)).toEqual(['Unrouted']);
+  });
+
+  it('omits void invoices', async () => {
+    const { owner, routeId, firstInvoice } = await createBilledRoute();
+    await voidInvoice(owner, firstInvoice.id);
+
+    expect(await listPrintedNames(owner, routeId)).toEqual(['Asha', 'Meena']);
+  });
+
+  it("answers 404 for a route outside the member's scope", async () => {
+    const { owner, routeId } = await createBilledRoute();
+    const staff = await createMember(owner, { perms: ['view_billing'] });
+
+    const { body } = await staff.get('/route-invoices/pdf', { month: NOVEMBER, routeId });
+
+    expect(body).toMatchObject({ status: 404, code: 'NOT_FOUND' });
+  });
+});
