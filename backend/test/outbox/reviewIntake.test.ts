@@ -123,10 +123,31 @@ describe('in a locked period', () => {
 
   it('needs no review for a mark that a later one supersedes', async () => {
     const { owner, staff, subscription } = await createLockedDelivery();
-    const mark = buildMark(staff, subscription, { markedAt: '2026-11-01T05:00:00+05:30' });
+    const mark = buildMark(staff, subscription, {
+      status: 'skipped',
+      markedAt: '2026-11-01T05:00:00+05:30',
+    });
 
     expect((await pushItem(staff, 'delivery', mark)).status).toBe('superseded');
     expect(await countReviews(owner)).toBe(0);
+  });
+
+  it('needs no review for a late mark that agrees with the invoice', async () => {
+    const { owner, staff, subscription } = await createLockedDelivery();
+
+    expect((await pushItem(staff, 'delivery', buildMark(staff, subscription))).status).toBe(
+      'superseded',
+    );
+    expect(await countReviews(owner)).toBe(0);
+  });
+
+  it('sends a mark that agrees with the invoice to review if it corrects a late mark', async () => {
+    const { owner, staff, subscription } = await createLockedDelivery();
+    await pushItem(staff, 'delivery', buildMark(staff, subscription, { status: 'skipped' }));
+
+    await pushItem(staff, 'delivery', buildMark(staff, subscription));
+
+    expect(await countReviews(owner)).toBe(2);
   });
 
   it('still applies a payment', async () => {

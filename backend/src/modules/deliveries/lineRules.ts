@@ -3,10 +3,11 @@ import type { ReadContext } from '../../db/contexts.ts';
 import { getBusinessDate } from '../../domain/dates.ts';
 import { createPendingLine } from '../../domain/deliveryLines.ts';
 import { applyLineChange, type MarkOrigin } from '../../domain/marks.ts';
+import { isDateLocked } from '../../domain/periodLocks.ts';
 import { resolveUnitPricePaise, type PriceIndex } from '../../domain/prices.ts';
 import type { Delivery } from '../../domain/rows.ts';
 import { getExpectedQuantity, type Schedule } from '../../domain/schedule.ts';
-import type { StopPolicy } from './repository.ts';
+import type { DatedStop, StopPolicy } from './repository.ts';
 
 export interface LineRules extends Pick<ReadContext, 'now' | 'today'> {
   getStop: RowLookup<StopPolicy>;
@@ -17,6 +18,13 @@ export interface LineRules extends Pick<ReadContext, 'now' | 'today'> {
 
 export function indexSchedules(schedules: readonly Schedule[]): Map<string, Schedule> {
   return new Map(schedules.map((schedule) => [schedule.subscription.id, schedule]));
+}
+
+export function isStopLocked(
+  getStop: RowLookup<StopPolicy>,
+  { customerId, date }: DatedStop,
+): boolean {
+  return isDateLocked(getStop(customerId).lockedThroughDates, date);
 }
 
 /** Marks the line delivered with its expected quantity and its extra. */

@@ -1,18 +1,16 @@
-import type { MemberRecord, MemberWriteContext, WriteContext } from '../../db/contexts.ts';
-import type { ReviewReason } from '../../domain/billingEnums.ts';
+import type { MemberWriteContext, WriteContext } from '../../db/contexts.ts';
 import { applyLineChange, isChangeSuperseded, type MarkOrigin } from '../../domain/marks.ts';
 import type { Payload } from '../../domain/payloads.ts';
-import { isDateLocked } from '../../domain/periodLocks.ts';
 import { resolveUnitPricePaise } from '../../domain/prices.ts';
 import type { Delivery } from '../../domain/rows.ts';
 import { requirePermission } from '../../http/authorization.ts';
 import { requireDateNotInFuture } from '../outbox/checks.ts';
 import { findAccessLoss, type ItemOutcome } from '../outbox/outcomes.ts';
 import { createReviewItems, type NewReviewItem } from '../reviews/intakeService.ts';
-import { reconcileLine } from './lineRules.ts';
+import { isStopLocked, reconcileLine } from './lineRules.ts';
 import { saveLineUpdates, type LineUpdate } from './lineUpdateService.ts';
 import { isMark, loadMarkInputs, resolveLine, type MarkInputs } from './markResolution.ts';
-import type { StopPolicy } from './repository.ts';
+import { listReviewedStops, type DatedStop } from './repository.ts';
 
 export interface DeliveryItem {
   clientId: string;
@@ -52,13 +50,23 @@ function computeChangedLines(
   return [...changedLinesById.values()];
 }
 
-function findReviewReason(
-  member: MemberRecord,
-  stop: StopPolicy,
+function changesDeliveredQuantity({ storedLinesById }: MarkInputs, line: Delivery): boolean {
+  return line.deliveredQty !== (storedLinesById.get(line.id)?.deliveredQty ?? 0);
+}
+
+function classifyChange(
+  inputs: MarkInputs,
+  { customerId, date }: Payload<'delivery'>,
   changedLines: readonly Delivery[],
-): ReviewReason | null {
-  const isLocked = changedLines.some((line) => isDateLocked(stop.lockedThroughDates, line.date));
-  return findAccessLoss(member, stop.routeId) ?? (isLocked ? 'PERIOD_LOCKED' : null);
+  reviewedStops: readonly DatedStop[],
+): ItemOutcome {
+  if (changedLines.length === 0) return 'superseded';
+  if (!isStopLocked(inputs.getStop, { customerId, date })) return 'applied';
+  // A late mark that agrees with the invoice matters only if it corrects an earlier late mark.
+  const needsReview =
+    changedLines.some((line) => changesDeliveredQuantity(inputs, line)) ||
+    reviewedStops.some((stop) => stop.customerId === customerId && stop.date === date);
+  return needsReview ? 'PERIOD_LOCKED' : 'superseded';
 }
 
 /** Applies the items in order in memory, then writes the result with set-based statements. */
@@ -70,6 +78,8 @@ export async function applyDeliveryItems(
   requirePermission(member, 'mark_deliveries');
   const payloads = items.map((item) => item.payload);
   const inputs = await loadMarkInputs(context, payloads);
+  const lockedStops = payloads.filter((payload) => isStopLocked(inputs.getStop, payload));
+  const reviewedStops = await listReviewedStops(context, lockedStops);
   const updatesById = new Map<string, LineUpdate>();
   const reviewItems: NewReviewItem[] = [];
   const outcomesByClientId = new Map<string, ItemOutcome>();
@@ -79,15 +89,18 @@ export async function applyDeliveryItems(
     const stop = inputs.getStop(payload.customerId);
     if (payload.lines.some(isMark)) requireDateNotInFuture(context, payload.date);
     const lines = computeChangedLines(inputs, payload, member.id, updatesById);
-    const reason = findReviewReason(member, stop, lines);
-    if (reason) {
-      reviewItems.push({ memberId: member.id, reason, change: { entity: 'delivery', payload } });
-    } else {
+    const outcome =
+      findAccessLoss(member, stop.routeId) ?? classifyChange(inputs, payload, lines, reviewedStops);
+    if (outcome === 'applied') {
       for (const line of lines) {
         updatesById.set(line.id, { stored: inputs.storedLinesById.get(line.id), line, clientId });
       }
+    } else if (outcome !== 'superseded') {
+      const change = { entity: 'delivery', payload } as const;
+      reviewItems.push({ memberId: member.id, reason: outcome, change });
+      reviewedStops.push(payload);
     }
-    outcomesByClientId.set(clientId, reason ?? (lines.length > 0 ? 'applied' : 'superseded'));
+    outcomesByClientId.set(clientId, outcome);
   }
 
   await saveLineUpdates(context, [...updatesById.values()]);

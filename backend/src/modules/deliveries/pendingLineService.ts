@@ -8,13 +8,12 @@ import {
   getMonthStartDate,
   listDates,
 } from '../../domain/dates.ts';
-import { isDateLocked } from '../../domain/periodLocks.ts';
 import { loadPriceIndex } from '../prices/repository.ts';
 import { requireRouteAccess } from '../routes/access.ts';
 import type { LineFilter } from '../subscriptions/repository.ts';
 import { endSubscriptions } from '../subscriptions/service.ts';
 import { catchUpDeliveries } from './generationService.ts';
-import { markAsPlanned } from './lineRules.ts';
+import { isStopLocked, markAsPlanned } from './lineRules.ts';
 import { saveLineUpdates } from './lineUpdateService.ts';
 import {
   listPendingLines,
@@ -33,9 +32,7 @@ async function listUnlockedPendingLines(
   if (lines.length === 0) return [];
   const customerIds = lines.map((line) => line.customerId);
   const getStop = createRowLookup(customers, await listStopPolicies(context, { customerIds }));
-  return lines.filter(
-    (line) => !isDateLocked(getStop(line.customerId).lockedThroughDates, line.date),
-  );
+  return lines.filter((line) => !isStopLocked(getStop, line));
 }
 
 /** Ends the subscriptions and cancels the pending orders, so that nothing is due from `stopDate`. */

@@ -3,14 +3,13 @@ import type { ReadContext, WriteContext } from '../../db/contexts.ts';
 import { customers } from '../../db/schema/index.ts';
 import { addDays, getEarlierDate, getLaterDate, listDates } from '../../domain/dates.ts';
 import { createSubscriptionLine } from '../../domain/deliveryLines.ts';
-import { isDateLocked } from '../../domain/periodLocks.ts';
 import type { Delivery } from '../../domain/rows.ts';
 import { getExpectedQuantity } from '../../domain/schedule.ts';
 import { getEarliestReconciledDate } from '../../domain/scheduleChanges.ts';
 import { getBusiness } from '../businesses/repository.ts';
 import { loadPriceIndex } from '../prices/repository.ts';
 import { loadSchedules, type LineFilter } from '../subscriptions/repository.ts';
-import { indexSchedules, reconcileLine, type LineRules } from './lineRules.ts';
+import { indexSchedules, isStopLocked, reconcileLine, type LineRules } from './lineRules.ts';
 import { saveLineUpdates, type LineUpdate } from './lineUpdateService.ts';
 import {
   listStopPolicies,
@@ -80,9 +79,7 @@ export async function applySchedules(
       ...listMissingLines(rules, storedLines, chunk).map((line) => ({ stored: undefined, line })),
     ];
     const updates = candidates
-      .filter(
-        ({ line }) => !isDateLocked(rules.getStop(line.customerId).lockedThroughDates, line.date),
-      )
+      .filter(({ line }) => !isStopLocked(rules.getStop, line))
       .map(({ stored, line }) => ({ stored, line: reconcileLine(line, rules) }))
       .filter(({ stored, line }) => line !== stored);
     await saveLineUpdates(context, updates);

@@ -2,7 +2,7 @@ import { and, eq, gte, lte, not, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
 import { hideAmount, selectRowColumns } from '../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../db/contexts.ts';
-import { customers, deliveries, routes } from '../../db/schema/index.ts';
+import { customers, deliveries, reviewItems, routes } from '../../db/schema/index.ts';
 import { isCustomerInScope } from '../../db/scope.ts';
 import { deliverySchema, type Customer, type Delivery } from '../../domain/rows.ts';
 import { matchesLineFilter, type LineFilter } from '../subscriptions/repository.ts';
@@ -21,6 +21,8 @@ export interface OpenDateRange {
 }
 
 export type StoredDelivery = Delivery & { clientId: string | null; syncVersion: number | null };
+
+export type DatedStop = Pick<Delivery, 'customerId' | 'date'>;
 
 /** The facts about a customer that decide how their lines may change. */
 export type StopPolicy = Pick<Customer, 'id' | 'routeId' | 'active' | 'lockedThroughDates'> & {
@@ -90,6 +92,26 @@ export function listStopPolicies(
         eq(customers.businessId, businessId),
         customerIds && isAnyOf(id, customerIds),
         routeIds && isAnyOf(routeId, routeIds),
+      ),
+    );
+}
+
+/** Lists every date on which a customer of `stops` has had a delivery sent to Needs review. */
+export async function listReviewedStops(
+  { transaction, businessId }: ReadContext,
+  stops: readonly DatedStop[],
+): Promise<DatedStop[]> {
+  if (stops.length === 0) return [];
+  const { customerId, change } = reviewItems;
+  const customerIds = stops.map((stop) => stop.customerId);
+  return transaction
+    .select({ customerId, date: sql<string>`${change} -> 'payload' ->> 'date'` })
+    .from(reviewItems)
+    .where(
+      and(
+        eq(reviewItems.businessId, businessId),
+        isAnyOf(customerId, customerIds),
+        sql`${change} ->> 'entity' = 'delivery'`,
       ),
     );
 }
