@@ -3,6 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
 import type { IconName } from '../components';
+import { BillingScreen } from '../screens/billing/BillingScreen';
 import { CustomersScreen } from '../screens/customers/CustomersScreen';
 import { hasMoreThanSettings } from '../screens/more/menuSections';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -26,6 +27,12 @@ export function listTabs(member: MemberAccess): TabDefinition[] {
       labelKey: 'customers.title',
       icon: 'people-outline',
       component: CustomersScreen,
+    },
+    hasPermission(member, 'view_billing') && {
+      name: 'Billing',
+      labelKey: 'billing.title',
+      icon: 'receipt-outline',
+      component: BillingScreen,
     },
     hasPermission(member, 'manage_stock') && {
       name: 'Stock',

@@ -1,0 +1,37 @@
+import type { ledger as source } from '../en/ledger';
+
+export const ledger: typeof source = {
+  open: 'खाता देखें',
+  dueAmount: '{{amount}} बाकी',
+  advanceAmount: '{{amount}} एडवांस',
+  balanceNow: 'अभी का हिसाब',
+  balanceAfter: 'इसके बाद',
+  quantityChange: '{{previousQuantity}} की जगह {{quantity}}',
+  emptyTitle: 'खाते में अभी कुछ नहीं',
+  emptyMessage: 'पक्के बिल और जमा यहाँ दिखेंगे।',
+  reasons: {
+    invoice: 'बिल',
+    invoice_void: 'रद्द बिल',
+    payment: 'जमा',
+    payment_reversal: 'जमा रद्द',
+    opening_balance: 'पुराना हिसाब',
+    manual_adjustment: 'सुधार',
+    delivery_adjustment: 'डिलीवरी में सुधार',
+    delivery_adjustment_reversal: 'सुधार रद्द',
+    lost_container: 'खोए बर्तन',
+    deposit_applied: 'डिपॉज़िट से जमा',
+  },
+  adjustment: {
+    title: 'सुधार',
+    direction: 'क्या करना है?',
+    credit: 'बाकी घटाएँ',
+    debit: 'बाकी बढ़ाएँ',
+    reasonHint: 'यह ग्राहक को अगले बिल में दिखेगा।',
+    billed: '{{date}} के बिल में {{quantity}}',
+    deliveredQuantity: 'असल में दिया',
+    unchanged: 'बिल में इतना ही है। मात्रा बदलें।',
+    customAmount: 'दूसरी रकम',
+    offline: 'सुधार के लिए इंटरनेट चाहिए। जुड़ने के बाद फिर कोशिश करें।',
+    saved: 'सुधार सेव हुआ',
+  },
+};

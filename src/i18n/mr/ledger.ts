@@ -1,0 +1,37 @@
+import type { ledger as source } from '../en/ledger';
+
+export const ledger: typeof source = {
+  open: 'खाते पाहा',
+  dueAmount: '{{amount}} बाकी',
+  advanceAmount: '{{amount}} आगाऊ',
+  balanceNow: 'आत्ताचा हिशोब',
+  balanceAfter: 'यानंतर',
+  quantityChange: '{{previousQuantity}} ऐवजी {{quantity}}',
+  emptyTitle: 'खात्यात अजून काही नाही',
+  emptyMessage: 'पक्की बिले आणि जमा इथे दिसतील.',
+  reasons: {
+    invoice: 'बिल',
+    invoice_void: 'रद्द बिल',
+    payment: 'जमा',
+    payment_reversal: 'जमा रद्द',
+    opening_balance: 'जुना हिशोब',
+    manual_adjustment: 'दुरुस्ती',
+    delivery_adjustment: 'डिलिव्हरीत दुरुस्ती',
+    delivery_adjustment_reversal: 'दुरुस्ती रद्द',
+    lost_container: 'हरवलेली भांडी',
+    deposit_applied: 'डिपॉझिटमधून जमा',
+  },
+  adjustment: {
+    title: 'दुरुस्ती',
+    direction: 'काय करायचे आहे?',
+    credit: 'बाकी कमी करा',
+    debit: 'बाकी वाढवा',
+    reasonHint: 'हे ग्राहकाला पुढच्या बिलात दिसेल.',
+    billed: '{{date}} साठी बिलात {{quantity}}',
+    deliveredQuantity: 'प्रत्यक्षात दिले',
+    unchanged: 'बिलात एवढेच आहे. प्रमाण बदला.',
+    customAmount: 'वेगळी रक्कम',
+    offline: 'दुरुस्तीसाठी इंटरनेट लागते. जोडल्यावर पुन्हा प्रयत्न करा.',
+    saved: 'दुरुस्ती सेव्ह झाली',
+  },
+};

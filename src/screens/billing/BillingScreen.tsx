@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChangedTotal, MonthSummary } from '../../api/invoices';
+import { MonthSwitch, QueryContent, ScreenLayout } from '../../components';
+import { theme } from '../../constants/theme';
+import { useMonthSummary } from '../../hooks/useMonthSummary';
+import { usePermission } from '../../hooks/useSession';
+import { BillingMenu } from './BillingMenu';
+import { ChangedTotalsNotice } from './ChangedTotalsNotice';
+import { FinalizeSheet } from './FinalizeSheet';
+import { MarkRestSheet } from './MarkRestSheet';
+import { MonthInvoiceList } from './MonthInvoiceList';
+import { MonthWarnings } from './MonthWarnings';
+import { getNextStep, NextStepButtons } from './NextStepButtons';
+import { useBillingMonth } from './useBillingMonth';
+
+export function BillingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const canManageBilling = usePermission('manage_billing');
+  const { month, currentMonth, selectMonth } = useBillingMonth();
+  const summaryQuery = useMonthSummary({ month });
+  const [changedTotalsByMonth, setChangedTotalsByMonth] = useState<Record<string, ChangedTotal[]>>(
+    {},
+  );
+  const [openSheet, setOpenSheet] = useState<'finalize' | 'markRest' | null>(null);
+  const openMarkRestSheet = (): void => setOpenSheet('markRest');
+
+  function renderFooter(summary: MonthSummary): ReactElement | null {
+    const step = getNextStep(summary, canManageBilling);
+    return (
+      step && (
+        <NextStepButtons
+          step={step}
+          month={month}
+          draftCount={summary.draftCount}
+          onFinalize={() => setOpenSheet('finalize')}
+        />
+      )
+    );
+  }
+
+  function renderMonth(summary: MonthSummary): ReactElement {
+    const sheetProps = { selection: { month }, summary, onClose: (): void => setOpenSheet(null) };
+    const notices = canManageBilling && (
+      <>
+        <ChangedTotalsNotice changedTotals={changedTotalsByMonth[month] ?? []} />
+        <MonthWarnings summary={summary} onMarkRest={openMarkRestSheet} onOpenMonth={selectMonth} />
+      </>
+    );
+    return (
+      <>
+        <MonthInvoiceList key={month} month={month} summary={summary} notices={notices} />
+        {openSheet === 'markRest' && <MarkRestSheet {...sheetProps} />}
+        {openSheet === 'finalize' && (
+          <FinalizeSheet
+            {...sheetProps}
+            onMarkRest={openMarkRestSheet}
+            onFinalized={(changedTotals) => setChangedTotalsByMonth({ [month]: changedTotals })}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={t('billing.title')}
+      actions={<BillingMenu month={month} summary={summaryQuery.data} />}
+      footer={summaryQuery.data && renderFooter(summaryQuery.data)}
+      isScrollable={false}
+    >
+      <View style={styles.monthSwitch}>
+        <MonthSwitch month={month} maxMonth={currentMonth} onChange={selectMonth} />
+      </View>
+      <QueryContent query={summaryQuery}>{renderMonth}</QueryContent>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  monthSwitch: { paddingHorizontal: theme.spacing.lg },
+});

@@ -1,0 +1,82 @@
+import { getMonth } from '@domain/dates';
+import { formatRupees } from '@domain/money';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  finalizeInvoices,
+  type BillingSelection,
+  type ChangedTotal,
+  type MonthSummary,
+} from '../../api/invoices';
+import { ConfirmationSheet, InlineNotice, LabelValueRow } from '../../components';
+import { useServerMutation } from '../../hooks/useServerMutation';
+import { useBusiness, useMember } from '../../hooks/useSession';
+import { useToast } from '../../hooks/useToast';
+import { useToday } from '../../hooks/useToday';
+import { MonthWarnings } from './MonthWarnings';
+
+interface FinalizeSheetProps {
+  selection: BillingSelection;
+  summary: MonthSummary;
+  onMarkRest: () => void;
+  onFinalized: (changedTotals: ChangedTotal[]) => void;
+  onClose: () => void;
+}
+
+export function FinalizeSheet({
+  selection,
+  summary,
+  onMarkRest,
+  onFinalized,
+  onClose,
+}: FinalizeSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { upiId } = useBusiness();
+  const isOwner = useMember().role === 'owner';
+  const isEarly = selection.month === getMonth(useToday());
+  const finalize = useServerMutation(finalizeInvoices);
+  // `summary` is refetched, with no drafts left, just before the sheet closes.
+  const [initialSummary] = useState(summary);
+
+  async function finalizeDrafts(): Promise<void> {
+    const { finalizedCount, changedTotals } = await finalize(selection);
+    showToast(t('billing.finalize.done', { count: finalizedCount }));
+    onFinalized(changedTotals);
+  }
+
+  function openBusinessDetails(): void {
+    onClose();
+    navigation.navigate('BusinessDetails');
+  }
+
+  return (
+    <ConfirmationSheet
+      title={t('billing.finalize.title', { count: initialSummary.draftCount })}
+      message={t('billing.finalize.message')}
+      confirmLabel={t('billing.finalize.label')}
+      onConfirm={finalizeDrafts}
+      onClose={onClose}
+    >
+      <MonthWarnings summary={initialSummary} onMarkRest={onMarkRest} />
+      {isEarly && <InlineNotice tone="info" message={t('billing.finalize.early')} />}
+      <LabelValueRow
+        label={t('billing.totals.draftSubtotal')}
+        value={formatRupees(initialSummary.draftSubtotalPaise)}
+      />
+      {upiId ? (
+        <LabelValueRow label={t('payments.upi.id')} value={upiId} />
+      ) : (
+        <InlineNotice
+          tone="neutral"
+          icon="qr-code-outline"
+          message={t('billing.finalize.noUpiId')}
+          action={isOwner ? { label: t('common.add'), onPress: openBusinessDetails } : undefined}
+        />
+      )}
+    </ConfirmationSheet>
+  );
+}

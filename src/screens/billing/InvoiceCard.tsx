@@ -1,0 +1,46 @@
+import { formatRupees } from '@domain/money';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Invoice } from '../../api/invoices';
+import { CardContainer, Fill, Row, StatusTag, Typography } from '../../components';
+import { theme } from '../../constants/theme';
+import { getInvoiceState, INVOICE_STATE_STYLES } from './invoiceStates';
+
+export function InvoiceCard({ invoice, title }: { invoice: Invoice; title: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const state = getInvoiceState(invoice);
+  return (
+    <CardContainer
+      onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
+      style={styles.card}
+    >
+      <Row align="flex-start">
+        <Fill>
+          <Typography variant="subheading" numberOfLines={2}>
+            {title}
+          </Typography>
+        </Fill>
+        <Typography variant="subheading" style={state === 'void' && styles.voidAmount}>
+          {formatRupees(invoice.totalPaise)}
+        </Typography>
+      </Row>
+      <Row>
+        <Fill>
+          <Typography variant="caption" color="textSecondary" numberOfLines={1}>
+            {invoice.number ?? invoice.routeName ?? t('common.noRoute')}
+          </Typography>
+        </Fill>
+        <StatusTag label={t(`billing.states.${state}`)} {...INVOICE_STATE_STYLES[state]} />
+      </Row>
+    </CardContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: theme.spacing.md },
+  voidAmount: { textDecorationLine: 'line-through' },
+});

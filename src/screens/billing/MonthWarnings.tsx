@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MonthSummary } from '../../api/invoices';
+import { InlineNotice } from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+
+interface MonthWarningsProps {
+  summary: MonthSummary;
+  onMarkRest: () => void;
+  onOpenMonth?: (month: string) => void;
+}
+
+/** What would go unbilled if the drafts were finalized now. */
+export function MonthWarnings({
+  summary,
+  onMarkRest,
+  onOpenMonth,
+}: MonthWarningsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const [earlierMonth] = summary.earlierUnbilledMonths;
+  const missingDraftCount = summary.unbilledCustomerCount - summary.draftCount;
+  return (
+    <>
+      {summary.unmarkedStopCount > 0 && (
+        <InlineNotice
+          tone="warning"
+          message={t('billing.unmarkedStops', { count: summary.unmarkedStopCount })}
+          action={{ label: t('billing.markRest.label'), onPress: onMarkRest }}
+        />
+      )}
+      {earlierMonth !== undefined && (
+        <InlineNotice
+          tone="warning"
+          message={t('billing.earlierMonth', { month: formatMonth(earlierMonth) })}
+          action={
+            onOpenMonth && { label: t('billing.view'), onPress: () => onOpenMonth(earlierMonth) }
+          }
+        />
+      )}
+      {summary.draftCount > 0 && missingDraftCount > 0 && (
+        <InlineNotice
+          tone="info"
+          message={t('billing.missingDrafts', { count: missingDraftCount })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { sumBy } from '@domain/collections';
+import { DEPOSIT_ACTIONS, settleDeposit } from '@domain/deposits';
+import { formatRupees } from '@domain/money';
+import type { Customer } from '@domain/rows';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ClosureInput, ClosurePreview } from '../../../api/accountClosure';
+import {
+  CardContainer,
+  Column,
+  FormChoiceField,
+  FormScreen,
+  FormSwitchField,
+  InlineNotice,
+  LabelValueRow,
+  Typography,
+} from '../../../components';
+import { useZodForm } from '../../../hooks/useZodForm';
+import { closureFormSchema, DEFAULT_CLOSURE_VALUES, settleContainers } from './closureForm';
+import { ContainerSettlementCard } from './ContainerSettlementCard';
+import { SettlementSummary } from './SettlementSummary';
+
+interface CloseAccountFormProps {
+  customer: Customer;
+  preview: ClosurePreview;
+  onSubmit: (input: Omit<ClosureInput, 'id'>) => Promise<void>;
+}
+
+export function CloseAccountForm({
+  customer,
+  preview,
+  onSubmit,
+}: CloseAccountFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useZodForm(closureFormSchema, DEFAULT_CLOSURE_VALUES);
+  const { control } = form;
+  const [losses, depositAction] = useWatch({ control, name: ['losses', 'depositAction'] });
+  const { balancePaise, unbilledPaise, depositPaise, unmarkedStopCount } = preview;
+  const containers = settleContainers(preview, losses);
+  const chargePaise = sumBy(containers, (container) => container.chargePaise);
+  const settlement = settleDeposit(
+    balancePaise + unbilledPaise + chargePaise,
+    depositPaise,
+    depositAction,
+  );
+  const amounts = [
+    {
+      label: t(balancePaise < 0 ? 'billing.previousAdvance' : 'billing.previousDue'),
+      amountPaise: balancePaise,
+    },
+    { label: t('billing.closure.lastBill'), amountPaise: unbilledPaise },
+    { label: t('ledger.reasons.lost_container'), amountPaise: chargePaise },
+    { label: t('ledger.reasons.deposit_applied'), amountPaise: -settlement.depositAppliedPaise },
+  ].filter(({ amountPaise }) => amountPaise !== 0);
+
+  function openDeliveries(): void {
+    navigation.dispatch(
+      StackActions.push('CustomerDetail', { customerId: customer.id, tab: 'deliveries' }),
+    );
+  }
+
+  return (
+    <FormScreen
+      title={t('billing.closure.title')}
+      subtitle={customer.name}
+      form={form}
+      submitLabel={t('billing.closure.submit')}
+      onSubmit={({ ignoresUnmarkedStops }) =>
+        onSubmit({ containers, depositAction, ignoresUnmarkedStops })
+      }
+    >
+      <Typography color="textSecondary">{t('billing.closure.explanation')}</Typography>
+      {unmarkedStopCount > 0 && (
+        <Column gap="xs">
+          <InlineNotice
+            tone="warning"
+            message={t('billing.unmarkedStops', { count: unmarkedStopCount })}
+            action={{ label: t('billing.view'), onPress: openDeliveries }}
+          />
+          <FormSwitchField
+            control={control}
+            name="ignoresUnmarkedStops"
+            label={t('billing.closure.ignoreUnmarked')}
+          />
+        </Column>
+      )}
+      {containers.map((container) => (
+        <ContainerSettlementCard
+          key={container.type}
+          control={control}
+          settlement={container}
+          hasTypedCharge={losses[container.type].chargePaise !== null}
+        />
+      ))}
+      {depositPaise > 0 && (
+        <FormChoiceField
+          control={control}
+          name="depositAction"
+          label={t('billing.closure.deposit', { amount: formatRupees(depositPaise) })}
+          options={DEPOSIT_ACTIONS.map((value) => ({
+            value,
+            label: t(`billing.closure.depositActions.${value}`),
+          }))}
+        />
+      )}
+      {amounts.length > 0 && (
+        <CardContainer>
+          {amounts.map(({ label, amountPaise }) => (
+            <LabelValueRow key={label} label={label} value={formatRupees(amountPaise)} />
+          ))}
+        </CardContainer>
+      )}
+      <SettlementSummary {...settlement} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { formatRupees } from '@domain/money';
+import type { Customer } from '@domain/rows';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ClosureResult } from '../../../api/accountClosure';
+import { Button, CardContainer, ErrorNotice, ListRow, ScreenLayout } from '../../../components';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { usePermission } from '../../../hooks/useSession';
+import { useAdjustmentSubmit } from '../../ledger/useAdjustmentSubmit';
+import { SettlementSummary } from './SettlementSummary';
+
+export function ClosureConfirmation({
+  customer,
+  result,
+}: {
+  customer: Customer;
+  result: ClosureResult;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canManagePayments = usePermission('manage_payments');
+  const submitAdjustment = useAdjustmentSubmit();
+  const { run, isRunning, error } = useAsyncAction();
+  const customerId = customer.id;
+  const { balancePaise } = result;
+  const invoiceId = result.invoiceIds.at(-1);
+
+  function recordRefund(): Promise<void> {
+    return submitAdjustment({
+      customerId,
+      amountPaise: -balancePaise,
+      note: t('billing.closure.refundNote'),
+    });
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      {canManagePayments && balancePaise > 0 && (
+        <Button
+          label={t('payments.record')}
+          onPress={() => navigation.dispatch(StackActions.replace('PaymentEditor', { customerId }))}
+        />
+      )}
+      {canManagePayments && balancePaise < 0 && (
+        <Button
+          label={t('billing.closure.recordRefund')}
+          isLoading={isRunning}
+          onPress={() => void run(recordRefund)}
+        />
+      )}
+      <Button label={t('common.done')} variant="outline" onPress={navigation.goBack} />
+    </>
+  );
+  return (
+    <ScreenLayout title={t('billing.closure.closed')} subtitle={customer.name} footer={footer}>
+      <SettlementSummary {...result} />
+      {invoiceId !== undefined && (
+        <CardContainer>
+          <ListRow
+            icon="receipt-outline"
+            title={t('billing.closure.lastBill')}
+            subtitle={formatRupees(result.billedPaise)}
+            onPress={() => navigation.navigate('Invoice', { invoiceId })}
+          />
+        </CardContainer>
+      )}
+    </ScreenLayout>
+  );
+}

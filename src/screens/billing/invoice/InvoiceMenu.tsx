@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { voidInvoice, type Invoice } from '../../../api/invoices';
+import { ActionMenuSheet, IconButton, type MenuAction } from '../../../components';
+import { useServerMutation } from '../../../hooks/useServerMutation';
+import { usePermission } from '../../../hooks/useSession';
+import { useToast } from '../../../hooks/useToast';
+import { ReasonSheet } from '../ReasonSheet';
+
+export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const canManagePayments = usePermission('manage_payments');
+  const canVoid = usePermission('manage_billing') && invoice.status === 'final';
+  const submitVoid = useServerMutation(voidInvoice);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'void' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const { customerId } = invoice;
+
+  async function voidWithReason(reason: string): Promise<void> {
+    await submitVoid({ invoiceId: invoice.id, reason });
+    showToast(t('billing.void.done'));
+  }
+
+  const actions: (MenuAction | false)[] = [
+    canManagePayments && {
+      icon: 'cash-outline',
+      label: t('payments.record'),
+      onPress: () => navigation.navigate('PaymentEditor', { customerId }),
+    },
+    {
+      icon: 'book-outline',
+      label: t('ledger.open'),
+      onPress: () => navigation.navigate('CustomerDetail', { customerId, tab: 'ledger' }),
+    },
+    canVoid && {
+      icon: 'ban-outline',
+      label: t('billing.void.label'),
+      isDestructive: true,
+      onPress: () => setOpenSheet('void'),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-vertical"
+        label={t('common.moreActions')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <ActionMenuSheet title={invoice.customerName} actions={actions} onClose={closeSheet} />
+      )}
+      {openSheet === 'void' && (
+        <ReasonSheet
+          title={t('billing.void.title', { number: invoice.number })}
+          message={t('billing.void.message')}
+          submitLabel={t('billing.void.label')}
+          onSubmit={voidWithReason}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { formatRupees } from '@domain/money';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getInvoice, type ChangedTotal, type InvoiceDetail } from '../../../api/invoices';
+import { InlineNotice, QueryScreen, ScreenLayout } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useServerQuery } from '../../../hooks/useServerQuery';
+import { useServerRefresh } from '../../../hooks/useServerRefresh';
+import type { StackScreenProps } from '../../../navigation/params';
+import { AmountHero } from '../AmountHero';
+import { ChangedTotalsNotice } from '../ChangedTotalsNotice';
+import { getInvoiceState, INVOICE_STATE_STYLES } from '../invoiceStates';
+import { StaleDataNotice } from '../StaleDataNotice';
+import { FinalizeInvoiceSheet } from './FinalizeInvoiceSheet';
+import { InvoiceCalendarCard, InvoiceLinesCard, InvoiceTotalsCard } from './InvoiceCards';
+import { InvoiceFooter } from './InvoiceFooter';
+import { InvoiceMenu } from './InvoiceMenu';
+
+function InvoiceHero({ invoice }: { invoice: InvoiceDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay, formatFullDate } = useFormatters();
+  const state = getInvoiceState(invoice);
+  const captionLines = [
+    t('billing.period', {
+      fromDate: formatDay(invoice.periodStartDate),
+      toDate: formatFullDate(invoice.periodEndDate),
+    }),
+    state === 'partly_paid' &&
+      `${t('billing.stillToPay')}: ${formatRupees(invoice.outstandingPaise ?? 0)}`,
+  ];
+  return (
+    <AmountHero
+      {...INVOICE_STATE_STYLES[state]}
+      label={t(`billing.states.${state}`)}
+      amountPaise={invoice.totalPaise}
+      caption={captionLines.filter(Boolean).join('\n')}
+    />
+  );
+}
+
+export function InvoiceScreen({ route }: StackScreenProps<'Invoice'>): ReactElement {
+  const { t } = useTranslation();
+  const { invoiceId } = route.params;
+  const refresh = useServerRefresh();
+  const query = useServerQuery(['invoice', invoiceId], (api) => getInvoice(api, invoiceId));
+  const [isFinalizing, setIsFinalizing] = useState(false);
+  const [changedTotals, setChangedTotals] = useState<ChangedTotal[]>([]);
+
+  return (
+    <QueryScreen title={t('billing.invoice')} query={query}>
+      {(invoice) => (
+        <ScreenLayout
+          title={invoice.number ?? t('billing.invoice')}
+          subtitle={invoice.buyer.name}
+          actions={<InvoiceMenu invoice={invoice} />}
+          footer={<InvoiceFooter invoice={invoice} onFinalize={() => setIsFinalizing(true)} />}
+          onRefresh={refresh}
+        >
+          <StaleDataNotice query={query} />
+          <ChangedTotalsNotice changedTotals={changedTotals} />
+          <InvoiceHero invoice={invoice} />
+          {invoice.voidReason !== null && (
+            <InlineNotice tone="neutral" title={t('common.reason')} message={invoice.voidReason} />
+          )}
+          <InvoiceLinesCard invoice={invoice} />
+          <InvoiceTotalsCard invoice={invoice} />
+          <InvoiceCalendarCard invoice={invoice} />
+          {isFinalizing && (
+            <FinalizeInvoiceSheet
+              invoice={invoice}
+              onFinalized={setChangedTotals}
+              onClose={() => setIsFinalizing(false)}
+            />
+          )}
+        </ScreenLayout>
+      )}
+    </QueryScreen>
+  );
+}

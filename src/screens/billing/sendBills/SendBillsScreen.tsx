@@ -1,0 +1,130 @@
+import { formatRupees } from '@domain/money';
+import { formatNumber } from '@domain/quantities';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  CardContainer,
+  EmptyListMessage,
+  Fill,
+  InlineNotice,
+  ProgressBar,
+  QueryContent,
+  Row,
+  ScreenLayout,
+  Typography,
+  VirtualList,
+} from '../../../components';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useServerRefresh } from '../../../hooks/useServerRefresh';
+import type { StackScreenProps } from '../../../navigation/params';
+import { SharingErrorNotice } from '../SharingErrorNotice';
+import { StaleDataNotice } from '../StaleDataNotice';
+import { QueueRow } from './QueueRow';
+import { useSendQueue, type QueueItem } from './useSendQueue';
+
+export function SendBillsScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SendBills'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const { month } = route.params;
+  const refresh = useServerRefresh();
+  const queue = useSendQueue(month);
+  const { run, error } = useAsyncAction();
+  const { nextItem, openedCount, sendableCount } = queue;
+  const progressLabel = t('billing.send.progress', {
+    openedCount: formatNumber(openedCount),
+    sendableCount: formatNumber(sendableCount),
+  });
+
+  function openItem(item: QueueItem): void {
+    if (item.status === 'noPhone') navigation.navigate('Invoice', { invoiceId: item.invoice.id });
+    else void run(() => queue.openItem(item));
+  }
+
+  const header = (
+    <>
+      <StaleDataNotice query={queue.query} />
+      {sendableCount > 0 && (
+        <CardContainer title={progressLabel}>
+          <ProgressBar value={openedCount / sendableCount} label={progressLabel} />
+          {!queue.isFinished && (
+            <Typography variant="caption" color="textSecondary">
+              {t('billing.send.instructions')}
+            </Typography>
+          )}
+        </CardContainer>
+      )}
+    </>
+  );
+
+  const footer = (
+    <>
+      <SharingErrorNotice error={error} />
+      {queue.unrecordedCount > 0 && (
+        <InlineNotice
+          tone="warning"
+          message={t('billing.send.unrecorded')}
+          action={{ label: t('common.retry'), onPress: () => void queue.recordOpenedItems() }}
+        />
+      )}
+      {nextItem ? (
+        <>
+          <Row>
+            <Fill>
+              <Typography variant="subheading" numberOfLines={1}>
+                {t('billing.send.next', { name: nextItem.invoice.customerName })}
+              </Typography>
+            </Fill>
+            <Typography variant="subheading">
+              {formatRupees(nextItem.invoice.totalPaise)}
+            </Typography>
+          </Row>
+          <Row align="stretch">
+            <Button
+              label={t('billing.send.skip')}
+              variant="outline"
+              onPress={() => queue.skipItem(nextItem)}
+            />
+            <Fill>
+              <Button
+                label={t('billing.send.open')}
+                icon="logo-whatsapp"
+                onPress={() => openItem(nextItem)}
+              />
+            </Fill>
+          </Row>
+        </>
+      ) : (
+        <Button label={t('common.done')} disabled={!queue.isFinished} onPress={navigation.goBack} />
+      )}
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={t('billing.send.title')}
+      subtitle={formatMonth(month)}
+      footer={queue.items.length > 0 && footer}
+      isScrollable={false}
+    >
+      <VirtualList
+        header={header}
+        data={queue.items}
+        keyExtractor={(item) => item.invoice.id}
+        renderItem={({ item }) => <QueueRow item={item} onPress={() => openItem(item)} />}
+        empty={
+          <QueryContent query={queue.query}>
+            {() => <EmptyListMessage icon="receipt-outline" title={t('billing.send.empty')} />}
+          </QueryContent>
+        }
+        onEndReached={queue.loadMore}
+        onRefresh={refresh}
+      />
+    </ScreenLayout>
+  );
+}

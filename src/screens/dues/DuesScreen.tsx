@@ -1,0 +1,106 @@
+import { countDaysBetween } from '@domain/dates';
+import { formatRupees } from '@domain/money';
+import { formatNumber } from '@domain/quantities';
+import type { Customer } from '@domain/rows';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmptyListMessage,
+  MetricTile,
+  QueryContent,
+  Row,
+  ScreenLayout,
+  SearchField,
+  SegmentedControl,
+  VirtualList,
+} from '../../components';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCustomerMessage } from '../../hooks/useCustomerMessage';
+import { useServerRefresh } from '../../hooks/useServerRefresh';
+import { useToday } from '../../hooks/useToday';
+import { buildReminderMessage } from '../../i18n/customerMessages';
+import { SharingErrorNotice } from '../billing/SharingErrorNotice';
+import { DueActionsSheet } from './DueActionsSheet';
+import { DueCard } from './DueCard';
+import { DUE_SORT_ORDERS, useDues, type DueItem, type DueSortOrder } from './useDues';
+
+export function DuesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const refresh = useServerRefresh();
+  const openMessage = useCustomerMessage();
+  const { run, error } = useAsyncAction();
+  const [sortOrder, setSortOrder] = useState<DueSortOrder>('amount');
+  const [searchText, setSearchText] = useState('');
+  const [selectedCustomer, setSelectedCustomer] = useState<Customer | null>(null);
+  const { query, items, totalPaise, customerCount, loadMore } = useDues(sortOrder, searchText);
+
+  function describeDue({ customer, oldestDueDate }: DueItem): string {
+    if (!oldestDueDate) return customer.addressLine;
+    const dayCount = countDaysBetween(oldestDueDate, today);
+    return dayCount > 0 ? t('dues.age', { count: dayCount }) : t('dues.sinceToday');
+  }
+
+  function openReminder(customer: Customer): Promise<void> {
+    return run(() => openMessage(customer, (context) => buildReminderMessage(context, customer)));
+  }
+
+  const header = customerCount > 0 && (
+    <>
+      <Row>
+        <MetricTile tone="warning" label={t('dues.total')} value={formatRupees(totalPaise)} />
+        <MetricTile label={t('dues.customerCount')} value={formatNumber(customerCount)} />
+      </Row>
+      <SegmentedControl
+        label={t('dues.sort')}
+        options={DUE_SORT_ORDERS.map((value) => ({ value, label: t(`dues.sortOrders.${value}`) }))}
+        value={sortOrder}
+        onChange={setSortOrder}
+      />
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('billing.search')}
+      />
+    </>
+  );
+  const emptyMessage =
+    customerCount > 0 ? (
+      <EmptyListMessage icon="search-outline" title={t('common.noResults')} />
+    ) : (
+      <EmptyListMessage
+        icon="checkmark-circle-outline"
+        title={t('dues.emptyTitle')}
+        message={t('dues.emptyMessage')}
+      />
+    );
+
+  return (
+    <ScreenLayout
+      title={t('dues.title')}
+      footer={error ? <SharingErrorNotice error={error} /> : null}
+      isScrollable={false}
+    >
+      <VirtualList
+        header={header}
+        data={items}
+        keyExtractor={({ customer }) => customer.id}
+        renderItem={({ item }) => (
+          <DueCard
+            customer={item.customer}
+            description={describeDue(item)}
+            onPress={() => setSelectedCustomer(item.customer)}
+            onRemind={() => void openReminder(item.customer)}
+          />
+        )}
+        empty={<QueryContent query={query}>{() => emptyMessage}</QueryContent>}
+        onEndReached={loadMore}
+        onRefresh={refresh}
+      />
+      {selectedCustomer && (
+        <DueActionsSheet customer={selectedCustomer} onClose={() => setSelectedCustomer(null)} />
+      )}
+    </ScreenLayout>
+  );
+}

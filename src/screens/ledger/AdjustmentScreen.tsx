@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DeliveryCorrection } from '../../api/adjustments';
+import { getErrorCode } from '../../api/appError';
+import { EmptyListMessage, QueryFallback, ScreenLayout } from '../../components';
+import type { CustomerDetails } from '../../db/queries/customers';
+import type { StackScreenProps } from '../../navigation/params';
+import { CustomerDetailsLoader } from '../customers/detail/CustomerDetailsLoader';
+import { AmountAdjustmentForm } from './AmountAdjustmentForm';
+import { DeliveryAdjustmentForm } from './DeliveryAdjustmentForm';
+import { useAdjustmentPreview } from './useAdjustmentPreview';
+
+interface DeliveryAdjustmentProps {
+  details: CustomerDetails;
+  delivery: DeliveryCorrection;
+}
+
+function DeliveryAdjustment({
+  details: { customer, products },
+  delivery,
+}: DeliveryAdjustmentProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useAdjustmentPreview(customer.id, delivery);
+  const product = products.find(({ id }) => id === delivery.productId);
+
+  if (query.data && product) {
+    return (
+      <DeliveryAdjustmentForm
+        customer={customer}
+        product={product}
+        delivery={delivery}
+        previousQty={query.data.previousQty}
+      />
+    );
+  }
+  return (
+    <ScreenLayout title={t('ledger.adjustment.title')} subtitle={customer.name}>
+      {getErrorCode(query.error) === 'OFFLINE' ? (
+        <EmptyListMessage
+          icon="cloud-offline-outline"
+          title={t('common.offlineTitle')}
+          message={t('ledger.adjustment.offline')}
+          action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+        />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </ScreenLayout>
+  );
+}
+
+export function AdjustmentScreen({ route }: StackScreenProps<'Adjustment'>): ReactElement {
+  const { customerId, delivery } = route.params;
+  return (
+    <CustomerDetailsLoader customerId={customerId}>
+      {(details) =>
+        delivery ? (
+          <DeliveryAdjustment details={details} delivery={delivery} />
+        ) : (
+          <AmountAdjustmentForm customer={details.customer} />
+        )
+      }
+    </CustomerDetailsLoader>
+  );
+}

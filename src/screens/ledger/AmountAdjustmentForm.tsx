@@ -1,0 +1,59 @@
+import { positiveAmountPaiseField, reasonField } from '@domain/fields';
+import type { Customer } from '@domain/rows';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormAmountField, FormChoiceField, FormScreen, FormTextField } from '../../components';
+import { useZodForm } from '../../hooks/useZodForm';
+import { BalancePreview } from './BalancePreview';
+import { OfflineAdjustmentNotice } from './OfflineAdjustmentNotice';
+import { useAdjustmentSubmit } from './useAdjustmentSubmit';
+
+const DIRECTIONS = ['credit', 'debit'] as const;
+const SIGNS = { credit: -1, debit: 1 };
+
+const adjustmentFormSchema = z.object({
+  direction: z.enum(DIRECTIONS),
+  amountPaise: positiveAmountPaiseField,
+  note: reasonField,
+});
+
+export function AmountAdjustmentForm({ customer }: { customer: Customer }): ReactElement {
+  const { t } = useTranslation();
+  const submitAdjustment = useAdjustmentSubmit();
+  const form = useZodForm(adjustmentFormSchema, { direction: 'credit', note: '' });
+  const [direction, amountPaise] = useWatch({
+    control: form.control,
+    name: ['direction', 'amountPaise'],
+  });
+  const changePaise = SIGNS[direction] * amountPaise;
+
+  return (
+    <FormScreen
+      title={t('ledger.adjustment.title')}
+      subtitle={customer.name}
+      form={form}
+      onSubmit={({ note }) =>
+        submitAdjustment({ customerId: customer.id, amountPaise: changePaise, note })
+      }
+    >
+      <OfflineAdjustmentNotice />
+      <FormChoiceField
+        control={form.control}
+        name="direction"
+        label={t('ledger.adjustment.direction')}
+        options={DIRECTIONS.map((value) => ({ value, label: t(`ledger.adjustment.${value}`) }))}
+      />
+      <FormAmountField control={form.control} name="amountPaise" label={t('common.amount')} />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('common.reason')}
+        hint={t('ledger.adjustment.reasonHint')}
+      />
+      <BalancePreview balancePaise={customer.balancePaise} changePaise={changePaise} />
+    </FormScreen>
+  );
+}

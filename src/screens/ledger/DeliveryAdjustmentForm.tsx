@@ -1,0 +1,127 @@
+import { amountPaiseField, lineQuantityField, noteField } from '@domain/fields';
+import { MAX_LINE_QUANTITY } from '@domain/quantities';
+import type { Customer, Product } from '@domain/rows';
+import type { ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import type { DeliveryCorrection } from '../../api/adjustments';
+import {
+  CardContainer,
+  FormAmountField,
+  FormScreen,
+  FormStepperField,
+  FormTextField,
+  ListRow,
+  MoreOptions,
+  QueryContent,
+} from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useZodForm } from '../../hooks/useZodForm';
+import { AmountHero } from '../billing/AmountHero';
+import { useAdjustmentPreview } from './useAdjustmentPreview';
+import { useAdjustmentSubmit } from './useAdjustmentSubmit';
+
+interface DeliveryAdjustmentFormProps {
+  customer: Customer;
+  product: Product;
+  delivery: DeliveryCorrection;
+  /** The billed quantity, with earlier adjustments. */
+  previousQty: number;
+}
+
+const correctionFormSchema = z.object({
+  deliveredQty: lineQuantityField,
+  customAmountPaise: amountPaiseField.nullable(),
+  note: noteField.nullable(),
+});
+
+export function DeliveryAdjustmentForm({
+  customer,
+  product,
+  delivery,
+  previousQty,
+}: DeliveryAdjustmentFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatQuantity, formatFullDate } = useFormatters();
+  const submitAdjustment = useAdjustmentSubmit();
+  // Starts on the usual correction: a billed day was not delivered, or a skipped day was.
+  const form = useZodForm(correctionFormSchema, {
+    deliveredQty: previousQty > 0 ? 0 : 1,
+    customAmountPaise: null,
+    note: null,
+  });
+  const { isSubmitting } = useFormState({ control: form.control });
+  const [deliveredQty, customAmountPaise] = useWatch({
+    control: form.control,
+    name: ['deliveredQty', 'customAmountPaise'],
+  });
+  const correction = { ...delivery, deliveredQty };
+  const previewQuery = useAdjustmentPreview(customer.id, correction, {
+    enabled: !isSubmitting,
+    keepsPreviousData: true,
+  });
+  const isCredit = deliveredQty < previousQty;
+
+  async function submitCorrection({ note }: z.output<typeof correctionFormSchema>): Promise<void> {
+    if (deliveredQty === previousQty) {
+      form.setError('deliveredQty', { message: t('ledger.adjustment.unchanged') });
+      return;
+    }
+    const amountPaise =
+      customAmountPaise === null ? undefined : customAmountPaise * (isCredit ? -1 : 1);
+    await submitAdjustment({ customerId: customer.id, delivery: correction, amountPaise, note });
+  }
+
+  return (
+    <FormScreen
+      title={t('ledger.adjustment.title')}
+      subtitle={customer.name}
+      form={form}
+      onSubmit={submitCorrection}
+    >
+      <CardContainer>
+        <ListRow
+          icon="lock-closed-outline"
+          tone="neutral"
+          title={product.name}
+          subtitle={t('ledger.adjustment.billed', {
+            quantity: formatQuantity(previousQty, product),
+            date: formatFullDate(delivery.date),
+          })}
+        />
+        <FormStepperField
+          control={form.control}
+          name="deliveredQty"
+          label={t('ledger.adjustment.deliveredQuantity')}
+          step={product.quantityStep}
+          min={0}
+          max={MAX_LINE_QUANTITY}
+          formatValue={(quantity) => formatQuantity(quantity, product)}
+        />
+      </CardContainer>
+      <QueryContent query={previewQuery}>
+        {({ amountPaise }) => (
+          <AmountHero
+            tone={isCredit ? 'success' : 'warning'}
+            icon={isCredit ? 'remove-circle-outline' : 'add-circle-outline'}
+            label={t(isCredit ? 'ledger.adjustment.credit' : 'ledger.adjustment.debit')}
+            amountPaise={
+              amountPaiseField.safeParse(customAmountPaise).data ?? Math.abs(amountPaise)
+            }
+          />
+        )}
+      </QueryContent>
+      <MoreOptions>
+        <FormAmountField
+          isOptional
+          control={form.control}
+          name="customAmountPaise"
+          label={t('ledger.adjustment.customAmount')}
+        />
+        <FormTextField isOptional control={form.control} name="note" label={t('common.note')} />
+      </MoreOptions>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,140 @@
+import { groupBy, sumBy } from '@domain/collections';
+import { formatRupees } from '@domain/money';
+import { getEarliestRetainedDate } from '@domain/syncProtocol';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getCashCollected } from '../../api/payments';
+import {
+  CardContainer,
+  DateField,
+  EmptyListMessage,
+  InitialsAvatar,
+  ListRow,
+  QueryContent,
+  ScreenLayout,
+  Typography,
+  VirtualList,
+  type QueryState,
+} from '../../components';
+import { theme } from '../../constants/theme';
+import { listCashPayments } from '../../db/queries/payments';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { usePermission } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import type { StackScreenProps } from '../../navigation/params';
+import { AmountHero } from '../billing/AmountHero';
+import { GroupedPaymentList } from './GroupedPaymentList';
+
+interface CashListProps {
+  date: string;
+  /** `totalPaise` is undefined while it loads. */
+  renderHeader: (totalPaise?: number) => ReactElement;
+}
+
+interface MemberTotalProps {
+  memberName: string;
+  amountPaise: number;
+  paymentCount: number;
+}
+
+function sumAmounts(payments: readonly { amountPaise: number }[]): number {
+  return sumBy(payments, (payment) => payment.amountPaise);
+}
+
+function MemberTotal({ memberName, amountPaise, paymentCount }: MemberTotalProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CardContainer style={styles.memberCard}>
+      <ListRow
+        leading={<InitialsAvatar name={memberName} />}
+        title={memberName}
+        subtitle={t('payments.cash.paymentCount', { count: paymentCount })}
+        trailing={<Typography variant="heading">{formatRupees(amountPaise)}</Typography>}
+      />
+    </CardContainer>
+  );
+}
+
+function NoCashMessage({ query }: { query: QueryState<unknown> }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryContent query={query}>
+      {() => <EmptyListMessage icon="cash-outline" title={t('payments.cash.empty')} />}
+    </QueryContent>
+  );
+}
+
+/** Reads the phone's payments, so it works offline and counts unsynced cash. */
+function RecentCashList({ date, renderHeader }: CashListProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useLocalQuery(['cashPayments', date], (reader) => listCashPayments(reader, date));
+  return (
+    <GroupedPaymentList
+      header={renderHeader(query.data && sumAmounts(query.data))}
+      groups={groupBy(query.data ?? [], (payment) => payment.recordedBy)}
+      renderGroupHeader={({ recordedByName }, payments) => (
+        <MemberTotal
+          memberName={recordedByName ?? t('payments.cash.teammate')}
+          amountPaise={sumAmounts(payments)}
+          paymentCount={payments.length}
+        />
+      )}
+      empty={<NoCashMessage query={query} />}
+    />
+  );
+}
+
+function EarlierCashList({ date, renderHeader }: CashListProps): ReactElement {
+  const query = useServerQuery(['cashCollected', date], (api) => getCashCollected(api, date));
+  return (
+    <VirtualList
+      header={renderHeader(query.data?.totalPaise)}
+      data={query.data?.items}
+      keyExtractor={(item) => item.memberId}
+      renderItem={({ item }) => <MemberTotal {...item} />}
+      empty={<NoCashMessage query={query} />}
+    />
+  );
+}
+
+export function CashCollectedScreen({ route }: StackScreenProps<'CashCollected'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const canViewTeamCash = usePermission('view_billing');
+  const [date, setDate] = useState(route.params?.date ?? today);
+  const CashList = date < getEarliestRetainedDate(today) ? EarlierCashList : RecentCashList;
+
+  function renderHeader(totalPaise = 0): ReactElement {
+    return (
+      <>
+        <DateField label={t('common.date')} value={date} maxDate={today} onChange={setDate} />
+        {totalPaise > 0 && (
+          <AmountHero
+            tone="primary"
+            icon="cash-outline"
+            label={t(canViewTeamCash ? 'payments.cash.teamTotal' : 'payments.cash.ownTotal')}
+            amountPaise={totalPaise}
+          />
+        )}
+        {canViewTeamCash && date === today && (
+          <Typography variant="caption" color="textSecondary" align="center">
+            {t('payments.cash.syncNote')}
+          </Typography>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <ScreenLayout title={t('payments.cash.title')} isScrollable={false}>
+      <CashList date={date} renderHeader={renderHeader} />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  memberCard: { marginTop: theme.spacing.xs, padding: theme.spacing.md },
+});

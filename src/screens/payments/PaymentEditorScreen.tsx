@@ -1,0 +1,98 @@
+import type { Customer } from '@domain/rows';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, CardContainer, LabelValueRow, QueryScreen, ScreenLayout } from '../../components';
+import { listCustomers } from '../../db/queries/masterData';
+import { selectRowsByIds } from '../../db/rows';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useService } from '../../hooks/useService';
+import { formatBalance } from '../../i18n/customerMessages';
+import { useDevice } from '../../lib/DeviceContext';
+import type { StackScreenProps } from '../../navigation/params';
+import { recordPayment } from '../../services/payments';
+import { PaymentForm, type PaymentValues } from './PaymentForm';
+import { PaymentHero } from './PaymentHero';
+import { ReceiptButton } from './ReceiptButton';
+
+interface PaymentConfirmationProps {
+  customer: Customer;
+  payment: PaymentValues;
+  onRecordAnother?: () => void;
+}
+
+function PaymentConfirmation({
+  customer,
+  payment,
+  onRecordAnother,
+}: PaymentConfirmationProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const footer = (
+    <>
+      <ReceiptButton customer={customer} payment={payment} />
+      <Button label={t('common.done')} onPress={navigation.goBack} />
+    </>
+  );
+  return (
+    <ScreenLayout title={t('payments.saved')} subtitle={customer.name} footer={footer}>
+      <PaymentHero payment={payment} />
+      {customer.balancePaise !== null && (
+        <CardContainer>
+          <LabelValueRow
+            isEmphasized
+            label={t('ledger.balanceNow')}
+            value={formatBalance(t, customer.balancePaise)}
+          />
+        </CardContainer>
+      )}
+      {onRecordAnother && (
+        <Button
+          label={t('payments.recordAnother')}
+          icon="add"
+          variant="ghost"
+          onPress={onRecordAnother}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
+
+export function PaymentEditorScreen({ route }: StackScreenProps<'PaymentEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const defaults = route.params ?? {};
+  const savePayment = useService(recordPayment);
+  const customersQuery = useLocalQuery(['payableCustomers', defaults.customerId], (reader) =>
+    defaults.customerId
+      ? selectRowsByIds(reader, 'customers', [defaults.customerId])
+      : listCustomers(reader),
+  );
+  const [savedPayment, setSavedPayment] = useState<PaymentValues | null>(null);
+
+  async function submitPayment(values: PaymentValues): Promise<void> {
+    await savePayment(values);
+    device.triggerHaptic('success');
+    setSavedPayment(values);
+  }
+
+  function renderStep(customers: Customer[]): ReactElement {
+    const customer = customers.find(({ id }) => id === savedPayment?.customerId);
+    if (!savedPayment || !customer)
+      return <PaymentForm customers={customers} defaults={defaults} onSubmit={submitPayment} />;
+    return (
+      <PaymentConfirmation
+        customer={customer}
+        payment={savedPayment}
+        onRecordAnother={defaults.customerId ? undefined : () => setSavedPayment(null)}
+      />
+    );
+  }
+
+  return (
+    <QueryScreen title={t('payments.record')} query={customersQuery}>
+      {renderStep}
+    </QueryScreen>
+  );
+}

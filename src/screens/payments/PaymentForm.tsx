@@ -1,0 +1,113 @@
+import type { PaymentMode } from '@domain/enums';
+import { formatRupees } from '@domain/money';
+import { paymentPayloadSchema } from '@domain/payloads';
+import type { Customer } from '@domain/rows';
+import { useMemo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import {
+  Button,
+  Column,
+  FormAmountField,
+  FormChoiceField,
+  FormDateField,
+  FormScreen,
+  FormSelectField,
+  FormTextField,
+} from '../../components';
+import { useMember } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { useZodForm } from '../../hooks/useZodForm';
+import { formatAddress } from '../customers/formatAddress';
+import { BalancePreview } from '../ledger/BalancePreview';
+import { listAllowedModes } from './paymentModes';
+
+const paymentFormSchema = paymentPayloadSchema.omit({ id: true });
+export type PaymentValues = z.output<typeof paymentFormSchema>;
+
+interface PaymentFormProps {
+  customers: readonly Customer[];
+  /** With a `customerId`, the customer cannot be changed. */
+  defaults: { customerId?: string; mode?: PaymentMode };
+  onSubmit: (values: PaymentValues) => Promise<void>;
+}
+
+export function PaymentForm({ customers, defaults, onSubmit }: PaymentFormProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const modes = listAllowedModes(useMember());
+  const form = useZodForm(paymentFormSchema, {
+    mode: 'cash',
+    date: today,
+    reference: null,
+    ...defaults,
+  });
+  const { control } = form;
+  const [customerId, amountPaise] = useWatch({ control, name: ['customerId', 'amountPaise'] });
+  const customerOptions = useMemo(
+    () =>
+      customers.map((customer) => ({
+        value: customer.id,
+        label: customer.name,
+        description: formatAddress(customer),
+      })),
+    [customers],
+  );
+  const { name, balancePaise = null } = customers.find(({ id }) => id === customerId) ?? {};
+  const duePaise = balancePaise ?? 0;
+  const isCustomerFixed = defaults.customerId !== undefined;
+
+  return (
+    <FormScreen
+      title={t('payments.record')}
+      subtitle={isCustomerFixed ? name : undefined}
+      form={form}
+      onSubmit={onSubmit}
+    >
+      {!isCustomerFixed && (
+        <FormSelectField
+          control={control}
+          name="customerId"
+          label={t('common.customer')}
+          options={customerOptions}
+        />
+      )}
+      <Column gap="sm">
+        <FormAmountField
+          autoFocus={isCustomerFixed}
+          control={control}
+          name="amountPaise"
+          label={t('common.amount')}
+        />
+        {duePaise > 0 && !amountPaise ? (
+          <Button
+            label={t('payments.fullDue', { amount: formatRupees(duePaise) })}
+            variant="secondary"
+            size="compact"
+            onPress={() =>
+              form.setValue('amountPaise', duePaise, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        ) : (
+          <BalancePreview balancePaise={balancePaise} changePaise={-amountPaise} />
+        )}
+      </Column>
+      <FormChoiceField
+        control={control}
+        name="mode"
+        label={t('payments.mode')}
+        options={modes.map((value) => ({ value, label: t(`common.paymentModes.${value}`) }))}
+      />
+      <FormDateField control={control} name="date" label={t('common.date')} maxDate={today} />
+      <FormTextField
+        isOptional
+        control={control}
+        name="reference"
+        label={t('payments.reference')}
+        hint={t('payments.referenceHint')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,130 @@
+import { formatRupees } from '@domain/money';
+import type { Customer } from '@domain/rows';
+import { buildUpiUri } from '@domain/upi';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import {
+  Button,
+  CardContainer,
+  EmptyListMessage,
+  InlineNotice,
+  ScreenLayout,
+  SwitchRow,
+  Typography,
+} from '../../components';
+import { theme } from '../../constants/theme';
+import { useBusiness, useMember, usePermission } from '../../hooks/useSession';
+import type { StackScreenProps } from '../../navigation/params';
+import { CustomerDetailsLoader } from '../customers/detail/CustomerDetailsLoader';
+
+const QR_CODE_SIZE = 240;
+
+function QrCodeCard({ customer, upiId }: { customer: Customer; upiId: string }): ReactElement {
+  const { t } = useTranslation();
+  const payeeName = useBusiness().name;
+  const [isAmountOpen, setIsAmountOpen] = useState(false);
+  // The balance is null for a member who sees no amounts.
+  const duePaise = customer.balancePaise ?? 0;
+  const amountPaise = duePaise > 0 && !isAmountOpen ? duePaise : null;
+
+  return (
+    <>
+      <CardContainer style={styles.card}>
+        {amountPaise === null ? (
+          <Typography variant="subheading" align="center">
+            {t('payments.upi.scanAndType')}
+          </Typography>
+        ) : (
+          <Typography variant="display">{formatRupees(amountPaise)}</Typography>
+        )}
+        <View accessible role="img" aria-label={t('payments.upi.title')} style={styles.qrCode}>
+          <QRCode
+            value={buildUpiUri({ upiId, payeeName, amountPaise, note: customer.name })}
+            size={QR_CODE_SIZE}
+            quietZone={theme.spacing.xl}
+          />
+        </View>
+        <Typography variant="subheading" align="center">
+          {payeeName}
+        </Typography>
+        <Typography selectable color="textSecondary" align="center">
+          {upiId}
+        </Typography>
+      </CardContainer>
+      {duePaise > 0 && (
+        <SwitchRow
+          label={t('payments.upi.otherAmount')}
+          value={isAmountOpen}
+          onChange={setIsAmountOpen}
+        />
+      )}
+    </>
+  );
+}
+
+function NoUpiIdMessage(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwner = useMember().role === 'owner';
+  return (
+    <EmptyListMessage
+      icon="qr-code-outline"
+      title={t('payments.upi.missingTitle')}
+      message={t(isOwner ? 'payments.upi.missingMessage' : 'payments.upi.askOwner')}
+      action={
+        isOwner
+          ? { label: t('payments.upi.add'), onPress: () => navigation.navigate('BusinessDetails') }
+          : undefined
+      }
+    />
+  );
+}
+
+export function UpiQrScreen({ navigation, route }: StackScreenProps<'UpiQr'>): ReactElement {
+  const { t } = useTranslation();
+  const { customerId } = route.params;
+  const { upiId } = useBusiness();
+  const canManagePayments = usePermission('manage_payments');
+  const recordButton = (
+    <Button
+      label={t('payments.record')}
+      onPress={() => navigation.replace('PaymentEditor', { customerId, mode: 'upi' })}
+    />
+  );
+
+  if (upiId === null) {
+    return (
+      <ScreenLayout title={t('payments.upi.title')}>
+        <NoUpiIdMessage />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <CustomerDetailsLoader customerId={customerId}>
+      {({ customer }) => (
+        <ScreenLayout
+          title={t('payments.upi.title')}
+          subtitle={customer.name}
+          footer={canManagePayments && recordButton}
+        >
+          <QrCodeCard customer={customer} upiId={upiId} />
+          <InlineNotice
+            tone="info"
+            message={t(
+              canManagePayments ? 'payments.upi.recordYourself' : 'payments.upi.ownerRecords',
+            )}
+          />
+        </ScreenLayout>
+      )}
+    </CustomerDetailsLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: 0 },
+  qrCode: { overflow: 'hidden', marginVertical: theme.spacing.xs, borderRadius: theme.radii.md },
+});
