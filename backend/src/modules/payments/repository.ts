@@ -8,7 +8,7 @@ import type { Payload } from '../../domain/payloads.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { paymentSchema } from '../../domain/rows.ts';
 import type { EntrySortKey } from '../../http/entryPages.ts';
-import type { CashCollection, PaymentListQuery } from './schemas.ts';
+import type { CashCollection, PaymentDetail, PaymentListQuery } from './schemas.ts';
 
 export type PaymentRecord = typeof payments.$inferSelect;
 
