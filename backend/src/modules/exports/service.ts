@@ -1,0 +1,59 @@
+import type { Readable } from 'node:stream';
+
+import createLimit from 'p-limit';
+
+import type { ReadContext } from '../../db/contexts.ts';
+import { runMemberRead } from '../../db/transactions.ts';
+import { REPORT_PERMISSIONS } from '../../domain/dataAccess.ts';
+import { XLSX_CONTENT_TYPE } from '../../domain/importFields.ts';
+import { requirePermission } from '../../http/authorization.ts';
+import type { FileResult } from '../../http/defineEndpoint.ts';
+import type { MemberRequestContext } from '../../http/requestContext.ts';
+import { ensureDeliveriesGenerated } from '../deliveries/generationService.ts';
+import type { ExportKind, ExportOptions, ExportQuery } from './schemas.ts';
+import { defineCustomersSheet } from './sheets/customers.ts';
+import { defineDeliveriesSheet } from './sheets/deliveries.ts';
+import { defineInvoicesSheet } from './sheets/invoices.ts';
+import { defineLedgerSheet } from './sheets/ledger.ts';
+import { definePaymentsSheet } from './sheets/payments.ts';
+import { writeWorkbook } from './workbookWriter.ts';
+
+/** Excel's 1,048,576 rows, less the header. */
+const MAX_EXPORT_ROW_COUNT = 2 ** 20 - 1;
+
+/** Each running export holds a database connection and a share of the process's CPU. */
+const limitConcurrentExports = createLimit(2);
+
+export function writeExport(
+  context: ReadContext,
+  kind: ExportKind,
+  options: ExportOptions,
+): Promise<Readable> {
+  const { language } = options;
+  switch (kind) {
+    case 'customers':
+      return writeWorkbook(defineCustomersSheet(context, options), language);
+    case 'deliveries':
+      return writeWorkbook(defineDeliveriesSheet(context, options), language);
+    case 'invoices':
+      return writeWorkbook(defineInvoicesSheet(context, options), language);
+    case 'payments':
+      return writeWorkbook(definePaymentsSheet(context, options), language);
+    case 'ledger':
+      return writeWorkbook(defineLedgerSheet(context, options), language);
+  }
+}
+
+export async function createExport(
+  request: MemberRequestContext,
+  kind: ExportKind,
+  query: ExportQuery,
+): Promise<FileResult> {
+  for (const flag of REPORT_PERMISSIONS) requirePermission(request.member, flag);
+  await ensureDeliveriesGenerated(request);
+  const options = { ...query, maxRowCount: MAX_EXPORT_ROW_COUNT };
+  const content = await limitConcurrentExports(() =>
+    runMemberRead(request, (context) => writeExport(context, kind, options)),
+  );
+  return { contentType: XLSX_CONTENT_TYPE, fileName: `${kind}.xlsx`, content };
+}

@@ -1,0 +1,66 @@
+import { getBusinessDate } from '../../domain/dates.ts';
+import { MAX_IMPORT_FILE_BYTES, XLSX_CONTENT_TYPE } from '../../domain/importFields.ts';
+import { defineEndpoint } from '../../http/defineEndpoint.ts';
+import { customerImporter } from './customerImporter.ts';
+import { priceListImporter } from './priceListImporter.ts';
+import {
+  customerImportSchema,
+  importQuerySchema,
+  languageQuerySchema,
+  productImportSchema,
+  templateParamsSchema,
+} from './schemas.ts';
+import { confirmImport, previewImport } from './service.ts';
+import { createTemplate } from './templateService.ts';
+
+const fileUpload = {
+  method: 'post',
+  query: importQuerySchema,
+  body: { contentTypes: ['application/octet-stream'], maxBytes: MAX_IMPORT_FILE_BYTES },
+} as const;
+
+export const importEndpoints = [
+  defineEndpoint({
+    method: 'get',
+    path: '/imports/:kind/template',
+    operationId: 'downloadImportTemplate',
+    summary: 'Get an XLSX template with example rows',
+    params: templateParamsSchema,
+    query: languageQuerySchema,
+    response: { contentTypes: [XLSX_CONTENT_TYPE] },
+    handle: ({ params, query }, { clock }) =>
+      createTemplate(params.kind, query.language, getBusinessDate(clock.getNow())),
+  }),
+  defineEndpoint({
+    ...fileUpload,
+    path: '/imports/customers/preview',
+    operationId: 'previewCustomerImport',
+    summary: 'Check a CSV or XLSX file of customers without writing anything',
+    response: customerImportSchema,
+    handle: (upload, request) => previewImport(request, customerImporter, upload),
+  }),
+  defineEndpoint({
+    ...fileUpload,
+    path: '/imports/customers',
+    operationId: 'confirmCustomerImport',
+    summary: 'Import every new customer of a CSV or XLSX file, or none',
+    response: customerImportSchema,
+    handle: (upload, request) => confirmImport(request, customerImporter, upload),
+  }),
+  defineEndpoint({
+    ...fileUpload,
+    path: '/imports/products/preview',
+    operationId: 'previewProductImport',
+    summary: 'Check a CSV or XLSX price list without writing anything',
+    response: productImportSchema,
+    handle: (upload, request) => previewImport(request, priceListImporter, upload),
+  }),
+  defineEndpoint({
+    ...fileUpload,
+    path: '/imports/products',
+    operationId: 'confirmProductImport',
+    summary: 'Import every new product and changed price of a price list, or none',
+    response: productImportSchema,
+    handle: (upload, request) => confirmImport(request, priceListImporter, upload),
+  }),
+];
