@@ -1,0 +1,100 @@
+import { SYNCED_TABLES, type SyncedRow, type SyncedTable } from '@domain/syncProtocol';
+
+import type { OutboxResult, SyncPage } from '../../src/api/sync';
+import type { OutboxItem } from '../../src/db/outbox';
+import { ErrorResponse, type RouteHandler } from './http';
+
+export type RowsByTable = { [Table in SyncedTable]?: SyncedRow<Table>[] };
+
+interface ChangeLogEntry {
+  version: number;
+  table: SyncedTable;
+  id: string;
+  row: object | null;
+}
+
+/** Has no business rules: `applyItem` decides what an outbox item does to the rows. */
+export interface InMemorySync {
+  routes: Record<string, RouteHandler>;
+  pageSize: number;
+  /** Runs once for each `clientId`. Throwing `ErrorResponse` rejects the item. */
+  applyItem(item: OutboxItem): void;
+  appliedItems: OutboxItem[];
+  putRows(rows: RowsByTable): void;
+  deleteRow(table: SyncedTable, id: string): void;
+  /** Drops a row without a tombstone, and makes the next pull a full sync. */
+  removeFromScope(id: string): void;
+}
+
+export function createInMemorySync(getNow: () => Date): InMemorySync {
+  const resultsByClientId = new Map<string, OutboxResult>();
+  let changeLog: ChangeLogEntry[] = [];
+  let syncVersion = 0;
+  let scopeVersion = 1;
+
+  function logChange(table: SyncedTable, id: string, row: object | null): void {
+    syncVersion += 1;
+    changeLog = changeLog.filter((entry) => entry.id !== id || entry.table !== table);
+    changeLog.push({ version: syncVersion, table, id, row });
+  }
+
+  function applyNewItem(item: OutboxItem): OutboxResult {
+    const { clientId } = item;
+    try {
+      sync.applyItem(item);
+    } catch (error) {
+      if (!(error instanceof ErrorResponse)) throw error;
+      return { clientId, status: 'rejected', syncVersion, error };
+    }
+    sync.appliedItems.push(item);
+    return { clientId, status: 'applied', syncVersion };
+  }
+
+  function receiveItem(item: OutboxItem): OutboxResult {
+    const result = resultsByClientId.get(item.clientId) ?? applyNewItem(item);
+    resultsByClientId.set(item.clientId, result);
+    return result;
+  }
+
+  function readPage(cursor: unknown): SyncPage {
+    const [cursorScopeVersion, cursorVersion = 0] = String(cursor).split(':').map(Number);
+    const requiresFullSync = cursorScopeVersion !== scopeVersion;
+    const remainingEntries = changeLog.filter(
+      ({ version }) => requiresFullSync || version > cursorVersion,
+    );
+    const entries = remainingEntries.slice(0, sync.pageSize);
+    const listRows = (table: SyncedTable): object[] =>
+      entries.flatMap((entry) => (entry.table === table && entry.row) || []);
+    return {
+      changes: Object.fromEntries(
+        SYNCED_TABLES.map((table) => [table, listRows(table)]),
+      ) as SyncPage['changes'],
+      tombstones: entries.filter(({ row }) => row === null).map(({ table, id }) => ({ table, id })),
+      cursor: `${scopeVersion}:${entries.at(-1)?.version ?? syncVersion}`,
+      hasMore: remainingEntries.length > entries.length,
+      requiresFullSync,
+      syncVersion,
+      serverTime: getNow().toISOString(),
+    };
+  }
+
+  const sync: InMemorySync = {
+    routes: {
+      'POST /outbox': ({ body }) => ({ results: (body.items as OutboxItem[]).map(receiveItem) }),
+      'GET /sync': ({ query }) => readPage(query.since),
+    },
+    pageSize: Infinity,
+    applyItem: () => undefined,
+    appliedItems: [],
+    putRows(rows) {
+      for (const table of SYNCED_TABLES)
+        rows[table]?.forEach((row) => logChange(table, row.id, row));
+    },
+    deleteRow: (table, id) => logChange(table, id, null),
+    removeFromScope(id) {
+      changeLog = changeLog.filter((entry) => entry.id !== id);
+      scopeVersion += 1;
+    },
+  };
+  return sync;
+}

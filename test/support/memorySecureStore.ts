@@ -1,0 +1,10 @@
+import type { SecureStore } from '../../src/lib/device';
+
+export function createMemorySecureStore(): SecureStore {
+  const valuesByKey = new Map<string, string>();
+  return {
+    getItem: async (key) => valuesByKey.get(key) ?? null,
+    setItem: async (key, value) => void valuesByKey.set(key, value),
+    deleteItem: async (key) => void valuesByKey.delete(key),
+  };
+}

@@ -1,0 +1,65 @@
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
+
+import type { Device, SqlConnection, SqlValue } from '../../src/lib/device';
+
+/** In-memory SQLite files. A file survives `closeAsync`, as it would on a phone. */
+export interface SqlStorage extends Pick<Device, 'openDatabase' | 'deleteDatabase'> {
+  listDatabaseNames(): string[];
+  /** Runs before each statement. Throwing makes that statement fail. */
+  onStatement(sql: string): void;
+}
+
+const sqlJs = initSqlJs();
+
+function readAllRows<Row>(database: SqlJsDatabase, sql: string, params: SqlValue[]): Row[] {
+  const statement = database.prepare(sql, params);
+  try {
+    const rows: Row[] = [];
+    while (statement.step()) rows.push(statement.getAsObject() as Row);
+    return rows;
+  } finally {
+    statement.free();
+  }
+}
+
+function createConnection(database: SqlJsDatabase, storage: SqlStorage): SqlConnection {
+  let isOpen = true;
+  async function runStatement<Result>(sql: string, execute: () => Result): Promise<Result> {
+    if (!isOpen) throw new Error('The connection is closed');
+    storage.onStatement(sql);
+    return execute();
+  }
+  return {
+    execAsync: (sql) => runStatement(sql, () => void database.exec(sql)),
+    runAsync: (sql, params) => runStatement(sql, () => void database.run(sql, params)),
+    getAllAsync: (sql, params) => runStatement(sql, () => readAllRows(database, sql, params)),
+    async closeAsync() {
+      isOpen = false;
+    },
+  };
+}
+
+export function createSqlStorage(): SqlStorage {
+  const databasesByName = new Map<string, SqlJsDatabase>();
+  const storage: SqlStorage = {
+    listDatabaseNames: () => [...databasesByName.keys()],
+    onStatement: () => undefined,
+    async openDatabase(name) {
+      const database = databasesByName.get(name) ?? new (await sqlJs).Database();
+      databasesByName.set(name, database);
+      return createConnection(database, storage);
+    },
+    async deleteDatabase(name) {
+      databasesByName.get(name)?.close();
+      if (!databasesByName.delete(name)) throw new Error(`Database ${name} does not exist`);
+    },
+  };
+  return storage;
+}
+
+/** Makes every later statement that matches `pattern` fail, as on a full disk. */
+export function failStatements(storage: SqlStorage, pattern: RegExp): void {
+  storage.onStatement = (sql) => {
+    if (pattern.test(sql)) throw new Error('database or disk is full');
+  };
+}
