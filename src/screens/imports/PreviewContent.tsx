@@ -1,0 +1,71 @@
+import type { ImportField, ImportKind } from '@domain/importFields';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ImportQuery, ImportSummary } from '../../api/imports';
+import { InlineNotice, SelectField } from '../../components';
+import { countChanges } from './changeCount';
+import { ColumnsCard } from './ColumnsCard';
+import { CustomerSummary } from './CustomerSummary';
+import { ImportWarnings } from './ImportWarnings';
+import { PriceListSummary } from './PriceListSummary';
+import { RowErrorList } from './RowErrorList';
+import { SampleCustomersCard } from './SampleCustomersCard';
+
+interface PreviewContentProps {
+  kind: ImportKind;
+  summary: ImportSummary;
+  isUpdating: boolean;
+  onChangeQuery: (query: ImportQuery) => void;
+}
+
+function PreviewOutcome({ summary }: { summary: ImportSummary }): ReactElement {
+  const { t } = useTranslation();
+  if (summary.errorCount > 0) return <RowErrorList summary={summary} />;
+  if (countChanges(summary) === 0)
+    return <InlineNotice tone="success" message={t('dataImport.nothingNew')} />;
+  return 'customerCount' in summary ? (
+    <CustomerSummary summary={summary} />
+  ) : (
+    <PriceListSummary summary={summary} />
+  );
+}
+
+export function PreviewContent({
+  kind,
+  summary,
+  isUpdating,
+  onChangeQuery,
+}: PreviewContentProps): ReactElement {
+  const { t } = useTranslation();
+  const { sheetNames, sheetIndex } = summary;
+
+  function changeFields(fields: (ImportField | null)[]): void {
+    onChangeQuery({ sheetIndex, columns: fields.join(',') });
+  }
+
+  return (
+    <>
+      {sheetNames.length > 1 && (
+        <SelectField
+          label={t('dataImport.sheet')}
+          hint={t('dataImport.sheetHint', { sheetCount: sheetNames.length })}
+          options={sheetNames.map((label, value) => ({ label, value }))}
+          value={sheetIndex}
+          onChange={(index) => onChangeQuery({ sheetIndex: index })}
+        />
+      )}
+      <PreviewOutcome summary={summary} />
+      <ImportWarnings summary={summary} />
+      {'sampleCustomers' in summary && summary.errorCount === 0 && (
+        <SampleCustomersCard customers={summary.sampleCustomers} />
+      )}
+      <ColumnsCard
+        kind={kind}
+        columns={summary.columns}
+        isDisabled={isUpdating}
+        onChange={changeFields}
+      />
+    </>
+  );
+}
