@@ -326,6 +326,13 @@ CREATE TABLE "stock_movements" (
 	"note" text
 );
 --> statement-breakpoint
+CREATE TABLE "invoice_messages" (
+	"business_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"opened_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invoice_messages_business_id_invoice_id_pk" PRIMARY KEY("business_id","invoice_id")
+);
+--> statement-breakpoint
 CREATE TABLE "holidays" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -425,6 +432,7 @@ ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_subscription_fk" FOREIGN KEY
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_product_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "returnable_txns" ADD CONSTRAINT "returnable_txns_customer_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_product_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_messages" ADD CONSTRAINT "invoice_messages_invoice_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_route_fk" FOREIGN KEY ("business_id","route_id") REFERENCES "public"."routes"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_product_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

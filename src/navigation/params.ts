@@ -1,4 +1,4 @@
-import type { Shift } from '@domain/enums';
+import type { PaymentMode, Shift } from '@domain/enums';
 import type { ImportKind } from '@domain/importFields';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -33,7 +33,7 @@ export type RootStackParamList = {
   SendBills: { month: string };
   Dues: undefined;
   Payments: undefined;
-  PaymentEditor: { customerId?: string } | undefined;
+  PaymentEditor: { customerId?: string; mode?: PaymentMode } | undefined;
   CashCollected: { date?: string } | undefined;
   UpiQr: { customerId: string };
   /** With `delivery`, corrects that locked delivery to `deliveredQty`. */

@@ -27,6 +27,7 @@ export function StopOrderRow({
       <Pressable
         role="button"
         aria-label={t('routes.dragStop', { name: stop.name })}
+        aria-busy={isDragging}
         onPressIn={onDragStart}
         style={styles.handle}
       >
