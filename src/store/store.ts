@@ -1,4 +1,4 @@
-import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, Tuple, type Store } from '@reduxjs/toolkit';
 
 import { sessionReducer } from './sessionSlice';
 import { settingsReducer } from './settingsSlice';
@@ -14,5 +14,6 @@ export type RootState = ReturnType<typeof reducer>;
 export type AppStore = Store<RootState>;
 
 export function createAppStore(): AppStore {
-  return configureStore({ reducer });
+  // Services dispatch plain actions, so no thunk middleware is needed.
+  return configureStore({ reducer, middleware: () => new Tuple() });
 }

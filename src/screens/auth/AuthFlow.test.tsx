@@ -1,8 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { ErrorResponse } from '../../../dev/inMemoryServer';
+import { pressButton, selectOption, typeText } from '../../../test/support/interactions';
 import { renderWithProviders } from '../../../test/support/render';
 import { buildMember, MEMBER_ID, NOW } from '../../../test/support/rowFactories';
 import { buildAccount } from '../../../test/support/testApp';
@@ -24,24 +25,14 @@ function renderSignedOut(options = {}) {
   return renderWithProviders(<Root />, { isSignedOut: true, ...options });
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function fillField(label, text) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
-
 async function requestCode(phone = PHONE) {
-  await fillField('Mobile number', phone);
+  await typeText('Mobile number', phone);
   await pressButton('Send code');
 }
 
 async function completeSignIn({ server }) {
   await requestCode();
-  await fillField('6-digit code', server.auth.getCode(PHONE));
+  await typeText('6-digit code', server.auth.getCode(PHONE));
   await pressButton('Sign in');
 }
 
@@ -97,7 +88,7 @@ describe('Sign-in', () => {
   it('switches language before signing in', async () => {
     await renderSignedOut();
 
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'मराठी' })));
+    await selectOption('मराठी');
 
     expect(screen.getByRole('button', { name: 'कोड पाठवा' })).toBeOnTheScreen();
   });
@@ -144,7 +135,7 @@ describe('Business Setup', () => {
   it('creates the business with a prefix made from its initials', async () => {
     const { server } = await renderNewUser({ 'POST /businesses': memberAccount });
 
-    await fillField('Business name', 'Gokul Dairy');
+    await typeText('Business name', 'Gokul Dairy');
     await pressButton('Create business');
 
     expect(server.requests.at(-1).body).toEqual({
@@ -158,8 +149,8 @@ describe('Business Setup', () => {
   it('keeps a prefix that the user typed when the name changes', async () => {
     await renderNewUser();
 
-    await fillField('Bill number prefix', 'MILK');
-    await fillField('Business name', 'Gokul Dairy');
+    await typeText('Bill number prefix', 'MILK');
+    await typeText('Business name', 'Gokul Dairy');
 
     expect(screen.getByLabelText('Bill number prefix')).toHaveDisplayValue('MILK');
   });

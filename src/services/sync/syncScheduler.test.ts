@@ -1,0 +1,72 @@
+import { createFakeDevice } from '../../../test/support/fakeDevice';
+import { createAppStore } from '../../store/store';
+import { syncActions } from '../../store/syncSlice';
+import { startSyncScheduler } from './syncScheduler';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+async function startScheduler(sync = jest.fn().mockResolvedValue(undefined)) {
+  const device = createFakeDevice();
+  const store = createAppStore();
+  const stopScheduler = startSyncScheduler({ syncEngine: { sync }, store, device });
+  await jest.advanceTimersByTimeAsync(0);
+  const setUnsyncedCount = (unsyncedCount) =>
+    store.dispatch(syncActions.updateStatus({ unsyncedCount }));
+  return { sync, device, setUnsyncedCount, stopScheduler };
+}
+
+it('syncs at the start and then every 30 seconds', async () => {
+  const { sync } = await startScheduler();
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(sync).toHaveBeenCalledTimes(3);
+});
+
+it.each([
+  ['a reconnect', ({ device }) => device.emitNetworkChange(true)],
+  ['a return to the foreground', ({ device }) => device.emitAppStateChange(true)],
+  ['a burst of writes', ({ setUnsyncedCount }) => [1, 2, 3].forEach(setUnsyncedCount)],
+])('syncs once after %s', async (_, triggerEvent) => {
+  const scheduler = await startScheduler();
+
+  triggerEvent(scheduler);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(scheduler.sync).toHaveBeenCalledTimes(2);
+});
+
+it.each([
+  ['in the background', ({ device }) => device.emitAppStateChange(false)],
+  ['after it is stopped', ({ stopScheduler }) => stopScheduler()],
+])('does not poll %s', async (_, triggerEvent) => {
+  const scheduler = await startScheduler();
+
+  triggerEvent(scheduler);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(scheduler.sync).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  [1, [0, 2, 6, 14, 30, 60, 90]],
+  [0, [0, 1, 3, 7, 15, 30, 45, 60, 75, 90]],
+])('backs off after failures, with jitter %i', async (jitter, expectedSeconds) => {
+  jest.spyOn(Math, 'random').mockReturnValue(jitter);
+  jest.setSystemTime(0);
+  const attemptSeconds = [];
+  await startScheduler(
+    jest.fn(() => {
+      attemptSeconds.push(Date.now() / 1000);
+      return Promise.reject(new Error('Offline'));
+    }),
+  );
+
+  await jest.advanceTimersByTimeAsync(90_000);
+
+  expect(attemptSeconds).toEqual(expectedSeconds);
+});
