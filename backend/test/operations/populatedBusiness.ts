@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { createMember, createOwner, signIn, type MemberClient } from '../support/accounts.ts';
+import { billMonth, generateDrafts } from '../support/billing.ts';
+import {
+  buildMark,
+  createCustomer,
+  createRoute,
+  createSubscribedCustomer,
+  markDelivery,
+  recordPayment,
+} from '../support/factories.ts';
+import { applyItems, pushItem } from '../support/outbox.ts';
+import type { TestServer } from '../support/testServer.ts';
+
+export const BILLED_MONTH = '2026-10';
+export const BILLED_DATE = '2026-10-31';
+export const DRAFT_MONTH = '2026-11';
+export const TODAY = '2026-11-01';
+
+export type PopulatedBusiness = Awaited<ReturnType<typeof createPopulatedBusiness>>;
+export type RowIds = PopulatedBusiness['ids'];
+
+/** Returns the ids of the rows that belong to the customer and product, one of each kind. */
+async function createDependentRows(
+  owner: MemberClient,
+  { id: subscriptionId, customerId, productId }: Record<'id' | 'customerId' | 'productId', string>,
+  routeId: string,
+) {
+  const ids = {
+    pauseId: randomUUID(),
+    holidayId: randomUUID(),
+    orderId: randomUUID(),
+    returnableTxnId: randomUUID(),
+    depositEntryId: randomUUID(),
+    stockMovementId: randomUUID(),
+    adjustmentId: randomUUID(),
+  };
+  const dateRange = { fromDate: '2026-11-20', toDate: '2026-11-21' };
+  const lines = [{ id: ids.orderId, productId, expectedQty: 1 }];
+  await applyItems(owner, [
+    { entity: 'pause', payload: { id: ids.pauseId, subscriptionId, ...dateRange } },
+    { entity: 'holiday', payload: { id: ids.holidayId, routeId, ...dateRange } },
+    {
+      entity: 'delivery',
+      payload: { customerId, date: TODAY, markedAt: `${TODAY}T00:00:00Z`, lines },
+    },
+    {
+      entity: 'returnableTxn',
+      payload: { id: ids.returnableTxnId, customerId, type: 'bottle', issued: 5, date: TODAY },
+    },
+    {
+      entity: 'depositEntry',
+      payload: {
+        id: ids.depositEntryId,
+        customerId,
+        kind: 'received',
+        amountPaise: 10_000,
+        date: TODAY,
+      },
+    },
+    {
+      entity: 'stockMovement',
+      payload: { id: ids.stockMovementId, productId, type: 'inward', qty: 1, date: TODAY },
+    },
+  ]);
+  await owner
+    .post('/adjustments', { id: ids.adjustmentId, customerId, amountPaise: 100 })
+    .expect(200);
+  return ids;
+}
+
+/**
+ * A business with a row of every kind, all about one customer on one route. October is billed and
+ * November has a draft. `secrets` are values that only those who may see that customer can receive.
+ */
+export async function createPopulatedBusiness(
+  server: TestServer,
+  secrets: { name: string; pricePaise: number; paymentPaise: number },
+) {
+  server.clock.setDate(BILLED_DATE);
+  const owner = await createOwner(server);
+  const route = await createRoute(owner);
+  const { product, customer, subscription } = await createSubscribedCustomer(owner, {
+    customer: { name: secrets.name, routeId: route.id },
+  });
+  const ownPrice = {
+    productId: product.id,
+    customerId: customer.id,
+    effectiveFrom: BILLED_DATE,
+    pricePaise: secrets.pricePaise,
+  };
+  await applyItems(owner, [{ entity: 'priceVersion', payload: ownPrice }]);
+  await markDelivery(owner, subscription);
+
+  server.clock.setDate(TODAY);
+  const invoice = await billMonth(owner, BILLED_MONTH);
+  await markDelivery(owner, subscription);
+  await generateDrafts(owner, DRAFT_MONTH);
+  // A mark for a billed date goes to Needs review.
+  await pushItem(
+    owner,
+    'delivery',
+    buildMark(owner, subscription, { date: BILLED_DATE, extraQty: 1 }),
+  );
+  await recordPayment(owner, { customerId: customer.id, amountPaise: secrets.paymentPaise });
+  const payment = await recordPayment(owner, {
+    customerId: customer.id,
+    amountPaise: 500,
+    mode: 'upi',
+  });
+  const otherRoute = await createRoute(owner, { name: 'Route B' });
+  const invitee = await signIn(server);
+
+  const ids = {
+    businessId: owner.businessId,
+    memberId: (await owner.post('/members', { phone: invitee.phone, role: 'staff' })).body.id,
+    routeId: route.id,
+    otherRouteId: otherRoute.id,
+    productId: product.id,
+    customerId: customer.id,
+    otherCustomerId: (await createCustomer(owner, { routeId: otherRoute.id })).id,
+    subscriptionId: subscription.id,
+    invoiceId: invoice.id,
+    paymentId: payment.id,
+    reviewItemId: (await owner.get('/reviews')).body.items[0].id,
+    alertId: (await owner.get('/sync')).body.changes.alerts[0].id,
+    ...(await createDependentRows(owner, subscription, route.id)),
+  };
+  return { owner, invitee, member: await createMember(owner), ids, secrets };
+}
