@@ -1,3 +1,4 @@
+import { buildCallUrl } from '@domain/phoneLinks';
 import type { Customer } from '@domain/rows';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -35,7 +36,7 @@ export function DueActionsSheet({
     phone !== null && {
       icon: 'call-outline',
       label: t('common.call'),
-      onPress: () => openUrl(`tel:+91${phone}`),
+      onPress: () => openUrl(buildCallUrl(phone)),
     },
     {
       icon: 'book-outline',

@@ -1,3 +1,4 @@
+import { buildCallUrl } from '@domain/phoneLinks';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,7 @@ export function StopMenuSheet({ stop, onOpenSheet, onClose }: StopMenuSheetProps
         phone !== null && {
           icon: 'call-outline',
           label: t('common.call'),
-          onPress: () => openUrl(`tel:+91${phone}`),
+          onPress: () => openUrl(buildCallUrl(phone)),
         },
         access.canRecordReturn && {
           icon: 'return-down-back-outline',

@@ -1,3 +1,4 @@
+import { buildCallUrl } from '@domain/phoneLinks';
 import { formatRupees } from '@domain/money';
 import type { Customer } from '@domain/rows';
 import { buildWhatsAppUrl } from '@domain/whatsApp';
@@ -30,7 +31,7 @@ function ContactButtons({ phone }: { phone: string }): ReactElement {
           icon="call-outline"
           variant="outline"
           size="compact"
-          onPress={() => openUrl(`tel:+91${phone}`)}
+          onPress={() => openUrl(buildCallUrl(phone))}
         />
       </Fill>
       <Fill>

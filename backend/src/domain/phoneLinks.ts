@@ -1,0 +1,3 @@
+export function buildCallUrl(phone: string): string {
+  return `tel:+91${phone}`;
+}
