@@ -18,6 +18,10 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'benchmarks', testMatch: '*.bench.ts', timeout: 900_000 },
+  ],
   webServer: process.env.PREVIEW_URL
     ? undefined
     : { command: `npx expo serve dev --port ${STATIC_PREVIEW_PORT}`, url: PREVIEW_URL },

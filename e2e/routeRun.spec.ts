@@ -43,7 +43,7 @@ test('acceptance check 8: returning 3 of 2 held bottles is refused', async ({ ap
   await openRouteRun(app, owner);
 
   await app.pressButton('More actions');
-  await app.pressButton('Take back empties');
+  await app.pressButton('Record return');
   await app.getButton(/^Increase/).dblclick();
   await app.pressButton('Save');
 

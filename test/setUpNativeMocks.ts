@@ -1,6 +1,10 @@
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// The first render in a file also loads React Native's lazy modules, which can exceed the default.
+configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Fill, ProgressBar, Row, Typography } from '../../components';
 import type { StopCounts } from '../../services/stops';
@@ -18,7 +19,14 @@ export function RoundProgress({
         <Typography variant="label">{t('routeRun.markedCount', { markedCount, total })}</Typography>
         <ProgressBar label={t('routeRun.progress')} value={markedCount / total} />
       </Fill>
-      <SyncStatusIndicator />
+      <View style={styles.syncStatus}>
+        <SyncStatusIndicator />
+      </View>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Wide enough for "1 unsynced", so that the bar keeps its length from one mark to the next.
+  syncStatus: { minWidth: 112, alignItems: 'flex-end' },
+});

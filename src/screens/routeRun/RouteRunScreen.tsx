@@ -16,7 +16,7 @@ import { useRound } from '../../hooks/useRound';
 import { usePermission } from '../../hooks/useSession';
 import type { RootStackParamList, StackScreenProps } from '../../navigation/params';
 import { RoundFooter } from './RoundFooter';
-import { StopList } from './StopList';
+import { RoundStops } from './RoundStops';
 
 type RoundContentProps = RootStackParamList['RouteRun'] & { assumesDelivered: boolean };
 
@@ -62,7 +62,7 @@ function RoundContent({ routeId, date, shift, assumesDelivered }: RoundContentPr
     <>
       <Fill>
         {round.stops.length > 0 ? (
-          <StopList stops={round.stops} />
+          <RoundStops stops={round.stops} />
         ) : (
           <EmptyListMessage
             icon="bicycle-outline"

@@ -8,6 +8,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useMember } from '../../hooks/useSession';
 import { useSyncNow } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
+import { NeedsReviewNotice } from '../reviews/NeedsReviewNotice';
 import { ClockSkewNotice } from '../syncIssues/ClockSkewNotice';
 import { CollectionTiles } from './CollectionTiles';
 import { LowStockBanners } from './LowStockBanners';
@@ -39,6 +40,7 @@ export function TodayScreen(): ReactElement {
       onRefresh={syncNow}
     >
       <ClockSkewNotice />
+      <NeedsReviewNotice />
       {date !== today && (
         <InlineNotice
           tone="info"

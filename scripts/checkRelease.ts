@@ -1,0 +1,82 @@
+// Builds what a release ships, without a native SDK, and fails if development code is in it.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { SEED_LOGINS } from '../backend/dev/seed/logins';
+
+const PREBUILD_INPUTS = ['app.json', 'app.config.ts', 'package.json', 'assets', 'plugins'];
+const DEVELOPMENT_SOURCE_PATTERN = /(^|\/)(dev|test|e2e|bench)\/|\.test\.[jt]sx?$/;
+
+function runCommand(command: string, args: string[], cwd = '.'): void {
+  execFileSync(command, args, { cwd, stdio: 'inherit' });
+}
+
+function listFiles(directory: string, suffix: string): string[] {
+  const names = readdirSync(directory, { recursive: true, encoding: 'utf8' }).filter((name) =>
+    name.endsWith(suffix),
+  );
+  assert.ok(names.length > 0, `${directory} has no file that ends in ${suffix}`);
+  return names.map((name) => path.join(directory, name));
+}
+
+function assertFileContains(file: string, text: string): void {
+  assert.ok(readFileSync(file).includes(text), `${file} lacks "${text}"`);
+}
+
+function assertFilesLack(files: readonly string[], texts: readonly string[]): void {
+  for (const file of files) {
+    const content = readFileSync(file);
+    for (const text of texts) assert.ok(!content.includes(text), `${file} contains "${text}"`);
+  }
+}
+
+function assertNoDevelopmentCode(outputDirectory: string, codeSuffix: string): void {
+  const developmentSources = listFiles(outputDirectory, '.map')
+    .flatMap((file) => (JSON.parse(readFileSync(file, 'utf8')) as { sources: string[] }).sources)
+    .filter(
+      (source) => !source.includes('node_modules/') && DEVELOPMENT_SOURCE_PATTERN.test(source),
+    );
+  assert.deepEqual(developmentSources, []);
+
+  const testPhones = Object.values(SEED_LOGINS).map(({ phone }) => phone);
+  assertFilesLack(listFiles(outputDirectory, codeSuffix), testPhones);
+}
+
+/** Runs in a copy of the project, so that a developer's android/ and ios/ are left alone. */
+function checkNativeProjects(projectDirectory: string): void {
+  const getPath = (name: string): string => path.join(projectDirectory, name);
+  for (const name of PREBUILD_INPUTS) cpSync(name, getPath(name), { recursive: true });
+  symlinkSync(path.resolve('node_modules'), getPath('node_modules'));
+  runCommand('npx', ['expo', 'prebuild', '--no-install'], projectDirectory);
+
+  const manifestPath = getPath('android/app/src/main/AndroidManifest.xml');
+  assertFileContains(manifestPath, 'android:allowBackup="false"');
+  assertFileContains(manifestPath, 'SYSTEM_ALERT_WINDOW" tools:node="remove"');
+  assertFilesLack([manifestPath], ['usesCleartextTraffic="true"']);
+  assertFileContains(getPath('ios/Pheri/AppDelegate.swift'), 'isExcludedFromBackup = true');
+}
+
+function checkPhoneBundles(outputDirectory: string): void {
+  const options = ['--platform', 'android', '--platform', 'ios', '--source-maps'];
+  runCommand('npx', ['expo', 'export', ...options, '--output-dir', outputDirectory]);
+  assertNoDevelopmentCode(outputDirectory, '.hbc');
+}
+
+function checkServerBuild(): void {
+  rmSync('backend/dist', { recursive: true, force: true });
+  runCommand('npm', ['run', 'build'], 'backend');
+  assertNoDevelopmentCode('backend/dist', '.js');
+}
+
+const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'pheri-prebuild-'));
+try {
+  checkNativeProjects(temporaryDirectory);
+} finally {
+  rmSync(temporaryDirectory, { recursive: true });
+}
+checkPhoneBundles('dist');
+checkServerBuild();
+console.log('The native projects, phone bundles and server build passed the release checks.');

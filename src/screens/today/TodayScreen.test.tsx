@@ -1,0 +1,176 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from '../../../test/support/interactions';
+import { pickDate, renderScreen } from '../../../test/support/render';
+import { buildRoundRows } from '../../../test/support/roundRows';
+import { buildDelivery, buildPayment, MEMBER_ID, TODAY } from '../../../test/support/rowFactories';
+import { TodayScreen } from './TodayScreen';
+
+async function renderToday(rows, options = {}) {
+  const app = await renderScreen(<TodayScreen />, { rows, ...options });
+  await screen.findAllByText('Route A');
+  return app;
+}
+
+async function selectDate(device, date) {
+  await pressButton(/^Date/);
+  await pickDate(device, date);
+}
+
+describe('a new business', () => {
+  it.each([
+    ['Add product', 'ProductEditor'],
+    ['Add route', 'RouteEditor'],
+    ['Add customer', 'CustomerEditor'],
+  ])('is prompted to "%s"', async (prompt, screenName) => {
+    const { onNavigate } = await renderScreen(<TodayScreen />);
+
+    await pressButton(new RegExp(prompt));
+
+    expect(onNavigate.mock.lastCall[0].payload.name).toBe(screenName);
+  });
+});
+
+describe('routes', () => {
+  it('counts pending, done and skipped stops', async () => {
+    const rows = buildRoundRows([{}, {}, {}, {}]);
+    const [first, second] = rows.subscriptions;
+
+    await renderToday({
+      ...rows,
+      deliveries: [buildDelivery(first), buildDelivery(second, { status: 'skipped' })],
+    });
+
+    expect(screen.getByRole('button', { name: /Route A/ })).toHaveTextContent(
+      /2 pending1 done1 skipped/,
+    );
+  });
+
+  it.each([
+    { shifts: ['morning', 'evening'], cardCount: 2 },
+    { shifts: ['evening', 'evening'], cardCount: 1 },
+  ])('shows $cardCount card(s) for the shifts $shifts', async ({ shifts, cardCount }) => {
+    const rows = buildRoundRows([{}, {}]);
+    const subscriptions = rows.subscriptions.map((row, index) => ({
+      ...row,
+      shift: shifts[index],
+    }));
+
+    await renderToday({ ...rows, subscriptions });
+
+    expect(screen.getAllByText('Route A')).toHaveLength(cardCount);
+  });
+
+  it('lists a customer without a route under "No route"', async () => {
+    await renderToday(buildRoundRows([{ routeId: null }]));
+
+    expect(screen.getByRole('button', { name: /No route/ })).toHaveTextContent(/1 pending/);
+  });
+
+  it('tells staff without a route to ask the owner', async () => {
+    await renderScreen(<TodayScreen />, { member: { role: 'staff' } });
+
+    expect(await screen.findByText('You have no route yet')).toBeOnTheScreen();
+  });
+});
+
+describe('another date', () => {
+  it('is unavailable offline, not pending, when the phone no longer stores it', async () => {
+    const { device, server } = await renderToday(buildRoundRows());
+    server.isReachable = false;
+
+    await selectDate(device, '2026-11-02');
+
+    expect(await screen.findByText('No internet')).toBeOnTheScreen();
+    expect(screen.queryByText('1 pending')).not.toBeOnTheScreen();
+  });
+
+  it('gives way to the new date after midnight', async () => {
+    const { device } = await renderToday(buildRoundRows());
+    await selectDate(device, '2026-11-08');
+
+    device.getNow.mockReturnValue(new Date('2026-11-11T05:00:00+05:30'));
+    await act(async () => device.emitAppStateChange(true));
+
+    expect(await screen.findByText('Wed, 11 Nov')).toBeOnTheScreen();
+  });
+});
+
+describe('collections', () => {
+  it('sums the dues without subtracting advances', async () => {
+    await renderToday(buildRoundRows([{ balancePaise: 10_000_000 }, { balancePaise: -20_000 }]));
+
+    expect(await screen.findByLabelText('Pending collection: ₹1,00,000')).toBeOnTheScreen();
+  });
+
+  it("counts only this member's unreversed cash of today", async () => {
+    const rows = buildRoundRows();
+    const payments = [
+      { amountPaise: 12_000 },
+      { mode: 'upi' },
+      { date: '2026-11-09' },
+      { recordedBy: randomUUID() },
+      { reversalReason: 'Typed twice' },
+    ].map((overrides) => buildPayment({ customerId: rows.customers[0].id, ...overrides }));
+
+    await renderToday({ ...rows, payments });
+
+    expect(await screen.findByLabelText('Your cash today: ₹120')).toBeOnTheScreen();
+  });
+});
+
+describe('the low-stock banner', () => {
+  it.each([
+    { stockBalance: 10, lowStockThreshold: 10, bannerCount: 1 },
+    { stockBalance: 11, lowStockThreshold: 10, bannerCount: 0 },
+    { stockBalance: -1, lowStockThreshold: 0, bannerCount: 1 },
+    { stockBalance: 0, lowStockThreshold: 0, bannerCount: 0 },
+  ])(
+    'count is $bannerCount at balance $stockBalance and threshold $lowStockThreshold',
+    async ({ bannerCount, ...product }) => {
+      await renderToday(buildRoundRows([{}], product));
+
+      expect(screen.queryAllByText('Low stock: Cow milk')).toHaveLength(bannerCount);
+    },
+  );
+
+  it("marks today's alert as read when it is hidden", async () => {
+    const rows = buildRoundRows([{}], { stockBalance: -1 });
+    const alert = {
+      id: randomUUID(),
+      productId: rows.products[0].id,
+      kind: 'low_stock',
+      date: TODAY,
+      readBy: [],
+    };
+    const app = await renderToday({ ...rows, alerts: [alert] });
+
+    await pressButton('Hide for today');
+
+    await waitFor(() => expect(screen.queryByText('Low stock: Cow milk')).not.toBeOnTheScreen());
+    expect(await app.listRows('alerts')).toMatchObject([{ readBy: [MEMBER_ID] }]);
+  });
+});
+
+describe('notifications', () => {
+  it('registers the push token when the permission is granted', async () => {
+    const { server } = await renderToday(buildRoundRows());
+
+    await waitFor(() =>
+      expect(server.requests).toContainEqual(
+        expect.objectContaining({ body: { token: 'push-token', platform: 'android' } }),
+      ),
+    );
+  });
+
+  it('shows a notice after the permission is revoked in the system settings', async () => {
+    const { device } = await renderToday(buildRoundRows());
+
+    device.notifications.getPermission.mockResolvedValue('denied');
+    await act(async () => device.emitAppStateChange(true));
+
+    expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
+  });
+});
