@@ -37,7 +37,7 @@ test('acceptance check 2: a pause from the 10th to the 12th removes the stop unt
   for (const day of [10, 11, 12]) {
     await server.setDate(`2026-11-${day}`);
     await expect(app.getButton(new RegExp(`${day} Nov`))).toBeVisible();
-    await expect(app.getButton(/Route A/)).toContainText('0 stops');
+    await expect(app.getButton(/Route A/)).toContainText('No stops on this day');
   }
   await server.setDate('2026-11-13');
   await expect(app.getButton(/Route A/)).toContainText('1 pending');

@@ -13,6 +13,11 @@ it.each([
   ['RETURN_EXCEEDS_HELD', undefined, 'That is more than this customer has.'],
   ['AMOUNT_EXCEEDS_DEPOSIT', { depositPaise: 30_000 }, 'The deposit is only ₹300.'],
   ['RATE_LIMITED', { retryAfterSeconds: 61 }, 'Too many tries. Try again in 2 minutes.'],
+  [
+    'VALIDATION_FAILED',
+    { issues: [{ message: 'QUANTITY_TOO_LARGE' }] },
+    'The quantity can be at most 99',
+  ],
   ['PERIOD_LOCKED', { isSentForReview: true }, 'Sent to the owner'],
 ])('describes %s with the details %j', (code, details, expected) => {
   expect(translateError(i18n.t, new AppError(code, 'message', { details }))).toBe(expected);

@@ -16,6 +16,7 @@ const detailedErrorSchema = z.object({
       depositPaise: z.number(),
       retryAfterSeconds: z.number(),
       isSentForReview: z.boolean(),
+      issues: z.array(z.object({ message: z.string() })),
     })
     .partial(),
 });
@@ -37,10 +38,12 @@ function parseErrorCode(error: unknown): AppErrorCode {
 /** Describes any thrown value from its `code` and `details`. Its `message` is never shown. */
 export function translateError(t: TFunction, error: unknown): string {
   const code = parseErrorCode(error);
-  const { type, heldCount, depositPaise, retryAfterSeconds, isSentForReview } =
+  const { type, heldCount, depositPaise, retryAfterSeconds, isSentForReview, issues } =
     detailedErrorSchema.safeParse(error).data?.details ?? {};
+  const validationCode = issues?.map((issue) => issue.message).find(isValidationCode);
 
   if (isSentForReview) return t('errors.codes.SENT_FOR_REVIEW');
+  if (validationCode) return t(`validation.${validationCode}`);
   if (code === 'RETURN_EXCEEDS_HELD' && heldCount !== undefined) {
     const containers = type ? t(`common.containerCounts.${type}`, { count: heldCount }) : heldCount;
     return heldCount > 0

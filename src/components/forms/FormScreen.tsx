@@ -14,7 +14,7 @@ import type { PageHeaderProps } from '../layout/PageHeader';
 import { ScreenFooter } from '../layout/ScreenFooter';
 import { ScreenLayout, screenStyles } from '../layout/ScreenLayout';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
-import type { FormContainerProps, SubmitValues } from './formContainerProps';
+import { hasDirtyFields, type FormContainerProps, type SubmitValues } from './formContainer';
 
 interface FormScreenProps<Input extends FieldValues, Output extends FieldValues>
   extends FormContainerProps<Input, Output>, Omit<PageHeaderProps, 'onBack'> {
@@ -35,7 +35,7 @@ export function FormScreen<Input extends FieldValues, Output extends FieldValues
 }: FormScreenProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { dirtyFields, errors } = useFormState({ control: form.control });
   const { run, isRunning, getIsRunning, error } = useAsyncAction();
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -79,7 +79,10 @@ export function FormScreen<Input extends FieldValues, Output extends FieldValues
           </Row>
         </ScreenFooter>
       </KeyboardStickyView>
-      <UnsavedChangesGuard hasUnsavedChanges={isDirty} getIsSaving={getIsRunning} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={hasDirtyFields(dirtyFields)}
+        getIsSaving={getIsRunning}
+      />
     </ScreenLayout>
   );
 }

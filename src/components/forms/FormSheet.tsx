@@ -8,7 +8,7 @@ import { Fill, Row } from '../basics/Flex';
 import { ErrorNotice } from '../content/ErrorNotice';
 import { InlineNotice } from '../content/InlineNotice';
 import { BottomSheet, type BottomSheetProps } from '../sheets/BottomSheet';
-import type { FormContainerProps } from './formContainerProps';
+import { hasDirtyFields, type FormContainerProps } from './formContainer';
 
 interface FormSheetProps<Input extends FieldValues, Output extends FieldValues>
   extends FormContainerProps<Input, Output>, Omit<BottomSheetProps, 'footer' | 'isScrollable'> {
@@ -26,7 +26,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   ...sheetProps
 }: FormSheetProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
-  const { isDirty } = useFormState({ control: form.control });
+  const { dirtyFields } = useFormState({ control: form.control });
   const { run, isRunning, error } = useAsyncAction();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -37,7 +37,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
 
   function requestClose(): void {
     if (isRunning) return;
-    if (isDirty) setIsConfirmingDiscard(true);
+    if (hasDirtyFields(dirtyFields)) setIsConfirmingDiscard(true);
     else onClose();
   }
 

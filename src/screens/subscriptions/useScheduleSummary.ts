@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** Returns text such as "Daily" or "Mon, Thu · Evening". The default morning shift is omitted. */
-export function useScheduleSummary({ pattern, weekdays, shift }: Subscription): string {
+export function useScheduleSummary({
+  pattern,
+  weekdays,
+  shift,
+}: Pick<Subscription, 'pattern' | 'weekdays' | 'shift'>): string {
   const { t } = useTranslation();
   const { formatWeekday } = useFormatters();
   const days =

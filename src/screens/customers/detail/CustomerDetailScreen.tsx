@@ -5,6 +5,8 @@ import { Column, ScreenLayout, TabStrip } from '../../../components';
 import type { CustomerDetails } from '../../../db/queries/customers';
 import { usePermission } from '../../../hooks/useSession';
 import type { StackScreenProps } from '../../../navigation/params';
+import { CustomerInvoicesTab } from '../../billing/CustomerInvoicesTab';
+import { LedgerTab } from '../../ledger/LedgerTab';
 import { ReturnablesTab } from '../../returnables/ReturnablesTab';
 import { SubscriptionsTab } from '../../subscriptions/SubscriptionsTab';
 import { CustomerActions } from './CustomerActions';
@@ -23,8 +25,12 @@ function TabContent({
       return <SubscriptionsTab details={details} header={header} />;
     case 'deliveries':
       return <DeliveriesTab details={details} header={header} />;
-    default:
+    case 'ledger':
+      return <LedgerTab customerId={details.customer.id} header={header} />;
+    case 'returnables':
       return <ReturnablesTab details={details} header={header} />;
+    case 'invoices':
+      return <CustomerInvoicesTab customerId={details.customer.id} header={header} />;
   }
 }
 

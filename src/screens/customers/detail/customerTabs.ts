@@ -15,5 +15,7 @@ export interface CustomerTabProps {
 export const CUSTOMER_TABS: { name: CustomerTabName; icon: IconName; showsAmounts: boolean }[] = [
   { name: 'subscriptions', icon: 'repeat-outline', showsAmounts: false },
   { name: 'deliveries', icon: 'calendar-outline', showsAmounts: false },
+  { name: 'ledger', icon: 'book-outline', showsAmounts: true },
   { name: 'returnables', icon: 'water-outline', showsAmounts: false },
+  { name: 'invoices', icon: 'receipt-outline', showsAmounts: true },
 ];

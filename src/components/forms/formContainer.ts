@@ -8,3 +8,10 @@ export interface FormContainerProps<Input extends FieldValues, Output extends Fi
   onSubmit: SubmitValues<Output>;
   submitLabel?: string;
 }
+
+/** Replaces `isDirty`, which is also true once a field without a default value has had the focus. */
+export function hasDirtyFields(dirtyFields: object): boolean {
+  return Object.values(dirtyFields).some(
+    (value: unknown) => value === true || (value instanceof Object && hasDirtyFields(value)),
+  );
+}
