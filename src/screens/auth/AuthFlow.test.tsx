@@ -108,12 +108,13 @@ describe('Sign-in', () => {
 });
 
 describe('Resending the code', () => {
-  it('is disabled during the countdown', async () => {
+  it('is not offered during the countdown', async () => {
     await renderSignedOut();
 
     await requestCode();
 
-    expect(screen.getByRole('button', { name: 'Send a new code in 30 s' })).toBeDisabled();
+    expect(screen.getByText('Send a new code in 30 s')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Send a new code/ })).toBeNull();
   });
 
   it('requests a new code after the countdown', async () => {

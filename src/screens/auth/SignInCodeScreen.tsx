@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { Button, ErrorNotice, FormTextField } from '../../components';
+import { Button, ErrorNotice, FormTextField, Typography } from '../../components';
 import { theme } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSessionAction } from '../../hooks/useSessionAction';
@@ -60,17 +60,18 @@ export function SignInCodeScreen({
       <ErrorNotice error={error} />
       <Button label={t('auth.signIn')} isLoading={isRunning} onPress={submitCode} />
       <View>
-        <Button
-          label={
-            remainingSeconds > 0
-              ? t('auth.resendCountdown', { seconds: remainingSeconds })
-              : t('auth.resend')
-          }
-          variant="ghost"
-          size="compact"
-          disabled={remainingSeconds > 0}
-          onPress={() => void run(resendCode)}
-        />
+        {remainingSeconds > 0 ? (
+          <Typography color="textSecondary" align="center" style={styles.countdown}>
+            {t('auth.resendCountdown', { seconds: remainingSeconds })}
+          </Typography>
+        ) : (
+          <Button
+            label={t('auth.resend')}
+            variant="ghost"
+            size="compact"
+            onPress={() => void run(resendCode)}
+          />
+        )}
         <Button
           label={t('auth.changeNumber')}
           variant="ghost"
@@ -83,6 +84,7 @@ export function SignInCodeScreen({
 }
 
 const styles = StyleSheet.create({
+  countdown: { paddingVertical: theme.spacing.md },
   code: {
     fontSize: theme.typography.title.fontSize,
     letterSpacing: theme.spacing.md,

@@ -1,0 +1,135 @@
+import { DEPOSIT_ENTRY_KINDS, SKIP_REASONS } from '@domain/enums';
+import type { Delivery } from '@domain/rows';
+
+import { listDeliveryLines } from '../../../src/db/queries/schedules';
+import {
+  addOrder,
+  cancelOrder,
+  editLines,
+  markRestDelivered,
+  markStop,
+  undoStop,
+} from '../../../src/services/deliveries';
+import { recordDepositEntry } from '../../../src/services/deposits';
+import { recordPayment } from '../../../src/services/payments';
+import { recordReturnables } from '../../../src/services/returnables';
+import { markAlertRead, recordStockMovement } from '../../../src/services/stock';
+import {
+  pickAmountPaise,
+  pickDate,
+  pickId,
+  pickQuantity,
+  type ActionContext,
+  type UserAction,
+} from './picks';
+
+/** Mostly today's, so that phones often mark the same line. */
+function listRoundLines(context: ActionContext): Promise<Delivery[]> {
+  const date = context.random.getBoolean(0.7) ? context.today : pickDate(context, -5, 1);
+  return listDeliveryLines(context.transaction, date);
+}
+
+async function pickStopLines(context: ActionContext): Promise<Delivery[]> {
+  const lines = await listRoundLines(context);
+  const { customerId } = context.random.pickItem(lines);
+  return lines.filter((line) => line.customerId === customerId);
+}
+
+async function pickEntry(context: ActionContext): Promise<{ customerId: string; date: string }> {
+  return { customerId: await pickId(context, 'customers'), date: context.today };
+}
+
+async function deliverStop(context: ActionContext): Promise<void> {
+  await markStop(context, { lines: await pickStopLines(context), status: 'delivered' });
+}
+
+async function skipStop(context: ActionContext): Promise<void> {
+  const skipReason = context.random.pickItem(SKIP_REASONS);
+  await markStop(context, { lines: await pickStopLines(context), status: 'skipped', skipReason });
+}
+
+async function undoMark(context: ActionContext): Promise<void> {
+  await undoStop(context, { lines: await pickStopLines(context) });
+}
+
+async function markRest(context: ActionContext): Promise<void> {
+  await markRestDelivered(context, { lines: await listRoundLines(context) });
+}
+
+async function changeExtra(context: ActionContext): Promise<void> {
+  const line = context.random.pickItem(await listRoundLines(context));
+  await editLines(context, [{ line, extraQty: pickQuantity(context) - 1 }]);
+}
+
+async function placeOrder(context: ActionContext): Promise<void> {
+  await addOrder(context, {
+    customerId: await pickId(context, 'customers'),
+    productId: await pickId(context, 'products'),
+    date: pickDate(context, -1, 1),
+    quantity: pickQuantity(context),
+    isDelivered: context.random.getBoolean(),
+  });
+}
+
+async function withdrawOrder(context: ActionContext): Promise<void> {
+  const orders = (await listRoundLines(context)).filter((line) => line.subscriptionId === null);
+  await cancelOrder(context, { line: context.random.pickItem(orders) });
+}
+
+async function returnBottles(context: ActionContext): Promise<void> {
+  const returned = context.random.getInteger(1, 3);
+  await recordReturnables(context, [{ ...(await pickEntry(context)), type: 'bottle', returned }]);
+}
+
+async function chargeLostBottle(context: ActionContext): Promise<void> {
+  const loss = { type: 'bottle', lost: 1, chargePaise: pickAmountPaise(context) } as const;
+  await recordReturnables(context, [{ ...(await pickEntry(context)), ...loss }]);
+}
+
+async function collectCash(context: ActionContext): Promise<void> {
+  await recordPayment(context, {
+    ...(await pickEntry(context)),
+    mode: 'cash',
+    amountPaise: pickAmountPaise(context),
+  });
+}
+
+async function changeDeposit(context: ActionContext): Promise<void> {
+  const kind = context.random.pickItem(DEPOSIT_ENTRY_KINDS);
+  await recordDepositEntry(context, {
+    ...(await pickEntry(context)),
+    kind,
+    amountPaise: pickAmountPaise(context),
+  });
+}
+
+async function moveStock(context: ActionContext): Promise<void> {
+  const qty = context.random.getInteger(-5, 10);
+  const productId = await pickId(context, 'products');
+  await recordStockMovement(context, {
+    productId,
+    qty,
+    type: qty > 0 ? 'inward' : 'adjust',
+    date: pickDate(context, -9, 0),
+  });
+}
+
+async function readAlert(context: ActionContext): Promise<void> {
+  await markAlertRead(context, await pickId(context, 'alerts'));
+}
+
+export const ROUND_ACTIONS: UserAction[] = [
+  { run: deliverStop, permission: 'mark_deliveries', weight: 12 },
+  { run: skipStop, permission: 'mark_deliveries', weight: 4 },
+  { run: undoMark, permission: 'mark_deliveries', weight: 4 },
+  { run: markRest, permission: 'mark_deliveries', weight: 2 },
+  { run: changeExtra, permission: 'mark_deliveries', weight: 4 },
+  { run: placeOrder, permission: 'mark_deliveries', weight: 3 },
+  { run: withdrawOrder, permission: 'mark_deliveries', weight: 2 },
+  { run: returnBottles, permission: 'mark_deliveries', weight: 4 },
+  { run: chargeLostBottle, permission: 'manage_payments', weight: 1 },
+  { run: collectCash, permission: 'collect_cash', weight: 5 },
+  { run: changeDeposit, permission: 'manage_payments', weight: 3 },
+  { run: moveStock, permission: 'manage_stock', weight: 2 },
+  { run: readAlert, permission: 'manage_stock', weight: 1 },
+];

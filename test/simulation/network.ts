@@ -1,0 +1,86 @@
+import { getAdapter, type AxiosAdapter, type AxiosResponse } from 'axios';
+
+import { closeWorkspace } from '../../src/services/session/workspace';
+import type { Phone, Simulation } from './types';
+
+interface Exchange {
+  simulation: Simulation;
+  phone: Phone;
+  send(): Promise<AxiosResponse>;
+}
+
+type Fault = (exchange: Exchange) => Promise<AxiosResponse>;
+
+const FAULT_PROBABILITY = 0.3;
+const PAGE_SIZES = [5, 30, 2000];
+const sendOverHttp = getAdapter('http');
+
+function dropRequest(): Promise<never> {
+  return Promise.reject(new Error('No response'));
+}
+
+async function loseResponse({ send }: Exchange): Promise<never> {
+  await send();
+  return dropRequest();
+}
+
+async function duplicateRequest({ send }: Exchange): Promise<AxiosResponse> {
+  const [response] = await Promise.all([send(), send()]);
+  return response;
+}
+
+function delayRequest({ simulation, send }: Exchange): Promise<never> {
+  simulation.delayedRequests.push(send);
+  return dropRequest();
+}
+
+async function failInProxy({ send }: Exchange): Promise<AxiosResponse> {
+  return { ...(await send()), status: 504, data: 'Gateway Timeout' };
+}
+
+/** The next step of this phone restarts the app. */
+async function killApp(exchange: Exchange): Promise<never> {
+  await closeWorkspace(exchange.phone.runtime);
+  return loseResponse(exchange);
+}
+
+async function delayResponse({ simulation, phone, send }: Exchange): Promise<AxiosResponse> {
+  const response = await send();
+  await simulation.runConcurrentStep(phone);
+  return response;
+}
+
+const FAULTS: [Fault, number][] = [
+  [dropRequest, 1],
+  [loseResponse, 2],
+  [duplicateRequest, 2],
+  [delayRequest, 1],
+  [failInProxy, 1],
+  [killApp, 1],
+  [delayResponse, 5],
+];
+
+export function createFaultyAdapter(simulation: Simulation, phone: Phone): AxiosAdapter {
+  const { random } = simulation;
+  return (config) => {
+    const route = `${config.method} ${config.url}`;
+    const hasSmallPages = simulation.hasFaults && config.url === '/sync';
+    const params = hasSmallPages
+      ? { ...config.params, limit: random.pickItem(PAGE_SIZES) }
+      : config.params;
+
+    async function send(): Promise<AxiosResponse> {
+      const response = await sendOverHttp({ ...config, params, proxy: false });
+      if (response.status >= 500)
+        simulation.violations.push(`${route} answered ${response.status}`);
+      return response;
+    }
+
+    if (!simulation.hasFaults) return send();
+    if (!phone.isOnline) return dropRequest();
+    if (!random.getBoolean(FAULT_PROBABILITY)) return send();
+    const injectFault = random.pickWeighted(FAULTS);
+    simulation.recordEvent(`fault ${injectFault.name}`, `${phone.name} ${route}`);
+    return injectFault({ simulation, phone, send });
+  };
+}

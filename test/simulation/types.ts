@@ -1,0 +1,37 @@
+import type { OutboxItem } from '../../src/db/outbox';
+import type { Runtime, RuntimeDevice } from '../../src/services/session/runtime';
+import type { SqlStorage } from '../support/sqlStorage';
+import type { Backend } from './backend';
+import type { Random } from './random';
+
+export interface Phone {
+  name: string;
+  number: string;
+  device: RuntimeDevice;
+  sqlStorage: SqlStorage;
+  runtime: Runtime;
+  isOnline: boolean;
+  clockSkewMs: number;
+  /** Every item that this phone has queued, by `clientId`. */
+  writes: Map<string, OutboxItem>;
+  /** The items that no longer need to be listed in Sync issues. */
+  resolvedClientIds: Set<string>;
+}
+
+/** The state of one seed: one business on three phones. */
+export interface Simulation {
+  backend: Backend;
+  random: Random;
+  /** The server's clock, in epoch milliseconds. */
+  now: number;
+  /** The first phone is the owner's. */
+  phones: Phone[];
+  hasFaults: boolean;
+  /** Requests that timed out on their phone and have yet to reach the server. */
+  delayedRequests: (() => Promise<unknown>)[];
+  /** Runs between a request and its response. */
+  runConcurrentStep(phone: Phone): Promise<void>;
+  /** Appends to the trace, and counts `event` in the run's summary. */
+  recordEvent(event: string, detail?: string): void;
+  violations: string[];
+}
