@@ -1,9 +1,10 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 
 import { parseApiUrl } from '../src/lib/apiUrl';
 import type { Device } from '../src/lib/device';
 import { getLanguageCodes } from '../src/lib/locale';
 import { addAppStateListener, addNetworkListener } from '../src/lib/systemEvents';
+import { openInspectableDatabase } from './inspectableDatabase';
 import { getPreviewSettings } from './previewSettings';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { pickDocument } from './standIns/documentPicker';
@@ -18,7 +19,7 @@ export function createPreviewDevice(): Device {
     getNow: () => new Date(Date.now() + (getPreviewSettings().clockOffsetMs ?? 0)),
     createUuid: () => crypto.randomUUID(),
     secureStore,
-    openDatabase: openDatabaseAsync,
+    openDatabase: openInspectableDatabase,
     deleteDatabase: deleteDatabaseAsync,
     addNetworkListener,
     addAppStateListener,

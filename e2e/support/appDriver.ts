@@ -31,6 +31,8 @@ export interface AppDriver {
   openTab(name: string): Promise<void>;
   /** Confirms `date` in the open date picker. */
   pickDate(date: string): Promise<void>;
+  /** Runs `sql` on the phone's SQLite database. */
+  queryDatabase<Row>(sql: string): Promise<Row[]>;
 }
 
 export async function createAppDriver(
@@ -110,6 +112,8 @@ export async function createAppDriver(
     getSheet: () => page.getByRole('dialog').last(),
     pressButton: (name) => getButton(name).click(),
     openTab: (name) => page.getByRole('tab', { name }).click(),
+    queryDatabase: <Row>(sql: string) =>
+      page.evaluate((query) => window.previewDatabase.getAllAsync<Row>(query, []), sql),
     async pickDate(date) {
       const input = page.getByTestId('date-picker').locator('input');
       await input.fill(date);
