@@ -34,7 +34,7 @@ describe('GET /invoices/:id/pdf', () => {
 
     expect(headers).toMatchObject({
       'content-type': 'application/pdf',
-      'content-disposition': 'attachment; filename="GD-2611-0001.pdf"',
+      'content-disposition': 'attachment; filename=GD-2611-0001.pdf',
     });
   });
 

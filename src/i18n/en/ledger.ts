@@ -32,4 +32,6 @@ export const ledger = {
     offline: 'An adjustment needs the internet. Connect, then try again.',
     saved: 'Adjustment saved',
   },
+  quantityDelivered: '{{quantity}} delivered',
+  quantityNotDelivered: '{{quantity}} not delivered',
 };

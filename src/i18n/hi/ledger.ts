@@ -34,4 +34,6 @@ export const ledger: typeof source = {
     offline: 'सुधार के लिए इंटरनेट चाहिए। जुड़ने के बाद फिर कोशिश करें।',
     saved: 'सुधार सेव हुआ',
   },
+  quantityDelivered: '{{quantity}} दिया',
+  quantityNotDelivered: '{{quantity}} नहीं दिया',
 };

@@ -34,4 +34,6 @@ export const ledger: typeof source = {
     offline: 'दुरुस्तीसाठी इंटरनेट लागते. जोडल्यावर पुन्हा प्रयत्न करा.',
     saved: 'दुरुस्ती सेव्ह झाली',
   },
+  quantityDelivered: '{{quantity}} दिले',
+  quantityNotDelivered: '{{quantity}} दिले नाही',
 };

@@ -18,6 +18,7 @@ import {
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCustomerMessage } from '../../hooks/useCustomerMessage';
 import { useServerRefresh } from '../../hooks/useServerRefresh';
+import { useSyncOnMount } from '../../hooks/useSyncOnMount';
 import { useToday } from '../../hooks/useToday';
 import { buildReminderMessage } from '../../i18n/customerMessages';
 import { SharingErrorNotice } from '../billing/SharingErrorNotice';
@@ -35,6 +36,7 @@ export function DuesScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [selectedCustomer, setSelectedCustomer] = useState<Customer | null>(null);
   const { query, items, totalPaise, customerCount, loadMore } = useDues(sortOrder, searchText);
+  useSyncOnMount();
 
   function describeDue({ customer, oldestDueDate }: DueItem): string {
     if (!oldestDueDate) return customer.addressLine;

@@ -17,6 +17,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePagedServerQuery } from '../../hooks/useServerQuery';
 import { useServerRefresh } from '../../hooks/useServerRefresh';
 import { useBusiness, usePermission } from '../../hooks/useSession';
+import { useSyncOnMount } from '../../hooks/useSyncOnMount';
 import { OlderHistoryNotice } from '../customers/detail/OlderHistoryNotice';
 import { PaymentSheet, type PaymentSummary } from '../payments/PaymentSheet';
 import { LedgerEntryCard } from './LedgerEntryCard';
@@ -79,6 +80,7 @@ export function LedgerTab({ customerId, header }: LedgerTabProps): ReactElement 
     localPayments,
     query.data ? { entries, hasNextPage: query.hasNextPage } : null,
   );
+  useSyncOnMount();
 
   function getPressHandler(row: LedgerRow): (() => void) | undefined {
     const { refId, date, paymentMode: mode, isReversed } = row;

@@ -1,3 +1,4 @@
+import type { Product } from '@domain/rows';
 import { useTranslation } from 'react-i18next';
 
 import { listProducts } from '../../db/queries/masterData';
@@ -10,20 +11,23 @@ interface QuantityChange {
   deliveredQty: number;
 }
 
-/** The returned function gives "Cow milk: 0 L instead of 1 L". */
+/** The returned function gives "Cow milk: 2 L instead of 1 L". */
 export function useQuantityChangeText(): (change: QuantityChange) => string {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const { data: products } = useLocalQuery(['products'], listProducts);
 
-  return ({ productId, previousQty, deliveredQty }) => {
-    const product = products?.find(({ id }) => id === productId);
-    if (!product) return '';
+  function describeChange({ previousQty, deliveredQty }: QuantityChange, product: Product): string {
     const quantity = formatQuantity(deliveredQty, product);
-    const change = t('ledger.quantityChange', {
-      quantity,
-      previousQuantity: formatQuantity(previousQty, product),
-    });
-    return `${product.name}: ${previousQty === deliveredQty ? quantity : change}`;
+    const previousQuantity = formatQuantity(previousQty, product);
+    if (previousQty === 0 || previousQty === deliveredQty)
+      return t('ledger.quantityDelivered', { quantity });
+    if (deliveredQty === 0) return t('ledger.quantityNotDelivered', { quantity: previousQuantity });
+    return t('ledger.quantityChange', { quantity, previousQuantity });
+  }
+
+  return (change) => {
+    const product = products?.find(({ id }) => id === change.productId);
+    return product ? `${product.name}: ${describeChange(change, product)}` : '';
   };
 }

@@ -23,6 +23,7 @@ import { listCashPayments } from '../../db/queries/payments';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { usePermission } from '../../hooks/useSession';
+import { useSyncOnMount } from '../../hooks/useSyncOnMount';
 import { useToday } from '../../hooks/useToday';
 import type { StackScreenProps } from '../../navigation/params';
 import { AmountHero } from '../billing/AmountHero';
@@ -106,6 +107,7 @@ export function CashCollectedScreen({ route }: StackScreenProps<'CashCollected'>
   const canViewTeamCash = usePermission('view_billing');
   const [date, setDate] = useState(route.params?.date ?? today);
   const CashList = date < getEarliestRetainedDate(today) ? EarlierCashList : RecentCashList;
+  useSyncOnMount();
 
   function renderHeader(totalPaise = 0): ReactElement {
     return (

@@ -11,7 +11,6 @@ import {
   Button,
   CardContainer,
   EmptyListMessage,
-  InlineNotice,
   ScreenLayout,
   SwitchRow,
   Typography,
@@ -89,11 +88,18 @@ export function UpiQrScreen({ navigation, route }: StackScreenProps<'UpiQr'>): R
   const { customerId } = route.params;
   const { upiId } = useBusiness();
   const canManagePayments = usePermission('manage_payments');
-  const recordButton = (
-    <Button
-      label={t('payments.record')}
-      onPress={() => navigation.replace('PaymentEditor', { customerId, mode: 'upi' })}
-    />
+  const footer = (
+    <>
+      <Typography variant="caption" color="textSecondary" align="center">
+        {t(canManagePayments ? 'payments.upi.recordYourself' : 'payments.upi.ownerRecords')}
+      </Typography>
+      {canManagePayments && (
+        <Button
+          label={t('payments.record')}
+          onPress={() => navigation.replace('PaymentEditor', { customerId, mode: 'upi' })}
+        />
+      )}
+    </>
   );
 
   if (upiId === null) {
@@ -106,18 +112,8 @@ export function UpiQrScreen({ navigation, route }: StackScreenProps<'UpiQr'>): R
   return (
     <CustomerDetailsLoader customerId={customerId}>
       {({ customer }) => (
-        <ScreenLayout
-          title={t('payments.upi.title')}
-          subtitle={customer.name}
-          footer={canManagePayments && recordButton}
-        >
+        <ScreenLayout title={t('payments.upi.title')} subtitle={customer.name} footer={footer}>
           <QrCodeCard customer={customer} upiId={upiId} />
-          <InlineNotice
-            tone="info"
-            message={t(
-              canManagePayments ? 'payments.upi.recordYourself' : 'payments.upi.ownerRecords',
-            )}
-          />
         </ScreenLayout>
       )}
     </CustomerDetailsLoader>

@@ -1,17 +1,14 @@
-import { formatRupees } from '@domain/money';
 import { formatNumber } from '@domain/quantities';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   CardContainer,
   EmptyListMessage,
-  Fill,
   InlineNotice,
   ProgressBar,
   QueryContent,
-  Row,
   ScreenLayout,
   Typography,
   VirtualList,
@@ -20,8 +17,10 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServerRefresh } from '../../../hooks/useServerRefresh';
 import type { StackScreenProps } from '../../../navigation/params';
+import { DoubleTapGuard, type DoubleTapGuardHandle } from '../../routeRun/DoubleTapGuard';
 import { SharingErrorNotice } from '../SharingErrorNotice';
 import { StaleDataNotice } from '../StaleDataNotice';
+import { NextCustomer } from './NextCustomer';
 import { QueueRow } from './QueueRow';
 import { useSendQueue, type QueueItem } from './useSendQueue';
 
@@ -35,6 +34,8 @@ export function SendBillsScreen({
   const refresh = useServerRefresh();
   const queue = useSendQueue(month);
   const { run, error } = useAsyncAction();
+  // The second half of a double tap would open the next customer's chat over this one.
+  const guardRef = useRef<DoubleTapGuardHandle>(null);
   const { nextItem, openedCount, sendableCount } = queue;
   const progressLabel = t('billing.send.progress', {
     openedCount: formatNumber(openedCount),
@@ -43,7 +44,7 @@ export function SendBillsScreen({
 
   function openItem(item: QueueItem): void {
     if (item.status === 'noPhone') navigation.navigate('Invoice', { invoiceId: item.invoice.id });
-    else void run(() => queue.openItem(item));
+    else guardRef.current?.blockTouchesDuring(run(() => queue.openItem(item)));
   }
 
   const header = (
@@ -73,35 +74,15 @@ export function SendBillsScreen({
         />
       )}
       {nextItem ? (
-        <>
-          <Row>
-            <Fill>
-              <Typography variant="subheading" numberOfLines={1}>
-                {t('billing.send.next', { name: nextItem.invoice.customerName })}
-              </Typography>
-            </Fill>
-            <Typography variant="subheading">
-              {formatRupees(nextItem.invoice.totalPaise)}
-            </Typography>
-          </Row>
-          <Row align="stretch">
-            <Button
-              label={t('billing.send.skip')}
-              variant="outline"
-              onPress={() => queue.skipItem(nextItem)}
-            />
-            <Fill>
-              <Button
-                label={t('billing.send.open')}
-                icon="logo-whatsapp"
-                onPress={() => openItem(nextItem)}
-              />
-            </Fill>
-          </Row>
-        </>
+        <NextCustomer
+          invoice={nextItem.invoice}
+          onOpen={() => openItem(nextItem)}
+          onSkip={() => queue.skipItem(nextItem)}
+        />
       ) : (
         <Button label={t('common.done')} disabled={!queue.isFinished} onPress={navigation.goBack} />
       )}
+      <DoubleTapGuard ref={guardRef} />
     </>
   );
 
