@@ -23,6 +23,13 @@ export function listRouteStops(
     .orderBy(customers.sequence, customers.id);
 }
 
+export async function listRouteCustomerIds(
+  context: ReadContext,
+  routeId: string,
+): Promise<string[]> {
+  return (await listRouteStops(context, routeId)).map((stop) => stop.id);
+}
+
 /** Returns 0 for a route without stops. */
 export async function getLastSequence(
   { transaction, businessId }: ReadContext,

@@ -3,7 +3,7 @@ import { runMemberTransaction } from '../../db/transactions.ts';
 import { addDays, getBusinessDate } from '../../domain/dates.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
 import { getBusiness, updateBusiness } from '../businesses/repository.ts';
-import { listAssumeDeliveredRouteIds } from '../routes/repository.ts';
+import { listAssumeDeliveredCustomerIds } from './generationRepository.ts';
 import { applySchedules } from './reconciliationService.ts';
 
 /** Creates the lines of every date through today, with assumed marks on the days that have ended. */
@@ -12,9 +12,9 @@ export async function catchUpDeliveries(context: WriteContext): Promise<void> {
   const { generatedThroughDate: lastDate } = await getBusiness(context);
   if (lastDate >= today) return;
 
-  const routeIds = await listAssumeDeliveredRouteIds(context);
-  if (routeIds.length > 0) {
-    await applySchedules(context, { routeIds }, { fromDate: lastDate, toDate: lastDate });
+  const customerIds = await listAssumeDeliveredCustomerIds(context);
+  if (customerIds.length > 0) {
+    await applySchedules(context, { customerIds }, { fromDate: lastDate, toDate: lastDate });
   }
   await applySchedules(context, {}, { fromDate: addDays(lastDate, 1), toDate: today });
   await updateBusiness(context, { generatedThroughDate: today });

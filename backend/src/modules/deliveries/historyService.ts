@@ -2,23 +2,31 @@ import type { MemberReadContext } from '../../db/contexts.ts';
 import type { Delivery } from '../../domain/rows.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { requireCustomerInScope } from '../customers/access.ts';
+import { listRouteCustomerIds } from '../customers/repository.ts';
 import { requireRouteInScope } from '../routes/access.ts';
 import { selectVisibleDeliveries } from './repository.ts';
 import { deliverySortKeySchema, type DeliveryQuery } from './schemas.ts';
 
+/** Returns undefined, meaning every customer in scope, when neither filter is given. */
+async function resolveCustomerIds(
+  context: MemberReadContext,
+  { customerId, routeId }: DeliveryQuery,
+): Promise<string[] | undefined> {
+  if (routeId) await requireRouteInScope(context, routeId);
+  if (!customerId) return routeId ? listRouteCustomerIds(context, routeId) : undefined;
+  const customer = await requireCustomerInScope(context, customerId);
+  return routeId && routeId !== customer.routeId ? [] : [customerId];
+}
+
 export async function listDeliveries(
   context: MemberReadContext,
-  { customerId, routeId, fromDate, toDate, cursor, limit }: DeliveryQuery,
+  query: DeliveryQuery,
 ): Promise<Page<Delivery>> {
-  if (customerId) await requireCustomerInScope(context, customerId);
-  if (routeId) await requireRouteInScope(context, routeId);
+  const { fromDate, toDate, cursor, limit } = query;
   const after = cursor ? decodeCursor(deliverySortKeySchema, cursor) : undefined;
   const rows = await selectVisibleDeliveries(
     context,
-    {
-      customerIds: customerId ? [customerId] : undefined,
-      routeIds: routeId ? [routeId] : undefined,
-    },
+    { customerIds: await resolveCustomerIds(context, query) },
     { fromDate: after?.date ?? fromDate, toDate },
     { after, limit: limit + 1 },
   );

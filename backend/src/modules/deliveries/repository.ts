@@ -79,21 +79,15 @@ export function listPendingLines(
 
 export function listStopPolicies(
   { transaction, businessId }: ReadContext,
-  { customerIds, routeIds }: LineFilter,
+  { customerIds }: LineFilter,
 ): Promise<StopPolicy[]> {
   const { id, routeId, active, lockedThroughDates } = customers;
   const { assumeDeliveredFrom } = routes;
   return transaction
     .select({ id, routeId, active, lockedThroughDates, assumeDeliveredFrom })
     .from(customers)
-    .leftJoin(routes, and(eq(routes.businessId, businessId), eq(routes.id, routeId)))
-    .where(
-      and(
-        eq(customers.businessId, businessId),
-        customerIds && isAnyOf(id, customerIds),
-        routeIds && isAnyOf(routeId, routeIds),
-      ),
-    );
+    .leftJoin(routes, eq(routes.id, routeId))
+    .where(and(eq(customers.businessId, businessId), customerIds && isAnyOf(id, customerIds)));
 }
 
 /** Lists every date on which a customer of `stops` has had a delivery sent to Needs review. */

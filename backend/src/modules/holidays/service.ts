@@ -6,15 +6,16 @@ import type { Payload } from '../../domain/payloads.ts';
 import type { Holiday } from '../../domain/rows.ts';
 import { requirePermission } from '../../http/authorization.ts';
 import { parseInput } from '../../http/httpError.ts';
+import { listRouteCustomerIds } from '../customers/repository.ts';
 import { reconcileDeliveries } from '../deliveries/reconciliationService.ts';
 import type { ItemOutcome } from '../outbox/outcomes.ts';
 import { requireRouteAccess, requireRouteInScope } from '../routes/access.ts';
 import { deleteSyncedRows, hasTombstone } from '../sync/tombstoneRepository.ts';
 
-function reconcileHoliday(context: WriteContext, holiday: Holiday): Promise<void> {
-  const routeIds = holiday.routeId ? [holiday.routeId] : undefined;
-  const productId = holiday.productId ?? undefined;
-  return reconcileDeliveries(context, { routeIds, productId }, holiday);
+async function reconcileHoliday(context: WriteContext, holiday: Holiday): Promise<void> {
+  const { routeId, productId } = holiday;
+  const customerIds = routeId ? await listRouteCustomerIds(context, routeId) : undefined;
+  await reconcileDeliveries(context, { customerIds, productId: productId ?? undefined }, holiday);
 }
 
 export async function saveHoliday(

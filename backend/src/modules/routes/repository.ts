@@ -1,19 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { ReadContext } from '../../db/contexts.ts';
-import { holidays, routes } from '../../db/schema/index.ts';
-
-export type RouteRecord = typeof routes.$inferSelect;
-
-export async function listAssumeDeliveredRouteIds({
-  transaction,
-  businessId,
-}: ReadContext): Promise<string[]> {
-  const rows = await transaction
-    .select({ id: routes.id })
-    .from(routes)
-    .where(and(eq(routes.businessId, businessId), eq(routes.assumeDelivered, true)));
-  return rows.map((row) => row.id);
-}
+import { holidays } from '../../db/schema/index.ts';
 
 export async function listRouteHolidayIds(
   { transaction, businessId }: ReadContext,

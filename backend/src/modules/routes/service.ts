@@ -5,7 +5,7 @@ import { newRouteSchema, ROUTE_DEFAULTS } from '../../domain/newRows.ts';
 import type { Payload } from '../../domain/payloads.ts';
 import { requirePermission } from '../../http/authorization.ts';
 import { parseInput } from '../../http/httpError.ts';
-import { getLastSequence, listRouteStops } from '../customers/repository.ts';
+import { getLastSequence, listRouteCustomerIds } from '../customers/repository.ts';
 import { reconcileDeliveries } from '../deliveries/reconciliationService.ts';
 import { removeRouteFromMembers, transferRouteAssignment } from '../members/scopeService.ts';
 import type { ItemOutcome } from '../outbox/outcomes.ts';
@@ -14,7 +14,7 @@ import { listRouteHolidayIds } from './repository.ts';
 
 /** The route's customers stay, in the same order, after the others that have no route. */
 async function deleteRoute(context: WriteContext, id: string, actionDate: string): Promise<void> {
-  const customerIds = (await listRouteStops(context, id)).map((stop) => stop.id);
+  const customerIds = await listRouteCustomerIds(context, id);
   const firstSequence = (await getLastSequence(context, null)) + 1;
   await updateSyncedRows(
     context,
@@ -54,7 +54,8 @@ export async function saveRoute(
 
   // If the flag was turned on offline, days may have ended before this item arrived.
   if (assumeDelivered && stored?.assumeDelivered === false) {
-    await reconcileDeliveries(context, { routeIds: [id] }, { fromDate: actionDate, toDate: null });
+    const customerIds = await listRouteCustomerIds(context, id);
+    await reconcileDeliveries(context, { customerIds }, { fromDate: actionDate, toDate: null });
   }
   return 'applied';
 }

@@ -22,20 +22,16 @@ import { buildSchedules, type Schedule, type ScheduleRows } from '../../domain/s
 export interface LineFilter {
   subscriptionIds?: readonly string[];
   customerIds?: readonly string[];
-  routeIds?: readonly string[];
   productId?: string;
 }
 
 export function matchesLineFilter(
   columns: Record<'subscriptionId' | 'customerId' | 'productId', PgColumn>,
-  { subscriptionIds, customerIds, routeIds, productId }: LineFilter,
+  { subscriptionIds, customerIds, productId }: LineFilter,
 ): SQL | undefined {
   return and(
     subscriptionIds && isAnyOf(columns.subscriptionId, subscriptionIds),
     customerIds && isAnyOf(columns.customerId, customerIds),
-    routeIds &&
-      sql`${columns.customerId} in (
-        select stop.id from ${customers} as stop where ${isAnyOf(sql`stop.route_id`, routeIds)})`,
     productId ? eq(columns.productId, productId) : undefined,
   );
 }
@@ -62,10 +58,7 @@ export function listRunningSubscriptions(
   return transaction
     .select({ ...selectRowColumns(subscriptions, subscriptionSchema), routeId: customers.routeId })
     .from(subscriptions)
-    .innerJoin(
-      customers,
-      and(eq(customers.businessId, businessId), eq(customers.id, subscriptions.customerId)),
-    )
+    .innerJoin(customers, eq(customers.id, subscriptions.customerId))
     .where(isRunning(businessId, filter, fromDate));
 }
 

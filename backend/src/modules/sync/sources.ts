@@ -24,9 +24,9 @@ const NO_ROWS = sql`false`;
 
 function isSubscriptionInScope(member: MemberRecord, idColumn: SQLWrapper): SQL | undefined {
   if (hasPermission(member, 'view_all_routes')) return ALL_ROWS;
-  return sql`${idColumn} in (
+  return sql`${idColumn} = any(array(
     select parent.id from ${tables.subscriptions} as parent
-    where ${isCustomerInScope(member, sql`parent.customer_id`)})`;
+    where ${isCustomerInScope(member, sql`parent.customer_id`)}))`;
 }
 
 function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL | undefined> {
