@@ -129,6 +129,7 @@ const GRID_FORMS: [string, Grid][] = [
     'a total row',
     [...CLEAN_GRID, HEADER.map((title) => ({ Name: 'Total', 'Opening due': 124749.5 })[title])],
   ],
+  ['a separator line', [...CLEAN_GRID, ['-----']]],
   ['a repeated header', CLEAN_GRID.toSpliced(3, 0, HEADER)],
   ['spaces around values', CLEAN_GRID.map((cells) => cells.map((cell) => ` ${cell}\u00a0`))],
   ['dashes in empty cells', CLEAN_GRID.map((cells) => cells.map((cell) => cell || '-'))],

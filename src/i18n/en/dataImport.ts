@@ -7,7 +7,7 @@ export const dataImport = {
     products: 'Price list',
   },
   template: 'Get the template',
-  templateHint: 'Replace its examples, or use your own list',
+  templateHint: 'Or use your own list as it is',
   templateNames: {
     customers: 'Customers template',
     products: 'Price list template',

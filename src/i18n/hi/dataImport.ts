@@ -9,7 +9,7 @@ export const dataImport: typeof source = {
     products: 'भाव सूची',
   },
   template: 'नमूना फ़ाइल लें',
-  templateHint: 'उदाहरण बदलें, या अपनी ही सूची चुनें',
+  templateHint: 'या अपनी ही सूची चुनें',
   templateNames: {
     customers: 'ग्राहक नमूना',
     products: 'भाव सूची नमूना',

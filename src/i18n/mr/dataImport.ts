@@ -9,7 +9,7 @@ export const dataImport: typeof source = {
     products: 'दरपत्रक',
   },
   template: 'नमुना फाइल घ्या',
-  templateHint: 'उदाहरणे बदला, किंवा तुमचीच यादी वापरा',
+  templateHint: 'किंवा तुमचीच यादी वापरा',
   templateNames: {
     customers: 'ग्राहक नमुना',
     products: 'दरपत्रक नमुना',

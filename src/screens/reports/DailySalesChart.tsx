@@ -5,13 +5,11 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import type { MonthReport } from '../../api/reports';
 import { CardContainer, Fill, IconButton, Row, Typography } from '../../components';
-import { theme } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { useFormatters } from '../../hooks/useFormatters';
 
 const CHART_HEIGHT = 120;
-const DAYS_PER_LABEL = 5;
-const LABELED_DAYS = [1, 6, 11, 16, 21];
+const LABELED_DAYS = [1, 6, 11, 16, 21, 26];
 
 /** The bars are narrower than a thumb, so the two arrows also select a day. */
 export function DailySalesChart({ days }: { days: MonthReport['sales']['byDay'] }): ReactElement {
@@ -84,19 +82,19 @@ export function DailySalesChart({ days }: { days: MonthReport['sales']['byDay'] 
           })}
         </View>
         <View style={styles.labels}>
-          {LABELED_DAYS.map((dayNumber) => (
-            <Typography key={dayNumber} variant="small" color="textSecondary" style={styles.label}>
-              {dayNumber}
-            </Typography>
-          ))}
-          <Typography
-            variant="small"
-            color="textSecondary"
-            align="right"
-            style={{ flex: days.length - LABELED_DAYS.length * DAYS_PER_LABEL }}
-          >
-            {days.length}
-          </Typography>
+          {LABELED_DAYS.map((dayNumber, index) => {
+            const spannedDayCount = (LABELED_DAYS[index + 1] ?? days.length + 1) - dayNumber;
+            return (
+              <Typography
+                key={dayNumber}
+                variant="small"
+                color="textSecondary"
+                style={{ flex: spannedDayCount }}
+              >
+                {dayNumber}
+              </Typography>
+            );
+          })}
         </View>
       </View>
     </CardContainer>
@@ -109,5 +107,4 @@ const styles = StyleSheet.create({
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, height: CHART_HEIGHT },
   bar: { flex: 1, minHeight: 2, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
   labels: { flexDirection: 'row' },
-  label: { flex: DAYS_PER_LABEL },
 });

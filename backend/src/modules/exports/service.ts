@@ -8,6 +8,7 @@ import { REPORT_PERMISSIONS } from '../../domain/dataAccess.ts';
 import { XLSX_CONTENT_TYPE } from '../../domain/importFields.ts';
 import { requirePermission } from '../../http/authorization.ts';
 import type { FileResult } from '../../http/defineEndpoint.ts';
+import { HttpError } from '../../http/httpError.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
 import { ensureDeliveriesGenerated } from '../deliveries/generationService.ts';
 import type { ExportKind, ExportOptions, ExportQuery } from './schemas.ts';
@@ -23,6 +24,7 @@ const MAX_EXPORT_ROW_COUNT = 2 ** 20 - 1;
 
 /** Each running export holds a database connection and a share of the process's CPU. */
 const limitConcurrentExports = createLimit(2);
+const MAX_QUEUED_EXPORT_COUNT = 20;
 
 export function writeExport(
   context: ReadContext,
@@ -51,6 +53,13 @@ export async function createExport(
 ): Promise<FileResult> {
   for (const flag of REPORT_PERMISSIONS) requirePermission(request.member, flag);
   await ensureDeliveriesGenerated(request);
+  if (limitConcurrentExports.pendingCount >= MAX_QUEUED_EXPORT_COUNT) {
+    throw new HttpError(
+      503,
+      'SERVER_BUSY',
+      `${MAX_QUEUED_EXPORT_COUNT} exports are already queued`,
+    );
+  }
   const options = { ...query, maxRowCount: MAX_EXPORT_ROW_COUNT };
   const content = await limitConcurrentExports(() =>
     runMemberRead(request, (context) => writeExport(context, kind, options)),

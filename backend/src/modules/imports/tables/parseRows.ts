@@ -24,6 +24,7 @@ export interface ParsedRow<Values = RowValues> extends TextRow {
 const MAX_CELL_LENGTH = 5000;
 
 const BLANK_PLACEHOLDER = /^((₹\s*)?[-–—]+|n\.?\/?a\.?|nil|null)$/i;
+const SEPARATOR_LINE = /^[-=_*~`]+$/;
 const TOTAL_LABEL = /^((grand |sub ?)?totals?|कुल( योग)?|योग|टोटल|एकूण|बेरीज)\s?:?$/i;
 const FORMULA_ERROR = /^(#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|ERROR!)|#{3,})$/;
 
@@ -74,6 +75,11 @@ function toTextRow({ fields }: Table, { rowNumber, cells }: SheetRow): TextRow {
   return { rowNumber, texts };
 }
 
+/** A header repeated on each printed page, or a line drawn between sections. */
+function isHeadingRow({ header }: Table, { cells }: SheetRow): boolean {
+  return isDeepStrictEqual(cells, header.cells) || SEPARATOR_LINE.test(cells.join(''));
+}
+
 function isTotalRow({ cells }: SheetRow, { texts }: TextRow): boolean {
   return TOTAL_LABEL.test(texts.name ?? texts.product ?? cells.find(Boolean) ?? '');
 }
@@ -84,7 +90,7 @@ function parseRow<Values>(
   row: SheetRow,
 ): ParsedRow<Values> | null {
   const textRow = toTextRow(diagnostics.table, row);
-  if (isDeepStrictEqual(row.cells, diagnostics.table.header.cells)) {
+  if (isHeadingRow(diagnostics.table, row)) {
     reportWarning(diagnostics, 'TITLE_ROW_SKIPPED', row);
     return null;
   }
