@@ -15,7 +15,7 @@ export const catalogue: typeof source = {
   noCategory: 'अन्य',
   unit: 'माप',
   packSize: 'एक पैक में',
-  packSizeHint: 'खुले दूध के लिए 1, 500 मिली की थैली के लिए 500।',
+  packSizeHint: 'खुले दूध के लिए 1। 500 मिली की थैली के लिए 500।',
   priceHint: 'एक पैक का।',
   priceChangeHint: 'नया भाव आज से लगेगा। दर्ज हो चुकी डिलीवरी का भाव नहीं बदलेगा।',
   pricesHint: 'तारीख़, वार या ग्राहक के हिसाब से',

@@ -15,7 +15,7 @@ export const catalogue: typeof source = {
   noCategory: 'इतर',
   unit: 'माप',
   packSize: 'एका पॅकमध्ये',
-  packSizeHint: 'सुट्या दुधासाठी 1, 500 मिलीच्या पिशवीसाठी 500.',
+  packSizeHint: 'सुट्या दुधासाठी 1 लिहा; अर्धा लिटरच्या पिशवीसाठी 500 मिली.',
   priceHint: 'एका पॅकचा.',
   priceChangeHint: 'नवा दर आजपासून लागेल. नोंद झालेल्या डिलिव्हरीचा दर बदलणार नाही.',
   pricesHint: 'तारीख, वार किंवा ग्राहकानुसार',

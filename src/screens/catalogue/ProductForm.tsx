@@ -83,21 +83,6 @@ export function ProductForm({
         label={t('catalogue.productName')}
         placeholder={t('catalogue.productNameExample')}
       />
-      <FormTextField
-        control={control}
-        name="category"
-        label={t('catalogue.category')}
-        placeholder={t('catalogue.categoryExample')}
-      />
-      {categories.length > 0 && (
-        <ChipGroup
-          isScrollable
-          label={t('catalogue.existingCategories')}
-          options={categories.map((value) => ({ value, label: value }))}
-          value={category}
-          onChange={(value) => form.setValue('category', value, { shouldDirty: true })}
-        />
-      )}
       <FormChoiceField
         control={control}
         name="unit"
@@ -128,6 +113,21 @@ export function ProductForm({
             onPress={() => navigation.navigate('ProductPrices', { productId: product.id })}
           />
         </CardContainer>
+      )}
+      <FormTextField
+        control={control}
+        name="category"
+        label={t('catalogue.category')}
+        placeholder={t('catalogue.categoryExample')}
+      />
+      {categories.length > 0 && (
+        <ChipGroup
+          isScrollable
+          label={t('catalogue.existingCategories')}
+          options={categories.map((value) => ({ value, label: value }))}
+          value={category}
+          onChange={(value) => form.setValue('category', value, { shouldDirty: true })}
+        />
       )}
       <FormChoiceField
         control={control}

@@ -19,7 +19,7 @@ import { getMemberName } from './memberText';
 interface MemberCardProps {
   member: TeamMember;
   routes: readonly Route[];
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export function MemberCard({ member, routes, onPress }: MemberCardProps): ReactElement {
@@ -33,7 +33,7 @@ export function MemberCard({ member, routes, onPress }: MemberCardProps): ReactE
         leading={name !== null && <InitialsAvatar name={name} />}
         title={getMemberName(member)}
         subtitle={name === null ? null : phone}
-        trailing={onPress && <Icon name="chevron-forward" />}
+        trailing={<Icon name="chevron-forward" />}
       />
       <Row wrap>
         <StatusTag tone="primary" label={t(`common.roles.${role}`)} />

@@ -9,11 +9,13 @@ import { useServerQuery } from '../../hooks/useServerQuery';
 import type { StackScreenProps } from '../../navigation/params';
 import { InvitationSheet } from './InvitationSheet';
 import { MemberCard } from './MemberCard';
+import { OwnNameSheet } from './OwnNameSheet';
 
 export function TeamScreen({ navigation }: StackScreenProps<'Team'>): ReactElement {
   const { t } = useTranslation();
   const query = useServerQuery(['team'], listTeamMembers);
   const routes = useLocalQuery(['routes'], listRoutes).data ?? [];
+  const [isEditingOwnName, setIsEditingOwnName] = useState(false);
   const [isInviting, setIsInviting] = useState(false);
 
   return (
@@ -44,7 +46,7 @@ export function TeamScreen({ navigation }: StackScreenProps<'Team'>): ReactEleme
                 routes={routes}
                 onPress={
                   item.role === 'owner'
-                    ? undefined
+                    ? () => setIsEditingOwnName(true)
                     : () => navigation.navigate('MemberDetail', { memberId: item.id })
                 }
               />
@@ -54,6 +56,7 @@ export function TeamScreen({ navigation }: StackScreenProps<'Team'>): ReactEleme
         )}
       </QueryContent>
       {isInviting && <InvitationSheet routes={routes} onClose={() => setIsInviting(false)} />}
+      {isEditingOwnName && <OwnNameSheet onClose={() => setIsEditingOwnName(false)} />}
     </ScreenLayout>
   );
 }
