@@ -161,6 +161,18 @@ describe('one-off orders', () => {
     expect(result.error?.code).toBe('ID_CONFLICT');
   });
 
+  it('refuses a mark that reuses the id of an order for another date in the same batch', async () => {
+    const { owner, subscription } = await createStop(server);
+    const id = randomUUID();
+
+    const [, markResult] = await pushItems(owner, [
+      { entity: 'delivery', payload: buildOrder(owner, subscription, { id, date: '2026-11-22' }) },
+      { entity: 'delivery', payload: buildOrder(owner, subscription, { id, status: 'delivered' }) },
+    ]);
+
+    expect(markResult?.error?.code).toBe('NOT_FOUND');
+  });
+
   it("does not overwrite another business's order with the same id", async () => {
     const [first, second] = [await createStop(server), await createStop(server)];
     const id = randomUUID();

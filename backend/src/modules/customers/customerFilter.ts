@@ -12,15 +12,16 @@ export interface CustomerFilter {
   search?: string;
 }
 
-/** A condition on the unaliased `customers` table. It includes the business and the member's scope. */
+/**
+ * A condition on the unaliased `customers` table. It includes the member's scope.
+ * The caller filters by business, on only one table of a join: two such filters on a business
+ * without statistics are each estimated at one row, and then joined by a nested loop.
+ */
 export function matchesCustomerFilter(
-  { businessId, member }: MemberReadContext,
+  { member }: MemberReadContext,
   { customerId, routeId, search }: CustomerFilter,
 ): SQL {
-  const conditions = [
-    sql`customers.business_id = ${businessId}`,
-    isRouteInScope(member, sql`customers.route_id`),
-  ];
+  const conditions = [isRouteInScope(member, sql`customers.route_id`)];
   if (customerId) conditions.push(sql`customers.id = ${customerId}`);
   if (routeId) conditions.push(sql`customers.route_id = ${routeId}`);
   if (routeId === null) conditions.push(sql`customers.route_id is null`);

@@ -78,20 +78,20 @@ function createLine(
   return createPendingLine({ ...change, customerId, date, shift: change.shift ?? 'morning' });
 }
 
-/** Returns the stored row that `change` refers to, or a new pending line, after checking its ids. */
+/** Returns `existingLine`, or a new pending line, after checking that the ids in `change` match. */
 export function resolveLine(
   inputs: MarkInputs,
   payload: Payload<'delivery'>,
   change: DeliveryLinePayload,
+  existingLine: Delivery | undefined,
 ): Delivery {
-  const id = getLineId(change, payload.date);
-  const line = inputs.storedLinesById.get(id) ?? createLine(inputs, payload, change);
+  const line = existingLine ?? createLine(inputs, payload, change);
   const isSameLine =
     line.customerId === payload.customerId &&
     line.date === payload.date &&
     line.productId === change.productId &&
     line.subscriptionId === change.subscriptionId;
   if (isSameLine) return line;
-  const message = `no line ${id} has this customerId, date, productId and subscriptionId`;
+  const message = `no line ${line.id} has this customerId, date, productId and subscriptionId`;
   throw new HttpError(404, 'NOT_FOUND', message);
 }

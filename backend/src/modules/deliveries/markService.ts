@@ -1,5 +1,10 @@
 import type { MemberWriteContext, WriteContext } from '../../db/contexts.ts';
-import { applyLineChange, isChangeSuperseded, type MarkOrigin } from '../../domain/marks.ts';
+import {
+  applyLineChange,
+  getLineId,
+  isChangeSuperseded,
+  type MarkOrigin,
+} from '../../domain/marks.ts';
 import type { Payload } from '../../domain/payloads.ts';
 import { resolveUnitPricePaise } from '../../domain/prices.ts';
 import type { Delivery } from '../../domain/rows.ts';
@@ -40,12 +45,13 @@ function computeChangedLines(
   };
   const changedLinesById = new Map<string, Delivery>();
   for (const change of payload.lines) {
-    const resolved = resolveLine(inputs, payload, change);
-    const current = earlierUpdates?.get(resolved.id)?.line ?? resolved;
+    const id = getLineId(change, payload.date);
+    const existingLine = earlierUpdates?.get(id)?.line ?? inputs.storedLinesById.get(id);
+    const current = resolveLine(inputs, payload, change, existingLine);
     if (isChangeSuperseded(current, change.status, origin)) continue;
     const pricePaise = resolveUnitPricePaise(inputs.prices, current);
     const changed = applyLineChange(current, change, origin, pricePaise);
-    changedLinesById.set(changed.id, reconcileLine(changed, inputs));
+    changedLinesById.set(id, reconcileLine(changed, inputs));
   }
   return [...changedLinesById.values()];
 }
