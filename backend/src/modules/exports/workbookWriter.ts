@@ -74,6 +74,10 @@ async function writeSheet<Row>(
   for await (const row of rows) {
     if (stream.errored) throw stream.errored;
     const sheetRow = worksheet.addRow(columns.map((column) => toCellValue(column, row, language)));
+    // ExcelJS caches styles by identity, and would serialize each cell's own copy again.
+    sheetRow.eachCell((cell, columnNumber) => {
+      cell.style = worksheet.getColumn(columnNumber).style;
+    });
     sheetRow.commit();
     if (sheetRow.number % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
   }

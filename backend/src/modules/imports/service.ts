@@ -43,7 +43,8 @@ async function parseFile<Values, Plan, Summary>(
 ): Promise<ParsedFile<Values>> {
   for (const flag of IMPORT_PERMISSIONS[importer.kind]) requirePermission(member, flag);
   const diagnostics = createDiagnostics(await readTable(body, importer.kind, query));
-  return { rows: parseRows(diagnostics, importer.rowSchema, importer.requiredFields), diagnostics };
+  const rows = await parseRows(diagnostics, importer.rowSchema, importer.requiredFields);
+  return { rows, diagnostics };
 }
 
 export async function previewImport<Values, Plan, Summary>(

@@ -3,7 +3,8 @@ import { v5 as createUuidV5 } from 'uuid';
 import { groupBy } from '../../../domain/collections.ts';
 import { toMatchKey } from '../cells/matchKey.ts';
 import type { CustomerValues } from '../cells/rowSchemas.ts';
-import { reportError, reportWarning } from '../tables/diagnostics.ts';
+import { mapInSlices } from '../mapInSlices.ts';
+import { type Diagnostics, reportError, reportWarning } from '../tables/diagnostics.ts';
 import type { ParsedRow } from '../tables/parseRows.ts';
 import type { CustomerPlanContext } from './context.ts';
 
@@ -11,6 +12,7 @@ type CustomerRow = ParsedRow<CustomerValues>;
 
 export interface CustomerRows {
   id: string;
+  identity: Identity;
   rows: [CustomerRow, ...CustomerRow[]];
 }
 
@@ -21,10 +23,6 @@ const WILDCARD = '*';
 
 function buildIdentity(name: string, phone?: string | null, address = ''): Identity {
   return [toMatchKey(name), phone ?? '', toMatchKey(address)];
-}
-
-function getRowIdentity({ values }: CustomerRow): Identity {
-  return buildIdentity(values.name, values.phone, values.address);
 }
 
 function haveDifferentCodes(
@@ -51,44 +49,63 @@ function listLookupKeys([name, phone, address]: Identity): string[] {
   return combineKeys(name, phone ? [phone, ''] : [WILDCARD], address ? [address, ''] : [WILDCARD]);
 }
 
-/**
- * Groups rows by name, phone, address and customer code, and leaves out the customers that exist.
- * A row that may or may not be the same person as another is an error.
- */
-export function groupNewCustomers(
+/** Reports each group that may or may not be a stored customer, or an earlier one in the file. */
+async function checkSimilarCustomers(
+  diagnostics: Diagnostics,
+  groups: readonly CustomerRows[],
+  storedKeys: ReadonlySet<string>,
+): Promise<void> {
+  const earlierRowsByKey = new Map<string, CustomerRow>();
+  await mapInSlices(groups, ({ identity, rows: [row] }) => {
+    const lookupKeys = listLookupKeys(identity);
+    const similarRow = lookupKeys.map((key) => earlierRowsByKey.get(key)).find(Boolean);
+    if (lookupKeys.some((key) => storedKeys.has(key))) {
+      reportError(diagnostics, 'CUSTOMER_MAY_EXIST', row, 'name');
+    } else if (similarRow && !haveDifferentCodes(similarRow, row)) {
+      reportError(diagnostics, 'CUSTOMER_AMBIGUOUS', row, 'name', similarRow);
+    }
+    for (const key of listIndexKeys(identity)) earlierRowsByKey.set(key, row);
+  });
+}
+
+async function groupRows(
+  businessId: string,
+  rows: readonly CustomerRow[],
+): Promise<CustomerRows[]> {
+  const entries = await mapInSlices(rows, (row) => {
+    const { name, phone, address, customerCode } = row.values;
+    const identity = buildIdentity(name, phone, address);
+    return { row, identity, key: [...identity, customerCode].join() };
+  });
+  return mapInSlices(
+    groupBy(entries, (entry) => entry.key),
+    ([key, [first, ...others]]) => ({
+      // The id is derived from the file, so a second import finds a customer who was edited since.
+      id: createUuidV5(`customer:${key}`, businessId),
+      identity: first.identity,
+      rows: [first.row, ...others.map((entry) => entry.row)],
+    }),
+  );
+}
+
+/** Groups rows by name, phone, address and customer code, and leaves out the stored customers. */
+export async function groupNewCustomers(
   { businessId, customers, diagnostics }: CustomerPlanContext,
   rows: readonly CustomerRow[],
-): CustomerRows[] {
-  const storedIdentities = customers.map(({ name, phone, addressLine }) =>
-    buildIdentity(name, phone, addressLine),
+): Promise<CustomerRows[]> {
+  const keyLists = await mapInSlices(customers, ({ name, phone, addressLine }) =>
+    listIndexKeys(buildIdentity(name, phone, addressLine)),
   );
-  const storedKeys = new Set(storedIdentities.flatMap(listIndexKeys));
+  const storedKeys = new Set(keyLists.flat());
   const storedIds = new Set(customers.map((customer) => customer.id));
-  const rowsByKey = groupBy(rows, (row) =>
-    [...getRowIdentity(row), row.values.customerCode].join(),
-  );
+  const isStored = ({ id, identity }: CustomerRows): boolean =>
+    storedIds.has(id) || storedKeys.has(identity.join());
 
-  const earlierRowsByKey = new Map<string, CustomerRow>();
-  const newCustomers: CustomerRows[] = [];
-  for (const [key, customerRows] of rowsByKey) {
-    const [firstRow] = customerRows;
-    const identity = getRowIdentity(firstRow);
-    // The id is derived from the file, so a second import finds a customer who was edited since.
-    const id = createUuidV5(`customer:${key}`, businessId);
-    if (storedIds.has(id) || storedKeys.has(identity.join())) {
-      for (const row of customerRows) reportWarning(diagnostics, 'CUSTOMER_EXISTS', row);
-      continue;
-    }
-
-    const lookupKeys = listLookupKeys(identity);
-    const similarRow = lookupKeys.map((lookupKey) => earlierRowsByKey.get(lookupKey)).find(Boolean);
-    if (lookupKeys.some((lookupKey) => storedKeys.has(lookupKey))) {
-      reportError(diagnostics, 'CUSTOMER_MAY_EXIST', firstRow, 'name');
-    } else if (similarRow && !haveDifferentCodes(similarRow, firstRow)) {
-      reportError(diagnostics, 'CUSTOMER_AMBIGUOUS', firstRow, 'name', similarRow);
-    }
-    for (const indexKey of listIndexKeys(identity)) earlierRowsByKey.set(indexKey, firstRow);
-    newCustomers.push({ id, rows: customerRows });
+  const groups = await groupRows(businessId, rows);
+  for (const row of groups.filter(isStored).flatMap((group) => group.rows)) {
+    reportWarning(diagnostics, 'CUSTOMER_EXISTS', row);
   }
-  return newCustomers;
+  const newGroups = groups.filter((group) => !isStored(group));
+  await checkSimilarCustomers(diagnostics, newGroups, storedKeys);
+  return newGroups;
 }

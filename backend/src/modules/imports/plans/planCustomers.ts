@@ -6,6 +6,7 @@ import type { PriceVersion, Product } from '../../../domain/rows.ts';
 import type { NewCustomer } from '../../customers/creationService.ts';
 import { isSamePrice } from '../cells/amounts.ts';
 import type { CustomerValues } from '../cells/rowSchemas.ts';
+import { mapInSlices } from '../mapInSlices.ts';
 import { reportError, reportWarning } from '../tables/diagnostics.ts';
 import type { ParsedRow } from '../tables/parseRows.ts';
 import type { CustomerPlanContext } from './context.ts';
@@ -124,11 +125,11 @@ function planCustomer(context: ResolvedContext, customerRows: CustomerRows): Pla
   return { customer, subscriptions, ownPrices: planOwnPrices(context, customerRows) };
 }
 
-export function planCustomers(
+export async function planCustomers(
   context: CustomerPlanContext,
   rows: readonly ParsedRow<CustomerValues>[],
-): CustomerPlan {
-  const newCustomers = groupNewCustomers(context, rows);
+): Promise<CustomerPlan> {
+  const newCustomers = await groupNewCustomers(context, rows);
   const newRows = newCustomers.flatMap((customer) => customer.rows);
   const productsByRow = resolveProducts(context, newRows);
   const routesByRow = resolveRoutes(context, newRows);
@@ -137,7 +138,9 @@ export function planCustomers(
   const soleContainerType = findSoleContainerType([...context.products, ...newProducts]);
   const resolvedContext = { ...context, productsByRow, routesByRow, soleContainerType };
   return {
-    customers: newCustomers.map((customer) => planCustomer(resolvedContext, customer)),
+    customers: await mapInSlices(newCustomers, (customer) =>
+      planCustomer(resolvedContext, customer),
+    ),
     newProducts,
     newRoutes,
   };

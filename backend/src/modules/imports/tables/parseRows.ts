@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { type ImportField, MULTI_COLUMN_FIELDS } from '../../../domain/importFields.ts';
 import type { RowValues } from '../cells/rowSchemas.ts';
 import type { SheetRow } from '../files/sheet.ts';
+import { mapInSlices } from '../mapInSlices.ts';
 import type { RowErrorCode } from '../schemas.ts';
 import {
   type Diagnostics,
@@ -107,16 +108,17 @@ function parseRow<Values>(
 }
 
 /** Returns the valid rows. Every other row of the sheet is reported as an error or a warning. */
-export function parseRows<Values>(
+export async function parseRows<Values>(
   diagnostics: Diagnostics,
   schema: z.ZodType<Values>,
   requiredFields: readonly ImportField[],
-): ParsedRow<Values>[] {
+): Promise<ParsedRow<Values>[]> {
   const { table } = diagnostics;
   if (!table.isHeaderRecognized) reportWarning(diagnostics, 'HEADER_UNRECOGNIZED', table.header);
   for (const row of table.titleRows) reportWarning(diagnostics, 'TITLE_ROW_SKIPPED', row);
 
   checkColumns(diagnostics, requiredFields);
   if (diagnostics.errors.length > 0) return [];
-  return table.rows.flatMap((row) => parseRow(diagnostics, schema, row) ?? []);
+  const rows = await mapInSlices(table.rows, (row) => parseRow(diagnostics, schema, row));
+  return rows.filter((row) => row !== null);
 }
