@@ -101,6 +101,20 @@ it('refetches a server query after a pull that brought a change', async () => {
   await waitFor(() => expect(getResult()).toEqual({ totalPaise: 2 }));
 });
 
+it('refetches a failed server query once the server is reachable again', async () => {
+  const { app, getResult } = await renderScreenHook(function useDues() {
+    return useServerQuery(['dues'], (api) => api.get('/dues')).status;
+  });
+  await waitFor(() => expect(getResult()).toBe('error'));
+  app.server.loseNextResponse('GET /sync');
+  await act(() => app.sync().catch(() => undefined));
+  app.server.responses['GET /dues'] = { totalPaise: 1 };
+
+  await act(() => app.sync());
+
+  await waitFor(() => expect(getResult()).toBe('success'));
+});
+
 it('appends the next page of a paged query', async () => {
   const { getResult } = await renderScreenHook(
     function useDues() {

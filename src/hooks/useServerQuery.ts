@@ -66,15 +66,17 @@ export function refetchServerQueries(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: SERVER_QUERY_KEY }, { cancelRefetch: false });
 }
 
-/** Refetches server queries whenever a pull shows that the business has changed. */
+/** Refetches server queries when a pull shows that the business has changed, and on reconnecting. */
 export function useServerQueryInvalidation(queryClient: QueryClient): void {
   const { store } = useRuntime();
   useEffect(() => {
-    let previousVersion = store.getState().sync.serverVersion;
+    let previousStatus = store.getState().sync;
     return store.subscribe(() => {
-      const { serverVersion } = store.getState().sync;
-      if (serverVersion === null || serverVersion === previousVersion) return;
-      previousVersion = serverVersion;
+      const status = store.getState().sync;
+      const hasChanged = status.serverVersion !== previousStatus.serverVersion;
+      const hasRecovered = previousStatus.errorCode !== null && status.errorCode === null;
+      previousStatus = status;
+      if (status.serverVersion === null || !(hasChanged || hasRecovered)) return;
       // A response that is still on its way may predate the change.
       void queryClient
         .cancelQueries({ queryKey: SERVER_QUERY_KEY })

@@ -4,12 +4,12 @@ import { moveStopAfter } from '@domain/stopOrder';
 
 import { createPatchEffect, createPutEffect, type Effect } from '../db/effects';
 import { listRouteCustomers } from '../db/queries/masterData';
-import { listSubscriptionsBy } from '../db/queries/schedules';
 import { getRow } from '../db/rows';
+import { createDeactivationEffects } from './activeState';
 import { hasFields, parseInput, pickChangedFields, type SaveInput } from './inputs';
 import { createSequenceEffects } from './routes';
 import { enqueueChanges, type ServiceContext } from './serviceContext';
-import { createEndEffects, createSubscription, type NewSubscriptionInput } from './subscriptions';
+import { createSubscription, type NewSubscriptionInput } from './subscriptions';
 
 type CustomerFields = Omit<SaveInput<'customer'>, 'id'>;
 
@@ -76,9 +76,7 @@ async function updateCustomer(
     effects.push(...(await createPositionEffects(context, routeId, payload)));
   }
   if (payload.active === false) {
-    effects.push(
-      ...createEndEffects(await listSubscriptionsBy(transaction, 'customerId', id), today),
-    );
+    effects.push(...(await createDeactivationEffects(context, 'customerId', id)));
   }
   await enqueueChanges(context, 'customer', [{ payload, effects }]);
 }

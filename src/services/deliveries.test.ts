@@ -1,3 +1,4 @@
+import { listDeliveryLines } from '../../test/support/deliveryLines';
 import {
   buildCustomer,
   buildDelivery,
@@ -9,16 +10,8 @@ import {
 } from '../../test/support/rowFactories';
 import { failStatements } from '../../test/support/sqlStorage';
 import { startTestApp } from '../../test/support/testApp';
-import { listDeliveryLines } from '../db/queries/schedules';
-import {
-  addExtra,
-  addOrder,
-  cancelOrder,
-  editLines,
-  markRestDelivered,
-  markStop,
-  undoStop,
-} from './deliveries';
+import { saveCustomer } from './customers';
+import { addExtra, addOrder, editLines, markRestDelivered, markStop, undoStop } from './deliveries';
 
 const TOMORROW = '2026-11-11';
 const milk = buildProduct({ stockBalance: 10, returnableType: 'bottle' });
@@ -239,11 +232,26 @@ describe('one-off orders', () => {
     ]);
   });
 
+  it('refuses an order for an inactive product', async () => {
+    const { app } = await startRound({ products: [{ ...milk, active: false }] });
+
+    await expect(app.run(addOrder, order)).rejects.toMatchObject({ code: 'PRODUCT_INACTIVE' });
+  });
+
+  it('cancels the pending order of a deactivated customer', async () => {
+    const { app, listLines } = await startRound({ subscriptions: [] });
+    await app.run(addOrder, order);
+
+    await app.run(saveCustomer, { id: customer.id, active: false });
+
+    expect(await listLines()).toEqual([]);
+  });
+
   it.each([false, true])('cancels an order with isDelivered %s', async (isDelivered) => {
     const { app, listLines, getBalances } = await startRound({ subscriptions: [] });
     await app.run(addOrder, { ...order, isDelivered });
 
-    await app.run(cancelOrder, { line: (await listLines())[0] });
+    await app.run(editLines, [{ line: (await listLines())[0], status: 'pending', expectedQty: 0 }]);
 
     expect(await listLines()).toEqual([]);
     expect(await getBalances()).toEqual({ stockBalance: 10, bottleCount: 0 });

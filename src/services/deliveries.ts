@@ -6,6 +6,7 @@ import { addQuantities } from '@domain/quantities';
 import type { Delivery } from '@domain/rows';
 import { z } from 'zod';
 
+import { assertActive } from './activeState';
 import { changeLines } from './deliveryChanges';
 import { parseInput } from './inputs';
 import type { ServiceContext } from './serviceContext';
@@ -89,6 +90,7 @@ export function editLines(
 /** A one-off order is a delivery without a subscription. */
 export async function addOrder(context: ServiceContext, input: OrderInput): Promise<void> {
   const { quantity } = parseInput(orderSchema, input);
+  if (!input.isDelivered) await assertActive(context.transaction, input);
   const line = createPendingLine({
     ...input,
     id: context.createUuid(),
@@ -97,12 +99,4 @@ export async function addOrder(context: ServiceContext, input: OrderInput): Prom
     expectedQty: quantity,
   });
   await editLines(context, [{ line, status: input.isDelivered ? 'delivered' : undefined }]);
-}
-
-export function cancelOrder(context: ServiceContext, { line }: { line: Delivery }): Promise<void> {
-  return changeLines(context, [line], ({ status }) => ({
-    status: status === 'pending' ? undefined : 'pending',
-    expectedQty: 0,
-    extraQty: 0,
-  }));
 }

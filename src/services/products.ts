@@ -5,11 +5,10 @@ import { buildPriceIndex, findPriceVersion } from '@domain/prices';
 
 import { createPatchEffect, createPutEffect, type Effect } from '../db/effects';
 import { listPriceVersions } from '../db/queries/masterData';
-import { listSubscriptionsBy } from '../db/queries/schedules';
 import { getRow } from '../db/rows';
+import { createDeactivationEffects } from './activeState';
 import { hasFields, parseInput, pickChangedFields, type SaveInput } from './inputs';
 import { enqueueChanges, type ServiceContext } from './serviceContext';
-import { createEndEffects } from './subscriptions';
 
 type ProductFields = Omit<SaveInput<'product'>, 'id'>;
 
@@ -61,9 +60,7 @@ async function updateProduct(
   if (payload.pricePaise !== undefined)
     effects.push(createListPriceEffect(id, today, payload.pricePaise));
   if (payload.active === false) {
-    effects.push(
-      ...createEndEffects(await listSubscriptionsBy(transaction, 'productId', id), today),
-    );
+    effects.push(...(await createDeactivationEffects(context, 'productId', id)));
   }
   await enqueueChanges(context, 'product', [{ payload, effects }]);
 }

@@ -30,7 +30,11 @@ export async function saveRoute(
   { id, ...fields }: SaveInput<'route'>,
 ): Promise<string> {
   if (id === undefined) {
-    const payload = parseInput(newRouteSchema, { ...fields, id: context.createUuid() });
+    const payload = parseInput(newRouteSchema, {
+      ...fields,
+      id: context.createUuid(),
+      actionDate: context.today,
+    });
     const effects = [createPutEffect('routes', { ...ROUTE_DEFAULTS, ...payload })];
     await enqueueChanges(context, 'route', [{ payload, effects }]);
     return payload.id;

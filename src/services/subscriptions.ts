@@ -7,30 +7,17 @@ import {
   type PayloadInput,
 } from '@domain/payloads';
 import type { Subscription } from '@domain/rows';
-import { calculateEndDate } from '@domain/scheduleChanges';
 import type { z } from 'zod';
 
-import { AppError } from '../api/appError';
-import { createPatchEffect, createPutEffect, type Effect } from '../db/effects';
+import { createPatchEffect, createPutEffect } from '../db/effects';
 import { listPauses } from '../db/queries/schedules';
 import { getRow } from '../db/rows';
+import { assertActive, createEndEffect } from './activeState';
 import { hasFields, parseInput, pickChangedFields } from './inputs';
 import { pauseSubscriptions } from './pauses';
 import { enqueueChanges, type ServiceContext } from './serviceContext';
 
 export type NewSubscriptionInput = Omit<z.input<typeof newSubscriptionSchema>, 'id'>;
-
-/** After these effects, none of `subscriptions` is due on `stopDate` or later. */
-export function createEndEffects(
-  subscriptions: readonly Subscription[],
-  stopDate: string,
-): Effect[] {
-  return subscriptions.map((subscription) =>
-    createPatchEffect('subscriptions', subscription.id, {
-      endDate: calculateEndDate(subscription, stopDate),
-    }),
-  );
-}
 
 /** A customer who is away stays away when their subscription is replaced. */
 async function copyRemainingPauses(
@@ -58,19 +45,12 @@ export async function createSubscription(
 ): Promise<string> {
   const { transaction } = context;
   const payload = parseInput(newSubscriptionSchema, { ...input, id: context.createUuid() });
-  const { customerId, productId, replacesSubscriptionId } = payload;
-  if (!(await getRow(transaction, 'customers', customerId)).active) {
-    throw new AppError('CUSTOMER_INACTIVE', `customerId (${customerId}) is inactive`);
-  }
-  if (!(await getRow(transaction, 'products', productId)).active) {
-    throw new AppError('PRODUCT_INACTIVE', `productId (${productId}) is inactive`);
-  }
+  const { replacesSubscriptionId } = payload;
+  await assertActive(transaction, payload);
   const replaced =
     replacesSubscriptionId && (await getRow(transaction, 'subscriptions', replacesSubscriptionId));
-  const effects = [
-    createPutEffect('subscriptions', { ...SUBSCRIPTION_DEFAULTS, ...payload }),
-    ...createEndEffects(replaced ? [replaced] : [], payload.startDate),
-  ];
+  const effects = [createPutEffect('subscriptions', { ...SUBSCRIPTION_DEFAULTS, ...payload })];
+  if (replaced) effects.push(createEndEffect(replaced, payload.startDate));
   await enqueueChanges(context, 'subscription', [{ payload, effects }]);
   if (replaced) await copyRemainingPauses(context, replaced.id, payload);
   return payload.id;

@@ -16,8 +16,9 @@ import {
   signInPhone,
   syncPhone,
 } from './phone';
+import { checkPrediction } from './predictions';
 import { NoCandidateError } from './random';
-import { changeScope, removeAndInviteMember } from './team';
+import { changeScope, getOwnerPhone, removeAndInviteMember } from './team';
 import type { Phone, Simulation } from './types';
 
 type Step = (simulation: Simulation, phone: Phone) => Promise<unknown> | void;
@@ -35,6 +36,17 @@ async function performUserAction(simulation: Simulation, phone: Phone): Promise<
   );
   const action = random.pickWeighted(permittedActions.map(({ run, weight }) => [run, weight]));
   await runPhoneService(simulation, phone, (context) => action({ ...context, random }), null);
+}
+
+/** Uses the owner's phone, which no change takes a row away from. */
+function performCheckedAction(simulation: Simulation): Promise<void> {
+  const owner = getOwnerPhone(simulation);
+  owner.clockSkewMs = 0;
+  return runWithoutFaults(simulation, async () => {
+    await syncPhone(owner);
+    await performUserAction(simulation, owner);
+    await checkPrediction(simulation, owner);
+  });
 }
 
 function attemptSync(_: Simulation, phone: Phone): Promise<void> {
@@ -92,6 +104,7 @@ async function advanceDays(simulation: Simulation): Promise<void> {
 
 const STEPS: [Step, number][] = [
   [performUserAction, 110],
+  [performCheckedAction, 4],
   [attemptSync, 36],
   [resolveIssue, 4],
   [restartApp, 3],

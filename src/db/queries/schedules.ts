@@ -1,4 +1,3 @@
-import { buildDeliveryLines } from '@domain/deliveryLines';
 import type { Delivery, Pause, Subscription } from '@domain/rows';
 import { buildSchedules, type Schedule } from '@domain/schedule';
 
@@ -46,7 +45,7 @@ export async function listSchedules(
   });
 }
 
-/** Returns the stored rows only. `listDeliveryLines` adds the pending lines of the schedule. */
+/** Returns the stored rows only. `buildDeliveryLines` adds the pending lines of the schedule. */
 export function listStoredDeliveries(
   reader: Reader,
   date: string,
@@ -57,21 +56,24 @@ export function listStoredDeliveries(
   return selectRows(reader, 'deliveries', clause, [...params, date]);
 }
 
-export async function listDeliveryLines(
-  reader: Reader,
-  date: string,
-  scope: CustomerScope = {},
-): Promise<Delivery[]> {
-  const schedules = await listSchedules(reader, scope);
-  return buildDeliveryLines(schedules, await listStoredDeliveries(reader, date, scope), date);
-}
+export type ParentColumn = 'customerId' | 'productId';
 
 export function listSubscriptionsBy(
   reader: Reader,
-  column: 'customerId' | 'productId',
+  column: ParentColumn,
   id: string,
 ): Promise<Subscription[]> {
   return selectRows(reader, 'subscriptions', `WHERE ${column} = ?`, [id]);
+}
+
+export function listPendingOrdersBy(
+  reader: Reader,
+  column: ParentColumn,
+  id: string,
+  fromDate: string,
+): Promise<Delivery[]> {
+  const clause = `WHERE ${column} = ? AND date >= ? AND subscriptionId IS NULL AND status = 'pending'`;
+  return selectRows(reader, 'deliveries', clause, [id, fromDate]);
 }
 
 export function listPauses(reader: Reader, subscriptionIds: readonly string[]): Promise<Pause[]> {

@@ -1,10 +1,8 @@
 import { DEPOSIT_ENTRY_KINDS, SKIP_REASONS } from '@domain/enums';
 import type { Delivery } from '@domain/rows';
 
-import { listDeliveryLines } from '../../../src/db/queries/schedules';
 import {
   addOrder,
-  cancelOrder,
   editLines,
   markRestDelivered,
   markStop,
@@ -14,6 +12,7 @@ import { recordDepositEntry } from '../../../src/services/deposits';
 import { recordPayment } from '../../../src/services/payments';
 import { recordReturnables } from '../../../src/services/returnables';
 import { markAlertRead, recordStockMovement } from '../../../src/services/stock';
+import { listDeliveryLines } from '../../support/deliveryLines';
 import {
   pickAmountPaise,
   pickDate,
@@ -73,7 +72,9 @@ async function placeOrder(context: ActionContext): Promise<void> {
 
 async function withdrawOrder(context: ActionContext): Promise<void> {
   const orders = (await listRoundLines(context)).filter((line) => line.subscriptionId === null);
-  await cancelOrder(context, { line: context.random.pickItem(orders) });
+  await editLines(context, [
+    { line: context.random.pickItem(orders), expectedQty: 0, extraQty: 0 },
+  ]);
 }
 
 async function returnBottles(context: ActionContext): Promise<void> {

@@ -1,0 +1,40 @@
+import { DATED_TABLES } from '@domain/syncProtocol';
+
+import type { Reader } from '../../src/db/database';
+import type { Effect } from '../../src/db/effects';
+import { countOutboxItems, listEffects, listOutboxItems } from '../../src/db/outbox';
+import { findRow } from '../../src/db/rows';
+import { compareRows } from './invariants';
+import { readPhone, syncPhone } from './phone';
+import type { Phone, Simulation } from './types';
+
+/** Omits dated rows, which a pull may prune, and stop numbers, which the server may space apart. */
+async function readAffectedRows(
+  reader: Reader,
+  effects: readonly Effect[],
+): Promise<{ id: string }[]> {
+  const masterEffects = effects.filter(
+    (effect) => !DATED_TABLES.some((table) => table === effect.table),
+  );
+  const rows = await Promise.all(masterEffects.map(({ table, id }) => findRow(reader, table, id)));
+  return rows.flatMap((row) => (row ? { ...row, sequence: null } : []));
+}
+
+/**
+ * Without a concurrent change, the master rows and balances that an action shows offline must be
+ * those that the server then returns. `phone` was up to date before its one queued action.
+ */
+export async function checkPrediction(simulation: Simulation, phone: Phone): Promise<void> {
+  const items = await readPhone(phone, (reader) => listOutboxItems(reader, 'queued'));
+  const clientIds = items.map((item) => item.clientId);
+  const effects = await readPhone(phone, (reader) => listEffects(reader, clientIds));
+  const predictedRows = await readPhone(phone, (reader) => readAffectedRows(reader, effects));
+  const { rejectedCount } = await readPhone(phone, countOutboxItems);
+
+  await syncPhone(phone);
+
+  if ((await readPhone(phone, countOutboxItems)).rejectedCount > rejectedCount) return;
+  const serverRows = await readPhone(phone, (reader) => readAffectedRows(reader, effects));
+  const label = `rows predicted for ${JSON.stringify(items.map((item) => item.payload))}`;
+  simulation.violations.push(...compareRows(label, predictedRows, serverRows));
+}

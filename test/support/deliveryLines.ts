@@ -1,0 +1,11 @@
+import { buildDeliveryLines } from '@domain/deliveryLines';
+import type { Delivery } from '@domain/rows';
+
+import type { Reader } from '../../src/db/database';
+import { listSchedules, listStoredDeliveries } from '../../src/db/queries/schedules';
+
+/** The lines of every customer on `date`, as the round shows them. */
+export async function listDeliveryLines(reader: Reader, date: string): Promise<Delivery[]> {
+  const schedules = await listSchedules(reader);
+  return buildDeliveryLines(schedules, await listStoredDeliveries(reader, date), date);
+}
