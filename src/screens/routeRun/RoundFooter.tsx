@@ -1,9 +1,8 @@
 import type { Shift } from '@domain/enums';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button, ConfirmationSheet, IconButton, Row, SelectSheet } from '../../components';
+import { Button, ConfirmationSheet, Fill, IconButton, Row, SelectSheet } from '../../components';
 import type { Round } from '../../hooks/useRound';
 import { useService } from '../../hooks/useService';
 import { useMember } from '../../hooks/useSession';
@@ -18,6 +17,41 @@ interface RoundFooterProps {
   shift: Shift | undefined;
 }
 
+type FooterSheetName = 'markRest' | 'customers';
+
+interface FooterButtonsProps {
+  canMarkRest: boolean;
+  onOpenSheet: (sheetName: FooterSheetName) => void;
+}
+
+const FooterButtons = memo(function FooterButtons({
+  canMarkRest,
+  onOpenSheet,
+}: FooterButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const orderAction = {
+    icon: 'bag-add-outline',
+    label: t('deliveries.order'),
+    onPress: (): void => onOpenSheet('customers'),
+  } as const;
+
+  if (!canMarkRest) return <Button {...orderAction} variant="secondary" size="compact" />;
+  return (
+    <Row>
+      <Fill>
+        <Button
+          label={t('routeRun.markRest')}
+          icon="checkmark-done-outline"
+          variant="secondary"
+          size="compact"
+          onPress={() => onOpenSheet('markRest')}
+        />
+      </Fill>
+      <IconButton {...orderAction} variant="tinted" />
+    </Row>
+  );
+});
+
 export function RoundFooter({
   round: { stops, customers },
   date,
@@ -27,37 +61,18 @@ export function RoundFooter({
   const member = useMember();
   const today = useToday();
   const markRest = useService(markRestDelivered);
-  const [openSheet, setOpenSheet] = useState<'markRest' | 'customers' | null>(null);
+  const [openSheet, setOpenSheet] = useState<FooterSheetName | null>(null);
   const [orderCustomerId, setOrderCustomerId] = useState<string | null>(null);
 
   const markableStops = stops.filter(
     (stop) => stop.status === 'pending' && getStopAccess(stop, member, today).canMark,
   );
   const orderCustomer = customers.find(({ id }) => id === orderCustomerId);
-  const orderAction = {
-    icon: 'bag-add-outline',
-    label: t('deliveries.order'),
-    onPress: (): void => setOpenSheet('customers'),
-  } as const;
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <Row>
-      {markableStops.length > 0 ? (
-        <>
-          <Button
-            label={t('routeRun.markRest')}
-            icon="checkmark-done-outline"
-            variant="secondary"
-            size="compact"
-            onPress={() => setOpenSheet('markRest')}
-            style={styles.wideButton}
-          />
-          <IconButton {...orderAction} variant="tinted" />
-        </>
-      ) : (
-        <Button {...orderAction} variant="secondary" size="compact" style={styles.wideButton} />
-      )}
+    <>
+      <FooterButtons canMarkRest={markableStops.length > 0} onOpenSheet={setOpenSheet} />
       {openSheet === 'markRest' && (
         <ConfirmationSheet
           title={t('routeRun.markRest')}
@@ -89,10 +104,6 @@ export function RoundFooter({
           onClose={() => setOrderCustomerId(null)}
         />
       )}
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  wideButton: { flex: 1 },
-});

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
@@ -28,7 +28,7 @@ interface StopSwipeAreaProps {
 }
 
 /** Hidden from screen readers, which reach the same actions through the stop's menu. */
-function SwipePanel({ name }: { name: PanelName }): ReactElement {
+const SwipePanel = memo(function SwipePanel({ name }: { name: PanelName }): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = PANELS[name];
   const backgroundColor = useColors().tones[tone].background;
@@ -40,7 +40,7 @@ function SwipePanel({ name }: { name: PanelName }): ReactElement {
       </Typography>
     </View>
   );
-}
+});
 
 const renderContainersPanel = (): ReactElement => <SwipePanel name="containers" />;
 const renderCashPanel = (): ReactElement => <SwipePanel name="cash" />;
@@ -48,11 +48,16 @@ const renderCashPanel = (): ReactElement => <SwipePanel name="cash" />;
 /** A swipe to the right records returned containers, and a swipe to the left records cash. */
 export function StopSwipeArea({ access, onSwipe, children }: StopSwipeAreaProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const onSwipeRef = useRef(onSwipe);
+  useEffect(() => {
+    onSwipeRef.current = onSwipe;
+  });
 
-  function completeSwipe(direction: SwipeDirection): void {
+  // Stable, because Swipeable rebuilds its gestures and worklets whenever this callback changes.
+  const completeSwipe = useCallback((direction: SwipeDirection) => {
     swipeableRef.current?.close();
-    onSwipe(direction === SwipeDirection.RIGHT ? 'containers' : 'cash');
-  }
+    onSwipeRef.current(direction === SwipeDirection.RIGHT ? 'containers' : 'cash');
+  }, []);
 
   return (
     <Swipeable

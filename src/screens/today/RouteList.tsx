@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, EmptyListMessage, QueryFallback } from '../../components';
@@ -12,15 +11,15 @@ import { summarizeRoutes } from './routeSummaries';
 
 export function RouteList({ date }: { date: string }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const canViewAllRoutes = usePermission('view_all_routes');
-  const routes = useLocalQuery(['routes'], listRoutes);
+  const routes = useLocalQuery(['routes'], listRoutes, { tables: ['routes'] });
   const round = useRound({ date });
+  const summaries = useMemo(
+    () => routes.data && round.data && summarizeRoutes(routes.data, round.data),
+    [routes.data, round.data],
+  );
 
-  if (!routes.data) return <QueryFallback query={routes} />;
-  if (!round.data) return <QueryFallback query={round} />;
-
-  const summaries = summarizeRoutes(routes.data, round.data);
+  if (!summaries) return <QueryFallback query={routes.data ? round : routes} />;
   if (summaries.length === 0) {
     // A member who sees every route gets SetupPrompts instead.
     return canViewAllRoutes ? null : (
@@ -33,16 +32,13 @@ export function RouteList({ date }: { date: string }): ReactElement | null {
   }
   return (
     <Column>
-      {summaries.map((summary) => {
-        const params = { routeId: summary.route?.id ?? null, shift: summary.shift, date };
-        return (
-          <RouteProgressCard
-            key={`${params.routeId}:${params.shift}`}
-            summary={summary}
-            onPress={() => navigation.navigate('RouteRun', params)}
-          />
-        );
-      })}
+      {summaries.map((summary) => (
+        <RouteProgressCard
+          key={`${summary.route?.id}:${summary.shift}`}
+          summary={summary}
+          date={date}
+        />
+      ))}
     </Column>
   );
 }

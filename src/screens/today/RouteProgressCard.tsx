@@ -1,5 +1,6 @@
 import { DELIVERY_LINE_STATUSES } from '@domain/enums';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,22 +18,25 @@ import type { RouteSummary } from './routeSummaries';
 
 interface RouteProgressCardProps {
   summary: RouteSummary;
-  onPress: () => void;
+  date: string;
 }
 
 const SHIFT_ICONS = { morning: 'sunny-outline', evening: 'moon-outline' } as const;
 
-export function RouteProgressCard({
+export const RouteProgressCard = memo(function RouteProgressCard({
   summary: { route, shift, counts },
-  onPress,
+  date,
 }: RouteProgressCardProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const name = route?.name ?? t('common.noRoute');
   const stopCountText =
     counts.total > 0 ? t('today.stopCount', { count: counts.total }) : t('routeRun.noStops');
 
   return (
-    <CardContainer onPress={onPress}>
+    <CardContainer
+      onPress={() => navigation.navigate('RouteRun', { routeId: route?.id ?? null, date, shift })}
+    >
       <Row gap="md">
         <IconTile icon={shift ? SHIFT_ICONS[shift] : 'bicycle-outline'} />
         <Fill>
@@ -59,4 +63,4 @@ export function RouteProgressCard({
       )}
     </CardContainer>
   );
-}
+});
