@@ -13,7 +13,9 @@ interface InitialsAvatarProps {
 }
 
 function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
+  // Two Devanagari letters read as a word, so only a Latin name gets two initials.
+  const initialCount = /[\u0900-\u097f]/.test(name) ? 1 : 2;
+  const words = name.trim().split(/\s+/).slice(0, initialCount);
   return words
     .map(([firstCharacter]) => firstCharacter)
     .join('')

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/support/interactions';
 import { pickDate, renderWithProviders } from '../../../test/support/render';

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Animated, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { useColors } from '../../hooks/useColors';
 import { Column, Fill, Row } from '../basics/Flex';
 import { IconButton } from '../basics/IconButton';
 import { Typography } from '../basics/Typography';
+import { SheetModal } from './SheetModal';
 
 const SLIDE_DISTANCE = 96;
 const SLIDE_DURATION_MS = 160;
@@ -48,13 +49,7 @@ export function BottomSheet({
   }, [translateY]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -108,7 +103,7 @@ export function BottomSheet({
           ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 

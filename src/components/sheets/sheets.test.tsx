@@ -1,6 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
+import { pressButton } from '../../../test/support/interactions';
 import { renderWithProviders } from '../../../test/support/render';
+import { ActionMenuSheet } from './ActionMenuSheet';
+import { BottomSheet } from './BottomSheet';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { SelectSheet } from './SelectSheet';
 
@@ -58,5 +62,22 @@ describe('SelectSheet', () => {
     await fireEventAsync.press(screen.getByRole('radio'));
 
     expect(onSelect).toHaveBeenCalledWith(20);
+  });
+});
+
+describe('ActionMenuSheet', () => {
+  function MenuWithSheet() {
+    const [openSheet, setOpenSheet] = useState('menu');
+    const actions = [{ label: 'Edit', onPress: () => setOpenSheet('editor') }];
+    if (openSheet === 'editor') return <BottomSheet title="Editor" />;
+    return <ActionMenuSheet title="Menu" actions={actions} onClose={() => setOpenSheet(null)} />;
+  }
+
+  it('is replaced by the sheet that its action opens', async () => {
+    await renderWithProviders(<MenuWithSheet />);
+
+    await pressButton('Edit');
+
+    expect(await screen.findByText('Editor')).toBeVisible();
   });
 });

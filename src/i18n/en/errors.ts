@@ -42,7 +42,6 @@ export const errors = {
     INVOICE_NOT_FINAL: 'This needs a final bill.',
     LATER_INVOICE_EXISTS: 'Void this customer’s later bill first.',
     UNMARKED_DELIVERIES: 'Some deliveries are not marked yet. Mark them first.',
-    LINK_EXPIRED: 'This link has expired.',
     FILE_UNREADABLE: 'Could not read this file. Save it as XLSX or CSV UTF-8 and try again.',
     TOO_MANY_ROWS: 'There are too many rows. Split them into smaller parts.',
     IMPORT_HAS_ERRORS: 'Fix the problems in the file first.',

@@ -42,7 +42,6 @@ export const errors: typeof source = {
     INVOICE_NOT_FINAL: 'इसके लिए पक्का बिल चाहिए।',
     LATER_INVOICE_EXISTS: 'पहले इस ग्राहक का बाद वाला बिल रद्द करें।',
     UNMARKED_DELIVERIES: 'कुछ डिलीवरी अभी दर्ज नहीं हैं। पहले उन्हें दर्ज करें।',
-    LINK_EXPIRED: 'इस लिंक का समय खत्म हो गया है।',
     FILE_UNREADABLE: 'फ़ाइल पढ़ी नहीं जा सकी। XLSX या CSV UTF-8 में सेव करके फिर कोशिश करें।',
     TOO_MANY_ROWS: 'पंक्तियाँ बहुत ज़्यादा हैं। छोटे हिस्सों में बाँटें।',
     IMPORT_HAS_ERRORS: 'पहले फ़ाइल की गलतियाँ सुधारें।',

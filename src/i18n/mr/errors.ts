@@ -42,7 +42,6 @@ export const errors: typeof source = {
     INVOICE_NOT_FINAL: 'यासाठी पक्के बिल हवे.',
     LATER_INVOICE_EXISTS: 'आधी या ग्राहकाचे नंतरचे बिल रद्द करा.',
     UNMARKED_DELIVERIES: 'काही डिलिव्हरींची नोंद बाकी आहे. आधी ती करा.',
-    LINK_EXPIRED: 'या लिंकची मुदत संपली आहे.',
     FILE_UNREADABLE: 'फाइल वाचता आली नाही. XLSX किंवा CSV UTF-8 मध्ये सेव्ह करून पुन्हा प्रयत्न करा.',
     TOO_MANY_ROWS: 'ओळी खूप जास्त आहेत. लहान भाग करा.',
     IMPORT_HAS_ERRORS: 'आधी फाइलमधल्या चुका दुरुस्त करा.',

@@ -1,5 +1,6 @@
 import { listDates } from '@domain/dates';
 
+import { listDeliveryLines } from '../../../../test/support/deliveryLines';
 import {
   buildCustomer,
   buildDelivery,
@@ -10,7 +11,6 @@ import {
 } from '../../../../test/support/rowFactories';
 import { startTestApp } from '../../../../test/support/testApp';
 import { findCustomerDetails } from '../../../db/queries/customers';
-import { listDeliveryLines } from '../../../db/queries/schedules';
 import { applySubscriptionEdit } from '../../../services/subscriptionEdits';
 import { changeQuantity } from '../../../services/subscriptions';
 import { createEditBaseline, planSubscriptionEdit } from './subscriptionEditPlan';
