@@ -24,5 +24,9 @@ export default defineConfig({
   ],
   webServer: process.env.PREVIEW_URL
     ? undefined
-    : { command: `npx expo serve dev --port ${STATIC_PREVIEW_PORT}`, url: PREVIEW_URL },
+    : {
+        command: `npx expo serve dev --port ${STATIC_PREVIEW_PORT}`,
+        url: PREVIEW_URL,
+        env: { EXPO_OFFLINE: '1' },
+      },
 });

@@ -15,7 +15,10 @@ import { shareFile, shareText } from './standIns/sharing';
 /** The phone's adapters where they run in a browser, and stand-ins for the others. */
 export function createPreviewDevice(): Device {
   return {
-    apiUrl: parseApiUrl(getPreviewSettings().apiUrl ?? process.env.EXPO_PUBLIC_API_URL, true),
+    apiUrl: parseApiUrl(
+      getPreviewSettings().apiUrl ?? process.env.EXPO_PUBLIC_PREVIEW_API_URL,
+      true,
+    ),
     getNow: () => new Date(Date.now() + (getPreviewSettings().clockOffsetMs ?? 0)),
     createUuid: () => crypto.randomUUID(),
     secureStore,

@@ -14,7 +14,9 @@ function getLanAddress(): string {
 
 const serverPort = process.env.PORT ?? '3000';
 const metroPort = process.env.METRO_PORT ?? '8081';
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${getLanAddress()}:${serverPort}`;
+const getApiUrl = (host: string): string =>
+  process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${serverPort}`;
+const apiUrl = getApiUrl(getLanAddress());
 
 console.log(`
   Browser preview    http://localhost:${metroPort}/preview.html
@@ -28,7 +30,15 @@ const { result } = concurrently(
     {
       name: 'app',
       command: `expo start --dev-client --port ${Number(metroPort)}`,
-      env: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_PUBLIC_FOLDER: 'dev/public' },
+      env: {
+        // With these defaults, Expo needs neither its own servers nor an interactive terminal.
+        EXPO_OFFLINE: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        ...process.env,
+        EXPO_PUBLIC_API_URL: apiUrl,
+        EXPO_PUBLIC_PREVIEW_API_URL: getApiUrl('localhost'),
+        EXPO_PUBLIC_FOLDER: 'dev/public',
+      },
     },
   ],
   { killOthersOn: ['failure', 'success'] },
