@@ -1,4 +1,5 @@
 import { pino, stdSerializers, type Logger } from 'pino';
+import createPrettyStream from 'pino-pretty';
 import { parseConfig, serverConfigSchema } from '../src/config.ts';
 import { openDatabase } from '../src/db/database.ts';
 import { createWriteQueue } from '../src/db/writeQueue.ts';
@@ -29,13 +30,10 @@ export const TEST_ENVIRONMENT: Environment = {
 
 /** Unlike the production logger, this one prints error messages in full. */
 export function createDevLogger(level: string): Logger {
-  return pino({
-    level,
-    base: null,
-    timestamp: false,
-    errorKey: 'error',
-    serializers: { error: stdSerializers.err },
-  });
+  return pino(
+    { level, base: null, errorKey: 'error', serializers: { error: stdSerializers.err } },
+    createPrettyStream({ singleLine: true, sync: true }),
+  );
 }
 
 export function createDevDependencies(environment: Environment, logger: Logger): DevDependencies {

@@ -49,7 +49,9 @@ export function parseConfig<Config>(
   environment: Record<string, string | undefined>,
 ): Config {
   const setVariables = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = schema.safeParse(Object.fromEntries(setVariables));
+  const result = schema.safeParse(Object.fromEntries(setVariables), {
+    error: ({ input }) => (input === undefined ? 'not set' : undefined),
+  });
   if (!result.success) {
     const problems = result.error.issues.map(
       ({ path, message }) => `${path.join('.')}: ${message}`,

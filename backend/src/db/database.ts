@@ -23,6 +23,8 @@ export function openDatabase(databaseUrl: string, poolSize: number, logger: Logg
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // The month-close queries of a large business trigger JIT, which costs more than it saves.
+    options: '-c jit=off',
   });
   // An 'error' event without a listener ends the process. The pool emits it for idle connections,
   // and a checked-out client emits it itself.

@@ -12,8 +12,10 @@ export function isRouteInScope(member: MemberRecord, routeIdColumn: SQLWrapper):
 /** True for rows of customers on the member's routes. The caller still filters by business. */
 export function isCustomerInScope(member: MemberRecord, customerIdColumn: SQLWrapper): SQL {
   if (hasPermission(member, 'view_all_routes')) return sql`true`;
-  return sql`${customerIdColumn} in (
+  // ARRAY evaluates the subquery once. With IN, PostgreSQL picks a nested loop for a business that
+  // its statistics do not cover yet.
+  return sql`${customerIdColumn} = any(array(
     select scoped.id from customers as scoped
     where scoped.business_id = ${member.businessId}
-      and ${isRouteInScope(member, sql`scoped.route_id`)})`;
+      and ${isRouteInScope(member, sql`scoped.route_id`)}))`;
 }

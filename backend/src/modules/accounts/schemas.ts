@@ -18,8 +18,9 @@ export type Invitation = z.infer<typeof invitationSchema>;
 export const accountSchema = z
   .object({
     user: userSchema,
-    member: memberSchema.nullable(),
-    business: businessSchema.nullable(),
+    // `.nullable()` would make the named OpenAPI component itself nullable.
+    member: z.union([memberSchema, z.null()]),
+    business: z.union([businessSchema, z.null()]),
     invitations: z.array(invitationSchema),
   })
   .meta({ id: 'Account' });
