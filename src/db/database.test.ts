@@ -68,6 +68,16 @@ describe('transactions', () => {
 });
 
 describe('rows', () => {
+  it('returns rows in the order of the clause', async () => {
+    const { database } = await openTestDatabase();
+    const routes = ['B', 'C', 'A'].map((name) => buildRoute({ name }));
+    await database.write((transaction) => upsertRows(transaction, 'routes', routes));
+
+    const rows = await database.read((reader) => selectRows(reader, 'routes', 'ORDER BY name'));
+
+    expect(rows.map(({ name }) => name)).toEqual(['A', 'B', 'C']);
+  });
+
   it.each([
     { active: false },
     { lockedThroughDates: ['2026-10-31'] },

@@ -5,22 +5,23 @@ export type TableName = SyncedTable | 'outbox' | 'syncState';
 
 interface TableColumns {
   names: string[];
-  /** Stored as 0 or 1. */
-  booleanNames: string[];
-  /** Stored as JSON text. */
-  arrayNames: string[];
+  /** An SQL expression that gives a row as JSON in the shape of its row schema. */
+  jsonObject: string;
+}
+
+/** A boolean is stored as 0 or 1, and an array as JSON text. */
+function getJsonExpression(name: string, schema: unknown): string {
+  if (schema instanceof z.ZodNullable) return getJsonExpression(name, schema.unwrap());
+  if (schema instanceof z.ZodBoolean) return `json(iif(${name}, 'true', 'false'))`;
+  return schema instanceof z.ZodArray ? `json(${name})` : name;
 }
 
 function describeColumns(table: SyncedTable): TableColumns {
-  const shape: Record<string, z.ZodType> = SYNCED_ROW_SCHEMAS[table].shape;
-  const names = Object.keys(shape);
-  const getValueSchema = (name: string): unknown =>
-    shape[name] instanceof z.ZodNullable ? shape[name].unwrap() : shape[name];
-  return {
-    names,
-    booleanNames: names.filter((name) => getValueSchema(name) instanceof z.ZodBoolean),
-    arrayNames: names.filter((name) => getValueSchema(name) instanceof z.ZodArray),
-  };
+  const { shape } = SYNCED_ROW_SCHEMAS[table];
+  const members = Object.entries(shape).map(
+    ([name, schema]) => `'${name}', ${getJsonExpression(name, schema)}`,
+  );
+  return { names: Object.keys(shape), jsonObject: `json_object(${members.join()})` };
 }
 
 /** A synced table has one column for each field of its row schema. */

@@ -52,7 +52,7 @@ export function listStoredDeliveries(
   scope: CustomerScope = {},
 ): Promise<Delivery[]> {
   const { where, params } = getScopeFilter(scope);
-  const clause = `JOIN customers ON customers.id = customerId ${where} AND date = ?`;
+  const clause = `WHERE customerId IN (SELECT id FROM customers ${where}) AND date = ?`;
   return selectRows(reader, 'deliveries', clause, [...params, date]);
 }
 
