@@ -55,7 +55,14 @@ export const deliveries = pgTable(
       columns: [table.customerId, table.subscriptionId],
       foreignColumns: [subscriptions.customerId, subscriptions.id],
     }).onDelete('cascade'),
-    index('deliveries_customer_index').on(table.customerId, table.date),
+    // The last three columns let an invoice be calculated from the index alone.
+    index('deliveries_customer_index').on(
+      table.customerId,
+      table.date,
+      table.productId,
+      table.unitPricePaise,
+      table.deliveredQty,
+    ),
     index('deliveries_date_index').on(table.businessId, table.date),
     index('deliveries_pending_index')
       .on(table.businessId, table.date)

@@ -10,7 +10,8 @@ import { HttpError, parseInput } from '../../http/httpError.ts';
 import { requireCustomerInScope } from '../customers/access.ts';
 import { deactivateCustomer } from '../customers/service.ts';
 import { catchUpDeliveries } from '../deliveries/generationService.ts';
-import { generateInvoices, issueInvoices } from '../invoices/monthCloseService.ts';
+import { finalizeInvoices, generateInvoices } from '../invoices/monthCloseService.ts';
+import { selectInvoiceIds } from '../invoices/readRepository.ts';
 import {
   countUnmarkedStopsByDate,
   listDeliveryMonths,
@@ -87,8 +88,9 @@ async function billToDate(context: MemberWriteContext, customerId: string): Prom
   for (const month of await listOpenMonths(context, customerId)) {
     const selection = { month, customerIds: [customerId] };
     await generateInvoices(context, selection);
-    const invoices = await issueInvoices(context, selection);
-    invoiceIds.push(...invoices.map((invoice) => invoice.id));
+    const draftFilter = { month, customerId, statuses: ['draft'] } as const;
+    invoiceIds.push(...(await selectInvoiceIds(context, draftFilter, { offset: 0, limit: 1 })));
+    await finalizeInvoices(context, selection);
   }
   return invoiceIds;
 }

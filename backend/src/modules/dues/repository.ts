@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 import type { MemberReadContext } from '../../db/contexts.ts';
 import { getOnlyRow } from '../../db/rows.ts';
@@ -24,6 +24,11 @@ const SORT_ORDERS = {
   age: sql`"oldestDueDate", customers.balance_paise desc`,
 };
 
+function isSelectedDebtor(context: MemberReadContext, filter: CustomerFilter): SQL {
+  return sql`customers.business_id = ${context.businessId} and customers.balance_paise > 0
+    and ${matchesCustomerFilter(context, filter)}`;
+}
+
 export async function selectDues(
   context: MemberReadContext,
   filter: CustomerFilter,
@@ -41,7 +46,7 @@ export async function selectDues(
     from customers
     join businesses on businesses.id = customers.business_id
     left join routes on routes.id = customers.route_id
-    where ${matchesCustomerFilter(context, filter)} and customers.balance_paise > 0
+    where ${isSelectedDebtor(context, filter)}
     order by ${SORT_ORDERS[sort]}, customers.id
     offset ${offset} limit ${limit}`);
   return rows;
@@ -54,6 +59,6 @@ export async function sumDues(
   const { rows } = await context.transaction.execute<DuesTotals>(sql`
     select coalesce(sum(balance_paise), 0) as "totalPaise", count(*) as "customerCount"
     from customers
-    where ${matchesCustomerFilter(context, filter)} and balance_paise > 0`);
+    where ${isSelectedDebtor(context, filter)}`);
   return getOnlyRow(rows);
 }

@@ -5,62 +5,78 @@ import type { ReadContext } from '../../db/contexts.ts';
 import { buildPeriodEndDate, buildPeriodStartDate, isBillable, STOP_ORDER } from './expressions.ts';
 import type { BillingSelection } from './schemas.ts';
 
+export interface CalculationOptions {
+  periodEndDate?: SQL;
+  /** Selects only the customers who have a draft for the month. */
+  requiresDraft?: boolean;
+}
+
 /** One row per product and price. `round` on numeric equals `calculateLineAmountPaise`. */
 const LINE_AMOUNTS = sql`
   select product_id, unit_price_paise, min(date) as first_date, sum(delivered_qty) as qty,
-    round(sum(delivered_qty) * unit_price_paise) as amount_paise
+    round(sum(delivered_qty) * unit_price_paise)::bigint as amount_paise
   from deliveries
-  where ${isBillable(sql`period.start_date`, sql`period.end_date`)}
-  group by product_id, unit_price_paise`;
+  where ${isBillable(sql`period_start_date`, sql`period_end_date`)}
+  group by unit_price_paise, product_id`;
 
 /** One row, or none for a customer without deliveries, who therefore gets no invoice. */
 const CUSTOMER_LINES = sql`
   select sum(line.amount_paise) as amount_paise,
-    json_agg(json_build_object(
-      'productId', products.id, 'name', products.name, 'unit', products.unit,
-      'packSize', products.pack_size, 'hsnCode', products.hsn_code,
-      'gstRatePercent', products.gst_rate_percent, 'qty', line.qty,
-      'pricePaise', line.unit_price_paise, 'amountPaise', line.amount_paise
-    ) order by products.name, products.id, line.first_date, line.unit_price_paise) as lines
+    json_agg(printed order by printed.name, line.product_id, line.first_date, line.unit_price_paise)
+      as lines
   from (${LINE_AMOUNTS}) as line
-  join products on products.id = line.product_id
+  cross join lateral (
+    select id as "productId", name, unit, pack_size as "packSize", hsn_code as "hsnCode",
+      gst_rate_percent as "gstRatePercent", line.qty, line.unit_price_paise as "pricePaise",
+      line.amount_paise as "amountPaise"
+    from products where id = line.product_id limit 1) as printed
   having count(*) > 0`;
+
+function hasDraft(businessId: string, month: string): SQL {
+  // `is true` keeps this a hashed subquery. As a join, its plan would depend on statistics.
+  return sql`(customers.id in (
+    select customer_id from invoices
+    where business_id = ${businessId} and month = ${month} and status = 'draft')) is true`;
+}
 
 /**
  * Selects the next invoice of each customer who has unbilled deliveries in the month. It stays in
- * SQL so that a month close neither moves its rows through Node nor blocks the event loop.
+ * SQL so that a month close neither moves its rows through Node nor blocks the event loop. Each
+ * customer's deliveries are one index range, so the plan does not depend on fresh statistics.
  */
 export function buildInvoiceCalculation(
   { businessId, today }: ReadContext,
   { month, customerIds }: BillingSelection,
-  periodEndDate = buildPeriodEndDate(month, today),
+  {
+    periodEndDate = buildPeriodEndDate(month, today),
+    requiresDraft = false,
+  }: CalculationOptions = {},
 ): SQL {
-  return sql`
-    select customers.id as customer_id,
-      row_number() over (order by ${STOP_ORDER}) - 1 as stop_index,
-      period.start_date as period_start_date,
-      period.end_date as period_end_date,
-      json_build_object(
-        'name', businesses.name, 'address', businesses.address, 'phone', businesses.phone,
-        'gstin', businesses.gstin, 'upiId', businesses.upi_id) as seller,
-      json_build_object(
-        'name', customers.name, 'addressLine', customers.address_line,
-        'landmark', customers.landmark, 'phone', customers.phone, 'gstin', customers.gstin) as buyer,
-      billed.lines,
-      charge.amount_paise as delivery_charge_paise,
-      billed.amount_paise + charge.amount_paise as subtotal_paise,
-      customers.balance_paise as previous_due_paise,
-      customers.deposit_paise, customers.bottle_count, customers.can_count, customers.crate_count
+  const selectedCustomers = sql`
+    select customers.*, row_number() over (order by ${STOP_ORDER}) as stop_no,
+      ${buildPeriodStartDate(month)} as period_start_date, ${periodEndDate} as period_end_date
     from customers
-    join businesses on businesses.id = customers.business_id
     left join routes on routes.id = customers.route_id
-    cross join lateral (
-      select ${buildPeriodStartDate(month)} as start_date, ${periodEndDate} as end_date) as period
-    cross join lateral (${CUSTOMER_LINES}) as billed
-    cross join lateral (
-      select case when extract(day from period.start_date) = 1
-        then coalesce(customers.monthly_charge_paise, businesses.monthly_charge_paise)
-        else 0 end as amount_paise) as charge
     where customers.business_id = ${businessId}
-      and ${customerIds ? isAnyOf(sql`customers.id`, customerIds) : sql`true`}`;
+      and ${customerIds ? isAnyOf(sql`customers.id`, customerIds) : sql`true`}
+      and ${requiresDraft ? hasDraft(businessId, month) : sql`true`}
+    order by stop_no`;
+  const deliveryChargePaise = sql`(case when extract(day from period_start_date) > 1 then 0
+    else coalesce(customers.monthly_charge_paise,
+      (select monthly_charge_paise from businesses where id = ${businessId})) end)`;
+
+  return sql`
+    select customers.id as customer_id, period_start_date, period_end_date,
+      row_number() over (order by stop_no) - 1 as invoice_index,
+      (select json_build_object(
+        'name', name, 'address', address, 'phone', phone, 'gstin', gstin, 'upiId', upi_id)
+        from businesses where id = ${businessId}) as seller,
+      json_build_object('name', name, 'addressLine', address_line, 'landmark', landmark,
+        'phone', phone, 'gstin', gstin) as buyer,
+      billed.lines,
+      ${deliveryChargePaise} as delivery_charge_paise,
+      billed.amount_paise + ${deliveryChargePaise} as subtotal_paise,
+      balance_paise as previous_due_paise, deposit_paise, bottle_count, can_count, crate_count
+    from (${selectedCustomers}) as customers
+    cross join lateral (${CUSTOMER_LINES}) as billed`;
 }

@@ -50,7 +50,8 @@ export async function countUnbilledCustomers(
     select count(*) as "customerCount"
     from customers
     cross join lateral (select from deliveries where ${isUnbilled} limit 1) as unbilled
-    where ${matchesCustomerFilter(context, { customerId })}
+    where customers.business_id = ${context.businessId}
+      and ${matchesCustomerFilter(context, { customerId })}
       and ${getMonthEndDate(month)} <> all(customers.locked_through_dates)`);
   return getOnlyRow(rows).customerCount;
 }
@@ -101,11 +102,11 @@ export async function sumUnbilledPaise(
   customerId: string,
   month: string,
 ): Promise<number> {
-  const endDate = sql`${getEarlierDate(getMonthEndDate(month), context.today)}::date`;
+  const periodEndDate = sql`${getEarlierDate(getMonthEndDate(month), context.today)}::date`;
   const calculation = buildInvoiceCalculation(
     context,
     { month, customerIds: [customerId] },
-    endDate,
+    { periodEndDate },
   );
   const { rows } = await context.transaction.execute<{ subtotalPaise: number }>(
     sql`select subtotal_paise as "subtotalPaise" from (${calculation}) as calculated`,

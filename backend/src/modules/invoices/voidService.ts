@@ -5,10 +5,9 @@ import { requireCustomer } from '../customers/access.ts';
 import { catchUpDeliveries } from '../deliveries/generationService.ts';
 import { reconcileDeliveries } from '../deliveries/reconciliationService.ts';
 import { postLedgerEntries } from '../ledger/service.ts';
-import { unlockPeriod } from './lockRepository.ts';
 import { getInvoiceDetail } from './readService.ts';
 import type { InvoiceDetail, VoidRequest } from './schemas.ts';
-import { deleteDrafts, markInvoiceVoid } from './writeRepository.ts';
+import { deleteDrafts, markInvoiceVoid, unlockPeriod } from './writeRepository.ts';
 
 /** A lock starts on the first of its month, so only the month's last period can be released. */
 async function requireVoidable(context: MemberWriteContext, invoice: InvoiceDetail): Promise<void> {

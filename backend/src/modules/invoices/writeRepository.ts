@@ -1,15 +1,18 @@
 import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/bulk.ts';
-import type { ReadContext, WriteContext } from '../../db/contexts.ts';
-import { businesses, customers, invoices } from '../../db/schema/index.ts';
+import type { WriteContext } from '../../db/contexts.ts';
+import { getOnlyRow } from '../../db/rows.ts';
+import { customers, invoices } from '../../db/schema/index.ts';
+import { getBusiness, updateBusiness } from '../businesses/repository.ts';
 import { buildInvoiceCalculation } from './calculationQuery.ts';
-import type { BillingSelection, ChangedTotal, Invoice, InvoiceDetail } from './schemas.ts';
-
-export type FinalizedInvoice = Pick<
+import type {
+  BillingSelection,
+  ChangedTotal,
+  FinalizeResult,
   Invoice,
-  'id' | 'customerId' | 'periodEndDate' | 'subtotalPaise' | 'totalPaise'
->;
+  InvoiceDetail,
+} from './schemas.ts';
 
 /** The columns that each Generate and Finalize copies from `buildInvoiceCalculation`. */
 const CALCULATED_COLUMNS = [
@@ -25,37 +28,31 @@ const CALCULATED_COLUMNS = [
   'can_count',
   'crate_count',
 ];
-const CALCULATED_COLUMN_LIST = sql.raw(CALCULATED_COLUMNS.join(', '));
 
-function assignCalculatedColumns(source: 'excluded' | 'calculated'): SQL {
-  return sql.raw(CALCULATED_COLUMNS.map((name) => `${name} = ${source}.${name}`).join(', '));
-}
-
-function isSelectedDraft(
-  businessId: string,
-  { month, customerIds }: BillingSelection,
-): SQL | undefined {
-  return and(
-    eq(invoices.businessId, businessId),
-    eq(invoices.month, month),
-    eq(invoices.status, 'draft'),
-    customerIds && isAnyOf(invoices.customerId, customerIds),
+/**
+ * Writes the calculated invoices over their drafts, with `values` in the named further columns.
+ * An UPDATE would join the drafts, and new rows have no statistics: that join can plan quadratically.
+ */
+function buildInvoiceUpsert(
+  context: WriteContext,
+  month: string,
+  calculation: SQL,
+  values: Record<string, SQL | string | number>,
+): SQL {
+  const columns = [...CALCULATED_COLUMNS, ...Object.keys(values)];
+  const valueList = sql.join(
+    Object.values(values).map((value) => sql`${value}`),
+    sql`, `,
   );
-}
-
-export function findDraftTotals(
-  { transaction, businessId }: ReadContext,
-  selection: BillingSelection,
-): Promise<Omit<ChangedTotal, 'totalPaise'>[]> {
-  return transaction
-    .select({
-      invoiceId: invoices.id,
-      customerId: invoices.customerId,
-      customerName: sql<string>`${invoices.buyer} ->> 'name'`,
-      draftTotalPaise: invoices.totalPaise,
-    })
-    .from(invoices)
-    .where(isSelectedDraft(businessId, selection));
+  return sql`
+    insert into invoices (business_id, month, created_at, customer_id, period_start_date,
+      ${sql.raw(columns.join())})
+    select ${context.businessId}, ${month}, ${context.now}, customer_id, period_start_date,
+      ${sql.raw(CALCULATED_COLUMNS.join())}, ${valueList}
+    from (${calculation}) as calculated
+    on conflict (period_start_date, customer_id) where status <> 'void'
+    do update set ${sql.raw(columns.map((name) => `${name} = excluded.${name}`).join())}
+    where invoices.status = 'draft'`;
 }
 
 /** Returns the number of drafts written. A customer's existing draft keeps its id. */
@@ -64,55 +61,87 @@ export async function upsertDrafts(
   selection: BillingSelection,
   ledgerCutoffNo: number,
 ): Promise<number> {
-  const { rowCount } = await context.transaction.execute(sql`
-    insert into invoices (business_id, month, status, created_at, ledger_cutoff_no,
-      customer_id, period_start_date, ${CALCULATED_COLUMN_LIST})
-    select ${context.businessId}, ${selection.month}, 'draft', ${context.now}, ${ledgerCutoffNo},
-      customer_id, period_start_date, ${CALCULATED_COLUMN_LIST}
-    from (${buildInvoiceCalculation(context, selection)}) as calculated
-    on conflict (period_start_date, customer_id) where status <> 'void'
-    do update set ${assignCalculatedColumns('excluded')}, ledger_cutoff_no = ${ledgerCutoffNo}
-    where invoices.status = 'draft'`);
+  const values = { status: 'draft', ledger_cutoff_no: ledgerCutoffNo };
+  const calculation = buildInvoiceCalculation(context, selection);
+  const { rowCount } = await context.transaction.execute(
+    buildInvoiceUpsert(context, selection.month, calculation, values),
+  );
   return rowCount ?? 0;
 }
 
-/** Recalculates the drafts of `customerIds`, who must each have one, and numbers them. */
+/**
+ * Recalculates and numbers the selected drafts, debits their subtotals and locks their periods.
+ * The debit is written here, not by `postLedgerEntries`, so that each customer is updated once.
+ */
 export async function markDraftsFinal(
   context: WriteContext,
-  selection: Required<BillingSelection>,
+  selection: BillingSelection,
   ledgerCutoffNo: number,
-): Promise<FinalizedInvoice[]> {
-  const { transaction, businessId, today } = context;
-  const sequenceNo = sql`(businesses.next_invoice_no + calculated.stop_index)`;
-  const { rows } = await transaction.execute<FinalizedInvoice>(sql`
-    update invoices
-    set ${assignCalculatedColumns('calculated')}, ledger_cutoff_no = ${ledgerCutoffNo},
-      status = 'final', issue_date = ${today}, sequence_no = ${sequenceNo},
-      number = concat_ws('-', businesses.invoice_prefix,
-        to_char(invoices.period_start_date, 'YYMM'), to_char(${sequenceNo}, 'FM9999990000'))
-    from (${buildInvoiceCalculation(context, selection)}) as calculated, businesses
-    where businesses.id = ${businessId}
-      and invoices.customer_id = calculated.customer_id
-      and invoices.period_start_date = calculated.period_start_date
-      and invoices.status = 'draft'
-    returning invoices.id, invoices.customer_id as "customerId",
-      invoices.period_end_date as "periodEndDate", invoices.subtotal_paise as "subtotalPaise",
-      invoices.total_paise as "totalPaise"`);
-  await transaction
-    .update(businesses)
-    .set({ nextInvoiceNo: sql`${businesses.nextInvoiceNo} + ${rows.length}` })
-    .where(eq(businesses.id, businessId));
-  return rows;
+): Promise<FinalizeResult> {
+  const { transaction, businessId, syncVersion, today, now } = context;
+  const { invoicePrefix, nextInvoiceNo } = await getBusiness(context);
+  const sequenceNo = sql`${nextInvoiceNo} + invoice_index`;
+  const calculation = buildInvoiceCalculation(context, selection, { requiresDraft: true });
+  const upsert = buildInvoiceUpsert(context, selection.month, calculation, {
+    status: 'final',
+    ledger_cutoff_no: ledgerCutoffNo,
+    issue_date: today,
+    sequence_no: sequenceNo,
+    number: sql`concat_ws('-', ${invoicePrefix}::text,
+      to_char(period_start_date, 'YYMM'), to_char(${sequenceNo}, 'FM9999990000'))`,
+  });
+  // A statement does not see its own changes, so `draft` is the row before the upsert.
+  const { rows } = await transaction.execute<FinalizeResult>(sql`
+    with finalized as (
+      ${upsert} returning id, customer_id, period_end_date, subtotal_paise, total_paise,
+        (select total_paise from invoices as draft
+          where (draft.business_id, draft.id) = (invoices.business_id, invoices.id)) as draft_total_paise
+    ), debited as (
+      insert into ledger_entries (business_id, customer_id, date, kind, reason,
+        debit_paise, credit_paise, ref_id, created_at)
+      select ${businessId}, customer_id, ${today}, 'invoice', 'invoice', subtotal_paise, 0, id, ${now}
+      from finalized
+    ), locked as (
+      update customers
+      set balance_paise = balance_paise + subtotal_paise, sync_version = ${syncVersion},
+        locked_through_dates = locked_through_dates || period_end_date
+      from finalized where customers.id = finalized.customer_id
+      returning finalized.id as "invoiceId", customer_id as "customerId",
+        name as "customerName", draft_total_paise as "draftTotalPaise", total_paise as "totalPaise"
+    )
+    select count(*) as "finalizedCount", coalesce(sum(subtotal_paise), 0) as "billedPaise",
+      array(select to_json(locked) from locked where "totalPaise" <> "draftTotalPaise") as "changedTotals"
+    from finalized`);
+  const result = getOnlyRow(rows);
+  await updateBusiness(context, { nextInvoiceNo: nextInvoiceNo + result.finalizedCount });
+  return result;
 }
 
 /** With `beforeCutoffNo`, deletes only the drafts that an earlier calculation wrote. */
-export async function deleteDrafts(
+export function deleteDrafts(
   { transaction, businessId }: WriteContext,
-  selection: BillingSelection,
+  { month, customerIds }: BillingSelection,
   beforeCutoffNo?: number,
-): Promise<void> {
+): Promise<ChangedTotal[]> {
   const isOutdated = beforeCutoffNo ? lt(invoices.ledgerCutoffNo, beforeCutoffNo) : undefined;
-  await transaction.delete(invoices).where(and(isSelectedDraft(businessId, selection), isOutdated));
+  return transaction
+    .delete(invoices)
+    .where(
+      and(
+        eq(invoices.businessId, businessId),
+        eq(invoices.month, month),
+        eq(invoices.status, 'draft'),
+        customerIds && isAnyOf(invoices.customerId, customerIds),
+        isOutdated,
+      ),
+    )
+    .returning({
+      invoiceId: invoices.id,
+      customerId: invoices.customerId,
+      customerName: sql<string>`${invoices.buyer} ->> 'name'`,
+      draftTotalPaise: invoices.totalPaise,
+      totalPaise: sql<null>`null`,
+    });
 }
 
 export async function markInvoiceVoid(
@@ -124,4 +153,15 @@ export async function markInvoiceVoid(
     .update(invoices)
     .set({ status: 'void', voidReason, dailyQuantities })
     .where(and(eq(invoices.businessId, businessId), eq(invoices.id, id)));
+}
+
+export async function unlockPeriod(
+  { transaction, businessId, syncVersion }: WriteContext,
+  { customerId, periodEndDate }: Invoice,
+): Promise<void> {
+  const lockedThroughDates = sql`array_remove(${customers.lockedThroughDates}, ${periodEndDate}::date)`;
+  await transaction
+    .update(customers)
+    .set({ lockedThroughDates, syncVersion })
+    .where(and(eq(customers.businessId, businessId), eq(customers.id, customerId)));
 }

@@ -38,7 +38,7 @@ export function selectLedgerEntries(
     })
     .from(ledgerEntries)
     .leftJoin(invoices, and(eq(invoices.businessId, businessId), eq(invoices.id, refId)))
-    .leftJoin(payments, and(eq(payments.businessId, businessId), eq(payments.id, refId)))
+    .leftJoin(payments, and(eq(payments.customerId, customerId), eq(payments.id, refId)))
     .leftJoin(
       deliveryAdjustments,
       and(eq(deliveryAdjustments.businessId, businessId), eq(deliveryAdjustments.id, refId)),
