@@ -19,7 +19,10 @@ const LINE_AMOUNTS = sql`
   where ${isBillable(sql`period_start_date`, sql`period_end_date`)}
   group by unit_price_paise, product_id`;
 
-/** One row, or none for a customer without deliveries, who therefore gets no invoice. */
+/**
+ * One row, or none for a customer without deliveries, who therefore gets no invoice. `limit 1`
+ * makes the product a key lookup; a plain join builds a hash table for every customer.
+ */
 const CUSTOMER_LINES = sql`
   select sum(line.amount_paise) as amount_paise,
     json_agg(printed order by printed.name, line.product_id, line.first_date, line.unit_price_paise)

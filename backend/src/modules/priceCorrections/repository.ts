@@ -16,6 +16,8 @@ export type PriceGroup = {
   qty: number;
 };
 
+export type MispricedGroup = PriceGroup & { priceInForcePaise: number };
+
 /** A skipped line can hold a copied price too, which it would bill if it were marked again. */
 function isSelected(
   context: MemberReadContext,
@@ -27,45 +29,46 @@ function isSelected(
     and ${matchesCustomerFilter(context, { customerId: customerId ?? undefined })}`;
 }
 
+/** The `customerId` of a delivery's `PriceGroup`. */
+function buildGroupCustomerId(businessId: string, productId: string): SQL {
+  return sql`case when deliveries.customer_id in (
+      select customer_id from price_versions
+      where business_id = ${businessId} and product_id = ${productId})
+    then deliveries.customer_id end`;
+}
+
 export async function selectPriceGroups(
   context: MemberReadContext,
   request: PriceCorrectionRequest,
 ): Promise<PriceGroup[]> {
   const { rows } = await context.transaction.execute<PriceGroup>(sql`
-    select ${buildPriceOwnerId(context, request)} as "customerId", deliveries.date,
-      deliveries.unit_price_paise as "unitPricePaise", ${isDeliveryLocked} as "isLocked",
+    select ${buildGroupCustomerId(context.businessId, request.productId)} as "customerId",
+      deliveries.date, deliveries.unit_price_paise as "unitPricePaise",
+      ${isDeliveryLocked} as "isLocked",
       count(*) filter (where deliveries.delivered_qty > 0) as "deliveryCount",
       sum(deliveries.delivered_qty) as qty
     from deliveries, customers
     where ${isSelected(context, request)}
-    group by 1, 2, 3, 4`);
+    group by "customerId", date, "unitPricePaise", "isLocked"`);
   return rows;
 }
 
-function buildPriceOwnerId(
-  { businessId }: MemberReadContext,
-  { productId }: PriceCorrectionRequest,
-): SQL {
-  return sql`case when deliveries.customer_id in (
-    select customer_id from price_versions where business_id = ${businessId} and product_id = ${productId})
-    then deliveries.customer_id end`;
-}
-
-/** Gives the unlocked deliveries of each group its `pricePaise`. */
+/** Gives the unlocked deliveries of each group its `priceInForcePaise`. */
 export async function updateCopiedPrices(
   context: MemberWriteContext,
   request: PriceCorrectionRequest,
-  groups: readonly (PriceGroup & { pricePaise: number })[],
+  groups: readonly MispricedGroup[],
 ): Promise<void> {
-  const { productId } = request;
-  // The product's id stands in for a null customer id, which keeps the join hashable.
+  // A lookup in one JSON object, unlike a join, cannot be planned as a nested loop.
+  const pricesByKey = Object.fromEntries(
+    groups.map((group) => [`${group.date}:${group.customerId ?? ''}`, group.priceInForcePaise]),
+  );
+  const key = sql`concat(deliveries.date, ':', ${buildGroupCustomerId(context.businessId, request.productId)})`;
+  const pricePaise = sql`(${JSON.stringify(pricesByKey)}::jsonb -> ${key})::integer`;
   await context.transaction.execute(sql`
     update deliveries
-    set unit_price_paise = price_group."pricePaise", sync_version = ${context.syncVersion}
-    from customers, json_to_recordset(${JSON.stringify(groups)}::json)
-      as price_group ("customerId" uuid, date date, "unitPricePaise" integer, "pricePaise" integer)
+    set unit_price_paise = ${pricePaise}, sync_version = ${context.syncVersion}
+    from customers
     where ${isSelected(context, request)} and not ${isDeliveryLocked}
-      and (deliveries.date, deliveries.unit_price_paise) = (price_group.date, price_group."unitPricePaise")
-      and coalesce(${buildPriceOwnerId(context, request)}, ${productId})
-        = coalesce(price_group."customerId", ${productId})`);
+      and deliveries.unit_price_paise <> ${pricePaise}`);
 }

@@ -6,10 +6,8 @@ import { resolveUnitPricePaise } from '../../domain/prices.ts';
 import { toThousandths } from '../../domain/quantities.ts';
 import { requireCustomerInScope } from '../customers/access.ts';
 import { loadPriceIndex } from '../prices/repository.ts';
-import { type PriceGroup, selectPriceGroups, updateCopiedPrices } from './repository.ts';
+import { type MispricedGroup, selectPriceGroups, updateCopiedPrices } from './repository.ts';
 import type { PriceCorrection, PriceCorrectionRequest } from './schemas.ts';
-
-type MispricedGroup = PriceGroup & { pricePaise: number };
 
 async function findMispricedGroups(
   context: MemberReadContext,
@@ -23,10 +21,10 @@ async function findMispricedGroups(
   const customerIds = new Set(groups.flatMap((group) => group.customerId ?? []));
   const priceIndex = await loadPriceIndex(context, [...customerIds]);
   return groups.flatMap((group) => {
-    const pricePaise = resolveUnitPricePaise(priceIndex, { ...group, productId });
-    return pricePaise === null || pricePaise === group.unitPricePaise
+    const priceInForcePaise = resolveUnitPricePaise(priceIndex, { ...group, productId });
+    return priceInForcePaise === null || priceInForcePaise === group.unitPricePaise
       ? []
-      : { ...group, pricePaise };
+      : { ...group, priceInForcePaise };
   });
 }
 
@@ -36,7 +34,7 @@ function summarizeGroups(groups: readonly MispricedGroup[]): PriceCorrection {
   // Rounded once, as an invoice line is, and not per delivery.
   const scaledDifference = sumBy(
     unlocked,
-    (group) => toThousandths(group.qty) * (group.pricePaise - group.unitPricePaise),
+    (group) => toThousandths(group.qty) * (group.priceInForcePaise - group.unitPricePaise),
   );
   return {
     deliveryCount: sumBy(unlocked, (group) => group.deliveryCount),
