@@ -38,6 +38,7 @@ it('opens on this month when last month has no deliveries', async () => {
   await renderBilling({});
 
   expect(await screen.findByText('November 2026')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing to bill')).toBeOnTheScreen();
 });
 
 it('opens an earlier month that is not fully billed from its warning', async () => {
@@ -46,6 +47,7 @@ it('opens an earlier month that is not fully billed from its warning', async () 
   await userEvent.press(await screen.findByRole('button', { name: 'View' }));
 
   expect(await screen.findByText('August 2026')).toBeOnTheScreen();
+  expect(await screen.findByText('1 customer is ready to bill')).toBeOnTheScreen();
 });
 
 it('says so when Generate cannot reach the server', async () => {

@@ -65,6 +65,19 @@ export function buildStatusSections({ status, language }: InvoiceDetail): Sectio
   ];
 }
 
+/** Returns null while none of the total has been paid. */
+function describeLaterPayments({
+  outstandingPaise,
+  totalPaise,
+  language,
+}: InvoiceDetail): string | null {
+  if (outstandingPaise === null || outstandingPaise >= totalPaise) return null;
+  const labels = LABELS[language];
+  return outstandingPaise === 0
+    ? labels.paid
+    : `${labels.stillToPay}: ${formatRupeesWithPaise(outstandingPaise)}`;
+}
+
 export function buildBuyerSection(invoice: InvoiceDetail): Section {
   const { buyer, language, totalPaise } = invoice;
   const labels = LABELS[language];
@@ -85,6 +98,7 @@ export function buildBuyerSection(invoice: InvoiceDetail): Section {
     createText(getTotalLabel(invoice), TEXT_STYLES.label, 'right'),
     createFigure(formatRupeesWithPaise(Math.abs(totalPaise)), TEXT_STYLES.display),
     createText(period, TEXT_STYLES.body, 'right'),
+    createOptionalText(describeLaterPayments(invoice), TEXT_STYLES.strong, 'right'),
   ]);
   const totalPanel = createPanel(total, {
     paddingX: 12,
@@ -101,8 +115,10 @@ export function buildBuyerSection(invoice: InvoiceDetail): Section {
   };
 }
 
-export function getTotalLabel({ status, totalPaise, language }: InvoiceDetail): string {
-  const labels = LABELS[language];
-  if (totalPaise < 0) return labels.advanceLeft;
-  return status === 'void' ? labels.total : labels.totalDue;
+export function getTotalLabel(invoice: InvoiceDetail): string {
+  const labels = LABELS[invoice.language];
+  if (invoice.totalPaise < 0) return labels.advanceLeft;
+  return invoice.status === 'void' || describeLaterPayments(invoice)
+    ? labels.total
+    : labels.totalDue;
 }

@@ -94,36 +94,34 @@ function createTotals(invoice: InvoiceDetail): Element {
   return createPanel(createStack(rows, 5), { paddingX: 8, paddingY: 0 });
 }
 
-function createPaymentRequest({
-  status,
-  seller,
-  totalPaise,
-  number,
-  month,
-  language,
-}: InvoiceDetail): Element | null {
+function createUpiId(upiId: string, language: Language): Element {
+  const lines = upiId.length > MAX_UPI_ID_LINE_LENGTH ? upiId.split(/(?=@)/) : [upiId];
+  return createStack([
+    createText(LABELS[language].upiId, TEXT_STYLES.caption),
+    ...lines.map((line) => createFigure(line, TEXT_STYLES.strong, 'left')),
+  ]);
+}
+
+/** Follows later payments, so that a customer who reopens their link is not asked to pay twice. */
+function createPaymentRequest(invoice: InvoiceDetail): Element | null {
+  const { seller, totalPaise, language } = invoice;
   const labels = LABELS[language];
-  if (status === 'void') return null;
-  if (totalPaise <= 0) return createText(labels.nothingDue, TEXT_STYLES.strong);
+  const amountPaise = invoice.outstandingPaise ?? totalPaise;
+  if (invoice.status === 'void') return null;
+  if (amountPaise <= 0) return createText(labels.nothingDue, TEXT_STYLES.strong);
   if (!seller.upiId) return null;
 
-  const upiUri = buildUpiUri({
-    upiId: seller.upiId,
-    payeeName: seller.name,
-    amountPaise: totalPaise,
-    note: `Bill ${number ?? month}`,
-  });
-  const upiIdLines =
-    seller.upiId.length > MAX_UPI_ID_LINE_LENGTH ? seller.upiId.split(/(?=@)/) : [seller.upiId];
-  const upiId = createStack([
-    createText(labels.upiId, TEXT_STYLES.caption),
-    ...upiIdLines.map((line) => createFigure(line, TEXT_STYLES.strong, 'left')),
-  ]);
-  const instructions = createStack([createText(labels.scanToPay, TEXT_STYLES.body), upiId], 6);
-  const content = createRow(
-    [{ element: createQrCode(upiUri), width: QR_CODE_WIDTH }, { element: instructions }],
-    { gap: 12, isCentered: true },
+  const note = `Bill ${invoice.number ?? invoice.month}`;
+  const upiUri = buildUpiUri({ upiId: seller.upiId, payeeName: seller.name, amountPaise, note });
+  const instructions = createStack(
+    [createText(labels.scanToPay, TEXT_STYLES.body), createUpiId(seller.upiId, language)],
+    6,
   );
+  const cells = [
+    { element: createQrCode(upiUri), width: QR_CODE_WIDTH },
+    { element: instructions },
+  ];
+  const content = createRow(cells, { gap: 12, isCentered: true });
   return createPanel(content, { paddingX: 11, paddingY: 11, borderColor: COLORS.border });
 }
 
