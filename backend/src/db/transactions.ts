@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
+import type { PoolClient } from 'pg';
 import type { Dependencies } from '../dependencies.ts';
 import { getBusinessDate } from '../domain/dates.ts';
 import { HttpError } from '../http/httpError.ts';
@@ -17,6 +18,15 @@ import { businesses } from './schema/accounts.ts';
 type TransactionDependencies = Pick<Dependencies, 'database' | 'writeQueue' | 'clock'>;
 type MemberDependencies = TransactionDependencies & { member: MemberRecord };
 
+/** A Drizzle instance caches column names, so each pooled connection keeps its own. */
+const databasesByClient = new WeakMap<PoolClient, NodePgDatabase>();
+
+function getClientDatabase(client: PoolClient): NodePgDatabase {
+  const database = databasesByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+  databasesByClient.set(client, database);
+  return database;
+}
+
 /**
  * Use this, not `database.transaction`: Drizzle never returns the connection to the pool when
  * BEGIN fails, so a database restart would shrink the pool for good.
@@ -28,7 +38,7 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client, DRIZZLE_OPTIONS).transaction(callback, config);
+    return await getClientDatabase(client).transaction(callback, config);
   } finally {
     client.release();
   }

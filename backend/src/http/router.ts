@@ -1,7 +1,7 @@
 import { Router, type Request } from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Dependencies } from '../dependencies.ts';
-import { loadIdentity } from '../modules/auth/sessionService.ts';
+import { createIdentityLoader } from '../modules/auth/sessionService.ts';
 import { verifyAccessToken } from '../modules/auth/tokens.ts';
 import { authorizeMember } from './authorization.ts';
 import { readBody, sendResult } from './bodies.ts';
@@ -15,6 +15,7 @@ export function createEndpointRouter(
   endpoints: readonly Endpoint[],
   dependencies: Dependencies,
 ): Router {
+  const loadIdentity = createIdentityLoader(dependencies);
   // Counted per process: a shared counter would add a database write to every request.
   const requestLimiter = new RateLimiterMemory({
     points: dependencies.config.REQUESTS_PER_MINUTE,
@@ -34,7 +35,7 @@ export function createEndpointRouter(
     const sessionId = await verifyAccessToken(dependencies, accessToken);
     await consumeRateLimit(requestLimiter, sessionId);
     const memberId = parseInput(memberHeadersSchema, request.headers)['x-member-id'];
-    const identity = await loadIdentity(dependencies, sessionId, memberId);
+    const identity = await loadIdentity(sessionId, memberId);
     if (endpoint.access !== 'user') {
       authorizeMember(endpoint, identity.member, dependencies.clock.getNow());
     }

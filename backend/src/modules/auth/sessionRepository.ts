@@ -11,13 +11,16 @@ export interface Identity {
   business: BusinessSyncState | null;
 }
 
-/** Without `memberId`, the member is the active one, or else the most recently removed one. */
-export async function findIdentity(
-  database: Queryable,
+/** With a null `memberId`, the member is the active one, or else the most recently removed one. */
+export type IdentityQuery = (
   sessionId: string,
-  memberId: string | undefined,
-): Promise<Identity | undefined> {
-  const [identity] = await database
+  memberId: string | null,
+) => Promise<Identity | undefined>;
+
+/** Every request runs this query, so it is built once and planned once per connection. */
+export function prepareIdentityQuery(database: Queryable): IdentityQuery {
+  const isRequestedMember = sql`${members.id} = coalesce(${sql.placeholder('memberId')}, ${members.id})`;
+  const statement = database
     .select({
       sessionId: sessions.id,
       user: { id: users.id, phone: users.phone, language: users.language },
@@ -30,15 +33,13 @@ export async function findIdentity(
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(
-      members,
-      and(eq(members.userId, users.id), memberId ? eq(members.id, memberId) : undefined),
-    )
+    .leftJoin(members, and(eq(members.userId, users.id), isRequestedMember))
     .leftJoin(businesses, eq(businesses.id, members.businessId))
-    .where(eq(sessions.id, sessionId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
     .orderBy(sql`${members.removedAt} desc nulls first`)
-    .limit(1);
-  return identity;
+    .prepare('find_identity');
+
+  return async (sessionId, memberId) => (await statement.execute({ sessionId, memberId }))[0];
 }
 
 export async function insertSession(

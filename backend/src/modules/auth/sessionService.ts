@@ -6,8 +6,8 @@ import { HttpError } from '../../http/httpError.ts';
 import type { TokenPair } from './schemas.ts';
 import {
   deleteSession,
-  findIdentity,
   insertSession,
+  prepareIdentityQuery,
   rotateRefreshToken,
   type Identity,
 } from './sessionRepository.ts';
@@ -66,13 +66,14 @@ export async function endSession({ database }: Dependencies, refreshToken: strin
   await deleteSession(database, hashRefreshToken(refreshToken));
 }
 
-/** Runs on every request, so sign-out, removal and changed flags take effect at once. */
-export async function loadIdentity(
-  { database }: Dependencies,
-  sessionId: string,
-  memberId: string | undefined,
-): Promise<Identity> {
-  const identity = await findIdentity(database, sessionId, memberId);
-  if (!identity) throw new HttpError(401, 'UNAUTHENTICATED', 'session has ended');
-  return identity;
+/** The loader runs on every request, so sign-out, removal and changed flags take effect at once. */
+export function createIdentityLoader({
+  database,
+}: Dependencies): (sessionId: string, memberId?: string) => Promise<Identity> {
+  const findIdentity = prepareIdentityQuery(database);
+  return async (sessionId, memberId) => {
+    const identity = await findIdentity(sessionId, memberId ?? null);
+    if (!identity) throw new HttpError(401, 'UNAUTHENTICATED', 'session has ended');
+    return identity;
+  };
 }
