@@ -26,7 +26,12 @@ console.log(`
 
 const { result } = concurrently(
   [
-    { name: 'server', command: 'npm run --silent dev', cwd: 'backend', env: { PORT: serverPort } },
+    {
+      name: 'server',
+      command: 'npm run --silent dev',
+      cwd: 'backend',
+      env: { PORT: serverPort, PUBLIC_URL: apiUrl },
+    },
     {
       name: 'app',
       command: `expo start --dev-client --port ${Number(metroPort)}`,
