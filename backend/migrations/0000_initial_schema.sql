@@ -164,7 +164,7 @@ CREATE TABLE "deposit_entries" (
 );
 --> statement-breakpoint
 CREATE TABLE "ledger_entries" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
 	"entry_no" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_entry_no_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"created_at" timestamp with time zone NOT NULL,
@@ -176,6 +176,7 @@ CREATE TABLE "ledger_entries" (
 	"credit_paise" bigint NOT NULL,
 	"ref_id" uuid NOT NULL,
 	"note" text,
+	CONSTRAINT "ledger_entries_customer_id_entry_no_pk" PRIMARY KEY("customer_id","entry_no"),
 	CONSTRAINT "ledger_entries_one_side" CHECK (least("ledger_entries"."debit_paise", "ledger_entries"."credit_paise") = 0)
 );
 --> statement-breakpoint
@@ -235,6 +236,7 @@ CREATE TABLE "customers" (
 	"address_line" text NOT NULL,
 	"landmark" text,
 	"route_id" uuid,
+	"route_joined_date" date,
 	"sequence" integer NOT NULL,
 	"notes" text,
 	"language" text,
@@ -378,6 +380,7 @@ CREATE TABLE "subscriptions" (
 	"shift" text NOT NULL,
 	"start_date" date NOT NULL,
 	"end_date" date,
+	"original_subscription_id" uuid,
 	CONSTRAINT "subscriptions_business_id_unique" UNIQUE("business_id","id"),
 	CONSTRAINT "subscriptions_customer_unique" UNIQUE("customer_id","id"),
 	CONSTRAINT "subscriptions_quantity_positive" CHECK ("subscriptions"."quantity" > 0)
@@ -460,7 +463,6 @@ CREATE UNIQUE INDEX "invoices_period_unique" ON "invoices" USING btree ("period_
 CREATE UNIQUE INDEX "invoices_sequence_no_unique" ON "invoices" USING btree ("business_id","sequence_no") WHERE "invoices"."sequence_no" is not null;--> statement-breakpoint
 CREATE INDEX "account_closures_customer_index" ON "account_closures" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "deposit_entries_customer_index" ON "deposit_entries" USING btree ("business_id","customer_id","entry_no");--> statement-breakpoint
-CREATE INDEX "ledger_entries_customer_index" ON "ledger_entries" USING btree ("customer_id","entry_no");--> statement-breakpoint
 CREATE INDEX "ledger_entries_date_index" ON "ledger_entries" USING btree ("business_id","date");--> statement-breakpoint
 CREATE INDEX "payments_customer_index" ON "payments" USING btree ("customer_id","date");--> statement-breakpoint
 CREATE INDEX "payments_date_index" ON "payments" USING btree ("business_id","date","entry_no");--> statement-breakpoint
@@ -469,7 +471,7 @@ CREATE INDEX "price_versions_customer_index" ON "price_versions" USING btree ("b
 CREATE INDEX "price_versions_sync_index" ON "price_versions" USING btree ("business_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "customers_route_index" ON "customers" USING btree ("route_id","sequence");--> statement-breakpoint
 CREATE INDEX "customers_sync_index" ON "customers" USING btree ("business_id","sync_version","id");--> statement-breakpoint
-CREATE INDEX "deliveries_customer_index" ON "deliveries" USING btree ("customer_id","date");--> statement-breakpoint
+CREATE INDEX "deliveries_customer_index" ON "deliveries" USING btree ("customer_id","date","product_id","unit_price_paise","delivered_qty");--> statement-breakpoint
 CREATE INDEX "deliveries_date_index" ON "deliveries" USING btree ("business_id","date");--> statement-breakpoint
 CREATE INDEX "deliveries_pending_index" ON "deliveries" USING btree ("business_id","date") WHERE "deliveries"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "deliveries_sync_index" ON "deliveries" USING btree ("business_id","sync_version","id") WHERE "deliveries"."sync_version" is not null;--> statement-breakpoint

@@ -1,5 +1,5 @@
 import { groupBy } from './collections.ts';
-import { countDaysBetween, getWeekday, isDateInRange } from './dates.ts';
+import { countDaysBetween, getLaterDate, getWeekday, isDateInRange } from './dates.ts';
 import type { Holiday, Pause, Subscription, SubscriptionVersion } from './rows.ts';
 import { findVersionInForce } from './versions.ts';
 
@@ -12,15 +12,35 @@ export interface Schedule {
   holidays: readonly Holiday[];
 }
 
+/** A subscription with the current route of its customer. */
+export type RoutedSubscription = Subscription & {
+  routeId: string | null;
+  routeJoinedDate: string | null;
+};
+
 export interface ScheduleRows {
-  /** `routeId` is the current route of the subscription's customer. */
-  subscriptions: readonly (Subscription & { routeId: string | null })[];
+  subscriptions: readonly RoutedSubscription[];
   versions: readonly SubscriptionVersion[];
   pauses: readonly Pause[];
   holidays: readonly Holiday[];
 }
 
 export type SubscriptionStatus = 'active' | 'paused' | 'ended';
+
+/** A route's holiday starts, for a customer, no earlier than the day on which they joined it. */
+function listApplicableHolidays(
+  { productId, routeId, routeJoinedDate }: RoutedSubscription,
+  holidays: readonly Holiday[],
+): Holiday[] {
+  return holidays
+    .filter((holiday) => holiday.productId === null || holiday.productId === productId)
+    .filter((holiday) => holiday.routeId === null || holiday.routeId === routeId)
+    .map((holiday) =>
+      holiday.routeId && routeJoinedDate
+        ? { ...holiday, fromDate: getLaterDate(holiday.fromDate, routeJoinedDate) }
+        : holiday,
+    );
+}
 
 export function buildSchedules(rows: ScheduleRows): Schedule[] {
   const versionsBySubscriptionId = groupBy(rows.versions, (version) => version.subscriptionId);
@@ -29,11 +49,7 @@ export function buildSchedules(rows: ScheduleRows): Schedule[] {
     subscription,
     versions: versionsBySubscriptionId.get(subscription.id) ?? [],
     pauses: pausesBySubscriptionId.get(subscription.id) ?? [],
-    holidays: rows.holidays.filter(
-      (holiday) =>
-        (holiday.routeId === null || holiday.routeId === subscription.routeId) &&
-        (holiday.productId === null || holiday.productId === subscription.productId),
-    ),
+    holidays: listApplicableHolidays(subscription, rows.holidays),
   }));
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { buildMark, markDelivery } from '../support/factories.ts';
+import { buildMark, createRoute, markDelivery } from '../support/factories.ts';
 import { applyItem, applyItems, type TestItem } from '../support/outbox.ts';
 import { fetchDeliveries, pullPage } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -90,6 +90,44 @@ it('keeps an assumed mark in a locked period until the invoice is voided', async
 
   await owner.post('/invoices/void', { invoiceId: invoice.id, reason: 'Paused' }).expect(200);
   expect(await fetchStatuses(stop)).toEqual([]);
+});
+
+describe('after a customer moves to another route on the 3rd', () => {
+  async function moveToAssumedRoute({ owner, customerId }: TestStop): Promise<string> {
+    const { id: routeId } = await createRoute(owner, { assumeDelivered: true });
+    server.clock.setDate('2026-11-03');
+    await applyItem(owner, 'customer', { id: customerId, routeId });
+    server.clock.setDate('2026-11-04');
+    return routeId;
+  }
+
+  it('a back-dated change assumes no earlier day', async () => {
+    const stop = await createStop(server);
+    const { owner, subscriptionId } = stop;
+    await moveToAssumedRoute(stop);
+
+    await applyItem(owner, 'subscriptionVersion', {
+      subscriptionId,
+      quantity: 2,
+      effectiveFrom: date,
+    });
+
+    expect(await fetchStatuses(stop)).toEqual(['pending', 'pending', 'delivered', 'pending']);
+  });
+
+  it('a holiday of the new route undoes no earlier day', async () => {
+    const stop = await createAssumedStop();
+    const routeId = await moveToAssumedRoute(stop);
+
+    await applyItem(stop.owner, 'holiday', {
+      id: randomUUID(),
+      routeId,
+      fromDate: date,
+      toDate: '2026-11-04',
+    });
+
+    expect(await fetchStatuses(stop)).toEqual(['delivered', 'delivered']);
+  });
 });
 
 function buildMarkItem(

@@ -51,7 +51,11 @@ async function checkLinesMatchSchedule(dailyChanges: Change[]): Promise<void> {
   const { changes } = await pullPage(owner);
   const schedules = buildSchedules({
     ...changes,
-    subscriptions: changes.subscriptions.map((subscription) => ({ ...subscription, routeId })),
+    subscriptions: changes.subscriptions.map((subscription) => ({
+      ...subscription,
+      routeId,
+      routeJoinedDate: null,
+    })),
     versions: changes.subscriptionVersions,
   });
   const expectedLines = listDates(START_DATE, END_DATE)

@@ -143,6 +143,28 @@ describe('subscriptions', () => {
     expect(lines.map((line) => line.shift)).toEqual(['morning', 'evening']);
   });
 
+  it.each([
+    { secondEndDate: null, expectedQuantities: [1, 3, 3, 3, 3] },
+    { secondEndDate: '2026-11-03', expectedQuantities: [1, 3, 3, 2, 2] },
+  ])(
+    'leaves one line a day when it is replaced twice, the second time until $secondEndDate',
+    async ({ secondEndDate, expectedQuantities }) => {
+      const { owner, subscriptionId, customerId, productId } = await createUnmarkedStop();
+      const ids = { customerId, productId, replacesSubscriptionId: subscriptionId };
+      await createSubscription(owner, { ...ids, quantity: 2, startDate: '2026-11-04' });
+
+      await createSubscription(owner, {
+        ...ids,
+        quantity: 3,
+        startDate: '2026-11-02',
+        endDate: secondEndDate,
+      });
+
+      const lines = await fetchDeliveries(owner, '2026-11-01', '2026-11-05');
+      expect(lines.map((line) => line.expectedQty)).toEqual(expectedQuantities);
+    },
+  );
+
   it('creates the lines of a back-dated start from the first of last month at most', async () => {
     const { owner } = await createStop(server, { subscription: { startDate: '2026-01-01' } });
 

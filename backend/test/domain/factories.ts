@@ -26,6 +26,7 @@ export function createSchedule({
         customerId: 'customer',
         productId: 'milk',
         routeId: 'route-a',
+        routeJoinedDate: null,
         quantity: 1,
         pattern: 'daily',
         startDate: '2026-11-01',

@@ -51,6 +51,8 @@ export const customers = pgTable(
     addressLine: text().notNull(),
     landmark: text(),
     routeId: uuid(),
+    /** The date of the last move. The current route's holidays and flags start no earlier. */
+    routeJoinedDate: date(),
     sequence: integer().notNull(),
     notes: text(),
     language: text().$type<Language>(),

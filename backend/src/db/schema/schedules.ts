@@ -30,6 +30,8 @@ export const subscriptions = pgTable(
     shift: text().$type<Shift>().notNull(),
     startDate: date().notNull(),
     endDate: date(),
+    /** On a replacement: the first subscription in its chain of replacements. */
+    originalSubscriptionId: uuid(),
   },
   (table) => [
     unique('subscriptions_business_id_unique').on(table.businessId, table.id),

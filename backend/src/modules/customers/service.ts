@@ -36,10 +36,12 @@ async function moveCustomer(
 ): Promise<void> {
   await requireRouteInScope(context, routeId);
   const sequence = (await getLastSequence(context, routeId)) + 1;
-  await updateSyncedRows(context, customers, [{ id, routeId, sequence }]);
+  const fromDate = getEarlierDate(actionDate, context.today);
+  await updateSyncedRows(context, customers, [
+    { id, routeId, routeJoinedDate: fromDate, sequence },
+  ]);
   await invalidateRouteScopes(context, [previousRouteId, routeId]);
   // The two routes can differ in their holidays and in `assumeDelivered`.
-  const fromDate = getEarlierDate(actionDate, context.today);
   await reconcileDeliveries(context, { customerIds: [id] }, { fromDate, toDate: null });
 }
 

@@ -40,8 +40,9 @@ function getScheduledQuantity(line: Delivery, { schedulesById }: LineRules): num
 }
 
 function isAssumedDelivered(line: Delivery, { getStop, today }: LineRules): boolean {
-  const { assumeDeliveredFrom } = getStop(line.customerId);
+  const { assumeDeliveredFrom, routeJoinedDate } = getStop(line.customerId);
   if (assumeDeliveredFrom === null || line.date < assumeDeliveredFrom) return false;
+  if (routeJoinedDate !== null && line.date < routeJoinedDate) return false;
   // An Undo made after the day ended withdrew the assumed mark on purpose.
   const wasUndoneLater = line.markedAt !== null && getBusinessDate(line.markedAt) > line.date;
   return line.date < today && !wasUndoneLater;

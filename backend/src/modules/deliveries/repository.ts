@@ -26,6 +26,7 @@ export type DatedStop = Pick<Delivery, 'customerId' | 'date'>;
 
 /** The facts about a customer that decide how their lines may change. */
 export type StopPolicy = Pick<Customer, 'id' | 'routeId' | 'active' | 'lockedThroughDates'> & {
+  routeJoinedDate: string | null;
   assumeDeliveredFrom: string | null;
 };
 
@@ -81,10 +82,10 @@ export function listStopPolicies(
   { transaction, businessId }: ReadContext,
   { customerIds }: LineFilter,
 ): Promise<StopPolicy[]> {
-  const { id, routeId, active, lockedThroughDates } = customers;
+  const { id, routeId, routeJoinedDate, active, lockedThroughDates } = customers;
   const { assumeDeliveredFrom } = routes;
   return transaction
-    .select({ id, routeId, active, lockedThroughDates, assumeDeliveredFrom })
+    .select({ id, routeId, routeJoinedDate, active, lockedThroughDates, assumeDeliveredFrom })
     .from(customers)
     .leftJoin(routes, eq(routes.id, routeId))
     .where(and(eq(customers.businessId, businessId), customerIds && isAnyOf(id, customerIds)));

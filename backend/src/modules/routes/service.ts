@@ -22,6 +22,7 @@ async function deleteRoute(context: WriteContext, id: string, actionDate: string
     customerIds.map((customerId, index) => ({
       id: customerId,
       routeId: null,
+      routeJoinedDate: actionDate,
       sequence: firstSequence + index,
     })),
   );

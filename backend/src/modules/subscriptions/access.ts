@@ -1,14 +1,15 @@
 import { requireRow } from '../../db/businessRows.ts';
 import type { MemberReadContext } from '../../db/contexts.ts';
 import { subscriptions } from '../../db/schema/index.ts';
-import type { Customer, Product, Subscription } from '../../domain/rows.ts';
+import type { Customer, Product } from '../../domain/rows.ts';
 import { HttpError } from '../../http/httpError.ts';
 import { requireCustomerInScope } from '../customers/access.ts';
+import type { SubscriptionRecord } from './repository.ts';
 
 export async function requireSubscriptionInScope(
   context: MemberReadContext,
   id: string,
-): Promise<Subscription> {
+): Promise<SubscriptionRecord> {
   const subscription = await requireRow(context, subscriptions, id);
   await requireCustomerInScope(context, subscription.customerId);
   return subscription;

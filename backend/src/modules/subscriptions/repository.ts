@@ -16,7 +16,9 @@ import {
   subscriptionSchema,
   subscriptionVersionSchema,
 } from '../../domain/rows.ts';
-import { buildSchedules, type Schedule, type ScheduleRows } from '../../domain/schedule.ts';
+import { buildSchedules, type RoutedSubscription, type Schedule } from '../../domain/schedule.ts';
+
+export type SubscriptionRecord = typeof subscriptions.$inferSelect;
 
 /** Selects subscriptions and their delivery lines. The empty filter selects the whole business. */
 export interface LineFilter {
@@ -54,12 +56,36 @@ export function listRunningSubscriptions(
   { transaction, businessId }: ReadContext,
   filter: LineFilter,
   fromDate: string,
-): Promise<ScheduleRows['subscriptions']> {
+): Promise<RoutedSubscription[]> {
   return transaction
-    .select({ ...selectRowColumns(subscriptions, subscriptionSchema), routeId: customers.routeId })
+    .select({
+      ...selectRowColumns(subscriptions, subscriptionSchema),
+      routeId: customers.routeId,
+      routeJoinedDate: customers.routeJoinedDate,
+    })
     .from(subscriptions)
     .innerJoin(customers, eq(customers.id, subscriptions.customerId))
     .where(isRunning(businessId, filter, fromDate));
+}
+
+/** Lists the subscription `originalId` and its replacements, of those that start by `lastDate`. */
+export async function listReplacementChainIds(
+  { transaction, businessId }: ReadContext,
+  { customerId, originalId }: { customerId: string; originalId: string },
+  lastDate: string | null,
+): Promise<string[]> {
+  const rows = await transaction
+    .select({ id: subscriptions.id })
+    .from(subscriptions)
+    .where(
+      and(
+        eq(subscriptions.businessId, businessId),
+        eq(subscriptions.customerId, customerId),
+        or(eq(subscriptions.id, originalId), eq(subscriptions.originalSubscriptionId, originalId)),
+        lastDate ? lte(subscriptions.startDate, lastDate) : undefined,
+      ),
+    );
+  return rows.map((row) => row.id);
 }
 
 /** The schedules are complete for `fromDate` and later. Nothing else is due on those dates. */

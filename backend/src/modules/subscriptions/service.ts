@@ -22,9 +22,15 @@ import { requireUnchangedFields } from '../outbox/checks.ts';
 import type { ItemOutcome } from '../outbox/outcomes.ts';
 import { requireRouteAccess } from '../routes/access.ts';
 import { requireActive, requireSubscriptionInScope } from './access.ts';
-import { listRunningSubscriptions, type LineFilter } from './repository.ts';
+import {
+  listReplacementChainIds,
+  listRunningSubscriptions,
+  type LineFilter,
+} from './repository.ts';
 
-export type NewSubscription = z.output<typeof newSubscriptionSchema>;
+export type NewSubscription = z.output<typeof newSubscriptionSchema> & {
+  originalSubscriptionId?: string;
+};
 
 /** Changing one of these would rewrite the past. It takes a version, or a new subscription. */
 const IMMUTABLE_KEYS = [
@@ -81,16 +87,22 @@ export async function createSubscriptions(
   await reconcileSubscriptions(context, rows, { fromDate, toDate: null });
 }
 
-async function createSubscription(
+/**
+ * Two phones can each replace the same subscription while offline. Ending the whole chain of
+ * replacements, not only `replacedId`, leaves the later arrival as the only one running.
+ */
+async function replaceSubscription(
   context: MemberWriteContext,
-  subscription: NewSubscription,
+  replacedId: string,
+  replacement: NewSubscription,
 ): Promise<void> {
-  if (subscription.replacesSubscriptionId) {
-    const replaced = await requireSubscriptionInScope(context, subscription.replacesSubscriptionId);
-    requireUnchangedFields(replaced, subscription, ['customerId']);
-    await endSubscriptions(context, { subscriptionIds: [replaced.id] }, subscription.startDate);
-  }
-  await createSubscriptions(context, [subscription]);
+  const replaced = await requireSubscriptionInScope(context, replacedId);
+  requireUnchangedFields(replaced, replacement, ['customerId']);
+  const { customerId, startDate, endDate = null } = replacement;
+  const originalId = replaced.originalSubscriptionId ?? replacedId;
+  const chainIds = await listReplacementChainIds(context, { customerId, originalId }, endDate);
+  await endSubscriptions(context, { subscriptionIds: [replacedId, ...chainIds] }, startDate);
+  await createSubscriptions(context, [{ ...replacement, originalSubscriptionId: originalId }]);
 }
 
 function findFirstChangedDate(stored: Subscription, changed: Subscription): string | undefined {
@@ -128,7 +140,13 @@ export async function saveSubscription(
 ): Promise<ItemOutcome> {
   requirePermission(context.member, 'manage_subscriptions');
   const stored = await findRow(context, subscriptions, payload.id);
-  if (stored) await updateSubscription(context, stored, payload);
-  else await createSubscription(context, parseInput(newSubscriptionSchema, payload));
+  if (stored) {
+    await updateSubscription(context, stored, payload);
+    return 'applied';
+  }
+  const subscription = parseInput(newSubscriptionSchema, payload);
+  const replacedId = subscription.replacesSubscriptionId;
+  if (replacedId) await replaceSubscription(context, replacedId, subscription);
+  else await createSubscriptions(context, [subscription]);
   return 'applied';
 }
