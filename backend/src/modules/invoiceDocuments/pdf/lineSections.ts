@@ -6,7 +6,7 @@ import {
 import { formatRupeesWithPaise } from '../../../domain/money.ts';
 import { formatNumber, formatPackQuantity } from '../../../domain/quantities.ts';
 import type { InvoiceDetail } from '../../invoices/schemas.ts';
-import { createDivider, createRow, createSpacer, createStack } from './elements.ts';
+import { createDivider, createPanel, createRow, createSpacer, createStack } from './elements.ts';
 import { LABELS, type Labels } from './labels.ts';
 import type { Section } from './pagination.ts';
 import { createFigureColumn, createTable, type TableColumn } from './table.ts';
@@ -115,8 +115,9 @@ export function buildGstSections(invoice: InvoiceDetail): Section[] {
     ],
     2,
   );
+  const taxNote = createText(isTaxed ? labels.taxNote : '', TEXT_STYLES.caption);
   const signatureRow = createRow([
-    { element: createText(isTaxed ? labels.taxNote : '', TEXT_STYLES.caption) },
+    { element: createPanel(taxNote, { paddingX: 8, paddingY: 4 }) },
     { element: signatureLine, width: 140 },
   ]);
   if (!isTaxed) return [{ rows: [signatureRow] }];

@@ -12,7 +12,7 @@ export interface PositionedBox extends Box {
   y: number;
 }
 
-const SECTION_GAP = 12;
+const SECTION_GAP = 10;
 const MAX_UNBROKEN_HEIGHT = 160;
 const CONTENT_BOTTOM = PAGE.height - PAGE.margin - PAGE.footerHeight;
 

@@ -1,5 +1,5 @@
 /** A4, in points. */
-export const PAGE = { width: 595.28, height: 841.89, margin: 32, footerHeight: 18 };
+export const PAGE = { width: 595.28, height: 841.89, margin: 32, footerHeight: 14 };
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
 
 /** Fills are pale, because vendors print hundreds of bills on a monochrome printer. */
