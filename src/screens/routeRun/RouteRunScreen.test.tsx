@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, selectOption, typeText } from '../../../test/support/interactions';
 import { renderStackScreen } from '../../../test/support/render';
@@ -163,6 +163,22 @@ describe('the stop list', () => {
     await renderRouteRun(rows, { params: { shift: 'evening' } });
 
     expect(screen.getByText(/Curd|Cow milk/)).toHaveTextContent('Curd');
+  });
+});
+
+describe('a round left open overnight', () => {
+  it("offers the new day's round", async () => {
+    const rows = buildRoundRows();
+    const { device } = await renderRouteRun({
+      ...rows,
+      deliveries: [buildDelivery(rows.subscriptions[0])],
+    });
+    device.getNow.mockReturnValue(new Date('2026-11-11T05:00:00+05:30'));
+    await act(async () => device.emitAppStateChange(true));
+
+    await pressButton('Go to today');
+
+    expect(await screen.findByText('0 of 1 marked')).toBeOnTheScreen();
   });
 });
 

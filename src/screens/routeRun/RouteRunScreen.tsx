@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -10,11 +11,13 @@ import {
   ScreenLayout,
   Typography,
 } from '../../components';
+import { theme } from '../../constants/theme';
 import { useDeliveryRoute } from '../../hooks/useDeliveryRoute';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRound } from '../../hooks/useRound';
 import { usePermission } from '../../hooks/useSession';
 import type { RootStackParamList, StackScreenProps } from '../../navigation/params';
+import { OtherDateNotice } from '../today/OtherDateNotice';
 import { RoundFooter } from './RoundFooter';
 import { RoundStops } from './RoundStops';
 
@@ -45,7 +48,16 @@ export function RouteRunScreen({
       isScrollable={false}
       hasBottomInset={!hasFooter}
     >
-      <RoundContent {...params} assumesDelivered={route?.assumeDelivered ?? false} />
+      <OtherDateNotice
+        date={params.date}
+        onChangeDate={(date) => navigation.setParams({ date })}
+        style={styles.dateNotice}
+      />
+      <RoundContent
+        key={params.date}
+        {...params}
+        assumesDelivered={route?.assumeDelivered ?? false}
+      />
     </ScreenLayout>
   );
 }
@@ -84,3 +96,7 @@ function RoundContent({ routeId, date, shift, assumesDelivered }: RoundContentPr
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  dateNotice: { paddingHorizontal: theme.spacing.lg },
+});

@@ -1,8 +1,7 @@
 import { hasPermission } from '@domain/permissions';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { InlineNotice, ScreenLayout } from '../../components';
+import { ScreenLayout } from '../../components';
 import { getSetupProgress } from '../../db/queries/today';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useMember } from '../../hooks/useSession';
@@ -13,13 +12,13 @@ import { ClockSkewNotice } from '../syncIssues/ClockSkewNotice';
 import { CollectionTiles } from './CollectionTiles';
 import { LowStockBanners } from './LowStockBanners';
 import { NotificationNotice } from './NotificationNotice';
+import { OtherDateNotice } from './OtherDateNotice';
 import { QuickActions } from './QuickActions';
 import { RouteList } from './RouteList';
 import { SetupPrompts } from './SetupPrompts';
 import { TodayHeader } from './TodayHeader';
 
 export function TodayScreen(): ReactElement {
-  const { t } = useTranslation();
   const member = useMember();
   const today = useToday();
   const syncNow = useSyncNow();
@@ -41,14 +40,7 @@ export function TodayScreen(): ReactElement {
     >
       <ClockSkewNotice />
       <NeedsReviewNotice />
-      {date !== today && (
-        <InlineNotice
-          tone="info"
-          icon="calendar-outline"
-          message={t(date < today ? 'today.pastDate' : 'today.futureDate')}
-          action={{ label: t('today.backToToday'), onPress: () => selectDate(today) }}
-        />
-      )}
+      <OtherDateNotice date={date} onChangeDate={selectDate} />
       {(receivesPushes || hasPermission(member, 'manage_stock')) && <LowStockBanners />}
       {setup && !isSetUp && hasPermission(member, 'view_all_routes') && (
         <SetupPrompts progress={setup} />
