@@ -46,7 +46,7 @@ async function dragStop(name: string, distance: number) {
     handlers.onUpdate({ state: State.ACTIVE, translationY });
     await act(() => new Promise(requestAnimationFrame));
   }
-  handlers.onEnd({ state: State.END, translationY: distance });
+  await act(async () => handlers.onEnd({ state: State.END, translationY: distance }));
 }
 
 it('reorders stops with the native drag gesture', async () => {
