@@ -5,6 +5,7 @@ import {
   buildSubscription,
   TODAY,
 } from '../../test/support/rowFactories';
+import { listDeliveryLines } from '../../test/support/deliveryLines';
 import { startTestApp } from '../../test/support/testApp';
 import { listRouteCustomers } from '../db/queries/masterData';
 import { quickAddCustomer, saveCustomer } from './customers';
@@ -82,6 +83,30 @@ describe('saveCustomer', () => {
 
     expect(await app.listRows('subscriptions')).toMatchObject([{ endDate: '2026-11-09' }]);
   });
+});
+
+it("applies the new route's holiday to a moved customer only from the move", async () => {
+  const holiday = {
+    id: route.id,
+    routeId: route.id,
+    productId: null,
+    note: null,
+    fromDate: '2026-11-09',
+    toDate: TODAY,
+  };
+  const subscriptions = [buildSubscription({ customerId: asha.id, productId: milk.id })];
+  const { app } = await startApp({
+    customers: [{ ...asha, routeId: null }],
+    holidays: [holiday],
+    subscriptions,
+  });
+
+  await app.run(saveCustomer, { id: asha.id, routeId: route.id });
+
+  expect(await app.database.read((reader) => listDeliveryLines(reader, '2026-11-09'))).toHaveLength(
+    1,
+  );
+  expect(await app.database.read((reader) => listDeliveryLines(reader, TODAY))).toEqual([]);
 });
 
 describe('quickAddCustomer', () => {

@@ -71,6 +71,9 @@ async function updateCustomer(
 
   const payload = parseInput(customerUpdateSchema, { ...changedFields, id, actionDate: today });
   const effects = [createPatchEffect('customers', id, payload)];
+  if (payload.routeId !== undefined) {
+    effects.push(createPatchEffect('customers', id, { routeJoinedDate: today }));
+  }
   if (payload.routeId !== undefined || payload.afterCustomerId !== undefined) {
     const { routeId } = { ...customer, ...payload };
     effects.push(...(await createPositionEffects(context, routeId, payload)));

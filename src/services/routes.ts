@@ -61,7 +61,9 @@ export async function deleteRoute(context: ServiceContext, id: string): Promise<
   );
   const effects = [
     createDeleteEffect('routes', id),
-    ...stops.map((stop) => createPatchEffect('customers', stop.id, { routeId: null })),
+    ...stops.map((stop) =>
+      createPatchEffect('customers', stop.id, { routeId: null, routeJoinedDate: context.today }),
+    ),
     ...holidays.map((holiday) => createDeleteEffect('holidays', holiday.id)),
   ];
   await enqueueChanges(context, 'route', [

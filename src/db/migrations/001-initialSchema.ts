@@ -26,7 +26,7 @@ CREATE TABLE customers (
   routeId TEXT, sequence INTEGER NOT NULL, notes TEXT, language TEXT, gstin TEXT,
   monthlyChargePaise INTEGER, active INTEGER NOT NULL, balancePaise INTEGER, depositPaise INTEGER,
   bottleCount INTEGER NOT NULL, canCount INTEGER NOT NULL, crateCount INTEGER NOT NULL,
-  lockedThroughDates TEXT NOT NULL
+  lockedThroughDates TEXT NOT NULL, routeJoinedDate TEXT
 ) STRICT;
 CREATE INDEX customersByRoute ON customers (routeId, sequence);
 

@@ -1,4 +1,5 @@
-import type { Delivery, Pause, Subscription } from '@domain/rows';
+import { indexById } from '@domain/collections';
+import type { Customer, Delivery, Pause, Subscription } from '@domain/rows';
 import { buildSchedules, type Schedule } from '@domain/schedule';
 
 import type { SqlValue } from '../../lib/device';
@@ -28,17 +29,18 @@ export async function listSchedules(
   const { where, params } = getScopeFilter(scope);
   const byCustomer = `JOIN customers ON customers.id = customerId ${where}`;
   const bySubscription = `JOIN subscriptions ON subscriptions.id = subscriptionId ${byCustomer}`;
-  const customers = await reader.getAll<{ id: string; routeId: string | null }>(
-    `SELECT id, routeId FROM customers ${where}`,
+  const customers = await reader.getAll<Pick<Customer, 'id' | 'routeId' | 'routeJoinedDate'>>(
+    `SELECT id, routeId, routeJoinedDate FROM customers ${where}`,
     params,
   );
-  const routeIdsByCustomerId = new Map(customers.map(({ id, routeId }) => [id, routeId]));
+  const customersById = indexById(customers);
   const subscriptions = await selectRows(reader, 'subscriptions', byCustomer, params);
   return buildSchedules({
-    subscriptions: subscriptions.map((subscription) => ({
-      ...subscription,
-      routeId: routeIdsByCustomerId.get(subscription.customerId) ?? null,
-    })),
+    subscriptions: subscriptions.map((subscription) => {
+      const { routeId = null, routeJoinedDate = null } =
+        customersById.get(subscription.customerId) ?? {};
+      return { ...subscription, routeId, routeJoinedDate };
+    }),
     versions: await selectRows(reader, 'subscriptionVersions', bySubscription, params),
     pauses: await selectRows(reader, 'pauses', bySubscription, params),
     holidays: await listHolidays(reader),

@@ -1,6 +1,7 @@
 import { DEPOSIT_ENTRY_KINDS, SKIP_REASONS } from '@domain/enums';
 import type { Delivery } from '@domain/rows';
 
+import { listStockedProducts } from '../../../src/db/queries/stock';
 import {
   addOrder,
   editLines,
@@ -106,7 +107,7 @@ async function changeDeposit(context: ActionContext): Promise<void> {
 
 async function moveStock(context: ActionContext): Promise<void> {
   const qty = context.random.getInteger(-5, 10);
-  const productId = await pickId(context, 'products');
+  const { id: productId } = context.random.pickItem(await listStockedProducts(context.transaction));
   await recordStockMovement(context, {
     productId,
     qty,
