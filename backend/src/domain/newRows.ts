@@ -41,6 +41,7 @@ export const CUSTOMER_DEFAULTS = {
   addressLine: '',
   landmark: null,
   routeId: null,
+  routeJoinedDate: null,
   notes: null,
   language: null,
   gstin: null,

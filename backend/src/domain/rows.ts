@@ -97,6 +97,7 @@ export const customerSchema = z
     addressLine: z.string(),
     landmark: z.string().nullable(),
     routeId: id.nullable(),
+    routeJoinedDate: date.nullable().describe('Null until the customer first changes route.'),
     sequence: z.int(),
     notes: z.string().nullable(),
     language: z.enum(LANGUAGES).nullable(),

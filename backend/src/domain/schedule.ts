@@ -1,6 +1,6 @@
 import { groupBy } from './collections.ts';
 import { countDaysBetween, getLaterDate, getWeekday, isDateInRange } from './dates.ts';
-import type { Holiday, Pause, Subscription, SubscriptionVersion } from './rows.ts';
+import type { Customer, Holiday, Pause, Subscription, SubscriptionVersion } from './rows.ts';
 import { findVersionInForce } from './versions.ts';
 
 /** One subscription with everything that decides when it is due, and for how much. */
@@ -13,10 +13,7 @@ export interface Schedule {
 }
 
 /** A subscription with the current route of its customer. */
-export type RoutedSubscription = Subscription & {
-  routeId: string | null;
-  routeJoinedDate: string | null;
-};
+export type RoutedSubscription = Subscription & Pick<Customer, 'routeId' | 'routeJoinedDate'>;
 
 export interface ScheduleRows {
   subscriptions: readonly RoutedSubscription[];

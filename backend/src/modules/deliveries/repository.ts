@@ -25,8 +25,10 @@ export type StoredDelivery = Delivery & { clientId: string | null; syncVersion: 
 export type DatedStop = Pick<Delivery, 'customerId' | 'date'>;
 
 /** The facts about a customer that decide how their lines may change. */
-export type StopPolicy = Pick<Customer, 'id' | 'routeId' | 'active' | 'lockedThroughDates'> & {
-  routeJoinedDate: string | null;
+export type StopPolicy = Pick<
+  Customer,
+  'id' | 'routeId' | 'routeJoinedDate' | 'active' | 'lockedThroughDates'
+> & {
   assumeDeliveredFrom: string | null;
 };
 
