@@ -2,46 +2,22 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { sumBy } from '../../src/domain/collections.ts';
-import type { LedgerEntry } from '../../src/modules/ledger/schemas.ts';
-import type { MonthReport } from '../../src/modules/reports/schemas.ts';
-import { createMember, createOwner, type MemberClient } from '../support/accounts.ts';
-import {
-  adjustBalance,
-  adjustDelivery,
-  billMonth,
-  listLedgerEntries,
-  reversePayment,
-  voidInvoice,
-} from '../support/billing.ts';
+import { createMember, createOwner } from '../support/accounts.ts';
+import { adjustDelivery, billMonth, reversePayment, voidInvoice } from '../support/billing.ts';
 import {
   createCustomer,
   createRoute,
   createSubscribedCustomer,
+  createSubscription,
   markDeliveries,
   markDelivery,
   recordPayment,
 } from '../support/factories.ts';
 import { applyItem } from '../support/outbox.ts';
 import { setUpTestServer } from '../support/testServer.ts';
+import { getReport, sumLedgers } from './readers.ts';
 
 const server = setUpTestServer();
-
-async function getReport(owner: MemberClient, month = '2026-11'): Promise<MonthReport> {
-  return (await owner.get('/reports/month', { month }).expect(200)).body;
-}
-
-/** Debits minus credits over the customers' ledgers, as the Ledger tab lists them. */
-async function sumLedgers(owner: MemberClient, kind?: LedgerEntry['kind']): Promise<number> {
-  const entries: LedgerEntry[] = [];
-  for (const { id } of (await owner.get('/sync')).body.changes.customers) {
-    entries.push(...(await listLedgerEntries(owner, id)));
-  }
-  return sumBy(
-    entries.filter((entry) => !kind || entry.kind === kind),
-    (entry) => entry.debitPaise - entry.creditPaise,
-  );
-}
 
 /**
  * On 1 December, with November unbilled: 3 × 0.25 L at ₹60.50 (₹45.38 after rounding) with a ₹10
@@ -109,6 +85,20 @@ describe('sales', () => {
       billedPaise: 6538,
       unbilledPaise: 0,
     });
+  });
+
+  it("include this morning's delivery while the evening's is pending", async () => {
+    const owner = await createOwner(server);
+    const { customer, product, subscription } = await createSubscribedCustomer(owner);
+    await createSubscription(owner, {
+      customerId: customer.id,
+      productId: product.id,
+      shift: 'evening',
+    });
+
+    await markDelivery(owner, subscription);
+
+    expect((await getReport(owner)).sales).toMatchObject({ totalPaise: 6000, unbilledPaise: 6000 });
   });
 
   it('return to not yet billed when an invoice is voided', async () => {
@@ -189,55 +179,6 @@ it("opens each month with the previous month's closing balance", async () => {
     closingPaise: 23_038,
   });
   expect(await sumLedgers(owner)).toBe(23_038);
-});
-
-describe('dues', () => {
-  /** ₹100 charged on 1 November and ₹200 on 20 December, seen on 10 January. */
-  async function createAgedDues() {
-    const owner = await createOwner(server);
-    const { id: customerId } = await createCustomer(owner, { openingBalancePaise: 10_000 });
-    server.clock.setDate('2026-12-20');
-    await adjustBalance(owner, customerId, 20_000);
-    server.clock.setDate('2027-01-10');
-    return { owner, customerId };
-  }
-
-  it.each([
-    [4000, [20_000, 0, 6000, 0]],
-    [15_000, [15_000, 0, 0, 0]],
-  ])(
-    'are aged after a payment of %d paise settles the oldest first',
-    async (amountPaise, expected) => {
-      const { owner, customerId } = await createAgedDues();
-      await recordPayment(owner, { customerId, amountPaise });
-
-      const { dues } = await getReport(owner);
-
-      expect(dues.byAge.map((range) => range.amountPaise)).toEqual(expected);
-      expect(dues.totalPaise).toBe(await sumLedgers(owner));
-    },
-  );
-
-  it('keep their age when a payment is reversed', async () => {
-    const { owner, customerId } = await createAgedDues();
-    const payment = await recordPayment(owner, { customerId, amountPaise: 30_000 });
-    await reversePayment(owner, payment.id);
-
-    expect((await getReport(owner)).dues.byAge.map((range) => range.amountPaise)).toEqual([
-      20_000, 0, 10_000, 0,
-    ]);
-  });
-
-  it("are not reduced by another customer's advance", async () => {
-    const { owner } = await createAgedDues();
-    await createCustomer(owner, { openingBalancePaise: -5000, depositPaise: 700 });
-
-    expect((await getReport(owner)).dues).toMatchObject({
-      totalPaise: 30_000,
-      advancePaise: 5000,
-      depositPaise: 700,
-    });
-  });
 });
 
 it("counts the containers held now, and the month's movements", async () => {

@@ -20,7 +20,7 @@ import { definePaymentsSheet } from './sheets/payments.ts';
 import { writeWorkbook } from './workbookWriter.ts';
 
 /** Excel's 1,048,576 rows, less the header. */
-const MAX_EXPORT_ROW_COUNT = 2 ** 20 - 1;
+export const MAX_EXPORT_ROW_COUNT = 2 ** 20 - 1;
 
 /** Each running export holds a database connection and a share of the process's CPU. */
 const limitConcurrentExports = createLimit(2);

@@ -69,7 +69,7 @@ async function writeSheet<Row>(
     const { width, numFmt } = COLUMN_FORMATS[column.format];
     return { header, width: Math.max(width, header.length + 2), style: { numFmt } };
   });
-  worksheet.getRow(1).font = { bold: true };
+  worksheet.getRow(1).font = { name: 'Calibri', size: 11, bold: true };
 
   for await (const row of rows) {
     if (stream.errored) throw stream.errored;

@@ -24,7 +24,7 @@ function buildCorrections({ businessId }: ReadContext, month: string): SQL {
 
 /** Adds up invoice lines, stored or as Finalize would write them, so it rounds as the ledger does. */
 export async function sumSales(context: ReadContext, month: string): Promise<SalesTotals> {
-  const endDate = sql`${getEarlierDate(getMonthEndDate(month), context.today)}::date`;
+  const periodEndDate = sql`${getEarlierDate(getMonthEndDate(month), context.today)}::date`;
   const { rows } = await context.transaction.execute<SalesTotals>(sql`
     with bills as (
       select true as is_final, customer_id, lines, delivery_charge_paise, subtotal_paise
@@ -32,7 +32,7 @@ export async function sumSales(context: ReadContext, month: string): Promise<Sal
       where business_id = ${context.businessId} and month = ${month} and status = 'final'
       union all
       select false, customer_id, lines, delivery_charge_paise, subtotal_paise
-      from (${buildInvoiceCalculation(context, { month }, endDate)}) as unbilled
+      from (${buildInvoiceCalculation(context, { month }, { periodEndDate })}) as unbilled
     ), corrections as (
       ${buildCorrections(context, month)}
     ), sales as (

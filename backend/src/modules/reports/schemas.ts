@@ -14,7 +14,7 @@ const salesSchema = z
     deliveryChargePaise: amountPaise,
     billedPaise: amountPaise.describe("The subtotals of the month's final invoices."),
     correctionPaise: amountPaise.describe('Adjustments to deliveries that were already billed.'),
-    unbilledPaise: amountPaise.describe('What finalizing the month today would add to the ledger.'),
+    unbilledPaise: amountPaise.describe('What invoicing the remaining deliveries will debit.'),
     byDay: z.array(z.object({ date: z.iso.date(), amountPaise })),
     byProduct: z.array(
       productSchema

@@ -3,7 +3,7 @@ import { type Entry, fromBufferPromise, type ZipFile } from 'yauzl';
 
 import { createUnreadableFileError } from './sheet.ts';
 
-export const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
+const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
 
 export interface WorkbookArchive {
   zipFile: ZipFile;
