@@ -91,7 +91,16 @@ module.exports = defineConfig([
         {
           mode: 'jsx-only',
           'jsx-attributes': {
-            include: ['(aria-)?label', '.*Label', '(sub)?title', 'message', 'placeholder', 'hint'],
+            include: [
+              '(aria-)?label',
+              '.*Label',
+              '(sub)?title',
+              'message',
+              'placeholder',
+              'hint',
+              'actions?',
+              'options',
+            ],
           },
           'object-properties': { include: ['label', 'title', 'message', 'description'] },
           callees: { include: ['showToast'] },
