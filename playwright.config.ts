@@ -25,7 +25,7 @@ export default defineConfig({
   webServer: process.env.PREVIEW_URL
     ? undefined
     : {
-        command: `npx expo serve dev --port ${STATIC_PREVIEW_PORT}`,
+        command: `npx expo serve dev/dist --port ${STATIC_PREVIEW_PORT}`,
         url: PREVIEW_URL,
         env: { EXPO_OFFLINE: '1' },
       },
