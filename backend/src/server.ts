@@ -45,7 +45,7 @@ export async function startServer(
   dependencies: Dependencies,
 ): Promise<RunningServer> {
   const httpServer = await startHttpServer(app, dependencies.config);
-  const jobRunner = await startJobRunner(dependencies);
+  const jobRunner = startJobRunner(dependencies);
 
   return {
     port: httpServer.port,

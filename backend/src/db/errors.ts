@@ -16,7 +16,10 @@ const SOCKET_ERROR_CODES: unknown[] = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'E
 /** True if the database was unreachable or overloaded, so the same request may succeed later. */
 export function isTransientDatabaseError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
-  if (error instanceof pg.DatabaseError) return TRANSIENT_SQLSTATE.test(error.code ?? '');
+  if (error instanceof pg.DatabaseError) {
+    // FATAL concerns the connection, never the statement.
+    return error.severity === 'FATAL' || TRANSIENT_SQLSTATE.test(error.code ?? '');
+  }
   return (
     ('code' in error && SOCKET_ERROR_CODES.includes(error.code)) ||
     CONNECTION_FAILURE_MESSAGE.test(error.message) ||

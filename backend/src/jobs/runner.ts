@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   Logger as WorkerLogger,
   parseCronItems,
@@ -13,6 +15,7 @@ import type { JobDefinition } from './jobs.ts';
 
 /** Jobs share the pool with requests, and the runner holds one more connection for LISTEN. */
 const JOB_CONCURRENCY = 2;
+const RESTART_DELAY_MS = 1000;
 const BACKFILL_PERIOD_MS = 24 * 60 * 60_000;
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
 
@@ -33,6 +36,9 @@ function buildRunnerOptions(dependencies: Dependencies): RunnerOptions {
   return {
     pgPool: database.$client,
     noHandleSignals: true,
+    // Outside batch mode, a failure to store a job's result is an unhandled rejection, which ends
+    // the process. In batch mode it only stops the runner.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(() => (level, message) => logger[LOG_LEVELS[level]](message)),
     taskList: Object.fromEntries(
       jobDefinitions.map((job) => [job.name, createTask(job, dependencies)]),
@@ -40,8 +46,7 @@ function buildRunnerOptions(dependencies: Dependencies): RunnerOptions {
   };
 }
 
-/** Any number of servers may run one: each job and each scheduled run is claimed once. */
-export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
+function startWorkers(dependencies: Dependencies): Promise<Runner> {
   const cronItems = jobDefinitions.flatMap(({ name, schedule, maxAttempts }) =>
     schedule
       ? [
@@ -58,6 +63,37 @@ export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
   });
+}
+
+/**
+ * Any number of servers may run one: each job and each scheduled run is claimed once. The workers
+ * shut down if they lose the database while finishing a job, so they are restarted until `stop`.
+ */
+export function startJobRunner(dependencies: Dependencies): { stop: () => Promise<void> } {
+  const stopController = new AbortController();
+  const { signal } = stopController;
+  const stopRequest = once(signal, 'abort');
+
+  async function superviseWorkers(): Promise<void> {
+    while (!signal.aborted) {
+      try {
+        const workers = await startWorkers(dependencies);
+        await Promise.race([workers.promise, stopRequest]);
+        if (signal.aborted) await workers.stop();
+      } catch (error) {
+        dependencies.logger.error({ error }, 'job runner failed');
+      }
+      if (!signal.aborted) await sleep(RESTART_DELAY_MS);
+    }
+  }
+  const supervision = superviseWorkers();
+
+  return {
+    stop() {
+      stopController.abort();
+      return supervision;
+    },
+  };
 }
 
 /** Runs the queued jobs that are due, and resolves when none is left. */

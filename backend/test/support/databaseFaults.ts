@@ -15,7 +15,7 @@ export async function blockWrites(server: TestServer, tableName: string): Promis
   const client = new pg.Client(server.databaseUrl);
   await client.connect();
   onTestFinished(() => client.end());
-  await client.query(`begin; lock table ${client.escapeIdentifier(tableName)} in share mode`);
+  await client.query(`begin; lock table ${tableName} in share mode`);
 
   async function hasWaitingWriter(): Promise<boolean> {
     const { rows } = await client.query(
