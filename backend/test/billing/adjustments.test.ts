@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import type { ApiClient } from '../support/apiClient.ts';
+import type { RequestClient } from '../support/apiClient.ts';
 import {
   adjustDelivery,
   billMonth,
@@ -28,7 +28,7 @@ function createBottledAccount() {
   return createBilledAccount(server, { product: { returnableType: 'bottle' } });
 }
 
-async function getStoredBalances(client: ApiClient) {
+async function getStoredBalances(client: RequestClient) {
   const { customer, product } = await pullAccountRows(client);
   return {
     balancePaise: customer.balancePaise,

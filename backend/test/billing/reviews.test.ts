@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import type { ReviewItem } from '../../src/modules/reviews/schemas.ts';
 import { createMember } from '../support/accounts.ts';
-import type { ApiClient } from '../support/apiClient.ts';
+import type { RequestClient } from '../support/apiClient.ts';
 import {
   adjustDelivery,
   billMonth,
@@ -20,15 +20,19 @@ import { buildDeliveredOrder } from './factories.ts';
 
 const server = setUpTestServer();
 
-async function listReviewItems(client: ApiClient): Promise<ReviewItem[]> {
+async function listReviewItems(client: RequestClient): Promise<ReviewItem[]> {
   return (await client.get('/reviews').expect(200)).body.items;
 }
 
-async function decideItems(client: ApiClient, items: ReviewItem[], decision: 'accept' | 'dismiss') {
+async function decideItems(
+  client: RequestClient,
+  items: ReviewItem[],
+  decision: 'accept' | 'dismiss',
+) {
   for (const item of items) await client.post(`/reviews/${item.id}/${decision}`).expect(200);
 }
 
-async function acceptAllItems(client: ApiClient) {
+async function acceptAllItems(client: RequestClient) {
   await decideItems(client, await listReviewItems(client), 'accept');
 }
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createMember, createOwner } from '../support/accounts.ts';
-import type { ApiClient } from '../support/apiClient.ts';
+import type { RequestClient } from '../support/apiClient.ts';
 import {
   adjustDelivery,
   billMonth,
@@ -22,7 +22,7 @@ import { readPageTexts, readText, scanQrCode } from './pdfReader.ts';
 
 const server = setUpTestServer();
 
-async function downloadPdf(client: ApiClient, invoiceId = ''): Promise<Buffer> {
+async function downloadPdf(client: RequestClient, invoiceId = ''): Promise<Buffer> {
   return (await client.get(`/invoices/${invoiceId}/pdf`).expect(200)).body;
 }
 
@@ -147,7 +147,7 @@ describe('GET /route-invoices/pdf', () => {
     return { owner, routeId, firstInvoice: await billMonth(owner) };
   }
 
-  async function listPrintedNames(client: ApiClient, routeId?: string) {
+  async function listPrintedNames(client: RequestClient, routeId?: string) {
     const { body } = await client
       .get('/route-invoices/pdf', { month: NOVEMBER, routeId })
       .expect(200);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { readText } from '../invoiceDocuments/pdfReader.ts';
 import { createMember } from '../support/accounts.ts';
-import { createApiClient, type ApiClient } from '../support/apiClient.ts';
+import { createApiClient, type RequestClient } from '../support/apiClient.ts';
 import {
   billMonth,
   createBilledAccount,
@@ -15,7 +15,7 @@ import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
 
-async function getLinkPath(client: ApiClient, invoiceId: string): Promise<string> {
+async function getLinkPath(client: RequestClient, invoiceId: string): Promise<string> {
   const { body } = await client.get(`/invoices/${invoiceId}/link`).expect(200);
   return new URL(body.url).pathname;
 }
@@ -122,7 +122,7 @@ describe("a customer's link", () => {
 });
 
 describe('GET /invoice-links', () => {
-  async function getQueue(client: ApiClient) {
+  async function getQueue(client: RequestClient) {
     return (await client.get('/invoice-links', { month: NOVEMBER }).expect(200)).body;
   }
 

@@ -2,7 +2,7 @@ import { readSheet } from 'read-excel-file/node';
 import { XLSX_CONTENT_TYPE } from '../../src/domain/importFields.ts';
 import type { Permission } from '../../src/domain/permissions.ts';
 import { endpoints } from '../../src/endpoints.ts';
-import type { ApiClient } from '../support/apiClient.ts';
+import type { RequestClient } from '../support/apiClient.ts';
 import type { RowIds } from './populatedBusiness.ts';
 
 export interface RequestInput {
@@ -39,7 +39,7 @@ export function getOperationId({ title }: SampleRequest): string {
 
 /** A rejected outbox item is reported by its own status and code, like a refused request. */
 export async function sendRequest(
-  client: ApiClient,
+  client: RequestClient,
   sample: SampleRequest,
   { params = {}, query = {}, body, file }: RequestInput = {},
 ): Promise<Outcome> {

@@ -4,10 +4,10 @@ import type { TokenPair } from '../../src/modules/auth/schemas.ts';
 import { signAccessToken } from '../../src/modules/auth/tokens.ts';
 import type { BusinessDetails } from '../../src/modules/businesses/schemas.ts';
 import type { InvitationInput } from '../../src/modules/members/schemas.ts';
-import { createApiClient, type ApiClient } from './apiClient.ts';
+import { createApiClient, type RequestClient } from './apiClient.ts';
 import type { TestServer } from './testServer.ts';
 
-export interface UserClient extends ApiClient, TokenPair {
+export interface UserClient extends RequestClient, TokenPair {
   server: TestServer;
   phone: string;
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { endpoints } from '../../src/endpoints.ts';
 import type { Endpoint } from '../../src/http/defineEndpoint.ts';
 
-export interface ApiClient {
+export interface RequestClient {
   get: (path: string, query?: object) => Test;
   post: (path: string, body?: object) => Test;
   put: (path: string, body?: object) => Test;
@@ -26,7 +26,7 @@ function assertMatchesSchema(method: Endpoint['method'], path: string, response:
   }
 }
 
-export function createApiClient(server: { url: string }, accessToken?: string): ApiClient {
+export function createApiClient(server: { url: string }, accessToken?: string): RequestClient {
   function startRequest(method: Endpoint['method'], path: string): Test {
     const request = supertest(server.url)[method](path);
     return request

@@ -11,7 +11,7 @@ import type {
 } from '../../src/modules/invoices/schemas.ts';
 import type { LedgerEntry } from '../../src/modules/ledger/schemas.ts';
 import { createOwner } from './accounts.ts';
-import type { ApiClient } from './apiClient.ts';
+import type { RequestClient } from './apiClient.ts';
 import { createSubscribedCustomer, markDeliveries, type TestSubscription } from './factories.ts';
 import type { TestServer } from './testServer.ts';
 
@@ -41,18 +41,18 @@ export async function createBilledAccount(server: TestServer, overrides: Account
   return { ...account, invoice: await billMonth(account.owner) };
 }
 
-export async function listInvoices(client: ApiClient, query: object = {}): Promise<Invoice[]> {
+export async function listInvoices(client: RequestClient, query: object = {}): Promise<Invoice[]> {
   const { body } = await client.get('/invoices', { limit: 500, ...query }).expect(200);
   return body.items;
 }
 
-export async function getInvoice(client: ApiClient, id: string): Promise<InvoiceDetail> {
+export async function getInvoice(client: RequestClient, id: string): Promise<InvoiceDetail> {
   return (await client.get(`/invoices/${id}`).expect(200)).body;
 }
 
 /** Generates, and returns all of the month's drafts. */
 export async function generateDrafts(
-  client: ApiClient,
+  client: RequestClient,
   month = NOVEMBER,
   customerIds?: string[],
 ): Promise<Invoice[]> {
@@ -61,7 +61,7 @@ export async function generateDrafts(
 }
 
 export async function finalizeDrafts(
-  client: ApiClient,
+  client: RequestClient,
   month = NOVEMBER,
   customerIds?: string[],
 ): Promise<FinalizeResult> {
@@ -69,14 +69,17 @@ export async function finalizeDrafts(
 }
 
 /** Generates and finalizes, and returns the first of the new invoices in stop order. */
-export async function billMonth(client: ApiClient, month = NOVEMBER): Promise<InvoiceDetail> {
+export async function billMonth(client: RequestClient, month = NOVEMBER): Promise<InvoiceDetail> {
   const [draft] = await generateDrafts(client, month);
   if (!draft) throw new Error(`month ${month} has nothing to bill`);
   await finalizeDrafts(client, month);
   return getInvoice(client, draft.id);
 }
 
-export async function voidInvoice(client: ApiClient, invoiceId: string): Promise<InvoiceDetail> {
+export async function voidInvoice(
+  client: RequestClient,
+  invoiceId: string,
+): Promise<InvoiceDetail> {
   const { body } = await client
     .post('/invoices/void', { invoiceId, reason: 'Wrong quantity' })
     .expect(200);
@@ -84,7 +87,7 @@ export async function voidInvoice(client: ApiClient, invoiceId: string): Promise
 }
 
 export async function getMonthSummary(
-  client: ApiClient,
+  client: RequestClient,
   month = NOVEMBER,
   customerId?: string,
 ): Promise<MonthSummary> {
@@ -93,21 +96,21 @@ export async function getMonthSummary(
 
 /** Newest first. */
 export async function listLedgerEntries(
-  client: ApiClient,
+  client: RequestClient,
   customerId: string,
 ): Promise<LedgerEntry[]> {
   const { body } = await client.get(`/customers/${customerId}/ledger`, { limit: 500 }).expect(200);
   return body.items;
 }
 
-export async function getBalancePaise(client: ApiClient, customerId: string): Promise<number> {
+export async function getBalancePaise(client: RequestClient, customerId: string): Promise<number> {
   const { body } = await client.get(`/customers/${customerId}/ledger`, { limit: 1 }).expect(200);
   return body.balancePaise;
 }
 
 /** The first customer and the first product, as a phone receives them. */
 export async function pullAccountRows(
-  client: ApiClient,
+  client: RequestClient,
 ): Promise<{ customer: Customer; product: Product }> {
   const { changes } = (await client.get('/sync').expect(200)).body;
   return { customer: changes.customers[0], product: changes.products[0] };
@@ -124,7 +127,7 @@ export function buildCorrection(
 }
 
 export async function adjustDelivery(
-  client: ApiClient,
+  client: RequestClient,
   subscription: TestSubscription,
   date: string,
   deliveredQty: number,
@@ -138,13 +141,13 @@ export async function adjustDelivery(
 }
 
 export async function adjustBalance(
-  client: ApiClient,
+  client: RequestClient,
   customerId: string,
   amountPaise: number,
 ): Promise<void> {
   await client.post('/adjustments', { id: randomUUID(), customerId, amountPaise }).expect(200);
 }
 
-export async function reversePayment(client: ApiClient, paymentId: string): Promise<void> {
+export async function reversePayment(client: RequestClient, paymentId: string): Promise<void> {
   await client.post(`/payments/${paymentId}/reverse`, { reason: 'Mistyped amount' }).expect(200);
 }

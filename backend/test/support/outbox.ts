@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ErrorCode } from '../../src/domain/errorCodes.ts';
 import type { OutboxEntity, PayloadInput } from '../../src/domain/payloads.ts';
 import { MAX_OUTBOX_BATCH_SIZE } from '../../src/domain/syncProtocol.ts';
-import type { ApiClient } from './apiClient.ts';
+import type { RequestClient } from './apiClient.ts';
 
 /** Loosely typed, so that a test can send an invalid item. */
 export interface TestItem {
@@ -19,7 +19,7 @@ export interface TestItemResult {
 }
 
 export async function pushItems(
-  client: ApiClient,
+  client: RequestClient,
   testItems: readonly TestItem[],
 ): Promise<TestItemResult[]> {
   const results: TestItemResult[] = [];
@@ -34,7 +34,7 @@ export async function pushItems(
 }
 
 export async function pushItem<Entity extends OutboxEntity>(
-  client: ApiClient,
+  client: RequestClient,
   entity: Entity,
   payload: PayloadInput<Entity>,
 ): Promise<TestItemResult> {
@@ -44,14 +44,14 @@ export async function pushItem<Entity extends OutboxEntity>(
 }
 
 /** For arranging data: throws unless every item is applied. */
-export async function applyItems(client: ApiClient, items: readonly TestItem[]): Promise<void> {
+export async function applyItems(client: RequestClient, items: readonly TestItem[]): Promise<void> {
   const results = await pushItems(client, items);
   const failure = results.find((result) => result.status !== 'applied');
   if (failure) throw new Error(`outbox item was not applied: ${JSON.stringify(failure)}`);
 }
 
 export function applyItem<Entity extends OutboxEntity>(
-  client: ApiClient,
+  client: RequestClient,
   entity: Entity,
   payload: PayloadInput<Entity>,
 ): Promise<void> {

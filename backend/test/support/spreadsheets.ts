@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 import type { Test } from 'supertest';
 
-import type { ApiClient } from './apiClient.ts';
+import type { RequestClient } from './apiClient.ts';
 
 export type Grid = ExcelJS.CellValue[][];
 
@@ -23,18 +23,18 @@ export async function buildXlsx(
   return Buffer.from(await workbook.xlsx.writeBuffer());
 }
 
-export function uploadFile(client: ApiClient, path: string, file: Buffer | string): Test {
+export function uploadFile(client: RequestClient, path: string, file: Buffer | string): Test {
   return client.post(path).type('application/octet-stream').send(Buffer.from(file));
 }
 
-export async function downloadFile(client: ApiClient, path: string): Promise<Buffer> {
+export async function downloadFile(client: RequestClient, path: string): Promise<Buffer> {
   const { body } = await client.get(path).responseType('blob').expect(200);
   return body;
 }
 
 /** Downloads a workbook and returns its rows, keyed by column title. */
 export async function downloadRows(
-  client: ApiClient,
+  client: RequestClient,
   path: string,
 ): Promise<Record<string, unknown>[]> {
   const [titles = [], ...rows] = await readSheet(await downloadFile(client, path));

@@ -1,10 +1,10 @@
 import type { Delivery } from '../../src/domain/rows.ts';
 import { SYNCED_TABLES, type SyncedRow, type SyncedTable } from '../../src/domain/syncProtocol.ts';
 import type { SyncPage, SyncQuery } from '../../src/modules/sync/schemas.ts';
-import type { ApiClient } from './apiClient.ts';
+import type { RequestClient } from './apiClient.ts';
 
 export async function pullPage(
-  client: ApiClient,
+  client: RequestClient,
   query: Partial<SyncQuery> = {},
 ): Promise<SyncPage> {
   const { body } = await client.get('/sync', query).expect(200);
@@ -13,7 +13,7 @@ export async function pullPage(
 
 /** The table's rows in a first sync, which must fit in one page. */
 export async function pullRows<Table extends SyncedTable>(
-  client: ApiClient,
+  client: RequestClient,
   table: Table,
 ): Promise<SyncedRow<Table>[]> {
   const { changes } = await pullPage(client);
@@ -21,7 +21,7 @@ export async function pullRows<Table extends SyncedTable>(
 }
 
 export async function pullRow<Table extends SyncedTable>(
-  client: ApiClient,
+  client: RequestClient,
   table: Table,
   id: string,
 ): Promise<SyncedRow<Table> | undefined> {
@@ -29,7 +29,7 @@ export async function pullRow<Table extends SyncedTable>(
 }
 
 /** Applies pages as a phone does. `rowsByKey` is keyed by `table:id`. */
-export function createReplica(client: ApiClient, limit?: number) {
+export function createReplica(client: RequestClient, limit?: number) {
   const rowsByKey = new Map<string, unknown>();
   let since: string | undefined;
 
@@ -53,7 +53,7 @@ export function createReplica(client: ApiClient, limit?: number) {
 }
 
 export async function fetchDeliveries(
-  client: ApiClient,
+  client: RequestClient,
   fromDate: string,
   toDate = fromDate,
 ): Promise<Delivery[]> {
@@ -63,7 +63,7 @@ export async function fetchDeliveries(
 
 /** The day of the month of each delivery in the range. */
 export async function fetchDeliveryDays(
-  client: ApiClient,
+  client: RequestClient,
   fromDate: string,
   toDate: string,
 ): Promise<number[]> {
