@@ -393,7 +393,7 @@ CREATE TABLE "outbox_results" (
 	"error" jsonb,
 	"sync_version" bigint NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "outbox_results_business_id_client_id_pk" PRIMARY KEY("business_id","client_id")
+	CONSTRAINT "outbox_results_client_id_business_id_pk" PRIMARY KEY("client_id","business_id")
 );
 --> statement-breakpoint
 CREATE TABLE "tombstones" (

@@ -33,7 +33,8 @@ export const outboxResults = pgTable(
     syncVersion: bigint({ mode: 'number' }).notNull(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
   },
-  (table) => [primaryKey({ columns: [table.businessId, table.clientId] })],
+  // With `businessId` first, stale statistics make a lookup scan all of that business's results.
+  (table) => [primaryKey({ columns: [table.clientId, table.businessId] })],
 );
 
 /** Tells phones that the row `id` of `tableName` was deleted. */

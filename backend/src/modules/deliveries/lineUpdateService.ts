@@ -22,15 +22,25 @@ function isSyncedLine({ stored, line }: LineUpdate): boolean {
   );
 }
 
-function toRow(context: WriteContext, update: LineUpdate): typeof deliveries.$inferInsert {
-  const { stored, line, clientId } = update;
+type DeliveryRow = typeof deliveries.$inferInsert;
+type ChangedColumns = Omit<
+  DeliveryRow,
+  'businessId' | 'customerId' | 'productId' | 'date' | 'shift'
+>;
+
+function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedColumns {
+  const { customerId, productId, subscriptionId, date, shift, ...columns } = update.line;
   return {
-    ...line,
-    businessId: context.businessId,
-    markedAt: line.markedAt === null ? null : new Date(line.markedAt),
-    clientId: clientId ?? stored?.clientId ?? null,
+    ...columns,
+    markedAt: columns.markedAt === null ? null : new Date(columns.markedAt),
+    clientId: update.clientId ?? update.stored?.clientId ?? null,
     syncVersion: isSyncedLine(update) ? context.syncVersion : null,
   };
+}
+
+function toNewRow(context: WriteContext, update: LineUpdate): DeliveryRow {
+  const { markedAt, ...line } = update.line;
+  return { ...line, ...toChangedColumns(context, update), businessId: context.businessId };
 }
 
 /** Writes delivery rows together with their stock and container differences. */
@@ -44,10 +54,12 @@ export async function saveLineUpdates(
     .map(({ line }) => line.id);
   await reverseDeliveryAdjustments(context, editedIds);
 
-  const newRows = updates.filter(({ stored }) => !stored).map((update) => toRow(context, update));
+  const newRows = updates
+    .filter(({ stored }) => !stored)
+    .map((update) => toNewRow(context, update));
   const changedRows = updates
     .filter(({ stored }) => stored)
-    .map((update) => toRow(context, update));
+    .map((update) => toChangedColumns(context, update));
   await insertRows(context.transaction, deliveries, newRows);
   await updateRows(context, deliveries, changedRows);
   await postDeliveryEffects(

@@ -51,22 +51,23 @@ export function selectMovementSummaries(
     .limit(limit);
 }
 
-/** Returns false if the product already has an alert today. */
-export async function insertLowStockAlert(
+/** Returns the ids of the products that had no alert today. */
+export async function insertLowStockAlerts(
   { transaction, businessId, syncVersion, now, today }: WriteContext,
-  productId: string,
-): Promise<boolean> {
-  const { rowCount } = await transaction
+  productIds: readonly string[],
+): Promise<string[]> {
+  if (productIds.length === 0) return [];
+  const fields = {
+    businessId,
+    kind: 'low_stock',
+    date: today,
+    createdAt: now,
+    syncVersion,
+  } as const;
+  const insertedRows = await transaction
     .insert(alerts)
-    .values({
-      id: randomUUID(),
-      businessId,
-      productId,
-      kind: 'low_stock',
-      date: today,
-      createdAt: now,
-      syncVersion,
-    })
-    .onConflictDoNothing({ target: [alerts.productId, alerts.date] });
-  return rowCount === 1;
+    .values(productIds.map((productId) => ({ ...fields, id: randomUUID(), productId })))
+    .onConflictDoNothing({ target: [alerts.productId, alerts.date] })
+    .returning({ productId: alerts.productId });
+  return insertedRows.map((row) => row.productId);
 }

@@ -7,14 +7,13 @@ import { groupBy } from '../../domain/collections.ts';
 import type { Payload } from '../../domain/payloads.ts';
 import { addQuantities, sumQuantities } from '../../domain/quantities.ts';
 import type { Product, StockMovement } from '../../domain/rows.ts';
-import { isLowStock } from '../../domain/stockLevels.ts';
 import { requirePermission } from '../../http/authorization.ts';
 import { loadEntryPage } from '../../http/entryPages.ts';
 import type { Page } from '../../http/pagination.ts';
 import { isRepeatedWrite } from '../ledger/idempotency.ts';
 import { requireDateNotInFuture } from '../outbox/checks.ts';
 import type { ItemOutcome } from '../outbox/outcomes.ts';
-import { raiseLowStockAlert } from './alertService.ts';
+import { raiseLowStockAlerts } from './alertService.ts';
 import { selectMovementSummaries } from './repository.ts';
 import type { StockMovementQuery } from './schemas.ts';
 
@@ -42,11 +41,10 @@ export async function postStockMovements(
   });
   await updateSyncedRows(context, products, balances);
 
-  for (const { id, stockBalance } of balances) {
-    const product = { ...getProduct(id), stockBalance };
-    const hasFallen = stockBalance < getProduct(id).stockBalance;
-    if (hasFallen && isLowStock(product)) await raiseLowStockAlert(context, product);
-  }
+  const reducedProducts = balances
+    .filter(({ id, stockBalance }) => stockBalance < getProduct(id).stockBalance)
+    .map(({ id, stockBalance }) => ({ ...getProduct(id), stockBalance }));
+  await raiseLowStockAlerts(context, reducedProducts);
 }
 
 export async function recordStockMovement(
