@@ -6,6 +6,7 @@ export const routeRun = {
   noMatchHint: 'Change the search or the filter.',
   noStops: 'No stops on this day',
   noStopsHint: 'A customer appears here when a subscription is due or they place an order.',
+  saving: 'Saving…',
   extra: '+Extra',
   held: 'Holds {{containers}}',
   skipTitle: 'Why was it skipped?',

@@ -8,6 +8,7 @@ export const routeRun: typeof source = {
   noMatchHint: 'खोज या फ़िल्टर बदलकर देखें।',
   noStops: 'इस दिन कोई डिलीवरी नहीं',
   noStopsHint: 'जिस ग्राहक की बंधी या ऑर्डर हो, वह यहाँ दिखेगा।',
+  saving: 'सेव हो रहा है…',
   extra: '+ज़्यादा',
   held: 'ग्राहक के पास {{containers}}',
   skipTitle: 'नागा क्यों हुआ?',

@@ -8,6 +8,7 @@ export const routeRun: typeof source = {
   noMatchHint: 'शोध किंवा फिल्टर बदलून पाहा.',
   noStops: 'या दिवशी डिलिव्हरी नाही',
   noStopsHint: 'ज्या ग्राहकाचा रतीब किंवा ऑर्डर असेल, तो इथे दिसेल.',
+  saving: 'सेव्ह होत आहे…',
   extra: '+जादा',
   held: 'ग्राहकाकडे {{containers}}',
   skipTitle: 'खाडा का झाला?',

@@ -6,7 +6,7 @@ const GUARD_DURATION_MS = 350;
 
 export interface DoubleTapGuardHandle {
   /** `write` must not reject. */
-  blockTouchesDuring: (write: Promise<void>) => void;
+  blockTouchesDuring: (write: Promise<unknown>) => void;
 }
 
 /**

@@ -16,11 +16,18 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { STATUS_STYLES } from '../deliveries/statusStyles';
 import type { StopViewProps } from './stopActions';
 
+interface MarkedStopProps extends StopViewProps {
+  /** The mark is not committed yet, so the row must not look saved. */
+  isSaving: boolean;
+}
+
+const SAVING_STYLE = { icon: 'time-outline', tone: 'neutral' } as const;
+
 /** The collapsed form of a stop that is delivered or skipped. Pressing it edits the mark. */
-export function MarkedStop({ stop, access, actions }: StopViewProps): ReactElement {
+export function MarkedStop({ stop, access, actions, isSaving }: MarkedStopProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
-  const { icon, tone } = STATUS_STYLES[stop.status];
+  const { icon, tone } = isSaving ? SAVING_STYLE : STATUS_STYLES[stop.status];
   const detail =
     stop.status === 'skipped'
       ? t(`common.skipReasons.${stop.lines[0]?.skipReason ?? 'other'}`)
@@ -37,14 +44,15 @@ export function MarkedStop({ stop, access, actions }: StopViewProps): ReactEleme
           <Typography variant="bodyStrong" numberOfLines={1}>
             {stop.customer.name}
           </Typography>
-          <Typography
-            variant="caption"
-            color={tone}
-          >{`${t(`common.deliveryStatuses.${stop.status}`)} · ${detail}`}</Typography>
+          <Typography variant="caption" color={tone}>
+            {isSaving
+              ? t('routeRun.saving')
+              : `${t(`common.deliveryStatuses.${stop.status}`)} · ${detail}`}
+          </Typography>
         </Fill>
         {access.isLocked && <Icon name="lock-closed-outline" color={tone} />}
       </ScalePressable>
-      {access.canMark && (
+      {access.canMark && !isSaving && (
         <Button
           label={t('common.undo')}
           variant="ghost"

@@ -9,7 +9,11 @@ import type { StopViewProps } from './stopActions';
 import { StopHeading } from './StopHeading';
 import { StopLineRow } from './StopLineRow';
 
-export function PendingStop({ stop, access, actions }: StopViewProps): ReactElement {
+interface PendingStopProps extends StopViewProps {
+  onDeliver: () => void;
+}
+
+export function PendingStop({ stop, access, actions, onDeliver }: PendingStopProps): ReactElement {
   const { t } = useTranslation();
   const [showsSteppers, setShowsSteppers] = useRecyclingState(false, [stop.customer.id]);
 
@@ -37,7 +41,7 @@ export function PendingStop({ stop, access, actions }: StopViewProps): ReactElem
             <Button
               label={t('common.deliveryStatuses.delivered')}
               icon="checkmark"
-              onPress={() => actions.markDelivered(stop)}
+              onPress={onDeliver}
               style={styles.deliveredButton}
             />
             <Button

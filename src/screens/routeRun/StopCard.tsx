@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -20,11 +21,24 @@ export const StopCard = memo(function StopCard({
   actions,
 }: StopCardProps): ReactElement {
   const access = getStopAccess(stop, useMember(), today);
-  const Content = stop.status === 'pending' ? PendingStop : MarkedStop;
+  // The card collapses on the tap. The state resets when the committed mark replaces `stop`.
+  const [isSaving, setIsSaving] = useRecyclingState(false, [stop]);
+
+  async function markDelivered(): Promise<void> {
+    setIsSaving(true);
+    const isSaved = await actions.markDelivered(stop);
+    if (!isSaved) setIsSaving(false);
+  }
+
+  const viewProps = { stop, access, actions };
   return (
     <View role="group" aria-label={stop.customer.name}>
       <StopSwipeArea access={access} onSwipe={(sheetName) => actions.openSheet(stop, sheetName)}>
-        <Content stop={stop} access={access} actions={actions} />
+        {stop.status === 'pending' && !isSaving ? (
+          <PendingStop {...viewProps} onDeliver={() => void markDelivered()} />
+        ) : (
+          <MarkedStop {...viewProps} isSaving={isSaving} />
+        )}
       </StopSwipeArea>
     </View>
   );

@@ -9,7 +9,8 @@ export type StopSheetName = 'menu' | 'skip' | 'edit' | 'order' | 'containers' | 
 
 /** One stable object serves every card, so that a card re-renders only when its stop changes. */
 export interface StopActions {
-  markDelivered: (stop: Stop) => void;
+  /** Resolves with false after a failed write, which has been reported to the user. */
+  markDelivered: (stop: Stop) => Promise<boolean>;
   markSkipped: (stop: Stop, skipReason: SkipReason) => void;
   undoMark: (stop: Stop) => void;
   /** `direction` is 1 to add one quantity step, and -1 to remove one. */

@@ -29,19 +29,22 @@ export function useStopActions(
   const saveExtra = useService(addExtra);
 
   return useMemo(() => {
-    async function reportOutcome(write: Promise<void>, haptic: HapticKind): Promise<void> {
+    async function reportOutcome(write: Promise<void>, haptic: HapticKind): Promise<boolean> {
       try {
         await write;
         device.triggerHaptic(haptic);
+        return true;
       } catch (error) {
         device.triggerHaptic('error');
         showToast(getErrorMessage(error), 'danger');
+        return false;
       }
     }
 
-    function trackStatusChange(write: Promise<void>, haptic: HapticKind): void {
+    function trackStatusChange(write: Promise<void>, haptic: HapticKind): Promise<boolean> {
       const outcome = reportOutcome(write, haptic);
       guardRef.current?.blockTouchesDuring(outcome);
+      return outcome;
     }
 
     return {
