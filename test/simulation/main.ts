@@ -32,9 +32,12 @@ const workerCount = Math.min(
 
 /** Each worker has its own server and database, because a server has one clock. */
 async function runWorker(workerIndex: number): Promise<void> {
+  // After Ctrl+C, the loop ends and the temporary database is still dropped.
+  let endOffset = seedCount;
+  process.on('SIGINT', () => (endOffset = 0));
   const backend = await startBackend();
   try {
-    for (let offset = workerIndex; offset < seedCount; offset += workerCount) {
+    for (let offset = workerIndex; offset < endOffset; offset += workerCount) {
       process.send?.(await runSeed(backend, firstSeed + offset, stepCount));
     }
   } finally {
@@ -55,6 +58,7 @@ function printResult({ seed, violations, events }: SeedResult): void {
 async function runPrimary(): Promise<void> {
   const eventCounts: Record<string, number> = {};
   let passedCount = 0;
+  process.on('SIGINT', () => console.log('Stopping the workers'));
   cluster.on('message', (_, result: SeedResult) => {
     printResult(result);
     if (result.violations.length === 0) passedCount += 1;
