@@ -152,3 +152,31 @@ test.describe('Send bills', () => {
     expect(await listAccessibilityViolations(app.page)).toEqual([]);
   });
 });
+
+test('bills a void month again under a new number', async ({ app, owner }) => {
+  await createDeliveredMonth(owner);
+  await billMonth(owner);
+  const { data: invoices } = await owner.api.get('/invoices');
+  await owner.api.post('/invoices/void', { invoiceId: invoices.items[0].id, reason: 'Wrong rate' });
+  await openBilling(app, owner);
+  await app.pressButton(/Asha Patil/);
+
+  await app.pressButton('Bill again');
+  await app.pressButton('Finalize');
+  await app.getSheet().getByRole('button', { name: 'Finalize' }).click();
+
+  await expect(app.getText('GD-2611-0002')).toBeVisible();
+});
+
+test("opens one bill's message in WhatsApp", async ({ app, owner }) => {
+  await createDeliveredMonth(owner, { customer: { phone: '9876543210' } });
+  await billMonth(owner);
+  await openBilling(app, owner);
+  await app.pressButton(/Asha Patil/);
+
+  await app.pressButton('WhatsApp');
+
+  await expect
+    .poll(() => app.openedUrls)
+    .toEqual([expect.stringMatching(/919876543210.*GD-2611-0001/)]);
+});

@@ -32,3 +32,15 @@ test('a home that took 9 cans, lost one and applies its ₹300 deposit owes ₹1
     { active: false, balancePaise: 16_500, canCount: 0, depositPaise: 0 },
   ]);
 });
+
+test('records that an advance was given back', async ({ app, owner }) => {
+  await createStop(owner, { customer: { openingBalancePaise: -10_000 } });
+  await openCustomer(app, owner);
+  await app.pressButton('More actions');
+  await app.pressButton('Close account');
+  await app.pressButton('Bill and close account');
+
+  await app.pressButton('I gave the advance back');
+
+  await expect.poll(() => listServerRows(owner, 'customers')).toMatchObject([{ balancePaise: 0 }]);
+});
