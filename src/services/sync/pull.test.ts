@@ -32,6 +32,14 @@ it('follows the cursor through every page', async () => {
   expect(await listNames(app)).toEqual(['Asha', 'Bala']);
 });
 
+it('pulls once for sync calls made together', async () => {
+  const app = await startApp();
+
+  await Promise.all([app.sync(), app.sync(), app.sync()]);
+
+  expect(app.server.requests).toHaveLength(1);
+});
+
 it('deletes the row of a tombstone', async () => {
   const route = buildRoute();
   const app = await startTestApp({ rows: { routes: [route] } });
