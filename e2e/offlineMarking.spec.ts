@@ -40,7 +40,7 @@ test('five offline marks survive a restart', async ({ app }) => {
   await expect(app.getText('5 unsynced')).toBeVisible();
 });
 
-test('five offline marks are stored once when the first response is lost', async ({
+test('acceptance check 4: the five marks are stored once when the first response is lost', async ({
   app,
   owner,
 }) => {
