@@ -14,7 +14,8 @@ interface ToastMessageProps {
 export function ToastMessage({ message, tone }: ToastMessageProps): ReactElement {
   const colors = useColors();
   const top = useSafeAreaInsets().top + theme.spacing.xs;
-  const width = useWindowDimensions().width - 2 * theme.spacing.lg;
+  // Leaves the header's back and action buttons visible.
+  const width = useWindowDimensions().width - 2 * (theme.touchTargetSize + theme.spacing.xs);
   return (
     <View
       style={[
