@@ -5,7 +5,7 @@ import { createStop, markDeliveries } from './factories';
 
 type StopOverrides = Parameters<typeof createStop>[1];
 
-export const BILLED_MONTH = '2026-11';
+const BILLED_MONTH = '2026-11';
 
 /** A customer who took 1 L at ₹60 on every day of `month`. Moves the clock to the day after it. */
 export async function createDeliveredMonth(

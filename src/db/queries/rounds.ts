@@ -26,7 +26,7 @@ export interface RoundRows {
   stopRows: StopRows[];
 }
 
-export function listProductSummaries(reader: Reader): Promise<ProductSummary[]> {
+function listProductSummaries(reader: Reader): Promise<ProductSummary[]> {
   return reader.getAll(
     'SELECT id, name, category, unit, packSize, quantityStep FROM products ORDER BY id',
   );

@@ -72,6 +72,9 @@ export const returnableTxns = pgTable(
       customers,
     ),
     index('returnable_txns_customer_index').on(table.customerId, table.date),
+    index('returnable_txns_date_index')
+      .on(table.businessId, table.date)
+      .where(sql`${table.syncVersion} is not null`),
     index('returnable_txns_sync_index')
       .on(table.businessId, table.syncVersion, table.id)
       .where(sql`${table.syncVersion} is not null`),
