@@ -7,7 +7,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listAllDeliveries } from '../api/deliveries';
-import { getRoundRows, type StopRows } from '../db/queries/rounds';
+import {
+  getRoundRows,
+  getRoundSchedules,
+  SCHEDULE_TABLES,
+  type StopRows,
+  type SubscriptionRows,
+} from '../db/queries/rounds';
 import { buildStop, type Stop } from '../services/stops';
 import { useLocalQuery } from './useLocalQuery';
 import { useServerQuery } from './useServerQuery';
@@ -36,6 +42,9 @@ export function useRound({ date, routeId, shift }: RoundScope): RoundQuery {
   const localQuery = useLocalQuery(['roundRows', date, { routeId }], (reader) =>
     getRoundRows(reader, date, routeId),
   );
+  const scheduleQuery = useLocalQuery(['roundSchedules'], getRoundSchedules, {
+    tables: SCHEDULE_TABLES,
+  });
   const serverQuery = useServerQuery(
     ['roundDeliveries', date, routeId],
     (api) =>
@@ -43,32 +52,35 @@ export function useRound({ date, routeId, shift }: RoundScope): RoundQuery {
     { enabled: !isRetained },
   );
   const { products, stopRows } = localQuery.data ?? {};
+  const { rowsByCustomerId, holidays } = scheduleQuery.data ?? {};
   const serverLines = isRetained ? undefined : serverQuery.data;
 
   // A refetch keeps the identity of unchanged rows, so a mark recomputes and re-renders one stop.
   const getStop = useMemo(() => {
     const productsById = indexById(products ?? []);
     const linesByCustomerId = groupBy(serverLines ?? [], (line) => line.customerId);
-    return weakMapMemoize((rows: StopRows) =>
-      buildStop(rows, {
+    return weakMapMemoize((rows: StopRows, subscriptionRows: SubscriptionRows[] = []) =>
+      buildStop(rows, subscriptionRows, {
         date,
         shift,
         productsById,
+        holidays: holidays ?? [],
         serverLines: linesByCustomerId.get(rows.customer.id) ?? [],
       }),
     );
-  }, [date, shift, products, serverLines]);
+  }, [date, shift, products, holidays, serverLines]);
 
   const isWaitingForServer = !isRetained && !serverLines;
   const data = useMemo(() => {
-    if (!stopRows || isWaitingForServer) return undefined;
+    if (!stopRows || !rowsByCustomerId || isWaitingForServer) return undefined;
     return {
-      stops: stopRows.flatMap((rows) => getStop(rows) ?? []),
+      stops: stopRows.flatMap((rows) => getStop(rows, rowsByCustomerId[rows.customer.id]) ?? []),
       customers: stopRows.map((rows) => rows.customer),
     };
-  }, [stopRows, isWaitingForServer, getStop]);
+  }, [stopRows, rowsByCustomerId, isWaitingForServer, getStop]);
 
-  const query = isWaitingForServer ? serverQuery : localQuery;
+  const pendingLocalQuery = rowsByCustomerId ? localQuery : scheduleQuery;
+  const query = isWaitingForServer ? serverQuery : pendingLocalQuery;
   const { error, isPaused, refetch } = query;
   // Reading `isFetching` subscribes to it, which would add two renders to every mark.
   return { data, error, isPaused, refetch, isFetching: !data && query.isFetching };

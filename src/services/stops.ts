@@ -1,9 +1,10 @@
 import { indexById } from '@domain/collections';
 import { buildDeliveryLines } from '@domain/deliveryLines';
 import { SHIFTS, type DeliveryLineStatus, type Shift } from '@domain/enums';
-import type { Customer, Delivery } from '@domain/rows';
+import type { Customer, Delivery, Holiday } from '@domain/rows';
+import { buildSchedules, type Schedule } from '@domain/schedule';
 
-import type { ProductSummary, StopRows } from '../db/queries/rounds';
+import type { ProductSummary, StopRows, SubscriptionRows } from '../db/queries/rounds';
 
 export interface StopLine extends Delivery {
   product: ProductSummary;
@@ -23,6 +24,7 @@ interface StopOptions {
   date: string;
   shift: Shift | undefined;
   productsById: ReadonlyMap<string, ProductSummary>;
+  holidays: readonly Holiday[];
   /** The server's rows, for a date that the phone no longer stores. */
   serverLines: readonly Delivery[];
 }
@@ -53,11 +55,28 @@ export function attachProducts(
   });
 }
 
+function buildCustomerSchedules(
+  { routeId, routeJoinedDate }: Customer,
+  subscriptionRows: readonly SubscriptionRows[],
+  holidays: readonly Holiday[],
+): Schedule[] {
+  return subscriptionRows.flatMap(({ subscription, versions, pauses }) =>
+    buildSchedules({
+      subscriptions: [{ ...subscription, routeId, routeJoinedDate }],
+      versions,
+      pauses,
+      holidays,
+    }),
+  );
+}
+
 /** Returns null when the customer has no line on `date` in `shift`. */
 export function buildStop(
-  { customer, schedules, storedLines }: StopRows,
-  { date, shift, productsById, serverLines }: StopOptions,
+  { customer, storedLines }: StopRows,
+  subscriptionRows: readonly SubscriptionRows[],
+  { date, shift, productsById, holidays, serverLines }: StopOptions,
 ): Stop | null {
+  const schedules = buildCustomerSchedules(customer, subscriptionRows, holidays);
   // A stored row for a date that the phone does not retain is an unsynced edit, so it wins.
   const knownLines = [...indexById([...serverLines, ...storedLines]).values()];
   const shiftLines = buildDeliveryLines(schedules, knownLines, date).filter(

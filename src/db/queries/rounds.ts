@@ -1,11 +1,18 @@
 import { groupBy } from '@domain/collections';
-import type { Customer, Delivery, Product } from '@domain/rows';
-import type { Schedule } from '@domain/schedule';
+import type {
+  Customer,
+  Delivery,
+  Holiday,
+  Pause,
+  Product,
+  Subscription,
+  SubscriptionVersion,
+} from '@domain/rows';
 
 import type { Reader } from '../database';
 import { selectRows } from '../rows';
-import { listRouteCustomers } from './masterData';
-import { listSchedules, listStoredDeliveries } from './schedules';
+import { listHolidays, listRouteCustomers } from './masterData';
+import { listStoredDeliveries } from './schedules';
 
 /** Omits `stockBalance`, which every mark changes and which would re-render every stop. */
 export type ProductSummary = Pick<
@@ -13,10 +20,9 @@ export type ProductSummary = Pick<
   'id' | 'name' | 'category' | 'unit' | 'packSize' | 'quantityStep'
 >;
 
-/** The rows from which one customer's stop on one date is computed. */
+/** The rows of one customer's stop that a mark can change. */
 export interface StopRows {
   customer: Customer;
-  schedules: Schedule[];
   storedLines: Delivery[];
 }
 
@@ -41,16 +47,51 @@ export async function getRoundRows(
   const customers = await (routeId === undefined
     ? selectRows(reader, 'customers')
     : listRouteCustomers(reader, routeId));
-  const schedules = await listSchedules(reader, { routeId });
   const storedLines = await listStoredDeliveries(reader, date, { routeId });
-  const schedulesByCustomerId = groupBy(schedules, ({ subscription }) => subscription.customerId);
   const linesByCustomerId = groupBy(storedLines, (line) => line.customerId);
   return {
     products: await listProductSummaries(reader),
     stopRows: customers.map((customer) => ({
       customer,
-      schedules: schedulesByCustomerId.get(customer.id) ?? [],
       storedLines: linesByCustomerId.get(customer.id) ?? [],
     })),
+  };
+}
+
+export interface SubscriptionRows {
+  subscription: Subscription;
+  versions: SubscriptionVersion[];
+  pauses: Pause[];
+}
+
+interface RoundSchedules {
+  rowsByCustomerId: Record<string, SubscriptionRows[]>;
+  holidays: Holiday[];
+}
+
+export const SCHEDULE_TABLES = [
+  'subscriptions',
+  'subscriptionVersions',
+  'pauses',
+  'holidays',
+] as const;
+
+/** Reads only `SCHEDULE_TABLES`, which no mark changes, so one cached result serves every round. */
+export async function getRoundSchedules(reader: Reader): Promise<RoundSchedules> {
+  const versions = groupBy(
+    await selectRows(reader, 'subscriptionVersions'),
+    (row) => row.subscriptionId,
+  );
+  const pauses = groupBy(await selectRows(reader, 'pauses'), (row) => row.subscriptionId);
+  const subscriptionRows = (await selectRows(reader, 'subscriptions')).map((subscription) => ({
+    subscription,
+    versions: versions.get(subscription.id) ?? [],
+    pauses: pauses.get(subscription.id) ?? [],
+  }));
+  return {
+    rowsByCustomerId: Object.fromEntries(
+      groupBy(subscriptionRows, (rows) => rows.subscription.customerId),
+    ),
+    holidays: await listHolidays(reader),
   };
 }
