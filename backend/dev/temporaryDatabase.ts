@@ -15,9 +15,8 @@ export interface TemporaryDatabase {
 async function prepareTemplate(client: pg.Client): Promise<string> {
   // Held until `client` disconnects, so overlapping test runs share the template safely.
   await client.query(`select pg_advisory_lock(hashtext('${TEMPLATE_PREFIX}'))`);
-  const migrationHashes = listMigrations().map((migration) => migration.hash);
-  const templateName =
-    TEMPLATE_PREFIX + createHash('sha1').update(migrationHashes.join()).digest('hex');
+  const migrationHash = createHash('sha1').update(JSON.stringify(listMigrations())).digest('hex');
+  const templateName = TEMPLATE_PREFIX + migrationHash;
   const databaseNames = await listDatabaseNames(client);
   if (databaseNames.includes(templateName)) return templateName;
 
