@@ -123,7 +123,7 @@ test('staff see a customer without amounts or editing buttons', async ({ app, ow
     /Returnables/,
   ]);
   await expect(app.getButton(/Edit|Pause|Add/)).toHaveCount(0);
-  await expect(app.page.getByText(/₹|No dues/)).toHaveCount(0);
+  await expect(app.getText(/₹|No dues/)).toHaveCount(0);
 });
 
 test('edits a day older than a week from the calendar', async ({ app, owner }) => {

@@ -1,5 +1,5 @@
 import { listAccessibilityViolations } from './support/accessibility';
-import { createMember } from './support/accounts';
+import { createMember, createUser } from './support/accounts';
 import type { AppDriver } from './support/appDriver';
 import { createProduct } from './support/factories';
 import { expect, test } from './support/fixtures';
@@ -67,4 +67,28 @@ test('a staff member deletes their own account', async ({ app, owner }) => {
 
   await expect(app.getField('Mobile number')).toBeVisible();
   expect((await owner.api.get('/members')).data.items).toMatchObject([{ role: 'owner' }]);
+});
+
+test("an owner's account is deleted together with the business", async ({ app, owner, server }) => {
+  await app.open(owner);
+  await openSettings(app);
+
+  await app.pressButton('Delete my account');
+  await app.getField(/to confirm/).fill(owner.phone);
+  await app.pressButton('Delete');
+
+  await expect(app.getButton('Send code')).toBeVisible();
+  expect((await createUser(server, owner.phone).api.get('/me')).data.business).toBeNull();
+});
+
+test('a user without a business deletes their account', async ({ app, server }) => {
+  const user = createUser(server);
+  await user.api.get('/me');
+  await app.open(user);
+
+  await app.pressButton('Delete my account');
+  await app.pressButton('Delete');
+
+  await expect(app.getButton('Send code')).toBeVisible();
+  await expect(user.api.get('/me')).rejects.toThrow('UNAUTHENTICATED');
 });

@@ -41,11 +41,11 @@ export function createDatabase(connection: SqlConnection): Database {
       connection.getAllAsync<Row>(sql, params).catch(throwStorageError),
   };
 
-  function execute(sql: string): Promise<void> {
+  function executeScript(sql: string): Promise<void> {
     return connection.execAsync(sql).catch(throwStorageError);
   }
 
-  async function run(sql: string, params: SqlValue[] = []): Promise<void> {
+  async function runStatement(sql: string, params: SqlValue[] = []): Promise<void> {
     await connection.runAsync(sql, params).catch(throwStorageError);
   }
 
@@ -54,13 +54,13 @@ export function createDatabase(connection: SqlConnection): Database {
   ): Promise<Result> {
     const changedTables = new Set<TableName>();
     let result: Result;
-    await execute('BEGIN');
+    await executeScript('BEGIN');
     try {
-      result = await work({ ...reader, run, execute, changedTables });
-      await execute('COMMIT');
+      result = await work({ ...reader, run: runStatement, execute: executeScript, changedTables });
+      await executeScript('COMMIT');
     } catch (error) {
       // After SQLITE_FULL or SQLITE_IOERR, SQLite may have rolled back already and ROLLBACK fails.
-      await execute('ROLLBACK').catch(() => undefined);
+      await executeScript('ROLLBACK').catch(() => undefined);
       throw error;
     }
     listeners.forEach((listener) => listener(changedTables));

@@ -6,7 +6,7 @@ import type { Phone, Simulation } from './types';
 interface Exchange {
   simulation: Simulation;
   phone: Phone;
-  send(): Promise<AxiosResponse>;
+  sendRequest(): Promise<AxiosResponse>;
 }
 
 type Fault = (exchange: Exchange) => Promise<AxiosResponse>;
@@ -19,23 +19,23 @@ function dropRequest(): Promise<never> {
   return Promise.reject(new Error('No response'));
 }
 
-async function loseResponse({ send }: Exchange): Promise<never> {
-  await send();
+async function loseResponse({ sendRequest }: Exchange): Promise<never> {
+  await sendRequest();
   return dropRequest();
 }
 
-async function duplicateRequest({ send }: Exchange): Promise<AxiosResponse> {
-  const [response] = await Promise.all([send(), send()]);
+async function duplicateRequest({ sendRequest }: Exchange): Promise<AxiosResponse> {
+  const [response] = await Promise.all([sendRequest(), sendRequest()]);
   return response;
 }
 
-function delayRequest({ simulation, send }: Exchange): Promise<never> {
-  simulation.delayedRequests.push(send);
+function delayRequest({ simulation, sendRequest }: Exchange): Promise<never> {
+  simulation.delayedRequests.push(sendRequest);
   return dropRequest();
 }
 
-async function failInProxy({ send }: Exchange): Promise<AxiosResponse> {
-  return { ...(await send()), status: 504, data: 'Gateway Timeout' };
+async function failInProxy({ sendRequest }: Exchange): Promise<AxiosResponse> {
+  return { ...(await sendRequest()), status: 504, data: 'Gateway Timeout' };
 }
 
 /** The next step of this phone restarts the app. */
@@ -44,8 +44,8 @@ async function killApp(exchange: Exchange): Promise<never> {
   return loseResponse(exchange);
 }
 
-async function delayResponse({ simulation, phone, send }: Exchange): Promise<AxiosResponse> {
-  const response = await send();
+async function delayResponse({ simulation, phone, sendRequest }: Exchange): Promise<AxiosResponse> {
+  const response = await sendRequest();
   await simulation.runConcurrentStep(phone);
   return response;
 }
@@ -69,18 +69,18 @@ export function createFaultyAdapter(simulation: Simulation, phone: Phone): Axios
       ? { ...config.params, limit: random.pickItem(PAGE_SIZES) }
       : config.params;
 
-    async function send(): Promise<AxiosResponse> {
+    async function sendRequest(): Promise<AxiosResponse> {
       const response = await sendOverHttp({ ...config, params, proxy: false });
       if (response.status >= 500)
         simulation.violations.push(`${route} answered ${response.status}`);
       return response;
     }
 
-    if (!simulation.hasFaults) return send();
+    if (!simulation.hasFaults) return sendRequest();
     if (!phone.isOnline) return dropRequest();
-    if (!random.getBoolean(FAULT_PROBABILITY)) return send();
+    if (!random.getBoolean(FAULT_PROBABILITY)) return sendRequest();
     const injectFault = random.pickWeighted(FAULTS);
     simulation.recordEvent(`fault ${injectFault.name}`, `${phone.name} ${route}`);
-    return injectFault({ simulation, phone, send });
+    return injectFault({ simulation, phone, sendRequest });
   };
 }

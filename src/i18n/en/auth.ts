@@ -12,6 +12,7 @@ export const auth = {
   resendCountdown: 'Send a new code in {{seconds}} s',
   codeResent: 'New code sent',
   changeNumber: 'Use another number',
+  deleteAccountMessage: 'Your mobile number will be removed from Pheri.',
   setupTitle: 'Set up your business',
   businessName: 'Business name',
   businessNameExample: 'For example, Gokul Dairy',

@@ -14,6 +14,7 @@ export const auth: typeof source = {
   resendCountdown: 'नया कोड {{seconds}} सेकंड बाद',
   codeResent: 'नया कोड भेज दिया',
   changeNumber: 'दूसरा नंबर इस्तेमाल करें',
+  deleteAccountMessage: 'आपका मोबाइल नंबर फेरी से हटा दिया जाएगा।',
   setupTitle: 'अपना व्यापार जोड़ें',
   businessName: 'व्यापार का नाम',
   businessNameExample: 'जैसे, गोकुल डेयरी',

@@ -14,6 +14,7 @@ export const auth: typeof source = {
   resendCountdown: 'नवा कोड {{seconds}} सेकंदांनी',
   codeResent: 'नवा कोड पाठवला',
   changeNumber: 'दुसरा नंबर वापरा',
+  deleteAccountMessage: 'तुमचा मोबाइल नंबर फेरीमधून काढला जाईल.',
   setupTitle: 'तुमचा व्यवसाय नोंदवा',
   businessName: 'व्यवसायाचे नाव',
   businessNameExample: 'उदा. गोकुळ डेअरी',

@@ -20,6 +20,7 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { startBusiness } from '../../services/session/signIn';
 import { AuthLayout } from './AuthLayout';
 import { ChangeNumberButton } from './ChangeNumberButton';
+import { DeleteAccountButton } from './DeleteAccountButton';
 import type { AuthScreenProps } from './params';
 import { suggestInvoicePrefix } from './suggestInvoicePrefix';
 
@@ -92,6 +93,7 @@ export function BusinessSetupScreen({
           onPress={() => navigation.navigate('Invitation', undefined, { pop: true })}
         />
         <ChangeNumberButton />
+        <DeleteAccountButton />
       </Column>
     </AuthLayout>
   );

@@ -81,7 +81,7 @@ export function listMenuSections(member: MemberAccess): MenuSection[] {
           screen: 'NeedsReview',
           labelKey: 'reviews.title',
           icon: 'file-tray-full-outline',
-          isVisible: isOwner,
+          isVisible: hasPermission(member, 'manage_payments'),
         },
         {
           screen: 'Reports',

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteAccount, deleteBusiness } from '../../api/settings';
+import { deleteBusiness } from '../../api/settings';
 import { Button, Column, ConfirmationSheet, InlineNotice } from '../../components';
 import { useApi } from '../../hooks/useRuntime';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { useBusiness, useMember } from '../../hooks/useSession';
 import { useSessionAction } from '../../hooks/useSessionAction';
 import { useSyncNow, useSyncStatus } from '../../hooks/useSync';
-import { eraseSession, signOut } from '../../services/session/signOut';
+import { eraseAccount, signOut } from '../../services/session/signOut';
 
 export function AccountActions(): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function AccountActions(): ReactElement {
   const { unsyncedCount } = useSyncStatus();
   const syncNow = useSyncNow();
   const runSignOut = useSessionAction(signOut);
-  const runEraseSession = useSessionAction(eraseSession);
+  const runEraseAccount = useSessionAction(eraseAccount);
   const sendBusinessDeletion = useServerMutation(deleteBusiness);
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteBusiness' | 'deleteAccount' | null>(
     null,
@@ -29,8 +29,7 @@ export function AccountActions(): ReactElement {
   async function deleteOwnAccount(): Promise<void> {
     // A business cannot outlive its owner. Anyone else's queued work still belongs to the business.
     await (isOwner ? deleteBusiness(api, business.id) : syncNow());
-    await deleteAccount(api);
-    await runEraseSession();
+    await runEraseAccount();
   }
 
   return (

@@ -1,4 +1,5 @@
 import { revokeRefreshToken } from '../../api/auth';
+import { deleteAccount } from '../../api/settings';
 import { countOutboxItems } from '../../db/outbox';
 import { sessionActions, type SessionNotice } from '../../store/sessionSlice';
 import { deleteMemberDatabase } from './memberDatabase';
@@ -25,9 +26,10 @@ export function expireSession(runtime: Runtime): Promise<void> {
   return endSession(runtime, { deletesDatabase: false, notice: 'sessionExpired' });
 }
 
-/** For an account that the server has deleted. */
-export function eraseSession(runtime: Runtime): Promise<void> {
-  return endSession(runtime, { deletesDatabase: true });
+/** The server refuses this for an owner whose business still exists. */
+export async function eraseAccount(runtime: Runtime): Promise<void> {
+  await deleteAccount(runtime.api);
+  await endSession(runtime, { deletesDatabase: true });
 }
 
 /** Works offline. Deletes the database unless it holds work that the server has not accepted. */

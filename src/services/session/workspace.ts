@@ -50,7 +50,7 @@ export async function openWorkspace(runtime: Runtime, memberId: string): Promise
 
   // A sync that is under way at sign-out fails on the closed database, which concerns nobody.
   let isOpen = true;
-  function dispatch(action: UnknownAction): void {
+  function dispatchWhileOpen(action: UnknownAction): void {
     if (isOpen) runtime.store.dispatch(action);
   }
   const device: RuntimeDevice = {
@@ -61,10 +61,10 @@ export async function openWorkspace(runtime: Runtime, memberId: string): Promise
   };
 
   async function publishOutboxCounts(reader: Reader): Promise<void> {
-    dispatch(syncActions.updateStatus(await countOutboxItems(reader)));
+    dispatchWhileOpen(syncActions.updateStatus(await countOutboxItems(reader)));
   }
   async function publishMembership(reader: Reader): Promise<void> {
-    dispatch(
+    dispatchWhileOpen(
       sessionActions.setMembership({
         memberId,
         membership: await readMembership(reader, memberId),
@@ -83,18 +83,18 @@ export async function openWorkspace(runtime: Runtime, memberId: string): Promise
     api,
     database,
     device,
-    onStatusChange: (change) => dispatch(syncActions.updateStatus(change)),
+    onStatusChange: (change) => dispatchWhileOpen(syncActions.updateStatus(change)),
     onMembershipEnded: async () => (isOpen ? endMembership(runtime) : undefined),
   });
-  function close(): Promise<void> {
+  function closeDatabase(): Promise<void> {
     isOpen = false;
     return database.close();
   }
-  runtime.workspace = { memberId, device, database, api, syncEngine, close };
+  runtime.workspace = { memberId, device, database, api, syncEngine, close: closeDatabase };
 
   await database.read(async (reader) => {
     const { lastSyncedAt } = await readSyncState(reader);
-    dispatch(syncActions.updateStatus({ lastSyncedAt }));
+    dispatchWhileOpen(syncActions.updateStatus({ lastSyncedAt }));
     await publishOutboxCounts(reader);
     await publishMembership(reader);
   });
