@@ -124,6 +124,16 @@ test('a route reopens at its first pending stop', async ({ app, owner }) => {
   await expect(getStopCard(app, 'Customer 21')).toBeInViewport({ ratio: 0.95 });
 });
 
+test('a reopened route shows its earlier stops on request', async ({ app, owner }) => {
+  const subscriptions = await createRound(owner, 3);
+  for (const subscription of subscriptions.slice(0, 2)) await markDeliveries(owner, subscription);
+  await openRouteRun(app, owner);
+
+  await app.pressButton('Show 2 earlier stops');
+
+  await expect(getStopButton(app, 'Customer 1', 'Undo')).toBeInViewport();
+});
+
 test('a customer with nothing due gets a stop from a one-off order', async ({ app, owner }) => {
   await createProduct(owner);
   await createCustomer(owner, { routeId: (await createRoute(owner)).id });

@@ -37,7 +37,7 @@ test("a new flag reaches the member's phone at its next sync", async ({
   await app.page.getByRole('switch', { name: 'Record stock' }).click();
   await app.pressButton('Save');
   await expect(app.getButton('Invite member')).toBeVisible();
-  await secondApp.activate();
+  await secondApp.bringToForeground();
 
   await expect(secondApp.page.getByRole('tab', { name: 'Stock' })).toBeVisible();
 });
@@ -51,7 +51,7 @@ test("a removed member's phone leaves the business", async ({ app, secondApp, ow
   await app.pressButton('Remove from team');
   await app.pressButton('Remove');
   await expect(app.getButton('Invite member')).toBeVisible();
-  await secondApp.activate();
+  await secondApp.bringToForeground();
 
   await expect(secondApp.page.getByRole('tab')).toHaveCount(0);
 });

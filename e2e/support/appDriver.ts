@@ -19,7 +19,7 @@ export interface AppDriver {
   /** Keeps the secure store and the SQLite database, as a phone does. */
   restart(): Promise<void>;
   /** Brings the app to the foreground, which starts a sync. */
-  activate(): Promise<void>;
+  bringToForeground(): Promise<void>;
   setOffline(isOffline: boolean): Promise<void>;
   getButton(name: string | RegExp): Locator;
   /** Ignores the screens that are mounted behind the current one. */
@@ -56,7 +56,7 @@ export async function createAppDriver(
     });
   }
 
-  function activate(): Promise<void> {
+  function bringToForeground(): Promise<void> {
     return page.evaluate(() => void document.dispatchEvent(new Event('visibilitychange')));
   }
 
@@ -68,7 +68,7 @@ export async function createAppDriver(
   const removeClockListener = server.addClockListener(async () => {
     if (page.url() === 'about:blank') return;
     await writeStorage();
-    await activate();
+    await bringToForeground();
   });
   page.on('close', removeClockListener);
   await page.exposeFunction('alert', (text: string) => void sharedTexts.push(text));
@@ -80,7 +80,7 @@ export async function createAppDriver(
     page,
     sharedTexts,
     openedUrls,
-    activate,
+    bringToForeground,
     getButton,
     async open(user, { language = 'en', ...settings } = {}) {
       phoneSettings = settings;

@@ -3,6 +3,8 @@ export const routeRun = {
   markedCount: '{{markedCount}} of {{total}} marked',
   search: 'Search stops',
   filter: 'Show',
+  showEarlierStops_one: 'Show {{count}} earlier stop',
+  showEarlierStops_other: 'Show {{count}} earlier stops',
   noMatchHint: 'Change the search or the filter.',
   noStops: 'No stops on this day',
   noStopsHint: 'A customer appears here when a subscription is due or they place an order.',

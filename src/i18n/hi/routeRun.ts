@@ -5,6 +5,8 @@ export const routeRun: typeof source = {
   markedCount: '{{total}} में से {{markedCount}} हो गए',
   search: 'ग्राहक खोजें',
   filter: 'दिखाएँ',
+  showEarlierStops_one: 'पिछला {{count}} घर देखें',
+  showEarlierStops_other: 'पिछले {{count}} घर देखें',
   noMatchHint: 'खोज या फ़िल्टर बदलकर देखें।',
   noStops: 'इस दिन कोई डिलीवरी नहीं',
   noStopsHint: 'जिस ग्राहक की बंधी या ऑर्डर हो, वह यहाँ दिखेगा।',

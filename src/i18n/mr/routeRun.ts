@@ -5,6 +5,8 @@ export const routeRun: typeof source = {
   markedCount: '{{total}} पैकी {{markedCount}} झाले',
   search: 'ग्राहक शोधा',
   filter: 'दाखवा',
+  showEarlierStops_one: 'आधीचे {{count}} घर पाहा',
+  showEarlierStops_other: 'आधीची {{count}} घरे पाहा',
   noMatchHint: 'शोध किंवा फिल्टर बदलून पाहा.',
   noStops: 'या दिवशी डिलिव्हरी नाही',
   noStopsHint: 'ज्या ग्राहकाचा रतीब किंवा ऑर्डर असेल, तो इथे दिसेल.',

@@ -1,8 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyListMessage, VirtualList } from '../../components';
+import { Button, EmptyListMessage, VirtualList } from '../../components';
 import { useSyncNow } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
 import type { Stop } from '../../services/stops';
@@ -15,35 +14,45 @@ interface StopCardListProps {
   actions: StopActions;
 }
 
-/** Opens at the first pending stop, except for search results. */
+function getLeadingMarkedIds(stops: readonly Stop[]): Set<string> {
+  const firstPendingIndex = stops.findIndex(({ status }) => status === 'pending');
+  return new Set(stops.slice(0, Math.max(0, firstPendingIndex)).map((stop) => stop.customer.id));
+}
+
+/**
+ * Opens at the first pending stop, except for search results. The stops before it are hidden until
+ * asked for, because scrolling past them mounts and measures their cards.
+ */
 export function StopCardList({ stops, isSearching, actions }: StopCardListProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const syncNow = useSyncNow();
-  const listRef = useRef<FlashListRef<Stop>>(null);
-  const [initialIndex] = useState(() => {
-    const index = stops.findIndex(({ status }) => status === 'pending');
-    return isSearching || index <= 0 ? undefined : index;
-  });
+  const [hiddenIds, setHiddenIds] = useState(() => getLeadingMarkedIds(isSearching ? [] : stops));
+  const visibleStops = stops.filter(
+    ({ status, customer }) => status === 'pending' || !hiddenIds.has(customer.id),
+  );
+  const hiddenCount = stops.length - visibleStops.length;
   const renderStop = useCallback(
     ({ item }: { item: Stop }) => <StopCard stop={item} today={today} actions={actions} />,
     [today, actions],
   );
 
-  // `initialScrollIndex` estimates the collapsed cards above at full height, and overshoots.
-  function correctInitialOffset(): void {
-    if (initialIndex !== undefined) void listRef.current?.scrollToIndex({ index: initialIndex });
-  }
-
   return (
     <VirtualList
-      ref={listRef}
-      data={stops}
+      data={visibleStops}
       keyExtractor={(stop) => stop.customer.id}
       renderItem={renderStop}
-      initialScrollIndex={initialIndex}
-      onLoad={correctInitialOffset}
-      maintainVisibleContentPosition={{ disabled: isSearching }}
+      header={
+        hiddenCount > 0 && (
+          <Button
+            variant="outline"
+            size="compact"
+            icon="chevron-up"
+            label={t('routeRun.showEarlierStops', { count: hiddenCount })}
+            onPress={() => setHiddenIds(new Set())}
+          />
+        )
+      }
       empty={
         <EmptyListMessage
           icon="search-outline"

@@ -5,7 +5,7 @@ import { getAccount } from '../../api/onboarding';
 import { saveCustomer } from '../customers';
 import { saveLanguage } from './language';
 import { connectSession, sendSignInCode, signIn, startBusiness } from './signIn';
-import { eraseSession, signOut } from './signOut';
+import { eraseAccount, signOut } from './signOut';
 
 const MEMBER_REMOVED = new ErrorResponse(403, 'MEMBER_REMOVED');
 
@@ -167,10 +167,9 @@ describe('sign-out', () => {
   });
 
   it('deletes unsynced items with a deleted account', async () => {
-    const app = await startWithQueuedItems(1);
-    await revokeSession(app);
+    const app = await startWithQueuedItems(1, { responses: { 'DELETE /me': {} } });
 
-    await eraseSession(app.runtime);
+    await eraseAccount(app.runtime);
 
     expect(app.device.sqlStorage.listDatabaseNames()).toEqual([]);
   });
