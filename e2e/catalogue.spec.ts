@@ -1,4 +1,5 @@
 import { listAccessibilityViolations } from './support/accessibility';
+import { createOwner } from './support/accounts';
 import type { AppDriver } from './support/appDriver';
 import { createProduct, createStop, markDeliveries } from './support/factories';
 import { expect, test } from './support/fixtures';
@@ -109,4 +110,21 @@ test('corrects a mistyped price on past deliveries after showing the difference'
   await expect
     .poll(() => listServerRows(owner, 'deliveries'))
     .toMatchObject([{ unitPricePaise: 6000 }, { unitPricePaise: 6000 }]);
+});
+
+test('a business with a GSTIN gives a product its HSN code and rate', async ({ app, server }) => {
+  const owner = await createOwner(server, { gstin: '27AAPFU0939F1ZV' });
+  await createProduct(owner, { name: 'Water can' });
+  await app.open(owner);
+  await openCatalogue(app);
+
+  await app.pressButton(/Water can/);
+  await app.pressButton('More options');
+  await app.getField(/^HSN code/).fill('2201');
+  await app.getField('GST rate').fill('5');
+  await app.pressButton('Save');
+
+  await expect
+    .poll(() => listServerRows(owner, 'products'))
+    .toMatchObject([{ hsnCode: '2201', gstRatePercent: 5 }]);
 });
