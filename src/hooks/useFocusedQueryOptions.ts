@@ -1,5 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import {
+  hashKey,
+  keepPreviousData,
+  useQueryClient,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 export interface ScreenQueryOptions {
   enabled?: boolean;
@@ -7,14 +14,34 @@ export interface ScreenQueryOptions {
   keepsPreviousData?: boolean;
 }
 
-/** A hidden screen's queries keep their data and do not run until the screen is focused again. */
-export function useFocusedQueryOptions({ enabled = true, keepsPreviousData }: ScreenQueryOptions): {
-  enabled: boolean;
+interface FocusedQueryOptions {
+  queryKey: QueryKey;
+  enabled: () => boolean;
   placeholderData?: typeof keepPreviousData;
-} {
-  const isFocused = useIsFocused();
+}
+
+/** A hidden screen's queries keep their data and do not run until the screen is focused again. */
+export function useFocusedQueryOptions(
+  queryKey: QueryKey,
+  { enabled = true, keepsPreviousData }: ScreenQueryOptions,
+): FocusedQueryOptions {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const queryHash = hashKey(queryKey);
+
+  useEffect(() => {
+    const isOutdated = (query: Query): boolean =>
+      query.queryHash === queryHash &&
+      (query.state.isInvalidated || query.state.data === undefined);
+    return navigation.addListener('focus', () => {
+      void queryClient.refetchQueries({ predicate: isOutdated }, { cancelRefetch: false });
+    });
+  }, [navigation, queryClient, queryHash]);
+
   return {
-    enabled: enabled && isFocused,
+    queryKey,
+    // Unlike `useIsFocused`, this does not re-render the screen during a navigation.
+    enabled: () => enabled && navigation.isFocused(),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   };
 }

@@ -21,20 +21,22 @@ declare module '@tanstack/react-query' {
 interface LocalQueryOptions extends ScreenQueryOptions {
   /** The tables that the query reads. Defaults to every synced table. */
   tables?: readonly TableName[];
+  /** Whether unchanged parts keep their identity across reads. Defaults to true. */
+  structuralSharing?: boolean;
 }
 
-/** Reads SQLite, and again after each write or pull. Unchanged parts keep their identity. */
+/** Reads SQLite, and again after each write or pull. */
 export function useLocalQuery<Data>(
   key: QueryKey,
   readData: (reader: Reader) => Promise<Data>,
-  { tables = SYNCED_TABLES, ...options }: LocalQueryOptions = {},
+  { tables = SYNCED_TABLES, structuralSharing = true, ...options }: LocalQueryOptions = {},
 ): UseQueryResult<Data> {
   const { database } = useWorkspace();
   return useQuery({
-    ...useFocusedQueryOptions(options),
-    queryKey: ['local', ...key],
+    ...useFocusedQueryOptions(['local', ...key], options),
     queryFn: () => database.read(readData),
     staleTime: Infinity,
+    structuralSharing,
     meta: { tables },
   });
 }

@@ -34,8 +34,7 @@ export function useServerQuery<Data>(
 ): UseQueryResult<Data> {
   const api = useApi();
   return useQuery({
-    ...useFocusedQueryOptions(options),
-    queryKey: [...SERVER_QUERY_KEY, ...key],
+    ...useFocusedQueryOptions([...SERVER_QUERY_KEY, ...key], options),
     queryFn: () => fetchData(api),
   });
 }
@@ -47,8 +46,7 @@ export function usePagedServerQuery<Data extends Page>(
 ): PagedQuery<Data> {
   const api = useApi();
   const query = useInfiniteQuery({
-    ...useFocusedQueryOptions(options),
-    queryKey: [...SERVER_QUERY_KEY, 'paged', ...key],
+    ...useFocusedQueryOptions([...SERVER_QUERY_KEY, 'paged', ...key], options),
     queryFn: ({ pageParam }) => fetchPage(api, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
