@@ -1,5 +1,4 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,7 +14,7 @@ interface PendingStopProps extends StopViewProps {
 
 export function PendingStop({ stop, access, actions, onDeliver }: PendingStopProps): ReactElement {
   const { t } = useTranslation();
-  const [showsSteppers, setShowsSteppers] = useRecyclingState(false, [stop.customer.id]);
+  const [showsSteppers, setShowsSteppers] = useState(false);
 
   /** With several lines, the user picks the line with its stepper. */
   function addExtra(): void {
@@ -27,10 +26,9 @@ export function PendingStop({ stop, access, actions, onDeliver }: PendingStopPro
   return (
     <CardContainer style={styles.card}>
       <StopHeading customer={stop.customer} onOpenMenu={() => actions.openSheet(stop, 'menu')} />
-      {stop.lines.map((line, index) => (
+      {stop.lines.map((line) => (
         <StopLineRow
-          // FlashList recycles the card for other stops, and an id key would remount the row.
-          key={index}
+          key={line.id}
           line={line}
           onStep={showsSteppers && access.canChangeQuantity ? actions.stepQuantity : undefined}
         />

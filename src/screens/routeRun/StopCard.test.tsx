@@ -63,8 +63,6 @@ describe('one tap on a 300-stop route', () => {
     // Every render of a card renders its swipe area.
     const renderSpy = jest.spyOn(swipeAreaModule, 'StopSwipeArea');
     await renderStops(rows);
-    // The last card that FlashList mounts ahead of the viewport.
-    await screen.findByText('Customer 15');
     renderSpy.mockClear();
 
     await markSecondStop();

@@ -1,7 +1,7 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { theme } from '../../constants/theme';
 import { useMember } from '../../hooks/useSession';
 import type { Stop } from '../../services/stops';
 import { MarkedStop } from './MarkedStop';
@@ -21,18 +21,19 @@ export const StopCard = memo(function StopCard({
   actions,
 }: StopCardProps): ReactElement {
   const access = getStopAccess(stop, useMember(), today);
-  // The card collapses on the tap. The state resets when the committed mark replaces `stop`.
-  const [isSaving, setIsSaving] = useRecyclingState(false, [stop]);
+  // The card collapses on the tap. It is saving until the committed mark replaces `stop`.
+  const [savingStop, setSavingStop] = useState<Stop | null>(null);
+  const isSaving = savingStop === stop;
 
   async function markDelivered(): Promise<void> {
-    setIsSaving(true);
+    setSavingStop(stop);
     const isSaved = await actions.markDelivered(stop);
-    if (!isSaved) setIsSaving(false);
+    if (!isSaved) setSavingStop(null);
   }
 
   const viewProps = { stop, access, actions };
   return (
-    <View role="group" aria-label={stop.customer.name}>
+    <View role="group" aria-label={stop.customer.name} style={styles.container}>
       <StopSwipeArea access={access} onSwipe={(sheetName) => actions.openSheet(stop, sheetName)}>
         {stop.status === 'pending' && !isSaving ? (
           <PendingStop {...viewProps} onDeliver={() => void markDelivered()} />
@@ -42,4 +43,8 @@ export const StopCard = memo(function StopCard({
       </StopSwipeArea>
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  container: { paddingBottom: theme.spacing.sm },
 });

@@ -1,7 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { Button, EmptyListMessage, VirtualList } from '../../components';
+import { Button, EmptyListMessage } from '../../components';
+import { theme } from '../../constants/theme';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSyncNow } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
 import type { Stop } from '../../services/stops';
@@ -26,7 +29,7 @@ function getLeadingMarkedIds(stops: readonly Stop[]): Set<string> {
 export function StopCardList({ stops, isSearching, actions }: StopCardListProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const syncNow = useSyncNow();
+  const refreshControl = useRefreshControl(useSyncNow());
   const [hiddenIds, setHiddenIds] = useState(() => getLeadingMarkedIds(isSearching ? [] : stops));
   const visibleStops = stops.filter(
     ({ status, customer }) => status === 'pending' || !hiddenIds.has(customer.id),
@@ -37,13 +40,20 @@ export function StopCardList({ stops, isSearching, actions }: StopCardListProps)
     [today, actions],
   );
 
+  // Not VirtualList: when a card collapses, FlashList mounts the next off-screen card before painting.
   return (
-    <VirtualList
+    <FlatList
       data={visibleStops}
       keyExtractor={(stop) => stop.customer.id}
       renderItem={renderStop}
-      header={
-        hiddenCount > 0 && (
+      initialNumToRender={3}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={
+        hiddenCount === 0 ? null : (
           <Button
             variant="outline"
             size="compact"
@@ -53,14 +63,19 @@ export function StopCardList({ stops, isSearching, actions }: StopCardListProps)
           />
         )
       }
-      empty={
+      ListEmptyComponent={
         <EmptyListMessage
           icon="search-outline"
           title={t('common.noResults')}
           message={t('routeRun.noMatchHint')}
         />
       }
-      onRefresh={syncNow}
+      refreshControl={refreshControl}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.xs },
+  header: { paddingBottom: theme.spacing.md },
+});
