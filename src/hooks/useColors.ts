@@ -1,12 +1,14 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
-import { darkPalette, lightPalette, type Palette, type Tone } from '../constants/theme';
+import { lightPalette, type Palette, type Tone } from '../constants/theme';
 
 export type ForegroundColor =
   Tone | 'text' | 'textSecondary' | 'onPrimary' | 'onHero' | 'onHeroSecondary';
 
+export const PaletteContext = createContext(lightPalette);
+
 export function useColors(): Palette {
-  return useColorScheme() === 'dark' ? darkPalette : lightPalette;
+  return useContext(PaletteContext);
 }
 
 export function useForegroundColor(color: ForegroundColor): string {

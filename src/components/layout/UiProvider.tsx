@@ -8,11 +8,13 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { theme } from '../../constants/theme';
+import { darkPalette, lightPalette, theme } from '../../constants/theme';
+import { PaletteContext } from '../../hooks/useColors';
 import { i18n } from '../../i18n/i18n';
 
 const FONT_SOURCES = {
@@ -25,6 +27,7 @@ const FONT_SOURCES = {
 /** Supplies everything the shared components depend on. */
 export function UiProvider({ children }: PropsWithChildren): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const palette = useColorScheme() === 'dark' ? darkPalette : lightPalette;
   // After a fontError the app still opens, in the system font.
   if (!areFontsLoaded && !fontError) return null;
 
@@ -34,9 +37,11 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement | null
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <StatusBar style="auto" />
-            <OverlayProvider>
-              <ToastProvider>{children}</ToastProvider>
-            </OverlayProvider>
+            <PaletteContext value={palette}>
+              <OverlayProvider>
+                <ToastProvider>{children}</ToastProvider>
+              </OverlayProvider>
+            </PaletteContext>
           </I18nextProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
