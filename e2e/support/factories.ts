@@ -95,17 +95,25 @@ export async function createNumberedStops(
 /** Marks each date of the inclusive range, by default today, as delivered. */
 export function markDeliveries(
   user: TestUser,
-  { id: subscriptionId, customerId, productId, quantity }: TestSubscription,
+  subscriptions: TestSubscription | TestSubscription[],
   options: LineOverrides & { fromDate?: string; toDate?: string } = {},
 ): Promise<void> {
   const { fromDate = user.server.getToday(), toDate = fromDate, ...overrides } = options;
-  const line = { subscriptionId, productId, status: 'delivered', expectedQty: quantity } as const;
-  const payloads = listDates(fromDate, toDate).map((date) => ({
-    customerId,
-    date,
-    markedAt: user.server.getNow().toISOString(),
-    lines: [{ id: getDeliveryId(subscriptionId, date), ...line, ...overrides }],
-  }));
+  const markedAt = user.server.getNow().toISOString();
+  const payloads = [subscriptions].flat().flatMap(({ id, customerId, productId, quantity }) => {
+    const line = {
+      subscriptionId: id,
+      productId,
+      status: 'delivered',
+      expectedQty: quantity,
+    } as const;
+    return listDates(fromDate, toDate).map((date) => ({
+      customerId,
+      date,
+      markedAt,
+      lines: [{ id: getDeliveryId(id, date), ...line, ...overrides }],
+    }));
+  });
   return applyPayloads(user, 'delivery', payloads);
 }
 

@@ -5,7 +5,7 @@ import { createSqlStorage, failStatements } from '../../test/support/sqlStorage'
 import { createDatabase } from './database';
 import { migrateDatabase, prepareDatabase } from './migrate';
 import { selectRows, upsertRows } from './rows';
-import { TABLE_COLUMNS } from './tables';
+import { listColumnNames } from './tables';
 
 async function openTestDatabase() {
   const storage = createSqlStorage();
@@ -102,7 +102,7 @@ describe('migrations', () => {
 
     const columns = await database.read((reader) => reader.getAll(`PRAGMA table_info(${table})`));
 
-    expect(columns.map(({ name }) => name).sort()).toEqual([...TABLE_COLUMNS[table].names].sort());
+    expect(columns.map(({ name }) => name).sort()).toEqual(listColumnNames(table).sort());
   });
 
   it('runs each migration once', async () => {

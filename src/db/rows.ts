@@ -3,26 +3,50 @@ import type { SyncedRow, SyncedTable } from '@domain/syncProtocol';
 import { AppError } from '../api/appError';
 import type { SqlValue } from '../lib/device';
 import type { Reader, Transaction } from './database';
-import { TABLE_COLUMNS } from './tables';
+import { buildJsonObject, listColumnNames } from './tables';
 
 /** The right side of `IN` for a list of any length. Its parameter is `JSON.stringify(list)`. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
-/** `clause` follows `FROM table`, and may join other tables. Values belong in `params`. */
-export async function selectRows<Table extends SyncedTable>(
+async function selectJson<Row>(
   reader: Reader,
-  table: Table,
+  table: SyncedTable,
+  columnNames: readonly string[],
   clause = '',
   params: SqlValue[] = [],
-): Promise<SyncedRow<Table>[]> {
+): Promise<Row[]> {
   // One JSON string reaches JavaScript two to three times faster than the rows value by value.
   // SQLite keeps a subquery's ORDER BY under an order-sensitive aggregate.
   const [result] = await reader.getAll<{ json: string }>(
-    `SELECT json_group_array(${TABLE_COLUMNS[table].jsonObject}) AS json
+    `SELECT json_group_array(${buildJsonObject(table, columnNames)}) AS json
      FROM (SELECT ${table}.* FROM ${table} ${clause})`,
     params,
   );
-  return JSON.parse(result?.json ?? '[]') as SyncedRow<Table>[];
+  return JSON.parse(result?.json ?? '[]') as Row[];
+}
+
+/** `clause` follows `FROM table`, and may join other tables. Values belong in `params`. */
+export function selectRows<Table extends SyncedTable>(
+  reader: Reader,
+  table: Table,
+  clause?: string,
+  params?: SqlValue[],
+): Promise<SyncedRow<Table>[]> {
+  return selectJson(reader, table, listColumnNames(table), clause, params);
+}
+
+/** Like `selectRows`, for a large result of which only `columnNames` are needed. */
+export function selectColumns<
+  Table extends SyncedTable,
+  Name extends keyof SyncedRow<Table> & string,
+>(
+  reader: Reader,
+  table: Table,
+  columnNames: readonly Name[],
+  clause?: string,
+  params?: SqlValue[],
+): Promise<Pick<SyncedRow<Table>, Name>[]> {
+  return selectJson(reader, table, columnNames, clause, params);
 }
 
 export function selectRowsByIds<Table extends SyncedTable>(
@@ -59,7 +83,7 @@ export async function upsertRows(
   rows: readonly { id: string }[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const { names } = TABLE_COLUMNS[table];
+  const names = listColumnNames(table);
   const values = names.map((name) => `value ->> '${name}'`);
   const updates = names.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`);
   // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.

@@ -1,13 +1,7 @@
-import { SYNCED_ROW_SCHEMAS, SYNCED_TABLES, type SyncedTable } from '@domain/syncProtocol';
+import { SYNCED_ROW_SCHEMAS, type SyncedTable } from '@domain/syncProtocol';
 import { z } from 'zod';
 
 export type TableName = SyncedTable | 'outbox' | 'syncState';
-
-interface TableColumns {
-  names: string[];
-  /** An SQL expression that gives a row as JSON in the shape of its row schema. */
-  jsonObject: string;
-}
 
 /** A boolean is stored as 0 or 1, and an array as JSON text. */
 function getJsonExpression(name: string, schema: unknown): string {
@@ -16,15 +10,15 @@ function getJsonExpression(name: string, schema: unknown): string {
   return schema instanceof z.ZodArray ? `json(${name})` : name;
 }
 
-function describeColumns(table: SyncedTable): TableColumns {
-  const { shape } = SYNCED_ROW_SCHEMAS[table];
-  const members = Object.entries(shape).map(
-    ([name, schema]) => `'${name}', ${getJsonExpression(name, schema)}`,
-  );
-  return { names: Object.keys(shape), jsonObject: `json_object(${members.join()})` };
+/** A synced table has one column for each field of its row schema. */
+export function listColumnNames(table: SyncedTable): string[] {
+  return Object.keys(SYNCED_ROW_SCHEMAS[table].shape);
 }
 
-/** A synced table has one column for each field of its row schema. */
-export const TABLE_COLUMNS = Object.fromEntries(
-  SYNCED_TABLES.map((table) => [table, describeColumns(table)]),
-) as Record<SyncedTable, TableColumns>;
+/** Returns an SQL expression that gives these columns as JSON, typed as in the row schema. */
+export function buildJsonObject(table: SyncedTable, columnNames: readonly string[]): string {
+  const members = Object.entries(SYNCED_ROW_SCHEMAS[table].shape)
+    .filter(([name]) => columnNames.includes(name))
+    .map(([name, schema]) => `'${name}', ${getJsonExpression(name, schema)}`);
+  return `json_object(${members.join()})`;
+}

@@ -55,8 +55,16 @@ export function attachProducts(
   });
 }
 
-function buildCustomerSchedules(
-  { routeId, routeJoinedDate }: Customer,
+/** A stored row for a date that the phone does not retain is an unsynced edit, so it wins. */
+export function mergeServerLines<Line extends { id: string }>(
+  serverLines: readonly Line[],
+  storedLines: readonly Line[],
+): Line[] {
+  return [...indexById([...serverLines, ...storedLines]).values()];
+}
+
+export function buildCustomerSchedules(
+  { routeId, routeJoinedDate }: Pick<Customer, 'routeId' | 'routeJoinedDate'>,
   subscriptionRows: readonly SubscriptionRows[],
   holidays: readonly Holiday[],
 ): Schedule[] {
@@ -77,8 +85,7 @@ export function buildStop(
   { date, shift, productsById, holidays, serverLines }: StopOptions,
 ): Stop | null {
   const schedules = buildCustomerSchedules(customer, subscriptionRows, holidays);
-  // A stored row for a date that the phone does not retain is an unsynced edit, so it wins.
-  const knownLines = [...indexById([...serverLines, ...storedLines]).values()];
+  const knownLines = mergeServerLines(serverLines, storedLines);
   const shiftLines = buildDeliveryLines(schedules, knownLines, date).filter(
     (line) => shift === undefined || line.shift === shift,
   );

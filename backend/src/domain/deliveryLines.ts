@@ -45,15 +45,22 @@ export function isCancelledLine(line: Pick<Delivery, 'status' | 'expectedQty'>):
   return line.status === 'pending' && line.expectedQty === 0;
 }
 
+/** The fields that decide whether a line appears, and the status of its stop. */
+export type LineState = Pick<
+  Delivery,
+  'customerId' | 'subscriptionId' | 'shift' | 'status' | 'expectedQty'
+>;
+
 /**
  * Returns the lines of `date`: marked rows and one-off orders as stored, and pending subscription
  * lines as the current schedule gives them. `storedLines` are the stored rows of that date.
  */
-export function buildDeliveryLines(
+function mergeScheduledLines<Line extends LineState>(
   schedules: readonly Schedule[],
-  storedLines: readonly Delivery[],
+  storedLines: readonly Line[],
   date: string,
-): Delivery[] {
+  createLine: (subscription: Subscription, date: string, expectedQty: number) => Line,
+): Line[] {
   const storedBySubscriptionId = new Map(storedLines.map((line) => [line.subscriptionId, line]));
   const subscriptionLines = schedules.flatMap((schedule) => {
     const stored = storedBySubscriptionId.get(schedule.subscription.id);
@@ -62,10 +69,38 @@ export function buildDeliveryLines(
     if (expectedQty === 0) return [];
     return stored
       ? { ...stored, expectedQty }
-      : createSubscriptionLine(schedule.subscription, date, expectedQty);
+      : createLine(schedule.subscription, date, expectedQty);
   });
   const orders = storedLines.filter(
     (line) => line.subscriptionId === null && !isCancelledLine(line),
   );
   return [...subscriptionLines, ...orders];
+}
+
+export function buildDeliveryLines(
+  schedules: readonly Schedule[],
+  storedLines: readonly Delivery[],
+  date: string,
+): Delivery[] {
+  return mergeScheduledLines(schedules, storedLines, date, createSubscriptionLine);
+}
+
+/** For counting. It skips the SHA-1 hash that the id of each pending line costs. */
+export function buildLineStates(
+  schedules: readonly Schedule[],
+  storedLines: readonly LineState[],
+  date: string,
+): LineState[] {
+  return mergeScheduledLines<LineState>(
+    schedules,
+    storedLines,
+    date,
+    ({ id, customerId, shift }, _date, expectedQty) => ({
+      customerId,
+      subscriptionId: id,
+      shift,
+      status: 'pending',
+      expectedQty,
+    }),
+  );
 }

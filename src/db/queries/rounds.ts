@@ -64,7 +64,7 @@ export interface SubscriptionRows {
   pauses: Pause[];
 }
 
-interface RoundSchedules {
+export interface RoundSchedules {
   rowsByCustomerId: Record<string, SubscriptionRows[]>;
   holidays: Holiday[];
 }

@@ -1,14 +1,21 @@
-import type { Product } from '@domain/rows';
+import type { LineState } from '@domain/deliveryLines';
+import type { Customer, Product } from '@domain/rows';
 import { isLowStock } from '@domain/stockLevels';
 
 import type { Reader } from '../database';
-import { selectRows } from '../rows';
+import { selectColumns, selectRows } from '../rows';
 import { listProducts } from './masterData';
 
 export interface SetupProgress {
   hasProduct: boolean;
   hasRoute: boolean;
   hasCustomer: boolean;
+}
+
+/** Only the columns that the counts need, because this covers every route. */
+export interface ProgressRows {
+  customers: Pick<Customer, 'id' | 'routeId' | 'routeJoinedDate' | 'active'>[];
+  storedLines: (LineState & { id: string })[];
 }
 
 export interface CollectionTotals {
@@ -30,6 +37,24 @@ export async function getSetupProgress(reader: Reader): Promise<SetupProgress> {
     hasProduct: await hasRow('products'),
     hasRoute: await hasRow('routes'),
     hasCustomer: await hasRow('customers'),
+  };
+}
+
+export async function getProgressRows(reader: Reader, date: string): Promise<ProgressRows> {
+  return {
+    customers: await selectColumns(reader, 'customers', [
+      'id',
+      'routeId',
+      'routeJoinedDate',
+      'active',
+    ]),
+    storedLines: await selectColumns(
+      reader,
+      'deliveries',
+      ['id', 'customerId', 'subscriptionId', 'shift', 'status', 'expectedQty'],
+      'WHERE date = ?',
+      [date],
+    ),
   };
 }
 

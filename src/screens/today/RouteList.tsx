@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, EmptyListMessage, QueryFallback } from '../../components';
 import { listRoutes } from '../../db/queries/masterData';
+import { getProgressRows } from '../../db/queries/today';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useRound } from '../../hooks/useRound';
+import { useRoundSources } from '../../hooks/useRoundSources';
 import { usePermission } from '../../hooks/useSession';
 import { RouteProgressCard } from './RouteProgressCard';
 import { summarizeRoutes } from './routeSummaries';
@@ -13,10 +14,19 @@ export function RouteList({ date }: { date: string }): ReactElement | null {
   const { t } = useTranslation();
   const canViewAllRoutes = usePermission('view_all_routes');
   const routes = useLocalQuery(['routes'], listRoutes, { tables: ['routes'] });
-  const round = useRound({ date });
+  const rowQuery = useLocalQuery(
+    ['progressRows', date],
+    (reader) => getProgressRows(reader, date),
+    {
+      tables: ['customers', 'deliveries'],
+      // No row is rendered, so comparing the rows with the previous ones would save nothing.
+      structuralSharing: false,
+    },
+  );
+  const round = useRoundSources({ date }, rowQuery);
   const summaries = useMemo(
-    () => routes.data && round.data && summarizeRoutes(routes.data, round.data),
-    [routes.data, round.data],
+    () => routes.data && round.data && summarizeRoutes(routes.data, round.data, date),
+    [routes.data, round.data, date],
   );
 
   if (!summaries) return <QueryFallback query={routes.data ? round : routes} />;
@@ -33,11 +43,7 @@ export function RouteList({ date }: { date: string }): ReactElement | null {
   return (
     <Column>
       {summaries.map((summary) => (
-        <RouteProgressCard
-          key={`${summary.route?.id}:${summary.shift}`}
-          summary={summary}
-          date={date}
-        />
+        <RouteProgressCard key={`${summary.route?.id}:${summary.shift}`} {...summary} date={date} />
       ))}
     </Column>
   );

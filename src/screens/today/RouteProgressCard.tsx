@@ -16,16 +16,18 @@ import {
 import { STATUS_STYLES } from '../deliveries/statusStyles';
 import type { RouteSummary } from './routeSummaries';
 
-interface RouteProgressCardProps {
-  summary: RouteSummary;
+/** The counts are separate props, so that `memo` skips the routes whose counts are unchanged. */
+interface RouteProgressCardProps extends RouteSummary {
   date: string;
 }
 
 const SHIFT_ICONS = { morning: 'sunny-outline', evening: 'moon-outline' } as const;
 
 export const RouteProgressCard = memo(function RouteProgressCard({
-  summary: { route, shift, counts },
+  route,
+  shift,
   date,
+  ...counts
 }: RouteProgressCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

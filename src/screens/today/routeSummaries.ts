@@ -1,45 +1,58 @@
 import { groupBy } from '@domain/collections';
+import { buildLineStates, type LineState } from '@domain/deliveryLines';
 import { SHIFTS, type Shift } from '@domain/enums';
 import type { Route } from '@domain/rows';
 
-import type { Round } from '../../hooks/useRound';
+import type { ProgressRows } from '../../db/queries/today';
+import type { RoundSources } from '../../hooks/useRoundSources';
 import {
+  buildCustomerSchedules,
   countStops,
   getStopStatus,
   hasBothShifts,
-  type Stop,
+  mergeServerLines,
   type StopCounts,
 } from '../../services/stops';
 
-export interface RouteSummary {
+export interface RouteSummary extends StopCounts {
   /** Null for the customers without a route. */
   route: Route | null;
   /** Set only when the route has lines in both shifts. */
   shift?: Shift;
-  counts: StopCounts;
 }
 
-function summarizeRoute(route: Route | null, stops: readonly Stop[]): RouteSummary[] {
-  if (!hasBothShifts(stops.flatMap((stop) => stop.lines))) {
-    return [{ route, counts: countStops(stops.map((stop) => stop.status)) }];
-  }
-  return SHIFTS.map((shift) => {
-    const statuses = stops
-      .map((stop) => stop.lines.filter((line) => line.shift === shift))
-      .filter((lines) => lines.length > 0)
-      .map(getStopStatus);
-    return { route, shift, counts: countStops(statuses) };
-  });
+function countStopsOfLines(lines: readonly LineState[]): StopCounts {
+  return countStops([...groupBy(lines, (line) => line.customerId).values()].map(getStopStatus));
+}
+
+function summarizeRoute(route: Route | null, lines: readonly LineState[]): RouteSummary[] {
+  if (!hasBothShifts(lines)) return [{ route, ...countStopsOfLines(lines) }];
+  return SHIFTS.map((shift) => ({
+    route,
+    shift,
+    ...countStopsOfLines(lines.filter((line) => line.shift === shift)),
+  }));
 }
 
 export function summarizeRoutes(
   routes: readonly Route[],
-  { stops, customers }: Round,
+  { rows, schedules: { rowsByCustomerId, holidays }, serverLines }: RoundSources<ProgressRows>,
+  date: string,
 ): RouteSummary[] {
-  const stopsByRouteId = groupBy(stops, (stop) => stop.customer.routeId);
-  const hasUnroutedCustomers =
-    stopsByRouteId.has(null) || customers.some(({ active, routeId }) => active && routeId === null);
-  return (hasUnroutedCustomers ? [...routes, null] : routes).flatMap((route) =>
-    summarizeRoute(route, stopsByRouteId.get(route?.id ?? null) ?? []),
+  const customersByRouteId = groupBy(rows.customers, (customer) => customer.routeId);
+  const linesByCustomerId = groupBy(
+    mergeServerLines(serverLines, rows.storedLines),
+    (line) => line.customerId,
   );
+
+  return [...routes, null].flatMap((route) => {
+    const customers = customersByRouteId.get(route?.id ?? null) ?? [];
+    const schedules = customers.flatMap((customer) =>
+      buildCustomerSchedules(customer, rowsByCustomerId[customer.id] ?? [], holidays),
+    );
+    const storedLines = customers.flatMap(({ id }) => linesByCustomerId.get(id) ?? []);
+    const lines = buildLineStates(schedules, storedLines, date);
+    const isListed = route !== null || lines.length > 0 || customers.some(({ active }) => active);
+    return isListed ? summarizeRoute(route, lines) : [];
+  });
 }
