@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { indexById } from '@domain/collections';
-import { getBusinessDate, isDateInRange, listDates } from '@domain/dates';
+import { getBusinessDate, listDates } from '@domain/dates';
 import { isDateLocked } from '@domain/periodLocks';
 import type { Delivery } from '@domain/rows';
 import { getEarliestRetainedDate, SYNCED_TABLES } from '@domain/syncProtocol';
@@ -40,13 +40,8 @@ async function checkRows(phone: Phone): Promise<string[]> {
   return [...violations, ...shadowedRows.map((row) => `effects remain on ${JSON.stringify(row)}`)];
 }
 
-function isRouteHolidayOn({ entity, payload }: OutboxItem, date: string): boolean {
-  if (entity !== 'holiday' || !payload.routeId || !payload.fromDate) return false;
-  return isDateInRange(date, payload.fromDate, payload.toDate ?? null);
-}
-
 /** The rounds that the phone computes from the schedule equal the rows that the server generated. */
-async function checkRounds({ now, phones }: Simulation, phone: Phone): Promise<string[]> {
+async function checkRounds({ now }: Simulation, phone: Phone): Promise<string[]> {
   const toDate = getBusinessDate(now);
   const fromDate = getEarliestRetainedDate(toDate);
   const { items } = await phone.runtime.api.get('/deliveries', {
@@ -58,14 +53,12 @@ async function checkRounds({ now, phones }: Simulation, phone: Phone): Promise<s
     ),
   );
   const customersById = indexById(await listPhoneRows(phone, 'customers'));
-  const writes = phones.flatMap((writer) => [...writer.writes.values()]);
 
-  // The phone computes a past date's pending lines from the current schedule and route. The server
-  // leaves them as they were on a locked date, and on a route's holiday after a customer has moved.
+  // The phone computes a past date's pending lines from the current schedule. The server leaves
+  // them as they were on a locked date.
   function isComparable({ customerId, date, status }: Delivery): boolean {
     if (status !== 'pending') return true;
-    if (isDateLocked(customersById.get(customerId)?.lockedThroughDates ?? [], date)) return false;
-    return date === toDate || !writes.some((item) => isRouteHolidayOn(item, date));
+    return !isDateLocked(customersById.get(customerId)?.lockedThroughDates ?? [], date);
   }
 
   return compareRows(

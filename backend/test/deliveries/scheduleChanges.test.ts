@@ -209,6 +209,28 @@ describe('holidays', () => {
 
     expect(await fetchDays(owner)).toEqual([1, 2, 3]);
   });
+
+  it.each([
+    ['customer', ({ customerId }: TestStop) => ({ id: customerId, routeId: null })],
+    ['route', ({ routeId }: TestStop) => ({ id: routeId, isDeleted: true })],
+  ] as const)(
+    'still covers past days after a %s change empties its route',
+    async (entity, getChange) => {
+      const stop = await createUnmarkedStop();
+      const { owner, routeId, subscriptionId } = stop;
+      await applyItem(owner, 'holiday', { id: randomUUID(), routeId, ...dates });
+      await applyItem(owner, entity, { ...getChange(stop), actionDate: '2026-11-04' });
+
+      // This recalculates every date from the 1st.
+      await applyItem(owner, 'subscriptionVersion', {
+        subscriptionId,
+        quantity: 2,
+        effectiveFrom: '2026-11-01',
+      });
+
+      expect(await fetchDays(owner)).toEqual([1, 4, 5]);
+    },
+  );
 });
 
 describe.each([

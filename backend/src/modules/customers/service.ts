@@ -9,6 +9,7 @@ import { requirePermission } from '../../http/authorization.ts';
 import { parseInput } from '../../http/httpError.ts';
 import { cancelDeliveries } from '../deliveries/pendingLineService.ts';
 import { reconcileDeliveries } from '../deliveries/reconciliationService.ts';
+import { copyRouteHolidaysToPauses } from '../holidays/routeMoveService.ts';
 import { invalidateRouteScopes } from '../members/scopeService.ts';
 import type { ItemOutcome } from '../outbox/outcomes.ts';
 import { requireRouteAccess, requireRouteInScope } from '../routes/access.ts';
@@ -37,6 +38,7 @@ async function moveCustomer(
   await requireRouteInScope(context, routeId);
   const sequence = (await getLastSequence(context, routeId)) + 1;
   const fromDate = getEarlierDate(actionDate, context.today);
+  await copyRouteHolidaysToPauses(context, [id], fromDate);
   await updateSyncedRows(context, customers, [
     { id, routeId, routeJoinedDate: fromDate, sequence },
   ]);

@@ -7,6 +7,7 @@ import { requirePermission } from '../../http/authorization.ts';
 import { parseInput } from '../../http/httpError.ts';
 import { getLastSequence, listRouteCustomerIds } from '../customers/repository.ts';
 import { reconcileDeliveries } from '../deliveries/reconciliationService.ts';
+import { copyRouteHolidaysToPauses } from '../holidays/routeMoveService.ts';
 import { removeRouteFromMembers, transferRouteAssignment } from '../members/scopeService.ts';
 import type { ItemOutcome } from '../outbox/outcomes.ts';
 import { deleteSyncedRows, hasTombstone } from '../sync/tombstoneRepository.ts';
@@ -16,6 +17,7 @@ import { listRouteHolidayIds } from './repository.ts';
 async function deleteRoute(context: WriteContext, id: string, actionDate: string): Promise<void> {
   const customerIds = await listRouteCustomerIds(context, id);
   const firstSequence = (await getLastSequence(context, null)) + 1;
+  await copyRouteHolidaysToPauses(context, customerIds, actionDate);
   await updateSyncedRows(
     context,
     customers,
