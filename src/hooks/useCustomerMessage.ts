@@ -1,5 +1,5 @@
+import { buildWhatsAppUrl } from '@domain/phoneLinks';
 import type { Customer } from '@domain/rows';
-import { buildWhatsAppUrl } from '@domain/whatsApp';
 import { useTranslation } from 'react-i18next';
 
 import type { MessageContext } from '../i18n/customerMessages';

@@ -41,7 +41,6 @@ export function usePushRegistration(): PushRegistration {
     },
     enabled: permission === 'granted',
     staleTime: Infinity,
-    gcTime: 0,
     retry: true,
     retryDelay: RETRY_DELAY_MS,
   });

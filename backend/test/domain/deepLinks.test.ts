@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildUpiUri } from '../../src/domain/upi.ts';
-import { buildWhatsAppUrl } from '../../src/domain/whatsApp.ts';
+import { buildWhatsAppUrl } from '../../src/domain/phoneLinks.ts';
 
 describe('buildUpiUri', () => {
   const request = {

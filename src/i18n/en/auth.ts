@@ -1,5 +1,4 @@
 export const auth = {
-  appName: 'Pheri',
   tagline: 'Your daily round and monthly bills',
   signIn: 'Sign in',
   signInSubtitle: 'We will send you a code by SMS.',

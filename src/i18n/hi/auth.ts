@@ -1,7 +1,6 @@
 import type { auth as source } from '../en/auth';
 
 export const auth: typeof source = {
-  appName: 'फेरी',
   tagline: 'रोज़ की फेरी और महीने का हिसाब',
   signIn: 'साइन इन करें',
   signInSubtitle: 'हम आपको SMS से एक कोड भेजेंगे।',

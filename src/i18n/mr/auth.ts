@@ -1,7 +1,6 @@
 import type { auth as source } from '../en/auth';
 
 export const auth: typeof source = {
-  appName: 'फेरी',
   tagline: 'रोजची फेरी आणि महिन्याचा हिशोब',
   signIn: 'साइन इन करा',
   signInSubtitle: 'आम्ही तुम्हाला SMS ने कोड पाठवू.',

@@ -49,7 +49,7 @@ export function AuthLayout({
               <PheriLogo />
             </View>
             <Typography variant="display" color="onHero">
-              {t('auth.appName')}
+              {t('common.appName')}
             </Typography>
             <Typography color="onHeroSecondary" align="center">
               {t('auth.tagline')}
@@ -59,7 +59,7 @@ export function AuthLayout({
           <Row style={styles.compactHero}>
             <PheriLogo size={44} />
             <Typography variant="title" color="onHero">
-              {t('auth.appName')}
+              {t('common.appName')}
             </Typography>
           </Row>
         )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback, ScreenLayout } from '../../components';
+import { QueryScreen } from '../../components';
 import { getProductEditorData } from '../../db/queries/catalogue';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { StackScreenProps } from '../../navigation/params';
@@ -15,11 +15,9 @@ export function ProductEditorScreen({ route }: StackScreenProps<'ProductEditor'>
   );
   const title = t(productId ? 'catalogue.editProduct' : 'catalogue.addProduct');
 
-  // The form reads its defaults once, so it must not start from a cached result.
-  if (query.data && query.isFetchedAfterMount) return <ProductForm title={title} {...query.data} />;
   return (
-    <ScreenLayout title={title}>
-      <QueryFallback query={query} />
-    </ScreenLayout>
+    <QueryScreen title={title} query={query}>
+      {(data) => <ProductForm title={title} {...data} />}
+    </QueryScreen>
   );
 }

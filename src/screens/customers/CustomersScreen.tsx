@@ -1,3 +1,4 @@
+import { listImportKinds } from '@domain/dataAccess';
 import { formatNumber } from '@domain/quantities';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -14,12 +15,13 @@ import {
 } from '../../components';
 import { getCustomerDirectory } from '../../db/queries/customers';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { usePermission } from '../../hooks/useSession';
+import { useMember, usePermission } from '../../hooks/useSession';
 import { CustomerList } from './CustomerList';
 
 function NoCustomersMessage({ canAdd }: { canAdd: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canImport = listImportKinds(useMember()).includes('customers');
   if (!canAdd) {
     return (
       <EmptyListMessage
@@ -40,12 +42,14 @@ function NoCustomersMessage({ canAdd }: { canAdd: boolean }): ReactElement {
           onPress: () => navigation.navigate('CustomerEditor'),
         }}
       />
-      <Button
-        label={t('customers.importFile')}
-        icon="document-text-outline"
-        variant="ghost"
-        onPress={() => navigation.navigate('Import', { kind: 'customers' })}
-      />
+      {canImport && (
+        <Button
+          label={t('customers.importFile')}
+          icon="document-text-outline"
+          variant="ghost"
+          onPress={() => navigation.navigate('Import', { kind: 'customers' })}
+        />
+      )}
     </Column>
   );
 }

@@ -30,7 +30,7 @@ export function PeriodFields({ dates, onChange }: PeriodFieldsProps): ReactEleme
             value={dates.fromDate}
             maxDate={today}
             onChange={(fromDate) =>
-              fromDate && onChange({ fromDate, toDate: getLaterDate(fromDate, dates.toDate) })
+              onChange({ fromDate, toDate: getLaterDate(fromDate, dates.toDate) })
             }
           />
         </Fill>
@@ -40,7 +40,7 @@ export function PeriodFields({ dates, onChange }: PeriodFieldsProps): ReactEleme
             value={dates.toDate}
             minDate={dates.fromDate}
             maxDate={today}
-            onChange={(toDate) => toDate && onChange({ ...dates, toDate })}
+            onChange={(toDate) => onChange({ ...dates, toDate })}
           />
         </Fill>
       </Row>

@@ -41,7 +41,6 @@ export function PreviewStep({ kind, file, onPickFile }: PreviewStepProps): React
     queryFn: loadPreview,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
-    gcTime: 0,
   });
 
   return (

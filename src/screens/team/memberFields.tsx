@@ -17,13 +17,11 @@ import {
   SwitchRow,
   Typography,
   useFormField,
-  type FormFieldProps,
+  type FieldBinding,
 } from '../../components';
 
-type Binding<Values extends FieldValues> = Pick<FormFieldProps<Values>, 'control' | 'name'>;
-
 export function RoleField<Values extends FieldValues>(
-  props: Binding<Values> & { onValueChange?: (role: MemberRole) => void },
+  props: FieldBinding<Values> & { onValueChange?: (role: MemberRole) => void },
 ): ReactElement {
   const { t } = useTranslation();
   const options = invitationInputSchema.shape.role.options.map((value) => ({
@@ -43,7 +41,7 @@ export function RoleField<Values extends FieldValues>(
 export function RouteAccessField<Values extends FieldValues>({
   routes,
   ...binding
-}: Binding<Values> & { routes: readonly Route[] }): ReactElement | null {
+}: FieldBinding<Values> & { routes: readonly Route[] }): ReactElement | null {
   const { t } = useTranslation();
   const { value, onChange } = useFormField(binding);
   const routeIds: string[] = value;
@@ -68,7 +66,7 @@ export function RouteAccessField<Values extends FieldValues>({
 }
 
 export function PermissionsField<Values extends FieldValues>(
-  binding: Binding<Values>,
+  binding: FieldBinding<Values>,
 ): ReactElement {
   const { t } = useTranslation();
   const { value, onChange } = useFormField(binding);

@@ -1,7 +1,6 @@
-import { buildCallUrl } from '@domain/phoneLinks';
+import { buildCallUrl, buildWhatsAppUrl } from '@domain/phoneLinks';
 import { formatRupees } from '@domain/money';
 import type { Customer } from '@domain/rows';
-import { buildWhatsAppUrl } from '@domain/whatsApp';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,11 +1,13 @@
-import { groupBy, indexById } from '@domain/collections';
+import { groupBy } from '@domain/collections';
 import { getLaterDate, getMonthEndDate, getMonthStartDate, listDates } from '@domain/dates';
 import { buildDeliveryLines, isCancelledLine } from '@domain/deliveryLines';
-import { addQuantities, sumQuantities } from '@domain/quantities';
+import { getPlannedQuantity } from '@domain/marks';
+import { sumQuantities } from '@domain/quantities';
 import type { Delivery, Product } from '@domain/rows';
 import type { Schedule } from '@domain/schedule';
 import { getEarliestRetainedDate } from '@domain/syncProtocol';
 
+import { mergeServerLines } from '../../../services/stops';
 import { isSuspendedOn } from '../../subscriptions/scheduleState';
 
 export const DAY_STATES = ['delivered', 'skipped', 'paused', 'unmarked', 'scheduled'] as const;
@@ -34,8 +36,7 @@ export function buildLinesByDate({
   localRows,
   serverRows,
 }: MonthSources): Map<string, Delivery[]> {
-  // Local rows come last and win, because they include unsynced edits of older dates.
-  const rows = [...indexById([...(serverRows ?? []), ...localRows]).values()];
+  const rows = mergeServerLines(serverRows ?? [], localRows);
   const rowsByDate = groupBy(rows, (row) => row.date);
   const earliestRetainedDate = getEarliestRetainedDate(today);
   const linesByDate = new Map<string, Delivery[]>();
@@ -60,11 +61,7 @@ export function summarizeDay(
   { schedules, date, today }: { schedules: readonly Schedule[]; date: string; today: string },
 ): DaySummary | null {
   const quantity = sumQuantities(
-    lines.map((line) =>
-      line.status === 'pending'
-        ? addQuantities(line.expectedQty, line.extraQty)
-        : line.deliveredQty,
-    ),
+    lines.map((line) => (line.status === 'pending' ? getPlannedQuantity(line) : line.deliveredQty)),
   );
   if (lines.some((line) => line.status === 'pending'))
     return { state: date < today ? 'unmarked' : 'scheduled', quantity };

@@ -1,3 +1,0 @@
-export * from './corrections.ts';
-export * from './invoices.ts';
-export * from './ledger.ts';
