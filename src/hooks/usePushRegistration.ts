@@ -41,8 +41,7 @@ export function usePushRegistration(): PushRegistration {
     },
     enabled: permission === 'granted',
     staleTime: Infinity,
-    retry: true,
-    retryDelay: RETRY_DELAY_MS,
+    refetchInterval: ({ state }) => state.data === undefined && RETRY_DELAY_MS,
   });
 
   return {
