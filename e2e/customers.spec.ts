@@ -32,6 +32,20 @@ test('finds a Devanagari name from its Latin spelling', async ({ app, owner }) =
   expect(await listAccessibilityViolations(app.page)).toEqual([]);
 });
 
+test('stores the containers that a new customer already holds', async ({ app, owner }) => {
+  await createProduct(owner, { returnableType: 'can' });
+  await app.open(owner);
+  await app.openTab('Customers');
+
+  await app.pressButton('Add customer');
+  await app.getField('Name').fill('Sai Traders');
+  await app.pressButton('More options');
+  await app.getField('Cans already with them').fill('6');
+  await app.pressButton('Save');
+
+  await expect.poll(() => listServerRows(owner, 'customers')).toMatchObject([{ canCount: 6 }]);
+});
+
 test('inserts a new customer after a neighbour', async ({ app, owner }) => {
   const route = await createRoute(owner);
   const product = await createProduct(owner);

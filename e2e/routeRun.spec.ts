@@ -182,3 +182,14 @@ for (const { view, buttonName } of [
     expect(await listAccessibilityViolations(app.page)).toEqual([]);
   });
 }
+
+test('scrolls to the last stop of a long route', async ({ app, owner }) => {
+  await createRound(owner, 60);
+  await openRouteRun(app, owner);
+  await getStopCard(app, 'Customer 1').hover();
+
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 600);
+    await expect(getStopCard(app, 'Customer 60')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+});
