@@ -29,18 +29,28 @@ type ChangedColumns = Omit<
 >;
 
 function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedColumns {
-  const { customerId, productId, subscriptionId, date, shift, ...columns } = update.line;
+  const { line } = update;
   return {
-    ...columns,
-    markedAt: columns.markedAt === null ? null : new Date(columns.markedAt),
+    id: line.id,
+    expectedQty: line.expectedQty,
+    extraQty: line.extraQty,
+    deliveredQty: line.deliveredQty,
+    status: line.status,
+    skipReason: line.skipReason,
+    unitPricePaise: line.unitPricePaise,
+    markSource: line.markSource,
+    markedBy: line.markedBy,
+    markedAt: line.markedAt === null ? null : new Date(line.markedAt),
     clientId: update.clientId ?? update.stored?.clientId ?? null,
     syncVersion: isSyncedLine(update) ? context.syncVersion : null,
   };
 }
 
 function toNewRow(context: WriteContext, update: LineUpdate): DeliveryRow {
-  const { markedAt, ...line } = update.line;
-  return { ...line, ...toChangedColumns(context, update), businessId: context.businessId };
+  const { businessId } = context;
+  const { customerId, productId, subscriptionId, date, shift } = update.line;
+  const changedColumns = toChangedColumns(context, update);
+  return { businessId, customerId, productId, subscriptionId, date, shift, ...changedColumns };
 }
 
 /** Writes delivery rows together with their stock and container differences. */
