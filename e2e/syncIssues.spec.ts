@@ -77,6 +77,7 @@ test('a mark on a route that the member has lost is sent to the owner', async ({
 
   await owner.api.patch(`/members/${staff.memberId}`, { routeIds: [] });
   await app.setOffline(false);
+  await expect(app.getText('This route is no longer yours')).toBeVisible();
   await app.pressButton('1 issue');
 
   await expect(app.getText('Sent to the owner')).toBeVisible();

@@ -6,6 +6,7 @@ export const routeRun = {
   showEarlierStops_one: 'Show {{count}} earlier stop',
   showEarlierStops_other: 'Show {{count}} earlier stops',
   noMatchHint: 'Change the search or the filter.',
+  routeUnavailable: 'This route is no longer yours',
   noStops: 'No stops on this day',
   noStopsHint: 'A customer appears here when a subscription is due or they place an order.',
   saving: 'Saving…',

@@ -8,6 +8,7 @@ export const routeRun: typeof source = {
   showEarlierStops_one: 'पिछला {{count}} घर देखें',
   showEarlierStops_other: 'पिछले {{count}} घर देखें',
   noMatchHint: 'खोज या फ़िल्टर बदलकर देखें।',
+  routeUnavailable: 'यह लाइन अब आपके पास नहीं है',
   noStops: 'इस दिन कोई डिलीवरी नहीं',
   noStopsHint: 'जिस ग्राहक की बंधी या ऑर्डर हो, वह यहाँ दिखेगा।',
   saving: 'सेव हो रहा है…',

@@ -8,6 +8,7 @@ export const routeRun: typeof source = {
   showEarlierStops_one: 'आधीचे {{count}} घर पाहा',
   showEarlierStops_other: 'आधीची {{count}} घरे पाहा',
   noMatchHint: 'शोध किंवा फिल्टर बदलून पाहा.',
+  routeUnavailable: 'ही लाइन आता तुमच्याकडे नाही',
   noStops: 'या दिवशी डिलिव्हरी नाही',
   noStopsHint: 'ज्या ग्राहकाचा रतीब किंवा ऑर्डर असेल, तो इथे दिसेल.',
   saving: 'सेव्ह होत आहे…',

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import {
   Button,
+  Column,
   EmptyListMessage,
   Fill,
   QueryFallback,
@@ -17,6 +18,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRound } from '../../hooks/useRound';
 import { usePermission } from '../../hooks/useSession';
 import type { RootStackParamList, StackScreenProps } from '../../navigation/params';
+import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
 import { OtherDateNotice } from '../today/OtherDateNotice';
 import { RoundFooter } from './RoundFooter';
 import { RoundStops } from './RoundStops';
@@ -29,9 +31,16 @@ export function RouteRunScreen({
 }: StackScreenProps<'RouteRun'>): ReactElement {
   const { t } = useTranslation();
   const dateText = useFormatters().formatRelativeDate(params.date);
-  const { name, route } = useDeliveryRoute(params.routeId);
+  const { name, route, isUnavailable } = useDeliveryRoute(params.routeId);
   const hasFooter = usePermission('mark_deliveries');
 
+  if (isUnavailable) {
+    return (
+      <ScreenLayout title={name}>
+        <NoStopsMessage title={t('routeRun.routeUnavailable')} />
+      </ScreenLayout>
+    );
+  }
   return (
     <ScreenLayout
       title={name}
@@ -76,11 +85,7 @@ function RoundContent({ routeId, date, shift, assumesDelivered }: RoundContentPr
         {round.stops.length > 0 ? (
           <RoundStops stops={round.stops} />
         ) : (
-          <EmptyListMessage
-            icon="bicycle-outline"
-            title={t('routeRun.noStops')}
-            message={t('routeRun.noStopsHint')}
-          />
+          <NoStopsMessage title={t('routeRun.noStops')} message={t('routeRun.noStopsHint')} />
         )}
       </Fill>
       {canMarkDeliveries && (
@@ -94,6 +99,16 @@ function RoundContent({ routeId, date, shift, assumesDelivered }: RoundContentPr
         </ScreenFooter>
       )}
     </>
+  );
+}
+
+/** Keeps the sync status in view, because the last marks may have been sent to Needs review. */
+function NoStopsMessage(messageProps: { title: string; message?: string }): ReactElement {
+  return (
+    <Column align="center">
+      <EmptyListMessage icon="bicycle-outline" {...messageProps} />
+      <SyncStatusIndicator />
+    </Column>
   );
 }
 
