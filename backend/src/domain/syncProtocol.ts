@@ -19,6 +19,10 @@ import {
   subscriptionVersionSchema,
 } from './rows.ts';
 
+/** The shape of rows and payloads. A release that changes either increments it. */
+export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION_HEADER = 'X-Format-Version';
+
 export const MAX_OUTBOX_BATCH_SIZE = 50;
 const RETAINED_DAY_COUNT = 7;
 

@@ -21,6 +21,10 @@ export const errors = {
     RATE_LIMITED: 'Too many tries. Wait a while and try again.',
     SERVER_BUSY: 'Pheri is busy right now. Try again in a moment.',
     INTERNAL_ERROR: 'Something went wrong on our side. Try again in a moment.',
+    APP_UPDATE_REQUIRED:
+      'Update Pheri to sync. You can still mark rounds, and your entries stay on this phone.',
+    SERVER_UPDATE_REQUIRED:
+      'Pheri’s server needs an update. You can still mark rounds, and your entries stay on this phone.',
     CODE_INVALID: 'That code is wrong. Check the SMS and try again.',
     CODE_EXPIRED: 'That code has expired. Ask for a new one.',
     CODE_ATTEMPTS_EXCEEDED: 'Too many wrong codes. Ask for a new one.',
