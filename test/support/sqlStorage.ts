@@ -5,6 +5,8 @@ import type { Device, SqlConnection, SqlValue } from '../../src/lib/device';
 /** In-memory SQLite files. A file survives `closeAsync`, as it would on a phone. */
 export interface SqlStorage extends Pick<Device, 'openDatabase' | 'deleteDatabase'> {
   listDatabaseNames(): string[];
+  importFile(name: string, bytes: Uint8Array): Promise<void>;
+  exportFile(name: string): Uint8Array;
   /** Runs before each statement. Throwing makes that statement fail. */
   onStatement(sql: string): void;
 }
@@ -44,6 +46,16 @@ export function createSqlStorage(): SqlStorage {
   const storage: SqlStorage = {
     listDatabaseNames: () => [...databasesByName.keys()],
     onStatement: () => undefined,
+    async importFile(name, bytes) {
+      databasesByName.set(name, new (await sqlJs).Database(Uint8Array.from(bytes)));
+    },
+    exportFile(name) {
+      const database = databasesByName.get(name);
+      if (!database) throw new Error(`Database ${name} does not exist`);
+      // Each table and index takes at least one page, so small pages make a small file.
+      database.exec('PRAGMA journal_mode = DELETE; PRAGMA page_size = 512; VACUUM');
+      return database.export();
+    },
     async openDatabase(name) {
       const database = databasesByName.get(name) ?? new (await sqlJs).Database();
       databasesByName.set(name, database);

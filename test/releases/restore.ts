@@ -1,0 +1,82 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+
+import { create as createAxios } from 'axios';
+
+import { createPhone, type Phone } from './phone';
+
+/** The last day of the scenario. */
+const CAPTURE_DATE = '2026-12-04';
+
+/** A release's captured data, migrated and running on this checkout's app and server. */
+export interface RestoredRelease {
+  owner: Phone;
+  staff: Phone;
+  setDate(date: string): Promise<void>;
+  /** Drains both outboxes, the owner's first, and brings both phones up to date. */
+  syncPhones(): Promise<void>;
+  /** Checks the stored balances and bills in PostgreSQL against their entries. */
+  listViolations(): Promise<string[]>;
+  stop(): Promise<void>;
+}
+
+function getNoon(date: string): Date {
+  return new Date(`${date}T12:00:00+05:30`);
+}
+
+function receiveMessage<Message>(child: ChildProcess): Promise<Message> {
+  return new Promise((resolve, reject) => {
+    child.once('message', (message) => resolve(message as Message));
+    child.once('exit', (exitCode) => reject(new Error(`serverMain.ts exited with ${exitCode}`)));
+  });
+}
+
+export async function restoreOfflinePhone(release: string, name: string): Promise<Phone> {
+  const phone = createPhone('https://pheri.test', () => getNoon(CAPTURE_DATE));
+  phone.adapter = () => Promise.reject(new Error('The phone is offline'));
+  await phone.loadFiles(path.join(__dirname, release, name));
+  return phone;
+}
+
+export async function restoreRelease(release: string): Promise<RestoredRelease> {
+  const directory = path.join(__dirname, release);
+  const child = fork(path.join(__dirname, 'serverMain.ts'), [path.join(directory, 'server.sql')], {
+    execArgv: ['--import', 'tsx'],
+  });
+  const apiUrl = await receiveMessage<string>(child);
+  const control = createAxios({ baseURL: apiUrl, proxy: false });
+  let now = getNoon(CAPTURE_DATE);
+  const owner = createPhone(apiUrl, () => now);
+  const staff = createPhone(apiUrl, () => now);
+
+  const restored: RestoredRelease = {
+    owner,
+    staff,
+    async setDate(date) {
+      now = getNoon(date);
+      await control.put('/dev/clock', { now });
+    },
+    async syncPhones() {
+      for (const phone of [owner, staff, owner]) await phone.sync();
+    },
+    async listViolations() {
+      const [business] = await owner.listRows('businesses');
+      child.send(business?.id ?? '');
+      return receiveMessage(child);
+    },
+    async stop() {
+      child.disconnect();
+      await once(child, 'exit');
+    },
+  };
+  try {
+    await restored.setDate(CAPTURE_DATE);
+    await owner.loadFiles(path.join(directory, 'owner'));
+    await staff.loadFiles(path.join(directory, 'staff'));
+    return restored;
+  } catch (error) {
+    await restored.stop();
+    throw error;
+  }
+}
