@@ -18,6 +18,11 @@ const DEVICE_LIBRARY_IMPORTS = {
     '^(expo-(crypto|document-picker|file-system|haptics|localization|network|notifications|secure-store|sharing|sqlite)|react-native-date-picker|@sentry/.*)$',
   message: 'Use the Device interface. Only src/lib imports device libraries.',
 };
+const DATA_ACCESS_IMPORTS = {
+  regex: '^(\\.\\./)+(db/|api/|hooks/(?!queries/))|^(@tanstack/react-query|axios)$',
+  message:
+    'Get data and its types from hooks/queries/<resource>, and other hooks from hooks/index.ts.',
+};
 
 const BROWSER_CHECK = {
   selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
@@ -116,7 +121,9 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/constants/**'], rules: { 'no-restricted-syntax': ['error', BROWSER_CHECK] } },
-  restrictImports(['components', 'hooks'], ['screens'], [DEVICE_LIBRARY_IMPORTS]),
+  restrictImports(['screens'], ['navigation'], [DEVICE_LIBRARY_IMPORTS, DATA_ACCESS_IMPORTS]),
+  restrictImports(['components'], ['screens'], [DEVICE_LIBRARY_IMPORTS, DATA_ACCESS_IMPORTS]),
+  restrictImports(['hooks'], ['screens', 'components'], [DEVICE_LIBRARY_IMPORTS]),
   restrictImports(['services'], VIEW_LAYERS, [DEVICE_LIBRARY_IMPORTS, REACT_IMPORTS]),
   restrictImports(
     ['db', 'api'],

@@ -8,6 +8,15 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+/** The part of a TanStack query result that plain, infinite and combined queries share. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  isPaused: boolean;
+  refetch: () => Promise<unknown>;
+}
+
 export interface ScreenQueryOptions {
   enabled?: boolean;
   /** Shows the previous key's data while a new key loads. */

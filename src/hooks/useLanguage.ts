@@ -3,9 +3,8 @@ import { useEffect, useRef } from 'react';
 
 import { updateAccountLanguage } from '../api/onboarding';
 import { saveLanguage } from '../services/session/language';
-import { useAppSelector } from './useAppSelector';
-import { useRuntime } from './useRuntime';
-import { useSessionAction } from './useSessionAction';
+import { useAppSelector, useRuntime } from './useRuntime';
+import { useSessionAction } from './useSession';
 
 interface LanguageSetting {
   language: Language;

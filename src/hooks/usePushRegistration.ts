@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { registerDevice } from '../api/devices';
 import type { NotificationPermission } from '../lib/device';
 import { useDevice } from '../lib/DeviceContext';
 import { useApi } from './useRuntime';
@@ -36,7 +35,7 @@ export function usePushRegistration(): PushRegistration {
       // Android 12 and earlier grant the permission unasked, so the channel may not exist yet.
       await notifications.requestPermission(channelName);
       const pushToken = await notifications.getPushToken();
-      await registerDevice(api, pushToken);
+      await api.post('/devices', { body: pushToken });
       return pushToken;
     },
     enabled: permission === 'granted',

@@ -1,8 +1,11 @@
-import { createContext, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import type { HttpClient } from '../api/client';
+import { runService, type Service } from '../services/serviceContext';
 import type { Runtime, Workspace } from '../services/session/runtime';
 import { getWorkspace } from '../services/session/workspace';
+import type { RootState } from '../store/store';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
@@ -21,4 +24,14 @@ export function useWorkspace(): Workspace {
 
 export function useApi(): HttpClient {
   return useWorkspace().api;
+}
+
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+/** Returns a stable function that runs `service` in one transaction. The caller shows its error. */
+export function useService<Input, Result>(
+  service: Service<Input, Result>,
+): (input: Input) => Promise<Result> {
+  const workspace = useWorkspace();
+  return useCallback((input) => runService(workspace, service, input), [workspace, service]);
 }

@@ -10,7 +10,11 @@ import {
 import { useCallback, useEffect, useMemo } from 'react';
 
 import type { HttpClient } from '../api/client';
-import { useFocusedQueryOptions, type ScreenQueryOptions } from './useFocusedQueryOptions';
+import {
+  useFocusedQueryOptions,
+  type QueryState,
+  type ScreenQueryOptions,
+} from './useFocusedQueryOptions';
 import { useApi, useRuntime } from './useRuntime';
 
 const SERVER_QUERY_KEY = ['server'];
@@ -20,10 +24,15 @@ interface Page {
   nextCursor: string | null;
 }
 
-interface PagedQuery<Data extends Page> {
-  query: UseInfiniteQueryResult<InfiniteData<Data>>;
-  items: Data['items'][number][];
+export interface PagedItems<Item> {
+  /** The state of the server's pages. `items` may also hold the phone's rows. */
+  query: QueryState<unknown>;
+  items: Item[];
   loadMore(): void;
+}
+
+export interface PagedQuery<Data extends Page> extends PagedItems<Data['items'][number]> {
+  query: UseInfiniteQueryResult<InfiniteData<Data>>;
 }
 
 /** For data that the phone does not store. Offline, the error's `code` is `OFFLINE`. */

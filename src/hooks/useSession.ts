@@ -1,8 +1,10 @@
 import { hasPermission, type Permission } from '@domain/permissions';
 import type { Business, Member } from '@domain/rows';
+import { useCallback } from 'react';
 
+import type { Runtime } from '../services/session/runtime';
 import type { Membership, SessionStatus } from '../store/sessionSlice';
-import { useAppSelector } from './useAppSelector';
+import { useAppSelector, useRuntime } from './useRuntime';
 
 export function useSessionStatus(): SessionStatus {
   return useAppSelector(({ session }) => session.status);
@@ -25,4 +27,12 @@ export function useBusiness(): Business {
 
 export function usePermission(permission: Permission): boolean {
   return hasPermission(useMember(), permission);
+}
+
+/** Binds a function of `services/session`, such as `signOut`, to the app's runtime. */
+export function useSessionAction<Input = void>(
+  action: (runtime: Runtime, input: Input) => Promise<void>,
+): (input: Input) => Promise<void> {
+  const runtime = useRuntime();
+  return useCallback((input) => action(runtime, input), [runtime, action]);
 }

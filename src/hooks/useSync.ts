@@ -1,10 +1,11 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
 import { useDevice } from '../lib/DeviceContext';
 import { startSyncScheduler } from '../services/sync/syncScheduler';
 import type { SyncStatus } from '../store/syncSlice';
-import { useAppSelector } from './useAppSelector';
-import { useRuntime, useWorkspace } from './useRuntime';
+import { useAppSelector, useRuntime, useWorkspace } from './useRuntime';
+import { refetchServerQueries } from './useServerQuery';
 
 export function useSyncStatus(): SyncStatus {
   return useAppSelector(({ sync }) => sync);
@@ -25,4 +26,22 @@ export function useSyncScheduler(): void {
     () => syncEngine && startSyncScheduler({ syncEngine, store, device }),
     [syncEngine, store, device],
   );
+}
+
+/** Syncs, then refetches server queries even if nothing changed, which retries the failed ones. */
+export function useServerRefresh(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  const syncNow = useSyncNow();
+  return useCallback(async () => {
+    await syncNow();
+    await refetchServerQueries(queryClient);
+  }, [queryClient, syncNow]);
+}
+
+/** For a screen whose balances are quoted to a customer, and should not wait for the next sync. */
+export function useSyncOnMount(): void {
+  const syncNow = useSyncNow();
+  useEffect(() => {
+    void syncNow();
+  }, [syncNow]);
 }

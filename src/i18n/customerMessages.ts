@@ -2,9 +2,11 @@ import { formatRupees } from '@domain/money';
 import type { Business, Customer, Payment } from '@domain/rows';
 import type { TFunction } from 'i18next';
 
-import type { InvoiceLink } from '../api/invoiceLinks';
-import type { Invoice } from '../api/invoices';
+import type { ResponseBody } from '../api/operations';
 import type { Formatters } from './formatters';
+
+type InvoiceLink = ResponseBody<'/invoices/{id}/link'>;
+type Invoice = InvoiceLink['invoice'];
 
 /** `t` and `formatters` are in the customer's language, which can differ from the app's. */
 export interface MessageContext {

@@ -1,19 +1,47 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { darkPalette, type Palette } from '../constants/theme';
-import { useColors } from '../hooks/useColors';
-import { useSessionStatus } from '../hooks/useSession';
+import { useColors, useSessionStatus } from '../hooks';
 import { AuthFlow } from '../screens/auth/AuthFlow';
-import { accountScreens } from './groups/accountScreens';
-import { billingScreens } from './groups/billingScreens';
-import { catalogueScreens } from './groups/catalogueScreens';
-import { customerScreens } from './groups/customerScreens';
-import { reportScreens } from './groups/reportScreens';
-import { roundScreens } from './groups/roundScreens';
-import { syncScreens } from './groups/syncScreens';
-import { Stack } from './stack';
+import { CloseAccountScreen } from '../screens/billing/closeAccount/CloseAccountScreen';
+import { InvoiceScreen } from '../screens/billing/invoice/InvoiceScreen';
+import { SendBillsScreen } from '../screens/billing/sendBills/SendBillsScreen';
+import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen';
+import { ProductEditorScreen } from '../screens/catalogue/ProductEditorScreen';
+import { CustomerDetailScreen } from '../screens/customers/detail/CustomerDetailScreen';
+import { CustomerEditorScreen } from '../screens/customers/editor/CustomerEditorScreen';
+import { QuickAddScreen } from '../screens/customers/editor/QuickAddScreen';
+import { DuesScreen } from '../screens/dues/DuesScreen';
+import { ExportScreen } from '../screens/exports/ExportScreen';
+import { HolidayListScreen } from '../screens/holidays/HolidayListScreen';
+import { ImportScreen } from '../screens/imports/ImportScreen';
+import { AdjustmentScreen } from '../screens/ledger/AdjustmentScreen';
+import { CashCollectedScreen } from '../screens/payments/CashCollectedScreen';
+import { PaymentEditorScreen } from '../screens/payments/PaymentEditorScreen';
+import { PaymentListScreen } from '../screens/payments/PaymentListScreen';
+import { UpiQrScreen } from '../screens/payments/UpiQrScreen';
+import { PickListScreen } from '../screens/pickList/PickListScreen';
+import { CustomerPricesScreen } from '../screens/prices/CustomerPricesScreen';
+import { PriceCorrectionScreen } from '../screens/prices/PriceCorrectionScreen';
+import { ProductPricesScreen } from '../screens/prices/ProductPricesScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { NeedsReviewScreen } from '../screens/reviews/NeedsReviewScreen';
+import { RouteRunScreen } from '../screens/routeRun/RouteRunScreen';
+import { RouteEditorScreen } from '../screens/routes/RouteEditorScreen';
+import { RouteListScreen } from '../screens/routes/RouteListScreen';
+import { BusinessDetailsScreen } from '../screens/settings/BusinessDetailsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { RootStackParamList } from '../screens/shared/params';
+import { StockHistoryScreen } from '../screens/stock/StockHistoryScreen';
+import { SubscriptionEditorScreen } from '../screens/subscriptions/editor/SubscriptionEditorScreen';
+import { SyncIssuesScreen } from '../screens/syncIssues/SyncIssuesScreen';
+import { MemberDetailScreen } from '../screens/team/MemberDetailScreen';
+import { TeamScreen } from '../screens/team/TeamScreen';
 import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
 
 type RootStack = typeof Stack;
 
@@ -40,13 +68,45 @@ export function RootNavigator(): ReactElement {
       {isSessionActive ? (
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          {roundScreens}
-          {customerScreens}
-          {billingScreens}
-          {catalogueScreens}
-          {accountScreens}
-          {reportScreens}
-          {syncScreens}
+          <Stack.Screen name="RouteRun" component={RouteRunScreen} />
+          <Stack.Screen name="PickList" component={PickListScreen} />
+
+          <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
+          <Stack.Screen name="CustomerEditor" component={CustomerEditorScreen} />
+          <Stack.Screen name="QuickAdd" component={QuickAddScreen} />
+          <Stack.Screen name="SubscriptionEditor" component={SubscriptionEditorScreen} />
+
+          <Stack.Screen name="Invoice" component={InvoiceScreen} />
+          <Stack.Screen name="SendBills" component={SendBillsScreen} />
+          <Stack.Screen name="Dues" component={DuesScreen} />
+          <Stack.Screen name="Payments" component={PaymentListScreen} />
+          <Stack.Screen name="PaymentEditor" component={PaymentEditorScreen} />
+          <Stack.Screen name="CashCollected" component={CashCollectedScreen} />
+          <Stack.Screen name="UpiQr" component={UpiQrScreen} />
+          <Stack.Screen name="Adjustment" component={AdjustmentScreen} />
+          <Stack.Screen name="CloseAccount" component={CloseAccountScreen} />
+          <Stack.Screen name="NeedsReview" component={NeedsReviewScreen} />
+
+          <Stack.Screen name="Catalogue" component={CatalogueScreen} />
+          <Stack.Screen name="ProductEditor" component={ProductEditorScreen} />
+          <Stack.Screen name="ProductPrices" component={ProductPricesScreen} />
+          <Stack.Screen name="CustomerPrices" component={CustomerPricesScreen} />
+          <Stack.Screen name="PriceCorrection" component={PriceCorrectionScreen} />
+          <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
+          <Stack.Screen name="Routes" component={RouteListScreen} />
+          <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />
+          <Stack.Screen name="Holidays" component={HolidayListScreen} />
+
+          <Stack.Screen name="Team" component={TeamScreen} />
+          <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="BusinessDetails" component={BusinessDetailsScreen} />
+
+          <Stack.Screen name="Reports" component={ReportsScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+
+          <Stack.Screen name="SyncIssues" component={SyncIssuesScreen} />
         </Stack.Navigator>
       ) : (
         <AuthFlow />

@@ -1,14 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Typography } from '../components';
+import { Icon, Typography, type IconName } from '../components';
 import { theme } from '../constants/theme';
-import { useMember } from '../hooks/useSession';
-import type { TabParamList } from './params';
-import { TabIcon } from './TabIcon';
+import { useColors, useMember } from '../hooks';
+import type { TabParamList } from '../screens/shared/params';
 import { listTabs } from './tabs';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -59,3 +58,27 @@ export function TabNavigator(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+interface TabIconProps {
+  icon: IconName;
+  isFocused: boolean;
+}
+
+export function TabIcon({ icon, isFocused }: TabIconProps): ReactElement {
+  const backgroundColor = useColors().tones.primary.background;
+  return (
+    <View style={[styles.indicator, isFocused && { backgroundColor }]}>
+      <Icon name={icon} size={22} color={isFocused ? 'primary' : 'textSecondary'} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: {
+    width: 56,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radii.pill,
+  },
+});

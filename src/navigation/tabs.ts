@@ -8,9 +8,9 @@ import { CustomersScreen } from '../screens/customers/CustomersScreen';
 import { hasMoreThanSettings } from '../screens/more/menuSections';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { TabParamList } from '../screens/shared/params';
 import { StockScreen } from '../screens/stock/StockScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
-import type { TabParamList } from './params';
 
 interface TabDefinition {
   name: keyof TabParamList;

@@ -1,10 +1,24 @@
-import { indexById } from '@domain/collections';
-import { buildDeliveryLines } from '@domain/deliveryLines';
+import { groupBy } from '@domain/collections';
+import { getMonthEndDate, getMonthStartDate, listDates } from '@domain/dates';
+import {
+  buildDeliveryLines,
+  buildLineStates,
+  isCancelledLine,
+  type LineState,
+} from '@domain/deliveryLines';
 import { SHIFTS, type DeliveryLineStatus, type Shift } from '@domain/enums';
-import type { Customer, Delivery, Holiday } from '@domain/rows';
+import type { Customer, Delivery, Holiday, Route } from '@domain/rows';
 import { buildSchedules, type Schedule } from '@domain/schedule';
+import { getEarliestRetainedDate } from '@domain/syncProtocol';
 
-import type { ProductSummary, StopRows, SubscriptionRows } from '../db/queries/rounds';
+import type {
+  ProductSummary,
+  RoundSchedules,
+  StopRows,
+  SubscriptionRows,
+} from '../db/queries/rounds';
+import type { ProgressRows } from '../db/queries/today';
+import { mergeHistory } from './history';
 
 export interface StopLine extends Delivery {
   product: ProductSummary;
@@ -20,13 +34,9 @@ export interface Stop {
 
 export type StopCounts = Record<DeliveryLineStatus | 'total', number>;
 
-interface StopOptions {
-  date: string;
-  shift: Shift | undefined;
+interface StopOptions extends Pick<RoundInput<Delivery>, 'date' | 'shift' | 'serverLines'> {
   productsById: ReadonlyMap<string, ProductSummary>;
   holidays: readonly Holiday[];
-  /** The server's rows, for a date that the phone no longer stores. */
-  serverLines: readonly Delivery[];
 }
 
 export function getStopStatus(lines: readonly Pick<Delivery, 'status'>[]): DeliveryLineStatus {
@@ -55,12 +65,28 @@ export function attachProducts(
   });
 }
 
-/** A stored row for a date that the phone does not retain is an unsynced edit, so it wins. */
-export function mergeServerLines<Line extends { id: string }>(
-  serverLines: readonly Line[],
-  storedLines: readonly Line[],
+interface RoundInput<Row> {
+  date: string;
+  /** Undefined selects both shifts. */
+  shift?: Shift;
+  /** Null when `serverLines` already holds the date's pending lines. */
+  schedules: readonly Schedule[] | null;
+  storedLines: readonly Row[];
+  /** The server's rows, for a date that the phone no longer stores. */
+  serverLines: readonly Row[];
+}
+
+/**
+ * Assembles the lines of one date. `applySchedules` is `buildDeliveryLines`, or `buildLineStates`
+ * for a caller that only counts and so needs no hashed ids.
+ */
+export function buildRound<Line extends LineState>(
+  { date, shift, schedules, storedLines, serverLines }: RoundInput<NoInfer<Line> & { id: string }>,
+  applySchedules: (schedules: readonly Schedule[], lines: readonly Line[], date: string) => Line[],
 ): Line[] {
-  return [...indexById([...serverLines, ...storedLines]).values()];
+  const knownLines = mergeHistory(storedLines, serverLines);
+  const lines = schedules ? applySchedules(schedules, knownLines, date) : knownLines;
+  return lines.filter((line) => !isCancelledLine(line) && (!shift || line.shift === shift));
 }
 
 export function buildCustomerSchedules(
@@ -85,10 +111,96 @@ export function buildStop(
   { date, shift, productsById, holidays, serverLines }: StopOptions,
 ): Stop | null {
   const schedules = buildCustomerSchedules(customer, subscriptionRows, holidays);
-  const knownLines = mergeServerLines(serverLines, storedLines);
-  const shiftLines = buildDeliveryLines(schedules, knownLines, date).filter(
-    (line) => shift === undefined || line.shift === shift,
-  );
-  const lines = attachProducts(shiftLines, productsById);
+  const round = { date, shift, schedules, storedLines, serverLines };
+  const lines = attachProducts(buildRound(round, buildDeliveryLines), productsById);
   return lines.length > 0 ? { customer, date, status: getStopStatus(lines), lines } : null;
+}
+
+export interface RoundSources<Rows> {
+  rows: Rows;
+  schedules: RoundSchedules;
+  /** Empty unless the phone no longer stores the date. */
+  serverLines: readonly Delivery[];
+}
+
+export interface RouteSummary extends StopCounts {
+  /** Null for the customers without a route. */
+  route: Route | null;
+  /** Set only when the route has lines in both shifts. */
+  shift?: Shift;
+}
+
+function countStopsOfLines(lines: readonly LineState[]): StopCounts {
+  return countStops([...groupBy(lines, (line) => line.customerId).values()].map(getStopStatus));
+}
+
+function summarizeRoute(route: Route | null, lines: readonly LineState[]): RouteSummary[] {
+  if (!hasBothShifts(lines)) return [{ route, ...countStopsOfLines(lines) }];
+  return SHIFTS.map((shift) => ({
+    route,
+    shift,
+    ...countStopsOfLines(lines.filter((line) => line.shift === shift)),
+  }));
+}
+
+export function summarizeRoutes(
+  routes: readonly Route[],
+  { rows, schedules: { rowsByCustomerId, holidays }, serverLines }: RoundSources<ProgressRows>,
+  date: string,
+): RouteSummary[] {
+  const customersByRouteId = groupBy(rows.customers, (customer) => customer.routeId);
+  const storedByCustomerId = groupBy(rows.storedLines, (line) => line.customerId);
+  const serverByCustomerId = groupBy(serverLines, (line) => line.customerId);
+
+  return [...routes, null].flatMap((route) => {
+    const customers = customersByRouteId.get(route?.id ?? null) ?? [];
+    const schedules = customers.flatMap((customer) =>
+      buildCustomerSchedules(customer, rowsByCustomerId[customer.id] ?? [], holidays),
+    );
+    const round = {
+      date,
+      schedules,
+      storedLines: customers.flatMap(({ id }) => storedByCustomerId.get(id) ?? []),
+      serverLines: customers.flatMap(({ id }) => serverByCustomerId.get(id) ?? []),
+    };
+    const lines = buildRound(round, buildLineStates);
+    const isListed = route !== null || lines.length > 0 || customers.some(({ active }) => active);
+    return isListed ? summarizeRoute(route, lines) : [];
+  });
+}
+
+interface MonthSources {
+  month: string;
+  today: string;
+  schedules: readonly Schedule[];
+  localRows: readonly Delivery[];
+  /** The month's rows from before the retained dates, or undefined until they have loaded. */
+  serverRows: readonly Delivery[] | undefined;
+}
+
+/** A date whose rows are unavailable has no entry, so that it is never mistaken for pending. */
+export function buildLinesByDate({
+  month,
+  today,
+  schedules,
+  localRows,
+  serverRows,
+}: MonthSources): Map<string, Delivery[]> {
+  const localByDate = groupBy(localRows, (row) => row.date);
+  const serverByDate = groupBy(serverRows ?? [], (row) => row.date);
+  const earliestRetainedDate = getEarliestRetainedDate(today);
+  const linesByDate = new Map<string, Delivery[]>();
+
+  for (const date of listDates(getMonthStartDate(month), getMonthEndDate(month))) {
+    const isRetained = date >= earliestRetainedDate;
+    if (!isRetained && !serverRows) continue;
+    const round = {
+      date,
+      schedules: isRetained ? schedules : null,
+      storedLines: localByDate.get(date) ?? [],
+      serverLines: serverByDate.get(date) ?? [],
+    };
+    linesByDate.set(date, buildRound(round, buildDeliveryLines));
+  }
+  return linesByDate;
 }

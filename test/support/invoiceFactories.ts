@@ -1,5 +1,5 @@
-import type { InvoiceLink } from '../../src/api/invoiceLinks';
-import type { InvoiceDetail, MonthSummary } from '../../src/api/invoices';
+import type { InvoiceDetail, MonthSummary } from '../../src/hooks/queries/invoices';
+import type { InvoiceLink } from '../../src/hooks/queries/invoiceSharing';
 
 /** By default, an unpaid final invoice for 30 L of milk at ₹60 in October 2026. */
 export function buildInvoice(overrides: Partial<InvoiceDetail> = {}): InvoiceDetail {

@@ -5,7 +5,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { UiProvider } from '../../src/components';
 import { DeviceProvider } from '../../src/lib/DeviceContext';
-import { RuntimeProvider } from '../../src/store/RuntimeProvider';
+import { RuntimeProvider } from '../../src/RuntimeProvider';
 import type { FakeDevice } from './fakeDevice';
 import { startTestApp, type TestApp, type TestAppOptions } from './testApp';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 
 import { theme, type Palette } from '../../constants/theme';
-import { useColors, useForegroundColor, type ForegroundColor } from '../../hooks/useColors';
+import { useColors, useForegroundColor, type ForegroundColor } from '../../hooks';
 import { Icon, type IconName } from './Icon';
 import { ScalePressable, type ScalePressableProps } from './ScalePressable';
 import { Typography } from './Typography';

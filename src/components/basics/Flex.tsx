@@ -2,6 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { theme, type SpacingName } from '../../constants/theme';
+import { useColors } from '../../hooks';
+
+export function Divider(): ReactElement {
+  return <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: useColors().border }} />;
+}
 
 interface ColumnProps extends ViewProps {
   gap?: SpacingName;

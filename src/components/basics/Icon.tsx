@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { useForegroundColor, type ForegroundColor } from '../../hooks/useColors';
+import { useForegroundColor, type ForegroundColor } from '../../hooks';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { theme } from '../../constants/theme';
-import { useColors, type ForegroundColor } from '../../hooks/useColors';
+import { useColors, type ForegroundColor } from '../../hooks';
 import { Icon, type IconName } from './Icon';
 import { ScalePressable, type ScalePressableProps } from './ScalePressable';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { theme, type Tone } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 import { Typography } from './Typography';
 
 const AVATAR_TONES: Tone[] = ['primary', 'info', 'warning', 'success'];

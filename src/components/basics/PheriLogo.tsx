@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 
 interface PheriLogoProps {
   size?: number;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { theme, type TypographyVariant } from '../../constants/theme';
-import { useForegroundColor, type ForegroundColor } from '../../hooks/useColors';
+import { useForegroundColor, type ForegroundColor } from '../../hooks';
 
 interface TypographyProps extends TextProps {
   variant?: TypographyVariant;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { theme, type Tone } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 import { ScalePressable } from '../basics/ScalePressable';
 import { SectionTitle } from './SectionTitle';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { theme } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 import { Button, type LabeledAction } from '../basics/Button';
 import { Column } from '../basics/Flex';
 import { Icon, type IconName } from '../basics/Icon';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { theme, type Tone } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 
 interface ProgressBarProps {
   /** A fraction, clamped to the range 0 to 1. NaN (0 of 0) shows as 0. */

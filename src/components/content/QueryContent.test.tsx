@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { renderWithProviders } from '../../../test/support/render';
-import { AppError } from '../../api/appError';
+import { AppError } from '../../hooks';
 import { QueryContent } from './QueryContent';
 
 function renderQuery(query) {

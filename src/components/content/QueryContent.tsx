@@ -2,20 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { getErrorCode } from '../../api/appError';
 import { theme } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { getErrorCode, useColors, useErrorMessage, type QueryState } from '../../hooks';
 import { EmptyListMessage } from './EmptyListMessage';
-
-/** The part of a TanStack query result that plain and infinite queries share. */
-export interface QueryState<Data> {
-  data: Data | undefined;
-  error: unknown;
-  isFetching: boolean;
-  isPaused: boolean;
-  refetch: () => unknown;
-}
 
 interface QueryContentProps<Data> {
   query: QueryState<Data>;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { theme, type Tone } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 import { Row } from '../basics/Flex';
 import { Icon, type IconName } from '../basics/Icon';
 import { Typography } from '../basics/Typography';

@@ -7,8 +7,8 @@ import { z } from 'zod';
 
 import { pressButton } from '../../../test/support/interactions';
 import { renderWithProviders } from '../../../test/support/render';
-import { AppError } from '../../api/appError';
-import { useZodForm } from '../../hooks/useZodForm';
+import { AppError } from '../../hooks';
+import { useZodForm } from './formContainer';
 import { FormScreen } from './FormScreen';
 import { MoreOptions } from './MoreOptions';
 import { FormTextField } from './textFields';

@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { theme } from '../../constants/theme';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../hooks';
 import { Button } from '../basics/Button';
 import { Fill, Row } from '../basics/Flex';
 import { Typography } from '../basics/Typography';
@@ -13,8 +13,8 @@ import { ErrorNotice } from '../content/ErrorNotice';
 import type { PageHeaderProps } from '../layout/PageHeader';
 import { ScreenFooter } from '../layout/ScreenFooter';
 import { ScreenLayout, screenStyles } from '../layout/ScreenLayout';
-import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import { hasDirtyFields, type FormContainerProps, type SubmitValues } from './formContainer';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface FormScreenProps<Input extends FieldValues, Output extends FieldValues>
   extends FormContainerProps<Input, Output>, Omit<PageHeaderProps, 'onBack'> {

@@ -4,8 +4,8 @@ import { z } from 'zod';
 
 import { pressButton } from '../../../test/support/interactions';
 import { renderWithProviders } from '../../../test/support/render';
-import { useZodForm } from '../../hooks/useZodForm';
 import { Button } from '../basics/Button';
+import { useZodForm } from './formContainer';
 import { FormSheet } from './FormSheet';
 import { FormAmountField } from './textFields';
 

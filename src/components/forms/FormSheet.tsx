@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../hooks';
 import { Button } from '../basics/Button';
 import { Fill, Row } from '../basics/Flex';
 import { ErrorNotice } from '../content/ErrorNotice';

@@ -7,8 +7,8 @@ import { DateField } from '../inputs/DateField';
 import type { DateLimits } from '../inputs/DatePickerDialog';
 import { FieldFrame } from '../inputs/FieldFrame';
 import { QuantityStepper, type QuantityStepperProps } from '../inputs/QuantityStepper';
-import { SelectField } from '../inputs/SelectField';
 import { SwitchRow } from '../inputs/SwitchRow';
+import { SelectField } from './SelectField';
 import { useFormField, type FormFieldProps } from './useFormField';
 
 interface OptionProps<Value extends ChoiceValue> {

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { theme, type Tone } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useColors, useFormatters } from '../../hooks';
 import { Icon, type IconName } from '../basics/Icon';
 import { ScalePressable } from '../basics/ScalePressable';
 import { Typography } from '../basics/Typography';

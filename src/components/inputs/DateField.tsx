@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
 import { DatePickerDialog, type DateLimits } from './DatePickerDialog';
 import type { FieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';

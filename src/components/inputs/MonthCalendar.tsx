@@ -2,7 +2,7 @@ import { getMonthEndDate, getMonthStartDate, getWeekday, listDates } from '@doma
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
 import { Fill } from '../basics/Flex';
 import { Typography } from '../basics/Typography';
 import { CalendarDayCell, type CalendarDay } from './CalendarDayCell';

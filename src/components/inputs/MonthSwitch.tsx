@@ -2,7 +2,7 @@ import { addMonths } from '@domain/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
 import { Fill, Row } from '../basics/Flex';
 import { IconButton } from '../basics/IconButton';
 import { Typography } from '../basics/Typography';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { theme } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 import { useDevice } from '../../lib/DeviceContext';
 import { Row } from '../basics/Flex';
 import { IconButton } from '../basics/IconButton';

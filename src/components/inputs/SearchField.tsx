@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 import { Icon } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 import { InputBox, inputStyles } from './InputBox';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { theme } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 import { ScalePressable } from '../basics/ScalePressable';
 import { Typography } from '../basics/Typography';
 import type { ChoiceValue, SingleChoiceProps } from './choices';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Switch } from 'react-native';
 
 import { theme } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 import { Row } from '../basics/Flex';
 import { Typography } from '../basics/Typography';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 import { Typography } from '../basics/Typography';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { InputBox, inputStyles } from './InputBox';

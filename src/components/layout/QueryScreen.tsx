@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { QueryFallback, type QueryState } from '../content/QueryContent';
+import type { QueryState } from '../../hooks';
+import { QueryFallback } from '../content/QueryContent';
 import { ScreenLayout } from './ScreenLayout';
 
 interface QueryScreenProps<Data> {

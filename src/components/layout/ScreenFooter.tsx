@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { theme } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 
 interface ScreenFooterProps extends Omit<ViewProps, 'style'> {
   /** Pass false above the tab bar, which applies the inset itself. */

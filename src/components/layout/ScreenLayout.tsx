@@ -4,8 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { theme } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
-import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useColors, useRefreshControl } from '../../hooks';
 import { Fill } from '../basics/Flex';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { ScreenFooter } from './ScreenFooter';

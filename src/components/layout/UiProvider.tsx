@@ -14,7 +14,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { darkPalette, lightPalette, theme } from '../../constants/theme';
-import { PaletteContext } from '../../hooks/useColors';
+import { PaletteContext } from '../../hooks';
 import { i18n } from '../../i18n/i18n';
 
 const FONT_SOURCES = {

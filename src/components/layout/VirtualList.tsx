@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { theme } from '../../constants/theme';
-import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useRefreshControl } from '../../hooks';
 import { Column } from '../basics/Flex';
 
-interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+export interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   header?: ReactNode;
   footer?: ReactNode;
   empty?: ReactElement | null;

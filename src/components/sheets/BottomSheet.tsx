@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { theme } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 import { Column, Fill, Row } from '../basics/Flex';
 import { IconButton } from '../basics/IconButton';
 import { Typography } from '../basics/Typography';

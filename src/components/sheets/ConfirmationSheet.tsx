@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../hooks';
 import { Button } from '../basics/Button';
 import { Typography } from '../basics/Typography';
 import { ErrorNotice } from '../content/ErrorNotice';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { theme } from '../../constants/theme';
-import { useSearchResults } from '../../hooks/useSearchResults';
+import { useSearchResults } from '../../hooks';
 import { Column } from '../basics/Flex';
 import { Icon } from '../basics/Icon';
 import { EmptyListMessage } from '../content/EmptyListMessage';

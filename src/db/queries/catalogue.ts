@@ -53,10 +53,12 @@ export async function getProductPrices(reader: Reader, productId: string): Promi
   };
 }
 
+export type CustomerPrices = PricedProducts & { customer: Customer };
+
 export async function getCustomerPrices(
   reader: Reader,
   customerId: string,
-): Promise<PricedProducts & { customer: Customer }> {
+): Promise<CustomerPrices> {
   return {
     customer: await getRow(reader, 'customers', customerId),
     products: await selectRows(

@@ -88,3 +88,8 @@ export async function findCustomerDetails(
     ]),
   };
 }
+
+/** Largest balance first. Includes inactive customers, whose dues remain. */
+export function listCustomersWithDues(reader: Reader): Promise<Customer[]> {
+  return selectRows(reader, 'customers', 'WHERE balancePaise > 0 ORDER BY balancePaise DESC, name');
+}

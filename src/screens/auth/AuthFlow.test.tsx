@@ -7,7 +7,7 @@ import { pressButton, selectOption, typeText } from '../../../test/support/inter
 import { renderWithProviders } from '../../../test/support/render';
 import { buildMember, MEMBER_ID, NOW } from '../../../test/support/rowFactories';
 import { buildAccount } from '../../../test/support/testApp';
-import { useSessionStatus } from '../../hooks/useSession';
+import { useSessionStatus } from '../../hooks';
 import { AuthFlow } from './AuthFlow';
 
 const PHONE = '9876543210';

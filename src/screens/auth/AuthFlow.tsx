@@ -1,8 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { useSessionStatus } from '../../hooks/useSession';
+import { useAppSelector, useSessionStatus } from '../../hooks';
 import { BusinessSetupScreen } from './BusinessSetupScreen';
 import { InvitationScreen } from './InvitationScreen';
 import type { AuthParamList } from './params';

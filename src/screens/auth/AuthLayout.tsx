@@ -7,8 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Fill, InlineNotice, PheriLogo, Row, Typography } from '../../components';
 import { theme } from '../../constants/theme';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { useColors } from '../../hooks/useColors';
+import { useAppSelector, useColors } from '../../hooks';
 
 /** Keeps the button under a focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 112;

@@ -12,11 +12,9 @@ import {
   FormTextField,
   LanguageSwitch,
   Typography,
+  useZodForm,
 } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useSessionAction } from '../../hooks/useSessionAction';
-import { useZodForm } from '../../hooks/useZodForm';
+import { useAsyncAction, useLanguage, useSessionAction } from '../../hooks';
 import { startBusiness } from '../../services/session/signIn';
 import { AuthLayout } from './AuthLayout';
 import { ChangeNumberButton } from './ChangeNumberButton';

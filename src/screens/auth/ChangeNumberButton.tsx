@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useSessionAction } from '../../hooks/useSessionAction';
+import { useAsyncAction, useSessionAction } from '../../hooks';
 import { signOut } from '../../services/session/signOut';
 
 export function ChangeNumberButton(): ReactElement {

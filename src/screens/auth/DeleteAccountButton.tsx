@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmationSheet } from '../../components';
-import { useSessionAction } from '../../hooks/useSessionAction';
+import { useSessionAction } from '../../hooks';
 import { eraseAccount } from '../../services/session/signOut';
 
 /** For a user without a business, who cannot reach Settings. */

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Invitation } from '../../api/onboarding';
 import {
   Button,
   Column,
@@ -12,9 +11,7 @@ import {
   Row,
   Typography,
 } from '../../components';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useSessionAction } from '../../hooks/useSessionAction';
+import { useAppSelector, useAsyncAction, useSessionAction, type Invitation } from '../../hooks';
 import { joinBusiness, loadAccount } from '../../services/session/signIn';
 import { AuthLayout } from './AuthLayout';
 import { ChangeNumberButton } from './ChangeNumberButton';

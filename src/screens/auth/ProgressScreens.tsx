@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Button, ErrorNotice, Typography } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useColors } from '../../hooks/useColors';
-import { useSessionAction } from '../../hooks/useSessionAction';
-import { useSyncNow, useSyncStatus } from '../../hooks/useSync';
+import {
+  useAsyncAction,
+  useColors,
+  useSessionAction,
+  useSyncNow,
+  useSyncStatus,
+} from '../../hooks';
 import { connectSession } from '../../services/session/signIn';
 import { AuthLayout } from './AuthLayout';
 import { ChangeNumberButton } from './ChangeNumberButton';

@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { Button, ErrorNotice, FormTextField, Typography } from '../../components';
+import {
+  Button,
+  ErrorNotice,
+  FormTextField,
+  Typography,
+  useToast,
+  useZodForm,
+} from '../../components';
 import { theme } from '../../constants/theme';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useSessionAction } from '../../hooks/useSessionAction';
-import { useToast } from '../../hooks/useToast';
-import { useZodForm } from '../../hooks/useZodForm';
+import { useAsyncAction, useSessionAction } from '../../hooks';
 import { sendSignInCode, signIn } from '../../services/session/signIn';
 import { AuthLayout } from './AuthLayout';
 import type { AuthScreenProps } from './params';

@@ -3,11 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, ErrorNotice, FormPhoneField, LanguageSwitch } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useSessionAction } from '../../hooks/useSessionAction';
-import { useZodForm } from '../../hooks/useZodForm';
+import { Button, ErrorNotice, FormPhoneField, LanguageSwitch, useZodForm } from '../../components';
+import { useAsyncAction, useLanguage, useSessionAction } from '../../hooks';
 import { sendSignInCode } from '../../services/session/signIn';
 import { AuthLayout } from './AuthLayout';
 import type { AuthScreenProps } from './params';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MonthSummary } from '../../api/invoices';
 import { ActionMenuSheet, Button, IconButton, type MenuAction } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
+import type { MonthSummary } from '../../hooks/queries/invoices';
 import { RoutePdfSheet } from './RoutePdfSheet';
 
 export function BillingMenu({

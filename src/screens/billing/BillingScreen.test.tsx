@@ -3,7 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildInvoice, buildMonthSummary } from '../../../test/support/invoiceFactories';
 import { renderScreen } from '../../../test/support/render';
 import type { TestAppOptions } from '../../../test/support/testApp';
-import type { MonthSummary } from '../../api/invoices';
+import type { MonthSummary } from '../../hooks/queries/invoices';
 import { BillingScreen } from './BillingScreen';
 import { getNextStep } from './NextStepButtons';
 

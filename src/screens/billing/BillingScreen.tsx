@@ -2,11 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ChangedTotal, MonthSummary } from '../../api/invoices';
 import { MonthSwitch, QueryContent, ScreenLayout } from '../../components';
 import { theme } from '../../constants/theme';
-import { useMonthSummary } from '../../hooks/useMonthSummary';
-import { usePermission } from '../../hooks/useSession';
+import { usePermission } from '../../hooks';
+import {
+  useMonthSummary,
+  type ChangedTotal,
+  type MonthSummary,
+} from '../../hooks/queries/invoices';
 import { BillingMenu } from './BillingMenu';
 import { ChangedTotalsNotice } from './ChangedTotalsNotice';
 import { FinalizeSheet } from './FinalizeSheet';

@@ -2,8 +2,8 @@ import { formatRupees } from '@domain/money';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ChangedTotal } from '../../api/invoices';
 import { BottomSheet, InlineNotice, ListRow, VirtualList } from '../../components';
+import type { ChangedTotal } from '../../hooks/queries/invoices';
 
 /** Finalize recalculates each draft, so a mark or payment since Generate changes its total. */
 export function ChangedTotalsNotice({

@@ -3,18 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { generateOldestDraft, listInvoices } from '../../api/invoices';
-import { Button, EmptyListMessage, ErrorNotice, QueryContent, VirtualList } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { useServerRefresh } from '../../hooks/useServerRefresh';
-import { usePermission } from '../../hooks/useSession';
-import { useToast } from '../../hooks/useToast';
-import { useToday } from '../../hooks/useToday';
+import {
+  Button,
+  EmptyListMessage,
+  ErrorNotice,
+  PagedList,
+  StaleDataNotice,
+  useToast,
+} from '../../components';
+import { useAsyncAction, useFormatters, usePermission, useToday } from '../../hooks';
+import { useGenerateOldestDraft, useInvoices } from '../../hooks/queries/invoices';
 import { InvoiceCard } from './InvoiceCard';
-import { StaleDataNotice } from './StaleDataNotice';
 
 interface CustomerInvoicesTabProps {
   customerId: string;
@@ -26,7 +25,7 @@ function BillNowButton({ customerId }: { customerId: string }): ReactElement {
   const navigation = useNavigation();
   const showToast = useToast();
   const month = getMonth(useToday());
-  const generateDraft = useServerMutation(generateOldestDraft);
+  const generateDraft = useGenerateOldestDraft();
   const { run, isRunning, error } = useAsyncAction();
 
   async function openNewDraft(): Promise<void> {
@@ -56,35 +55,27 @@ export function CustomerInvoicesTab({
 }: CustomerInvoicesTabProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
-  const refresh = useServerRefresh();
   const canManageBilling = usePermission('manage_billing');
-  const { query, items, loadMore } = usePagedServerQuery(
-    ['customerInvoices', customerId],
-    (api, cursor) => listInvoices(api, { customerId, cursor }),
-  );
-  const emptyMessage = (
-    <EmptyListMessage
-      icon="receipt-outline"
-      title={t('billing.noInvoices')}
-      message={t('billing.emptyMessage')}
-    />
-  );
+  const invoices = useInvoices({ customerId });
 
   return (
-    <VirtualList
+    <PagedList
+      list={invoices}
       header={
         <>
           {header}
           {canManageBilling && <BillNowButton customerId={customerId} />}
-          <StaleDataNotice query={query} />
+          <StaleDataNotice query={invoices.query} />
         </>
       }
-      data={items}
-      keyExtractor={(invoice) => invoice.id}
       renderItem={({ item }) => <InvoiceCard invoice={item} title={formatMonth(item.month)} />}
-      empty={<QueryContent query={query}>{() => emptyMessage}</QueryContent>}
-      onEndReached={loadMore}
-      onRefresh={refresh}
+      empty={
+        <EmptyListMessage
+          icon="receipt-outline"
+          title={t('billing.noInvoices')}
+          message={t('billing.emptyMessage')}
+        />
+      }
     />
   );
 }

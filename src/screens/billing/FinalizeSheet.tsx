@@ -4,17 +4,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmationSheet, InlineNotice, LabelValueRow, useToast } from '../../components';
+import { useBusiness, useMember, useToday } from '../../hooks';
 import {
-  finalizeInvoices,
+  useFinalizeInvoices,
   type BillingSelection,
   type ChangedTotal,
   type MonthSummary,
-} from '../../api/invoices';
-import { ConfirmationSheet, InlineNotice, LabelValueRow } from '../../components';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { useBusiness, useMember } from '../../hooks/useSession';
-import { useToast } from '../../hooks/useToast';
-import { useToday } from '../../hooks/useToday';
+} from '../../hooks/queries/invoices';
 import { MonthWarnings } from './MonthWarnings';
 
 interface FinalizeSheetProps {
@@ -38,7 +35,7 @@ export function FinalizeSheet({
   const { upiId } = useBusiness();
   const isOwner = useMember().role === 'owner';
   const isEarly = selection.month === getMonth(useToday());
-  const finalize = useServerMutation(finalizeInvoices);
+  const finalize = useFinalizeInvoices();
   // `summary` is refetched, with no drafts left, just before the sheet closes.
   const [initialSummary] = useState(summary);
 

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Invoice } from '../../api/invoices';
 import { CardContainer, Fill, Row, StatusTag, Typography } from '../../components';
 import { theme } from '../../constants/theme';
+import type { Invoice } from '../../hooks/queries/invoices';
 import { getInvoiceState, INVOICE_STATE_STYLES } from './invoiceStates';
 
 export function InvoiceCard({ invoice, title }: { invoice: Invoice; title: string }): ReactElement {

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { markRestAndGenerate, type BillingSelection, type MonthSummary } from '../../api/invoices';
 import { Column, ConfirmationSheet, LabelValueRow } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useServerMutation } from '../../hooks/useServerMutation';
+import { useFormatters } from '../../hooks';
+import {
+  useMarkRestOfMonth,
+  type BillingSelection,
+  type MonthSummary,
+} from '../../hooks/queries/invoices';
 
 interface MarkRestSheetProps {
   selection: BillingSelection;
@@ -15,7 +18,7 @@ interface MarkRestSheetProps {
 export function MarkRestSheet({ selection, summary, onClose }: MarkRestSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeekdayDate } = useFormatters();
-  const markRest = useServerMutation(markRestAndGenerate);
+  const markRest = useMarkRestOfMonth();
   return (
     <ConfirmationSheet
       title={t('billing.markRest.title')}

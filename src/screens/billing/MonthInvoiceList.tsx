@@ -1,15 +1,11 @@
-import { MAX_NAME_LENGTH } from '@domain/fields';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listInvoices, type MonthSummary } from '../../api/invoices';
-import { EmptyListMessage, QueryContent, SearchField, VirtualList } from '../../components';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { useServerRefresh } from '../../hooks/useServerRefresh';
+import { EmptyListMessage, PagedList, SearchField, StaleDataNotice } from '../../components';
+import { useServerSearchText } from '../../hooks';
+import { useInvoices, type MonthSummary } from '../../hooks/queries/invoices';
 import { InvoiceCard } from './InvoiceCard';
 import { MonthTotals } from './MonthTotals';
-import { StaleDataNotice } from './StaleDataNotice';
 
 interface MonthInvoiceListProps {
   month: string;
@@ -37,14 +33,9 @@ function NoInvoicesMessage({ summary }: { summary: MonthSummary }): ReactElement
 
 export function MonthInvoiceList({ month, summary, notices }: MonthInvoiceListProps): ReactElement {
   const { t } = useTranslation();
-  const refresh = useServerRefresh();
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim().slice(0, MAX_NAME_LENGTH));
-  const { query, items, loadMore } = usePagedServerQuery(
-    ['monthInvoices', month, search],
-    (api, cursor) => listInvoices(api, { month, search, cursor }),
-    { keepsPreviousData: true },
-  );
+  const search = useServerSearchText(searchText);
+  const invoices = useInvoices({ month, search }, { keepsPreviousData: true });
   const hasInvoices = summary.draftCount + summary.finalCount > 0;
   const emptyMessage = search ? (
     <EmptyListMessage icon="search-outline" title={t('common.noResults')} />
@@ -53,10 +44,11 @@ export function MonthInvoiceList({ month, summary, notices }: MonthInvoiceListPr
   );
 
   return (
-    <VirtualList
+    <PagedList
+      list={invoices}
       header={
         <>
-          <StaleDataNotice query={query} />
+          <StaleDataNotice query={invoices.query} />
           {notices}
           {hasInvoices && <MonthTotals summary={summary} />}
           {(hasInvoices || searchText !== '') && (
@@ -68,12 +60,8 @@ export function MonthInvoiceList({ month, summary, notices }: MonthInvoiceListPr
           )}
         </>
       }
-      data={items}
-      keyExtractor={(invoice) => invoice.id}
       renderItem={({ item }) => <InvoiceCard invoice={item} title={item.customerName} />}
-      empty={<QueryContent query={query}>{() => emptyMessage}</QueryContent>}
-      onEndReached={loadMore}
-      onRefresh={refresh}
+      empty={emptyMessage}
     />
   );
 }

@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MonthSummary } from '../../api/invoices';
 import { Column, MetricTile, Row } from '../../components';
+import type { MonthSummary } from '../../hooks/queries/invoices';
 
 export function MonthTotals({ summary }: { summary: MonthSummary }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MonthSummary } from '../../api/invoices';
 import { InlineNotice } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
+import type { MonthSummary } from '../../hooks/queries/invoices';
 
 interface MonthWarningsProps {
   summary: MonthSummary;

@@ -2,11 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { generateInvoices, type MonthSummary } from '../../api/invoices';
-import { Button, ErrorNotice, Fill, IconButton, Row } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { useToast } from '../../hooks/useToast';
+import { Button, ErrorNotice, Fill, IconButton, Row, useToast } from '../../components';
+import { useAsyncAction } from '../../hooks';
+import { useGenerateInvoices, type MonthSummary } from '../../hooks/queries/invoices';
 
 type MonthCloseStep = 'generate' | 'finalize' | 'send';
 
@@ -36,7 +34,7 @@ export function NextStepButtons({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const generate = useServerMutation(generateInvoices);
+  const generate = useGenerateInvoices();
   const { run, isRunning, error } = useAsyncAction();
 
   async function generateDrafts(): Promise<void> {

@@ -1,15 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode } from '../../api/appError';
-import { downloadRoutePdf } from '../../api/invoices';
-import { BottomSheet, Button, ChipGroup, InlineNotice, Typography } from '../../components';
-import { listRoutes } from '../../db/queries/masterData';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useSharePdf } from '../../hooks/useSharePdf';
-import { SharingErrorNotice } from './SharingErrorNotice';
+import {
+  BottomSheet,
+  Button,
+  ChipGroup,
+  InlineNotice,
+  SharingErrorNotice,
+  Typography,
+} from '../../components';
+import { getErrorCode, useAsyncAction, useFormatters } from '../../hooks';
+import { useInvoiceSharing } from '../../hooks/queries/invoiceSharing';
+import { useRoutes } from '../../hooks/queries/routes';
 
 export function RoutePdfSheet({
   month,
@@ -20,18 +22,16 @@ export function RoutePdfSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
-  const sharePdf = useSharePdf();
+  const { shareRoutePdf } = useInvoiceSharing();
   const { run, isRunning, error } = useAsyncAction();
-  const { data: routes = [] } = useLocalQuery(['routes'], listRoutes);
+  const { data: routes = [] } = useRoutes();
   const [routeIndex, setRouteIndex] = useState(0);
   // The last option has no route, so its `routeId` is undefined.
   const routeNames = [...routes.map((route) => route.name), t('common.noRoute')];
   const routeId = routes[routeIndex]?.id;
 
-  function shareRoutePdf(): Promise<void> {
-    return sharePdf(`bills-${month}-${routeIndex + 1}`, (api) =>
-      downloadRoutePdf(api, { month, routeId }),
-    );
+  function sharePdf(): Promise<void> {
+    return shareRoutePdf(`bills-${month}-${routeIndex + 1}`, { month, routeId });
   }
 
   const footer = (
@@ -45,7 +45,7 @@ export function RoutePdfSheet({
         label={t('billing.sharePdf')}
         icon="share-social-outline"
         isLoading={isRunning}
-        onPress={() => void run(shareRoutePdf)}
+        onPress={() => void run(sharePdf)}
       />
     </>
   );

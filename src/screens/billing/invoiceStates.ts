@@ -1,8 +1,8 @@
 import type { PaidState } from '@domain/billingEnums';
 
-import type { Invoice } from '../../api/invoices';
 import type { IconName } from '../../components';
 import type { Tone } from '../../constants/theme';
+import type { Invoice } from '../../hooks/queries/invoices';
 
 type InvoiceState = 'draft' | 'void' | PaidState;
 

@@ -1,9 +1,8 @@
 import { addMonths, getMonth } from '@domain/dates';
 import { useState } from 'react';
 
-import type { MonthSummary } from '../../api/invoices';
-import { useMonthSummary } from '../../hooks/useMonthSummary';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks';
+import { useMonthSummary, type MonthSummary } from '../../hooks/queries/invoices';
 
 interface BillingMonth {
   month: string;

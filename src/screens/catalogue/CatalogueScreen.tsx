@@ -14,22 +14,18 @@ import {
   Typography,
   VirtualList,
 } from '../../components';
-import { getCatalogue } from '../../db/queries/catalogue';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { usePermission } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
-import type { StackScreenProps } from '../../navigation/params';
-import { formatPriceRange } from '../prices/priceText';
-import { filterByCategory } from './categories';
-import { CategoryFilter } from './CategoryFilter';
+import { useFormatters, usePermission, useToday } from '../../hooks';
+import { useCatalogue } from '../../hooks/queries/catalogue';
+import { formatPriceRange } from '../shared/displayText';
+import type { StackScreenProps } from '../shared/params';
+import { CategoryFilter, filterByCategory } from './CategoryFilter';
 
 export function CatalogueScreen({ navigation }: StackScreenProps<'Catalogue'>): ReactElement {
   const { t } = useTranslation();
   const { formatPackSize } = useFormatters();
   const today = useToday();
   const canEdit = usePermission('manage_catalogue');
-  const query = useLocalQuery(['catalogue'], getCatalogue);
+  const query = useCatalogue();
   const [category, setCategory] = useState<string | null>(null);
   const priceIndex = buildPriceIndex(query.data?.priceVersions ?? []);
 

@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '../../components';
-import { listCategories } from './categories';
+
+/** Includes the empty string when a product has no category. */
+export function listCategories(products: readonly Product[]): string[] {
+  return [...new Set(products.map((product) => product.category))].sort();
+}
+
+export function filterByCategory(products: readonly Product[], category: string | null): Product[] {
+  return products.filter((product) => category === null || product.category === category);
+}
 
 interface CategoryFilterProps {
   products: readonly Product[];

@@ -1,18 +1,163 @@
-import type { ReactElement } from 'react';
+import { RETURNABLE_TYPES, UNITS } from '@domain/enums';
+import { PRODUCT_DEFAULTS } from '@domain/newRows';
+import { buildPriceIndex, findPriceVersion } from '@domain/prices';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '../../components';
-import { getProductEditorData } from '../../db/queries/catalogue';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import type { StackScreenProps } from '../../navigation/params';
-import { ProductForm } from './ProductForm';
+import {
+  CardContainer,
+  ChipGroup,
+  FormAmountField,
+  FormChoiceField,
+  FormDecimalField,
+  FormScreen,
+  FormSwitchField,
+  FormTextField,
+  ListRow,
+  QueryScreen,
+  useFormExit,
+  useZodForm,
+} from '../../components';
+import { useService, useToday } from '../../hooks';
+import { useProductEditorData, type ProductEditorData } from '../../hooks/queries/catalogue';
+import { pickChangedFields } from '../../services/inputs';
+import { saveProduct } from '../../services/products';
+import { formatPriceRange } from '../shared/displayText';
+import type { StackScreenProps } from '../shared/params';
+import { listCategories } from './CategoryFilter';
+import {
+  productFormSchema,
+  ProductOptionFields,
+  type ProductFormValues,
+} from './ProductOptionFields';
+
+function ProductForm({
+  title,
+  product,
+  products,
+  priceVersions,
+}: ProductEditorData & { title: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const exitForm = useFormExit();
+  const today = useToday();
+  const save = useService(saveProduct);
+  const listPrice = product
+    ? findPriceVersion(buildPriceIndex(priceVersions), {
+        productId: product.id,
+        customerId: null,
+        date: today,
+      })
+    : undefined;
+  const pricePaise = listPrice?.pricePaise ?? undefined;
+  const form = useZodForm(productFormSchema, {
+    ...PRODUCT_DEFAULTS,
+    name: '',
+    unit: 'L',
+    ...product,
+    pricePaise,
+  });
+  const { control } = form;
+  const [category, unit] = useWatch({ control, name: ['category', 'unit'] });
+  const categories = listCategories(products).filter(Boolean);
+  // Weekday prices and customers' own prices need the choices that the price screen offers.
+  const hasSinglePrice =
+    !listPrice?.weekdayPricesPaise && priceVersions.every((version) => version.customerId === null);
+
+  // The price screen opens above this form and can change the price in force.
+  useEffect(() => form.resetField('pricePaise', { defaultValue: pricePaise }), [form, pricePaise]);
+
+  async function submitProduct(values: ProductFormValues): Promise<void> {
+    await save(
+      product
+        ? { id: product.id, ...pickChangedFields(values, form.formState.defaultValues) }
+        : values,
+    );
+    exitForm();
+  }
+
+  return (
+    <FormScreen title={title} form={form} onSubmit={submitProduct}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('catalogue.productName')}
+        placeholder={t('catalogue.productNameExample')}
+      />
+      <FormChoiceField
+        control={control}
+        name="unit"
+        label={t('catalogue.unit')}
+        options={UNITS.map((value) => ({ value, label: t(`common.units.${value}`) }))}
+      />
+      <FormDecimalField
+        control={control}
+        name="packSize"
+        label={t('catalogue.packSize')}
+        hint={t('catalogue.packSizeHint')}
+        suffix={t(`common.units.${unit}`)}
+      />
+      {hasSinglePrice && (
+        <FormAmountField
+          control={control}
+          name="pricePaise"
+          label={t('prices.price')}
+          hint={t(product ? 'catalogue.priceChangeHint' : 'catalogue.priceHint')}
+        />
+      )}
+      {product && (
+        <CardContainer>
+          <ListRow
+            icon="pricetags-outline"
+            title={t('prices.title')}
+            subtitle={hasSinglePrice ? t('catalogue.pricesHint') : formatPriceRange(listPrice)}
+            onPress={() => navigation.navigate('ProductPrices', { productId: product.id })}
+          />
+        </CardContainer>
+      )}
+      <FormTextField
+        control={control}
+        name="category"
+        label={t('catalogue.category')}
+        placeholder={t('catalogue.categoryExample')}
+      />
+      {categories.length > 0 && (
+        <ChipGroup
+          isScrollable
+          label={t('catalogue.existingCategories')}
+          options={categories.map((value) => ({ value, label: value }))}
+          value={category}
+          onChange={(value) => form.setValue('category', value, { shouldDirty: true })}
+        />
+      )}
+      <FormChoiceField
+        control={control}
+        name="returnableType"
+        label={t('catalogue.returnableType')}
+        options={RETURNABLE_TYPES.map((value) => ({
+          value,
+          label: t(`common.containers.${value}`),
+        }))}
+      />
+      {product && (
+        <FormSwitchField
+          control={control}
+          name="active"
+          label={t('catalogue.active')}
+          hint={t('catalogue.activeHint')}
+        />
+      )}
+      <ProductOptionFields control={control} />
+    </FormScreen>
+  );
+}
 
 export function ProductEditorScreen({ route }: StackScreenProps<'ProductEditor'>): ReactElement {
   const { t } = useTranslation();
   const productId = route.params?.productId;
-  const query = useLocalQuery(['productEditor', productId], (reader) =>
-    getProductEditorData(reader, productId),
-  );
+  const query = useProductEditorData(productId);
   const title = t(productId ? 'catalogue.editProduct' : 'catalogue.addProduct');
 
   return (

@@ -1,6 +1,8 @@
+import { productPayloadSchema } from '@domain/payloads';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 
 import {
   FormChoiceField,
@@ -9,8 +11,13 @@ import {
   FormTextField,
   MoreOptions,
 } from '../../components';
-import { useBusiness } from '../../hooks/useSession';
-import type { ProductFormValues } from './productFormSchema';
+import { useBusiness } from '../../hooks';
+
+export const productFormSchema = productPayloadSchema
+  .omit({ id: true, actionDate: true })
+  .required();
+
+export type ProductFormValues = z.infer<typeof productFormSchema>;
 
 const QUANTITY_STEP_OPTIONS = [1, 0.5, 0.25].map((value) => ({ value, label: String(value) }));
 

@@ -13,8 +13,8 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { usePermission } from '../../hooks/useSession';
-import { formatAddress } from './formatAddress';
+import { usePermission } from '../../hooks';
+import { formatAddress } from '../shared/displayText';
 
 export const CustomerCard = memo(function CustomerCard({
   customer,

@@ -13,9 +13,8 @@ import {
   type ChoiceOption,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import type { CustomerDirectory } from '../../db/queries/customers';
-import { useSearchResults } from '../../hooks/useSearchResults';
-import { useSyncNow } from '../../hooks/useSync';
+import { useSearchResults, useSyncNow } from '../../hooks';
+import type { CustomerDirectory } from '../../hooks/queries/customers';
 import { CustomerCard } from './CustomerCard';
 import { filterCustomers, getCustomerSearchTexts, type CustomerFilter } from './customerFilters';
 

@@ -13,9 +13,8 @@ import {
   Row,
   ScreenLayout,
 } from '../../components';
-import { getCustomerDirectory } from '../../db/queries/customers';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useMember, usePermission } from '../../hooks/useSession';
+import { useMember, usePermission } from '../../hooks';
+import { useCustomerDirectory } from '../../hooks/queries/customers';
 import { CustomerList } from './CustomerList';
 
 function NoCustomersMessage({ canAdd }: { canAdd: boolean }): ReactElement {
@@ -58,9 +57,7 @@ export function CustomersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canManageCustomers = usePermission('manage_customers');
-  const query = useLocalQuery(['customerDirectory'], getCustomerDirectory, {
-    tables: ['customers', 'routes'],
-  });
+  const query = useCustomerDirectory();
   const activeCount = query.data?.customers.filter((customer) => customer.active).length;
 
   return (

@@ -5,8 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, Typography } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { usePermission } from '../../hooks/useSession';
+import { useFormatters, usePermission } from '../../hooks';
 import { attachProducts, type StopLine } from '../../services/stops';
 import { LineEditFormSheet } from './LineEditFormSheet';
 import { OneOffOrderSheet } from './OneOffOrderSheet';

@@ -3,15 +3,18 @@ import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, FormChoiceField, FormSheet, FormStepperField } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useService } from '../../hooks/useService';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
+import {
+  Divider,
+  FormChoiceField,
+  FormSheet,
+  FormStepperField,
+  useZodForm,
+} from '../../components';
+import { useFormatters, useService, useToday } from '../../hooks';
 import { editLines } from '../../services/deliveries';
 import type { StopLine } from '../../services/stops';
+import { useLineTitle } from './lineDisplay';
 import { lineFormSchema, toLineChange, toLineValues, type LineFormValues } from './lineEdits';
-import { useLineTitle } from './useLineTitle';
 
 interface LineEditFormSheetProps {
   title: string;

@@ -6,11 +6,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormDateField, FormSheet, FormSwitchField, MoreOptions } from '../../components';
-import { useService } from '../../hooks/useService';
-import { useToast } from '../../hooks/useToast';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
+import {
+  FormDateField,
+  FormSheet,
+  FormSwitchField,
+  MoreOptions,
+  useToast,
+  useZodForm,
+} from '../../components';
+import { useService, useToday } from '../../hooks';
 import { addOrder } from '../../services/deliveries';
 import { ProductField, ProductQuantityField, ShiftField } from '../subscriptions/productFields';
 import { ProductLoader } from './ProductLoader';

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, QueryFallback } from '../../components';
-import { listProducts } from '../../db/queries/masterData';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useProducts } from '../../hooks/queries/catalogue';
 
 interface ProductLoaderProps {
   onClose: () => void;
@@ -14,7 +13,7 @@ interface ProductLoaderProps {
 /** Delays a sheet until the products are read, because its form's default values need them. */
 export function ProductLoader({ onClose, children }: ProductLoaderProps): ReactNode {
   const { t } = useTranslation();
-  const query = useLocalQuery(['products'], listProducts);
+  const query = useProducts();
   if (query.data) return children(query.data);
   if (!query.error) return null;
   return (

@@ -4,11 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, InlineNotice, ListRow, StatusTag } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { usePermission } from '../../hooks/useSession';
+import { useFormatters, usePermission } from '../../hooks';
 import type { StopLine } from '../../services/stops';
-import { STATUS_STYLES } from './statusStyles';
-import { useLineTitle } from './useLineTitle';
+import { STATUS_STYLES, useLineTitle } from './lineDisplay';
 
 interface ReadOnlyLinesProps {
   customerId: string;

@@ -4,10 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenuSheet, type MenuAction } from '../../components';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { useMember } from '../../hooks/useSession';
-import { listAllowedModes } from '../payments/paymentModes';
+import { ActionMenuSheet, useOpenUrl, type MenuAction } from '../../components';
+import { useMember } from '../../hooks';
+import { listAllowedModes } from '../payments/PaymentForm';
 
 export function DueActionsSheet({
   customer,

@@ -13,18 +13,25 @@ import {
   ScreenLayout,
   SearchField,
   SegmentedControl,
+  SharingErrorNotice,
   VirtualList,
 } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useCustomerMessage } from '../../hooks/useCustomerMessage';
-import { useServerRefresh } from '../../hooks/useServerRefresh';
-import { useSyncOnMount } from '../../hooks/useSyncOnMount';
-import { useToday } from '../../hooks/useToday';
+import {
+  useAsyncAction,
+  useCustomerMessage,
+  useServerRefresh,
+  useSyncOnMount,
+  useToday,
+} from '../../hooks';
+import {
+  DUE_SORT_ORDERS,
+  useDues,
+  type DueItem,
+  type DueSortOrder,
+} from '../../hooks/queries/dues';
 import { buildReminderMessage } from '../../i18n/customerMessages';
-import { SharingErrorNotice } from '../billing/SharingErrorNotice';
 import { DueActionsSheet } from './DueActionsSheet';
 import { DueCard } from './DueCard';
-import { DUE_SORT_ORDERS, useDues, type DueItem, type DueSortOrder } from './useDues';
 
 export function DuesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../test/support/interactions';
 import { renderScreen } from '../../../test/support/render';
 import type { TestApp } from '../../../test/support/testApp';
-import { AppError } from '../../api/appError';
+import { AppError } from '../../hooks';
 import { saveCustomer } from '../../services/customers';
 import { ExportScreen } from './ExportScreen';
 import { WorkbookRow } from './WorkbookRow';

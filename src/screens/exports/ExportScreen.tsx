@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { downloadExport, type ExportKind } from '../../api/exports';
 import { CardContainer, ScreenLayout, type IconName } from '../../components';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useApi } from '../../hooks/useRuntime';
-import { useSyncNow } from '../../hooks/useSync';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks';
+import { useDownloadExport, type ExportKind } from '../../hooks/queries/spreadsheets';
 import { PeriodFields } from './PeriodFields';
 import { getPeriodDates } from './periods';
 import { WorkbookRow } from './WorkbookRow';
@@ -21,17 +18,9 @@ const EXPORTS: { kind: ExportKind; icon: IconName }[] = [
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation();
-  const api = useApi();
-  const syncNow = useSyncNow();
   const today = useToday();
-  const { language } = useLanguage();
   const [dates, setDates] = useState(() => getPeriodDates('thisMonth', today));
-
-  async function downloadWorkbook(kind: ExportKind): Promise<Uint8Array> {
-    // The export must include the work that is still in this phone's outbox.
-    await syncNow();
-    return downloadExport(api, kind, { ...dates, language });
-  }
+  const downloadWorkbook = useDownloadExport(dates);
 
   function getFileName(kind: ExportKind): string {
     const period = kind === 'customers' ? today : `${dates.fromDate}_${dates.toDate}`;

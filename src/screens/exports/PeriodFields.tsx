@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField, Fill, Row, SelectField } from '../../components';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks';
 import { findMatchingPeriod, getPeriodDates, PERIODS, type PeriodDates } from './periods';
 
 interface PeriodFieldsProps {

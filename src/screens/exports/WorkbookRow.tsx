@@ -3,11 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { getErrorCode } from '../../api/appError';
 import { Icon, InlineNotice, ListRow, type IconName } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useColors } from '../../hooks/useColors';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { getErrorCode, useAsyncAction, useColors, useErrorMessage } from '../../hooks';
 import { useDevice } from '../../lib/DeviceContext';
 
 interface WorkbookRowProps {

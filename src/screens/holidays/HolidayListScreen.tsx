@@ -13,11 +13,9 @@ import {
   ScreenLayout,
   VirtualList,
 } from '../../components';
-import { listHolidays, listProducts, listRoutes } from '../../db/queries/masterData';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useService } from '../../hooks/useService';
-import { useToday } from '../../hooks/useToday';
+import { useFormatters, useService, useToday } from '../../hooks';
+import { useProducts } from '../../hooks/queries/catalogue';
+import { useHolidays, useRoutes } from '../../hooks/queries/routes';
 import { deleteHoliday } from '../../services/holidays';
 import { HolidaySheet } from './HolidaySheet';
 
@@ -25,9 +23,9 @@ export function HolidayListScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatFullDate } = useFormatters();
   const today = useToday();
-  const query = useLocalQuery(['holidays'], listHolidays);
-  const routes = useLocalQuery(['routes'], listRoutes).data ?? [];
-  const products = useLocalQuery(['products'], listProducts).data ?? [];
+  const query = useHolidays();
+  const routes = useRoutes().data ?? [];
+  const products = useProducts().data ?? [];
   const removeHoliday = useService(deleteHoliday);
   const [isAdding, setIsAdding] = useState(false);
   const [holidayToDelete, setHolidayToDelete] = useState<Holiday | null>(null);

@@ -12,11 +12,10 @@ import {
   FormSelectField,
   FormSheet,
   FormTextField,
+  useZodForm,
   type ChoiceOption,
 } from '../../components';
-import { useService } from '../../hooks/useService';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
+import { useService, useToday } from '../../hooks';
 import { saveHoliday } from '../../services/holidays';
 
 const holidayFormSchema = holidayPayloadSchema

@@ -10,9 +10,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ImportSummary } from '../../api/imports';
 import { CardContainer, ListRow, SelectSheet, StatusTag, Typography } from '../../components';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks';
+import type { ImportSummary } from '../../hooks/queries/spreadsheets';
 
 interface ColumnsCardProps {
   kind: ImportKind;

@@ -3,8 +3,8 @@ import { formatNumber } from '@domain/quantities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CustomerImport } from '../../api/imports';
 import { Column, InlineNotice, MetricTile, Row } from '../../components';
+import type { CustomerImport } from '../../hooks/queries/spreadsheets';
 
 export function CustomerSummary({ summary }: { summary: CustomerImport }): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import type { ImportKind } from '@domain/importFields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { downloadImportTemplate } from '../../api/imports';
 import {
   Button,
   CardContainer,
@@ -14,8 +13,7 @@ import {
   SegmentedControl,
   Typography,
 } from '../../components';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useApi } from '../../hooks/useRuntime';
+import { useDownloadImportTemplate } from '../../hooks/queries/spreadsheets';
 import { WorkbookRow } from '../exports/WorkbookRow';
 import { describeFileError, LIMIT_VALUES } from './importText';
 
@@ -35,8 +33,7 @@ export function FileChoiceStep({
   pickError,
 }: FileChoiceStepProps): ReactElement {
   const { t } = useTranslation();
-  const api = useApi();
-  const { language } = useLanguage();
+  const downloadTemplate = useDownloadImportTemplate(kind);
 
   return (
     <ScreenLayout
@@ -69,7 +66,7 @@ export function FileChoiceStep({
           title={t('dataImport.template')}
           subtitle={t('dataImport.templateHint')}
           fileName={t(`dataImport.templateNames.${kind}`)}
-          downloadWorkbook={() => downloadImportTemplate(api, kind, language)}
+          downloadWorkbook={downloadTemplate}
         />
       </CardContainer>
       <CardContainer title={t('dataImport.tipsTitle')}>

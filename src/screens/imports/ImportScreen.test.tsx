@@ -4,7 +4,7 @@ import { ErrorResponse } from '../../../dev/inMemoryServer/http';
 import { pressButton } from '../../../test/support/interactions';
 import { renderStackScreen } from '../../../test/support/render';
 import type { TestApp } from '../../../test/support/testApp';
-import type { CustomerImport } from '../../api/imports';
+import type { CustomerImport } from '../../hooks/queries/spreadsheets';
 import { ImportScreen } from './ImportScreen';
 
 const PREVIEW_ROUTE = 'POST /imports/customers/preview';

@@ -1,10 +1,9 @@
 import { listImportKinds } from '@domain/dataAccess';
 import { useState, type ReactElement } from 'react';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useMember } from '../../hooks/useSession';
+import { useAsyncAction, useMember } from '../../hooks';
 import { useDevice } from '../../lib/DeviceContext';
-import type { StackScreenProps } from '../../navigation/params';
+import type { StackScreenProps } from '../shared/params';
 import { FileChoiceStep } from './FileChoiceStep';
 import { pickImportFile, type ImportFile } from './importFile';
 import { PreviewStep } from './PreviewStep';

@@ -2,8 +2,8 @@ import { getColumnName } from '@domain/importFields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportSummary } from '../../api/imports';
 import { InlineNotice } from '../../components';
+import type { ImportSummary } from '../../hooks/queries/spreadsheets';
 
 /** Names every row and column that the import skips or interprets. */
 export function ImportWarnings({ summary }: { summary: ImportSummary }): ReactElement {

@@ -2,11 +2,11 @@ import type { ImportField, ImportKind } from '@domain/importFields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportQuery, ImportSummary } from '../../api/imports';
 import { InlineNotice, SelectField } from '../../components';
-import { countChanges } from './changeCount';
+import type { ImportQuery, ImportSummary } from '../../hooks/queries/spreadsheets';
 import { ColumnsCard } from './ColumnsCard';
 import { CustomerSummary } from './CustomerSummary';
+import { countChanges } from './importText';
 import { ImportWarnings } from './ImportWarnings';
 import { PriceListSummary } from './PriceListSummary';
 import { RowErrorList } from './RowErrorList';

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode } from '../../api/appError';
-import { confirmImport, type ImportSummary, type ImportUpload } from '../../api/imports';
-import { Button, ErrorNotice } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { useToast } from '../../hooks/useToast';
-import { countChanges } from './changeCount';
+import { Button, ErrorNotice, useToast } from '../../components';
+import { getErrorCode, useAsyncAction, type QueryState } from '../../hooks';
+import {
+  useConfirmImport,
+  type ImportSummary,
+  type ImportUpload,
+} from '../../hooks/queries/spreadsheets';
+import { countChanges } from './importText';
 
 interface PreviewFooterProps {
   upload: ImportUpload;
-  preview: UseQueryResult<ImportSummary>;
+  preview: QueryState<ImportSummary>;
   onPickFile: () => void;
 }
 
@@ -21,7 +21,7 @@ export function PreviewFooter({ upload, preview, onPickFile }: PreviewFooterProp
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const confirm = useServerMutation(confirmImport);
+  const confirm = useConfirmImport();
   const { run, isRunning, error } = useAsyncAction();
   const changeCount = preview.data?.errorCount === 0 ? countChanges(preview.data) : 0;
 

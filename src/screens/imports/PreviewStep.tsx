@@ -1,13 +1,10 @@
 import type { ImportKind } from '@domain/importFields';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode, type AppErrorCode } from '../../api/appError';
-import { previewImport, type ImportQuery, type ImportSummary } from '../../api/imports';
 import { EmptyListMessage, IconButton, QueryContent, ScreenLayout } from '../../components';
-import { useApi } from '../../hooks/useRuntime';
-import { useSyncNow } from '../../hooks/useSync';
+import { getErrorCode, type AppErrorCode } from '../../hooks';
+import { useImportPreview, type ImportQuery } from '../../hooks/queries/spreadsheets';
 import type { ImportFile } from './importFile';
 import { describeFileError } from './importText';
 import { PreviewContent } from './PreviewContent';
@@ -24,24 +21,9 @@ interface PreviewStepProps {
 
 export function PreviewStep({ kind, file, onPickFile }: PreviewStepProps): ReactElement {
   const { t } = useTranslation();
-  const api = useApi();
-  const syncNow = useSyncNow();
   const [query, setQuery] = useState<ImportQuery>({});
   const upload = { kind, bytes: file.bytes, query };
-
-  async function loadPreview(): Promise<ImportSummary> {
-    // The file may name a product that is still in this phone's outbox.
-    await syncNow();
-    return previewImport(api, upload);
-  }
-
-  // Not `useServerQuery`, which would upload the file again after every pull.
-  const preview = useQuery({
-    queryKey: ['importPreview', file.id, query],
-    queryFn: loadPreview,
-    placeholderData: keepPreviousData,
-    staleTime: Infinity,
-  });
+  const preview = useImportPreview(file.id, upload);
 
   return (
     <ScreenLayout

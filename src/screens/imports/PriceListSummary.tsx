@@ -3,9 +3,9 @@ import { formatNumber } from '@domain/quantities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ProductImport } from '../../api/imports';
 import { CardContainer, ListRow, MetricTile, Row, Typography } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
+import type { ProductImport } from '../../hooks/queries/spreadsheets';
 
 export function PriceListSummary({ summary }: { summary: ProductImport }): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ImportSummary } from '../../api/imports';
 import { Button, CardContainer, Divider, InlineNotice, Typography } from '../../components';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks';
+import type { ImportSummary } from '../../hooks/queries/spreadsheets';
 import { isValidationCode } from '../../i18n/translateError';
 
 /** Keeps the column mapping, which often causes the errors, within reach. */

@@ -2,9 +2,9 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { CustomerImport } from '../../api/imports';
 import { BalanceText, CardContainer, Divider, ListRow, Typography } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
+import type { CustomerImport } from '../../hooks/queries/spreadsheets';
 import { useScheduleSummary } from '../subscriptions/useScheduleSummary';
 
 type SampleCustomer = CustomerImport['sampleCustomers'][number];

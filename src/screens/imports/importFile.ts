@@ -1,6 +1,6 @@
 import { MAX_IMPORT_FILE_BYTES, XLSX_CONTENT_TYPE } from '@domain/importFields';
 
-import { AppError } from '../../api/appError';
+import { AppError } from '../../hooks';
 import type { Device } from '../../lib/device';
 
 export interface ImportFile {

@@ -3,7 +3,8 @@ import { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT } from '@domain/importField
 import { formatNumber } from '@domain/quantities';
 import type { TFunction } from 'i18next';
 
-import { AppError } from '../../api/appError';
+import { AppError } from '../../hooks';
+import type { ImportSummary } from '../../hooks/queries/spreadsheets';
 import { translateError } from '../../i18n/translateError';
 
 export const LIMIT_VALUES = {
@@ -20,4 +21,11 @@ export function describeFileError(t: TFunction, error: unknown): string {
   return reason
     ? t(`dataImport.unreadable.${reason}`, { replace: error.details })
     : translateError(t, error);
+}
+
+/** The number of customers or products that confirming adds or changes. */
+export function countChanges(summary: ImportSummary): number {
+  return 'customerCount' in summary
+    ? summary.customerCount
+    : summary.newProductCount + summary.priceChangeCount;
 }

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DeliveryCorrection } from '../../api/adjustments';
-import { getErrorCode } from '../../api/appError';
 import { EmptyListMessage, QueryFallback, ScreenLayout } from '../../components';
-import type { CustomerDetails } from '../../db/queries/customers';
-import type { StackScreenProps } from '../../navigation/params';
-import { CustomerDetailsLoader } from '../customers/detail/CustomerDetailsLoader';
+import { getErrorCode } from '../../hooks';
+import type { CustomerDetails } from '../../hooks/queries/customers';
+import { useAdjustmentPreview, type DeliveryCorrection } from '../../hooks/queries/ledger';
+import { CustomerDetailsLoader } from '../shared/CustomerDetailsLoader';
+import type { StackScreenProps } from '../shared/params';
 import { AmountAdjustmentForm } from './AmountAdjustmentForm';
 import { DeliveryAdjustmentForm } from './DeliveryAdjustmentForm';
-import { useAdjustmentPreview } from './useAdjustmentPreview';
 
 interface DeliveryAdjustmentProps {
   details: CustomerDetails;

@@ -5,11 +5,30 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormAmountField, FormChoiceField, FormScreen, FormTextField } from '../../components';
-import { useZodForm } from '../../hooks/useZodForm';
-import { BalancePreview } from './BalancePreview';
-import { OfflineAdjustmentNotice } from './OfflineAdjustmentNotice';
+import {
+  FormAmountField,
+  FormChoiceField,
+  FormScreen,
+  FormTextField,
+  InlineNotice,
+  useZodForm,
+} from '../../components';
+import { useSyncStatus } from '../../hooks';
+import { BalancePreview } from '../payments/BalancePreview';
 import { useAdjustmentSubmit } from './useAdjustmentSubmit';
+
+function OfflineAdjustmentNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { errorCode } = useSyncStatus();
+  if (errorCode !== 'OFFLINE') return null;
+  return (
+    <InlineNotice
+      tone="warning"
+      icon="cloud-offline-outline"
+      message={t('ledger.adjustment.offline')}
+    />
+  );
+}
 
 const DIRECTIONS = ['credit', 'debit'] as const;
 const SIGNS = { credit: -1, debit: 1 };

@@ -6,8 +6,8 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { DeliveryCorrection } from '../../api/adjustments';
 import {
+  AmountHero,
   CardContainer,
   FormAmountField,
   FormScreen,
@@ -16,11 +16,10 @@ import {
   ListRow,
   MoreOptions,
   QueryContent,
+  useZodForm,
 } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useZodForm } from '../../hooks/useZodForm';
-import { AmountHero } from '../billing/AmountHero';
-import { useAdjustmentPreview } from './useAdjustmentPreview';
+import { useFormatters } from '../../hooks';
+import { useAdjustmentPreview, type DeliveryCorrection } from '../../hooks/queries/ledger';
 import { useAdjustmentSubmit } from './useAdjustmentSubmit';
 
 interface DeliveryAdjustmentFormProps {

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardContainer, Fill, Row, Typography } from '../../components';
 import { theme } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
+import type { LedgerRow } from '../../hooks/queries/ledger';
 import { formatBalance } from '../../i18n/customerMessages';
-import { UnsyncedTag } from '../payments/UnsyncedTag';
-import { getEntryTitle } from './entryTitle';
-import type { LedgerRow } from './ledgerRows';
+import { UnsyncedTag } from '../payments/PaymentRow';
+import { getEntryTitle } from '../shared/displayText';
 import { useQuantityChangeText } from './useQuantityChangeText';
 
 interface LedgerEntryCardProps {

@@ -2,26 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listLedgerEntries } from '../../api/ledger';
-import {
-  Button,
-  EmptyListMessage,
-  Fill,
-  IconButton,
-  QueryContent,
-  Row,
-  VirtualList,
-} from '../../components';
-import { listCustomerPayments } from '../../db/queries/payments';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { useServerRefresh } from '../../hooks/useServerRefresh';
-import { useBusiness, usePermission } from '../../hooks/useSession';
-import { useSyncOnMount } from '../../hooks/useSyncOnMount';
-import { OlderHistoryNotice } from '../customers/detail/OlderHistoryNotice';
+import { Button, EmptyListMessage, Fill, IconButton, PagedList, Row } from '../../components';
+import { useBusiness, usePermission, useSyncOnMount } from '../../hooks';
+import { useLedger, type LedgerRow } from '../../hooks/queries/ledger';
 import { PaymentSheet, type PaymentSummary } from '../payments/PaymentSheet';
 import { LedgerEntryCard } from './LedgerEntryCard';
-import { buildLedgerRows, type LedgerRow } from './ledgerRows';
 
 interface LedgerTabProps {
   customerId: string;
@@ -63,23 +48,9 @@ function LedgerActions({ customerId }: { customerId: string }): ReactElement {
 export function LedgerTab({ customerId, header }: LedgerTabProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const refresh = useServerRefresh();
   const canManagePayments = usePermission('manage_payments');
   const [openPayment, setOpenPayment] = useState<PaymentSummary | null>(null);
-  const { data: localPayments = [] } = useLocalQuery(['customerPayments', customerId], (reader) =>
-    listCustomerPayments(reader, customerId),
-  );
-  const {
-    query,
-    items: entries,
-    loadMore,
-  } = usePagedServerQuery(['ledger', customerId], (api, cursor) =>
-    listLedgerEntries(api, customerId, cursor),
-  );
-  const rows = buildLedgerRows(
-    localPayments,
-    query.data ? { entries, hasNextPage: query.hasNextPage } : null,
-  );
+  const ledger = useLedger(customerId);
   useSyncOnMount();
 
   function getPressHandler(row: LedgerRow): (() => void) | undefined {
@@ -98,29 +69,25 @@ export function LedgerTab({ customerId, header }: LedgerTabProps): ReactElement 
       });
   }
 
-  const emptyMessage = (
-    <EmptyListMessage
-      icon="book-outline"
-      title={t('ledger.emptyTitle')}
-      message={t('ledger.emptyMessage')}
-    />
-  );
   return (
     <>
-      <VirtualList
+      <PagedList
+        hasLocalRows
+        list={ledger}
         header={
           <>
             {header}
             {canManagePayments && <LedgerActions customerId={customerId} />}
           </>
         }
-        data={rows}
-        keyExtractor={(row) => row.id}
         renderItem={({ item }) => <LedgerEntryCard row={item} onPress={getPressHandler(item)} />}
-        empty={query.error ? null : <QueryContent query={query}>{() => emptyMessage}</QueryContent>}
-        footer={query.error && <OlderHistoryNotice error={query.error} onRetry={refresh} />}
-        onEndReached={loadMore}
-        onRefresh={refresh}
+        empty={
+          <EmptyListMessage
+            icon="book-outline"
+            title={t('ledger.emptyTitle')}
+            message={t('ledger.emptyMessage')}
+          />
+        }
       />
       {openPayment && <PaymentSheet payment={openPayment} onClose={() => setOpenPayment(null)} />}
     </>

@@ -1,9 +1,8 @@
 import type { Product } from '@domain/rows';
 import { useTranslation } from 'react-i18next';
 
-import { listProducts } from '../../db/queries/masterData';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useFormatters } from '../../hooks';
+import { useProducts } from '../../hooks/queries/catalogue';
 
 interface QuantityChange {
   productId: string;
@@ -15,7 +14,7 @@ interface QuantityChange {
 export function useQuantityChangeText(): (change: QuantityChange) => string {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
-  const { data: products } = useLocalQuery(['products'], listProducts);
+  const { data: products } = useProducts();
 
   function describeChange({ previousQty, deliveredQty }: QuantityChange, product: Product): string {
     const quantity = formatQuantity(deliveredQty, product);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardContainer, ListRow, ScreenLayout } from '../../components';
-import { useBusiness, useMember } from '../../hooks/useSession';
+import { useBusiness, useMember } from '../../hooks';
 import { listMenuSections } from './menuSections';
 
 export function MoreScreen(): ReactElement {

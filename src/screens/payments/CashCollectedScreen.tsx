@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getCashCollected } from '../../api/payments';
 import {
+  AmountHero,
   CardContainer,
   DateField,
   EmptyListMessage,
@@ -16,17 +16,11 @@ import {
   ScreenLayout,
   Typography,
   VirtualList,
-  type QueryState,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { listCashPayments } from '../../db/queries/payments';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useServerQuery } from '../../hooks/useServerQuery';
-import { usePermission } from '../../hooks/useSession';
-import { useSyncOnMount } from '../../hooks/useSyncOnMount';
-import { useToday } from '../../hooks/useToday';
-import type { StackScreenProps } from '../../navigation/params';
-import { AmountHero } from '../billing/AmountHero';
+import { usePermission, useSyncOnMount, useToday, type QueryState } from '../../hooks';
+import { useCashCollected, useCashPayments } from '../../hooks/queries/payments';
+import type { StackScreenProps } from '../shared/params';
 import { GroupedPaymentList } from './GroupedPaymentList';
 
 interface CashListProps {
@@ -68,10 +62,9 @@ function NoCashMessage({ query }: { query: QueryState<unknown> }): ReactElement 
   );
 }
 
-/** Reads the phone's payments, so it works offline and counts unsynced cash. */
 function RecentCashList({ date, renderHeader }: CashListProps): ReactElement {
   const { t } = useTranslation();
-  const query = useLocalQuery(['cashPayments', date], (reader) => listCashPayments(reader, date));
+  const query = useCashPayments(date);
   return (
     <GroupedPaymentList
       header={renderHeader(query.data && sumAmounts(query.data))}
@@ -89,7 +82,7 @@ function RecentCashList({ date, renderHeader }: CashListProps): ReactElement {
 }
 
 function EarlierCashList({ date, renderHeader }: CashListProps): ReactElement {
-  const query = useServerQuery(['cashCollected', date], (api) => getCashCollected(api, date));
+  const query = useCashCollected(date);
   return (
     <VirtualList
       header={renderHeader(query.data?.totalPaise)}

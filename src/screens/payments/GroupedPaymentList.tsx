@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Column, VirtualList } from '../../components';
-import type { NamedPayment } from '../../db/queries/payments';
-import { useServerRefresh } from '../../hooks/useServerRefresh';
+import { useServerRefresh } from '../../hooks';
+import type { NamedPayment } from '../../hooks/queries/payments';
 import { PaymentRow } from './PaymentRow';
 import { PaymentSheet, type PaymentSummary } from './PaymentSheet';
 

@@ -4,14 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, CardContainer, LabelValueRow, QueryScreen, ScreenLayout } from '../../components';
-import { listCustomers } from '../../db/queries/masterData';
-import { selectRowsByIds } from '../../db/rows';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useService } from '../../hooks/useService';
+import { useService } from '../../hooks';
+import { useCustomers } from '../../hooks/queries/customers';
 import { formatBalance } from '../../i18n/customerMessages';
 import { useDevice } from '../../lib/DeviceContext';
-import type { StackScreenProps } from '../../navigation/params';
 import { recordPayment } from '../../services/payments';
+import type { StackScreenProps } from '../shared/params';
 import { PaymentForm, type PaymentValues } from './PaymentForm';
 import { PaymentHero } from './PaymentHero';
 import { ReceiptButton } from './ReceiptButton';
@@ -64,11 +62,7 @@ export function PaymentEditorScreen({ route }: StackScreenProps<'PaymentEditor'>
   const device = useDevice();
   const defaults = route.params ?? {};
   const savePayment = useService(recordPayment);
-  const customersQuery = useLocalQuery(['payableCustomers', defaults.customerId], (reader) =>
-    defaults.customerId
-      ? selectRowsByIds(reader, 'customers', [defaults.customerId])
-      : listCustomers(reader),
-  );
+  const customersQuery = useCustomers(defaults.customerId);
   const [savedPayment, setSavedPayment] = useState<PaymentValues | null>(null);
 
   async function submitPayment(values: PaymentValues): Promise<void> {

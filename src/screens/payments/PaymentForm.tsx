@@ -1,6 +1,8 @@
-import type { PaymentMode } from '@domain/enums';
+import { PAYMENT_MODES, type PaymentMode } from '@domain/enums';
 import { formatRupees } from '@domain/money';
 import { paymentPayloadSchema } from '@domain/payloads';
+import { listPaymentPermissions } from '@domain/payments';
+import { hasPermission, type MemberAccess } from '@domain/permissions';
 import type { Customer } from '@domain/rows';
 import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -16,13 +18,17 @@ import {
   FormScreen,
   FormSelectField,
   FormTextField,
+  useZodForm,
 } from '../../components';
-import { useMember } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
-import { formatAddress } from '../customers/formatAddress';
-import { BalancePreview } from '../ledger/BalancePreview';
-import { listAllowedModes } from './paymentModes';
+import { useMember, useToday } from '../../hooks';
+import { formatAddress } from '../shared/displayText';
+import { BalancePreview } from './BalancePreview';
+
+export function listAllowedModes(member: MemberAccess): PaymentMode[] {
+  return PAYMENT_MODES.filter((mode) =>
+    listPaymentPermissions(mode).some((permission) => hasPermission(member, permission)),
+  );
+}
 
 const paymentFormSchema = paymentPayloadSchema.omit({ id: true });
 export type PaymentValues = z.output<typeof paymentFormSchema>;

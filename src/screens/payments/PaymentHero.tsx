@@ -2,8 +2,8 @@ import type { Payment } from '@domain/rows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
-import { AmountHero } from '../billing/AmountHero';
+import { AmountHero } from '../../components';
+import { useFormatters } from '../../hooks';
 
 interface PaymentHeroProps {
   payment: Pick<Payment, 'amountPaise' | 'mode' | 'date'>;

@@ -1,45 +1,30 @@
-import { groupBy, indexById } from '@domain/collections';
-import { addDays } from '@domain/dates';
+import { groupBy } from '@domain/collections';
 import { getEarliestRetainedDate } from '@domain/syncProtocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { listPayments } from '../../api/payments';
-import { Button, EmptyListMessage, QueryContent, ScreenLayout, Typography } from '../../components';
+import {
+  Button,
+  EmptyListMessage,
+  OlderHistoryNotice,
+  QueryContent,
+  ScreenLayout,
+  Typography,
+} from '../../components';
 import { theme } from '../../constants/theme';
-import { listRecentPayments, type NamedPayment } from '../../db/queries/payments';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { useMember } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
-import type { StackScreenProps } from '../../navigation/params';
-import { OlderHistoryNotice } from '../customers/detail/OlderHistoryNotice';
+import { useFormatters, useMember, useToday } from '../../hooks';
+import { usePayments } from '../../hooks/queries/payments';
+import type { StackScreenProps } from '../shared/params';
 import { GroupedPaymentList } from './GroupedPaymentList';
-import { listAllowedModes } from './paymentModes';
+import { listAllowedModes } from './PaymentForm';
 
-/** Recent payments come from the phone, so they show offline. The server lists the earlier ones. */
 export function PaymentListScreen({ navigation }: StackScreenProps<'Payments'>): ReactElement {
   const { t } = useTranslation();
   const { formatFullDate, formatRelativeDate } = useFormatters();
   const canRecordPayment = listAllowedModes(useMember()).length > 0;
   const retainedFromDate = getEarliestRetainedDate(useToday());
-  const toDate = addDays(retainedFromDate, -1);
-  const { data: recentPayments = [] } = useLocalQuery(
-    ['recentPayments', retainedFromDate],
-    (reader) => listRecentPayments(reader, retainedFromDate),
-  );
-  const {
-    query,
-    items: earlierPayments,
-    loadMore,
-  } = usePagedServerQuery(['payments', toDate], (api, cursor) =>
-    listPayments(api, { toDate, cursor }),
-  );
-  const payments = [
-    ...indexById<NamedPayment>([...recentPayments, ...earlierPayments]).values(),
-  ].sort((first, second) => second.date.localeCompare(first.date));
+  const { query, items: payments, loadMore } = usePayments(retainedFromDate);
   const emptyMessage = (
     <EmptyListMessage
       icon="cash-outline"

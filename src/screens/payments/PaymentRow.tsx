@@ -4,10 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, ListRow, Typography, type IconName } from '../../components';
-import type { NamedPayment } from '../../db/queries/payments';
+import { Column, ListRow, StatusTag, Typography, type IconName } from '../../components';
+import type { NamedPayment } from '../../hooks/queries/payments';
 import type { PaymentSummary } from './PaymentSheet';
-import { UnsyncedTag } from './UnsyncedTag';
+
+export function UnsyncedTag(): ReactElement {
+  const { t } = useTranslation();
+  return <StatusTag label={t('payments.unsynced')} tone="warning" icon="cloud-upload-outline" />;
+}
 
 const MODE_ICONS: Record<PaymentMode, IconName> = {
   cash: 'cash-outline',

@@ -3,14 +3,10 @@ import type { Payment } from '@domain/rows';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { reversePayment } from '../../api/payments';
-import { BottomSheet, Button, LabelValueRow } from '../../components';
-import { findRow } from '../../db/rows';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { usePermission } from '../../hooks/useSession';
-import { useToast } from '../../hooks/useToast';
-import { ReasonSheet } from '../billing/ReasonSheet';
+import { BottomSheet, Button, LabelValueRow, ReasonSheet, useToast } from '../../components';
+import { usePermission } from '../../hooks';
+import { useCustomers } from '../../hooks/queries/customers';
+import { useReversePayment } from '../../hooks/queries/payments';
 import { PaymentHero } from './PaymentHero';
 import { ReceiptButton } from './ReceiptButton';
 
@@ -33,14 +29,12 @@ export function PaymentSheet({
   const { t } = useTranslation();
   const showToast = useToast();
   const canManagePayments = usePermission('manage_payments');
-  const submitReversal = useServerMutation(reversePayment);
+  const submitReversal = useReversePayment(payment.id);
   const [isReversing, setIsReversing] = useState(false);
-  const { data: customer } = useLocalQuery(['paymentCustomer', payment.customerId], (reader) =>
-    findRow(reader, 'customers', payment.customerId),
-  );
+  const customer = useCustomers(payment.customerId).data?.[0];
 
   async function reverseWithReason(reason: string): Promise<void> {
-    await submitReversal({ id: payment.id, reason });
+    await submitReversal({ reason });
     showToast(t('payments.reversed'));
   }
 

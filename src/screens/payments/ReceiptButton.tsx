@@ -2,11 +2,9 @@ import type { Customer, Payment } from '@domain/rows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useCustomerMessage } from '../../hooks/useCustomerMessage';
+import { Button, SharingErrorNotice } from '../../components';
+import { useAsyncAction, useCustomerMessage } from '../../hooks';
 import { buildReceiptMessage } from '../../i18n/customerMessages';
-import { SharingErrorNotice } from '../billing/SharingErrorNotice';
 
 interface ReceiptButtonProps {
   customer: Customer;

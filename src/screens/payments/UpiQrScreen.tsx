@@ -16,9 +16,9 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { useBusiness, useMember, usePermission } from '../../hooks/useSession';
-import type { StackScreenProps } from '../../navigation/params';
-import { CustomerDetailsLoader } from '../customers/detail/CustomerDetailsLoader';
+import { useBusiness, useMember, usePermission } from '../../hooks';
+import { CustomerDetailsLoader } from '../shared/CustomerDetailsLoader';
+import type { StackScreenProps } from '../shared/params';
 
 const QR_CODE_SIZE = 240;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardContainer, Fill, Row, Typography } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
 import type { CategoryTotals } from './pickListTotals';
 
 export function CategoryCard({ category, totals }: CategoryTotals): ReactElement {

@@ -11,14 +11,12 @@ import {
   ScreenLayout,
   SegmentedControl,
 } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDeliveryRoute } from '../../hooks/useDeliveryRoute';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useRound } from '../../hooks/useRound';
-import { useSyncNow } from '../../hooks/useSync';
+import { useAsyncAction, useFormatters, useSyncNow } from '../../hooks';
+import { useRound } from '../../hooks/queries/rounds';
+import { useDeliveryRoute } from '../../hooks/queries/routes';
 import { useDevice } from '../../lib/DeviceContext';
-import type { StackScreenProps } from '../../navigation/params';
 import { hasBothShifts } from '../../services/stops';
+import type { StackScreenProps } from '../shared/params';
 import { CategoryCard } from './CategoryCard';
 import { calculatePickList } from './pickListTotals';
 

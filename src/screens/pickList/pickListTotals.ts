@@ -2,7 +2,7 @@ import { groupBy, indexById } from '@domain/collections';
 import { getPlannedQuantity } from '@domain/marks';
 import { sumQuantities } from '@domain/quantities';
 
-import type { ProductSummary } from '../../db/queries/rounds';
+import type { ProductSummary } from '../../hooks/queries/rounds';
 import type { StopLine } from '../../services/stops';
 
 export interface ProductTotal {

@@ -16,13 +16,10 @@ import {
   Row,
   Typography,
 } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useService } from '../../hooks/useService';
-import { usePermission } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
+import { useFormatters, usePermission, useService, useToday } from '../../hooks';
 import { savePrice } from '../../services/prices';
+import { formatPriceRange } from '../shared/displayText';
 import { PriceSheet } from './PriceSheet';
-import { formatPriceRange } from './priceText';
 import { PriceVersionRow } from './PriceVersionRow';
 
 interface CustomerPriceCardProps {

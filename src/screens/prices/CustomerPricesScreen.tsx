@@ -2,17 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyListMessage, QueryContent, ScreenLayout, VirtualList } from '../../components';
-import { getCustomerPrices } from '../../db/queries/catalogue';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import type { StackScreenProps } from '../../navigation/params';
+import { useCustomerPrices } from '../../hooks/queries/prices';
+import type { StackScreenProps } from '../shared/params';
 import { CustomerPriceCard } from './CustomerPriceCard';
 
 export function CustomerPricesScreen({ route }: StackScreenProps<'CustomerPrices'>): ReactElement {
   const { customerId } = route.params;
   const { t } = useTranslation();
-  const query = useLocalQuery(['customerPrices', customerId], (reader) =>
-    getCustomerPrices(reader, customerId),
-  );
+  const query = useCustomerPrices(customerId);
   return (
     <ScreenLayout
       title={t('prices.title')}

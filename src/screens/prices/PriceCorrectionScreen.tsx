@@ -8,37 +8,35 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
-  applyPriceCorrection,
-  previewPriceCorrection,
-  type PriceCorrection,
-} from '../../api/priceCorrections';
-import {
   ConfirmationSheet,
   FormDateField,
   FormScreen,
   InlineNotice,
   LabelValueRow,
+  useFormExit,
+  useZodForm,
 } from '../../components';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { useToast } from '../../hooks/useToast';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
-import type { StackScreenProps } from '../../navigation/params';
+import { useToday } from '../../hooks';
+import {
+  useApplyPriceCorrection,
+  usePreviewPriceCorrection,
+  type PriceCorrection,
+} from '../../hooks/queries/prices';
+import type { StackScreenProps } from '../shared/params';
 
 const rangeFormSchema = z
   .object({ fromDate: dateField, toDate: dateField })
   .superRefine(checkDateRange);
 
 export function PriceCorrectionScreen({
-  navigation,
   route,
 }: StackScreenProps<'PriceCorrection'>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const showToast = useToast();
+  const exitForm = useFormExit();
   // A mutation pushes the outbox first, so the preview sees a price that was saved just now.
-  const requestPreview = useServerMutation(previewPriceCorrection);
-  const applyCorrection = useServerMutation(applyPriceCorrection);
+  const requestPreview = usePreviewPriceCorrection();
+  const applyCorrection = useApplyPriceCorrection();
   const form = useZodForm(rangeFormSchema, {
     fromDate: getMonthStartDate(getMonth(today)),
     toDate: today,
@@ -52,8 +50,7 @@ export function PriceCorrectionScreen({
 
   async function confirmCorrection(): Promise<void> {
     await applyCorrection({ ...route.params, ...form.getValues() });
-    showToast(t('prices.corrected'));
-    navigation.goBack();
+    exitForm(t('prices.corrected'));
   }
 
   const lockedNotice = preview && preview.lockedDeliveryCount > 0 && (

@@ -12,11 +12,9 @@ import {
   FormSwitchField,
   MoreOptions,
   Typography,
+  useZodForm,
 } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useService } from '../../hooks/useService';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
+import { useFormatters, useService, useToday } from '../../hooks';
 import { savePrice } from '../../services/prices';
 
 const priceFormSchema = z.object({

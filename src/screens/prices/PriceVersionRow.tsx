@@ -3,10 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet, IconButton, ListRow } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useService } from '../../hooks/useService';
+import { useFormatters, useService } from '../../hooks';
 import { deletePrice } from '../../services/prices';
-import { formatPriceRange } from './priceText';
+import { formatPriceRange } from '../shared/displayText';
 
 export function PriceVersionRow({
   version,

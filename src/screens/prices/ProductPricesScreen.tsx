@@ -13,12 +13,11 @@ import {
   Typography,
   VirtualList,
 } from '../../components';
-import { getProductPrices } from '../../db/queries/catalogue';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useToday } from '../../hooks/useToday';
-import type { StackScreenProps } from '../../navigation/params';
+import { useToday } from '../../hooks';
+import { useProductPrices } from '../../hooks/queries/prices';
+import { formatPriceRange } from '../shared/displayText';
+import type { StackScreenProps } from '../shared/params';
 import { PriceSheet } from './PriceSheet';
-import { formatPriceRange } from './priceText';
 import { PriceVersionRow } from './PriceVersionRow';
 
 export function ProductPricesScreen({
@@ -28,9 +27,7 @@ export function ProductPricesScreen({
   const { productId } = route.params;
   const { t } = useTranslation();
   const today = useToday();
-  const query = useLocalQuery(['productPrices', productId], (reader) =>
-    getProductPrices(reader, productId),
-  );
+  const query = useProductPrices(productId);
   const [isChanging, setIsChanging] = useState(false);
 
   const versions = query.data?.priceVersions ?? [];

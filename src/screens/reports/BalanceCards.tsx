@@ -3,9 +3,9 @@ import { formatNumber } from '@domain/quantities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MonthReport } from '../../api/reports';
 import { CardContainer, Divider, LabelValueRow, ListRow } from '../../components';
 import type { Tone } from '../../constants/theme';
+import type { MonthReport } from '../../hooks/queries/reports';
 import { BreakdownCard } from './BreakdownCard';
 
 /** Indexed like `dues.byAge`, newest first. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MonthReport } from '../../api/reports';
-import { getMemberName } from '../team/memberText';
+import type { MonthReport } from '../../hooks/queries/reports';
+import { getMemberName } from '../shared/displayText';
 import { BreakdownCard } from './BreakdownCard';
 
 export function CollectionCards({

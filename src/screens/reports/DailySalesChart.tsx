@@ -3,10 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
-import type { MonthReport } from '../../api/reports';
 import { CardContainer, Fill, IconButton, Row, Typography } from '../../components';
-import { useColors } from '../../hooks/useColors';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useColors, useFormatters } from '../../hooks';
+import type { MonthReport } from '../../hooks/queries/reports';
 
 const CHART_HEIGHT = 120;
 const LABELED_DAYS = [1, 6, 11, 16, 21, 26];

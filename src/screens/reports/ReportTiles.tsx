@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MonthReport } from '../../api/reports';
 import { Column, MetricTile, Row } from '../../components';
+import type { MonthReport } from '../../hooks/queries/reports';
 
 export function ReportTiles({ report }: { report: MonthReport }): ReactElement {
   const { t } = useTranslation();

@@ -2,10 +2,9 @@ import { getMonth } from '@domain/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMonthReport } from '../../api/reports';
 import { MonthSwitch, QueryContent, ScreenLayout } from '../../components';
-import { useServerQuery } from '../../hooks/useServerQuery';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks';
+import { useMonthReport } from '../../hooks/queries/reports';
 import { ContainersCard, DuesCard, LedgerCard } from './BalanceCards';
 import { CollectionCards } from './CollectionCards';
 import { ReportTiles } from './ReportTiles';
@@ -15,7 +14,7 @@ export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const currentMonth = getMonth(useToday());
   const [month, setMonth] = useState(currentMonth);
-  const query = useServerQuery(['monthReport', month], (api) => getMonthReport(api, month));
+  const query = useMonthReport(month);
 
   return (
     <ScreenLayout title={t('reports.title')} onRefresh={() => query.refetch()}>

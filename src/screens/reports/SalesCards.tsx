@@ -2,9 +2,9 @@ import { formatRupees } from '@domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MonthReport } from '../../api/reports';
 import { CardContainer, Divider, EmptyListMessage, LabelValueRow } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
+import type { MonthReport } from '../../hooks/queries/reports';
 import { BreakdownCard } from './BreakdownCard';
 import { DailySalesChart } from './DailySalesChart';
 

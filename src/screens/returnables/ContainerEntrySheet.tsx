@@ -5,11 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormAmountField, FormChoiceField, FormDecimalField, FormSheet } from '../../components';
-import { useService } from '../../hooks/useService';
-import { usePermission } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
+import {
+  FormAmountField,
+  FormChoiceField,
+  FormDecimalField,
+  FormSheet,
+  useZodForm,
+} from '../../components';
+import { usePermission, useService, useToday } from '../../hooks';
 import { recordReturnables } from '../../services/returnables';
 
 const containerEntrySchema = z.object({

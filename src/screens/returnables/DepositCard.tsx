@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, CardContainer, Fill, ListRow, Row, Typography } from '../../components';
-import { usePermission } from '../../hooks/useSession';
+import { usePermission } from '../../hooks';
 import { DepositEntrySheet } from './DepositEntrySheet';
 import { DepositHistorySheet } from './DepositHistorySheet';
 

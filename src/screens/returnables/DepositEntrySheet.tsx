@@ -4,10 +4,14 @@ import { depositEntryPayloadSchema } from '@domain/payloads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormAmountField, FormChoiceField, FormDateField, FormSheet } from '../../components';
-import { useService } from '../../hooks/useService';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
+import {
+  FormAmountField,
+  FormChoiceField,
+  FormDateField,
+  FormSheet,
+  useZodForm,
+} from '../../components';
+import { useService, useToday } from '../../hooks';
 import { recordDepositEntry } from '../../services/deposits';
 
 const depositEntrySchema = depositEntryPayloadSchema.omit({ id: true });

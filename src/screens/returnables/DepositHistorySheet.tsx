@@ -3,17 +3,9 @@ import { formatRupees } from '@domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listDepositEntries } from '../../api/returnables';
-import {
-  BottomSheet,
-  EmptyListMessage,
-  ListRow,
-  QueryFallback,
-  Typography,
-  VirtualList,
-} from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { usePagedServerQuery } from '../../hooks/useServerQuery';
+import { BottomSheet, EmptyListMessage, ListRow, PagedList, Typography } from '../../components';
+import { useFormatters } from '../../hooks';
+import { useDepositEntries } from '../../hooks/queries/returnables';
 
 interface DepositHistorySheetProps {
   customerId: string;
@@ -26,15 +18,12 @@ export function DepositHistorySheet({
 }: DepositHistorySheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
-  const { query, items, loadMore } = usePagedServerQuery(
-    ['depositEntries', customerId],
-    (api, cursor) => listDepositEntries(api, customerId, cursor),
-  );
+  const entries = useDepositEntries(customerId);
   return (
     <BottomSheet title={t('returnables.depositHistory')} isScrollable={false} onClose={onClose}>
-      <VirtualList
-        data={items}
-        keyExtractor={(entry) => entry.id}
+      <PagedList
+        list={entries}
+        onRefresh={undefined}
         renderItem={({ item: entry }) => (
           <ListRow
             title={t(`returnables.depositKinds.${entry.kind}`)}
@@ -46,14 +35,7 @@ export function DepositHistorySheet({
             }
           />
         )}
-        onEndReached={loadMore}
-        empty={
-          query.data ? (
-            <EmptyListMessage icon="wallet-outline" title={t('returnables.noEntries')} />
-          ) : (
-            <QueryFallback query={query} />
-          )
-        }
+        empty={<EmptyListMessage icon="wallet-outline" title={t('returnables.noEntries')} />}
       />
     </BottomSheet>
   );

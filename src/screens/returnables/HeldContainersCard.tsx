@@ -1,6 +1,6 @@
-import { getHeldCount } from '@domain/containers';
-import type { ContainerType } from '@domain/enums';
-import type { Customer } from '@domain/rows';
+import { getHeldCount, type HeldCounts } from '@domain/containers';
+import { CONTAINER_TYPES, type ContainerType } from '@domain/enums';
+import type { Customer, Product } from '@domain/rows';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,9 +14,21 @@ import {
   LabelValueRow,
   Row,
 } from '../../components';
-import { usePermission } from '../../hooks/useSession';
+import { usePermission } from '../../hooks';
 import { ContainerEntrySheet } from './ContainerEntrySheet';
 import { ReturnContainersSheet } from './ReturnContainersSheet';
+
+/** Returns the types that a product uses or that `customer` has a count of. */
+export function listContainerTypes(
+  products: readonly Product[],
+  customer?: HeldCounts,
+): ContainerType[] {
+  return CONTAINER_TYPES.filter(
+    (type) =>
+      products.some((product) => product.returnableType === type) ||
+      (customer !== undefined && getHeldCount(customer, type) !== 0),
+  );
+}
 
 interface HeldContainersCardProps {
   customer: Customer;

@@ -14,12 +14,10 @@ import {
   FormSheet,
   FormStepperField,
   Row,
+  useToast,
+  useZodForm,
 } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useService } from '../../hooks/useService';
-import { useToast } from '../../hooks/useToast';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
+import { useFormatters, useService, useToday } from '../../hooks';
 import { recordReturnables } from '../../services/returnables';
 
 const returnedCountsSchema = z.record(z.enum(CONTAINER_TYPES), containerCountField);

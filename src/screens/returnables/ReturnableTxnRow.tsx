@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Typography } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
 
 export function ReturnableTxnRow({ txn }: { txn: ReturnableTxn }): ReactElement {
   const { t } = useTranslation();

@@ -1,32 +1,25 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { decideReviewItem, listReviewItems, type ReviewDecision } from '../../api/reviews';
 import {
   EmptyListMessage,
   ErrorNotice,
-  QueryContent,
+  PagedList,
   ScreenLayout,
   Typography,
-  VirtualList,
+  useToast,
 } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import { useServerRefresh } from '../../hooks/useServerRefresh';
-import { useToast } from '../../hooks/useToast';
+import { useAsyncAction } from '../../hooks';
+import { useDecideReview, useReviewItems, type ReviewDecision } from '../../hooks/queries/reviews';
 import { ReviewCard } from './ReviewCard';
 
 export function NeedsReviewScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const refresh = useServerRefresh();
-  const sendDecision = useServerMutation(decideReviewItem);
+  const sendDecision = useDecideReview();
   const { run, isRunning, error } = useAsyncAction();
   const [lastDecision, setLastDecision] = useState<ReviewDecision | null>(null);
-  const { query, items, loadMore } = usePagedServerQuery(['reviews'], (api, cursor) =>
-    listReviewItems(api, { cursor }),
-  );
+  const reviews = useReviewItems();
 
   function submitDecision(decision: ReviewDecision): void {
     void run(async () => {
@@ -36,27 +29,19 @@ export function NeedsReviewScreen(): ReactElement {
     });
   }
 
-  const emptyMessage = (
-    <EmptyListMessage
-      icon="checkmark-done-outline"
-      title={t('reviews.emptyTitle')}
-      message={t('reviews.emptyMessage')}
-    />
-  );
   return (
     <ScreenLayout
       title={t('reviews.title')}
       footer={error ? <ErrorNotice error={error} /> : null}
       isScrollable={false}
     >
-      <VirtualList
+      <PagedList
+        list={reviews}
         header={
-          items.length > 0 && (
+          reviews.items.length > 0 && (
             <Typography color="textSecondary">{t('reviews.explanation')}</Typography>
           )
         }
-        data={items}
-        keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
           <ReviewCard
             item={item}
@@ -64,9 +49,13 @@ export function NeedsReviewScreen(): ReactElement {
             onDecide={submitDecision}
           />
         )}
-        empty={<QueryContent query={query}>{() => emptyMessage}</QueryContent>}
-        onEndReached={loadMore}
-        onRefresh={refresh}
+        empty={
+          <EmptyListMessage
+            icon="checkmark-done-outline"
+            title={t('reviews.emptyTitle')}
+            message={t('reviews.emptyMessage')}
+          />
+        }
       />
     </ScreenLayout>
   );

@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ReviewDecision, ReviewItem } from '../../api/reviews';
 import {
   Button,
   CardContainer,
@@ -14,7 +13,8 @@ import {
   Row,
   Typography,
 } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
+import type { ReviewDecision, ReviewItem } from '../../hooks/queries/reviews';
 import { useQuantityChangeText } from '../ledger/useQuantityChangeText';
 
 interface ReviewCardProps {

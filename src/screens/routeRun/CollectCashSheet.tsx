@@ -5,11 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormAmountField, FormSheet, LabelValueRow } from '../../components';
-import { useService } from '../../hooks/useService';
-import { useToast } from '../../hooks/useToast';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
+import { FormAmountField, FormSheet, LabelValueRow, useToast, useZodForm } from '../../components';
+import { useService, useToday } from '../../hooks';
 import { recordPayment } from '../../services/payments';
 
 interface CollectCashSheetProps {

@@ -12,8 +12,8 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
-import { STATUS_STYLES } from '../deliveries/statusStyles';
+import { useFormatters } from '../../hooks';
+import { STATUS_STYLES } from '../deliveries/lineDisplay';
 import type { StopViewProps } from './stopActions';
 
 interface MarkedStopProps extends StopViewProps {

@@ -3,10 +3,8 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmationSheet, Fill, IconButton, Row, SelectSheet } from '../../components';
-import type { Round } from '../../hooks/useRound';
-import { useService } from '../../hooks/useService';
-import { useMember } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
+import { useMember, useService, useToday } from '../../hooks';
+import type { Round } from '../../hooks/queries/rounds';
 import { markRestDelivered } from '../../services/deliveries';
 import { OneOffOrderSheet } from '../deliveries/OneOffOrderSheet';
 import { getStopAccess } from './stopActions';

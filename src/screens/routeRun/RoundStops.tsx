@@ -1,12 +1,11 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Fill } from '../../components';
+import { Column, DoubleTapGuard, Fill, type DoubleTapGuardHandle } from '../../components';
 import { theme } from '../../constants/theme';
-import { useSearchResults } from '../../hooks/useSearchResults';
+import { useSearchResults } from '../../hooks';
 import { countStops, type Stop } from '../../services/stops';
 import { getCustomerSearchTexts } from '../customers/customerFilters';
-import { DoubleTapGuard, type DoubleTapGuardHandle } from './DoubleTapGuard';
 import { RoundProgress } from './RoundProgress';
 import type { StopSheetName } from './stopActions';
 import { StopCardList } from './StopCardList';

@@ -13,11 +13,10 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { useDeliveryRoute } from '../../hooks/useDeliveryRoute';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useRound } from '../../hooks/useRound';
-import { usePermission } from '../../hooks/useSession';
-import type { RootStackParamList, StackScreenProps } from '../../navigation/params';
+import { useFormatters, usePermission } from '../../hooks';
+import { useRound } from '../../hooks/queries/rounds';
+import { useDeliveryRoute } from '../../hooks/queries/routes';
+import type { RootStackParamList, StackScreenProps } from '../shared/params';
 import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
 import { OtherDateNotice } from '../today/OtherDateNotice';
 import { RoundFooter } from './RoundFooter';

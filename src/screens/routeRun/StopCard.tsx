@@ -2,7 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { theme } from '../../constants/theme';
-import { useMember } from '../../hooks/useSession';
+import { useMember } from '../../hooks';
 import type { Stop } from '../../services/stops';
 import { MarkedStop } from './MarkedStop';
 import { PendingStop } from './PendingStop';

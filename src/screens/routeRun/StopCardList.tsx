@@ -4,9 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { Button, EmptyListMessage } from '../../components';
 import { theme } from '../../constants/theme';
-import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { useSyncNow } from '../../hooks/useSync';
-import { useToday } from '../../hooks/useToday';
+import { useRefreshControl, useSyncNow, useToday } from '../../hooks';
 import type { Stop } from '../../services/stops';
 import type { StopActions } from './stopActions';
 import { StopCard } from './StopCard';

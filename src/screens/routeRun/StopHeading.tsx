@@ -7,9 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Fill, IconButton, Row, Typography } from '../../components';
 import { theme } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
-import { useFormatters } from '../../hooks/useFormatters';
-import { formatAddress } from '../customers/formatAddress';
+import { useColors, useFormatters } from '../../hooks';
+import { formatAddress } from '../shared/displayText';
 
 interface StopHeadingProps {
   customer: Customer;

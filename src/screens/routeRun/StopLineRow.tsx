@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton, Row, StatusTag, Typography } from '../../components';
 import { theme } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
 import type { StopLine } from '../../services/stops';
-import { STATUS_STYLES } from '../deliveries/statusStyles';
+import { STATUS_STYLES } from '../deliveries/lineDisplay';
 import type { StopActions } from './stopActions';
 
 interface StopLineRowProps {

@@ -3,10 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenuSheet } from '../../components';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { useBusiness, useMember } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
+import { ActionMenuSheet, useOpenUrl } from '../../components';
+import { useBusiness, useMember, useToday } from '../../hooks';
 import type { Stop } from '../../services/stops';
 import { getStopAccess, type StopSheetName } from './stopActions';
 

@@ -8,7 +8,7 @@ import Swipeable, {
 
 import { Icon, Typography } from '../../components';
 import { theme } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks';
 import type { StopAccess } from './stopActions';
 
 const PANELS = {

@@ -2,14 +2,12 @@ import { getPlannedQuantity } from '@domain/marks';
 import type { Delivery } from '@domain/rows';
 import { useMemo, type RefObject } from 'react';
 
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useService } from '../../hooks/useService';
-import { useToast } from '../../hooks/useToast';
+import { useToast, type DoubleTapGuardHandle } from '../../components';
+import { useErrorMessage, useService } from '../../hooks';
 import type { HapticKind } from '../../lib/device';
 import { useDevice } from '../../lib/DeviceContext';
 import { addExtra, markStop, undoStop } from '../../services/deliveries';
 import type { Stop } from '../../services/stops';
-import type { DoubleTapGuardHandle } from './DoubleTapGuard';
 import type { StopActions } from './stopActions';
 
 /** A line that someone has already marked keeps its mark. */

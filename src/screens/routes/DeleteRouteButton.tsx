@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet, IconButton } from '../../components';
-import { useService } from '../../hooks/useService';
+import { useService } from '../../hooks';
 import { deleteRoute } from '../../services/routes';
 
 interface DeleteRouteButtonProps {

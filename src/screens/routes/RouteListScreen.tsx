@@ -10,15 +10,14 @@ import {
   ScreenLayout,
   VirtualList,
 } from '../../components';
-import { listRouteOverviews, type RouteOverview } from '../../db/queries/routes';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { usePermission } from '../../hooks/useSession';
-import type { StackScreenProps } from '../../navigation/params';
+import { usePermission } from '../../hooks';
+import { useRouteOverviews, type RouteOverview } from '../../hooks/queries/routes';
+import type { StackScreenProps } from '../shared/params';
 
 export function RouteListScreen({ navigation }: StackScreenProps<'Routes'>): ReactElement {
   const { t } = useTranslation();
   const canEdit = usePermission('manage_routes');
-  const query = useLocalQuery(['routeOverviews'], listRouteOverviews);
+  const query = useRouteOverviews();
 
   function renderRoute({ id, name, stopCount, assigneeName }: RouteOverview): ReactElement {
     return (

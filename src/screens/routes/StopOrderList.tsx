@@ -7,7 +7,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { ActionMenuSheet, Column, SectionTitle, SelectSheet, Typography } from '../../components';
 import { theme } from '../../constants/theme';
-import { usePermission } from '../../hooks/useSession';
+import { usePermission } from '../../hooks';
 import { StopOrderRow } from './StopOrderRow';
 
 /** Only the handle column starts a drag. The rest of the row scrolls the list. */

@@ -1,36 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteBusiness } from '../../api/settings';
 import { Button, Column, ConfirmationSheet, InlineNotice } from '../../components';
-import { useApi } from '../../hooks/useRuntime';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { useBusiness, useMember } from '../../hooks/useSession';
-import { useSessionAction } from '../../hooks/useSessionAction';
-import { useSyncNow, useSyncStatus } from '../../hooks/useSync';
-import { eraseAccount, signOut } from '../../services/session/signOut';
+import { useBusiness, useMember, useSessionAction, useSyncStatus } from '../../hooks';
+import { useDeleteBusiness, useDeleteOwnAccount } from '../../hooks/queries/business';
+import { signOut } from '../../services/session/signOut';
 
 export function AccountActions(): ReactElement {
   const { t } = useTranslation();
-  const api = useApi();
   const business = useBusiness();
   const member = useMember();
   const { unsyncedCount } = useSyncStatus();
-  const syncNow = useSyncNow();
   const runSignOut = useSessionAction(signOut);
-  const runEraseAccount = useSessionAction(eraseAccount);
-  const sendBusinessDeletion = useServerMutation(deleteBusiness);
+  const deleteOwnAccount = useDeleteOwnAccount();
+  const sendBusinessDeletion = useDeleteBusiness();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteBusiness' | 'deleteAccount' | null>(
     null,
   );
   const closeSheet = (): void => setOpenSheet(null);
   const isOwner = member.role === 'owner';
-
-  async function deleteOwnAccount(): Promise<void> {
-    // A business cannot outlive its owner. Anyone else's queued work still belongs to the business.
-    await (isOwner ? deleteBusiness(api, business.id) : syncNow());
-    await runEraseAccount();
-  }
 
   return (
     <Column gap="xs">
@@ -76,7 +64,7 @@ export function AccountActions(): ReactElement {
           message={t('settings.deleteBusinessMessage', { name: business.name })}
           confirmationText={member.phone}
           confirmLabel={t('common.delete')}
-          onConfirm={() => sendBusinessDeletion(business.id)}
+          onConfirm={sendBusinessDeletion}
           onClose={closeSheet}
         />
       )}

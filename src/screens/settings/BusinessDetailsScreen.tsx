@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { updateBusiness } from '../../api/settings';
 import {
   FormAmountField,
   FormChoiceField,
@@ -11,23 +10,20 @@ import {
   FormScreen,
   FormTextField,
   MoreOptions,
+  useFormExit,
+  useZodForm,
 } from '../../components';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { useBusiness } from '../../hooks/useSession';
-import { useToast } from '../../hooks/useToast';
-import { useZodForm } from '../../hooks/useZodForm';
+import { useBusiness } from '../../hooks';
+import { useUpdateBusiness } from '../../hooks/queries/business';
 import { LANGUAGE_OPTIONS } from '../../i18n/languages';
-import type { StackScreenProps } from '../../navigation/params';
 
 const businessFormSchema = businessInputSchema.superRefine(checkInvoicePrefix);
 
-export function BusinessDetailsScreen({
-  navigation,
-}: StackScreenProps<'BusinessDetails'>): ReactElement {
+export function BusinessDetailsScreen(): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const exitForm = useFormExit();
   const business = useBusiness();
-  const sendUpdate = useServerMutation(updateBusiness);
+  const sendUpdate = useUpdateBusiness();
   const form = useZodForm(businessFormSchema, {
     ...business,
     monthlyChargePaise: business.monthlyChargePaise ?? 0,
@@ -35,9 +31,8 @@ export function BusinessDetailsScreen({
   const { control } = form;
 
   async function submitDetails(values: z.infer<typeof businessFormSchema>): Promise<void> {
-    await sendUpdate({ ...values, id: business.id });
-    showToast(t('common.saved'));
-    navigation.goBack();
+    await sendUpdate(values);
+    exitForm();
   }
 
   return (

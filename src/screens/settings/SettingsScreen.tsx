@@ -9,8 +9,7 @@ import {
   ListRow,
   ScreenLayout,
 } from '../../components';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useBusiness, useMember } from '../../hooks/useSession';
+import { useBusiness, useLanguage, useMember } from '../../hooks';
 import { AccountActions } from './AccountActions';
 
 export function SettingsScreen(): ReactElement {

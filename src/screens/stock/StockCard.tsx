@@ -15,7 +15,7 @@ import {
   StatusTag,
   Typography,
 } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
 import type { MovementTarget } from './StockMovementSheet';
 
 const TONE_BY_LEVEL = { negative: 'danger', low: 'warning', sufficient: 'success' } as const;

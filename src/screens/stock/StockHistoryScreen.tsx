@@ -3,8 +3,6 @@ import type { StockMovementType } from '@domain/enums';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode } from '../../api/appError';
-import { listStockMovements } from '../../api/stockMovements';
 import {
   CardContainer,
   EmptyListMessage,
@@ -17,12 +15,10 @@ import {
   type IconName,
 } from '../../components';
 import type { Tone } from '../../constants/theme';
-import { listProducts } from '../../db/queries/masterData';
-import { listLocalStockHistory, type StockHistoryEntry } from '../../db/queries/stock';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { usePagedServerQuery } from '../../hooks/useServerQuery';
-import type { StackScreenProps } from '../../navigation/params';
+import { useFormatters } from '../../hooks';
+import { useProducts } from '../../hooks/queries/catalogue';
+import { useStockHistory, type StockHistoryEntry } from '../../hooks/queries/stock';
+import type { StackScreenProps } from '../shared/params';
 
 const APPEARANCE_BY_TYPE: Record<StockMovementType, { icon: IconName; tone: Tone }> = {
   inward: { icon: 'enter-outline', tone: 'success' },
@@ -34,16 +30,8 @@ export function StockHistoryScreen({ route }: StackScreenProps<'StockHistory'>):
   const productId = route.params?.productId;
   const { t } = useTranslation();
   const { formatQuantity, formatRelativeDate } = useFormatters();
-  const productsById = indexById(useLocalQuery(['products'], listProducts).data ?? []);
-  const localQuery = useLocalQuery(['stockHistory', productId], (reader) =>
-    listLocalStockHistory(reader, productId ?? null),
-  );
-  const { query, items, loadMore } = usePagedServerQuery(
-    ['stockHistory', productId],
-    (api, cursor) => listStockMovements(api, { productId, cursor }),
-  );
-  const isOffline = getErrorCode(query.error) === 'OFFLINE';
-  const usesLocalEntries = isOffline || query.isPending;
+  const productsById = indexById(useProducts().data ?? []);
+  const { query, items, loadMore, isOffline } = useStockHistory(productId);
 
   function renderEntry(entry: StockHistoryEntry): ReactElement | null {
     const product = productsById.get(entry.productId);
@@ -77,7 +65,7 @@ export function StockHistoryScreen({ route }: StackScreenProps<'StockHistory'>):
       isScrollable={false}
     >
       <VirtualList
-        data={usesLocalEntries ? localQuery.data : items}
+        data={items}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => renderEntry(item)}
         onEndReached={loadMore}
@@ -92,7 +80,7 @@ export function StockHistoryScreen({ route }: StackScreenProps<'StockHistory'>):
           )
         }
         empty={
-          query.isSuccess || isOffline ? (
+          (query.data && !query.error) || isOffline ? (
             <EmptyListMessage
               icon="time-outline"
               title={t('stock.emptyHistoryTitle')}

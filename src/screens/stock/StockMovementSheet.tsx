@@ -10,12 +10,10 @@ import {
   FormDecimalField,
   FormSheet,
   FormTextField,
+  useToast,
+  useZodForm,
 } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useService } from '../../hooks/useService';
-import { useToast } from '../../hooks/useToast';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
+import { useFormatters, useService, useToday } from '../../hooks';
 import { recordStockMovement } from '../../services/stock';
 
 const movementFormSchema = z.object({

@@ -13,12 +13,9 @@ import {
   ScreenLayout,
   VirtualList,
 } from '../../components';
-import { listStockedProducts } from '../../db/queries/stock';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { usePermission } from '../../hooks/useSession';
-import { useSyncNow } from '../../hooks/useSync';
-import { filterByCategory } from '../catalogue/categories';
-import { CategoryFilter } from '../catalogue/CategoryFilter';
+import { usePermission, useSyncNow } from '../../hooks';
+import { useStockedProducts } from '../../hooks/queries/stock';
+import { CategoryFilter, filterByCategory } from '../catalogue/CategoryFilter';
 import { StockCard } from './StockCard';
 import { StockMovementSheet, type MovementTarget } from './StockMovementSheet';
 
@@ -27,7 +24,7 @@ export function StockScreen(): ReactElement {
   const navigation = useNavigation();
   const syncNow = useSyncNow();
   const canAddProduct = usePermission('manage_catalogue');
-  const query = useLocalQuery(['stockedProducts'], listStockedProducts);
+  const query = useStockedProducts();
   const [category, setCategory] = useState<string | null>(null);
   const [movementTarget, setMovementTarget] = useState<MovementTarget | null>(null);
 

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { ChipGroup, Column, DateField, useFormField, type FormFieldProps } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
+import { useFormatters, useToday } from '../../hooks';
 
 /** The date of a schedule change, with shortcuts for today and tomorrow. */
 export function EffectiveDateField<Values extends FieldValues>({

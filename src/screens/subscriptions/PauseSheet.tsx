@@ -6,12 +6,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormDateField, FormSheet } from '../../components';
-import type { ProductSchedule } from '../../db/queries/customers';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useService } from '../../hooks/useService';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
+import { FormDateField, FormSheet, useZodForm } from '../../components';
+import { useFormatters, useService, useToday } from '../../hooks';
+import type { ProductSchedule } from '../../hooks/queries/customers';
 import { pauseSubscriptions } from '../../services/pauses';
 import { EffectiveDateField } from './EffectiveDateField';
 import { formatProductNames } from './scheduleState';

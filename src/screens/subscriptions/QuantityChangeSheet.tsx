@@ -4,11 +4,9 @@ import { getQuantityInForce } from '@domain/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '../../components';
-import type { ProductSchedule } from '../../db/queries/customers';
-import { useService } from '../../hooks/useService';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
+import { FormSheet, useZodForm } from '../../components';
+import { useService, useToday } from '../../hooks';
+import type { ProductSchedule } from '../../hooks/queries/customers';
 import { changeQuantity } from '../../services/subscriptions';
 import { EffectiveDateField } from './EffectiveDateField';
 import { ProductQuantityField } from './productFields';

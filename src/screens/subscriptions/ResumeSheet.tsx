@@ -5,11 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormSheet } from '../../components';
-import type { ProductSchedule } from '../../db/queries/customers';
-import { useService } from '../../hooks/useService';
-import { useToday } from '../../hooks/useToday';
-import { useZodForm } from '../../hooks/useZodForm';
+import { FormSheet, useZodForm } from '../../components';
+import { useService, useToday } from '../../hooks';
+import type { ProductSchedule } from '../../hooks/queries/customers';
 import { resumeSubscriptions } from '../../services/pauses';
 import { EffectiveDateField } from './EffectiveDateField';
 import { formatProductNames } from './scheduleState';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CalendarGrid, type CalendarDay } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
 import { isSuspendedOn } from './scheduleState';
 
 interface SchedulePreviewProps {

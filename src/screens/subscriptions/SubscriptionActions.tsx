@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenuSheet, Button, Fill, IconButton, Row } from '../../components';
-import type { ProductSchedule } from '../../db/queries/customers';
+import type { ProductSchedule } from '../../hooks/queries/customers';
 import { EndSubscriptionSheet } from './EndSubscriptionSheet';
 import { PauseSheet } from './PauseSheet';
 import { QuantityChangeSheet } from './QuantityChangeSheet';

@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardContainer, ListRow, StatusTag, Typography } from '../../components';
-import type { ProductSchedule } from '../../db/queries/customers';
-import { useFormatters } from '../../hooks/useFormatters';
-import { usePermission } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
+import { useFormatters, usePermission, useToday } from '../../hooks';
+import type { ProductSchedule } from '../../hooks/queries/customers';
 import { SchedulePreview } from './SchedulePreview';
 import { SubscriptionActions } from './SubscriptionActions';
 import { UpcomingChanges } from './UpcomingChanges';

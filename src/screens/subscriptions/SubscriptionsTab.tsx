@@ -4,10 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyListMessage, VirtualList } from '../../components';
-import { usePermission } from '../../hooks/useSession';
-import { useSyncNow } from '../../hooks/useSync';
-import { useToday } from '../../hooks/useToday';
-import type { CustomerTabProps } from '../customers/detail/customerTabs';
+import { usePermission, useSyncNow, useToday } from '../../hooks';
+import type { CustomerTabProps } from '../shared/CustomerDetailsLoader';
 import { PauseSheet } from './PauseSheet';
 import { ResumeSheet } from './ResumeSheet';
 import { SubscriptionCard } from './SubscriptionCard';

@@ -3,10 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet, InlineNotice, Row, StatusTag } from '../../components';
-import type { ProductSchedule } from '../../db/queries/customers';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useService } from '../../hooks/useService';
-import { useToday } from '../../hooks/useToday';
+import { useFormatters, useService, useToday } from '../../hooks';
+import type { ProductSchedule } from '../../hooks/queries/customers';
 import { deletePause } from '../../services/pauses';
 import { listRemainingPauses } from './scheduleState';
 

@@ -10,7 +10,7 @@ import {
   FormStepperField,
   type FieldBinding,
 } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
 
 interface ProductFieldProps<Values extends FieldValues> extends FieldBinding<Values> {
   /** Only the active ones are offered. */

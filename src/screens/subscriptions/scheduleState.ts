@@ -2,7 +2,7 @@ import { isDateInRange } from '@domain/dates';
 import type { Pause } from '@domain/rows';
 import { isHolidayOn, isPausedOn, type Schedule } from '@domain/schedule';
 
-import type { ProductSchedule } from '../../db/queries/customers';
+import type { ProductSchedule } from '../../hooks/queries/customers';
 
 /** True when a pause or a holiday covers `date` within the subscription's own dates. */
 export function isSuspendedOn(schedule: Schedule, date: string): boolean {

@@ -1,7 +1,7 @@
 import type { Subscription } from '@domain/rows';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
 
 /** Returns text such as "Daily" or "Mon, Thu · Evening". The default morning shift is omitted. */
 export function useScheduleSummary({

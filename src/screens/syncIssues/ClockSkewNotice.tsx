@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '../../components';
-import { useAppSelector } from '../../hooks/useAppSelector';
+import { useAppSelector } from '../../hooks';
 
 export function ClockSkewNotice(): ReactElement | null {
   const { t } = useTranslation();

@@ -12,10 +12,8 @@ import {
   Row,
   Typography,
 } from '../../components';
-import type { SyncIssue } from '../../db/queries/syncIssues';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useService } from '../../hooks/useService';
+import { useAsyncAction, useErrorMessage, useService } from '../../hooks';
+import type { SyncIssue } from '../../hooks/queries/syncIssues';
 import { discardRejectedItems, retryRejectedItem } from '../../services/sync/rejectedItems';
 import { useItemDetails } from './useItemDetails';
 

@@ -1,4 +1,3 @@
-import { SYNCED_TABLES } from '@domain/syncProtocol';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,19 +11,15 @@ import {
   SectionTitle,
   VirtualList,
 } from '../../components';
-import { listSyncIssues } from '../../db/queries/syncIssues';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useService } from '../../hooks/useService';
-import { useSyncNow } from '../../hooks/useSync';
+import { useService, useSyncNow } from '../../hooks';
+import { useSyncIssues } from '../../hooks/queries/syncIssues';
 import { discardRejectedItems } from '../../services/sync/rejectedItems';
 import { SyncIssueCard } from './SyncIssueCard';
 import { SyncStatusCard } from './SyncStatusCard';
 
 export function SyncIssuesScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useLocalQuery(['syncIssues'], listSyncIssues, {
-    tables: ['outbox', ...SYNCED_TABLES],
-  });
+  const query = useSyncIssues();
   const discardItems = useService(discardRejectedItems);
   const syncNow = useSyncNow();
   const [idsToDiscard, setIdsToDiscard] = useState<string[]>([]);

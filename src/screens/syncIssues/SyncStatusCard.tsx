@@ -3,11 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, CardContainer, InlineNotice, ListRow, Typography } from '../../components';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useSyncNow, useSyncStatus } from '../../hooks/useSync';
-import { describeQueue } from './describeQueue';
+import {
+  useAsyncAction,
+  useErrorMessage,
+  useFormatters,
+  useSyncNow,
+  useSyncStatus,
+} from '../../hooks';
+import { describeQueue } from './SyncStatusIndicator';
 
 export function SyncStatusCard(): ReactElement {
   const { t } = useTranslation();

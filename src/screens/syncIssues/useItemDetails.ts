@@ -6,8 +6,8 @@ import { formatNumber } from '@domain/quantities';
 import type { Product } from '@domain/rows';
 import { useTranslation } from 'react-i18next';
 
-import type { OutboxItem } from '../../db/outbox';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks';
+import type { OutboxItem } from '../../hooks/queries/syncIssues';
 
 /** Describes what the user entered, such as "10 Nov · ₹500 · Cash", so that they can enter it again. */
 export function useItemDetails(item: OutboxItem, products: readonly Product[]): string {

@@ -3,10 +3,8 @@ import type { Route } from '@domain/rows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { inviteMember } from '../../api/members';
-import { FormPhoneField, FormSheet, FormTextField } from '../../components';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { useZodForm } from '../../hooks/useZodForm';
+import { FormPhoneField, FormSheet, FormTextField, useZodForm } from '../../components';
+import { useInviteMember } from '../../hooks/queries/team';
 import { RoleField, RouteAccessField } from './memberFields';
 
 export function InvitationSheet({
@@ -17,7 +15,7 @@ export function InvitationSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const sendInvitation = useServerMutation(inviteMember);
+  const sendInvitation = useInviteMember();
   const form = useZodForm(invitationInputSchema, {
     phone: '',
     name: null,

@@ -3,7 +3,6 @@ import type { Route } from '@domain/rows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TeamMember } from '../../api/members';
 import {
   CardContainer,
   Icon,
@@ -13,8 +12,9 @@ import {
   StatusTag,
   Typography,
 } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { getMemberName } from './memberText';
+import { useFormatters } from '../../hooks';
+import type { TeamMember } from '../../hooks/queries/team';
+import { getMemberName } from '../shared/displayText';
 
 interface MemberCardProps {
   member: TeamMember;

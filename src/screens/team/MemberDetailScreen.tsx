@@ -1,15 +1,114 @@
-import type { ReactElement } from 'react';
+import { invitationInputSchema } from '@domain/accountInputs';
+import { DEFAULT_PERMISSIONS } from '@domain/permissions';
+import { memberSchema } from '@domain/rows';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 
-import { listTeamMembers } from '../../api/members';
-import { EmptyListMessage, QueryFallback, ScreenLayout } from '../../components';
-import { useServerQuery } from '../../hooks/useServerQuery';
-import type { StackScreenProps } from '../../navigation/params';
-import { MemberForm } from './MemberForm';
+import {
+  Button,
+  ConfirmationSheet,
+  EmptyListMessage,
+  FormScreen,
+  FormTextField,
+  QueryFallback,
+  ScreenLayout,
+  useFormExit,
+  useZodForm,
+} from '../../components';
+import { useRoutes } from '../../hooks/queries/routes';
+import {
+  useRemoveMember,
+  useTeamMembers,
+  useUpdateMember,
+  type TeamMember,
+} from '../../hooks/queries/team';
+import { pickChangedFields } from '../../services/inputs';
+import { getMemberName } from '../shared/displayText';
+import type { StackScreenProps } from '../shared/params';
+import { PermissionsField, RoleField, RouteAccessField } from './memberFields';
+
+const memberFormSchema = invitationInputSchema
+  .omit({ phone: true })
+  .extend({ perms: memberSchema.shape.perms });
+
+function MemberForm({ member }: { member: TeamMember }): ReactElement {
+  const { t } = useTranslation();
+  const exitForm = useFormExit();
+  const routes = useRoutes().data ?? [];
+  const sendUpdate = useUpdateMember(member.id);
+  const sendRemoval = useRemoveMember(member.id);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const { name, perms, routeIds } = member;
+  const form = useZodForm(memberFormSchema, {
+    name,
+    perms,
+    routeIds,
+    role: member.role === 'manager' ? 'manager' : 'staff',
+  });
+  const { control } = form;
+
+  async function submitMember(values: z.infer<typeof memberFormSchema>): Promise<void> {
+    // `perms` is always sent: without it, a new role would reset the flags shown on screen.
+    await sendUpdate({
+      ...pickChangedFields(values, form.formState.defaultValues),
+      perms: values.perms,
+    });
+    exitForm();
+  }
+
+  async function removeAndLeave(): Promise<void> {
+    form.reset();
+    await sendRemoval();
+    exitForm(t('team.removed'));
+  }
+
+  return (
+    <FormScreen
+      title={getMemberName(member)}
+      subtitle={name === null ? undefined : member.phone}
+      form={form}
+      onSubmit={submitMember}
+    >
+      <FormTextField
+        isOptional
+        control={control}
+        name="name"
+        label={t('common.name')}
+        autoCapitalize="words"
+      />
+      <RoleField
+        control={control}
+        name="role"
+        onValueChange={(role) =>
+          form.setValue('perms', [...DEFAULT_PERMISSIONS[role]], { shouldDirty: true })
+        }
+      />
+      <RouteAccessField control={control} name="routeIds" routes={routes} />
+      <PermissionsField control={control} name="perms" />
+      <Button
+        variant="dangerGhost"
+        icon="person-remove-outline"
+        label={t('team.removeMember')}
+        onPress={() => setIsRemoving(true)}
+      />
+      {isRemoving && (
+        <ConfirmationSheet
+          isDestructive
+          title={t('team.removeMember')}
+          message={t('team.removeMessage', { name: getMemberName(member) })}
+          confirmLabel={t('common.remove')}
+          onConfirm={removeAndLeave}
+          onClose={() => setIsRemoving(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}
 
 export function MemberDetailScreen({ route }: StackScreenProps<'MemberDetail'>): ReactElement {
   const { t } = useTranslation();
-  const query = useServerQuery(['team'], listTeamMembers);
+  const query = useTeamMembers();
   const member = query.data?.find(({ id }) => id === route.params.memberId);
 
   if (member) return <MemberForm member={member} />;

@@ -2,26 +2,19 @@ import { invitationInputSchema } from '@domain/accountInputs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { updateMember } from '../../api/members';
-import { FormSheet, FormTextField } from '../../components';
-import { useServerMutation } from '../../hooks/useServerMutation';
-import { useMember } from '../../hooks/useSession';
-import { useZodForm } from '../../hooks/useZodForm';
+import { FormSheet, FormTextField, useZodForm } from '../../components';
+import { useMember } from '../../hooks';
+import { useUpdateMember } from '../../hooks/queries/team';
 
 const nameFormSchema = invitationInputSchema.pick({ name: true });
 
 export function OwnNameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { id, name } = useMember();
-  const sendUpdate = useServerMutation(updateMember);
+  const sendUpdate = useUpdateMember(id);
   const form = useZodForm(nameFormSchema, { name });
   return (
-    <FormSheet
-      title={t('common.roles.owner')}
-      form={form}
-      onSubmit={(values) => sendUpdate({ id, ...values })}
-      onClose={onClose}
-    >
+    <FormSheet title={t('common.roles.owner')} form={form} onSubmit={sendUpdate} onClose={onClose}>
       <FormTextField
         isOptional
         control={form.control}

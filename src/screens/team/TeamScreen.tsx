@@ -1,20 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listTeamMembers } from '../../api/members';
 import { Button, InlineNotice, QueryContent, ScreenLayout, VirtualList } from '../../components';
-import { listRoutes } from '../../db/queries/masterData';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useServerQuery } from '../../hooks/useServerQuery';
-import type { StackScreenProps } from '../../navigation/params';
+import { useRoutes } from '../../hooks/queries/routes';
+import { useTeamMembers } from '../../hooks/queries/team';
+import type { StackScreenProps } from '../shared/params';
 import { InvitationSheet } from './InvitationSheet';
 import { MemberCard } from './MemberCard';
 import { OwnNameSheet } from './OwnNameSheet';
 
 export function TeamScreen({ navigation }: StackScreenProps<'Team'>): ReactElement {
   const { t } = useTranslation();
-  const query = useServerQuery(['team'], listTeamMembers);
-  const routes = useLocalQuery(['routes'], listRoutes).data ?? [];
+  const query = useTeamMembers();
+  const routes = useRoutes().data ?? [];
   const [isEditingOwnName, setIsEditingOwnName] = useState(false);
   const [isInviting, setIsInviting] = useState(false);
 

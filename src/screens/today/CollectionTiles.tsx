@@ -4,21 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MetricTile, Row } from '../../components';
-import { getCollectionTotals } from '../../db/queries/today';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useMember, usePermission } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
+import { usePermission } from '../../hooks';
+import { useCollectionTotals } from '../../hooks/queries/today';
 
 export function CollectionTiles(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const memberId = useMember().id;
-  const today = useToday();
   const canViewBilling = usePermission('view_billing');
   const canCollectCash = usePermission('collect_cash');
-  const { data: totals } = useLocalQuery(['collectionTotals', today], (reader) =>
-    getCollectionTotals(reader, memberId, today),
-  );
+  const { data: totals } = useCollectionTotals();
   if (!totals || !(canViewBilling || canCollectCash)) return null;
 
   return (

@@ -15,13 +15,8 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { listLowStockWarnings, type LowStockWarning } from '../../db/queries/today';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useService } from '../../hooks/useService';
-import { useMember, usePermission } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
+import { useAsyncAction, useFormatters, usePermission, useService } from '../../hooks';
+import { useLowStockWarnings, type LowStockWarning } from '../../hooks/queries/stock';
 import { markAlertRead } from '../../services/stock';
 
 /** More banners than this would push the routes off a small screen. */
@@ -29,11 +24,7 @@ const MAX_BANNER_COUNT = 3;
 
 export function LowStockBanners(): ReactElement | null {
   const { t } = useTranslation();
-  const memberId = useMember().id;
-  const today = useToday();
-  const { data: warnings = [] } = useLocalQuery(['lowStockWarnings', today], (reader) =>
-    listLowStockWarnings(reader, memberId, today),
-  );
+  const { data: warnings = [] } = useLowStockWarnings();
   if (warnings.length === 0) return null;
 
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '../../components';
-import { usePushRegistration } from '../../hooks/usePushRegistration';
+import { usePushRegistration } from '../../hooks';
 import { useDevice } from '../../lib/DeviceContext';
 
 export function NotificationNotice(): ReactElement | null {

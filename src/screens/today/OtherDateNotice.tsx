@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
 import { InlineNotice } from '../../components';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks';
 
 interface OtherDateNoticeProps extends Pick<ViewProps, 'style'> {
   date: string;

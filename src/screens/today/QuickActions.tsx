@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardContainer, ListRow } from '../../components';
-import { usePermission } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
+import { usePermission, useToday } from '../../hooks';
 
 export function QuickActions(): ReactElement {
   const { t } = useTranslation();

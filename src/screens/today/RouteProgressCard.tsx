@@ -13,8 +13,8 @@ import {
   StatusTag,
   Typography,
 } from '../../components';
-import { STATUS_STYLES } from '../deliveries/statusStyles';
-import type { RouteSummary } from './routeSummaries';
+import type { RouteSummary } from '../../services/stops';
+import { STATUS_STYLES } from '../deliveries/lineDisplay';
 
 /** The counts are separate props, so that `memo` skips the routes whose counts are unchanged. */
 interface RouteProgressCardProps extends RouteSummary {

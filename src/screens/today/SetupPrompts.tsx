@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardContainer, ListRow, StatusTag } from '../../components';
-import type { SetupProgress } from '../../db/queries/today';
-import { useMember } from '../../hooks/useSession';
+import { useMember } from '../../hooks';
+import type { SetupProgress } from '../../hooks/queries/today';
 
 const STEPS = [
   {

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DatePickerDialog, Icon, Row, ScalePressable, Typography } from '../../components';
 import { theme } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useBusiness } from '../../hooks/useSession';
+import { useBusiness, useFormatters } from '../../hooks';
 import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
 
 interface TodayHeaderProps {

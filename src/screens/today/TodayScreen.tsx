@@ -2,11 +2,8 @@ import { hasPermission } from '@domain/permissions';
 import { useState, type ReactElement } from 'react';
 
 import { ScreenLayout } from '../../components';
-import { getSetupProgress } from '../../db/queries/today';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useMember } from '../../hooks/useSession';
-import { useSyncNow } from '../../hooks/useSync';
-import { useToday } from '../../hooks/useToday';
+import { useMember, useSyncNow, useToday } from '../../hooks';
+import { useSetupProgress } from '../../hooks/queries/today';
 import { NeedsReviewNotice } from '../reviews/NeedsReviewNotice';
 import { ClockSkewNotice } from '../syncIssues/ClockSkewNotice';
 import { CollectionTiles } from './CollectionTiles';
@@ -22,7 +19,7 @@ export function TodayScreen(): ReactElement {
   const member = useMember();
   const today = useToday();
   const syncNow = useSyncNow();
-  const setup = useLocalQuery(['setupProgress'], getSetupProgress).data;
+  const setup = useSetupProgress().data;
 
   // A selection expires at midnight, so that the next round is never marked on an old date.
   const [selection, setSelection] = useState({ date: today, selectedOn: today });

@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { ClosureInput, ClosurePreview } from '../../../api/accountClosure';
 import {
   CardContainer,
   Column,
@@ -17,8 +16,9 @@ import {
   InlineNotice,
   LabelValueRow,
   Typography,
+  useZodForm,
 } from '../../../components';
-import { useZodForm } from '../../../hooks/useZodForm';
+import type { ClosureInput, ClosurePreview } from '../../../hooks/queries/accountClosure';
 import { closureFormSchema, DEFAULT_CLOSURE_VALUES, settleContainers } from './closureForm';
 import { ContainerSettlementCard } from './ContainerSettlementCard';
 import { SettlementSummary } from './SettlementSummary';
@@ -26,7 +26,7 @@ import { SettlementSummary } from './SettlementSummary';
 interface CloseAccountFormProps {
   customer: Customer;
   preview: ClosurePreview;
-  onSubmit: (input: Omit<ClosureInput, 'id'>) => Promise<void>;
+  onSubmit: (input: ClosureInput) => Promise<void>;
 }
 
 export function CloseAccountForm({

@@ -2,37 +2,27 @@ import type { Customer } from '@domain/rows';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueryScreen } from '../../../components';
 import {
-  closeCustomerAccount,
-  getClosurePreview,
+  useCloseAccount,
+  useClosurePreview,
   type ClosureInput,
   type ClosureResult,
-} from '../../../api/accountClosure';
-import { QueryScreen } from '../../../components';
-import { useServerMutation } from '../../../hooks/useServerMutation';
-import { useServerQuery } from '../../../hooks/useServerQuery';
-import { useDevice } from '../../../lib/DeviceContext';
-import type { StackScreenProps } from '../../../navigation/params';
-import { CustomerDetailsLoader } from '../../customers/detail/CustomerDetailsLoader';
+} from '../../../hooks/queries/accountClosure';
+import { CustomerDetailsLoader } from '../../shared/CustomerDetailsLoader';
+import type { StackScreenProps } from '../../shared/params';
 import { CloseAccountForm } from './CloseAccountForm';
 import { ClosureConfirmation } from './ClosureConfirmation';
 
 export function CloseAccountScreen({ route }: StackScreenProps<'CloseAccount'>): ReactElement {
   const { t } = useTranslation();
-  const device = useDevice();
   const { customerId } = route.params;
-  const closeAccount = useServerMutation(closeCustomerAccount);
-  // One id per form, so that submitting again after a lost response returns the first result.
-  const [id] = useState(() => device.createUuid());
+  const closeAccount = useCloseAccount(customerId);
   const [result, setResult] = useState<ClosureResult | null>(null);
-  const previewQuery = useServerQuery(
-    ['closurePreview', customerId],
-    (api) => getClosurePreview(api, customerId),
-    { enabled: result === null },
-  );
+  const previewQuery = useClosurePreview(customerId, { enabled: result === null });
 
-  async function submitClosure(input: Omit<ClosureInput, 'id'>): Promise<void> {
-    setResult(await closeAccount({ ...input, id, customerId }));
+  async function submitClosure(input: ClosureInput): Promise<void> {
+    setResult(await closeAccount(input));
   }
 
   function renderStep(customer: Customer): ReactElement {

@@ -4,10 +4,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ClosureResult } from '../../../api/accountClosure';
 import { Button, CardContainer, ErrorNotice, ListRow, ScreenLayout } from '../../../components';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { usePermission } from '../../../hooks/useSession';
+import { useAsyncAction, usePermission } from '../../../hooks';
+import type { ClosureResult } from '../../../hooks/queries/accountClosure';
 import { useAdjustmentSubmit } from '../../ledger/useAdjustmentSubmit';
 import { SettlementSummary } from './SettlementSummary';
 

@@ -3,8 +3,7 @@ import { formatRupees } from '@domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InlineNotice } from '../../../components';
-import { AmountHero } from '../AmountHero';
+import { AmountHero, InlineNotice } from '../../../components';
 
 /** A positive `balancePaise` is left to collect, and a negative one is an advance to give back. */
 function BalanceHero({ balancePaise }: { balancePaise: number }): ReactElement {

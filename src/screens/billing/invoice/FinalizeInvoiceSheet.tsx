@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ChangedTotal, Invoice } from '../../../api/invoices';
 import { BottomSheet, QueryFallback } from '../../../components';
-import { useMonthSummary } from '../../../hooks/useMonthSummary';
+import { useMonthSummary, type ChangedTotal, type Invoice } from '../../../hooks/queries/invoices';
 import { FinalizeSheet } from '../FinalizeSheet';
 import { MarkRestSheet } from '../MarkRestSheet';
 

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { InvoiceDetail } from '../../../api/invoices';
 import {
   CardContainer,
   Column,
@@ -19,8 +18,9 @@ import {
   Typography,
 } from '../../../components';
 import { theme } from '../../../constants/theme';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { getEntryTitle } from '../../ledger/entryTitle';
+import { useFormatters } from '../../../hooks';
+import type { InvoiceDetail } from '../../../hooks/queries/invoices';
+import { getEntryTitle } from '../../shared/displayText';
 
 interface InvoiceProps {
   invoice: InvoiceDetail;

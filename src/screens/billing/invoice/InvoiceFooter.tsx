@@ -3,18 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getInvoiceLink, recordMessageOpened } from '../../../api/invoiceLinks';
-import { downloadInvoicePdf, generateCustomerDraft, type Invoice } from '../../../api/invoices';
-import { Button, Row } from '../../../components';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useCustomerMessage } from '../../../hooks/useCustomerMessage';
-import { useApi } from '../../../hooks/useRuntime';
-import { useServerMutation } from '../../../hooks/useServerMutation';
-import { usePermission } from '../../../hooks/useSession';
-import { useSharePdf } from '../../../hooks/useSharePdf';
-import { useToast } from '../../../hooks/useToast';
+import { Button, Row, SharingErrorNotice, useToast } from '../../../components';
+import { useAsyncAction, useCustomerMessage, usePermission } from '../../../hooks';
+import { useGenerateDraft, type Invoice } from '../../../hooks/queries/invoices';
+import { useInvoiceSharing } from '../../../hooks/queries/invoiceSharing';
 import { buildBillMessage } from '../../../i18n/customerMessages';
-import { SharingErrorNotice } from '../SharingErrorNotice';
 
 interface InvoiceFooterProps {
   invoice: Invoice;
@@ -24,24 +17,23 @@ interface InvoiceFooterProps {
 export function InvoiceFooter({ invoice, onFinalize }: InvoiceFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const api = useApi();
   const showToast = useToast();
-  const sharePdf = useSharePdf();
+  const { shareInvoicePdf, getInvoiceLink, recordMessageOpened } = useInvoiceSharing();
   const openMessage = useCustomerMessage();
-  const generateDraft = useServerMutation(generateCustomerDraft);
+  const generateDraft = useGenerateDraft();
   const canManageBilling = usePermission('manage_billing');
   const sharing = useAsyncAction();
   const mainAction = useAsyncAction();
   const { id, status, month, customerId, customerPhone: phone, language } = invoice;
 
   function shareInvoice(): Promise<void> {
-    return sharePdf(invoice.number ?? `draft-${month}`, () => downloadInvoicePdf(api, id));
+    return shareInvoicePdf(invoice.number ?? `draft-${month}`, id);
   }
 
   async function openInWhatsApp(): Promise<void> {
-    const link = await getInvoiceLink(api, id);
+    const link = await getInvoiceLink(id);
     await openMessage({ phone, language }, (context) => buildBillMessage(context, link));
-    await recordMessageOpened(api, id);
+    await recordMessageOpened(id);
   }
 
   async function openNewDraft(): Promise<void> {

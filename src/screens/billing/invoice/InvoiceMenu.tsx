@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { voidInvoice, type Invoice } from '../../../api/invoices';
-import { ActionMenuSheet, IconButton, type MenuAction } from '../../../components';
-import { useServerMutation } from '../../../hooks/useServerMutation';
-import { usePermission } from '../../../hooks/useSession';
-import { useToast } from '../../../hooks/useToast';
-import { ReasonSheet } from '../ReasonSheet';
+import {
+  ActionMenuSheet,
+  IconButton,
+  ReasonSheet,
+  useToast,
+  type MenuAction,
+} from '../../../components';
+import { usePermission } from '../../../hooks';
+import { useVoidInvoice, type Invoice } from '../../../hooks/queries/invoices';
 
 export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +18,7 @@ export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactElement {
   const showToast = useToast();
   const canManagePayments = usePermission('manage_payments');
   const canVoid = usePermission('manage_billing') && invoice.status === 'final';
-  const submitVoid = useServerMutation(voidInvoice);
+  const submitVoid = useVoidInvoice();
   const [openSheet, setOpenSheet] = useState<'menu' | 'void' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { customerId } = invoice;

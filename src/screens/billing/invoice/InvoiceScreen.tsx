@@ -2,16 +2,18 @@ import { formatRupees } from '@domain/money';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getInvoice, type ChangedTotal, type InvoiceDetail } from '../../../api/invoices';
-import { InlineNotice, QueryScreen, ScreenLayout } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useServerQuery } from '../../../hooks/useServerQuery';
-import { useServerRefresh } from '../../../hooks/useServerRefresh';
-import type { StackScreenProps } from '../../../navigation/params';
-import { AmountHero } from '../AmountHero';
+import {
+  AmountHero,
+  InlineNotice,
+  QueryScreen,
+  ScreenLayout,
+  StaleDataNotice,
+} from '../../../components';
+import { useFormatters, useServerRefresh } from '../../../hooks';
+import { useInvoice, type ChangedTotal, type InvoiceDetail } from '../../../hooks/queries/invoices';
+import type { StackScreenProps } from '../../shared/params';
 import { ChangedTotalsNotice } from '../ChangedTotalsNotice';
 import { getInvoiceState, INVOICE_STATE_STYLES } from '../invoiceStates';
-import { StaleDataNotice } from '../StaleDataNotice';
 import { FinalizeInvoiceSheet } from './FinalizeInvoiceSheet';
 import { InvoiceCalendarCard, InvoiceLinesCard, InvoiceTotalsCard } from './InvoiceCards';
 import { InvoiceFooter } from './InvoiceFooter';
@@ -43,7 +45,7 @@ export function InvoiceScreen({ route }: StackScreenProps<'Invoice'>): ReactElem
   const { t } = useTranslation();
   const { invoiceId } = route.params;
   const refresh = useServerRefresh();
-  const query = useServerQuery(['invoice', invoiceId], (api) => getInvoice(api, invoiceId));
+  const query = useInvoice(invoiceId);
   const [isFinalizing, setIsFinalizing] = useState(false);
   const [changedTotals, setChangedTotals] = useState<ChangedTotal[]>([]);
 

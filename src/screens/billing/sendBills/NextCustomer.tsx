@@ -2,8 +2,8 @@ import { formatRupees } from '@domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Invoice } from '../../../api/invoices';
 import { Button, Fill, Row, Typography } from '../../../components';
+import type { Invoice } from '../../../hooks/queries/invoices';
 
 interface NextCustomerProps {
   invoice: Invoice;

@@ -5,21 +5,20 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   CardContainer,
+  DoubleTapGuard,
   EmptyListMessage,
   InlineNotice,
   ProgressBar,
   QueryContent,
   ScreenLayout,
+  SharingErrorNotice,
+  StaleDataNotice,
   Typography,
   VirtualList,
+  type DoubleTapGuardHandle,
 } from '../../../components';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useServerRefresh } from '../../../hooks/useServerRefresh';
-import type { StackScreenProps } from '../../../navigation/params';
-import { DoubleTapGuard, type DoubleTapGuardHandle } from '../../routeRun/DoubleTapGuard';
-import { SharingErrorNotice } from '../SharingErrorNotice';
-import { StaleDataNotice } from '../StaleDataNotice';
+import { useAsyncAction, useFormatters, useServerRefresh } from '../../../hooks';
+import type { StackScreenProps } from '../../shared/params';
 import { NextCustomer } from './NextCustomer';
 import { QueueRow } from './QueueRow';
 import { useSendQueue, type QueueItem } from './useSendQueue';

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { listInvoiceLinks, recordMessageOpened, type InvoiceLink } from '../../../api/invoiceLinks';
-import type { QueryState } from '../../../components';
-import { useCustomerMessage } from '../../../hooks/useCustomerMessage';
-import { useApi } from '../../../hooks/useRuntime';
-import { usePagedServerQuery } from '../../../hooks/useServerQuery';
+import { useCustomerMessage, type QueryState } from '../../../hooks';
+import {
+  useInvoiceLinks,
+  useInvoiceSharing,
+  type InvoiceLink,
+} from '../../../hooks/queries/invoiceSharing';
 import { buildBillMessage } from '../../../i18n/customerMessages';
 
 export type SendStatus = 'pending' | 'opened' | 'skipped' | 'noPhone';
@@ -29,19 +30,11 @@ interface SendQueue {
   recordOpenedItems: () => Promise<void>;
 }
 
-const PAGE_SIZE = 200;
-
 /** A month's final invoices in stop order. The server remembers which were opened, so it resumes. */
 export function useSendQueue(month: string): SendQueue {
-  const api = useApi();
   const openMessage = useCustomerMessage();
-  const {
-    query,
-    items: links,
-    loadMore,
-  } = usePagedServerQuery(['invoiceLinks', month], (client, cursor) =>
-    listInvoiceLinks(client, { month, cursor, limit: PAGE_SIZE }),
-  );
+  const { recordMessageOpened } = useInvoiceSharing();
+  const { query, items: links, loadMore } = useInvoiceLinks(month);
   // The queue advances on these, without waiting for the server.
   const [localStatuses, setLocalStatuses] = useState<Record<string, SendStatus>>({});
   const unrecordedIds = useRef(new Set<string>());
@@ -59,7 +52,7 @@ export function useSendQueue(month: string): SendQueue {
   async function recordOpenedItems(): Promise<void> {
     const invoiceIds = unrecordedIds.current;
     await Promise.allSettled(
-      [...invoiceIds].map((id) => recordMessageOpened(api, id).then(() => invoiceIds.delete(id))),
+      [...invoiceIds].map((id) => recordMessageOpened(id).then(() => invoiceIds.delete(id))),
     );
     setUnrecordedCount(invoiceIds.size);
   }

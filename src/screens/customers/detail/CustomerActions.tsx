@@ -10,9 +10,7 @@ import {
   IconButton,
   type MenuAction,
 } from '../../../components';
-import { useService } from '../../../hooks/useService';
-import { useMember } from '../../../hooks/useSession';
-import { useToday } from '../../../hooks/useToday';
+import { useMember, useService, useToday } from '../../../hooks';
 import { saveCustomer } from '../../../services/customers';
 import { OneOffOrderSheet } from '../../deliveries/OneOffOrderSheet';
 

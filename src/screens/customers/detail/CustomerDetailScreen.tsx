@@ -1,19 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, ScreenLayout, TabStrip } from '../../../components';
-import type { CustomerDetails } from '../../../db/queries/customers';
-import { usePermission } from '../../../hooks/useSession';
-import type { StackScreenProps } from '../../../navigation/params';
+import { Column, ScreenLayout, TabStrip, type IconName } from '../../../components';
+import { usePermission } from '../../../hooks';
+import type { CustomerDetails } from '../../../hooks/queries/customers';
 import { CustomerInvoicesTab } from '../../billing/CustomerInvoicesTab';
 import { LedgerTab } from '../../ledger/LedgerTab';
 import { ReturnablesTab } from '../../returnables/ReturnablesTab';
+import { CustomerDetailsLoader, type CustomerTabProps } from '../../shared/CustomerDetailsLoader';
+import type { RootStackParamList, StackScreenProps } from '../../shared/params';
 import { SubscriptionsTab } from '../../subscriptions/SubscriptionsTab';
 import { CustomerActions } from './CustomerActions';
-import { CustomerDetailsLoader } from './CustomerDetailsLoader';
 import { CustomerSummaryCard } from './CustomerSummaryCard';
-import { CUSTOMER_TABS, type CustomerTabName, type CustomerTabProps } from './customerTabs';
 import { DeliveriesTab } from './DeliveriesTab';
+
+type CustomerTabName = NonNullable<RootStackParamList['CustomerDetail']['tab']>;
+
+const CUSTOMER_TABS: { name: CustomerTabName; icon: IconName; showsAmounts: boolean }[] = [
+  { name: 'subscriptions', icon: 'repeat-outline', showsAmounts: false },
+  { name: 'deliveries', icon: 'calendar-outline', showsAmounts: false },
+  { name: 'ledger', icon: 'book-outline', showsAmounts: true },
+  { name: 'returnables', icon: 'water-outline', showsAmounts: false },
+  { name: 'invoices', icon: 'receipt-outline', showsAmounts: true },
+];
 
 function TabContent({
   name,

@@ -1,5 +1,5 @@
-import { buildCallUrl, buildWhatsAppUrl } from '@domain/phoneLinks';
 import { formatRupees } from '@domain/money';
+import { buildCallUrl, buildWhatsAppUrl } from '@domain/phoneLinks';
 import type { Customer } from '@domain/rows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +14,9 @@ import {
   Row,
   StatusTag,
   Typography,
+  useOpenUrl,
 } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useOpenUrl } from '../../../hooks/useOpenUrl';
-import { usePermission } from '../../../hooks/useSession';
+import { useFormatters, usePermission } from '../../../hooks';
 
 function ContactButtons({ phone }: { phone: string }): ReactElement {
   const { t } = useTranslation();

@@ -11,20 +11,22 @@ import {
   ChipGroup,
   Column,
   LabelValueRow,
+  OlderHistoryNotice,
   screenStyles,
   type CalendarDay,
 } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { usePermission } from '../../../hooks/useSession';
-import { useSyncNow } from '../../../hooks/useSync';
-import { useToday } from '../../../hooks/useToday';
+import {
+  useFormatters,
+  usePermission,
+  useRefreshControl,
+  useSyncNow,
+  useToday,
+} from '../../../hooks';
+import { useMonthDeliveries } from '../../../hooks/queries/rounds';
 import { DeliveryEditSheet } from '../../deliveries/DeliveryEditSheet';
+import type { CustomerTabProps } from '../../shared/CustomerDetailsLoader';
 import { CalendarLegend, DAY_STATE_STYLES } from './CalendarLegend';
-import type { CustomerTabProps } from './customerTabs';
 import { listMonthProducts, summarizeDay } from './deliveryCalendar';
-import { OlderHistoryNotice } from './OlderHistoryNotice';
-import { useMonthDeliveries } from './useMonthDeliveries';
 
 /** A month grid of one product's daily quantities. */
 export function DeliveriesTab({ details, header }: CustomerTabProps): ReactElement {

@@ -6,7 +6,8 @@ import {
   buildSubscription,
   TODAY,
 } from '../../../../test/support/rowFactories';
-import { buildLinesByDate, summarizeDay } from './deliveryCalendar';
+import { buildLinesByDate } from '../../../services/stops';
+import { summarizeDay } from './deliveryCalendar';
 
 const subscription = buildSubscription({
   customerId: randomUUID(),

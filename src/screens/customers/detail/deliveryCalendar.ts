@@ -1,13 +1,9 @@
-import { groupBy } from '@domain/collections';
-import { getLaterDate, getMonthEndDate, getMonthStartDate, listDates } from '@domain/dates';
-import { buildDeliveryLines, isCancelledLine } from '@domain/deliveryLines';
+import { getLaterDate, getMonthEndDate, getMonthStartDate } from '@domain/dates';
 import { getPlannedQuantity } from '@domain/marks';
 import { sumQuantities } from '@domain/quantities';
 import type { Delivery, Product } from '@domain/rows';
 import type { Schedule } from '@domain/schedule';
-import { getEarliestRetainedDate } from '@domain/syncProtocol';
 
-import { mergeServerLines } from '../../../services/stops';
 import { isSuspendedOn } from '../../subscriptions/scheduleState';
 
 export const DAY_STATES = ['delivered', 'skipped', 'paused', 'unmarked', 'scheduled'] as const;
@@ -17,42 +13,6 @@ export interface DaySummary {
   state: DayState;
   /** What was delivered plus what is still expected. */
   quantity: number;
-}
-
-interface MonthSources {
-  month: string;
-  today: string;
-  schedules: readonly Schedule[];
-  localRows: readonly Delivery[];
-  /** The month's rows from before the retained dates, or undefined until they have loaded. */
-  serverRows: readonly Delivery[] | undefined;
-}
-
-/** A date whose rows are unavailable has no entry, so that it is never mistaken for pending. */
-export function buildLinesByDate({
-  month,
-  today,
-  schedules,
-  localRows,
-  serverRows,
-}: MonthSources): Map<string, Delivery[]> {
-  const rows = mergeServerLines(serverRows ?? [], localRows);
-  const rowsByDate = groupBy(rows, (row) => row.date);
-  const earliestRetainedDate = getEarliestRetainedDate(today);
-  const linesByDate = new Map<string, Delivery[]>();
-
-  for (const date of listDates(getMonthStartDate(month), getMonthEndDate(month))) {
-    const storedLines = rowsByDate.get(date) ?? [];
-    if (date >= earliestRetainedDate) {
-      linesByDate.set(date, buildDeliveryLines(schedules, storedLines, date));
-    } else if (serverRows) {
-      linesByDate.set(
-        date,
-        storedLines.filter((line) => !isCancelledLine(line)),
-      );
-    }
-  }
-  return linesByDate;
 }
 
 /** Returns null for a day with nothing due and no pause. */

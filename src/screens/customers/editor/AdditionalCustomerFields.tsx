@@ -10,7 +10,7 @@ import {
   FormSelectField,
   FormTextField,
 } from '../../../components';
-import { useBusiness, usePermission } from '../../../hooks/useSession';
+import { useBusiness, usePermission } from '../../../hooks';
 import { LANGUAGE_OPTIONS } from '../../../i18n/languages';
 import type { CustomerFormValues } from './customerForm';
 import { OpeningBalanceFields } from './OpeningBalanceFields';

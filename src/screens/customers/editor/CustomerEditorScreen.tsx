@@ -8,15 +8,14 @@ import {
   FormTextField,
   MoreOptions,
   QueryScreen,
+  useToast,
+  useZodForm,
 } from '../../../components';
-import { getCustomerFormData, type CustomerFormData } from '../../../db/queries/customers';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { useService } from '../../../hooks/useService';
-import { useToast } from '../../../hooks/useToast';
-import { useZodForm } from '../../../hooks/useZodForm';
-import type { StackScreenProps } from '../../../navigation/params';
+import { useService } from '../../../hooks';
+import { useCustomerFormData, type CustomerFormData } from '../../../hooks/queries/customers';
 import { saveCustomer } from '../../../services/customers';
-import { listContainerTypes } from '../../returnables/containerTypes';
+import { listContainerTypes } from '../../returnables/HeldContainersCard';
+import type { StackScreenProps } from '../../shared/params';
 import { AdditionalCustomerFields } from './AdditionalCustomerFields';
 import {
   customerFormSchema,
@@ -107,9 +106,7 @@ function CustomerForm({
 export function CustomerEditorScreen(props: CustomerEditorProps): ReactElement {
   const { t } = useTranslation();
   const customerId = props.route.params?.customerId;
-  const query = useLocalQuery(['customerFormData', customerId], (reader) =>
-    getCustomerFormData(reader, customerId),
-  );
+  const query = useCustomerFormData(customerId);
   return (
     <QueryScreen title={t(customerId ? 'customers.edit' : 'customers.add')} query={query}>
       {(formData) => <CustomerForm {...props} formData={formData} />}

@@ -15,14 +15,11 @@ import {
   FormTextField,
   MoreOptions,
   QueryScreen,
+  useToast,
+  useZodForm,
 } from '../../../components';
-import { getCustomerFormData, type CustomerFormData } from '../../../db/queries/customers';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { useService } from '../../../hooks/useService';
-import { usePermission } from '../../../hooks/useSession';
-import { useToast } from '../../../hooks/useToast';
-import { useToday } from '../../../hooks/useToday';
-import { useZodForm } from '../../../hooks/useZodForm';
+import { usePermission, useService, useToday } from '../../../hooks';
+import { useQuickAddFormData, type CustomerFormData } from '../../../hooks/queries/customers';
 import { quickAddCustomer } from '../../../services/customers';
 import { ProductField, ProductQuantityField, ShiftField } from '../../subscriptions/productFields';
 import { basicCustomerSchema, getOpeningBalancePaise } from './customerForm';
@@ -176,9 +173,7 @@ function QuickAddForm({ routes, products }: CustomerFormData): ReactElement {
 
 export function QuickAddScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useLocalQuery(['quickAddFormData'], (reader) => getCustomerFormData(reader), {
-    tables: ['routes', 'products'],
-  });
+  const query = useQuickAddFormData();
   return (
     <QueryScreen title={t('customers.quickAdd')} query={query}>
       {(formData) => <QuickAddForm {...formData} />}

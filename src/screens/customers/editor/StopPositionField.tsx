@@ -4,9 +4,8 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSelectField } from '../../../components';
-import { listRouteCustomers } from '../../../db/queries/masterData';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { formatAddress } from '../formatAddress';
+import { useRouteCustomers } from '../../../hooks/queries/routes';
+import { formatAddress } from '../../shared/displayText';
 import type { CustomerFormValues } from './customerForm';
 
 interface StopPositionFieldProps {
@@ -20,11 +19,7 @@ export function StopPositionField({
 }: StopPositionFieldProps): ReactElement | null {
   const { t } = useTranslation();
   const routeId = useWatch({ control, name: 'routeId' });
-  const { data: stops } = useLocalQuery(
-    ['stopPositions', routeId],
-    (reader) => listRouteCustomers(reader, routeId),
-    { enabled: routeId !== null, tables: ['customers'] },
-  );
+  const { data: stops } = useRouteCustomers(routeId);
   const neighbourOptions = useMemo(
     () =>
       (stops ?? [])

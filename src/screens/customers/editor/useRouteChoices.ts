@@ -2,7 +2,7 @@ import type { Route } from '@domain/rows';
 import { useTranslation } from 'react-i18next';
 
 import type { ChoiceOption } from '../../../components';
-import { usePermission } from '../../../hooks/useSession';
+import { usePermission } from '../../../hooks';
 
 interface RouteChoices {
   defaultRouteId: string | null;

@@ -3,17 +3,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyListMessage, FormScreen, ScreenLayout } from '../../../components';
-import type { CustomerDetails } from '../../../db/queries/customers';
-import { useService } from '../../../hooks/useService';
-import { usePermission } from '../../../hooks/useSession';
-import { useToast } from '../../../hooks/useToast';
-import { useToday } from '../../../hooks/useToday';
-import { useZodForm } from '../../../hooks/useZodForm';
-import type { StackScreenProps } from '../../../navigation/params';
+import {
+  EmptyListMessage,
+  FormScreen,
+  ScreenLayout,
+  useFormExit,
+  useZodForm,
+} from '../../../components';
+import { usePermission, useService, useToday } from '../../../hooks';
+import type { CustomerDetails } from '../../../hooks/queries/customers';
 import { applySubscriptionEdit } from '../../../services/subscriptionEdits';
 import { createSubscription } from '../../../services/subscriptions';
-import { CustomerDetailsLoader } from '../../customers/detail/CustomerDetailsLoader';
+import { CustomerDetailsLoader } from '../../shared/CustomerDetailsLoader';
+import type { StackScreenProps } from '../../shared/params';
 import {
   checkSubscriptionEdit,
   createEditBaseline,
@@ -37,8 +39,7 @@ function NewSubscriptionForm({
   defaultProductId: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const showToast = useToast();
+  const exitForm = useFormExit();
   const create = useService(createSubscription);
   const form = useZodForm(
     newSubscriptionFormSchema,
@@ -48,8 +49,7 @@ function NewSubscriptionForm({
 
   async function submitSubscription(values: SubscriptionFormValues): Promise<void> {
     await create({ ...toSubscriptionFields(values), customerId });
-    showToast(t('common.saved'));
-    navigation.goBack();
+    exitForm();
   }
 
   function previewSchedule(values: SubscriptionFormValues): Schedule {
@@ -85,9 +85,8 @@ function EditSubscriptionForm({
   schedule: Schedule;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const today = useToday();
-  const showToast = useToast();
+  const exitForm = useFormExit();
   const applyEdit = useService(applySubscriptionEdit);
   const [baseline] = useState(() => createEditBaseline(schedule, details.deliveries, today));
   const form = useZodForm(
@@ -99,8 +98,7 @@ function EditSubscriptionForm({
 
   async function submitEdit(values: SubscriptionFormValues): Promise<void> {
     await applyEdit(planSubscriptionEdit(baseline, values));
-    showToast(t('common.saved'));
-    navigation.goBack();
+    exitForm();
   }
 
   return (

@@ -12,7 +12,7 @@ import {
   FormSwitchField,
   MoreOptions,
 } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useFormatters } from '../../../hooks';
 import { EffectiveDateField } from '../EffectiveDateField';
 import { ProductField, ProductQuantityField, ShiftField } from '../productFields';
 import { SchedulePreview } from '../SchedulePreview';

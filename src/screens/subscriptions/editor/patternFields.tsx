@@ -4,7 +4,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CalendarCard, ChoiceChip, FieldFrame, Row, useFormField } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useFormatters } from '../../../hooks';
 import type { SubscriptionFormValues } from './subscriptionForm';
 
 const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];

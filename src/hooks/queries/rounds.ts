@@ -1,0 +1,191 @@
+import { groupBy, indexById } from '@domain/collections';
+import { addDays, getEarlierDate, getMonthEndDate, getMonthStartDate } from '@domain/dates';
+import type { Shift } from '@domain/enums';
+import type { Customer, Delivery } from '@domain/rows';
+import { getEarliestRetainedDate } from '@domain/syncProtocol';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { HttpClient } from '../../api/client';
+import type { RequestQuery } from '../../api/operations';
+import type { CustomerDetails } from '../../db/queries/customers';
+import {
+  getRoundRows,
+  getRoundSchedules,
+  SCHEDULE_TABLES,
+  type ProductSummary,
+  type StopRows,
+  type SubscriptionRows,
+} from '../../db/queries/rounds';
+import { getProgressRows } from '../../db/queries/today';
+import {
+  buildLinesByDate,
+  buildStop,
+  summarizeRoutes,
+  type RoundSources,
+  type RouteSummary,
+  type Stop,
+} from '../../services/stops';
+import type { QueryState, ScreenQueryOptions } from '../useFocusedQueryOptions';
+import { useLocalQuery } from '../useLocalQuery';
+import { useServerQuery } from '../useServerQuery';
+import { useToday } from '../useToday';
+import { useRoutes } from './routes';
+
+export type { ProductSummary };
+
+interface RoundScope {
+  date: string;
+  /** Null selects the customers without a route, and undefined selects all. */
+  routeId?: string | null;
+}
+
+type DeliveryFilter = Omit<RequestQuery<'/deliveries'>, 'cursor' | 'limit'>;
+
+const PAGE_SIZE = 500;
+const NO_LINES: readonly Delivery[] = [];
+
+/** Follows `nextCursor` to the last page. */
+async function listAllDeliveries(api: HttpClient, filter: DeliveryFilter): Promise<Delivery[]> {
+  const deliveries: Delivery[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await api.get('/deliveries', { query: { ...filter, cursor, limit: PAGE_SIZE } });
+    deliveries.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return deliveries;
+}
+
+function useServerDeliveries(
+  filter: DeliveryFilter,
+  options: ScreenQueryOptions,
+): UseQueryResult<Delivery[]> {
+  return useServerQuery(['deliveries', filter], (api) => listAllDeliveries(api, filter), options);
+}
+
+function getQueryStatus(query: UseQueryResult): Omit<QueryState<unknown>, 'data'> {
+  const { data, error, isPaused, refetch } = query;
+  // Reading `isFetching` subscribes to it, which would add two renders to every mark.
+  return { error, isPaused, refetch, isFetching: !data && query.isFetching };
+}
+
+/** Adds the schedules and the server's lines to `rowQuery`. The status is that of a missing part. */
+function useRoundSources<Rows>(
+  { date, routeId }: RoundScope,
+  rowQuery: UseQueryResult<Rows>,
+): QueryState<RoundSources<Rows>> {
+  const isRetained = date >= getEarliestRetainedDate(useToday());
+  const scheduleQuery = useLocalQuery(['roundSchedules'], getRoundSchedules, {
+    tables: SCHEDULE_TABLES,
+  });
+  const serverQuery = useServerDeliveries(
+    { fromDate: date, toDate: date, routeId: routeId ?? undefined },
+    { enabled: !isRetained },
+  );
+  const rows = rowQuery.data;
+  const schedules = scheduleQuery.data;
+  const serverLines = isRetained ? NO_LINES : serverQuery.data;
+  const data = useMemo(
+    () => (rows && schedules && serverLines ? { rows, schedules, serverLines } : undefined),
+    [rows, schedules, serverLines],
+  );
+
+  const localQuery = schedules ? rowQuery : scheduleQuery;
+  return { ...getQueryStatus(serverLines ? localQuery : serverQuery), data };
+}
+
+export interface Round {
+  stops: Stop[];
+  /** Every customer in the scope, including those with nothing due. */
+  customers: Customer[];
+}
+
+/** The stops of one date. A date that the phone no longer stores is loaded from the server. */
+export function useRound({
+  date,
+  routeId,
+  shift,
+}: RoundScope & { shift?: Shift }): QueryState<Round> {
+  const rowQuery = useLocalQuery(['roundRows', date, { routeId }], (reader) =>
+    getRoundRows(reader, date, routeId),
+  );
+  const { data: sources, ...status } = useRoundSources({ date, routeId }, rowQuery);
+  const products = sources?.rows.products;
+  const holidays = sources?.schedules.holidays;
+  const serverLines = sources?.serverLines;
+
+  // A refetch keeps the identity of unchanged rows, so a mark recomputes and re-renders one stop.
+  const getStop = useMemo(() => {
+    const productsById = indexById(products ?? []);
+    const linesByCustomerId = groupBy(serverLines ?? [], (line) => line.customerId);
+    return weakMapMemoize((rows: StopRows, subscriptionRows: SubscriptionRows[] = []) =>
+      buildStop(rows, subscriptionRows, {
+        date,
+        shift,
+        productsById,
+        holidays: holidays ?? [],
+        serverLines: linesByCustomerId.get(rows.customer.id) ?? [],
+      }),
+    );
+  }, [date, shift, products, holidays, serverLines]);
+
+  const data = useMemo(() => {
+    if (!sources) return undefined;
+    const { stopRows } = sources.rows;
+    const { rowsByCustomerId } = sources.schedules;
+    return {
+      stops: stopRows.flatMap((rows) => getStop(rows, rowsByCustomerId[rows.customer.id]) ?? []),
+      customers: stopRows.map((rows) => rows.customer),
+    };
+  }, [sources, getStop]);
+
+  return { ...status, data };
+}
+
+/** Counts the stops of every route on `date`. */
+export function useRouteSummaries(date: string): QueryState<RouteSummary[]> {
+  const routeQuery = useRoutes();
+  const rowQuery = useLocalQuery(
+    ['progressRows', date],
+    (reader) => getProgressRows(reader, date),
+    // No row is rendered, so comparing the rows with the previous ones would save nothing.
+    { tables: ['customers', 'deliveries'], structuralSharing: false },
+  );
+  const { data: sources, ...status } = useRoundSources({ date }, rowQuery);
+  const routes = routeQuery.data;
+  const data = useMemo(
+    () => routes && sources && summarizeRoutes(routes, sources, date),
+    [routes, sources, date],
+  );
+  return { ...(routes ? status : getQueryStatus(routeQuery)), data };
+}
+
+interface MonthDeliveries {
+  linesByDate: ReadonlyMap<string, Delivery[]>;
+  /** Loads the dates that the phone no longer stores. */
+  historyQuery: UseQueryResult<Delivery[]>;
+}
+
+export function useMonthDeliveries(
+  { customer, schedules, deliveries }: CustomerDetails,
+  month: string,
+): MonthDeliveries {
+  const today = useToday();
+  const fromDate = getMonthStartDate(month);
+  const toDate = getEarlierDate(
+    getMonthEndDate(month),
+    addDays(getEarliestRetainedDate(today), -1),
+  );
+  const historyQuery = useServerDeliveries(
+    { customerId: customer.id, fromDate, toDate },
+    { enabled: fromDate <= toDate },
+  );
+  const serverRows = historyQuery.data;
+  const linesByDate = useMemo(
+    () => buildLinesByDate({ month, today, schedules, localRows: deliveries, serverRows }),
+    [month, today, schedules, deliveries, serverRows],
+  );
+  return { linesByDate, historyQuery };
+}

@@ -1,0 +1,64 @@
+import type { ImportKind } from '@domain/importFields';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { RequestParameters, RequestQuery, ResponseBody } from '../../api/operations';
+import { useLanguage } from '../useLanguage';
+import { useApi } from '../useRuntime';
+import { useServerMutation, type ServerMutation } from '../useServerMutation';
+import { useSyncNow } from '../useSync';
+
+export type ExportKind = RequestParameters<'/exports/{kind}', 'get'>['path']['kind'];
+export type CustomerImport = ResponseBody<'/imports/customers', 'post'>;
+export type ProductImport = ResponseBody<'/imports/products', 'post'>;
+export type ImportSummary = CustomerImport | ProductImport;
+export type ImportQuery = RequestQuery<'/imports/customers', 'post'>;
+
+export interface ImportUpload {
+  kind: ImportKind;
+  bytes: Uint8Array;
+  query: ImportQuery;
+}
+
+export function useDownloadExport(
+  dates: Omit<RequestQuery<'/exports/{kind}'>, 'language'>,
+): (kind: ExportKind) => Promise<Uint8Array> {
+  const api = useApi();
+  const syncNow = useSyncNow();
+  const { language } = useLanguage();
+  return async (kind) => {
+    // The export must include the work that is still in this phone's outbox.
+    await syncNow();
+    return api.download('/exports/{kind}', { path: { kind }, query: { ...dates, language } });
+  };
+}
+
+export function useDownloadImportTemplate(kind: ImportKind): () => Promise<Uint8Array> {
+  const api = useApi();
+  const { language } = useLanguage();
+  return () => api.download('/imports/{kind}/template', { path: { kind }, query: { language } });
+}
+
+export function useImportPreview(
+  fileId: string,
+  { kind, bytes, query }: ImportUpload,
+): UseQueryResult<ImportSummary> {
+  const api = useApi();
+  const syncNow = useSyncNow();
+  // Not `useServerQuery`, which would upload the file again after every pull.
+  return useQuery({
+    queryKey: ['importPreview', fileId, query],
+    queryFn: async (): Promise<ImportSummary> => {
+      // The file may name a product that is still in this phone's outbox.
+      await syncNow();
+      return api.upload(`/imports/${kind}/preview`, bytes, { query });
+    },
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+  });
+}
+
+export function useConfirmImport(): ServerMutation<ImportUpload, ImportSummary> {
+  return useServerMutation((api, { kind, bytes, query }) =>
+    api.upload(`/imports/${kind}`, bytes, { query }),
+  );
+}

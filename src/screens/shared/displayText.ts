@@ -1,0 +1,35 @@
+import { formatRupees } from '@domain/money';
+import type { Customer, Member, PriceVersion } from '@domain/rows';
+import type { TFunction } from 'i18next';
+
+import type { LedgerEntry } from '../../hooks/queries/ledger';
+
+export function formatAddress({
+  addressLine,
+  landmark,
+}: Pick<Customer, 'addressLine' | 'landmark'>): string {
+  return [addressLine, landmark].filter(Boolean).join(' · ');
+}
+
+export function getMemberName(member: Pick<Member, 'name' | 'phone'>): string {
+  return member.name ?? member.phone;
+}
+
+/** Returns "₹60", or "₹4.50–₹5" for weekday prices. */
+export function formatPriceRange(version: PriceVersion | undefined): string {
+  if (!version || version.pricePaise === null) return '';
+  const prices = version.weekdayPricesPaise ?? [version.pricePaise];
+  return [...new Set([Math.min(...prices), Math.max(...prices)])].map(formatRupees).join('–');
+}
+
+export function getEntryTitle(
+  t: TFunction,
+  {
+    reason,
+    invoiceNumber,
+    paymentMode,
+  }: Pick<LedgerEntry, 'reason' | 'invoiceNumber' | 'paymentMode'>,
+): string {
+  const detail = invoiceNumber ?? (paymentMode && `(${t(`common.paymentModes.${paymentMode}`)})`);
+  return [t(`ledger.reasons.${reason}`), detail].filter(Boolean).join(' ');
+}
