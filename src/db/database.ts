@@ -1,6 +1,5 @@
 import { AppError } from '../api/appError';
 import type { SqlConnection, SqlValue, Unsubscribe } from '../lib/device';
-import { createMutex } from './mutex';
 import type { TableName } from './tables';
 
 export interface Reader {
@@ -23,6 +22,18 @@ export interface Database {
   write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   addCommitListener(listener: CommitListener): Unsubscribe;
   close(): Promise<void>;
+}
+
+type Mutex = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that starts each task after the previous one has settled. */
+export function createMutex(): Mutex {
+  let previousTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = previousTask.then(task);
+    previousTask = result.catch(() => undefined);
+    return result;
+  };
 }
 
 export function throwStorageError(cause: unknown): never {

@@ -1,19 +1,114 @@
+import { v5 as createUuidV5 } from 'uuid';
+
 import type { SqlConnection } from '../lib/device';
-import { createDatabase, throwStorageError, type Database } from './database';
+import { createDatabase, throwStorageError, type Database, type Transaction } from './database';
+import type { Effect } from './effects';
 import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
+import type { Migration, StoredItem } from './migrations/migration';
+import { applyNewEffects } from './serverRows';
 
 /** Append only: `PRAGMA user_version` is the number of migrations that a database has run. */
-const MIGRATIONS = [INITIAL_SCHEMA];
+export const MIGRATIONS: readonly Migration[] = [{ sql: INITIAL_SCHEMA }];
 
+/** Uses the columns that `table` has now, which can differ from those of its row schema. */
+async function replaceRows(transaction: Transaction, table: string, json: string): Promise<void> {
+  const columns = await transaction.getAll<{ name: string }>(`PRAGMA table_info(${table})`);
+  const values = columns.map(({ name }) => `value ->> '${name}'`);
+  await transaction.run(
+    `REPLACE INTO ${table} SELECT ${values.join()} FROM json_each(?) ORDER BY key`,
+    [json],
+  );
+}
+
+/** Moves `serverRows` back into the synced tables, where a migration's SQL reaches them. */
+async function revertEffects(transaction: Transaction): Promise<void> {
+  const tables = await transaction.getAll<{ tableName: string; json: string }>(
+    `SELECT tableName, json_group_array(json(content)) FILTER (WHERE content IS NOT NULL) AS json
+     FROM serverRows GROUP BY tableName`,
+  );
+  for (const { tableName, json } of tables) {
+    await transaction.run(
+      `DELETE FROM ${tableName} WHERE id IN (SELECT id FROM serverRows WHERE tableName = ?)`,
+      [tableName],
+    );
+    await replaceRows(transaction, tableName, json);
+  }
+  await transaction.run('DELETE FROM serverRows');
+}
+
+async function reapplyEffects(transaction: Transaction): Promise<void> {
+  const rows = await transaction.getAll<{ effect: string }>(
+    `SELECT effect FROM outboxEffects JOIN outbox USING (clientId)
+     WHERE state <> 'rejected' ORDER BY outboxEffects.sequence`,
+  );
+  const effects = rows.map(({ effect }) => JSON.parse(effect) as Effect);
+  await applyNewEffects(transaction, effects);
+}
+
+async function rewriteOutbox(transaction: Transaction, { rewriteItem }: Migration): Promise<void> {
+  if (!rewriteItem) return;
+  const rows = await transaction.getAll<{ payload: string; effects: string }>(
+    `SELECT *, (
+       SELECT json_group_array(json(effect) ORDER BY sequence)
+       FROM outboxEffects WHERE clientId = outbox.clientId
+     ) AS effects FROM outbox ORDER BY sequence`,
+  );
+  const items = rows.map((row) => ({
+    ...row,
+    payload: JSON.parse(row.payload),
+    effects: JSON.parse(row.effects),
+  })) as StoredItem[];
+
+  const newItems = [];
+  for (const item of items) {
+    const contents = await rewriteItem(item, { items, getAll: transaction.getAll });
+    for (const [index, content] of contents.entries()) {
+      const clientId = index === 0 ? item.clientId : createUuidV5(String(index), item.clientId);
+      newItems.push({ ...item, ...content, clientId, sequence: null });
+    }
+  }
+  const effectRows = newItems.flatMap(({ clientId, effects }) =>
+    effects.map((effect) => ({ clientId, tableName: effect.table, id: effect.id, effect })),
+  );
+  await transaction.execute('DELETE FROM outbox; DELETE FROM outboxEffects');
+  await replaceRows(transaction, 'outbox', JSON.stringify(newItems));
+  await replaceRows(transaction, 'outboxEffects', JSON.stringify(effectRows));
+}
+
+async function addDefaultsToPutEffects(transaction: Transaction): Promise<void> {
+  const columns = await transaction.getAll<{ tableName: string; name: string; value: string }>(
+    `SELECT tableName, name, dflt_value AS value
+     FROM (SELECT DISTINCT tableName FROM outboxEffects), pragma_table_info(tableName)
+     WHERE dflt_value IS NOT NULL`,
+  );
+  for (const { tableName, name, value } of columns) {
+    await transaction.run(
+      `UPDATE outboxEffects SET effect = json_insert(effect, '$.row.${name}', ${value})
+       WHERE tableName = ? AND effect ->> 'kind' = 'put'`,
+      [tableName],
+    );
+  }
+}
+
+/** Runs in one transaction, so a failure leaves the database as it was. */
 export async function migrateDatabase(
   database: Database,
-  migrations: readonly string[],
+  migrations: readonly Migration[],
 ): Promise<void> {
   await database.write(async (transaction) => {
     const [pragma] = await transaction.getAll<{ user_version: number }>('PRAGMA user_version');
-    const pendingMigrations = migrations.slice(pragma?.user_version);
-    if (pendingMigrations.length === 0) return;
-    for (const migration of pendingMigrations) await transaction.execute(migration);
+    const appliedCount = pragma?.user_version ?? 0;
+    if (appliedCount >= migrations.length) return;
+
+    if (appliedCount > 0) await revertEffects(transaction);
+    for (const migration of migrations.slice(appliedCount)) {
+      await rewriteOutbox(transaction, migration);
+      await transaction.execute(migration.sql);
+      await addDefaultsToPutEffects(transaction);
+    }
+    await reapplyEffects(transaction);
+    // The full sync fetches the fields and tables that the earlier app received and ignored.
+    await transaction.run('UPDATE syncState SET cursor = NULL');
     await transaction.execute(`PRAGMA user_version = ${migrations.length}`);
   });
 }

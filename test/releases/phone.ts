@@ -6,7 +6,7 @@ import type { SyncedRow, SyncedTable } from '@domain/syncProtocol';
 import { getAdapter, type AxiosAdapter } from 'axios';
 
 import { selectRows } from '../../src/db/rows';
-import { runService, type Service } from '../../src/services/serviceContext';
+import type { Service } from '../../src/services/serviceContext';
 import { createRuntime } from '../../src/services/session/createRuntime';
 import type { Runtime, RuntimeDevice, Workspace } from '../../src/services/session/runtime';
 import { connectSession } from '../../src/services/session/signIn';
@@ -61,7 +61,7 @@ export function createPhone(apiUrl: string, getNow: () => Date): Phone {
     },
     adapter: sendOverHttp,
     reportedErrors: [],
-    run: (service, input) => runService(phone.workspace, service, input),
+    run: (service, input) => phone.workspace.runService(service, input),
     sync: () => phone.workspace.syncEngine.sync(),
     listRows: (table) => phone.workspace.database.read((reader) => selectRows(reader, table)),
     listLines: (date) => phone.workspace.database.read((reader) => listDeliveryLines(reader, date)),

@@ -1,9 +1,12 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { create as createAxios } from 'axios';
 
+import { createDatabase, type Database } from '../../src/db/database';
+import { createSqlStorage } from '../support/sqlStorage';
 import { createPhone, type Phone } from './phone';
 
 /** The last day of the scenario. */
@@ -30,6 +33,13 @@ function receiveMessage<Message>(child: ChildProcess): Promise<Message> {
     child.once('message', (message) => resolve(message as Message));
     child.once('exit', (exitCode) => reject(new Error(`serverMain.ts exited with ${exitCode}`)));
   });
+}
+
+/** Opens a copy of a phone's SQLite file, and runs no migration. */
+export async function openReleaseDatabase(release: string, name: string): Promise<Database> {
+  const storage = createSqlStorage();
+  await storage.importFile(name, readFileSync(path.join(__dirname, release, `${name}.db`)));
+  return createDatabase(await storage.openDatabase(name));
 }
 
 export async function restoreOfflinePhone(release: string, name: string): Promise<Phone> {

@@ -12,7 +12,7 @@ import type { Account } from '../../src/api/onboarding';
 import type { Database } from '../../src/db/database';
 import { listOutboxItems, type OutboxItem } from '../../src/db/outbox';
 import { selectRows } from '../../src/db/rows';
-import { runService, type Service } from '../../src/services/serviceContext';
+import type { Service } from '../../src/services/serviceContext';
 import { createRuntime } from '../../src/services/session/createRuntime';
 import type { Runtime } from '../../src/services/session/runtime';
 import { connectSession, restoreSession } from '../../src/services/session/signIn';
@@ -75,7 +75,7 @@ export async function startTestApp(options: TestAppOptions = {}): Promise<TestAp
     get database() {
       return getWorkspace(app.runtime).database;
     },
-    run: (service, input) => runService(getWorkspace(app.runtime), service, input),
+    run: (service, input) => getWorkspace(app.runtime).runService(service, input),
     async sync() {
       await getWorkspace(app.runtime).syncEngine.sync();
       await app.getState();

@@ -3,7 +3,9 @@ import type { Transport } from '../../api/transport';
 import type { Database } from '../../db/database';
 import type { Device } from '../../lib/device';
 import type { AppStore } from '../../store/store';
+import type { Service } from '../serviceContext';
 import type { SyncEngine } from '../sync/syncEngine';
+import type { SyncScheduler } from '../sync/syncScheduler';
 import type { SessionStorage } from './sessionStorage';
 
 export type RuntimeDevice = Pick<
@@ -25,6 +27,9 @@ export interface Workspace {
   database: Database;
   api: HttpClient;
   syncEngine: SyncEngine;
+  syncScheduler: SyncScheduler;
+  /** Runs `service` in one transaction, and requests a sync once it has committed. */
+  runService<Input, Result>(service: Service<Input, Result>, input: Input): Promise<Result>;
   close(): Promise<void>;
 }
 

@@ -7,7 +7,9 @@ import { readSyncState } from '../../db/syncState';
 import { sessionActions, type Membership } from '../../store/sessionSlice';
 import { syncActions } from '../../store/syncSlice';
 import { reportFailure } from '../reportFailure';
+import { runService } from '../serviceContext';
 import { createSyncEngine } from '../sync/syncEngine';
+import { createSyncScheduler } from '../sync/syncScheduler';
 import { createMemberClient, deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
 import type { Runtime, RuntimeDevice, Workspace } from './runtime';
 
@@ -86,11 +88,24 @@ export async function openWorkspace(runtime: Runtime, memberId: string): Promise
     onStatusChange: (change) => dispatchWhileOpen(syncActions.updateStatus(change)),
     onMembershipEnded: async () => (isOpen ? endMembership(runtime) : undefined),
   });
-  function closeDatabase(): Promise<void> {
-    isOpen = false;
-    return database.close();
-  }
-  runtime.workspace = { memberId, device, database, api, syncEngine, close: closeDatabase };
+  const syncScheduler = createSyncScheduler(syncEngine);
+  runtime.workspace = {
+    memberId,
+    device,
+    database,
+    api,
+    syncEngine,
+    syncScheduler,
+    async runService(service, input) {
+      const result = await runService({ database, memberId, device }, service, input);
+      syncScheduler.requestSync();
+      return result;
+    },
+    close() {
+      isOpen = false;
+      return database.close();
+    },
+  };
 
   await database.read(async (reader) => {
     const { lastSyncedAt } = await readSyncState(reader);

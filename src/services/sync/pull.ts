@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '@domain/collections';
+import { sumBy } from '@domain/collections';
 import { getBusinessDate } from '@domain/dates';
 import { getEarliestRetainedDate, SYNCED_TABLES } from '@domain/syncProtocol';
 
@@ -16,8 +16,13 @@ import {
   saveLastSyncedAt,
   storeTombstones,
 } from '../../db/syncState';
+import type { SyncStatus } from '../../store/syncSlice';
 import { reportFailure } from '../reportFailure';
-import type { SyncDependencies } from './syncDependencies';
+import type { PushDependencies } from './push';
+
+export interface PullDependencies extends PushDependencies {
+  onStatusChange(change: Partial<SyncStatus>): void;
+}
 
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
@@ -33,13 +38,13 @@ async function completePull(transaction: Transaction, serverTime: string): Promi
   await saveLastSyncedAt(transaction, serverTime);
 }
 
+/** Ignores the tables that this app does not know. A table that `page` omits has no changes. */
 async function storePage(transaction: Transaction, page: SyncPage): Promise<void> {
   if (page.requiresFullSync) await markAllRowsStale(transaction);
-  for (const [table, tombstones] of groupBy(page.tombstones, (tombstone) => tombstone.table)) {
-    await storeTombstones(transaction, table, tombstones);
-  }
   for (const table of SYNCED_TABLES) {
-    const states = page.changes[table].map((row) => ({ id: row.id, row }));
+    const tombstones = page.tombstones.filter((tombstone) => tombstone.table === table);
+    await storeTombstones(transaction, table, tombstones);
+    const states = (page.changes[table] ?? []).map((row) => ({ id: row.id, row }));
     if (states.length === 0) continue;
     await storeServerRows(transaction, table, states);
     await markRowsCurrent(
@@ -57,7 +62,7 @@ async function pullPage({
   database,
   device,
   onStatusChange,
-}: SyncDependencies): Promise<SyncPage> {
+}: PullDependencies): Promise<SyncPage> {
   try {
     const { cursor } = await database.read(readSyncState);
     const page = await getSyncPage(api, cursor);
@@ -72,7 +77,7 @@ async function pullPage({
 }
 
 /** Call only when no sent item has an unknown outcome, or its effects could count twice. */
-export async function pullChanges(dependencies: SyncDependencies): Promise<void> {
+export async function pullChanges(dependencies: PullDependencies): Promise<void> {
   let receivedRowCount = 0;
   let page = await pullPage(dependencies);
   while (page.hasMore) {

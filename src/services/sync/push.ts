@@ -1,8 +1,9 @@
 import { MAX_OUTBOX_BATCH_SIZE } from '@domain/syncProtocol';
 
 import { AppError, getErrorCode } from '../../api/appError';
+import type { HttpClient } from '../../api/client';
 import { sendOutboxItems, type OutboxResult } from '../../api/sync';
-import type { Transaction } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import {
   acknowledgeOutboxItems,
   listOutboxItems,
@@ -10,10 +11,14 @@ import {
   rejectOutboxItem,
   type OutboxItem,
 } from '../../db/outbox';
+import type { Device } from '../../lib/device';
 import { reportFailure } from '../reportFailure';
-import type { SyncDependencies } from './syncDependencies';
 
-type PushDependencies = Pick<SyncDependencies, 'api' | 'database' | 'device'>;
+export interface PushDependencies {
+  api: HttpClient;
+  database: Database;
+  device: Pick<Device, 'getNow' | 'reportError'>;
+}
 
 /** After these statuses, sending the same request again cannot succeed. */
 function isRequestRefused(error: unknown): error is AppError {

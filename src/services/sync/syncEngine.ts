@@ -1,8 +1,12 @@
 import { getErrorCode } from '../../api/appError';
-import { createMutex } from '../../db/mutex';
-import { pullChanges } from './pull';
+import { createMutex } from '../../db/database';
+import { pullChanges, type PullDependencies } from './pull';
 import { isMembershipEnded, pushFinalItems, pushOutbox } from './push';
-import type { SyncDependencies } from './syncDependencies';
+
+interface SyncDependencies extends PullDependencies {
+  /** Called once the server has refused the membership and will accept no more queued items. */
+  onMembershipEnded(): Promise<void>;
+}
 
 /** Runs one operation at a time. Both reject with the error that ended them. */
 export interface SyncEngine {

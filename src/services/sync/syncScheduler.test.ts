@@ -1,7 +1,7 @@
 import { createFakeDevice } from '../../../test/support/fakeDevice';
-import { createAppStore } from '../../store/store';
-import { syncActions } from '../../store/syncSlice';
-import { startSyncScheduler } from './syncScheduler';
+import { startTestApp } from '../../../test/support/testApp';
+import { saveCustomer } from '../customers';
+import { createSyncScheduler } from './syncScheduler';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
@@ -11,12 +11,10 @@ afterEach(() => {
 
 async function startScheduler(sync = jest.fn().mockResolvedValue(undefined)) {
   const device = createFakeDevice();
-  const store = createAppStore();
-  const stopScheduler = startSyncScheduler({ syncEngine: { sync }, store, device });
+  const { start, requestSync } = createSyncScheduler({ sync });
+  const stopScheduler = start(device);
   await jest.advanceTimersByTimeAsync(0);
-  const setUnsyncedCount = (unsyncedCount) =>
-    store.dispatch(syncActions.updateStatus({ unsyncedCount }));
-  return { sync, device, setUnsyncedCount, stopScheduler };
+  return { sync, device, requestSync, stopScheduler };
 }
 
 it('syncs at the start and then every 30 seconds', async () => {
@@ -30,7 +28,7 @@ it('syncs at the start and then every 30 seconds', async () => {
 it.each([
   ['a reconnect', ({ device }) => device.emitNetworkChange(true)],
   ['a return to the foreground', ({ device }) => device.emitAppStateChange(true)],
-  ['a burst of writes', ({ setUnsyncedCount }) => [1, 2, 3].forEach(setUnsyncedCount)],
+  ['a burst of requests', ({ requestSync }) => [1, 2, 3].forEach(requestSync)],
 ])('syncs once after %s', async (_, triggerEvent) => {
   const scheduler = await startScheduler();
 
@@ -69,4 +67,25 @@ it.each([
   await jest.advanceTimersByTimeAsync(90_000);
 
   expect(attemptSeconds).toEqual(expectedSeconds);
+});
+
+it('ignores a request after it is stopped', async () => {
+  const { sync, requestSync, stopScheduler } = await startScheduler();
+  stopScheduler();
+
+  requestSync();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(sync).toHaveBeenCalledTimes(1);
+});
+
+it('sends a write half a second after the workspace has run its service', async () => {
+  const app = await startTestApp();
+  app.runtime.workspace.syncScheduler.start(app.device);
+  await jest.advanceTimersByTimeAsync(0);
+
+  await app.run(saveCustomer, { name: 'Asha' });
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(app.server.sync.appliedItems).toMatchObject([{ payload: { name: 'Asha' } }]);
 });

@@ -1,5 +1,4 @@
 import type { Device, Unsubscribe } from '../../lib/device';
-import type { AppStore } from '../../store/store';
 import type { SyncEngine } from './syncEngine';
 
 const POLL_INTERVAL_MS = 30_000;
@@ -7,10 +6,11 @@ const FIRST_RETRY_DELAY_MS = 2_000;
 /** Lets the screen repaint first, and lets quick taps share one request. */
 const WRITE_DELAY_MS = 500;
 
-interface SchedulerDependencies {
-  syncEngine: Pick<SyncEngine, 'sync'>;
-  store: AppStore;
-  device: Pick<Device, 'addNetworkListener' | 'addAppStateListener'>;
+export interface SyncScheduler {
+  /** Syncs now, on reconnect, on foreground, after a failure and at an interval, until stopped. */
+  start(device: Pick<Device, 'addNetworkListener' | 'addAppStateListener'>): Unsubscribe;
+  /** Syncs after `WRITE_DELAY_MS`. Does nothing while the scheduler is stopped. */
+  requestSync(): void;
 }
 
 /** The jitter keeps phones from retrying together after a server outage. */
@@ -19,17 +19,12 @@ function getRetryDelayMs(failureCount: number): number {
   return (maxDelayMs * (1 + Math.random())) / 2;
 }
 
-/** Syncs now, after a write, on reconnect, on foreground, after a failure and at an interval. */
-export function startSyncScheduler({
-  syncEngine,
-  store,
-  device,
-}: SchedulerDependencies): Unsubscribe {
+export function createSyncScheduler(syncEngine: Pick<SyncEngine, 'sync'>): SyncScheduler {
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
-  let isPolling = true;
+  let isStarted = false;
+  let isPolling = false;
   let failureCount = 0;
-  let previousUnsyncedCount = store.getState().sync.unsyncedCount;
 
   async function syncAndReschedule(): Promise<void> {
     try {
@@ -48,30 +43,55 @@ export function startSyncScheduler({
     void syncAndReschedule();
   }
 
+  return {
+    start(device) {
+      isStarted = true;
+      isPolling = true;
+      const subscriptions = [
+        device.addNetworkListener((isConnected) => {
+          if (isConnected) startSync();
+        }),
+        device.addAppStateListener((isForeground) => {
+          isPolling = isForeground;
+          if (isForeground) startSync();
+          else clearTimeout(pollTimer);
+        }),
+      ];
+      startSync();
+      return () => {
+        isStarted = false;
+        isPolling = false;
+        clearTimeout(pollTimer);
+        clearTimeout(writeTimer);
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+      };
+    },
+    requestSync() {
+      clearTimeout(writeTimer);
+      if (isStarted) writeTimer = setTimeout(startSync, WRITE_DELAY_MS);
+    },
+  };
+}
+
+/** Superseded by `workspace.syncScheduler`. */
+export function startSyncScheduler({
+  syncEngine,
+  store,
+  device,
+}: {
+  syncEngine: SyncEngine;
+  store: import('../../store/store').AppStore;
+  device: Device;
+}): Unsubscribe {
+  const scheduler = createSyncScheduler(syncEngine);
+  let previousCount = store.getState().sync.unsyncedCount;
   const subscriptions = [
     store.subscribe(() => {
       const { unsyncedCount } = store.getState().sync;
-      if (unsyncedCount > previousUnsyncedCount) {
-        clearTimeout(writeTimer);
-        writeTimer = setTimeout(startSync, WRITE_DELAY_MS);
-      }
-      previousUnsyncedCount = unsyncedCount;
+      if (unsyncedCount > previousCount) scheduler.requestSync();
+      previousCount = unsyncedCount;
     }),
-    device.addNetworkListener((isConnected) => {
-      if (isConnected) startSync();
-    }),
-    device.addAppStateListener((isForeground) => {
-      isPolling = isForeground;
-      if (isForeground) startSync();
-      else clearTimeout(pollTimer);
-    }),
+    scheduler.start(device),
   ];
-  startSync();
-
-  return () => {
-    isPolling = false;
-    clearTimeout(pollTimer);
-    clearTimeout(writeTimer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-  };
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
