@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
+import { FORMAT_VERSION } from '@domain/syncProtocol';
+
 import { createHttpClient } from './client';
 import { createTransport } from './transport';
 
@@ -33,6 +35,15 @@ it('encodes path and query parameters', async () => {
   });
 
   expect(body).toEqual({ url: '/customers/a%2Fb/ledger?cursor=c%26d' });
+});
+
+it.each([
+  ['a JSON request', (api) => api.get('/me')],
+  ['an upload, which has its own headers', (api) => api.upload('/imports', new Uint8Array(1))],
+])('sends the format version with %s', async (_, sendRequest) => {
+  const api = await startServer((request, response) => sendJson(response, 200, request.headers));
+
+  expect(await sendRequest(api)).toMatchObject({ 'x-format-version': String(FORMAT_VERSION) });
 });
 
 it('uploads exactly the bytes of a view', async () => {

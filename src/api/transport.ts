@@ -1,4 +1,5 @@
 import { ERROR_CODES } from '@domain/errorCodes';
+import { FORMAT_VERSION, FORMAT_VERSION_HEADER } from '@domain/syncProtocol';
 import {
   create as createAxios,
   type AxiosAdapter,
@@ -42,6 +43,7 @@ export function createTransport(baseURL: string, adapter?: AxiosAdapter): Transp
   const axios = createAxios({
     baseURL,
     adapter,
+    headers: { [FORMAT_VERSION_HEADER]: FORMAT_VERSION },
     timeout: DEFAULT_TIMEOUT_MS,
     validateStatus: null,
   });

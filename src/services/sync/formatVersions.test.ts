@@ -2,11 +2,12 @@ import { SYNCED_ROW_SCHEMAS } from '@domain/syncProtocol';
 import { z } from 'zod';
 
 import { ErrorResponse } from '../../../dev/inMemoryServer';
-import { buildCustomer } from '../../../test/support/rowFactories';
+import { buildCustomer, buildProduct } from '../../../test/support/rowFactories';
 import { startTestApp } from '../../../test/support/testApp';
 import { migrateDatabase, MIGRATIONS } from '../../db/migrate';
 import { listOutboxItems } from '../../db/outbox';
 import { saveCustomer } from '../customers';
+import { addOrder } from '../deliveries';
 import { recordPayment } from '../payments';
 import { retryRejectedItem } from './rejectedItems';
 
@@ -110,5 +111,49 @@ describe('after an upgrade that adds NOT NULL columns', () => {
     await app.run(retryRejectedItem, clientId);
 
     expect(await app.listRows('customers')).toMatchObject([{ name: 'Bala', ...DEFAULTS }]);
+  });
+});
+
+describe.each([
+  [426, 'APP_UPDATE_REQUIRED'],
+  [503, 'SERVER_UPDATE_REQUIRED'],
+])('when the server answers %i %s', (status, code) => {
+  const milk = buildProduct();
+
+  async function startRefusedApp() {
+    const app = await startTestApp({ rows: { customers: [asha], products: [milk] } });
+    const refusal = new ErrorResponse(status, code);
+    app.server.responses = { 'POST /outbox': refusal, 'GET /sync': refusal };
+    await payCash(app);
+    await expect(app.sync()).rejects.toMatchObject({ code });
+    return app;
+  }
+
+  it('has the code in its sync status, and keeps its queue and session', async () => {
+    const app = await startRefusedApp();
+
+    expect(await app.getState()).toMatchObject({
+      sync: { errorCode: code, unsyncedCount: 1, rejectedCount: 0 },
+      session: { status: 'active' },
+    });
+  });
+
+  it('still marks a delivery', async () => {
+    const app = await startRefusedApp();
+    const order = { customerId: asha.id, productId: milk.id, date: TODAY, quantity: 1 };
+
+    await app.run(addOrder, { ...order, isDelivered: true });
+
+    expect(await app.listRows('deliveries')).toMatchObject([{ status: 'delivered' }]);
+  });
+
+  it('sends its queue once the versions match', async () => {
+    const app = await startRefusedApp();
+    app.server.responses = {};
+
+    await app.sync();
+
+    expect(app.server.sync.appliedItems).toMatchObject([{ payload: { amountPaise: 300 } }]);
+    expect((await app.getState()).sync.errorCode).toBeNull();
   });
 });
