@@ -2,7 +2,6 @@ import { indexById } from '@domain/collections';
 import { listDates } from '@domain/dates';
 import { PERMISSIONS } from '@domain/permissions';
 
-import { listAllDeliveries } from '../../src/api/deliveries';
 import { countOutboxItems, listOutboxItems } from '../../src/db/outbox';
 import { markStop } from '../../src/services/deliveries';
 import { discardRejectedItems, retryRejectedItem } from '../../src/services/sync/rejectedItems';
@@ -40,8 +39,8 @@ async function getPhoneRounds(phone, dates) {
 }
 
 async function getServerRounds(phone, dates) {
-  const range = { fromDate: dates[0], toDate: dates.at(-1) };
-  return tabulateLines(phone, await listAllDeliveries(phone.runtime.api, range), dates);
+  const query = { fromDate: dates[0], toDate: dates.at(-1), limit: 500 };
+  return tabulateLines(phone, await fetchItems(phone, '/deliveries', query), dates);
 }
 
 async function fetchItems(phone, path, query) {
