@@ -7,6 +7,32 @@ const toolingImports = {
   message: 'Production code must build without dev/, test/, bench/ and scripts/.',
 };
 
+/** A module imports only those before it. */
+const MODULES = [
+  'identity',
+  'catalogue',
+  'customers',
+  'ledger',
+  'rounds',
+  'billing',
+  'spreadsheets',
+  'sync',
+];
+
+function listModuleBoundaries(name) {
+  const laterModules = MODULES.slice(MODULES.indexOf(name));
+  return [
+    {
+      regex: `^(\\.\\./)+(${MODULES.join('|')})/(?!index\\.ts$)`,
+      message: 'Import another module through its index.ts.',
+    },
+    {
+      regex: `^(\\.\\./)+(${laterModules.join('|')})/`,
+      message: `A module imports only those before it: ${MODULES.join(', ')}.`,
+    },
+  ];
+}
+
 function restrictImports(files, ...patterns) {
   return {
     files,
@@ -47,12 +73,18 @@ export default defineConfig(
     regex: '^(?!\\./|dayjs(/|$)|zod$|uuid$)',
     message: 'The app bundles src/domain, so it may import only dayjs, zod, uuid and itself.',
   }),
-  restrictImports(['src/modules/*/routes.ts'], {
-    regex: 'repository\\.ts$|/db/schema/|^drizzle-orm',
-    message: 'Routes call services, and services call repositories.',
-  }),
-  restrictImports(['src/modules/**/*[rR]epository.ts'], {
-    regex: 'service\\.ts$|^\\./routes\\.ts$',
-    message: 'A repository must not import a service or a route.',
+  ...MODULES.flatMap((name) => {
+    const boundaries = listModuleBoundaries(name);
+    return [
+      restrictImports([`src/modules/${name}/**/*.ts`], ...boundaries),
+      restrictImports([`src/modules/${name}/**/*[rR]outes.ts`], ...boundaries, {
+        regex: 'repository\\.ts$|/db/schema/|^drizzle-orm',
+        message: 'Routes call services, and services call repositories.',
+      }),
+      restrictImports([`src/modules/${name}/**/*[rR]epository.ts`], ...boundaries, {
+        regex: '(service|routes)\\.ts$',
+        message: 'A repository must not import a service or a route.',
+      }),
+    ];
   }),
 );

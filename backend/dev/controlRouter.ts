@@ -1,7 +1,6 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
-import { jobDefinitions } from '../src/jobs/definitions.ts';
-import { runQueuedJobs } from '../src/jobs/runner.ts';
+import { jobDefinitions, runQueuedJobs } from '../src/jobRunner.ts';
 import type { DevDependencies } from './dependencies.ts';
 import { seedDairyIfMissing } from './seed/seedDairy.ts';
 

@@ -1,9 +1,9 @@
 import { pino, stdSerializers, type Logger } from 'pino';
 import createPrettyStream from 'pino-pretty';
-import { parseConfig, serverConfigSchema } from '../src/config.ts';
+import { parseConfig, serverConfigSchema } from '../src/platform/config.ts';
 import { openDatabase } from '../src/db/database.ts';
 import { createWriteQueue } from '../src/db/writeQueue.ts';
-import type { Dependencies } from '../src/dependencies.ts';
+import type { Dependencies } from '../src/runtime/dependencies.ts';
 import { createFakeCodeSender, type FakeCodeSender } from './fakeCodeSender.ts';
 import { createFakePushGateway, type FakePushGateway } from './fakePushGateway.ts';
 import { createSettableClock, type SettableClock } from './settableClock.ts';

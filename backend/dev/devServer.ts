@@ -1,7 +1,7 @@
 import cors from 'cors';
 import express, { type Router } from 'express';
 import { createApp } from '../src/app.ts';
-import type { Dependencies } from '../src/dependencies.ts';
+import type { Dependencies } from '../src/runtime/dependencies.ts';
 import { startServer, type RunningServer } from '../src/server.ts';
 
 /** The production app and job runner, plus the CORS headers that only the browser preview needs. */

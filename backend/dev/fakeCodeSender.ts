@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import type { CodeSender } from '../src/gateways/codeSender.ts';
+import type { CodeSender } from '../src/gateways/gateways.ts';
 
 export interface FakeCodeSender extends CodeSender {
   getLastCode: (phone: string) => string | undefined;

@@ -1,8 +1,8 @@
 import type { Logger } from 'pino';
 import type { Database } from '../src/db/database.ts';
-import type { PushGateway } from '../src/gateways/pushGateway.ts';
-import type { PushMessage } from '../src/jobs/push.ts';
-import { saveDevice } from '../src/modules/devices/repository.ts';
+import type { PushGateway } from '../src/gateways/gateways.ts';
+import type { PushMessage } from '../src/modules/identity/pushJob.ts';
+import { saveDevice } from '../src/modules/identity/deviceRepository.ts';
 
 export interface FakePushGateway extends PushGateway {
   messages: PushMessage[];

@@ -1,4 +1,4 @@
-import type { Clock } from '../src/dependencies.ts';
+import type { Clock } from '../src/runtime/dependencies.ts';
 import type { Instant } from '../src/domain/dates.ts';
 
 export interface SettableClock extends Clock {

@@ -1,12 +1,12 @@
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import type { Dependencies } from './dependencies.ts';
+import type { Dependencies } from './runtime/dependencies.ts';
 import { endpoints } from './endpoints.ts';
 import { createErrorHandler } from './http/errorHandler.ts';
-import { HttpError } from './http/httpError.ts';
+import { HttpError } from './domain/httpError.ts';
 import { createRequestLogger } from './http/requestLogger.ts';
-import { createEndpointRouter } from './http/router.ts';
+import { createEndpointRouter } from './router.ts';
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();

@@ -1,29 +1,28 @@
 import type { Endpoint } from './http/defineEndpoint.ts';
-import { accountClosureEndpoints } from './modules/accountClosure/routes.ts';
-import { accountEndpoints } from './modules/accounts/routes.ts';
-import { adjustmentEndpoints } from './modules/adjustments/routes.ts';
-import { authEndpoints } from './modules/auth/routes.ts';
-import { businessEndpoints } from './modules/businesses/routes.ts';
-import { deliveryEndpoints } from './modules/deliveries/routes.ts';
-import { depositEndpoints } from './modules/deposits/routes.ts';
-import { deviceEndpoints } from './modules/devices/routes.ts';
-import { duesEndpoints } from './modules/dues/routes.ts';
-import { exportEndpoints } from './modules/exports/routes.ts';
-import { healthEndpoints } from './modules/health/routes.ts';
-import { importEndpoints } from './modules/imports/routes.ts';
-import { invoiceDocumentEndpoints } from './modules/invoiceDocuments/routes.ts';
-import { invoiceLinkEndpoints } from './modules/invoiceLinks/routes.ts';
-import { invoiceEndpoints } from './modules/invoices/routes.ts';
-import { ledgerEndpoints } from './modules/ledger/routes.ts';
-import { memberEndpoints } from './modules/members/routes.ts';
-import { outboxEndpoints } from './modules/outbox/routes.ts';
-import { paymentEndpoints } from './modules/payments/routes.ts';
-import { priceCorrectionEndpoints } from './modules/priceCorrections/routes.ts';
-import { reportEndpoints } from './modules/reports/routes.ts';
-import { returnableEndpoints } from './modules/returnables/routes.ts';
-import { reviewEndpoints } from './modules/reviews/routes.ts';
-import { stockEndpoints } from './modules/stock/routes.ts';
-import { syncEndpoints } from './modules/sync/routes.ts';
+import { healthEndpoints } from './http/health.ts';
+import {
+  accountClosureEndpoints,
+  invoiceDocumentEndpoints,
+  invoiceEndpoints,
+  invoiceLinkEndpoints,
+  reportEndpoints,
+} from './modules/billing/index.ts';
+import { stockEndpoints } from './modules/catalogue/index.ts';
+import {
+  accountEndpoints,
+  authEndpoints,
+  businessEndpoints,
+  deviceEndpoints,
+  memberEndpoints,
+} from './modules/identity/index.ts';
+import { duesEndpoints, ledgerEndpoints, paymentEndpoints } from './modules/ledger/index.ts';
+import {
+  adjustmentEndpoints,
+  deliveryEndpoints,
+  priceCorrectionEndpoints,
+} from './modules/rounds/index.ts';
+import { exportEndpoints, importEndpoints } from './modules/spreadsheets/index.ts';
+import { reviewEndpoints, syncEndpoints } from './modules/sync/index.ts';
 
 export const endpoints: Endpoint[] = [
   ...accountClosureEndpoints,
@@ -32,7 +31,6 @@ export const endpoints: Endpoint[] = [
   ...authEndpoints,
   ...businessEndpoints,
   ...deliveryEndpoints,
-  ...depositEndpoints,
   ...deviceEndpoints,
   ...duesEndpoints,
   ...exportEndpoints,
@@ -43,11 +41,9 @@ export const endpoints: Endpoint[] = [
   ...invoiceEndpoints,
   ...ledgerEndpoints,
   ...memberEndpoints,
-  ...outboxEndpoints,
   ...paymentEndpoints,
   ...priceCorrectionEndpoints,
   ...reportEndpoints,
-  ...returnableEndpoints,
   ...reviewEndpoints,
   ...stockEndpoints,
   ...syncEndpoints,

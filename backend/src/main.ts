@@ -1,13 +1,13 @@
 import { createApp } from './app.ts';
 import { runCommand } from './cli/runCommand.ts';
-import { parseConfig, productionConfigSchema } from './config.ts';
 import { openDatabase } from './db/database.ts';
 import { isSchemaCurrent } from './db/migrate.ts';
 import { createWriteQueue } from './db/writeQueue.ts';
-import { systemClock, type Dependencies } from './dependencies.ts';
-import { createRelayPushGateway } from './gateways/relayPushGateway.ts';
 import { createSmtpCodeSender } from './gateways/smtpCodeSender.ts';
-import { createLogger } from './logger.ts';
+import { createRelayPushGateway } from './modules/identity/index.ts';
+import { parseConfig, productionConfigSchema } from './platform/config.ts';
+import { createLogger } from './platform/logger.ts';
+import { systemClock, type Dependencies } from './runtime/dependencies.ts';
 import { startServer, waitForShutdownSignal } from './server.ts';
 
 await runCommand(async () => {

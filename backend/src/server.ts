@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { ServerConfig } from './config.ts';
-import type { Dependencies } from './dependencies.ts';
-import { startJobRunner } from './jobs/runner.ts';
+import type { ServerConfig } from './platform/config.ts';
+import type { Dependencies } from './runtime/dependencies.ts';
+import { startJobRunner } from './jobRunner.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 100;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 import { expect, it } from 'vitest';
-import { parseConfig, productionConfigSchema } from '../src/config.ts';
+import { parseConfig, productionConfigSchema } from '../src/platform/config.ts';
 
 const exampleText = readFileSync(new URL('../.env.example', import.meta.url), 'utf8');
 

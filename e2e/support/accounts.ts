@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 
-import type { businessInputSchema, invitationInputSchema } from '@domain/accountInputs';
+import type { businessInputSchema } from '@domain/business';
+import type { invitationInputSchema } from '@domain/member';
 import type { Permission } from '@domain/permissions';
 import axios, { type AxiosInstance } from 'axios';
 import type { z } from 'zod';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { listDates } from '@domain/dates';
 import { getDeliveryId } from '@domain/derivedIds';
-import type { OutboxEntity, PayloadInput } from '@domain/payloads';
+import type { OutboxEntity, PayloadInput } from '@domain/entities';
 
 import type { TestUser } from './accounts';
 import { applyPayloads } from './serverData';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { OutboxEntity, PayloadInput } from '@domain/payloads';
+import type { OutboxEntity, PayloadInput } from '@domain/entities';
 import { MAX_OUTBOX_BATCH_SIZE, type SyncedRow, type SyncedTable } from '@domain/syncProtocol';
 
 import type { TestUser } from './accounts';

@@ -7,14 +7,14 @@ const PAGE_TIMEOUT_MS = 60_000;
 export type SyncPage = ResponseBody<'/sync'>;
 export type OutboxResult = ResponseBody<'/outbox', 'post'>['results'][number];
 
+type SentItem = RequestBody<'/outbox'>['items'][number];
+
 export async function sendOutboxItems(
   api: HttpClient,
-  items: Readonly<RequestBody<'/outbox'>['items']>,
+  storedItems: readonly (SentItem & Record<'attempts' | 'lastError' | 'createdAt', unknown>)[],
 ): Promise<OutboxResult[]> {
-  const body = {
-    items: items.map(({ clientId, entity, payload }) => ({ clientId, entity, payload })),
-  };
-  const { results } = await api.post('/outbox', { body });
+  const items = storedItems.map(({ attempts, lastError, createdAt, ...item }) => item);
+  const { results } = await api.post('/outbox', { body: { items } });
   return results;
 }
 

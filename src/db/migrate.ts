@@ -1,8 +1,8 @@
+import type { Effect } from '@domain/changes';
 import { v5 as createUuidV5 } from 'uuid';
 
 import type { SqlConnection } from '../lib/device';
 import { createDatabase, throwStorageError, type Database, type Transaction } from './database';
-import type { Effect } from './effects';
 import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
 import type { Migration, StoredItem } from './migrations/migration';
 import { applyNewEffects } from './serverRows';

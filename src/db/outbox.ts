@@ -1,8 +1,8 @@
+import type { Effect } from '@domain/changes';
 import { groupBy } from '@domain/collections';
-import type { OutboxEntity, Payload } from '@domain/payloads';
+import type { OutboxEntity, Payload } from '@domain/entities';
 
 import type { Reader, Transaction } from './database';
-import type { Effect } from './effects';
 import { JSON_LIST } from './rows';
 import { applyNewEffects, rebuildRows } from './serverRows';
 

@@ -1,4 +1,5 @@
 import type { SyncedRow, SyncedTable } from '@domain/syncProtocol';
+import type { RowSource } from '@domain/writes';
 
 import { AppError } from '../api/appError';
 import type { SqlValue } from '../lib/device';
@@ -103,4 +104,25 @@ export async function deleteRows(
   if (ids.length === 0) return;
   await transaction.run(`DELETE FROM ${table} WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
   transaction.changedTables.add(table);
+}
+
+export function createRowSource(reader: Reader): RowSource {
+  return {
+    listRows(table, filter) {
+      const conditions = Object.keys(filter).map((name) => `${name} IS ?1 ->> '${name}'`);
+      return selectRows(reader, table, `WHERE ${['true', ...conditions].join(' AND ')}`, [
+        JSON.stringify(filter),
+      ]);
+    },
+    findRow: (table, id) => findRow(reader, table, id),
+    async getLastSequence(routeId) {
+      const [row] = await reader.getAll<{ sequence: number | null }>(
+        'SELECT max(sequence) AS sequence FROM customers WHERE routeId IS ?',
+        [routeId],
+      );
+      return row?.sequence ?? 0;
+    },
+    // The phone keeps no tombstones, and no screen offers a deleted row.
+    wasDeleted: () => Promise.resolve(false),
+  };
 }

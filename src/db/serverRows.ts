@@ -1,8 +1,8 @@
+import { applyEffect, type Effect, type StoredRow } from '@domain/changes';
 import { groupBy, indexById } from '@domain/collections';
 import type { SyncedTable } from '@domain/syncProtocol';
 
 import type { Transaction } from './database';
-import { applyEffect, type Effect, type StoredRow } from './effects';
 import { deleteRows, JSON_LIST, selectRowsByIds, upsertRows } from './rows';
 
 // Invariant: a row has an entry in `serverRows` exactly while it has effects of items that are not

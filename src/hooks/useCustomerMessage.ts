@@ -1,5 +1,5 @@
+import type { Customer } from '@domain/customer';
 import { buildWhatsAppUrl } from '@domain/phoneLinks';
-import type { Customer } from '@domain/rows';
 import { useTranslation } from 'react-i18next';
 
 import type { MessageContext } from '../i18n/customerMessages';

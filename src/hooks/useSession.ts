@@ -1,5 +1,6 @@
+import type { Business } from '@domain/business';
+import type { Member } from '@domain/member';
 import { hasPermission, type Permission } from '@domain/permissions';
-import type { Business, Member } from '@domain/rows';
 import { useCallback } from 'react';
 
 import type { Runtime } from '../services/session/runtime';

@@ -1,5 +1,7 @@
+import type { Business } from '@domain/business';
+import type { Customer } from '@domain/customer';
 import { formatRupees } from '@domain/money';
-import type { Business, Customer, Payment } from '@domain/rows';
+import type { Payment } from '@domain/payment';
 import type { TFunction } from 'i18next';
 
 import type { ResponseBody } from '../api/operations';

@@ -1,7 +1,7 @@
-import { getHeldCount, type HeldCounts } from '@domain/containers';
 import { addDays, getBusinessDate, getWeekday } from '@domain/dates';
 import { CONTAINER_TYPES } from '@domain/enums';
 import { formatPackQuantity, type Packaging } from '@domain/quantities';
+import { getHeldCount, type HeldCounts } from '@domain/returnableTxn';
 import type { TFunction } from 'i18next';
 
 export interface Formatters {

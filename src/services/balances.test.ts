@@ -1,9 +1,7 @@
 import { buildCustomer, buildProduct, MEMBER_ID, TODAY } from '../../test/support/rowFactories';
 import { startTestApp } from '../../test/support/testApp';
-import { recordDepositEntry } from './deposits';
-import { recordPayment } from './payments';
-import { recordReturnables } from './returnables';
-import { markAlertRead, recordStockMovement } from './stock';
+import { markAlertRead, recordStockMovement } from './catalogue';
+import { recordDepositEntry, recordPayment, recordReturnables } from './ledger';
 
 const milk = buildProduct({ stockBalance: 0.1 });
 const customer = buildCustomer({

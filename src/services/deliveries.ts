@@ -1,14 +1,12 @@
-import { createPendingLine } from '@domain/deliveryLines';
+import type { Delivery } from '@domain/delivery';
 import type { DeliveryLineStatus, Shift, SkipReason } from '@domain/enums';
 import { positiveLineQuantityField } from '@domain/fields';
+import { parseInput } from '@domain/httpError';
 import type { LineChange } from '@domain/marks';
 import { addQuantities } from '@domain/quantities';
-import type { Delivery } from '@domain/rows';
 import { z } from 'zod';
 
-import { assertActive } from './activeState';
-import { changeLines } from './deliveryChanges';
-import { parseInput } from './inputs';
+import { changeLines, enqueueDeliveries } from './deliveryChanges';
 import type { ServiceContext } from './serviceContext';
 
 interface MarkInput {
@@ -88,15 +86,14 @@ export function editLines(
 }
 
 /** A one-off order is a delivery without a subscription. */
-export async function addOrder(context: ServiceContext, input: OrderInput): Promise<void> {
-  const { quantity } = parseInput(orderSchema, input);
-  if (!input.isDelivered) await assertActive(context.transaction, input);
-  const line = createPendingLine({
-    ...input,
-    id: context.createUuid(),
-    subscriptionId: null,
-    shift: input.shift ?? 'morning',
-    expectedQty: quantity,
-  });
-  await editLines(context, [{ line, status: input.isDelivered ? 'delivered' : undefined }]);
+export function addOrder(context: ServiceContext, input: OrderInput): Promise<void> {
+  const { customerId, date, productId, shift = 'morning' } = input;
+  const expectedQty = parseInput(orderSchema, input).quantity;
+  const status = input.isDelivered ? 'delivered' : undefined;
+  const line = { id: context.createUuid(), productId, shift, status, expectedQty } as const;
+  return enqueueDeliveries(
+    context,
+    [{ customerId, date, markedAt: context.now, lines: [line] }],
+    [],
+  );
 }

@@ -1,19 +1,26 @@
+import { createPutEffect, isEffect, type Effect } from '@domain/changes';
 import { groupBy, indexById } from '@domain/collections';
-import { countIssuedContainers, HELD_COUNT_FIELDS } from '@domain/containers';
-import { applyLineChange, getPlannedQuantity, type LineChange } from '@domain/marks';
-import { deliveryPayloadSchema, type Payload } from '@domain/payloads';
-import { isDateLocked } from '@domain/periodLocks';
-import { buildPriceIndex, resolveUnitPricePaise, type PriceIndex } from '@domain/prices';
+import { isDateLocked } from '@domain/customer';
+import {
+  deliveryPayloadSchema,
+  planLineChanges,
+  planQuantityChanges,
+  type Delivery,
+  type DeliveryPayload,
+  type DeliveryRows,
+} from '@domain/delivery';
+import type { Payload, PayloadInput } from '@domain/entities';
+import { parseInput } from '@domain/httpError';
+import { getPlannedQuantity, type LineChange } from '@domain/marks';
+import { buildPriceIndex } from '@domain/prices';
 import { subtractQuantities } from '@domain/quantities';
-import type { Customer, Delivery, Product } from '@domain/rows';
+import { createRowLookup } from '@domain/writes';
 
 import { AppError } from '../api/appError';
 import type { Reader } from '../db/database';
-import { createIncrementEffect, createPutEffect, type Effect } from '../db/effects';
 import { listPriceVersions, listProducts } from '../db/queries/masterData';
 import { selectRowsByIds } from '../db/rows';
-import { parseInput } from './inputs';
-import { enqueueChanges, type Change, type ServiceContext } from './serviceContext';
+import { enqueueChanges, type ServiceContext } from './serviceContext';
 
 type ClientMarkSource = Payload<'delivery'>['markSource'];
 
@@ -23,18 +30,6 @@ type GetLineChange = (line: Delivery) => Partial<LineChange> | null;
 interface LineEdit {
   line: Delivery;
   change: LineChange;
-}
-
-interface StopEdit {
-  customer: Customer;
-  date: string;
-  edits: LineEdit[];
-  markSource: ClientMarkSource;
-}
-
-interface Catalogue {
-  productsById: Map<string, Product>;
-  priceIndex: PriceIndex;
 }
 
 /** The lines on screen can be one tap behind, so a stored row replaces its displayed line. */
@@ -63,73 +58,56 @@ function completeChange(line: Delivery, change: Partial<LineChange>): LineChange
   };
 }
 
-function assertStopIsEditable({ customer, date, edits }: StopEdit, today: string): void {
-  if (isDateLocked(customer.lockedThroughDates, date)) {
-    throw new AppError('PERIOD_LOCKED', `date (${date}) is covered by a final invoice`);
-  }
-  if (date > today && edits.some(({ change }) => change.status !== undefined)) {
-    throw new AppError('DATE_IN_FUTURE', `date (${date}) is after today (${today})`);
-  }
-}
-
 /** A correction must win over the mark that it corrects, even if this phone's clock is behind. */
 function getMarkTime(now: string, edits: readonly LineEdit[]): string {
   const previousTimes = edits.map(({ line }) => Date.parse(line.markedAt ?? now));
   return new Date(Math.max(Date.parse(now), ...previousTimes)).toISOString();
 }
 
-function createBalanceEffects(
-  before: Delivery,
-  after: Delivery,
-  product: Product | undefined,
+function planStopEffects(
+  context: ServiceContext,
+  rows: DeliveryRows,
+  payload: DeliveryPayload,
 ): Effect[] {
-  if (!product || before.deliveredQty === after.deliveredQty) return [];
-  const effects: Effect[] = [];
-  if (product.tracksStock) {
-    const stockChange = subtractQuantities(before.deliveredQty, after.deliveredQty);
-    effects.push(createIncrementEffect('products', product.id, 'stockBalance', stockChange));
-  }
-  if (product.returnableType !== 'none') {
-    const issuedCount =
-      countIssuedContainers(after.deliveredQty) - countIssuedContainers(before.deliveredQty);
-    const field = HELD_COUNT_FIELDS[product.returnableType];
-    effects.push(createIncrementEffect('customers', after.customerId, field, issuedCount));
-  }
-  return effects;
+  const lines = planLineChanges(rows, payload, {
+    markedBy: context.memberId,
+    today: context.today,
+  });
+  const quantityChanges = lines.map((line) => ({
+    ...line,
+    previousQty: rows.linesById.get(line.id)?.deliveredQty ?? 0,
+  }));
+  return [
+    ...lines.map((line) => createPutEffect('deliveries', line)),
+    ...planQuantityChanges(quantityChanges, rows.getProduct).filter(isEffect),
+  ];
 }
 
-function planStopChange(
+/** `currentLines` holds every line that `inputs` name, apart from a new order. */
+export async function enqueueDeliveries(
   context: ServiceContext,
-  stop: StopEdit,
-  catalogue: Catalogue,
-): Change<'delivery'> {
-  assertStopIsEditable(stop, context.today);
-  const { customer, date, edits, markSource } = stop;
-  const markedAt = getMarkTime(context.now, edits);
-  const lines = edits.map(({ line, change }) => ({ ...line, ...change }));
-  const origin = { markSource, markedAt, markedBy: context.memberId };
-  return {
-    payload: parseInput(deliveryPayloadSchema, {
-      customerId: customer.id,
-      date,
-      markedAt,
-      markSource,
-      lines,
-    }),
-    effects: edits.flatMap(({ line, change }) => {
-      const changedLine = applyLineChange(
-        line,
-        change,
-        origin,
-        resolveUnitPricePaise(catalogue.priceIndex, line),
-      );
-      const product = catalogue.productsById.get(line.productId);
-      return [
-        createPutEffect('deliveries', changedLine),
-        ...createBalanceEffects(line, changedLine, product),
-      ];
-    }),
+  inputs: readonly PayloadInput<'delivery'>[],
+  currentLines: readonly Delivery[],
+): Promise<void> {
+  const { transaction } = context;
+  const customerIds = inputs.map((input) => input.customerId);
+  const rows = {
+    linesById: indexById(currentLines),
+    getStop: createRowLookup(
+      'customers',
+      await selectRowsByIds(transaction, 'customers', customerIds),
+    ),
+    getProduct: createRowLookup('products', await listProducts(transaction)),
+    prices: buildPriceIndex(await listPriceVersions(transaction, customerIds)),
   };
+  const items = inputs.map((input) => {
+    if (isDateLocked(rows.getStop(input.customerId).lockedThroughDates, input.date)) {
+      throw new AppError('PERIOD_LOCKED', `date (${input.date}) is covered by a final invoice`);
+    }
+    const payload = parseInput(deliveryPayloadSchema, input);
+    return { payload, effects: planStopEffects(context, rows, payload) };
+  });
+  await enqueueChanges(context, 'delivery', items);
 }
 
 /** Queues one `delivery` item for each customer and date that has a changed line. */
@@ -139,24 +117,24 @@ export async function changeLines(
   getChange: GetLineChange,
   markSource: ClientMarkSource = 'manual',
 ): Promise<void> {
-  const { transaction } = context;
-  const edits = (await readCurrentLines(transaction, lines)).flatMap((line) => {
+  const currentLines = await readCurrentLines(context.transaction, lines);
+  const edits = currentLines.flatMap((line) => {
     const change = getChange(line);
     return change ? { line, change: completeChange(line, change) } : [];
   });
-  const editsByCustomerId = groupBy(edits, ({ line }) => line.customerId);
-  const customerIds = [...editsByCustomerId.keys()];
-  const customersById = indexById(await selectRowsByIds(transaction, 'customers', customerIds));
-  const catalogue = {
-    productsById: indexById(await listProducts(transaction)),
-    priceIndex: buildPriceIndex(await listPriceVersions(transaction, customerIds)),
-  };
-  const changes = [...editsByCustomerId].flatMap(([customerId, customerEdits]) => {
-    const customer = customersById.get(customerId);
-    if (!customer) throw new AppError('NOT_FOUND', `customerId (${customerId}) is not stored`);
-    return [...groupBy(customerEdits, ({ line }) => line.date)].map(([date, stopEdits]) =>
-      planStopChange(context, { customer, date, edits: stopEdits, markSource }, catalogue),
-    );
-  });
-  await enqueueChanges(context, 'delivery', changes);
+  const editsByStop = groupBy(edits, ({ line }) => `${line.customerId}:${line.date}`);
+  const inputs = [...editsByStop.values()].map((stopEdits) => ({
+    customerId: stopEdits[0].line.customerId,
+    date: stopEdits[0].line.date,
+    markedAt: getMarkTime(context.now, stopEdits),
+    markSource,
+    lines: stopEdits.map(({ line: { id, subscriptionId, productId, shift }, change }) => ({
+      id,
+      subscriptionId,
+      productId,
+      shift,
+      ...change,
+    })),
+  }));
+  await enqueueDeliveries(context, inputs, currentLines);
 }

@@ -5,8 +5,7 @@ import {
   TODAY,
 } from '../../test/support/rowFactories';
 import { startTestApp } from '../../test/support/testApp';
-import { deletePrice, savePrice } from './prices';
-import { saveProduct } from './products';
+import { deletePrice, savePrice, saveProduct } from './catalogue';
 
 const milk = buildProduct();
 const customer = buildCustomer();

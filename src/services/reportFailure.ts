@@ -7,6 +7,8 @@ const UNREPORTED_CODES: readonly AppErrorCode[] = [
   'UNAUTHENTICATED',
   'MEMBER_REMOVED',
   'MEMBERSHIP_REQUIRED',
+  'APP_UPDATE_REQUIRED',
+  'SERVER_UPDATE_REQUIRED',
 ];
 
 export function reportFailure(

@@ -1,88 +1,53 @@
-import { indexById } from '@domain/collections';
-import { newRouteSchema, ROUTE_DEFAULTS } from '@domain/newRows';
-import { routePayloadSchema, stopOrderPayloadSchema, type PayloadInput } from '@domain/payloads';
-import type { Customer } from '@domain/rows';
-import { mergeStopOrder } from '@domain/stopOrder';
+import type { PayloadInput } from '@domain/entities';
 
-import { createDeleteEffect, createPatchEffect, createPutEffect, type Effect } from '../db/effects';
-import { listHolidays, listRouteCustomers } from '../db/queries/masterData';
 import { getRow } from '../db/rows';
-import { hasFields, parseInput, pickChangedFields, type SaveInput } from './inputs';
-import { enqueueChanges, type ServiceContext } from './serviceContext';
-
-/** Returns an effect for each of `orderedIds` whose `sequence` differs from that in `stops`. */
-export function createSequenceEffects(
-  stops: readonly Customer[],
-  orderedIds: readonly string[],
-): Effect[] {
-  const stopsById = indexById(stops);
-  return orderedIds.flatMap((id, index) => {
-    const sequence = index + 1;
-    return stopsById.get(id)?.sequence === sequence
-      ? []
-      : createPatchEffect('customers', id, { sequence });
-  });
-}
+import { enqueueEdit, enqueueWrite, type SaveInput, type ServiceContext } from './serviceContext';
 
 /** Returns the route's id. */
 export async function saveRoute(
   context: ServiceContext,
-  { id, ...fields }: SaveInput<'route'>,
+  input: SaveInput<'route'>,
 ): Promise<string> {
-  if (id === undefined) {
-    const payload = parseInput(newRouteSchema, {
-      ...fields,
-      id: context.createUuid(),
-      actionDate: context.today,
-    });
-    const effects = [createPutEffect('routes', { ...ROUTE_DEFAULTS, ...payload })];
-    await enqueueChanges(context, 'route', [{ payload, effects }]);
-    return payload.id;
-  }
-  const changedFields = pickChangedFields(fields, await getRow(context.transaction, 'routes', id));
-  if (hasFields(changedFields)) {
-    const payload = parseInput(routePayloadSchema, {
-      ...changedFields,
-      id,
-      actionDate: context.today,
-    });
-    await enqueueChanges(context, 'route', [
-      { payload, effects: [createPatchEffect('routes', id, payload)] },
-    ]);
-  }
-  return id;
+  const stored =
+    input.id === undefined ? undefined : await getRow(context.transaction, 'routes', input.id);
+  return enqueueEdit(context, 'route', input, stored);
 }
 
 /** The route's customers stay, without a route. */
-export async function deleteRoute(context: ServiceContext, id: string): Promise<void> {
-  const stops = await listRouteCustomers(context.transaction, id);
-  const holidays = (await listHolidays(context.transaction)).filter(
-    (holiday) => holiday.routeId === id,
-  );
-  const effects = [
-    createDeleteEffect('routes', id),
-    ...stops.map((stop) =>
-      createPatchEffect('customers', stop.id, { routeId: null, routeJoinedDate: context.today }),
-    ),
-    ...holidays.map((holiday) => createDeleteEffect('holidays', holiday.id)),
-  ];
-  await enqueueChanges(context, 'route', [
-    { payload: { id, isDeleted: true, actionDate: context.today }, effects },
-  ]);
+export function deleteRoute(context: ServiceContext, id: string): Promise<void> {
+  return enqueueWrite(context, 'route', { id, isDeleted: true, actionDate: context.today });
 }
 
-export async function reorderStops(
+export function reorderStops(
   context: ServiceContext,
   input: PayloadInput<'stopOrder'>,
 ): Promise<void> {
-  const payload = parseInput(stopOrderPayloadSchema, input);
-  const stops = await listRouteCustomers(context.transaction, payload.routeId);
-  const effects = createSequenceEffects(
-    stops,
-    mergeStopOrder(
-      stops.map((stop) => stop.id),
-      payload.customerIds,
-    ),
-  );
-  if (effects.length > 0) await enqueueChanges(context, 'stopOrder', [{ payload, effects }]);
+  return enqueueWrite(context, 'stopOrder', input);
+}
+
+/** Saves the route's fields and, if `customerIds` is given, its stop order. */
+export async function saveRouteWithStops(
+  context: ServiceContext,
+  { customerIds, ...fields }: SaveInput<'route'> & { customerIds?: string[] },
+): Promise<void> {
+  const routeId = await saveRoute(context, fields);
+  if (customerIds) await reorderStops(context, { routeId, customerIds });
+}
+
+/** Takes every field of the holiday, also when `id` names a stored one. */
+export function saveHoliday(
+  context: ServiceContext,
+  {
+    id = context.createUuid(),
+    routeId = null,
+    productId = null,
+    note = null,
+    ...dates
+  }: SaveInput<'holiday'>,
+): Promise<void> {
+  return enqueueWrite(context, 'holiday', { ...dates, id, routeId, productId, note });
+}
+
+export function deleteHoliday(context: ServiceContext, id: string): Promise<void> {
+  return enqueueWrite(context, 'holiday', { id, isDeleted: true });
 }

@@ -1,10 +1,20 @@
+import { isEffect, type Effect } from '@domain/changes';
 import { getBusinessDate } from '@domain/dates';
-import type { OutboxEntity, Payload } from '@domain/payloads';
+import {
+  authorizeWrite,
+  planWrite,
+  type OutboxEntity,
+  type Payload,
+  type PayloadInput,
+  type SingleEntity,
+} from '@domain/entities';
+import { HttpError } from '@domain/httpError';
+import { hasFields, pickChangedFields } from '@domain/writes';
 
-import { getErrorCode } from '../api/appError';
+import { AppError, getErrorCode } from '../api/appError';
 import type { Database, Transaction } from '../db/database';
-import type { Effect } from '../db/effects';
 import { insertOutboxItems } from '../db/outbox';
+import { createRowSource, getRow } from '../db/rows';
 import type { Device } from '../lib/device';
 import { reportFailure } from './reportFailure';
 
@@ -26,7 +36,7 @@ interface ServiceDependencies {
   device: Pick<Device, 'getNow' | 'createUuid' | 'reportError'>;
 }
 
-export interface Change<Entity extends OutboxEntity> {
+interface PlannedItem<Entity extends OutboxEntity> {
   payload: Payload<Entity>;
   effects: Effect[];
 }
@@ -46,6 +56,8 @@ export async function runService<Input, Result>(
   try {
     return await database.write((transaction) => service({ ...context, transaction }, input));
   } catch (error) {
+    if (error instanceof HttpError)
+      throw new AppError(error.code, error.message, { details: error.details });
     const isBusinessRule = !['STORAGE_FAILED', 'UNEXPECTED'].includes(getErrorCode(error));
     if (!isBusinessRule) reportFailure(device, error, { operation: 'write' });
     throw error;
@@ -56,10 +68,49 @@ export async function runService<Input, Result>(
 export function enqueueChanges<Entity extends OutboxEntity>(
   { transaction, now, createUuid }: ServiceContext,
   entity: Entity,
-  changes: readonly Change<Entity>[],
+  changes: readonly PlannedItem<Entity>[],
 ): Promise<void> {
   return insertOutboxItems(
     transaction,
     changes.map((change) => ({ ...change, entity, clientId: createUuid(), createdAt: now })),
   );
+}
+
+/** The fields of an editable row. Without `id`, the row is new. */
+export type SaveInput<Entity extends OutboxEntity> = Omit<
+  PayloadInput<Entity>,
+  'id' | 'actionDate' | 'isDeleted'
+> & {
+  id?: string;
+};
+
+/** Plans the write as the server will, and queues it unless it changes nothing. */
+export async function enqueueWrite<Entity extends SingleEntity>(
+  context: ServiceContext,
+  entity: Entity,
+  input: PayloadInput<Entity>,
+): Promise<void> {
+  const { transaction, memberId, now, today } = context;
+  const member = await getRow(transaction, 'members', memberId);
+  // JSON has no `undefined`, so the server never sees a field with that value.
+  const payload = authorizeWrite(member, entity, JSON.parse(JSON.stringify(input)));
+  const author = { member, now: new Date(now), today };
+  const plan = await planWrite(createRowSource(transaction), author, entity, payload);
+  if (plan === 'superseded' || plan.length === 0) return;
+  await enqueueChanges(context, entity, [{ payload, effects: plan.filter(isEffect) }]);
+}
+
+/** Queues the fields that differ from `original`, or a new row without `id`. Returns the id. */
+export async function enqueueEdit<Entity extends 'customer' | 'product' | 'route'>(
+  context: ServiceContext,
+  entity: Entity,
+  { id = context.createUuid(), ...fields }: SaveInput<Entity>,
+  original?: object,
+): Promise<string> {
+  const changedFields = pickChangedFields(fields, original);
+  if (!original || hasFields(changedFields)) {
+    const input = { ...changedFields, id, actionDate: context.today };
+    await enqueueWrite<SingleEntity>(context, entity, input);
+  }
+  return id;
 }

@@ -1,5 +1,7 @@
 import { groupBy } from '@domain/collections';
+import type { Customer } from '@domain/customer';
 import { getMonthEndDate, getMonthStartDate, listDates } from '@domain/dates';
+import type { Delivery } from '@domain/delivery';
 import {
   buildDeliveryLines,
   buildLineStates,
@@ -7,7 +9,8 @@ import {
   type LineState,
 } from '@domain/deliveryLines';
 import { SHIFTS, type DeliveryLineStatus, type Shift } from '@domain/enums';
-import type { Customer, Delivery, Holiday, Route } from '@domain/rows';
+import type { Holiday } from '@domain/holiday';
+import type { Route } from '@domain/route';
 import { buildSchedules, type Schedule } from '@domain/schedule';
 import { getEarliestRetainedDate } from '@domain/syncProtocol';
 

@@ -12,10 +12,16 @@ import {
 } from '../../test/support/rowFactories';
 import { startTestApp } from '../../test/support/testApp';
 import { listSchedules } from '../db/queries/schedules';
-import { deleteHoliday, saveHoliday } from './holidays';
-import { deletePause, pauseSubscriptions, resumeSubscriptions } from './pauses';
-import { saveProduct } from './products';
-import { changeQuantity, createSubscription, updateSubscription } from './subscriptions';
+import { saveProduct } from './catalogue';
+import { deleteHoliday, saveHoliday } from './routes';
+import {
+  changeQuantity,
+  createSubscription,
+  deletePause,
+  pauseSubscriptions,
+  resumeSubscriptions,
+  updateSubscription,
+} from './subscriptions';
 
 const route = buildRoute();
 const milk = buildProduct();

@@ -1,23 +1,60 @@
 import { getLaterDate } from '@domain/dates';
-import { getSubscriptionVersionId } from '@domain/derivedIds';
-import { newSubscriptionSchema, SUBSCRIPTION_DEFAULTS } from '@domain/newRows';
-import {
-  subscriptionPayloadSchema,
-  subscriptionVersionPayloadSchema,
-  type PayloadInput,
-} from '@domain/payloads';
-import type { Subscription } from '@domain/rows';
-import type { z } from 'zod';
+import type { PayloadInput } from '@domain/entities';
+import { dateField } from '@domain/fields';
+import { parseInput } from '@domain/httpError';
+import { planResume } from '@domain/pause';
+import { newSubscriptionSchema, type Subscription } from '@domain/subscription';
+import type { SubscriptionVersion } from '@domain/subscriptionVersion';
+import { hasFields, pickChangedFields } from '@domain/writes';
+import { z } from 'zod';
 
-import { createPatchEffect, createPutEffect } from '../db/effects';
 import { listPauses } from '../db/queries/schedules';
 import { getRow } from '../db/rows';
-import { assertActive, createEndEffect } from './activeState';
-import { hasFields, parseInput, pickChangedFields } from './inputs';
-import { pauseSubscriptions } from './pauses';
-import { enqueueChanges, type ServiceContext } from './serviceContext';
+import { enqueueWrite, type ServiceContext } from './serviceContext';
 
 export type NewSubscriptionInput = Omit<z.input<typeof newSubscriptionSchema>, 'id'>;
+
+interface PauseInput {
+  subscriptionIds: readonly string[];
+  fromDate: string;
+  toDate?: string | null;
+}
+
+interface ResumeInput {
+  subscriptionIds: readonly string[];
+  /** The first date that is due again. */
+  resumeDate: string;
+}
+
+const resumeSchema = z.object({ resumeDate: dateField });
+
+export async function pauseSubscriptions(
+  context: ServiceContext,
+  { subscriptionIds, fromDate, toDate }: PauseInput,
+): Promise<void> {
+  for (const subscriptionId of subscriptionIds) {
+    await enqueueWrite(context, 'pause', {
+      id: context.createUuid(),
+      subscriptionId,
+      fromDate,
+      toDate,
+    });
+  }
+}
+
+export async function resumeSubscriptions(
+  context: ServiceContext,
+  input: ResumeInput,
+): Promise<void> {
+  const { resumeDate } = parseInput(resumeSchema, input);
+  const pauses = await listPauses(context.transaction, input.subscriptionIds);
+  for (const payload of planResume(pauses, resumeDate))
+    await enqueueWrite(context, 'pause', payload);
+}
+
+export function deletePause(context: ServiceContext, id: string): Promise<void> {
+  return enqueueWrite(context, 'pause', { id, isDeleted: true });
+}
 
 /** A customer who is away stays away when their subscription is replaced. */
 async function copyRemainingPauses(
@@ -43,17 +80,11 @@ export async function createSubscription(
   context: ServiceContext,
   input: NewSubscriptionInput,
 ): Promise<string> {
-  const { transaction } = context;
-  const payload = parseInput(newSubscriptionSchema, { ...input, id: context.createUuid() });
-  const { replacesSubscriptionId } = payload;
-  await assertActive(transaction, payload);
-  const replaced =
-    replacesSubscriptionId && (await getRow(transaction, 'subscriptions', replacesSubscriptionId));
-  const effects = [createPutEffect('subscriptions', { ...SUBSCRIPTION_DEFAULTS, ...payload })];
-  if (replaced) effects.push(createEndEffect(replaced, payload.startDate));
-  await enqueueChanges(context, 'subscription', [{ payload, effects }]);
-  if (replaced) await copyRemainingPauses(context, replaced.id, payload);
-  return payload.id;
+  const subscription = { ...input, id: context.createUuid() };
+  await enqueueWrite(context, 'subscription', subscription);
+  if (input.replacesSubscriptionId)
+    await copyRemainingPauses(context, input.replacesSubscriptionId, subscription);
+  return subscription.id;
 }
 
 export async function updateSubscription(
@@ -65,20 +96,36 @@ export async function updateSubscription(
   }: Pick<PayloadInput<'subscription'>, 'id' | 'endDate' | 'customDates'>,
 ): Promise<void> {
   const subscription = await getRow(context.transaction, 'subscriptions', id);
-  const changedFields = pickChangedFields({ endDate, customDates }, subscription);
-  if (!hasFields(changedFields)) return;
-  const payload = parseInput(subscriptionPayloadSchema, { ...changedFields, id });
-  await enqueueChanges(context, 'subscription', [
-    { payload, effects: [createPatchEffect('subscriptions', id, payload)] },
-  ]);
+  const fields = pickChangedFields({ endDate, customDates }, subscription);
+  if (hasFields(fields)) await enqueueWrite(context, 'subscription', { ...fields, id });
 }
 
-export async function changeQuantity(
+export function changeQuantity(
   context: ServiceContext,
   input: PayloadInput<'subscriptionVersion'>,
 ): Promise<void> {
-  const payload = parseInput(subscriptionVersionPayloadSchema, input);
-  const id = getSubscriptionVersionId(payload.subscriptionId, payload.effectiveFrom);
-  const effects = [createPutEffect('subscriptionVersions', { ...payload, id })];
-  await enqueueChanges(context, 'subscriptionVersion', [{ payload, effects }]);
+  return enqueueWrite(context, 'subscriptionVersion', input);
+}
+
+/** Everything that one save of the subscription editor changes. */
+export interface SubscriptionEdit {
+  subscriptionId: string;
+  changedFields: Partial<Pick<Subscription, 'endDate' | 'customDates'>>;
+  /** Takes over from its `startDate`. */
+  replacement: Omit<Subscription, 'id'> | null;
+  /** Added to `replacement` if there is one, and otherwise to the edited subscription. */
+  versions: Pick<SubscriptionVersion, 'quantity' | 'effectiveFrom'>[];
+}
+
+export async function applySubscriptionEdit(
+  context: ServiceContext,
+  { subscriptionId, changedFields, replacement, versions }: SubscriptionEdit,
+): Promise<void> {
+  await updateSubscription(context, { ...changedFields, id: subscriptionId });
+  const currentId = replacement
+    ? await createSubscription(context, { ...replacement, replacesSubscriptionId: subscriptionId })
+    : subscriptionId;
+  for (const { quantity, effectiveFrom } of versions) {
+    await changeQuantity(context, { subscriptionId: currentId, quantity, effectiveFrom });
+  }
 }

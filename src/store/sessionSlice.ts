@@ -1,4 +1,5 @@
-import type { Business, Member } from '@domain/rows';
+import type { Business } from '@domain/business';
+import type { Member } from '@domain/member';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
 

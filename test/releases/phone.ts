@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import type { Delivery } from '@domain/rows';
+import type { Delivery } from '@domain/delivery';
 import type { SyncedRow, SyncedTable } from '@domain/syncProtocol';
 import { getAdapter, type AxiosAdapter } from 'axios';
 

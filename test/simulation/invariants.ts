@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { indexById } from '@domain/collections';
+import { isDateLocked } from '@domain/customer';
 import { getBusinessDate, listDates } from '@domain/dates';
-import { isDateLocked } from '@domain/periodLocks';
-import type { Delivery } from '@domain/rows';
+import type { Delivery } from '@domain/delivery';
 import { getEarliestRetainedDate, SYNCED_TABLES } from '@domain/syncProtocol';
 
 import { getSyncPage } from '../../src/api/sync';

@@ -1,4 +1,4 @@
-import type { Member } from '@domain/rows';
+import type { Member } from '@domain/member';
 import type { SyncedRow, SyncedTable } from '@domain/syncProtocol';
 
 import type { Reader } from '../../src/db/database';

@@ -1,8 +1,8 @@
+import type { Effect } from '@domain/changes';
 import { getBusinessDate } from '@domain/dates';
 import { DATED_TABLES } from '@domain/syncProtocol';
 
 import type { Reader } from '../../src/db/database';
-import type { Effect } from '../../src/db/effects';
 import {
   countOutboxItems,
   listEffects,

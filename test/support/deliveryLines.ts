@@ -1,5 +1,5 @@
+import type { Delivery } from '@domain/delivery';
 import { buildDeliveryLines } from '@domain/deliveryLines';
-import type { Delivery } from '@domain/rows';
 
 import type { Reader } from '../../src/db/database';
 import { listSchedules, listStoredDeliveries } from '../../src/db/queries/schedules';

@@ -1,4 +1,7 @@
-import type { Customer, Product, Route, Subscription } from '@domain/rows';
+import type { Customer } from '@domain/customer';
+import type { Product } from '@domain/product';
+import type { Route } from '@domain/route';
+import type { Subscription } from '@domain/subscription';
 
 import { buildCustomer, buildProduct, buildRoute, buildSubscription } from './rowFactories';
 

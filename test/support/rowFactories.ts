@@ -1,27 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Business } from '@domain/business';
+import { CUSTOMER_DEFAULTS, type Customer } from '@domain/customer';
+import type { Delivery } from '@domain/delivery';
 import { createSubscriptionLine } from '@domain/deliveryLines';
 import { getPriceVersionId } from '@domain/derivedIds';
 import { getPlannedQuantity } from '@domain/marks';
-import {
-  CUSTOMER_DEFAULTS,
-  PRODUCT_DEFAULTS,
-  ROUTE_DEFAULTS,
-  SUBSCRIPTION_DEFAULTS,
-} from '@domain/newRows';
+import type { Member } from '@domain/member';
+import type { Pause } from '@domain/pause';
+import type { Payment } from '@domain/payment';
 import { DEFAULT_PERMISSIONS } from '@domain/permissions';
-import type {
-  Business,
-  Customer,
-  Delivery,
-  Member,
-  Pause,
-  Payment,
-  PriceVersion,
-  Product,
-  Route,
-  Subscription,
-} from '@domain/rows';
+import type { PriceVersion } from '@domain/priceVersion';
+import { PRODUCT_DEFAULTS, type Product } from '@domain/product';
+import { ROUTE_DEFAULTS, type Route } from '@domain/route';
+import { SUBSCRIPTION_DEFAULTS, type Subscription } from '@domain/subscription';
 
 /** A Tuesday. */
 export const TODAY = '2026-11-10';

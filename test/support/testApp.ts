@@ -1,5 +1,6 @@
+import type { Business } from '@domain/business';
 import type { Language } from '@domain/enums';
-import type { Business, Member } from '@domain/rows';
+import type { Member } from '@domain/member';
 import type { SyncedRow, SyncedTable } from '@domain/syncProtocol';
 
 import {

@@ -3,12 +3,12 @@ import { and, eq } from 'drizzle-orm';
 import type { MemberReadContext, ReadContext, WriteContext } from '../../src/db/contexts.ts';
 import { customers, deliveries } from '../../src/db/schema/index.ts';
 import { groupBy } from '../../src/domain/collections.ts';
-import type { DeliveryLinePayload } from '../../src/domain/payloads.ts';
+import type { DeliveryLinePayload } from '../../src/domain/delivery.ts';
 import { sumQuantities } from '../../src/domain/quantities.ts';
-import { catchUpDeliveries } from '../../src/modules/deliveries/generationService.ts';
-import { isPendingLine } from '../../src/modules/deliveries/repository.ts';
-import { getCurrentMember } from '../../src/modules/members/scopeService.ts';
-import type { OutboxItem } from '../../src/modules/outbox/schemas.ts';
+import { getCurrentMember } from '../../src/modules/identity/scopeService.ts';
+import { isPendingLine } from '../../src/modules/rounds/deliveryRepository.ts';
+import { catchUpDeliveries } from '../../src/modules/rounds/generationService.ts';
+import type { OutboxItem } from '../../src/modules/sync/outboxSchemas.ts';
 import { getSampleId, type Team } from './masterData.ts';
 import { applySeedItems, buildItem } from './outbox.ts';
 import { SAMPLE_ROUTES } from './sampleData.ts';
@@ -59,7 +59,13 @@ function buildStopItems(context: MemberReadContext, stop: Stop): OutboxItem[] {
       customerId,
       date,
       markedAt: context.now.toISOString(),
-      lines: lines.map((line) => ({ ...line, ...mark })),
+      lines: lines.map(({ id, subscriptionId, productId, expectedQty }) => ({
+        id,
+        subscriptionId,
+        productId,
+        expectedQty,
+        ...mark,
+      })),
     }),
   ];
   if (mark.status === 'skipped') return items;

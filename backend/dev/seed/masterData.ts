@@ -3,7 +3,7 @@ import { v5 as createUuidV5 } from 'uuid';
 import type { MemberRecord, MemberWriteContext, ReadContext } from '../../src/db/contexts.ts';
 import { addDays } from '../../src/domain/dates.ts';
 import type { MemberRole } from '../../src/domain/enums.ts';
-import type { OutboxItem } from '../../src/modules/outbox/schemas.ts';
+import type { OutboxItem } from '../../src/modules/sync/outboxSchemas.ts';
 import { applySeedItems, buildItem } from './outbox.ts';
 import { SAMPLE_ORDERS, SAMPLE_PRODUCTS, SAMPLE_ROUTES } from './sampleData.ts';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { MemberWriteContext } from '../../src/db/contexts.ts';
-import type { OutboxEntity, PayloadInput } from '../../src/domain/payloads.ts';
-import type { OutboxItem } from '../../src/modules/outbox/schemas.ts';
-import { applyOutboxItems } from '../../src/modules/outbox/service.ts';
+import type { OutboxEntity, PayloadInput } from '../../src/domain/entities.ts';
+import type { OutboxItem } from '../../src/modules/sync/outboxSchemas.ts';
+import { applyOutboxItems } from '../../src/modules/sync/outboxService.ts';
 import { createDevLogger } from '../dependencies.ts';
 
 const logger = createDevLogger('error');

@@ -1,5 +1,5 @@
-import type { PayloadInput } from '../../src/domain/payloads.ts';
-import type { BusinessDetails } from '../../src/modules/businesses/schemas.ts';
+import type { PayloadInput } from '../../src/domain/entities.ts';
+import type { BusinessDetails } from '../../src/modules/identity/businessSchemas.ts';
 
 // Every name, number and address here is invented.
 

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { MemberRecord, MemberWriteContext, WriteContext } from '../../src/db/contexts.ts';
 import { users } from '../../src/db/schema/accounts.ts';
 import { runTransaction } from '../../src/db/transactions.ts';
-import type { Dependencies } from '../../src/dependencies.ts';
+import type { Dependencies } from '../../src/runtime/dependencies.ts';
 import {
   addDays,
   addMonths,
@@ -12,11 +12,11 @@ import {
   getMonthStartDate,
   listDates,
 } from '../../src/domain/dates.ts';
-import { findOrCreateUser } from '../../src/modules/accounts/repository.ts';
-import { insertBusiness } from '../../src/modules/businesses/repository.ts';
-import { activateMember, addOwner } from '../../src/modules/members/activationService.ts';
-import { changeMember } from '../../src/modules/members/scopeService.ts';
-import { inviteMember } from '../../src/modules/members/service.ts';
+import { findOrCreateUser } from '../../src/modules/identity/accountRepository.ts';
+import { insertBusiness } from '../../src/modules/identity/businessRepository.ts';
+import { activateMember, addOwner } from '../../src/modules/identity/activationService.ts';
+import { changeMember } from '../../src/modules/identity/scopeService.ts';
+import { inviteMember } from '../../src/modules/identity/memberService.ts';
 import { seedMorning, seedRounds } from './dailyActivity.ts';
 import { SEED_LOGINS } from './logins.ts';
 import { getSampleId, seedMasterData, type Team } from './masterData.ts';

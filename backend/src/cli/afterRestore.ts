@@ -1,11 +1,11 @@
 // Run once after restoring a backup, before any server starts: `npm run after-restore [-- --skip=N]`.
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { databaseConfigSchema, parseConfig } from '../config.ts';
 import { openDatabase } from '../db/database.ts';
 import { migrateDatabase } from '../db/migrate.ts';
-import { createLogger } from '../logger.ts';
-import { advanceRestoredCounters } from '../modules/businesses/restoreRepository.ts';
+import { advanceRestoredCounters } from '../modules/sync/index.ts';
+import { databaseConfigSchema, parseConfig } from '../platform/config.ts';
+import { createLogger } from '../platform/logger.ts';
 import { runCommand } from './runCommand.ts';
 
 const optionsSchema = z.object({ skip: z.coerce.number().int().min(0).max(100_000).default(1000) });

@@ -1,4 +1,4 @@
-import { databaseConfigSchema, parseConfig } from '../config.ts';
+import { databaseConfigSchema, parseConfig } from '../platform/config.ts';
 import { migrateDatabase } from '../db/migrate.ts';
 import { runCommand } from './runCommand.ts';
 

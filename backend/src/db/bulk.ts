@@ -1,18 +1,19 @@
 import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { HttpError } from '../domain/httpError.ts';
 import type { ReadContext } from './contexts.ts';
 import type { Queryable } from './database.ts';
 
 type BusinessTable = PgTable & { businessId: PgColumn };
-type ColumnKey<Table extends PgTable> = keyof Table['$inferInsert'] & string;
+type ColumnKey<Table extends PgTable> = keyof Table['_']['columns'] & string;
 
 /** Like Drizzle's `inArray`, but binds one array parameter, so `values` may be any length. */
 export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 
-function toIdentifier(key: string): SQLWrapper {
+export function toIdentifier(key: string): SQLWrapper {
   return sql.identifier(toSnakeCase(key));
 }
 
@@ -20,86 +21,76 @@ function joinIdentifiers(keys: readonly string[]): SQL {
   return sql.join(keys.map(toIdentifier), sql`, `);
 }
 
-function buildAssignments(keys: string[], source: SQL): SQL {
+function buildAssignments(keys: readonly string[], source: SQL): SQL {
   const assignments = keys.map(toIdentifier).map((name) => sql`${name} = ${source}.${name}`);
   return sql.join(assignments, sql`, `);
 }
 
 /**
- * Binds `rows` as one JSON parameter, which avoids PostgreSQL's limit of 65,535 parameters. It has
- * the columns that any row defines; a row that lacks one of them has NULL there.
+ * Selects the columns `keys` of `rows`, and ignores their other properties. The rows are one JSON
+ * parameter, which avoids PostgreSQL's limit of 65,535 parameters. An undefined value is NULL.
  */
-function buildRecordset(
-  table: PgTable,
-  rows: readonly Record<string, unknown>[],
-): { keys: string[]; recordset: SQL } {
-  const columns = Object.entries(getTableColumns(table)).filter(([key]) =>
-    rows.some((row) => row[key] !== undefined),
-  );
-  const definitions = columns.map(
-    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
-  );
-  return {
-    keys: columns.map(([key]) => key),
-    recordset: sql`select * from json_to_recordset(${JSON.stringify(rows)}::json)
-      as input (${sql.join(definitions, sql`, `)})`,
-  };
+function buildRecordset(table: PgTable, keys: readonly string[], rows: readonly object[]): SQL {
+  const columns = getTableColumns(table);
+  const definitions = keys.map((key) => {
+    const column = columns[key];
+    if (!column) throw new Error(`${getTableName(table)} has no column ${key}`);
+    return sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`;
+  });
+  return sql`select * from json_to_recordset(${JSON.stringify(rows)}::json)
+    as input (${sql.join(definitions, sql`, `)})`;
 }
 
-/**
- * Inserts any number of rows in one statement. `suffix` is appended to it, for example
- * sql`on conflict do nothing returning id`.
- */
+/** Inserts the columns `keys` of any number of rows in one statement. */
 export async function insertRows<Table extends PgTable>(
   transaction: Queryable,
   table: Table,
+  keys: readonly ColumnKey<Table>[],
   rows: readonly Table['$inferInsert'][],
-  suffix: SQL = sql.empty(),
-): Promise<Record<string, unknown>[]> {
-  if (rows.length === 0) return [];
-  const { keys, recordset } = buildRecordset(table, rows);
-  const result = await transaction.execute(
-    sql`insert into ${table} (${joinIdentifiers(keys)}) ${recordset} ${suffix}`,
+): Promise<void> {
+  if (rows.length === 0) return;
+  await transaction.execute(
+    sql`insert into ${table} (${joinIdentifiers(keys)}) ${buildRecordset(table, keys, rows)}`,
   );
-  return result.rows;
 }
 
 /**
- * Inserts rows, or overwrites the given columns of those that exist, in one statement. A row of
- * another business is never overwritten. `rows` must be distinct on `conflictKeys`.
+ * Inserts rows, or overwrites the columns `keys` of those that exist, in one statement. Refuses a
+ * row that exists in another business. `rows` must be distinct on `conflictKeys`.
  */
 export async function upsertRows<Table extends BusinessTable>(
   transaction: Queryable,
   table: Table,
+  keys: readonly ColumnKey<Table>[],
   rows: readonly Table['$inferInsert'][],
   conflictKeys: readonly ColumnKey<Table>[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const { keys, recordset } = buildRecordset(table, rows);
-  await transaction.execute(sql`
-    insert into ${table} (${joinIdentifiers(keys)}) ${recordset}
+  const { rowCount } = await transaction.execute(sql`
+    insert into ${table} (${joinIdentifiers(keys)}) ${buildRecordset(table, keys, rows)}
     on conflict (${joinIdentifiers(conflictKeys)})
     do update set ${buildAssignments(keys, sql`excluded`)}
     where ${table.businessId} = excluded.business_id`);
+  if (rowCount !== rows.length) {
+    throw new HttpError(409, 'ID_CONFLICT', `id is already in use in ${getTableName(table)}`);
+  }
 }
 
-/** Updates the business's rows by `id` in one statement. Every row must have the same keys. */
+/** Updates the columns `keys` of the business's rows by `id`, in one statement. */
 export async function updateRows<Table extends BusinessTable & { id: PgColumn }>(
   { transaction, businessId }: ReadContext,
   table: Table,
+  keys: readonly ColumnKey<Table>[],
   rows: readonly (Partial<Table['$inferInsert']> & { id: string })[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const { keys, recordset } = buildRecordset(table, rows);
-  const missingKey = keys.find((key) =>
-    rows.some((row: Record<string, unknown>) => row[key] === undefined),
-  );
+  const missingKey = keys.find((key) => rows.some((row) => row[key] === undefined));
   if (missingKey) {
     throw new Error(`updateRows(${getTableName(table)}): only some rows define ${missingKey}`);
   }
-  const changedKeys = keys.filter((key) => key !== 'id');
+  const inputKeys = ['id', ...keys];
   await transaction.execute(sql`
-    update ${table} set ${buildAssignments(changedKeys, sql`changes`)}
-    from (${recordset}) as changes (${joinIdentifiers(keys)})
+    update ${table} set ${buildAssignments(keys, sql`changes`)}
+    from (${buildRecordset(table, inputKeys, rows)}) as changes (${joinIdentifiers(inputKeys)})
     where ${table.businessId} = ${businessId} and ${table.id} = changes.id`);
 }

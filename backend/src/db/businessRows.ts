@@ -1,12 +1,13 @@
 import { and, eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
+import { HttpError } from '../domain/httpError.ts';
 import { hasPermission } from '../domain/permissions.ts';
-import { HttpError } from '../http/httpError.ts';
-import { insertRows, isAnyOf, updateRows } from './bulk.ts';
-import type { MemberRecord, ReadContext, WriteContext } from './contexts.ts';
+import { createRowLookup, type RowLookup } from '../domain/writes.ts';
+import { isAnyOf } from './bulk.ts';
+import type { MemberRecord, ReadContext } from './contexts.ts';
 
-type IdentifiedTable = PgTable & { id: PgColumn; businessId: PgColumn };
+export type IdentifiedTable = PgTable & { id: PgColumn; businessId: PgColumn };
 export type VersionedTable = IdentifiedTable & { syncVersion: PgColumn };
 
 /** A selection whose result has the type `Row`. */
@@ -14,37 +15,25 @@ export type RowColumns<Row> = { [Key in keyof Row]: SQL<Row[Key]> };
 
 /** Selects the columns that `rowSchema` names and no others. Timestamps become ISO 8601 strings. */
 export function selectRowColumns<Schema extends z.ZodObject>(
-  table: PgTable & Record<keyof Schema['shape'], PgColumn>,
+  table: PgTable,
   rowSchema: Schema,
 ): RowColumns<z.output<Schema>> {
   const toIsoString = (timestamp: string): string => new Date(timestamp).toISOString();
-  const entries = Object.entries<PgColumn>(getTableColumns(table))
-    .filter(([key]) => key in rowSchema.shape)
-    .map(([key, column]) => [
+  const columns = getTableColumns(table);
+  const entries = Object.keys(rowSchema.shape).map((key) => {
+    const column = columns[key];
+    if (!column) throw new Error(`${getTableName(table)} has no column ${key}`);
+    return [
       key,
       column.columnType === 'PgTimestamp' ? sql`${column}`.mapWith(toIsoString) : column,
-    ]);
+    ];
+  });
   return Object.fromEntries(entries);
 }
 
 /** Selects NULL in place of `column` for a member without `view_billing`. */
 export function hideAmount(member: MemberRecord, column: PgColumn): SQL<number | null> {
   return hasPermission(member, 'view_billing') ? sql`${column}` : sql`null`;
-}
-
-/** Returns the loaded row with `id`, or throws 404 NOT_FOUND. */
-export type RowLookup<Row> = (id: string) => Row;
-
-export function createRowLookup<Row extends Record<string, unknown>>(
-  table: PgTable,
-  rows: readonly Row[],
-): RowLookup<Row> {
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return (id) => {
-    const row = rowsById.get(id);
-    if (row) return row;
-    throw new HttpError(404, 'NOT_FOUND', `id ${id} does not exist in ${getTableName(table)}`);
-  };
 }
 
 /** An id of another business matches nothing. */
@@ -74,7 +63,7 @@ export async function loadRowLookup<Table extends IdentifiedTable>(
   table: Table,
   ids: readonly string[],
 ): Promise<RowLookup<Table['$inferSelect']>> {
-  return createRowLookup(table, await findRows(context, table, ids));
+  return createRowLookup(getTableName(table), await findRows(context, table, ids));
 }
 
 export async function requireRow<Table extends IdentifiedTable>(
@@ -86,21 +75,24 @@ export async function requireRow<Table extends IdentifiedTable>(
   return getRow(id);
 }
 
-export async function insertSyncedRows<Table extends VersionedTable>(
-  { transaction, businessId, syncVersion }: WriteContext,
-  table: Table,
-  rows: readonly Omit<Table['$inferInsert'], 'businessId' | 'syncVersion'>[],
-): Promise<void> {
-  const stampedRows = rows.map((row) => ({ ...row, businessId, syncVersion }));
-  await insertRows<PgTable>(transaction, table, stampedRows);
+/** For a statement that always returns exactly one row, such as an aggregate or a plain INSERT. */
+export function getOnlyRow<Row>(rows: readonly Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1)
+    throw new Error(`expected 1 row, received ${rows.length}`);
+  return row;
 }
 
-/** Every row must have the same keys. */
-export async function updateSyncedRows<Table extends VersionedTable>(
-  context: WriteContext,
-  table: Table,
-  rows: readonly (Partial<Table['$inferInsert']> & { id: string })[],
-): Promise<void> {
-  const stampedRows = rows.map((row) => ({ ...row, syncVersion: context.syncVersion }));
-  await updateRows(context, table, stampedRows);
+/**
+ * The client supplies the id of a money row. Returns true if `stored`, the row with that id, has
+ * the `requested` values. Other values mean a different write, which must not be dropped silently.
+ */
+export function isRepeatedWrite<Row extends { id: string }>(
+  stored: Row | undefined,
+  requested: Partial<Row>,
+): boolean {
+  if (!stored) return false;
+  const keys = Object.keys(requested) as (keyof Row)[];
+  if (keys.every((key) => stored[key] === requested[key])) return true;
+  throw new HttpError(409, 'ID_CONFLICT', `id ${stored.id} is already used with other values`);
 }

@@ -2,9 +2,8 @@ import { eq, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import type { PoolClient } from 'pg';
-import type { Dependencies } from '../dependencies.ts';
 import { getBusinessDate } from '../domain/dates.ts';
-import { HttpError } from '../http/httpError.ts';
+import { HttpError } from '../domain/httpError.ts';
 import type {
   MemberReadContext,
   MemberRecord,
@@ -14,8 +13,14 @@ import type {
 } from './contexts.ts';
 import { DRIZZLE_OPTIONS, type Database, type Transaction } from './database.ts';
 import { businesses } from './schema/accounts.ts';
+import type { WriteQueue } from './writeQueue.ts';
 
-type TransactionDependencies = Pick<Dependencies, 'database' | 'writeQueue' | 'clock'>;
+interface TransactionDependencies {
+  database: Database;
+  writeQueue: WriteQueue;
+  clock: { getNow: () => Date };
+}
+
 type MemberDependencies = TransactionDependencies & { member: MemberRecord };
 
 /** A Drizzle instance caches column names, so each pooled connection keeps its own. */

@@ -1,5 +1,5 @@
 import createLimit, { type LimitFunction } from 'p-limit';
-import { HttpError } from '../http/httpError.ts';
+import { HttpError } from '../domain/httpError.ts';
 
 export const MAX_QUEUED_WRITES_PER_BUSINESS = 100;
 

@@ -73,3 +73,28 @@ export function getMonthEndDate(month: string): string {
 export function addMonths(month: string, monthCount: number): string {
   return dayjs.utc(getMonthStartDate(month)).add(monthCount, 'month').format('YYYY-MM');
 }
+
+/** Both bounds are inclusive. */
+export interface DateRange {
+  fromDate: string;
+  toDate: string;
+}
+
+/** A null `toDate` is an open range. */
+export interface OpenDateRange {
+  fromDate: string;
+  toDate: string | null;
+}
+
+/** Returns the version with the latest `effectiveFrom` on or before `date`. */
+export function findVersionInForce<Version extends { effectiveFrom: string }>(
+  versions: readonly Version[],
+  date: string,
+): Version | undefined {
+  let latest: Version | undefined;
+  for (const version of versions) {
+    const isLater = !latest || version.effectiveFrom > latest.effectiveFrom;
+    if (version.effectiveFrom <= date && isLater) latest = version;
+  }
+  return latest;
+}

@@ -1,6 +1,7 @@
+import type { Delivery } from './delivery.ts';
 import { getDeliveryId } from './derivedIds.ts';
-import type { Delivery, Subscription } from './rows.ts';
 import { getExpectedQuantity, type Schedule } from './schedule.ts';
+import type { Subscription } from './subscription.ts';
 
 export function createPendingLine(
   line: Pick<

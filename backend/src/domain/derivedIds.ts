@@ -18,3 +18,7 @@ export function getPriceVersionId(key: {
 }): string {
   return createUuidV5(`${key.customerId ?? 'list'}:${key.effectiveFrom}`, key.productId);
 }
+
+export function getOpeningDepositId(customerId: string): string {
+  return createUuidV5('openingDeposit', customerId);
+}

@@ -45,3 +45,16 @@ export type LedgerEntryKind = (typeof LEDGER_ENTRY_KINDS)[number];
 
 export const INVOICE_STATUSES = ['draft', 'final', 'void'] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
+
+export const PAID_STATES = ['unpaid', 'partly_paid', 'paid'] as const;
+
+export type PaidState = (typeof PAID_STATES)[number];
+
+/** The error codes of outbox items that go to Needs review. */
+export const REVIEW_REASONS = ['PERIOD_LOCKED', 'ROUTE_NOT_ASSIGNED', 'MEMBER_REMOVED'] as const;
+
+export type ReviewReason = (typeof REVIEW_REASONS)[number];
+
+export const REVIEW_STATUSES = ['pending', 'accepted', 'dismissed'] as const;
+
+export type ReviewStatus = (typeof REVIEW_STATUSES)[number];

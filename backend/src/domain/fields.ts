@@ -1,6 +1,5 @@
 import { z } from 'zod';
-
-import { isValidGstin } from './gstin.ts';
+import { isValidGstin } from './gst.ts';
 import { MAX_AMOUNT_PAISE } from './money.ts';
 import { MAX_LINE_QUANTITY, toThousandths } from './quantities.ts';
 import { parsePhone, toLatinDigits } from './typedInput.ts';
@@ -91,3 +90,19 @@ export const containerCountField = z
   .int('NUMBER_NOT_WHOLE')
   .min(0, 'NUMBER_NEGATIVE')
   .max(9999, 'NUMBER_TOO_LARGE');
+
+export const restrictedAmountField = z.int().nullable().describe('Null without `view_billing`.');
+
+export const actionDateField = dateField
+  .optional()
+  .describe('The date on which the user acted, for an item that syncs later. Defaults to today.');
+
+/** A `superRefine` check. */
+export function checkDateRange(
+  range: { fromDate: string; toDate?: string | null },
+  context: z.RefinementCtx,
+): void {
+  if (range.toDate && range.toDate < range.fromDate) {
+    context.addIssue({ code: 'custom', path: ['toDate'], message: 'END_BEFORE_START' });
+  }
+}

@@ -1,8 +1,7 @@
+import type { Delivery, DeliveryLinePayload } from './delivery.ts';
 import { getDeliveryId } from './derivedIds.ts';
 import type { DeliveryLineStatus, MarkSource } from './enums.ts';
-import type { DeliveryLinePayload } from './payloads.ts';
 import { addQuantities, MAX_LINE_QUANTITY } from './quantities.ts';
-import type { Delivery } from './rows.ts';
 
 export interface MarkOrigin {
   markSource: MarkSource;

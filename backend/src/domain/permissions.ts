@@ -1,4 +1,5 @@
 import type { MemberRole } from './enums.ts';
+import { HttpError } from './httpError.ts';
 
 export const PERMISSIONS = [
   'mark_deliveries',
@@ -65,4 +66,19 @@ export function addPrerequisites(perms: readonly Permission[]): Permission[] {
 /** Returns `perms` without `revoked` and without the flags that depend on it. */
 export function revokePermission(perms: readonly Permission[], revoked: Permission): Permission[] {
   return perms.filter((flag) => flag !== revoked && !PREREQUISITES[flag]?.includes(revoked));
+}
+
+/** Throws 403 FORBIDDEN unless the member has the flag, or one of the listed flags. */
+export function requirePermission(
+  member: MemberAccess,
+  permission: Permission | readonly Permission[],
+): void {
+  const permissions = [permission].flat();
+  if (permissions.some((flag) => hasPermission(member, flag))) return;
+  throw new HttpError(403, 'FORBIDDEN', `member lacks permission ${permissions.join(' or ')}`);
+}
+
+export function requireRouteAccess(member: MemberAccess, routeId: string | null): void {
+  if (canAccessRoute(member, routeId)) return;
+  throw new HttpError(403, 'ROUTE_NOT_ASSIGNED', 'route is not assigned to the member');
 }

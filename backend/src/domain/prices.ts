@@ -1,9 +1,6 @@
 import { groupBy } from './collections.ts';
-import { getEarlierDate, getWeekday, WEEKDAYS } from './dates.ts';
-import { getPriceVersionId } from './derivedIds.ts';
-import type { Payload } from './payloads.ts';
-import type { PriceVersion } from './rows.ts';
-import { findVersionInForce } from './versions.ts';
+import { findVersionInForce, getEarlierDate, getWeekday } from './dates.ts';
+import type { PriceVersion } from './priceVersion.ts';
 
 /** Price versions grouped by product and customer. */
 export type PriceIndex = ReadonlyMap<string, readonly PriceVersion[]>;
@@ -23,7 +20,7 @@ export function buildPriceIndex(versions: readonly PriceVersion[]): PriceIndex {
   return groupBy(versions, (version) => getIndexKey(version.productId, version.customerId));
 }
 
-function findListVersion(
+export function findListVersion(
   index: PriceIndex,
   productId: string,
   date: string,
@@ -45,7 +42,7 @@ export function findPriceVersion(
     : findListVersion(index, productId, date);
 }
 
-function getWeekdayPricePaise(version: PriceVersion, weekday: number): number {
+export function getWeekdayPricePaise(version: PriceVersion, weekday: number): number {
   return version.weekdayPricesPaise?.[weekday] ?? version.pricePaise ?? 0;
 }
 
@@ -70,54 +67,4 @@ export function listOwnPricesInForce(
     .flatMap((versions) => findVersionInForce(versions, date) ?? [])
     .filter((version): version is OwnPrice => version.customerId !== null)
     .filter((version) => version.productId === productId && version.pricePaise !== null);
-}
-
-/** Moves `ownVersion` by the difference between the two list versions, weekday by weekday. */
-function moveOwnPrice(
-  ownVersion: PriceVersion,
-  oldList: PriceVersion,
-  newList: PriceVersion,
-): PriceVersion {
-  const movePrice = (getPrice: (version: PriceVersion) => number): number =>
-    Math.max(0, getPrice(ownVersion) + getPrice(newList) - getPrice(oldList));
-  const pricePaise = movePrice((version) => version.pricePaise ?? 0);
-  const weekdayPrices = WEEKDAYS.map((weekday) =>
-    movePrice((version) => getWeekdayPricePaise(version, weekday)),
-  );
-  const key = {
-    productId: ownVersion.productId,
-    customerId: ownVersion.customerId,
-    effectiveFrom: newList.effectiveFrom,
-  };
-  return {
-    ...key,
-    id: getPriceVersionId(key),
-    pricePaise,
-    weekdayPricesPaise: weekdayPrices.every((price) => price === pricePaise) ? null : weekdayPrices,
-  };
-}
-
-/**
- * Returns the versions that `change` writes: its own, and with `movesCustomerPrices` one for each
- * customer whose own price is in force on `effectiveFrom`.
- */
-export function planPriceChange(
-  productVersions: readonly PriceVersion[],
-  change: Payload<'priceVersion'>,
-): PriceVersion[] {
-  const { productId, customerId, effectiveFrom, pricePaise, weekdayPricesPaise } = change;
-  const newVersion = {
-    id: getPriceVersionId(change),
-    productId,
-    customerId,
-    effectiveFrom,
-    pricePaise,
-    weekdayPricesPaise,
-  };
-  const index = buildPriceIndex(productVersions);
-  const oldList = findListVersion(index, productId, effectiveFrom);
-  if (!change.movesCustomerPrices || customerId !== null || !oldList) return [newVersion];
-
-  const ownVersions = listOwnPricesInForce(index, productId, effectiveFrom);
-  return [newVersion, ...ownVersions.map((version) => moveOwnPrice(version, oldList, newVersion))];
 }

@@ -1,4 +1,4 @@
-import type { Unit } from './enums.ts';
+import type { Language, Unit } from './enums.ts';
 
 export const MAX_LINE_QUANTITY = 99;
 
@@ -41,3 +41,10 @@ export function formatPackQuantity(
     ? `${formatNumber(quantity)} ${translateUnit(unit, quantity)}`
     : `${formatNumber(quantity)} × ${formatNumber(packSize)} ${translateUnit(unit, packSize)}`;
 }
+
+/** For text that the server writes. The app has its own plural forms. */
+export const UNIT_LABELS: Record<Language, Record<Unit, string>> = {
+  en: { L: 'L', ml: 'ml', kg: 'kg', g: 'g', piece: 'pc', pack: 'pack' },
+  hi: { L: 'लीटर', ml: 'मिली', kg: 'किलो', g: 'ग्राम', piece: 'नग', pack: 'पैक' },
+  mr: { L: 'लिटर', ml: 'मिली', kg: 'किलो', g: 'ग्रॅम', piece: 'नग', pack: 'पॅक' },
+};

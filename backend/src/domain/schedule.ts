@@ -1,7 +1,19 @@
 import { groupBy } from './collections.ts';
-import { countDaysBetween, getLaterDate, getWeekday, isDateInRange } from './dates.ts';
-import type { Customer, Holiday, Pause, Subscription, SubscriptionVersion } from './rows.ts';
-import { findVersionInForce } from './versions.ts';
+import type { Customer } from './customer.ts';
+import {
+  addMonths,
+  countDaysBetween,
+  findVersionInForce,
+  getLaterDate,
+  getMonth,
+  getMonthStartDate,
+  getWeekday,
+  isDateInRange,
+} from './dates.ts';
+import type { Holiday } from './holiday.ts';
+import type { Pause } from './pause.ts';
+import type { Subscription } from './subscription.ts';
+import type { SubscriptionVersion } from './subscriptionVersion.ts';
 
 /** One subscription with everything that decides when it is due, and for how much. */
 export interface Schedule {
@@ -95,4 +107,16 @@ export function getSubscriptionStatus(schedule: Schedule, today: string): Subscr
   const { startDate, endDate } = schedule.subscription;
   if (endDate !== null && (endDate < today || endDate < startDate)) return 'ended';
   return isPausedOn(schedule, today) ? 'paused' : 'active';
+}
+
+/** Selects subscriptions and their delivery lines. The empty filter selects the whole business. */
+export interface LineFilter {
+  subscriptionIds?: readonly string[];
+  customerIds?: readonly string[];
+  productId?: string;
+}
+
+/** A schedule change rewrites pending and assumed rows back to the first of last month at most. */
+export function getEarliestReconciledDate(today: string): string {
+  return getMonthStartDate(addMonths(getMonth(today), -1));
 }

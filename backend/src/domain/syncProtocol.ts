@@ -1,23 +1,20 @@
 import type { z } from 'zod';
-
+import { alertSchema } from './alert.ts';
+import { businessSchema } from './business.ts';
+import { customerSchema } from './customer.ts';
 import { addDays } from './dates.ts';
-import {
-  alertSchema,
-  businessSchema,
-  customerSchema,
-  deliverySchema,
-  holidaySchema,
-  memberSchema,
-  pauseSchema,
-  paymentSchema,
-  priceVersionSchema,
-  productSchema,
-  returnableTxnSchema,
-  routeSchema,
-  stockMovementSchema,
-  subscriptionSchema,
-  subscriptionVersionSchema,
-} from './rows.ts';
+import { deliverySchema } from './delivery.ts';
+import { holidaySchema } from './holiday.ts';
+import { memberSchema } from './member.ts';
+import { pauseSchema } from './pause.ts';
+import { paymentSchema } from './payment.ts';
+import { priceVersionSchema } from './priceVersion.ts';
+import { productSchema } from './product.ts';
+import { returnableTxnSchema } from './returnableTxn.ts';
+import { routeSchema } from './route.ts';
+import { stockMovementSchema } from './stockMovement.ts';
+import { subscriptionSchema } from './subscription.ts';
+import { subscriptionVersionSchema } from './subscriptionVersion.ts';
 
 /** The shape of rows and payloads. A release that changes either increments it. */
 export const FORMAT_VERSION = 2;
@@ -26,7 +23,7 @@ export const FORMAT_VERSION_HEADER = 'X-Format-Version';
 export const MAX_OUTBOX_BATCH_SIZE = 50;
 const RETAINED_DAY_COUNT = 7;
 
-/** The keys of `changes` in a pull, which are also the phone's table names. */
+/** The keys of `changes` in a pull, and the phone's tables. Each follows those it refers to. */
 export const SYNCED_ROW_SCHEMAS = {
   businesses: businessSchema,
   members: memberSchema,

@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
-import type { SmsConfig } from '../config.ts';
-import type { CodeSender } from './codeSender.ts';
+import type { SmsConfig } from '../platform/config.ts';
+import type { CodeSender } from './gateways.ts';
 
 /**
  * Mails the code to a mail-to-SMS gateway. The text is configuration, because Indian operators

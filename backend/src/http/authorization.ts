@@ -1,21 +1,11 @@
 import dayjs from 'dayjs';
 import type { MemberRecord } from '../db/contexts.ts';
-import { hasPermission, type Permission } from '../domain/permissions.ts';
+import { HttpError } from '../domain/httpError.ts';
+import { requirePermission } from '../domain/permissions.ts';
 import type { Endpoint } from './defineEndpoint.ts';
-import { HttpError } from './httpError.ts';
 
 /** How long a removed member's phone may still send the marks and cash that it had queued. */
 export const REMOVED_MEMBER_GRACE_DAYS = 7;
-
-/** Throws 403 FORBIDDEN unless the member has the flag, or one of the listed flags. */
-export function requirePermission(
-  member: MemberRecord,
-  permission: Permission | readonly Permission[],
-): void {
-  const permissions = [permission].flat();
-  if (permissions.some((flag) => hasPermission(member, flag))) return;
-  throw new HttpError(403, 'FORBIDDEN', `member lacks permission ${permissions.join(' or ')}`);
-}
 
 export function authorizeMember(
   { access, permission }: Endpoint,

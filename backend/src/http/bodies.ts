@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 import { z } from 'zod';
 import type { Endpoint, FileResult } from './defineEndpoint.ts';
-import { parseInput } from './httpError.ts';
+import { parseInput } from '../domain/httpError.ts';
 
 export const MAX_JSON_BODY_BYTES = 1024 * 1024;
 

@@ -43,6 +43,8 @@ interface EndpointMetadata {
   summary: string;
   /** The flag that the member needs. With a list, any one of them is enough. */
   permission?: Permission | readonly Permission[];
+  /** Replaces `body` in OpenAPI, where the handler validates its parts one by one. */
+  documentedBody?: z.ZodType;
   /** Defaults to 200, or to 204 without `response`. */
   status?: number;
 }

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 import { findDatabaseError, isTransientDatabaseError } from '../db/errors.ts';
 import { ERROR_CODES } from '../domain/errorCodes.ts';
-import { HttpError } from './httpError.ts';
+import { HttpError } from '../domain/httpError.ts';
 
 export const errorResponseSchema = z
   .object({

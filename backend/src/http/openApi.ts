@@ -6,7 +6,7 @@ import {
 import { z } from 'zod';
 import type { Endpoint, FileResponse } from './defineEndpoint.ts';
 import { errorResponseSchema } from './errorHandler.ts';
-import { memberHeadersSchema } from './schemas.ts';
+import { formatHeadersSchema, memberHeadersSchema } from './schemas.ts';
 
 function describeContent(content: z.ZodType | FileResponse): ZodContentObject {
   if (content instanceof z.ZodType) return { 'application/json': { schema: content } };
@@ -31,8 +31,8 @@ function describeEndpoint(endpoint: Endpoint): RouteConfig {
     request: {
       params,
       query,
-      headers: access === 'public' || access === 'user' ? undefined : memberHeadersSchema,
-      body: body && { required: true, content: describeContent(body) },
+      headers: access === 'public' || access === 'user' ? formatHeadersSchema : memberHeadersSchema,
+      body: body && { required: true, content: describeContent(endpoint.documentedBody ?? body) },
     },
     responses: {
       [endpoint.status]: { description: 'Success', content: response && describeContent(response) },

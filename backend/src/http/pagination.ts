@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { HttpError, parseInput } from './httpError.ts';
+import { dateField } from '../domain/fields.ts';
+import { HttpError, parseInput } from '../domain/httpError.ts';
 
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 500;
@@ -46,4 +47,47 @@ export function buildPage<Item>(
   const items = rows.slice(0, limit);
   const lastItem = rows.length > limit ? items.at(-1) : undefined;
   return { items, nextCursor: lastItem === undefined ? null : encodeCursor(getSortKey(lastItem)) };
+}
+
+const entrySortKeySchema = z.object({ date: dateField, entryNo: z.int() });
+export type EntrySortKey = z.infer<typeof entrySortKeySchema>;
+
+export interface EntryPageBounds {
+  /** Exclusive. Undefined on the first page. */
+  before: EntrySortKey | undefined;
+  limit: number;
+}
+
+/** Pages through append-only rows, which `selectRows` orders by descending `date` and `entryNo`. */
+export async function loadEntryPage<Row extends EntrySortKey>(
+  { cursor, limit }: PageQuery,
+  selectRows: (bounds: EntryPageBounds) => Promise<Row[]>,
+): Promise<Page<Omit<Row, 'entryNo'>>> {
+  const before = cursor ? decodeCursor(entrySortKeySchema, cursor) : undefined;
+  const rows = await selectRows({ before, limit: limit + 1 });
+  const page = buildPage(rows, limit, ({ date, entryNo }) => ({ date, entryNo }));
+  return { ...page, items: page.items.map(({ entryNo, ...item }) => item) };
+}
+
+/** Loads one page of rows that are ordered by `entryNo`. `entryNo` is undefined for the first. */
+export async function loadEntryNoPage<Row extends { entryNo: number }>(
+  { cursor, limit }: PageQuery,
+  selectRows: (entryNo: number | undefined, limit: number) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  const entryNo = cursor === undefined ? undefined : decodeCursor(z.int(), cursor);
+  return buildPage(await selectRows(entryNo, limit + 1), limit, (row) => row.entryNo);
+}
+
+export interface RowRange {
+  offset: number;
+  limit: number;
+}
+
+/** For an order that is computed from several tables, where no index could resume from a key. */
+export async function loadOffsetPage<Row>(
+  { cursor, limit }: PageQuery,
+  selectRows: (range: RowRange) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  const offset = cursor === undefined ? 0 : decodeCursor(z.int().min(0), cursor);
+  return buildPage(await selectRows({ offset, limit: limit + 1 }), limit, () => offset + limit);
 }

@@ -1,5 +1,5 @@
 import { RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
-import { HttpError } from './httpError.ts';
+import { HttpError } from '../domain/httpError.ts';
 
 /** Counts one request against `key`, and throws 429 RATE_LIMITED once the limit is exceeded. */
 export async function consumeRateLimit(limiter: RateLimiterAbstract, key: string): Promise<void> {

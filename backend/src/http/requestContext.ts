@@ -1,5 +1,5 @@
 import type { MemberRecord } from '../db/contexts.ts';
-import type { Dependencies } from '../dependencies.ts';
+import type { Dependencies } from '../runtime/dependencies.ts';
 import type { Language } from '../domain/enums.ts';
 
 export interface AuthenticatedUser {

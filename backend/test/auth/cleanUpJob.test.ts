@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { rateLimits, sessions, signInCodes } from '../../src/db/schema/accounts.ts';
-import { deleteExpiredCredentialsJob } from '../../src/modules/auth/cleanUpJob.ts';
+import { deleteExpiredCredentialsJob } from '../../src/modules/identity/codeService.ts';
 import { generatePhone, requestCode, requestTokens } from '../support/accounts.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 

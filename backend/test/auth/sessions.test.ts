@@ -1,7 +1,7 @@
 import { decodeJwt, UnsecuredJWT } from 'jose';
 import { describe, expect, it } from 'vitest';
 import { sessions } from '../../src/db/schema/accounts.ts';
-import { signAccessToken } from '../../src/modules/auth/tokens.ts';
+import { signAccessToken } from '../../src/modules/identity/tokens.ts';
 import { generatePhone, requestTokens } from '../support/accounts.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { setUpTestServer } from '../support/testServer.ts';

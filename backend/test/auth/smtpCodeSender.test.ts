@@ -1,5 +1,5 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { parseConfig, smsConfigSchema } from '../../src/config.ts';
+import { parseConfig, smsConfigSchema } from '../../src/platform/config.ts';
 import { createSmtpCodeSender } from '../../src/gateways/smtpCodeSender.ts';
 import { generatePhone, requestCode } from '../support/accounts.ts';
 import { createApiClient } from '../support/apiClient.ts';

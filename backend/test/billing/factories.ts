@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
-import type { PayloadInput } from '../../src/domain/payloads.ts';
+import type { PayloadInput } from '../../src/domain/entities.ts';
 import type { UserClient } from '../support/accounts.ts';
 import { createCustomer } from '../support/factories.ts';
 import { applyItem } from '../support/outbox.ts';

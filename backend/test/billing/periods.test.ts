@@ -1,9 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-
+import { isDateLocked } from '../../src/domain/customer.ts';
 import { listDates } from '../../src/domain/dates.ts';
-import { isDateLocked } from '../../src/domain/periodLocks.ts';
-import { isDeliveryLocked } from '../../src/modules/invoices/expressions.ts';
+import { isDeliveryLocked } from '../../src/modules/rounds/deliveryRepository.ts';
 import {
   billMonth,
   createAccount,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import type { ReviewItem } from '../../src/modules/reviews/schemas.ts';
+import type { ReviewItem } from '../../src/modules/sync/reviewSchemas.ts';
 import { createMember } from '../support/accounts.ts';
 import type { RequestClient } from '../support/apiClient.ts';
 import {

@@ -8,10 +8,12 @@ import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
 
+const KEYS = ['id', 'businessId', 'syncVersion', 'name'];
+
 async function insertRoutes(names) {
   const { businessId } = await createOwner(server);
   const rows = names.map((name) => ({ id: randomUUID(), businessId, syncVersion: 1, name }));
-  await insertRows(server.database, routes, rows);
+  await insertRows(server.database, routes, KEYS, rows);
   return { businessId, rows };
 }
 
@@ -21,11 +23,16 @@ async function listRouteNames(businessId) {
 }
 
 const OVERWRITES = [
-  ['upsertRows', (row) => upsertRows(server.database, routes, [row], ['id'])],
+  ['upsertRows', (row) => upsertRows(server.database, routes, KEYS, [row], ['id'])],
   [
     'updateRows',
     (row) =>
-      updateRows({ transaction: server.database, businessId: row.businessId }, routes, [row]),
+      updateRows(
+        { transaction: server.database, businessId: row.businessId },
+        routes,
+        ['name'],
+        [row],
+      ),
   ],
 ];
 
@@ -55,7 +62,9 @@ it.each(OVERWRITES)(
     const { businessId, rows } = await insertRoutes(['A']);
     const otherOwner = await createOwner(server);
 
-    await overwriteRow({ ...rows[0], businessId: otherOwner.businessId, name: 'Renamed' });
+    await Promise.allSettled([
+      overwriteRow({ ...rows[0], businessId: otherOwner.businessId, name: 'Renamed' }),
+    ]);
 
     expect(await listRouteNames(businessId)).toEqual(['A']);
   },
@@ -66,6 +75,18 @@ it('refuses an update that would set an omitted column to NULL', async () => {
   const changes = [{ id: rows[0].id, name: 'Renamed' }, { id: rows[1].id }];
 
   await expect(
-    updateRows({ transaction: server.database, businessId }, routes, changes),
+    updateRows({ transaction: server.database, businessId }, routes, ['name'], changes),
   ).rejects.toThrow('only some rows define name');
 });
+
+it.each(OVERWRITES)(
+  '%s writes no column that was not named',
+  async (_functionName, overwriteRow) => {
+    const { rows } = await insertRoutes(['A']);
+
+    await overwriteRow({ ...rows[0], assumeDelivered: true });
+
+    const [route] = await server.database.select().from(routes).where(eq(routes.id, rows[0].id));
+    expect(route.assumeDelivered).toBe(false);
+  },
+);

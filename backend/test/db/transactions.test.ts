@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { sql } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
 import { runBusinessRead, runBusinessTransaction } from '../../src/db/transactions.ts';
-import { getBusiness } from '../../src/modules/businesses/repository.ts';
+import { getBusiness } from '../../src/modules/identity/businessRepository.ts';
 import { createOwner } from '../support/accounts.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 

@@ -2,15 +2,15 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { deliveries } from '../../src/db/schema/index.ts';
 import { createWriteQueue } from '../../src/db/writeQueue.ts';
-import type { PayloadInput } from '../../src/domain/payloads.ts';
-import { midnightJob } from '../../src/jobs/midnight.ts';
+import type { PayloadInput } from '../../src/domain/entities.ts';
+import { midnightJob } from '../../src/modules/rounds/midnightJob.ts';
 import type { MemberClient } from '../support/accounts.ts';
 import { markDelivery } from '../support/factories.ts';
 import { failInserts } from '../support/failingTrigger.ts';
 import { applyItem } from '../support/outbox.ts';
+import { createStop, getBalances } from '../support/stops.ts';
 import { fetchDeliveries, fetchDeliveryDays, pullPage, pullRows } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
-import { createStop, getBalances } from '../support/stops.ts';
 
 const server = setUpTestServer();
 

@@ -2,9 +2,8 @@ import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-
+import { isDateLocked } from '../../src/domain/customer.ts';
 import { getBusinessDate, getMonthEndDate } from '../../src/domain/dates.ts';
-import { isDateLocked } from '../../src/domain/periodLocks.ts';
 
 dayjs.extend(timezone);
 

@@ -1,7 +1,8 @@
+import type { Delivery } from '../../src/domain/delivery.ts';
 import { createPendingLine } from '../../src/domain/deliveryLines.ts';
-import { SUBSCRIPTION_DEFAULTS } from '../../src/domain/newRows.ts';
-import type { Delivery, Holiday, Subscription } from '../../src/domain/rows.ts';
+import type { Holiday } from '../../src/domain/holiday.ts';
 import { buildSchedules, type Schedule } from '../../src/domain/schedule.ts';
+import { SUBSCRIPTION_DEFAULTS, type Subscription } from '../../src/domain/subscription.ts';
 
 export const SUBSCRIPTION_ID = '6f1c2a54-3b0e-4c57-9d1a-0e8f5b7a2c10';
 

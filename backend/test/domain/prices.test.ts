@@ -1,12 +1,10 @@
 import { describe, expect, it } from 'vitest';
-
-import { priceVersionPayloadSchema } from '../../src/domain/payloads.ts';
+import { buildPriceIndex, resolveUnitPricePaise } from '../../src/domain/prices.ts';
 import {
-  buildPriceIndex,
   planPriceChange,
-  resolveUnitPricePaise,
-} from '../../src/domain/prices.ts';
-import type { PriceVersion } from '../../src/domain/rows.ts';
+  priceVersionPayloadSchema,
+  type PriceVersion,
+} from '../../src/domain/priceVersion.ts';
 
 const productId = '0b9d6c1e-52a4-4f0b-8a57-3c2e1d4f6a78';
 

@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-
 import { listDates } from '../../src/domain/dates.ts';
 import { buildDeliveryLines } from '../../src/domain/deliveryLines.ts';
+import { planResume } from '../../src/domain/pause.ts';
 import {
   getExpectedQuantity,
   getSubscriptionStatus,
   isDueOn,
   type Schedule,
 } from '../../src/domain/schedule.ts';
-import { calculateEndDate, planResume } from '../../src/domain/scheduleChanges.ts';
+import { calculateEndDate } from '../../src/domain/subscription.ts';
 import { createLine, createSchedule } from './factories.ts';
 
 function listDueDays(schedule: Schedule) {

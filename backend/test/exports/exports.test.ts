@@ -3,8 +3,8 @@ import { Readable } from 'node:stream';
 import { describe, expect, it } from 'vitest';
 
 import { runBusinessRead } from '../../src/db/transactions.ts';
-import { exportQuerySchema } from '../../src/modules/exports/schemas.ts';
-import { writeExport } from '../../src/modules/exports/service.ts';
+import { exportQuerySchema } from '../../src/modules/spreadsheets/exports/schemas.ts';
+import { writeExport } from '../../src/modules/spreadsheets/exports/service.ts';
 import { createMember, createOwner, type MemberClient } from '../support/accounts.ts';
 import { billMonth, reversePayment, voidInvoice } from '../support/billing.ts';
 import {

@@ -1,7 +1,7 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { enqueueJob } from '../../src/jobs/jobs.ts';
-import { sendPushJob } from '../../src/jobs/push.ts';
-import { startJobRunner } from '../../src/jobs/runner.ts';
+import { enqueueJob } from '../../src/runtime/jobs.ts';
+import { sendPushJob } from '../../src/modules/identity/pushJob.ts';
+import { startJobRunner } from '../../src/jobRunner.ts';
 import { blockWrites } from '../support/databaseFaults.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 

@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import { IMPORT_FIELD_TITLES, IMPORT_FIELDS, IMPORT_KINDS } from '../../src/domain/importFields.ts';
-import { parseAmountCell } from '../../src/modules/imports/cells/amounts.ts';
-import { parseDateCell } from '../../src/modules/imports/cells/dates.ts';
-import { toMatchKey } from '../../src/modules/imports/cells/matchKey.ts';
-import { parseMeasureCell } from '../../src/modules/imports/cells/measures.ts';
-import { parseRecurrenceCell } from '../../src/modules/imports/cells/schedules.ts';
-import { matchTitles } from '../../src/modules/imports/tables/headers.ts';
-import { HEADER_SYNONYMS } from '../../src/modules/imports/tables/headerSynonyms.ts';
+import { parseAmountCell } from '../../src/modules/spreadsheets/imports/cells/amounts.ts';
+import { parseDateCell } from '../../src/modules/spreadsheets/imports/cells/dates.ts';
+import { toMatchKey } from '../../src/modules/spreadsheets/imports/cells/matchKey.ts';
+import { parseMeasureCell } from '../../src/modules/spreadsheets/imports/cells/measures.ts';
+import { parseRecurrenceCell } from '../../src/modules/spreadsheets/imports/cells/schedules.ts';
+import { matchTitles } from '../../src/modules/spreadsheets/imports/cells/headers.ts';
+import { HEADER_SYNONYMS } from '../../src/modules/spreadsheets/imports/cells/headerSynonyms.ts';
 
 it.each([
   ['(1,250.50)', -125_050],

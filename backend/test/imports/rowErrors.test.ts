@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import type { CustomerImport } from '../../src/modules/imports/schemas.ts';
+import type { CustomerImport } from '../../src/modules/spreadsheets/shared/schemas.ts';
 import { createMember, createOwner, type MemberClient } from '../support/accounts.ts';
 import { createCustomer, createProduct, createRoute } from '../support/factories.ts';
 import { buildCsv, buildXlsx, uploadFile } from '../support/spreadsheets.ts';

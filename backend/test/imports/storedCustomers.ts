@@ -1,6 +1,6 @@
 import { getBusinessDate } from '../../src/domain/dates.ts';
 import { buildPriceIndex, findPriceVersion } from '../../src/domain/prices.ts';
-import type { SyncPage } from '../../src/modules/sync/schemas.ts';
+import type { SyncPage } from '../../src/modules/sync/pullSchemas.ts';
 import type { UserClient } from '../support/accounts.ts';
 
 function sortByContent<Item>(items: Item[]): Item[] {

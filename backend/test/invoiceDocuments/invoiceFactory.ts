@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { sumBy } from '../../src/domain/collections.ts';
 import { listDates } from '../../src/domain/dates.ts';
 import type { InvoiceLine } from '../../src/domain/invoiceSnapshot.ts';
-import type { InvoiceDetail, PreviousDueEntry } from '../../src/modules/invoices/schemas.ts';
+import type {
+  InvoiceDetail,
+  PreviousDueEntry,
+} from '../../src/modules/billing/invoices/schemas.ts';
 
 type InvoiceOverrides = Partial<Omit<InvoiceDetail, 'seller' | 'buyer'>> & {
   seller?: Partial<InvoiceDetail['seller']>;

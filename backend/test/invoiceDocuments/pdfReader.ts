@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import { PDFiumLibrary, type PDFiumDocument } from '@hyzyla/pdfium';
 import jsQR from 'jsqr';
-import { renderInvoices } from '../../src/modules/invoiceDocuments/pdf/renderInvoices.ts';
-import type { InvoiceDetail } from '../../src/modules/invoices/schemas.ts';
+import { renderInvoices } from '../../src/modules/billing/documents/pdf/renderInvoices.ts';
+import type { InvoiceDetail } from '../../src/modules/billing/invoices/schemas.ts';
 
 /** 216 dots per inch. */
 const RENDER_SCALE = 3;

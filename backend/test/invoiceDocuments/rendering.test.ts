@@ -2,8 +2,8 @@ import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { LANGUAGES } from '../../src/domain/enums.ts';
-import { renderInvoices } from '../../src/modules/invoiceDocuments/pdf/renderInvoices.ts';
-import type { InvoiceDetail } from '../../src/modules/invoices/schemas.ts';
+import { renderInvoices } from '../../src/modules/billing/documents/pdf/renderInvoices.ts';
+import type { InvoiceDetail } from '../../src/modules/billing/invoices/schemas.ts';
 import { buildDueEntry, buildInvoice, buildLine } from './invoiceFactory.ts';
 import { readPageTexts, readText, renderPdf, scanQrCode } from './pdfReader.ts';
 

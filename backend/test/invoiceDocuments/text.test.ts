@@ -1,6 +1,6 @@
 import type { Font } from 'fontkit';
 import { describe, expect, it } from 'vitest';
-import { FONTS, splitScriptRuns, wrapText } from '../../src/modules/invoiceDocuments/pdf/text.ts';
+import { FONTS, splitScriptRuns, wrapText } from '../../src/modules/billing/documents/pdf/text.ts';
 import { buildInvoice } from './invoiceFactory.ts';
 import { readText, renderPdf } from './pdfReader.ts';
 

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { eq } from 'drizzle-orm';
 import { afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { members } from '../../src/db/schema/accounts.ts';
-import { PAYLOAD_SCHEMAS } from '../../src/domain/payloads.ts';
+import { OUTBOX_ENTITIES } from '../../src/domain/entities.ts';
 import { addPrerequisites, PERMISSIONS, revokePermission } from '../../src/domain/permissions.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -101,9 +101,7 @@ describe('the table of samples', () => {
   });
 
   it('has a row for every outbox entity', () => {
-    expect(new Set(ITEM_SAMPLES.map(({ entity }) => entity))).toEqual(
-      new Set(Object.keys(PAYLOAD_SCHEMAS)),
-    );
+    expect(new Set(ITEM_SAMPLES.map(({ entity }) => entity))).toEqual(new Set(OUTBOX_ENTITIES));
   });
 });
 

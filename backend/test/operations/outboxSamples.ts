@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { OutboxEntity, PayloadInput } from '../../src/domain/payloads.ts';
+import type { OutboxEntity, PayloadInput } from '../../src/domain/entities.ts';
 import { TODAY, type RowIds } from './populatedBusiness.ts';
 import type { SampleRequest } from './sampleRequest.ts';
 

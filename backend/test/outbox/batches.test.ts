@@ -142,3 +142,29 @@ it('refuses a batch of more than 50 items', async () => {
 
   expect(await pullRows(owner, 'routes')).toEqual([]);
 });
+
+it('rejects a field that it does not know, and applies the next item', async () => {
+  const owner = await createOwner(server);
+
+  const results = await pushItems(owner, [
+    buildItem('route', { name: 'A', colour: 'red' }),
+    buildItem('route'),
+  ]);
+
+  expect(listOutcomes(results)).toEqual(['VALIDATION_FAILED', 'applied']);
+  expect(results[0].error.message).toContain('colour');
+});
+
+it.each([
+  [1, 426, 'APP_UPDATE_REQUIRED'],
+  [999, 503, 'SERVER_UPDATE_REQUIRED'],
+])('applies nothing from format version %i', async (version, status, code) => {
+  const owner = await createOwner(server);
+
+  const response = await owner
+    .post('/outbox', { items: [buildItem('route')] })
+    .set('X-Format-Version', String(version));
+
+  expect(response.body).toMatchObject({ status, code });
+  expect(await pullRows(owner, 'routes')).toEqual([]);
+});

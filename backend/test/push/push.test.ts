@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { runBusinessTransaction } from '../../src/db/transactions.ts';
-import { enqueuePush } from '../../src/jobs/push.ts';
+import { enqueuePush } from '../../src/modules/identity/pushJob.ts';
 import { createMember, createOwner } from '../support/accounts.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 

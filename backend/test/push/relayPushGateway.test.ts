@@ -1,6 +1,6 @@
 import express from 'express';
 import { expect, it, onTestFinished } from 'vitest';
-import { createRelayPushGateway } from '../../src/gateways/relayPushGateway.ts';
+import { createRelayPushGateway } from '../../src/modules/identity/relayPushGateway.ts';
 import { startHttpServer } from '../../src/server.ts';
 import { createMember, createOwner } from '../support/accounts.ts';
 import { setUpTestServer } from '../support/testServer.ts';

@@ -1,6 +1,6 @@
 import { sumBy } from '../../src/domain/collections.ts';
-import type { LedgerEntry } from '../../src/modules/ledger/schemas.ts';
-import type { MonthReport } from '../../src/modules/reports/schemas.ts';
+import type { LedgerEntry } from '../../src/modules/ledger/statementSchemas.ts';
+import type { MonthReport } from '../../src/modules/billing/reports/schemas.ts';
 import type { MemberClient } from '../support/accounts.ts';
 import { listLedgerEntries } from '../support/billing.ts';
 

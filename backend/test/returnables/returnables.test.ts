@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import type { PayloadInput } from '../../src/domain/payloads.ts';
-import { createStop } from '../support/stops.ts';
+import type { PayloadInput } from '../../src/domain/entities.ts';
 import { createMember } from '../support/accounts.ts';
 import { buildMark, markDelivery } from '../support/factories.ts';
 import { applyItem, applyItems, pushItem } from '../support/outbox.ts';
+import { createStop } from '../support/stops.ts';
 import { pullRows } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 

@@ -1,9 +1,9 @@
 import { decodeJwt } from 'jose';
 import type { Permission } from '../../src/domain/permissions.ts';
-import type { TokenPair } from '../../src/modules/auth/schemas.ts';
-import { signAccessToken } from '../../src/modules/auth/tokens.ts';
-import type { BusinessDetails } from '../../src/modules/businesses/schemas.ts';
-import type { InvitationInput } from '../../src/modules/members/schemas.ts';
+import type { TokenPair } from '../../src/modules/identity/authSchemas.ts';
+import { signAccessToken } from '../../src/modules/identity/tokens.ts';
+import type { BusinessDetails } from '../../src/modules/identity/businessSchemas.ts';
+import type { InvitationInput } from '../../src/modules/identity/memberSchemas.ts';
 import { createApiClient, type RequestClient } from './apiClient.ts';
 import type { TestServer } from './testServer.ts';
 

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-
+import type { Customer } from '../../src/domain/customer.ts';
 import { getDeliveryId } from '../../src/domain/derivedIds.ts';
-import type { Customer, Product } from '../../src/domain/rows.ts';
-import type { DeliveryCorrection } from '../../src/modules/adjustments/schemas.ts';
+import type { Product } from '../../src/domain/product.ts';
 import type {
   FinalizeResult,
   Invoice,
   InvoiceDetail,
   MonthSummary,
-} from '../../src/modules/invoices/schemas.ts';
-import type { LedgerEntry } from '../../src/modules/ledger/schemas.ts';
+} from '../../src/modules/billing/invoices/schemas.ts';
+import type { LedgerEntry } from '../../src/modules/ledger/statementSchemas.ts';
+import type { DeliveryCorrection } from '../../src/modules/rounds/adjustmentSchemas.ts';
 import { createOwner } from './accounts.ts';
 import type { RequestClient } from './apiClient.ts';
 import { createSubscribedCustomer, markDeliveries, type TestSubscription } from './factories.ts';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getBusinessDate, listDates } from '../../src/domain/dates.ts';
 import { getDeliveryId } from '../../src/domain/derivedIds.ts';
-import type { OutboxEntity, PayloadInput } from '../../src/domain/payloads.ts';
+import type { OutboxEntity, PayloadInput } from '../../src/domain/entities.ts';
 import type { UserClient } from './accounts.ts';
 import { applyItem, applyItems } from './outbox.ts';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import type { OutboxEntity, PayloadInput } from '../../src/domain/entities.ts';
 import type { ErrorCode } from '../../src/domain/errorCodes.ts';
-import type { OutboxEntity, PayloadInput } from '../../src/domain/payloads.ts';
 import { MAX_OUTBOX_BATCH_SIZE } from '../../src/domain/syncProtocol.ts';
 import type { RequestClient } from './apiClient.ts';
 

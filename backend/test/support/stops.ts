@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { PayloadInput } from '../../src/domain/payloads.ts';
+import type { PayloadInput } from '../../src/domain/entities.ts';
 import { createOwner, type MemberClient } from './accounts.ts';
 import {
   buildMark,

@@ -1,6 +1,6 @@
-import type { Delivery } from '../../src/domain/rows.ts';
+import type { Delivery } from '../../src/domain/delivery.ts';
 import { SYNCED_TABLES, type SyncedRow, type SyncedTable } from '../../src/domain/syncProtocol.ts';
-import type { SyncPage, SyncQuery } from '../../src/modules/sync/schemas.ts';
+import type { SyncPage, SyncQuery } from '../../src/modules/sync/pullSchemas.ts';
 import type { RequestClient } from './apiClient.ts';
 
 export async function pullPage(

@@ -7,8 +7,8 @@ import {
 } from '../../dev/dependencies.ts';
 import { createTemporaryDatabase } from '../../dev/temporaryDatabase.ts';
 import { createApp } from '../../src/app.ts';
-import { runQueuedJobs } from '../../src/jobs/runner.ts';
-import { createLogger, serializeError } from '../../src/logger.ts';
+import { runQueuedJobs } from '../../src/jobRunner.ts';
+import { createLogger, serializeError } from '../../src/platform/logger.ts';
 import { startHttpServer } from '../../src/server.ts';
 
 const DEFAULT_TEST_DATE = '2026-11-01';

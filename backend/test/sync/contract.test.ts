@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import type { OutboxEntity, PayloadInput } from '../../src/domain/payloads.ts';
-import type { Changes } from '../../src/modules/sync/schemas.ts';
+import type { OutboxEntity, PayloadInput } from '../../src/domain/entities.ts';
+import type { Changes } from '../../src/modules/sync/pullSchemas.ts';
 import { createOwner } from '../support/accounts.ts';
 import {
+  buildMark,
   createCustomer,
   createRoute,
   createSubscribedCustomer,
-  buildMark,
 } from '../support/factories.ts';
 import { applyItem, applyItems, pushItems } from '../support/outbox.ts';
 import { createReplica, pullPage, pullRows } from '../support/sync.ts';

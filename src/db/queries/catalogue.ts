@@ -1,4 +1,6 @@
-import type { Customer, PriceVersion, Product } from '@domain/rows';
+import type { Customer } from '@domain/customer';
+import type { PriceVersion } from '@domain/priceVersion';
+import type { Product } from '@domain/product';
 
 import type { Reader } from '../database';
 import { getRow, selectRows, selectRowsByIds } from '../rows';

@@ -1,4 +1,8 @@
-import type { Customer, Delivery, Product, ReturnableTxn, Route } from '@domain/rows';
+import type { Customer } from '@domain/customer';
+import type { Delivery } from '@domain/delivery';
+import type { Product } from '@domain/product';
+import type { ReturnableTxn } from '@domain/returnableTxn';
+import type { Route } from '@domain/route';
 import type { Schedule } from '@domain/schedule';
 
 import type { Reader } from '../database';

@@ -1,4 +1,9 @@
-import type { Customer, Holiday, Member, PriceVersion, Product, Route } from '@domain/rows';
+import type { Customer } from '@domain/customer';
+import type { Holiday } from '@domain/holiday';
+import type { Member } from '@domain/member';
+import type { PriceVersion } from '@domain/priceVersion';
+import type { Product } from '@domain/product';
+import type { Route } from '@domain/route';
 
 import type { Reader } from '../database';
 import { JSON_LIST, selectRows } from '../rows';

@@ -1,4 +1,4 @@
-import type { Payment } from '@domain/rows';
+import type { Payment } from '@domain/payment';
 
 import type { Reader } from '../database';
 

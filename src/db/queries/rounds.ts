@@ -1,13 +1,11 @@
 import { groupBy } from '@domain/collections';
-import type {
-  Customer,
-  Delivery,
-  Holiday,
-  Pause,
-  Product,
-  Subscription,
-  SubscriptionVersion,
-} from '@domain/rows';
+import type { Customer } from '@domain/customer';
+import type { Delivery } from '@domain/delivery';
+import type { Holiday } from '@domain/holiday';
+import type { Pause } from '@domain/pause';
+import type { Product } from '@domain/product';
+import type { Subscription } from '@domain/subscription';
+import type { SubscriptionVersion } from '@domain/subscriptionVersion';
 
 import type { Reader } from '../database';
 import { selectRows } from '../rows';

@@ -1,4 +1,6 @@
-import type { Customer, Member, Route } from '@domain/rows';
+import type { Customer } from '@domain/customer';
+import type { Member } from '@domain/member';
+import type { Route } from '@domain/route';
 
 import type { Reader } from '../database';
 import { getRow } from '../rows';

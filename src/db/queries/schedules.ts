@@ -1,6 +1,9 @@
 import { indexById } from '@domain/collections';
-import type { Customer, Delivery, Pause, Subscription } from '@domain/rows';
+import type { Customer } from '@domain/customer';
+import type { Delivery } from '@domain/delivery';
+import type { Pause } from '@domain/pause';
 import { buildSchedules, type Schedule } from '@domain/schedule';
+import type { Subscription } from '@domain/subscription';
 
 import type { SqlValue } from '../../lib/device';
 import type { Reader } from '../database';

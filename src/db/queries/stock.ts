@@ -1,4 +1,5 @@
-import type { Product, StockMovement } from '@domain/rows';
+import type { Product } from '@domain/product';
+import type { StockMovement } from '@domain/stockMovement';
 
 import type { Reader } from '../database';
 import { selectRows } from '../rows';

@@ -1,6 +1,6 @@
+import type { Customer } from '@domain/customer';
 import type { LineState } from '@domain/deliveryLines';
-import type { Customer, Product } from '@domain/rows';
-import { isLowStock } from '@domain/stockLevels';
+import { isLowStock, type Product } from '@domain/product';
 
 import type { Reader } from '../database';
 import { selectColumns, selectRows } from '../rows';

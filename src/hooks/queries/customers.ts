@@ -1,4 +1,4 @@
-import type { Customer } from '@domain/rows';
+import type { Customer } from '@domain/customer';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import {

@@ -1,5 +1,5 @@
 import { indexById, sumBy } from '@domain/collections';
-import type { Customer } from '@domain/rows';
+import type { Customer } from '@domain/customer';
 
 import { listCustomersWithDues } from '../../db/queries/customers';
 import type { QueryState } from '../useFocusedQueryOptions';

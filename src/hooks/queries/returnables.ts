@@ -1,4 +1,4 @@
-import type { ReturnableTxn } from '@domain/rows';
+import type { ReturnableTxn } from '@domain/returnableTxn';
 
 import type { ResponseBody } from '../../api/operations';
 import type { CustomerDetails } from '../../db/queries/customers';

@@ -1,7 +1,8 @@
 import { groupBy, indexById } from '@domain/collections';
+import type { Customer } from '@domain/customer';
 import { addDays, getEarlierDate, getMonthEndDate, getMonthStartDate } from '@domain/dates';
+import type { Delivery } from '@domain/delivery';
 import type { Shift } from '@domain/enums';
-import type { Customer, Delivery } from '@domain/rows';
 import { getEarliestRetainedDate } from '@domain/syncProtocol';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { UseQueryResult } from '@tanstack/react-query';

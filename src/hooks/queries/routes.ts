@@ -1,4 +1,6 @@
-import type { Customer, Holiday, Route } from '@domain/rows';
+import type { Customer } from '@domain/customer';
+import type { Holiday } from '@domain/holiday';
+import type { Route } from '@domain/route';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 

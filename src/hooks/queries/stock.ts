@@ -1,4 +1,4 @@
-import type { Product } from '@domain/rows';
+import type { Product } from '@domain/product';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { getErrorCode } from '../../api/appError';

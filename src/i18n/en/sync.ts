@@ -1,4 +1,4 @@
-import type { OutboxEntity } from '@domain/payloads';
+import type { OutboxEntity } from '@domain/entities';
 
 export const sync = {
   title: 'Sync issues',

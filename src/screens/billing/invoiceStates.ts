@@ -1,4 +1,4 @@
-import type { PaidState } from '@domain/billingEnums';
+import type { PaidState } from '@domain/enums';
 
 import type { IconName } from '../../components';
 import type { Tone } from '../../constants/theme';

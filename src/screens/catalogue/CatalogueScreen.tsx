@@ -1,5 +1,5 @@
 import { buildPriceIndex, findPriceVersion } from '@domain/prices';
-import type { Product } from '@domain/rows';
+import type { Product } from '@domain/product';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

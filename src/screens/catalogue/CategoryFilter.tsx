@@ -1,4 +1,4 @@
-import type { Product } from '@domain/rows';
+import type { Product } from '@domain/product';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

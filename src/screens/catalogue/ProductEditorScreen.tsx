@@ -1,6 +1,7 @@
 import { RETURNABLE_TYPES, UNITS } from '@domain/enums';
-import { PRODUCT_DEFAULTS } from '@domain/newRows';
 import { buildPriceIndex, findPriceVersion } from '@domain/prices';
+import { PRODUCT_DEFAULTS } from '@domain/product';
+import { pickChangedFields } from '@domain/writes';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -22,8 +23,7 @@ import {
 } from '../../components';
 import { useService, useToday } from '../../hooks';
 import { useProductEditorData, type ProductEditorData } from '../../hooks/queries/catalogue';
-import { pickChangedFields } from '../../services/inputs';
-import { saveProduct } from '../../services/products';
+import { saveProduct } from '../../services/catalogue';
 import { formatPriceRange } from '../shared/displayText';
 import type { StackScreenProps } from '../shared/params';
 import { listCategories } from './CategoryFilter';

@@ -1,4 +1,4 @@
-import { productPayloadSchema } from '@domain/payloads';
+import { productPayloadSchema } from '@domain/product';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

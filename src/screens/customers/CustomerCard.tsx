@@ -1,4 +1,4 @@
-import type { Customer } from '@domain/rows';
+import type { Customer } from '@domain/customer';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Customer } from '@domain/rows';
+import type { Customer } from '@domain/customer';
 
 export type CustomerFilter = 'all' | 'due' | 'noRoute' | 'inactive' | `route:${string}`;
 

@@ -1,6 +1,6 @@
 import { indexById } from '@domain/collections';
-import { isDateLocked } from '@domain/periodLocks';
-import type { Customer, Delivery } from '@domain/rows';
+import { isDateLocked, type Customer } from '@domain/customer';
+import type { Delivery } from '@domain/delivery';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,6 +1,7 @@
+import type { Customer } from '@domain/customer';
 import { SHIFTS, type Shift } from '@domain/enums';
 import { dateField, idField, positiveLineQuantityField } from '@domain/fields';
-import type { Customer, Product } from '@domain/rows';
+import type { Product } from '@domain/product';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

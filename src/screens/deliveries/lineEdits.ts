@@ -1,8 +1,8 @@
+import type { Delivery } from '@domain/delivery';
 import { DELIVERY_LINE_STATUSES, SKIP_REASONS } from '@domain/enums';
 import { lineQuantityField } from '@domain/fields';
 import { getPlannedQuantity, type LineChange } from '@domain/marks';
 import { subtractQuantities } from '@domain/quantities';
-import type { Delivery } from '@domain/rows';
 import { z } from 'zod';
 
 const lineValuesSchema = z.object({

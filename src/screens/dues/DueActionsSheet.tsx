@@ -1,5 +1,5 @@
+import type { Customer } from '@domain/customer';
 import { buildCallUrl } from '@domain/phoneLinks';
-import type { Customer } from '@domain/rows';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

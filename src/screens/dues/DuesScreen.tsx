@@ -1,7 +1,7 @@
+import type { Customer } from '@domain/customer';
 import { countDaysBetween } from '@domain/dates';
 import { formatRupees } from '@domain/money';
 import { formatNumber } from '@domain/quantities';
-import type { Customer } from '@domain/rows';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

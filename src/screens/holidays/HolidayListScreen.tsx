@@ -1,4 +1,4 @@
-import type { Holiday } from '@domain/rows';
+import type { Holiday } from '@domain/holiday';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,7 @@ import {
 import { useFormatters, useService, useToday } from '../../hooks';
 import { useProducts } from '../../hooks/queries/catalogue';
 import { useHolidays, useRoutes } from '../../hooks/queries/routes';
-import { deleteHoliday } from '../../services/holidays';
+import { deleteHoliday } from '../../services/routes';
 import { HolidaySheet } from './HolidaySheet';
 
 export function HolidayListScreen(): ReactElement {

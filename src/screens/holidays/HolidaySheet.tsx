@@ -1,9 +1,9 @@
 import { addDays } from '@domain/dates';
-import { dateField } from '@domain/fields';
-import { holidayPayloadSchema } from '@domain/payloads';
-import { checkDateRange } from '@domain/recordChecks';
-import type { Product, Route } from '@domain/rows';
-import { getEarliestReconciledDate } from '@domain/scheduleChanges';
+import { checkDateRange, dateField } from '@domain/fields';
+import { holidayPayloadSchema } from '@domain/holiday';
+import type { Product } from '@domain/product';
+import type { Route } from '@domain/route';
+import { getEarliestReconciledDate } from '@domain/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,7 @@ import {
   type ChoiceOption,
 } from '../../components';
 import { useService, useToday } from '../../hooks';
-import { saveHoliday } from '../../services/holidays';
+import { saveHoliday } from '../../services/routes';
 
 const holidayFormSchema = holidayPayloadSchema
   .pick({ routeId: true, productId: true, note: true })

@@ -1,5 +1,5 @@
+import type { Customer } from '@domain/customer';
 import { positiveAmountPaiseField, reasonField } from '@domain/fields';
-import type { Customer } from '@domain/rows';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

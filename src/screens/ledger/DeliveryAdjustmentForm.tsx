@@ -1,6 +1,7 @@
+import type { Customer } from '@domain/customer';
 import { amountPaiseField, lineQuantityField, noteField } from '@domain/fields';
+import type { Product } from '@domain/product';
 import { MAX_LINE_QUANTITY } from '@domain/quantities';
-import type { Customer, Product } from '@domain/rows';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Product } from '@domain/rows';
+import type { Product } from '@domain/product';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks';

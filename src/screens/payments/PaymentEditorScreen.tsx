@@ -1,4 +1,4 @@
-import type { Customer } from '@domain/rows';
+import type { Customer } from '@domain/customer';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { useService } from '../../hooks';
 import { useCustomers } from '../../hooks/queries/customers';
 import { formatBalance } from '../../i18n/customerMessages';
 import { useDevice } from '../../lib/DeviceContext';
-import { recordPayment } from '../../services/payments';
+import { recordPayment } from '../../services/ledger';
 import type { StackScreenProps } from '../shared/params';
 import { PaymentForm, type PaymentValues } from './PaymentForm';
 import { PaymentHero } from './PaymentHero';

@@ -1,9 +1,8 @@
+import type { Customer } from '@domain/customer';
 import { PAYMENT_MODES, type PaymentMode } from '@domain/enums';
 import { formatRupees } from '@domain/money';
-import { paymentPayloadSchema } from '@domain/payloads';
-import { listPaymentPermissions } from '@domain/payments';
+import { listPaymentPermissions, paymentPayloadSchema } from '@domain/payment';
 import { hasPermission, type MemberAccess } from '@domain/permissions';
-import type { Customer } from '@domain/rows';
 import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

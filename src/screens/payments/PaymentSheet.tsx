@@ -1,5 +1,5 @@
 import { formatRupees } from '@domain/money';
-import type { Payment } from '@domain/rows';
+import type { Payment } from '@domain/payment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,5 @@
-import type { Customer, Payment } from '@domain/rows';
+import type { Customer } from '@domain/customer';
+import type { Payment } from '@domain/payment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,5 @@
+import type { Customer } from '@domain/customer';
 import { formatRupees } from '@domain/money';
-import type { Customer } from '@domain/rows';
 import { buildUpiUri } from '@domain/upi';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';

@@ -3,7 +3,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { renderStackScreen } from '../../../test/support/render';
 import { buildCustomer, buildPayment, TODAY } from '../../../test/support/rowFactories';
-import { recordPayment } from '../../services/payments';
+import { recordPayment } from '../../services/ledger';
 import { CashCollectedScreen } from './CashCollectedScreen';
 import { PaymentEditorScreen } from './PaymentEditorScreen';
 import { UpiQrScreen } from './UpiQrScreen';

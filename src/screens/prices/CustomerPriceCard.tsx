@@ -1,5 +1,6 @@
 import { buildPriceIndex, findPriceVersion } from '@domain/prices';
-import type { PriceVersion, Product } from '@domain/rows';
+import type { PriceVersion } from '@domain/priceVersion';
+import type { Product } from '@domain/product';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ import {
   Typography,
 } from '../../components';
 import { useFormatters, usePermission, useService, useToday } from '../../hooks';
-import { savePrice } from '../../services/prices';
+import { savePrice } from '../../services/catalogue';
 import { formatPriceRange } from '../shared/displayText';
 import { PriceSheet } from './PriceSheet';
 import { PriceVersionRow } from './PriceVersionRow';

@@ -1,8 +1,7 @@
 import { getMonth, getMonthStartDate } from '@domain/dates';
-import { dateField } from '@domain/fields';
+import { checkDateRange, dateField } from '@domain/fields';
 import { formatRupees } from '@domain/money';
 import { formatNumber } from '@domain/quantities';
-import { checkDateRange } from '@domain/recordChecks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

@@ -1,6 +1,7 @@
 import { WEEKDAYS } from '@domain/dates';
 import { amountPaiseField, dateField } from '@domain/fields';
-import type { PriceVersion, Product } from '@domain/rows';
+import type { PriceVersion } from '@domain/priceVersion';
+import type { Product } from '@domain/product';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -15,7 +16,7 @@ import {
   useZodForm,
 } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
-import { savePrice } from '../../services/prices';
+import { savePrice } from '../../services/catalogue';
 
 const priceFormSchema = z.object({
   pricePaise: amountPaiseField,

@@ -1,10 +1,10 @@
-import type { PriceVersion } from '@domain/rows';
+import type { PriceVersion } from '@domain/priceVersion';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet, IconButton, ListRow } from '../../components';
 import { useFormatters, useService } from '../../hooks';
-import { deletePrice } from '../../services/prices';
+import { deletePrice } from '../../services/catalogue';
 import { formatPriceRange } from '../shared/displayText';
 
 export function PriceVersionRow({

@@ -1,6 +1,6 @@
+import type { Customer } from '@domain/customer';
 import { CONTAINER_TYPES, type ContainerType } from '@domain/enums';
 import { amountPaiseField, containerCountField } from '@domain/fields';
-import type { Customer } from '@domain/rows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -13,7 +13,7 @@ import {
   useZodForm,
 } from '../../components';
 import { usePermission, useService, useToday } from '../../hooks';
-import { recordReturnables } from '../../services/returnables';
+import { recordReturnables } from '../../services/ledger';
 
 const containerEntrySchema = z.object({
   type: z.enum(CONTAINER_TYPES),

@@ -1,6 +1,6 @@
+import { depositEntryPayloadSchema } from '@domain/depositEntry';
 import { DEPOSIT_ENTRY_KINDS } from '@domain/enums';
 import { formatRupees } from '@domain/money';
-import { depositEntryPayloadSchema } from '@domain/payloads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,7 @@ import {
   useZodForm,
 } from '../../components';
 import { useService, useToday } from '../../hooks';
-import { recordDepositEntry } from '../../services/deposits';
+import { recordDepositEntry } from '../../services/ledger';
 
 const depositEntrySchema = depositEntryPayloadSchema.omit({ id: true });
 

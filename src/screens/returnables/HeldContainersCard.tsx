@@ -1,6 +1,7 @@
-import { getHeldCount, type HeldCounts } from '@domain/containers';
+import type { Customer } from '@domain/customer';
 import { CONTAINER_TYPES, type ContainerType } from '@domain/enums';
-import type { Customer, Product } from '@domain/rows';
+import type { Product } from '@domain/product';
+import { getHeldCount, type HeldCounts } from '@domain/returnableTxn';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

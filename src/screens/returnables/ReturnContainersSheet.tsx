@@ -1,7 +1,7 @@
-import { getHeldCount } from '@domain/containers';
+import type { Customer } from '@domain/customer';
 import { CONTAINER_TYPES } from '@domain/enums';
 import { containerCountField } from '@domain/fields';
-import type { Customer } from '@domain/rows';
+import { getHeldCount } from '@domain/returnableTxn';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -18,7 +18,7 @@ import {
   useZodForm,
 } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
-import { recordReturnables } from '../../services/returnables';
+import { recordReturnables } from '../../services/ledger';
 
 const returnedCountsSchema = z.record(z.enum(CONTAINER_TYPES), containerCountField);
 

@@ -1,13 +1,13 @@
+import type { Customer } from '@domain/customer';
 import { positiveAmountPaiseField } from '@domain/fields';
 import { formatRupees } from '@domain/money';
-import type { Customer } from '@domain/rows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormAmountField, FormSheet, LabelValueRow, useToast, useZodForm } from '../../components';
 import { useService, useToday } from '../../hooks';
-import { recordPayment } from '../../services/payments';
+import { recordPayment } from '../../services/ledger';
 
 interface CollectCashSheetProps {
   customer: Customer;

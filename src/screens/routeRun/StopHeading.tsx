@@ -1,6 +1,6 @@
-import { getHeldCount } from '@domain/containers';
+import type { Customer } from '@domain/customer';
 import { CONTAINER_TYPES } from '@domain/enums';
-import type { Customer } from '@domain/rows';
+import { getHeldCount } from '@domain/returnableTxn';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,7 +1,7 @@
+import { isDateLocked } from '@domain/customer';
 import { CONTAINER_TYPES, type SkipReason } from '@domain/enums';
-import { getHeldCount } from '@domain/containers';
-import { isDateLocked } from '@domain/periodLocks';
 import { hasPermission, type MemberAccess } from '@domain/permissions';
+import { getHeldCount } from '@domain/returnableTxn';
 
 import type { Stop, StopLine } from '../../services/stops';
 

@@ -1,5 +1,5 @@
+import type { Delivery } from '@domain/delivery';
 import { getPlannedQuantity } from '@domain/marks';
-import type { Delivery } from '@domain/rows';
 import { useMemo, type RefObject } from 'react';
 
 import { useToast, type DoubleTapGuardHandle } from '../../components';

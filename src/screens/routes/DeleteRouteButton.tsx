@@ -1,4 +1,4 @@
-import type { Route } from '@domain/rows';
+import type { Route } from '@domain/route';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

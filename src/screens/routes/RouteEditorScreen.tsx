@@ -1,7 +1,7 @@
 import { indexById } from '@domain/collections';
-import { ROUTE_DEFAULTS } from '@domain/newRows';
-import { routePayloadSchema, stopOrderPayloadSchema } from '@domain/payloads';
-import { mergeStopOrder } from '@domain/stopOrder';
+import { ROUTE_DEFAULTS, routePayloadSchema } from '@domain/route';
+import { mergeStopOrder, stopOrderPayloadSchema } from '@domain/stopOrder';
+import { pickChangedFields } from '@domain/writes';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -20,8 +20,7 @@ import {
 } from '../../components';
 import { useService } from '../../hooks';
 import { useRouteEditorData, type RouteEditorData } from '../../hooks/queries/routes';
-import { pickChangedFields } from '../../services/inputs';
-import { saveRouteWithStops } from '../../services/routeEdits';
+import { saveRouteWithStops } from '../../services/routes';
 import { getMemberName } from '../shared/displayText';
 import type { StackScreenProps } from '../shared/params';
 import { DeleteRouteButton } from './DeleteRouteButton';

@@ -1,4 +1,4 @@
-import type { Customer } from '@domain/rows';
+import type { Customer } from '@domain/customer';
 import { moveStopAfter } from '@domain/stopOrder';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

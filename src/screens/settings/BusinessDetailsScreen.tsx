@@ -1,4 +1,4 @@
-import { businessInputSchema, checkInvoicePrefix } from '@domain/accountInputs';
+import { businessInputSchema, checkInvoicePrefix } from '@domain/business';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';

@@ -1,5 +1,7 @@
+import type { Customer } from '@domain/customer';
+import type { Member } from '@domain/member';
 import { formatRupees } from '@domain/money';
-import type { Customer, Member, PriceVersion } from '@domain/rows';
+import type { PriceVersion } from '@domain/priceVersion';
 import type { TFunction } from 'i18next';
 
 import type { LedgerEntry } from '../../hooks/queries/ledger';

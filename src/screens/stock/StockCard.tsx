@@ -1,5 +1,4 @@
-import type { Product } from '@domain/rows';
-import { isLowStock } from '@domain/stockLevels';
+import { isLowStock, type Product } from '@domain/product';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { dateField, noteField, positiveStockQuantityField } from '@domain/fields';
-import type { Product } from '@domain/rows';
+import type { Product } from '@domain/product';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -14,7 +14,7 @@ import {
   useZodForm,
 } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
-import { recordStockMovement } from '../../services/stock';
+import { recordStockMovement } from '../../services/catalogue';
 
 const movementFormSchema = z.object({
   sign: z.literal([1, -1]),

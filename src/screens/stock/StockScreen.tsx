@@ -1,4 +1,4 @@
-import { isLowStock } from '@domain/stockLevels';
+import { isLowStock } from '@domain/product';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { addDays } from '@domain/dates';
-import { getEarliestReconciledDate } from '@domain/scheduleChanges';
+import { getEarliestReconciledDate } from '@domain/schedule';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 

@@ -1,6 +1,6 @@
 import { addDays } from '@domain/dates';
 import { dateField } from '@domain/fields';
-import { calculateEndDate } from '@domain/scheduleChanges';
+import { calculateEndDate } from '@domain/subscription';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

@@ -1,6 +1,5 @@
 import { addDays } from '@domain/dates';
-import { dateField } from '@domain/fields';
-import { checkDateRange } from '@domain/recordChecks';
+import { checkDateRange, dateField } from '@domain/fields';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { z } from 'zod';
 import { FormDateField, FormSheet, useZodForm } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
 import type { ProductSchedule } from '../../hooks/queries/customers';
-import { pauseSubscriptions } from '../../services/pauses';
+import { pauseSubscriptions } from '../../services/subscriptions';
 import { EffectiveDateField } from './EffectiveDateField';
 import { formatProductNames } from './scheduleState';
 

@@ -1,6 +1,6 @@
 import { addDays, getLaterDate } from '@domain/dates';
-import { subscriptionVersionPayloadSchema } from '@domain/payloads';
 import { getQuantityInForce } from '@domain/schedule';
+import { subscriptionVersionPayloadSchema } from '@domain/subscriptionVersion';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

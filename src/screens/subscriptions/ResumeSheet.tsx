@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { FormSheet, useZodForm } from '../../components';
 import { useService, useToday } from '../../hooks';
 import type { ProductSchedule } from '../../hooks/queries/customers';
-import { resumeSubscriptions } from '../../services/pauses';
+import { resumeSubscriptions } from '../../services/subscriptions';
 import { EffectiveDateField } from './EffectiveDateField';
 import { formatProductNames } from './scheduleState';
 

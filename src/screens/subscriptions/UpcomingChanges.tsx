@@ -1,11 +1,11 @@
-import type { Pause } from '@domain/rows';
+import type { Pause } from '@domain/pause';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet, InlineNotice, Row, StatusTag } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
 import type { ProductSchedule } from '../../hooks/queries/customers';
-import { deletePause } from '../../services/pauses';
+import { deletePause } from '../../services/subscriptions';
 import { listRemainingPauses } from './scheduleState';
 
 function PauseNotice({ pause, canCancel }: { pause: Pause; canCancel: boolean }): ReactElement {

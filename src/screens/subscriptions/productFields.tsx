@@ -1,5 +1,5 @@
 import { SHIFTS } from '@domain/enums';
-import type { Product } from '@domain/rows';
+import type { Product } from '@domain/product';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { isDateInRange } from '@domain/dates';
-import type { Pause } from '@domain/rows';
+import type { Pause } from '@domain/pause';
 import { isHolidayOn, isPausedOn, type Schedule } from '@domain/schedule';
 
 import type { ProductSchedule } from '../../hooks/queries/customers';

@@ -1,4 +1,4 @@
-import type { Subscription } from '@domain/rows';
+import type { Subscription } from '@domain/subscription';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks';

@@ -1,9 +1,9 @@
 import { getBusinessDate } from '@domain/dates';
+import type { DeliveryLinePayload } from '@domain/delivery';
 import { getPlannedQuantity } from '@domain/marks';
 import { formatRupees } from '@domain/money';
-import type { DeliveryLinePayload } from '@domain/payloads';
+import type { Product } from '@domain/product';
 import { formatNumber } from '@domain/quantities';
-import type { Product } from '@domain/rows';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks';

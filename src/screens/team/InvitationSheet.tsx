@@ -1,5 +1,5 @@
-import { invitationInputSchema } from '@domain/accountInputs';
-import type { Route } from '@domain/rows';
+import { invitationInputSchema } from '@domain/member';
+import type { Route } from '@domain/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

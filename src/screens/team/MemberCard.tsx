@@ -1,5 +1,5 @@
 import { getBusinessDate, getBusinessTime } from '@domain/dates';
-import type { Route } from '@domain/rows';
+import type { Route } from '@domain/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,6 +1,6 @@
-import { invitationInputSchema } from '@domain/accountInputs';
+import { invitationInputSchema, memberSchema } from '@domain/member';
 import { DEFAULT_PERMISSIONS } from '@domain/permissions';
-import { memberSchema } from '@domain/rows';
+import { pickChangedFields } from '@domain/writes';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -23,7 +23,6 @@ import {
   useUpdateMember,
   type TeamMember,
 } from '../../hooks/queries/team';
-import { pickChangedFields } from '../../services/inputs';
 import { getMemberName } from '../shared/displayText';
 import type { StackScreenProps } from '../shared/params';
 import { PermissionsField, RoleField, RouteAccessField } from './memberFields';

@@ -1,12 +1,12 @@
-import { invitationInputSchema } from '@domain/accountInputs';
 import type { MemberRole } from '@domain/enums';
+import { invitationInputSchema } from '@domain/member';
 import {
   addPrerequisites,
   PERMISSIONS,
   revokePermission,
   type Permission,
 } from '@domain/permissions';
-import type { Route } from '@domain/rows';
+import type { Route } from '@domain/route';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -17,7 +17,7 @@ import {
 import { theme } from '../../constants/theme';
 import { useAsyncAction, useFormatters, usePermission, useService } from '../../hooks';
 import { useLowStockWarnings, type LowStockWarning } from '../../hooks/queries/stock';
-import { markAlertRead } from '../../services/stock';
+import { markAlertRead } from '../../services/catalogue';
 
 /** More banners than this would push the routes off a small screen. */
 const MAX_BANNER_COUNT = 3;

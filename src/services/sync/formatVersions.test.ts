@@ -8,7 +8,7 @@ import { migrateDatabase, MIGRATIONS } from '../../db/migrate';
 import { listOutboxItems } from '../../db/outbox';
 import { saveCustomer } from '../customers';
 import { addOrder } from '../deliveries';
-import { recordPayment } from '../payments';
+import { recordPayment } from '../ledger';
 import { retryRejectedItem } from './rejectedItems';
 
 const TODAY = '2026-11-10';

@@ -6,7 +6,7 @@ import { failStatements } from '../../../test/support/sqlStorage';
 import { startTestApp } from '../../../test/support/testApp';
 import { listOutboxItems } from '../../db/outbox';
 import { saveCustomer } from '../customers';
-import { recordPayment } from '../payments';
+import { recordPayment } from '../ledger';
 import { discardRejectedItems, retryRejectedItem } from './rejectedItems';
 
 const SERVER_BUSY = new ErrorResponse(503, 'SERVER_BUSY');

@@ -1,7 +1,7 @@
-import type { Delivery } from '@domain/rows';
+import type { Delivery } from '@domain/delivery';
 
 import type { RequestBody } from '../../../src/api/operations';
-import { recordPayment } from '../../../src/services/payments';
+import { recordPayment } from '../../../src/services/ledger';
 import type { Phone } from '../phone';
 
 export interface Scenario {

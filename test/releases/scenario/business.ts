@@ -1,6 +1,5 @@
+import { recordStockMovement, savePrice, saveProduct } from '../../../src/services/catalogue';
 import { quickAddCustomer } from '../../../src/services/customers';
-import { savePrice } from '../../../src/services/prices';
-import { saveProduct } from '../../../src/services/products';
 import { saveRoute } from '../../../src/services/routes';
 import {
   connectSession,
@@ -9,7 +8,6 @@ import {
   signIn,
   startBusiness,
 } from '../../../src/services/session/signIn';
-import { recordStockMovement } from '../../../src/services/stock';
 import type { Phone } from '../phone';
 import type { Scenario } from './actions';
 

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { savePrice } from '../../../src/services/catalogue';
 import { saveCustomer } from '../../../src/services/customers';
 import { addExtra, addOrder, markRestDelivered, markStop } from '../../../src/services/deliveries';
-import { saveHoliday } from '../../../src/services/holidays';
-import { pauseSubscriptions } from '../../../src/services/pauses';
-import { savePrice } from '../../../src/services/prices';
-import { recordReturnables } from '../../../src/services/returnables';
-import { createSubscription } from '../../../src/services/subscriptions';
+import { recordReturnables } from '../../../src/services/ledger';
+import { saveHoliday } from '../../../src/services/routes';
+import { createSubscription, pauseSubscriptions } from '../../../src/services/subscriptions';
 import type { Phone } from '../phone';
 import { collectCash, getLine, getSubscriptionId, updateStaff, type Scenario } from './actions';
 

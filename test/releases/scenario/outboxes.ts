@@ -2,17 +2,21 @@ import { DEFAULT_PERMISSIONS, PERMISSIONS } from '@domain/permissions';
 import type { AxiosAdapter } from 'axios';
 
 import { getErrorCode } from '../../../src/api/appError';
+import {
+  markAlertRead,
+  recordStockMovement,
+  savePrice,
+  saveProduct,
+} from '../../../src/services/catalogue';
 import { saveCustomer } from '../../../src/services/customers';
 import { addExtra, markStop, undoStop } from '../../../src/services/deliveries';
-import { recordDepositEntry } from '../../../src/services/deposits';
-import { saveHoliday } from '../../../src/services/holidays';
-import { pauseSubscriptions } from '../../../src/services/pauses';
-import { savePrice } from '../../../src/services/prices';
-import { saveProduct } from '../../../src/services/products';
-import { recordReturnables } from '../../../src/services/returnables';
-import { deleteRoute, reorderStops, saveRoute } from '../../../src/services/routes';
-import { markAlertRead, recordStockMovement } from '../../../src/services/stock';
-import { changeQuantity, createSubscription } from '../../../src/services/subscriptions';
+import { recordDepositEntry, recordReturnables } from '../../../src/services/ledger';
+import { deleteRoute, reorderStops, saveHoliday, saveRoute } from '../../../src/services/routes';
+import {
+  changeQuantity,
+  createSubscription,
+  pauseSubscriptions,
+} from '../../../src/services/subscriptions';
 import { sendOverHttp, type Phone } from '../phone';
 import { collectCash, getLine, getSubscriptionId, updateStaff, type Scenario } from './actions';
 

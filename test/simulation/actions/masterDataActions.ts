@@ -2,15 +2,21 @@ import { addDays } from '@domain/dates';
 import { PATTERNS, SHIFTS } from '@domain/enums';
 
 import { listMembers, listRouteCustomers } from '../../../src/db/queries/masterData';
+import { deletePrice, savePrice, saveProduct } from '../../../src/services/catalogue';
 import { quickAddCustomer, saveCustomer } from '../../../src/services/customers';
-import { deleteHoliday, saveHoliday } from '../../../src/services/holidays';
-import { deletePause, pauseSubscriptions, resumeSubscriptions } from '../../../src/services/pauses';
-import { deletePrice, savePrice } from '../../../src/services/prices';
-import { saveProduct } from '../../../src/services/products';
-import { deleteRoute, reorderStops, saveRoute } from '../../../src/services/routes';
+import {
+  deleteHoliday,
+  deleteRoute,
+  reorderStops,
+  saveHoliday,
+  saveRoute,
+} from '../../../src/services/routes';
 import {
   changeQuantity,
   createSubscription,
+  deletePause,
+  pauseSubscriptions,
+  resumeSubscriptions,
   updateSubscription,
   type NewSubscriptionInput,
 } from '../../../src/services/subscriptions';

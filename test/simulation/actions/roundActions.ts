@@ -1,7 +1,8 @@
+import type { Delivery } from '@domain/delivery';
 import { DEPOSIT_ENTRY_KINDS, SKIP_REASONS } from '@domain/enums';
-import type { Delivery } from '@domain/rows';
 
 import { listStockedProducts } from '../../../src/db/queries/stock';
+import { markAlertRead, recordStockMovement } from '../../../src/services/catalogue';
 import {
   addOrder,
   editLines,
@@ -9,10 +10,7 @@ import {
   markStop,
   undoStop,
 } from '../../../src/services/deliveries';
-import { recordDepositEntry } from '../../../src/services/deposits';
-import { recordPayment } from '../../../src/services/payments';
-import { recordReturnables } from '../../../src/services/returnables';
-import { markAlertRead, recordStockMovement } from '../../../src/services/stock';
+import { recordDepositEntry, recordPayment, recordReturnables } from '../../../src/services/ledger';
 import { listDeliveryLines } from '../../support/deliveryLines';
 import {
   pickAmountPaise,

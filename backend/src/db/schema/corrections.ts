@@ -11,9 +11,8 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-
-import type { ReviewReason, ReviewStatus } from '../../domain/billingEnums.ts';
-import type { Payload } from '../../domain/payloads.ts';
+import type { Payload } from '../../domain/entities.ts';
+import type { ReviewReason, ReviewStatus } from '../../domain/enums.ts';
 import { members } from './accounts.ts';
 import { products } from './catalogue.ts';
 import {

@@ -11,9 +11,8 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-
-import type { LedgerReason } from '../../domain/billingEnums.ts';
 import type { DepositEntryKind, LedgerEntryKind, PaymentMode } from '../../domain/enums.ts';
+import type { LedgerReason } from '../../domain/ledgerEntry.ts';
 import { members } from './accounts.ts';
 import {
   entryOrderColumns,

@@ -1,9 +1,20 @@
 import { requireRow } from '../../db/businessRows.ts';
-import type { MemberReadContext, MemberRecord, ReadContext } from '../../db/contexts.ts';
-import { customers } from '../../db/schema/index.ts';
-import { requirePermission } from '../../http/authorization.ts';
-import { requireRouteAccess } from '../routes/access.ts';
-import type { CustomerRecord } from './repository.ts';
+import type { MemberReadContext, ReadContext } from '../../db/contexts.ts';
+import { listSyncedRows } from '../../db/rowSource.ts';
+import { customers, routes, subscriptions } from '../../db/schema/index.ts';
+import { requireRouteAccess } from '../../domain/permissions.ts';
+import type { SubscriptionRecord } from './scheduleRepository.ts';
+
+/** For a `routeId` that a client sent: also checks that it belongs to the business. */
+export async function requireRouteInScope(
+  context: MemberReadContext,
+  routeId: string | null,
+): Promise<void> {
+  if (routeId) await requireRow(context, routes, routeId);
+  requireRouteAccess(context.member, routeId);
+}
+
+export type CustomerRecord = typeof customers.$inferSelect;
 
 export function requireCustomer(context: ReadContext, id: string): Promise<CustomerRecord> {
   return requireRow(context, customers, id);
@@ -18,6 +29,18 @@ export async function requireCustomerInScope(
   return customer;
 }
 
-export function requireMonthlyChargeAccess(member: MemberRecord): void {
-  requirePermission(member, ['manage_payments', 'manage_billing']);
+export async function requireSubscriptionInScope(
+  context: MemberReadContext,
+  id: string,
+): Promise<SubscriptionRecord> {
+  const subscription = await requireRow(context, subscriptions, id);
+  await requireCustomerInScope(context, subscription.customerId);
+  return subscription;
+}
+
+export async function listRouteCustomerIds(
+  context: ReadContext,
+  routeId: string,
+): Promise<string[]> {
+  return (await listSyncedRows(context, 'customers', { routeId })).map((customer) => customer.id);
 }

@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
-
 import { isAnyOf } from '../../db/bulk.ts';
-import { REVERSAL_REASONS } from '../../domain/billingEnums.ts';
+import { REVERSAL_REASONS } from '../../domain/ledgerEntry.ts';
 
 // SQL conditions on a row of `ledger_entries`.
 

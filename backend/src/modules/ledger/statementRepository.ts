@@ -1,9 +1,9 @@
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
-
-import type { ReadContext } from '../../db/contexts.ts';
+import { getOnlyRow } from '../../db/businessRows.ts';
+import type { ReadContext, WriteContext } from '../../db/contexts.ts';
 import { deliveryAdjustments, invoices, ledgerEntries, payments } from '../../db/schema/index.ts';
 import { isEntryReversed } from './conditions.ts';
-import type { LedgerEntry } from './schemas.ts';
+import type { LedgerEntry } from './statementSchemas.ts';
 
 /** Newest first, in posting order, so that the balance after an invoice equals its total. */
 export function selectLedgerEntries(
@@ -52,4 +52,12 @@ export function selectLedgerEntries(
     )
     .orderBy(desc(entryNo))
     .limit(limit);
+}
+
+/** Returns a number above every existing `entryNo` and below every later one. */
+export async function reserveEntryNo({ transaction }: WriteContext): Promise<number> {
+  const { rows } = await transaction.execute<{ entryNo: number }>(
+    sql`select nextval(pg_get_serial_sequence('ledger_entries', 'entry_no')) as "entryNo"`,
+  );
+  return getOnlyRow(rows).entryNo;
 }

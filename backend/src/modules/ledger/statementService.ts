@@ -1,9 +1,16 @@
 import type { MemberReadContext } from '../../db/contexts.ts';
-import type { PageQuery } from '../../http/pagination.ts';
-import { requireCustomerInScope } from '../customers/access.ts';
-import { loadEntryNoPage } from '../../http/numberedPages.ts';
-import type { LedgerPage } from './schemas.ts';
+import type { DepositEntry } from '../../domain/depositEntry.ts';
+import type { ReturnableTxn } from '../../domain/returnableTxn.ts';
+import {
+  loadEntryNoPage,
+  loadEntryPage,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
+import { requireCustomerInScope } from '../customers/index.ts';
+import { selectDepositEntries, selectReturnableTxns } from './holdingsRepository.ts';
 import { selectLedgerEntries } from './statementRepository.ts';
+import type { LedgerPage } from './statementSchemas.ts';
 
 export async function listLedgerEntries(
   context: MemberReadContext,
@@ -15,4 +22,25 @@ export async function listLedgerEntries(
     selectLedgerEntries(context, customerId, beforeEntryNo, limit),
   );
   return { items: items.map(({ entryNo, ...entry }) => entry), nextCursor, balancePaise };
+}
+
+export async function listDepositEntries(
+  context: MemberReadContext,
+  customerId: string,
+  query: PageQuery,
+): Promise<Page<DepositEntry>> {
+  await requireCustomerInScope(context, customerId);
+  const { items, nextCursor } = await loadEntryNoPage(query, (beforeEntryNo, limit) =>
+    selectDepositEntries(context, customerId, beforeEntryNo, limit),
+  );
+  return { items: items.map(({ businessId, entryNo, createdAt, ...entry }) => entry), nextCursor };
+}
+
+export async function listReturnableTxns(
+  context: MemberReadContext,
+  customerId: string,
+  query: PageQuery,
+): Promise<Page<ReturnableTxn>> {
+  await requireCustomerInScope(context, customerId);
+  return loadEntryPage(query, (bounds) => selectReturnableTxns(context, customerId, bounds));
 }

@@ -1,7 +1,7 @@
 import { sumBy } from '@domain/collections';
-import { DEPOSIT_ACTIONS, settleDeposit } from '@domain/deposits';
+import type { Customer } from '@domain/customer';
+import { DEPOSIT_ACTIONS, settleDeposit } from '@domain/depositEntry';
 import { formatRupees } from '@domain/money';
-import type { Customer } from '@domain/rows';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';

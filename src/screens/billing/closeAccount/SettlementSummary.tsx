@@ -1,4 +1,4 @@
-import type { DepositSettlement } from '@domain/deposits';
+import type { DepositSettlement } from '@domain/depositEntry';
 import { formatRupees } from '@domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

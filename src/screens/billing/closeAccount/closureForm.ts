@@ -1,7 +1,7 @@
-import { getHeldCount, type HeldCounts } from '@domain/containers';
-import { DEPOSIT_ACTIONS } from '@domain/deposits';
+import { DEPOSIT_ACTIONS } from '@domain/depositEntry';
 import { CONTAINER_TYPES, type ContainerType } from '@domain/enums';
 import { amountPaiseField, containerCountField } from '@domain/fields';
+import { getHeldCount, type HeldCounts } from '@domain/returnableTxn';
 import { z } from 'zod';
 
 export const closureFormSchema = z.object({

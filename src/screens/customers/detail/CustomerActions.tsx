@@ -1,5 +1,5 @@
+import type { Customer } from '@domain/customer';
 import { hasPermission, type Permission } from '@domain/permissions';
-import type { Customer } from '@domain/rows';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

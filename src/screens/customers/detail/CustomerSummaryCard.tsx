@@ -1,6 +1,6 @@
+import type { Customer } from '@domain/customer';
 import { formatRupees } from '@domain/money';
 import { buildCallUrl, buildWhatsAppUrl } from '@domain/phoneLinks';
-import type { Customer } from '@domain/rows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

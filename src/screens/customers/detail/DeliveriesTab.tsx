@@ -1,6 +1,6 @@
 import { getMonth, getMonthStartDate } from '@domain/dates';
+import type { Delivery } from '@domain/delivery';
 import { formatNumber, sumQuantities } from '@domain/quantities';
-import type { Delivery } from '@domain/rows';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';

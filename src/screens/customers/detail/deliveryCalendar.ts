@@ -1,7 +1,8 @@
 import { getLaterDate, getMonthEndDate, getMonthStartDate } from '@domain/dates';
+import type { Delivery } from '@domain/delivery';
 import { getPlannedQuantity } from '@domain/marks';
+import type { Product } from '@domain/product';
 import { sumQuantities } from '@domain/quantities';
-import type { Delivery, Product } from '@domain/rows';
 import type { Schedule } from '@domain/schedule';
 
 import { isSuspendedOn } from '../../subscriptions/scheduleState';

@@ -1,4 +1,4 @@
-import type { Customer } from '@domain/rows';
+import type { Customer } from '@domain/customer';
 import { useMemo, type ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,3 +1,4 @@
+import { CUSTOMER_DEFAULTS, type Customer } from '@domain/customer';
 import { LANGUAGES } from '@domain/enums';
 import {
   addressField,
@@ -10,11 +11,10 @@ import {
   phoneField,
   shortTextField,
 } from '@domain/fields';
-import { CUSTOMER_DEFAULTS } from '@domain/newRows';
-import type { Customer } from '@domain/rows';
+import { pickChangedFields } from '@domain/writes';
 import { z } from 'zod';
 
-import { pickChangedFields, type SaveInput } from '../../../services/inputs';
+import type { SaveInput } from '../../../services/serviceContext';
 
 const openingBalanceSchema = z.object({
   openingAmountPaise: amountPaiseField.nullable(),

@@ -1,4 +1,4 @@
-import type { Route } from '@domain/rows';
+import type { Route } from '@domain/route';
 import { useTranslation } from 'react-i18next';
 
 import type { ChoiceOption } from '../../../components';

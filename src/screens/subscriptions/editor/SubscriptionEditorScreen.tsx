@@ -12,8 +12,7 @@ import {
 } from '../../../components';
 import { usePermission, useService, useToday } from '../../../hooks';
 import type { CustomerDetails } from '../../../hooks/queries/customers';
-import { applySubscriptionEdit } from '../../../services/subscriptionEdits';
-import { createSubscription } from '../../../services/subscriptions';
+import { applySubscriptionEdit, createSubscription } from '../../../services/subscriptions';
 import { CustomerDetailsLoader } from '../../shared/CustomerDetailsLoader';
 import type { StackScreenProps } from '../../shared/params';
 import {

@@ -1,5 +1,5 @@
 import { PATTERNS } from '@domain/enums';
-import type { Product } from '@domain/rows';
+import type { Product } from '@domain/product';
 import type { Schedule } from '@domain/schedule';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';

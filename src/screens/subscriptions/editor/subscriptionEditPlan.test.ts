@@ -11,8 +11,7 @@ import {
 } from '../../../../test/support/rowFactories';
 import { startTestApp } from '../../../../test/support/testApp';
 import { findCustomerDetails } from '../../../db/queries/customers';
-import { applySubscriptionEdit } from '../../../services/subscriptionEdits';
-import { changeQuantity } from '../../../services/subscriptions';
+import { applySubscriptionEdit, changeQuantity } from '../../../services/subscriptions';
 import { createEditBaseline, planSubscriptionEdit } from './subscriptionEditPlan';
 
 const customer = buildCustomer();

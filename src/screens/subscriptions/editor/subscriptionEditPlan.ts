@@ -1,13 +1,13 @@
 import { addDays, countDaysBetween, getLaterDate } from '@domain/dates';
+import type { Delivery } from '@domain/delivery';
 import { getSubscriptionVersionId } from '@domain/derivedIds';
-import type { Delivery } from '@domain/rows';
 import { getQuantityInForce, type Schedule } from '@domain/schedule';
-import { calculateEndDate } from '@domain/scheduleChanges';
+import { calculateEndDate } from '@domain/subscription';
 import { getEarliestRetainedDate } from '@domain/syncProtocol';
+import { hasFields, pickChangedFields } from '@domain/writes';
 import type { z } from 'zod';
 
-import { hasFields, pickChangedFields } from '../../../services/inputs';
-import type { SubscriptionEdit } from '../../../services/subscriptionEdits';
+import type { SubscriptionEdit } from '../../../services/subscriptions';
 import {
   checkSubscriptionFields,
   toSubscriptionFields,

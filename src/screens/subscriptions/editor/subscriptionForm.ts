@@ -1,8 +1,7 @@
 import { isDateInRange } from '@domain/dates';
 import { PATTERNS, SHIFTS } from '@domain/enums';
 import { customDatesField, dateField, idField, positiveLineQuantityField } from '@domain/fields';
-import { checkPatternDays, checkSubscriptionDates } from '@domain/recordChecks';
-import type { Subscription } from '@domain/rows';
+import { checkPatternDays, checkSubscriptionDates, type Subscription } from '@domain/subscription';
 import { z } from 'zod';
 
 export const subscriptionFieldsSchema = z.object({

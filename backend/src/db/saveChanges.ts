@@ -1,0 +1,149 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { isEffect, type Change, type Effect } from '../domain/changes.ts';
+import { groupBy } from '../domain/collections.ts';
+import { LEDGER_KIND_BY_REASON } from '../domain/ledgerEntry.ts';
+import { SYNCED_ROW_SCHEMAS, SYNCED_TABLES, type SyncedTable } from '../domain/syncProtocol.ts';
+import { insertRows, isAnyOf, toIdentifier, updateRows, upsertRows } from './bulk.ts';
+import type { WriteContext } from './contexts.ts';
+import { getVersionedTable } from './rowSource.ts';
+import { depositEntries, ledgerEntries, returnableTxns, stockMovements } from './schema/index.ts';
+
+type TableWriter = (
+  context: WriteContext,
+  tableName: SyncedTable,
+  effects: readonly Effect[],
+) => Promise<void>;
+
+const putRows: TableWriter = ({ transaction, businessId, syncVersion }, tableName, effects) => {
+  const keys = [...Object.keys(SYNCED_ROW_SCHEMAS[tableName].shape), 'businessId', 'syncVersion'];
+  const rows = effects
+    .filter((effect) => effect.kind === 'put')
+    .map(({ row }) => ({ ...row, businessId, syncVersion }));
+  return upsertRows(transaction, getVersionedTable(tableName), keys, rows, ['id']);
+};
+
+const patchRows: TableWriter = async (context, tableName, effects) => {
+  const patches = effects.filter((effect) => effect.kind === 'patch');
+  for (const group of groupBy(patches, ({ fields }) => Object.keys(fields).join()).values()) {
+    const keys = [...Object.keys(group[0].fields), 'syncVersion'];
+    const rows = group.map(({ id, fields }) => ({
+      ...fields,
+      id,
+      syncVersion: context.syncVersion,
+    }));
+    await updateRows(context, getVersionedTable(tableName), keys, rows);
+  }
+};
+
+const incrementRows: TableWriter = async (
+  { transaction, businessId, syncVersion },
+  tableName,
+  effects,
+) => {
+  const table = getVersionedTable(tableName);
+  const increments = effects.filter((effect) => effect.kind === 'increment');
+  for (const [field, group] of groupBy(increments, (effect) => effect.field)) {
+    const column = toIdentifier(field);
+    const ids = sql.param(group.map((effect) => effect.id));
+    const amounts = sql.param(group.map((effect) => effect.amount));
+    await transaction.execute(sql`
+      update ${table} set ${column} = ${column} + totals.amount, sync_version = ${syncVersion}
+      from (select id, sum(amount) as amount
+        from unnest(${ids}::uuid[], ${amounts}::numeric[]) as input (id, amount) group by id) as totals
+      where ${table.businessId} = ${businessId} and ${table.id} = totals.id`);
+  }
+};
+
+/** Leaves a tombstone for each deleted row, which tells phones to delete their copy. */
+const deleteRows: TableWriter = async (
+  { transaction, businessId, syncVersion },
+  tableName,
+  effects,
+) => {
+  const table = getVersionedTable(tableName);
+  const ids = effects.filter((effect) => effect.kind === 'delete').map((effect) => effect.id);
+  if (ids.length === 0) return;
+  await transaction.execute(sql`
+    with deleted as (
+      delete from ${table} where business_id = ${businessId} and ${isAnyOf(table.id, ids)} returning id)
+    insert into tombstones (business_id, table_name, id, sync_version)
+    select ${businessId}, ${tableName}, id, ${syncVersion} from deleted
+    on conflict (business_id, table_name, id) do update set sync_version = excluded.sync_version`);
+};
+
+const ENTRY_KEYS = ['id', 'businessId', 'createdAt', 'date'] as const;
+
+async function appendEntries(
+  { transaction, businessId, syncVersion, now: createdAt }: WriteContext,
+  changes: readonly Change[],
+): Promise<void> {
+  const stampEntry = <Entry>(
+    entry: Entry,
+  ): Entry & { id: string; businessId: string; createdAt: Date } => ({
+    id: randomUUID(),
+    businessId,
+    createdAt,
+    ...entry,
+  });
+
+  await insertRows(
+    transaction,
+    ledgerEntries,
+    [...ENTRY_KEYS, 'customerId', 'kind', 'reason', 'debitPaise', 'creditPaise', 'refId', 'note'],
+    changes
+      .filter((change) => change.kind === 'ledgerEntry')
+      .map(({ entry }) => ({
+        ...stampEntry(entry),
+        kind: LEDGER_KIND_BY_REASON[entry.reason],
+        debitPaise: Math.max(entry.amountPaise, 0),
+        creditPaise: Math.max(-entry.amountPaise, 0),
+      })),
+  );
+  await insertRows(
+    transaction,
+    depositEntries,
+    [...ENTRY_KEYS, 'customerId', 'kind', 'amountPaise'],
+    changes
+      .filter((change) => change.kind === 'depositEntry')
+      .map(({ entry }) => stampEntry(entry)),
+  );
+  // An entry that a delivery posted has no `syncVersion`: phones hold the delivery itself.
+  await insertRows(
+    transaction,
+    stockMovements,
+    [...ENTRY_KEYS, 'deliveryId', 'productId', 'type', 'qty'],
+    changes
+      .filter((change) => change.kind === 'stockEntry')
+      .map(({ entry }) => ({ ...stampEntry(entry), type: 'delivered' as const })),
+  );
+  await insertRows(
+    transaction,
+    returnableTxns,
+    [...ENTRY_KEYS, 'deliveryId', 'customerId', 'type', 'issued', 'syncVersion'],
+    changes
+      .filter((change) => change.kind === 'containerEntry')
+      .map(({ entry }) => ({
+        ...stampEntry(entry),
+        syncVersion: entry.deliveryId ? null : syncVersion,
+      })),
+  );
+}
+
+/** Stores the rows and entries of a plan, with set-based statements in foreign key order. */
+export async function saveChanges(
+  context: WriteContext,
+  changes: readonly Change[],
+): Promise<void> {
+  const groups = [...groupBy(changes.filter(isEffect), (effect) => effect.table)].sort(
+    ([first], [second]) => SYNCED_TABLES.indexOf(first) - SYNCED_TABLES.indexOf(second),
+  );
+  for (const [tableName, effects] of groups) {
+    await putRows(context, tableName, effects);
+    await patchRows(context, tableName, effects);
+    await incrementRows(context, tableName, effects);
+  }
+  await appendEntries(context, changes);
+  for (const [tableName, effects] of groups.reverse())
+    await deleteRows(context, tableName, effects);
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { LANGUAGES } from './enums.ts';
+import {
+  addressField,
+  amountPaiseField,
+  gstinField,
+  idField,
+  invoicePrefixField,
+  nameField,
+  phoneField,
+  restrictedAmountField,
+  upiIdField,
+} from './fields.ts';
+
+export const businessSchema = z
+  .object({
+    id: idField,
+    name: z.string(),
+    language: z.enum(LANGUAGES),
+    gstin: z.string().nullable(),
+    address: z.string().nullable(),
+    phone: z.string().nullable(),
+    upiId: z.string().nullable(),
+    invoicePrefix: z.string(),
+    monthlyChargePaise: restrictedAmountField,
+  })
+  .meta({ id: 'Business' });
+export type Business = z.infer<typeof businessSchema>;
+
+/** GST limits an invoice number to 16 characters, and "-YYMM-" with a counter takes up to 12. */
+const MAX_GST_PREFIX_LENGTH = 4;
+
+export const businessInputSchema = z.object({
+  name: nameField,
+  language: z.enum(LANGUAGES),
+  invoicePrefix: invoicePrefixField,
+  gstin: gstinField.nullish(),
+  address: addressField.nullish(),
+  phone: phoneField.nullish(),
+  upiId: upiIdField.nullish(),
+  monthlyChargePaise: amountPaiseField.optional(),
+});
+
+/** A `superRefine` check. For a partial update, run it on the stored row merged with the input. */
+export function checkInvoicePrefix(
+  business: { invoicePrefix: string; gstin?: string | null },
+  context: z.RefinementCtx,
+): void {
+  if (business.gstin && business.invoicePrefix.length > MAX_GST_PREFIX_LENGTH) {
+    context.addIssue({
+      code: 'custom',
+      path: ['invoicePrefix'],
+      message: 'PREFIX_TOO_LONG_FOR_GST',
+    });
+  }
+}

@@ -1,0 +1,195 @@
+import { version as getUuidVersion } from 'uuid';
+import { z } from 'zod';
+import type { Change } from './changes.ts';
+import { groupBy } from './collections.ts';
+import type { Customer } from './customer.ts';
+import { createPendingLine } from './deliveryLines.ts';
+import { DELIVERY_LINE_STATUSES, MARK_SOURCES, SHIFTS, SKIP_REASONS } from './enums.ts';
+import {
+  dateField,
+  extraQuantityField,
+  idField,
+  lineQuantityField,
+  restrictedAmountField,
+  timestampField,
+} from './fields.ts';
+import { HttpError } from './httpError.ts';
+import { applyLineChange, getLineId, isChangeSuperseded } from './marks.ts';
+import { resolveUnitPricePaise, type PriceIndex } from './prices.ts';
+import type { Product } from './product.ts';
+import {
+  addQuantities,
+  MAX_LINE_QUANTITY,
+  subtractQuantities,
+  sumQuantities,
+} from './quantities.ts';
+import { countIssuedContainers, planContainerIssue } from './returnableTxn.ts';
+import { planStockBalance } from './stockMovement.ts';
+import { requireActive } from './subscription.ts';
+import { requireDateNotInFuture, type RowLookup } from './writes.ts';
+
+export const deliverySchema = z
+  .object({
+    id: idField,
+    customerId: idField,
+    productId: idField,
+    subscriptionId: idField.nullable().describe('Null for a one-off order.'),
+    date: dateField,
+    shift: z.enum(SHIFTS),
+    expectedQty: z.number(),
+    extraQty: z.number(),
+    deliveredQty: z.number(),
+    status: z.enum(DELIVERY_LINE_STATUSES),
+    skipReason: z.enum(SKIP_REASONS).nullable(),
+    unitPricePaise: restrictedAmountField,
+    markSource: z.enum(MARK_SOURCES).nullable(),
+    markedBy: idField.nullable(),
+    markedAt: timestampField.nullable(),
+  })
+  .meta({ id: 'Delivery' });
+export type Delivery = z.infer<typeof deliverySchema>;
+
+const MAX_LINES_PER_STOP = 100;
+
+const deliveryLinePayloadSchema = z
+  .strictObject({
+    id: idField.describe(
+      'Ignored for a subscription line, whose id is derived from `subscriptionId` and `date`.',
+    ),
+    subscriptionId: idField.nullable().default(null),
+    productId: idField,
+    shift: z.enum(SHIFTS).optional().describe('Read only for a one-off order.'),
+    status: z
+      .enum(DELIVERY_LINE_STATUSES)
+      .optional()
+      .describe('Omitted for an extra or an order entered ahead, which is not a mark.'),
+    expectedQty: lineQuantityField,
+    extraQty: extraQuantityField.default(0),
+    skipReason: z.enum(SKIP_REASONS).nullable().default(null),
+  })
+  .refine((line) => addQuantities(line.expectedQty, line.extraQty) >= 0, {
+    path: ['extraQty'],
+    error: 'NUMBER_NEGATIVE',
+  })
+  .refine((line) => addQuantities(line.expectedQty, line.extraQty) <= MAX_LINE_QUANTITY, {
+    path: ['extraQty'],
+    error: 'QUANTITY_TOO_LARGE',
+  });
+export type DeliveryLinePayload = z.output<typeof deliveryLinePayloadSchema>;
+
+export const deliveryPayloadSchema = z.strictObject({
+  customerId: idField,
+  date: dateField,
+  markedAt: timestampField,
+  markSource: z.enum(['manual', 'bulk']).default('manual'),
+  lines: z.array(deliveryLinePayloadSchema).min(1).max(MAX_LINES_PER_STOP),
+});
+export type DeliveryPayload = z.output<typeof deliveryPayloadSchema>;
+
+const DERIVED_ID_VERSION = 5;
+
+export function isMark({ status }: DeliveryLinePayload): boolean {
+  return status === 'delivered' || status === 'skipped';
+}
+
+export interface DeliveryRows {
+  /** Every line that the payload names, apart from a new order. */
+  linesById: ReadonlyMap<string, Delivery>;
+  getStop: RowLookup<Pick<Customer, 'id' | 'active'>>;
+  getProduct: RowLookup<Product>;
+  prices: PriceIndex;
+}
+
+function createOrder(
+  rows: DeliveryRows,
+  { customerId, date }: DeliveryPayload,
+  change: DeliveryLinePayload,
+): Delivery {
+  // Otherwise an order could take the id of a subscription line that is not generated yet.
+  if (getUuidVersion(change.id) === DERIVED_ID_VERSION) {
+    throw new HttpError(409, 'ID_CONFLICT', `id ${change.id} is reserved for subscription lines`);
+  }
+  const product = rows.getProduct(change.productId);
+  if (!isMark(change)) requireActive(rows.getStop(customerId), product);
+  return createPendingLine({ ...change, customerId, date, shift: change.shift ?? 'morning' });
+}
+
+function resolveLine(
+  rows: DeliveryRows,
+  payload: DeliveryPayload,
+  change: DeliveryLinePayload,
+): Delivery {
+  const line =
+    rows.linesById.get(getLineId(change, payload.date)) ?? createOrder(rows, payload, change);
+  const isSameLine =
+    line.customerId === payload.customerId &&
+    line.date === payload.date &&
+    line.productId === change.productId &&
+    line.subscriptionId === change.subscriptionId;
+  if (isSameLine) return line;
+  const message = `no line ${line.id} has this customerId, date, productId and subscriptionId`;
+  throw new HttpError(404, 'NOT_FOUND', message);
+}
+
+/** Returns the lines as `payload` leaves them, without those where it is superseded. */
+export function planLineChanges(
+  rows: DeliveryRows,
+  payload: DeliveryPayload,
+  { markedBy, today }: { markedBy: string; today: string },
+): Delivery[] {
+  if (payload.lines.some(isMark)) requireDateNotInFuture({ today }, payload.date);
+  const origin = { markSource: payload.markSource, markedAt: payload.markedAt, markedBy };
+  const changedLinesById = new Map<string, Delivery>();
+  for (const change of payload.lines) {
+    const line = resolveLine(rows, payload, change);
+    if (isChangeSuperseded(line, change.status, origin)) continue;
+    const pricePaise = resolveUnitPricePaise(rows.prices, line);
+    changedLinesById.set(line.id, applyLineChange(line, change, origin, pricePaise));
+  }
+  return [...changedLinesById.values()];
+}
+
+/** The quantity of the delivery `id` changed from `previousQty` to `deliveredQty`. */
+export type QuantityChange = Pick<
+  Delivery,
+  'id' | 'customerId' | 'productId' | 'date' | 'deliveredQty'
+> & { previousQty: number };
+
+function planStockEntries(product: Product, changes: readonly QuantityChange[]): Change[] {
+  if (!product.tracksStock) return [];
+  const entries = changes.map(({ id, date, previousQty, deliveredQty }) => ({
+    deliveryId: id,
+    productId: product.id,
+    date,
+    qty: subtractQuantities(previousQty, deliveredQty),
+  }));
+  return [
+    ...entries.map((entry): Change => ({ kind: 'stockEntry', entry })),
+    ...planStockBalance(product, sumQuantities(entries.map((entry) => entry.qty))),
+  ];
+}
+
+function planContainerEntries(
+  { returnableType: type }: Product,
+  changes: readonly QuantityChange[],
+): Change[] {
+  if (type === 'none') return [];
+  return changes.flatMap(({ id, customerId, date, previousQty, deliveredQty }) => {
+    const issued = countIssuedContainers(deliveredQty) - countIssuedContainers(previousQty);
+    return planContainerIssue({ deliveryId: id, customerId, date, type, issued });
+  });
+}
+
+/** Posts each quantity difference to the product's stock and to the containers issued. */
+export function planQuantityChanges(
+  allChanges: readonly QuantityChange[],
+  getProduct: RowLookup<Product>,
+): Change[] {
+  const changes = allChanges.filter((change) => change.deliveredQty !== change.previousQty);
+  return [...groupBy(changes, (change) => getProduct(change.productId))].flatMap(
+    ([product, productChanges]) => [
+      ...planStockEntries(product, productChanges),
+      ...planContainerEntries(product, productChanges),
+    ],
+  );
+}

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { createIncrementEffect, type Change } from './changes.ts';
+import type { Customer } from './customer.ts';
+import { DEPOSIT_ENTRY_KINDS, type DepositEntryKind } from './enums.ts';
+import { dateField, idField, positiveAmountPaiseField } from './fields.ts';
+import { HttpError } from './httpError.ts';
+import { planLedgerEntry } from './ledgerEntry.ts';
+import { requirePermission, requireRouteAccess } from './permissions.ts';
+import { loadRow, requireDateNotInFuture, type WriteDefinition } from './writes.ts';
+
+export const depositEntryPayloadSchema = z.strictObject({
+  id: idField,
+  customerId: idField,
+  kind: z.enum(DEPOSIT_ENTRY_KINDS),
+  amountPaise: positiveAmountPaiseField,
+  date: dateField,
+});
+
+export const depositEntrySchema = z
+  .object(depositEntryPayloadSchema.shape)
+  .meta({ id: 'DepositEntry' });
+export type DepositEntry = z.infer<typeof depositEntrySchema>;
+
+export const DEPOSIT_ACTIONS = ['apply', 'refund'] as const;
+export type DepositAction = (typeof DEPOSIT_ACTIONS)[number];
+
+export interface DepositSettlement {
+  depositAppliedPaise: number;
+  depositRefundedPaise: number;
+  /** Positive is left to collect. Negative is an advance to give back. */
+  balancePaise: number;
+}
+
+export function getDepositChangePaise(entry: {
+  kind: DepositEntryKind;
+  amountPaise: number;
+}): number {
+  return entry.kind === 'received' ? entry.amountPaise : -entry.amountPaise;
+}
+
+/** Empties the deposit. `apply` uses as much of it as `duePaise` needs, and refunds the rest. */
+export function settleDeposit(
+  duePaise: number,
+  depositPaise: number,
+  action: DepositAction,
+): DepositSettlement {
+  const depositAppliedPaise =
+    action === 'apply' ? Math.min(depositPaise, Math.max(0, duePaise)) : 0;
+  return {
+    depositAppliedPaise,
+    depositRefundedPaise: depositPaise - depositAppliedPaise,
+    balancePaise: duePaise - depositAppliedPaise,
+  };
+}
+
+/** `depositPaise` is the deposit before `entry`. Only applying it touches the ledger. */
+export function planDepositEntry(depositPaise: number, entry: DepositEntry): Change[] {
+  const { id, customerId, date, kind, amountPaise } = entry;
+  const changePaise = getDepositChangePaise(entry);
+  if (depositPaise + changePaise < 0) {
+    const message = `amountPaise (${amountPaise}) exceeds depositPaise (${depositPaise})`;
+    throw new HttpError(422, 'AMOUNT_EXCEEDS_DEPOSIT', message, { depositPaise });
+  }
+  const credit = { customerId, date, amountPaise: -amountPaise, refId: id };
+  return [
+    { kind: 'depositEntry', entry },
+    createIncrementEffect('customers', customerId, 'depositPaise', changePaise),
+    ...(kind === 'applied' ? planLedgerEntry({ ...credit, reason: 'deposit_applied' }) : []),
+  ];
+}
+
+export const depositEntryWrite = {
+  payloadSchema: depositEntryPayloadSchema,
+  authorize: (member) => requirePermission(member, 'manage_payments'),
+  loadRows: (source, { customerId }) => loadRow(source, 'customers', customerId),
+  planChanges(customer, entry, author) {
+    requireRouteAccess(author.member, customer.routeId);
+    requireDateNotInFuture(author, entry.date);
+    return planDepositEntry(customer.depositPaise ?? 0, entry);
+  },
+} satisfies WriteDefinition<DepositEntry, Customer>;

@@ -1,0 +1,26 @@
+import { eq } from 'drizzle-orm';
+
+import type { ReadContext, WriteContext } from '../../../db/contexts.ts';
+import { accountClosures } from '../../../db/schema/index.ts';
+import type { ClosureResult } from './schemas.ts';
+
+export type ClosureRecord = typeof accountClosures.$inferSelect;
+
+/** Not filtered by business, so that the caller can refuse an id that another business uses. */
+export async function findClosure(
+  { transaction }: ReadContext,
+  id: string,
+): Promise<ClosureRecord | undefined> {
+  const [closure] = await transaction
+    .select()
+    .from(accountClosures)
+    .where(eq(accountClosures.id, id));
+  return closure;
+}
+
+export async function insertClosure(
+  { transaction, businessId, now }: WriteContext,
+  closure: ClosureResult & { id: string; customerId: string },
+): Promise<void> {
+  await transaction.insert(accountClosures).values({ ...closure, businessId, createdAt: now });
+}

@@ -1,0 +1,148 @@
+import { sumBy } from '../../../../domain/collections.ts';
+import { CONTAINER_TYPES, type Language } from '../../../../domain/enums.ts';
+import { formatRupeesWithPaise } from '../../../../domain/money.ts';
+import { getHeldCount } from '../../../../domain/returnableTxn.ts';
+import { buildUpiUri } from '../../../../domain/upi.ts';
+import type { InvoiceDetail, PreviousDueEntry } from '../../invoices/schemas.ts';
+import { formatLocalDate } from './dateFormats.ts';
+import { createDivider, createPanel, createRow, createStack, type Element } from './elements.ts';
+import { getTotalLabel } from './headingSections.ts';
+import { LABELS } from './labels.ts';
+import type { Section } from './pagination.ts';
+import { createQrCode } from './qrCode.ts';
+import { createFigure, createText } from './text.ts';
+import { COLORS, TEXT_STYLES, type TextStyle } from './theme.ts';
+
+const TOTALS_WIDTH = 262;
+const QR_CODE_WIDTH = 96;
+const MAX_UPI_ID_LINE_LENGTH = 24;
+// The section cannot break across pages, so these bound its height.
+const MAX_NOTE_LENGTH = 60;
+const MAX_ENTRY_ROW_COUNT = 8;
+
+function createAmountRow(label: string, amountPaise: number, style: TextStyle): Element {
+  // In print, a hyphen merges with the crossbar of the rupee sign.
+  const amountText = formatRupeesWithPaise(amountPaise).replace('-', '− ');
+  return createRow(
+    [
+      { element: createText(label, style) },
+      { element: createFigure(amountText, style), width: 6 * style.size },
+    ],
+    { gap: 4 },
+  );
+}
+
+function shortenNote(note: string): string {
+  const characters = [...note];
+  return characters.length > MAX_NOTE_LENGTH
+    ? `${characters.slice(0, MAX_NOTE_LENGTH).join('')}…`
+    : note;
+}
+
+function describeEntry(
+  { reason, date, deliveryDate, note, invoiceNumber }: PreviousDueEntry,
+  language: Language,
+): string {
+  const reasonLabel = LABELS[language].ledgerReasons[reason];
+  if (invoiceNumber) return `${reasonLabel} ${invoiceNumber}`;
+  const title = reason === 'manual_adjustment' && note ? shortenNote(note) : reasonLabel;
+  return `${title}, ${formatLocalDate(deliveryDate ?? date, language, 'dayAndMonth')}`;
+}
+
+/** Past the row limit, as for a customer who pays daily, the last row sums the remaining entries. */
+function listEntryRows({ previousDueEntries, language }: InvoiceDetail): Element[] {
+  const rows = previousDueEntries.map((entry) =>
+    createAmountRow(describeEntry(entry, language), entry.amountPaise, TEXT_STYLES.caption),
+  );
+  if (rows.length <= MAX_ENTRY_ROW_COUNT) return rows;
+  const remainingEntries = previousDueEntries.slice(MAX_ENTRY_ROW_COUNT - 1);
+  const remainderRow = createAmountRow(
+    `${LABELS[language].otherEntries} (${remainingEntries.length})`,
+    sumBy(remainingEntries, (entry) => entry.amountPaise),
+    TEXT_STYLES.caption,
+  );
+  return [...rows.slice(0, MAX_ENTRY_ROW_COUNT - 1), remainderRow];
+}
+
+function createPreviousDue(invoice: InvoiceDetail): Element {
+  const { previousDuePaise } = invoice;
+  const labels = LABELS[invoice.language];
+  const entryRows = listEntryRows(invoice);
+  const entryPanel = createPanel(createStack(entryRows), {
+    paddingX: 8,
+    paddingY: 4,
+    radius: 4,
+    fillColor: COLORS.fill,
+  });
+  const label = previousDuePaise < 0 ? labels.previousAdvance : labels.previousDue;
+  return createStack(
+    [
+      createAmountRow(label, previousDuePaise, TEXT_STYLES.body),
+      entryRows.length > 0 ? entryPanel : null,
+    ],
+    2,
+  );
+}
+
+function createTotals(invoice: InvoiceDetail): Element {
+  const rows = [
+    createAmountRow(LABELS[invoice.language].subtotal, invoice.subtotalPaise, TEXT_STYLES.body),
+    createPreviousDue(invoice),
+    createDivider(COLORS.primary, 1),
+    createAmountRow(getTotalLabel(invoice), Math.abs(invoice.totalPaise), TEXT_STYLES.subtitle),
+  ];
+  return createPanel(createStack(rows, 5), { paddingX: 8, paddingY: 0 });
+}
+
+function createUpiId(upiId: string, language: Language): Element {
+  const lines = upiId.length > MAX_UPI_ID_LINE_LENGTH ? upiId.split(/(?=@)/) : [upiId];
+  return createStack([
+    createText(LABELS[language].upiId, TEXT_STYLES.caption),
+    ...lines.map((line) => createFigure(line, TEXT_STYLES.strong, 'left')),
+  ]);
+}
+
+/** Follows later payments, so that a customer who reopens their link is not asked to pay twice. */
+function createPaymentRequest(invoice: InvoiceDetail): Element | null {
+  const { seller, totalPaise, language } = invoice;
+  const labels = LABELS[language];
+  const amountPaise = invoice.outstandingPaise ?? totalPaise;
+  if (invoice.status === 'void') return null;
+  if (amountPaise <= 0) return createText(labels.nothingDue, TEXT_STYLES.strong);
+  if (!seller.upiId) return null;
+
+  const note = `Bill ${invoice.number ?? invoice.month}`;
+  const upiUri = buildUpiUri({ upiId: seller.upiId, payeeName: seller.name, amountPaise, note });
+  const instructions = createStack(
+    [createText(labels.scanToPay, TEXT_STYLES.body), createUpiId(seller.upiId, language)],
+    6,
+  );
+  const cells = [
+    { element: createQrCode(upiUri), width: QR_CODE_WIDTH },
+    { element: instructions },
+  ];
+  const content = createRow(cells, { gap: 12, isCentered: true });
+  return createPanel(content, { paddingX: 11, paddingY: 11, borderColor: COLORS.border });
+}
+
+function createHoldings(invoice: InvoiceDetail): Element {
+  const labels = LABELS[invoice.language];
+  const heldCounts = CONTAINER_TYPES.filter((type) => getHeldCount(invoice, type) > 0).map(
+    (type) => `${labels.containersHeld[type]}: ${getHeldCount(invoice, type)}`,
+  );
+  const deposits =
+    invoice.depositPaise > 0
+      ? [`${labels.deposit}: ${formatRupeesWithPaise(invoice.depositPaise)}`]
+      : [];
+  return createStack(
+    [...heldCounts, ...deposits].map((text) => createText(text, TEXT_STYLES.caption)),
+  );
+}
+
+export function buildPaymentSection(invoice: InvoiceDetail): Section {
+  const cells = [
+    { element: createStack([createPaymentRequest(invoice), createHoldings(invoice)], 6) },
+    { element: createTotals(invoice), width: TOTALS_WIDTH },
+  ];
+  return { rows: [createRow(cells, { gap: 10 })] };
+}

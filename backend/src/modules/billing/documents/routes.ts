@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { idField, monthField } from '../../../domain/fields.ts';
+import { defineEndpoint } from '../../../http/defineEndpoint.ts';
+import { idParamsSchema } from '../../../http/schemas.ts';
+import { getInvoicePdf, getRoutePdf, PDF_CONTENT_TYPE } from './service.ts';
+
+export const invoiceDocumentEndpoints = [
+  defineEndpoint({
+    method: 'get',
+    path: '/invoices/:id/pdf',
+    operationId: 'getInvoicePdf',
+    summary: "Get an invoice as a PDF in the customer's language",
+    permission: 'view_billing',
+    params: idParamsSchema,
+    response: { contentTypes: [PDF_CONTENT_TYPE] },
+    handle: ({ params }, request) => getInvoicePdf(request, params.id),
+  }),
+  defineEndpoint({
+    method: 'get',
+    path: '/route-invoices/pdf',
+    operationId: 'getRouteInvoicesPdf',
+    summary: "Get one PDF of a route's draft and final invoices for a month, in stop order",
+    permission: 'view_billing',
+    query: z.object({
+      month: monthField,
+      routeId: idField.optional().describe('Omit it to select the customers without a route.'),
+    }),
+    response: { contentTypes: [PDF_CONTENT_TYPE] },
+    handle: ({ query }, request) => getRoutePdf(request, query.month, query.routeId ?? null),
+  }),
+];

@@ -1,0 +1,6 @@
+export { accountClosureEndpoints } from './closure/routes.ts';
+export { invoiceDocumentEndpoints } from './documents/routes.ts';
+export { STOP_ORDER } from './invoices/expressions.ts';
+export { invoiceEndpoints } from './invoices/routes.ts';
+export { invoiceLinkEndpoints } from './links/routes.ts';
+export { reportEndpoints } from './reports/routes.ts';

@@ -1,0 +1,85 @@
+import { type SQL, sql } from 'drizzle-orm';
+
+import { isAnyOf } from '../../../db/bulk.ts';
+import type { ReadContext } from '../../../db/contexts.ts';
+import { buildPeriodEndDate, buildPeriodStartDate, isBillable, STOP_ORDER } from './expressions.ts';
+import type { BillingSelection } from './schemas.ts';
+
+export interface CalculationOptions {
+  periodEndDate?: SQL;
+  /** Selects only the customers who have a draft for the month. */
+  requiresDraft?: boolean;
+}
+
+/** One row per product and price. `round` on numeric equals `calculateLineAmountPaise`. */
+const LINE_AMOUNTS = sql`
+  select product_id, unit_price_paise, min(date) as first_date, sum(delivered_qty) as qty,
+    round(sum(delivered_qty) * unit_price_paise)::bigint as amount_paise
+  from deliveries
+  where ${isBillable(sql`period_start_date`, sql`period_end_date`)}
+  group by unit_price_paise, product_id`;
+
+/**
+ * One row, or none for a customer without deliveries, who therefore gets no invoice. `limit 1`
+ * makes the product a key lookup; a plain join builds a hash table for every customer.
+ */
+const CUSTOMER_LINES = sql`
+  select sum(line.amount_paise) as amount_paise,
+    json_agg(printed order by printed.name, line.product_id, line.first_date, line.unit_price_paise)
+      as lines
+  from (${LINE_AMOUNTS}) as line
+  cross join lateral (
+    select id as "productId", name, unit, pack_size as "packSize", hsn_code as "hsnCode",
+      gst_rate_percent as "gstRatePercent", line.qty, line.unit_price_paise as "pricePaise",
+      line.amount_paise as "amountPaise"
+    from products where id = line.product_id limit 1) as printed
+  having count(*) > 0`;
+
+function hasDraft(businessId: string, month: string): SQL {
+  // `is true` keeps this a hashed subquery. As a join, its plan would depend on statistics.
+  return sql`(customers.id in (
+    select customer_id from invoices
+    where business_id = ${businessId} and month = ${month} and status = 'draft')) is true`;
+}
+
+/**
+ * Selects the next invoice of each customer who has unbilled deliveries in the month. It stays in
+ * SQL so that a month close neither moves its rows through Node nor blocks the event loop. Each
+ * customer's deliveries are one index range, so the plan does not depend on fresh statistics.
+ */
+export function buildInvoiceCalculation(
+  { businessId, today }: ReadContext,
+  { month, customerIds }: BillingSelection,
+  {
+    periodEndDate = buildPeriodEndDate(month, today),
+    requiresDraft = false,
+  }: CalculationOptions = {},
+): SQL {
+  const selectedCustomers = sql`
+    select customers.*, row_number() over (order by ${STOP_ORDER}) as stop_no,
+      ${buildPeriodStartDate(month)} as period_start_date, ${periodEndDate} as period_end_date
+    from customers
+    left join routes on routes.id = customers.route_id
+    where customers.business_id = ${businessId}
+      and ${customerIds ? isAnyOf(sql`customers.id`, customerIds) : sql`true`}
+      and ${requiresDraft ? hasDraft(businessId, month) : sql`true`}
+    order by stop_no`;
+  const deliveryChargePaise = sql`(case when extract(day from period_start_date) > 1 then 0
+    else coalesce(customers.monthly_charge_paise,
+      (select monthly_charge_paise from businesses where id = ${businessId})) end)`;
+
+  return sql`
+    select customers.id as customer_id, period_start_date, period_end_date,
+      row_number() over (order by stop_no) - 1 as invoice_index,
+      (select json_build_object(
+        'name', name, 'address', address, 'phone', phone, 'gstin', gstin, 'upiId', upi_id)
+        from businesses where id = ${businessId}) as seller,
+      json_build_object('name', name, 'addressLine', address_line, 'landmark', landmark,
+        'phone', phone, 'gstin', gstin) as buyer,
+      billed.lines,
+      ${deliveryChargePaise} as delivery_charge_paise,
+      billed.amount_paise + ${deliveryChargePaise} as subtotal_paise,
+      balance_paise as previous_due_paise, deposit_paise, bottle_count, can_count, crate_count
+    from (${selectedCustomers}) as customers
+    cross join lateral (${CUSTOMER_LINES}) as billed`;
+}

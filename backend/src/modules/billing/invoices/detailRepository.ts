@@ -1,0 +1,65 @@
+import { sql } from 'drizzle-orm';
+
+import { isAnyOf } from '../../../db/bulk.ts';
+import type { ReadContext } from '../../../db/contexts.ts';
+import type { DailyQuantity } from '../../../domain/invoiceSnapshot.ts';
+import { isBillable } from './expressions.ts';
+import type { PreviousDueEntry } from './schemas.ts';
+
+// These figures are read, not copied into each invoice: locked deliveries and ledger entries
+// cannot change.
+
+type OfInvoice<Row> = Row & { invoiceId: string };
+export type PreviousDueRow = OfInvoice<PreviousDueEntry> & { refId: string };
+
+export async function findDailyQuantities(
+  { transaction, businessId }: ReadContext,
+  invoiceIds: readonly string[],
+): Promise<OfInvoice<DailyQuantity>[]> {
+  const { rows } = await transaction.execute<OfInvoice<DailyQuantity>>(sql`
+    select invoices.id as "invoiceId", daily.*
+    from invoices
+    join customers on customers.id = invoices.customer_id
+    cross join lateral (
+      select product_id as "productId", date, sum(delivered_qty) as qty
+      from deliveries
+      where ${isBillable(sql`invoices.period_start_date`, sql`invoices.period_end_date`)}
+      group by date, product_id) as daily
+    where invoices.business_id = ${businessId} and ${isAnyOf(sql`invoices.id`, invoiceIds)}
+    order by daily.date, daily."productId"`);
+  return rows;
+}
+
+/** The `entry_no` of the last invoice that was final when `invoices` was calculated, or 0. */
+const LAST_INVOICE_ENTRY_NO = sql`(
+  select coalesce(max(entry_no), 0) from (
+    select min(entry_no) as entry_no
+    from ledger_entries
+    where customer_id = invoices.customer_id and entry_no < invoices.ledger_cutoff_no and kind = 'invoice'
+    group by ref_id
+    having every(reason <> 'invoice_void')) as unvoided)`;
+
+/** Each invoice's preceding invoice with its total, and every ledger entry between the two. */
+export async function findPreviousDueRows(
+  { transaction, businessId }: ReadContext,
+  invoiceIds: readonly string[],
+): Promise<PreviousDueRow[]> {
+  const { rows } = await transaction.execute<PreviousDueRow>(sql`
+    select invoices.id as "invoiceId", entry.ref_id as "refId", entry.date, entry.reason, entry.note,
+      case when entry.reason = 'invoice' then referenced.total_paise
+        else entry.debit_paise - entry.credit_paise end as "amountPaise",
+      referenced.number as "invoiceNumber",
+      payments.mode as "paymentMode",
+      adjusted.date as "deliveryDate"
+    from invoices
+    join ledger_entries as entry on entry.customer_id = invoices.customer_id
+      and entry.entry_no between ${LAST_INVOICE_ENTRY_NO} and invoices.ledger_cutoff_no
+    left join invoices as referenced
+      on (referenced.business_id, referenced.id) = (entry.business_id, entry.ref_id)
+    left join payments on (payments.customer_id, payments.id) = (entry.customer_id, entry.ref_id)
+    left join delivery_adjustments as adjusted
+      on (adjusted.business_id, adjusted.id) = (entry.business_id, entry.ref_id)
+    where invoices.business_id = ${businessId} and ${isAnyOf(sql`invoices.id`, invoiceIds)}
+    order by entry.entry_no`);
+  return rows;
+}

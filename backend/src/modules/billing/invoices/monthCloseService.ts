@@ -1,0 +1,36 @@
+import type { WriteContext } from '../../../db/contexts.ts';
+import { getMonthStartDate } from '../../../domain/dates.ts';
+import { requireDateNotInFuture } from '../../../domain/writes.ts';
+import { reserveEntryNo } from '../../ledger/index.ts';
+import { catchUpDeliveries } from '../../rounds/index.ts';
+import type { BillingSelection, FinalizeResult, GenerateResult } from './schemas.ts';
+import { deleteDrafts, markDraftsFinal, upsertDrafts } from './writeRepository.ts';
+
+async function prepareMonth(context: WriteContext, month: string): Promise<void> {
+  requireDateNotInFuture(context, getMonthStartDate(month));
+  await catchUpDeliveries(context);
+}
+
+/** Replaces the selected drafts. A customer with nothing left to bill loses theirs. */
+export async function generateInvoices(
+  context: WriteContext,
+  selection: BillingSelection,
+): Promise<GenerateResult> {
+  await prepareMonth(context, selection.month);
+  const ledgerCutoffNo = await reserveEntryNo(context);
+  const draftCount = await upsertDrafts(context, selection, ledgerCutoffNo);
+  await deleteDrafts(context, selection, ledgerCutoffNo);
+  return { draftCount };
+}
+
+/** Only drafts are finalized, so a repeated call finds none and changes nothing. */
+export async function finalizeInvoices(
+  context: WriteContext,
+  selection: BillingSelection,
+): Promise<FinalizeResult> {
+  await prepareMonth(context, selection.month);
+  const ledgerCutoffNo = await reserveEntryNo(context);
+  const result = await markDraftsFinal(context, selection, ledgerCutoffNo);
+  const emptyDrafts = await deleteDrafts(context, selection);
+  return { ...result, changedTotals: [...result.changedTotals, ...emptyDrafts] };
+}

@@ -1,0 +1,92 @@
+import { runMemberRead, runMemberTransaction } from '../../../db/transactions.ts';
+import { defineEndpoint } from '../../../http/defineEndpoint.ts';
+import { createPageSchema } from '../../../http/pagination.ts';
+import { idParamsSchema } from '../../../http/schemas.ts';
+import { ensureDeliveriesGenerated } from '../../rounds/index.ts';
+import { finalizeInvoices, generateInvoices } from './monthCloseService.ts';
+import { getInvoiceDetail, listInvoices } from './readService.ts';
+import {
+  billingSelectionSchema,
+  finalizeResultSchema,
+  generateResultSchema,
+  invoiceDetailSchema,
+  invoiceListQuerySchema,
+  invoiceSchema,
+  monthSummaryQuerySchema,
+  monthSummarySchema,
+  voidRequestSchema,
+} from './schemas.ts';
+import { getMonthSummary } from './summaryService.ts';
+import { voidInvoice } from './voidService.ts';
+
+export const invoiceEndpoints = [
+  defineEndpoint({
+    method: 'post',
+    path: '/invoices/generate',
+    operationId: 'generateInvoices',
+    summary: "Write or replace the drafts for a month's unbilled deliveries",
+    permission: 'manage_billing',
+    body: billingSelectionSchema,
+    response: generateResultSchema,
+    handle: ({ body }, request) =>
+      runMemberTransaction(request, (context) => generateInvoices(context, body)),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/invoices/finalize',
+    operationId: 'finalizeInvoices',
+    summary: "Recalculate and number a month's drafts, debit the ledger and lock their periods",
+    permission: 'manage_billing',
+    body: billingSelectionSchema,
+    response: finalizeResultSchema,
+    handle: ({ body }, request) =>
+      runMemberTransaction(request, (context) => finalizeInvoices(context, body)),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/invoices/void',
+    operationId: 'voidInvoice',
+    summary: 'Void a final invoice, reverse its debit and unlock its period',
+    permission: 'manage_billing',
+    body: voidRequestSchema,
+    response: invoiceDetailSchema,
+    handle: ({ body }, request) =>
+      runMemberTransaction(request, (context) => voidInvoice(context, body)),
+  }),
+  defineEndpoint({
+    method: 'get',
+    path: '/invoices',
+    operationId: 'listInvoices',
+    summary: 'List invoices, newest month first and then in route and stop order',
+    permission: 'view_billing',
+    query: invoiceListQuerySchema,
+    response: createPageSchema(invoiceSchema),
+    handle: ({ query }, request) =>
+      runMemberRead(request, (context) => listInvoices(context, query)),
+  }),
+  // Express matches in order, so this path precedes `/invoices/:id`.
+  defineEndpoint({
+    method: 'get',
+    path: '/invoices/summary',
+    operationId: 'getMonthSummary',
+    summary: "Get a month's totals and the warnings to show before Finalize",
+    permission: 'view_billing',
+    query: monthSummaryQuerySchema,
+    response: monthSummarySchema,
+    handle: async ({ query }, request) => {
+      await ensureDeliveriesGenerated(request);
+      return runMemberRead(request, (context) => getMonthSummary(context, query));
+    },
+  }),
+  defineEndpoint({
+    method: 'get',
+    path: '/invoices/:id',
+    operationId: 'getInvoice',
+    summary: 'Get an invoice with everything that it prints',
+    permission: 'view_billing',
+    params: idParamsSchema,
+    response: invoiceDetailSchema,
+    handle: ({ params }, request) =>
+      runMemberRead(request, (context) => getInvoiceDetail(context, params.id)),
+  }),
+];

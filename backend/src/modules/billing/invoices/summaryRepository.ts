@@ -1,0 +1,113 @@
+import { sql } from 'drizzle-orm';
+import { getOnlyRow } from '../../../db/businessRows.ts';
+import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
+import { getEarlierDate, getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
+import { matchesCustomerFilter } from '../../customers/index.ts';
+import { isDeliveryLocked, isPendingLine } from '../../rounds/index.ts';
+import { buildInvoiceCalculation } from './calculationQuery.ts';
+import {
+  buildPeriodEndDate,
+  buildPeriodStartDate,
+  isBillable,
+  OUTSTANDING_PAISE,
+} from './expressions.ts';
+import type { MonthSummary, MonthSummaryQuery } from './schemas.ts';
+
+type InvoiceTotals = Pick<
+  MonthSummary,
+  'billedPaise' | 'outstandingPaise' | 'finalCount' | 'draftCount' | 'draftSubtotalPaise'
+>;
+
+export async function sumInvoices(
+  context: MemberReadContext,
+  { month, customerId }: MonthSummaryQuery,
+): Promise<InvoiceTotals> {
+  const { rows } = await context.transaction.execute<InvoiceTotals>(sql`
+    select count(*) filter (where status = 'draft') as "draftCount",
+      count(*) filter (where status = 'final') as "finalCount",
+      coalesce(sum(subtotal_paise) filter (where status = 'draft'), 0) as "draftSubtotalPaise",
+      coalesce(sum(subtotal_paise) filter (where status = 'final'), 0) as "billedPaise",
+      coalesce(sum(least(subtotal_paise, ${OUTSTANDING_PAISE})) filter (where status = 'final'), 0)
+        as "outstandingPaise"
+    from invoices
+    join customers on customers.id = invoices.customer_id
+    where invoices.business_id = ${context.businessId} and invoices.month = ${month}
+      and ${matchesCustomerFilter(context, { customerId })}`);
+  return getOnlyRow(rows);
+}
+
+export async function countUnbilledCustomers(
+  context: MemberReadContext,
+  { month, customerId }: MonthSummaryQuery,
+): Promise<number> {
+  const isUnbilled = isBillable(
+    buildPeriodStartDate(month),
+    buildPeriodEndDate(month, context.today),
+  );
+  const { rows } = await context.transaction.execute<{ customerCount: number }>(sql`
+    select count(*) as "customerCount"
+    from customers
+    cross join lateral (select from deliveries where ${isUnbilled} limit 1) as unbilled
+    where customers.business_id = ${context.businessId}
+      and ${matchesCustomerFilter(context, { customerId })}
+      and ${getMonthEndDate(month)} <> all(customers.locked_through_dates)`);
+  return getOnlyRow(rows).customerCount;
+}
+
+/** Counts stops before today only: today's round may still be out, and no invoice locks it then. */
+export async function countUnmarkedStopsByDate(
+  context: MemberReadContext,
+  { month, customerId }: Partial<MonthSummaryQuery>,
+): Promise<MonthSummary['unmarkedDates']> {
+  const isInMonth = month
+    ? sql`deliveries.date between ${getMonthStartDate(month)} and ${getMonthEndDate(month)}`
+    : sql`true`;
+  const { rows } = await context.transaction.execute<{ date: string; stopCount: number }>(sql`
+    select deliveries.date, count(distinct deliveries.customer_id) as "stopCount"
+    from deliveries
+    join customers on customers.id = deliveries.customer_id
+    where deliveries.business_id = ${context.businessId} and deliveries.date < ${context.today}
+      and ${isInMonth} and ${isPendingLine} and not ${isDeliveryLocked}
+      and ${matchesCustomerFilter(context, { customerId })}
+    group by deliveries.date
+    order by deliveries.date`);
+  return rows;
+}
+
+/** The months up to `lastMonth` in which the business has any delivery row, oldest first. */
+export async function listDeliveryMonths(
+  { transaction, businessId }: ReadContext,
+  lastMonth: string,
+): Promise<string[]> {
+  // Each step is one index lookup of the first date after a month, so no month's rows are read.
+  const { rows } = await transaction.execute<{ month: string }>(sql`
+    with recursive first_dates (date) as (
+      select min(date) from deliveries where business_id = ${businessId}
+      union all
+      select (
+        select min(date) from deliveries
+        where business_id = ${businessId}
+          and date >= (date_trunc('month', first_dates.date::timestamp) + interval '1 month')::date)
+      from first_dates where date is not null)
+    select to_char(date, 'YYYY-MM') as month
+    from first_dates where date <= ${getMonthEndDate(lastMonth)} order by date`);
+  return rows.map((row) => row.month);
+}
+
+/** The subtotal of the customer's next invoice for `month`, if it included today. */
+export async function sumUnbilledPaise(
+  context: ReadContext,
+  customerId: string,
+  month: string,
+): Promise<number> {
+  const periodEndDate = sql`${getEarlierDate(getMonthEndDate(month), context.today)}::date`;
+  const calculation = buildInvoiceCalculation(
+    context,
+    { month, customerIds: [customerId] },
+    { periodEndDate },
+  );
+  const { rows } = await context.transaction.execute<{ subtotalPaise: number }>(
+    sql`select subtotal_paise as "subtotalPaise" from (${calculation}) as calculated`,
+  );
+  return rows[0]?.subtotalPaise ?? 0;
+}

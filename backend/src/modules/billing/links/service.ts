@@ -1,0 +1,92 @@
+import type { ServerConfig } from '../../../platform/config.ts';
+import type { MemberReadContext, MemberWriteContext, ReadContext } from '../../../db/contexts.ts';
+import { getOnlyRow } from '../../../db/businessRows.ts';
+import { runBusinessRead } from '../../../db/transactions.ts';
+import type { Dependencies } from '../../../runtime/dependencies.ts';
+import type { FileResult } from '../../../http/defineEndpoint.ts';
+import { HttpError } from '../../../domain/httpError.ts';
+import { createInvoicePdf } from '../documents/service.ts';
+import { getInvoiceDetail, listInvoices, loadInvoiceDetails } from '../invoices/readService.ts';
+import { invoiceSchema, type Invoice } from '../invoices/schemas.ts';
+import { signLinkToken, verifyLinkToken } from './linkTokens.ts';
+import { countMessages, findOpenedTimes, upsertMessage } from './repository.ts';
+import type { InvoiceLink, InvoiceLinkPage, InvoiceLinkQuery } from './schemas.ts';
+import { UNAVAILABLE_PAGE } from './unavailablePage.ts';
+
+async function createLinks(
+  context: ReadContext,
+  config: ServerConfig,
+  invoices: readonly Invoice[],
+): Promise<InvoiceLink[]> {
+  const { businessId, now } = context;
+  const openedTimes = await findOpenedTimes(
+    context,
+    invoices.map(({ id }) => id),
+  );
+  return invoices.map((invoice) => {
+    const token = signLinkToken(config, { businessId, invoiceId: invoice.id }, now);
+    return {
+      invoice,
+      url: `${config.PUBLIC_URL}/bills/${token}`,
+      openedAt: openedTimes.get(invoice.id)?.toISOString() ?? null,
+    };
+  });
+}
+
+async function requireFinalInvoice(
+  context: MemberReadContext,
+  invoiceId: string,
+): Promise<Invoice> {
+  const invoice = invoiceSchema.parse(await getInvoiceDetail(context, invoiceId));
+  if (invoice.status === 'final') return invoice;
+  throw new HttpError(
+    409,
+    'INVOICE_NOT_FINAL',
+    `invoice ${invoiceId} has status ${invoice.status}`,
+  );
+}
+
+export async function listInvoiceLinks(
+  context: MemberReadContext,
+  config: ServerConfig,
+  query: InvoiceLinkQuery,
+): Promise<InvoiceLinkPage> {
+  const { items, nextCursor } = await listInvoices(context, { ...query, status: 'final' });
+  const counts = await countMessages(context, query.month);
+  return { items: await createLinks(context, config, items), nextCursor, ...counts };
+}
+
+export async function getInvoiceLink(
+  context: MemberReadContext,
+  config: ServerConfig,
+  invoiceId: string,
+): Promise<InvoiceLink> {
+  const invoice = await requireFinalInvoice(context, invoiceId);
+  return getOnlyRow(await createLinks(context, config, [invoice]));
+}
+
+export async function recordMessageOpened(
+  context: MemberWriteContext,
+  invoiceId: string,
+): Promise<void> {
+  await requireFinalInvoice(context, invoiceId);
+  await upsertMessage(context, invoiceId);
+}
+
+export async function openInvoiceLink(
+  dependencies: Dependencies,
+  token: string,
+): Promise<FileResult> {
+  const target = verifyLinkToken(dependencies.config, token, dependencies.clock.getNow());
+  if (!target) return UNAVAILABLE_PAGE;
+  const [invoice] = await runBusinessRead(dependencies, target.businessId, (context) =>
+    loadInvoiceDetails(context, [target.invoiceId]),
+  );
+  if (invoice?.status !== 'final') return UNAVAILABLE_PAGE;
+
+  const { fileName, ...pdf } = createInvoicePdf(invoice);
+  return {
+    ...pdf,
+    headers: { 'Content-Disposition': `inline; filename="${fileName}"`, 'X-Robots-Tag': 'noindex' },
+  };
+}

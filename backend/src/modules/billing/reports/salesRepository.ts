@@ -1,0 +1,83 @@
+import { type SQL, sql } from 'drizzle-orm';
+
+import type { ReadContext } from '../../../db/contexts.ts';
+import { getOnlyRow } from '../../../db/businessRows.ts';
+import { getEarlierDate, getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
+import { buildInvoiceCalculation } from '../invoices/calculationQuery.ts';
+import type { MonthReport } from './schemas.ts';
+
+type Sales = MonthReport['sales'];
+type SalesTotals = Omit<Sales, 'byDay'>;
+
+export function isDateInMonth(dateColumn: SQL, month: string): SQL {
+  return sql`${dateColumn} between ${getMonthStartDate(month)} and ${getMonthEndDate(month)}`;
+}
+
+function buildCorrections({ businessId }: ReadContext, month: string): SQL {
+  return sql`
+    select adjustments.customer_id, product_id, date, delivered_qty - previous_qty as qty, amount_paise
+    from delivery_adjustments
+    join adjustments on adjustments.id = delivery_adjustments.id
+    where delivery_adjustments.business_id = ${businessId} and reversed_at is null
+      and ${isDateInMonth(sql`date`, month)}`;
+}
+
+/** Adds up invoice lines, stored or as Finalize would write them, so it rounds as the ledger does. */
+export async function sumSales(context: ReadContext, month: string): Promise<SalesTotals> {
+  const periodEndDate = sql`${getEarlierDate(getMonthEndDate(month), context.today)}::date`;
+  const { rows } = await context.transaction.execute<SalesTotals>(sql`
+    with bills as (
+      select true as is_final, customer_id, lines, delivery_charge_paise, subtotal_paise
+      from invoices
+      where business_id = ${context.businessId} and month = ${month} and status = 'final'
+      union all
+      select false, customer_id, lines, delivery_charge_paise, subtotal_paise
+      from (${buildInvoiceCalculation(context, { month }, { periodEndDate })}) as unbilled
+    ), corrections as (
+      ${buildCorrections(context, month)}
+    ), sales as (
+      select customer_id, "productId" as product_id, qty, "amountPaise" as amount_paise
+      from bills, json_to_recordset(lines) as line ("productId" uuid, qty numeric, "amountPaise" bigint)
+      union all
+      select customer_id, product_id, qty, amount_paise from corrections
+    ), by_product as (
+      select products.id, name, unit, pack_size as "packSize", sum(qty) as quantity,
+        sum(amount_paise) as "amountPaise"
+      from sales join products on products.id = sales.product_id
+      group by products.id
+    ), by_route as (
+      select routes.id, routes.name, sum(amount_paise) as "amountPaise"
+      from sales
+      join customers on customers.id = sales.customer_id
+      left join routes on routes.id = customers.route_id
+      group by routes.id
+    )
+    select coalesce(sum(delivery_charge_paise), 0) as "deliveryChargePaise",
+      coalesce(sum(subtotal_paise) filter (where is_final), 0) as "billedPaise",
+      coalesce(sum(subtotal_paise) filter (where not is_final), 0) as "unbilledPaise",
+      (select coalesce(sum(amount_paise), 0) from corrections) as "correctionPaise",
+      (select coalesce(sum(amount_paise), 0) from sales) as "totalPaise",
+      array(select to_json(by_product) from by_product order by "amountPaise" desc, name) as "byProduct",
+      array(select to_json(by_route) from by_route order by "amountPaise" desc, name) as "byRoute"
+    from bills`);
+  return getOnlyRow(rows);
+}
+
+/** The amounts are not rounded, so they may hold fractions of a paisa. */
+export async function sumUnroundedSalesByDate(
+  context: ReadContext,
+  month: string,
+): Promise<Map<string, number>> {
+  const { rows } = await context.transaction.execute<Sales['byDay'][number]>(sql`
+    select date, sum(amount_paise) as "amountPaise"
+    from (
+      select date, delivered_qty * unit_price_paise as amount_paise
+      from deliveries
+      where business_id = ${context.businessId} and delivered_qty > 0
+        and ${isDateInMonth(sql`date`, month)}
+      union all
+      select date, amount_paise from (${buildCorrections(context, month)}) as corrections
+    ) as sales
+    group by date`);
+  return new Map(rows.map((row) => [row.date, row.amountPaise]));
+}

@@ -1,0 +1,120 @@
+import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
+import { sumBy } from '../../../domain/collections.ts';
+import { REPORT_PERMISSIONS } from '../../../domain/dataAccess.ts';
+import { getMonthEndDate, getMonthStartDate, listDates } from '../../../domain/dates.ts';
+import { CONTAINER_TYPES } from '../../../domain/enums.ts';
+import { requirePermission } from '../../../domain/permissions.ts';
+import { getHeldCount } from '../../../domain/returnableTxn.ts';
+import {
+  sumContainerMovements,
+  sumDuesByAge,
+  sumLedgerMovement,
+  sumPaymentsByMember,
+  sumPaymentsByMode,
+  sumStoredTotals,
+  type StoredTotals,
+} from './balancesRepository.ts';
+import { sumSales, sumUnroundedSalesByDate } from './salesRepository.ts';
+import type { MonthReport } from './schemas.ts';
+
+const AGE_RANGES = [
+  { minAgeDays: 0, maxAgeDays: 30 },
+  { minAgeDays: 31, maxAgeDays: 60 },
+  { minAgeDays: 61, maxAgeDays: 90 },
+  { minAgeDays: 91, maxAgeDays: null },
+];
+
+/**
+ * Invoices round per line, not per day. Scaling the running total spreads those few paise over the
+ * days, so that they add up to `totalPaise`.
+ */
+function roundDailySales(
+  month: string,
+  unroundedByDate: ReadonlyMap<string, number>,
+  totalPaise: number,
+): MonthReport['sales']['byDay'] {
+  const unroundedTotalPaise = sumBy([...unroundedByDate.values()], (amountPaise) => amountPaise);
+  const scale = unroundedTotalPaise === 0 ? 1 : totalPaise / unroundedTotalPaise;
+  let runningPaise = 0;
+  return listDates(getMonthStartDate(month), getMonthEndDate(month)).map((date) => {
+    const previousPaise = Math.round(runningPaise);
+    runningPaise += (unroundedByDate.get(date) ?? 0) * scale;
+    return { date, amountPaise: Math.round(runningPaise) - previousPaise };
+  });
+}
+
+async function loadSales(context: ReadContext, month: string): Promise<MonthReport['sales']> {
+  const totals = await sumSales(context, month);
+  const unroundedByDate = await sumUnroundedSalesByDate(context, month);
+  return { ...totals, byDay: roundDailySales(month, unroundedByDate, totals.totalPaise) };
+}
+
+async function loadCollections(
+  context: ReadContext,
+  month: string,
+): Promise<MonthReport['collections']> {
+  const byMode = await sumPaymentsByMode(context, month);
+  const byMember = await sumPaymentsByMember(context, month);
+  return { totalPaise: sumBy(byMode, (row) => row.amountPaise), byMode, byMember };
+}
+
+/** Works back from the stored balances, so that it reads no entry from before the month. */
+async function loadLedgerMovement(
+  context: ReadContext,
+  month: string,
+  totals: StoredTotals,
+): Promise<MonthReport['ledger']> {
+  const { invoicedPaise, adjustedPaise, collectedPaise, laterPaise } = await sumLedgerMovement(
+    context,
+    month,
+  );
+  const closingPaise = totals.duePaise - totals.advancePaise - laterPaise;
+  const openingPaise = closingPaise - invoicedPaise - adjustedPaise + collectedPaise;
+  return { openingPaise, invoicedPaise, adjustedPaise, collectedPaise, closingPaise };
+}
+
+async function loadDues(
+  context: ReadContext,
+  { duePaise, advancePaise, depositPaise }: StoredTotals,
+): Promise<MonthReport['dues']> {
+  const amountsByIndex = await sumDuesByAge(
+    context,
+    AGE_RANGES.map((range) => range.minAgeDays),
+  );
+  const byAge = AGE_RANGES.map((range, index) => ({
+    ...range,
+    amountPaise: amountsByIndex.get(index) ?? 0,
+  }));
+  return { totalPaise: duePaise, advancePaise, depositPaise, byAge };
+}
+
+async function loadContainers(
+  context: ReadContext,
+  month: string,
+  totals: StoredTotals,
+): Promise<MonthReport['containers']> {
+  const movements = await sumContainerMovements(context, month);
+  return CONTAINER_TYPES.flatMap((type) => {
+    const heldCount = getHeldCount(totals, type);
+    const movement = movements.find((row) => row.type === type);
+    return heldCount === 0 && !movement
+      ? []
+      : { type, heldCount, issued: 0, returned: 0, lost: 0, ...movement };
+  });
+}
+
+export async function getMonthReport(
+  context: MemberReadContext,
+  month: string,
+): Promise<MonthReport> {
+  for (const flag of REPORT_PERMISSIONS) requirePermission(context.member, flag);
+  const totals = await sumStoredTotals(context);
+  return {
+    month,
+    sales: await loadSales(context, month),
+    collections: await loadCollections(context, month),
+    ledger: await loadLedgerMovement(context, month, totals),
+    dues: await loadDues(context, totals),
+    containers: await loadContainers(context, month, totals),
+  };
+}

@@ -1,0 +1,3 @@
+export { loadPriceIndex } from './priceRepository.ts';
+export { stockEndpoints } from './stockRoutes.ts';
+export { raiseLowStockAlerts } from './stockService.ts';

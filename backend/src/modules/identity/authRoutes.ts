@@ -1,0 +1,50 @@
+import { defineEndpoint } from '../../http/defineEndpoint.ts';
+import { requestCode, verifyCode } from './codeService.ts';
+import {
+  codeRequestSchema,
+  codeVerificationSchema,
+  refreshTokenSchema,
+  tokenPairSchema,
+} from './authSchemas.ts';
+import { endSession, refreshSession } from './sessionService.ts';
+
+export const authEndpoints = [
+  defineEndpoint({
+    method: 'post',
+    path: '/auth/request-code',
+    operationId: 'requestCode',
+    summary: 'Send a sign-in code to a phone',
+    access: 'public',
+    body: codeRequestSchema,
+    handle: ({ body }, request) => requestCode(request, body.phone),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/auth/verify',
+    operationId: 'verifyCode',
+    summary: 'Exchange a sign-in code for tokens',
+    access: 'public',
+    body: codeVerificationSchema,
+    response: tokenPairSchema,
+    handle: ({ body }, request) => verifyCode(request, body.phone, body.code),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/auth/refresh',
+    operationId: 'refreshSession',
+    summary: 'Exchange a refresh token for new tokens',
+    access: 'public',
+    body: refreshTokenSchema,
+    response: tokenPairSchema,
+    handle: ({ body }, request) => refreshSession(request, body.refreshToken),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/auth/signout',
+    operationId: 'signOut',
+    summary: "End the refresh token's session",
+    access: 'public',
+    body: refreshTokenSchema,
+    handle: ({ body }, request) => endSession(request, body.refreshToken),
+  }),
+];

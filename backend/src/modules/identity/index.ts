@@ -1,0 +1,18 @@
+export { accountEndpoints } from './accountRoutes.ts';
+export { authEndpoints } from './authRoutes.ts';
+export { getBusiness, updateBusiness } from './businessRepository.ts';
+export { businessEndpoints } from './businessRoutes.ts';
+export { toBusiness } from './businessSchemas.ts';
+export { deleteExpiredCredentialsJob } from './codeService.ts';
+export { deviceEndpoints } from './deviceRoutes.ts';
+export { memberEndpoints } from './memberRoutes.ts';
+export { enqueuePush, sendPushJob, type PushText } from './pushJob.ts';
+export { createRelayPushGateway } from './relayPushGateway.ts';
+export {
+  invalidateRouteScopes,
+  recordMemberSync,
+  removeRouteFromMembers,
+  transferRouteAssignment,
+} from './scopeService.ts';
+export { createIdentityLoader } from './sessionService.ts';
+export { computeHmac, verifyAccessToken } from './tokens.ts';

@@ -1,0 +1,14 @@
+import type { MemberReadContext } from '../../db/contexts.ts';
+import { loadOffsetPage } from '../../http/pagination.ts';
+import { selectDues, sumDues } from './duesRepository.ts';
+import type { DuesPage, DuesQuery } from './duesSchemas.ts';
+
+export async function listDues(
+  context: MemberReadContext,
+  { cursor, limit, sort, ...filter }: DuesQuery,
+): Promise<DuesPage> {
+  const page = await loadOffsetPage({ cursor, limit }, (range) =>
+    selectDues(context, filter, sort, range),
+  );
+  return { ...page, ...(await sumDues(context, filter)) };
+}

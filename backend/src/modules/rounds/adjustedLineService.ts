@@ -1,0 +1,100 @@
+import type { MemberWriteContext, ReadContext } from '../../db/contexts.ts';
+import { saveChanges } from '../../db/saveChanges.ts';
+import { indexById } from '../../domain/collections.ts';
+import type { Delivery } from '../../domain/delivery.ts';
+import { createPendingLine } from '../../domain/deliveryLines.ts';
+import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
+import { calculateLineAmountPaise } from '../../domain/money.ts';
+import { resolveUnitPricePaise } from '../../domain/prices.ts';
+import { loadPriceIndex } from '../catalogue/index.ts';
+import {
+  findActiveAdjustments,
+  insertAdjustment,
+  insertDeliveryAdjustment,
+  type DeliveryAdjustment,
+} from './adjustmentRepository.ts';
+import type { Adjustment, AdjustmentPreview } from './adjustmentSchemas.ts';
+import { findDeliveries } from './deliveryRepository.ts';
+import { postDeliveryEffects } from './effectsService.ts';
+
+export type LineKey = Pick<Delivery, 'id' | 'customerId' | 'productId' | 'subscriptionId' | 'date'>;
+
+/** A delivery as its adjustments have left it, with the price that a further one would use. */
+export type AdjustedLine = Delivery & { unitPricePaise: number };
+
+function applyAdjustment(line: Delivery, adjustment: DeliveryAdjustment): Delivery {
+  const { customerId, productId, date, deliveredQty, unitPricePaise, markedAt } = adjustment;
+  return {
+    ...line,
+    customerId,
+    productId,
+    date,
+    status: deliveredQty > 0 ? 'delivered' : 'skipped',
+    deliveredQty,
+    unitPricePaise,
+    markSource: 'manual',
+    markedAt: markedAt.toISOString(),
+  };
+}
+
+/** Loads what `keys` need in three queries, and returns a lookup for any one of them. */
+export async function loadAdjustedLines(
+  context: ReadContext,
+  keys: readonly LineKey[],
+): Promise<(key: LineKey) => AdjustedLine> {
+  const ids = keys.map((key) => key.id);
+  const storedById = indexById(await findDeliveries(context, ids));
+  const adjustments = await findActiveAdjustments(context, ids);
+  const latestByDeliveryId = new Map(adjustments.map((row) => [row.deliveryId, row]));
+  const priceIndex = await loadPriceIndex(
+    context,
+    keys.map((key) => key.customerId),
+  );
+
+  return (key) => {
+    const stored =
+      storedById.get(key.id) ?? createPendingLine({ ...key, shift: 'morning', expectedQty: 0 });
+    const adjustment = latestByDeliveryId.get(key.id);
+    const line = adjustment ? applyAdjustment(stored, adjustment) : stored;
+    return {
+      ...line,
+      unitPricePaise: line.unitPricePaise ?? resolveUnitPricePaise(priceIndex, line) ?? 0,
+    };
+  };
+}
+
+/** A difference of two rounded amounts, so a correction back to the billed quantity nets to 0. */
+export function previewCorrection(line: AdjustedLine, deliveredQty: number): AdjustmentPreview {
+  const { deliveredQty: previousQty, unitPricePaise } = line;
+  const amountPaise =
+    calculateLineAmountPaise(deliveredQty, unitPricePaise) -
+    calculateLineAmountPaise(previousQty, unitPricePaise);
+  return { previousQty, deliveredQty, unitPricePaise, amountPaise };
+}
+
+/** Posts the money, stock and container differences. The locked delivery row stays as it is. */
+export async function postCorrection(
+  context: MemberWriteContext,
+  line: AdjustedLine,
+  correction: AdjustmentPreview & Pick<Adjustment, 'id' | 'note'> & { markedAt: Date },
+): Promise<void> {
+  const { id: deliveryId, customerId, productId, date } = line;
+  const { id, amountPaise, note, previousQty, deliveredQty, unitPricePaise, markedAt } = correction;
+  await insertAdjustment(context, { id, customerId, amountPaise, note });
+  if (amountPaise === 0 && deliveredQty === previousQty) return;
+
+  const change = { productId, date, previousQty, deliveredQty };
+  await insertDeliveryAdjustment(context, { ...change, id, deliveryId, unitPricePaise, markedAt });
+  await saveChanges(
+    context,
+    planLedgerEntry({
+      customerId,
+      date: context.today,
+      reason: 'delivery_adjustment',
+      amountPaise,
+      refId: id,
+      note,
+    }),
+  );
+  await postDeliveryEffects(context, [{ ...change, id: deliveryId, customerId }]);
+}

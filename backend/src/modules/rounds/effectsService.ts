@@ -1,0 +1,64 @@
+import { loadRowLookup } from '../../db/businessRows.ts';
+import type { WriteContext } from '../../db/contexts.ts';
+import { saveChanges } from '../../db/saveChanges.ts';
+import { products } from '../../db/schema/index.ts';
+import { planQuantityChanges, type QuantityChange } from '../../domain/delivery.ts';
+import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
+import { raiseLowStockAlerts } from '../catalogue/index.ts';
+import { findActiveAdjustments, markAdjustmentsReversed } from './adjustmentRepository.ts';
+
+export async function postDeliveryEffects(
+  context: WriteContext,
+  quantityChanges: readonly QuantityChange[],
+): Promise<void> {
+  const productIds = quantityChanges
+    .filter((change) => change.deliveredQty !== change.previousQty)
+    .map((change) => change.productId);
+  const changes = planQuantityChanges(
+    quantityChanges,
+    await loadRowLookup(context, products, productIds),
+  );
+  await saveChanges(context, changes);
+  await raiseLowStockAlerts(context, changes);
+}
+
+/**
+ * Call this before changing delivery rows. An adjustment is a difference from the row as it was
+ * locked, and outlives a void; once the row changes, that difference would count twice.
+ */
+export async function reverseDeliveryAdjustments(
+  context: WriteContext,
+  deliveryIds: readonly string[],
+): Promise<void> {
+  if (deliveryIds.length === 0) return;
+  const adjustments = await findActiveAdjustments(context, deliveryIds);
+  if (adjustments.length === 0) return;
+
+  await markAdjustmentsReversed(
+    context,
+    adjustments.map((adjustment) => adjustment.id),
+  );
+  await saveChanges(
+    context,
+    adjustments.flatMap(({ id, customerId, amountPaise }) =>
+      planLedgerEntry({
+        customerId,
+        date: context.today,
+        reason: 'delivery_adjustment_reversal',
+        amountPaise: -amountPaise,
+        refId: id,
+      }),
+    ),
+  );
+  await postDeliveryEffects(
+    context,
+    adjustments.map(({ deliveryId, customerId, productId, date, previousQty, deliveredQty }) => ({
+      id: deliveryId,
+      customerId,
+      productId,
+      date,
+      previousQty: deliveredQty,
+      deliveredQty: previousQty,
+    })),
+  );
+}

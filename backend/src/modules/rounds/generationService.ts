@@ -1,0 +1,28 @@
+import type { WriteContext } from '../../db/contexts.ts';
+import { runMemberTransaction } from '../../db/transactions.ts';
+import { addDays, getBusinessDate } from '../../domain/dates.ts';
+import type { MemberRequestContext } from '../../http/requestContext.ts';
+import { getBusiness, updateBusiness } from '../identity/index.ts';
+import { listAssumeDeliveredCustomerIds } from './generationRepository.ts';
+import { applySchedules } from './reconciliationService.ts';
+
+/** Creates the lines of every date through today, with assumed marks on the days that have ended. */
+export async function catchUpDeliveries(context: WriteContext): Promise<void> {
+  const { today } = context;
+  const { generatedThroughDate: lastDate } = await getBusiness(context);
+  if (lastDate >= today) return;
+
+  const customerIds = await listAssumeDeliveredCustomerIds(context);
+  if (customerIds.length > 0) {
+    await applySchedules(context, { customerIds }, { fromDate: lastDate, toDate: lastDate });
+  }
+  await applySchedules(context, {}, { fromDate: addDays(lastDate, 1), toDate: today });
+  await updateBusiness(context, { generatedThroughDate: today });
+}
+
+/** Runs no query unless the business is behind. Returns true if it was. */
+export async function ensureDeliveriesGenerated(request: MemberRequestContext): Promise<boolean> {
+  const isBehind = request.business.generatedThroughDate < getBusinessDate(request.clock.getNow());
+  if (isBehind) await runMemberTransaction(request, catchUpDeliveries);
+  return isBehind;
+}

@@ -1,0 +1,23 @@
+export {
+  loadAdjustedLines,
+  postCorrection,
+  previewCorrection,
+  type AdjustedLine,
+  type LineKey,
+} from './adjustedLineService.ts';
+export { adjustmentEndpoints } from './adjustmentRoutes.ts';
+export type { AdjustmentPreview } from './adjustmentSchemas.ts';
+export { isDeliveryLocked, isPendingLine } from './deliveryRepository.ts';
+export { deliveryEndpoints } from './deliveryRoutes.ts';
+export { catchUpDeliveries, ensureDeliveriesGenerated } from './generationService.ts';
+export { applyAcceptedMark, applyDeliveryItems } from './markService.ts';
+export { midnightJob } from './midnightJob.ts';
+export { priceCorrectionEndpoints } from './priceCorrectionRoutes.ts';
+export { reconcileDeliveries } from './reconciliationService.ts';
+export { createReviewItems, findAccessLoss, type ItemOutcome } from './reviewIntake.ts';
+export {
+  applyChanges,
+  applyRouteWrite,
+  applySubscriptionWrite,
+  applyWrite,
+} from './writeService.ts';

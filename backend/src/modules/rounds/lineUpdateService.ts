@@ -1,0 +1,101 @@
+import { insertRows, updateRows } from '../../db/bulk.ts';
+import type { WriteContext } from '../../db/contexts.ts';
+import { deliveries } from '../../db/schema/index.ts';
+import type { Delivery } from '../../domain/delivery.ts';
+import type { StoredDelivery } from './deliveryRepository.ts';
+import { postDeliveryEffects, reverseDeliveryAdjustments } from './effectsService.ts';
+
+export interface LineUpdate {
+  /** Undefined for a line that has no row yet. */
+  stored: StoredDelivery | undefined;
+  line: Delivery;
+  /** The outbox item that made the change. */
+  clientId?: string;
+}
+
+/** Phones compute a line that only the schedule has written, so its row is not sent to them. */
+function isSyncedLine({ stored, line }: LineUpdate): boolean {
+  const wasSynced = stored !== undefined && stored.syncVersion !== null;
+  return (
+    wasSynced || line.subscriptionId === null || line.markSource !== null || line.extraQty !== 0
+  );
+}
+
+type DeliveryRow = typeof deliveries.$inferInsert;
+type ChangedColumns = Omit<
+  DeliveryRow,
+  'businessId' | 'customerId' | 'productId' | 'date' | 'shift'
+>;
+
+const CHANGED_KEYS = [
+  'expectedQty',
+  'extraQty',
+  'deliveredQty',
+  'status',
+  'skipReason',
+  'unitPricePaise',
+  'markSource',
+  'markedBy',
+  'markedAt',
+  'clientId',
+  'syncVersion',
+] as const;
+const FIXED_KEYS = [
+  'id',
+  'businessId',
+  'customerId',
+  'productId',
+  'subscriptionId',
+  'date',
+  'shift',
+] as const;
+
+function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedColumns {
+  const { line } = update;
+  return {
+    id: line.id,
+    expectedQty: line.expectedQty,
+    extraQty: line.extraQty,
+    deliveredQty: line.deliveredQty,
+    status: line.status,
+    skipReason: line.skipReason,
+    unitPricePaise: line.unitPricePaise,
+    markSource: line.markSource,
+    markedBy: line.markedBy,
+    markedAt: line.markedAt === null ? null : new Date(line.markedAt),
+    clientId: update.clientId ?? update.stored?.clientId ?? null,
+    syncVersion: isSyncedLine(update) ? context.syncVersion : null,
+  };
+}
+
+function toNewRow(context: WriteContext, update: LineUpdate): DeliveryRow {
+  const { businessId } = context;
+  const { customerId, productId, subscriptionId, date, shift } = update.line;
+  const changedColumns = toChangedColumns(context, update);
+  return { businessId, customerId, productId, subscriptionId, date, shift, ...changedColumns };
+}
+
+/** Writes delivery rows together with their stock and container differences. */
+export async function saveLineUpdates(
+  context: WriteContext,
+  updates: readonly LineUpdate[],
+): Promise<void> {
+  if (updates.length === 0) return;
+  const editedIds = updates
+    .filter((update) => update.stored ?? isSyncedLine(update))
+    .map(({ line }) => line.id);
+  await reverseDeliveryAdjustments(context, editedIds);
+
+  const newRows = updates
+    .filter(({ stored }) => !stored)
+    .map((update) => toNewRow(context, update));
+  const changedRows = updates
+    .filter(({ stored }) => stored)
+    .map((update) => toChangedColumns(context, update));
+  await insertRows(context.transaction, deliveries, [...FIXED_KEYS, ...CHANGED_KEYS], newRows);
+  await updateRows(context, deliveries, CHANGED_KEYS, changedRows);
+  await postDeliveryEffects(
+    context,
+    updates.map(({ stored, line }) => ({ ...line, previousQty: stored?.deliveredQty ?? 0 })),
+  );
+}

@@ -1,0 +1,66 @@
+import { loadRowLookup } from '../../db/businessRows.ts';
+import type { ReadContext } from '../../db/contexts.ts';
+import { products, subscriptions } from '../../db/schema/index.ts';
+import { indexById } from '../../domain/collections.ts';
+import { getEarlierDate } from '../../domain/dates.ts';
+import {
+  isMark,
+  type Delivery,
+  type DeliveryPayload,
+  type DeliveryRows,
+} from '../../domain/delivery.ts';
+import { createSubscriptionLine } from '../../domain/deliveryLines.ts';
+import { getLineId } from '../../domain/marks.ts';
+import { createRowLookup } from '../../domain/writes.ts';
+import { loadPriceIndex } from '../catalogue/index.ts';
+import { loadSchedules } from '../customers/index.ts';
+import { findDeliveries, listStopPolicies, type StoredDelivery } from './deliveryRepository.ts';
+import { indexSchedules, type LineRules } from './lineRules.ts';
+
+/** Every row that a list of delivery payloads refers to. */
+export interface MarkInputs extends LineRules, Omit<DeliveryRows, 'getStop'> {
+  storedLinesById: ReadonlyMap<string, StoredDelivery>;
+  /** The caller keeps these current as it applies the payloads. */
+  linesById: Map<string, Delivery>;
+}
+
+/** Runs the same number of queries for any number of payloads. */
+export async function loadMarkInputs(
+  context: ReadContext,
+  payloads: readonly DeliveryPayload[],
+): Promise<MarkInputs> {
+  const { now, today } = context;
+  const customerIds = payloads.map((payload) => payload.customerId);
+  const fromDate = payloads.map((payload) => payload.date).reduce(getEarlierDate, today);
+  const lines = payloads.flatMap(({ lines, date }) =>
+    lines.map((line) => ({ ...line, date, id: getLineId(line, date) })),
+  );
+  const lineIds = lines.map((line) => line.id);
+  const storedLines = await findDeliveries(context, lineIds);
+  const storedLinesById = indexById(storedLines);
+
+  const newLines = lines.filter((line) => !storedLinesById.has(line.id));
+  const newSubscriptionIds = newLines.flatMap((line) => line.subscriptionId ?? []);
+  const getSubscription = await loadRowLookup(context, subscriptions, newSubscriptionIds);
+  const scheduledLines = newLines.flatMap(({ subscriptionId, date, expectedQty }) =>
+    subscriptionId
+      ? createSubscriptionLine(getSubscription(subscriptionId), date, expectedQty)
+      : [],
+  );
+  const newProductIds = newLines.map((line) => line.productId);
+  // A mark keeps the quantity that the phone sent. Only the other lines follow the schedule.
+  const subscriptionIds = lines
+    .filter((line) => !isMark(line))
+    .flatMap((line) => line.subscriptionId ?? []);
+
+  return {
+    now,
+    today,
+    storedLinesById,
+    linesById: indexById<Delivery>([...storedLines, ...scheduledLines]),
+    getStop: createRowLookup('customers', await listStopPolicies(context, { customerIds })),
+    getProduct: await loadRowLookup(context, products, newProductIds),
+    schedulesById: indexSchedules(await loadSchedules(context, { subscriptionIds }, fromDate)),
+    prices: await loadPriceIndex(context, customerIds),
+  };
+}

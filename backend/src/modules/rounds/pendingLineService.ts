@@ -1,0 +1,67 @@
+import { loadRowLookup } from '../../db/businessRows.ts';
+import type { MemberWriteContext, ReadContext } from '../../db/contexts.ts';
+import { customers } from '../../db/schema/index.ts';
+import {
+  addDays,
+  getEarlierDate,
+  getMonthEndDate,
+  getMonthStartDate,
+  listDates,
+  type OpenDateRange,
+} from '../../domain/dates.ts';
+import { requireRouteAccess } from '../../domain/permissions.ts';
+import type { LineFilter } from '../../domain/schedule.ts';
+import { createRowLookup } from '../../domain/writes.ts';
+import { loadPriceIndex } from '../catalogue/index.ts';
+import { listPendingLines, listStopPolicies, type StoredDelivery } from './deliveryRepository.ts';
+import type { MarkRestInput, MarkRestResult } from './deliverySchemas.ts';
+import { catchUpDeliveries } from './generationService.ts';
+import { isStopLocked, markAsPlanned } from './lineRules.ts';
+import { saveLineUpdates } from './lineUpdateService.ts';
+
+async function listUnlockedPendingLines(
+  context: ReadContext,
+  filter: LineFilter,
+  range: OpenDateRange,
+): Promise<StoredDelivery[]> {
+  const lines = await listPendingLines(context, filter, range);
+  if (lines.length === 0) return [];
+  const customerIds = lines.map((line) => line.customerId);
+  const getStop = createRowLookup('customers', await listStopPolicies(context, { customerIds }));
+  return lines.filter((line) => !isStopLocked(getStop, line));
+}
+
+/** Returns the number of stops that it marked. */
+async function markDateDelivered(
+  context: MemberWriteContext,
+  filter: LineFilter,
+  date: string,
+): Promise<number> {
+  const lines = await listUnlockedPendingLines(context, filter, { fromDate: date, toDate: date });
+  if (lines.length === 0) return 0;
+  const { member, now } = context;
+  const customerIds = [...new Set(lines.map((line) => line.customerId))];
+  const prices = await loadPriceIndex(context, customerIds);
+  const origin = { markSource: 'bulk', markedAt: now.toISOString(), markedBy: member.id } as const;
+  const updates = lines.map((stored) => ({ stored, line: markAsPlanned(stored, origin, prices) }));
+  await saveLineUpdates(context, updates);
+  return customerIds.length;
+}
+
+/** Fills the month's unlocked pending lines. Today's stay pending: that round may still be out. */
+export async function markRestDelivered(
+  context: MemberWriteContext,
+  { month, customerIds }: MarkRestInput,
+): Promise<MarkRestResult> {
+  if (customerIds) {
+    const getCustomer = await loadRowLookup(context, customers, customerIds);
+    for (const id of customerIds) requireRouteAccess(context.member, getCustomer(id).routeId);
+  }
+  await catchUpDeliveries(context);
+  const lastDate = getEarlierDate(getMonthEndDate(month), addDays(context.today, -1));
+  let markedStopCount = 0;
+  for (const date of listDates(getMonthStartDate(month), lastDate)) {
+    markedStopCount += await markDateDelivered(context, { customerIds }, date);
+  }
+  return { markedStopCount };
+}

@@ -1,0 +1,179 @@
+import type { ReadContext } from '../../../db/contexts.ts';
+import * as tables from '../../../db/schema/index.ts';
+import { groupBy, indexById } from '../../../domain/collections.ts';
+import { getLaterDate } from '../../../domain/dates.ts';
+import type { Language } from '../../../domain/enums.ts';
+import { IMPORT_FIELDS } from '../../../domain/importFields.ts';
+import { buildPriceIndex, findPriceVersion, type PriceIndex } from '../../../domain/prices.ts';
+import type { Product } from '../../../domain/product.ts';
+import {
+  getQuantityInForce,
+  getSubscriptionStatus,
+  type Schedule,
+} from '../../../domain/schedule.ts';
+import { loadSchedules } from '../../customers/index.ts';
+import { formatPriceCell, toPrice } from '../imports/cells/amounts.ts';
+import {
+  formatPausesCell,
+  formatQuantityChangesCell,
+  formatRecurrenceCell,
+} from '../imports/cells/schedules.ts';
+import {
+  BOOLEAN_WORDS,
+  CONTAINER_WORDS,
+  LANGUAGE_WORDS,
+  PATTERN_WORDS,
+  SHIFT_WORDS,
+  UNIT_WORDS,
+} from '../imports/cells/vocabulary.ts';
+import { getEarliestImportedDate } from '../imports/plans/planSubscriptions.ts';
+import { listBusinessRows } from '../imports/repository.ts';
+import { listCustomersInStopOrder, type CustomerRecord } from './repository.ts';
+import type { ExportOptions } from './schemas.ts';
+import type { SheetDefinition } from './workbookWriter.ts';
+import { defineImportColumns, IMPORT_SHEET_TITLES, type ImportableRow } from './importColumns.ts';
+
+// This sheet imports into another business, so each row also describes its product.
+
+interface CellContext {
+  today: string;
+  language: Language;
+  prices: PriceIndex;
+}
+
+/** The held containers have one column per type instead. */
+const FIELDS = IMPORT_FIELDS.customers.filter((field) => field !== 'containers');
+
+function buildIdentityCells(customer: CustomerRecord, customerIndex: number): ImportableRow {
+  return {
+    name: customer.name,
+    phone: customer.phone,
+    address: customer.addressLine,
+    route: customer.routeName,
+    // The code keeps two customers with the same name, phone and address apart.
+    customerCode: `C${customerIndex + 1}`,
+  };
+}
+
+/** These go on the customer's first row only, so that the balance columns can be summed. */
+function buildAccountCells(customer: CustomerRecord, { language }: CellContext): ImportableRow {
+  return {
+    landmark: customer.landmark,
+    openingDue: customer.balancePaise,
+    deposit: customer.depositPaise,
+    bottles: customer.bottleCount,
+    cans: customer.canCount,
+    crates: customer.crateCount,
+    notes: customer.notes,
+    language: customer.language && LANGUAGE_WORDS.format(customer.language, language),
+    gstin: customer.gstin,
+    monthlyCharge: customer.monthlyChargePaise,
+    active: BOOLEAN_WORDS.format(customer.active, language),
+  };
+}
+
+function buildProductCells(
+  product: Product,
+  customerId: string,
+  { today, language, prices }: CellContext,
+): ImportableRow {
+  const listVersion = findPriceVersion(prices, {
+    productId: product.id,
+    customerId: null,
+    date: today,
+  });
+  const version = findPriceVersion(prices, { productId: product.id, customerId, date: today });
+  return {
+    product: product.name,
+    ownPrice: version === listVersion ? null : formatPriceCell(toPrice(version), language),
+    category: product.category,
+    packSize: product.packSize,
+    unit: UNIT_WORDS.format(product.unit, language),
+    listPrice: formatPriceCell(toPrice(listVersion), language),
+    containerType: CONTAINER_WORDS.format(product.returnableType, language),
+    quantityStep: product.quantityStep,
+    tracksStock: BOOLEAN_WORDS.format(product.tracksStock, language),
+    hsnCode: product.hsnCode,
+    gstRate: product.gstRatePercent,
+  };
+}
+
+/** Keeps the pauses and quantity changes that affect the deliveries an import would create. */
+function buildScheduleCells(schedule: Schedule, { today, language }: CellContext): ImportableRow {
+  const { subscription, pauses } = schedule;
+  const firstDate = getLaterDate(subscription.startDate, getEarliestImportedDate(today));
+  const changes = schedule.versions.filter(({ effectiveFrom }) => effectiveFrom > firstDate);
+  return {
+    quantity: getQuantityInForce(schedule, firstDate),
+    pattern: formatRecurrenceCell(subscription, language),
+    shift: SHIFT_WORDS.format(subscription.shift, language),
+    startDate: subscription.startDate,
+    endDate: subscription.endDate,
+    pauses: formatPausesCell(
+      pauses.toSorted((first, second) => first.fromDate.localeCompare(second.fromDate)),
+    ),
+    quantityChanges: formatQuantityChangesCell(
+      changes.toSorted((first, second) => first.effectiveFrom.localeCompare(second.effectiveFrom)),
+    ),
+  };
+}
+
+async function loadRunningSchedules(context: ReadContext): Promise<Schedule[]> {
+  const schedules = await loadSchedules(context, {}, getEarliestImportedDate(context.today));
+  return schedules.filter((schedule) => getSubscriptionStatus(schedule, context.today) !== 'ended');
+}
+
+/** One row per running subscription. An own price without a subscription is an "On call" row. */
+function buildProductRows(
+  product: Product,
+  customerId: string,
+  schedules: readonly Schedule[],
+  cellContext: CellContext,
+): ImportableRow[] {
+  const productCells = buildProductCells(product, customerId, cellContext);
+  const rows = schedules
+    .filter((schedule) => schedule.subscription.productId === product.id)
+    .map((schedule) => ({ ...productCells, ...buildScheduleCells(schedule, cellContext) }));
+  if (rows.length > 0 || productCells.ownPrice === null) return rows;
+  return [{ ...productCells, pattern: PATTERN_WORDS.format('onCall', cellContext.language) }];
+}
+
+async function* streamCustomerRows(
+  context: ReadContext,
+  language: Language,
+): AsyncGenerator<ImportableRow> {
+  const productsById = indexById(await listBusinessRows(context, tables.products));
+  const priceVersions = await listBusinessRows(context, tables.priceVersions);
+  const pricesByCustomerId = groupBy(priceVersions, (version) => version.customerId);
+  const schedulesByCustomerId = groupBy(
+    await loadRunningSchedules(context),
+    (schedule) => schedule.subscription.customerId,
+  );
+  const cellContext = { today: context.today, language, prices: buildPriceIndex(priceVersions) };
+
+  for (const [customerIndex, customer] of (await listCustomersInStopOrder(context)).entries()) {
+    const schedules = schedulesByCustomerId.get(customer.id) ?? [];
+    const productIds = new Set([
+      ...schedules.map((schedule) => schedule.subscription.productId),
+      ...(pricesByCustomerId.get(customer.id) ?? []).map((version) => version.productId),
+    ]);
+    const [firstRow, ...otherRows] = [...productIds].flatMap((productId) => {
+      const product = productsById.get(productId);
+      return product?.active ? buildProductRows(product, customer.id, schedules, cellContext) : [];
+    });
+    const identityCells = buildIdentityCells(customer, customerIndex);
+    yield { ...identityCells, ...buildAccountCells(customer, cellContext), ...firstRow };
+    yield* otherRows.map((row) => ({ ...identityCells, ...row }));
+  }
+}
+
+export function defineCustomersSheet(
+  context: ReadContext,
+  { language }: ExportOptions,
+): SheetDefinition<ImportableRow> {
+  return {
+    title: IMPORT_SHEET_TITLES.customers,
+    columns: defineImportColumns(FIELDS),
+    rows: streamCustomerRows(context, language),
+  };
+}

@@ -1,0 +1,58 @@
+import type { ReadContext } from '../../../db/contexts.ts';
+import { IMPORT_FIELD_TITLES, type Translations } from '../../../domain/importFields.ts';
+import type { LedgerReason } from '../../../domain/ledgerEntry.ts';
+import { streamLedgerEntries, type LedgerRecord } from './repository.ts';
+import type { ExportOptions } from './schemas.ts';
+import type { SheetColumn, SheetDefinition } from './workbookWriter.ts';
+import { CONTACT_COLUMNS, DATE_COLUMN, SHARED_TITLES } from './sharedColumns.ts';
+
+const REASON_LABELS: Record<LedgerReason, Translations> = {
+  invoice: { en: 'Bill', hi: 'बिल', mr: 'बिल' },
+  invoice_void: { en: 'Bill cancelled', hi: 'बिल रद्द', mr: 'बिल रद्द' },
+  payment: { en: 'Payment', hi: 'जमा', mr: 'जमा' },
+  payment_reversal: { en: 'Payment reversed', hi: 'जमा रद्द', mr: 'जमा रद्द' },
+  opening_balance: { en: 'Opening balance', hi: 'शुरुआती बाकी', mr: 'सुरुवातीची बाकी' },
+  manual_adjustment: { en: 'Adjustment', hi: 'हिसाब में सुधार', mr: 'हिशोबात दुरुस्ती' },
+  delivery_adjustment: { en: 'Delivery corrected', hi: 'डिलीवरी में सुधार', mr: 'डिलिव्हरीत दुरुस्ती' },
+  delivery_adjustment_reversal: { en: 'Correction reversed', hi: 'सुधार रद्द', mr: 'दुरुस्ती रद्द' },
+  lost_container: { en: 'Lost container', hi: 'खोया बर्तन', mr: 'हरवलेले भांडे' },
+  deposit_applied: { en: 'Paid from deposit', hi: 'डिपॉज़िट से जमा', mr: 'डिपॉझिटमधून जमा' },
+};
+
+const COLUMNS: SheetColumn<LedgerRecord>[] = [
+  ...CONTACT_COLUMNS,
+  DATE_COLUMN,
+  {
+    title: { en: 'Particulars', hi: 'विवरण', mr: 'तपशील' },
+    format: 'longText',
+    getValue: (row, language) => REASON_LABELS[row.reason][language],
+  },
+  { title: SHARED_TITLES.invoiceNumber, format: 'text', getValue: (row) => row.invoiceNumber },
+  {
+    title: { en: 'Debit', hi: 'नामे', mr: 'नावे' },
+    format: 'paise',
+    getValue: (row) => row.debitPaise || null,
+  },
+  {
+    title: { en: 'Credit', hi: 'जमा', mr: 'जमा' },
+    format: 'paise',
+    getValue: (row) => row.creditPaise || null,
+  },
+  {
+    title: { en: 'Balance', hi: 'बाकी', mr: 'बाकी' },
+    format: 'paise',
+    getValue: (row) => row.balancePaise,
+  },
+  { title: IMPORT_FIELD_TITLES.notes, format: 'longText', getValue: (row) => row.note },
+];
+
+export function defineLedgerSheet(
+  context: ReadContext,
+  options: ExportOptions,
+): SheetDefinition<LedgerRecord> {
+  return {
+    title: { en: 'Ledger', hi: 'खाता', mr: 'खाते' },
+    columns: COLUMNS,
+    rows: streamLedgerEntries(context, options),
+  };
+}

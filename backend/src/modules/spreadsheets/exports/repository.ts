@@ -1,0 +1,145 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { ReadContext } from '../../../db/contexts.ts';
+import { customers, routes } from '../../../db/schema/index.ts';
+import type { Delivery } from '../../../domain/delivery.ts';
+import type { InvoiceBuyer, InvoiceLine, InvoiceSeller } from '../../../domain/invoiceSnapshot.ts';
+import type { LedgerReason } from '../../../domain/ledgerEntry.ts';
+import type { Payment } from '../../../domain/payment.ts';
+import type { Packaging } from '../../../domain/quantities.ts';
+import { STOP_ORDER } from '../../billing/index.ts';
+import { isPendingLine } from '../../rounds/index.ts';
+import { streamRows } from './cursor.ts';
+import type { ExportOptions } from './schemas.ts';
+
+export type CustomerRecord = typeof customers.$inferSelect & { routeName: string | null };
+
+export interface CustomerContact {
+  customerName: string;
+  phone: string | null;
+  addressLine: string;
+}
+
+export type DeliveryRecord = CustomerContact &
+  Packaging &
+  Pick<
+    Delivery,
+    'date' | 'shift' | 'status' | 'expectedQty' | 'deliveredQty' | 'unitPricePaise'
+  > & {
+    routeName: string | null;
+    productName: string;
+  };
+
+export interface InvoiceRecord {
+  number: string;
+  issueDate: string;
+  periodStartDate: string;
+  periodEndDate: string;
+  isVoid: boolean;
+  voidReason: string | null;
+  seller: InvoiceSeller;
+  buyer: InvoiceBuyer;
+  lines: InvoiceLine[];
+  deliveryChargePaise: number;
+  subtotalPaise: number;
+  previousDuePaise: number;
+  totalPaise: number;
+}
+
+export type PaymentRecord = CustomerContact &
+  Pick<Payment, 'date' | 'amountPaise' | 'mode' | 'reference' | 'reversalReason'> & {
+    memberName: string;
+  };
+
+export interface LedgerRecord extends CustomerContact {
+  date: string;
+  reason: LedgerReason;
+  invoiceNumber: string | null;
+  note: string | null;
+  debitPaise: number;
+  creditPaise: number;
+  balancePaise: number;
+}
+
+const CONTACT_COLUMNS = sql`customers.name as "customerName", customers.phone, customers.address_line as "addressLine"`;
+
+export function listCustomersInStopOrder({
+  transaction,
+  businessId,
+}: ReadContext): Promise<CustomerRecord[]> {
+  return transaction
+    .select({ ...getTableColumns(customers), routeName: routes.name })
+    .from(customers)
+    .leftJoin(routes, eq(routes.id, customers.routeId))
+    .where(eq(customers.businessId, businessId))
+    .orderBy(STOP_ORDER);
+}
+
+export function streamDeliveries(
+  context: ReadContext,
+  { fromDate, toDate, maxRowCount }: ExportOptions,
+): AsyncGenerator<DeliveryRecord> {
+  const selection = sql`
+    select date, ${CONTACT_COLUMNS}, routes.name as "routeName", products.name as "productName",
+      unit, pack_size as "packSize", shift, status, expected_qty as "expectedQty",
+      delivered_qty as "deliveredQty", unit_price_paise as "unitPricePaise"
+    from deliveries
+    join customers on customers.id = deliveries.customer_id
+    join products on products.id = deliveries.product_id
+    left join routes on routes.id = customers.route_id
+    where deliveries.business_id = ${context.businessId} and date between ${fromDate} and ${toDate}
+      and (status <> 'pending' or ${isPendingLine})`;
+  return streamRows(
+    context,
+    selection,
+    sql`date, ${STOP_ORDER}, shift desc, products.name`,
+    maxRowCount,
+  );
+}
+
+/** Selects by issue date, as a GST return does. Drafts have none. */
+export function streamInvoices(
+  context: ReadContext,
+  { fromDate, toDate, maxRowCount }: ExportOptions,
+): AsyncGenerator<InvoiceRecord> {
+  const selection = sql`
+    select number, issue_date as "issueDate", period_start_date as "periodStartDate",
+      period_end_date as "periodEndDate", status = 'void' as "isVoid", void_reason as "voidReason",
+      seller, buyer, lines, delivery_charge_paise as "deliveryChargePaise",
+      subtotal_paise as "subtotalPaise", previous_due_paise as "previousDuePaise",
+      total_paise as "totalPaise"
+    from invoices
+    where business_id = ${context.businessId} and issue_date between ${fromDate} and ${toDate}`;
+  return streamRows(context, selection, sql`sequence_no`, maxRowCount);
+}
+
+export function streamPayments(
+  context: ReadContext,
+  { fromDate, toDate, maxRowCount }: ExportOptions,
+): AsyncGenerator<PaymentRecord> {
+  const selection = sql`
+    select date, ${CONTACT_COLUMNS}, amount_paise as "amountPaise", mode, reference,
+      coalesce(members.name, members.phone) as "memberName", reversal_reason as "reversalReason"
+    from payments
+    join customers on customers.id = payments.customer_id
+    join members on members.id = payments.recorded_by
+    where payments.business_id = ${context.businessId} and date between ${fromDate} and ${toDate}`;
+  return streamRows(context, selection, sql`date, entry_no`, maxRowCount);
+}
+
+/** The running balance includes the entries before `fromDate`. */
+export function streamLedgerEntries(
+  context: ReadContext,
+  { fromDate, toDate, maxRowCount }: ExportOptions,
+): AsyncGenerator<LedgerRecord> {
+  const selection = sql`
+    select date, ${CONTACT_COLUMNS}, reason, invoices.number as "invoiceNumber", note,
+      debit_paise as "debitPaise", credit_paise as "creditPaise", running_paise as "balancePaise"
+    from (
+      select *, sum(debit_paise - credit_paise) over (partition by customer_id order by entry_no) as running_paise
+      from ledger_entries where business_id = ${context.businessId}
+    ) as entries
+    join customers on customers.id = entries.customer_id
+    left join invoices on (invoices.business_id, invoices.id) = (entries.business_id, entries.ref_id)
+    where date between ${fromDate} and ${toDate}`;
+  return streamRows(context, selection, sql`customers.name, customers.id, entry_no`, maxRowCount);
+}

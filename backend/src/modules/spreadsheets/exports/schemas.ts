@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { checkDateRange, dateField } from '../../../domain/fields.ts';
+import { languageQuerySchema } from '../shared/schemas.ts';
+
+export const exportParamsSchema = z.object({
+  kind: z.enum(['customers', 'deliveries', 'invoices', 'payments', 'ledger']),
+});
+export type ExportKind = z.output<typeof exportParamsSchema>['kind'];
+
+export const exportQuerySchema = languageQuerySchema
+  .extend({
+    fromDate: dateField
+      .default('2000-01-01')
+      .describe('Inclusive. The customers export ignores the range.'),
+    toDate: dateField.default('2099-12-31').describe('Inclusive.'),
+  })
+  .superRefine(checkDateRange);
+export type ExportQuery = z.output<typeof exportQuerySchema>;
+
+export interface ExportOptions extends ExportQuery {
+  maxRowCount: number;
+}

@@ -1,0 +1,67 @@
+import type { Language } from '../../../../domain/enums.ts';
+import type { PriceVersion } from '../../../../domain/priceVersion.ts';
+import { parseRupeesToPaise, toLatinDigits } from '../../../../domain/typedInput.ts';
+import { WEEKDAY_WORDS } from './vocabulary.ts';
+
+export interface Price {
+  pricePaise: number;
+  /** Seven prices, Sunday first. */
+  weekdayPricesPaise: number[] | null;
+}
+
+/** Accounts software writes an advance as "(200)" or "200 Cr", and a due as "200 Dr". */
+const CREDIT_PATTERN = /^\((.+)\)$|^(.+)cr\.?$/i;
+const DEBIT_SUFFIX = /dr\.?$/i;
+
+/** "1.500" could mean ₹1.50 or ₹1,500. */
+const AMBIGUOUS_DECIMALS = /\d\.\d{3}(?!\d)/;
+
+/** Returns paise, or null unless `text` is one unambiguous amount. */
+export function parseAmountCell(text: string): number | null {
+  const amountText = toLatinDigits(text).replace(/[−–]/g, '-');
+  if (AMBIGUOUS_DECIMALS.test(amountText)) return null;
+  return parseRupeesToPaise(amountText.replace(CREDIT_PATTERN, '-$1$2').replace(DEBIT_SUFFIX, ''));
+}
+
+/** Parses "60", or a price with its weekday exceptions: "4.50; Sat 5; Sun 6". */
+export function parsePriceCell(text: string): Price | null {
+  const [priceText = '', ...exceptions] = text.split(';');
+  const pricePaise = parseAmountCell(priceText);
+  if (pricePaise === null) return null;
+
+  const weekdayPricesPaise = new Array<number>(7).fill(pricePaise);
+  for (const exception of exceptions) {
+    const [weekdayText = '', ...amountWords] = exception.trim().split(' ');
+    const weekday = WEEKDAY_WORDS.parse(weekdayText);
+    const weekdayPricePaise = parseAmountCell(amountWords.join(' '));
+    if (weekday === null || weekdayPricePaise === null) return null;
+    weekdayPricesPaise[weekday] = weekdayPricePaise;
+  }
+  const isUniform = weekdayPricesPaise.every((price) => price === pricePaise);
+  return { pricePaise, weekdayPricesPaise: isUniform ? null : weekdayPricesPaise };
+}
+
+/** Returns rupees as a number, or as text when the price has weekday exceptions. */
+export function formatPriceCell(
+  { pricePaise, weekdayPricesPaise }: Price,
+  language: Language,
+): number | string {
+  const exceptions = (weekdayPricesPaise ?? []).flatMap((weekdayPricePaise, weekday) =>
+    weekdayPricePaise === pricePaise
+      ? []
+      : `${WEEKDAY_WORDS.format(weekday, language)} ${weekdayPricePaise / 100}`,
+  );
+  return exceptions.length === 0 ? pricePaise / 100 : [pricePaise / 100, ...exceptions].join('; ');
+}
+
+export function isSamePrice(first: Price, second: Price): boolean {
+  return formatPriceCell(first, 'en') === formatPriceCell(second, 'en');
+}
+
+/** `version` is a result of `findPriceVersion`, which finds a price for every stored product. */
+export function toPrice(version: PriceVersion | undefined): Price {
+  return {
+    pricePaise: version?.pricePaise ?? 0,
+    weekdayPricesPaise: version?.weekdayPricesPaise ?? null,
+  };
+}

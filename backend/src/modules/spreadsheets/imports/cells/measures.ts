@@ -1,0 +1,65 @@
+import type { Unit } from '../../../../domain/enums.ts';
+import { type Packaging, toThousandths } from '../../../../domain/quantities.ts';
+import { parseDecimal, toLatinDigits } from '../../../../domain/typedInput.ts';
+import { UNIT_WORDS } from './vocabulary.ts';
+
+/** A number, and the unit if one was written after it: "2", "1.5 L", "500ml". */
+export interface Measure {
+  value: number;
+  unit: Unit | null;
+}
+
+const FRACTION_DECIMALS: Record<string, string> = {
+  '¼': '.25',
+  '½': '.5',
+  '¾': '.75',
+  '1/4': '.25',
+  '1/2': '.5',
+  '3/4': '.75',
+};
+const FRACTION_SUFFIX = / ?([¼½¾]|\b\d\/\d)$/;
+
+const BASE_UNITS: Record<Unit, { baseUnit: Unit; factor: number }> = {
+  L: { baseUnit: 'ml', factor: 1000 },
+  ml: { baseUnit: 'ml', factor: 1 },
+  kg: { baseUnit: 'g', factor: 1000 },
+  g: { baseUnit: 'g', factor: 1 },
+  piece: { baseUnit: 'piece', factor: 1 },
+  pack: { baseUnit: 'pack', factor: 1 },
+};
+
+export function parseMeasureCell(text: string): Measure | null {
+  const [, numberText = '', unitText] = /^(\P{L}+)(\p{L}\P{N}*)?$/u.exec(toLatinDigits(text)) ?? [];
+  const value = parseDecimal(
+    numberText
+      .trim()
+      .replace(FRACTION_SUFFIX, (match, fraction: string) => FRACTION_DECIMALS[fraction] ?? match),
+  );
+  if (value === null) return null;
+  if (!unitText) return { value, unit: null };
+  const unit = UNIT_WORDS.parse(unitText);
+  return unit && { value, unit };
+}
+
+/** Returns how many times `divisor` goes into `dividend`, or null if their units do not convert. */
+function dividePackaging(dividend: Packaging, divisor: Packaging): number | null {
+  const dividendUnit = BASE_UNITS[dividend.unit];
+  const divisorUnit = BASE_UNITS[divisor.unit];
+  if (dividendUnit.baseUnit !== divisorUnit.baseUnit) return null;
+  return (
+    (toThousandths(dividend.packSize) * dividendUnit.factor) /
+    (toThousandths(divisor.packSize) * divisorUnit.factor)
+  );
+}
+
+/** A quantity counts packs, so "1 L" of a 500 ml pouch is 2. Returns null for a foreign unit. */
+export function countPacks({ value, unit }: Measure, packaging: Packaging): number | null {
+  if (unit === null || unit === 'pack') return value;
+  return dividePackaging({ packSize: value, unit }, packaging);
+}
+
+/** "0.5 L" and "500 ml" have the same key. */
+export function getPackagingKey({ packSize, unit }: Packaging): string {
+  const { baseUnit, factor } = BASE_UNITS[unit];
+  return `${toThousandths(packSize) * factor}${baseUnit}`;
+}

@@ -1,0 +1,137 @@
+import { z } from 'zod';
+import { PATTERNS, UNITS } from '../../../../domain/enums.ts';
+import * as fields from '../../../../domain/fields.ts';
+import { checkDateRange } from '../../../../domain/fields.ts';
+import type { ImportField } from '../../../../domain/importFields.ts';
+import { parseDecimal } from '../../../../domain/typedInput.ts';
+import type { RowErrorCode } from '../../shared/schemas.ts';
+import { parseAmountCell, parsePriceCell } from './amounts.ts';
+import { parseDateCell } from './dates.ts';
+import { parseMeasureCell } from './measures.ts';
+import { parsePausesCell, parseQuantityChangesCell, parseRecurrenceCell } from './schedules.ts';
+import {
+  BOOLEAN_WORDS,
+  CONTAINER_WORDS,
+  LANGUAGE_WORDS,
+  SHIFT_WORDS,
+  UNIT_WORDS,
+} from './vocabulary.ts';
+
+// Each cell's text is parsed, then checked by the same rule as the form field that it replaces.
+
+/** `parseText` returns null for text that it does not accept, which is reported as `code`. */
+function defineCell<Value>(
+  parseText: (text: string) => Value | null,
+  code: RowErrorCode,
+): z.ZodType<Value, string> {
+  return z.string('REQUIRED').transform((text, context) => {
+    const value = parseText(text);
+    if (value !== null) return value;
+    context.issues.push({ code: 'custom', message: code, input: text });
+    return z.NEVER;
+  });
+}
+
+const nameCell = z
+  .string('REQUIRED')
+  .overwrite((text) => text.replace(/\s+/g, ' '))
+  .pipe(fields.nameField);
+const dateCell = defineCell(parseDateCell, 'DATE_NOT_DAY_FIRST');
+const booleanCell = defineCell(BOOLEAN_WORDS.parse, 'BOOLEAN_INVALID');
+const decimalCell = defineCell(parseDecimal, 'NUMBER_INVALID');
+const countCell = decimalCell.pipe(fields.containerCountField);
+const amountCell = defineCell(parseAmountCell, 'AMOUNT_INVALID');
+
+const phoneCell = z
+  .string()
+  // A spreadsheet saves a number in a narrow column as 9.87654E+09, and its last digits are lost.
+  .refine((text) => !/^[\d.]+e\+?\d+$/i.test(text), 'PHONE_TRUNCATED')
+  // It also decorates numbers: 9876543210.0, '9876543210 and ="9876543210".
+  .overwrite((text) => text.replace(/^'|^="|"$|(?<=\d{10})\.0+$/g, ''))
+  .pipe(fields.phoneField);
+
+const measureCell = defineCell(parseMeasureCell, 'NUMBER_INVALID').pipe(
+  z.object({ value: fields.positiveStockQuantityField, unit: z.enum(UNITS).nullable() }),
+);
+
+const priceCell = defineCell(parsePriceCell, 'AMOUNT_INVALID').pipe(
+  z.object({
+    pricePaise: fields.amountPaiseField,
+    weekdayPricesPaise: z.array(fields.amountPaiseField).nullable(),
+  }),
+);
+
+const recurrenceCell = defineCell(parseRecurrenceCell, 'PATTERN_INVALID').pipe(
+  z.object({
+    pattern: z.enum([...PATTERNS, 'onCall']),
+    weekdays: fields.weekdaysField.nullish(),
+    customDates: fields.customDatesField.nullish(),
+  }),
+);
+
+const pausesCell = defineCell(parsePausesCell, 'PAUSES_INVALID').superRefine((pauses, context) => {
+  for (const pause of pauses) checkDateRange(pause, context);
+});
+
+const quantityChangesCell = defineCell(parseQuantityChangesCell, 'QUANTITY_CHANGES_INVALID').pipe(
+  z.array(z.object({ effectiveFrom: z.string(), quantity: fields.positiveLineQuantityField })),
+);
+
+const productCells = {
+  product: nameCell,
+  category: fields.shortTextField,
+  packSize: measureCell,
+  unit: defineCell(UNIT_WORDS.parse, 'UNIT_INVALID'),
+  listPrice: priceCell,
+  containerType: defineCell(CONTAINER_WORDS.parse, 'CONTAINER_TYPE_INVALID'),
+  quantityStep: decimalCell.pipe(fields.positiveLineQuantityField),
+  tracksStock: booleanCell,
+  hsnCode: fields.hsnCodeField,
+  gstRate: defineCell((text) => parseDecimal(text.replace(/%$/, '')), 'NUMBER_INVALID')
+    .pipe(fields.gstRatePercentField)
+    // A workbook stores a cell that shows 5% as 0.05.
+    .refine((percent) => percent <= 0 || percent >= 1, 'PERCENT_AMBIGUOUS'),
+};
+
+const customerCells = {
+  name: nameCell,
+  phone: phoneCell,
+  address: fields.addressField,
+  landmark: fields.shortTextField,
+  route: nameCell,
+  openingDue: amountCell.pipe(fields.signedAmountPaiseField),
+  deposit: amountCell.pipe(fields.amountPaiseField),
+  containers: countCell,
+  bottles: countCell,
+  cans: countCell,
+  crates: countCell,
+  notes: fields.noteField,
+  language: defineCell(LANGUAGE_WORDS.parse, 'LANGUAGE_INVALID'),
+  gstin: fields.gstinField,
+  monthlyCharge: amountCell.pipe(fields.amountPaiseField),
+  active: booleanCell,
+  customerCode: fields.shortTextField,
+};
+
+const subscriptionCells = {
+  quantity: measureCell,
+  pattern: recurrenceCell,
+  shift: defineCell(SHIFT_WORDS.parse, 'SHIFT_INVALID'),
+  ownPrice: priceCell,
+  startDate: dateCell,
+  endDate: dateCell,
+  pauses: pausesCell,
+  quantityChanges: quantityChangesCell,
+};
+
+const allCells = { ...customerCells, ...subscriptionCells, ...productCells } satisfies Record<
+  ImportField,
+  z.ZodType
+>;
+const rowSchema = z.object(allCells).partial();
+export type RowValues = z.output<typeof rowSchema>;
+
+export const customerRowSchema = rowSchema.extend({ name: nameCell });
+export type CustomerValues = z.output<typeof customerRowSchema>;
+
+export const productRowSchema = rowSchema.extend({ product: nameCell, listPrice: priceCell });

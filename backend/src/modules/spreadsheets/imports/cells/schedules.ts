@@ -1,0 +1,99 @@
+import type { Language, Pattern } from '../../../../domain/enums.ts';
+import type { Pause } from '../../../../domain/pause.ts';
+import type { SubscriptionVersion } from '../../../../domain/subscriptionVersion.ts';
+import { parseDecimal } from '../../../../domain/typedInput.ts';
+import { formatDateCell, parseDateCell } from './dates.ts';
+import { PATTERN_WORDS, WEEKDAY_WORDS } from './vocabulary.ts';
+
+export interface Recurrence {
+  /** `onCall` is a product that the customer orders when needed, with no subscription. */
+  pattern: Pattern | 'onCall';
+  weekdays?: number[] | null;
+  customDates?: string[] | null;
+}
+
+export type PauseDates = Pick<Pause, 'fromDate' | 'toDate'>;
+export type QuantityChange = Pick<SubscriptionVersion, 'effectiveFrom' | 'quantity'>;
+
+/** Returns null unless every item parses. */
+function parseList<Item>(
+  text: string,
+  separator: RegExp,
+  parseItem: (itemText: string) => Item | null,
+): Item[] | null {
+  const items = text
+    .split(separator)
+    .map((itemText) => itemText.trim())
+    .filter(Boolean)
+    .map(parseItem);
+  return items.length > 0 && items.every((item) => item !== null) ? items : null;
+}
+
+/** Parses "Mon", the range "Fri-Sun", or the list "Mon-Wed-Fri". */
+function parseWeekdayGroup(text: string): number[] | null {
+  const weekdays = parseList(text, /-/, WEEKDAY_WORDS.parse);
+  if (weekdays?.length !== 2) return weekdays;
+  const [first = 0, last = 0] = weekdays;
+  return Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, offset) => (first + offset) % 7);
+}
+
+/** Parses a pattern word, weekdays ("Mon, Wed" or "Mon to Sat") or a list of dates. */
+export function parseRecurrenceCell(text: string): Recurrence | null {
+  const pattern = PATTERN_WORDS.parse(text);
+  if (pattern) return { pattern };
+
+  const weekdayText = text.replace(/ ?[-–] ?| (to|से|ते) /gi, '-');
+  const weekdays = parseList(weekdayText, /[\s,;/&+]/, parseWeekdayGroup);
+  if (weekdays) return { pattern: 'weekdays', weekdays: [...new Set(weekdays.flat())].sort() };
+
+  const dates = parseList(text, /[,;]/, parseDateCell);
+  return dates && { pattern: 'custom', customDates: [...new Set(dates)].sort() };
+}
+
+export function formatRecurrenceCell(
+  { pattern, weekdays, customDates }: Recurrence,
+  language: Language,
+): string {
+  if (pattern === 'custom') return (customDates ?? []).map(formatDateCell).join(', ');
+  if (pattern === 'weekdays')
+    return (weekdays ?? []).map((weekday) => WEEKDAY_WORDS.format(weekday, language)).join(', ');
+  return PATTERN_WORDS.format(pattern, language);
+}
+
+/** Parses "10/11/2026 - 12/11/2026; 01/12/2026 -". The second pause has no end date. */
+export function parsePausesCell(text: string): PauseDates[] | null {
+  return parseList(text, /;/, (pauseText) => {
+    const [, fromText = '', toText] = /^(.+?) (?:-|–|to|से|ते)(?: (.+))?$/i.exec(pauseText) ?? [];
+    const fromDate = parseDateCell(fromText);
+    if (!fromDate) return null;
+    if (!toText) return { fromDate, toDate: null };
+    const toDate = parseDateCell(toText);
+    return toDate ? { fromDate, toDate } : null;
+  });
+}
+
+export function formatPausesCell(pauses: readonly PauseDates[]): string {
+  return pauses
+    .map(({ fromDate, toDate }) =>
+      `${formatDateCell(fromDate)} - ${formatDateCell(toDate ?? '')}`.trim(),
+    )
+    .join('; ');
+}
+
+/** Parses "15/11/2026: 2; 01/12/2026: 1.5". */
+export function parseQuantityChangesCell(text: string): QuantityChange[] | null {
+  const changes = parseList(text, /;/, (changeText) => {
+    const [, dateText = '', quantityText = ''] = /^([^:]+):(.+)$/.exec(changeText) ?? [];
+    const effectiveFrom = parseDateCell(dateText);
+    const quantity = parseDecimal(quantityText);
+    return effectiveFrom && quantity !== null ? { effectiveFrom, quantity } : null;
+  });
+  const distinctDates = new Set(changes?.map((change) => change.effectiveFrom));
+  return distinctDates.size === changes?.length ? changes : null;
+}
+
+export function formatQuantityChangesCell(changes: readonly QuantityChange[]): string {
+  return changes
+    .map(({ effectiveFrom, quantity }) => `${formatDateCell(effectiveFrom)}: ${quantity}`)
+    .join('; ');
+}

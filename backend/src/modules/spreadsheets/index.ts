@@ -1,0 +1,2 @@
+export { exportEndpoints } from './exports/routes.ts';
+export { importEndpoints } from './imports/routes.ts';

@@ -1,0 +1,30 @@
+import { and, eq } from 'drizzle-orm';
+import { insertRows, isAnyOf } from '../../db/bulk.ts';
+import type { ReadContext, WriteContext } from '../../db/contexts.ts';
+import { outboxResults } from '../../db/schema/index.ts';
+import type { OutboxResult } from './outboxSchemas.ts';
+
+export async function findStoredResults(
+  { transaction, businessId }: ReadContext,
+  clientIds: readonly string[],
+): Promise<OutboxResult[]> {
+  const { clientId, status, syncVersion, error } = outboxResults;
+  const rows = await transaction
+    .select({ clientId, status, syncVersion, error })
+    .from(outboxResults)
+    .where(and(eq(outboxResults.businessId, businessId), isAnyOf(clientId, clientIds)));
+  return rows.map((row) => ({ ...row, error: row.error ?? undefined }));
+}
+
+export async function insertResults(
+  { transaction, businessId, now }: WriteContext,
+  results: readonly OutboxResult[],
+): Promise<void> {
+  const rows = results.map((result) => ({ ...result, businessId, createdAt: now }));
+  await insertRows(
+    transaction,
+    outboxResults,
+    ['businessId', 'clientId', 'status', 'error', 'syncVersion', 'createdAt'],
+    rows,
+  );
+}

@@ -1,0 +1,22 @@
+import type { Logger } from 'pino';
+import type { Database } from '../db/database.ts';
+import type { WriteQueue } from '../db/writeQueue.ts';
+import type { CodeSender, PushGateway } from '../gateways/gateways.ts';
+import type { ServerConfig } from '../platform/config.ts';
+
+export interface Clock {
+  getNow: () => Date;
+}
+
+export const systemClock: Clock = { getNow: () => new Date() };
+
+/** Constructed by an entry point and passed to every request handler and job. */
+export interface Dependencies {
+  config: ServerConfig;
+  database: Database;
+  writeQueue: WriteQueue;
+  clock: Clock;
+  logger: Logger;
+  codeSender: CodeSender;
+  pushGateway: PushGateway;
+}
