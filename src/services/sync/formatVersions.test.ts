@@ -138,6 +138,12 @@ describe.each([
     });
   });
 
+  it('reports no crash', async () => {
+    const app = await startRefusedApp();
+
+    expect(app.device.reportError).not.toHaveBeenCalled();
+  });
+
   it('still marks a delivery', async () => {
     const app = await startRefusedApp();
     const order = { customerId: asha.id, productId: milk.id, date: TODAY, quantity: 1 };
