@@ -97,12 +97,13 @@ it('adds a stock movement to the balance without floating-point error', async ()
 });
 
 it('records one reader when an alert is read twice', async () => {
+  const alertId = '6f1c1a52-6a55-4c0e-9d0b-3f1f0a6a7c11';
   const app = await startApp({
-    alerts: [{ id: 'alert-1', productId: milk.id, kind: 'low_stock', date: TODAY, readBy: [] }],
+    alerts: [{ id: alertId, productId: milk.id, kind: 'low_stock', date: TODAY, readBy: [] }],
   });
 
-  await app.run(markAlertRead, 'alert-1');
-  await app.run(markAlertRead, 'alert-1');
+  await app.run(markAlertRead, alertId);
+  await app.run(markAlertRead, alertId);
 
   expect(await app.listRows('alerts')).toMatchObject([{ readBy: [MEMBER_ID] }]);
 });

@@ -18,7 +18,7 @@ const ownPrice = buildPriceVersion({
 
 async function startApp() {
   const app = await startTestApp({
-    rows: { products: [milk], priceVersions: [listPrice, ownPrice] },
+    rows: { products: [milk], customers: [customer], priceVersions: [listPrice, ownPrice] },
   });
   const listPricesFromToday = async () =>
     (await app.listRows('priceVersions')).filter(({ effectiveFrom }) => effectiveFrom === TODAY);

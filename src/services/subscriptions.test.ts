@@ -47,7 +47,13 @@ const replacement = {
 
 function startApp(rows = {}) {
   return startTestApp({
-    rows: { products: [milk], customers: [customer], subscriptions: [subscription], ...rows },
+    rows: {
+      routes: [route],
+      products: [milk],
+      customers: [customer],
+      subscriptions: [subscription],
+      ...rows,
+    },
   });
 }
 

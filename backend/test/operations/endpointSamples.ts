@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Permission } from '../../src/domain/permissions.ts';
+import { IDENTITY_SAMPLES } from './identitySamples.ts';
 import { BILLED_DATE, BILLED_MONTH, DRAFT_MONTH, TODAY, type RowIds } from './populatedBusiness.ts';
 import type { RequestInput, SampleRequest } from './sampleRequest.ts';
 
@@ -12,17 +13,6 @@ const CUSTOMER_IMPORT_FLAGS: Permission[] = [
   'manage_payments',
   'view_all_routes',
 ];
-const BUSINESS = {
-  name: 'Sai Water',
-  language: 'mr',
-  invoicePrefix: 'SW',
-  gstin: '27AAPFU0939F1ZV',
-  address: 'Pune',
-  phone: '9822000000',
-  upiId: 'sai@upi',
-  monthlyChargePaise: 1000,
-};
-
 const buildCustomerPage = (ids: RowIds) => ({ params: { id: ids.customerId }, query: PAGE });
 const buildInvoicePath = (ids: RowIds) => ({ params: { id: ids.invoiceId } });
 const buildReviewPath = (ids: RowIds) => ({ params: { id: ids.reviewItemId } });
@@ -68,28 +58,8 @@ function buildPayment({ customerId }: RowIds, overrides: object = {}): RequestIn
 
 // prettier-ignore
 export const ENDPOINT_SAMPLES: SampleRequest[] = [
-  { title: 'checkLiveness', access: 'public' },
-  { title: 'checkReadiness', access: 'public' },
-  { title: 'requestCode', access: 'public', build: () => ({ body: { phone: '9822000000' } }) },
-  { title: 'verifyCode', access: 'public', build: () => ({ body: { phone: '9822000000', code: '123456' } }) },
-  { title: 'refreshSession', access: 'public', build: () => ({ body: { refreshToken: 'token' } }) },
-  { title: 'signOut', access: 'public', build: () => ({ body: { refreshToken: 'token' } }) },
+  ...IDENTITY_SAMPLES,
   { title: 'openInvoiceLink', access: 'public', build: () => ({ params: { token: 'token' } }) },
-
-  { title: 'getAccount', access: 'user' },
-  { title: 'updateAccount', access: 'user', build: () => ({ body: { language: 'hi' } }) },
-  { title: 'deleteAccount', access: 'user' },
-  { title: 'createBusiness', access: 'user', build: () => ({ body: BUSINESS }) },
-  { title: 'acceptInvitation', access: 'user', build: (ids) => ({ params: { id: ids.memberId } }) },
-
-  { title: 'updateBusiness', access: 'owner', build: (ids) => ({ params: { id: ids.businessId }, body: BUSINESS }) },
-  { title: 'deleteBusiness', access: 'owner', build: (ids) => ({ params: { id: ids.businessId } }) },
-  { title: 'listMembers', access: 'owner' },
-  { title: 'inviteMember', access: 'owner', build: (ids) => ({ body: { phone: '9822000000', role: 'staff', name: 'Raju', routeIds: [ids.routeId] } }) },
-  { title: 'updateMember', access: 'owner', build: (ids) => ({ params: { id: ids.memberId }, body: { role: 'staff', name: 'Raju', perms: ['view_billing'], routeIds: [ids.routeId] } }) },
-  { title: 'removeMember', access: 'owner', build: (ids) => ({ params: { id: ids.memberId } }) },
-
-  { title: 'registerDevice', access: [], build: () => ({ body: { token: 'token', platform: 'ios' } }) },
   { title: 'pullChanges', access: [], build: () => ({ query: { since: undefined, limit: 1000 } }) },
   { title: 'listDeliveries', access: [], ignoresUnknownIds: true, build: ({ customerId, routeId }) => ({ query: { ...PAGE, ...DATE_RANGE, customerId, routeId } }) },
   { title: 'listDeliveries unfiltered', access: [], build: () => ({ query: DATE_RANGE }) },

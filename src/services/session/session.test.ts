@@ -177,7 +177,7 @@ describe('sign-out', () => {
 
 describe('a removed member', () => {
   async function startRemovedMember() {
-    const app = await startWithQueuedItems(1, { member: { role: 'staff' } });
+    const app = await startWithQueuedItems(1, { member: { role: 'manager' } });
     app.server.responses['GET /sync'] = MEMBER_REMOVED;
     return app;
   }
