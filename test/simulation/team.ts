@@ -44,6 +44,7 @@ export async function setUpBusiness(simulation: Simulation): Promise<void> {
   const owner = getOwnerPhone(simulation);
   for (const phone of phones) await signInPhone(simulation, phone);
   await startBusiness(owner.runtime, { name: 'Gokul Dairy', language: 'en', invoicePrefix: 'GD' });
+  await syncPhone(owner);
   for (const action of INITIAL_ACTIONS) {
     await runPhoneService(simulation, owner, (context) => action({ ...context, random }), null);
   }
