@@ -26,6 +26,7 @@ export const TEST_ENVIRONMENT: Environment = {
   REQUESTS_PER_MINUTE: '1000000',
   CODE_REQUESTS_PER_PHONE_PER_HOUR: '1000000',
   CODE_REQUESTS_PER_IP_PER_HOUR: '1000000',
+  CODE_REQUESTS_PER_DAY: '1000000',
 };
 
 /** Unlike the production logger, this one prints error messages in full. */
@@ -41,6 +42,9 @@ export function createDevDependencies(environment: Environment, logger: Logger):
     ...environment,
     AUTH_SECRET: environment.AUTH_SECRET || DEV_AUTH_SECRET,
     PUBLIC_URL: environment.PUBLIC_URL || `http://localhost:${environment.PORT || 3000}`,
+    TRUSTED_PROXY_COUNT: environment.TRUSTED_PROXY_COUNT || '0',
+    OPERATOR_NAME: environment.OPERATOR_NAME || 'Pheri Development',
+    OPERATOR_EMAIL: environment.OPERATOR_EMAIL || 'help@pheri.example',
   });
   const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
 

@@ -10,10 +10,13 @@ import {
 import { stockEndpoints } from './modules/catalogue/index.ts';
 import {
   accountEndpoints,
+  accountPageEndpoints,
   authEndpoints,
   businessEndpoints,
   deviceEndpoints,
   memberEndpoints,
+  operatorEndpoints,
+  sessionEndpoints,
 } from './modules/identity/index.ts';
 import { duesEndpoints, ledgerEndpoints, paymentEndpoints } from './modules/ledger/index.ts';
 import {
@@ -23,10 +26,12 @@ import {
 } from './modules/rounds/index.ts';
 import { exportEndpoints, importEndpoints } from './modules/spreadsheets/index.ts';
 import { reviewEndpoints, syncEndpoints } from './modules/sync/index.ts';
+import { fontEndpoints } from './pages/fonts.ts';
 
 export const endpoints: Endpoint[] = [
   ...accountClosureEndpoints,
   ...accountEndpoints,
+  ...accountPageEndpoints,
   ...adjustmentEndpoints,
   ...authEndpoints,
   ...businessEndpoints,
@@ -34,6 +39,7 @@ export const endpoints: Endpoint[] = [
   ...deviceEndpoints,
   ...duesEndpoints,
   ...exportEndpoints,
+  ...fontEndpoints,
   ...healthEndpoints,
   ...importEndpoints,
   ...invoiceDocumentEndpoints,
@@ -41,10 +47,12 @@ export const endpoints: Endpoint[] = [
   ...invoiceEndpoints,
   ...ledgerEndpoints,
   ...memberEndpoints,
+  ...operatorEndpoints,
   ...paymentEndpoints,
   ...priceCorrectionEndpoints,
   ...reportEndpoints,
   ...reviewEndpoints,
+  ...sessionEndpoints,
   ...stockEndpoints,
   ...syncEndpoints,
 ];

@@ -5,7 +5,7 @@ import { FORMAT_VERSION, FORMAT_VERSION_HEADER } from './domain/syncProtocol.ts'
 import { authorizeMember } from './http/authorization.ts';
 import { readBody, sendResult } from './http/bodies.ts';
 import type { Endpoint } from './http/defineEndpoint.ts';
-import { consumeRateLimit } from './http/rateLimit.ts';
+import { consumeRateLimit, getClientNetwork } from './http/rateLimit.ts';
 import type { PublicRequestContext } from './http/requestContext.ts';
 import { formatHeadersSchema, memberHeadersSchema } from './http/schemas.ts';
 import { createIdentityLoader, verifyAccessToken } from './modules/identity/index.ts';
@@ -35,9 +35,9 @@ export function createEndpointRouter(
     endpoint: Endpoint,
     request: Request,
   ): Promise<PublicRequestContext> {
-    const context = { ...dependencies, ipAddress: request.ip ?? 'unknown' };
+    const context = { ...dependencies, clientNetwork: getClientNetwork(request.ip) };
     if (endpoint.access === 'public') {
-      await consumeRateLimit(requestLimiter, context.ipAddress);
+      await consumeRateLimit(requestLimiter, context.clientNetwork);
       return context;
     }
     const accessToken = request.get('authorization')?.match(/^Bearer (.+)$/i)?.[1] ?? '';

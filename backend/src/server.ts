@@ -9,8 +9,8 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 /** Longer than a phone's 30 s pull interval and the 60 s idle timeout of common proxies. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-/** Frees what a stalled upload or download holds. */
-const SOCKET_IDLE_TIMEOUT_MS = 120_000;
+/** Frees what a stalled upload or download holds. Longer than the 180 s that an export may take. */
+const SOCKET_IDLE_TIMEOUT_MS = 190_000;
 
 export interface RunningServer {
   port: number;

@@ -17,6 +17,8 @@ export const memberSchema = z
   .meta({ id: 'Member' });
 export type Member = z.infer<typeof memberSchema>;
 
+export const INVITATION_LIFETIME_DAYS = 7;
+
 export const invitationInputSchema = z.object({
   phone: phoneField,
   role: z.enum(['manager', 'staff']),

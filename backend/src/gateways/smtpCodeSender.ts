@@ -17,11 +17,13 @@ export function createSmtpCodeSender(config: SmsConfig): CodeSender {
 
   return {
     async sendCode(phone, code) {
+      const fillTemplate = (template: string): string =>
+        template.replaceAll('{phone}', phone).replaceAll('{code}', code);
       await transport.sendMail({
         from: config.SMS_FROM,
-        to: config.SMS_RECIPIENT_TEMPLATE.replaceAll('{phone}', phone),
-        subject: config.SMS_SUBJECT,
-        text: config.SMS_BODY_TEMPLATE.replaceAll('{code}', code),
+        to: fillTemplate(config.SMS_RECIPIENT_TEMPLATE),
+        subject: fillTemplate(config.SMS_SUBJECT),
+        text: fillTemplate(config.SMS_BODY_TEMPLATE),
       });
     },
   };

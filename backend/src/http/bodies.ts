@@ -27,6 +27,8 @@ export async function readBody(
 async function sendFile(file: FileResult, response: Response): Promise<void> {
   if (file.status) response.status(file.status);
   if (file.fileName) response.attachment(file.fileName);
+  // Safari shows a PDF in a plug-in, which the policy's `object-src 'none'` blocks.
+  if (file.contentType === 'application/pdf') response.removeHeader('Content-Security-Policy');
   response.type(file.contentType).set(file.headers ?? {});
   if (typeof file.content === 'string' || file.content instanceof Uint8Array) {
     response.send(file.content);

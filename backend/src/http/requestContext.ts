@@ -8,6 +8,11 @@ export interface AuthenticatedUser {
   language: Language;
 }
 
+export interface SessionState {
+  codeEnteredAt: Date | null;
+  revokedBusinessIds: string[];
+}
+
 /** Read with the member in the authentication query, so an idle pull needs no query of its own. */
 export interface BusinessSyncState {
   syncVersion: number;
@@ -16,12 +21,14 @@ export interface BusinessSyncState {
 }
 
 export interface PublicRequestContext extends Dependencies {
-  ipAddress: string;
+  /** The caller's IPv4 address or IPv6 /64. */
+  clientNetwork: string;
 }
 
 export interface UserRequestContext extends PublicRequestContext {
   user: AuthenticatedUser;
   sessionId: string;
+  session: SessionState;
 }
 
 export interface MemberRequestContext extends UserRequestContext {

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { members } from '../../src/db/schema/accounts.ts';
 import { createMember, createOwner, signIn } from '../support/accounts.ts';
+import { createApiClient } from '../support/apiClient.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
@@ -93,5 +94,25 @@ describe('DELETE /me', () => {
     await owner.delete(`/businesses/${owner.businessId}`);
 
     await owner.delete('/me').expect(204);
+  });
+});
+
+describe('GET /users/:id/status', () => {
+  function getStatus(userId) {
+    return createApiClient(server).get(`/users/${userId}/status`);
+  }
+
+  it('reports a deletion', async () => {
+    const user = await signIn(server);
+    const { id } = (await user.get('/me')).body.user;
+    await getStatus(id).expect({ isDeleted: false });
+
+    await user.delete('/me');
+
+    await getStatus(id).expect({ isDeleted: true });
+  });
+
+  it('does not take a user who is missing from a restored backup for a deleted one', async () => {
+    await getStatus(crypto.randomUUID()).expect({ isDeleted: false });
   });
 });

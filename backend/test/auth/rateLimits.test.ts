@@ -26,14 +26,14 @@ describe('behind one proxy', () => {
     },
   });
 
-  it('limits code requests per phone, from any address', async () => {
+  it('limits code requests per phone, from all addresses together', async () => {
     const phone = generatePhone();
 
-    const statuses = await listStatuses(3, (index) =>
+    const statuses = await listStatuses(7, (index) =>
       postCodeRequest(server, { phone, forwardedFor: `203.0.113.${index}` }),
     );
 
-    expect(statuses).toEqual([204, 204, 429]);
+    expect(statuses).toEqual([204, 204, 204, 204, 204, 204, 429]);
   });
 
   it('limits code requests per address, for any phone', async () => {

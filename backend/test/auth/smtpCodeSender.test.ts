@@ -44,6 +44,34 @@ describe('with a working SMTP server', () => {
     expect(smtpServer.messages[0].recipients).toEqual(['919876543210@sms.example']);
   });
 
+  it.each([
+    ['', undefined],
+    [undefined, 'Pheri'],
+    ['91{phone} 1107000000000000001', '919876500001 1107000000000000001'],
+  ])('sends SMS_SUBJECT=%j as the subject %j', async (setting, expectedSubject) => {
+    const smtpServer = await useSmtpServer({}, { SMS_SUBJECT: setting });
+
+    await server.codeSender.sendCode('9876500001', '123456');
+
+    expect(smtpServer.messages[0].source.match(/^Subject: ?(.*)$/m)?.[1]).toBe(expectedSubject);
+  });
+
+  it('mails a fixed recipient, with the phone in the body', async () => {
+    const smtpServer = await useSmtpServer(
+      {},
+      { SMS_RECIPIENT_TEMPLATE: 'send@sms.example', SMS_BODY_TEMPLATE: 'to:91{phone} text:{code}' },
+    );
+
+    await server.codeSender.sendCode('9876500001', '123456');
+
+    expect(smtpServer.messages).toEqual([
+      {
+        recipients: ['send@sms.example'],
+        source: expect.stringMatching(/^to:919876500001 text:123456$/m),
+      },
+    ]);
+  });
+
   it('sends a working code in the configured text', async () => {
     const smtpServer = await useSmtpServer({}, { SMS_BODY_TEMPLATE: 'OTP {code} for Pheri' });
     const phone = generatePhone();

@@ -59,9 +59,12 @@ describe('POST /members', () => {
     const staff = await createMember(owner);
     await owner.delete(`/members/${staff.memberId}`);
 
-    const { memberId } = await createMember(owner, { phone: staff.phone });
+    const rejoined = await createMember(owner, { phone: staff.phone });
 
-    expect((await staff.get('/me')).body.member).toMatchObject({ id: memberId, status: 'active' });
+    expect((await rejoined.get('/me')).body.member).toMatchObject({
+      id: rejoined.memberId,
+      status: 'active',
+    });
   });
 });
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { eq } from 'drizzle-orm';
 import { afterEach, beforeAll, describe, expect, it } from 'vitest';
-import { members } from '../../src/db/schema/accounts.ts';
+import { members, sessions } from '../../src/db/schema/accounts.ts';
 import { OUTBOX_ENTITIES } from '../../src/domain/entities.ts';
 import { addPrerequisites, PERMISSIONS, revokePermission } from '../../src/domain/permissions.ts';
 import { createApiClient } from '../support/apiClient.ts';
@@ -46,6 +46,7 @@ beforeAll(async () => {
     pricePaise: 5000,
     paymentPaise: 1000,
   });
+  await server.database.update(sessions).set({ codeEnteredAt: new Date('2100-01-01') });
   snapshot = await takeSnapshot(server.database);
 });
 
@@ -110,6 +111,7 @@ describe('a caller with exactly the stated access', () => {
     const client = Array.isArray(sample.access)
       ? await configureMember({ perms: addPrerequisites(sample.access) })
       : { user: business.invitee, owner: business.owner }[sample.access];
+    await sample.prepare?.(business.invitee, business.ids);
 
     const { status, content } = await sendSample(client, sample);
 

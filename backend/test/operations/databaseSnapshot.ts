@@ -50,7 +50,7 @@ export async function takeSnapshot(database: Database): Promise<DatabaseSnapshot
     },
     async restore() {
       await database.execute(
-        'delete from businesses; delete from users; delete from sign_in_codes; delete from rate_limits',
+        'delete from businesses; delete from users; delete from deleted_users; delete from sign_in_codes; delete from rate_limits',
       );
       await database.execute(sql`with ${sql.join(inserts, sql`, `)} select`);
     },

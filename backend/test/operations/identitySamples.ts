@@ -1,4 +1,10 @@
+import { storeCode } from '../../src/modules/identity/codeService.ts';
+import type { UserClient } from '../support/accounts.ts';
 import type { SampleRequest } from './sampleRequest.ts';
+
+const CODE = '123456';
+const NEW_PHONE = '9822000001';
+const SESSION_ID = '5b0f6c1e-3f0a-4c57-9d55-0d5a4f1f7a10';
 
 const BUSINESS = {
   name: 'Sai Water',
@@ -11,6 +17,10 @@ const BUSINESS = {
   monthlyChargePaise: 1000,
 };
 
+function issueCode({ server }: UserClient, phone: string): Promise<void> {
+  return storeCode({ ...server.dependencies, clientNetwork: '127.0.0.1' }, phone, CODE);
+}
+
 // prettier-ignore
 export const IDENTITY_SAMPLES: SampleRequest[] = [
   { title: 'checkLiveness', access: 'public' },
@@ -20,6 +30,17 @@ export const IDENTITY_SAMPLES: SampleRequest[] = [
   { title: 'refreshSession', access: 'public', build: () => ({ body: { refreshToken: 'token' } }) },
   { title: 'signOut', access: 'public', build: () => ({ body: { refreshToken: 'token' } }) },
 
+  { title: 'getAccountStatus', access: 'public', build: (ids) => ({ params: { id: ids.memberId } }) },
+  { title: 'getOperator', access: 'public' },
+  { title: 'getFont', access: 'public', build: () => ({ params: { fileName: 'mukta-400.ttf' } }) },
+  { title: 'getPrivacyPage', access: 'public', build: () => ({ query: { lang: 'mr' } }) },
+  { title: 'getDeletionPage', access: 'public', build: () => ({ query: { lang: 'mr' } }) },
+  { title: 'submitDeletionForm', access: 'public', build: () => ({ file: 'step=phone&phone=9822000000' }) },
+
+  { title: 'confirmCode', access: 'user', prepare: (user) => issueCode(user, user.phone), build: () => ({ body: { code: CODE } }) },
+  { title: 'changePhone', access: 'user', prepare: (user) => issueCode(user, NEW_PHONE), build: () => ({ body: { phone: NEW_PHONE, code: CODE } }) },
+  { title: 'listSessions', access: 'user' },
+  { title: 'revokeSession', access: 'user', build: () => ({ params: { id: SESSION_ID } }) },
   { title: 'getAccount', access: 'user' },
   { title: 'updateAccount', access: 'user', build: () => ({ body: { language: 'hi' } }) },
   { title: 'deleteAccount', access: 'user' },
@@ -31,6 +52,9 @@ export const IDENTITY_SAMPLES: SampleRequest[] = [
   { title: 'listMembers', access: 'owner' },
   { title: 'inviteMember', access: 'owner', build: (ids) => ({ body: { phone: '9822000000', role: 'staff', name: 'Raju', routeIds: [ids.routeId] } }) },
   { title: 'updateMember', access: 'owner', build: (ids) => ({ params: { id: ids.memberId }, body: { role: 'staff', name: 'Raju', perms: ['view_billing'], routeIds: [ids.routeId] } }) },
+  { title: 'listMemberSessions', access: 'owner', build: (ids) => ({ params: { id: ids.memberId } }) },
+  { title: 'revokeMemberSession', access: 'owner', build: (ids) => ({ params: { id: ids.memberId, sessionId: SESSION_ID } }) },
+  { title: 'transferOwnership', access: 'owner', prepare: (user, ids) => user.post(`/members/${ids.memberId}/accept`), build: (ids) => ({ params: { id: ids.memberId } }) },
   { title: 'removeMember', access: 'owner', build: (ids) => ({ params: { id: ids.memberId } }) },
 
   { title: 'registerDevice', access: [], build: () => ({ body: { token: 'token', platform: 'ios' } }) },

@@ -2,6 +2,7 @@ import { readSheet } from 'read-excel-file/node';
 import { XLSX_CONTENT_TYPE } from '../../src/domain/importFields.ts';
 import type { Permission } from '../../src/domain/permissions.ts';
 import { endpoints } from '../../src/endpoints.ts';
+import type { UserClient } from '../support/accounts.ts';
 import type { RequestClient } from '../support/apiClient.ts';
 import type { RowIds } from './populatedBusiness.ts';
 
@@ -23,6 +24,8 @@ export interface SampleRequest {
   alternativeFlags?: Permission[];
   /** The request may succeed without effect when it names a row that the caller cannot see. */
   ignoresUnknownIds?: boolean;
+  /** Arranges what the request needs to succeed, beyond the populated business. */
+  prepare?: (invitee: UserClient, ids: RowIds) => PromiseLike<unknown>;
   build?: (ids: RowIds) => RequestInput;
 }
 

@@ -10,6 +10,7 @@ import type { TestServer } from './testServer.ts';
 export interface UserClient extends RequestClient, TokenPair {
   server: TestServer;
   phone: string;
+  sessionId: string;
 }
 
 export interface MemberClient extends UserClient {
@@ -42,11 +43,25 @@ export async function requestTokens(
 /** The client's access token is reissued with a distant expiry, so tests can move the clock. */
 export async function signIn(server: TestServer, phone = generatePhone()): Promise<UserClient> {
   const tokens = await requestTokens(server, phone);
+  const sessionId = decodeJwt<{ sid: string }>(tokens.accessToken).sid;
   const accessToken = await signAccessToken(
     { config: server.dependencies.config, clock: { getNow: () => new Date('2100-01-01') } },
-    decodeJwt<{ sid: string }>(tokens.accessToken).sid,
+    sessionId,
   );
-  return { ...createApiClient(server, accessToken), ...tokens, accessToken, server, phone };
+  return {
+    ...createApiClient(server, accessToken),
+    ...tokens,
+    accessToken,
+    server,
+    phone,
+    sessionId,
+  };
+}
+
+/** Enters a new code in the user's session, as the app does after RECENT_CODE_REQUIRED. */
+export async function confirmCode(user: UserClient): Promise<void> {
+  const code = await requestCode(user.server, user.phone);
+  await user.post('/auth/confirm', { code }).expect(204);
 }
 
 /** Signs in a new user and creates their business. */

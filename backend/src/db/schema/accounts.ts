@@ -6,6 +6,7 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   timestamp,
   unique,
@@ -23,13 +24,26 @@ export const users = pgTable('users', {
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
 });
 
-/** One row per phone: a new request replaces the previous code. */
-export const signInCodes = pgTable('sign_in_codes', {
-  phone: text().primaryKey(),
-  codeHash: text().notNull(),
-  attemptCount: integer().notNull().default(0),
-  expiresAt: timestamp({ withTimezone: true }).notNull(),
-});
+/** Holds only the id, with which a phone learns that it must erase its copy of the user's data. */
+export const deletedUsers = pgTable('deleted_users', { id: uuid().primaryKey() });
+
+/** A request replaces only the code that its own network requested for the phone. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    phone: text().notNull(),
+    clientNetwork: text().notNull(),
+    codeHash: text().notNull(),
+    /** Attempts from `clientNetwork`. */
+    attemptCount: integer().notNull().default(0),
+    /** Attempts from all other networks together. */
+    foreignAttemptCount: integer().notNull().default(0),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [
+    primaryKey({ name: 'sign_in_codes_pkey', columns: [table.phone, table.clientNetwork] }),
+  ],
+);
 
 /** One row per signed-in device, holding its current and previous refresh token. */
 export const sessions = pgTable(
@@ -42,6 +56,13 @@ export const sessions = pgTable(
     refreshTokenHash: text().notNull(),
     previousRefreshTokenHash: text(),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
+    deviceName: text(),
+    /** Null for a session that release 1.0 started. */
+    signedInAt: timestamp({ withTimezone: true }),
+    /** When a code was last entered on this device, at sign-in or later. */
+    codeEnteredAt: timestamp({ withTimezone: true }),
+    /** The businesses that removed the user after `codeEnteredAt`. The session cannot read them. */
+    revokedBusinessIds: uuid().array().notNull().default([]),
   },
   (table) => [
     uniqueIndex('sessions_refresh_token_unique').on(table.refreshTokenHash),
@@ -100,6 +121,8 @@ export const members = pgTable(
     perms: text().array().$type<Permission[]>().notNull(),
     routeIds: uuid().array().notNull().default([]),
     status: text().$type<MemberStatus>().notNull(),
+    /** When the invitation was last sent. */
+    invitedAt: timestamp({ withTimezone: true }),
     removedAt: timestamp({ withTimezone: true }),
     lastSyncedAt: timestamp({ withTimezone: true }),
     /** Part of the member's sync cursor. Incremented when the set of rows they may read changes. */

@@ -14,7 +14,6 @@ const invitationSchema = z
     businessName: z.string(),
   })
   .meta({ id: 'Invitation' });
-export type Invitation = z.infer<typeof invitationSchema>;
 
 export const accountSchema = z
   .object({
@@ -28,3 +27,6 @@ export const accountSchema = z
 export type Account = z.infer<typeof accountSchema>;
 
 export const accountUpdateSchema = z.object({ language: z.enum(LANGUAGES) });
+
+export const accountStatusSchema = z.object({ isDeleted: z.boolean() });
+export type AccountStatus = z.infer<typeof accountStatusSchema>;

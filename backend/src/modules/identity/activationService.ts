@@ -7,6 +7,7 @@ import type { AuthenticatedUser, UserRequestContext } from '../../http/requestCo
 import type { Account } from './accountSchemas.ts';
 import { getAccount } from './accountService.ts';
 import { findInvitingBusinessId, insertMember, updateMember } from './memberRepository.ts';
+import { isInvitationExpired } from './memberSchemas.ts';
 import { getCurrentMember } from './scopeService.ts';
 
 /** Two businesses share no lock, so a unique index enforces one active membership per user. */
@@ -34,6 +35,9 @@ export async function activateMember(
   userId: string,
 ): Promise<MemberRecord> {
   const member = await getCurrentMember(context, memberId);
+  if (isInvitationExpired(member, context.now)) {
+    throw new HttpError(410, 'INVITATION_EXPIRED', `invitation ${memberId} has expired`);
+  }
   return updateMember(context, member.id, { userId, status: 'active' }).catch(
     translateMembershipConflict,
   );
@@ -44,9 +48,16 @@ export async function acceptInvitation(
   request: UserRequestContext,
   memberId: string,
 ): Promise<Account> {
-  const { database, user } = request;
+  const { database, user, session } = request;
   const businessId = await findInvitingBusinessId(database, memberId, user.phone);
   if (!businessId) throw new HttpError(404, 'NOT_FOUND', `member ${memberId} does not exist`);
+  if (session.revokedBusinessIds.includes(businessId)) {
+    throw new HttpError(
+      403,
+      'RECENT_CODE_REQUIRED',
+      'no code was entered in this session since the business removed the user',
+    );
+  }
   await runBusinessTransaction(request, businessId, (context) =>
     activateMember(context, memberId, user.id),
   );

@@ -1,12 +1,13 @@
 import { defineEndpoint } from '../../http/defineEndpoint.ts';
-import { requestCode, verifyCode } from './codeService.ts';
+import { requestCode } from './codeService.ts';
 import {
+  codeConfirmationSchema,
   codeRequestSchema,
-  codeVerificationSchema,
   refreshTokenSchema,
+  signInSchema,
   tokenPairSchema,
 } from './authSchemas.ts';
-import { endSession, refreshSession } from './sessionService.ts';
+import { confirmCode, endSession, refreshSession, signIn } from './sessionService.ts';
 
 export const authEndpoints = [
   defineEndpoint({
@@ -24,9 +25,19 @@ export const authEndpoints = [
     operationId: 'verifyCode',
     summary: 'Exchange a sign-in code for tokens',
     access: 'public',
-    body: codeVerificationSchema,
+    body: signInSchema,
     response: tokenPairSchema,
-    handle: ({ body }, request) => verifyCode(request, body.phone, body.code),
+    handle: ({ body }, request) => signIn(request, body),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/auth/confirm',
+    operationId: 'confirmCode',
+    summary:
+      "Enter a code sent to the user's own phone, which lifts RECENT_CODE_REQUIRED for 10 minutes",
+    access: 'user',
+    body: codeConfirmationSchema,
+    handle: ({ body }, request) => confirmCode(request, body.code),
   }),
   defineEndpoint({
     method: 'post',

@@ -1,4 +1,3 @@
-import { runMemberTransaction } from '../../db/transactions.ts';
 import { businessSchema } from '../../domain/business.ts';
 import { defineEndpoint } from '../../http/defineEndpoint.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
@@ -22,22 +21,20 @@ export const businessEndpoints = [
     method: 'patch',
     path: '/businesses/:id',
     operationId: 'updateBusiness',
-    summary: "Change the business's details",
+    summary: "Change the business's details. Changing an existing upiId needs a recent code",
     access: 'owner',
     params: idParamsSchema,
     body: businessUpdateSchema,
     response: businessSchema,
-    handle: ({ params, body }, request) =>
-      runMemberTransaction(request, (context) => editBusiness(context, params.id, body)),
+    handle: ({ params, body }, request) => editBusiness(request, params.id, body),
   }),
   defineEndpoint({
     method: 'delete',
     path: '/businesses/:id',
     operationId: 'deleteBusiness',
-    summary: 'Delete the business and all of its data',
+    summary: 'Delete the business and all of its data. Needs a recent code',
     access: 'owner',
     params: idParamsSchema,
-    handle: ({ params }, request) =>
-      runMemberTransaction(request, (context) => deleteBusiness(context, params.id)),
+    handle: ({ params }, request) => deleteBusiness(request, params.id),
   }),
 ];

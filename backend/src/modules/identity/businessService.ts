@@ -1,9 +1,9 @@
-import type { MemberWriteContext, ReadContext } from '../../db/contexts.ts';
-import { runTransaction } from '../../db/transactions.ts';
+import type { MemberWriteContext } from '../../db/contexts.ts';
+import { runMemberTransaction, runTransaction } from '../../db/transactions.ts';
 import type { Business } from '../../domain/business.ts';
 import { getBusinessDate } from '../../domain/dates.ts';
 import { HttpError, parseInput } from '../../domain/httpError.ts';
-import type { UserRequestContext } from '../../http/requestContext.ts';
+import type { MemberRequestContext, UserRequestContext } from '../../http/requestContext.ts';
 import type { Account } from './accountSchemas.ts';
 import { changeLanguage } from './accountService.ts';
 import { addOwner } from './activationService.ts';
@@ -14,9 +14,11 @@ import {
   updateBusiness,
 } from './businessRepository.ts';
 import { businessDetailsSchema, toBusiness, type BusinessDetails } from './businessSchemas.ts';
+import { getCurrentOwner } from './scopeService.ts';
+import { requireRecentCode } from './sessionService.ts';
 
-function requireOwnBusiness(context: ReadContext, businessId: string): void {
-  if (businessId !== context.businessId) {
+function requireOwnBusiness({ member }: MemberRequestContext, businessId: string): void {
+  if (businessId !== member.businessId) {
     throw new HttpError(404, 'NOT_FOUND', `business ${businessId} does not exist`);
   }
 }
@@ -40,22 +42,30 @@ export async function createBusiness(
 }
 
 export async function editBusiness(
-  context: MemberWriteContext,
+  request: MemberRequestContext,
   businessId: string,
   changes: Partial<BusinessDetails>,
 ): Promise<Business> {
-  requireOwnBusiness(context, businessId);
-  const details = parseInput(businessDetailsSchema, {
-    ...(await getBusiness(context)),
-    ...changes,
+  requireOwnBusiness(request, businessId);
+  return runMemberTransaction(request, async (context) => {
+    const business = await getBusiness(context);
+    const details = parseInput(businessDetailsSchema, { ...business, ...changes });
+    // Clearing counts as a change, or two requests could replace `upiId` without a code.
+    if (business.upiId && details.upiId !== business.upiId) requireRecentCode(request);
+    return toBusiness(await updateBusiness(context, details), context.member);
   });
-  return toBusiness(await updateBusiness(context, details), context.member);
 }
 
 export async function deleteBusiness(
-  context: MemberWriteContext,
+  request: MemberRequestContext,
   businessId: string,
 ): Promise<void> {
-  requireOwnBusiness(context, businessId);
+  requireOwnBusiness(request, businessId);
+  requireRecentCode(request);
+  await runMemberTransaction(request, eraseBusiness);
+}
+
+export async function eraseBusiness(context: MemberWriteContext): Promise<void> {
+  await getCurrentOwner(context);
   await deleteBusinessRow(context);
 }

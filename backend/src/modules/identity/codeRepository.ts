@@ -8,28 +8,40 @@ export async function replaceCode(database: Queryable, code: SignInCode): Promis
   await database
     .insert(signInCodes)
     .values(code)
-    .onConflictDoUpdate({ target: signInCodes.phone, set: code });
+    .onConflictDoUpdate({ target: [signInCodes.phone, signInCodes.clientNetwork], set: code });
 }
 
-/** One statement checks and counts, so parallel guesses cannot exceed `maxAttempts`. */
-export async function claimAttempt(
+/**
+ * Counts one attempt against each of the phone's codes that still allows one, and returns those.
+ * One statement checks and counts, so parallel guesses cannot exceed `maxAttempts`.
+ */
+export function claimAttempt(
   database: Queryable,
-  phone: string,
+  { phone, clientNetwork }: Pick<SignInCode, 'phone' | 'clientNetwork'>,
   maxAttempts: number,
   now: Date,
-): Promise<SignInCode | undefined> {
-  const [code] = await database
+): Promise<Pick<SignInCode, 'clientNetwork' | 'codeHash' | 'attemptCount'>[]> {
+  const { attemptCount, foreignAttemptCount } = signInCodes;
+  const isRequester = sql`(${eq(signInCodes.clientNetwork, clientNetwork)})`;
+  const callerAttemptCount = sql<number>`case when ${isRequester} then ${attemptCount} else ${foreignAttemptCount} end`;
+  return database
     .update(signInCodes)
-    .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
+    .set({
+      attemptCount: sql`${attemptCount} + ${isRequester}::int`,
+      foreignAttemptCount: sql`${foreignAttemptCount} + (not ${isRequester})::int`,
+    })
     .where(
       and(
         eq(signInCodes.phone, phone),
         gt(signInCodes.expiresAt, now),
-        lt(signInCodes.attemptCount, maxAttempts),
+        lt(callerAttemptCount, maxAttempts),
       ),
     )
-    .returning();
-  return code;
+    .returning({
+      clientNetwork: signInCodes.clientNetwork,
+      codeHash: signInCodes.codeHash,
+      attemptCount: callerAttemptCount,
+    });
 }
 
 export async function hasUnexpiredCode(
@@ -44,7 +56,8 @@ export async function hasUnexpiredCode(
 /** Returns false if a concurrent request has already used or replaced the code. */
 export async function deleteCode(
   database: Queryable,
-  { phone, codeHash }: SignInCode,
+  phone: string,
+  codeHash: string,
 ): Promise<boolean> {
   const { rowCount } = await database
     .delete(signInCodes)

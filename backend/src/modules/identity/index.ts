@@ -6,6 +6,8 @@ export { toBusiness } from './businessSchemas.ts';
 export { deleteExpiredCredentialsJob } from './codeService.ts';
 export { deviceEndpoints } from './deviceRoutes.ts';
 export { memberEndpoints } from './memberRoutes.ts';
+export { operatorEndpoints } from './operatorRoutes.ts';
+export { accountPageEndpoints } from './pages/routes.tsx';
 export { enqueuePush, sendPushJob, type PushText } from './pushJob.ts';
 export { createRelayPushGateway } from './relayPushGateway.ts';
 export {
@@ -14,5 +16,6 @@ export {
   removeRouteFromMembers,
   transferRouteAssignment,
 } from './scopeService.ts';
+export { sessionEndpoints } from './sessionRoutes.ts';
 export { createIdentityLoader } from './sessionService.ts';
 export { computeHmac, verifyAccessToken } from './tokens.ts';

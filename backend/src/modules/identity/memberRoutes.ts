@@ -5,7 +5,14 @@ import { idParamsSchema } from '../../http/schemas.ts';
 import { accountSchema } from './accountSchemas.ts';
 import { acceptInvitation } from './activationService.ts';
 import { memberUpdateSchema, teamMemberSchema, teamSchema } from './memberSchemas.ts';
-import { editMember, inviteMember, listTeam, removeMember } from './memberService.ts';
+import {
+  editMember,
+  inviteMember,
+  listTeam,
+  removeMember,
+  transferOwnership,
+} from './memberService.ts';
+import { requireRecentCode } from './sessionService.ts';
 
 export const memberEndpoints = [
   defineEndpoint({
@@ -21,7 +28,7 @@ export const memberEndpoints = [
     method: 'post',
     path: '/members',
     operationId: 'inviteMember',
-    summary: 'Invite a phone number to the business',
+    summary: 'Invite a phone number to the business, or renew its invitation',
     access: 'owner',
     body: invitationInputSchema,
     response: teamMemberSchema,
@@ -60,5 +67,17 @@ export const memberEndpoints = [
     params: idParamsSchema,
     response: accountSchema,
     handle: ({ params }, request) => acceptInvitation(request, params.id),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/members/:id/make-owner',
+    operationId: 'transferOwnership',
+    summary: 'Hand the business to an active member, and become a manager. Needs a recent code',
+    access: 'owner',
+    params: idParamsSchema,
+    handle({ params }, request) {
+      requireRecentCode(request);
+      return runMemberTransaction(request, (context) => transferOwnership(context, params.id));
+    },
   }),
 ];

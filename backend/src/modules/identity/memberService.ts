@@ -1,4 +1,9 @@
-import type { MemberRecord, ReadContext, WriteContext } from '../../db/contexts.ts';
+import type {
+  MemberRecord,
+  MemberWriteContext,
+  ReadContext,
+  WriteContext,
+} from '../../db/contexts.ts';
 import { addPrerequisites, DEFAULT_PERMISSIONS } from '../../domain/permissions.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import { deleteMemberDevices } from './deviceRepository.ts';
@@ -10,7 +15,8 @@ import {
   type MemberUpdate,
   type TeamMember,
 } from './memberSchemas.ts';
-import { changeMember, getCurrentMember } from './scopeService.ts';
+import { changeMember, getCurrentMember, getCurrentOwner } from './scopeService.ts';
+import { revokeBusinessAccess } from './sessionRepository.ts';
 
 export async function listTeam(context: ReadContext): Promise<{ items: TeamMember[] }> {
   const members = await listCurrentMembers(context);
@@ -49,17 +55,16 @@ export async function editMember(
   return toTeamMember(await changeMember(context, member, { name, role, perms, routeIds }));
 }
 
-/** Inviting a phone again updates its pending invitation, so the request is safe to repeat. */
+/** Inviting a phone again renews its invitation. A blank name or an empty route list changes nothing. */
 export async function inviteMember(
   context: WriteContext,
-  { phone, ...update }: InvitationInput,
+  { phone, role, name, routeIds }: InvitationInput,
 ): Promise<TeamMember> {
   const members = await listCurrentMembers(context);
   const existingMember = members.find((member) => member.phone === phone);
   if (existingMember?.status === 'active') {
     throw new HttpError(409, 'ALREADY_MEMBER', `phone belongs to member ${existingMember.id}`);
   }
-  const { role } = update;
   const member =
     existingMember ??
     (await insertMember(context, {
@@ -68,7 +73,31 @@ export async function inviteMember(
       perms: [...DEFAULT_PERMISSIONS[role]],
       status: 'invited',
     }));
-  return editMember(context, member.id, update);
+  await updateMember(context, member.id, { invitedAt: context.now });
+  return editMember(context, member.id, {
+    role,
+    name: name ?? member.name,
+    routeIds: routeIds?.length ? routeIds : member.routeIds,
+  });
+}
+
+/** The previous owner stays in the team, as a manager. */
+export async function transferOwnership(
+  context: MemberWriteContext,
+  memberId: string,
+): Promise<void> {
+  const owner = await getCurrentOwner(context);
+  const successor = await getCurrentMember(context, memberId);
+  if (successor.id === owner.id) return;
+  if (successor.status !== 'active') {
+    throw new HttpError(
+      422,
+      'VALIDATION_FAILED',
+      `member ${memberId} has not accepted the invitation`,
+    );
+  }
+  await changeMember(context, owner, { role: 'manager', perms: [...DEFAULT_PERMISSIONS.manager] });
+  await changeMember(context, successor, { role: 'owner', perms: [...DEFAULT_PERMISSIONS.owner] });
 }
 
 /** The row stays, because marks and payments refer to it. Safe to repeat. */
@@ -81,6 +110,22 @@ export async function removeMember(context: WriteContext, memberId: string): Pro
   await updateMember(context, memberId, { status: 'removed', removedAt: context.now });
   await releaseRoutes(context, memberId, { keptRouteIds: [] });
   await deleteMemberDevices(context.transaction, memberId);
+  if (member.userId)
+    await revokeBusinessAccess(context.transaction, member.userId, context.businessId);
+}
+
+/** Withdraws the business's invitation to `phone`, if any, since that person is already a member. */
+export async function changeMemberPhone(
+  context: WriteContext,
+  memberId: string,
+  phone: string,
+): Promise<void> {
+  const members = await listCurrentMembers(context);
+  const invitation = members.find(
+    (member) => member.phone === phone && member.status === 'invited',
+  );
+  if (invitation) await removeMember(context, invitation.id);
+  await updateMember(context, memberId, { phone });
 }
 
 /** Erases the phone number of a deleted account. The name is the owner's own label and stays. */

@@ -1,4 +1,9 @@
-import type { MemberRecord, ReadContext, WriteContext } from '../../db/contexts.ts';
+import type {
+  MemberRecord,
+  MemberWriteContext,
+  ReadContext,
+  WriteContext,
+} from '../../db/contexts.ts';
 import { hasPermission, type MemberAccess } from '../../domain/permissions.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
@@ -20,6 +25,14 @@ export async function getCurrentMember(
   if (!member || member.status === 'removed') {
     throw new HttpError(404, 'NOT_FOUND', `member ${memberId} does not exist`);
   }
+  return member;
+}
+
+/** Reads the caller again under the business's lock, in case ownership changed while they waited. */
+export async function getCurrentOwner(context: MemberWriteContext): Promise<MemberRecord> {
+  const member = await getCurrentMember(context, context.member.id);
+  if (member.role !== 'owner')
+    throw new HttpError(403, 'FORBIDDEN', `member ${member.id} is no longer the owner`);
   return member;
 }
 

@@ -1,11 +1,18 @@
-import { and, eq, gt, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { MemberRecord } from '../../db/contexts.ts';
 import type { Queryable } from '../../db/database.ts';
 import { businesses, members, sessions, users } from '../../db/schema/accounts.ts';
-import type { AuthenticatedUser, BusinessSyncState } from '../../http/requestContext.ts';
+import type {
+  AuthenticatedUser,
+  BusinessSyncState,
+  SessionState,
+} from '../../http/requestContext.ts';
+
+type SessionRecord = typeof sessions.$inferSelect;
 
 export interface Identity {
   sessionId: string;
+  session: SessionState;
   user: AuthenticatedUser;
   member: MemberRecord | null;
   business: BusinessSyncState | null;
@@ -20,9 +27,18 @@ export type IdentityQuery = (
 /** Every request runs this query, so it is built once and planned once per connection. */
 export function prepareIdentityQuery(database: Queryable): IdentityQuery {
   const isRequestedMember = sql`${members.id} = coalesce(${sql.placeholder('memberId')}, ${members.id})`;
+  // A removed membership stays visible, so that its phone can still send what it had queued.
+  const isVisibleMember = or(
+    eq(members.status, 'removed'),
+    sql`${members.businessId} <> all(${sessions.revokedBusinessIds})`,
+  );
   const statement = database
     .select({
       sessionId: sessions.id,
+      session: {
+        revokedBusinessIds: sessions.revokedBusinessIds,
+        codeEnteredAt: sessions.codeEnteredAt,
+      },
       user: { id: users.id, phone: users.phone, language: users.language },
       member: members,
       business: {
@@ -33,7 +49,7 @@ export function prepareIdentityQuery(database: Queryable): IdentityQuery {
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(members, and(eq(members.userId, users.id), isRequestedMember))
+    .leftJoin(members, and(eq(members.userId, users.id), isRequestedMember, isVisibleMember))
     .leftJoin(businesses, eq(businesses.id, members.businessId))
     .where(eq(sessions.id, sql.placeholder('sessionId')))
     .orderBy(sql`${members.removedAt} desc nulls first`)
@@ -47,6 +63,54 @@ export async function insertSession(
   session: typeof sessions.$inferInsert,
 ): Promise<void> {
   await database.insert(sessions).values(session);
+}
+
+/** The most recently used first. */
+export function listUnexpiredSessions(
+  database: Queryable,
+  userId: string,
+  now: Date,
+): Promise<SessionRecord[]> {
+  return database
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.userId, userId), gt(sessions.expiresAt, now)))
+    .orderBy(desc(sessions.expiresAt), sessions.id);
+}
+
+/** A code proves as much as a new sign-in would, so it also clears `revokedBusinessIds`. */
+export async function recordCodeEntry(
+  database: Queryable,
+  sessionId: string,
+  now: Date,
+): Promise<void> {
+  await database
+    .update(sessions)
+    .set({ codeEnteredAt: now, revokedBusinessIds: [] })
+    .where(eq(sessions.id, sessionId));
+}
+
+export async function revokeBusinessAccess(
+  database: Queryable,
+  userId: string,
+  businessId: string,
+): Promise<void> {
+  await database
+    .update(sessions)
+    .set({
+      revokedBusinessIds: sql`array_append(${sessions.revokedBusinessIds}, ${businessId}::uuid)`,
+    })
+    .where(eq(sessions.userId, userId));
+}
+
+export async function deleteUserSession(
+  database: Queryable,
+  userId: string,
+  sessionId: string,
+): Promise<void> {
+  await database
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), eq(sessions.id, sessionId)));
 }
 
 function hasRefreshToken(tokenHash: string): SQL | undefined {

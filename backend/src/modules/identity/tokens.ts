@@ -1,10 +1,12 @@
 import { createHmac } from 'node:crypto';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import type { ServerConfig } from '../../platform/config.ts';
 import type { Dependencies } from '../../runtime/dependencies.ts';
 import { HttpError } from '../../domain/httpError.ts';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
+/** How long an entered code authorizes the actions that need one. */
+export const RECENT_CODE_PERIOD_MS = 10 * 60_000;
 const ALGORITHM = 'HS256';
 
 type TokenDependencies = Pick<Dependencies, 'config' | 'clock'>;
@@ -14,14 +16,33 @@ export function computeHmac(config: ServerConfig, purpose: string, value: string
   return createHmac('sha256', config.AUTH_SECRET).update(`${purpose}:${value}`).digest('base64url');
 }
 
+function signToken(secret: string, claims: JWTPayload, expiryMs: number): Promise<string> {
+  return new SignJWT(claims)
+    .setProtectedHeader({ alg: ALGORITHM })
+    .setExpirationTime(new Date(expiryMs))
+    .sign(Buffer.from(secret));
+}
+
+async function verifyToken<Claims>(
+  secret: string,
+  token: string,
+  currentDate: Date,
+): Promise<Claims> {
+  try {
+    const options = { algorithms: [ALGORITHM], currentDate };
+    return (await jwtVerify<Claims>(token, Buffer.from(secret), options)).payload;
+  } catch (error) {
+    if (!(error instanceof errors.JOSEError)) throw error;
+    throw new HttpError(401, 'UNAUTHENTICATED', 'token is missing, invalid or expired');
+  }
+}
+
 export function signAccessToken(
   { config, clock }: TokenDependencies,
   sessionId: string,
 ): Promise<string> {
-  return new SignJWT({ sid: sessionId })
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setExpirationTime(new Date(clock.getNow().getTime() + ACCESS_TOKEN_LIFETIME_MS))
-    .sign(Buffer.from(config.AUTH_SECRET));
+  const expiryMs = clock.getNow().getTime() + ACCESS_TOKEN_LIFETIME_MS;
+  return signToken(config.AUTH_SECRET, { sid: sessionId }, expiryMs);
 }
 
 /** Returns the token's session id. */
@@ -29,18 +50,27 @@ export async function verifyAccessToken(
   { config, clock }: TokenDependencies,
   accessToken: string,
 ): Promise<string> {
-  try {
-    const { payload } = await jwtVerify<{ sid: string }>(
-      accessToken,
-      Buffer.from(config.AUTH_SECRET),
-      {
-        algorithms: [ALGORITHM],
-        currentDate: clock.getNow(),
-      },
-    );
-    return payload.sid;
-  } catch (error) {
-    if (!(error instanceof errors.JOSEError)) throw error;
-    throw new HttpError(401, 'UNAUTHENTICATED', 'access token is missing, invalid or expired');
-  }
+  return (await verifyToken<{ sid: string }>(config.AUTH_SECRET, accessToken, clock.getNow())).sid;
+}
+
+/** What the deletion page's confirmation named, after a code was entered there. */
+type DeletionClaims = { userId: string; ownedBusinessId: string | null };
+
+function getDeletionSecret(config: ServerConfig): string {
+  return computeHmac(config, 'signingKey', 'accountDeletion');
+}
+
+export function signDeletionToken(
+  { config, clock }: TokenDependencies,
+  claims: DeletionClaims,
+): Promise<string> {
+  const expiryMs = clock.getNow().getTime() + RECENT_CODE_PERIOD_MS;
+  return signToken(getDeletionSecret(config), claims, expiryMs);
+}
+
+export function verifyDeletionToken(
+  { config, clock }: TokenDependencies,
+  token: string,
+): Promise<DeletionClaims> {
+  return verifyToken(getDeletionSecret(config), token, clock.getNow());
 }
