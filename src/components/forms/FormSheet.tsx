@@ -15,7 +15,10 @@ interface FormSheetProps<Input extends FieldValues, Output extends FieldValues>
   isDestructive?: boolean;
 }
 
-/** Closes after a successful submit, and asks before closing with unsaved changes. */
+/**
+ * Closes after a successful submit, unless `onSubmit` returns false. Asks before closing with
+ * unsaved changes.
+ */
 export function FormSheet<Input extends FieldValues, Output extends FieldValues>({
   form,
   onSubmit,
@@ -31,8 +34,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   async function submitAndClose(values: Output): Promise<void> {
-    await onSubmit(values);
-    onClose();
+    if ((await onSubmit(values)) !== false) onClose();
   }
 
   function requestClose(): void {

@@ -29,6 +29,10 @@ export const errors = {
     CODE_EXPIRED: 'That code has expired. Ask for a new one.',
     CODE_ATTEMPTS_EXCEEDED: 'Too many wrong codes. Ask for a new one.',
     CODE_SEND_FAILED: 'Could not send the SMS. Try again.',
+    RECENT_CODE_REQUIRED: 'This needs the code from an SMS. Try again to get one.',
+    PHONE_IN_USE:
+      'That number has its own Pheri account. Delete that account first, or use another number.',
+    INVITATION_EXPIRED: 'This invitation has expired. Ask the owner to invite you again.',
     MEMBERSHIP_REQUIRED: 'Set up or join a business first.',
     MEMBER_REMOVED: 'The owner has removed you from this business.',
     ALREADY_MEMBER: 'This number already belongs to a business.',
@@ -37,8 +41,13 @@ export const errors = {
     SENT_FOR_REVIEW: 'Sent to the owner',
     PERIOD_LOCKED: 'The bill for this date is final, so it cannot be changed.',
     DATE_IN_FUTURE: 'Choose today or an earlier date.',
+    DATE_TOO_OLD: 'That date is more than 120 days ago. Choose a later one.',
     CUSTOMER_INACTIVE: 'This customer is inactive. Activate them first.',
+    CUSTOMER_IN_USE:
+      'This customer has deliveries or money on record, so cannot be deleted. Close the account instead.',
     PRODUCT_INACTIVE: 'This product is inactive. Choose another.',
+    PRODUCT_IN_USE:
+      'This product is already in use. Open it in the catalogue to change its pack or turn it off.',
     PRICE_REQUIRED: 'This product needs a price.',
     RETURN_EXCEEDS_HELD: 'That is more than this customer has.',
     AMOUNT_EXCEEDS_DEPOSIT: 'That is more than the deposit.',
@@ -46,6 +55,9 @@ export const errors = {
     INVOICE_NOT_FINAL: 'This needs a final bill.',
     LATER_INVOICE_EXISTS: 'Void this customer’s later bill first.',
     UNMARKED_DELIVERIES: 'Some deliveries are not marked yet. Mark them first.',
+    FIGURES_CHANGED: 'The amounts have changed. Check them again.',
+    CONTAINERS_HELD:
+      'Some containers are still with this customer. Enter each as returned or lost.',
     FILE_UNREADABLE: 'Could not read this file. Save it as XLSX or CSV UTF-8 and try again.',
     TOO_MANY_ROWS: 'There are too many rows. Split them into smaller parts.',
     IMPORT_HAS_ERRORS: 'Fix the problems in the file first.',

@@ -27,7 +27,8 @@ export type RootStackParamList = {
   };
   CustomerEditor: { customerId?: string; routeId?: string; afterCustomerId?: string } | undefined;
   QuickAdd: undefined;
-  SubscriptionEditor: { customerId: string; subscriptionId?: string };
+  /** `effectiveFrom` is the date of the version, or the start, to edit. */
+  SubscriptionEditor: { customerId: string; subscriptionId?: string; effectiveFrom?: string };
 
   Invoice: { invoiceId: string };
   SendBills: { month: string };
