@@ -1,38 +1,29 @@
 import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Android's double-tap timeout is 300 ms. */
-const GUARD_DURATION_MS = 350;
+/** Android's double-tap timeout. */
+const GUARD_DURATION_MS = 300;
 
 export interface DoubleTapGuardHandle {
-  /** `write` must not reject. */
-  blockTouchesDuring: (write: Promise<unknown>) => void;
+  blockSecondTap: () => void;
 }
 
 /**
- * Covers its parent during a write and briefly after it. A marked card collapses and moves the next
- * card under the thumb, where the second half of a double tap would mark it.
+ * Briefly covers its parent after a tap that moves another control under the thumb, where the
+ * second half of a double tap would press it. The duration does not depend on the tap's write, so
+ * a slow write blocks no deliberate tap.
  */
 export function DoubleTapGuard({ ref }: { ref: Ref<DoubleTapGuardHandle> }): ReactElement | null {
-  const [phase, setPhase] = useState<'idle' | 'writing' | 'written'>('idle');
+  const [isBlocking, setIsBlocking] = useState(false);
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      blockTouchesDuring: (write) => {
-        setPhase('writing');
-        void write.then(() => setPhase('written'));
-      },
-    }),
-    [],
-  );
+  useImperativeHandle(ref, () => ({ blockSecondTap: () => setIsBlocking(true) }), []);
 
   useEffect(() => {
-    if (phase !== 'written') return undefined;
-    const timer = setTimeout(() => setPhase('idle'), GUARD_DURATION_MS);
+    if (!isBlocking) return undefined;
+    const timer = setTimeout(() => setIsBlocking(false), GUARD_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [phase]);
+  }, [isBlocking]);
 
   // A collapsable view with no background is not created natively, and would block nothing.
-  return phase === 'idle' ? null : <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return isBlocking ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }

@@ -10,9 +10,16 @@ import { StopLineRow } from './StopLineRow';
 
 interface PendingStopProps extends StopViewProps {
   onDeliver: () => void;
+  onSkip: () => void;
 }
 
-export function PendingStop({ stop, access, actions, onDeliver }: PendingStopProps): ReactElement {
+export function PendingStop({
+  stop,
+  access,
+  actions,
+  onDeliver,
+  onSkip,
+}: PendingStopProps): ReactElement {
   const { t } = useTranslation();
   const [showsSteppers, setShowsSteppers] = useState(false);
 
@@ -46,7 +53,7 @@ export function PendingStop({ stop, access, actions, onDeliver }: PendingStopPro
               label={t('common.deliveryStatuses.skipped')}
               variant="outline"
               size="compact"
-              onPress={() => actions.openSheet(stop, 'skip')}
+              onPress={onSkip}
               style={styles.secondaryButton}
             />
           </>

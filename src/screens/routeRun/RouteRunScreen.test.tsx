@@ -99,6 +99,17 @@ describe('marking', () => {
     expect(await screen.findByRole('button', { name: 'Delivered' })).toBeOnTheScreen();
   });
 
+  it('reopens the card after a failed skip', async () => {
+    const { device } = await renderRouteRun(buildRoundRows());
+    failStatements(device.sqlStorage, /INSERT/);
+
+    await pressButton('Skipped');
+    await pressButton('Customer away');
+
+    expect(await screen.findByText(/^Could not save on this phone/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Skipped' })).toBeOnTheScreen();
+  });
+
   it.each([
     { reason: 'a future date', options: { params: { date: '2026-11-11' } } },
     { reason: 'a locked date', customer: { lockedThroughDates: [TODAY] } },

@@ -6,6 +6,7 @@ import { useMember } from '../../hooks';
 import type { Stop } from '../../services/stops';
 import { MarkedStop } from './MarkedStop';
 import { PendingStop } from './PendingStop';
+import { SkipReasonSheet } from './SkipReasonSheet';
 import { getStopAccess, type StopActions } from './stopActions';
 import { StopSwipeArea } from './StopSwipeArea';
 
@@ -21,13 +22,15 @@ export const StopCard = memo(function StopCard({
   actions,
 }: StopCardProps): ReactElement {
   const access = getStopAccess(stop, useMember(), today);
-  // The card collapses on the tap. It is saving until the committed mark replaces `stop`.
+  const [isSkipSheetOpen, setIsSkipSheetOpen] = useState(false);
+  // The card collapses on the tap, so that the cards below it do not move under a later tap. It is
+  // saving until the committed mark replaces `stop`.
   const [savingStop, setSavingStop] = useState<Stop | null>(null);
-  const isSaving = savingStop === stop;
+  const isSaving = savingStop === stop && stop.status === 'pending';
 
-  async function markDelivered(): Promise<void> {
+  async function collapseDuring(write: Promise<boolean>): Promise<void> {
     setSavingStop(stop);
-    const isSaved = await actions.markDelivered(stop);
+    const isSaved = await write;
     if (!isSaved) setSavingStop(null);
   }
 
@@ -36,11 +39,22 @@ export const StopCard = memo(function StopCard({
     <View role="group" aria-label={stop.customer.name} style={styles.container}>
       <StopSwipeArea access={access} onSwipe={(sheetName) => actions.openSheet(stop, sheetName)}>
         {stop.status === 'pending' && !isSaving ? (
-          <PendingStop {...viewProps} onDeliver={() => void markDelivered()} />
+          <PendingStop
+            {...viewProps}
+            onDeliver={() => void collapseDuring(actions.markDelivered(stop))}
+            onSkip={() => setIsSkipSheetOpen(true)}
+          />
         ) : (
           <MarkedStop {...viewProps} isSaving={isSaving} />
         )}
       </StopSwipeArea>
+      {isSkipSheetOpen && (
+        <SkipReasonSheet
+          customerName={stop.customer.name}
+          onSelect={(skipReason) => void collapseDuring(actions.markSkipped(stop, skipReason))}
+          onClose={() => setIsSkipSheetOpen(false)}
+        />
+      )}
     </View>
   );
 });

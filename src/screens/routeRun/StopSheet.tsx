@@ -1,8 +1,5 @@
-import { SKIP_REASONS, type SkipReason } from '@domain/enums';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ActionMenuSheet, type IconName } from '../../components';
 import type { Stop } from '../../services/stops';
 import { DeliveryEditSheet } from '../deliveries/DeliveryEditSheet';
 import { OneOffOrderSheet } from '../deliveries/OneOffOrderSheet';
@@ -18,15 +15,7 @@ interface StopSheetProps {
   onClose: () => void;
 }
 
-const SKIP_REASON_ICONS: Record<SkipReason, IconName> = {
-  customer_away: 'train-outline',
-  refused: 'hand-left-outline',
-  closed: 'lock-closed-outline',
-  other: 'ellipsis-horizontal',
-};
-
 export function StopSheet({ name, stop, actions, onClose }: StopSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { customer, date, lines } = stop;
 
   switch (name) {
@@ -35,19 +24,6 @@ export function StopSheet({ name, stop, actions, onClose }: StopSheetProps): Rea
         <StopMenuSheet
           stop={stop}
           onOpenSheet={(sheetName) => actions.openSheet(stop, sheetName)}
-          onClose={onClose}
-        />
-      );
-    case 'skip':
-      return (
-        <ActionMenuSheet
-          title={t('routeRun.skipTitle')}
-          subtitle={customer.name}
-          actions={SKIP_REASONS.map((reason) => ({
-            icon: SKIP_REASON_ICONS[reason],
-            label: t(`common.skipReasons.${reason}`),
-            onPress: () => actions.markSkipped(stop, reason),
-          }))}
           onClose={onClose}
         />
       );

@@ -5,13 +5,14 @@ import { getHeldCount } from '@domain/returnableTxn';
 
 import type { Stop, StopLine } from '../../services/stops';
 
-export type StopSheetName = 'menu' | 'skip' | 'edit' | 'order' | 'containers' | 'cash';
+export type StopSheetName = 'menu' | 'edit' | 'order' | 'containers' | 'cash';
 
 /** One stable object serves every card, so that a card re-renders only when its stop changes. */
 export interface StopActions {
   /** Resolves with false after a failed write, which has been reported to the user. */
   markDelivered: (stop: Stop) => Promise<boolean>;
-  markSkipped: (stop: Stop, skipReason: SkipReason) => void;
+  /** Resolves like `markDelivered`. */
+  markSkipped: (stop: Stop, skipReason: SkipReason) => Promise<boolean>;
   undoMark: (stop: Stop) => void;
   /** `direction` is 1 to add one quantity step, and -1 to remove one. */
   stepQuantity: (line: StopLine, direction: 1 | -1) => void;

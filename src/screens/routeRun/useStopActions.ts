@@ -40,9 +40,8 @@ export function useStopActions(
     }
 
     function trackStatusChange(write: Promise<void>, haptic: HapticKind): Promise<boolean> {
-      const outcome = reportOutcome(write, haptic);
-      guardRef.current?.blockTouchesDuring(outcome);
-      return outcome;
+      guardRef.current?.blockSecondTap();
+      return reportOutcome(write, haptic);
     }
 
     return {

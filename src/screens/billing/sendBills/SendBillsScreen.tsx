@@ -42,8 +42,12 @@ export function SendBillsScreen({
   });
 
   function openItem(item: QueueItem): void {
-    if (item.status === 'noPhone') navigation.navigate('Invoice', { invoiceId: item.invoice.id });
-    else guardRef.current?.blockTouchesDuring(run(() => queue.openItem(item)));
+    if (item.status === 'noPhone') {
+      navigation.navigate('Invoice', { invoiceId: item.invoice.id });
+    } else {
+      guardRef.current?.blockSecondTap();
+      void run(() => queue.openItem(item));
+    }
   }
 
   const header = (
