@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
+import type { AppErrorCode } from '../api/appError';
 import { useDevice } from '../lib/DeviceContext';
 import { startSyncScheduler } from '../services/sync/syncScheduler';
 import type { SyncStatus } from '../store/syncSlice';
@@ -9,6 +10,15 @@ import { refetchServerQueries } from './useServerQuery';
 
 export function useSyncStatus(): SyncStatus {
   return useAppSelector(({ sync }) => sync);
+}
+
+/** Null unless the last sync failed because the app's and the server's format versions differ. */
+export function useUpdateRequiredCode(): AppErrorCode | null {
+  return useAppSelector(({ sync: { errorCode } }) =>
+    errorCode === 'APP_UPDATE_REQUIRED' || errorCode === 'SERVER_UPDATE_REQUIRED'
+      ? errorCode
+      : null,
+  );
 }
 
 /** The returned function never rejects: a failure appears in the sync status. */

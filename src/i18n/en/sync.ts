@@ -5,6 +5,7 @@ export const sync = {
   synced: 'Synced',
   offline: 'Offline',
   failed: 'Not synced',
+  updateNeeded: 'Update needed',
   unsyncedCount_one: '{{count}} unsynced',
   unsyncedCount_other: '{{count}} unsynced',
   issueCount_one: '{{count}} issue',

@@ -5,6 +5,7 @@ export const sync: typeof source = {
   synced: 'सिंक पूरा',
   offline: 'ऑफ़लाइन',
   failed: 'सिंक नहीं हुआ',
+  updateNeeded: 'अपडेट ज़रूरी',
   unsyncedCount_one: '{{count}} भेजना बाकी',
   unsyncedCount_other: '{{count}} भेजना बाकी',
   issueCount_one: '{{count}} दिक्कत',

@@ -5,6 +5,7 @@ export const sync: typeof source = {
   synced: 'सिंक झाले',
   offline: 'ऑफलाइन',
   failed: 'सिंक झाले नाही',
+  updateNeeded: 'अपडेट हवे',
   unsyncedCount_one: '{{count}} पाठवणे बाकी',
   unsyncedCount_other: '{{count}} पाठवणे बाकी',
   issueCount_one: '{{count}} अडचण',

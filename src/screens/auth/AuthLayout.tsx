@@ -5,9 +5,35 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Fill, InlineNotice, PheriLogo, Row, Typography } from '../../components';
+import {
+  Button,
+  ErrorNotice,
+  Fill,
+  InlineNotice,
+  PheriLogo,
+  Row,
+  Typography,
+} from '../../components';
 import { theme } from '../../constants/theme';
-import { useAppSelector, useColors } from '../../hooks';
+import { useAppSelector, useAsyncAction, useColors, useSessionAction } from '../../hooks';
+import { signOut } from '../../services/session/signOut';
+
+export function ChangeNumberButton(): ReactElement {
+  const { t } = useTranslation();
+  const endSession = useSessionAction(signOut);
+  const { run, error } = useAsyncAction();
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        label={t('auth.changeNumber')}
+        variant="ghost"
+        size="compact"
+        onPress={() => void run(endSession)}
+      />
+    </>
+  );
+}
 
 /** Keeps the button under a focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 112;

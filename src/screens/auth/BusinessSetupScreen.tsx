@@ -1,11 +1,12 @@
-import { businessInputSchema, checkInvoicePrefix } from '@domain/business';
-import { useEffect, type ReactElement } from 'react';
+import { businessInputSchema, checkInvoicePrefix } from '@domain/accountInputs';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   Column,
+  ConfirmationSheet,
   Divider,
   ErrorNotice,
   FieldFrame,
@@ -16,11 +17,37 @@ import {
 } from '../../components';
 import { useAsyncAction, useLanguage, useSessionAction } from '../../hooks';
 import { startBusiness } from '../../services/session/signIn';
-import { AuthLayout } from './AuthLayout';
-import { ChangeNumberButton } from './ChangeNumberButton';
-import { DeleteAccountButton } from './DeleteAccountButton';
+import { eraseAccount } from '../../services/session/signOut';
+import { AuthLayout, ChangeNumberButton } from './AuthLayout';
 import type { AuthScreenProps } from './params';
 import { suggestInvoicePrefix } from './suggestInvoicePrefix';
+
+/** For a user without a business, who cannot reach Settings. */
+function DeleteAccountButton(): ReactElement {
+  const { t } = useTranslation();
+  const runEraseAccount = useSessionAction(eraseAccount);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        label={t('settings.deleteAccount')}
+        variant="dangerGhost"
+        size="compact"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmationSheet
+          isDestructive
+          title={t('settings.deleteAccount')}
+          message={t('auth.deleteAccountMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={runEraseAccount}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
 
 const setupSchema = businessInputSchema
   .pick({ name: true, invoicePrefix: true, gstin: true })

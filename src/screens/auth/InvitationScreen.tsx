@@ -13,8 +13,7 @@ import {
 } from '../../components';
 import { useAppSelector, useAsyncAction, useSessionAction, type Invitation } from '../../hooks';
 import { joinBusiness, loadAccount } from '../../services/session/signIn';
-import { AuthLayout } from './AuthLayout';
-import { ChangeNumberButton } from './ChangeNumberButton';
+import { AuthLayout, ChangeNumberButton } from './AuthLayout';
 import type { AuthScreenProps } from './params';
 
 function InvitationOffer({ invitation }: { invitation: Invitation }): ReactElement {

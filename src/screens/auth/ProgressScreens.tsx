@@ -12,8 +12,7 @@ import {
   useSyncStatus,
 } from '../../hooks';
 import { connectSession } from '../../services/session/signIn';
-import { AuthLayout } from './AuthLayout';
-import { ChangeNumberButton } from './ChangeNumberButton';
+import { AuthLayout, ChangeNumberButton } from './AuthLayout';
 
 interface ProgressLayoutProps {
   progressText?: string;

@@ -1,5 +1,5 @@
 import { signInCodeField } from '@domain/fields';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -14,10 +14,39 @@ import {
 } from '../../components';
 import { theme } from '../../constants/theme';
 import { useAsyncAction, useSessionAction } from '../../hooks';
+import { useDevice } from '../../lib/DeviceContext';
 import { sendSignInCode, signIn } from '../../services/session/signIn';
 import { AuthLayout } from './AuthLayout';
 import type { AuthScreenProps } from './params';
-import { useCountdown } from './useCountdown';
+
+interface Countdown {
+  remainingSeconds: number;
+  restartCountdown(): void;
+}
+
+/** Reads the clock on each tick, because timers stop while the user is in the SMS app. */
+function useCountdown(durationSeconds: number): Countdown {
+  const device = useDevice();
+  const [startedAt, setStartedAt] = useState(() => device.getNow());
+  const [elapsedSeconds, setElapsedSeconds] = useState(0);
+  const isRunning = elapsedSeconds < durationSeconds;
+
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    const timer = setInterval(() => {
+      setElapsedSeconds(Math.round((device.getNow().getTime() - startedAt.getTime()) / 1000));
+    }, 1000);
+    return () => clearInterval(timer);
+  }, [device, startedAt, isRunning]);
+
+  return {
+    remainingSeconds: Math.max(0, durationSeconds - elapsedSeconds),
+    restartCountdown() {
+      setStartedAt(device.getNow());
+      setElapsedSeconds(0);
+    },
+  };
+}
 
 const CODE_LENGTH = 6;
 const RESEND_DELAY_SECONDS = 30;

@@ -1,10 +1,11 @@
+import { addMonths, getMonth } from '@domain/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MonthSwitch, QueryContent, ScreenLayout } from '../../components';
 import { theme } from '../../constants/theme';
-import { usePermission } from '../../hooks';
+import { usePermission, useToday } from '../../hooks';
 import {
   useMonthSummary,
   type ChangedTotal,
@@ -17,7 +18,33 @@ import { MarkRestSheet } from './MarkRestSheet';
 import { MonthInvoiceList } from './MonthInvoiceList';
 import { MonthWarnings } from './MonthWarnings';
 import { getNextStep, NextStepButtons } from './NextStepButtons';
-import { useBillingMonth } from './useBillingMonth';
+
+interface BillingMonth {
+  month: string;
+  currentMonth: string;
+  selectMonth: (month: string) => void;
+}
+
+function isMonthEmpty({
+  finalCount,
+  unbilledCustomerCount,
+  unmarkedStopCount,
+}: MonthSummary): boolean {
+  return finalCount + unbilledCustomerCount + unmarkedStopCount === 0;
+}
+
+/** Starts on last month, which a vendor bills and collects now, or on this month in a new business. */
+function useBillingMonth(): BillingMonth {
+  const currentMonth = getMonth(useToday());
+  const lastMonth = addMonths(currentMonth, -1);
+  const [selectedMonth, selectMonth] = useState<string | null>(null);
+  const { data: lastSummary } = useMonthSummary(
+    { month: lastMonth },
+    { enabled: selectedMonth === null },
+  );
+  const defaultMonth = lastSummary && isMonthEmpty(lastSummary) ? currentMonth : lastMonth;
+  return { month: selectedMonth ?? defaultMonth, currentMonth, selectMonth };
+}
 
 export function BillingScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,70 @@
+import { formatRupees } from '@domain/money';
+import { formatNumber } from '@domain/quantities';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyListMessage, PagedList, SearchField, StaleDataNotice } from '../../components';
+import {
+  Column,
+  EmptyListMessage,
+  MetricTile,
+  PagedList,
+  Row,
+  SearchField,
+  StaleDataNotice,
+} from '../../components';
 import { useServerSearchText } from '../../hooks';
 import { useInvoices, type MonthSummary } from '../../hooks/queries/invoices';
 import { InvoiceCard } from './InvoiceCard';
-import { MonthTotals } from './MonthTotals';
+
+function MonthTotals({ summary }: { summary: MonthSummary }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Column gap="sm">
+      {summary.draftCount > 0 && (
+        <Row>
+          <MetricTile
+            label={t('billing.totals.draftSubtotal')}
+            value={formatRupees(summary.draftSubtotalPaise)}
+          />
+          <MetricTile
+            label={t('billing.totals.draftCount')}
+            value={formatNumber(summary.draftCount)}
+          />
+        </Row>
+      )}
+      {summary.finalCount > 0 && (
+        <>
+          <Row>
+            <MetricTile
+              label={t('billing.totals.billed')}
+              value={formatRupees(summary.billedPaise)}
+            />
+            <MetricTile
+              label={t('billing.totals.finalCount')}
+              value={formatNumber(summary.finalCount)}
+            />
+          </Row>
+          <Row>
+            <MetricTile
+              tone="success"
+              label={t('billing.totals.collected')}
+              value={formatRupees(summary.collectedPaise)}
+              onPress={() => navigation.navigate('Payments')}
+            />
+            <MetricTile
+              tone="warning"
+              label={t('billing.totals.outstanding')}
+              value={formatRupees(summary.outstandingPaise)}
+              onPress={() => navigation.navigate('Dues')}
+            />
+          </Row>
+        </>
+      )}
+    </Column>
+  );
+}
 
 interface MonthInvoiceListProps {
   month: string;

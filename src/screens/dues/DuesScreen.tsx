@@ -1,11 +1,15 @@
 import type { Customer } from '@domain/customer';
 import { countDaysBetween } from '@domain/dates';
 import { formatRupees } from '@domain/money';
+import { buildCallUrl } from '@domain/phoneLinks';
 import { formatNumber } from '@domain/quantities';
+import type { Customer } from '@domain/rows';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  ActionMenuSheet,
   EmptyListMessage,
   MetricTile,
   QueryContent,
@@ -14,11 +18,14 @@ import {
   SearchField,
   SegmentedControl,
   SharingErrorNotice,
+  useOpenUrl,
   VirtualList,
+  type MenuAction,
 } from '../../components';
 import {
   useAsyncAction,
   useCustomerMessage,
+  useMember,
   useServerRefresh,
   useSyncOnMount,
   useToday,
@@ -30,8 +37,46 @@ import {
   type DueSortOrder,
 } from '../../hooks/queries/dues';
 import { buildReminderMessage } from '../../i18n/customerMessages';
-import { DueActionsSheet } from './DueActionsSheet';
+import { listAllowedModes } from '../payments/PaymentForm';
 import { DueCard } from './DueCard';
+
+function DueActionsSheet({
+  customer,
+  onClose,
+}: {
+  customer: Customer;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openUrl = useOpenUrl();
+  const canRecordPayment = listAllowedModes(useMember()).length > 0;
+  const { id: customerId, phone } = customer;
+
+  const actions: (MenuAction | false)[] = [
+    canRecordPayment && {
+      icon: 'cash-outline',
+      label: t('payments.record'),
+      onPress: () => navigation.navigate('PaymentEditor', { customerId }),
+    },
+    {
+      icon: 'qr-code-outline',
+      label: t('payments.upi.show'),
+      onPress: () => navigation.navigate('UpiQr', { customerId }),
+    },
+    phone !== null && {
+      icon: 'call-outline',
+      label: t('common.call'),
+      onPress: () => openUrl(buildCallUrl(phone)),
+    },
+    {
+      icon: 'book-outline',
+      label: t('ledger.open'),
+      onPress: () => navigation.navigate('CustomerDetail', { customerId, tab: 'ledger' }),
+    },
+  ];
+  return <ActionMenuSheet title={customer.name} actions={actions} onClose={onClose} />;
+}
 
 export function DuesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,62 @@
+import { getLaterDate } from '@domain/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardContainer, ScreenLayout, type IconName } from '../../components';
+import {
+  CardContainer,
+  DateField,
+  Fill,
+  Row,
+  ScreenLayout,
+  SelectField,
+  type IconName,
+} from '../../components';
 import { useToday } from '../../hooks';
 import { useDownloadExport, type ExportKind } from '../../hooks/queries/spreadsheets';
-import { PeriodFields } from './PeriodFields';
-import { getPeriodDates } from './periods';
+import { findMatchingPeriod, getPeriodDates, PERIODS, type PeriodDates } from './periods';
 import { WorkbookRow } from './WorkbookRow';
+
+interface PeriodFieldsProps {
+  dates: PeriodDates;
+  onChange: (dates: PeriodDates) => void;
+}
+
+function PeriodFields({ dates, onChange }: PeriodFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <>
+      <SelectField
+        label={t('dataExport.period')}
+        placeholder={t('dataExport.ownDates')}
+        options={PERIODS.map((value) => ({ value, label: t(`dataExport.periods.${value}`) }))}
+        value={findMatchingPeriod(dates, today)}
+        onChange={(period) => onChange(getPeriodDates(period, today))}
+      />
+      <Row gap="md" align="flex-start">
+        <Fill>
+          <DateField
+            label={t('common.fromDate')}
+            value={dates.fromDate}
+            maxDate={today}
+            onChange={(fromDate) =>
+              onChange({ fromDate, toDate: getLaterDate(fromDate, dates.toDate) })
+            }
+          />
+        </Fill>
+        <Fill>
+          <DateField
+            label={t('common.toDate')}
+            value={dates.toDate}
+            minDate={dates.fromDate}
+            maxDate={today}
+            onChange={(toDate) => onChange({ ...dates, toDate })}
+          />
+        </Fill>
+      </Row>
+    </>
+  );
+}
 
 const EXPORTS: { kind: ExportKind; icon: IconName }[] = [
   { kind: 'invoices', icon: 'receipt-outline' },

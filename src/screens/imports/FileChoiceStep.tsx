@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import { useDownloadImportTemplate } from '../../hooks/queries/spreadsheets';
 import { WorkbookRow } from '../exports/WorkbookRow';
-import { describeFileError, LIMIT_VALUES } from './importText';
+import { describeFileError, LIMIT_VALUES } from './importFile';
 
 interface FileChoiceStepProps {
   kinds: readonly ImportKind[];

@@ -11,7 +11,7 @@ import { useDevice } from '../../lib/DeviceContext';
 import { recordPayment } from '../../services/ledger';
 import type { StackScreenProps } from '../shared/params';
 import { PaymentForm, type PaymentValues } from './PaymentForm';
-import { PaymentHero } from './PaymentHero';
+import { PaymentHero } from './PaymentSheet';
 import { ReceiptButton } from './ReceiptButton';
 
 interface PaymentConfirmationProps {

@@ -3,12 +3,37 @@ import type { Payment } from '@domain/payment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, LabelValueRow, ReasonSheet, useToast } from '../../components';
-import { usePermission } from '../../hooks';
+import {
+  AmountHero,
+  BottomSheet,
+  Button,
+  LabelValueRow,
+  ReasonSheet,
+  useToast,
+} from '../../components';
+import { useFormatters, usePermission } from '../../hooks';
 import { useCustomers } from '../../hooks/queries/customers';
 import { useReversePayment } from '../../hooks/queries/payments';
-import { PaymentHero } from './PaymentHero';
 import { ReceiptButton } from './ReceiptButton';
+
+interface PaymentHeroProps {
+  payment: Pick<Payment, 'amountPaise' | 'mode' | 'date'>;
+  isReversed?: boolean;
+}
+
+export function PaymentHero({ payment, isReversed = false }: PaymentHeroProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatFullDate } = useFormatters();
+  return (
+    <AmountHero
+      tone={isReversed ? 'neutral' : 'success'}
+      icon={isReversed ? 'arrow-undo-outline' : 'checkmark-circle-outline'}
+      label={t(isReversed ? 'payments.reversed' : 'payments.received')}
+      amountPaise={payment.amountPaise}
+      caption={`${t(`common.paymentModes.${payment.mode}`)} · ${formatFullDate(payment.date)}`}
+    />
+  );
+}
 
 export interface PaymentSummary extends Pick<
   Payment,

@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  CardContainer,
   DateField,
   EmptyListMessage,
+  Fill,
   InlineNotice,
   QueryFallback,
+  Row,
   ScreenLayout,
   SegmentedControl,
+  Typography,
 } from '../../components';
 import { useAsyncAction, useFormatters, useSyncNow } from '../../hooks';
 import { useRound } from '../../hooks/queries/rounds';
@@ -17,8 +21,33 @@ import { useDeliveryRoute } from '../../hooks/queries/routes';
 import { useDevice } from '../../lib/DeviceContext';
 import { hasBothShifts } from '../../services/stops';
 import type { StackScreenProps } from '../shared/params';
-import { CategoryCard } from './CategoryCard';
-import { calculatePickList } from './pickListTotals';
+import { calculatePickList, type CategoryTotals } from './pickListTotals';
+
+function CategoryCard({ category, totals }: CategoryTotals): ReactElement {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatters();
+  return (
+    <CardContainer title={category || undefined}>
+      {totals.map(({ product, quantity, pendingQuantity }) => (
+        <Row key={product.id} accessible>
+          <Fill>
+            <Typography variant="bodyStrong">{product.name}</Typography>
+            {pendingQuantity !== quantity && (
+              <Typography variant="caption" color="textSecondary">
+                {t('pickList.leftToDeliver', {
+                  quantity: formatQuantity(pendingQuantity, product),
+                })}
+              </Typography>
+            )}
+          </Fill>
+          <Typography variant="heading" color="primary">
+            {formatQuantity(quantity, product)}
+          </Typography>
+        </Row>
+      ))}
+    </CardContainer>
+  );
+}
 
 export function PickListScreen({ route: { params } }: StackScreenProps<'PickList'>): ReactElement {
   const { t } = useTranslation();

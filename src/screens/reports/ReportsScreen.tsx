@@ -1,14 +1,79 @@
 import { getMonth } from '@domain/dates';
+import { formatRupees } from '@domain/money';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MonthSwitch, QueryContent, ScreenLayout } from '../../components';
+import { Column, MetricTile, MonthSwitch, QueryContent, Row, ScreenLayout } from '../../components';
 import { useToday } from '../../hooks';
-import { useMonthReport } from '../../hooks/queries/reports';
+import { useMonthReport, type MonthReport } from '../../hooks/queries/reports';
+import { getMemberName } from '../shared/displayText';
 import { ContainersCard, DuesCard, LedgerCard } from './BalanceCards';
-import { CollectionCards } from './CollectionCards';
-import { ReportTiles } from './ReportTiles';
+import { BreakdownCard } from './BreakdownCard';
 import { SalesCards } from './SalesCards';
+
+function ReportTiles({ report }: { report: MonthReport }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sales, collections, dues } = report;
+  return (
+    <Column>
+      <Row gap="md">
+        <MetricTile
+          icon="trending-up-outline"
+          label={t('reports.sales')}
+          value={formatRupees(sales.totalPaise)}
+        />
+        <MetricTile
+          icon="wallet-outline"
+          label={t('reports.collected')}
+          value={formatRupees(collections.totalPaise)}
+        />
+      </Row>
+      <Row gap="md">
+        <MetricTile
+          icon="receipt-outline"
+          label={t('reports.unbilled')}
+          value={formatRupees(sales.unbilledPaise)}
+        />
+        <MetricTile
+          icon="hourglass-outline"
+          tone={dues.totalPaise > 0 ? 'warning' : undefined}
+          label={t('reports.duesToday')}
+          value={formatRupees(dues.totalPaise)}
+          onPress={() => navigation.navigate('Dues')}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+function CollectionCards({
+  collections,
+}: {
+  collections: MonthReport['collections'];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (collections.totalPaise === 0) return null;
+  return (
+    <>
+      <BreakdownCard
+        title={t('reports.collectionsByMode')}
+        parts={collections.byMode.map(({ mode, amountPaise }) => ({
+          label: t(`common.paymentModes.${mode}`),
+          amountPaise,
+        }))}
+      />
+      <BreakdownCard
+        title={t('reports.collectionsByMember')}
+        parts={collections.byMember.map((member) => ({
+          label: `${getMemberName(member)} · ${t(`common.roles.${member.role}`)}`,
+          amountPaise: member.amountPaise,
+        }))}
+      />
+    </>
+  );
+}
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,53 @@
+import { getDepositChangePaise } from '@domain/deposits';
 import { formatRupees } from '@domain/money';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardContainer, Fill, ListRow, Row, Typography } from '../../components';
-import { usePermission } from '../../hooks';
+import {
+  BottomSheet,
+  Button,
+  CardContainer,
+  EmptyListMessage,
+  Fill,
+  ListRow,
+  PagedList,
+  Row,
+  Typography,
+} from '../../components';
+import { useFormatters, usePermission } from '../../hooks';
+import { useDepositEntries } from '../../hooks/queries/returnables';
 import { DepositEntrySheet } from './DepositEntrySheet';
-import { DepositHistorySheet } from './DepositHistorySheet';
+
+interface DepositHistorySheetProps {
+  customerId: string;
+  onClose: () => void;
+}
+
+function DepositHistorySheet({ customerId, onClose }: DepositHistorySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatFullDate } = useFormatters();
+  const entries = useDepositEntries(customerId);
+  return (
+    <BottomSheet title={t('returnables.depositHistory')} isScrollable={false} onClose={onClose}>
+      <PagedList
+        list={entries}
+        onRefresh={undefined}
+        renderItem={({ item: entry }) => (
+          <ListRow
+            title={t(`returnables.depositKinds.${entry.kind}`)}
+            subtitle={formatFullDate(entry.date)}
+            trailing={
+              <Typography variant="subheading">
+                {formatRupees(getDepositChangePaise(entry))}
+              </Typography>
+            }
+          />
+        )}
+        empty={<EmptyListMessage icon="wallet-outline" title={t('returnables.noEntries')} />}
+      />
+    </BottomSheet>
+  );
+}
 
 interface DepositCardProps {
   customerId: string;

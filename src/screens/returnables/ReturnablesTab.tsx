@@ -1,13 +1,50 @@
+import { getHeldCountChange } from '@domain/containers';
+import type { ReturnableTxn } from '@domain/rows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyListMessage, PagedList } from '../../components';
-import { usePermission } from '../../hooks';
+import { EmptyListMessage, ListRow, PagedList, Typography } from '../../components';
+import { useFormatters, usePermission } from '../../hooks';
 import { useReturnableTxns } from '../../hooks/queries/returnables';
 import type { CustomerTabProps } from '../shared/CustomerDetailsLoader';
 import { DepositCard } from './DepositCard';
 import { HeldContainersCard, listContainerTypes } from './HeldContainersCard';
-import { ReturnableTxnRow } from './ReturnableTxnRow';
+
+function ReturnableTxnRow({ txn }: { txn: ReturnableTxn }): ReactElement {
+  const { t } = useTranslation();
+  const { formatFullDate } = useFormatters();
+  const heldCountChange = getHeldCountChange(txn);
+  const isIncrease = heldCountChange > 0;
+  const movements = [
+    { kind: 'issued', count: txn.issued },
+    { kind: 'corrected', count: -txn.issued },
+    { kind: 'returned', count: txn.returned },
+    { kind: 'lost', count: txn.lost },
+  ] as const;
+  const title = movements
+    .filter(({ count }) => count > 0)
+    .map(({ kind, count }) =>
+      t(`returnables.movements.${kind}`, {
+        containers: t(`common.containerCounts.${txn.type}`, { count }),
+      }),
+    )
+    .join(', ');
+  const decreaseTone = txn.lost > 0 ? 'danger' : 'success';
+
+  return (
+    <ListRow
+      icon={isIncrease ? 'arrow-up-outline' : 'arrow-down-outline'}
+      tone={isIncrease ? 'info' : decreaseTone}
+      title={title}
+      subtitle={formatFullDate(txn.date)}
+      trailing={
+        <Typography variant="subheading">
+          {isIncrease ? `+${heldCountChange}` : heldCountChange}
+        </Typography>
+      }
+    />
+  );
+}
 
 export function ReturnablesTab({ details, header }: CustomerTabProps): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { ErrorResponse } from '../../../dev/inMemoryServer';
 import { pressButton, selectOption, typeText } from '../../../test/support/interactions';
 import { renderStackScreen } from '../../../test/support/render';
 import { buildRoundRows } from '../../../test/support/roundRows';
@@ -38,6 +39,18 @@ describe('marking', () => {
 
     await screen.findByText('Delivered · 1 L, 1 kg');
     expect(await app.listQueuedItems()).toHaveLength(1);
+  });
+
+  it('queues a mark while the app needs an update', async () => {
+    const app = await renderRouteRun(buildRoundRows());
+    app.server.responses['GET /sync'] = new ErrorResponse(409, 'APP_UPDATE_REQUIRED');
+    await act(() => app.sync().catch(() => undefined));
+
+    await pressButton('Delivered');
+
+    await screen.findByText('Delivered · 1 L');
+    expect(await app.listQueuedItems()).toHaveLength(1);
+    expect(screen.getByText('Update needed')).toBeOnTheScreen();
   });
 
   it('confirms a mark with a haptic', async () => {

@@ -4,9 +4,9 @@ import { ErrorResponse } from '../../../dev/inMemoryServer';
 import { pressButton } from '../../../test/support/interactions';
 import { renderScreen } from '../../../test/support/render';
 import { buildCustomer, TODAY } from '../../../test/support/rowFactories';
-import { recordPayment } from '../../services/ledger';
-import { ClockSkewNotice } from './ClockSkewNotice';
+import { recordPayment } from '../../services/payments';
 import { SyncIssuesScreen } from './SyncIssuesScreen';
+import { ClockSkewNotice } from './syncNotices';
 import { SyncStatusIndicator } from './SyncStatusIndicator';
 
 const customer = buildCustomer();

@@ -1,21 +1,69 @@
+import { getBusinessDate, getBusinessTime } from '@domain/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Button,
+  CardContainer,
   Column,
   ConfirmationSheet,
   EmptyListMessage,
   IconButton,
+  InlineNotice,
+  ListRow,
   QueryContent,
   ScreenLayout,
   SectionTitle,
+  Typography,
   VirtualList,
 } from '../../components';
-import { useService, useSyncNow } from '../../hooks';
+import {
+  useAsyncAction,
+  useErrorMessage,
+  useFormatters,
+  useService,
+  useSyncNow,
+  useSyncStatus,
+} from '../../hooks';
 import { useSyncIssues } from '../../hooks/queries/syncIssues';
 import { discardRejectedItems } from '../../services/sync/rejectedItems';
 import { SyncIssueCard } from './SyncIssueCard';
-import { SyncStatusCard } from './SyncStatusCard';
+import { describeQueue } from './SyncStatusIndicator';
+
+function SyncStatusCard(): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const status = useSyncStatus();
+  const syncNow = useSyncNow();
+  const { run, isRunning } = useAsyncAction();
+  const { unsyncedCount, errorCode, lastSyncedAt } = status;
+  const { label, tone, icon } = describeQueue(t, status);
+  const lastSyncText = lastSyncedAt
+    ? t('sync.lastSynced', {
+        date: formatRelativeDate(getBusinessDate(lastSyncedAt)),
+        time: getBusinessTime(lastSyncedAt),
+      })
+    : undefined;
+
+  return (
+    <CardContainer>
+      <ListRow title={label} subtitle={lastSyncText} icon={icon} tone={tone} />
+      {unsyncedCount > 0 && (
+        <Typography color="textSecondary">{t('sync.unsyncedExplanation')}</Typography>
+      )}
+      {errorCode && <InlineNotice tone="warning" message={getErrorMessage({ code: errorCode })} />}
+      <Button
+        label={t('sync.syncNow')}
+        icon="sync-outline"
+        variant="secondary"
+        size="compact"
+        isLoading={isRunning}
+        onPress={() => void run(syncNow)}
+      />
+    </CardContainer>
+  );
+}
 
 export function SyncIssuesScreen(): ReactElement {
   const { t } = useTranslation();

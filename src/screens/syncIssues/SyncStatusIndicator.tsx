@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { ScalePressable, StatusTag, type IconName } from '../../components';
 import { theme, type Tone } from '../../constants/theme';
-import { useSyncStatus } from '../../hooks';
+import { useSyncStatus, useUpdateRequiredCode } from '../../hooks';
 import type { SyncStatus } from '../../store/syncSlice';
 
 interface QueueDescription {
@@ -33,14 +33,19 @@ export function SyncStatusIndicator(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useSyncStatus();
+  const needsUpdate = useUpdateRequiredCode() !== null;
   const hasIssues = status.rejectedCount > 0;
+  const showsQueue = !needsUpdate && (status.unsyncedCount > 0 || !hasIssues);
   return (
     <ScalePressable
       accessibilityHint={t('sync.title')}
       onPress={() => navigation.navigate('SyncIssues')}
       style={styles.indicator}
     >
-      {(status.unsyncedCount > 0 || !hasIssues) && <StatusTag {...describeQueue(t, status)} />}
+      {needsUpdate && (
+        <StatusTag label={t('sync.updateNeeded')} tone="warning" icon="download-outline" />
+      )}
+      {showsQueue && <StatusTag {...describeQueue(t, status)} />}
       {hasIssues && (
         <StatusTag
           label={t('sync.issueCount', { count: status.rejectedCount })}

@@ -1,13 +1,43 @@
+import { invitationInputSchema } from '@domain/accountInputs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, InlineNotice, QueryContent, ScreenLayout, VirtualList } from '../../components';
+import {
+  Button,
+  FormSheet,
+  FormTextField,
+  InlineNotice,
+  QueryContent,
+  ScreenLayout,
+  useZodForm,
+  VirtualList,
+} from '../../components';
+import { useMember } from '../../hooks';
 import { useRoutes } from '../../hooks/queries/routes';
-import { useTeamMembers } from '../../hooks/queries/team';
+import { useTeamMembers, useUpdateMember } from '../../hooks/queries/team';
 import type { StackScreenProps } from '../shared/params';
 import { InvitationSheet } from './InvitationSheet';
 import { MemberCard } from './MemberCard';
-import { OwnNameSheet } from './OwnNameSheet';
+
+const nameFormSchema = invitationInputSchema.pick({ name: true });
+
+function OwnNameSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { id, name } = useMember();
+  const sendUpdate = useUpdateMember(id);
+  const form = useZodForm(nameFormSchema, { name });
+  return (
+    <FormSheet title={t('common.roles.owner')} form={form} onSubmit={sendUpdate} onClose={onClose}>
+      <FormTextField
+        isOptional
+        control={form.control}
+        name="name"
+        label={t('common.name')}
+        autoCapitalize="words"
+      />
+    </FormSheet>
+  );
+}
 
 export function TeamScreen({ navigation }: StackScreenProps<'Team'>): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { ErrorResponse } from '../../../dev/inMemoryServer';
 import { pressButton } from '../../../test/support/interactions';
 import { pickDate, renderScreen } from '../../../test/support/render';
 import { buildRoundRows } from '../../../test/support/roundRows';
@@ -172,5 +173,32 @@ describe('notifications', () => {
     await act(async () => device.emitAppStateChange(true));
 
     expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
+  });
+});
+
+describe('a format version mismatch', () => {
+  async function failSync(app, code) {
+    app.server.responses['GET /sync'] = new ErrorResponse(409, code);
+    await act(() => app.sync().catch(() => undefined));
+  }
+
+  it.each([
+    ['APP_UPDATE_REQUIRED', /^Update Pheri to sync/],
+    ['SERVER_UPDATE_REQUIRED', /server needs an update/],
+  ])('shows %s as a notice and in the sync tag', async (code, expectedMessage) => {
+    await failSync(await renderToday(buildRoundRows()), code);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByText('Update needed')).toBeOnTheScreen();
+  });
+
+  it('is no longer shown after a sync succeeds', async () => {
+    const app = await renderToday(buildRoundRows());
+    await failSync(app, 'SERVER_UPDATE_REQUIRED');
+
+    delete app.server.responses['GET /sync'];
+    await act(() => app.sync());
+
+    expect(screen.queryAllByText(/update/i)).toEqual([]);
   });
 });

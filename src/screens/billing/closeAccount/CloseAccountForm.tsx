@@ -4,14 +4,16 @@ import { DEPOSIT_ACTIONS, settleDeposit } from '@domain/depositEntry';
 import { formatRupees } from '@domain/money';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   CardContainer,
   Column,
+  FormAmountField,
   FormChoiceField,
   FormScreen,
+  FormStepperField,
   FormSwitchField,
   InlineNotice,
   LabelValueRow,
@@ -19,9 +21,50 @@ import {
   useZodForm,
 } from '../../../components';
 import type { ClosureInput, ClosurePreview } from '../../../hooks/queries/accountClosure';
-import { closureFormSchema, DEFAULT_CLOSURE_VALUES, settleContainers } from './closureForm';
-import { ContainerSettlementCard } from './ContainerSettlementCard';
+import {
+  closureFormSchema,
+  DEFAULT_CLOSURE_VALUES,
+  settleContainers,
+  type ClosureValues,
+  type ContainerSettlement,
+} from './closureForm';
 import { SettlementSummary } from './SettlementSummary';
+
+interface ContainerSettlementCardProps {
+  control: Control<ClosureValues>;
+  settlement: ContainerSettlement;
+  /** Keeps a typed charge visible, so that an error in it can be corrected. */
+  hasTypedCharge: boolean;
+}
+
+function ContainerSettlementCard({
+  control,
+  settlement: { type, returned, lost },
+  hasTypedCharge,
+}: ContainerSettlementCardProps): ReactElement {
+  const { t } = useTranslation();
+  const formatCount = (count: number): string => t(`common.containerCounts.${type}`, { count });
+  return (
+    <CardContainer title={t('billing.closure.held', { containers: formatCount(returned + lost) })}>
+      <FormStepperField
+        control={control}
+        name={`losses.${type}.count`}
+        label={t('billing.closure.lost')}
+        hint={t('billing.closure.returned', { containers: formatCount(returned) })}
+        min={0}
+        max={returned + lost}
+      />
+      {(lost > 0 || hasTypedCharge) && (
+        <FormAmountField
+          isOptional
+          control={control}
+          name={`losses.${type}.chargePaise`}
+          label={t('billing.closure.charge')}
+        />
+      )}
+    </CardContainer>
+  );
+}
 
 interface CloseAccountFormProps {
   customer: Customer;

@@ -4,20 +4,67 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AmountHero,
+  BottomSheet,
   InlineNotice,
+  QueryFallback,
   QueryScreen,
   ScreenLayout,
   StaleDataNotice,
 } from '../../../components';
 import { useFormatters, useServerRefresh } from '../../../hooks';
-import { useInvoice, type ChangedTotal, type InvoiceDetail } from '../../../hooks/queries/invoices';
+import {
+  useInvoice,
+  useMonthSummary,
+  type ChangedTotal,
+  type Invoice,
+  type InvoiceDetail,
+} from '../../../hooks/queries/invoices';
 import type { StackScreenProps } from '../../shared/params';
 import { ChangedTotalsNotice } from '../ChangedTotalsNotice';
+import { FinalizeSheet } from '../FinalizeSheet';
 import { getInvoiceState, INVOICE_STATE_STYLES } from '../invoiceStates';
-import { FinalizeInvoiceSheet } from './FinalizeInvoiceSheet';
+import { MarkRestSheet } from '../MarkRestSheet';
 import { InvoiceCalendarCard, InvoiceLinesCard, InvoiceTotalsCard } from './InvoiceCards';
 import { InvoiceFooter } from './InvoiceFooter';
 import { InvoiceMenu } from './InvoiceMenu';
+
+interface FinalizeInvoiceSheetProps {
+  invoice: Invoice;
+  onFinalized: (changedTotals: ChangedTotal[]) => void;
+  onClose: () => void;
+}
+
+/** Finalizes one draft, after the same warnings as for a whole month. */
+function FinalizeInvoiceSheet({
+  invoice: { month, customerId },
+  onFinalized,
+  onClose,
+}: FinalizeInvoiceSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useMonthSummary({ month, customerId });
+  const [isMarkingRest, setIsMarkingRest] = useState(false);
+
+  if (!query.data) {
+    return (
+      <BottomSheet title={t('billing.finalize.title', { count: 1 })} onClose={onClose}>
+        <QueryFallback query={query} />
+      </BottomSheet>
+    );
+  }
+  const sheetProps = {
+    selection: { month, customerIds: [customerId] },
+    summary: query.data,
+    onClose,
+  };
+  if (isMarkingRest) return <MarkRestSheet {...sheetProps} />;
+  return (
+    <FinalizeSheet
+      {...sheetProps}
+      onMarkRest={() => setIsMarkingRest(true)}
+      onFinalized={onFinalized}
+    />
+  );
+}
 
 function InvoiceHero({ invoice }: { invoice: InvoiceDetail }): ReactElement {
   const { t } = useTranslation();

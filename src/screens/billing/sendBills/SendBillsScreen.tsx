@@ -1,3 +1,4 @@
+import { formatRupees } from '@domain/money';
 import { formatNumber } from '@domain/quantities';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,21 +8,79 @@ import {
   CardContainer,
   DoubleTapGuard,
   EmptyListMessage,
+  Fill,
   InlineNotice,
+  ListRow,
   ProgressBar,
   QueryContent,
+  Row,
   ScreenLayout,
   SharingErrorNotice,
   StaleDataNotice,
   Typography,
   VirtualList,
   type DoubleTapGuardHandle,
+  type IconName,
 } from '../../../components';
+import type { Tone } from '../../../constants/theme';
 import { useAsyncAction, useFormatters, useServerRefresh } from '../../../hooks';
+import type { Invoice } from '../../../hooks/queries/invoices';
 import type { StackScreenProps } from '../../shared/params';
-import { NextCustomer } from './NextCustomer';
-import { QueueRow } from './QueueRow';
-import { useSendQueue, type QueueItem } from './useSendQueue';
+import { useSendQueue, type QueueItem, type SendStatus } from './useSendQueue';
+
+const SEND_STATUS_STYLES: Record<SendStatus, { tone: Tone; icon: IconName }> = {
+  pending: { tone: 'neutral', icon: 'logo-whatsapp' },
+  opened: { tone: 'success', icon: 'checkmark-outline' },
+  skipped: { tone: 'warning', icon: 'play-skip-forward-outline' },
+  noPhone: { tone: 'warning', icon: 'print-outline' },
+};
+
+function QueueRow({
+  item: { invoice, status },
+  onPress,
+}: {
+  item: QueueItem;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      {...SEND_STATUS_STYLES[status]}
+      title={invoice.customerName}
+      subtitle={t(`billing.send.statuses.${status}`)}
+      trailing={<Typography variant="bodyStrong">{formatRupees(invoice.totalPaise)}</Typography>}
+      onPress={onPress}
+    />
+  );
+}
+
+interface NextCustomerProps {
+  invoice: Invoice;
+  onOpen: () => void;
+  onSkip: () => void;
+}
+
+function NextCustomer({ invoice, onOpen, onSkip }: NextCustomerProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Row>
+        <Fill>
+          <Typography variant="subheading" numberOfLines={1}>
+            {t('billing.send.next', { name: invoice.customerName })}
+          </Typography>
+        </Fill>
+        <Typography variant="subheading">{formatRupees(invoice.totalPaise)}</Typography>
+      </Row>
+      <Row align="stretch">
+        <Button label={t('billing.send.skip')} variant="outline" onPress={onSkip} />
+        <Fill>
+          <Button label={t('billing.send.open')} icon="logo-whatsapp" onPress={onOpen} />
+        </Fill>
+      </Row>
+    </>
+  );
+}
 
 export function SendBillsScreen({
   navigation,

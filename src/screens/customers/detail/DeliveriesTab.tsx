@@ -12,9 +12,13 @@ import {
   Column,
   LabelValueRow,
   OlderHistoryNotice,
+  Row,
   screenStyles,
+  StatusTag,
   type CalendarDay,
+  type IconName,
 } from '../../../components';
+import type { Tone } from '../../../constants/theme';
 import {
   useFormatters,
   usePermission,
@@ -25,8 +29,30 @@ import {
 import { useMonthDeliveries } from '../../../hooks/queries/rounds';
 import { DeliveryEditSheet } from '../../deliveries/DeliveryEditSheet';
 import type { CustomerTabProps } from '../../shared/CustomerDetailsLoader';
-import { CalendarLegend, DAY_STATE_STYLES } from './CalendarLegend';
-import { listMonthProducts, summarizeDay } from './deliveryCalendar';
+import { DAY_STATES, listMonthProducts, summarizeDay, type DayState } from './deliveryCalendar';
+
+const DAY_STATE_STYLES: Record<DayState, { tone: Tone; icon?: IconName }> = {
+  delivered: { tone: 'success', icon: 'checkmark' },
+  skipped: { tone: 'danger', icon: 'close' },
+  paused: { tone: 'info', icon: 'pause' },
+  unmarked: { tone: 'warning', icon: 'help' },
+  scheduled: { tone: 'neutral' },
+};
+
+function CalendarLegend(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row wrap justify="center">
+      {DAY_STATES.map((state) => (
+        <StatusTag
+          key={state}
+          {...DAY_STATE_STYLES[state]}
+          label={t(`customers.dayStates.${state}`)}
+        />
+      ))}
+    </Row>
+  );
+}
 
 /** A month grid of one product's daily quantities. */
 export function DeliveriesTab({ details, header }: CustomerTabProps): ReactElement {
