@@ -1,5 +1,5 @@
-import { en } from '../src/i18n/en';
-import { mr } from '../src/i18n/mr';
+import * as en from '../src/i18n/en';
+import * as mr from '../src/i18n/mr';
 import { listAccessibilityViolations } from './support/accessibility';
 import type { AppDriver } from './support/appDriver';
 import { expect, test } from './support/fixtures';

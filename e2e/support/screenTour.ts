@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import type { en } from '../../src/i18n/en';
+import type * as en from '../../src/i18n/en';
 import { createMember, createOwner, type TestMember } from './accounts';
 import type { AppDriver } from './appDriver';
 import { billMonth, createDeliveredMonth } from './billing';

@@ -4,9 +4,9 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { en } from './en';
-import { hi } from './hi';
-import { mr } from './mr';
+import * as en from './en';
+import * as hi from './hi';
+import * as mr from './mr';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

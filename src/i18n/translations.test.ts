@@ -1,6 +1,6 @@
-import { en } from './en';
-import { hi } from './hi';
-import { mr } from './mr';
+import * as en from './en';
+import * as hi from './hi';
+import * as mr from './mr';
 
 function flattenTexts(node, prefix = '') {
   return Object.entries(node).flatMap(([key, value]) =>

@@ -42,7 +42,7 @@ interface StopOptions extends Pick<RoundInput<Delivery>, 'date' | 'shift' | 'ser
   holidays: readonly Holiday[];
 }
 
-export function getStopStatus(lines: readonly Pick<Delivery, 'status'>[]): DeliveryLineStatus {
+function getStopStatus(lines: readonly Pick<Delivery, 'status'>[]): DeliveryLineStatus {
   if (lines.some((line) => line.status === 'pending')) return 'pending';
   return lines.some((line) => line.status === 'delivered') ? 'delivered' : 'skipped';
 }
@@ -92,7 +92,7 @@ export function buildRound<Line extends LineState>(
   return lines.filter((line) => !isCancelledLine(line) && (!shift || line.shift === shift));
 }
 
-export function buildCustomerSchedules(
+function buildCustomerSchedules(
   { routeId, routeJoinedDate }: Pick<Customer, 'routeId' | 'routeJoinedDate'>,
   subscriptionRows: readonly SubscriptionRows[],
   holidays: readonly Holiday[],

@@ -14,7 +14,7 @@ export interface LabeledAction {
   onPress: () => void;
 }
 
-interface ButtonProps extends Omit<ScalePressableProps, 'children'> {
+export interface ButtonProps extends Omit<ScalePressableProps, 'children'> {
   label: string;
   variant?: ButtonVariant;
   size?: 'regular' | 'compact';

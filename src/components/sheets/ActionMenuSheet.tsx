@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { LabeledAction } from '../basics/Button';
 import { Column } from '../basics/Flex';
 import type { IconName } from '../basics/Icon';
+import { IconButton } from '../basics/IconButton';
 import { ListRow } from '../content/ListRow';
 import { BottomSheet } from './BottomSheet';
 
@@ -47,5 +49,29 @@ export function ActionMenuSheet({
           ))}
       </Column>
     </BottomSheet>
+  );
+}
+
+interface ActionMenuButtonProps extends Omit<ActionMenuSheetProps, 'onClose'> {
+  icon?: IconName;
+  label?: string;
+}
+
+export function ActionMenuButton({
+  icon = 'ellipsis-vertical',
+  label,
+  ...sheetProps
+}: ActionMenuButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={icon}
+        label={label ?? t('common.moreActions')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <ActionMenuSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
+    </>
   );
 }

@@ -1,61 +1,29 @@
-import { auth } from './auth';
-import { billing } from './billing';
-import { catalogue } from './catalogue';
-import { common } from './common';
-import { crash } from './crash';
-import { customers } from './customers';
-import { dataExport } from './dataExport';
-import { dataImport } from './dataImport';
-import { deliveries } from './deliveries';
-import { dues } from './dues';
-import { errors } from './errors';
-import { holidays } from './holidays';
-import { ledger } from './ledger';
-import { more } from './more';
-import { payments } from './payments';
-import { pickList } from './pickList';
-import { prices } from './prices';
-import { reports } from './reports';
-import { returnables } from './returnables';
-import { reviews } from './reviews';
-import { routeRun } from './routeRun';
-import { routes } from './routes';
-import { settings } from './settings';
-import { stock } from './stock';
-import { subscriptions } from './subscriptions';
-import { sync } from './sync';
-import { team } from './team';
-import { today } from './today';
-import { validation } from './validation';
-
-export const hi = {
-  auth,
-  billing,
-  catalogue,
-  common,
-  crash,
-  customers,
-  dataExport,
-  dataImport,
-  deliveries,
-  dues,
-  errors,
-  holidays,
-  ledger,
-  more,
-  payments,
-  pickList,
-  prices,
-  reports,
-  returnables,
-  reviews,
-  routeRun,
-  routes,
-  settings,
-  stock,
-  subscriptions,
-  sync,
-  team,
-  today,
-  validation,
-};
+export { auth } from './auth';
+export { billing } from './billing';
+export { catalogue } from './catalogue';
+export { common } from './common';
+export { crash } from './crash';
+export { customers } from './customers';
+export { dataExport } from './dataExport';
+export { dataImport } from './dataImport';
+export { deliveries } from './deliveries';
+export { dues } from './dues';
+export { errors } from './errors';
+export { holidays } from './holidays';
+export { ledger } from './ledger';
+export { more } from './more';
+export { payments } from './payments';
+export { pickList } from './pickList';
+export { prices } from './prices';
+export { reports } from './reports';
+export { returnables } from './returnables';
+export { reviews } from './reviews';
+export { routeRun } from './routeRun';
+export { routes } from './routes';
+export { settings } from './settings';
+export { stock } from './stock';
+export { subscriptions } from './subscriptions';
+export { sync } from './sync';
+export { team } from './team';
+export { today } from './today';
+export { validation } from './validation';

@@ -5,33 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  Button,
-  ErrorNotice,
-  Fill,
-  InlineNotice,
-  PheriLogo,
-  Row,
-  Typography,
-} from '../../components';
+import { AsyncButton, Fill, InlineNotice, PheriLogo, Row, Typography } from '../../components';
 import { theme } from '../../constants/theme';
-import { useAppSelector, useAsyncAction, useColors, useSessionAction } from '../../hooks';
+import { useAppSelector, useColors, useSessionAction } from '../../hooks';
 import { signOut } from '../../services/session/signOut';
 
 export function ChangeNumberButton(): ReactElement {
   const { t } = useTranslation();
   const endSession = useSessionAction(signOut);
-  const { run, error } = useAsyncAction();
   return (
-    <>
-      <ErrorNotice error={error} />
-      <Button
-        label={t('auth.changeNumber')}
-        variant="ghost"
-        size="compact"
-        onPress={() => void run(endSession)}
-      />
-    </>
+    <AsyncButton
+      label={t('auth.changeNumber')}
+      variant="ghost"
+      size="compact"
+      onPress={endSession}
+    />
   );
 }
 

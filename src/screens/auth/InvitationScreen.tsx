@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AsyncButton,
   Button,
   Column,
   Divider,
-  ErrorNotice,
   Fill,
   IconTile,
   Row,
   Typography,
 } from '../../components';
-import { useAppSelector, useAsyncAction, useSessionAction, type Invitation } from '../../hooks';
+import { useAppSelector, useSessionAction, type Invitation } from '../../hooks';
 import { joinBusiness, loadAccount } from '../../services/session/signIn';
 import { AuthLayout, ChangeNumberButton } from './AuthLayout';
 import type { AuthScreenProps } from './params';
@@ -20,7 +20,6 @@ function InvitationOffer({ invitation }: { invitation: Invitation }): ReactEleme
   const { id, role, businessName } = invitation;
   const { t } = useTranslation();
   const acceptInvitation = useSessionAction(joinBusiness);
-  const { run, isRunning, error } = useAsyncAction();
   return (
     <Column>
       <Row gap="md">
@@ -31,36 +30,15 @@ function InvitationOffer({ invitation }: { invitation: Invitation }): ReactEleme
           </Typography>
         </Fill>
       </Row>
-      <ErrorNotice error={error} />
-      <Button
-        label={t('auth.join')}
-        isLoading={isRunning}
-        onPress={() => void run(() => acceptInvitation(id))}
-      />
+      <AsyncButton label={t('auth.join')} onPress={() => acceptInvitation(id)} />
     </Column>
-  );
-}
-
-function CheckAgainButton(): ReactElement {
-  const { t } = useTranslation();
-  const reloadAccount = useSessionAction(loadAccount);
-  const { run, isRunning, error } = useAsyncAction();
-  return (
-    <>
-      <ErrorNotice error={error} />
-      <Button
-        label={t('auth.checkAgain')}
-        icon="refresh"
-        isLoading={isRunning}
-        onPress={() => void run(reloadAccount)}
-      />
-    </>
   );
 }
 
 export function InvitationScreen({ navigation }: AuthScreenProps<'Invitation'>): ReactElement {
   const { t } = useTranslation();
   const invitations = useAppSelector(({ session }) => session.invitations);
+  const reloadAccount = useSessionAction(loadAccount);
   const isInvited = invitations.length > 0;
   return (
     <AuthLayout
@@ -70,7 +48,9 @@ export function InvitationScreen({ navigation }: AuthScreenProps<'Invitation'>):
       {invitations.map((invitation) => (
         <InvitationOffer key={invitation.id} invitation={invitation} />
       ))}
-      {!isInvited && <CheckAgainButton />}
+      {!isInvited && (
+        <AsyncButton label={t('auth.checkAgain')} icon="refresh" onPress={reloadAccount} />
+      )}
       <Divider />
       <Column gap="sm">
         <Button

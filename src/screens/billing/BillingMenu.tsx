@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenuSheet, Button, IconButton, type MenuAction } from '../../components';
+import { ActionMenuButton, Button, type MenuAction } from '../../components';
 import { useFormatters } from '../../hooks';
 import type { MonthSummary } from '../../hooks/queries/invoices';
 import { RoutePdfSheet } from './RoutePdfSheet';
@@ -17,8 +17,7 @@ export function BillingMenu({
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const navigation = useNavigation();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'routePdf' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isSharingPdf, setIsSharingPdf] = useState(false);
   const { finalCount = 0, draftCount = 0 } = summary ?? {};
 
   const actions: (MenuAction | false)[] = [
@@ -30,7 +29,7 @@ export function BillingMenu({
     finalCount + draftCount > 0 && {
       icon: 'print-outline',
       label: t('billing.routePdf.title'),
-      onPress: () => setOpenSheet('routePdf'),
+      onPress: () => setIsSharingPdf(true),
     },
     {
       icon: 'card-outline',
@@ -53,15 +52,8 @@ export function BillingMenu({
         size="compact"
         onPress={() => navigation.navigate('Dues')}
       />
-      <IconButton
-        icon="ellipsis-vertical"
-        label={t('common.moreActions')}
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && (
-        <ActionMenuSheet title={formatMonth(month)} actions={actions} onClose={closeSheet} />
-      )}
-      {openSheet === 'routePdf' && <RoutePdfSheet month={month} onClose={closeSheet} />}
+      <ActionMenuButton title={formatMonth(month)} actions={actions} />
+      {isSharingPdf && <RoutePdfSheet month={month} onClose={() => setIsSharingPdf(false)} />}
     </>
   );
 }

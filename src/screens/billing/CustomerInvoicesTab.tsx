@@ -4,14 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
+  AsyncButton,
   EmptyListMessage,
-  ErrorNotice,
   PagedList,
   StaleDataNotice,
   useToast,
 } from '../../components';
-import { useAsyncAction, useFormatters, usePermission, useToday } from '../../hooks';
+import { useFormatters, usePermission, useToday } from '../../hooks';
 import { useGenerateOldestDraft, useInvoices } from '../../hooks/queries/invoices';
 import { InvoiceCard } from './InvoiceCard';
 
@@ -26,7 +25,6 @@ function BillNowButton({ customerId }: { customerId: string }): ReactElement {
   const showToast = useToast();
   const month = getMonth(useToday());
   const generateDraft = useGenerateOldestDraft();
-  const { run, isRunning, error } = useAsyncAction();
 
   async function openNewDraft(): Promise<void> {
     const draft = await generateDraft({ month, customerId });
@@ -35,17 +33,13 @@ function BillNowButton({ customerId }: { customerId: string }): ReactElement {
   }
 
   return (
-    <>
-      <Button
-        label={t('billing.billNow')}
-        icon="receipt-outline"
-        variant="secondary"
-        size="compact"
-        isLoading={isRunning}
-        onPress={() => void run(openNewDraft)}
-      />
-      <ErrorNotice error={error} />
-    </>
+    <AsyncButton
+      label={t('billing.billNow')}
+      icon="receipt-outline"
+      variant="secondary"
+      size="compact"
+      onPress={openNewDraft}
+    />
   );
 }
 

@@ -4,15 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   CardContainer,
   EmptyListMessage,
   ListRow,
-  QueryContent,
-  ScreenLayout,
+  ListScreen,
   StatusTag,
   Typography,
-  VirtualList,
 } from '../../components';
 import { useFormatters, usePermission, useToday } from '../../hooks';
 import { useCatalogue } from '../../hooks/queries/catalogue';
@@ -27,7 +24,8 @@ export function CatalogueScreen({ navigation }: StackScreenProps<'Catalogue'>): 
   const canEdit = usePermission('manage_catalogue');
   const query = useCatalogue();
   const [category, setCategory] = useState<string | null>(null);
-  const priceIndex = buildPriceIndex(query.data?.priceVersions ?? []);
+  const { products = [], priceVersions = [] } = query.data ?? {};
+  const priceIndex = buildPriceIndex(priceVersions);
 
   function renderProduct(product: Product): ReactElement {
     const productId = product.id;
@@ -54,38 +52,25 @@ export function CatalogueScreen({ navigation }: StackScreenProps<'Catalogue'>): 
   }
 
   return (
-    <ScreenLayout
+    <ListScreen
       title={t('catalogue.title')}
-      isScrollable={false}
-      footer={
-        canEdit && (
-          <Button
-            icon="add"
-            label={t('catalogue.addProduct')}
-            onPress={() => navigation.navigate('ProductEditor')}
-          />
-        )
+      addAction={
+        canEdit && {
+          label: t('catalogue.addProduct'),
+          onPress: () => navigation.navigate('ProductEditor'),
+        }
       }
-    >
-      <QueryContent query={query}>
-        {({ products }) => (
-          <VirtualList
-            data={filterByCategory(products, category)}
-            keyExtractor={(product) => product.id}
-            renderItem={({ item }) => renderProduct(item)}
-            header={
-              <CategoryFilter products={products} category={category} onChange={setCategory} />
-            }
-            empty={
-              <EmptyListMessage
-                icon="pricetags-outline"
-                title={t('catalogue.emptyTitle')}
-                message={t(canEdit ? 'catalogue.emptyMessage' : 'catalogue.askOwner')}
-              />
-            }
-          />
-        )}
-      </QueryContent>
-    </ScreenLayout>
+      query={query}
+      data={filterByCategory(products, category)}
+      renderItem={({ item }) => renderProduct(item)}
+      header={<CategoryFilter products={products} category={category} onChange={setCategory} />}
+      empty={
+        <EmptyListMessage
+          icon="pricetags-outline"
+          title={t('catalogue.emptyTitle')}
+          message={t(canEdit ? 'catalogue.emptyMessage' : 'catalogue.askOwner')}
+        />
+      }
+    />
   );
 }

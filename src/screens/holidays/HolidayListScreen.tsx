@@ -3,15 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   CardContainer,
   ConfirmationSheet,
   EmptyListMessage,
   IconButton,
   ListRow,
-  QueryContent,
-  ScreenLayout,
-  VirtualList,
+  ListScreen,
 } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
 import { useProducts } from '../../hooks/queries/catalogue';
@@ -44,46 +41,37 @@ export function HolidayListScreen(): ReactElement {
   }
 
   return (
-    <ScreenLayout
+    <ListScreen
       title={t('holidays.title')}
-      isScrollable={false}
-      footer={
-        <Button icon="add" label={t('holidays.addHoliday')} onPress={() => setIsAdding(true)} />
-      }
-    >
-      <QueryContent query={query}>
-        {(holidays) => (
-          <VirtualList
-            data={holidays}
-            keyExtractor={(holiday) => holiday.id}
-            renderItem={({ item }) => (
-              <CardContainer>
-                <ListRow
-                  icon="calendar-clear-outline"
-                  tone={item.toDate < today ? 'neutral' : 'info'}
-                  title={formatDates(item)}
-                  subtitle={describeHoliday(item)}
-                  trailing={
-                    <IconButton
-                      icon="trash-outline"
-                      color="danger"
-                      label={t('holidays.deleteHoliday')}
-                      onPress={() => setHolidayToDelete(item)}
-                    />
-                  }
-                />
-              </CardContainer>
-            )}
-            empty={
-              <EmptyListMessage
-                icon="calendar-clear-outline"
-                title={t('holidays.emptyTitle')}
-                message={t('holidays.emptyMessage')}
+      addAction={{ label: t('holidays.addHoliday'), onPress: () => setIsAdding(true) }}
+      query={query}
+      data={query.data}
+      renderItem={({ item }) => (
+        <CardContainer>
+          <ListRow
+            icon="calendar-clear-outline"
+            tone={item.toDate < today ? 'neutral' : 'info'}
+            title={formatDates(item)}
+            subtitle={describeHoliday(item)}
+            trailing={
+              <IconButton
+                icon="trash-outline"
+                color="danger"
+                label={t('holidays.deleteHoliday')}
+                onPress={() => setHolidayToDelete(item)}
               />
             }
           />
-        )}
-      </QueryContent>
+        </CardContainer>
+      )}
+      empty={
+        <EmptyListMessage
+          icon="calendar-clear-outline"
+          title={t('holidays.emptyTitle')}
+          message={t('holidays.emptyMessage')}
+        />
+      }
+    >
       {isAdding && (
         <HolidaySheet routes={routes} products={products} onClose={() => setIsAdding(false)} />
       )}
@@ -97,6 +85,6 @@ export function HolidayListScreen(): ReactElement {
           onClose={() => setHolidayToDelete(null)}
         />
       )}
-    </ScreenLayout>
+    </ListScreen>
   );
 }

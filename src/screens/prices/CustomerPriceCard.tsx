@@ -6,13 +6,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionMenuSheet,
+  ActionMenuButton,
   Button,
   CardContainer,
   ConfirmationSheet,
   Divider,
   Fill,
-  IconButton,
   ListRow,
   Row,
   Typography,
@@ -40,7 +39,7 @@ export function CustomerPriceCard({
   const today = useToday();
   const canEdit = usePermission('manage_catalogue');
   const save = useService(savePrice);
-  const [openSheet, setOpenSheet] = useState<'price' | 'menu' | 'endOwnPrice' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'price' | 'endOwnPrice' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   const productId = product.id;
@@ -79,10 +78,20 @@ export function CustomerPriceCard({
               onPress={() => setOpenSheet('price')}
             />
           </Fill>
-          <IconButton
-            icon="ellipsis-vertical"
-            label={t('common.moreActions')}
-            onPress={() => setOpenSheet('menu')}
+          <ActionMenuButton
+            title={product.name}
+            actions={[
+              hasOwnPrice && {
+                icon: 'arrow-undo-outline',
+                label: t('prices.useListPrice'),
+                onPress: () => setOpenSheet('endOwnPrice'),
+              },
+              {
+                icon: 'construct-outline',
+                label: t('prices.correctPast'),
+                onPress: () => navigation.navigate('PriceCorrection', { productId, customerId }),
+              },
+            ]}
           />
         </Row>
       )}
@@ -92,24 +101,6 @@ export function CustomerPriceCard({
           customerId={customerId}
           currentPrice={price}
           onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'menu' && (
-        <ActionMenuSheet
-          title={product.name}
-          onClose={closeSheet}
-          actions={[
-            hasOwnPrice && {
-              icon: 'arrow-undo-outline',
-              label: t('prices.useListPrice'),
-              onPress: () => setOpenSheet('endOwnPrice'),
-            },
-            {
-              icon: 'construct-outline',
-              label: t('prices.correctPast'),
-              onPress: () => navigation.navigate('PriceCorrection', { productId, customerId }),
-            },
-          ]}
         />
       )}
       {openSheet === 'endOwnPrice' && (

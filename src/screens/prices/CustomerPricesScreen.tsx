@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyListMessage, QueryContent, ScreenLayout, VirtualList } from '../../components';
+import { EmptyListMessage, ListScreen } from '../../components';
 import { useCustomerPrices } from '../../hooks/queries/prices';
 import type { StackScreenProps } from '../shared/params';
 import { CustomerPriceCard } from './CustomerPriceCard';
@@ -10,34 +10,23 @@ export function CustomerPricesScreen({ route }: StackScreenProps<'CustomerPrices
   const { customerId } = route.params;
   const { t } = useTranslation();
   const query = useCustomerPrices(customerId);
+  const { products, priceVersions = [] } = query.data ?? {};
   return (
-    <ScreenLayout
+    <ListScreen
       title={t('prices.title')}
       subtitle={query.data?.customer.name}
-      isScrollable={false}
-    >
-      <QueryContent query={query}>
-        {({ products, priceVersions }) => (
-          <VirtualList
-            data={products}
-            keyExtractor={(product) => product.id}
-            renderItem={({ item }) => (
-              <CustomerPriceCard
-                product={item}
-                customerId={customerId}
-                priceVersions={priceVersions}
-              />
-            )}
-            empty={
-              <EmptyListMessage
-                icon="pricetags-outline"
-                title={t('catalogue.emptyTitle')}
-                message={t('prices.addProductFirst')}
-              />
-            }
-          />
-        )}
-      </QueryContent>
-    </ScreenLayout>
+      query={query}
+      data={products}
+      renderItem={({ item }) => (
+        <CustomerPriceCard product={item} customerId={customerId} priceVersions={priceVersions} />
+      )}
+      empty={
+        <EmptyListMessage
+          icon="pricetags-outline"
+          title={t('catalogue.emptyTitle')}
+          message={t('prices.addProductFirst')}
+        />
+      }
+    />
   );
 }

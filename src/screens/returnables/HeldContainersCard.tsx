@@ -6,11 +6,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionMenuSheet,
+  ActionMenuButton,
   Button,
   CardContainer,
   Fill,
-  IconButton,
   InlineNotice,
   LabelValueRow,
   Row,
@@ -40,7 +39,7 @@ export function HeldContainersCard({ customer, types }: HeldContainersCardProps)
   const { t } = useTranslation();
   const canMark = usePermission('mark_deliveries');
   const canManageCustomers = usePermission('manage_customers');
-  const [openSheet, setOpenSheet] = useState<'returned' | 'menu' | 'issued' | 'lost' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'returned' | 'issued' | 'lost' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const heldTypes = types.filter((type) => getHeldCount(customer, type) > 0);
   const isNegative = (type: ContainerType): boolean => getHeldCount(customer, type) < 0;
@@ -71,31 +70,25 @@ export function HeldContainersCard({ customer, types }: HeldContainersCardProps)
               onPress={() => setOpenSheet('returned')}
             />
           </Fill>
-          <IconButton
+          <ActionMenuButton
             icon="ellipsis-horizontal"
             label={t('returnables.otherEntries')}
-            onPress={() => setOpenSheet('menu')}
+            title={t('returnables.otherEntries')}
+            actions={[
+              {
+                icon: 'add-circle-outline',
+                label: t('returnables.entryTitles.issued'),
+                onPress: () => setOpenSheet('issued'),
+              },
+              heldTypes.length > 0 && {
+                icon: 'close-circle-outline',
+                label: t('returnables.entryTitles.lost'),
+                isDestructive: true,
+                onPress: () => setOpenSheet('lost'),
+              },
+            ]}
           />
         </Row>
-      )}
-      {openSheet === 'menu' && (
-        <ActionMenuSheet
-          title={t('returnables.otherEntries')}
-          onClose={closeSheet}
-          actions={[
-            {
-              icon: 'add-circle-outline',
-              label: t('returnables.entryTitles.issued'),
-              onPress: () => setOpenSheet('issued'),
-            },
-            heldTypes.length > 0 && {
-              icon: 'close-circle-outline',
-              label: t('returnables.entryTitles.lost'),
-              isDestructive: true,
-              onPress: () => setOpenSheet('lost'),
-            },
-          ]}
-        />
       )}
       {openSheet === 'returned' && (
         <ReturnContainersSheet customer={customer} onClose={closeSheet} />

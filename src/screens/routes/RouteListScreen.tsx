@@ -1,15 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  CardContainer,
-  EmptyListMessage,
-  ListRow,
-  QueryContent,
-  ScreenLayout,
-  VirtualList,
-} from '../../components';
+import { CardContainer, EmptyListMessage, ListRow, ListScreen } from '../../components';
 import { usePermission } from '../../hooks';
 import { useRouteOverviews, type RouteOverview } from '../../hooks/queries/routes';
 import type { StackScreenProps } from '../shared/params';
@@ -33,35 +25,24 @@ export function RouteListScreen({ navigation }: StackScreenProps<'Routes'>): Rea
   }
 
   return (
-    <ScreenLayout
+    <ListScreen
       title={t('routes.title')}
-      isScrollable={false}
-      footer={
-        canEdit && (
-          <Button
-            icon="add"
-            label={t('routes.addRoute')}
-            onPress={() => navigation.navigate('RouteEditor')}
-          />
-        )
+      addAction={
+        canEdit && {
+          label: t('routes.addRoute'),
+          onPress: () => navigation.navigate('RouteEditor'),
+        }
       }
-    >
-      <QueryContent query={query}>
-        {(routes) => (
-          <VirtualList
-            data={routes}
-            keyExtractor={(route) => route.id}
-            renderItem={({ item }) => renderRoute(item)}
-            empty={
-              <EmptyListMessage
-                icon="bicycle-outline"
-                title={t('routes.emptyTitle')}
-                message={t('routes.emptyMessage')}
-              />
-            }
-          />
-        )}
-      </QueryContent>
-    </ScreenLayout>
+      query={query}
+      data={query.data}
+      renderItem={({ item }) => renderRoute(item)}
+      empty={
+        <EmptyListMessage
+          icon="bicycle-outline"
+          title={t('routes.emptyTitle')}
+          message={t('routes.emptyMessage')}
+        />
+      }
+    />
   );
 }

@@ -7,11 +7,9 @@ import {
   EmptyListMessage,
   IconButton,
   InlineNotice,
+  ListScreen,
   MetricTile,
-  QueryContent,
   Row,
-  ScreenLayout,
-  VirtualList,
 } from '../../components';
 import { usePermission, useSyncNow } from '../../hooks';
 import { useStockedProducts } from '../../hooks/queries/stock';
@@ -55,9 +53,8 @@ export function StockScreen(): ReactElement {
   );
 
   return (
-    <ScreenLayout
+    <ListScreen
       title={t('stock.title')}
-      isScrollable={false}
       actions={
         <IconButton
           variant="tinted"
@@ -66,29 +63,23 @@ export function StockScreen(): ReactElement {
           onPress={() => navigation.navigate('StockHistory')}
         />
       }
+      query={query}
+      data={filterByCategory(products, category)}
+      renderItem={({ item }) => <StockCard product={item} onRecord={setMovementTarget} />}
+      header={products.length > 0 && header}
+      empty={
+        <EmptyListMessage
+          icon="cube-outline"
+          title={t('stock.emptyTitle')}
+          message={t('stock.emptyMessage')}
+          action={canAddProduct ? addProductAction : undefined}
+        />
+      }
+      onRefresh={syncNow}
     >
-      <QueryContent query={query}>
-        {() => (
-          <VirtualList
-            data={filterByCategory(products, category)}
-            keyExtractor={(product) => product.id}
-            renderItem={({ item }) => <StockCard product={item} onRecord={setMovementTarget} />}
-            header={products.length > 0 && header}
-            empty={
-              <EmptyListMessage
-                icon="cube-outline"
-                title={t('stock.emptyTitle')}
-                message={t('stock.emptyMessage')}
-                action={canAddProduct ? addProductAction : undefined}
-              />
-            }
-            onRefresh={syncNow}
-          />
-        )}
-      </QueryContent>
       {movementTarget && (
         <StockMovementSheet {...movementTarget} onClose={() => setMovementTarget(null)} />
       )}
-    </ScreenLayout>
+    </ListScreen>
   );
 }

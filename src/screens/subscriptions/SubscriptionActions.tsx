@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenuSheet, Button, Fill, IconButton, Row } from '../../components';
+import { ActionMenuButton, Button, Fill, Row } from '../../components';
 import type { ProductSchedule } from '../../hooks/queries/customers';
 import { EndSubscriptionSheet } from './EndSubscriptionSheet';
 import { PauseSheet } from './PauseSheet';
@@ -20,9 +20,7 @@ export function SubscriptionActions({
 }: SubscriptionActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [openSheet, setOpenSheet] = useState<
-    'pause' | 'resume' | 'quantity' | 'menu' | 'end' | null
-  >(null);
+  const [openSheet, setOpenSheet] = useState<'pause' | 'resume' | 'quantity' | 'end' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { id: subscriptionId, customerId } = schedule.subscription;
   const pauseAction = isPaused ? 'resume' : 'pause';
@@ -48,16 +46,10 @@ export function SubscriptionActions({
             onPress={() => setOpenSheet('quantity')}
           />
         </Fill>
-        <IconButton
+        <ActionMenuButton
           icon="ellipsis-horizontal"
           label={t('subscriptions.moreActions', { product: schedule.product.name })}
-          onPress={() => setOpenSheet('menu')}
-        />
-      </Row>
-      {openSheet === 'menu' && (
-        <ActionMenuSheet
           title={schedule.product.name}
-          onClose={closeSheet}
           actions={[
             {
               icon: 'create-outline',
@@ -73,7 +65,7 @@ export function SubscriptionActions({
             },
           ]}
         />
-      )}
+      </Row>
       {openSheet === 'pause' && <PauseSheet schedules={[schedule]} onClose={closeSheet} />}
       {openSheet === 'resume' && <ResumeSheet schedules={[schedule]} onClose={closeSheet} />}
       {openSheet === 'quantity' && <QuantityChangeSheet schedule={schedule} onClose={closeSheet} />}

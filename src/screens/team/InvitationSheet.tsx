@@ -3,9 +3,9 @@ import type { Route } from '@domain/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormPhoneField, FormSheet, FormTextField, useZodForm } from '../../components';
+import { FormPhoneField, FormSheet, useZodForm } from '../../components';
 import { useInviteMember } from '../../hooks/queries/team';
-import { RoleField, RouteAccessField } from './memberFields';
+import { MemberNameField, RoleField, RouteAccessField } from './memberFields';
 
 export function InvitationSheet({
   routes,
@@ -37,13 +37,7 @@ export function InvitationSheet({
         label={t('common.phone')}
         hint={t('team.phoneHint')}
       />
-      <FormTextField
-        isOptional
-        control={control}
-        name="name"
-        label={t('common.name')}
-        autoCapitalize="words"
-      />
+      <MemberNameField control={control} name="name" />
       <RoleField control={control} name="role" />
       <RouteAccessField control={control} name="routeIds" routes={routes} />
     </FormSheet>

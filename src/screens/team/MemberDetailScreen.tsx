@@ -10,7 +10,6 @@ import {
   ConfirmationSheet,
   EmptyListMessage,
   FormScreen,
-  FormTextField,
   QueryFallback,
   ScreenLayout,
   useFormExit,
@@ -25,7 +24,7 @@ import {
 } from '../../hooks/queries/team';
 import { getMemberName } from '../shared/displayText';
 import type { StackScreenProps } from '../shared/params';
-import { PermissionsField, RoleField, RouteAccessField } from './memberFields';
+import { MemberNameField, PermissionsField, RoleField, RouteAccessField } from './memberFields';
 
 const memberFormSchema = invitationInputSchema
   .omit({ phone: true })
@@ -69,13 +68,7 @@ function MemberForm({ member }: { member: TeamMember }): ReactElement {
       form={form}
       onSubmit={submitMember}
     >
-      <FormTextField
-        isOptional
-        control={control}
-        name="name"
-        label={t('common.name')}
-        autoCapitalize="words"
-      />
+      <MemberNameField control={control} name="name" />
       <RoleField
         control={control}
         name="role"

@@ -2,22 +2,14 @@ import { invitationInputSchema } from '@domain/accountInputs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  FormSheet,
-  FormTextField,
-  InlineNotice,
-  QueryContent,
-  ScreenLayout,
-  useZodForm,
-  VirtualList,
-} from '../../components';
+import { FormSheet, InlineNotice, ListScreen, useZodForm } from '../../components';
 import { useMember } from '../../hooks';
 import { useRoutes } from '../../hooks/queries/routes';
 import { useTeamMembers, useUpdateMember } from '../../hooks/queries/team';
 import type { StackScreenProps } from '../shared/params';
 import { InvitationSheet } from './InvitationSheet';
 import { MemberCard } from './MemberCard';
+import { MemberNameField } from './memberFields';
 
 const nameFormSchema = invitationInputSchema.pick({ name: true });
 
@@ -28,13 +20,7 @@ function OwnNameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const form = useZodForm(nameFormSchema, { name });
   return (
     <FormSheet title={t('common.roles.owner')} form={form} onSubmit={sendUpdate} onClose={onClose}>
-      <FormTextField
-        isOptional
-        control={form.control}
-        name="name"
-        label={t('common.name')}
-        autoCapitalize="words"
-      />
+      <MemberNameField control={form.control} name="name" />
     </FormSheet>
   );
 }
@@ -47,44 +33,35 @@ export function TeamScreen({ navigation }: StackScreenProps<'Team'>): ReactEleme
   const [isInviting, setIsInviting] = useState(false);
 
   return (
-    <ScreenLayout
+    <ListScreen
       title={t('team.title')}
-      isScrollable={false}
-      footer={
-        query.data && (
-          <Button
-            icon="person-add-outline"
-            label={t('team.inviteMember')}
-            onPress={() => setIsInviting(true)}
-          />
-        )
+      addAction={
+        query.data && {
+          icon: 'person-add-outline',
+          label: t('team.inviteMember'),
+          onPress: () => setIsInviting(true),
+        }
       }
+      query={query}
+      data={query.data}
+      header={
+        query.data?.length === 1 && <InlineNotice tone="info" message={t('team.introduction')} />
+      }
+      renderItem={({ item }) => (
+        <MemberCard
+          member={item}
+          routes={routes}
+          onPress={
+            item.role === 'owner'
+              ? () => setIsEditingOwnName(true)
+              : () => navigation.navigate('MemberDetail', { memberId: item.id })
+          }
+        />
+      )}
+      onRefresh={query.refetch}
     >
-      <QueryContent query={query}>
-        {(members) => (
-          <VirtualList
-            data={members}
-            keyExtractor={(member) => member.id}
-            header={
-              members.length === 1 && <InlineNotice tone="info" message={t('team.introduction')} />
-            }
-            renderItem={({ item }) => (
-              <MemberCard
-                member={item}
-                routes={routes}
-                onPress={
-                  item.role === 'owner'
-                    ? () => setIsEditingOwnName(true)
-                    : () => navigation.navigate('MemberDetail', { memberId: item.id })
-                }
-              />
-            )}
-            onRefresh={query.refetch}
-          />
-        )}
-      </QueryContent>
       {isInviting && <InvitationSheet routes={routes} onClose={() => setIsInviting(false)} />}
       {isEditingOwnName && <OwnNameSheet onClose={() => setIsEditingOwnName(false)} />}
-    </ScreenLayout>
+    </ListScreen>
   );
 }

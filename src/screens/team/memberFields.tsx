@@ -14,11 +14,19 @@ import { useTranslation } from 'react-i18next';
 import {
   CardContainer,
   FormChoiceField,
+  FormTextField,
   SwitchRow,
   Typography,
   useFormField,
   type FieldBinding,
 } from '../../components';
+
+export function MemberNameField<Values extends FieldValues>(
+  props: FieldBinding<Values>,
+): ReactElement {
+  const { t } = useTranslation();
+  return <FormTextField {...props} isOptional label={t('common.name')} autoCapitalize="words" />;
+}
 
 export function RoleField<Values extends FieldValues>(
   props: FieldBinding<Values> & { onValueChange?: (role: MemberRole) => void },

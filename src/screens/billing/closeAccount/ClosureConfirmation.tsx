@@ -4,8 +4,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardContainer, ErrorNotice, ListRow, ScreenLayout } from '../../../components';
-import { useAsyncAction, usePermission } from '../../../hooks';
+import { AsyncButton, Button, CardContainer, ListRow, ScreenLayout } from '../../../components';
+import { usePermission } from '../../../hooks';
 import type { ClosureResult } from '../../../hooks/queries/accountClosure';
 import { useAdjustmentSubmit } from '../../ledger/useAdjustmentSubmit';
 import { SettlementSummary } from './SettlementSummary';
@@ -21,7 +21,6 @@ export function ClosureConfirmation({
   const navigation = useNavigation();
   const canManagePayments = usePermission('manage_payments');
   const submitAdjustment = useAdjustmentSubmit();
-  const { run, isRunning, error } = useAsyncAction();
   const customerId = customer.id;
   const { balancePaise } = result;
   const invoiceId = result.invoiceIds.at(-1);
@@ -36,7 +35,6 @@ export function ClosureConfirmation({
 
   const footer = (
     <>
-      <ErrorNotice error={error} />
       {canManagePayments && balancePaise > 0 && (
         <Button
           label={t('payments.record')}
@@ -44,11 +42,7 @@ export function ClosureConfirmation({
         />
       )}
       {canManagePayments && balancePaise < 0 && (
-        <Button
-          label={t('billing.closure.recordRefund')}
-          isLoading={isRunning}
-          onPress={() => void run(recordRefund)}
-        />
+        <AsyncButton label={t('billing.closure.recordRefund')} onPress={recordRefund} />
       )}
       <Button label={t('common.done')} variant="outline" onPress={navigation.goBack} />
     </>

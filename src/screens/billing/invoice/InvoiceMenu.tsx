@@ -2,13 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ActionMenuSheet,
-  IconButton,
-  ReasonSheet,
-  useToast,
-  type MenuAction,
-} from '../../../components';
+import { ActionMenuButton, ReasonSheet, useToast, type MenuAction } from '../../../components';
 import { usePermission } from '../../../hooks';
 import { useVoidInvoice, type Invoice } from '../../../hooks/queries/invoices';
 
@@ -19,8 +13,7 @@ export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactElement {
   const canManagePayments = usePermission('manage_payments');
   const canVoid = usePermission('manage_billing') && invoice.status === 'final';
   const submitVoid = useVoidInvoice();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'void' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isVoiding, setIsVoiding] = useState(false);
   const { customerId } = invoice;
 
   async function voidWithReason(reason: string): Promise<void> {
@@ -43,27 +36,20 @@ export function InvoiceMenu({ invoice }: { invoice: Invoice }): ReactElement {
       icon: 'ban-outline',
       label: t('billing.void.label'),
       isDestructive: true,
-      onPress: () => setOpenSheet('void'),
+      onPress: () => setIsVoiding(true),
     },
   ];
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-vertical"
-        label={t('common.moreActions')}
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && (
-        <ActionMenuSheet title={invoice.customerName} actions={actions} onClose={closeSheet} />
-      )}
-      {openSheet === 'void' && (
+      <ActionMenuButton title={invoice.customerName} actions={actions} />
+      {isVoiding && (
         <ReasonSheet
           title={t('billing.void.title', { number: invoice.number })}
           message={t('billing.void.message')}
           submitLabel={t('billing.void.label')}
           onSubmit={voidWithReason}
-          onClose={closeSheet}
+          onClose={() => setIsVoiding(false)}
         />
       )}
     </>

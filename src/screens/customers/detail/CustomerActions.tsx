@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionMenuSheet,
+  ActionMenuButton,
   ConfirmationSheet,
   IconButton,
   type MenuAction,
@@ -21,7 +21,7 @@ export function CustomerActions({ customer }: { customer: Customer }): ReactElem
   const member = useMember();
   const today = useToday();
   const save = useService(saveCustomer);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'order' | 'activation' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'order' | 'activation' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const isAllowed = (permission: Permission): boolean => hasPermission(member, permission);
   const { id: customerId, active } = customer;
@@ -67,16 +67,7 @@ export function CustomerActions({ customer }: { customer: Customer }): ReactElem
           onPress={() => navigation.navigate('CustomerEditor', { customerId })}
         />
       )}
-      {actions.some(Boolean) && (
-        <IconButton
-          icon="ellipsis-vertical"
-          label={t('common.moreActions')}
-          onPress={() => setOpenSheet('menu')}
-        />
-      )}
-      {openSheet === 'menu' && (
-        <ActionMenuSheet title={customer.name} actions={actions} onClose={closeSheet} />
-      )}
+      {actions.some(Boolean) && <ActionMenuButton title={customer.name} actions={actions} />}
       {openSheet === 'order' && (
         <OneOffOrderSheet customer={customer} date={today} onClose={closeSheet} />
       )}
