@@ -43,7 +43,7 @@ describe('marking', () => {
 
   it('queues a mark while the app needs an update', async () => {
     const app = await renderRouteRun(buildRoundRows());
-    app.server.responses['GET /sync'] = new ErrorResponse(409, 'APP_UPDATE_REQUIRED');
+    app.server.responses['GET /sync'] = new ErrorResponse(426, 'APP_UPDATE_REQUIRED');
     await act(() => app.sync().catch(() => undefined));
 
     await pressButton('Delivered');

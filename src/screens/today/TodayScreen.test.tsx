@@ -178,7 +178,7 @@ describe('notifications', () => {
 
 describe('a format version mismatch', () => {
   async function failSync(app, code) {
-    app.server.responses['GET /sync'] = new ErrorResponse(409, code);
+    app.server.responses['GET /sync'] = new ErrorResponse(426, code);
     await act(() => app.sync().catch(() => undefined));
   }
 
