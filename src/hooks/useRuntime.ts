@@ -2,7 +2,7 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import type { HttpClient } from '../api/client';
-import { runService, type Service } from '../services/serviceContext';
+import type { Service } from '../services/serviceContext';
 import type { Runtime, Workspace } from '../services/session/runtime';
 import { getWorkspace } from '../services/session/workspace';
 import type { RootState } from '../store/store';
@@ -33,5 +33,5 @@ export function useService<Input, Result>(
   service: Service<Input, Result>,
 ): (input: Input) => Promise<Result> {
   const workspace = useWorkspace();
-  return useCallback((input) => runService(workspace, service, input), [workspace, service]);
+  return useCallback((input) => workspace.runService(service, input), [workspace, service]);
 }

@@ -3,7 +3,6 @@ import { useCallback, useEffect } from 'react';
 
 import type { AppErrorCode } from '../api/appError';
 import { useDevice } from '../lib/DeviceContext';
-import { startSyncScheduler } from '../services/sync/syncScheduler';
 import type { SyncStatus } from '../store/syncSlice';
 import { useAppSelector, useRuntime, useWorkspace } from './useRuntime';
 import { refetchServerQueries } from './useServerQuery';
@@ -30,12 +29,8 @@ export function useSyncNow(): () => Promise<void> {
 /** Does nothing while no member is signed in. */
 export function useSyncScheduler(): void {
   const device = useDevice();
-  const { store, workspace } = useRuntime();
-  const syncEngine = workspace?.syncEngine;
-  useEffect(
-    () => syncEngine && startSyncScheduler({ syncEngine, store, device }),
-    [syncEngine, store, device],
-  );
+  const syncScheduler = useRuntime().workspace?.syncScheduler;
+  useEffect(() => syncScheduler?.start(device), [syncScheduler, device]);
 }
 
 /** Syncs, then refetches server queries even if nothing changed, which retries the failed ones. */

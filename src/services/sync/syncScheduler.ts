@@ -72,26 +72,3 @@ export function createSyncScheduler(syncEngine: Pick<SyncEngine, 'sync'>): SyncS
     },
   };
 }
-
-/** Superseded by `workspace.syncScheduler`. */
-export function startSyncScheduler({
-  syncEngine,
-  store,
-  device,
-}: {
-  syncEngine: SyncEngine;
-  store: import('../../store/store').AppStore;
-  device: Device;
-}): Unsubscribe {
-  const scheduler = createSyncScheduler(syncEngine);
-  let previousCount = store.getState().sync.unsyncedCount;
-  const subscriptions = [
-    store.subscribe(() => {
-      const { unsyncedCount } = store.getState().sync;
-      if (unsyncedCount > previousCount) scheduler.requestSync();
-      previousCount = unsyncedCount;
-    }),
-    scheduler.start(device),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-}
