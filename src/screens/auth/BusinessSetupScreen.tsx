@@ -1,4 +1,4 @@
-import { businessInputSchema, checkInvoicePrefix } from '@domain/accountInputs';
+import { businessInputSchema, checkInvoicePrefix } from '@domain/business';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -3,7 +3,6 @@ import { countDaysBetween } from '@domain/dates';
 import { formatRupees } from '@domain/money';
 import { buildCallUrl } from '@domain/phoneLinks';
 import { formatNumber } from '@domain/quantities';
-import type { Customer } from '@domain/rows';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { getDepositChangePaise } from '@domain/deposits';
+import { getDepositChangePaise } from '@domain/depositEntry';
 import { formatRupees } from '@domain/money';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

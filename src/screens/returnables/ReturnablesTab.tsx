@@ -1,5 +1,4 @@
-import { getHeldCountChange } from '@domain/containers';
-import type { ReturnableTxn } from '@domain/rows';
+import { getHeldCountChange, type ReturnableTxn } from '@domain/returnableTxn';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { renderStackScreen } from '../../../test/support/render';
 import { buildRoundRows } from '../../../test/support/roundRows';
 import { buildDelivery, TODAY } from '../../../test/support/rowFactories';
-import { recordStockMovement } from '../../services/stock';
+import { recordStockMovement } from '../../services/catalogue';
 import { StockHistoryScreen } from './StockHistoryScreen';
 
 it("lists an unsynced movement together with the server's delivery total", async () => {

@@ -4,7 +4,7 @@ import { ErrorResponse } from '../../../dev/inMemoryServer';
 import { pressButton } from '../../../test/support/interactions';
 import { renderScreen } from '../../../test/support/render';
 import { buildCustomer, TODAY } from '../../../test/support/rowFactories';
-import { recordPayment } from '../../services/payments';
+import { recordPayment } from '../../services/ledger';
 import { SyncIssuesScreen } from './SyncIssuesScreen';
 import { ClockSkewNotice } from './syncNotices';
 import { SyncStatusIndicator } from './SyncStatusIndicator';

@@ -1,4 +1,4 @@
-import { invitationInputSchema } from '@domain/accountInputs';
+import { invitationInputSchema } from '@domain/member';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
