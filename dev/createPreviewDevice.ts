@@ -6,6 +6,7 @@ import { getLanguageCodes } from '../src/lib/locale';
 import { addAppStateListener, addNetworkListener } from '../src/lib/systemEvents';
 import { openInspectableDatabase } from './inspectableDatabase';
 import { getPreviewSettings } from './previewSettings';
+import { createBackgroundTask } from './standIns/backgroundTask';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { pickDocument } from './standIns/documentPicker';
 import { notifications } from './standIns/notifications';
@@ -26,6 +27,7 @@ export function createPreviewDevice(): Device {
     deleteDatabase: deleteDatabaseAsync,
     addNetworkListener,
     addAppStateListener,
+    backgroundTask: createBackgroundTask(),
     getLanguageCodes,
     triggerHaptic: () => undefined,
     shareText,

@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
 import { SEED_LOGINS } from '../backend/dev/seed/logins';
 
@@ -45,6 +46,34 @@ function assertNoDevelopmentCode(outputDirectory: string, codeSuffix: string): v
   assertFilesLack(listFiles(outputDirectory, codeSuffix), testPhones);
 }
 
+function checkAndroidProject(sourceDirectory: string): void {
+  const manifestPath = path.join(sourceDirectory, 'AndroidManifest.xml');
+  assertFileContains(manifestPath, 'android:allowBackup="false"');
+  assertFileContains(manifestPath, 'SYSTEM_ALERT_WINDOW" tools:node="remove"');
+  assertFilesLack([manifestPath], ['usesCleartextTraffic="true"']);
+  // WorkManager declares this permission, and reschedules the background task with it on boot.
+  assertFilesLack([manifestPath], ['RECEIVE_BOOT_COMPLETED" tools:node="remove"']);
+
+  const styles = readFileSync(path.join(sourceDirectory, 'res/values/styles.xml'), 'utf8');
+  const getStyle = (name: string): string =>
+    styles.split('<style ').find((style) => style.startsWith(`name="${name}"`)) ?? '';
+  assert.match(getStyle('AppTheme'), /"android:textViewStyle">@style\/AppTextView</);
+  assert.match(getStyle('AppTextView'), /"android:useBoundsForWidth"[^>]*>false</);
+}
+
+function checkIosProject(sourceDirectory: string): void {
+  const appDelegatePath = path.join(sourceDirectory, 'AppDelegate.swift');
+  assertFileContains(appDelegatePath, 'isExcludedFromBackup = true');
+  // The scene delegate gets the factory from the app delegate, and creates the window itself.
+  assertFileContains(appDelegatePath, 'ExpoReactNativeFactoryProvider');
+  assertFilesLack([appDelegatePath], ['UIWindow(frame:']);
+
+  const infoPlistPath = path.join(sourceDirectory, 'Info.plist');
+  assertFileContains(infoPlistPath, '<string>EXExpoAppSceneDelegate</string>');
+  assertFileContains(infoPlistPath, '<string>processing</string>');
+  assertFileContains(infoPlistPath, '<string>com.expo.modules.backgroundtask.processing</string>');
+}
+
 /** Runs in a copy of the project, so that a developer's android/ and ios/ are left alone. */
 function checkNativeProjects(projectDirectory: string): void {
   const getPath = (name: string): string => path.join(projectDirectory, name);
@@ -52,11 +81,17 @@ function checkNativeProjects(projectDirectory: string): void {
   symlinkSync(path.resolve('node_modules'), getPath('node_modules'));
   runCommand('npx', ['expo', 'prebuild', '--no-install'], projectDirectory);
 
-  const manifestPath = getPath('android/app/src/main/AndroidManifest.xml');
-  assertFileContains(manifestPath, 'android:allowBackup="false"');
-  assertFileContains(manifestPath, 'SYSTEM_ALERT_WINDOW" tools:node="remove"');
-  assertFilesLack([manifestPath], ['usesCleartextTraffic="true"']);
-  assertFileContains(getPath('ios/Pheri/AppDelegate.swift'), 'isExcludedFromBackup = true');
+  checkAndroidProject(getPath('android/app/src/main'));
+  checkIosProject(getPath('ios/Pheri'));
+}
+
+function checkDatePickerPatch(): void {
+  const libraryDirectory = 'node_modules/react-native-date-picker';
+  // React Native logs an error at launch for a module provider that lacks `getTurboModule:`.
+  assertFilesLack([path.join(libraryDirectory, 'package.json')], ['modulesProvider']);
+  for (const file of listFiles(path.join(libraryDirectory, 'android/src'), 'LocaleProp.java')) {
+    assertFileContains(file, 'Locale.forLanguageTag');
+  }
 }
 
 function checkPhoneBundles(outputDirectory: string): void {
@@ -71,12 +106,16 @@ function checkServerBuild(): void {
   assertNoDevelopmentCode('backend/dist', '.js');
 }
 
+const { values: flags } = parseArgs({ options: { 'native-only': { type: 'boolean' } } });
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'pheri-prebuild-'));
 try {
   checkNativeProjects(temporaryDirectory);
 } finally {
   rmSync(temporaryDirectory, { recursive: true });
 }
-checkPhoneBundles('dist');
-checkServerBuild();
-console.log('The native projects, phone bundles and server build passed the release checks.');
+checkDatePickerPatch();
+if (!flags['native-only']) {
+  checkPhoneBundles('dist');
+  checkServerBuild();
+}
+console.log('The release checks passed.');

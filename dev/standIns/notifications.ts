@@ -9,6 +9,7 @@ async function getPermission(): Promise<NotificationPermission> {
 
 export const notifications: Notifications = {
   getPermission,
+  createChannel: async () => undefined,
   requestPermission: getPermission,
   getPushToken: async () => ({ token: pushToken, platform: 'android' }),
 };

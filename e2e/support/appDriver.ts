@@ -100,12 +100,12 @@ export async function createAppDriver(
     },
     // The browser's own offline mode would also stop the preview from loading on a restart.
     async setOffline(isOffline) {
-      if (isOffline) {
-        await page.route(`${server.url}/**`, abortRequest);
-      } else {
-        await page.unroute(`${server.url}/**`, abortRequest);
-        await page.evaluate(() => window.dispatchEvent(new Event('online')));
-      }
+      if (isOffline) await page.route(`${server.url}/**`, abortRequest);
+      else await page.unroute(`${server.url}/**`, abortRequest);
+      await page.evaluate((isOnline) => {
+        Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+        window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
+      }, !isOffline);
     },
     getText: (text) => page.getByText(text, { exact: true }).and(unhiddenElements),
     getField: (label) => page.getByLabel(label, { exact: true }).and(unhiddenElements),

@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import type { DatePickerProps as LibraryProps } from 'react-native-date-picker';
 
 import type { DatePickerProps } from './device';
@@ -30,6 +31,13 @@ it('opens a modal at noon of the date in the time zone of the phone', () => {
     mode: 'date',
     date: new Date(2026, 10, 10, 12),
   });
+});
+
+it.each([
+  { language: 'mr', android: 'mr-IN-u-nu-latn', ios: 'mr_IN@numbers=latn' },
+  { language: 'hi', android: 'hi-IN-u-nu-latn', ios: 'hi_IN@numbers=latn' },
+])('asks for Latin digits in language $language', ({ language, android, ios }) => {
+  expect(renderPicker({ language })?.locale).toBe(Platform.select({ android, ios }));
 });
 
 it('includes the whole of the minimum and maximum dates', () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { parseApiUrl } from './apiUrl';
+import { defineBackgroundTask } from './backgroundTask';
 import { startCrashReporter } from './crashReporter';
 import type { Device } from './device';
 import { pickDocument } from './documentPicker';
@@ -27,6 +28,7 @@ export function createPhoneDevice(): Device {
     deleteDatabase: deleteDatabaseAsync,
     addNetworkListener,
     addAppStateListener,
+    backgroundTask: defineBackgroundTask(),
     getLanguageCodes,
     triggerHaptic,
     shareText,

@@ -38,10 +38,22 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
-  /** `channelName` is the label of the Android channel in the system settings. */
+  /** Creates or renames the Android channel that the system settings list. Never prompts. */
+  createChannel(channelName: string): Promise<void>;
+  /** Creates the channel, then prompts. It pauses the Android activity even when already granted. */
   requestPermission(channelName: string): Promise<NotificationPermission>;
   /** Resolves with the FCM or APNs token. Rejects when the push service is unavailable. */
   getPushToken(): Promise<{ token: string; platform: 'android' | 'ios' }>;
+}
+
+/** Work that the system runs periodically while the app is in the background or not running. */
+export interface BackgroundTask {
+  /** Call it while the entry point loads: a background launch may mount no component. */
+  setHandler(handler: () => Promise<void>): void;
+  /** Idempotent. The registration survives restarts of the app and of the phone. */
+  register(): Promise<void>;
+  /** Idempotent. */
+  unregister(): Promise<void>;
 }
 
 /** A modal picker that is open while mounted. Dates are `YYYY-MM-DD`. */
@@ -70,8 +82,10 @@ export interface Device {
   openDatabase(databaseName: string): Promise<SqlConnection>;
   /** Rejects when the database is open or does not exist. */
   deleteDatabase(databaseName: string): Promise<void>;
+  /** Never calls `listener` twice in a row with the same value. */
   addNetworkListener(listener: (isConnected: boolean) => void): Unsubscribe;
   addAppStateListener(listener: (isForeground: boolean) => void): Unsubscribe;
+  backgroundTask: BackgroundTask;
   /** ISO 639 codes in the user's order of preference, such as `['mr', 'en']`. */
   getLanguageCodes(): string[];
   triggerHaptic(kind: HapticKind): void;

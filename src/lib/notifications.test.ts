@@ -48,6 +48,18 @@ it('creates the channel before the prompt, on Android only', async () => {
   expect(channelIdsAtPrompt).toEqual(Platform.select({ android: ['stock-alerts'], ios: [] }));
 });
 
+it('creates the channel without a prompt', async () => {
+  await notifications.createChannel('Stock alerts');
+
+  expect(library.setNotificationChannelAsync.mock.calls).toEqual(
+    Platform.select({
+      android: [['stock-alerts', { name: 'Stock alerts', importance: 6 }]],
+      ios: [],
+    }),
+  );
+  expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
 it('has that channel as the default for pushes in the app config', () => {
   expect(appConfig.expo.plugins).toContainEqual([
     'expo-notifications',

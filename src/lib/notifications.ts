@@ -28,19 +28,24 @@ function toPermission({
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
+async function createChannel(channelName: string): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: channelName,
+    importance: ExpoNotifications.AndroidImportance.HIGH,
+  });
+}
+
 export const notifications: Notifications = {
+  createChannel,
+
   async getPermission() {
     return toPermission(await ExpoNotifications.getPermissionsAsync());
   },
 
   async requestPermission(channelName) {
     // Android 13 shows the permission prompt only once a channel exists.
-    if (Platform.OS === 'android') {
-      await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name: channelName,
-        importance: ExpoNotifications.AndroidImportance.HIGH,
-      });
-    }
+    await createChannel(channelName);
     const { granted } = await ExpoNotifications.requestPermissionsAsync();
     return granted ? 'granted' : 'denied';
   },

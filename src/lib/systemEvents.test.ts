@@ -34,6 +34,36 @@ describe('addNetworkListener', () => {
     expect(listener).toHaveBeenCalledWith(expected);
   });
 
+  const online = { isConnected: true, isInternetReachable: true };
+  const unreachable = { isConnected: true, isInternetReachable: false };
+  const offline = { isConnected: false, isInternetReachable: false };
+
+  it.each([
+    { name: 'capability changes', states: [online, online, online], expected: [true] },
+    {
+      name: 'a reconnection',
+      states: [online, offline, offline, online],
+      expected: [true, false, true],
+    },
+    {
+      name: 'a network that is validated late',
+      states: [offline, unreachable, online],
+      expected: [false, true],
+    },
+    {
+      name: 'a suspended network',
+      states: [online, unreachable, online],
+      expected: [true, false, true],
+    },
+  ])('reports $name as $expected', ({ states, expected }) => {
+    const listener = jest.fn();
+    addNetworkListener(listener);
+
+    for (const state of states) jest.mocked(addNetworkStateListener).mock.lastCall?.[0](state);
+
+    expect(listener.mock.calls.flat()).toEqual(expected);
+  });
+
   it('removes the native subscription on unsubscribe', () => {
     const remove = jest.fn();
     jest.mocked(addNetworkStateListener).mockReturnValue({ remove });

@@ -3,8 +3,15 @@ import { AppState } from 'react-native';
 
 import type { Unsubscribe } from './device';
 
+/** expo-network also emits when only a capability changes, such as the signal strength. */
 export function addNetworkListener(listener: (isConnected: boolean) => void): Unsubscribe {
-  const subscription = addNetworkStateListener((state) => listener(state.isConnected === true));
+  let wasConnected: boolean | undefined;
+  const subscription = addNetworkStateListener((state) => {
+    const isConnected = state.isConnected === true && state.isInternetReachable !== false;
+    if (isConnected === wasConnected) return;
+    wasConnected = isConnected;
+    listener(isConnected);
+  });
   return () => subscription.remove();
 }
 

@@ -1,13 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
-import type { DatePickerProps, Device, Unsubscribe } from '../../src/lib/device';
+import type { BackgroundTask, DatePickerProps, Device, Unsubscribe } from '../../src/lib/device';
 import { createMemorySecureStore } from './memorySecureStore';
 import { NOW } from './rowFactories';
 import { createSqlStorage, type SqlStorage } from './sqlStorage';
 
 type Listener = (value: boolean) => void;
 
-export type FakeDevice = jest.Mocked<Omit<Device, 'notifications' | 'DatePicker'>> & {
+interface FakeBackgroundTask extends BackgroundTask {
+  isRegistered(): boolean;
+  /** Runs the handler as the system does: only while the task is registered. */
+  runIfRegistered(): Promise<void>;
+}
+
+export type FakeDevice = jest.Mocked<
+  Omit<Device, 'backgroundTask' | 'notifications' | 'DatePicker'>
+> & {
+  backgroundTask: FakeBackgroundTask;
   notifications: jest.Mocked<Device['notifications']>;
   /** Renders nothing. Its last call holds the open picker's `onConfirm`. */
   DatePicker: jest.Mock<null, [DatePickerProps]>;
@@ -27,6 +36,26 @@ function createEmitter(): { addListener(listener: Listener): Unsubscribe; emit: 
   };
 }
 
+function createFakeBackgroundTask(): FakeBackgroundTask {
+  let currentHandler: (() => Promise<void>) | undefined;
+  let isRegistered = false;
+  return {
+    setHandler(handler) {
+      currentHandler = handler;
+    },
+    async register() {
+      isRegistered = true;
+    },
+    async unregister() {
+      isRegistered = false;
+    },
+    isRegistered: () => isRegistered,
+    async runIfRegistered() {
+      if (isRegistered) await currentHandler?.();
+    },
+  };
+}
+
 export function createFakeDevice(): FakeDevice {
   const sqlStorage = createSqlStorage();
   const network = createEmitter();
@@ -43,6 +72,7 @@ export function createFakeDevice(): FakeDevice {
     emitNetworkChange: network.emit,
     addAppStateListener: jest.fn(appState.addListener),
     emitAppStateChange: appState.emit,
+    backgroundTask: createFakeBackgroundTask(),
     getLanguageCodes: jest.fn(() => ['en']),
     triggerHaptic: jest.fn(),
     shareText: jest.fn().mockResolvedValue(undefined),
@@ -51,6 +81,7 @@ export function createFakeDevice(): FakeDevice {
     openAppSettings: jest.fn().mockResolvedValue(undefined),
     notifications: {
       getPermission: jest.fn().mockResolvedValue('granted'),
+      createChannel: jest.fn().mockResolvedValue(undefined),
       requestPermission: jest.fn().mockResolvedValue('granted'),
       getPushToken: jest.fn().mockResolvedValue({ token: 'push-token', platform: 'android' }),
     },
