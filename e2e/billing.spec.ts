@@ -5,7 +5,12 @@ import type { Response } from '@playwright/test';
 import { listAccessibilityViolations } from './support/accessibility';
 import type { TestUser } from './support/accounts';
 import type { AppDriver } from './support/appDriver';
-import { billMonth, createDeliveredMonth, getBalancePaise } from './support/billing';
+import {
+  billMonth,
+  createDeliveredMonth,
+  getBalancePaise,
+  loseNextResponse,
+} from './support/billing';
 import { openCustomer } from './support/customerSteps';
 import { createStop, markDeliveries, recordPayment } from './support/factories';
 import { expect, test } from './support/fixtures';
@@ -179,4 +184,20 @@ test("opens one bill's message in WhatsApp", async ({ app, owner }) => {
   await expect
     .poll(() => app.openedUrls)
     .toEqual([expect.stringMatching(/919876543210.*GD-2611-0001/)]);
+});
+
+test('says that the bills are final when Finalize is repeated after a lost response', async ({
+  app,
+  owner,
+}) => {
+  await createDeliveredMonth(owner);
+  await openBilling(app, owner);
+  await app.pressButton('Generate bills');
+  await loseNextResponse(app, '**/finalize');
+  await finalizeOnlyDraft(app);
+  await app.getText(/^Could not connect/).waitFor();
+
+  await app.pressButton('Finalize');
+
+  await expect(app.getText('These bills are already final')).toBeVisible();
 });

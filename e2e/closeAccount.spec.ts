@@ -1,4 +1,5 @@
 import { listAccessibilityViolations } from './support/accessibility';
+import { loseNextResponse } from './support/billing';
 import { openCustomer } from './support/customerSteps';
 import { createStop, markDeliveries } from './support/factories';
 import { expect, test } from './support/fixtures';
@@ -20,6 +21,7 @@ test('a home that took 9 cans, lost one and applies its ₹300 deposit owes ₹1
   await app.pressButton('More actions');
   await app.pressButton('Close account');
 
+  await app.getText('Close without billing them').click();
   await app.pressButton('Increase Lost or broken');
   await app.getField(/^Total charge/).fill('150');
   await expect(app.getField('Left to collect: ₹165')).toBeVisible();
@@ -38,9 +40,24 @@ test('records that an advance was given back', async ({ app, owner }) => {
   await openCustomer(app, owner);
   await app.pressButton('More actions');
   await app.pressButton('Close account');
+  await app.getText('Close without billing them').click();
   await app.pressButton('Bill and close account');
 
   await app.pressButton('I gave the advance back');
 
   await expect.poll(() => listServerRows(owner, 'customers')).toMatchObject([{ balancePaise: 0 }]);
+});
+
+test('shows the deposit to give back after a lost response', async ({ app, owner }) => {
+  const { subscription } = await createStop(owner, { customer: { depositPaise: 20_000 } });
+  await markDeliveries(owner, subscription);
+  await openCustomer(app, owner);
+  await app.pressButton('More actions');
+  await app.pressButton('Close account');
+  await loseNextResponse(app, '**/close');
+
+  await app.pressButton('Bill and close account');
+
+  await expect(app.getText('Account closed')).toBeVisible();
+  await expect(app.getField('Give back: ₹140')).toBeVisible();
 });

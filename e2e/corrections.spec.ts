@@ -1,5 +1,10 @@
 import { listAccessibilityViolations } from './support/accessibility';
-import { billMonth, createDeliveredMonth, getBalancePaise } from './support/billing';
+import {
+  billMonth,
+  createDeliveredMonth,
+  getBalancePaise,
+  loseNextResponse,
+} from './support/billing';
 import { openCustomer } from './support/customerSteps';
 import { createCustomer, markDeliveries } from './support/factories';
 import { expect, test } from './support/fixtures';
@@ -84,3 +89,23 @@ for (const { buttonName, expectedBalancePaise } of [
     expect(await getBalancePaise(owner, customer.id)).toBe(expectedBalancePaise);
   });
 }
+
+test('an adjustment that is edited after a lost response is reported as saved', async ({
+  app,
+  owner,
+}) => {
+  const customer = await createCustomer(owner, { openingBalancePaise: 50_000 });
+  await openCustomer(app, owner, 'Ledger');
+  await app.pressButton('Adjustment');
+  await app.getField('Amount').fill('50');
+  await app.getField('Reason').fill('Spoiled');
+  await loseNextResponse(app, '**/adjustments');
+  await app.pressButton('Save');
+  await app.getText(/^Could not connect/).waitFor();
+
+  await app.getField('Reason').fill('Spoiled milk');
+  await app.pressButton('Save');
+
+  await expect(app.getText(/^This adjustment was already saved/)).toBeVisible();
+  expect(await getBalancePaise(owner, customer.id)).toBe(45_000);
+});

@@ -1,6 +1,7 @@
 import { addDays, getMonthEndDate, getMonthStartDate } from '@domain/dates';
 
 import type { TestUser } from './accounts';
+import type { AppDriver } from './appDriver';
 import { createStop, markDeliveries } from './factories';
 
 type StopOverrides = Parameters<typeof createStop>[1];
@@ -29,4 +30,16 @@ export async function billMonth({ api }: TestUser, month = BILLED_MONTH): Promis
 
 export async function getBalancePaise({ api }: TestUser, customerId: string): Promise<number> {
   return (await api.get(`/customers/${customerId}/ledger`)).data.balancePaise;
+}
+
+/** The server applies the next POST that matches `urlPattern`, but its response never arrives. */
+export async function loseNextResponse({ page }: AppDriver, urlPattern: string): Promise<void> {
+  await page.route(
+    urlPattern,
+    async (route) => {
+      await route.fetch();
+      await route.abort('internetdisconnected');
+    },
+    { times: 1 },
+  );
 }

@@ -4,11 +4,12 @@ import { v5 as createUuidV5 } from 'uuid';
 import type { SqlConnection } from '../lib/device';
 import { createDatabase, throwStorageError, type Database, type Transaction } from './database';
 import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
+import { ADD_BILL_MESSAGES } from './migrations/002-billMessages';
 import type { Migration, StoredItem } from './migrations/migration';
 import { applyNewEffects } from './serverRows';
 
 /** Append only: `PRAGMA user_version` is the number of migrations that a database has run. */
-export const MIGRATIONS: readonly Migration[] = [{ sql: INITIAL_SCHEMA }];
+export const MIGRATIONS: readonly Migration[] = [{ sql: INITIAL_SCHEMA }, ADD_BILL_MESSAGES];
 
 /** Uses the columns that `table` has now, which can differ from those of its row schema. */
 async function replaceRows(transaction: Transaction, table: string, json: string): Promise<void> {

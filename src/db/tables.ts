@@ -1,7 +1,7 @@
 import { SYNCED_ROW_SCHEMAS, type SyncedTable } from '@domain/syncProtocol';
 import { z } from 'zod';
 
-export type TableName = SyncedTable | 'outbox' | 'syncState';
+export type TableName = SyncedTable | 'outbox' | 'syncState' | 'billMessages';
 
 /** A boolean is stored as 0 or 1, and an array as JSON text. */
 function getJsonExpression(name: string, schema: unknown): string {

@@ -2,6 +2,10 @@ import { addDays, getBusinessDate, getMonth } from '@domain/dates';
 import type { SyncedRow, SyncedTable } from '@domain/syncProtocol';
 
 import type { HttpClient } from '../../src/api/client';
+import {
+  DEFAULT_CLOSURE_VALUES,
+  settleContainers,
+} from '../../src/screens/billing/closeAccount/closureForm';
 import { listPhoneRows } from './phone';
 import { getOwnerPhone } from './team';
 import type { Simulation } from './types';
@@ -83,11 +87,13 @@ export async function resolveReview(simulation: Simulation): Promise<void> {
 
 export async function closeAccount(simulation: Simulation): Promise<void> {
   const { id } = await pickOwnerRow(simulation, 'customers');
-  await getOwnerApi(simulation).post('/customers/{id}/close', {
+  const api = getOwnerApi(simulation);
+  const preview = await api.get('/customers/{id}/closure-preview', { path: { id } });
+  await api.post('/customers/{id}/close', {
     path: { id },
     body: {
       id: simulation.random.createUuid(),
-      containers: [],
+      containers: settleContainers(preview, DEFAULT_CLOSURE_VALUES.losses),
       depositAction: 'apply',
       ignoresUnmarkedStops: true,
     },

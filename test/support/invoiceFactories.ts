@@ -32,7 +32,12 @@ export function buildInvoice(overrides: Partial<InvoiceDetail> = {}): InvoiceDet
     previousDuePaise: 0,
     previousDueEntries: [],
     totalPaise: 180_000,
-    outstandingPaise: 180_000,
+    outstandingPaise: Math.max(0, overrides.totalPaise ?? 180_000),
+    laterInvoicePaise: 0,
+    reversedPaise: 0,
+    correctionPaise: 0,
+    paidPaise: 0,
+    laterDuePaise: 0,
     depositPaise: 0,
     bottleCount: 0,
     canCount: 0,
@@ -45,6 +50,7 @@ export function buildInvoiceLink(overrides: Partial<InvoiceDetail> = {}): Invoic
   return {
     invoice: buildInvoice(overrides),
     url: 'https://pheri.example/bills/token',
+    earlierInvoices: [],
     openedAt: null,
   };
 }
@@ -52,6 +58,7 @@ export function buildInvoiceLink(overrides: Partial<InvoiceDetail> = {}): Invoic
 export function buildMonthSummary(overrides: Partial<MonthSummary> = {}): MonthSummary {
   return {
     billedPaise: 0,
+    correctionPaise: 0,
     collectedPaise: 0,
     outstandingPaise: 0,
     finalCount: 0,
@@ -61,6 +68,7 @@ export function buildMonthSummary(overrides: Partial<MonthSummary> = {}): MonthS
     unmarkedStopCount: 0,
     unmarkedDates: [],
     earlierUnbilledMonths: [],
+    productsWithoutHsnCode: [],
     ...overrides,
   };
 }

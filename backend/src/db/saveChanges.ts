@@ -103,7 +103,7 @@ async function appendEntries(
   await insertRows(
     transaction,
     depositEntries,
-    [...ENTRY_KEYS, 'customerId', 'kind', 'amountPaise'],
+    [...ENTRY_KEYS, 'customerId', 'kind', 'amountPaise', 'mode', 'recordedBy'],
     changes
       .filter((change) => change.kind === 'depositEntry')
       .map(({ entry }) => stampEntry(entry)),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createIncrementEffect, type Change } from './changes.ts';
 import type { Customer } from './customer.ts';
-import { DEPOSIT_ENTRY_KINDS, type DepositEntryKind } from './enums.ts';
+import { DEPOSIT_ENTRY_KINDS, PAYMENT_MODES, type DepositEntryKind } from './enums.ts';
 import { dateField, idField, positiveAmountPaiseField } from './fields.ts';
 import { HttpError } from './httpError.ts';
 import { planLedgerEntry } from './ledgerEntry.ts';
@@ -14,12 +14,17 @@ export const depositEntryPayloadSchema = z.strictObject({
   kind: z.enum(DEPOSIT_ENTRY_KINDS),
   amountPaise: positiveAmountPaiseField,
   date: dateField,
+  mode: z
+    .enum(PAYMENT_MODES)
+    .optional()
+    .describe('How a received deposit was paid. Cash by default.'),
 });
 
 export const depositEntrySchema = z
   .object(depositEntryPayloadSchema.shape)
+  .omit({ mode: true })
   .meta({ id: 'DepositEntry' });
-export type DepositEntry = z.infer<typeof depositEntrySchema>;
+export type DepositEntry = z.infer<typeof depositEntryPayloadSchema> & { recordedBy?: string };
 
 export const DEPOSIT_ACTIONS = ['apply', 'refund'] as const;
 export type DepositAction = (typeof DEPOSIT_ACTIONS)[number];
@@ -76,6 +81,11 @@ export const depositEntryWrite = {
   planChanges(customer, entry, author) {
     requireRouteAccess(author.member, customer.routeId);
     requireDateNotInFuture(author, entry.date);
-    return planDepositEntry(customer.depositPaise ?? 0, entry);
+    const mode = entry.kind === 'received' ? (entry.mode ?? 'cash') : undefined;
+    return planDepositEntry(customer.depositPaise ?? 0, {
+      ...entry,
+      mode,
+      recordedBy: author.member.id,
+    });
   },
 } satisfies WriteDefinition<DepositEntry, Customer>;

@@ -46,7 +46,8 @@ export type LedgerEntryKind = (typeof LEDGER_ENTRY_KINDS)[number];
 export const INVOICE_STATUSES = ['draft', 'final', 'void'] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
-export const PAID_STATES = ['unpaid', 'partly_paid', 'paid'] as const;
+/** `cleared` has nothing to pay, although no money was paid for it. */
+export const PAID_STATES = ['unpaid', 'partly_paid', 'paid', 'cleared'] as const;
 
 export type PaidState = (typeof PAID_STATES)[number];
 

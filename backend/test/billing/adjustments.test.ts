@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
 import { describe, expect, it } from 'vitest';
-
 import type { RequestClient } from '../support/apiClient.ts';
 import {
   adjustDelivery,
@@ -14,6 +12,7 @@ import {
   listLedgerEntries,
   NOVEMBER,
   pullAccountRows,
+  repriceNovember,
   voidInvoice,
 } from '../support/billing.ts';
 import { markDelivery } from '../support/factories.ts';
@@ -207,10 +206,54 @@ describe('a delivery adjustment after a void', () => {
     await voidInvoice(owner, invoice.id);
 
     expect(await billMonth(owner)).toMatchObject({
-      subtotalPaise: 180_000,
-      previousDuePaise: 12_000,
+      subtotalPaise: 192_000,
+      previousDuePaise: 0,
       totalPaise: 192_000,
     });
+  });
+
+  it('costs nothing for days corrected to 0, whatever price is billed next', async () => {
+    const { owner, product, subscription, invoice } = await createBilledAccount(server, {
+      product: { pricePaise: 5500, returnableType: 'bottle' },
+    });
+    await adjustDelivery(owner, subscription, '2026-11-10', 0);
+    await adjustDelivery(owner, subscription, '2026-11-11', 0);
+
+    await voidInvoice(owner, invoice.id);
+    await repriceNovember(owner, product.id, 6000);
+
+    expect(await billMonth(owner)).toMatchObject({ lines: [{ qty: 28 }], previousDueEntries: [] });
+    expect(await getStoredBalances(owner)).toEqual({
+      balancePaise: 168_000,
+      bottleCount: 28,
+      stockBalance: -28,
+    });
+  });
+
+  it('keeps a litre free that was given free', async () => {
+    const { owner, subscription, invoice } = await createBilledAccount(server);
+    const correction = buildCorrection(subscription, '2026-11-10', 2);
+    await owner
+      .post('/adjustments', { ...correction, id: randomUUID(), amountPaise: 0 })
+      .expect(200);
+
+    await voidInvoice(owner, invoice.id);
+
+    expect(await billMonth(owner)).toMatchObject({ subtotalPaise: 186_000, totalPaise: 180_000 });
+  });
+
+  it('bills a delivery that it added on a day with nothing due', async () => {
+    const { owner, subscription } = await createAccount(server, {
+      subscription: { pattern: 'alternate' },
+    });
+    await markDelivery(owner, subscription);
+    server.clock.setDate('2026-12-01');
+    const invoice = await billMonth(owner);
+    await adjustDelivery(owner, subscription, '2026-11-02', 2);
+
+    await voidInvoice(owner, invoice.id);
+
+    expect(await billMonth(owner)).toMatchObject({ subtotalPaise: 18_000, totalPaise: 18_000 });
   });
 
   it('is reversed once when its delivery is edited', async () => {

@@ -78,7 +78,9 @@ describe('GET /invoices/:id', () => {
     expect(await getInvoice(owner, invoice.id)).toEqual({
       ...invoice,
       customerName: 'Asha Joshi',
-      outstandingPaise: 195_000,
+      correctionPaise: 12_000,
+      paidPaise: 5000,
+      outstandingPaise: 207_000,
       paidState: 'partly_paid',
     });
   });

@@ -57,6 +57,7 @@ describe('GET /invoices', () => {
     { search: 'ASH', customerName: 'Asha' },
     { search: '७६५४', customerName: 'Asha' },
     { search: 'सिद्धा', customerName: 'सिद्धार्थ' },
+    { search: 'gd-2611-0002', customerName: 'सिद्धार्थ' },
     { search: '%', customerName: '100% Juice' },
   ])('finds $customerName by $search', async ({ search, customerName }) => {
     const { owner } = await createThreeInvoices();

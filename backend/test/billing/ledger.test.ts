@@ -61,6 +61,18 @@ describe('GET /customers/:id/ledger', () => {
     expect(secondPage.items).toMatchObject([{ balancePaise: 1200 }, { balancePaise: 1000 }]);
   });
 
+  it('orders a backdated payment by its date', async () => {
+    const owner = await createOwner(server);
+    const { id: customerId } = await createCustomer(owner, { openingBalancePaise: 50_000 });
+    server.clock.setDate('2026-12-08');
+    await recordPayment(owner, { customerId, amountPaise: 15_000, date: '2026-12-07' });
+    await recordPayment(owner, { customerId, amountPaise: 30_000, date: '2026-12-02' });
+
+    const entries = await listLedgerEntries(owner, customerId);
+
+    expect(entries.map((entry) => entry.balancePaise)).toEqual([5000, 20_000, 50_000]);
+  });
+
   it('credits an opening advance', async () => {
     const owner = await createOwner(server);
     const customer = await createCustomer(owner, { openingBalancePaise: -5000 });
@@ -110,6 +122,26 @@ describe('a deposit entry', () => {
       expect((await pullAccountRows(owner)).customer).toMatchObject(expected);
     },
   );
+
+  it('counts in Cash collected only when it is received in cash', async () => {
+    const { owner, customerId, entry } = await createDepositor();
+    await recordPayment(owner, { customerId, amountPaise: 5000 });
+    await applyItem(owner, 'depositEntry', entry);
+    await applyItem(owner, 'depositEntry', { ...entry, id: randomUUID(), kind: 'received' });
+    await applyItem(owner, 'depositEntry', {
+      ...entry,
+      id: randomUUID(),
+      kind: 'received',
+      mode: 'upi',
+    });
+
+    const { body } = await owner.get('/payments/cash-collected').expect(200);
+
+    expect(body).toMatchObject({
+      totalPaise: 15_000,
+      items: [{ depositPaise: 10_000, paymentCount: 1 }],
+    });
+  });
 
   it('cannot take more than the deposit', async () => {
     const { owner, entry } = await createDepositor();

@@ -30,6 +30,8 @@ describe('GET /invoices/summary', () => {
       unmarkedStopCount: 0,
       unmarkedDates: [],
       earlierUnbilledMonths: [],
+      correctionPaise: 0,
+      productsWithoutHsnCode: [],
     });
   });
 

@@ -82,6 +82,17 @@ describe('the invoices export', () => {
     ]);
   });
 
+  it.each([
+    ['fromDate=2026-11-01&toDate=2026-11-30', 1],
+    ['fromDate=2026-12-01', 0],
+    ['fromDate=2026-12-01&invoiceDate=issue', 1],
+  ])("for %s has %i rows of November's bill, issued on 1 December", async (query, rowCount) => {
+    const owner = await createOwner(server);
+    await createBilledOffice(owner);
+
+    expect(await downloadRows(owner, `/exports/invoices?${query}`)).toHaveLength(rowCount);
+  });
+
   it('leaves the GST columns empty without a GSTIN', async () => {
     const owner = await createOwner(server);
     await createBilledOffice(owner);
@@ -186,8 +197,23 @@ it("carries earlier entries into the ledger's running balance", async () => {
   await recordPayment(owner, { customerId: customer.id, amountPaise: 100_000 });
 
   expect(await downloadRows(owner, '/exports/ledger?fromDate=2026-12-01')).toMatchObject([
+    { Particulars: 'Brought forward', Debit: null, Credit: null, Balance: 200 },
     { Particulars: 'Bill', Debit: 1460, Credit: null, Balance: 1660 },
     { Particulars: 'Payment', Debit: null, Credit: 1000, Balance: 660 },
+  ]);
+});
+
+it('exports the ledger in date order', async () => {
+  const owner = await createOwner(server);
+  const { id: customerId } = await createCustomer(owner, { openingBalancePaise: 50_000 });
+  server.clock.setDate('2026-12-08');
+  await recordPayment(owner, { customerId, amountPaise: 15_000, date: '2026-12-07' });
+  await recordPayment(owner, { customerId, amountPaise: 30_000, date: '2026-12-02' });
+
+  expect(await downloadRows(owner, '/exports/ledger?fromDate=2026-12-01')).toMatchObject([
+    { Balance: 500 },
+    { Balance: 200 },
+    { Balance: 50 },
   ]);
 });
 

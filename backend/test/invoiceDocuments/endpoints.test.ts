@@ -69,7 +69,7 @@ describe('GET /invoices/:id/pdf', () => {
     await recordPayment(owner, { customerId: customer.id, amountPaise: 130_000 });
 
     expect(await readText(await downloadPdf(owner, invoice.id))).toContain(
-      'Total ₹1,800.00 1 to 30 November 2026 Still to pay: ₹500.00',
+      'Total ₹1,800.00 Paid towards this bill − ₹1,300.00 Still to pay ₹500.00',
     );
   });
 

@@ -107,6 +107,16 @@ describe('GST', () => {
     },
   );
 
+  it('prints the place of supply for a buyer with a GSTIN', async () => {
+    const invoice = buildInvoice({
+      seller: { gstin: GSTIN },
+      buyer: { gstin: GSTIN },
+      lines: [waterLine],
+    });
+
+    expect(await renderText(invoice)).toContain('Place of supply: Maharashtra (27)');
+  });
+
   it('prints nothing about tax for a business without a GSTIN', async () => {
     expect(await renderText(buildInvoice({ lines: [waterLine] }))).not.toMatch(/GST|HSN|Tax/);
   });

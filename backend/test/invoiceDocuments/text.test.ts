@@ -1,6 +1,10 @@
-import type { Font } from 'fontkit';
 import { describe, expect, it } from 'vitest';
-import { FONTS, splitScriptRuns, wrapText } from '../../src/modules/billing/documents/pdf/text.ts';
+import { loadFont } from '../../src/modules/billing/documents/pdf/fonts.ts';
+import {
+  removeUnprintable,
+  splitScriptRuns,
+} from '../../src/modules/billing/documents/pdf/scriptRuns.ts';
+import { wrapText } from '../../src/modules/billing/documents/pdf/text.ts';
 import { buildInvoice } from './invoiceFactory.ts';
 import { readText, renderPdf } from './pdfReader.ts';
 
@@ -11,7 +15,7 @@ describe('Devanagari shaping', () => {
     ['B-श्री Society', [54, 15, 675, 515, 3, 71, 94, 82, 88, 84, 99, 104]],
   ])('selects the same glyphs as a browser for %s', (text, expectedGlyphIds) => {
     const glyphs = splitScriptRuns(text).flatMap(
-      (run) => (FONTS.regular as Font).layout(run).glyphs,
+      (run) => loadFont(run.script, 'regular').layout(run.text).glyphs,
     );
 
     expect(glyphs.map((glyph) => glyph.id)).toEqual(expectedGlyphIds);
@@ -21,6 +25,42 @@ describe('Devanagari shaping', () => {
     const pdf = await renderPdf(buildInvoice({ buyer: { addressLine: 'A-किरण' } }));
 
     expect(await readText(pdf)).toMatch(/A- ?\u093f ?क/);
+  });
+});
+
+describe('other scripts', () => {
+  it.each([
+    ['Gujarati', 'શ્રી કૃષ્ણ પટેલ'],
+    ['Tamil', 'லட்சுமி கோவிந்தன்'],
+    ['Kannada', 'ಲಕ್ಷ್ಮೀ ಕೃಷ್ಣಮೂರ್ತಿ'],
+    ['Bengali', 'সৌমিত্র চট্টোপাধ্যায়'],
+    ['Telugu', 'శ్రీనివాస రెడ్డి'],
+    ['Malayalam', 'ഉണ്ണികൃഷ്ണൻ നായർ'],
+    ['Gurmukhi', 'ਗੁਰਪ੍ਰੀਤ ਸਿੰਘ'],
+    ['Oriya', 'ପ୍ରିୟଙ୍କା ପଟ୍ଟନାୟକ'],
+    ['Arabic', 'محمد یوسف چودھری'],
+  ])('prints a %s name with that font alone added', async (script, name) => {
+    const pdf = await renderPdf(buildInvoice({ buyer: { name, addressLine: name } }));
+
+    expect(removeUnprintable(name)).toBe(name.normalize());
+    expect(new Set(pdf.toString('latin1').match(/NotoSans[A-Za-z]+/g))).toEqual(
+      new Set([`NotoSans${script}`]),
+    );
+  });
+
+  it('draws Urdu words from the right, and a number from the left', () => {
+    expect(splitScriptRuns('مکان 12 گلی').map((run) => run.text)).toEqual([
+      'گلی',
+      ' ',
+      '1',
+      '2',
+      ' ',
+      'مکان',
+    ]);
+  });
+
+  it.each(['🐄', '👨‍🌾', '❤️', '牛'])('leaves out %s, which has no glyph', (symbol) => {
+    expect(removeUnprintable(`Gokul${symbol} Dairy`)).toBe('Gokul Dairy');
   });
 });
 

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { readText } from '../invoiceDocuments/pdfReader.ts';
-import { createMember } from '../support/accounts.ts';
+import { confirmCode, createMember } from '../support/accounts.ts';
 import { createApiClient, type RequestClient } from '../support/apiClient.ts';
 import {
   billMonth,
+  createAccount,
   createBilledAccount,
   createDeliveredAccount,
   generateDrafts,
@@ -11,6 +12,7 @@ import {
   NOVEMBER,
   voidInvoice,
 } from '../support/billing.ts';
+import { markDelivery } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
@@ -78,6 +80,7 @@ describe("a customer's link", () => {
 
   it('stops working when the business is deleted', async () => {
     const { owner, linkPath } = await createLinkedAccount();
+    await confirmCode(owner);
     await owner.delete(`/businesses/${owner.businessId}`).expect(204);
 
     expect((await openAsCustomer(linkPath)).status).toBe(404);
@@ -136,6 +139,27 @@ describe('GET /invoice-links', () => {
       sendableCount: 1,
       openedCount: 1,
       items: [{ openedAt: '2026-12-01T00:30:00.000Z' }],
+    });
+  });
+
+  it("queues a customer's early bill and month-end bill as one message", async () => {
+    const { owner, subscription } = await createAccount(server, {
+      customer: { phone: '9876543210' },
+    });
+    await markDelivery(owner, subscription);
+    await billMonth(owner);
+    server.clock.setDate('2026-11-30');
+    await markDelivery(owner, subscription);
+    await billMonth(owner);
+
+    expect(await getQueue(owner)).toMatchObject({
+      sendableCount: 1,
+      items: [
+        {
+          invoice: { periodStartDate: '2026-11-02', outstandingPaise: 12_000 },
+          earlierInvoices: [{ invoice: { periodEndDate: '2026-11-01' } }],
+        },
+      ],
     });
   });
 

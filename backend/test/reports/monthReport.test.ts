@@ -181,7 +181,7 @@ it("opens each month with the previous month's closing balance", async () => {
   expect(await sumLedgers(owner)).toBe(23_038);
 });
 
-it("counts the containers held now, and the month's movements", async () => {
+it("counts the containers held at the month's end, and the month's movements", async () => {
   const owner = await createOwner(server);
   const { customer, subscription } = await createSubscribedCustomer(owner, {
     product: { returnableType: 'can' },
@@ -200,7 +200,7 @@ it("counts the containers held now, and the month's movements", async () => {
   await markDelivery(owner, subscription);
 
   expect((await getReport(owner)).containers).toEqual([
-    { type: 'can', heldCount: 12, issued: 9, returned: 5, lost: 1 },
+    { type: 'can', heldCount: 3, issued: 9, returned: 5, lost: 1 },
   ]);
 });
 

@@ -10,9 +10,10 @@ import type {
 } from '../../src/modules/billing/invoices/schemas.ts';
 import type { LedgerEntry } from '../../src/modules/ledger/statementSchemas.ts';
 import type { DeliveryCorrection } from '../../src/modules/rounds/adjustmentSchemas.ts';
-import { createOwner } from './accounts.ts';
+import { createOwner, type MemberClient } from './accounts.ts';
 import type { RequestClient } from './apiClient.ts';
 import { createSubscribedCustomer, markDeliveries, type TestSubscription } from './factories.ts';
+import { applyItem } from './outbox.ts';
 import type { TestServer } from './testServer.ts';
 
 export const NOVEMBER = '2026-11';
@@ -150,4 +151,20 @@ export async function adjustBalance(
 
 export async function reversePayment(client: RequestClient, paymentId: string): Promise<void> {
   await client.post(`/payments/${paymentId}/reverse`, { reason: 'Mistyped amount' }).expect(200);
+}
+
+export async function downloadInvoicePdf(client: RequestClient, id: string): Promise<Buffer> {
+  return (await client.get(`/invoices/${id}/pdf`).expect(200)).body;
+}
+
+/** Saves a list price from 1 November, and gives it to the month's unbilled deliveries. */
+export async function repriceNovember(
+  client: MemberClient,
+  productId: string,
+  pricePaise: number,
+): Promise<void> {
+  await applyItem(client, 'priceVersion', { productId, effectiveFrom: '2026-11-01', pricePaise });
+  await client
+    .post('/price-corrections', { productId, fromDate: '2026-11-01', toDate: '2026-11-30' })
+    .expect(200);
 }

@@ -8,6 +8,7 @@ export const billing = {
     unpaid: 'Unpaid',
     partly_paid: 'Partly paid',
     paid: 'Paid',
+    cleared: 'Nothing to pay',
     void: 'Void',
   },
   totals: {

@@ -10,6 +10,7 @@ export const billing: typeof source = {
     unpaid: 'बाकी',
     partly_paid: 'कुछ जमा',
     paid: 'चुकता',
+    cleared: 'कुछ बाकी नहीं',
     void: 'रद्द',
   },
   totals: {

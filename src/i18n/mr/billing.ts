@@ -10,6 +10,7 @@ export const billing: typeof source = {
     unpaid: 'बाकी',
     partly_paid: 'थोडे जमा',
     paid: 'पूर्ण जमा',
+    cleared: 'काही देणे नाही',
     void: 'रद्द',
   },
   totals: {

@@ -11,6 +11,7 @@ export const INVOICE_STATE_STYLES: Record<InvoiceState, { tone: Tone; icon: Icon
   unpaid: { tone: 'warning', icon: 'time-outline' },
   partly_paid: { tone: 'warning', icon: 'pie-chart-outline' },
   paid: { tone: 'success', icon: 'checkmark-circle-outline' },
+  cleared: { tone: 'neutral', icon: 'checkmark-circle-outline' },
   void: { tone: 'neutral', icon: 'ban-outline' },
 };
 

@@ -34,7 +34,7 @@ export const invoices = pgTable(
     status: text().$type<InvoiceStatus>().notNull(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
 
-    // Calculated by Generate, and once more by Finalize.
+    // Calculated by Generate, and once more by Finalize. A draft's are recalculated on each read.
     periodStartDate: date().notNull(),
     periodEndDate: date().notNull(),
     seller: json().$type<InvoiceSeller>().notNull(),

@@ -88,12 +88,20 @@ export const depositEntries = pgTable(
     ...customerEntryColumns,
     kind: text().$type<DepositEntryKind>().notNull(),
     amountPaise: bigint({ mode: 'number' }).notNull(),
+    /** Set for a deposit that a member took. Null for an opening deposit, a refund or an application. */
+    mode: text().$type<PaymentMode>(),
+    recordedBy: uuid(),
   },
   (table) => [
     referenceWithinBusiness(
       'deposit_entries_customer_fk',
       [table.businessId, table.customerId],
       customers,
+    ),
+    referenceWithinBusiness(
+      'deposit_entries_member_fk',
+      [table.businessId, table.recordedBy],
+      members,
     ),
     index('deposit_entries_customer_index').on(table.businessId, table.customerId, table.entryNo),
     check('deposit_entries_amount_positive', sql`${table.amountPaise} > 0`),

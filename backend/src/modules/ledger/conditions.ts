@@ -15,5 +15,7 @@ export const isEntryReversed = sql<boolean>`exists (
 export const isEntryInForce = sql`(not ${isAnyOf(sql`ledger_entries.reason`, REVERSAL_REASONS)}
   and not ${isEntryReversed})`;
 
-/** Payments settle the oldest charges first, so a positive balance consists of the newest ones. */
-export const isCharge = sql`(ledger_entries.debit_paise > 0 and ${isEntryInForce})`;
+/** Money that changed hands, or its reversal. Any other credit is a correction. */
+export const isMoneyEntry = sql`(ledger_entries.kind = 'payment'
+  or ledger_entries.reason = 'deposit_applied'
+  or (ledger_entries.reason = 'opening_balance' and ledger_entries.credit_paise > 0))`;

@@ -3,20 +3,13 @@ import { getOnlyRow } from '../../db/businessRows.ts';
 import type { MemberReadContext } from '../../db/contexts.ts';
 import type { RowRange } from '../../http/pagination.ts';
 import { matchesCustomerFilter, type CustomerFilter } from '../customers/index.ts';
-import { isCharge } from './conditions.ts';
+import { buildSettledCharges } from './settlementQuery.ts';
 import type { CustomerDue, DuesPage, DuesQuery } from './duesSchemas.ts';
 
 type DuesTotals = Pick<DuesPage, 'totalPaise' | 'customerCount'>;
 
-/** Adds up the customer's charges from the newest, until they cover the balance. */
 const OLDEST_DUE_DATE = sql`(
-  select date from (
-    select date, entry_no,
-      sum(debit_paise) over (order by entry_no desc rows unbounded preceding) as covered_paise
-    from ledger_entries
-    where customer_id = customers.id and ${isCharge}) as charges
-  where covered_paise >= customers.balance_paise
-  order by entry_no desc limit 1)`;
+  select min(date) from ${buildSettledCharges()} as charges where unpaid_paise > 0)`;
 
 const SORT_ORDERS = {
   amount: sql`customers.balance_paise desc`,

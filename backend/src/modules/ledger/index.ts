@@ -1,7 +1,8 @@
-export { isCharge, isEntryInForce } from './conditions.ts';
+export { isEntryInForce, isMoneyEntry } from './conditions.ts';
 export { duesEndpoints } from './duesRoutes.ts';
 export { memberDisplayName } from './paymentRepository.ts';
 export { paymentEndpoints } from './paymentRoutes.ts';
+export { buildSettledCharges } from './settlementQuery.ts';
 export { reserveEntryNo } from './statementRepository.ts';
 export { ledgerEndpoints } from './statementRoutes.ts';
 export { ledgerEntrySchema } from './statementSchemas.ts';

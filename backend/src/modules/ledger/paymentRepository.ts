@@ -1,7 +1,7 @@
-import { and, count, desc, eq, gte, isNull, lte, or, sql, sum, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, or, sql, type SQL } from 'drizzle-orm';
 import { selectRowColumns } from '../../db/businessRows.ts';
 import type { MemberReadContext } from '../../db/contexts.ts';
-import { customers, members, payments } from '../../db/schema/index.ts';
+import { customers, depositEntries, members, payments } from '../../db/schema/index.ts';
 import { isCustomerInScope, isRouteInScope } from '../../db/scope.ts';
 import { paymentSchema } from '../../domain/payment.ts';
 import { hasPermission } from '../../domain/permissions.ts';
@@ -10,15 +10,15 @@ import type { CashCollection, PaymentDetail, PaymentListQuery } from './paymentS
 
 export const memberDisplayName = sql<string>`coalesce(${members.name}, ${members.phone})`;
 
-/** Without `view_billing`, a member sees only the payments that they recorded. */
-function isPaymentVisible({ businessId, member }: MemberReadContext): SQL | undefined {
+/** Without `view_billing`, a member sees only the money that they recorded. */
+function isEntryVisible(
+  { businessId, member }: MemberReadContext,
+  table: typeof payments | typeof depositEntries,
+): SQL | undefined {
   const isInScope = hasPermission(member, 'view_billing')
-    ? isCustomerInScope(member, payments.customerId)
+    ? isCustomerInScope(member, table.customerId)
     : undefined;
-  return and(
-    eq(payments.businessId, businessId),
-    or(eq(payments.recordedBy, member.id), isInScope),
-  );
+  return and(eq(table.businessId, businessId), or(eq(table.recordedBy, member.id), isInScope));
 }
 
 /** Newest first. */
@@ -42,7 +42,7 @@ export function selectPayments(
     )
     .where(
       and(
-        isPaymentVisible(context),
+        isEntryVisible(context, payments),
         id ? eq(payments.id, id) : undefined,
         customerId ? eq(payments.customerId, customerId) : undefined,
         recordedBy ? eq(payments.recordedBy, recordedBy) : undefined,
@@ -57,27 +57,24 @@ export function selectPayments(
     .limit(filter.limit);
 }
 
-export function sumCashByMember(
+export async function sumCashByMember(
   context: MemberReadContext,
   date: string,
 ): Promise<CashCollection[]> {
-  return context.transaction
-    .select({
-      memberId: members.id,
-      memberName: memberDisplayName,
-      amountPaise: sum(payments.amountPaise).mapWith(Number),
-      paymentCount: count(),
-    })
-    .from(payments)
-    .innerJoin(members, eq(members.id, payments.recordedBy))
-    .where(
-      and(
-        isPaymentVisible(context),
-        eq(payments.date, date),
-        eq(payments.mode, 'cash'),
-        isNull(payments.reversalReason),
-      ),
-    )
-    .groupBy(members.id)
-    .orderBy(({ amountPaise }) => [desc(amountPaise), members.id]);
+  const { rows } = await context.transaction.execute<CashCollection>(sql`
+    select members.id as "memberId", ${memberDisplayName} as "memberName",
+      sum(amount_paise) as "amountPaise",
+      coalesce(sum(amount_paise) filter (where is_deposit), 0) as "depositPaise",
+      count(*) filter (where not is_deposit) as "paymentCount"
+    from (
+      select recorded_by, date, mode, amount_paise, false as is_deposit
+      from payments where ${isEntryVisible(context, payments)} and reversal_reason is null
+      union all
+      select recorded_by, date, mode, amount_paise, true
+      from deposit_entries where ${isEntryVisible(context, depositEntries)}) as receipts
+    join members on members.id = recorded_by
+    where date = ${date} and mode = 'cash'
+    group by members.id
+    order by "amountPaise" desc, members.id`);
+  return rows;
 }

@@ -29,7 +29,8 @@ export const cashCollectionSchema = z
   .object({
     memberId: z.uuid(),
     memberName: z.string().describe("The member's name, or their phone number without one."),
-    amountPaise: z.int(),
+    amountPaise: z.int().describe('Cash payments plus `depositPaise`.'),
+    depositPaise: z.int().describe('Deposits taken in cash.'),
     paymentCount: z.int(),
   })
   .meta({ id: 'CashCollection' });

@@ -1,29 +1,29 @@
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/businessRows.ts';
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
 import { deliveryAdjustments, invoices, ledgerEntries, payments } from '../../db/schema/index.ts';
+import type { EntryPageBounds } from '../../http/pagination.ts';
 import { isEntryReversed } from './conditions.ts';
 import type { LedgerEntry } from './statementSchemas.ts';
 
-/** Newest first, in posting order, so that the balance after an invoice equals its total. */
+/** Newest first, by date and then in posting order. The running balance follows that order. */
 export function selectLedgerEntries(
   { transaction, businessId }: ReadContext,
   customerId: string,
-  beforeEntryNo: number | undefined,
-  limit: number,
+  { before, limit }: EntryPageBounds,
 ): Promise<(LedgerEntry & { entryNo: number })[]> {
-  const { entryNo, debitPaise, creditPaise, refId } = ledgerEntries;
+  const { date, entryNo, debitPaise, creditPaise, refId } = ledgerEntries;
   return transaction
     .select({
       id: ledgerEntries.id,
       entryNo,
       customerId: ledgerEntries.customerId,
-      date: ledgerEntries.date,
+      date,
       kind: ledgerEntries.kind,
       reason: ledgerEntries.reason,
       debitPaise,
       creditPaise,
-      balancePaise: sql<number>`sum(${debitPaise} - ${creditPaise}) over (order by ${entryNo})`,
+      balancePaise: sql<number>`sum(${debitPaise} - ${creditPaise}) over (order by ${date}, ${entryNo})`,
       refId,
       isReversed: isEntryReversed,
       note: ledgerEntries.note,
@@ -47,10 +47,10 @@ export function selectLedgerEntries(
       and(
         eq(ledgerEntries.businessId, businessId),
         eq(ledgerEntries.customerId, customerId),
-        beforeEntryNo === undefined ? undefined : lt(entryNo, beforeEntryNo),
+        before && sql`(${date}, ${entryNo}) < (${before.date}, ${before.entryNo})`,
       ),
     )
-    .orderBy(desc(entryNo))
+    .orderBy(desc(date), desc(entryNo))
     .limit(limit);
 }
 

@@ -18,10 +18,10 @@ export async function listLedgerEntries(
   query: PageQuery,
 ): Promise<LedgerPage> {
   const { balancePaise } = await requireCustomerInScope(context, customerId);
-  const { items, nextCursor } = await loadEntryNoPage(query, (beforeEntryNo, limit) =>
-    selectLedgerEntries(context, customerId, beforeEntryNo, limit),
+  const page = await loadEntryPage(query, (bounds) =>
+    selectLedgerEntries(context, customerId, bounds),
   );
-  return { items: items.map(({ entryNo, ...entry }) => entry), nextCursor, balancePaise };
+  return { ...page, balancePaise };
 }
 
 export async function listDepositEntries(
@@ -33,7 +33,10 @@ export async function listDepositEntries(
   const { items, nextCursor } = await loadEntryNoPage(query, (beforeEntryNo, limit) =>
     selectDepositEntries(context, customerId, beforeEntryNo, limit),
   );
-  return { items: items.map(({ businessId, entryNo, createdAt, ...entry }) => entry), nextCursor };
+  return {
+    items: items.map(({ businessId, entryNo, createdAt, mode, recordedBy, ...entry }) => entry),
+    nextCursor,
+  };
 }
 
 export async function listReturnableTxns(

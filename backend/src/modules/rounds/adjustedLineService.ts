@@ -64,12 +64,24 @@ export async function loadAdjustedLines(
 }
 
 /** A difference of two rounded amounts, so a correction back to the billed quantity nets to 0. */
-export function previewCorrection(line: AdjustedLine, deliveredQty: number): AdjustmentPreview {
-  const { deliveredQty: previousQty, unitPricePaise } = line;
-  const amountPaise =
+export function calculateCorrectionPaise({
+  previousQty,
+  deliveredQty,
+  unitPricePaise,
+}: Omit<AdjustmentPreview, 'amountPaise'>): number {
+  return (
     calculateLineAmountPaise(deliveredQty, unitPricePaise) -
-    calculateLineAmountPaise(previousQty, unitPricePaise);
-  return { previousQty, deliveredQty, unitPricePaise, amountPaise };
+    calculateLineAmountPaise(previousQty, unitPricePaise)
+  );
+}
+
+export function previewCorrection(line: AdjustedLine, deliveredQty: number): AdjustmentPreview {
+  const change = {
+    previousQty: line.deliveredQty,
+    deliveredQty,
+    unitPricePaise: line.unitPricePaise,
+  };
+  return { ...change, amountPaise: calculateCorrectionPaise(change) };
 }
 
 /** Posts the money, stock and container differences. The locked delivery row stays as it is. */

@@ -1,12 +1,13 @@
-import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, isNull, not, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/bulk.ts';
 import type { MemberWriteContext, ReadContext, WriteContext } from '../../db/contexts.ts';
-import { adjustments, deliveryAdjustments } from '../../db/schema/index.ts';
+import { adjustments, deliveryAdjustments, subscriptions } from '../../db/schema/index.ts';
+import { getMonthEndDate, getMonthStartDate } from '../../domain/dates.ts';
 import type { Adjustment } from './adjustmentSchemas.ts';
 
 export type DeliveryAdjustment = typeof deliveryAdjustments.$inferSelect &
-  Pick<Adjustment, 'customerId' | 'amountPaise'>;
+  Pick<Adjustment, 'customerId' | 'amountPaise' | 'note'> & { createdBy: string };
 
 /** Not filtered by business, so that the caller can refuse an id that another business uses. */
 export async function findAdjustment(
@@ -33,27 +34,52 @@ export async function insertDeliveryAdjustment(
   await transaction.insert(deliveryAdjustments).values({ ...row, businessId });
 }
 
-/** The adjustments of these deliveries that are not reversed, oldest first. */
-export function findActiveAdjustments(
+function selectActiveAdjustments(
   { transaction, businessId }: ReadContext,
-  deliveryIds: readonly string[],
+  condition: SQL | undefined,
 ): Promise<DeliveryAdjustment[]> {
   return transaction
     .select({
       ...getTableColumns(deliveryAdjustments),
       customerId: adjustments.customerId,
       amountPaise: adjustments.amountPaise,
+      note: adjustments.note,
+      createdBy: adjustments.createdBy,
     })
     .from(deliveryAdjustments)
     .innerJoin(adjustments, eq(adjustments.id, deliveryAdjustments.id))
     .where(
       and(
         eq(deliveryAdjustments.businessId, businessId),
-        isAnyOf(deliveryAdjustments.deliveryId, deliveryIds),
+        condition,
         isNull(deliveryAdjustments.reversedAt),
       ),
     )
     .orderBy(adjustments.entryNo);
+}
+
+/** The adjustments of these deliveries that are not reversed, oldest first. */
+export function findActiveAdjustments(
+  context: ReadContext,
+  deliveryIds: readonly string[],
+): Promise<DeliveryAdjustment[]> {
+  return selectActiveAdjustments(context, isAnyOf(deliveryAdjustments.deliveryId, deliveryIds));
+}
+
+/** The adjustments in `month` that are not reversed and whose invoice is void, oldest first. */
+export function findUnlockedAdjustments(
+  context: ReadContext,
+  month: string,
+): Promise<DeliveryAdjustment[]> {
+  const { date } = deliveryAdjustments;
+  const isBilled = sql`exists (
+    select from invoices
+    where invoices.customer_id = ${adjustments.customerId} and invoices.status = 'final'
+      and ${date} between invoices.period_start_date and invoices.period_end_date)`;
+  return selectActiveAdjustments(
+    context,
+    and(between(date, getMonthStartDate(month), getMonthEndDate(month)), not(isBilled)),
+  );
 }
 
 export async function markAdjustmentsReversed(
@@ -66,4 +92,15 @@ export async function markAdjustmentsReversed(
     .where(
       and(eq(deliveryAdjustments.businessId, businessId), isAnyOf(deliveryAdjustments.id, ids)),
     );
+}
+
+export async function listSubscriptionIds(
+  { transaction, businessId }: ReadContext,
+  customerId: string,
+): Promise<string[]> {
+  const rows = await transaction
+    .select({ id: subscriptions.id })
+    .from(subscriptions)
+    .where(and(eq(subscriptions.businessId, businessId), eq(subscriptions.customerId, customerId)));
+  return rows.map((row) => row.id);
 }

@@ -29,12 +29,8 @@ async function requireLineReferences(
   await requireRow(context, products, productId);
   if (subscriptionId === null) return;
   const subscription = await requireRow(context, subscriptions, subscriptionId);
-  if (subscription.customerId !== customerId || subscription.productId !== productId) {
-    throw new HttpError(
-      404,
-      'NOT_FOUND',
-      `subscription ${subscriptionId} has another customerId or productId`,
-    );
+  if (subscription.customerId !== customerId) {
+    throw new HttpError(404, 'NOT_FOUND', `subscription ${subscriptionId} has another customerId`);
   }
 }
 

@@ -21,11 +21,17 @@ export type StopPolicy = Pick<
   'id' | 'routeId' | 'routeJoinedDate' | 'active' | 'lockedThroughDates'
 > & {
   assumeDeliveredFrom: string | null;
+  /** The date of the last Close account. No earlier day becomes due again. */
+  closedDate: string | null;
 };
 
 /** A pending row with `expectedQty` 0 is cancelled, and counts nowhere. */
 export const isPendingLine = sql`(${deliveries.status} = 'pending' and ${deliveries.expectedQty} > 0)`;
 const isCancelled = sql`(${deliveries.status} = 'pending' and ${deliveries.expectedQty} = 0)`;
+
+const CLOSED_DATE = sql<string | null>`(
+  select (max(created_at) at time zone 'Asia/Kolkata')::date
+  from account_closures where account_closures.customer_id = customers.id)`;
 
 const DELIVERY_COLUMNS = selectRowColumns(deliveries, deliverySchema);
 
@@ -78,7 +84,15 @@ export function listStopPolicies(
   const { id, routeId, routeJoinedDate, active, lockedThroughDates } = customers;
   const { assumeDeliveredFrom } = routes;
   return transaction
-    .select({ id, routeId, routeJoinedDate, active, lockedThroughDates, assumeDeliveredFrom })
+    .select({
+      id,
+      routeId,
+      routeJoinedDate,
+      active,
+      lockedThroughDates,
+      assumeDeliveredFrom,
+      closedDate: CLOSED_DATE,
+    })
     .from(customers)
     .leftJoin(routes, eq(routes.id, routeId))
     .where(and(eq(customers.businessId, businessId), customerIds && isAnyOf(id, customerIds)));

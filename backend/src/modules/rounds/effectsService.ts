@@ -24,7 +24,7 @@ export async function postDeliveryEffects(
 
 /**
  * Call this before changing delivery rows. An adjustment is a difference from the row as it was
- * locked, and outlives a void; once the row changes, that difference would count twice.
+ * locked; once the row changes, that difference would count twice.
  */
 export async function reverseDeliveryAdjustments(
   context: WriteContext,

@@ -7,6 +7,7 @@ export {
 } from './adjustedLineService.ts';
 export { adjustmentEndpoints } from './adjustmentRoutes.ts';
 export type { AdjustmentPreview } from './adjustmentSchemas.ts';
+export { convertAdjustmentsToMarks, skipPendingLines } from './billingMarkService.ts';
 export { isDeliveryLocked, isPendingLine } from './deliveryRepository.ts';
 export { deliveryEndpoints } from './deliveryRoutes.ts';
 export { catchUpDeliveries, ensureDeliveriesGenerated } from './generationService.ts';

@@ -27,6 +27,11 @@ export function isStopLocked(
   return isDateLocked(getStop(customerId).lockedThroughDates, date);
 }
 
+export function isPendingBeforeClosure(getStop: RowLookup<StopPolicy>, line: Delivery): boolean {
+  const { closedDate } = getStop(line.customerId);
+  return line.status === 'pending' && closedDate !== null && line.date < closedDate;
+}
+
 /** Marks the line delivered with its expected quantity and its extra. */
 export function markAsPlanned(line: Delivery, origin: MarkOrigin, prices: PriceIndex): Delivery {
   const pricePaise = resolveUnitPricePaise(prices, line);

@@ -19,7 +19,13 @@ import { loadPriceIndex } from '../catalogue/index.ts';
 import { loadSchedules } from '../customers/index.ts';
 import { getBusiness } from '../identity/index.ts';
 import { listStopPolicies, listStoredLines } from './deliveryRepository.ts';
-import { indexSchedules, isStopLocked, reconcileLine, type LineRules } from './lineRules.ts';
+import {
+  indexSchedules,
+  isPendingBeforeClosure,
+  isStopLocked,
+  reconcileLine,
+  type LineRules,
+} from './lineRules.ts';
 import { saveLineUpdates, type LineUpdate } from './lineUpdateService.ts';
 
 /** Bounds the memory that a long date range needs in a large business. */
@@ -84,6 +90,7 @@ export async function applySchedules(
     ];
     const updates = candidates
       .filter(({ line }) => !isStopLocked(rules.getStop, line))
+      .filter(({ line }) => !isPendingBeforeClosure(rules.getStop, line))
       .map(({ stored, line }) => ({ stored, line: reconcileLine(line, rules) }))
       .filter(({ stored, line }) => line !== stored);
     await saveLineUpdates(context, updates);

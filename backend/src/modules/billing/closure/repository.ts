@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import type { ReadContext, WriteContext } from '../../../db/contexts.ts';
 import { accountClosures } from '../../../db/schema/index.ts';
@@ -15,6 +15,21 @@ export async function findClosure(
     .select()
     .from(accountClosures)
     .where(eq(accountClosures.id, id));
+  return closure;
+}
+
+export async function findLastClosure(
+  { transaction, businessId }: ReadContext,
+  customerId: string,
+): Promise<ClosureRecord | undefined> {
+  const [closure] = await transaction
+    .select()
+    .from(accountClosures)
+    .where(
+      and(eq(accountClosures.businessId, businessId), eq(accountClosures.customerId, customerId)),
+    )
+    .orderBy(desc(accountClosures.createdAt))
+    .limit(1);
   return closure;
 }
 

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { isRepeatedWrite } from '../../../db/businessRows.ts';
 import type { MemberReadContext, MemberWriteContext } from '../../../db/contexts.ts';
 import { sumBy } from '../../../domain/collections.ts';
 import { isDateLocked } from '../../../domain/customer.ts';
 import { getMonth, getMonthEndDate } from '../../../domain/dates.ts';
 import { settleDeposit, type DepositSettlement } from '../../../domain/depositEntry.ts';
+import { CONTAINER_TYPES } from '../../../domain/enums.ts';
 import { HttpError, parseInput } from '../../../domain/httpError.ts';
-import { returnableTxnPayloadSchema } from '../../../domain/returnableTxn.ts';
+import { getHeldCount, returnableTxnPayloadSchema } from '../../../domain/returnableTxn.ts';
 import { requireCustomerInScope } from '../../customers/index.ts';
-import { applyWrite, catchUpDeliveries } from '../../rounds/index.ts';
+import { applyWrite, catchUpDeliveries, skipPendingLines } from '../../rounds/index.ts';
 import { finalizeInvoices, generateInvoices } from '../invoices/monthCloseService.ts';
 import { selectInvoiceIds } from '../invoices/readRepository.ts';
 import {
@@ -16,7 +18,7 @@ import {
   listDeliveryMonths,
   sumUnbilledPaise,
 } from '../invoices/summaryRepository.ts';
-import { findClosure, insertClosure } from './repository.ts';
+import { findClosure, findLastClosure, insertClosure } from './repository.ts';
 import {
   closureResultSchema,
   type ClosurePreview,
@@ -34,8 +36,9 @@ export async function previewClosure(
   for (const month of await listOpenMonths(context, customerId)) {
     unbilledPaise += await sumUnbilledPaise(context, customerId, month);
   }
-  const unmarkedDates = await countUnmarkedStopsByDate(context, { customerId });
+  const unmarkedDates = await countUnmarkedStopsByDate(context, { customerId }, context.today);
   const unmarkedStopCount = sumBy(unmarkedDates, (day) => day.stopCount);
+  const closure = await findLastClosure(context, customerId);
   return {
     balancePaise,
     unbilledPaise,
@@ -44,6 +47,7 @@ export async function previewClosure(
     bottleCount,
     canCount,
     crateCount,
+    lastClosure: closure ? { id: closure.id, result: closureResultSchema.parse(closure) } : null,
   };
 }
 
@@ -64,6 +68,36 @@ async function settleContainers(
     const txn = { ...counts, id: randomUUID(), customerId, date: context.today };
     await applyWrite(context, 'returnableTxn', parseInput(returnableTxnPayloadSchema, txn));
   }
+  const customer = await requireCustomerInScope(context, customerId);
+  for (const type of CONTAINER_TYPES) {
+    const heldCount = getHeldCount(customer, type);
+    if (heldCount <= 0) continue;
+    const message = `containers leaves heldCount (${heldCount}) of type ${type}`;
+    throw new HttpError(409, 'CONTAINERS_HELD', message, { heldCount, type });
+  }
+}
+
+function requireConfirmedPreview(preview: ClosurePreview, request: ClosureRequest): void {
+  const { balancePaise, unbilledPaise, depositPaise, unmarkedStopCount } = preview;
+  const amounts = { balancePaise, unbilledPaise, depositPaise };
+  if (request.expectedAmounts && !isDeepStrictEqual(request.expectedAmounts, amounts)) {
+    throw new HttpError(
+      409,
+      'FIGURES_CHANGED',
+      'expectedAmounts differs from the current amounts',
+      amounts,
+    );
+  }
+  if (unmarkedStopCount > 0 && !request.ignoresUnmarkedStops) {
+    const message = `unmarkedStopCount is ${unmarkedStopCount} and ignoresUnmarkedStops is false`;
+    throw new HttpError(409, 'UNMARKED_DELIVERIES', message, { unmarkedStopCount });
+  }
+}
+
+async function skipUnmarkedStops(context: MemberWriteContext, customerId: string): Promise<void> {
+  const [firstDay] = await countUnmarkedStopsByDate(context, { customerId }, context.today);
+  if (!firstDay) return;
+  await skipPendingLines(context, await requireCustomerInScope(context, customerId), firstDay.date);
 }
 
 async function recordSettlement(
@@ -104,21 +138,17 @@ export async function closeAccount(
   request: ClosureRequest,
 ): Promise<ClosureResult> {
   await catchUpDeliveries(context);
-  const { balancePaise, unbilledPaise, depositPaise, unmarkedStopCount } = await previewClosure(
-    context,
-    customerId,
-  );
+  const preview = await previewClosure(context, customerId);
   const stored = await findClosure(context, request.id);
   if (isRepeatedWrite(stored, { customerId })) return closureResultSchema.parse(stored);
-  if (unmarkedStopCount > 0 && !request.ignoresUnmarkedStops) {
-    const message = `unmarkedStopCount is ${unmarkedStopCount} and ignoresUnmarkedStops is false`;
-    throw new HttpError(409, 'UNMARKED_DELIVERIES', message, { unmarkedStopCount });
-  }
+  requireConfirmedPreview(preview, request);
 
+  const { balancePaise, unbilledPaise, depositPaise } = preview;
   const containerChargePaise = sumBy(request.containers, (counts) => counts.chargePaise);
   const duePaise = balancePaise + unbilledPaise + containerChargePaise;
   const settlement = settleDeposit(duePaise, depositPaise, request.depositAction);
   await applyWrite(context, 'customer', { id: customerId, active: false });
+  await skipUnmarkedStops(context, customerId);
   await settleContainers(context, customerId, request.containers);
   await recordSettlement(context, customerId, settlement);
   // Billing comes last, so that the final invoice's total is what is left to collect.

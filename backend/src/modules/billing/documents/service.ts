@@ -2,6 +2,7 @@ import { runMemberRead } from '../../../db/transactions.ts';
 import type { FileResult } from '../../../http/defineEndpoint.ts';
 import { HttpError } from '../../../domain/httpError.ts';
 import type { MemberRequestContext } from '../../../http/requestContext.ts';
+import { ensureDeliveriesGenerated } from '../../rounds/index.ts';
 import { selectInvoiceIds } from '../invoices/readRepository.ts';
 import { getInvoiceDetail, loadInvoiceDetails } from '../invoices/readService.ts';
 import type { InvoiceDetail } from '../invoices/schemas.ts';
@@ -24,6 +25,7 @@ export async function getInvoicePdf(
   request: MemberRequestContext,
   invoiceId: string,
 ): Promise<FileResult> {
+  await ensureDeliveriesGenerated(request);
   return createInvoicePdf(
     await runMemberRead(request, (context) => getInvoiceDetail(context, invoiceId)),
   );
@@ -46,6 +48,7 @@ export async function getRoutePdf(
   month: string,
   routeId: string | null,
 ): Promise<FileResult> {
+  await ensureDeliveriesGenerated(request);
   const invoiceIds = await runMemberRead(request, (context) =>
     selectInvoiceIds(
       context,

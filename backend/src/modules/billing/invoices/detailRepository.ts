@@ -4,7 +4,7 @@ import { isAnyOf } from '../../../db/bulk.ts';
 import type { ReadContext } from '../../../db/contexts.ts';
 import type { DailyQuantity } from '../../../domain/invoiceSnapshot.ts';
 import { isBillable } from './expressions.ts';
-import type { PreviousDueEntry } from './schemas.ts';
+import type { Invoice, PreviousDueEntry } from './schemas.ts';
 
 // These figures are read, not copied into each invoice: locked deliveries and ledger entries
 // cannot change.
@@ -14,28 +14,39 @@ export type PreviousDueRow = OfInvoice<PreviousDueEntry> & { refId: string };
 
 export async function findDailyQuantities(
   { transaction, businessId }: ReadContext,
-  invoiceIds: readonly string[],
+  invoices: readonly Pick<Invoice, 'id' | 'customerId' | 'periodStartDate' | 'periodEndDate'>[],
 ): Promise<OfInvoice<DailyQuantity>[]> {
+  const periods = JSON.stringify(invoices, [
+    'id',
+    'customerId',
+    'periodStartDate',
+    'periodEndDate',
+  ]);
   const { rows } = await transaction.execute<OfInvoice<DailyQuantity>>(sql`
-    select invoices.id as "invoiceId", daily.*
-    from invoices
-    join customers on customers.id = invoices.customer_id
+    select periods.id as "invoiceId", daily.*
+    from json_to_recordset(${periods}::json)
+      as periods (id uuid, "customerId" uuid, "periodStartDate" date, "periodEndDate" date)
+    join customers on customers.id = "customerId"
     cross join lateral (
       select product_id as "productId", date, sum(delivered_qty) as qty
       from deliveries
-      where ${isBillable(sql`invoices.period_start_date`, sql`invoices.period_end_date`)}
+      where ${isBillable(sql`"periodStartDate"`, sql`"periodEndDate"`)}
       group by date, product_id) as daily
-    where invoices.business_id = ${businessId} and ${isAnyOf(sql`invoices.id`, invoiceIds)}
+    where customers.business_id = ${businessId}
     order by daily.date, daily."productId"`);
   return rows;
 }
+
+/** A draft's previous due is the balance now, so it counts every entry. */
+const CUTOFF_NO = sql`(case when invoices.status = 'draft' then ${Number.MAX_SAFE_INTEGER}
+  else invoices.ledger_cutoff_no end)`;
 
 /** The `entry_no` of the last invoice that was final when `invoices` was calculated, or 0. */
 const LAST_INVOICE_ENTRY_NO = sql`(
   select coalesce(max(entry_no), 0) from (
     select min(entry_no) as entry_no
     from ledger_entries
-    where customer_id = invoices.customer_id and entry_no < invoices.ledger_cutoff_no and kind = 'invoice'
+    where customer_id = invoices.customer_id and entry_no < ${CUTOFF_NO} and kind = 'invoice'
     group by ref_id
     having every(reason <> 'invoice_void')) as unvoided)`;
 
@@ -53,13 +64,13 @@ export async function findPreviousDueRows(
       adjusted.date as "deliveryDate"
     from invoices
     join ledger_entries as entry on entry.customer_id = invoices.customer_id
-      and entry.entry_no between ${LAST_INVOICE_ENTRY_NO} and invoices.ledger_cutoff_no
+      and entry.entry_no between ${LAST_INVOICE_ENTRY_NO} and ${CUTOFF_NO}
     left join invoices as referenced
       on (referenced.business_id, referenced.id) = (entry.business_id, entry.ref_id)
     left join payments on (payments.customer_id, payments.id) = (entry.customer_id, entry.ref_id)
     left join delivery_adjustments as adjusted
       on (adjusted.business_id, adjusted.id) = (entry.business_id, entry.ref_id)
     where invoices.business_id = ${businessId} and ${isAnyOf(sql`invoices.id`, invoiceIds)}
-    order by entry.entry_no`);
+    order by entry.reason <> 'invoice', entry.date, entry.entry_no`);
   return rows;
 }

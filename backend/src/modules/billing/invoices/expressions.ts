@@ -2,10 +2,10 @@ import { sql, type SQL } from 'drizzle-orm';
 import {
   addDays,
   getEarlierDate,
+  getMonth,
   getMonthEndDate,
   getMonthStartDate,
 } from '../../../domain/dates.ts';
-import { isCharge } from '../../ledger/index.ts';
 import { isPendingLine } from '../../rounds/index.ts';
 
 // SQL expressions over the tables `customers`, `deliveries`, `invoices` and `routes`, unaliased.
@@ -39,11 +39,12 @@ export function isBillable(startDate: SQL, endDate: SQL): SQL {
     and deliveries.delivered_qty > 0)`;
 }
 
-/** For a final invoice: the customer's balance without the charges that came after it. */
-export const OUTSTANDING_PAISE = sql`greatest(0, customers.balance_paise - (
-  select coalesce(sum(ledger_entries.debit_paise), 0)
-  from ledger_entries
-  where ledger_entries.customer_id = invoices.customer_id
-    and ledger_entries.entry_no > invoices.ledger_cutoff_no
-    and ledger_entries.ref_id <> invoices.id
-    and ${isCharge}))`;
+/** False for a draft whose deliveries were all undone: it is hidden until Generate or Finalize deletes it. */
+export function hasInvoiceContent(today: string): SQL {
+  const currentMonth = getMonth(today);
+  const endDate = sql`case when invoices.month = ${currentMonth}
+    then ${buildPeriodEndDate(currentMonth, today)}
+    else (to_date(invoices.month, 'YYYY-MM') + interval '1 month')::date - 1 end`;
+  return sql`(invoices.status <> 'draft'
+    or exists (select from deliveries where ${isBillable(sql`invoices.period_start_date`, endDate)}))`;
+}

@@ -2,13 +2,15 @@ import type { WriteContext } from '../../../db/contexts.ts';
 import { getMonthStartDate } from '../../../domain/dates.ts';
 import { requireDateNotInFuture } from '../../../domain/writes.ts';
 import { reserveEntryNo } from '../../ledger/index.ts';
-import { catchUpDeliveries } from '../../rounds/index.ts';
+import { catchUpDeliveries, convertAdjustmentsToMarks } from '../../rounds/index.ts';
 import type { BillingSelection, FinalizeResult, GenerateResult } from './schemas.ts';
 import { deleteDrafts, markDraftsFinal, upsertDrafts } from './writeRepository.ts';
 
 async function prepareMonth(context: WriteContext, month: string): Promise<void> {
   requireDateNotInFuture(context, getMonthStartDate(month));
   await catchUpDeliveries(context);
+  // An invoice that release 1.0 voided left its adjustments in force.
+  await convertAdjustmentsToMarks(context, month);
 }
 
 /** Replaces the selected drafts. A customer with nothing left to bill loses theirs. */

@@ -1,28 +1,41 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../../db/bulk.ts';
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
 import { businesses, customers, invoices, routes } from '../../../db/schema/index.ts';
+import { groupBy } from '../../../domain/collections.ts';
 import type { InvoiceStatus, Language } from '../../../domain/enums.ts';
+import { toLatinDigits } from '../../../domain/typedInput.ts';
 import type { RowRange } from '../../../http/pagination.ts';
 import { matchesCustomerFilter, type CustomerFilter } from '../../customers/index.ts';
-import { OUTSTANDING_PAISE, STOP_ORDER } from './expressions.ts';
+import { buildInvoiceCalculation } from './calculationQuery.ts';
+import { hasInvoiceContent, STOP_ORDER } from './expressions.ts';
 import type { Invoice } from './schemas.ts';
+import { LATER_INVOICE_PAISE, SETTLEMENT, type Settlement } from './settlement.ts';
 
 export type InvoiceRecord = typeof invoices.$inferSelect &
   Pick<
     Invoice,
-    'customerName' | 'customerPhone' | 'language' | 'routeId' | 'routeName' | 'outstandingPaise'
-  >;
+    'customerName' | 'customerPhone' | 'language' | 'routeId' | 'routeName' | 'laterInvoicePaise'
+  > & { currentUpiId: string | null; settlement: Settlement | null };
 
 export interface InvoiceFilter extends CustomerFilter {
   month?: string;
   statuses?: readonly InvoiceStatus[];
+  /** A further condition on `invoices` and `customers`. */
+  condition?: SQL;
+}
+
+function matchesSearch(context: MemberReadContext, search: string): SQL | undefined {
+  return or(
+    matchesCustomerFilter(context, { search }),
+    sql`strpos(lower(${invoices.number}), lower(${toLatinDigits(search)})) > 0`,
+  );
 }
 
 /** Newest month first, then in route and stop order, then a customer's newest invoice first. */
 export async function selectInvoiceIds(
   context: MemberReadContext,
-  { month, statuses, ...customerFilter }: InvoiceFilter,
+  { month, statuses, search, condition, ...customerFilter }: InvoiceFilter,
   { offset, limit }: RowRange,
 ): Promise<string[]> {
   const rows = await context.transaction
@@ -36,6 +49,9 @@ export async function selectInvoiceIds(
         month ? eq(invoices.month, month) : undefined,
         statuses && isAnyOf(invoices.status, statuses),
         matchesCustomerFilter(context, customerFilter),
+        search ? matchesSearch(context, search) : undefined,
+        hasInvoiceContent(context.today),
+        condition,
       ),
     )
     .orderBy(desc(invoices.month), STOP_ORDER, desc(invoices.sequenceNo))
@@ -44,8 +60,7 @@ export async function selectInvoiceIds(
   return rows.map((row) => row.id);
 }
 
-/** In no particular order. */
-export function findInvoiceRecords(
+function findStoredRecords(
   { transaction, businessId }: ReadContext,
   ids: readonly string[],
 ): Promise<InvoiceRecord[]> {
@@ -57,13 +72,48 @@ export function findInvoiceRecords(
       language: sql<Language>`coalesce(${customers.language}, ${businesses.language})`,
       routeId: routes.id,
       routeName: routes.name,
-      outstandingPaise: sql<
-        number | null
-      >`case when ${invoices.status} = 'final' then ${OUTSTANDING_PAISE} end`,
+      currentUpiId: businesses.upiId,
+      laterInvoicePaise: LATER_INVOICE_PAISE,
+      settlement: SETTLEMENT,
     })
     .from(invoices)
     .innerJoin(businesses, eq(businesses.id, invoices.businessId))
     .innerJoin(customers, eq(customers.id, invoices.customerId))
     .leftJoin(routes, eq(routes.id, customers.routeId))
     .where(and(eq(invoices.businessId, businessId), isAnyOf(invoices.id, ids)));
+}
+
+/** Gives `drafts` the figures that Finalize would write now, and omits those with nothing to bill. */
+async function recalculateDrafts(
+  context: ReadContext,
+  month: string,
+  drafts: readonly InvoiceRecord[],
+): Promise<InvoiceRecord[]> {
+  const customerIds = drafts.map((draft) => draft.customerId);
+  const { rows } = await context.transaction.execute<Partial<InvoiceRecord>>(sql`
+    select customer_id as "customerId", period_end_date as "periodEndDate", seller, buyer, lines,
+      delivery_charge_paise as "deliveryChargePaise", subtotal_paise as "subtotalPaise",
+      previous_due_paise as "previousDuePaise", subtotal_paise + previous_due_paise as "totalPaise",
+      deposit_paise as "depositPaise", bottle_count as "bottleCount", can_count as "canCount",
+      crate_count as "crateCount"
+    from (${buildInvoiceCalculation(context, { month, customerIds })}) as calculated`);
+  const figuresByCustomerId = new Map(rows.map((row) => [row.customerId, row]));
+  return drafts.flatMap((draft) => {
+    const figures = figuresByCustomerId.get(draft.customerId);
+    return figures ? { ...draft, ...figures } : [];
+  });
+}
+
+/** In no particular order. A draft is calculated as it is read, so no write has to update it. */
+export async function findInvoiceRecords(
+  context: ReadContext,
+  ids: readonly string[],
+): Promise<InvoiceRecord[]> {
+  const storedRecords = await findStoredRecords(context, ids);
+  const drafts = storedRecords.filter((record) => record.status === 'draft');
+  const records = storedRecords.filter((record) => record.status !== 'draft');
+  for (const [month, monthDrafts] of groupBy(drafts, (draft) => draft.month)) {
+    records.push(...(await recalculateDrafts(context, month, monthDrafts)));
+  }
+  return records;
 }

@@ -1,6 +1,6 @@
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
 import { groupBy, indexById } from '../../../domain/collections.ts';
-import type { PaidState } from '../../../domain/enums.ts';
+
 import { HttpError } from '../../../domain/httpError.ts';
 import { REVERSAL_REASONS } from '../../../domain/ledgerEntry.ts';
 import { canAccessRoute } from '../../../domain/permissions.ts';
@@ -12,12 +12,7 @@ import {
 } from './detailRepository.ts';
 import { findInvoiceRecords, selectInvoiceIds, type InvoiceRecord } from './readRepository.ts';
 import type { Invoice, InvoiceDetail, InvoiceListQuery, PreviousDueEntry } from './schemas.ts';
-
-function getPaidState({ outstandingPaise, totalPaise }: InvoiceRecord): PaidState | null {
-  if (outstandingPaise === null) return null;
-  if (outstandingPaise === 0) return 'paid';
-  return outstandingPaise < totalPaise ? 'partly_paid' : 'unpaid';
-}
+import { calculateSettledAmounts } from './settlement.ts';
 
 function toInvoice(record: InvoiceRecord): Invoice {
   const {
@@ -31,9 +26,15 @@ function toInvoice(record: InvoiceRecord): Invoice {
     bottleCount,
     canCount,
     crateCount,
+    currentUpiId,
+    settlement,
     ...invoice
   } = record;
-  return { ...invoice, paidState: getPaidState(record), createdAt: record.createdAt.toISOString() };
+  return {
+    ...invoice,
+    ...calculateSettledAmounts(invoice, settlement),
+    createdAt: record.createdAt.toISOString(),
+  };
 }
 
 /** Omits an entry together with its reversal: a corrected typing mistake is not the customer's concern. */
@@ -53,18 +54,27 @@ async function loadRecordsInOrder(
 }
 
 /** Returns the business's invoices in the order of `ids`. The caller checks the member's scope. */
+export async function loadInvoices(
+  context: ReadContext,
+  ids: readonly string[],
+): Promise<Invoice[]> {
+  return (await loadRecordsInOrder(context, ids)).map(toInvoice);
+}
+
+/** `loadInvoices`, with everything that each invoice prints. */
 export async function loadInvoiceDetails(
   context: ReadContext,
   ids: readonly string[],
 ): Promise<InvoiceDetail[]> {
   const records = await loadRecordsInOrder(context, ids);
-  const quantityRows = groupBy(await findDailyQuantities(context, ids), (row) => row.invoiceId);
+  const quantityRows = groupBy(await findDailyQuantities(context, records), (row) => row.invoiceId);
   const previousDueRows = groupBy(await findPreviousDueRows(context, ids), (row) => row.invoiceId);
   return records.map((record) => {
     const { id, seller, buyer, depositPaise, bottleCount, canCount, crateCount } = record;
     return {
       ...toInvoice(record),
-      seller,
+      // A payment must reach the account that the business uses now.
+      seller: { ...seller, upiId: record.currentUpiId },
       buyer,
       dailyQuantities:
         record.dailyQuantities ?? (quantityRows.get(id) ?? []).map(({ invoiceId, ...row }) => row),
@@ -93,6 +103,5 @@ export async function listInvoices(
   const { items: ids, nextCursor } = await loadOffsetPage({ cursor, limit }, (range) =>
     selectInvoiceIds(context, { ...filter, statuses: status && [status] }, range),
   );
-  const records = await loadRecordsInOrder(context, ids);
-  return { items: records.map(toInvoice), nextCursor };
+  return { items: await loadInvoices(context, ids), nextCursor };
 }

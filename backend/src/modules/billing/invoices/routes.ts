@@ -61,8 +61,10 @@ export const invoiceEndpoints = [
     permission: 'view_billing',
     query: invoiceListQuerySchema,
     response: createPageSchema(invoiceSchema),
-    handle: ({ query }, request) =>
-      runMemberRead(request, (context) => listInvoices(context, query)),
+    handle: async ({ query }, request) => {
+      await ensureDeliveriesGenerated(request);
+      return runMemberRead(request, (context) => listInvoices(context, query));
+    },
   }),
   // Express matches in order, so this path precedes `/invoices/:id`.
   defineEndpoint({
@@ -86,7 +88,9 @@ export const invoiceEndpoints = [
     permission: 'view_billing',
     params: idParamsSchema,
     response: invoiceDetailSchema,
-    handle: ({ params }, request) =>
-      runMemberRead(request, (context) => getInvoiceDetail(context, params.id)),
+    handle: async ({ params }, request) => {
+      await ensureDeliveriesGenerated(request);
+      return runMemberRead(request, (context) => getInvoiceDetail(context, params.id));
+    },
   }),
 ];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { INVOICE_STATUSES, LANGUAGES, PAID_STATES } from '../../../domain/enums.ts';
+import { INVOICE_STATUSES, LANGUAGES } from '../../../domain/enums.ts';
 import { idField, monthField, reasonField, shortTextField } from '../../../domain/fields.ts';
+import { invoiceAmountsSchema } from '../../../domain/invoiceAmounts.ts';
 import {
   dailyQuantitySchema,
   invoiceBuyerSchema,
@@ -30,7 +31,9 @@ export const invoiceListQuerySchema = pageQuerySchema.extend({
   customerId: idField.optional(),
   routeId: idField.optional(),
   status: z.enum(INVOICE_STATUSES).optional(),
-  search: shortTextField.optional().describe("Part of the customer's name or phone number."),
+  search: shortTextField
+    .optional()
+    .describe("Part of the customer's name or phone number, or of the invoice's number."),
 });
 export type InvoiceListQuery = z.infer<typeof invoiceListQuerySchema>;
 
@@ -53,13 +56,7 @@ export const invoiceSchema = z
     lines: z.array(invoiceLineSchema),
     deliveryChargePaise: z.int(),
     subtotalPaise: z.int().describe('The amounts of `lines` plus `deliveryChargePaise`.'),
-    previousDuePaise: z.int(),
-    totalPaise: z.int(),
-    outstandingPaise: z
-      .int()
-      .nullable()
-      .describe('What is still unpaid of this invoice and older dues. Null unless it is final.'),
-    paidState: z.enum(PAID_STATES).nullable().describe('Null unless the invoice is final.'),
+    ...invoiceAmountsSchema.shape,
     createdAt: z.iso.datetime(),
   })
   .meta({ id: 'Invoice' });
@@ -130,8 +127,13 @@ export type MonthSummaryQuery = z.infer<typeof monthSummaryQuerySchema>;
 export const monthSummarySchema = z
   .object({
     billedPaise: z.int().describe("The subtotals of the month's final invoices."),
-    collectedPaise: z.int().describe('The settled part of `billedPaise`, whenever it was paid.'),
-    outstandingPaise: z.int().describe('`billedPaise` minus `collectedPaise`.'),
+    correctionPaise: z.int().describe('Corrections to those invoices. Negative is a credit.'),
+    collectedPaise: z
+      .int()
+      .describe('The money that settled those invoices, whenever it was paid.'),
+    outstandingPaise: z
+      .int()
+      .describe('`billedPaise` plus `correctionPaise` minus `collectedPaise`.'),
     finalCount: z.int(),
     draftCount: z.int(),
     draftSubtotalPaise: z.int(),
@@ -139,6 +141,9 @@ export const monthSummarySchema = z
     unmarkedStopCount: z.int().describe('Unlocked stops before today with a pending line.'),
     unmarkedDates: z.array(z.object({ date: z.iso.date(), stopCount: z.int() })),
     earlierUnbilledMonths: z.array(z.string()).describe('Oldest first.'),
+    productsWithoutHsnCode: z
+      .array(z.object({ id: z.uuid(), name: z.string() }))
+      .describe('On drafts between two parties with a GSTIN, which must print the code.'),
   })
   .meta({ id: 'MonthSummary' });
 export type MonthSummary = z.infer<typeof monthSummarySchema>;

@@ -3,36 +3,58 @@ import { getOnlyRow } from '../../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
 import { getEarlierDate, getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
 import { matchesCustomerFilter } from '../../customers/index.ts';
+import { buildSettledCharges } from '../../ledger/index.ts';
 import { isDeliveryLocked, isPendingLine } from '../../rounds/index.ts';
 import { buildInvoiceCalculation } from './calculationQuery.ts';
-import {
-  buildPeriodEndDate,
-  buildPeriodStartDate,
-  isBillable,
-  OUTSTANDING_PAISE,
-} from './expressions.ts';
+import { buildPeriodEndDate, buildPeriodStartDate, isBillable } from './expressions.ts';
 import type { MonthSummary, MonthSummaryQuery } from './schemas.ts';
 
-type InvoiceTotals = Pick<
+type FinalTotals = Pick<
   MonthSummary,
-  'billedPaise' | 'outstandingPaise' | 'finalCount' | 'draftCount' | 'draftSubtotalPaise'
+  'finalCount' | 'billedPaise' | 'collectedPaise' | 'outstandingPaise'
+>;
+type DraftTotals = Pick<
+  MonthSummary,
+  'draftCount' | 'draftSubtotalPaise' | 'productsWithoutHsnCode'
 >;
 
-export async function sumInvoices(
+export async function sumFinalInvoices(
   context: MemberReadContext,
   { month, customerId }: MonthSummaryQuery,
-): Promise<InvoiceTotals> {
-  const { rows } = await context.transaction.execute<InvoiceTotals>(sql`
-    select count(*) filter (where status = 'draft') as "draftCount",
-      count(*) filter (where status = 'final') as "finalCount",
-      coalesce(sum(subtotal_paise) filter (where status = 'draft'), 0) as "draftSubtotalPaise",
-      coalesce(sum(subtotal_paise) filter (where status = 'final'), 0) as "billedPaise",
-      coalesce(sum(least(subtotal_paise, ${OUTSTANDING_PAISE})) filter (where status = 'final'), 0)
-        as "outstandingPaise"
+): Promise<FinalTotals> {
+  const { rows } = await context.transaction.execute<FinalTotals>(sql`
+    select count(*) as "finalCount", coalesce(sum(subtotal_paise), 0) as "billedPaise",
+      coalesce(sum(paid_paise), 0) as "collectedPaise",
+      coalesce(sum(unpaid_paise), 0) as "outstandingPaise"
     from invoices
     join customers on customers.id = invoices.customer_id
+    cross join lateral (
+      select * from ${buildSettledCharges()} as charges where invoice_id = invoices.id limit 1) as charge
     where invoices.business_id = ${context.businessId} and invoices.month = ${month}
-      and ${matchesCustomerFilter(context, { customerId })}`);
+      and invoices.status = 'final' and ${matchesCustomerFilter(context, { customerId })}`);
+  return getOnlyRow(rows);
+}
+
+/** Adds up the drafts as Finalize would write them now. */
+export async function sumDrafts(
+  context: MemberReadContext,
+  { month, customerId }: MonthSummaryQuery,
+): Promise<DraftTotals> {
+  const selection = { month, customerIds: customerId ? [customerId] : undefined };
+  const { rows } = await context.transaction.execute<DraftTotals>(sql`
+    with drafts as (
+      select subtotal_paise,
+        case when customers.gstin is not null and seller ->> 'gstin' is not null then lines end as gst_lines
+      from (${buildInvoiceCalculation(context, selection, { requiresDraft: true })}) as calculated
+      join customers on customers.id = calculated.customer_id
+      where ${matchesCustomerFilter(context, { customerId })})
+    select count(*) as "draftCount", coalesce(sum(subtotal_paise), 0) as "draftSubtotalPaise",
+      array(
+        select json_build_object('id', "productId", 'name', name)
+        from drafts, json_to_recordset(gst_lines) as line ("productId" uuid, name text, "hsnCode" text)
+        where "hsnCode" is null
+        group by name, "productId" order by name) as "productsWithoutHsnCode"
+    from drafts`);
   return getOnlyRow(rows);
 }
 
@@ -54,10 +76,11 @@ export async function countUnbilledCustomers(
   return getOnlyRow(rows).customerCount;
 }
 
-/** Counts stops before today only: today's round may still be out, and no invoice locks it then. */
+/** Counts the unlocked stops up to `toDate` that have a pending line. */
 export async function countUnmarkedStopsByDate(
   context: MemberReadContext,
   { month, customerId }: Partial<MonthSummaryQuery>,
+  toDate: string,
 ): Promise<MonthSummary['unmarkedDates']> {
   const isInMonth = month
     ? sql`deliveries.date between ${getMonthStartDate(month)} and ${getMonthEndDate(month)}`
@@ -66,7 +89,7 @@ export async function countUnmarkedStopsByDate(
     select deliveries.date, count(distinct deliveries.customer_id) as "stopCount"
     from deliveries
     join customers on customers.id = deliveries.customer_id
-    where deliveries.business_id = ${context.businessId} and deliveries.date < ${context.today}
+    where deliveries.business_id = ${context.businessId} and deliveries.date <= ${toDate}
       and ${isInMonth} and ${isPendingLine} and not ${isDeliveryLocked}
       and ${matchesCustomerFilter(context, { customerId })}
     group by deliveries.date

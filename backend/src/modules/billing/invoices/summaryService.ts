@@ -1,12 +1,13 @@
 import type { MemberReadContext } from '../../../db/contexts.ts';
 import { sumBy } from '../../../domain/collections.ts';
-import { addMonths } from '../../../domain/dates.ts';
+import { addDays, addMonths } from '../../../domain/dates.ts';
 import type { MonthSummary, MonthSummaryQuery } from './schemas.ts';
 import {
   countUnbilledCustomers,
   countUnmarkedStopsByDate,
   listDeliveryMonths,
-  sumInvoices,
+  sumDrafts,
+  sumFinalInvoices,
 } from './summaryRepository.ts';
 
 async function listEarlierUnbilledMonths(
@@ -25,11 +26,13 @@ export async function getMonthSummary(
   context: MemberReadContext,
   query: MonthSummaryQuery,
 ): Promise<MonthSummary> {
-  const totals = await sumInvoices(context, query);
-  const unmarkedDates = await countUnmarkedStopsByDate(context, query);
+  const totals = await sumFinalInvoices(context, query);
+  // Today's round may still be out, and no invoice locks it then.
+  const unmarkedDates = await countUnmarkedStopsByDate(context, query, addDays(context.today, -1));
   return {
     ...totals,
-    collectedPaise: totals.billedPaise - totals.outstandingPaise,
+    ...(await sumDrafts(context, query)),
+    correctionPaise: totals.collectedPaise + totals.outstandingPaise - totals.billedPaise,
     unbilledCustomerCount: await countUnbilledCustomers(context, query),
     unmarkedStopCount: sumBy(unmarkedDates, (day) => day.stopCount),
     unmarkedDates,

@@ -4,7 +4,11 @@ import { getMonth } from '../../../domain/dates.ts';
 import { HttpError } from '../../../domain/httpError.ts';
 import { planLedgerEntry } from '../../../domain/ledgerEntry.ts';
 import { requireCustomer } from '../../customers/index.ts';
-import { catchUpDeliveries, reconcileDeliveries } from '../../rounds/index.ts';
+import {
+  catchUpDeliveries,
+  convertAdjustmentsToMarks,
+  reconcileDeliveries,
+} from '../../rounds/index.ts';
 import { getInvoiceDetail } from './readService.ts';
 import type { InvoiceDetail, VoidRequest } from './schemas.ts';
 import { deleteDrafts, markInvoiceVoid, unlockPeriod } from './writeRepository.ts';
@@ -50,6 +54,7 @@ export async function voidInvoice(
     }),
   );
   await unlockPeriod(context, invoice);
+  await convertAdjustmentsToMarks(context, month);
   // A draft for the rest of the month starts after the released period, and would leave it out.
   await deleteDrafts(context, { month, customerIds });
   // Schedule changes skipped these dates while they were locked.

@@ -1,10 +1,30 @@
-import { and, count, eq, isNotNull } from 'drizzle-orm';
+import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../db/bulk.ts';
 import type { MemberReadContext, ReadContext, WriteContext } from '../../../db/contexts.ts';
 import { getOnlyRow } from '../../../db/businessRows.ts';
 import { customers, invoiceMessages, invoices } from '../../../db/schema/index.ts';
 import { isRouteInScope } from '../../../db/scope.ts';
 import type { InvoiceLinkPage } from './schemas.ts';
+
+/** A customer gets one message a month, which belongs to the invoice that ends last. */
+export const isLastInvoiceOfMonth = sql`(not exists (
+  select from unnest(customers.locked_through_dates) as end_date
+  where end_date > invoices.period_end_date and to_char(end_date, 'YYYY-MM') = invoices.month))`;
+
+/** Oldest first. */
+export async function findEarlierInvoiceIds(
+  { transaction, businessId }: ReadContext,
+  invoiceIds: readonly string[],
+): Promise<string[]> {
+  const { rows } = await transaction.execute<{ id: string }>(sql`
+    select earlier.id
+    from invoices
+    join invoices as earlier using (customer_id, month, status)
+    where invoices.business_id = ${businessId} and ${isAnyOf(invoices.id, invoiceIds)}
+      and earlier.period_end_date < invoices.period_start_date
+    order by earlier.period_start_date`);
+  return rows.map((row) => row.id);
+}
 
 export async function findOpenedTimes(
   { transaction, businessId }: ReadContext,
@@ -39,6 +59,7 @@ export async function countMessages(
         eq(invoices.businessId, businessId),
         eq(invoices.month, month),
         eq(invoices.status, 'final'),
+        isLastInvoiceOfMonth,
         isNotNull(customers.phone),
         isRouteInScope(member, customers.routeId),
       ),

@@ -16,7 +16,7 @@ export const invoiceLinkEndpoints = [
     method: 'get',
     path: '/invoice-links',
     operationId: 'listInvoiceLinks',
-    summary: "List a month's final invoices in stop order, each with a link for its customer",
+    summary: "List each customer's final invoices for a month with their links, in stop order",
     permission: 'view_billing',
     query: invoiceLinkQuerySchema,
     response: invoiceLinkPageSchema,

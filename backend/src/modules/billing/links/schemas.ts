@@ -7,14 +7,21 @@ import { LINK_LIFETIME_DAYS } from './linkTokens.ts';
 export const invoiceLinkQuerySchema = pageQuerySchema.extend({ month: monthField });
 export type InvoiceLinkQuery = z.infer<typeof invoiceLinkQuerySchema>;
 
-export const invoiceLinkSchema = z
-  .object({
-    invoice: invoiceSchema,
-    url: z
-      .url()
-      .describe(
-        `Opens the PDF without signing in, for ${LINK_LIFETIME_DAYS} days or until the invoice is voided.`,
-      ),
+const linkedInvoiceSchema = z.object({
+  invoice: invoiceSchema,
+  url: z
+    .url()
+    .describe(
+      `Opens the PDF without signing in, for ${LINK_LIFETIME_DAYS} days or until the invoice is voided.`,
+    ),
+});
+export type LinkedInvoice = z.infer<typeof linkedInvoiceSchema>;
+
+export const invoiceLinkSchema = linkedInvoiceSchema
+  .extend({
+    earlierInvoices: z
+      .array(linkedInvoiceSchema)
+      .describe("The customer's final invoices for earlier days of the month, oldest first."),
     openedAt: z.iso
       .datetime()
       .nullable()
@@ -24,7 +31,9 @@ export const invoiceLinkSchema = z
 export type InvoiceLink = z.infer<typeof invoiceLinkSchema>;
 
 export const invoiceLinkPageSchema = createPageSchema(invoiceLinkSchema).extend({
-  sendableCount: z.int().describe("The month's final invoices whose customer has a phone number."),
+  sendableCount: z
+    .int()
+    .describe('The customers with a final invoice for the month and a phone number.'),
   openedCount: z.int().describe('How many of those were opened in WhatsApp.'),
 });
 export type InvoiceLinkPage = z.infer<typeof invoiceLinkPageSchema>;

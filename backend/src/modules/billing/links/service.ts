@@ -5,32 +5,48 @@ import { runBusinessRead } from '../../../db/transactions.ts';
 import type { Dependencies } from '../../../runtime/dependencies.ts';
 import type { FileResult } from '../../../http/defineEndpoint.ts';
 import { HttpError } from '../../../domain/httpError.ts';
+import { loadOffsetPage } from '../../../http/pagination.ts';
 import { createInvoicePdf } from '../documents/service.ts';
-import { getInvoiceDetail, listInvoices, loadInvoiceDetails } from '../invoices/readService.ts';
+import { selectInvoiceIds } from '../invoices/readRepository.ts';
+import { getInvoiceDetail, loadInvoiceDetails, loadInvoices } from '../invoices/readService.ts';
 import { invoiceSchema, type Invoice } from '../invoices/schemas.ts';
 import { signLinkToken, verifyLinkToken } from './linkTokens.ts';
-import { countMessages, findOpenedTimes, upsertMessage } from './repository.ts';
-import type { InvoiceLink, InvoiceLinkPage, InvoiceLinkQuery } from './schemas.ts';
+import {
+  countMessages,
+  findEarlierInvoiceIds,
+  findOpenedTimes,
+  isLastInvoiceOfMonth,
+  upsertMessage,
+} from './repository.ts';
+import type { InvoiceLink, InvoiceLinkPage, InvoiceLinkQuery, LinkedInvoice } from './schemas.ts';
 import { UNAVAILABLE_PAGE } from './unavailablePage.ts';
 
+/** `invoices` has at most one for each customer. */
 async function createLinks(
   context: ReadContext,
   config: ServerConfig,
   invoices: readonly Invoice[],
 ): Promise<InvoiceLink[]> {
   const { businessId, now } = context;
-  const openedTimes = await findOpenedTimes(
+  const invoiceIds = invoices.map(({ id }) => id);
+  const openedTimes = await findOpenedTimes(context, invoiceIds);
+  const earlierInvoices = await loadInvoices(
     context,
-    invoices.map(({ id }) => id),
+    await findEarlierInvoiceIds(context, invoiceIds),
   );
-  return invoices.map((invoice) => {
+
+  function linkInvoice(invoice: Invoice): LinkedInvoice {
     const token = signLinkToken(config, { businessId, invoiceId: invoice.id }, now);
-    return {
-      invoice,
-      url: `${config.PUBLIC_URL}/bills/${token}`,
-      openedAt: openedTimes.get(invoice.id)?.toISOString() ?? null,
-    };
-  });
+    return { invoice, url: `${config.PUBLIC_URL}/bills/${token}` };
+  }
+
+  return invoices.map((invoice) => ({
+    ...linkInvoice(invoice),
+    earlierInvoices: earlierInvoices
+      .filter(({ customerId }) => customerId === invoice.customerId)
+      .map(linkInvoice),
+    openedAt: openedTimes.get(invoice.id)?.toISOString() ?? null,
+  }));
 }
 
 async function requireFinalInvoice(
@@ -49,11 +65,14 @@ async function requireFinalInvoice(
 export async function listInvoiceLinks(
   context: MemberReadContext,
   config: ServerConfig,
-  query: InvoiceLinkQuery,
+  { month, ...pageQuery }: InvoiceLinkQuery,
 ): Promise<InvoiceLinkPage> {
-  const { items, nextCursor } = await listInvoices(context, { ...query, status: 'final' });
-  const counts = await countMessages(context, query.month);
-  return { items: await createLinks(context, config, items), nextCursor, ...counts };
+  const filter = { month, statuses: ['final'], condition: isLastInvoiceOfMonth } as const;
+  const { items: ids, nextCursor } = await loadOffsetPage(pageQuery, (range) =>
+    selectInvoiceIds(context, filter, range),
+  );
+  const items = await createLinks(context, config, await loadInvoices(context, ids));
+  return { items, nextCursor, ...(await countMessages(context, month)) };
 }
 
 export async function getInvoiceLink(

@@ -2,20 +2,17 @@ import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow } from '../../../db/businessRows.ts';
 import type { ReadContext } from '../../../db/contexts.ts';
 import { members, payments } from '../../../db/schema/index.ts';
-import { getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
 import type { HeldCounts } from '../../../domain/returnableTxn.ts';
-import { isCharge, isEntryInForce } from '../../ledger/index.ts';
+import { buildSettledCharges, isEntryInForce } from '../../ledger/index.ts';
 import { isDateInMonth } from './salesRepository.ts';
 import type { MonthReport } from './schemas.ts';
 
-export type StoredTotals = HeldCounts & {
+export type BalanceTotals = HeldCounts & {
   duePaise: number;
   advancePaise: number;
   depositPaise: number;
 };
-type LedgerMovement = Omit<MonthReport['ledger'], 'openingPaise' | 'closingPaise'> & {
-  laterPaise: number;
-};
+type LedgerMovement = Omit<MonthReport['ledger'], 'openingPaise' | 'closingPaise'>;
 type ContainerMovement = Omit<MonthReport['containers'][number], 'heldCount'>;
 
 const COLLECTED_PAISE = sql<number>`sum(${payments.amountPaise})`;
@@ -54,57 +51,76 @@ export function sumPaymentsByMember(
     .orderBy(desc(COLLECTED_PAISE), id);
 }
 
-export async function sumStoredTotals({
-  transaction,
-  businessId,
-}: ReadContext): Promise<StoredTotals> {
-  const { rows } = await transaction.execute<StoredTotals>(sql`
-    select coalesce(sum(greatest(balance_paise, 0)), 0) as "duePaise",
-      coalesce(sum(greatest(-balance_paise, 0)), 0) as "advancePaise",
-      coalesce(sum(deposit_paise), 0) as "depositPaise",
-      coalesce(sum(bottle_count), 0) as "bottleCount",
-      coalesce(sum(can_count), 0) as "canCount",
-      coalesce(sum(crate_count), 0) as "crateCount"
-    from customers where business_id = ${businessId}`);
+/** Works back from the stored balances, so that it reads no entry up to `asOfDate`. */
+function buildBalances(businessId: string, asOfDate: string): SQL {
+  return sql`(
+    select id, balance_paise - coalesce(later_paise, 0) as balance_paise
+    from customers
+    left join (
+      select customer_id, sum(debit_paise - credit_paise) as later_paise
+      from ledger_entries
+      where business_id = ${businessId} and date > ${asOfDate} and ${isEntryInForce}
+      group by customer_id) as later on customer_id = customers.id
+    where business_id = ${businessId})`;
+}
+
+/** The totals of all customers at the end of `asOfDate`. */
+export async function sumBalances(
+  { transaction, businessId }: ReadContext,
+  asOfDate: string,
+): Promise<BalanceTotals> {
+  const { rows } = await transaction.execute<BalanceTotals>(sql`
+    select dues.*, stored.deposit_paise - coalesce(deposits.later_paise, 0) as "depositPaise",
+      stored.bottle_count - coalesce(containers.bottle_count, 0) as "bottleCount",
+      stored.can_count - coalesce(containers.can_count, 0) as "canCount",
+      stored.crate_count - coalesce(containers.crate_count, 0) as "crateCount"
+    from (
+      select coalesce(sum(greatest(balance_paise, 0)), 0) as "duePaise",
+        coalesce(sum(greatest(-balance_paise, 0)), 0) as "advancePaise"
+      from ${buildBalances(businessId, asOfDate)} as balances
+    ) as dues, (
+      select coalesce(sum(deposit_paise), 0) as deposit_paise, coalesce(sum(bottle_count), 0) as bottle_count,
+        coalesce(sum(can_count), 0) as can_count, coalesce(sum(crate_count), 0) as crate_count
+      from customers where business_id = ${businessId}
+    ) as stored, (
+      select sum(case when kind = 'received' then amount_paise else -amount_paise end) as later_paise
+      from deposit_entries where business_id = ${businessId} and date > ${asOfDate}
+    ) as deposits, (
+      select sum(issued - returned - lost) filter (where type = 'bottle') as bottle_count,
+        sum(issued - returned - lost) filter (where type = 'can') as can_count,
+        sum(issued - returned - lost) filter (where type = 'crate') as crate_count
+      from customers
+      join returnable_txns on returnable_txns.customer_id = customers.id
+      where customers.business_id = ${businessId} and date > ${asOfDate}
+    ) as containers`);
   return getOnlyRow(rows);
 }
 
-/** `laterPaise` is the net change of all balances since the month ended. */
 export async function sumLedgerMovement(
   { transaction, businessId }: ReadContext,
   month: string,
 ): Promise<LedgerMovement> {
   const { rows } = await transaction.execute<LedgerMovement>(sql`
-    select coalesce(sum(net_paise) filter (where is_in_month and kind = 'invoice'), 0) as "invoicedPaise",
-      coalesce(sum(net_paise) filter (where is_in_month and kind = 'adjustment'), 0) as "adjustedPaise",
-      coalesce(-sum(net_paise) filter (where is_in_month and kind = 'payment'), 0) as "collectedPaise",
-      coalesce(sum(net_paise) filter (where not is_in_month), 0) as "laterPaise"
-    from (
-      select kind, debit_paise - credit_paise as net_paise, date <= ${getMonthEndDate(month)} as is_in_month
-      from ledger_entries
-      where business_id = ${businessId} and date >= ${getMonthStartDate(month)} and ${isEntryInForce}
-    ) as entries`);
+    select coalesce(sum(debit_paise - credit_paise) filter (where kind = 'invoice'), 0) as "invoicedPaise",
+      coalesce(sum(debit_paise - credit_paise) filter (where kind = 'adjustment'), 0) as "adjustedPaise",
+      coalesce(sum(credit_paise) filter (where kind = 'payment'), 0) as "collectedPaise"
+    from ledger_entries
+    where business_id = ${businessId} and ${isDateInMonth(sql`date`, month)} and ${isEntryInForce}`);
   return getOnlyRow(rows);
 }
 
-/**
- * Payments settle the oldest charges first, so each balance is spread over its customer's charges
- * from the newest. The result is keyed by index into `minAgesDays`, which must be ascending.
- */
+/** The result is keyed by index into `minAgesDays`, which must be ascending. */
 export async function sumDuesByAge(
-  { transaction, businessId, today }: ReadContext,
+  { transaction, businessId }: ReadContext,
+  asOfDate: string,
   minAgesDays: readonly number[],
 ): Promise<Map<number, number>> {
   const { rows } = await transaction.execute<{ index: number; amountPaise: number }>(sql`
-    select width_bucket(greatest(${today}::date - date, 0), ${sql.param(minAgesDays)}::int[]) - 1 as index,
-      sum(least(debit_paise, balance_paise - newer_paise)) as "amountPaise"
-    from customers
-    cross join lateral (
-      select date, debit_paise, sum(debit_paise) over (order by entry_no desc) - debit_paise as newer_paise
-      from ledger_entries
-      where customer_id = customers.id and ${isCharge}
-    ) as charges
-    where business_id = ${businessId} and balance_paise > 0 and newer_paise < balance_paise
+    select width_bucket(${asOfDate}::date - date, ${sql.param(minAgesDays)}::int[]) - 1 as index,
+      sum(unpaid_paise) as "amountPaise"
+    from ${buildBalances(businessId, asOfDate)} as customers
+    cross join lateral ${buildSettledCharges(asOfDate)} as charges
+    where balance_paise > 0
     group by index`);
   return new Map(rows.map((row) => [row.index, row.amountPaise]));
 }

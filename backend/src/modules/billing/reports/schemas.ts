@@ -58,11 +58,11 @@ const duesSchema = z
     depositPaise: amountPaise,
     byAge: z.array(z.object({ minAgeDays: z.int(), maxAgeDays: z.int().nullable(), amountPaise })),
   })
-  .describe('As of today, for any `month`.');
+  .describe("As of the month's end, or of today in the current month.");
 
 const containerTotalsSchema = z.object({
   type: z.enum(CONTAINER_TYPES),
-  heldCount: z.int().describe('As of today, for any `month`.'),
+  heldCount: z.int().describe("As of the month's end, or of today in the current month."),
   issued: z.int(),
   returned: z.int(),
   lost: z.int(),

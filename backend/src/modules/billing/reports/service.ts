@@ -1,7 +1,12 @@
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
 import { sumBy } from '../../../domain/collections.ts';
 import { REPORT_PERMISSIONS } from '../../../domain/dataAccess.ts';
-import { getMonthEndDate, getMonthStartDate, listDates } from '../../../domain/dates.ts';
+import {
+  getEarlierDate,
+  getMonthEndDate,
+  getMonthStartDate,
+  listDates,
+} from '../../../domain/dates.ts';
 import { CONTAINER_TYPES } from '../../../domain/enums.ts';
 import { requirePermission } from '../../../domain/permissions.ts';
 import { getHeldCount } from '../../../domain/returnableTxn.ts';
@@ -11,8 +16,8 @@ import {
   sumLedgerMovement,
   sumPaymentsByMember,
   sumPaymentsByMode,
-  sumStoredTotals,
-  type StoredTotals,
+  sumBalances,
+  type BalanceTotals,
 } from './balancesRepository.ts';
 import { sumSales, sumUnroundedSalesByDate } from './salesRepository.ts';
 import type { MonthReport } from './schemas.ts';
@@ -58,27 +63,25 @@ async function loadCollections(
   return { totalPaise: sumBy(byMode, (row) => row.amountPaise), byMode, byMember };
 }
 
-/** Works back from the stored balances, so that it reads no entry from before the month. */
 async function loadLedgerMovement(
   context: ReadContext,
   month: string,
-  totals: StoredTotals,
+  totals: BalanceTotals,
 ): Promise<MonthReport['ledger']> {
-  const { invoicedPaise, adjustedPaise, collectedPaise, laterPaise } = await sumLedgerMovement(
-    context,
-    month,
-  );
-  const closingPaise = totals.duePaise - totals.advancePaise - laterPaise;
+  const { invoicedPaise, adjustedPaise, collectedPaise } = await sumLedgerMovement(context, month);
+  const closingPaise = totals.duePaise - totals.advancePaise;
   const openingPaise = closingPaise - invoicedPaise - adjustedPaise + collectedPaise;
   return { openingPaise, invoicedPaise, adjustedPaise, collectedPaise, closingPaise };
 }
 
 async function loadDues(
   context: ReadContext,
-  { duePaise, advancePaise, depositPaise }: StoredTotals,
+  asOfDate: string,
+  { duePaise, advancePaise, depositPaise }: BalanceTotals,
 ): Promise<MonthReport['dues']> {
   const amountsByIndex = await sumDuesByAge(
     context,
+    asOfDate,
     AGE_RANGES.map((range) => range.minAgeDays),
   );
   const byAge = AGE_RANGES.map((range, index) => ({
@@ -91,7 +94,7 @@ async function loadDues(
 async function loadContainers(
   context: ReadContext,
   month: string,
-  totals: StoredTotals,
+  totals: BalanceTotals,
 ): Promise<MonthReport['containers']> {
   const movements = await sumContainerMovements(context, month);
   return CONTAINER_TYPES.flatMap((type) => {
@@ -108,13 +111,14 @@ export async function getMonthReport(
   month: string,
 ): Promise<MonthReport> {
   for (const flag of REPORT_PERMISSIONS) requirePermission(context.member, flag);
-  const totals = await sumStoredTotals(context);
+  const asOfDate = getEarlierDate(getMonthEndDate(month), context.today);
+  const totals = await sumBalances(context, asOfDate);
   return {
     month,
     sales: await loadSales(context, month),
     collections: await loadCollections(context, month),
     ledger: await loadLedgerMovement(context, month, totals),
-    dues: await loadDues(context, totals),
+    dues: await loadDues(context, asOfDate, totals),
     containers: await loadContainers(context, month, totals),
   };
 }

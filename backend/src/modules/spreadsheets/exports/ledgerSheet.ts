@@ -1,12 +1,13 @@
 import type { ReadContext } from '../../../db/contexts.ts';
 import { IMPORT_FIELD_TITLES, type Translations } from '../../../domain/importFields.ts';
-import type { LedgerReason } from '../../../domain/ledgerEntry.ts';
+
 import { streamLedgerEntries, type LedgerRecord } from './repository.ts';
 import type { ExportOptions } from './schemas.ts';
 import type { SheetColumn, SheetDefinition } from './workbookWriter.ts';
 import { CONTACT_COLUMNS, DATE_COLUMN, SHARED_TITLES } from './sharedColumns.ts';
 
-const REASON_LABELS: Record<LedgerReason, Translations> = {
+const REASON_LABELS: Record<LedgerRecord['reason'], Translations> = {
+  brought_forward: { en: 'Brought forward', hi: 'पिछला बाकी', mr: 'मागील बाकी' },
   invoice: { en: 'Bill', hi: 'बिल', mr: 'बिल' },
   invoice_void: { en: 'Bill cancelled', hi: 'बिल रद्द', mr: 'बिल रद्द' },
   payment: { en: 'Payment', hi: 'जमा', mr: 'जमा' },

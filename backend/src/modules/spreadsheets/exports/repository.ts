@@ -52,7 +52,7 @@ export type PaymentRecord = CustomerContact &
 
 export interface LedgerRecord extends CustomerContact {
   date: string;
-  reason: LedgerReason;
+  reason: LedgerReason | 'brought_forward';
   invoiceNumber: string | null;
   note: string | null;
   debitPaise: number;
@@ -96,11 +96,12 @@ export function streamDeliveries(
   );
 }
 
-/** Selects by issue date, as a GST return does. Drafts have none. */
+/** Omits drafts. */
 export function streamInvoices(
   context: ReadContext,
-  { fromDate, toDate, maxRowCount }: ExportOptions,
+  { fromDate, toDate, invoiceDate, maxRowCount }: ExportOptions,
 ): AsyncGenerator<InvoiceRecord> {
+  const dateColumn = invoiceDate === 'issue' ? sql`issue_date` : sql`period_end_date`;
   const selection = sql`
     select number, issue_date as "issueDate", period_start_date as "periodStartDate",
       period_end_date as "periodEndDate", status = 'void' as "isVoid", void_reason as "voidReason",
@@ -108,7 +109,8 @@ export function streamInvoices(
       subtotal_paise as "subtotalPaise", previous_due_paise as "previousDuePaise",
       total_paise as "totalPaise"
     from invoices
-    where business_id = ${context.businessId} and issue_date between ${fromDate} and ${toDate}`;
+    where business_id = ${context.businessId} and status <> 'draft'
+      and ${dateColumn} between ${fromDate} and ${toDate}`;
   return streamRows(context, selection, sql`sequence_no`, maxRowCount);
 }
 
@@ -126,7 +128,7 @@ export function streamPayments(
   return streamRows(context, selection, sql`date, entry_no`, maxRowCount);
 }
 
-/** The running balance includes the entries before `fromDate`. */
+/** Each customer's entries in date order, after a row for any balance from before `fromDate`. */
 export function streamLedgerEntries(
   context: ReadContext,
   { fromDate, toDate, maxRowCount }: ExportOptions,
@@ -135,11 +137,25 @@ export function streamLedgerEntries(
     select date, ${CONTACT_COLUMNS}, reason, invoices.number as "invoiceNumber", note,
       debit_paise as "debitPaise", credit_paise as "creditPaise", running_paise as "balancePaise"
     from (
-      select *, sum(debit_paise - credit_paise) over (partition by customer_id order by entry_no) as running_paise
-      from ledger_entries where business_id = ${context.businessId}
+      select *, sum(net_paise) over (partition by customer_id order by date, entry_no) as running_paise
+      from (
+        select customer_id, date, entry_no, reason, ref_id, note, debit_paise, credit_paise,
+          debit_paise - credit_paise as net_paise
+        from ledger_entries
+        where business_id = ${context.businessId} and date between ${fromDate} and ${toDate}
+        union all
+        select customer_id, ${fromDate}::date, 0, 'brought_forward', null, null, 0, 0,
+          sum(debit_paise - credit_paise)
+        from ledger_entries
+        where business_id = ${context.businessId} and date < ${fromDate}
+        group by customer_id having sum(debit_paise - credit_paise) <> 0) as period_entries
     ) as entries
     join customers on customers.id = entries.customer_id
-    left join invoices on (invoices.business_id, invoices.id) = (entries.business_id, entries.ref_id)
-    where date between ${fromDate} and ${toDate}`;
-  return streamRows(context, selection, sql`customers.name, customers.id, entry_no`, maxRowCount);
+    left join invoices on invoices.business_id = ${context.businessId} and invoices.id = entries.ref_id`;
+  return streamRows(
+    context,
+    selection,
+    sql`customers.name, customers.id, date, entry_no`,
+    maxRowCount,
+  );
 }

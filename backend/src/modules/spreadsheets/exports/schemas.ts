@@ -13,6 +13,12 @@ export const exportQuerySchema = languageQuerySchema
       .default('2000-01-01')
       .describe('Inclusive. The customers export ignores the range.'),
     toDate: dateField.default('2099-12-31').describe('Inclusive.'),
+    invoiceDate: z
+      .enum(['period', 'issue'])
+      .default('period')
+      .describe(
+        'Selects invoices by the last day that they cover, or by issue date as a GST return does.',
+      ),
   })
   .superRefine(checkDateRange);
 export type ExportQuery = z.output<typeof exportQuerySchema>;

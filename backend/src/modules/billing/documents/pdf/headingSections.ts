@@ -1,10 +1,12 @@
 import { getDocumentType } from '../../../../domain/gst.ts';
+import { getPrimaryAmount } from '../../../../domain/invoiceAmounts.ts';
 import { formatRupeesWithPaise } from '../../../../domain/money.ts';
 import type { InvoiceDetail } from '../../invoices/schemas.ts';
 import { formatLocalDate } from './dateFormats.ts';
 import { createDivider, createPanel, createRow, createStack, type Element } from './elements.ts';
 import { LABELS, type Labels } from './labels.ts';
 import type { Section } from './pagination.ts';
+import { formatPlaceOfSupply } from './placeOfSupply.ts';
 import { createFigure, createOptionalText, createText } from './text.ts';
 import { COLORS, TEXT_STYLES } from './theme.ts';
 
@@ -65,21 +67,22 @@ export function buildStatusSections({ status, language }: InvoiceDetail): Sectio
   ];
 }
 
-/** Returns null while none of the total has been paid. */
-function describeLaterPayments({
-  outstandingPaise,
-  totalPaise,
-  language,
-}: InvoiceDetail): string | null {
-  if (outstandingPaise === null || outstandingPaise >= totalPaise) return null;
+function createPrimaryAmount(invoice: InvoiceDetail, period: string): Element {
+  const { status, paidState, language } = invoice;
   const labels = LABELS[language];
-  return outstandingPaise === 0
-    ? labels.paid
-    : `${labels.stillToPay}: ${formatRupeesWithPaise(outstandingPaise)}`;
+  const { kind, amountPaise } = getPrimaryAmount(invoice);
+  const isSettled = paidState === 'paid' || paidState === 'cleared';
+  const isTotalDue = kind === 'total' && status !== 'void' && !isSettled;
+  return createStack([
+    createText(isTotalDue ? labels.totalDue : labels[kind], TEXT_STYLES.label, 'right'),
+    createFigure(formatRupeesWithPaise(amountPaise), TEXT_STYLES.display),
+    createText(period, TEXT_STYLES.body, 'right'),
+    isSettled ? createText(labels[paidState], TEXT_STYLES.strong, 'right') : null,
+  ]);
 }
 
 export function buildBuyerSection(invoice: InvoiceDetail): Section {
-  const { buyer, language, totalPaise } = invoice;
+  const { seller, buyer, language } = invoice;
   const labels = LABELS[language];
   const period = labels.formatPeriod(
     formatLocalDate(invoice.periodStartDate, language, 'day'),
@@ -93,14 +96,14 @@ export function buildBuyerSection(invoice: InvoiceDetail): Section {
       TEXT_STYLES.body,
     ),
     createContactLine(buyer, labels),
+    createOptionalText(
+      seller.gstin &&
+        buyer.gstin &&
+        `${labels.placeOfSupply}: ${formatPlaceOfSupply(seller.gstin)}`,
+      TEXT_STYLES.caption,
+    ),
   ]);
-  const total = createStack([
-    createText(getTotalLabel(invoice), TEXT_STYLES.label, 'right'),
-    createFigure(formatRupeesWithPaise(Math.abs(totalPaise)), TEXT_STYLES.display),
-    createText(period, TEXT_STYLES.body, 'right'),
-    createOptionalText(describeLaterPayments(invoice), TEXT_STYLES.strong, 'right'),
-  ]);
-  const totalPanel = createPanel(total, {
+  const totalPanel = createPanel(createPrimaryAmount(invoice, period), {
     paddingX: 12,
     paddingY: 8,
     fillColor: COLORS.primaryTint,
@@ -113,12 +116,4 @@ export function buildBuyerSection(invoice: InvoiceDetail): Section {
       }),
     ],
   };
-}
-
-export function getTotalLabel(invoice: InvoiceDetail): string {
-  const labels = LABELS[invoice.language];
-  if (invoice.totalPaise < 0) return labels.advanceLeft;
-  return invoice.status === 'void' || describeLaterPayments(invoice)
-    ? labels.total
-    : labels.totalDue;
 }

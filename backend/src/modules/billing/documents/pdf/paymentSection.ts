@@ -1,12 +1,18 @@
 import { sumBy } from '../../../../domain/collections.ts';
 import { CONTAINER_TYPES, type Language } from '../../../../domain/enums.ts';
+import {
+  getAmountToPayPaise,
+  getIssuedTotal,
+  getPreviousDueKind,
+  listTotalChanges,
+} from '../../../../domain/invoiceAmounts.ts';
 import { formatRupeesWithPaise } from '../../../../domain/money.ts';
 import { getHeldCount } from '../../../../domain/returnableTxn.ts';
 import { buildUpiUri } from '../../../../domain/upi.ts';
 import type { InvoiceDetail, PreviousDueEntry } from '../../invoices/schemas.ts';
 import { formatLocalDate } from './dateFormats.ts';
 import { createDivider, createPanel, createRow, createStack, type Element } from './elements.ts';
-import { getTotalLabel } from './headingSections.ts';
+
 import { LABELS } from './labels.ts';
 import type { Section } from './pagination.ts';
 import { createQrCode } from './qrCode.ts';
@@ -41,18 +47,21 @@ function shortenNote(note: string): string {
 
 function describeEntry(
   { reason, date, deliveryDate, note, invoiceNumber }: PreviousDueEntry,
-  language: Language,
+  { language, laterInvoicePaise }: InvoiceDetail,
 ): string {
-  const reasonLabel = LABELS[language].ledgerReasons[reason];
-  if (invoiceNumber) return `${reasonLabel} ${invoiceNumber}`;
+  const { ledgerReasons, documentTypes } = LABELS[language];
+  const reasonLabel = ledgerReasons[reason];
+  if (invoiceNumber)
+    return `${laterInvoicePaise > 0 ? documentTypes.bill : reasonLabel} ${invoiceNumber}`;
   const title = reason === 'manual_adjustment' && note ? shortenNote(note) : reasonLabel;
   return `${title}, ${formatLocalDate(deliveryDate ?? date, language, 'dayAndMonth')}`;
 }
 
 /** Past the row limit, as for a customer who pays daily, the last row sums the remaining entries. */
-function listEntryRows({ previousDueEntries, language }: InvoiceDetail): Element[] {
+function listEntryRows(invoice: InvoiceDetail): Element[] {
+  const { previousDueEntries, language } = invoice;
   const rows = previousDueEntries.map((entry) =>
-    createAmountRow(describeEntry(entry, language), entry.amountPaise, TEXT_STYLES.caption),
+    createAmountRow(describeEntry(entry, invoice), entry.amountPaise, TEXT_STYLES.caption),
   );
   if (rows.length <= MAX_ENTRY_ROW_COUNT) return rows;
   const remainingEntries = previousDueEntries.slice(MAX_ENTRY_ROW_COUNT - 1);
@@ -74,7 +83,7 @@ function createPreviousDue(invoice: InvoiceDetail): Element {
     radius: 4,
     fillColor: COLORS.fill,
   });
-  const label = previousDuePaise < 0 ? labels.previousAdvance : labels.previousDue;
+  const label = labels[getPreviousDueKind(invoice)];
   return createStack(
     [
       createAmountRow(label, previousDuePaise, TEXT_STYLES.body),
@@ -84,12 +93,33 @@ function createPreviousDue(invoice: InvoiceDetail): Element {
   );
 }
 
+/** The issued total, and the changes that lead from it to what is still to pay. */
+function listTotalRows(invoice: InvoiceDetail): Element[] {
+  const labels = LABELS[invoice.language];
+  const total = getIssuedTotal(invoice);
+  const changes = listTotalChanges(invoice);
+  if (changes.length === 0)
+    return [createAmountRow(labels[total.kind], total.amountPaise, TEXT_STYLES.subtitle)];
+  return [
+    createAmountRow(labels[total.kind], invoice.totalPaise, TEXT_STYLES.strong),
+    ...changes.map(({ kind, amountPaise }) =>
+      createAmountRow(labels.totalChanges[kind], amountPaise, TEXT_STYLES.body),
+    ),
+    createDivider(COLORS.primary, 1),
+    createAmountRow(labels.stillToPay, getAmountToPayPaise(invoice), TEXT_STYLES.subtitle),
+  ];
+}
+
 function createTotals(invoice: InvoiceDetail): Element {
+  const labels = LABELS[invoice.language];
   const rows = [
-    createAmountRow(LABELS[invoice.language].subtotal, invoice.subtotalPaise, TEXT_STYLES.body),
+    createAmountRow(labels.subtotal, invoice.subtotalPaise, TEXT_STYLES.body),
     createPreviousDue(invoice),
     createDivider(COLORS.primary, 1),
-    createAmountRow(getTotalLabel(invoice), Math.abs(invoice.totalPaise), TEXT_STYLES.subtitle),
+    ...listTotalRows(invoice),
+    invoice.laterDuePaise > 0
+      ? createAmountRow(labels.laterDue, invoice.laterDuePaise, TEXT_STYLES.caption)
+      : null,
   ];
   return createPanel(createStack(rows, 5), { paddingX: 8, paddingY: 0 });
 }
@@ -104,11 +134,12 @@ function createUpiId(upiId: string, language: Language): Element {
 
 /** Follows later payments, so that a customer who reopens their link is not asked to pay twice. */
 function createPaymentRequest(invoice: InvoiceDetail): Element | null {
-  const { seller, totalPaise, language } = invoice;
+  const { seller, laterDuePaise, language } = invoice;
   const labels = LABELS[language];
-  const amountPaise = invoice.outstandingPaise ?? totalPaise;
+  const amountPaise = getAmountToPayPaise(invoice);
   if (invoice.status === 'void') return null;
-  if (amountPaise <= 0) return createText(labels.nothingDue, TEXT_STYLES.strong);
+  if (amountPaise === 0)
+    return laterDuePaise > 0 ? null : createText(labels.nothingDue, TEXT_STYLES.strong);
   if (!seller.upiId) return null;
 
   const note = `Bill ${invoice.number ?? invoice.month}`;

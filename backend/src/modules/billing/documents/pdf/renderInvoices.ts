@@ -12,7 +12,7 @@ import { LABELS } from './labels.ts';
 import { buildGstSections, buildItemSection } from './lineSections.ts';
 import { paginateSections } from './pagination.ts';
 import { buildPaymentSection } from './paymentSection.ts';
-import { createFigure, registerFonts } from './text.ts';
+import { createFigure } from './text.ts';
 import { CONTENT_WIDTH, PAGE, TEXT_STYLES } from './theme.ts';
 
 /** Identifies a sheet that is separated from the rest of a printed route. */
@@ -59,7 +59,7 @@ export async function* renderInvoices(
   invoices: AsyncIterable<InvoiceDetail> | Iterable<InvoiceDetail>,
 ): AsyncGenerator<Buffer | string> {
   const pdf = new PDFDocument({ autoFirstPage: false, info: { Title: title, Creator: 'Pheri' } });
-  registerFonts(pdf);
+
   for await (const invoice of invoices) {
     drawInvoice(pdf, invoice);
     for (let chunk = pdf.read(); chunk !== null; chunk = pdf.read()) yield chunk;
