@@ -5,11 +5,16 @@ import type { SqlConnection } from '../lib/device';
 import { createDatabase, throwStorageError, type Database, type Transaction } from './database';
 import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
 import { ADD_BILL_MESSAGES } from './migrations/002-billMessages';
+import { DATED_PRICES } from './migrations/003-datedPrices';
 import type { Migration, StoredItem } from './migrations/migration';
 import { applyNewEffects } from './serverRows';
 
 /** Append only: `PRAGMA user_version` is the number of migrations that a database has run. */
-export const MIGRATIONS: readonly Migration[] = [{ sql: INITIAL_SCHEMA }, ADD_BILL_MESSAGES];
+export const MIGRATIONS: readonly Migration[] = [
+  { sql: INITIAL_SCHEMA },
+  ADD_BILL_MESSAGES,
+  DATED_PRICES,
+];
 
 /** Uses the columns that `table` has now, which can differ from those of its row schema. */
 async function replaceRows(transaction: Transaction, table: string, json: string): Promise<void> {

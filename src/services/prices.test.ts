@@ -61,7 +61,7 @@ it("moves customers' own prices with the list price", async () => {
 
   expect(await listPricesFromToday()).toMatchObject([
     { customerId: null, pricePaise: 7200 },
-    { customerId: customer.id, pricePaise: 7000 },
+    { customerId: customer.id, discountPaise: 200 },
   ]);
 });
 

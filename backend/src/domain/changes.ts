@@ -3,6 +3,7 @@ import type { DepositEntry } from './depositEntry.ts';
 import type { LedgerPosting } from './ledgerEntry.ts';
 import type { Product } from './product.ts';
 import { addQuantities } from './quantities.ts';
+import type { Repricing } from './repricing.ts';
 import type { ContainerIssue } from './returnableTxn.ts';
 import type { LineFilter } from './schedule.ts';
 import type { StockMovement } from './stockMovement.ts';
@@ -31,6 +32,7 @@ type ServerChange =
     }
   | { kind: 'containerEntry'; entry: ContainerIssue }
   | { kind: 'lowStock'; product: Product }
+  | { kind: 'reprice'; repricing: Repricing }
   /** Updates the stored pending lines, which the phone computes when it reads them. */
   | { kind: 'reconcile'; filter: LineFilter; range: OpenDateRange }
   | { kind: 'assignRoute'; routeId: string; fromMemberId: string | null; toMemberId: string | null }

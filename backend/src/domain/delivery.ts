@@ -16,7 +16,7 @@ import {
 import { HttpError } from './httpError.ts';
 import { applyLineChange, getLineId, isChangeSuperseded } from './marks.ts';
 import { resolveUnitPricePaise, type PriceIndex } from './prices.ts';
-import type { Product } from './product.ts';
+import { planFirstDelivery, type Product } from './product.ts';
 import {
   addQuantities,
   MAX_LINE_QUANTITY,
@@ -188,6 +188,7 @@ export function planQuantityChanges(
   const changes = allChanges.filter((change) => change.deliveredQty !== change.previousQty);
   return [...groupBy(changes, (change) => getProduct(change.productId))].flatMap(
     ([product, productChanges]) => [
+      ...planFirstDelivery(product, productChanges),
       ...planStockEntries(product, productChanges),
       ...planContainerEntries(product, productChanges),
     ],

@@ -1,4 +1,5 @@
 import { groupBy, sumBy } from './collections.ts';
+import { addDays } from './dates.ts';
 import { toThousandths } from './quantities.ts';
 
 export type DocumentType = 'bill' | 'billOfSupply' | 'taxInvoice' | 'invoiceCumBillOfSupply';
@@ -15,6 +16,31 @@ export interface TaxBreakdown extends TaxableLine {
   sgstPaise: number;
   /** What equal CGST and SGST leave over, so that the parts add up to `amountPaise`. */
   roundOffPaise: number;
+}
+
+export interface GstRates {
+  /** The latest rate. */
+  gstRatePercent: number;
+  /** Oldest first. */
+  earlierGstRates: { beforeDate: string; gstRatePercent: number }[];
+}
+
+export function getGstRatePercent(rates: GstRates, date: string): number {
+  return (rates.earlierGstRates.find((rate) => date < rate.beforeDate) ?? rates).gstRatePercent;
+}
+
+/** Returns the rates with `gstRatePercent` on every date from `effectiveFrom`. */
+export function changeGstRate(
+  rates: GstRates,
+  gstRatePercent: number,
+  effectiveFrom: string,
+): GstRates {
+  const earlierGstRates = rates.earlierGstRates.filter((rate) => rate.beforeDate < effectiveFrom);
+  const previousRatePercent = getGstRatePercent(rates, addDays(effectiveFrom, -1));
+  if (previousRatePercent !== gstRatePercent) {
+    earlierGstRates.push({ beforeDate: effectiveFrom, gstRatePercent: previousRatePercent });
+  }
+  return { gstRatePercent, earlierGstRates };
 }
 
 /** Rates are scaled to integer thousandths of a percent, so that only the divisions round. */

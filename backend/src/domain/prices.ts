@@ -1,5 +1,5 @@
 import { groupBy } from './collections.ts';
-import { findVersionInForce, getEarlierDate, getWeekday } from './dates.ts';
+import { findVersionInForce, getEarlierDate, getWeekday, WEEKDAYS } from './dates.ts';
 import type { PriceVersion } from './priceVersion.ts';
 
 /** Price versions grouped by product and customer. */
@@ -31,19 +31,67 @@ export function findListVersion(
   return findVersionInForce(versions, date < firstDate ? firstDate : date);
 }
 
-/** The customer's own version wins. A date before the first list version uses that version. */
-export function findPriceVersion(
+/** Whether the version states a price, unlike a discount or the end of an own price. */
+export function isFixedPrice<Version extends PriceVersion>(
+  version: Version | undefined,
+): version is Version & { pricePaise: number } {
+  return version !== undefined && version.pricePaise !== null && version.discountPaise === null;
+}
+
+type OwnPrice = PriceVersion & { customerId: string };
+
+function isOwnPrice(version: PriceVersion): version is OwnPrice {
+  return version.customerId !== null && (version.pricePaise ?? version.discountPaise) !== null;
+}
+
+export function findOwnVersion(
   index: PriceIndex,
   { productId, customerId, date }: PriceQuery,
 ): PriceVersion | undefined {
-  const ownVersion = findVersionInForce(index.get(getIndexKey(productId, customerId)) ?? [], date);
-  return ownVersion && ownVersion.pricePaise !== null
-    ? ownVersion
-    : findListVersion(index, productId, date);
+  const version = findVersionInForce(index.get(getIndexKey(productId, customerId)) ?? [], date);
+  return version && isOwnPrice(version) ? version : undefined;
 }
 
 export function getWeekdayPricePaise(version: PriceVersion, weekday: number): number {
   return version.weekdayPricesPaise?.[weekday] ?? version.pricePaise ?? 0;
+}
+
+/** Returns seven amounts, Sunday first, with null where the amount is `basePaise`. */
+export function listWeekdayOverrides(
+  basePaise?: number | null,
+  weekdayAmountsPaise?: readonly number[] | null,
+): (number | null)[] {
+  return WEEKDAYS.map((weekday) => {
+    const amountPaise = weekdayAmountsPaise?.[weekday] ?? null;
+    return amountPaise === basePaise ? null : amountPaise;
+  });
+}
+
+/** The inverse of `listWeekdayOverrides`. Returns null if every amount is `basePaise`. */
+export function buildWeekdayAmounts(
+  basePaise: number,
+  overrides: readonly (number | null)[],
+): number[] | null {
+  const amounts = overrides.map((override) => override ?? basePaise);
+  return amounts.every((amountPaise) => amountPaise === basePaise) ? null : amounts;
+}
+
+/**
+ * The customer's own version wins, and a discount is returned with the prices that it gives. A date
+ * before the first list version uses that version.
+ */
+export function findPriceVersion(index: PriceIndex, query: PriceQuery): PriceVersion | undefined {
+  const own = findOwnVersion(index, query);
+  const list = findListVersion(index, query.productId, query.date);
+  if (!own || own.discountPaise === null || !isFixedPrice(list)) return own ?? list;
+
+  const { discountPaise, weekdayDiscountsPaise } = own;
+  const pricePaise = Math.max(0, list.pricePaise - discountPaise);
+  const weekdayPrices = WEEKDAYS.map((weekday) => {
+    const weekdayDiscountPaise = weekdayDiscountsPaise?.[weekday] ?? discountPaise;
+    return Math.max(0, getWeekdayPricePaise(list, weekday) - weekdayDiscountPaise);
+  });
+  return { ...own, pricePaise, weekdayPricesPaise: buildWeekdayAmounts(pricePaise, weekdayPrices) };
 }
 
 /** Returns null when `index` has no price for the product, as without `view_billing`. */
@@ -55,8 +103,6 @@ export function resolveUnitPricePaise(index: PriceIndex, query: PriceQuery): num
     : version.pricePaise;
 }
 
-type OwnPrice = PriceVersion & { customerId: string };
-
 /** Returns the version of each customer who has their own price for the product on `date`. */
 export function listOwnPricesInForce(
   index: PriceIndex,
@@ -65,6 +111,6 @@ export function listOwnPricesInForce(
 ): OwnPrice[] {
   return [...index.values()]
     .flatMap((versions) => findVersionInForce(versions, date) ?? [])
-    .filter((version): version is OwnPrice => version.customerId !== null)
-    .filter((version) => version.productId === productId && version.pricePaise !== null);
+    .filter(isOwnPrice)
+    .filter((version) => version.productId === productId);
 }

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { createPatchEffect, createPutEffect, type Change } from './changes.ts';
-import { getPriceVersionId } from './derivedIds.ts';
+import { getEarlierDate } from './dates.ts';
 import { RETURNABLE_TYPES, UNITS } from './enums.ts';
 import {
   actionDateField,
   amountPaiseField,
+  dateField,
   gstRatePercentField,
   hsnCodeField,
   idField,
@@ -14,12 +15,28 @@ import {
   shortTextField,
   stockQuantityField,
 } from './fields.ts';
+import { changeGstRate } from './gst.ts';
 import { parseInput } from './httpError.ts';
 import { requirePermission } from './permissions.ts';
+import {
+  planPriceChange,
+  priceVersionPayloadSchema,
+  repricingFields,
+  type PriceRows,
+  type PriceVersion,
+} from './priceVersion.ts';
+import {
+  changesPackaging,
+  createInUseError,
+  hasHistory,
+  loadDeletionRows,
+  planDeletion,
+  type DeletionRows,
+} from './productUse.ts';
 import { loadCommitments, planCancellation, type Commitments } from './subscription.ts';
-import type { Author, WriteDefinition } from './writes.ts';
+import type { Author, RowSource, WriteDefinition, WritePlan } from './writes.ts';
 
-const editableFields = z.strictObject({
+export const productFieldsSchema = z.object({
   name: nameField,
   category: shortTextField,
   unit: z.enum(UNITS),
@@ -34,7 +51,15 @@ const editableFields = z.strictObject({
 });
 
 export const productSchema = z
-  .object({ id: idField, ...editableFields.shape, stockBalance: z.number() })
+  .object({
+    id: idField,
+    ...productFieldsSchema.shape,
+    stockBalance: z.number(),
+    earlierGstRates: z
+      .array(z.object({ beforeDate: dateField, gstRatePercent: gstRatePercentField }))
+      .describe('Oldest first. `gstRatePercent` applies from the last `beforeDate`.'),
+    firstDeliveryDate: dateField.nullable().describe('The earliest date ever marked delivered.'),
+  })
   .meta({ id: 'Product' });
 export type Product = z.infer<typeof productSchema>;
 
@@ -48,16 +73,31 @@ export const PRODUCT_DEFAULTS = {
   stockBalance: 0,
   hsnCode: null,
   gstRatePercent: 0,
+  earlierGstRates: [],
+  firstDeliveryDate: null,
   active: true,
 } satisfies Partial<Product>;
 
-export const productPayloadSchema = editableFields
+export const productPayloadSchema = productFieldsSchema
   .partial()
   .extend({
     id: idField,
-    pricePaise: amountPaiseField.optional().describe('Sets the list price from `actionDate`.'),
+    pricePaise: amountPaiseField.optional().describe('Sets the list price.'),
+    priceEffectiveFrom: dateField.optional().describe('Defaults to `actionDate`.'),
+    ...repricingFields,
+    gstEffectiveFrom: dateField
+      .optional()
+      .describe('The first delivery date of a changed `gstRatePercent`. Defaults to `actionDate`.'),
+    correctsPackaging: z
+      .boolean()
+      .optional()
+      .describe(
+        "Lets a used product's `unit`, `packSize` or `returnableType` change, for past dates too.",
+      ),
+    isDeleted: z.boolean().optional().describe('Only for a product that was never used.'),
     actionDate: actionDateField,
   })
+  .strict()
   .describe('The changed fields. A new product needs `name`, `unit` and `pricePaise`.');
 type ProductPayload = z.output<typeof productPayloadSchema>;
 
@@ -73,38 +113,100 @@ export function isLowStock(
   return product.active && product.tracksStock && product.stockBalance <= product.lowStockThreshold;
 }
 
-interface ProductRows {
-  stored: Product | null;
+/** `deliveries` are those whose quantity changed, at least one. */
+export function planFirstDelivery(
+  product: Product,
+  deliveries: readonly { date: string }[],
+): Change[] {
+  const firstDeliveryDate = deliveries.map(({ date }) => date).reduce(getEarlierDate);
+  const isRecorded =
+    product.firstDeliveryDate !== null && product.firstDeliveryDate <= firstDeliveryDate;
+  return isRecorded ? [] : [createPatchEffect('products', product.id, { firstDeliveryDate })];
+}
+
+interface UpdateRows {
+  stored: Product;
+  versions: PriceVersion[];
+  /** Loaded only for a write that depends on them. */
   commitments: Commitments | null;
 }
 
-function planProduct(
-  { stored, commitments }: ProductRows,
+type ProductRows =
+  | { action: 'none' }
+  | { action: 'create' }
+  | ({ action: 'update' } & UpdateRows)
+  | ({ action: 'delete' } & DeletionRows);
+
+async function loadProductRows(source: RowSource, payload: ProductPayload): Promise<ProductRows> {
+  const { id: productId, isDeleted, pricePaise } = payload;
+  const stored = await source.findRow('products', productId);
+  if (!stored) {
+    if (isDeleted || (await source.wasDeleted('products', productId))) return { action: 'none' };
+    return { action: 'create' };
+  }
+  if (isDeleted) return { action: 'delete', ...(await loadDeletionRows(source, stored)) };
+  const needsCommitments = payload.active === false || changesPackaging(stored, payload);
+  return {
+    action: 'update',
+    stored,
+    versions: pricePaise === undefined ? [] : await source.listRows('priceVersions', { productId }),
+    commitments: needsCommitments ? await loadCommitments(source, { productId }) : null,
+  };
+}
+
+function planListPrice(rows: PriceRows, payload: ProductPayload, author: Author): Change[] {
+  const { id: productId, pricePaise, enteredAt, updatesDeliveries } = payload;
+  if (pricePaise === undefined) return [];
+  const effectiveFrom = payload.priceEffectiveFrom ?? payload.actionDate ?? author.today;
+  const price = { productId, effectiveFrom, pricePaise, enteredAt, updatesDeliveries };
+  return planPriceChange(rows, parseInput(priceVersionPayloadSchema, price), author).changes;
+}
+
+function planCreation(payload: ProductPayload, author: Author): Change[] {
+  const { id } = parseInput(newProductSchema, payload);
+  const fields = productFieldsSchema.parse({ ...PRODUCT_DEFAULTS, ...payload });
+  const product = { ...PRODUCT_DEFAULTS, ...fields, id };
+  return [
+    createPutEffect('products', product),
+    ...planListPrice({ product, versions: [] }, payload, author),
+  ];
+}
+
+function planUpdate(
+  { stored, versions, commitments }: UpdateRows,
   payload: ProductPayload,
-  { today }: Author,
+  author: Author,
 ): Change[] {
-  const { id, pricePaise, actionDate = today, ...fields } = payload;
-  const changes: Change[] = [];
-  if (stored) {
-    changes.push(createPatchEffect('products', id, fields));
-  } else {
-    const { name, unit } = parseInput(newProductSchema, payload);
-    changes.push(createPutEffect('products', { ...PRODUCT_DEFAULTS, ...fields, id, name, unit }));
+  const { id, actionDate = author.today, gstEffectiveFrom = actionDate } = payload;
+  const { gstRatePercent, ...fields } = productFieldsSchema.partial().parse(payload);
+  const altersHistory =
+    commitments &&
+    changesPackaging(stored, fields) &&
+    hasHistory(stored, commitments, author.today);
+  if (altersHistory && !payload.correctsPackaging) {
+    throw createInUseError(id, 'send correctsPackaging, or a new product with replaces');
   }
-  if (pricePaise !== undefined) {
-    const key = { productId: id, customerId: null, effectiveFrom: actionDate };
-    const price = { ...key, id: getPriceVersionId(key), pricePaise, weekdayPricesPaise: null };
-    changes.push(createPutEffect('priceVersions', price));
-  }
-  return commitments ? [...changes, ...planCancellation(commitments, actionDate)] : changes;
+  // A payload that only repeats the latest rate must not move its start.
+  const keepsGstRates =
+    gstRatePercent === undefined ||
+    (gstRatePercent === stored.gstRatePercent && !payload.gstEffectiveFrom);
+  const gstRates = keepsGstRates ? {} : changeGstRate(stored, gstRatePercent, gstEffectiveFrom);
+  return [
+    createPatchEffect('products', id, { ...fields, ...gstRates }),
+    ...planListPrice({ product: stored, versions }, payload, author),
+    ...(commitments && fields.active === false ? planCancellation(commitments, actionDate) : []),
+  ];
+}
+
+function planProduct(rows: ProductRows, payload: ProductPayload, author: Author): WritePlan {
+  if (rows.action === 'create') return planCreation(payload, author);
+  if (rows.action === 'update') return planUpdate(rows, payload, author);
+  return rows.action === 'delete' ? planDeletion(payload.id, rows) : 'superseded';
 }
 
 export const productWrite = {
   payloadSchema: productPayloadSchema,
   authorize: (member) => requirePermission(member, 'manage_catalogue'),
-  loadRows: async (source, { id, active }) => ({
-    stored: await source.findRow('products', id),
-    commitments: active === false ? await loadCommitments(source, { productId: id }) : null,
-  }),
+  loadRows: loadProductRows,
   planChanges: planProduct,
 } satisfies WriteDefinition<ProductPayload, ProductRows>;

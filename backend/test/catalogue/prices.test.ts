@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createStop, type TestStop } from '../support/stops.ts';
 import { createOwner } from '../support/accounts.ts';
 import { markDeliveries } from '../support/factories.ts';
@@ -17,6 +17,13 @@ async function deliverThreeDays({ owner, subscription }: TestStop) {
   return lines.map((line) => line.unitPricePaise);
 }
 
+/** Saves each price in turn, as a list price from the 1st unless it says otherwise. */
+async function savePrices({ owner, productId }: TestStop, ...prices: object[]) {
+  for (const price of prices) {
+    await applyItem(owner, 'priceVersion', { productId, effectiveFrom: '2026-11-01', ...price });
+  }
+}
+
 it("starts a product's new price on its actionDate", async () => {
   const stop = await createStop(server);
   server.clock.setDate('2026-11-03');
@@ -30,25 +37,80 @@ it("starts a product's new price on its actionDate", async () => {
   expect(await deliverThreeDays(stop)).toEqual([6000, 6200, 6200]);
 });
 
-it("moves a customer's own price with a list price rise", async () => {
-  const stop = await createStop(server);
-  const { owner, productId, customerId } = stop;
-  await applyItem(owner, 'priceVersion', {
-    productId,
-    customerId,
-    effectiveFrom: '2026-11-01',
-    pricePaise: 5800,
+describe('an own price of ₹55, with a list price of ₹60 that rises on the 3rd', () => {
+  const RISE = { effectiveFrom: '2026-11-03', pricePaise: 6200, movesCustomerPrices: true };
+
+  async function createOwnPriceStop(ownPrice = {}) {
+    const stop = await createStop(server);
+    await savePrices(stop, { customerId: stop.customerId, pricePaise: 5500, ...ownPrice });
+    return stop;
+  }
+
+  it.each([
+    ['moves with the rise', [RISE], 5700],
+    ['stays without movesCustomerPrices', [{ ...RISE, movesCustomerPrices: false }], 5500],
+    ['moves once when the rise is saved twice', [RISE, RISE], 5700],
+    [
+      'moves when the saved rise is edited to say so',
+      [{ ...RISE, movesCustomerPrices: false }, RISE],
+      5700,
+    ],
+    ['returns when the rise is deleted', [RISE, { ...RISE, isDeleted: true }], 5500],
+    [
+      'keeps nothing of a mistyped rise',
+      [{ ...RISE, pricePaise: 62_000 }, { ...RISE, isDeleted: true }, RISE],
+      5700,
+    ],
+  ])('%s', async (_, prices, expected) => {
+    const stop = await createOwnPriceStop();
+
+    await savePrices(stop, ...prices);
+
+    expect(await deliverThreeDays(stop)).toEqual([5500, 5500, expected]);
   });
 
-  await applyItem(owner, 'priceVersion', {
-    productId,
-    effectiveFrom: '2026-11-03',
-    pricePaise: 6200,
-    movesCustomerPrices: true,
+  it.each([
+    ['before', [0, 1]],
+    ['after', [1, 0]],
+  ])('does not return if it is ended %s the rise is entered', async (_, order) => {
+    const stop = await createOwnPriceStop();
+    const prices = [{ customerId: stop.customerId, effectiveFrom: '2026-11-02' }, RISE];
+    server.clock.setDate('2026-11-02');
+
+    await savePrices(stop, ...order.flatMap((index) => prices[index] ?? []));
+
+    expect(await deliverThreeDays(stop)).toEqual([5500, 6000, 6200]);
   });
 
-  expect(await deliverThreeDays(stop)).toEqual([5800, 5800, 6000]);
+  it('moves each of its weekday prices by the same amount', async () => {
+    const stop = await createOwnPriceStop({
+      weekdayPricesPaise: [5000, 5500, 5800, 5500, 5500, 5500, 5500],
+    });
+
+    await savePrices(stop, RISE);
+
+    expect(await deliverThreeDays(stop)).toEqual([5000, 5500, 6000]);
+  });
 });
+
+it.each([
+  [true, 7000],
+  [false, 6400],
+])(
+  'with carriesWeekdayPrices %s, a new Tuesday price is %i after a planned rise',
+  async (carriesWeekdayPrices, expected) => {
+    const stop = await createStop(server);
+    await savePrices(stop, { effectiveFrom: '2026-11-02', pricePaise: 6400 });
+
+    await savePrices(stop, {
+      pricePaise: 6000,
+      weekdayPricesPaise: [6000, 6000, 7000, 6000, 6000, 6000, 6000],
+      carriesWeekdayPrices,
+    });
+
+    expect(await deliverThreeDays(stop)).toEqual([6000, 6400, expected]);
+  },
+);
 
 it('stores a price per weekday', async () => {
   const stop = await createStop(server);

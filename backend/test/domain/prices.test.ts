@@ -1,23 +1,18 @@
 import { describe, expect, it } from 'vitest';
+import { createPriceVersion } from '../../src/domain/priceEdits.ts';
 import { buildPriceIndex, resolveUnitPricePaise } from '../../src/domain/prices.ts';
-import {
-  planPriceChange,
-  priceVersionPayloadSchema,
-  type PriceVersion,
-} from '../../src/domain/priceVersion.ts';
+import type { PriceVersion } from '../../src/domain/priceVersion.ts';
 
 const productId = '0b9d6c1e-52a4-4f0b-8a57-3c2e1d4f6a78';
 
 function createVersion(fields: Partial<PriceVersion>): PriceVersion {
-  return {
-    id: 'version',
+  return createPriceVersion({
     productId,
     customerId: null,
     effectiveFrom: '2026-11-01',
     pricePaise: 7000,
-    weekdayPricesPaise: null,
     ...fields,
-  };
+  });
 }
 
 function resolvePrice(versions: PriceVersion[], date: string) {
@@ -46,21 +41,18 @@ describe('resolveUnitPricePaise', () => {
 
     expect(resolvePrice([createVersion({ weekdayPricesPaise })], '2026-11-02')).toBe(450);
   });
-});
 
-describe('planPriceChange', () => {
   it.each([
-    { effectiveFrom: '2026-11-12', movesCustomerPrices: true, expected: [7300, 7100] },
-    { effectiveFrom: '2026-11-12', movesCustomerPrices: false, expected: [7300] },
-    { effectiveFrom: '2026-11-25', movesCustomerPrices: true, expected: [7300] },
-  ])(
-    'from $effectiveFrom with movesCustomerPrices $movesCustomerPrices writes $expected',
-    ({ expected, ...fields }) => {
-      const change = priceVersionPayloadSchema.parse({ productId, pricePaise: 7300, ...fields });
+    ['below the list price', 500, '2026-11-15', 6500],
+    ['below a later list price', 500, '2026-11-16', 6700],
+    ['above the list price', -500, '2026-11-15', 7500],
+    ['at the list price', 0, '2026-11-15', 7000],
+    ['at no less than 0', 9000, '2026-11-15', 0],
+  ])('puts a discounted price %s', (_, discountPaise, date, expected) => {
+    const fields = { customerId: 'asha', effectiveFrom: '2026-11-12', pricePaise: null };
 
-      expect(planPriceChange(versions, change).map((version) => version.pricePaise)).toEqual(
-        expected,
-      );
-    },
-  );
+    expect(resolvePrice([...versions, createVersion({ ...fields, discountPaise })], date)).toBe(
+      expected,
+    );
+  });
 });

@@ -1,9 +1,10 @@
 import type { Customer } from '@domain/customer';
+import type { Delivery } from '@domain/delivery';
 import type { PriceVersion } from '@domain/priceVersion';
 import type { Product } from '@domain/product';
 
 import type { Reader } from '../database';
-import { getRow, selectRows, selectRowsByIds } from '../rows';
+import { getRow, selectColumns, selectRows, selectRowsByIds } from '../rows';
 import { listPriceVersions, listProductPriceVersions, listProducts } from './masterData';
 
 export interface PricedProducts {
@@ -72,4 +73,19 @@ export async function getCustomerPrices(
     ),
     priceVersions: await listPriceVersions(reader, [customerId]),
   };
+}
+
+const PRICED_COLUMNS = ['id', 'customerId', 'date', 'unitPricePaise', 'deliveredQty'] as const;
+
+export function listPricedDeliveries(
+  reader: Reader,
+  { productId, fromDate }: { productId: string; fromDate: string },
+): Promise<Pick<Delivery, (typeof PRICED_COLUMNS)[number]>[]> {
+  return selectColumns(
+    reader,
+    'deliveries',
+    PRICED_COLUMNS,
+    'WHERE date >= ? AND productId = ? AND unitPricePaise IS NOT NULL',
+    [fromDate, productId],
+  );
 }

@@ -1,4 +1,5 @@
-import { productPayloadSchema } from '@domain/product';
+import { amountPaiseField } from '@domain/fields';
+import { productFieldsSchema } from '@domain/product';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,9 +14,7 @@ import {
 } from '../../components';
 import { useBusiness } from '../../hooks';
 
-export const productFormSchema = productPayloadSchema
-  .omit({ id: true, actionDate: true })
-  .required();
+export const productFormSchema = productFieldsSchema.extend({ pricePaise: amountPaiseField });
 
 export type ProductFormValues = z.infer<typeof productFormSchema>;
 

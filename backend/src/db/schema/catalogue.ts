@@ -5,6 +5,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   numeric,
   pgTable,
   text,
@@ -13,6 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { ReturnableType, Unit } from '../../domain/enums.ts';
+import type { GstRates } from '../../domain/gst.ts';
 import { businesses } from './accounts.ts';
 import { QUANTITY_COLUMN, referenceWithinBusiness, syncedColumns } from './columns.ts';
 import { customers } from './customers.ts';
@@ -36,6 +38,9 @@ export const products = pgTable(
     stockBalance: numeric(QUANTITY_COLUMN).notNull().default(0),
     hsnCode: text(),
     gstRatePercent: numeric({ precision: 6, scale: 3, mode: 'number' }).notNull(),
+    earlierGstRates: jsonb().$type<GstRates['earlierGstRates']>().notNull().default([]),
+    /** Stored because phones hold only recent deliveries. */
+    firstDeliveryDate: date(),
     active: boolean().notNull(),
   },
   (table) => [unique('products_business_id_unique').on(table.businessId, table.id)],
@@ -50,6 +55,8 @@ export const priceVersions = pgTable(
     effectiveFrom: date().notNull(),
     pricePaise: integer(),
     weekdayPricesPaise: integer().array(),
+    discountPaise: integer(),
+    weekdayDiscountsPaise: integer().array(),
   },
   (table) => [
     referenceWithinBusiness(
@@ -67,6 +74,10 @@ export const priceVersions = pgTable(
     check(
       'price_versions_list_price_required',
       sql`${table.customerId} is not null or ${table.pricePaise} is not null`,
+    ),
+    check(
+      'price_versions_fixed_or_discount',
+      sql`${table.pricePaise} is null or ${table.discountPaise} is null`,
     ),
   ],
 );

@@ -1,35 +1,38 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { MemberReadContext, MemberWriteContext } from '../../db/contexts.ts';
+import type { OpenDateRange } from '../../domain/dates.ts';
+import type { MispricedGroup, PriceGroup } from '../../domain/repricing.ts';
 import { matchesCustomerFilter } from '../customers/index.ts';
 import { isDeliveryLocked } from './deliveryRepository.ts';
-import type { PriceCorrectionRequest } from './priceCorrectionSchemas.ts';
 
-/** Deliveries that share a copied price and also resolve to one price in force. */
-export type PriceGroup = {
-  /** Null groups the customers who never had their own price for the product. */
-  customerId: string | null;
-  date: string;
-  unitPricePaise: number;
-  isLocked: boolean;
-  deliveryCount: number;
-  qty: number;
-};
-
-export type MispricedGroup = PriceGroup & { priceInForcePaise: number };
+interface DeliverySelection extends OpenDateRange {
+  productId: string;
+  customerId?: string | null;
+  /** Selects the deliveries first marked after this timestamp, also outside the member's routes. */
+  markedAfter?: string;
+}
 
 /** A skipped line can hold a copied price too, which it would bill if it were marked again. */
 function isSelected(
   context: MemberReadContext,
-  { productId, customerId, fromDate, toDate }: PriceCorrectionRequest,
+  { productId, customerId, fromDate, toDate, markedAfter }: DeliverySelection,
 ): SQL {
+  const isEligible = markedAfter
+    ? sql`coalesce(deliveries.first_marked_at, deliveries.marked_at) > ${markedAfter}`
+    : matchesCustomerFilter(context, {});
   return sql`deliveries.business_id = ${context.businessId} and deliveries.product_id = ${productId}
-    and deliveries.date between ${fromDate} and ${toDate} and deliveries.unit_price_paise is not null
+    and deliveries.date between ${fromDate} and ${toDate ?? context.today}
+    and deliveries.unit_price_paise is not null
     and customers.id = deliveries.customer_id
-    and ${matchesCustomerFilter(context, { customerId: customerId ?? undefined })}`;
+    and ${customerId ? sql`customers.id = ${customerId}` : sql`true`} and ${isEligible}`;
 }
 
 /** The `customerId` of a delivery's `PriceGroup`. */
-function buildGroupCustomerId(businessId: string, productId: string): SQL {
+function buildGroupCustomerId(
+  businessId: string,
+  { productId, customerId }: DeliverySelection,
+): SQL {
+  if (customerId) return sql`deliveries.customer_id`;
   return sql`case when deliveries.customer_id in (
       select customer_id from price_versions
       where business_id = ${businessId} and product_id = ${productId})
@@ -38,16 +41,16 @@ function buildGroupCustomerId(businessId: string, productId: string): SQL {
 
 export async function selectPriceGroups(
   context: MemberReadContext,
-  request: PriceCorrectionRequest,
+  selection: DeliverySelection,
 ): Promise<PriceGroup[]> {
   const { rows } = await context.transaction.execute<PriceGroup>(sql`
-    select ${buildGroupCustomerId(context.businessId, request.productId)} as "customerId",
+    select ${buildGroupCustomerId(context.businessId, selection)} as "customerId",
       deliveries.date, deliveries.unit_price_paise as "unitPricePaise",
       ${isDeliveryLocked} as "isLocked",
       count(*) filter (where deliveries.delivered_qty > 0) as "deliveryCount",
       sum(deliveries.delivered_qty) as qty
     from deliveries, customers
-    where ${isSelected(context, request)}
+    where ${isSelected(context, selection)}
     group by "customerId", date, "unitPricePaise", "isLocked"`);
   return rows;
 }
@@ -55,19 +58,20 @@ export async function selectPriceGroups(
 /** Gives the unlocked deliveries of each group its `priceInForcePaise`. */
 export async function updateCopiedPrices(
   context: MemberWriteContext,
-  request: PriceCorrectionRequest,
+  selection: DeliverySelection,
   groups: readonly MispricedGroup[],
 ): Promise<void> {
+  if (groups.length === 0) return;
   // A lookup in one JSON object, unlike a join, cannot be planned as a nested loop.
   const pricesByKey = Object.fromEntries(
     groups.map((group) => [`${group.date}:${group.customerId ?? ''}`, group.priceInForcePaise]),
   );
-  const key = sql`concat(deliveries.date, ':', ${buildGroupCustomerId(context.businessId, request.productId)})`;
+  const key = sql`concat(deliveries.date, ':', ${buildGroupCustomerId(context.businessId, selection)})`;
   const pricePaise = sql`(${JSON.stringify(pricesByKey)}::jsonb -> ${key})::integer`;
   await context.transaction.execute(sql`
     update deliveries
     set unit_price_paise = ${pricePaise}, sync_version = ${context.syncVersion}
     from customers
-    where ${isSelected(context, request)} and not ${isDeliveryLocked}
+    where ${isSelected(context, selection)} and not ${isDeliveryLocked}
       and deliveries.unit_price_paise <> ${pricePaise}`);
 }

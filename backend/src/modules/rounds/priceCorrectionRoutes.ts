@@ -1,6 +1,10 @@
 import { runMemberRead, runMemberTransaction } from '../../db/transactions.ts';
+import { priceCorrectionSchema } from '../../domain/repricing.ts';
 import { defineEndpoint } from '../../http/defineEndpoint.ts';
-import { priceCorrectionRequestSchema, priceCorrectionSchema } from './priceCorrectionSchemas.ts';
+import {
+  priceCorrectionRequestSchema,
+  pricePreviewRequestSchema,
+} from './priceCorrectionSchemas.ts';
 import { correctPrices, previewPriceCorrection } from './priceCorrectionService.ts';
 
 export const priceCorrectionEndpoints = [
@@ -10,7 +14,7 @@ export const priceCorrectionEndpoints = [
     operationId: 'previewPriceCorrection',
     summary: 'Count the deliveries that a price correction would change, and the difference',
     permission: 'manage_catalogue',
-    body: priceCorrectionRequestSchema,
+    body: pricePreviewRequestSchema,
     response: priceCorrectionSchema,
     handle: ({ body }, request) =>
       runMemberRead(request, (context) => previewPriceCorrection(context, body)),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { checkDateRange, dateField, idField } from '../../domain/fields.ts';
+import { priceVersionPayloadSchema } from '../../domain/priceVersion.ts';
 
 export const priceCorrectionRequestSchema = z
   .object({
@@ -11,15 +12,11 @@ export const priceCorrectionRequestSchema = z
   .superRefine(checkDateRange);
 export type PriceCorrectionRequest = z.infer<typeof priceCorrectionRequestSchema>;
 
-export const priceCorrectionSchema = z
-  .object({
-    deliveryCount: z
-      .int()
-      .describe('Unlocked deliveries whose price differs from the price in force.'),
-    differencePaise: z.int().describe('Positive raises the bills.'),
-    lockedDeliveryCount: z
-      .int()
-      .describe('Deliveries that differ too, but stay as they were billed.'),
-  })
-  .meta({ id: 'PriceCorrection' });
-export type PriceCorrection = z.infer<typeof priceCorrectionSchema>;
+export const pricePreviewRequestSchema = priceCorrectionRequestSchema.safeExtend({
+  price: priceVersionPayloadSchema
+    .optional()
+    .describe(
+      'An unsaved `priceVersion` payload with the same `productId` and `customerId`. Counts what its `updatesDeliveries` would change.',
+    ),
+});
+export type PricePreviewRequest = z.infer<typeof pricePreviewRequestSchema>;

@@ -1,55 +1,46 @@
 import { requireRow } from '../../db/businessRows.ts';
 import type { MemberReadContext, MemberWriteContext } from '../../db/contexts.ts';
+import { createRowSource } from '../../db/rowSource.ts';
 import { products } from '../../db/schema/index.ts';
-import { sumBy } from '../../domain/collections.ts';
+import type { Change } from '../../domain/changes.ts';
 import { resolveUnitPricePaise } from '../../domain/prices.ts';
-import { toThousandths } from '../../domain/quantities.ts';
+import { loadPriceRows, planPriceChange } from '../../domain/priceVersion.ts';
+import {
+  listMispricedGroups,
+  listRepricedGroups,
+  summarizeGroups,
+  type MispricedGroup,
+  type PriceCorrection,
+  type Repricing,
+} from '../../domain/repricing.ts';
+import { requireUnchangedFields } from '../../domain/writes.ts';
 import { loadPriceIndex } from '../catalogue/index.ts';
 import { requireCustomerInScope } from '../customers/index.ts';
-import {
-  selectPriceGroups,
-  updateCopiedPrices,
-  type MispricedGroup,
-} from './priceCorrectionRepository.ts';
-import type { PriceCorrection, PriceCorrectionRequest } from './priceCorrectionSchemas.ts';
+import { selectPriceGroups, updateCopiedPrices } from './priceCorrectionRepository.ts';
+import type { PriceCorrectionRequest, PricePreviewRequest } from './priceCorrectionSchemas.ts';
 
 async function findMispricedGroups(
   context: MemberReadContext,
-  request: PriceCorrectionRequest,
+  { price, ...request }: PricePreviewRequest,
 ): Promise<MispricedGroup[]> {
-  const { productId } = request;
+  const { productId, customerId = null } = request;
   await requireRow(context, products, productId);
-  if (request.customerId) await requireCustomerInScope(context, request.customerId);
+  if (customerId) await requireCustomerInScope(context, customerId);
 
   const groups = await selectPriceGroups(context, request);
+  if (price) {
+    requireUnchangedFields({ productId, customerId }, price, ['productId', 'customerId']);
+    const rows = await loadPriceRows(createRowSource(context), price);
+    return listRepricedGroups(groups, planPriceChange(rows, price, context).repricing);
+  }
   const customerIds = new Set(groups.flatMap((group) => group.customerId ?? []));
-  const priceIndex = await loadPriceIndex(context, [...customerIds]);
-  return groups.flatMap((group) => {
-    const priceInForcePaise = resolveUnitPricePaise(priceIndex, { ...group, productId });
-    return priceInForcePaise === null || priceInForcePaise === group.unitPricePaise
-      ? []
-      : { ...group, priceInForcePaise };
-  });
-}
-
-function summarizeGroups(groups: readonly MispricedGroup[]): PriceCorrection {
-  const unlocked = groups.filter((group) => !group.isLocked);
-  const locked = groups.filter((group) => group.isLocked);
-  // Rounded once, as an invoice line is, and not per delivery.
-  const scaledDifference = sumBy(
-    unlocked,
-    (group) => toThousandths(group.qty) * (group.priceInForcePaise - group.unitPricePaise),
-  );
-  return {
-    deliveryCount: sumBy(unlocked, (group) => group.deliveryCount),
-    differencePaise: Math.round(scaledDifference / 1000),
-    lockedDeliveryCount: sumBy(locked, (group) => group.deliveryCount),
-  };
+  const prices = await loadPriceIndex(context, [...customerIds]);
+  return listMispricedGroups(groups, { productId, prices });
 }
 
 export async function previewPriceCorrection(
   context: MemberReadContext,
-  request: PriceCorrectionRequest,
+  request: PricePreviewRequest,
 ): Promise<PriceCorrection> {
   return summarizeGroups(await findMispricedGroups(context, request));
 }
@@ -60,10 +51,32 @@ export async function correctPrices(
   request: PriceCorrectionRequest,
 ): Promise<PriceCorrection> {
   const groups = await findMispricedGroups(context, request);
-  await updateCopiedPrices(
-    context,
-    request,
-    groups.filter((group) => !group.isLocked),
-  );
+  await updateCopiedPrices(context, request, groups);
   return summarizeGroups(groups);
+}
+
+/** Gives a price that synced late to the marks that would have copied it. */
+async function repriceLaterMarks(context: MemberWriteContext, repricing: Repricing): Promise<void> {
+  const { productId, previousPrices, enteredAt } = repricing;
+  const selection = { ...repricing, markedAfter: enteredAt };
+  const groups = listRepricedGroups(await selectPriceGroups(context, selection), repricing);
+  // Any other difference comes from another write, whose author chose to keep these deliveries.
+  const changedGroups = groups.filter(
+    (group) =>
+      group.priceInForcePaise !== resolveUnitPricePaise(previousPrices, { ...group, productId }),
+  );
+  await updateCopiedPrices(context, selection, changedGroups);
+}
+
+export async function repriceDeliveries(
+  context: MemberWriteContext,
+  changes: readonly Change[],
+): Promise<void> {
+  for (const { repricing } of changes.filter((change) => change.kind === 'reprice')) {
+    if (repricing.updatesDeliveries) {
+      const groups = await selectPriceGroups(context, repricing);
+      await updateCopiedPrices(context, repricing, listRepricedGroups(groups, repricing));
+    }
+    await repriceLaterMarks(context, repricing);
+  }
 }

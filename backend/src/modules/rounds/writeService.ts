@@ -22,6 +22,7 @@ import {
   removeRouteFromMembers,
   transferRouteAssignment,
 } from '../identity/index.ts';
+import { repriceDeliveries } from './priceCorrectionService.ts';
 import { reconcileDeliveries } from './reconciliationService.ts';
 import type { ItemOutcome } from './reviewIntake.ts';
 
@@ -59,6 +60,7 @@ export async function applyWrite<Entity extends SingleEntity>(
   const plan = await planServerWrite(context, entity, payload);
   if (plan === 'superseded') return plan;
   await applyChanges(context, plan);
+  await repriceDeliveries(context, plan);
   return 'applied';
 }
 

@@ -11,29 +11,53 @@ export interface CalculationOptions {
   requiresDraft?: boolean;
 }
 
-/** One row per product and price. `round` on numeric equals `calculateLineAmountPaise`. */
-const LINE_AMOUNTS = sql`
-  select product_id, unit_price_paise, min(date) as first_date, sum(delivered_qty) as qty,
-    round(sum(delivered_qty) * unit_price_paise)::bigint as amount_paise
-  from deliveries
-  where ${isBillable(sql`period_start_date`, sql`period_end_date`)}
-  group by unit_price_paise, product_id`;
+/** `getGstRatePercent` for a row of `period`. */
+const GST_RATE_PERCENT = sql`(
+  select coalesce(
+    jsonb_path_query_first(earlier_gst_rates, '$[*] ? ($date < @.beforeDate).gstRatePercent',
+      jsonb_build_object('date', period.first_date))::numeric,
+    gst_rate_percent)
+  from products where id = period.product_id)`;
+
+/**
+ * One row per product, price and GST rate. Deliveries are first summed between the dates on which
+ * any rate changed, so a rate is not looked up for each of them. `round` on numeric equals
+ * `calculateLineAmountPaise`.
+ */
+function buildLineAmounts(businessId: string): SQL {
+  const rateChangeDates = sql`array(
+    select distinct (rate ->> 'beforeDate')::date
+    from products, jsonb_array_elements(earlier_gst_rates) as rate
+    where business_id = ${businessId} order by 1)`;
+  return sql`
+    select product_id, unit_price_paise, ${GST_RATE_PERCENT} as gst_rate_percent,
+      min(first_date) as first_date, sum(qty) as qty,
+      round(sum(qty) * unit_price_paise)::bigint as amount_paise
+    from (
+      select product_id, unit_price_paise, min(date) as first_date, sum(delivered_qty) as qty
+      from deliveries
+      where ${isBillable(sql`period_start_date`, sql`period_end_date`)}
+      group by unit_price_paise, product_id, width_bucket(date, ${rateChangeDates})) as period
+    group by unit_price_paise, product_id, gst_rate_percent`;
+}
 
 /**
  * One row, or none for a customer without deliveries, who therefore gets no invoice. `limit 1`
  * makes the product a key lookup; a plain join builds a hash table for every customer.
  */
-const CUSTOMER_LINES = sql`
-  select sum(line.amount_paise) as amount_paise,
-    json_agg(printed order by printed.name, line.product_id, line.first_date, line.unit_price_paise)
-      as lines
-  from (${LINE_AMOUNTS}) as line
-  cross join lateral (
-    select id as "productId", name, unit, pack_size as "packSize", hsn_code as "hsnCode",
-      gst_rate_percent as "gstRatePercent", line.qty, line.unit_price_paise as "pricePaise",
-      line.amount_paise as "amountPaise"
-    from products where id = line.product_id limit 1) as printed
-  having count(*) > 0`;
+function buildCustomerLines(businessId: string): SQL {
+  return sql`
+    select sum(line.amount_paise) as amount_paise,
+      json_agg(printed order by printed.name, line.product_id, line.first_date, line.unit_price_paise)
+        as lines
+    from (${buildLineAmounts(businessId)}) as line
+    cross join lateral (
+      select id as "productId", name, unit, pack_size as "packSize", hsn_code as "hsnCode",
+        line.gst_rate_percent as "gstRatePercent", line.qty, line.unit_price_paise as "pricePaise",
+        line.amount_paise as "amountPaise"
+      from products where id = line.product_id limit 1) as printed
+    having count(*) > 0`;
+}
 
 function hasDraft(businessId: string, month: string): SQL {
   // `is true` keeps this a hashed subquery. As a join, its plan would depend on statistics.
@@ -81,5 +105,5 @@ export function buildInvoiceCalculation(
       billed.amount_paise + ${deliveryChargePaise} as subtotal_paise,
       balance_paise as previous_due_paise, deposit_paise, bottle_count, can_count, crate_count
     from (${selectedCustomers}) as customers
-    cross join lateral (${CUSTOMER_LINES}) as billed`;
+    cross join lateral (${buildCustomerLines(businessId)}) as billed`;
 }

@@ -1,7 +1,7 @@
 import { createPutEffect, type Change } from '../../../../domain/changes.ts';
 import { groupBy } from '../../../../domain/collections.ts';
-import { getPriceVersionId } from '../../../../domain/derivedIds.ts';
-import type { PriceVersion } from '../../../../domain/priceVersion.ts';
+import { createPriceVersion } from '../../../../domain/priceEdits.ts';
+import type { PriceKey, PriceVersion } from '../../../../domain/priceVersion.ts';
 import { isSamePrice, type Price } from '../cells/amounts.ts';
 import type { ParsedRow } from '../tables/parseRows.ts';
 import type { PlanContext } from './context.ts';
@@ -19,11 +19,8 @@ export interface PriceListPlan {
   unchangedCount: number;
 }
 
-export function buildPriceVersion(
-  key: Pick<PriceVersion, 'productId' | 'customerId' | 'effectiveFrom'>,
-  price: Price,
-): PriceVersion {
-  return { id: getPriceVersionId(key), ...key, ...price };
+export function buildPriceVersion(key: PriceKey, price: Price): PriceVersion {
+  return createPriceVersion({ ...key, ...price });
 }
 
 /** Of a stored product, only the price changes. */

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { sumBy } from './collections.ts';
+import { isDateInRange, type OpenDateRange } from './dates.ts';
+import { findOwnVersion, isFixedPrice, resolveUnitPricePaise, type PriceIndex } from './prices.ts';
+import { toThousandths } from './quantities.ts';
+
+/** What a price write means for the deliveries that have already copied a price. */
+export interface Repricing extends OpenDateRange {
+  productId: string;
+  /** Null for a write to the list price. */
+  customerId: string | null;
+  previousPrices: PriceIndex;
+  prices: PriceIndex;
+  /** An ISO 8601 timestamp. */
+  enteredAt: string;
+  updatesDeliveries: boolean;
+}
+
+/** Deliveries that share a copied price and also resolve to one price in force. */
+export type PriceGroup = {
+  /** Null groups the customers who never had their own price for the product. */
+  customerId: string | null;
+  date: string;
+  unitPricePaise: number;
+  isLocked: boolean;
+  deliveryCount: number;
+  qty: number;
+};
+
+export type MispricedGroup = PriceGroup & { priceInForcePaise: number };
+
+export const priceCorrectionSchema = z
+  .object({
+    deliveryCount: z
+      .int()
+      .describe('Unlocked deliveries whose price differs from the price in force.'),
+    differencePaise: z.int().describe('Positive raises the bills.'),
+    lockedDeliveryCount: z
+      .int()
+      .describe('Deliveries that differ too, but stay as they were billed.'),
+  })
+  .meta({ id: 'PriceCorrection' });
+export type PriceCorrection = z.infer<typeof priceCorrectionSchema>;
+
+export function listMispricedGroups<Group extends PriceGroup>(
+  groups: readonly Group[],
+  { productId, prices }: Pick<Repricing, 'productId' | 'prices'>,
+): (Group & MispricedGroup)[] {
+  return groups.flatMap((group) => {
+    const priceInForcePaise = resolveUnitPricePaise(prices, { ...group, productId });
+    return priceInForcePaise === null || priceInForcePaise === group.unitPricePaise
+      ? []
+      : [{ ...group, priceInForcePaise }];
+  });
+}
+
+/** A list price does not cover a customer on the dates of their fixed own price. */
+function isGroupCovered(repricing: Repricing, group: PriceGroup): boolean {
+  const { productId, customerId, prices, fromDate, toDate } = repricing;
+  if (!isDateInRange(group.date, fromDate, toDate)) return false;
+  if (customerId !== null) return group.customerId === customerId;
+  return !isFixedPrice(findOwnVersion(prices, { ...group, productId }));
+}
+
+/** Returns the groups that the written price covers, and that hold another price. */
+export function listRepricedGroups<Group extends PriceGroup>(
+  groups: readonly Group[],
+  repricing: Repricing,
+): (Group & MispricedGroup)[] {
+  const coveredGroups = groups.filter((group) => isGroupCovered(repricing, group));
+  return listMispricedGroups(coveredGroups, repricing);
+}
+
+export function summarizeGroups(groups: readonly MispricedGroup[]): PriceCorrection {
+  const unlocked = groups.filter((group) => !group.isLocked);
+  const locked = groups.filter((group) => group.isLocked);
+  // Rounded once, as an invoice line is, and not per delivery.
+  const scaledDifference = sumBy(
+    unlocked,
+    (group) => toThousandths(group.qty) * (group.priceInForcePaise - group.unitPricePaise),
+  );
+  return {
+    deliveryCount: sumBy(unlocked, (group) => group.deliveryCount),
+    differencePaise: Math.round(scaledDifference / 1000),
+    lockedDeliveryCount: sumBy(locked, (group) => group.deliveryCount),
+  };
+}

@@ -1,0 +1,170 @@
+import { describe, expect, it } from 'vitest';
+import { billMonth, createDeliveredAccount, generateDrafts } from '../support/billing.ts';
+import { markDelivery } from '../support/factories.ts';
+import { applyItem } from '../support/outbox.ts';
+import { createStop, type TestStop } from '../support/stops.ts';
+import { fetchDeliveries } from '../support/sync.ts';
+import { setUpTestServer } from '../support/testServer.ts';
+
+const server = setUpTestServer();
+
+describe('a price of ₹66 from 2 November that syncs late', () => {
+  const DATE = '2026-11-02';
+  const EVENING_BEFORE = '2026-11-01T22:00:00+05:30';
+  const AFTER_THE_ROUND = '2026-11-02T08:00:00+05:30';
+
+  function syncPrice({ owner, productId }: TestStop, enteredAt: string, fields = {}) {
+    const price = { productId, effectiveFrom: DATE, pricePaise: 6600, enteredAt, ...fields };
+    return applyItem(owner, 'priceVersion', price);
+  }
+
+  function markAt({ owner, subscription }: TestStop, time: string, overrides = {}) {
+    server.clock.setDate(DATE, time);
+    return markDelivery(owner, subscription, overrides);
+  }
+
+  async function getCopiedPrice({ owner }: TestStop) {
+    return (await fetchDeliveries(owner, DATE, DATE))[0]?.unitPricePaise;
+  }
+
+  it.each([
+    ['applies to a later mark', EVENING_BEFORE, 6600],
+    ['leaves an earlier mark', AFTER_THE_ROUND, 6000],
+  ])('%s, also once that mark is edited', async (_, enteredAt, expected) => {
+    const stop = await createStop(server);
+    await markAt(stop, '06:00');
+    await markAt(stop, '08:30', { extraQty: 1 });
+    await markAt(stop, '08:45', { extraQty: 2 });
+
+    await syncPrice(stop, enteredAt);
+
+    expect(await getCopiedPrice(stop)).toBe(expected);
+  });
+
+  it('applies to a later mark when it comes in a product payload', async () => {
+    const stop = await createStop(server);
+    await markAt(stop, '06:00');
+
+    await applyItem(stop.owner, 'product', {
+      id: stop.productId,
+      pricePaise: 6600,
+      actionDate: '2026-11-01',
+      enteredAt: EVENING_BEFORE,
+    });
+
+    expect(await getCopiedPrice(stop)).toBe(6600);
+  });
+
+  it('applies to a mark that was undone and made again after it', async () => {
+    const stop = await createStop(server);
+    await markAt(stop, '06:00');
+    await markAt(stop, '08:30', { status: 'pending' });
+    await markAt(stop, '08:45');
+
+    await syncPrice(stop, AFTER_THE_ROUND);
+
+    expect(await getCopiedPrice(stop)).toBe(6600);
+  });
+
+  it('applies to an assumed mark', async () => {
+    const stop = await createStop(server, { route: { assumeDelivered: true } });
+    server.clock.setDate('2026-11-03');
+    expect(await getCopiedPrice(stop)).toBe(6000);
+
+    await syncPrice(stop, AFTER_THE_ROUND);
+
+    expect(await getCopiedPrice(stop)).toBe(6600);
+  });
+
+  it('does not apply an own price that was entered after the mark', async () => {
+    const stop = await createStop(server);
+    await markAt(stop, '06:00');
+    server.clock.setDate(DATE, '09:00');
+    await syncPrice(stop, AFTER_THE_ROUND, { customerId: stop.customerId, pricePaise: 5000 });
+
+    await syncPrice(stop, EVENING_BEFORE);
+
+    expect(await getCopiedPrice(stop)).toBe(6000);
+  });
+
+  it('leaves the mark at ₹60 if it was also deleted before the mark', async () => {
+    const stop = await createStop(server);
+    await markAt(stop, '06:00');
+
+    await syncPrice(stop, EVENING_BEFORE);
+    await syncPrice(stop, EVENING_BEFORE, { isDeleted: true });
+
+    expect(await getCopiedPrice(stop)).toBe(6000);
+  });
+});
+
+describe('₹64 from 21 November, saved after the month was delivered at ₹60', () => {
+  async function createAccount() {
+    const account = await createDeliveredAccount(server);
+    const productId = account.product.id;
+    const price = { productId, effectiveFrom: '2026-11-21', pricePaise: 6400 };
+    const savePrice = (fields = {}) =>
+      applyItem(account.owner, 'priceVersion', { ...price, updatesDeliveries: true, ...fields });
+    const getSubtotalPaise = async () => (await generateDrafts(account.owner))[0]?.subtotalPaise;
+    return { ...account, productId, price, savePrice, getSubtotalPaise };
+  }
+
+  it('is previewed without being saved', async () => {
+    const { owner, productId, price, getSubtotalPaise } = await createAccount();
+    const request = { productId, fromDate: '2026-11-01', toDate: '2026-12-01', price };
+
+    const { body } = await owner.post('/price-corrections/preview', request).expect(200);
+
+    expect(body).toEqual({ deliveryCount: 10, differencePaise: 4000, lockedDeliveryCount: 0 });
+    expect(await getSubtotalPaise()).toBe(180_000);
+  });
+
+  it.each([
+    [true, 184_000],
+    [false, 180_000],
+  ])('with updatesDeliveries %s bills %i paise', async (updatesDeliveries, expected) => {
+    const { savePrice, getSubtotalPaise } = await createAccount();
+
+    await savePrice({ updatesDeliveries });
+
+    expect(await getSubtotalPaise()).toBe(expected);
+  });
+
+  it('updates deliveries only until the next price', async () => {
+    const { savePrice, getSubtotalPaise } = await createAccount();
+    await savePrice({ effectiveFrom: '2026-11-26', pricePaise: 7000, updatesDeliveries: false });
+
+    await savePrice();
+
+    expect(await getSubtotalPaise()).toBe(182_000);
+  });
+
+  it('restores ₹60 when it is deleted', async () => {
+    const { savePrice, getSubtotalPaise } = await createAccount();
+    await savePrice();
+
+    await savePrice({ isDeleted: true });
+
+    expect(await getSubtotalPaise()).toBe(180_000);
+  });
+
+  it('restores ₹60 on the days that it leaves when it is moved to the 26th', async () => {
+    const { savePrice, getSubtotalPaise } = await createAccount();
+    await savePrice();
+
+    await savePrice({ effectiveFrom: '2026-11-26', previousEffectiveFrom: '2026-11-21' });
+
+    expect(await getSubtotalPaise()).toBe(182_000);
+  });
+
+  it('leaves billed deliveries', async () => {
+    const { owner, savePrice } = await createAccount();
+    await billMonth(owner);
+
+    await savePrice();
+
+    expect(await fetchDeliveries(owner, '2026-11-21', '2026-11-21')).toMatchObject([
+      { unitPricePaise: 6000 },
+    ]);
+  });
+});
