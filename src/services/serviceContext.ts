@@ -17,6 +17,7 @@ import { insertOutboxItems } from '../db/outbox';
 import { createRowSource, getRow } from '../db/rows';
 import type { Device } from '../lib/device';
 import { reportFailure } from './reportFailure';
+import { predictRepricing } from './repricing';
 
 export interface ServiceContext {
   transaction: Transaction;
@@ -97,7 +98,8 @@ export async function enqueueWrite<Entity extends SingleEntity>(
   const author = { member, now: new Date(now), today };
   const plan = await planWrite(createRowSource(transaction), author, entity, payload);
   if (plan === 'superseded' || plan.length === 0) return;
-  await enqueueChanges(context, entity, [{ payload, effects: plan.filter(isEffect) }]);
+  const effects = [...plan.filter(isEffect), ...(await predictRepricing(transaction, plan))];
+  await enqueueChanges(context, entity, [{ payload, effects }]);
 }
 
 /** Queues the fields that differ from `original`, or a new row without `id`. Returns the id. */

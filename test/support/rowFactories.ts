@@ -4,12 +4,12 @@ import type { Business } from '@domain/business';
 import { CUSTOMER_DEFAULTS, type Customer } from '@domain/customer';
 import type { Delivery } from '@domain/delivery';
 import { createSubscriptionLine } from '@domain/deliveryLines';
-import { getPriceVersionId } from '@domain/derivedIds';
 import { getPlannedQuantity } from '@domain/marks';
 import type { Member } from '@domain/member';
 import type { Pause } from '@domain/pause';
 import type { Payment } from '@domain/payment';
 import { DEFAULT_PERMISSIONS } from '@domain/permissions';
+import { createPriceVersion } from '@domain/priceEdits';
 import type { PriceVersion } from '@domain/priceVersion';
 import { PRODUCT_DEFAULTS, type Product } from '@domain/product';
 import { ROUTE_DEFAULTS, type Route } from '@domain/route';
@@ -69,14 +69,12 @@ export function buildProduct(overrides: Overrides<Product> = {}): Product {
 }
 
 export function buildPriceVersion(overrides: Overrides<PriceVersion, 'productId'>): PriceVersion {
-  const version = {
+  return createPriceVersion({
     customerId: null,
     effectiveFrom: '2026-01-01',
     pricePaise: 6000,
-    weekdayPricesPaise: null,
     ...overrides,
-  };
-  return { id: getPriceVersionId(version), ...version };
+  });
 }
 
 export function buildCustomer(overrides: Overrides<Customer> = {}): Customer {

@@ -38,6 +38,8 @@ export const deliveries = pgTable(
     markSource: text().$type<MarkSource>(),
     markedBy: uuid(),
     markedAt: timestamp({ withTimezone: true }),
+    /** The `markedAt` that copied `unitPricePaise`. Null until the row is changed again. */
+    firstMarkedAt: timestamp({ withTimezone: true }),
     clientId: uuid(),
     /** Null while only the schedule has written the row: phones compute those lines themselves. */
     syncVersion: bigint({ mode: 'number' }),

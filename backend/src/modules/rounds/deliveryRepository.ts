@@ -11,7 +11,11 @@ import type { LineFilter } from '../../domain/schedule.ts';
 import { matchesLineFilter } from '../customers/index.ts';
 import type { DeliverySortKey } from './deliverySchemas.ts';
 
-export type StoredDelivery = Delivery & { clientId: string | null; syncVersion: number | null };
+export type StoredDelivery = Delivery & {
+  firstMarkedAt: Date | null;
+  clientId: string | null;
+  syncVersion: number | null;
+};
 
 export type DatedStop = Pick<Delivery, 'customerId' | 'date'>;
 
@@ -39,9 +43,9 @@ function selectStoredDeliveries(
   { transaction, businessId }: ReadContext,
   condition: SQL | undefined,
 ): Promise<StoredDelivery[]> {
-  const { clientId, syncVersion } = deliveries;
+  const { firstMarkedAt, clientId, syncVersion } = deliveries;
   return transaction
-    .select({ ...DELIVERY_COLUMNS, clientId, syncVersion })
+    .select({ ...DELIVERY_COLUMNS, firstMarkedAt, clientId, syncVersion })
     .from(deliveries)
     .where(and(eq(deliveries.businessId, businessId), condition));
 }

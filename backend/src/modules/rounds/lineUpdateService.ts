@@ -37,6 +37,7 @@ const CHANGED_KEYS = [
   'markSource',
   'markedBy',
   'markedAt',
+  'firstMarkedAt',
   'clientId',
   'syncVersion',
 ] as const;
@@ -49,6 +50,12 @@ const FIXED_KEYS = [
   'date',
   'shift',
 ] as const;
+
+function getFirstMarkedAt({ stored, line }: LineUpdate): Date | null {
+  if (!stored?.markedAt || stored.unitPricePaise === null || line.unitPricePaise === null)
+    return null;
+  return stored.firstMarkedAt ?? new Date(stored.markedAt);
+}
 
 function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedColumns {
   const { line } = update;
@@ -63,6 +70,7 @@ function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedCol
     markSource: line.markSource,
     markedBy: line.markedBy,
     markedAt: line.markedAt === null ? null : new Date(line.markedAt),
+    firstMarkedAt: getFirstMarkedAt(update),
     clientId: update.clientId ?? update.stored?.clientId ?? null,
     syncVersion: isSyncedLine(update) ? context.syncVersion : null,
   };
