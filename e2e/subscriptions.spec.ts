@@ -92,7 +92,7 @@ test('changes the quantity from tomorrow', async ({ app, owner }) => {
   expect(await listAccessibilityViolations(app.page)).toEqual([]);
 });
 
-test('a pattern change ends the subscription and starts another tomorrow', async ({
+test('plans a pattern change on the same card, postpones it and removes it', async ({
   app,
   owner,
 }) => {
@@ -103,15 +103,55 @@ test('a pattern change ends the subscription and starts another tomorrow', async
   await app.pressButton('Edit subscription');
   await selectOption(app, 'Alternate days');
   await app.pressButton('Save');
+  await expect(app.getText('Alternate days from 11 Nov')).toBeVisible();
 
-  await expect
-    .poll(() => listServerRows(owner, 'subscriptions'))
-    .toEqual(
-      expect.arrayContaining([
-        expect.objectContaining({ pattern: 'daily', endDate: '2026-11-10' }),
-        expect.objectContaining({ pattern: 'alternate', startDate: '2026-11-11' }),
-      ]),
-    );
+  await app.pressButton('Change');
+  await submitSheet(app, 'Edit');
+  await app.pressButton(/^Changes apply from:/);
+  await app.pickDate('2026-11-14');
+  await app.pressButton('Save');
+  await expect(app.getText('Alternate days from 14 Nov')).toBeVisible();
+  await expect(app.getField('12 Nov: 1 L')).toBeVisible();
+
+  await app.pressButton('Change');
+  await submitSheet(app, 'Remove');
+  await expect(app.getText('Remove this change?')).toBeVisible();
+  await submitSheet(app, 'Remove');
+  await expect(app.getField('15 Nov: 1 L')).toBeVisible();
+});
+
+test('shows a planned quantity when its date is chosen, and replaces it', async ({
+  app,
+  owner,
+}) => {
+  await createStop(owner, { subscription: { startDate: '2026-11-01' } });
+  await openCustomer(app, owner);
+  await app.pressButton('Quantity');
+  await app.pressButton('Increase Quantity');
+  await app.pressButton(/^From:/);
+  await app.pickDate('2026-11-25');
+  await app.pressButton('Save');
+
+  await app.pressButton('Edit or end Cow milk');
+  await app.pressButton('Edit subscription');
+  await app.pressButton(/^Changes apply from:/);
+  await app.pickDate('2026-11-25');
+  await app.pressButton('Decrease Quantity');
+  await app.pressButton('Save');
+
+  await expect(app.getText('1 L from 25 Nov')).toBeVisible();
+});
+
+test('asks before a second subscription to the same product and shift', async ({ app, owner }) => {
+  await createStop(owner);
+  await openCustomer(app, owner);
+  await app.pressButton('Add subscription');
+
+  await app.pressButton('Save');
+  await expect(app.getText('Deliver this twice?')).toBeVisible();
+  await submitSheet(app, 'Keep both');
+
+  await expect(app.getButton('Pause everything')).toBeVisible();
 });
 
 test('cancels a subscription before its first day', async ({ app, owner }) => {

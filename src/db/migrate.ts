@@ -6,6 +6,7 @@ import { createDatabase, throwStorageError, type Database, type Transaction } fr
 import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
 import { ADD_BILL_MESSAGES } from './migrations/002-billMessages';
 import { DATED_PRICES } from './migrations/003-datedPrices';
+import { DATED_SCHEDULES } from './migrations/004-datedSchedules';
 import type { Migration, StoredItem } from './migrations/migration';
 import { applyNewEffects } from './serverRows';
 
@@ -14,6 +15,7 @@ export const MIGRATIONS: readonly Migration[] = [
   { sql: INITIAL_SCHEMA },
   ADD_BILL_MESSAGES,
   DATED_PRICES,
+  DATED_SCHEDULES,
 ];
 
 /** Uses the columns that `table` has now, which can differ from those of its row schema. */

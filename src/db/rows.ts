@@ -110,7 +110,8 @@ export function createRowSource(reader: Reader): RowSource {
   return {
     listRows(table, filter) {
       const conditions = Object.keys(filter).map((name) => `${name} IS ?1 ->> '${name}'`);
-      return selectRows(reader, table, `WHERE ${['true', ...conditions].join(' AND ')}`, [
+      if (conditions.length === 0) return selectRows(reader, table);
+      return selectRows(reader, table, `WHERE ${conditions.join(' AND ')}`, [
         JSON.stringify(filter),
       ]);
     },

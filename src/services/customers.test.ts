@@ -168,7 +168,7 @@ describe('stop order', () => {
 
     await app.run(deleteRoute, route.id);
 
-    expect(await app.listRows('routes')).toEqual([]);
+    expect(await app.listRows('routes')).toMatchObject([{ deletedDate: '2026-11-10' }]);
     expect(await listStopNames(null)).toEqual(['Asha', 'Bala']);
   });
 });

@@ -1,5 +1,5 @@
 import { getRow } from '../db/rows';
-import { enqueueEdit, type SaveInput, type ServiceContext } from './serviceContext';
+import { enqueueEdit, enqueueWrite, type SaveInput, type ServiceContext } from './serviceContext';
 import { createSubscription, type NewSubscriptionInput } from './subscriptions';
 
 interface QuickAddInput {
@@ -31,4 +31,8 @@ export async function quickAddCustomer(
   for (const subscription of subscriptions)
     await createSubscription(context, { ...subscription, customerId });
   return customerId;
+}
+
+export function deleteCustomer(context: ServiceContext, id: string): Promise<void> {
+  return enqueueWrite(context, 'customer', { id, isDeleted: true });
 }

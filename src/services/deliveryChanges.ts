@@ -3,12 +3,14 @@ import { groupBy, indexById } from '@domain/collections';
 import { isDateLocked } from '@domain/customer';
 import {
   deliveryPayloadSchema,
+  listQuantityChanges,
   planLineChanges,
   planQuantityChanges,
   type Delivery,
   type DeliveryPayload,
   type DeliveryRows,
 } from '@domain/delivery';
+import { rescheduleLine } from '@domain/deliveryLines';
 import type { Payload, PayloadInput } from '@domain/entities';
 import { parseInput } from '@domain/httpError';
 import { getPlannedQuantity, type LineChange } from '@domain/marks';
@@ -43,8 +45,11 @@ async function readCurrentLines(reader: Reader, lines: readonly Delivery[]): Pro
   );
   return lines.map((line) => {
     const stored = storedById.get(line.id) ?? line;
-    // A pending line's `expectedQty` comes from the schedule, which the displayed line reflects.
-    return stored.status === 'pending' ? { ...stored, expectedQty: line.expectedQty } : stored;
+    // A pending line follows the schedule, which the displayed line reflects.
+    const { productId, shift, expectedQty } = line;
+    return stored.status === 'pending'
+      ? rescheduleLine(stored, { productId, shift, expectedQty })
+      : stored;
   });
 }
 
@@ -73,10 +78,9 @@ function planStopEffects(
     markedBy: context.memberId,
     today: context.today,
   });
-  const quantityChanges = lines.map((line) => ({
-    ...line,
-    previousQty: rows.linesById.get(line.id)?.deliveredQty ?? 0,
-  }));
+  const quantityChanges = lines.flatMap((line) =>
+    listQuantityChanges(rows.linesById.get(line.id), line),
+  );
   return [
     ...lines.map((line) => createPutEffect('deliveries', line)),
     ...planQuantityChanges(quantityChanges, rows.getProduct).filter(isEffect),

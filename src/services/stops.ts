@@ -1,5 +1,4 @@
 import { groupBy } from '@domain/collections';
-import type { Customer } from '@domain/customer';
 import { getMonthEndDate, getMonthStartDate, listDates } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
 import {
@@ -10,8 +9,9 @@ import {
 } from '@domain/deliveryLines';
 import { SHIFTS, type DeliveryLineStatus, type Shift } from '@domain/enums';
 import type { Holiday } from '@domain/holiday';
-import type { Route } from '@domain/route';
-import { buildSchedules, type Schedule } from '@domain/schedule';
+import { isRouteDeletedBy, type Route } from '@domain/route';
+import { getRouteIdOn, type RouteHistory } from '@domain/routeHistory';
+import type { Schedule } from '@domain/schedule';
 import { getEarliestRetainedDate } from '@domain/syncProtocol';
 
 import type {
@@ -28,8 +28,7 @@ export interface StopLine extends Delivery {
 }
 
 /** One customer's lines on one date. */
-export interface Stop {
-  customer: Customer;
+export interface Stop extends Pick<StopRows, 'customer' | 'stopNumber'> {
   date: string;
   status: DeliveryLineStatus;
   lines: StopLine[];
@@ -93,30 +92,25 @@ export function buildRound<Line extends LineState>(
 }
 
 function buildCustomerSchedules(
-  { routeId, routeJoinedDate }: Pick<Customer, 'routeId' | 'routeJoinedDate'>,
+  customer: RouteHistory,
   subscriptionRows: readonly SubscriptionRows[],
   holidays: readonly Holiday[],
 ): Schedule[] {
-  return subscriptionRows.flatMap(({ subscription, versions, pauses }) =>
-    buildSchedules({
-      subscriptions: [{ ...subscription, routeId, routeJoinedDate }],
-      versions,
-      pauses,
-      holidays,
-    }),
-  );
+  return subscriptionRows.map((rows) => ({ ...rows, customer, holidays }));
 }
 
 /** Returns null when the customer has no line on `date` in `shift`. */
 export function buildStop(
-  { customer, storedLines }: StopRows,
+  { customer, stopNumber, storedLines }: StopRows,
   subscriptionRows: readonly SubscriptionRows[],
   { date, shift, productsById, holidays, serverLines }: StopOptions,
 ): Stop | null {
   const schedules = buildCustomerSchedules(customer, subscriptionRows, holidays);
   const round = { date, shift, schedules, storedLines, serverLines };
   const lines = attachProducts(buildRound(round, buildDeliveryLines), productsById);
-  return lines.length > 0 ? { customer, date, status: getStopStatus(lines), lines } : null;
+  return lines.length > 0
+    ? { customer, stopNumber, date, status: getStopStatus(lines), lines }
+    : null;
 }
 
 export interface RoundSources<Rows> {
@@ -151,11 +145,11 @@ export function summarizeRoutes(
   { rows, schedules: { rowsByCustomerId, holidays }, serverLines }: RoundSources<ProgressRows>,
   date: string,
 ): RouteSummary[] {
-  const customersByRouteId = groupBy(rows.customers, (customer) => customer.routeId);
+  const customersByRouteId = groupBy(rows.customers, (customer) => getRouteIdOn(customer, date));
   const storedByCustomerId = groupBy(rows.storedLines, (line) => line.customerId);
   const serverByCustomerId = groupBy(serverLines, (line) => line.customerId);
 
-  return [...routes, null].flatMap((route) => {
+  return [...routes.filter((route) => !isRouteDeletedBy(route, date)), null].flatMap((route) => {
     const customers = customersByRouteId.get(route?.id ?? null) ?? [];
     const schedules = customers.flatMap((customer) =>
       buildCustomerSchedules(customer, rowsByCustomerId[customer.id] ?? [], holidays),
@@ -179,6 +173,8 @@ interface MonthSources {
   localRows: readonly Delivery[];
   /** The month's rows from before the retained dates, or undefined until they have loaded. */
   serverRows: readonly Delivery[] | undefined;
+  /** The phone lacks the holidays of other routes, so it cannot tell what was due on them. */
+  isRouteInScope: (date: string) => boolean;
 }
 
 /** A date whose rows are unavailable has no entry, so that it is never mistaken for pending. */
@@ -188,6 +184,7 @@ export function buildLinesByDate({
   schedules,
   localRows,
   serverRows,
+  isRouteInScope,
 }: MonthSources): Map<string, Delivery[]> {
   const localByDate = groupBy(localRows, (row) => row.date);
   const serverByDate = groupBy(serverRows ?? [], (row) => row.date);
@@ -199,7 +196,7 @@ export function buildLinesByDate({
     if (!isRetained && !serverRows) continue;
     const round = {
       date,
-      schedules: isRetained ? schedules : null,
+      schedules: isRetained && isRouteInScope(date) ? schedules : null,
       storedLines: localByDate.get(date) ?? [],
       serverLines: serverByDate.get(date) ?? [],
     };

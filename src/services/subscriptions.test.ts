@@ -15,11 +15,13 @@ import { listSchedules } from '../db/queries/schedules';
 import { saveProduct } from './catalogue';
 import { deleteHoliday, saveHoliday } from './routes';
 import {
-  changeQuantity,
+  changeTerms,
   createSubscription,
   deletePause,
+  endSubscriptions,
   pauseSubscriptions,
   resumeSubscriptions,
+  updatePause,
   updateSubscription,
 } from './subscriptions';
 
@@ -38,11 +40,11 @@ const holiday = {
   productId: null,
   note: null,
 };
-const replacement = {
-  ...subscription,
+const patternChange = {
+  subscriptionId,
   quantity: 2,
-  startDate: '2026-11-11',
-  replacesSubscriptionId: subscriptionId,
+  pattern: 'alternate',
+  effectiveFrom: '2026-11-11',
 };
 
 function startApp(rows = {}) {
@@ -59,7 +61,7 @@ function startApp(rows = {}) {
 
 /** The quantity that is due on each of 10 to 13 November. */
 async function listDueQuantities({ database }) {
-  const schedules = await database.read((reader) => listSchedules(reader, { routeId: route.id }));
+  const schedules = await database.read((reader) => listSchedules(reader, customer));
   return listDates(TODAY, '2026-11-13').map((date) =>
     sumQuantities(schedules.map((schedule) => getExpectedQuantity(schedule, date))),
   );
@@ -101,7 +103,7 @@ it.each([
   },
   {
     name: 'a quantity change',
-    service: changeQuantity,
+    service: changeTerms,
     input: { subscriptionId, quantity: 0.5, effectiveFrom: '2026-11-12' },
     expected: [1, 1, 0.5, 0.5],
   },
@@ -112,17 +114,31 @@ it.each([
     expected: [1, 1, 0, 0],
   },
   {
-    name: 'a replacement',
-    service: createSubscription,
-    input: { ...replacement, pattern: 'alternate' },
+    name: 'a pattern change',
+    service: changeTerms,
+    input: patternChange,
     expected: [1, 2, 0, 2],
   },
   {
-    name: 'a replacement during a pause',
+    name: 'a pattern change during a pause',
     rows: { pauses: [pause] },
-    service: createSubscription,
-    input: replacement,
+    service: changeTerms,
+    input: patternChange,
     expected: [0, 0, 0, 2],
+  },
+  {
+    name: 'an extended pause',
+    rows: { pauses: [{ ...pause, fromDate: '2026-11-08', toDate: TODAY }] },
+    service: updatePause,
+    input: { id: pause.id, fromDate: '2026-11-08', toDate: '2026-11-12' },
+    expected: [0, 0, 0, 1],
+  },
+  {
+    name: 'a postponed end',
+    rows: { subscriptions: [{ ...subscription, endDate: TODAY }] },
+    service: endSubscriptions,
+    input: { subscriptionIds, stopDate: '2026-11-13' },
+    expected: [1, 1, 1, 0],
   },
   { name: 'a holiday', service: saveHoliday, input: holiday, expected: [1, 0, 1, 1] },
   {
@@ -147,11 +163,29 @@ it.each([
 });
 
 it.each([
+  ['2026-11-11', [1, 0, 0, 0]],
+  ['2026-11-13', [1, 1, 2, 0]],
+])('ends a subscription and its continuation from %s', async (stopDate, expected) => {
+  const next = buildSubscription({
+    customerId: customer.id,
+    productId: milk.id,
+    quantity: 2,
+    startDate: '2026-11-12',
+  });
+  const app = await startApp({ subscriptions: [{ ...subscription, endDate: '2026-11-11' }, next] });
+
+  await app.run(endSubscriptions, { subscriptionIds: [subscriptionId, next.id], stopDate });
+
+  expect(await listDueQuantities(app)).toEqual(expected);
+});
+
+it.each([
   ['CUSTOMER_INACTIVE', { customers: [{ ...customer, active: false }] }],
   ['PRODUCT_INACTIVE', { products: [{ ...milk, active: false }] }],
   ['NOT_FOUND', { customers: [] }],
 ])('refuses a new subscription with %s', async (code, rows) => {
   const app = await startApp(rows);
+  const { trackedFromDate, ...input } = subscription;
 
-  await expect(app.run(createSubscription, subscription)).rejects.toMatchObject({ code });
+  await expect(app.run(createSubscription, input)).rejects.toMatchObject({ code });
 });

@@ -1,10 +1,8 @@
-import { getLaterDate } from '@domain/dates';
 import type { PayloadInput } from '@domain/entities';
 import { dateField } from '@domain/fields';
 import { parseInput } from '@domain/httpError';
-import { planResume } from '@domain/pause';
-import { newSubscriptionSchema, type Subscription } from '@domain/subscription';
-import type { SubscriptionVersion } from '@domain/subscriptionVersion';
+import { planResume, type Pause } from '@domain/pause';
+import { calculateEndDate, newSubscriptionSchema } from '@domain/subscription';
 import { hasFields, pickChangedFields } from '@domain/writes';
 import { z } from 'zod';
 
@@ -56,51 +54,49 @@ export function deletePause(context: ServiceContext, id: string): Promise<void> 
   return enqueueWrite(context, 'pause', { id, isDeleted: true });
 }
 
-/** A customer who is away stays away when their subscription is replaced. */
-async function copyRemainingPauses(
+export async function updatePause(
   context: ServiceContext,
-  replacedId: string,
-  { id, startDate }: Pick<Subscription, 'id' | 'startDate'>,
+  { id, ...dates }: Omit<Pause, 'subscriptionId'>,
 ): Promise<void> {
-  for (const { fromDate, toDate } of await listPauses(context.transaction, [replacedId])) {
-    if (toDate !== null && toDate < startDate) continue;
-    await pauseSubscriptions(context, {
-      subscriptionIds: [id],
-      fromDate: getLaterDate(fromDate, startDate),
-      toDate,
-    });
-  }
+  const fields = pickChangedFields(dates, await getRow(context.transaction, 'pauses', id));
+  if (hasFields(fields)) await enqueueWrite(context, 'pause', { ...fields, id });
 }
 
-/**
- * Returns the subscription's id. To change the product, pattern or shift of a stored subscription,
- * pass it as `replacesSubscriptionId`, which leaves its past as it was.
- */
+/** Returns the subscription's id. */
 export async function createSubscription(
   context: ServiceContext,
   input: NewSubscriptionInput,
 ): Promise<string> {
-  const subscription = { ...input, id: context.createUuid() };
-  await enqueueWrite(context, 'subscription', subscription);
-  if (input.replacesSubscriptionId)
-    await copyRemainingPauses(context, input.replacesSubscriptionId, subscription);
-  return subscription.id;
+  const id = context.createUuid();
+  await enqueueWrite(context, 'subscription', { ...input, id });
+  return id;
 }
 
+/** Moves the end date, or corrects the starting terms. */
 export async function updateSubscription(
   context: ServiceContext,
-  {
-    id,
-    endDate,
-    customDates,
-  }: Pick<PayloadInput<'subscription'>, 'id' | 'endDate' | 'customDates'>,
+  { id, ...input }: PayloadInput<'subscription'>,
 ): Promise<void> {
-  const subscription = await getRow(context.transaction, 'subscriptions', id);
-  const fields = pickChangedFields({ endDate, customDates }, subscription);
+  const fields = pickChangedFields(input, await getRow(context.transaction, 'subscriptions', id));
   if (hasFields(fields)) await enqueueWrite(context, 'subscription', { ...fields, id });
 }
 
-export function changeQuantity(
+/** `subscriptionIds` follow one another, so only the last may end later than it does now. */
+export async function endSubscriptions(
+  context: ServiceContext,
+  { subscriptionIds, stopDate }: { subscriptionIds: readonly string[]; stopDate: string },
+): Promise<void> {
+  for (const id of subscriptionIds) {
+    const subscription = await getRow(context.transaction, 'subscriptions', id);
+    const endDate = calculateEndDate(subscription, stopDate);
+    const isExtended = subscription.endDate !== null && endDate > subscription.endDate;
+    if (!isExtended || id === subscriptionIds.at(-1))
+      await updateSubscription(context, { id, endDate });
+  }
+}
+
+/** Adds, edits, moves or deletes the version of one date. */
+export function changeTerms(
   context: ServiceContext,
   input: PayloadInput<'subscriptionVersion'>,
 ): Promise<void> {
@@ -109,23 +105,14 @@ export function changeQuantity(
 
 /** Everything that one save of the subscription editor changes. */
 export interface SubscriptionEdit {
-  subscriptionId: string;
-  changedFields: Partial<Pick<Subscription, 'endDate' | 'customDates'>>;
-  /** Takes over from its `startDate`. */
-  replacement: Omit<Subscription, 'id'> | null;
-  /** Added to `replacement` if there is one, and otherwise to the edited subscription. */
-  versions: Pick<SubscriptionVersion, 'quantity' | 'effectiveFrom'>[];
+  subscription: PayloadInput<'subscription'>;
+  versions: PayloadInput<'subscriptionVersion'>[];
 }
 
 export async function applySubscriptionEdit(
   context: ServiceContext,
-  { subscriptionId, changedFields, replacement, versions }: SubscriptionEdit,
+  { subscription, versions }: SubscriptionEdit,
 ): Promise<void> {
-  await updateSubscription(context, { ...changedFields, id: subscriptionId });
-  const currentId = replacement
-    ? await createSubscription(context, { ...replacement, replacesSubscriptionId: subscriptionId })
-    : subscriptionId;
-  for (const { quantity, effectiveFrom } of versions) {
-    await changeQuantity(context, { subscriptionId: currentId, quantity, effectiveFrom });
-  }
+  await updateSubscription(context, subscription);
+  for (const version of versions) await changeTerms(context, version);
 }

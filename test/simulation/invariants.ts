@@ -4,6 +4,8 @@ import { indexById } from '@domain/collections';
 import { isDateLocked } from '@domain/customer';
 import { getBusinessDate, listDates } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
+import { canAccessRoute } from '@domain/permissions';
+import { getRouteIdOn } from '@domain/routeHistory';
 import { getEarliestRetainedDate, SYNCED_TABLES } from '@domain/syncProtocol';
 
 import { getSyncPage } from '../../src/api/sync';
@@ -53,12 +55,17 @@ async function checkRounds({ now }: Simulation, phone: Phone): Promise<string[]>
     ),
   );
   const customersById = indexById(await listPhoneRows(phone, 'customers'));
+  const member = await getPhoneMember(phone);
 
   // The phone computes a past date's pending lines from the current schedule. The server leaves
-  // them as they were on a locked date.
+  // them as they were on a locked date, and sends no holidays of a route outside the member's scope.
   function isComparable({ customerId, date, status }: Delivery): boolean {
-    if (status !== 'pending') return true;
-    return !isDateLocked(customersById.get(customerId)?.lockedThroughDates ?? [], date);
+    const customer = customersById.get(customerId);
+    if (status !== 'pending' || !customer) return true;
+    return (
+      !isDateLocked(customer.lockedThroughDates, date) &&
+      canAccessRoute(member, getRouteIdOn(customer, date))
+    );
   }
 
   return compareRows(

@@ -117,7 +117,10 @@ export function buildDelivery(
     markedAt: NOW,
   } as const;
   const line = {
-    ...createSubscriptionLine(subscription, overrides.date ?? TODAY, subscription.quantity),
+    ...createSubscriptionLine(subscription, overrides.date ?? TODAY, {
+      ...subscription,
+      expectedQty: subscription.quantity,
+    }),
     ...mark,
     ...overrides,
   };

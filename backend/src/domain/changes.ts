@@ -22,6 +22,16 @@ export type Effect = { table: SyncedTable; id: string } & (
   | { kind: 'delete' }
 );
 
+/** Updates the stored pending and assumed lines. The phone computes pending lines as it reads. */
+export interface Reconciliation {
+  kind: 'reconcile';
+  /** `routeId` selects the customers who are on that route, or have been. */
+  filter: LineFilter | { routeId: string };
+  range: OpenDateRange;
+  /** Also withdraws the assumed marks of the dates on which the customer's route is not assumed. */
+  rechecksAssumedMarks?: boolean;
+}
+
 /** A change to data that only the server holds. The phone ignores it. */
 type ServerChange =
   | { kind: 'ledgerEntry'; entry: LedgerPosting }
@@ -33,9 +43,9 @@ type ServerChange =
   | { kind: 'containerEntry'; entry: ContainerIssue }
   | { kind: 'lowStock'; product: Product }
   | { kind: 'reprice'; repricing: Repricing }
-  /** Updates the stored pending lines, which the phone computes when it reads them. */
-  | { kind: 'reconcile'; filter: LineFilter; range: OpenDateRange }
+  | Reconciliation
   | { kind: 'assignRoute'; routeId: string; fromMemberId: string | null; toMemberId: string | null }
+  | { kind: 'revokeRoute'; routeId: string }
   /** A customer entered or left these routes, so their members sync in full. */
   | { kind: 'resyncRoutes'; routeIds: (string | null)[] };
 
@@ -75,11 +85,19 @@ export function createDeleteEffect(table: SyncedTable, id: string): Effect {
 }
 
 export function createReconciliation(
-  filter: LineFilter,
+  filter: Reconciliation['filter'],
   fromDate: string,
   toDate: string | null = null,
-): Change {
+): Reconciliation {
   return { kind: 'reconcile', filter, range: { fromDate, toDate } };
+}
+
+/** For a change of the customers' route, or of its `assumeDelivered`, from `fromDate`. */
+export function createRouteReconciliation(
+  filter: Reconciliation['filter'],
+  fromDate: string,
+): Reconciliation {
+  return { ...createReconciliation(filter, fromDate), rechecksAssumedMarks: true };
 }
 
 /** Null stands for a row that does not exist. */

@@ -2,9 +2,15 @@ import { z } from 'zod';
 import {
   createPatchEffect,
   createPutEffect,
-  createReconciliation,
+  createRouteReconciliation,
   type Change,
 } from './changes.ts';
+import { loadCommitments, planCancellation, type Commitments } from './commitments.ts';
+import {
+  loadCustomerContents,
+  planCustomerDeletion,
+  type CustomerContents,
+} from './customerDeletion.ts';
 import { getEarlierDate, getMonth } from './dates.ts';
 import { planDepositEntry } from './depositEntry.ts';
 import { getOpeningDepositId } from './derivedIds.ts';
@@ -28,9 +34,17 @@ import { parseInput } from './httpError.ts';
 import { planLedgerEntry } from './ledgerEntry.ts';
 import { requirePermission, requireRouteAccess, type Permission } from './permissions.ts';
 import { planContainerIssue } from './returnableTxn.ts';
+import type { Route } from './route.ts';
+import { formerRouteSchema, getRouteIdOn, moveToRoute, removeFromRoute } from './routeHistory.ts';
 import { loadStops, moveStopAfter, planSequences } from './stopOrder.ts';
-import { loadCommitments, planCancellation, type Commitments } from './subscription.ts';
-import { loadRow, type Author, type RowSource, type WriteDefinition } from './writes.ts';
+import {
+  createNotFoundError,
+  loadRow,
+  type Author,
+  type RowSource,
+  type WriteDefinition,
+  type WritePlan,
+} from './writes.ts';
 
 const editableFields = z.strictObject({
   name: nameField,
@@ -49,7 +63,9 @@ export const customerSchema = z
   .object({
     id: idField,
     ...editableFields.shape,
-    routeJoinedDate: dateField.nullable().describe('Null until the customer first changes route.'),
+    formerRoutes: z
+      .array(formerRouteSchema)
+      .describe('Earliest first. `routeId` applies after the last one.'),
     sequence: z.int(),
     balancePaise: restrictedAmountField,
     depositPaise: restrictedAmountField,
@@ -66,7 +82,7 @@ export const CUSTOMER_DEFAULTS = {
   addressLine: '',
   landmark: null,
   routeId: null,
-  routeJoinedDate: null,
+  formerRoutes: [],
   notes: null,
   language: null,
   gstin: null,
@@ -92,6 +108,7 @@ export const customerPayloadSchema = editableFields
     openingBalancePaise: signedAmountPaiseField.optional(),
     depositPaise: amountPaiseField.optional(),
     openingContainers: z.partialRecord(z.enum(CONTAINER_TYPES), containerCountField).optional(),
+    isDeleted: z.boolean().optional().describe('Refused once the customer has a mark or an entry.'),
     actionDate: actionDateField,
   })
   .describe(
@@ -118,6 +135,7 @@ function pickRowFields(payload: CustomerPayload): Partial<Customer> {
     openingBalancePaise,
     depositPaise,
     openingContainers,
+    isDeleted,
     actionDate,
     ...fields
   } = payload;
@@ -176,73 +194,96 @@ export function planNewCustomer(
   ];
 }
 
-/** `sequence` applies only if the customer moves to another route. */
-function planUpdate(
-  stored: Customer,
-  payload: CustomerPayload,
-  sequence: number,
-  { member, today }: Author,
-): Change[] {
-  const { id, routeId = stored.routeId, actionDate = today } = payload;
-  requireRouteAccess(member, stored.routeId);
-  if (payload.monthlyChargePaise !== undefined)
-    requirePermission(member, MONTHLY_CHARGE_PERMISSIONS);
-  const update = createPatchEffect('customers', id, pickRowFields(payload));
-  if (routeId === stored.routeId) return [update];
-
-  requireRouteAccess(member, routeId);
-  const moveDate = getEarlierDate(actionDate, today);
-  return [
-    update,
-    createPatchEffect('customers', id, { routeJoinedDate: moveDate, sequence }),
-    { kind: 'resyncRoutes', routeIds: [stored.routeId, routeId] },
-    // The two routes can differ in their holidays and in `assumeDelivered`.
-    createReconciliation({ customerIds: [id] }, moveDate),
-  ];
-}
-
 interface CustomerRows {
   stored: Customer | null;
-  /** The customer's route after the write. */
-  routeId: string | null;
+  /** The route that the payload names, or else the stored one. It may have been deleted. */
+  route: Route | null;
   lastSequence: number;
   /** Loaded only with `afterCustomerId`. */
   stops: Customer[];
   precedingStop: Customer | null;
+  /** Loaded only for a deactivation. */
   commitments: Commitments | null;
+  /** Loaded only for a deletion. */
+  contents: CustomerContents | null;
 }
 
+/** A route deleted while the phone was offline leaves the customer without one, like its others. */
+function getExistingRouteId(route: Route | null): string | null {
+  return route && !route.deletedDate ? route.id : null;
+}
+
+function planMove(stored: Customer, { route, lastSequence }: CustomerRows, date: string): Change[] {
+  const routeId = route?.id ?? null;
+  if (routeId === getRouteIdOn(stored, date)) return [];
+  const moved = moveToRoute(stored, { routeId, sequence: lastSequence + 1 }, date);
+  const history = route?.deletedDate ? removeFromRoute(moved, route.id, route.deletedDate) : moved;
+  return [
+    createPatchEffect('customers', stored.id, history),
+    { kind: 'resyncRoutes', routeIds: [stored.routeId, history.routeId] },
+    createRouteReconciliation({ customerIds: [stored.id] }, date),
+  ];
+}
+
+function planUpdate(
+  stored: Customer,
+  rows: CustomerRows,
+  { routeId, actionDate, ...payload }: CustomerPayload,
+  { member, today }: Author,
+): Change[] {
+  if (payload.monthlyChargePaise !== undefined)
+    requirePermission(member, MONTHLY_CHARGE_PERMISSIONS);
+  const update = createPatchEffect('customers', stored.id, pickRowFields(payload));
+  if (routeId === undefined) return [update];
+  requireRouteAccess(member, routeId);
+  return [update, ...planMove(stored, rows, getEarlierDate(actionDate ?? today, today))];
+}
+
+/** Returns null for a customer who was deleted. */
 async function loadCustomerRows(
   source: RowSource,
   payload: CustomerPayload,
-): Promise<CustomerRows> {
-  const { id, afterCustomerId, active } = payload;
+): Promise<CustomerRows | null> {
+  const { id, afterCustomerId, active, isDeleted } = payload;
   const stored = await source.findRow('customers', id);
-  let { routeId = stored?.routeId ?? null } = payload;
-  // A route deleted while the phone was offline leaves the customer without one, like its others.
-  if (routeId && (await source.wasDeleted('routes', routeId))) routeId = null;
-  if (routeId) await loadRow(source, 'routes', routeId);
+  if (!stored && (await source.wasDeleted('customers', id))) return null;
+  if (!stored && isDeleted) throw createNotFoundError('customers', id);
+  const { routeId = stored?.routeId } = payload;
+  const route = routeId ? await loadRow(source, 'routes', routeId) : null;
   return {
     stored,
-    routeId,
-    lastSequence: await source.getLastSequence(routeId),
-    stops: afterCustomerId === undefined ? [] : await loadStops(source, routeId),
-    precedingStop: afterCustomerId ? await loadRow(source, 'customers', afterCustomerId) : null,
+    route,
+    lastSequence: await source.getLastSequence(getExistingRouteId(route)),
+    stops: afterCustomerId === undefined ? [] : await loadStops(source, getExistingRouteId(route)),
+    precedingStop:
+      afterCustomerId && !(await source.wasDeleted('customers', afterCustomerId))
+        ? await loadRow(source, 'customers', afterCustomerId)
+        : null,
     commitments: active === false ? await loadCommitments(source, { customerId: id }) : null,
+    contents: isDeleted ? await loadCustomerContents(source, id) : null,
   };
 }
 
-function planCustomer(rows: CustomerRows, sentPayload: CustomerPayload, author: Author): Change[] {
-  const { stored, routeId, lastSequence, stops, precedingStop, commitments } = rows;
-  const payload = sentPayload.routeId ? { ...sentPayload, routeId } : sentPayload;
+function planCustomer(
+  rows: CustomerRows | null,
+  payload: CustomerPayload,
+  author: Author,
+): WritePlan {
+  if (!rows) return 'superseded';
+  const { stored, route, lastSequence, stops, precedingStop, commitments, contents } = rows;
   const { id, afterCustomerId, actionDate = author.today } = payload;
+  if (stored) requireRouteAccess(author.member, stored.routeId);
   if (precedingStop) requireRouteAccess(author.member, precedingStop.routeId);
+  if (stored && contents) return planCustomerDeletion(stored, contents);
+
+  const newFields = { ...payload, routeId: getExistingRouteId(route) };
+  const hasLaterMove = stored?.formerRoutes.some(({ toDate }) => toDate >= actionDate);
   const stopIds = stops.map((stop) => stop.id);
   return [
     stored
-      ? planUpdate(stored, payload, lastSequence + 1, author)
-      : planNewCustomer(parseInput(newCustomerSchema, payload), lastSequence + 1, author),
-    afterCustomerId === undefined
+      ? planUpdate(stored, rows, payload, author)
+      : planNewCustomer(parseInput(newCustomerSchema, newFields), lastSequence + 1, author),
+    afterCustomerId === undefined || hasLaterMove
       ? []
       : planSequences(stops, moveStopAfter(stopIds, id, afterCustomerId)),
     commitments ? planCancellation(commitments, actionDate) : [],
@@ -254,4 +295,4 @@ export const customerWrite = {
   authorize: (member) => requirePermission(member, 'manage_customers'),
   loadRows: loadCustomerRows,
   planChanges: planCustomer,
-} satisfies WriteDefinition<CustomerPayload, CustomerRows>;
+} satisfies WriteDefinition<CustomerPayload, CustomerRows | null>;

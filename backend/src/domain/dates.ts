@@ -98,3 +98,12 @@ export function findVersionInForce<Version extends { effectiveFrom: string }>(
   }
   return latest;
 }
+
+/** Returns a copy, earliest first. */
+export function sortVersions<Version extends { effectiveFrom: string }>(
+  versions: readonly Version[],
+): Version[] {
+  return [...versions].sort((first, second) =>
+    first.effectiveFrom < second.effectiveFrom ? -1 : 1,
+  );
+}

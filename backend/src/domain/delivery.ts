@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Change } from './changes.ts';
 import { groupBy } from './collections.ts';
 import type { Customer } from './customer.ts';
-import { createPendingLine } from './deliveryLines.ts';
+import { createPendingLine, replaceProduct } from './deliveryLines.ts';
 import { DELIVERY_LINE_STATUSES, MARK_SOURCES, SHIFTS, SKIP_REASONS } from './enums.ts';
 import {
   dateField,
@@ -38,6 +38,10 @@ export const deliverySchema = z
     shift: z.enum(SHIFTS),
     expectedQty: z.number(),
     extraQty: z.number(),
+    requestedQty: z
+      .number()
+      .nullable()
+      .describe('The total that a person set for this date. A schedule change keeps it.'),
     deliveredQty: z.number(),
     status: z.enum(DELIVERY_LINE_STATUSES),
     skipReason: z.enum(SKIP_REASONS).nullable(),
@@ -57,8 +61,8 @@ const deliveryLinePayloadSchema = z
       'Ignored for a subscription line, whose id is derived from `subscriptionId` and `date`.',
     ),
     subscriptionId: idField.nullable().default(null),
-    productId: idField,
-    shift: z.enum(SHIFTS).optional().describe('Read only for a one-off order.'),
+    productId: idField.describe('A mark stores it, even if the schedule now has another product.'),
+    shift: z.enum(SHIFTS).optional().describe('Read only for a mark or a new one-off order.'),
     status: z
       .enum(DELIVERY_LINE_STATUSES)
       .optional()
@@ -124,11 +128,17 @@ function resolveLine(
   const isSameLine =
     line.customerId === payload.customerId &&
     line.date === payload.date &&
-    line.productId === change.productId &&
     line.subscriptionId === change.subscriptionId;
-  if (isSameLine) return line;
-  const message = `no line ${line.id} has this customerId, date, productId and subscriptionId`;
-  throw new HttpError(404, 'NOT_FOUND', message);
+  if (!isSameLine) {
+    const message = `no line ${line.id} has this customerId, date and subscriptionId`;
+    throw new HttpError(404, 'NOT_FOUND', message);
+  }
+  const productId =
+    change.productId === line.productId ? line.productId : rows.getProduct(change.productId).id;
+  // A mark records what was handed over, which a change that the phone had not pulled cannot alter.
+  return isMark(change)
+    ? { ...replaceProduct(line, productId), shift: change.shift ?? line.shift }
+    : line;
 }
 
 /** Returns the lines as `payload` leaves them, without those where it is superseded. */
@@ -154,6 +164,19 @@ export type QuantityChange = Pick<
   Delivery,
   'id' | 'customerId' | 'productId' | 'date' | 'deliveredQty'
 > & { previousQty: number };
+
+/** A line whose product changed returns all of the earlier product. */
+export function listQuantityChanges(
+  previous: Delivery | undefined,
+  line: Delivery,
+): QuantityChange[] {
+  const previousQty = previous?.deliveredQty ?? 0;
+  if (!previous || previous.productId === line.productId) return [{ ...line, previousQty }];
+  return [
+    { ...previous, previousQty, deliveredQty: 0 },
+    { ...line, previousQty: 0 },
+  ];
+}
 
 function planStockEntries(product: Product, changes: readonly QuantityChange[]): Change[] {
   if (!product.tracksStock) return [];

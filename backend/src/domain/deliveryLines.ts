@@ -1,6 +1,7 @@
 import type { Delivery } from './delivery.ts';
 import { getDeliveryId } from './derivedIds.ts';
-import { getExpectedQuantity, type Schedule } from './schedule.ts';
+import { subtractQuantities } from './quantities.ts';
+import { getScheduledFields, type Schedule, type ScheduledFields } from './schedule.ts';
 import type { Subscription } from './subscription.ts';
 
 export function createPendingLine(
@@ -18,6 +19,7 @@ export function createPendingLine(
     shift: line.shift,
     expectedQty: line.expectedQty,
     extraQty: 0,
+    requestedQty: null,
     deliveredQty: 0,
     status: 'pending',
     skipReason: null,
@@ -29,13 +31,25 @@ export function createPendingLine(
 }
 
 export function createSubscriptionLine(
-  subscription: Subscription,
+  { id: subscriptionId, customerId }: Subscription,
   date: string,
-  expectedQty: number,
+  { productId, shift, expectedQty }: ScheduledFields,
 ): Delivery {
-  const { id: subscriptionId, customerId, productId, shift } = subscription;
   const id = getDeliveryId(subscriptionId, date);
   return createPendingLine({ id, customerId, productId, subscriptionId, date, shift, expectedQty });
+}
+
+/** A quantity requested for the line's date stays the same, so `extraQty` takes up the difference. */
+export function rescheduleLine(line: Delivery, fields: ScheduledFields): Delivery {
+  const { requestedQty } = line;
+  const extraQty =
+    requestedQty === null ? line.extraQty : subtractQuantities(requestedQty, fields.expectedQty);
+  return { ...replaceProduct(line, fields.productId), ...fields, extraQty };
+}
+
+/** The price that the line copied for another product no longer applies. */
+export function replaceProduct(line: Delivery, productId: string): Delivery {
+  return productId === line.productId ? line : { ...line, productId, unitPricePaise: null };
 }
 
 /**
@@ -60,17 +74,14 @@ function mergeScheduledLines<Line extends LineState>(
   schedules: readonly Schedule[],
   storedLines: readonly Line[],
   date: string,
-  createLine: (subscription: Subscription, date: string, expectedQty: number) => Line,
+  buildPendingLine: (subscription: Subscription, fields: ScheduledFields, stored?: Line) => Line,
 ): Line[] {
   const storedBySubscriptionId = new Map(storedLines.map((line) => [line.subscriptionId, line]));
   const subscriptionLines = schedules.flatMap((schedule) => {
     const stored = storedBySubscriptionId.get(schedule.subscription.id);
     if (stored && stored.status !== 'pending') return stored;
-    const expectedQty = getExpectedQuantity(schedule, date);
-    if (expectedQty === 0) return [];
-    return stored
-      ? { ...stored, expectedQty }
-      : createLine(schedule.subscription, date, expectedQty);
+    const fields = getScheduledFields(schedule, date);
+    return fields.expectedQty === 0 ? [] : buildPendingLine(schedule.subscription, fields, stored);
   });
   const orders = storedLines.filter(
     (line) => line.subscriptionId === null && !isCancelledLine(line),
@@ -83,7 +94,9 @@ export function buildDeliveryLines(
   storedLines: readonly Delivery[],
   date: string,
 ): Delivery[] {
-  return mergeScheduledLines(schedules, storedLines, date, createSubscriptionLine);
+  return mergeScheduledLines(schedules, storedLines, date, (subscription, fields, stored) =>
+    stored ? rescheduleLine(stored, fields) : createSubscriptionLine(subscription, date, fields),
+  );
 }
 
 /** For counting. It skips the SHA-1 hash that the id of each pending line costs. */
@@ -96,7 +109,7 @@ export function buildLineStates(
     schedules,
     storedLines,
     date,
-    ({ id, customerId, shift }, _date, expectedQty) => ({
+    ({ id, customerId }, { shift, expectedQty }) => ({
       customerId,
       subscriptionId: id,
       shift,

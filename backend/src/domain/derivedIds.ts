@@ -22,3 +22,11 @@ export function getPriceVersionId(key: {
 export function getOpeningDepositId(customerId: string): string {
   return createUuidV5('openingDeposit', customerId);
 }
+
+export function getInactiveProductPauseId(subscriptionId: string, fromDate: string): string {
+  return createUuidV5(`inactiveProduct:${fromDate}`, subscriptionId);
+}
+
+export function getSubstituteLineId(deliveryId: string, productId: string): string {
+  return createUuidV5(`substitute:${productId}`, deliveryId);
+}

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { alertWrite } from './alert.ts';
+import type { Change } from './changes.ts';
 import { customerWrite } from './customer.ts';
 import { deliveryPayloadSchema } from './delivery.ts';
 import { depositEntryWrite } from './depositEntry.ts';
 import { holidayWrite } from './holiday.ts';
-import { parseInput } from './httpError.ts';
+import { HttpError, parseInput } from './httpError.ts';
 import { pauseWrite } from './pause.ts';
 import { paymentWrite } from './payment.ts';
 import type { MemberAccess } from './permissions.ts';
@@ -12,6 +13,7 @@ import { priceVersionWrite } from './priceVersion.ts';
 import { productWrite } from './product.ts';
 import { returnableTxnWrite } from './returnableTxn.ts';
 import { routeWrite } from './route.ts';
+import { getEarliestChangeDate } from './schedule.ts';
 import { stockMovementWrite } from './stockMovement.ts';
 import { stopOrderWrite } from './stopOrder.ts';
 import { subscriptionWrite } from './subscription.ts';
@@ -63,6 +65,15 @@ export function authorizeWrite<Entity extends SingleEntity>(
   return payload;
 }
 
+function requireWithinBackdatingLimit(changes: readonly Change[], today: string): void {
+  const earliestDate = getEarliestChangeDate(today);
+  for (const change of changes) {
+    if (change.kind !== 'reconcile' || change.range.fromDate >= earliestDate) continue;
+    const message = `fromDate (${change.range.fromDate}) precedes earliestDate (${earliestDate})`;
+    throw new HttpError(422, 'DATE_TOO_OLD', message, { earliestDate });
+  }
+}
+
 export async function planWrite<Entity extends SingleEntity>(
   source: RowSource,
   author: Author,
@@ -70,5 +81,7 @@ export async function planWrite<Entity extends SingleEntity>(
   payload: Payload<Entity>,
 ): Promise<WritePlan> {
   const definition = DEFINITIONS[entity];
-  return definition.planChanges(await definition.loadRows(source, payload), payload, author);
+  const plan = definition.planChanges(await definition.loadRows(source, payload), payload, author);
+  if (plan !== 'superseded') requireWithinBackdatingLimit(plan, author.today);
+  return plan;
 }

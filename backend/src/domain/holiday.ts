@@ -1,15 +1,8 @@
 import { z } from 'zod';
-import {
-  createDeleteEffect,
-  createPutEffect,
-  createReconciliation,
-  type Change,
-} from './changes.ts';
-import type { Customer } from './customer.ts';
+import { createDeleteEffect, createPutEffect, createReconciliation } from './changes.ts';
 import { checkDateRange, dateField, idField, shortTextField } from './fields.ts';
 import { parseInput } from './httpError.ts';
 import { requirePermission, requireRouteAccess } from './permissions.ts';
-import { loadStops } from './stopOrder.ts';
 import {
   loadRow,
   type Author,
@@ -45,8 +38,6 @@ export const newHolidaySchema = holidayPayloadSchema
 
 interface HolidayRows {
   stored: Holiday | null;
-  /** The customers on the holiday's route, before and after the write. */
-  stops: Customer[];
 }
 
 /** Returns null for a holiday that was deleted. */
@@ -57,22 +48,7 @@ async function loadHolidayRows(
   if (await source.wasDeleted('holidays', id)) return null;
   if (routeId) await loadRow(source, 'routes', routeId);
   if (productId) await loadRow(source, 'products', productId);
-  const stored = await source.findRow('holidays', id);
-  const previousStops = stored?.routeId ? await loadStops(source, stored.routeId) : [];
-  const newStops = routeId && routeId !== stored?.routeId ? await loadStops(source, routeId) : [];
-  return { stored, stops: [...previousStops, ...newStops] };
-}
-
-function planReconciliation(
-  { routeId, productId, fromDate, toDate }: Holiday,
-  stops: readonly Customer[],
-): Change {
-  const customerIds = stops.filter((stop) => stop.routeId === routeId).map((stop) => stop.id);
-  const filter = {
-    customerIds: routeId ? customerIds : undefined,
-    productId: productId ?? undefined,
-  };
-  return createReconciliation(filter, fromDate, toDate);
+  return { stored: await source.findRow('holidays', id) };
 }
 
 function planHoliday(
@@ -87,7 +63,9 @@ function planHoliday(
   for (const { routeId } of versions) requireRouteAccess(member, routeId);
   return [
     holiday ? createPutEffect('holidays', holiday) : createDeleteEffect('holidays', payload.id),
-    ...versions.map((version) => planReconciliation(version, rows.stops)),
+    ...versions.map(({ routeId, fromDate, toDate }) =>
+      createReconciliation(routeId ? { routeId } : {}, fromDate, toDate),
+    ),
   ];
 }
 

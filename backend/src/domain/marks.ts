@@ -22,7 +22,7 @@ export function getLineId(
   return line.subscriptionId === null ? line.id : getDeliveryId(line.subscriptionId, date);
 }
 
-/** Expected plus extra. Clamped, because `expectedQty` can change after an extra is entered. */
+/** Expected plus extra, within the limits of a line. */
 export function getPlannedQuantity(line: Pick<Delivery, 'expectedQty' | 'extraQty'>): number {
   return Math.min(MAX_LINE_QUANTITY, Math.max(0, addQuantities(line.expectedQty, line.extraQty)));
 }
@@ -61,12 +61,15 @@ export function applyLineChange(
     skipped: stored.unitPricePaise,
     delivered: stored.unitPricePaise ?? priceInForcePaise,
   };
+  const plannedQty = getPlannedQuantity(change);
+  const isRequested = change.extraQty !== 0 || plannedQty === stored.requestedQty;
   return {
     ...stored,
     status,
     expectedQty: change.expectedQty,
     extraQty: change.extraQty,
-    deliveredQty: status === 'delivered' ? getPlannedQuantity(change) : 0,
+    requestedQty: isRequested ? plannedQty : null,
+    deliveredQty: status === 'delivered' ? plannedQty : 0,
     skipReason: status === 'skipped' ? (change.skipReason ?? 'other') : null,
     unitPricePaise: unitPricePaiseByStatus[status],
     markSource,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createDeleteEffect, createPutEffect, createReconciliation } from './changes.ts';
-import { addDays, isDateInRange } from './dates.ts';
+import { addDays, isDateInRange, type OpenDateRange } from './dates.ts';
 import { checkDateRange, dateField, idField } from './fields.ts';
 import { parseInput } from './httpError.ts';
 import { requirePermission, requireRouteAccess } from './permissions.ts';
@@ -40,6 +40,14 @@ export function planResume(pauses: readonly Pause[], resumeDate: string): PauseP
     );
 }
 
+/** Moving only `toDate` leaves the earlier dates alone, so a pause of any age can be ended. */
+function listChangedRanges(stored: Pause | null, pause: Pause | null): OpenDateRange[] {
+  const ranges = [stored, pause].filter((range) => range !== null);
+  if (stored?.fromDate !== pause?.fromDate) return ranges;
+  const [earlierEnd, laterEnd = null] = ranges.flatMap((range) => range.toDate ?? []).sort();
+  return earlierEnd ? [{ fromDate: addDays(earlierEnd, 1), toDate: laterEnd }] : [];
+}
+
 interface PauseRows extends Subscriber {
   stored: Pause | null;
 }
@@ -54,10 +62,8 @@ function planPause(rows: PauseRows | null, payload: PausePayload, { member }: Au
   const pause = isDeleted ? null : { toDate: null, ...fields };
   return [
     pause ? createPutEffect('pauses', pause) : createDeleteEffect('pauses', payload.id),
-    ...[stored, pause].flatMap((range) =>
-      range
-        ? createReconciliation(buildLineFilter([subscription]), range.fromDate, range.toDate)
-        : [],
+    ...listChangedRanges(stored, pause).map(({ fromDate, toDate }) =>
+      createReconciliation(buildLineFilter([subscription]), fromDate, toDate),
     ),
   ];
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createPatchEffect, createPutEffect, type Change } from './changes.ts';
+import { loadCommitments, planCancellation, type Commitments } from './commitments.ts';
 import { getEarlierDate } from './dates.ts';
 import { RETURNABLE_TYPES, UNITS } from './enums.ts';
 import {
@@ -33,7 +34,6 @@ import {
   planDeletion,
   type DeletionRows,
 } from './productUse.ts';
-import { loadCommitments, planCancellation, type Commitments } from './subscription.ts';
 import type { Author, RowSource, WriteDefinition, WritePlan } from './writes.ts';
 
 export const productFieldsSchema = z.object({

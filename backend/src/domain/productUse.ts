@@ -1,7 +1,7 @@
 import { createDeleteEffect, type Change } from './changes.ts';
+import { loadCommitments, type Commitments } from './commitments.ts';
 import { HttpError } from './httpError.ts';
 import type { Product } from './product.ts';
-import { loadCommitments, type Commitments } from './subscription.ts';
 import type { SyncedTable } from './syncProtocol.ts';
 import type { RowSource } from './writes.ts';
 

@@ -1,34 +1,24 @@
 import { groupBy } from './collections.ts';
-import type { Customer } from './customer.ts';
-import {
-  addMonths,
-  countDaysBetween,
-  findVersionInForce,
-  getLaterDate,
-  getMonth,
-  getMonthStartDate,
-  getWeekday,
-  isDateInRange,
-} from './dates.ts';
+import { addDays, countDaysBetween, getWeekday, isDateInRange } from './dates.ts';
 import type { Holiday } from './holiday.ts';
 import type { Pause } from './pause.ts';
-import type { Subscription } from './subscription.ts';
+import { getRouteIdOn, type RouteHistory } from './routeHistory.ts';
+import { getFirstTrackedDate, type Subscription } from './subscription.ts';
 import type { SubscriptionVersion } from './subscriptionVersion.ts';
+import { getTermsInForce, type Terms, type TermsInForce } from './terms.ts';
 
 /** One subscription with everything that decides when it is due, and for how much. */
 export interface Schedule {
   subscription: Subscription;
   versions: readonly SubscriptionVersion[];
   pauses: readonly Pause[];
-  /** Only the holidays that apply to this subscription's product and route. */
+  /** May include holidays of other routes and products. */
   holidays: readonly Holiday[];
+  customer: RouteHistory;
 }
 
-/** A subscription with the current route of its customer. */
-export type RoutedSubscription = Subscription & Pick<Customer, 'routeId' | 'routeJoinedDate'>;
-
 export interface ScheduleRows {
-  subscriptions: readonly RoutedSubscription[];
+  subscribers: readonly Pick<Schedule, 'subscription' | 'customer'>[];
   versions: readonly SubscriptionVersion[];
   pauses: readonly Pause[];
   holidays: readonly Holiday[];
@@ -36,71 +26,82 @@ export interface ScheduleRows {
 
 export type SubscriptionStatus = 'active' | 'paused' | 'ended';
 
-/** A route's holiday starts, for a customer, no earlier than the day on which they joined it. */
-function listApplicableHolidays(
-  { productId, routeId, routeJoinedDate }: RoutedSubscription,
-  holidays: readonly Holiday[],
-): Holiday[] {
-  return holidays
-    .filter((holiday) => holiday.productId === null || holiday.productId === productId)
-    .filter((holiday) => holiday.routeId === null || holiday.routeId === routeId)
-    .map((holiday) =>
-      holiday.routeId && routeJoinedDate
-        ? { ...holiday, fromDate: getLaterDate(holiday.fromDate, routeJoinedDate) }
-        : holiday,
-    );
-}
-
 export function buildSchedules(rows: ScheduleRows): Schedule[] {
   const versionsBySubscriptionId = groupBy(rows.versions, (version) => version.subscriptionId);
   const pausesBySubscriptionId = groupBy(rows.pauses, (pause) => pause.subscriptionId);
-  return rows.subscriptions.map((subscription) => ({
+  return rows.subscribers.map(({ subscription, customer }) => ({
     subscription,
+    customer,
     versions: versionsBySubscriptionId.get(subscription.id) ?? [],
     pauses: pausesBySubscriptionId.get(subscription.id) ?? [],
-    holidays: listApplicableHolidays(subscription, rows.holidays),
+    holidays: rows.holidays,
   }));
 }
 
-function matchesPattern(subscription: Subscription, date: string): boolean {
-  switch (subscription.pattern) {
+export function matchesPattern(terms: TermsInForce, date: string): boolean {
+  switch (terms.pattern) {
     case 'daily':
       return true;
     case 'alternate':
-      return countDaysBetween(subscription.startDate, date) % 2 === 0;
+      return countDaysBetween(terms.patternStartDate, date) % 2 === 0;
     case 'weekdays':
-      return subscription.weekdays?.includes(getWeekday(date)) ?? false;
+      return terms.weekdays?.includes(getWeekday(date)) ?? false;
     case 'custom':
-      return subscription.customDates?.includes(date) ?? false;
+      return terms.customDates?.includes(date) ?? false;
   }
+}
+
+export function isRunningOn({ subscription }: Schedule, date: string): boolean {
+  return isDateInRange(date, getFirstTrackedDate(subscription), subscription.endDate);
 }
 
 export function isPausedOn({ pauses }: Schedule, date: string): boolean {
   return pauses.some((pause) => isDateInRange(date, pause.fromDate, pause.toDate));
 }
 
-export function isHolidayOn({ holidays }: Schedule, date: string): boolean {
-  return holidays.some((holiday) => isDateInRange(date, holiday.fromDate, holiday.toDate));
-}
-
-export function isDueOn(schedule: Schedule, date: string): boolean {
-  const { subscription } = schedule;
-  return (
-    isDateInRange(date, subscription.startDate, subscription.endDate) &&
-    !isPausedOn(schedule, date) &&
-    !isHolidayOn(schedule, date) &&
-    matchesPattern(subscription, date)
+/** Includes the holidays of single products. */
+export function listRouteHolidays(
+  holidays: readonly Holiday[],
+  routeId: string | null,
+  date: string,
+): Holiday[] {
+  return holidays.filter(
+    (holiday) =>
+      isDateInRange(date, holiday.fromDate, holiday.toDate) &&
+      (holiday.routeId === null || holiday.routeId === routeId),
   );
 }
 
-/** The subscribed quantity in force on `date`, whether or not a delivery is due. */
-export function getQuantityInForce({ subscription, versions }: Schedule, date: string): number {
-  return findVersionInForce(versions, date)?.quantity ?? subscription.quantity;
+export function findHolidayOn(schedule: Schedule, date: string): Holiday | undefined {
+  return listRouteHolidays(schedule.holidays, getRouteIdOn(schedule.customer, date), date).find(
+    ({ productId }) =>
+      productId === null || productId === getTermsInForce(schedule, date).productId,
+  );
+}
+
+/** The fields of a pending line that its subscription decides. */
+export interface ScheduledFields extends Pick<Terms, 'productId' | 'shift'> {
+  /** 0 when nothing is due. */
+  expectedQty: number;
+}
+
+export function getScheduledFields(schedule: Schedule, date: string): ScheduledFields {
+  const terms = getTermsInForce(schedule, date);
+  const isDue =
+    isRunningOn(schedule, date) &&
+    !isPausedOn(schedule, date) &&
+    !findHolidayOn(schedule, date) &&
+    matchesPattern(terms, date);
+  return {
+    productId: terms.productId,
+    shift: terms.shift,
+    expectedQty: isDue ? terms.quantity : 0,
+  };
 }
 
 /** Returns 0 when nothing is due on `date`. */
 export function getExpectedQuantity(schedule: Schedule, date: string): number {
-  return isDueOn(schedule, date) ? getQuantityInForce(schedule, date) : 0;
+  return getScheduledFields(schedule, date).expectedQty;
 }
 
 export function getSubscriptionStatus(schedule: Schedule, today: string): SubscriptionStatus {
@@ -113,10 +114,11 @@ export function getSubscriptionStatus(schedule: Schedule, today: string): Subscr
 export interface LineFilter {
   subscriptionIds?: readonly string[];
   customerIds?: readonly string[];
-  productId?: string;
 }
 
-/** A schedule change rewrites pending and assumed rows back to the first of last month at most. */
-export function getEarliestReconciledDate(today: string): string {
-  return getMonthStartDate(addMonths(getMonth(today), -1));
+const MAX_BACKDATED_DAY_COUNT = 120;
+
+/** A schedule change that reaches an earlier date is refused, which bounds the lines it rewrites. */
+export function getEarliestChangeDate(today: string): string {
+  return addDays(today, -MAX_BACKDATED_DAY_COUNT);
 }

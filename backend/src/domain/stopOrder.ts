@@ -72,9 +72,8 @@ export const stopOrderWrite = {
   payloadSchema: stopOrderPayloadSchema,
   authorize: (member) => requirePermission(member, 'manage_routes'),
   async loadRows(source, { routeId }) {
-    if (await source.wasDeleted('routes', routeId)) return null;
-    await loadRow(source, 'routes', routeId);
-    return loadStops(source, routeId);
+    const { deletedDate } = await loadRow(source, 'routes', routeId);
+    return deletedDate ? null : loadStops(source, routeId);
   },
   planChanges(stops, { customerIds }) {
     if (!stops) return 'superseded';

@@ -6,42 +6,41 @@ import {
   type Change,
 } from './changes.ts';
 import type { Customer } from './customer.ts';
-import { addDays, getEarlierDate, getLaterDate } from './dates.ts';
-import type { Delivery } from './delivery.ts';
-import { PATTERNS, SHIFTS, type Pattern } from './enums.ts';
-import {
-  customDatesField,
-  dateField,
-  idField,
-  positiveLineQuantityField,
-  weekdaysField,
-} from './fields.ts';
+import { addDays, getLaterDate } from './dates.ts';
+import { dateField, idField } from './fields.ts';
 import { HttpError, parseInput } from './httpError.ts';
 import { requirePermission, requireRouteAccess } from './permissions.ts';
 import type { Product } from './product.ts';
 import type { LineFilter } from './schedule.ts';
+import type { SubscriptionVersion } from './subscriptionVersion.ts';
+import { checkPatternDays, listTermsPeriods, termsSchema } from './terms.ts';
 import {
+  createRowLookup,
+  hasFields,
   loadRow,
   pickChangedFields,
   requireUnchangedFields,
+  type RowLookup,
   type RowSource,
   type WriteDefinition,
 } from './writes.ts';
 
 const editableFields = z.strictObject({
   customerId: idField,
-  productId: idField,
-  quantity: positiveLineQuantityField.describe('Applies until the first subscription version.'),
-  pattern: z.enum(PATTERNS),
-  weekdays: weekdaysField.nullable(),
-  customDates: customDatesField.nullable(),
-  shift: z.enum(SHIFTS),
+  ...termsSchema.shape,
   startDate: dateField,
   endDate: dateField.nullable(),
 });
 
 export const subscriptionSchema = z
-  .object({ id: idField, ...editableFields.shape })
+  .object({
+    id: idField,
+    ...editableFields.shape,
+    trackedFromDate: dateField
+      .nullable()
+      .describe('If set, nothing is due before it: an opening balance covers the earlier days.'),
+  })
+  .describe('Holds the starting terms. Each applies until a subscription version changes it.')
   .meta({ id: 'Subscription' });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
@@ -50,32 +49,16 @@ export const SUBSCRIPTION_DEFAULTS = {
   customDates: null,
   shift: 'morning',
   endDate: null,
+  trackedFromDate: null,
 } satisfies Partial<Subscription>;
 
 export const subscriptionPayloadSchema = editableFields
   .partial()
-  .extend({
-    id: idField,
-    replacesSubscriptionId: idField
-      .optional()
-      .describe('On a new subscription: ends this other one on the day before `startDate`.'),
-  })
+  .extend({ id: idField })
   .describe(
-    'A new subscription needs `customerId`, `productId`, `quantity`, `pattern` and `startDate`. Only `endDate` and `customDates` can change.',
+    'A new subscription needs `customerId`, `productId`, `quantity`, `pattern` and `startDate`. A changed term corrects it from `startDate`; a change from a later date is a `subscriptionVersion`.',
   );
 type SubscriptionPayload = z.output<typeof subscriptionPayloadSchema>;
-
-export function checkPatternDays(
-  subscription: { pattern: Pattern; weekdays?: number[] | null; customDates?: string[] | null },
-  context: z.RefinementCtx,
-): void {
-  if (subscription.pattern === 'weekdays' && !subscription.weekdays?.length) {
-    context.addIssue({ code: 'custom', path: ['weekdays'], message: 'WEEKDAYS_REQUIRED' });
-  }
-  if (subscription.pattern === 'custom' && !subscription.customDates?.length) {
-    context.addIssue({ code: 'custom', path: ['customDates'], message: 'DATES_REQUIRED' });
-  }
-}
 
 export function checkSubscriptionDates(
   subscription: { startDate: string; endDate?: string | null },
@@ -91,17 +74,6 @@ export const newSubscriptionSchema = subscriptionPayloadSchema
   .superRefine(checkPatternDays)
   .superRefine(checkSubscriptionDates);
 
-/** Changing one of these would rewrite the past. It takes a version, or a new subscription. */
-const IMMUTABLE_KEYS = [
-  'customerId',
-  'productId',
-  'quantity',
-  'pattern',
-  'weekdays',
-  'shift',
-  'startDate',
-] as const;
-
 /** Only an active customer can be scheduled, and only for an active product. */
 export function requireActive(
   customer: Pick<Customer, 'id' | 'active'>,
@@ -116,35 +88,14 @@ export function requireActive(
 }
 
 /**
- * Returns the `endDate` after which nothing is due from `stopDate` on. A subscription stopped
- * before it starts ends on the day before its `startDate`, and is never due.
+ * Returns the `endDate` that makes `stopDate` the first date with nothing due. A subscription
+ * stopped before it starts ends on the day before its `startDate`, and is never due.
  */
 export function calculateEndDate(
-  { startDate, endDate }: Pick<Subscription, 'startDate' | 'endDate'>,
+  { startDate }: Pick<Subscription, 'startDate'>,
   stopDate: string,
 ): string {
-  const lastDueDate = addDays(getLaterDate(stopDate, startDate), -1);
-  return endDate === null ? lastDueDate : getEarlierDate(endDate, lastDueDate);
-}
-
-/** What is still to be delivered to a customer, or of a product. */
-export interface Commitments {
-  subscriptions: readonly Subscription[];
-  orders: readonly Delivery[];
-}
-
-export async function loadCommitments(
-  source: RowSource,
-  filter: { customerId: string } | { productId: string },
-): Promise<Commitments> {
-  return {
-    subscriptions: await source.listRows('subscriptions', filter),
-    orders: await source.listRows('deliveries', {
-      ...filter,
-      subscriptionId: null,
-      status: 'pending',
-    }),
-  };
+  return addDays(getLaterDate(stopDate, startDate), -1);
 }
 
 export function buildLineFilter(subscriptions: readonly Subscription[]): LineFilter {
@@ -152,23 +103,6 @@ export function buildLineFilter(subscriptions: readonly Subscription[]): LineFil
     subscriptionIds: subscriptions.map((subscription) => subscription.id),
     customerIds: subscriptions.map((subscription) => subscription.customerId),
   };
-}
-
-/** Ends the subscriptions and cancels the orders, so that nothing is due from `stopDate` on. */
-export function planCancellation(
-  { subscriptions, orders }: Commitments,
-  stopDate: string,
-): Change[] {
-  const running = subscriptions.filter(({ endDate }) => endDate === null || endDate >= stopDate);
-  return [
-    ...running.map((row) =>
-      createPatchEffect('subscriptions', row.id, { endDate: calculateEndDate(row, stopDate) }),
-    ),
-    ...orders
-      .filter((order) => order.date >= stopDate)
-      .map((order) => createPatchEffect('deliveries', order.id, { expectedQty: 0 })),
-    createReconciliation(buildLineFilter(running), stopDate),
-  ];
 }
 
 export interface Subscriber {
@@ -186,52 +120,67 @@ export async function loadSubscriber(
 
 interface SubscriptionRows {
   stored: Subscription | null;
-  replaced: Subscription | null;
   customer: Customer;
-  product: Product;
+  versions: SubscriptionVersion[];
+  getProduct: RowLookup<Product>;
 }
 
 function planCreation(
-  { customer, product, replaced }: SubscriptionRows,
+  { customer, getProduct }: SubscriptionRows,
   payload: SubscriptionPayload,
 ): Change[] {
-  const { replacesSubscriptionId, ...fields } = parseInput(newSubscriptionSchema, payload);
-  const subscription = { ...SUBSCRIPTION_DEFAULTS, ...fields };
-  requireActive(customer, product);
-  if (replaced) requireUnchangedFields(replaced, payload, ['customerId']);
+  const subscription = { ...SUBSCRIPTION_DEFAULTS, ...parseInput(newSubscriptionSchema, payload) };
+  requireActive(customer, getProduct(subscription.productId));
   return [
     createPutEffect('subscriptions', subscription),
-    ...(replaced
-      ? planCancellation({ subscriptions: [replaced], orders: [] }, fields.startDate)
-      : []),
-    createReconciliation(buildLineFilter([subscription]), fields.startDate),
+    createReconciliation(buildLineFilter([subscription]), subscription.startDate),
   ];
 }
 
+export function getFirstTrackedDate({ startDate, trackedFromDate }: Subscription): string {
+  return trackedFromDate ?? startDate;
+}
+
 function findFirstChangedDate(stored: Subscription, changed: Subscription): string | undefined {
-  const versions = [stored, changed];
-  const changedCustomDates = versions
-    .flatMap(({ customDates }) => customDates ?? [])
-    .filter((date) => !versions.every(({ customDates }) => customDates?.includes(date)));
-  const stopDates = versions.flatMap(({ endDate }) => (endDate ? addDays(endDate, 1) : []));
-  const changedStopDates = stored.endDate === changed.endDate ? [] : stopDates;
-  return [...changedCustomDates, ...changedStopDates].sort()[0];
+  const rows = [stored, changed];
+  const { endDate, customDates, ...otherFields } = pickChangedFields(changed, stored);
+  const changedCustomDates = rows
+    .flatMap((row) => row.customDates ?? [])
+    .filter((date) => !rows.every((row) => row.customDates?.includes(date)));
+  const stopDates = rows.flatMap((row) => (row.endDate ? addDays(row.endDate, 1) : []));
+  return [
+    ...changedCustomDates,
+    ...(endDate === undefined ? [] : stopDates),
+    ...(hasFields(otherFields) ? rows.map(getFirstTrackedDate) : []),
+  ].sort()[0];
 }
 
 function planUpdate(
   stored: Subscription,
-  { customer, product }: SubscriptionRows,
+  { customer, versions, getProduct }: SubscriptionRows,
   payload: SubscriptionPayload,
 ): Change[] {
-  requireUnchangedFields(stored, payload, IMMUTABLE_KEYS);
-  const { id, endDate = stored.endDate, customDates = stored.customDates } = payload;
-  const changed = { ...stored, endDate, customDates };
-  const isStoppedBeforeStart = endDate === addDays(stored.startDate, -1);
-  if (!isStoppedBeforeStart) parseInput(newSubscriptionSchema, changed);
-  const isExtended = stored.endDate !== null && (endDate === null || endDate > stored.endDate);
-  if (isExtended) requireActive(customer, product);
+  requireUnchangedFields(stored, payload, ['customerId']);
+  const { trackedFromDate, ...fields } = { ...stored, ...payload };
+  const isStoppedBeforeStart = fields.endDate === addDays(fields.startDate, -1);
+  parseInput(newSubscriptionSchema, isStoppedBeforeStart ? { ...fields, endDate: null } : fields);
+  const changed = {
+    ...fields,
+    trackedFromDate: fields.startDate === stored.startDate ? trackedFromDate : null,
+  };
 
-  const update = createPatchEffect('subscriptions', id, pickChangedFields(changed, stored));
+  const addedPeriods = stored.endDate
+    ? listTermsPeriods(
+        { subscription: changed, versions },
+        ['productId'],
+        addDays(stored.endDate, 1),
+      )
+    : [];
+  for (const { productId } of addedPeriods) requireActive(customer, getProduct(productId));
+  if (changed.productId !== stored.productId)
+    requireActive(customer, getProduct(changed.productId));
+
+  const update = createPatchEffect('subscriptions', stored.id, pickChangedFields(changed, stored));
   const fromDate = findFirstChangedDate(stored, changed);
   return fromDate ? [update, createReconciliation(buildLineFilter([stored]), fromDate)] : [update];
 }
@@ -241,13 +190,14 @@ export const subscriptionWrite = {
   authorize: (member) => requirePermission(member, 'manage_subscriptions'),
   async loadRows(source, payload) {
     const stored = await source.findRow('subscriptions', payload.id);
-    const { customerId, productId } = stored ?? parseInput(newSubscriptionSchema, payload);
-    const replacedId = payload.replacesSubscriptionId;
+    const { customerId } = stored ?? parseInput(newSubscriptionSchema, payload);
     return {
       stored,
-      replaced: replacedId ? await loadRow(source, 'subscriptions', replacedId) : null,
       customer: await loadRow(source, 'customers', customerId),
-      product: await loadRow(source, 'products', productId),
+      versions: stored
+        ? await source.listRows('subscriptionVersions', { subscriptionId: stored.id })
+        : [],
+      getProduct: createRowLookup('products', await source.listRows('products', {})),
     };
   },
   planChanges(rows, payload, { member }) {

@@ -185,14 +185,20 @@ describe('one-off orders', () => {
   });
 });
 
-it.each(['customerId', 'productId'] as const)(
-  "refuses a line whose %s is not its subscription's",
-  async (key) => {
-    const { owner, subscription } = await createStop(server);
-    const other = (await createSubscribedCustomer(owner)).subscription;
+it("refuses a line whose customerId is not its subscription's", async () => {
+  const { owner, subscription } = await createStop(server);
+  const { customerId } = (await createSubscribedCustomer(owner)).subscription;
 
-    const mark = buildMark(owner, { ...subscription, [key]: other[key] });
+  const mark = buildMark(owner, { ...subscription, customerId });
 
-    expect((await pushItem(owner, 'delivery', mark)).error?.code).toBe('NOT_FOUND');
-  },
-);
+  expect((await pushItem(owner, 'delivery', mark)).error?.code).toBe('NOT_FOUND');
+});
+
+it("refuses a line with another business's productId", async () => {
+  const { owner, subscription } = await createStop(server);
+  const { productId } = await createStop(server);
+
+  const mark = buildMark(owner, { ...subscription, productId });
+
+  expect((await pushItem(owner, 'delivery', mark)).error?.code).toBe('NOT_FOUND');
+});

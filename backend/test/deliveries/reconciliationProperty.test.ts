@@ -51,10 +51,9 @@ async function checkLinesMatchSchedule(dailyChanges: Change[]): Promise<void> {
   const { changes } = await pullPage(owner);
   const schedules = buildSchedules({
     ...changes,
-    subscriptions: changes.subscriptions.map((subscription) => ({
-      ...subscription,
-      routeId,
-      routeJoinedDate: null,
+    subscribers: changes.subscriptions.map((subscription) => ({
+      subscription,
+      customer: { routeId, sequence: 1, formerRoutes: [] },
     })),
     versions: changes.subscriptionVersions,
   });

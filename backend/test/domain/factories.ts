@@ -3,6 +3,7 @@ import { createPendingLine } from '../../src/domain/deliveryLines.ts';
 import type { Holiday } from '../../src/domain/holiday.ts';
 import { buildSchedules, type Schedule } from '../../src/domain/schedule.ts';
 import { SUBSCRIPTION_DEFAULTS, type Subscription } from '../../src/domain/subscription.ts';
+import { buildVersion } from '../../src/domain/subscriptionVersion.ts';
 
 export const SUBSCRIPTION_ID = '6f1c2a54-3b0e-4c57-9d1a-0e8f5b7a2c10';
 
@@ -20,18 +21,19 @@ export function createSchedule({
 }: ScheduleOptions = {}): Schedule {
   const subscriptionId = SUBSCRIPTION_ID;
   return buildSchedules({
-    subscriptions: [
+    subscribers: [
       {
-        ...SUBSCRIPTION_DEFAULTS,
-        id: subscriptionId,
-        customerId: 'customer',
-        productId: 'milk',
-        routeId: 'route-a',
-        routeJoinedDate: null,
-        quantity: 1,
-        pattern: 'daily',
-        startDate: '2026-11-01',
-        ...fields,
+        customer: { routeId: 'route-a', sequence: 1, formerRoutes: [] },
+        subscription: {
+          ...SUBSCRIPTION_DEFAULTS,
+          id: subscriptionId,
+          customerId: 'customer',
+          productId: 'milk',
+          quantity: 1,
+          pattern: 'daily',
+          startDate: '2026-11-01',
+          ...fields,
+        },
       },
     ],
     pauses: pauses.map(([fromDate, toDate]) => ({
@@ -40,12 +42,9 @@ export function createSchedule({
       fromDate,
       toDate,
     })),
-    versions: versions.map(([effectiveFrom, quantity]) => ({
-      id: effectiveFrom,
-      subscriptionId,
-      effectiveFrom,
-      quantity,
-    })),
+    versions: versions.map(([effectiveFrom, quantity]) =>
+      buildVersion(subscriptionId, effectiveFrom, { quantity }),
+    ),
     holidays: holidays.map((holiday) => ({ ...holiday, id: holiday.fromDate, note: null })),
   })[0] as Schedule;
 }

@@ -6,7 +6,6 @@ import { planResume } from '../../src/domain/pause.ts';
 import {
   getExpectedQuantity,
   getSubscriptionStatus,
-  isDueOn,
   type Schedule,
 } from '../../src/domain/schedule.ts';
 import { calculateEndDate } from '../../src/domain/subscription.ts';
@@ -14,11 +13,11 @@ import { createLine, createSchedule } from './factories.ts';
 
 function listDueDays(schedule: Schedule) {
   return listDates('2026-11-01', '2026-11-07')
-    .filter((date) => isDueOn(schedule, date))
+    .filter((date) => getExpectedQuantity(schedule, date) > 0)
     .map((date) => Number(date.slice(8)));
 }
 
-describe('isDueOn', () => {
+describe('due dates', () => {
   it('keeps the alternate-day parity across a pause', () => {
     const schedule = createSchedule({
       pattern: 'alternate',
@@ -127,15 +126,11 @@ describe('getSubscriptionStatus', () => {
 
 describe('calculateEndDate', () => {
   it.each([
-    { endDate: null, stopDate: '2026-11-20', expected: '2026-11-19' },
-    { endDate: '2026-11-15', stopDate: '2026-11-20', expected: '2026-11-15' },
-    { endDate: null, stopDate: '2026-11-01', expected: '2026-11-09' },
-  ])(
-    'gives $expected for endDate $endDate and stopDate $stopDate',
-    ({ endDate, stopDate, expected }) => {
-      expect(calculateEndDate({ startDate: '2026-11-10', endDate }, stopDate)).toBe(expected);
-    },
-  );
+    { stopDate: '2026-11-20', expected: '2026-11-19' },
+    { stopDate: '2026-11-01', expected: '2026-11-09' },
+  ])('gives $expected for stopDate $stopDate', ({ stopDate, expected }) => {
+    expect(calculateEndDate({ startDate: '2026-11-10' }, stopDate)).toBe(expected);
+  });
 });
 
 describe('planResume', () => {

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
 import { expect, it } from 'vitest';
-
 import { LANGUAGES } from '../../src/domain/enums.ts';
 import { createOwner, type MemberClient } from '../support/accounts.ts';
 import {
@@ -14,6 +12,7 @@ import {
 } from '../support/factories.ts';
 import { applyItem } from '../support/outbox.ts';
 import { downloadFile, uploadFile } from '../support/spreadsheets.ts';
+import { fetchDeliveries, pullRows } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 import { loadStoredCustomers } from './storedCustomers.ts';
 
@@ -167,5 +166,41 @@ it('leaves out a subscription that has ended', async () => {
 
   expect(await loadStoredCustomers(await copyToNewBusiness(source))).toMatchObject([
     { subscriptions: [] },
+  ]);
+});
+
+it('carries planned changes of pattern, quantity and shift', async () => {
+  const source = await createOwner(server);
+  const { subscription } = await createSubscribedCustomer(source);
+  for (const version of [
+    { effectiveFrom: '2026-11-02', pattern: 'alternate' },
+    { effectiveFrom: '2026-11-04', quantity: 2 },
+    { effectiveFrom: '2026-11-05', shift: 'evening' },
+  ] as const) {
+    await applyItem(source, 'subscriptionVersion', { ...version, subscriptionId: subscription.id });
+  }
+
+  const target = await copyToNewBusiness(source);
+
+  server.clock.setDate('2026-11-07');
+  expect(await fetchDeliveries(target, '2026-11-01', '2026-11-07')).toMatchObject([
+    { date: '2026-11-01', expectedQty: 1, shift: 'morning' },
+    { date: '2026-11-02', expectedQty: 1, shift: 'morning' },
+    { date: '2026-11-04', expectedQty: 2, shift: 'morning' },
+    { date: '2026-11-06', expectedQty: 2, shift: 'evening' },
+  ]);
+});
+
+it('creates no line before the month of the import when the starting terms are corrected', async () => {
+  const source = await createOwner(server);
+  await createSubscribedCustomer(source, { subscription: { startDate: '2026-10-20' } });
+  const target = await copyToNewBusiness(source);
+
+  for (const { id } of await pullRows(target, 'subscriptions')) {
+    await applyItem(target, 'subscription', { id, quantity: 2 });
+  }
+
+  expect(await fetchDeliveries(target, '2026-10-01', '2026-11-01')).toMatchObject([
+    { date: '2026-11-01', expectedQty: 2 },
   ]);
 });

@@ -18,7 +18,7 @@ export async function loadStoredCustomers(client: UserClient) {
 
   function listSubscriptions(ownerId: string) {
     const subscriptions = changes.subscriptions.filter(({ customerId }) => customerId === ownerId);
-    return subscriptions.map(({ id, customerId, productId, ...terms }) => {
+    return subscriptions.map(({ id, customerId, productId, trackedFromDate, ...terms }) => {
       const price = findPriceVersion(prices, { productId, customerId, date });
       const pauses = changes.pauses.filter(({ subscriptionId }) => subscriptionId === id);
       const versions = changes.subscriptionVersions.filter(

@@ -92,9 +92,9 @@ export const ITEM_SAMPLES: ItemSample[] = [
   { entity: 'customer', variant: 'with a monthly charge', access: ['manage_customers', 'manage_payments'], alternativeFlags: ['manage_billing'], build: (ids) => ({ id: ids.customerId, name: 'Meera Iyer', monthlyChargePaise: 500 }) },
 
   { entity: 'subscription', variant: 'new', access: ['manage_subscriptions'], build: buildSubscription },
-  { entity: 'subscription', variant: 'replacing another', access: ['manage_subscriptions'], build: (ids) => ({ ...buildSubscription(ids), replacesSubscriptionId: ids.subscriptionId }) },
+  { entity: 'subscription', variant: 'corrected', access: ['manage_subscriptions'], build: (ids) => ({ ...buildSubscription(ids), id: ids.subscriptionId }) },
   { entity: 'subscription', variant: 'ended', access: ['manage_subscriptions'], build: (ids) => ({ id: ids.subscriptionId, endDate: NEXT_WEEK }) },
-  { entity: 'subscriptionVersion', access: ['manage_subscriptions'], build: ({ subscriptionId }) => ({ subscriptionId, quantity: 2, effectiveFrom: NEXT_WEEK }) },
+  { entity: 'subscriptionVersion', access: ['manage_subscriptions'], build: ({ subscriptionId, productId }) => ({ subscriptionId, productId, quantity: 2, pattern: 'weekdays', weekdays: [1], shift: 'evening', effectiveFrom: NEXT_WEEK }) },
   { entity: 'pause', variant: 'new', access: ['manage_subscriptions'], build: ({ subscriptionId }) => ({ id: randomUUID(), subscriptionId, ...DATE_RANGE }) },
   { entity: 'pause', variant: 'deleted', access: ['manage_subscriptions'], ignoresUnknownIds: true, build: (ids) => ({ id: ids.pauseId, isDeleted: true }) },
   { entity: 'holiday', variant: 'new', access: ['manage_subscriptions'], build: ({ routeId, productId }) => ({ id: randomUUID(), routeId, productId, note: 'Diwali', ...DATE_RANGE }) },

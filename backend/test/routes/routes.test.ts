@@ -85,7 +85,7 @@ describe('deleting a route', () => {
     expect(await listStopNames(owner, null)).toEqual(['Unrouted', 'A', 'B', 'C']);
   });
 
-  it('deletes its holidays', async () => {
+  it('deletes its future holidays', async () => {
     const { owner } = await createDeletedRoute();
 
     expect(await pullRows(owner, 'holidays')).toEqual([]);

@@ -44,3 +44,11 @@ export async function getBalances(owner: MemberClient) {
   const { products, customers } = (await pullPage(owner)).changes;
   return { stockBalance: products[0]?.stockBalance, bottleCount: customers[0]?.bottleCount };
 }
+
+/** Marks the month's pending lines as delivered, and returns the subtotal of each draft. */
+export async function billRestOfMonth(owner: MemberClient, month: string): Promise<number[]> {
+  await owner.post('/deliveries/mark-rest', { month }).expect(200);
+  await owner.post('/invoices/generate', { month }).expect(200);
+  const { items } = (await owner.get('/invoices', { month }).expect(200)).body;
+  return items.map((invoice: { subtotalPaise: number }) => invoice.subtotalPaise);
+}

@@ -74,31 +74,33 @@ it('runs only the authentication query when nothing changed', async () => {
 
 it('sends a tombstone for a deleted row', async () => {
   const owner = await createOwner(server);
-  const { id } = await createRoute(owner);
+  const { id } = await createCustomer(owner);
   const { cursor } = await pullPage(owner);
 
-  await applyItem(owner, 'route', { id, isDeleted: true });
+  await applyItem(owner, 'customer', { id, isDeleted: true });
 
-  expect((await pullPage(owner, { since: cursor })).tombstones).toEqual([{ table: 'routes', id }]);
+  expect((await pullPage(owner, { since: cursor })).tombstones).toEqual([
+    { table: 'customers', id },
+  ]);
 });
 
 it('omits earlier tombstones from a full sync', async () => {
   const owner = await createOwner(server);
-  await applyItem(owner, 'route', { id: (await createRoute(owner)).id, isDeleted: true });
+  await applyItem(owner, 'customer', { id: (await createCustomer(owner)).id, isDeleted: true });
 
   expect((await pullPage(owner)).tombstones).toEqual([]);
 });
 
 it('removes a row that is deleted between two pages of a full sync', async () => {
   const owner = await createOwner(server);
-  const { id } = await createRoute(owner);
+  const { id } = await createCustomer(owner);
   await createProduct(owner);
   const replica = createReplica(owner, 2);
-  expect((await replica.pullNextPage()).changes.routes).toHaveLength(1);
+  expect((await replica.pullNextPage()).changes.customers).toHaveLength(1);
 
-  await applyItem(owner, 'route', { id, isDeleted: true });
+  await applyItem(owner, 'customer', { id, isDeleted: true });
 
-  expect(countRows(await replica.pullAllPages(), 'routes')).toBe(0);
+  expect(countRows(await replica.pullAllPages(), 'customers')).toBe(0);
 });
 
 it('keeps a price version that one batch deletes and creates again', async () => {

@@ -1,9 +1,11 @@
 import type { Customer } from '@domain/customer';
+import { getLaterDate } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
 import type { Product } from '@domain/product';
 import type { ReturnableTxn } from '@domain/returnableTxn';
 import type { Route } from '@domain/route';
 import type { Schedule } from '@domain/schedule';
+import { getTermsInForce } from '@domain/terms';
 
 import type { Reader } from '../database';
 import { findRow, getRow, selectRows } from '../rows';
@@ -22,6 +24,7 @@ export interface CustomerFormData {
 }
 
 export interface ProductSchedule extends Schedule {
+  /** The product in force today, or on the start date if that is later. */
   product: Product;
 }
 
@@ -67,20 +70,19 @@ export async function getCustomerFormData(
 export async function findCustomerDetails(
   reader: Reader,
   customerId: string,
+  today: string,
 ): Promise<CustomerDetails | null> {
   const customer = await findRow(reader, 'customers', customerId);
   if (!customer) return null;
 
   const schedules: ProductSchedule[] = [];
-  for (const schedule of await listSchedules(reader, { customerId })) {
-    schedules.push({
-      ...schedule,
-      product: await getRow(reader, 'products', schedule.subscription.productId),
-    });
+  for (const schedule of await listSchedules(reader, customer)) {
+    const { productId } = getTermsInForce(
+      schedule,
+      getLaterDate(today, schedule.subscription.startDate),
+    );
+    schedules.push({ ...schedule, product: await getRow(reader, 'products', productId) });
   }
-  schedules.sort((first, second) =>
-    first.subscription.startDate.localeCompare(second.subscription.startDate),
-  );
   return {
     customer,
     route: customer.routeId === null ? null : await findRow(reader, 'routes', customer.routeId),

@@ -14,6 +14,11 @@ export function listProducts(reader: Reader): Promise<Product[]> {
 }
 
 export function listRoutes(reader: Reader): Promise<Route[]> {
+  return selectRows(reader, 'routes', 'WHERE deletedDate IS NULL ORDER BY name COLLATE NOCASE');
+}
+
+/** Includes deleted routes, which past rounds and holidays still name. */
+export function listAllRoutes(reader: Reader): Promise<Route[]> {
   return selectRows(reader, 'routes', 'ORDER BY name COLLATE NOCASE');
 }
 

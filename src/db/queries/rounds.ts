@@ -4,13 +4,13 @@ import type { Delivery } from '@domain/delivery';
 import type { Holiday } from '@domain/holiday';
 import type { Pause } from '@domain/pause';
 import type { Product } from '@domain/product';
+import { getPositionOn } from '@domain/routeHistory';
 import type { Subscription } from '@domain/subscription';
 import type { SubscriptionVersion } from '@domain/subscriptionVersion';
 
 import type { Reader } from '../database';
-import { selectRows } from '../rows';
-import { listHolidays, listRouteCustomers } from './masterData';
-import { listStoredDeliveries } from './schedules';
+import { JSON_LIST, selectRows } from '../rows';
+import { listHolidays } from './masterData';
 
 /** Omits `stockBalance`, which every mark changes and which would re-render every stop. */
 export type ProductSummary = Pick<
@@ -21,6 +21,8 @@ export type ProductSummary = Pick<
 /** The rows of one customer's stop that a mark can change. */
 export interface StopRows {
   customer: Customer;
+  /** Counts the active customers from 1, without the gaps that `sequence` has. Null if inactive. */
+  stopNumber: number | null;
   storedLines: Delivery[];
 }
 
@@ -36,6 +38,25 @@ function listProductSummaries(reader: Reader): Promise<ProductSummary[]> {
   );
 }
 
+/** Lists the customers who were on the route on `date`, in the stop order of that date. */
+async function listRoundCustomers(
+  reader: Reader,
+  routeId: string | null,
+  date: string,
+): Promise<Customer[]> {
+  const clause = `WHERE routeId IS ? OR formerRoutes ->> '$[#-1].toDate' >= ?`;
+  const candidates = await selectRows(reader, 'customers', clause, [routeId, date]);
+  return candidates
+    .map((customer) => ({ customer, position: getPositionOn(customer, date) }))
+    .filter(({ position }) => position.routeId === routeId)
+    .sort(
+      (first, second) =>
+        first.position.sequence - second.position.sequence ||
+        (first.customer.id < second.customer.id ? -1 : 1),
+    )
+    .map(({ customer }) => customer);
+}
+
 /** A null `routeId` selects the customers without a route, and an undefined one selects all. */
 export async function getRoundRows(
   reader: Reader,
@@ -44,13 +65,22 @@ export async function getRoundRows(
 ): Promise<RoundRows> {
   const customers = await (routeId === undefined
     ? selectRows(reader, 'customers')
-    : listRouteCustomers(reader, routeId));
-  const storedLines = await listStoredDeliveries(reader, date, { routeId });
+    : listRoundCustomers(reader, routeId, date));
+  const storedLines = await selectRows(
+    reader,
+    'deliveries',
+    `WHERE date = ? AND customerId IN ${JSON_LIST}`,
+    [date, JSON.stringify(customers.map(({ id }) => id))],
+  );
+  const stopNumbersById = new Map(
+    customers.filter(({ active }) => active).map(({ id }, index) => [id, index + 1]),
+  );
   const linesByCustomerId = groupBy(storedLines, (line) => line.customerId);
   return {
     products: await listProductSummaries(reader),
     stopRows: customers.map((customer) => ({
       customer,
+      stopNumber: stopNumbersById.get(customer.id) ?? null,
       storedLines: linesByCustomerId.get(customer.id) ?? [],
     })),
   };

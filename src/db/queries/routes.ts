@@ -4,7 +4,7 @@ import type { Route } from '@domain/route';
 
 import type { Reader } from '../database';
 import { getRow } from '../rows';
-import { listMembers, listRouteCustomers } from './masterData';
+import { listMembers, listRouteCustomers, listRoutes } from './masterData';
 
 export interface RouteOverview {
   id: string;
@@ -18,7 +18,7 @@ export function listRouteOverviews(reader: Reader): Promise<RouteOverview[]> {
     SELECT routes.id, routes.name, coalesce(members.name, members.phone) AS assigneeName,
       (SELECT count(*) FROM customers WHERE routeId = routes.id AND active) AS stopCount
     FROM routes LEFT JOIN members ON members.id = routes.assigneeMemberId
-    ORDER BY routes.name COLLATE NOCASE`);
+    WHERE deletedDate IS NULL ORDER BY routes.name COLLATE NOCASE`);
 }
 
 export interface RouteEditorData {
@@ -26,6 +26,7 @@ export interface RouteEditorData {
   route: Route | null;
   stops: Customer[];
   members: Member[];
+  otherRoutes: Route[];
 }
 
 export async function getRouteEditorData(
@@ -37,5 +38,6 @@ export async function getRouteEditorData(
     route: routeId ? await getRow(reader, 'routes', routeId) : null,
     stops: customers.filter((customer) => customer.active),
     members: (await listMembers(reader)).filter((member) => member.status !== 'removed'),
+    otherRoutes: (await listRoutes(reader)).filter((route) => route.id !== routeId),
   };
 }

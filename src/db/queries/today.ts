@@ -1,10 +1,11 @@
 import type { Customer } from '@domain/customer';
 import type { LineState } from '@domain/deliveryLines';
 import { isLowStock, type Product } from '@domain/product';
+import type { RouteHistory } from '@domain/routeHistory';
 
 import type { Reader } from '../database';
 import { selectColumns, selectRows } from '../rows';
-import { listProducts } from './masterData';
+import { listProducts, listRoutes } from './masterData';
 
 export interface SetupProgress {
   hasProduct: boolean;
@@ -14,7 +15,7 @@ export interface SetupProgress {
 
 /** Only the columns that the counts need, because this covers every route. */
 export interface ProgressRows {
-  customers: Pick<Customer, 'id' | 'routeId' | 'routeJoinedDate' | 'active'>[];
+  customers: Pick<Customer, keyof RouteHistory | 'id' | 'active'>[];
   storedLines: (LineState & { id: string })[];
 }
 
@@ -31,11 +32,11 @@ export interface LowStockWarning {
 }
 
 export async function getSetupProgress(reader: Reader): Promise<SetupProgress> {
-  const hasRow = async (table: 'products' | 'routes' | 'customers'): Promise<boolean> =>
+  const hasRow = async (table: 'products' | 'customers'): Promise<boolean> =>
     (await selectRows(reader, table, 'LIMIT 1')).length > 0;
   return {
     hasProduct: await hasRow('products'),
-    hasRoute: await hasRow('routes'),
+    hasRoute: (await listRoutes(reader)).length > 0,
     hasCustomer: await hasRow('customers'),
   };
 }
@@ -45,7 +46,8 @@ export async function getProgressRows(reader: Reader, date: string): Promise<Pro
     customers: await selectColumns(reader, 'customers', [
       'id',
       'routeId',
-      'routeJoinedDate',
+      'sequence',
+      'formerRoutes',
       'active',
     ]),
     storedLines: await selectColumns(

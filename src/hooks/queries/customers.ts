@@ -13,6 +13,7 @@ import {
 import { listCustomers } from '../../db/queries/masterData';
 import { selectRowsByIds } from '../../db/rows';
 import { useLocalQuery } from '../useLocalQuery';
+import { useToday } from '../useToday';
 
 export type { CustomerDetails, CustomerDirectory, CustomerFormData, ProductSchedule };
 
@@ -30,8 +31,9 @@ export function useCustomerDirectory(): UseQueryResult<CustomerDirectory> {
 }
 
 export function useCustomerDetails(customerId: string): UseQueryResult<CustomerDetails | null> {
+  const today = useToday();
   return useLocalQuery(['customerDetails', customerId], (reader) =>
-    findCustomerDetails(reader, customerId),
+    findCustomerDetails(reader, customerId, today),
   );
 }
 

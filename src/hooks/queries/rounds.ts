@@ -3,6 +3,8 @@ import type { Customer } from '@domain/customer';
 import { addDays, getEarlierDate, getMonthEndDate, getMonthStartDate } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
 import type { Shift } from '@domain/enums';
+import { canAccessRoute } from '@domain/permissions';
+import { getRouteIdOn } from '@domain/routeHistory';
 import { getEarliestRetainedDate } from '@domain/syncProtocol';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -31,8 +33,9 @@ import {
 import type { QueryState, ScreenQueryOptions } from '../useFocusedQueryOptions';
 import { useLocalQuery } from '../useLocalQuery';
 import { useServerQuery } from '../useServerQuery';
+import { useMember } from '../useSession';
 import { useToday } from '../useToday';
-import { useRoutes } from './routes';
+import { useAllRoutes } from './routes';
 
 export type { ProductSummary };
 
@@ -147,7 +150,7 @@ export function useRound({
 
 /** Counts the stops of every route on `date`. */
 export function useRouteSummaries(date: string): QueryState<RouteSummary[]> {
-  const routeQuery = useRoutes();
+  const routeQuery = useAllRoutes();
   const rowQuery = useLocalQuery(
     ['progressRows', date],
     (reader) => getProgressRows(reader, date),
@@ -184,9 +187,18 @@ export function useMonthDeliveries(
     { enabled: fromDate <= toDate },
   );
   const serverRows = historyQuery.data;
+  const member = useMember();
   const linesByDate = useMemo(
-    () => buildLinesByDate({ month, today, schedules, localRows: deliveries, serverRows }),
-    [month, today, schedules, deliveries, serverRows],
+    () =>
+      buildLinesByDate({
+        month,
+        today,
+        schedules,
+        localRows: deliveries,
+        serverRows,
+        isRouteInScope: (date) => canAccessRoute(member, getRouteIdOn(customer, date)),
+      }),
+    [month, today, schedules, deliveries, serverRows, member, customer],
   );
   return { linesByDate, historyQuery };
 }

@@ -1,10 +1,15 @@
 import type { Customer } from '@domain/customer';
 import type { Holiday } from '@domain/holiday';
-import type { Route } from '@domain/route';
+import { isRouteDeletedBy, type Route } from '@domain/route';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { listHolidays, listRouteCustomers, listRoutes } from '../../db/queries/masterData';
+import {
+  listAllRoutes,
+  listHolidays,
+  listRouteCustomers,
+  listRoutes,
+} from '../../db/queries/masterData';
 import {
   getRouteEditorData,
   listRouteOverviews,
@@ -17,6 +22,11 @@ export type { RouteEditorData, RouteOverview };
 
 export function useRoutes(): UseQueryResult<Route[]> {
   return useLocalQuery(['routes'], listRoutes, { tables: ['routes'] });
+}
+
+/** Includes deleted routes. */
+export function useAllRoutes(): UseQueryResult<Route[]> {
+  return useLocalQuery(['allRoutes'], listAllRoutes, { tables: ['routes'] });
 }
 
 export function useRouteOverviews(): UseQueryResult<RouteOverview[]> {
@@ -37,21 +47,26 @@ export function useRouteCustomers(routeId: string | null): UseQueryResult<Custom
 }
 
 export function useHolidays(): UseQueryResult<Holiday[]> {
-  return useLocalQuery(['holidays'], listHolidays);
+  return useLocalQuery(['holidays'], listHolidays, { tables: ['holidays'] });
 }
 
 /** `name` is "No route" for a null `routeId`, and "All routes" for an undefined one. */
-export function useDeliveryRoute(routeId: string | null | undefined): {
+export function useDeliveryRoute(
+  routeId: string | null | undefined,
+  date: string,
+): {
   name: string;
   route?: Route;
-  /** True once the route is deleted or has left the member's scope. */
+  /** True if the route was deleted by `date`, or has left the member's scope. */
   isUnavailable?: boolean;
 } {
   const { t } = useTranslation();
-  const routes = useRoutes().data;
+  const routes = useAllRoutes().data;
   if (routeId === undefined) return { name: t('pickList.allRoutes') };
   if (routeId === null) return { name: t('common.noRoute') };
-  const route = routes?.find(({ id }) => id === routeId);
+  const route = routes?.find(
+    (candidate) => candidate.id === routeId && !isRouteDeletedBy(candidate, date),
+  );
   if (routes && !route) return { name: t('common.route'), isUnavailable: true };
   return { name: route?.name ?? '', route };
 }

@@ -65,10 +65,17 @@ export const customers = {
     title: 'Activate {{name}}?',
     message: 'Add a subscription afterwards to start their deliveries.',
   },
+  deletion: {
+    label: 'Delete customer',
+    title: 'Delete {{name}}?',
+    message:
+      'Their details and subscriptions will be removed for good. Only a customer with no deliveries or money on record can be deleted.',
+  },
   dayStates: {
     delivered: 'Delivered',
     skipped: 'Skipped',
     paused: 'Paused',
+    holiday: 'Holiday',
     unmarked: 'Not marked',
     scheduled: 'To deliver',
   },

@@ -67,10 +67,17 @@ export const customers: typeof source = {
     title: '{{name}} को चालू करें?',
     message: 'इसके बाद डिलीवरी शुरू करने के लिए बंधी जोड़ें।',
   },
+  deletion: {
+    label: 'ग्राहक मिटाएँ',
+    title: '{{name}} को मिटाएँ?',
+    message:
+      'इनकी जानकारी और बंधी हमेशा के लिए मिट जाएगी। सिर्फ़ वही ग्राहक मिट सकता है जिसकी कोई डिलीवरी या हिसाब दर्ज नहीं है।',
+  },
   dayStates: {
     delivered: 'दिया',
     skipped: 'नागा',
     paused: 'छुट्टी',
+    holiday: 'बंद का दिन',
     unmarked: 'दर्ज नहीं',
     scheduled: 'देना है',
   },

@@ -67,10 +67,17 @@ export const customers: typeof source = {
     title: '{{name}} यांना सुरू करायचे?',
     message: 'यानंतर डिलिव्हरी सुरू करण्यासाठी रतीब जोडा.',
   },
+  deletion: {
+    label: 'ग्राहक हटवा',
+    title: '{{name}} यांना हटवायचे?',
+    message:
+      'त्यांची माहिती आणि रतीब कायमचे हटतील. डिलिव्हरी किंवा हिशोब नोंदलेला नसेल तरच ग्राहक हटवता येतो.',
+  },
   dayStates: {
     delivered: 'दिले',
     skipped: 'खाडा',
     paused: 'सुट्टी',
+    holiday: 'सुट्टीचा दिवस',
     unmarked: 'नोंद नाही',
     scheduled: 'द्यायचे',
   },

@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
 import { useProducts } from '../../hooks/queries/catalogue';
-import { useHolidays, useRoutes } from '../../hooks/queries/routes';
+import { useAllRoutes, useHolidays } from '../../hooks/queries/routes';
 import { deleteHoliday } from '../../services/routes';
 import { HolidaySheet } from './HolidaySheet';
 
@@ -21,7 +21,7 @@ export function HolidayListScreen(): ReactElement {
   const { formatDay, formatFullDate } = useFormatters();
   const today = useToday();
   const query = useHolidays();
-  const routes = useRoutes().data ?? [];
+  const routes = useAllRoutes().data ?? [];
   const products = useProducts().data ?? [];
   const removeHoliday = useService(deleteHoliday);
   const [isAdding, setIsAdding] = useState(false);
@@ -73,7 +73,11 @@ export function HolidayListScreen(): ReactElement {
       }
     >
       {isAdding && (
-        <HolidaySheet routes={routes} products={products} onClose={() => setIsAdding(false)} />
+        <HolidaySheet
+          routes={routes.filter((route) => !route.deletedDate)}
+          products={products}
+          onClose={() => setIsAdding(false)}
+        />
       )}
       {holidayToDelete && (
         <ConfirmationSheet

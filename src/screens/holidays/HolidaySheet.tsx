@@ -3,7 +3,7 @@ import { checkDateRange, dateField } from '@domain/fields';
 import { holidayPayloadSchema } from '@domain/holiday';
 import type { Product } from '@domain/product';
 import type { Route } from '@domain/route';
-import { getEarliestReconciledDate } from '@domain/schedule';
+import { getEarliestChangeDate } from '@domain/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -57,7 +57,7 @@ export function HolidaySheet({ routes, products, onClose }: HolidaySheetProps): 
         control={control}
         name="fromDate"
         label={t('common.fromDate')}
-        minDate={getEarliestReconciledDate(today)}
+        minDate={getEarliestChangeDate(today)}
       />
       <FormDateField
         isOptional

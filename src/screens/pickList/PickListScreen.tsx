@@ -55,8 +55,8 @@ export function PickListScreen({ route: { params } }: StackScreenProps<'PickList
   const device = useDevice();
   const syncNow = useSyncNow();
   const sharing = useAsyncAction();
-  const routeName = useDeliveryRoute(params.routeId).name;
   const [date, setDate] = useState(params.date);
+  const routeName = useDeliveryRoute(params.routeId, date).name;
   const [selectedShift, setSelectedShift] = useState<Shift | 'all'>(params.shift ?? 'all');
   const round = useRound({ date, routeId: params.routeId });
 

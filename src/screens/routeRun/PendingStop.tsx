@@ -32,7 +32,7 @@ export function PendingStop({
 
   return (
     <CardContainer style={styles.card}>
-      <StopHeading customer={stop.customer} onOpenMenu={() => actions.openSheet(stop, 'menu')} />
+      <StopHeading stop={stop} onOpenMenu={() => actions.openSheet(stop, 'menu')} />
       {stop.lines.map((line) => (
         <StopLineRow
           key={line.id}

@@ -1,3 +1,5 @@
+import { isAssumedOn } from '@domain/route';
+import { listRouteHolidays } from '@domain/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +17,8 @@ import {
 import { theme } from '../../constants/theme';
 import { useFormatters, usePermission } from '../../hooks';
 import { useRound } from '../../hooks/queries/rounds';
-import { useDeliveryRoute } from '../../hooks/queries/routes';
+import { useDeliveryRoute, useHolidays } from '../../hooks/queries/routes';
+import { HolidayNotice } from '../holidays/HolidayNotice';
 import type { RootStackParamList, StackScreenProps } from '../shared/params';
 import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
 import { OtherDateNotice } from '../today/OtherDateNotice';
@@ -30,7 +33,8 @@ export function RouteRunScreen({
 }: StackScreenProps<'RouteRun'>): ReactElement {
   const { t } = useTranslation();
   const dateText = useFormatters().formatRelativeDate(params.date);
-  const { name, route, isUnavailable } = useDeliveryRoute(params.routeId);
+  const { name, route, isUnavailable } = useDeliveryRoute(params.routeId, params.date);
+  const holidays = listRouteHolidays(useHolidays().data ?? [], params.routeId, params.date);
   const hasFooter = usePermission('mark_deliveries');
 
   if (isUnavailable) {
@@ -61,10 +65,17 @@ export function RouteRunScreen({
         onChangeDate={(date) => navigation.setParams({ date })}
         style={styles.dateNotice}
       />
+      {holidays.length > 0 && (
+        <Column gap="xs" style={styles.holidays}>
+          {holidays.map((holiday) => (
+            <HolidayNotice key={holiday.id} holiday={holiday} />
+          ))}
+        </Column>
+      )}
       <RoundContent
         key={params.date}
         {...params}
-        assumesDelivered={route?.assumeDelivered ?? false}
+        assumesDelivered={route !== undefined && isAssumedOn(route, params.date)}
       />
     </ScreenLayout>
   );
@@ -112,5 +123,6 @@ function NoStopsMessage(messageProps: { title: string; message?: string }): Reac
 }
 
 const styles = StyleSheet.create({
+  holidays: { paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.sm },
   dateNotice: { paddingHorizontal: theme.spacing.lg },
 });

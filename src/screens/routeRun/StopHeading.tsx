@@ -1,4 +1,3 @@
-import type { Customer } from '@domain/customer';
 import { CONTAINER_TYPES } from '@domain/enums';
 import { getHeldCount } from '@domain/returnableTxn';
 import type { ReactElement } from 'react';
@@ -8,14 +7,18 @@ import { StyleSheet, View } from 'react-native';
 import { Fill, IconButton, Row, Typography } from '../../components';
 import { theme } from '../../constants/theme';
 import { useColors, useFormatters } from '../../hooks';
+import type { Stop } from '../../services/stops';
 import { formatAddress } from '../shared/displayText';
 
 interface StopHeadingProps {
-  customer: Customer;
+  stop: Stop;
   onOpenMenu: () => void;
 }
 
-export function StopHeading({ customer, onOpenMenu }: StopHeadingProps): ReactElement {
+export function StopHeading({
+  stop: { customer, stopNumber },
+  onOpenMenu,
+}: StopHeadingProps): ReactElement {
   const { t } = useTranslation();
   const { formatContainerCounts } = useFormatters();
   const backgroundColor = useColors().tones.primary.background;
@@ -26,7 +29,7 @@ export function StopHeading({ customer, onOpenMenu }: StopHeadingProps): ReactEl
     <Row align="flex-start">
       <View style={[styles.sequence, { backgroundColor }]}>
         <Typography variant="bodyStrong" color="primary">
-          {customer.sequence}
+          {stopNumber ?? '–'}
         </Typography>
       </View>
       <Fill>

@@ -23,6 +23,7 @@ import { useRouteEditorData, type RouteEditorData } from '../../hooks/queries/ro
 import { saveRouteWithStops } from '../../services/routes';
 import { getMemberName } from '../shared/displayText';
 import type { StackScreenProps } from '../shared/params';
+import { useConfirmation } from '../shared/useConfirmation';
 import { DeleteRouteButton } from './DeleteRouteButton';
 import { StopOrderList } from './StopOrderList';
 
@@ -36,11 +37,13 @@ function RouteForm({
   route,
   stops,
   members,
+  otherRoutes,
 }: RouteEditorData & { title: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const exitForm = useFormExit();
   const save = useService(saveRouteWithStops);
+  const { requestConfirmation, confirmationSheet } = useConfirmation();
   // `customerIds` stays empty until the user reorders, so that saving a new name sends no order.
   const form = useZodForm(routeFormSchema, {
     ...ROUTE_DEFAULTS,
@@ -55,7 +58,20 @@ function RouteForm({
     useWatch({ control, name: 'customerIds' }),
   );
 
+  async function confirmName(name: string): Promise<boolean> {
+    const isDuplicate = otherRoutes.some(
+      (other) => other.name.toLowerCase() === name.toLowerCase(),
+    );
+    if (!isDuplicate || name === route?.name) return true;
+    return requestConfirmation({
+      title: t('routes.duplicateTitle'),
+      message: t('routes.duplicateMessage', { name }),
+      confirmLabel: t('routes.keepBoth'),
+    });
+  }
+
   async function submitRoute(values: z.infer<typeof routeFormSchema>): Promise<void> {
+    if (!(await confirmName(values.name))) return;
     await save({ id: route?.id, ...pickChangedFields(values, form.formState.defaultValues) });
     exitForm();
   }
@@ -103,6 +119,7 @@ function RouteForm({
           />
         </MoreOptions>
       </StopOrderList>
+      {confirmationSheet}
     </FormScreen>
   );
 }

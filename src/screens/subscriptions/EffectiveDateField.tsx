@@ -1,5 +1,5 @@
-import { addDays } from '@domain/dates';
-import { getEarliestReconciledDate } from '@domain/schedule';
+import { addDays, getLaterDate } from '@domain/dates';
+import { getEarliestChangeDate } from '@domain/schedule';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
@@ -11,21 +11,31 @@ export function EffectiveDateField<Values extends FieldValues>({
   control,
   name,
   minDate,
+  onDateChange,
   ...fieldProps
-}: FormFieldProps<Values> & { minDate?: string }): ReactElement {
+}: FormFieldProps<Values> & {
+  minDate?: string;
+  onDateChange?: (date: string, previousDate: string) => void;
+}): ReactElement {
   const today = useToday();
   const { formatRelativeDate } = useFormatters();
   const { value, onChange, error } = useFormField({ control, name });
-  const earliestDate = minDate ?? getEarliestReconciledDate(today);
+  const earliestDate = getLaterDate(minDate ?? '', getEarliestChangeDate(today));
   const shortcuts = [today, addDays(today, 1)]
     .filter((date) => date >= earliestDate)
     .map((date) => ({ value: date, label: formatRelativeDate(date) }));
+
+  function changeDate(date: string | null): void {
+    onChange(date);
+    if (date) onDateChange?.(date, value);
+  }
+
   return (
     <Column gap="xs">
       <DateField
         {...fieldProps}
         value={value}
-        onChange={onChange}
+        onChange={changeDate}
         error={error}
         minDate={earliestDate}
       />
@@ -34,7 +44,7 @@ export function EffectiveDateField<Values extends FieldValues>({
           label={fieldProps.label}
           options={shortcuts}
           value={value}
-          onChange={onChange}
+          onChange={changeDate}
         />
       )}
     </Column>

@@ -1,6 +1,5 @@
 import { addDays } from '@domain/dates';
 import { dateField } from '@domain/fields';
-import { calculateEndDate } from '@domain/subscription';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,39 +7,59 @@ import { z } from 'zod';
 import { FormSheet, useZodForm } from '../../components';
 import { useService, useToday } from '../../hooks';
 import type { ProductSchedule } from '../../hooks/queries/customers';
-import { updateSubscription } from '../../services/subscriptions';
+import { endSubscriptions } from '../../services/subscriptions';
+import { ContinuationField } from './ContinuationField';
 import { EffectiveDateField } from './EffectiveDateField';
 
-const endSchema = z.object({ stopDate: dateField });
+const endSchema = z.object({ stopDate: dateField, includesContinuations: z.boolean() });
 
 interface EndSubscriptionSheetProps {
   schedule: ProductSchedule;
+  continuations: readonly ProductSchedule[];
   onClose: () => void;
 }
 
 export function EndSubscriptionSheet({
-  schedule: { subscription, product },
+  schedule,
+  continuations,
   onClose,
 }: EndSubscriptionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const update = useService(updateSubscription);
-  const form = useZodForm(endSchema, { stopDate: addDays(useToday(), 1) });
+  const end = useService(endSubscriptions);
+  const today = useToday();
+  const { endDate } = (continuations.at(-1) ?? schedule).subscription;
+  const form = useZodForm(endSchema, {
+    stopDate: addDays(endDate ?? today, 1),
+    includesContinuations: true,
+  });
+
+  function submitEnd({
+    stopDate,
+    includesContinuations,
+  }: z.infer<typeof endSchema>): Promise<void> {
+    const schedules = includesContinuations ? [schedule, ...continuations] : [schedule];
+    return end({ stopDate, subscriptionIds: schedules.map(({ subscription }) => subscription.id) });
+  }
+
   return (
     <FormSheet
       isDestructive
       title={t('subscriptions.end')}
-      subtitle={product.name}
+      subtitle={schedule.product.name}
       form={form}
       submitLabel={t('subscriptions.end')}
-      onSubmit={({ stopDate }) =>
-        update({ id: subscription.id, endDate: calculateEndDate(subscription, stopDate) })
-      }
+      onSubmit={submitEnd}
       onClose={onClose}
     >
       <EffectiveDateField
         control={form.control}
         name="stopDate"
         label={t('subscriptions.stopDate')}
+      />
+      <ContinuationField
+        control={form.control}
+        name="includesContinuations"
+        continuations={continuations}
       />
     </FormSheet>
   );

@@ -1,5 +1,6 @@
 import { addDays } from '@domain/dates';
 import { checkDateRange, dateField } from '@domain/fields';
+import type { Pause } from '@domain/pause';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,34 +9,60 @@ import { z } from 'zod';
 import { FormDateField, FormSheet, useZodForm } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
 import type { ProductSchedule } from '../../hooks/queries/customers';
-import { pauseSubscriptions } from '../../services/subscriptions';
+import { pauseSubscriptions, updatePause } from '../../services/subscriptions';
+import { ContinuationField } from './ContinuationField';
 import { EffectiveDateField } from './EffectiveDateField';
 import { formatProductNames } from './scheduleState';
 
 const pauseSchema = z
-  .object({ fromDate: dateField, toDate: dateField.nullable() })
+  .object({ fromDate: dateField, toDate: dateField.nullable(), includesContinuations: z.boolean() })
   .superRefine(checkDateRange);
 
 interface PauseSheetProps {
   schedules: readonly ProductSchedule[];
+  continuations?: readonly ProductSchedule[];
+  /** Omitted for a new pause. */
+  editedPause?: Pause;
   onClose: () => void;
 }
 
-export function PauseSheet({ schedules, onClose }: PauseSheetProps): ReactElement {
+export function PauseSheet({
+  schedules,
+  continuations = [],
+  editedPause,
+  onClose,
+}: PauseSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeekdayDate } = useFormatters();
   const pause = useService(pauseSubscriptions);
-  const form = useZodForm(pauseSchema, { fromDate: addDays(useToday(), 1), toDate: null });
+  const update = useService(updatePause);
+  const form = useZodForm(pauseSchema, {
+    fromDate: addDays(useToday(), 1),
+    toDate: null,
+    ...editedPause,
+    includesContinuations: true,
+  });
   const [fromDate, toDate] = useWatch({ control: form.control, name: ['fromDate', 'toDate'] });
-  const subscriptionIds = schedules.map(({ subscription }) => subscription.id);
+  const coveredContinuations = continuations.filter(
+    ({ subscription }) => toDate === null || subscription.startDate <= toDate,
+  );
+
+  function submitPause({
+    includesContinuations,
+    ...dates
+  }: z.infer<typeof pauseSchema>): Promise<void> {
+    if (editedPause) return update({ ...dates, id: editedPause.id });
+    const paused = includesContinuations ? [...schedules, ...coveredContinuations] : schedules;
+    return pause({ ...dates, subscriptionIds: paused.map(({ subscription }) => subscription.id) });
+  }
 
   return (
     <FormSheet
       title={t('subscriptions.pauseTitle')}
       subtitle={formatProductNames(schedules)}
       form={form}
-      submitLabel={t('subscriptions.pause')}
-      onSubmit={(dates) => pause({ ...dates, subscriptionIds })}
+      submitLabel={t(editedPause ? 'common.save' : 'subscriptions.pause')}
+      onSubmit={submitPause}
       onClose={onClose}
     >
       <EffectiveDateField control={form.control} name="fromDate" label={t('common.fromDate')} />
@@ -51,6 +78,11 @@ export function PauseSheet({ schedules, onClose }: PauseSheetProps): ReactElemen
         }
         minDate={fromDate}
         isOptional
+      />
+      <ContinuationField
+        control={form.control}
+        name="includesContinuations"
+        continuations={coveredContinuations}
       />
     </FormSheet>
   );

@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CalendarGrid, type CalendarDay } from '../../components';
 import { useFormatters } from '../../hooks';
-import { isSuspendedOn } from './scheduleState';
+import { findSuspension } from './scheduleState';
+
+const SUSPENSION_ICONS = { paused: 'pause', holiday: 'calendar-clear-outline' } as const;
 
 interface SchedulePreviewProps {
   schedule: Schedule;
@@ -31,8 +33,13 @@ export function SchedulePreview({
         caption: formatNumber(quantity),
         description: formatQuantity(quantity, product),
       };
-    if (isSuspendedOn(schedule, date))
-      return { tone: 'info', icon: 'pause', description: t('customers.dayStates.paused') };
+    const suspension = findSuspension(schedule, date);
+    if (suspension)
+      return {
+        tone: 'info',
+        icon: SUSPENSION_ICONS[suspension],
+        description: t(`customers.dayStates.${suspension}`),
+      };
     return { tone: 'neutral', icon: 'remove', description: t('subscriptions.noDelivery') };
   }
 

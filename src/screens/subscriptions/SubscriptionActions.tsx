@@ -1,28 +1,39 @@
+import { getEarliestChangeDate } from '@domain/schedule';
+import { getFirstTrackedDate } from '@domain/subscription';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenuButton, Button, Fill, Row } from '../../components';
-import type { ProductSchedule } from '../../hooks/queries/customers';
+import { useToday } from '../../hooks';
+import type { CustomerDetails, ProductSchedule } from '../../hooks/queries/customers';
 import { EndSubscriptionSheet } from './EndSubscriptionSheet';
 import { PauseSheet } from './PauseSheet';
 import { QuantityChangeSheet } from './QuantityChangeSheet';
 import { ResumeSheet } from './ResumeSheet';
+import { listContinuations } from './scheduleState';
 
 interface SubscriptionActionsProps {
   schedule: ProductSchedule;
+  details: CustomerDetails;
   isPaused: boolean;
 }
 
 export function SubscriptionActions({
   schedule,
+  details,
   isPaused,
 }: SubscriptionActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<'pause' | 'resume' | 'quantity' | 'end' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const { id: subscriptionId, customerId } = schedule.subscription;
+  const { id: subscriptionId, customerId, startDate } = schedule.subscription;
+  const today = useToday();
+  const continuations = listContinuations(schedule, details.schedules);
+  const canCorrectStart =
+    startDate <= today &&
+    getFirstTrackedDate(schedule.subscription) >= getEarliestChangeDate(today);
   const pauseAction = isPaused ? 'resume' : 'pause';
 
   return (
@@ -57,6 +68,16 @@ export function SubscriptionActions({
               onPress: () =>
                 navigation.navigate('SubscriptionEditor', { customerId, subscriptionId }),
             },
+            canCorrectStart && {
+              icon: 'build-outline',
+              label: t('subscriptions.correctStart'),
+              onPress: () =>
+                navigation.navigate('SubscriptionEditor', {
+                  customerId,
+                  subscriptionId,
+                  effectiveFrom: startDate,
+                }),
+            },
             {
               icon: 'stop-circle-outline',
               label: t('subscriptions.end'),
@@ -66,10 +87,25 @@ export function SubscriptionActions({
           ]}
         />
       </Row>
-      {openSheet === 'pause' && <PauseSheet schedules={[schedule]} onClose={closeSheet} />}
+      {openSheet === 'pause' && (
+        <PauseSheet schedules={[schedule]} continuations={continuations} onClose={closeSheet} />
+      )}
       {openSheet === 'resume' && <ResumeSheet schedules={[schedule]} onClose={closeSheet} />}
-      {openSheet === 'quantity' && <QuantityChangeSheet schedule={schedule} onClose={closeSheet} />}
-      {openSheet === 'end' && <EndSubscriptionSheet schedule={schedule} onClose={closeSheet} />}
+      {openSheet === 'quantity' && (
+        <QuantityChangeSheet
+          schedule={schedule}
+          continuations={continuations}
+          products={details.products}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'end' && (
+        <EndSubscriptionSheet
+          schedule={schedule}
+          continuations={continuations}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

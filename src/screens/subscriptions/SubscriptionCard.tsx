@@ -1,24 +1,33 @@
-import { getQuantityInForce, getSubscriptionStatus } from '@domain/schedule';
+import { getLaterDate } from '@domain/dates';
+import { getSubscriptionStatus } from '@domain/schedule';
+import { getTermsInForce } from '@domain/terms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardContainer, ListRow, StatusTag, Typography } from '../../components';
 import { useFormatters, usePermission, useToday } from '../../hooks';
-import type { ProductSchedule } from '../../hooks/queries/customers';
+import type { CustomerDetails, ProductSchedule } from '../../hooks/queries/customers';
 import { SchedulePreview } from './SchedulePreview';
 import { SubscriptionActions } from './SubscriptionActions';
 import { UpcomingChanges } from './UpcomingChanges';
 import { useScheduleSummary } from './useScheduleSummary';
 
-export function SubscriptionCard({ schedule }: { schedule: ProductSchedule }): ReactElement {
+export function SubscriptionCard({
+  schedule,
+  details,
+}: {
+  schedule: ProductSchedule;
+  details: CustomerDetails;
+}): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { formatFullDate, formatQuantity } = useFormatters();
   const canEdit = usePermission('manage_subscriptions');
   const { product, subscription } = schedule;
-  const summary = useScheduleSummary(subscription);
+  const terms = getTermsInForce(schedule, getLaterDate(today, subscription.startDate));
+  const summary = useScheduleSummary(terms);
   const status = getSubscriptionStatus(schedule, today);
-  const quantity = formatQuantity(getQuantityInForce(schedule, today), product);
+  const quantity = formatQuantity(terms.quantity, product);
 
   if (status === 'ended' && subscription.endDate !== null) {
     return (
@@ -39,8 +48,10 @@ export function SubscriptionCard({ schedule }: { schedule: ProductSchedule }): R
         trailing={<Typography variant="heading">{quantity}</Typography>}
       />
       <SchedulePreview schedule={schedule} product={product} fromDate={today} />
-      <UpcomingChanges schedule={schedule} canEdit={canEdit} />
-      {canEdit && <SubscriptionActions schedule={schedule} isPaused={status === 'paused'} />}
+      <UpcomingChanges schedule={schedule} details={details} />
+      {canEdit && (
+        <SubscriptionActions schedule={schedule} details={details} isPaused={status === 'paused'} />
+      )}
     </CardContainer>
   );
 }

@@ -10,10 +10,8 @@ import { PauseSheet } from './PauseSheet';
 import { ResumeSheet } from './ResumeSheet';
 import { SubscriptionCard } from './SubscriptionCard';
 
-export function SubscriptionsTab({
-  details: { customer, schedules },
-  header,
-}: CustomerTabProps): ReactElement {
+export function SubscriptionsTab({ details, header }: CustomerTabProps): ReactElement {
+  const { customer, schedules } = details;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -46,7 +44,9 @@ export function SubscriptionsTab({
         header={header}
         data={showsEnded ? [...currentSchedules, ...endedSchedules] : currentSchedules}
         keyExtractor={({ subscription }) => subscription.id}
-        renderItem={({ item }) => <SubscriptionCard key={item.subscription.id} schedule={item} />}
+        renderItem={({ item }) => (
+          <SubscriptionCard key={item.subscription.id} schedule={item} details={details} />
+        )}
         onRefresh={syncNow}
         empty={
           <EmptyListMessage

@@ -1,16 +1,52 @@
-import { isDateInRange } from '@domain/dates';
+import { addDays, isDateInRange } from '@domain/dates';
 import type { Pause } from '@domain/pause';
-import { isHolidayOn, isPausedOn, type Schedule } from '@domain/schedule';
+import type { Product } from '@domain/product';
+import { findHolidayOn, isPausedOn, isRunningOn, type Schedule } from '@domain/schedule';
+import { getTermsInForce, listTermsPeriods } from '@domain/terms';
 
 import type { ProductSchedule } from '../../hooks/queries/customers';
 
-/** True when a pause or a holiday covers `date` within the subscription's own dates. */
-export function isSuspendedOn(schedule: Schedule, date: string): boolean {
-  const { startDate, endDate } = schedule.subscription;
-  return (
-    isDateInRange(date, startDate, endDate) &&
-    (isPausedOn(schedule, date) || isHolidayOn(schedule, date))
+/** Returns what stops deliveries on `date`, within the subscription's own dates. */
+export function findSuspension(schedule: Schedule, date: string): 'paused' | 'holiday' | null {
+  if (!isRunningOn(schedule, date)) return null;
+  if (findHolidayOn(schedule, date)) return 'holiday';
+  return isPausedOn(schedule, date) ? 'paused' : null;
+}
+
+/** Lists the subscriptions that follow `schedule`, each from the day after the previous one ends. */
+export function listContinuations(
+  { subscription: { endDate }, product }: ProductSchedule,
+  schedules: readonly ProductSchedule[],
+): ProductSchedule[] {
+  if (endDate === null) return [];
+  const nextDate = addDays(endDate, 1);
+  const candidates = schedules.filter(
+    (other) => other.subscription.startDate === nextDate && isRunningOn(other, nextDate),
   );
+  const next = candidates.find((other) => other.product.id === product.id) ?? candidates[0];
+  return next ? [next, ...listContinuations(next, schedules)] : [];
+}
+
+/** True if both have the same product and shift on some date from `fromDate` on. */
+export function hasOverlap(first: Schedule, second: Schedule, fromDate: string): boolean {
+  const keys = ['productId', 'shift'] as const;
+  return listTermsPeriods(first, keys, fromDate).some((period) =>
+    listTermsPeriods(second, keys, period.fromDate).some(
+      (other) =>
+        other.productId === period.productId &&
+        other.shift === period.shift &&
+        isDateInRange(other.fromDate, period.fromDate, period.toDate),
+    ),
+  );
+}
+
+export function getProductOn(
+  schedule: ProductSchedule,
+  products: readonly Product[],
+  date: string,
+): Product {
+  const { productId } = getTermsInForce(schedule, date);
+  return products.find(({ id }) => id === productId) ?? schedule.product;
 }
 
 /** Returns the current and future pauses, earliest first. */

@@ -1,19 +1,22 @@
-import type { Subscription } from '@domain/subscription';
+import type { ChangedTerms, Terms } from '@domain/terms';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks';
 
-/** Returns text such as "Daily" or "Mon, Thu · Evening". The default morning shift is omitted. */
-export function useScheduleSummary({
+/** Returns text such as "Daily" or "Mon, Thu", or null without a pattern. */
+export function usePatternText({
   pattern,
   weekdays,
-  shift,
-}: Pick<Subscription, 'pattern' | 'weekdays' | 'shift'>): string {
+}: Pick<ChangedTerms, 'pattern' | 'weekdays'>): string | null {
   const { t } = useTranslation();
   const { formatWeekday } = useFormatters();
-  const days =
-    pattern === 'weekdays' && weekdays
-      ? weekdays.map(formatWeekday).join(', ')
-      : t(`subscriptions.patterns.${pattern}`);
-  return shift === 'morning' ? days : `${days} · ${t(`common.shifts.${shift}`)}`;
+  if (pattern === 'weekdays' && weekdays) return weekdays.map(formatWeekday).join(', ');
+  return pattern && t(`subscriptions.patterns.${pattern}`);
+}
+
+/** Returns text such as "Daily" or "Mon, Thu · Evening". The default morning shift is omitted. */
+export function useScheduleSummary(terms: Pick<Terms, 'pattern' | 'weekdays' | 'shift'>): string {
+  const { t } = useTranslation();
+  const days = usePatternText(terms) ?? '';
+  return terms.shift === 'morning' ? days : `${days} · ${t(`common.shifts.${terms.shift}`)}`;
 }

@@ -5,7 +5,7 @@ import { saveCustomer } from '../../../src/services/customers';
 import { addExtra, addOrder, markRestDelivered, markStop } from '../../../src/services/deliveries';
 import { recordReturnables } from '../../../src/services/ledger';
 import { saveHoliday } from '../../../src/services/routes';
-import { createSubscription, pauseSubscriptions } from '../../../src/services/subscriptions';
+import { changeTerms, pauseSubscriptions } from '../../../src/services/subscriptions';
 import type { Phone } from '../phone';
 import { collectCash, getLine, getSubscriptionId, updateStaff, type Scenario } from './actions';
 
@@ -25,13 +25,12 @@ async function deliverRound({ owner, staff, setDate }: Scenario, date: string): 
 
 async function planDecember(owner: Phone): Promise<void> {
   const productId = await owner.getId('products', 'Milk');
-  await owner.run(createSubscription, {
-    replacesSubscriptionId: await getSubscriptionId(owner, 'Asha', '2026-11-30'),
-    customerId: await owner.getId('customers', 'Asha'),
+  await owner.run(changeTerms, {
+    subscriptionId: await getSubscriptionId(owner, 'Asha', '2026-11-30'),
     productId,
     quantity: 2,
     pattern: 'alternate',
-    startDate: '2026-12-01',
+    effectiveFrom: '2026-12-01',
   });
   await owner.run(saveHoliday, {
     routeId: await owner.getId('routes', 'Hill'),
@@ -86,14 +85,13 @@ async function billBeforeStaffSync(scenario: Scenario): Promise<void> {
 
 async function planNextWeek(owner: Phone): Promise<void> {
   const productId = await owner.getId('products', 'Milk');
-  await owner.run(createSubscription, {
-    replacesSubscriptionId: await getSubscriptionId(owner, 'Asha', '2026-12-03'),
-    customerId: await owner.getId('customers', 'Asha'),
+  await owner.run(changeTerms, {
+    subscriptionId: await getSubscriptionId(owner, 'Asha', '2026-12-03'),
     productId,
     quantity: 3,
     pattern: 'weekdays',
     weekdays: [1, 3, 5],
-    startDate: '2026-12-10',
+    effectiveFrom: '2026-12-10',
   });
   await owner.run(addExtra, { line: await getLine(owner, 'Asha', '2026-12-11'), quantity: 1 });
   await owner.run(addExtra, { line: await getLine(owner, 'Farid', '2026-12-06'), quantity: 2 });

@@ -13,7 +13,7 @@ import { addExtra, markStop, undoStop } from '../../../src/services/deliveries';
 import { recordDepositEntry, recordReturnables } from '../../../src/services/ledger';
 import { deleteRoute, reorderStops, saveHoliday, saveRoute } from '../../../src/services/routes';
 import {
-  changeQuantity,
+  changeTerms,
   createSubscription,
   pauseSubscriptions,
 } from '../../../src/services/subscriptions';
@@ -75,7 +75,7 @@ async function writeEntities(phone: Phone, name: string): Promise<void> {
     pattern: 'daily',
     startDate: TODAY,
   });
-  await phone.run(changeQuantity, { subscriptionId, quantity: 2, effectiveFrom: '2026-12-07' });
+  await phone.run(changeTerms, { subscriptionId, quantity: 2, effectiveFrom: '2026-12-07' });
   await phone.run(pauseSubscriptions, {
     subscriptionIds: [subscriptionId],
     fromDate: '2026-12-09',
@@ -107,13 +107,12 @@ async function addRejectedItems(scenario: Scenario): Promise<void> {
 
 async function queueOwnerItems(owner: Phone): Promise<void> {
   await collectCash(owner, 'Asha', 15_000, TODAY);
-  await owner.run(createSubscription, {
-    replacesSubscriptionId: await getSubscriptionId(owner, 'Chitra', TODAY),
-    customerId: await owner.getId('customers', 'Chitra'),
+  await owner.run(changeTerms, {
+    subscriptionId: await getSubscriptionId(owner, 'Chitra', TODAY),
     productId: await owner.getId('products', 'Water'),
     quantity: 1,
     pattern: 'alternate',
-    startDate: '2026-12-12',
+    effectiveFrom: '2026-12-12',
   });
   await pushThrough(owner, loseResponse);
 
@@ -126,14 +125,13 @@ async function queueOwnerItems(owner: Phone): Promise<void> {
     pricePaise: 6600,
     movesCustomerPrices: true,
   });
-  await owner.run(createSubscription, {
-    replacesSubscriptionId: await getSubscriptionId(owner, 'Bala', TODAY),
-    customerId: await owner.getId('customers', 'Bala'),
+  await owner.run(changeTerms, {
+    subscriptionId: await getSubscriptionId(owner, 'Bala', TODAY),
     productId,
     quantity: 2,
     pattern: 'daily',
     shift: 'evening',
-    startDate: TODAY,
+    effectiveFrom: TODAY,
   });
   await markToday(owner, 'Bala', 'delivered');
   await owner.run(saveCustomer, {

@@ -1,9 +1,10 @@
 import { addDays } from '@domain/dates';
 import { PATTERNS, SHIFTS } from '@domain/enums';
+import type { Terms } from '@domain/terms';
 
 import { listMembers, listRouteCustomers } from '../../../src/db/queries/masterData';
 import { deletePrice, savePrice, saveProduct } from '../../../src/services/catalogue';
-import { quickAddCustomer, saveCustomer } from '../../../src/services/customers';
+import { deleteCustomer, quickAddCustomer, saveCustomer } from '../../../src/services/customers';
 import {
   deleteHoliday,
   deleteRoute,
@@ -12,11 +13,12 @@ import {
   saveRoute,
 } from '../../../src/services/routes';
 import {
-  changeQuantity,
+  changeTerms,
   createSubscription,
   deletePause,
   pauseSubscriptions,
   resumeSubscriptions,
+  updatePause,
   updateSubscription,
   type NewSubscriptionInput,
 } from '../../../src/services/subscriptions';
@@ -40,9 +42,7 @@ function pickDateRange(context: ActionContext): { fromDate: string; toDate: stri
   return { fromDate, toDate: addDays(fromDate, context.random.getInteger(0, 3)) };
 }
 
-async function pickSubscriptionFields(
-  context: ActionContext,
-): Promise<Omit<NewSubscriptionInput, 'customerId'>> {
+async function pickTerms(context: ActionContext): Promise<Terms> {
   const { random, today } = context;
   const pattern = random.getBoolean() ? 'daily' : random.pickItem(PATTERNS);
   return {
@@ -52,8 +52,13 @@ async function pickSubscriptionFields(
     weekdays: pattern === 'weekdays' ? [0, ...random.pickSubset([1, 2, 3, 4, 5, 6])] : null,
     customDates: pattern === 'custom' ? [today, pickDate(context, 1, 5)] : null,
     shift: random.pickItem(SHIFTS),
-    startDate: pickDate(context, -4, 1),
   };
+}
+
+async function pickSubscriptionFields(
+  context: ActionContext,
+): Promise<Omit<NewSubscriptionInput, 'customerId'>> {
+  return { ...(await pickTerms(context)), startDate: pickDate(context, -4, 1) };
 }
 
 export async function addProduct(context: ActionContext): Promise<void> {
@@ -144,14 +149,25 @@ async function editCustomer(context: ActionContext): Promise<void> {
   await saveCustomer(context, { id, ...context.random.pickItem(changes) });
 }
 
-async function addSubscription(context: ActionContext): Promise<void> {
-  const { id, customerId } = await pickRow(context, 'subscriptions');
-  const replacesSubscriptionId = context.random.getBoolean() ? id : undefined;
-  await createSubscription(context, {
-    ...(await pickSubscriptionFields(context)),
-    customerId,
-    replacesSubscriptionId,
+async function addUnusedCustomer(context: ActionContext): Promise<void> {
+  await quickAddCustomer(context, {
+    customer: { name: pickName(context), routeId: await pickOptionalId(context, 'routes') },
+    subscriptions: [await pickSubscriptionFields(context)],
   });
+}
+
+async function removeCustomer(context: ActionContext): Promise<void> {
+  await deleteCustomer(context, await pickId(context, 'customers'));
+}
+
+async function addSubscription(context: ActionContext): Promise<void> {
+  const customerId = await pickId(context, 'customers');
+  await createSubscription(context, { ...(await pickSubscriptionFields(context)), customerId });
+}
+
+async function correctStartingTerms(context: ActionContext): Promise<void> {
+  const id = await pickId(context, 'subscriptions');
+  await updateSubscription(context, { ...(await pickSubscriptionFields(context)), id });
 }
 
 async function changeEndDate(context: ActionContext): Promise<void> {
@@ -159,13 +175,27 @@ async function changeEndDate(context: ActionContext): Promise<void> {
   await updateSubscription(context, { id: await pickId(context, 'subscriptions'), endDate });
 }
 
-async function addQuantityVersion(context: ActionContext): Promise<void> {
-  const subscriptionId = await pickId(context, 'subscriptions');
-  await changeQuantity(context, {
-    subscriptionId,
-    quantity: pickQuantity(context),
+async function addVersion(context: ActionContext): Promise<void> {
+  const { quantity, productId, shift, ...recurrence } = await pickTerms(context);
+  await changeTerms(context, {
+    ...context.random.pickItem([{ quantity }, { productId }, { shift }, recurrence]),
+    subscriptionId: await pickId(context, 'subscriptions'),
     effectiveFrom: pickDate(context, -3, 2),
   });
+}
+
+async function editVersion(context: ActionContext): Promise<void> {
+  const { subscriptionId, effectiveFrom } = await pickRow(context, 'subscriptionVersions');
+  const changes = [
+    { effectiveFrom, isDeleted: true },
+    { effectiveFrom, quantity: pickQuantity(context) },
+    { effectiveFrom: pickDate(context, -3, 3), previousEffectiveFrom: effectiveFrom },
+  ];
+  await changeTerms(context, { subscriptionId, ...context.random.pickItem(changes) });
+}
+
+async function movePause(context: ActionContext): Promise<void> {
+  await updatePause(context, { id: await pickId(context, 'pauses'), ...pickDateRange(context) });
 }
 
 async function addPause(context: ActionContext): Promise<void> {
@@ -206,9 +236,14 @@ export const MASTER_DATA_ACTIONS: UserAction[] = [
   { run: reverseStops, permission: 'manage_routes', weight: 2 },
   { run: addCustomer, permission: 'manage_customers', weight: 2 },
   { run: editCustomer, permission: 'manage_customers', weight: 6 },
+  { run: addUnusedCustomer, permission: 'manage_customers', weight: 1 },
+  { run: removeCustomer, permission: 'manage_customers', weight: 1 },
   { run: addSubscription, permission: 'manage_subscriptions', weight: 3 },
   { run: changeEndDate, permission: 'manage_subscriptions', weight: 1 },
-  { run: addQuantityVersion, permission: 'manage_subscriptions', weight: 3 },
+  { run: correctStartingTerms, permission: 'manage_subscriptions', weight: 1 },
+  { run: addVersion, permission: 'manage_subscriptions', weight: 5 },
+  { run: editVersion, permission: 'manage_subscriptions', weight: 3 },
+  { run: movePause, permission: 'manage_subscriptions', weight: 1 },
   { run: addPause, permission: 'manage_subscriptions', weight: 3 },
   { run: endPause, permission: 'manage_subscriptions', weight: 3 },
   { run: addHoliday, permission: 'manage_subscriptions', weight: 2 },

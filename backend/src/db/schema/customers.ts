@@ -6,13 +6,15 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-
 import type { Language } from '../../domain/enums.ts';
+import type { Route } from '../../domain/route.ts';
+import type { FormerRoute } from '../../domain/routeHistory.ts';
 import { businesses, members } from './accounts.ts';
 import { referenceWithinBusiness, syncedColumns } from './columns.ts';
 
@@ -26,8 +28,11 @@ export const routes = pgTable(
     name: text().notNull(),
     assigneeMemberId: uuid(),
     assumeDelivered: boolean().notNull().default(false),
-    /** The first date that `assumeDelivered` fills, so that turning it on bills no earlier day. */
-    assumeDeliveredFrom: date(),
+    assumeDeliveredVersions: jsonb()
+      .$type<Route['assumeDeliveredVersions']>()
+      .notNull()
+      .default([]),
+    deletedDate: date(),
   },
   (table) => [
     unique('routes_business_id_unique').on(table.businessId, table.id),
@@ -51,8 +56,7 @@ export const customers = pgTable(
     addressLine: text().notNull(),
     landmark: text(),
     routeId: uuid(),
-    /** The date of the last move. The current route's holidays and flags start no earlier. */
-    routeJoinedDate: date(),
+    formerRoutes: jsonb().$type<FormerRoute[]>().notNull().default([]),
     sequence: integer().notNull(),
     notes: text(),
     language: text().$type<Language>(),

@@ -31,6 +31,7 @@ export const deliveries = pgTable(
     shift: text().$type<Shift>().notNull(),
     expectedQty: numeric(QUANTITY_COLUMN).notNull(),
     extraQty: numeric(QUANTITY_COLUMN).notNull().default(0),
+    requestedQty: numeric(QUANTITY_COLUMN),
     deliveredQty: numeric(QUANTITY_COLUMN).notNull().default(0),
     status: text().$type<DeliveryLineStatus>().notNull().default('pending'),
     skipReason: text().$type<SkipReason>(),

@@ -30,8 +30,7 @@ export const subscriptions = pgTable(
     shift: text().$type<Shift>().notNull(),
     startDate: date().notNull(),
     endDate: date(),
-    /** On a replacement: the first subscription in its chain of replacements. */
-    originalSubscriptionId: uuid(),
+    trackedFromDate: date(),
   },
   (table) => [
     unique('subscriptions_business_id_unique').on(table.businessId, table.id),
@@ -56,14 +55,24 @@ export const subscriptionVersions = pgTable(
   {
     ...syncedColumns,
     subscriptionId: uuid().notNull(),
-    quantity: numeric(QUANTITY_COLUMN).notNull(),
     effectiveFrom: date().notNull(),
+    productId: uuid(),
+    quantity: numeric(QUANTITY_COLUMN),
+    pattern: text().$type<Pattern>(),
+    weekdays: integer().array(),
+    customDates: date().array(),
+    shift: text().$type<Shift>(),
   },
   (table) => [
     referenceWithinBusiness(
       'subscription_versions_subscription_fk',
       [table.businessId, table.subscriptionId],
       subscriptions,
+    ),
+    referenceWithinBusiness(
+      'subscription_versions_product_fk',
+      [table.businessId, table.productId],
+      products,
     ),
     unique('subscription_versions_date_unique').on(table.subscriptionId, table.effectiveFrom),
     index('subscription_versions_sync_index').on(table.businessId, table.syncVersion, table.id),

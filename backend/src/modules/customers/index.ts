@@ -1,8 +1,9 @@
+export { requireCustomer, requireCustomerInScope, requireRouteInScope } from './access.ts';
+export { matchesCustomerFilter, type CustomerFilter } from './customerFilter.ts';
 export {
   listRouteCustomerIds,
-  requireCustomer,
-  requireCustomerInScope,
-  requireRouteInScope,
-} from './access.ts';
-export { matchesCustomerFilter, type CustomerFilter } from './customerFilter.ts';
-export { listReplacementChainIds, loadSchedules, matchesLineFilter } from './scheduleRepository.ts';
+  requireNoEntries,
+  ROUTE_HISTORY_COLUMNS,
+  selectRouteIdOn,
+} from './customerRepository.ts';
+export { loadSchedules, matchesLineFilter } from './scheduleRepository.ts';

@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { isAnyOf } from '../../db/bulk.ts';
 import { selectRowColumns } from '../../db/businessRows.ts';
@@ -15,22 +15,20 @@ import { pauseSchema } from '../../domain/pause.ts';
 import {
   buildSchedules,
   type LineFilter,
-  type RoutedSubscription,
   type Schedule,
+  type ScheduleRows,
 } from '../../domain/schedule.ts';
 import { subscriptionSchema } from '../../domain/subscription.ts';
 import { subscriptionVersionSchema } from '../../domain/subscriptionVersion.ts';
-
-export type SubscriptionRecord = typeof subscriptions.$inferSelect;
+import { ROUTE_HISTORY_COLUMNS } from './customerRepository.ts';
 
 export function matchesLineFilter(
-  columns: Record<'subscriptionId' | 'customerId' | 'productId', PgColumn>,
-  { subscriptionIds, customerIds, productId }: LineFilter,
+  columns: Record<'subscriptionId' | 'customerId', PgColumn>,
+  { subscriptionIds, customerIds }: LineFilter,
 ): SQL | undefined {
   return and(
     subscriptionIds && isAnyOf(columns.subscriptionId, subscriptionIds),
     customerIds && isAnyOf(columns.customerId, customerIds),
-    productId ? eq(columns.productId, productId) : undefined,
   );
 }
 
@@ -39,49 +37,28 @@ function isOpenOrOnOrAfter(endDateColumn: PgColumn, date: string): SQL | undefin
 }
 
 function isRunning(businessId: string, filter: LineFilter, fromDate: string): SQL | undefined {
-  const { id: subscriptionId, customerId, productId } = subscriptions;
+  const { id: subscriptionId, customerId } = subscriptions;
   return and(
     eq(subscriptions.businessId, businessId),
-    matchesLineFilter({ subscriptionId, customerId, productId }, filter),
+    matchesLineFilter({ subscriptionId, customerId }, filter),
     isOpenOrOnOrAfter(subscriptions.endDate, fromDate),
   );
 }
 
 /** Lists the subscriptions that have not ended before `fromDate`. */
-function listRunningSubscriptions(
+function listRunningSubscribers(
   { transaction, businessId }: ReadContext,
   filter: LineFilter,
   fromDate: string,
-): Promise<RoutedSubscription[]> {
+): Promise<ScheduleRows['subscribers']> {
   return transaction
     .select({
-      ...selectRowColumns(subscriptions, subscriptionSchema),
-      routeId: customers.routeId,
-      routeJoinedDate: customers.routeJoinedDate,
+      subscription: selectRowColumns(subscriptions, subscriptionSchema),
+      customer: ROUTE_HISTORY_COLUMNS,
     })
     .from(subscriptions)
     .innerJoin(customers, eq(customers.id, subscriptions.customerId))
     .where(isRunning(businessId, filter, fromDate));
-}
-
-/** Lists the subscription `originalId` and its replacements, of those that start by `lastDate`. */
-export async function listReplacementChainIds(
-  { transaction, businessId }: ReadContext,
-  { customerId, originalId }: { customerId: string; originalId: string },
-  lastDate: string | null,
-): Promise<string[]> {
-  const rows = await transaction
-    .select({ id: subscriptions.id })
-    .from(subscriptions)
-    .where(
-      and(
-        eq(subscriptions.businessId, businessId),
-        eq(subscriptions.customerId, customerId),
-        or(eq(subscriptions.id, originalId), eq(subscriptions.originalSubscriptionId, originalId)),
-        lastDate ? lte(subscriptions.startDate, lastDate) : undefined,
-      ),
-    );
-  return rows.map((row) => row.id);
 }
 
 /** The schedules are complete for `fromDate` and later. Nothing else is due on those dates. */
@@ -97,7 +74,7 @@ export async function loadSchedules(
     .from(subscriptions)
     .where(isRunning(businessId, filter, fromDate));
   return buildSchedules({
-    subscriptions: await listRunningSubscriptions(context, filter, fromDate),
+    subscribers: await listRunningSubscribers(context, filter, fromDate),
     versions: await transaction
       .select(selectRowColumns(subscriptionVersions, subscriptionVersionSchema))
       .from(subscriptionVersions)

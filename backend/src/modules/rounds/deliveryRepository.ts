@@ -2,13 +2,14 @@ import { and, eq, gte, lte, not, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
 import { hideAmount, selectRowColumns } from '../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../db/contexts.ts';
-import { customers, deliveries, reviewItems, routes } from '../../db/schema/index.ts';
+import { customers, deliveries, reviewItems } from '../../db/schema/index.ts';
 import { isCustomerInScope } from '../../db/scope.ts';
 import type { Customer } from '../../domain/customer.ts';
 import type { DateRange, OpenDateRange } from '../../domain/dates.ts';
 import { deliverySchema, type Delivery } from '../../domain/delivery.ts';
+import type { RouteHistory } from '../../domain/routeHistory.ts';
 import type { LineFilter } from '../../domain/schedule.ts';
-import { matchesLineFilter } from '../customers/index.ts';
+import { matchesLineFilter, ROUTE_HISTORY_COLUMNS, selectRouteIdOn } from '../customers/index.ts';
 import type { DeliverySortKey } from './deliverySchemas.ts';
 
 export type StoredDelivery = Delivery & {
@@ -22,9 +23,8 @@ export type DatedStop = Pick<Delivery, 'customerId' | 'date'>;
 /** The facts about a customer that decide how their lines may change. */
 export type StopPolicy = Pick<
   Customer,
-  'id' | 'routeId' | 'routeJoinedDate' | 'active' | 'lockedThroughDates'
+  keyof RouteHistory | 'id' | 'active' | 'lockedThroughDates'
 > & {
-  assumeDeliveredFrom: string | null;
   /** The date of the last Close account. No earlier day becomes due again. */
   closedDate: string | null;
 };
@@ -68,7 +68,7 @@ export function findDeliveries(
 export function listStoredLines(
   context: ReadContext,
   filter: LineFilter,
-  range: DateRange,
+  range: OpenDateRange,
 ): Promise<StoredDelivery[]> {
   return selectStoredDeliveries(context, isSelected(filter, range));
 }
@@ -85,20 +85,10 @@ export function listStopPolicies(
   { transaction, businessId }: ReadContext,
   { customerIds }: LineFilter,
 ): Promise<StopPolicy[]> {
-  const { id, routeId, routeJoinedDate, active, lockedThroughDates } = customers;
-  const { assumeDeliveredFrom } = routes;
+  const { id, active, lockedThroughDates } = customers;
   return transaction
-    .select({
-      id,
-      routeId,
-      routeJoinedDate,
-      active,
-      lockedThroughDates,
-      assumeDeliveredFrom,
-      closedDate: CLOSED_DATE,
-    })
+    .select({ ...ROUTE_HISTORY_COLUMNS, id, active, lockedThroughDates, closedDate: CLOSED_DATE })
     .from(customers)
-    .leftJoin(routes, eq(routes.id, routeId))
     .where(and(eq(customers.businessId, businessId), customerIds && isAnyOf(id, customerIds)));
 }
 
@@ -122,9 +112,14 @@ export async function listReviewedStops(
     );
 }
 
+function isOnRoute(routeId: string): SQL {
+  return sql`${routeId} = (
+    select ${selectRouteIdOn(sql`deliveries.date`)} from customers where customers.id = deliveries.customer_id)`;
+}
+
 export function selectVisibleDeliveries(
   { transaction, businessId, member }: MemberReadContext,
-  filter: LineFilter,
+  { routeId, ...filter }: LineFilter & { routeId?: string },
   range: DateRange,
   { after, limit }: { after: DeliverySortKey | undefined; limit: number },
 ): Promise<Delivery[]> {
@@ -137,6 +132,7 @@ export function selectVisibleDeliveries(
         eq(deliveries.businessId, businessId),
         isCustomerInScope(member, deliveries.customerId),
         isSelected(filter, range),
+        routeId ? isOnRoute(routeId) : undefined,
         not(isCancelled),
         after && sql`(${date}, ${id}) > (${after.date}, ${after.id})`,
       ),

@@ -1,7 +1,11 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../db/bulk.ts';
 import type { ReadContext } from '../../db/contexts.ts';
 import type { Queryable } from '../../db/database.ts';
-import { businesses, customers, routes } from '../../db/schema/index.ts';
+import { listSyncedRows } from '../../db/rowSource.ts';
+import { businesses, customers } from '../../db/schema/index.ts';
+import { isAssumedOn, type Route } from '../../domain/route.ts';
+import { selectRouteIdOn } from '../customers/index.ts';
 
 /** Lists the businesses whose deliveries for `date` do not exist yet. */
 export async function listUngeneratedBusinessIds(
@@ -16,14 +20,27 @@ export async function listUngeneratedBusinessIds(
   return rows.map((row) => row.id);
 }
 
-export async function listAssumeDeliveredCustomerIds({
-  transaction,
-  businessId,
-}: ReadContext): Promise<string[]> {
-  const rows = await transaction
+/** Lists the routes that have, or have had, `assumeDelivered`. */
+export async function listAssumedRoutes(context: ReadContext): Promise<Route[]> {
+  const routes = await listSyncedRows(context, 'routes');
+  return routes.filter((route) => route.assumeDeliveredVersions.length > 0);
+}
+
+export async function listAssumedCustomerIds(
+  context: ReadContext,
+  date: string,
+): Promise<string[]> {
+  const routes = (await listAssumedRoutes(context)).filter((route) => isAssumedOn(route, date));
+  if (routes.length === 0) return [];
+  const routeIds = routes.map((route) => route.id);
+  const rows = await context.transaction
     .select({ id: customers.id })
-    .from(routes)
-    .innerJoin(customers, eq(customers.routeId, routes.id))
-    .where(and(eq(routes.businessId, businessId), eq(routes.assumeDelivered, true)));
+    .from(customers)
+    .where(
+      and(
+        eq(customers.businessId, context.businessId),
+        isAnyOf(selectRouteIdOn(sql`${date}::date`), routeIds),
+      ),
+    );
   return rows.map((row) => row.id);
 }

@@ -3,7 +3,7 @@ import { runMemberTransaction } from '../../db/transactions.ts';
 import { addDays, getBusinessDate } from '../../domain/dates.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
 import { getBusiness, updateBusiness } from '../identity/index.ts';
-import { listAssumeDeliveredCustomerIds } from './generationRepository.ts';
+import { listAssumedCustomerIds } from './generationRepository.ts';
 import { applySchedules } from './reconciliationService.ts';
 
 /** Creates the lines of every date through today, with assumed marks on the days that have ended. */
@@ -12,7 +12,7 @@ export async function catchUpDeliveries(context: WriteContext): Promise<void> {
   const { generatedThroughDate: lastDate } = await getBusiness(context);
   if (lastDate >= today) return;
 
-  const customerIds = await listAssumeDeliveredCustomerIds(context);
+  const customerIds = await listAssumedCustomerIds(context, lastDate);
   if (customerIds.length > 0) {
     await applySchedules(context, { customerIds }, { fromDate: lastDate, toDate: lastDate });
   }

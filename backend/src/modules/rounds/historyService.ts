@@ -16,8 +16,8 @@ async function resolveCustomerIds(
 ): Promise<string[] | undefined> {
   if (routeId) await requireRouteInScope(context, routeId);
   if (!customerId) return routeId ? listRouteCustomerIds(context, routeId) : undefined;
-  const customer = await requireCustomerInScope(context, customerId);
-  return routeId && routeId !== customer.routeId ? [] : [customerId];
+  await requireCustomerInScope(context, customerId);
+  return [customerId];
 }
 
 export async function listDeliveries(
@@ -28,7 +28,7 @@ export async function listDeliveries(
   const after = cursor ? decodeCursor(deliverySortKeySchema, cursor) : undefined;
   const rows = await selectVisibleDeliveries(
     context,
-    { customerIds: await resolveCustomerIds(context, query) },
+    { customerIds: await resolveCustomerIds(context, query), routeId: query.routeId },
     { fromDate: after?.date ?? fromDate, toDate },
     { after, limit: limit + 1 },
   );

@@ -1,7 +1,7 @@
 import { insertRows, updateRows } from '../../db/bulk.ts';
 import type { WriteContext } from '../../db/contexts.ts';
 import { deliveries } from '../../db/schema/index.ts';
-import type { Delivery } from '../../domain/delivery.ts';
+import { listQuantityChanges, type Delivery } from '../../domain/delivery.ts';
 import type { StoredDelivery } from './deliveryRepository.ts';
 import { postDeliveryEffects, reverseDeliveryAdjustments } from './effectsService.ts';
 
@@ -17,19 +17,22 @@ export interface LineUpdate {
 function isSyncedLine({ stored, line }: LineUpdate): boolean {
   const wasSynced = stored !== undefined && stored.syncVersion !== null;
   return (
-    wasSynced || line.subscriptionId === null || line.markSource !== null || line.extraQty !== 0
+    wasSynced ||
+    line.subscriptionId === null ||
+    line.markSource !== null ||
+    line.requestedQty !== null
   );
 }
 
 type DeliveryRow = typeof deliveries.$inferInsert;
-type ChangedColumns = Omit<
-  DeliveryRow,
-  'businessId' | 'customerId' | 'productId' | 'date' | 'shift'
->;
+type ChangedColumns = Omit<DeliveryRow, 'businessId' | 'customerId' | 'date'>;
 
 const CHANGED_KEYS = [
+  'productId',
+  'shift',
   'expectedQty',
   'extraQty',
+  'requestedQty',
   'deliveredQty',
   'status',
   'skipReason',
@@ -41,15 +44,7 @@ const CHANGED_KEYS = [
   'clientId',
   'syncVersion',
 ] as const;
-const FIXED_KEYS = [
-  'id',
-  'businessId',
-  'customerId',
-  'productId',
-  'subscriptionId',
-  'date',
-  'shift',
-] as const;
+const FIXED_KEYS = ['id', 'businessId', 'customerId', 'subscriptionId', 'date'] as const;
 
 function getFirstMarkedAt({ stored, line }: LineUpdate): Date | null {
   if (!stored?.markedAt || stored.unitPricePaise === null || line.unitPricePaise === null)
@@ -61,8 +56,11 @@ function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedCol
   const { line } = update;
   return {
     id: line.id,
+    productId: line.productId,
+    shift: line.shift,
     expectedQty: line.expectedQty,
     extraQty: line.extraQty,
+    requestedQty: line.requestedQty,
     deliveredQty: line.deliveredQty,
     status: line.status,
     skipReason: line.skipReason,
@@ -78,9 +76,9 @@ function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedCol
 
 function toNewRow(context: WriteContext, update: LineUpdate): DeliveryRow {
   const { businessId } = context;
-  const { customerId, productId, subscriptionId, date, shift } = update.line;
+  const { customerId, subscriptionId, date } = update.line;
   const changedColumns = toChangedColumns(context, update);
-  return { businessId, customerId, productId, subscriptionId, date, shift, ...changedColumns };
+  return { businessId, customerId, subscriptionId, date, ...changedColumns };
 }
 
 /** Writes delivery rows together with their stock and container differences. */
@@ -104,6 +102,6 @@ export async function saveLineUpdates(
   await updateRows(context, deliveries, CHANGED_KEYS, changedRows);
   await postDeliveryEffects(
     context,
-    updates.map(({ stored, line }) => ({ ...line, previousQty: stored?.deliveredQty ?? 0 })),
+    updates.flatMap(({ stored, line }) => listQuantityChanges(stored, line)),
   );
 }

@@ -15,6 +15,7 @@ import { createRowLookup } from '../../domain/writes.ts';
 import { loadPriceIndex } from '../catalogue/index.ts';
 import { loadSchedules } from '../customers/index.ts';
 import { findDeliveries, listStopPolicies, type StoredDelivery } from './deliveryRepository.ts';
+import { listAssumedRoutes } from './generationRepository.ts';
 import { indexSchedules, type LineRules } from './lineRules.ts';
 
 /** Every row that a list of delivery payloads refers to. */
@@ -44,14 +45,20 @@ export async function loadMarkInputs(
   const getSubscription = await loadRowLookup(context, subscriptions, newSubscriptionIds);
   const scheduledLines = newLines.flatMap(({ subscriptionId, date, expectedQty }) =>
     subscriptionId
-      ? createSubscriptionLine(getSubscription(subscriptionId), date, expectedQty)
+      ? createSubscriptionLine(getSubscription(subscriptionId), date, {
+          ...getSubscription(subscriptionId),
+          expectedQty,
+        })
       : [],
   );
-  const newProductIds = newLines.map((line) => line.productId);
-  // A mark keeps the quantity that the phone sent. Only the other lines follow the schedule.
-  const subscriptionIds = lines
-    .filter((line) => !isMark(line))
-    .flatMap((line) => line.subscriptionId ?? []);
+  const hasNewProduct = lines.some(
+    (line) => line.productId !== storedLinesById.get(line.id)?.productId,
+  );
+  const productIds = hasNewProduct ? lines.map((line) => line.productId) : [];
+  // A mark keeps what the phone sent. Only the other lines follow the schedule, or are assumed.
+  const unmarkedLines = lines.filter((line) => !isMark(line));
+  const subscriptionIds = unmarkedLines.flatMap((line) => line.subscriptionId ?? []);
+  const canBeAssumed = unmarkedLines.some((line) => line.date < today);
 
   return {
     now,
@@ -59,8 +66,9 @@ export async function loadMarkInputs(
     storedLinesById,
     linesById: indexById<Delivery>([...storedLines, ...scheduledLines]),
     getStop: createRowLookup('customers', await listStopPolicies(context, { customerIds })),
-    getProduct: await loadRowLookup(context, products, newProductIds),
+    getProduct: await loadRowLookup(context, products, productIds),
     schedulesById: indexSchedules(await loadSchedules(context, { subscriptionIds }, fromDate)),
+    assumedRoutesById: indexById(canBeAssumed ? await listAssumedRoutes(context) : []),
     prices: await loadPriceIndex(context, customerIds),
   };
 }

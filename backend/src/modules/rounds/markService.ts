@@ -1,7 +1,13 @@
 import type { MemberWriteContext, WriteContext } from '../../db/contexts.ts';
-import { planLineChanges, type Delivery, type DeliveryPayload } from '../../domain/delivery.ts';
+import {
+  listQuantityChanges,
+  planLineChanges,
+  type Delivery,
+  type DeliveryPayload,
+} from '../../domain/delivery.ts';
 import type { Payload } from '../../domain/entities.ts';
 import { requirePermission } from '../../domain/permissions.ts';
+import { getRouteIdOn } from '../../domain/routeHistory.ts';
 import { listReviewedStops, type DatedStop } from './deliveryRepository.ts';
 import { isStopLocked, reconcileLine } from './lineRules.ts';
 import { saveLineUpdates, type LineUpdate } from './lineUpdateService.ts';
@@ -34,8 +40,10 @@ function computeChangedLines(
   );
 }
 
-function changesDeliveredQuantity({ storedLinesById }: MarkInputs, line: Delivery): boolean {
-  return line.deliveredQty !== (storedLinesById.get(line.id)?.deliveredQty ?? 0);
+function changesDeliveredGoods({ storedLinesById }: MarkInputs, line: Delivery): boolean {
+  return listQuantityChanges(storedLinesById.get(line.id), line).some(
+    (change) => change.deliveredQty !== change.previousQty,
+  );
 }
 
 function classifyChange(
@@ -48,7 +56,7 @@ function classifyChange(
   if (!isStopLocked(inputs.getStop, { customerId, date })) return 'applied';
   // A late mark that agrees with the invoice matters only if it corrects an earlier late mark.
   const needsReview =
-    changedLines.some((line) => changesDeliveredQuantity(inputs, line)) ||
+    changedLines.some((line) => changesDeliveredGoods(inputs, line)) ||
     reviewedStops.some((stop) => stop.customerId === customerId && stop.date === date);
   return needsReview ? 'PERIOD_LOCKED' : 'superseded';
 }
@@ -71,10 +79,12 @@ export async function applyDeliveryItems(
   for (const { clientId, payload: sentPayload } of items) {
     const payload = clampMarkedAt(sentPayload, context.now);
     const stop = inputs.getStop(payload.customerId);
+    // A mark is in scope on the route that the customer has now, and on the one of its date.
+    const routeIds = [stop.routeId, getRouteIdOn(stop, payload.date)];
 
     const lines = computeChangedLines(inputs, payload, member.id);
     const outcome =
-      findAccessLoss(member, stop.routeId) ?? classifyChange(inputs, payload, lines, reviewedStops);
+      findAccessLoss(member, routeIds) ?? classifyChange(inputs, payload, lines, reviewedStops);
     if (outcome === 'applied') {
       for (const line of lines) {
         inputs.linesById.set(line.id, line);

@@ -1,4 +1,6 @@
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
+import type { Reconciliation } from '../../domain/changes.ts';
+import { indexById } from '../../domain/collections.ts';
 import {
   addDays,
   getEarlierDate,
@@ -9,16 +11,13 @@ import {
 } from '../../domain/dates.ts';
 import type { Delivery } from '../../domain/delivery.ts';
 import { createSubscriptionLine } from '../../domain/deliveryLines.ts';
-import {
-  getEarliestReconciledDate,
-  getExpectedQuantity,
-  type LineFilter,
-} from '../../domain/schedule.ts';
+import { getScheduledFields, type LineFilter } from '../../domain/schedule.ts';
 import { createRowLookup } from '../../domain/writes.ts';
 import { loadPriceIndex } from '../catalogue/index.ts';
-import { loadSchedules } from '../customers/index.ts';
+import { listRouteCustomerIds, loadSchedules } from '../customers/index.ts';
 import { getBusiness } from '../identity/index.ts';
-import { listStopPolicies, listStoredLines } from './deliveryRepository.ts';
+import { listStopPolicies, listStoredLines, type StoredDelivery } from './deliveryRepository.ts';
+import { listAssumedRoutes } from './generationRepository.ts';
 import {
   indexSchedules,
   isPendingBeforeClosure,
@@ -37,12 +36,20 @@ async function loadLineRules(
   fromDate: string,
 ): Promise<LineRules> {
   const stops = await listStopPolicies(context, filter);
-  const assumedStopIds = stops.filter((stop) => stop.assumeDeliveredFrom).map((stop) => stop.id);
+  const assumedRoutesById: LineRules['assumedRoutesById'] = indexById(
+    await listAssumedRoutes(context),
+  );
+  const assumedStopIds = stops
+    .filter((stop) =>
+      [stop, ...stop.formerRoutes].some(({ routeId }) => assumedRoutesById.has(routeId)),
+    )
+    .map((stop) => stop.id);
   return {
     now: context.now,
     today: context.today,
     getStop: createRowLookup('customers', stops),
     schedulesById: indexSchedules(await loadSchedules(context, filter, fromDate)),
+    assumedRoutesById,
     prices: await loadPriceIndex(context, assumedStopIds),
   };
 }
@@ -65,48 +72,88 @@ function listMissingLines(
   return listDates(fromDate, toDate).flatMap((date) =>
     [...schedulesById.values()].flatMap((schedule) => {
       const { subscription } = schedule;
-      const expectedQty = getExpectedQuantity(schedule, date);
-      const isMissing = expectedQty > 0 && !storedKeys.has(`${subscription.id}:${date}`);
-      return isMissing ? createSubscriptionLine(subscription, date, expectedQty) : [];
+      const fields = getScheduledFields(schedule, date);
+      const isMissing = fields.expectedQty > 0 && !storedKeys.has(`${subscription.id}:${date}`);
+      return isMissing ? createSubscriptionLine(subscription, date, fields) : [];
     }),
   );
 }
+
+function saveReconciledLines(
+  context: WriteContext,
+  rules: LineRules,
+  storedLines: readonly StoredDelivery[],
+  missingLines: readonly Delivery[] = [],
+): Promise<void> {
+  const candidates: LineUpdate[] = [
+    ...storedLines.map((line) => ({ stored: line, line })),
+    ...missingLines.map((line) => ({ stored: undefined, line })),
+  ];
+  const updates = candidates
+    .filter(({ line }) => !isStopLocked(rules.getStop, line))
+    .filter(({ line }) => !isPendingBeforeClosure(rules.getStop, line))
+    .map(({ stored, line }) => ({ stored, line: reconcileLine(line, rules) }))
+    .filter(({ stored, line }) => line !== stored);
+  return saveLineUpdates(context, updates);
+}
+
+type ReconciliationOptions = Pick<Reconciliation, 'rechecksAssumedMarks'>;
 
 /** Creates the due lines of `range`, and updates its pending and assumed ones, where unlocked. */
 export async function applySchedules(
   context: WriteContext,
   filter: LineFilter,
   range: DateRange,
+  { rechecksAssumedMarks }: ReconciliationOptions = {},
 ): Promise<void> {
   if (range.toDate < range.fromDate) return;
-  const rules = await loadLineRules(context, filter, range.fromDate);
+  const rules = { ...(await loadLineRules(context, filter, range.fromDate)), rechecksAssumedMarks };
   const dayCount = Math.ceil(MAX_LINES_PER_CHUNK / Math.max(1, rules.schedulesById.size));
 
   for (const chunk of splitDateRange(range, dayCount)) {
     const storedLines = await listStoredLines(context, filter, chunk);
-    const candidates: LineUpdate[] = [
-      ...storedLines.map((line) => ({ stored: line, line })),
-      ...listMissingLines(rules, storedLines, chunk).map((line) => ({ stored: undefined, line })),
-    ];
-    const updates = candidates
-      .filter(({ line }) => !isStopLocked(rules.getStop, line))
-      .filter(({ line }) => !isPendingBeforeClosure(rules.getStop, line))
-      .map(({ stored, line }) => ({ stored, line: reconcileLine(line, rules) }))
-      .filter(({ stored, line }) => line !== stored);
-    await saveLineUpdates(context, updates);
+    await saveReconciledLines(
+      context,
+      rules,
+      storedLines,
+      listMissingLines(rules, storedLines, chunk),
+    );
   }
 }
 
-/** Call after a schedule change, with the dates that it covers. Generation handles later dates. */
-export async function reconcileDeliveries(
+/** A date that is not generated yet has a row only where someone entered a quantity ahead. */
+async function updateFutureLines(
   context: WriteContext,
   filter: LineFilter,
-  { fromDate, toDate }: OpenDateRange,
+  range: OpenDateRange,
 ): Promise<void> {
+  const storedLines = await listStoredLines(context, filter, range);
+  if (storedLines.length === 0) return;
+  const customerIds = storedLines.map((line) => line.customerId);
+  await saveReconciledLines(
+    context,
+    await loadLineRules(context, { customerIds }, range.fromDate),
+    storedLines,
+  );
+}
+
+/** Call after a schedule change, with the dates that it covers. */
+export async function reconcileDeliveries(
+  context: WriteContext,
+  scope: Reconciliation['filter'],
+  { fromDate, toDate }: OpenDateRange,
+  options?: ReconciliationOptions,
+): Promise<void> {
+  const filter =
+    'routeId' in scope
+      ? { customerIds: await listRouteCustomerIds(context, scope.routeId) }
+      : scope;
   if (filter.customerIds?.length === 0) return;
-  const { generatedThroughDate } = await getBusiness(context);
-  await applySchedules(context, filter, {
-    fromDate: getLaterDate(fromDate, getEarliestReconciledDate(context.today)),
-    toDate: getEarlierDate(toDate ?? generatedThroughDate, generatedThroughDate),
+  const { generatedThroughDate: lastDate } = await getBusiness(context);
+  const generatedRange = { fromDate, toDate: getEarlierDate(toDate ?? lastDate, lastDate) };
+  await applySchedules(context, filter, generatedRange, options);
+  await updateFutureLines(context, filter, {
+    fromDate: getLaterDate(fromDate, addDays(lastDate, 1)),
+    toDate,
   });
 }

@@ -12,9 +12,12 @@ import { canAccessRoute } from '../../domain/permissions.ts';
 export type ItemOutcome = 'applied' | 'superseded' | ReviewReason;
 
 /** A member may have lost a route, or been removed, while their marks and cash were still queued. */
-export function findAccessLoss(member: MemberRecord, routeId: string | null): ReviewReason | null {
+export function findAccessLoss(
+  member: MemberRecord,
+  routeIds: readonly (string | null)[],
+): ReviewReason | null {
   if (member.status === 'removed') return 'MEMBER_REMOVED';
-  return canAccessRoute(member, routeId) ? null : 'ROUTE_NOT_ASSIGNED';
+  return routeIds.some((id) => canAccessRoute(member, id)) ? null : 'ROUTE_NOT_ASSIGNED';
 }
 
 export type NewReviewItem = Pick<typeof reviewItems.$inferSelect, 'memberId' | 'reason' | 'change'>;

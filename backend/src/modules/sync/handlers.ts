@@ -5,8 +5,6 @@ import { HttpError, parseInput } from '../../domain/httpError.ts';
 import { requireCustomer } from '../customers/index.ts';
 import {
   applyDeliveryItems,
-  applyRouteWrite,
-  applySubscriptionWrite,
   applyWrite,
   createReviewItems,
   findAccessLoss,
@@ -23,7 +21,7 @@ async function applyPaymentItem(
 ): Promise<ItemOutcome> {
   const { member } = context;
   const customer = await requireCustomer(context, payload.customerId);
-  const reason = findAccessLoss(member, customer.routeId);
+  const reason = findAccessLoss(member, [customer.routeId]);
   if (!reason) return applyWrite(context, 'payment', payload);
   await createReviewItems(context, [
     { memberId: member.id, reason, change: { entity: 'payment', payload } },
@@ -42,9 +40,6 @@ function runSingleHandler(
   if (member.status === 'removed') {
     throw new HttpError(403, 'MEMBER_REMOVED', `member ${member.id} was removed`);
   }
-  if (entity === 'route') return applyRouteWrite(context, authorizeWrite(member, entity, input));
-  if (entity === 'subscription')
-    return applySubscriptionWrite(context, authorizeWrite(member, entity, input));
   return applyWrite(context, entity, authorizeWrite(member, entity, input));
 }
 

@@ -1,4 +1,5 @@
 import type { Delivery, DeliveryLinePayload } from '../../domain/delivery.ts';
+import { getSubstituteLineId } from '../../domain/derivedIds.ts';
 import type { Payload } from '../../domain/entities.ts';
 import { applyLineChange, getLineId, isChangeSuperseded } from '../../domain/marks.ts';
 import {
@@ -21,9 +22,15 @@ function toLineKey({ customerId, date }: Payload<'delivery'>, line: DeliveryLine
   return { id: getLineId(line, date), customerId, productId, subscriptionId, date };
 }
 
+/** A billed line keeps its product, so a late mark of another product corrects a line of its own. */
+function toSubstituteKey(key: LineKey): LineKey {
+  return { ...key, id: getSubstituteLineId(key.id, key.productId), subscriptionId: null };
+}
+
 export function listLineKeys({ change }: ReviewItemRecord): LineKey[] {
   if (change.entity !== 'delivery') return [];
-  return change.payload.lines.map((line) => toLineKey(change.payload, line));
+  const keys = change.payload.lines.map((line) => toLineKey(change.payload, line));
+  return [...keys, ...keys.map(toSubstituteKey)];
 }
 
 /** Applies the same conflict rule as a mark that arrives in time. */
@@ -34,15 +41,28 @@ export function planReviewedLines(
   if (change.entity !== 'delivery') return [];
   const { markSource, markedAt } = change.payload;
   const origin = { markSource, markedAt, markedBy: memberId };
-  return change.payload.lines.map((line) => {
-    const current = getAdjustedLine(toLineKey(change.payload, line));
-    const { status, deliveredQty } = isChangeSuperseded(current, line.status, origin)
-      ? current
-      : applyLineChange(current, line, origin, current.unitPricePaise);
+
+  function buildReviewedLine(
+    current: AdjustedLine,
+    { status, deliveredQty }: Pick<Delivery, 'status' | 'deliveredQty'>,
+  ): ReviewedLine {
     const correction = {
       ...previewCorrection(current, deliveredQty),
       markedAt: new Date(markedAt),
     };
     return { current, status, correction };
+  }
+
+  return change.payload.lines.flatMap((line) => {
+    const key = toLineKey(change.payload, line);
+    const current = getAdjustedLine(key);
+    if (isChangeSuperseded(current, line.status, origin))
+      return buildReviewedLine(current, current);
+    const marked = applyLineChange(current, line, origin, current.unitPricePaise);
+    if (line.productId === current.productId) return buildReviewedLine(current, marked);
+    return [
+      buildReviewedLine(current, { status: 'skipped', deliveredQty: 0 }),
+      buildReviewedLine(getAdjustedLine(toSubstituteKey(key)), marked),
+    ];
   });
 }

@@ -1,4 +1,4 @@
-import type { Customer } from '@domain/customer';
+import { isCustomerUnused } from '@domain/customerDeletion';
 import { hasPermission, type Permission } from '@domain/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -10,18 +10,24 @@ import {
   IconButton,
   type MenuAction,
 } from '../../../components';
+import type { CustomerDetails } from '../../../db/queries/customers';
 import { useMember, useService, useToday } from '../../../hooks';
-import { saveCustomer } from '../../../services/customers';
+import { deleteCustomer, saveCustomer } from '../../../services/customers';
 import { OneOffOrderSheet } from '../../deliveries/OneOffOrderSheet';
 
 /** The header buttons of the customer screen, limited to what the member may do. */
-export function CustomerActions({ customer }: { customer: Customer }): ReactElement {
+export function CustomerActions({
+  details: { customer, deliveries },
+}: {
+  details: CustomerDetails;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const member = useMember();
   const today = useToday();
   const save = useService(saveCustomer);
-  const [openSheet, setOpenSheet] = useState<'order' | 'activation' | null>(null);
+  const removeCustomer = useService(deleteCustomer);
+  const [openSheet, setOpenSheet] = useState<'order' | 'activation' | 'deletion' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const isAllowed = (permission: Permission): boolean => hasPermission(member, permission);
   const { id: customerId, active } = customer;
@@ -56,7 +62,19 @@ export function CustomerActions({ customer }: { customer: Customer }): ReactElem
       isDestructive: true,
       onPress: () => navigation.navigate('CloseAccount', { customerId }),
     },
+    isAllowed('manage_customers') &&
+      isCustomerUnused(customer, deliveries) && {
+        icon: 'trash-outline',
+        label: t('customers.deletion.label'),
+        isDestructive: true,
+        onPress: () => setOpenSheet('deletion'),
+      },
   ];
+
+  async function deleteAndLeave(): Promise<void> {
+    await removeCustomer(customerId);
+    navigation.goBack();
+  }
 
   return (
     <>
@@ -78,6 +96,16 @@ export function CustomerActions({ customer }: { customer: Customer }): ReactElem
           confirmLabel={t(`${activationKey}.label`)}
           isDestructive={active}
           onConfirm={() => save({ id: customerId, active: !active })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'deletion' && (
+        <ConfirmationSheet
+          isDestructive
+          title={t('customers.deletion.title', { name: customer.name })}
+          message={t('customers.deletion.message')}
+          confirmLabel={t('common.delete')}
+          onConfirm={deleteAndLeave}
           onClose={closeSheet}
         />
       )}

@@ -70,7 +70,7 @@ export function CustomerDetailScreen({
       <ScreenLayout
         title={details.customer.name}
         subtitle={details.route?.name}
-        actions={<CustomerActions customer={details.customer} />}
+        actions={<CustomerActions details={details} />}
         isScrollable={false}
       >
         <TabContent name={tabName} details={details} header={header} />

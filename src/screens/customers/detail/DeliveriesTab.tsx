@@ -1,6 +1,7 @@
 import { getMonth, getMonthStartDate } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
 import { formatNumber, sumQuantities } from '@domain/quantities';
+import { getTermsInForce } from '@domain/terms';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -28,13 +29,21 @@ import {
 } from '../../../hooks';
 import { useMonthDeliveries } from '../../../hooks/queries/rounds';
 import { DeliveryEditSheet } from '../../deliveries/DeliveryEditSheet';
+import { HolidayNotice } from '../../holidays/HolidayNotice';
 import type { CustomerTabProps } from '../../shared/CustomerDetailsLoader';
-import { DAY_STATES, listMonthProducts, summarizeDay, type DayState } from './deliveryCalendar';
+import {
+  DAY_STATES,
+  listMonthHolidays,
+  listMonthProducts,
+  summarizeDay,
+  type DayState,
+} from './deliveryCalendar';
 
 const DAY_STATE_STYLES: Record<DayState, { tone: Tone; icon?: IconName }> = {
   delivered: { tone: 'success', icon: 'checkmark' },
   skipped: { tone: 'danger', icon: 'close' },
   paused: { tone: 'info', icon: 'pause' },
+  holiday: { tone: 'info', icon: 'calendar-clear-outline' },
   unmarked: { tone: 'warning', icon: 'help' },
   scheduled: { tone: 'neutral' },
 };
@@ -69,7 +78,6 @@ export function DeliveriesTab({ details, header }: CustomerTabProps): ReactEleme
   const monthLines = [...linesByDate.values()].flat();
   const products = listMonthProducts(details, monthLines, month);
   const product = products.find(({ id }) => id === selectedProductId) ?? products[0];
-  const schedules = details.schedules.filter((schedule) => schedule.product.id === product?.id);
   const isProductLine = (line: Delivery): boolean => line.productId === product?.id;
   const deliveredQuantity = sumQuantities(
     monthLines.filter(isProductLine).map((line) => line.deliveredQty),
@@ -78,6 +86,9 @@ export function DeliveriesTab({ details, header }: CustomerTabProps): ReactEleme
   function getDay(date: string): CalendarDay {
     const lines = linesByDate.get(date);
     if (!lines) return { isDisabled: true, description: t('customers.dayUnavailable') };
+    const schedules = details.schedules.filter(
+      (schedule) => getTermsInForce(schedule, date).productId === product?.id,
+    );
     const summary = summarizeDay(lines.filter(isProductLine), { schedules, date, today });
     if (!summary || !product) return { isToday: date === today };
 
@@ -120,6 +131,9 @@ export function DeliveriesTab({ details, header }: CustomerTabProps): ReactEleme
           getDay={getDay}
           onPressDay={canMark ? setEditedDate : undefined}
         />
+        {listMonthHolidays(details.schedules, month).map((holiday) => (
+          <HolidayNotice key={holiday.id} holiday={holiday} />
+        ))}
         {product && linesByDate.has(getMonthStartDate(month)) && (
           <CardContainer>
             <LabelValueRow

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  buildCustomer,
   buildDelivery,
   buildPause,
   buildSubscription,
@@ -15,7 +16,10 @@ const subscription = buildSubscription({
   endDate: '2026-11-25',
 });
 const pause = buildPause({ subscriptionId: subscription.id, fromDate: '2026-11-20' });
-const schedules = [{ subscription, versions: [], pauses: [pause], holidays: [] }];
+const holiday = { fromDate: '2026-11-15', toDate: '2026-11-15', routeId: null, productId: null };
+const schedules = [
+  { subscription, customer: buildCustomer(), versions: [], pauses: [pause], holidays: [holiday] },
+];
 
 function buildMonth(rows) {
   return buildLinesByDate({
@@ -24,6 +28,7 @@ function buildMonth(rows) {
     schedules,
     localRows: [],
     serverRows: [],
+    isRouteInScope: () => true,
     ...rows,
   });
 }
@@ -35,6 +40,7 @@ it.each([
   ['2026-11-08', { state: 'skipped', quantity: 0 }],
   ['2026-11-09', { state: 'unmarked', quantity: 1 }],
   ['2026-11-10', { state: 'scheduled', quantity: 1 }],
+  ['2026-11-15', { state: 'holiday', quantity: 0 }],
   ['2026-11-20', { state: 'paused', quantity: 0 }],
   ['2026-11-26', null],
 ])('summarizes %s as %j', (date, expected) => {
@@ -53,6 +59,12 @@ it('omits the dates before the retained week until the server rows load', () => 
   const [firstDate] = buildMonth({ serverRows: undefined }).keys();
 
   expect(firstDate).toBe('2026-11-03');
+});
+
+it("shows no pending line on the dates of a route outside the member's scope", () => {
+  const linesByDate = buildMonth({ isRouteInScope: (date) => date >= TODAY });
+
+  expect(linesByDate.get('2026-11-09')).toEqual([]);
 });
 
 it('prefers an unsynced edit to the server row', () => {

@@ -1,13 +1,23 @@
-import { getLaterDate, getMonthEndDate, getMonthStartDate } from '@domain/dates';
+import { indexById } from '@domain/collections';
+import { getMonthEndDate, getMonthStartDate, listDates } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
+import type { Holiday } from '@domain/holiday';
 import { getPlannedQuantity } from '@domain/marks';
 import type { Product } from '@domain/product';
 import { sumQuantities } from '@domain/quantities';
-import type { Schedule } from '@domain/schedule';
+import { findHolidayOn, isRunningOn, type Schedule } from '@domain/schedule';
+import { listTermsPeriods } from '@domain/terms';
 
-import { isSuspendedOn } from '../../subscriptions/scheduleState';
+import { findSuspension } from '../../subscriptions/scheduleState';
 
-export const DAY_STATES = ['delivered', 'skipped', 'paused', 'unmarked', 'scheduled'] as const;
+export const DAY_STATES = [
+  'delivered',
+  'skipped',
+  'paused',
+  'holiday',
+  'unmarked',
+  'scheduled',
+] as const;
 export type DayState = (typeof DAY_STATES)[number];
 
 export interface DaySummary {
@@ -16,7 +26,7 @@ export interface DaySummary {
   quantity: number;
 }
 
-/** Returns null for a day with nothing due and no pause. */
+/** Returns null for a day with nothing due and no pause or holiday. */
 export function summarizeDay(
   lines: readonly Delivery[],
   { schedules, date, today }: { schedules: readonly Schedule[]; date: string; today: string },
@@ -28,9 +38,18 @@ export function summarizeDay(
     return { state: date < today ? 'unmarked' : 'scheduled', quantity };
   if (lines.some((line) => line.status === 'delivered')) return { state: 'delivered', quantity };
   if (lines.length > 0) return { state: 'skipped', quantity };
-  return schedules.some((schedule) => isSuspendedOn(schedule, date))
-    ? { state: 'paused', quantity }
-    : null;
+  const [state] = schedules.flatMap((schedule) => findSuspension(schedule, date) ?? []);
+  return state ? { state, quantity } : null;
+}
+
+/** Lists the holidays that stop one of `schedules` during `month`, earliest first. */
+export function listMonthHolidays(schedules: readonly Schedule[], month: string): Holiday[] {
+  const holidays = listDates(getMonthStartDate(month), getMonthEndDate(month)).flatMap((date) =>
+    schedules
+      .filter((schedule) => isRunningOn(schedule, date))
+      .flatMap((schedule) => findHolidayOn(schedule, date) ?? []),
+  );
+  return [...indexById(holidays).values()];
 }
 
 /** Returns the products subscribed to during `month`, then those that were only ordered in it. */
@@ -39,13 +58,9 @@ export function listMonthProducts(
   monthLines: readonly Delivery[],
   month: string,
 ): Product[] {
-  const subscriptions = schedules
-    .map((schedule) => schedule.subscription)
-    .filter(
-      ({ startDate, endDate }) =>
-        startDate <= getMonthEndDate(month) &&
-        (endDate === null || endDate >= getLaterDate(startDate, getMonthStartDate(month))),
-    );
-  const productIds = new Set([...subscriptions, ...monthLines].map((row) => row.productId));
+  const periods = schedules
+    .flatMap((schedule) => listTermsPeriods(schedule, ['productId'], getMonthStartDate(month)))
+    .filter(({ fromDate }) => fromDate <= getMonthEndDate(month));
+  const productIds = new Set([...periods, ...monthLines].map((row) => row.productId));
   return [...productIds].flatMap((productId) => products.find(({ id }) => id === productId) ?? []);
 }

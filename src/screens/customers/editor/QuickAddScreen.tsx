@@ -1,6 +1,6 @@
 import { SHIFTS } from '@domain/enums';
 import { dateField, idField, positiveLineQuantityField } from '@domain/fields';
-import { getEarliestReconciledDate } from '@domain/schedule';
+import { getEarliestChangeDate } from '@domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -163,7 +163,7 @@ function QuickAddForm({ routes, products }: CustomerFormData): ReactElement {
             control={control}
             name="startDate"
             label={t('subscriptions.startDate')}
-            minDate={getEarliestReconciledDate(today)}
+            minDate={getEarliestChangeDate(today)}
           />
         </MoreOptions>
       )}

@@ -1,4 +1,5 @@
 import type { Schedule } from '@domain/schedule';
+import { SUBSCRIPTION_DEFAULTS } from '@domain/subscription';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,8 @@ import type { CustomerDetails } from '../../../hooks/queries/customers';
 import { applySubscriptionEdit, createSubscription } from '../../../services/subscriptions';
 import { CustomerDetailsLoader } from '../../shared/CustomerDetailsLoader';
 import type { StackScreenProps } from '../../shared/params';
+import { useConfirmation } from '../../shared/useConfirmation';
+import { hasOverlap } from '../scheduleState';
 import {
   checkSubscriptionEdit,
   createEditBaseline,
@@ -30,6 +33,38 @@ import {
 } from './subscriptionForm';
 import { SubscriptionFormFields } from './SubscriptionFormFields';
 
+const EDITOR_TITLES = {
+  start: 'subscriptions.correctStart',
+  newVersion: 'subscriptions.edit',
+  storedVersion: 'subscriptions.editChange',
+} as const;
+
+interface DuplicateCheck {
+  /** Resolves with true unless `schedule` newly repeats another and the user declines. */
+  confirmSchedule: (schedule: Schedule, fromDate: string) => Promise<boolean>;
+  confirmationSheet: ReactElement | null;
+}
+
+function useDuplicateCheck({ schedules }: CustomerDetails, original?: Schedule): DuplicateCheck {
+  const { t } = useTranslation();
+  const { requestConfirmation, confirmationSheet } = useConfirmation();
+
+  async function confirmSchedule(schedule: Schedule, fromDate: string): Promise<boolean> {
+    const isDuplicate = schedules
+      .filter(({ subscription }) => subscription.id !== schedule.subscription.id)
+      .filter((other) => !original || !hasOverlap(original, other, fromDate))
+      .some((other) => hasOverlap(schedule, other, fromDate));
+    if (!isDuplicate) return true;
+    return requestConfirmation({
+      title: t('subscriptions.duplicateTitle'),
+      message: t('subscriptions.duplicateMessage'),
+      confirmLabel: t('subscriptions.keepBoth'),
+    });
+  }
+
+  return { confirmSchedule, confirmationSheet };
+}
+
 function NewSubscriptionForm({
   details,
   defaultProductId,
@@ -44,16 +79,24 @@ function NewSubscriptionForm({
     newSubscriptionFormSchema,
     createDefaultValues(defaultProductId, useToday()),
   );
+  const { confirmSchedule, confirmationSheet } = useDuplicateCheck(details);
   const customerId = details.customer.id;
 
   async function submitSubscription(values: SubscriptionFormValues): Promise<void> {
+    if (!(await confirmSchedule(previewSchedule(values), values.startDate))) return;
     await create({ ...toSubscriptionFields(values), customerId });
     exitForm();
   }
 
   function previewSchedule(values: SubscriptionFormValues): Schedule {
     return {
-      subscription: { ...toSubscriptionFields(values), customerId, id: '' },
+      subscription: {
+        ...SUBSCRIPTION_DEFAULTS,
+        ...toSubscriptionFields(values),
+        customerId,
+        id: '',
+      },
+      customer: details.customer,
       versions: [],
       pauses: [],
       holidays: [],
@@ -72,6 +115,7 @@ function NewSubscriptionForm({
         products={details.products}
         previewSchedule={previewSchedule}
       />
+      {confirmationSheet}
     </FormScreen>
   );
 }
@@ -79,15 +123,20 @@ function NewSubscriptionForm({
 function EditSubscriptionForm({
   details,
   schedule,
+  effectiveFrom,
 }: {
   details: CustomerDetails;
   schedule: Schedule;
+  effectiveFrom: string | undefined;
 }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const exitForm = useFormExit();
   const applyEdit = useService(applySubscriptionEdit);
-  const [baseline] = useState(() => createEditBaseline(schedule, details.deliveries, today));
+  const [baseline] = useState(() =>
+    createEditBaseline(schedule, details.deliveries, today, effectiveFrom),
+  );
+  const { confirmSchedule, confirmationSheet } = useDuplicateCheck(details, schedule);
   const form = useZodForm(
     subscriptionFieldsSchema.superRefine((values, context) =>
       checkSubscriptionEdit(baseline, values, context),
@@ -96,13 +145,15 @@ function EditSubscriptionForm({
   );
 
   async function submitEdit(values: SubscriptionFormValues): Promise<void> {
-    await applyEdit(planSubscriptionEdit(baseline, values));
+    const edit = planSubscriptionEdit(baseline, values);
+    if (!(await confirmSchedule(previewEditedSchedule(schedule, edit), values.startDate))) return;
+    await applyEdit(edit);
     exitForm();
   }
 
   return (
     <FormScreen
-      title={t('subscriptions.edit')}
+      title={t(effectiveFrom ? EDITOR_TITLES[baseline.target] : 'subscriptions.edit')}
       subtitle={details.customer.name}
       form={form}
       onSubmit={submitEdit}
@@ -115,6 +166,7 @@ function EditSubscriptionForm({
           previewEditedSchedule(schedule, planSubscriptionEdit(baseline, values))
         }
       />
+      {confirmationSheet}
     </FormScreen>
   );
 }
@@ -151,7 +203,14 @@ export function SubscriptionEditorScreen({
     const schedule = details.schedules.find(
       ({ subscription }) => subscription.id === params.subscriptionId,
     );
-    if (schedule) return <EditSubscriptionForm details={details} schedule={schedule} />;
+    if (schedule)
+      return (
+        <EditSubscriptionForm
+          details={details}
+          schedule={schedule}
+          effectiveFrom={params.effectiveFrom}
+        />
+      );
     const defaultProduct = details.products.find((product) => product.active);
     return defaultProduct ? (
       <NewSubscriptionForm details={details} defaultProductId={defaultProduct.id} />

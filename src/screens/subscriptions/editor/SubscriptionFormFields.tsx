@@ -1,6 +1,8 @@
 import { PATTERNS } from '@domain/enums';
 import type { Product } from '@domain/product';
 import type { Schedule } from '@domain/schedule';
+import { getTermsInForce } from '@domain/terms';
+import { pickChangedFields } from '@domain/writes';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +19,7 @@ import { EffectiveDateField } from '../EffectiveDateField';
 import { ProductField, ProductQuantityField, ShiftField } from '../productFields';
 import { SchedulePreview } from '../SchedulePreview';
 import { CustomDatesField, WeekdaysField } from './patternFields';
-import type { EditBaseline } from './subscriptionEditPlan';
+import { getValuesOn, type EditBaseline } from './subscriptionEditPlan';
 import type { SubscriptionFormValues } from './subscriptionForm';
 
 interface SubscriptionFormFieldsProps {
@@ -43,13 +45,31 @@ export function SubscriptionFormFields({
     value: pattern,
     label: t(`subscriptions.patterns.${pattern}`),
   }));
-  const canSwapDays =
-    baseline?.hasStarted &&
-    baseline.values.pattern === 'alternate' &&
+  const isVersion = baseline !== undefined && baseline.target !== 'start';
+  const currentTerms = baseline && getTermsInForce(baseline.schedule, values.startDate);
+  const canRestartDays =
+    baseline?.target === 'newVersion' &&
+    currentTerms?.pattern === 'alternate' &&
     values.pattern === 'alternate';
+
+  /** The terms that the user has not changed follow those in force on the chosen date. */
+  function refillTerms(date: string, previousDate: string): void {
+    if (baseline?.target !== 'newVersion') return;
+    const edits = pickChangedFields(form.getValues(), getValuesOn(baseline.schedule, previousDate));
+    form.reset({ ...getValuesOn(baseline.schedule, date), ...edits }, { keepDefaultValues: true });
+  }
 
   return (
     <>
+      {isVersion && (
+        <EffectiveDateField
+          control={control}
+          name="startDate"
+          label={t('subscriptions.changeDate')}
+          minDate={baseline.schedule.subscription.startDate}
+          onDateChange={refillTerms}
+        />
+      )}
       <ProductField
         control={control}
         name="productId"
@@ -65,19 +85,20 @@ export function SubscriptionFormFields({
       />
       {values.pattern === 'weekdays' && <WeekdaysField control={control} />}
       {values.pattern === 'custom' && <CustomDatesField control={control} />}
-      {canSwapDays && (
+      {canRestartDays && (
         <FormSwitchField
           control={control}
-          name="swapsAlternateDays"
-          label={t('subscriptions.swapDays')}
+          name="restartsAlternateDays"
+          label={t('subscriptions.restartDays', { date: formatDay(values.startDate) })}
         />
       )}
-      <EffectiveDateField
-        control={control}
-        name="startDate"
-        label={t(baseline?.hasStarted ? 'subscriptions.changeDate' : 'subscriptions.startDate')}
-        minDate={baseline?.earliestChangeDate}
-      />
+      {!isVersion && (
+        <EffectiveDateField
+          control={control}
+          name="startDate"
+          label={t('subscriptions.startDate')}
+        />
+      )}
       {product && (
         <FieldFrame label={t('subscriptions.preview', { date: formatDay(values.startDate) })}>
           <SchedulePreview

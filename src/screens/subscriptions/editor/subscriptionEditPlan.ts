@@ -1,9 +1,9 @@
-import { addDays, countDaysBetween, getLaterDate } from '@domain/dates';
+import { addDays } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
-import { getSubscriptionVersionId } from '@domain/derivedIds';
-import { getQuantityInForce, type Schedule } from '@domain/schedule';
-import { calculateEndDate } from '@domain/subscription';
-import { getEarliestRetainedDate } from '@domain/syncProtocol';
+import type { Schedule } from '@domain/schedule';
+import { checkSubscriptionDates } from '@domain/subscription';
+import { applyVersionPayload } from '@domain/subscriptionVersion';
+import { getTermsInForce, UNCHANGED_TERMS, type ChangedTerms, type Terms } from '@domain/terms';
 import { hasFields, pickChangedFields } from '@domain/writes';
 import type { z } from 'zod';
 
@@ -14,101 +14,121 @@ import {
   type SubscriptionFormValues,
 } from './subscriptionForm';
 
+/** What an edit writes: the starting terms, a new version, or a stored version. */
+export type EditTarget = 'start' | 'newVersion' | 'storedVersion';
+
 /** A stored subscription as it was when its editor opened. */
 export interface EditBaseline {
   schedule: Schedule;
+  target: EditTarget;
   values: SubscriptionFormValues;
-  /** Until a subscription has a past, an edit replaces all of it and may move its start. */
-  hasStarted: boolean;
-  /** A replacement that started before this date would repeat a delivery that is already marked. */
-  earliestChangeDate: string;
 }
 
+/** The form's values for the terms in force on `date`. */
+export function getValuesOn(schedule: Schedule, date: string): SubscriptionFormValues {
+  const { patternStartDate, weekdays, ...terms } = getTermsInForce(schedule, date);
+  return {
+    ...terms,
+    weekdays: weekdays ?? [],
+    startDate: date,
+    endDate: schedule.subscription.endDate,
+    restartsAlternateDays: false,
+  };
+}
+
+/**
+ * `effectiveFrom` names the start or a stored version. Without it, a subscription that has a past
+ * gets a new version from tomorrow.
+ */
 export function createEditBaseline(
   schedule: Schedule,
   deliveries: readonly Delivery[],
   today: string,
+  effectiveFrom?: string,
 ): EditBaseline {
-  const { subscription } = schedule;
-  const marks = deliveries.filter(
-    (line) => line.subscriptionId === subscription.id && line.status !== 'pending',
+  const { id, startDate } = schedule.subscription;
+  const hasMark = deliveries.some(
+    (line) => line.subscriptionId === id && line.status !== 'pending',
   );
-  const hasStarted = subscription.startDate < today || marks.length > 0;
-  const startDate = hasStarted ? addDays(today, 1) : subscription.startDate;
-  const lowerBounds = hasStarted
-    ? [subscription.startDate, ...marks.map((mark) => addDays(mark.date, 1))]
-    : [];
+  if (!effectiveFrom && (startDate < today || hasMark)) {
+    return { schedule, target: 'newVersion', values: getValuesOn(schedule, addDays(today, 1)) };
+  }
+  const date = effectiveFrom ?? startDate;
   return {
     schedule,
-    hasStarted,
-    // The phone cannot see marks older than the retained dates.
-    earliestChangeDate: lowerBounds.reduce(getLaterDate, getEarliestRetainedDate(today)),
-    values: {
-      ...subscription,
-      quantity: getQuantityInForce(schedule, startDate),
-      weekdays: subscription.weekdays ?? [],
-      startDate,
-      swapsAlternateDays: false,
-    },
+    target: date === startDate ? 'start' : 'storedVersion',
+    values: getValuesOn(schedule, date),
   };
 }
 
-/** An alternate-day customer keeps the same days through a change, unless they ask to swap. */
-function getReplacementStartDate(
-  { schedule, hasStarted }: EditBaseline,
+/** Returns the terms that differ from `original`. A `stored` restart of alternate days stays one. */
+function pickChangedTerms(
   values: SubscriptionFormValues,
-): string {
-  const { pattern, startDate } = schedule.subscription;
-  if (!hasStarted || pattern !== 'alternate' || values.pattern !== 'alternate')
-    return values.startDate;
-  const isCurrentlyDue = countDaysBetween(startDate, values.startDate) % 2 === 0;
-  return isCurrentlyDue === values.swapsAlternateDays
-    ? addDays(values.startDate, 1)
-    : values.startDate;
+  original: SubscriptionFormValues,
+  stored: ChangedTerms = UNCHANGED_TERMS,
+): Partial<Terms> {
+  const { startDate, endDate, productId, quantity, shift, ...recurrence } =
+    toSubscriptionFields(values);
+  const originalFields = toSubscriptionFields({ ...original, startDate, endDate });
+  const restartsPattern =
+    values.pattern === 'alternate' &&
+    (values.restartsAlternateDays || stored.pattern === 'alternate');
+  const hasNewPattern = restartsPattern || hasFields(pickChangedFields(recurrence, originalFields));
+  return {
+    ...pickChangedFields({ productId, quantity, shift }, originalFields),
+    ...(hasNewPattern ? recurrence : {}),
+  };
 }
 
-function planReplacement(baseline: EditBaseline, values: SubscriptionFormValues): SubscriptionEdit {
-  const { subscription, versions } = baseline.schedule;
-  const stopDate = baseline.hasStarted ? values.startDate : subscription.startDate;
-  const fields = toSubscriptionFields({
-    ...values,
-    startDate: getReplacementStartDate(baseline, values),
-  });
-  const isSameProduct = values.productId === subscription.productId;
-  // An untouched quantity follows any version that takes effect before the chosen date.
-  const quantity =
-    isSameProduct && values.quantity === baseline.values.quantity
-      ? getQuantityInForce(baseline.schedule, values.startDate)
-      : values.quantity;
-  const laterVersions = versions.filter((version) => version.effectiveFrom > values.startDate);
+/** The corrected terms replace the versions that were in force on the first day. */
+function planCorrection(
+  { schedule, values: original }: EditBaseline,
+  values: SubscriptionFormValues,
+): SubscriptionEdit {
+  const { id, startDate } = schedule.subscription;
+  const fields = toSubscriptionFields(values);
+  const isCorrected =
+    values.startDate !== startDate || hasFields(pickChangedTerms(values, original));
+  if (!isCorrected) return { subscription: { id, endDate: fields.endDate }, versions: [] };
   return {
-    subscriptionId: subscription.id,
-    changedFields: { endDate: calculateEndDate(subscription, stopDate) },
-    replacement: { ...fields, quantity, customerId: subscription.customerId },
-    versions: isSameProduct ? laterVersions : [],
+    subscription: { ...fields, id },
+    versions: schedule.versions
+      .filter(({ effectiveFrom }) => effectiveFrom <= startDate)
+      .map(({ effectiveFrom }) => ({ subscriptionId: id, effectiveFrom, isDeleted: true })),
   };
+}
+
+function planVersions(
+  { schedule, target, values: original }: EditBaseline,
+  values: SubscriptionFormValues,
+): SubscriptionEdit['versions'] {
+  const key = { subscriptionId: schedule.subscription.id, effectiveFrom: values.startDate };
+  if (target === 'newVersion') {
+    const terms = pickChangedTerms(values, getValuesOn(schedule, values.startDate));
+    return hasFields(terms) ? [{ ...key, ...terms }] : [];
+  }
+  const stored = schedule.versions.find(
+    ({ effectiveFrom }) => effectiveFrom === original.startDate,
+  );
+  const versions = schedule.versions.filter((version) => version !== stored);
+  const terms = pickChangedTerms(
+    values,
+    getValuesOn({ ...schedule, versions }, values.startDate),
+    stored,
+  );
+  const removedTerms = pickChangedFields(UNCHANGED_TERMS, stored ?? UNCHANGED_TERMS);
+  return [{ ...key, ...removedTerms, ...terms, previousEffectiveFrom: original.startDate }];
 }
 
 export function planSubscriptionEdit(
   baseline: EditBaseline,
   values: SubscriptionFormValues,
 ): SubscriptionEdit {
-  const { productId, pattern, weekdays, shift } = toSubscriptionFields(values);
-  const { quantity, startDate, endDate } = values;
-  const isReplaced =
-    hasFields(
-      pickChangedFields({ productId, pattern, weekdays, shift }, baseline.schedule.subscription),
-    ) ||
-    (pattern === 'alternate' && values.swapsAlternateDays) ||
-    (!baseline.hasStarted && startDate !== baseline.values.startDate);
-  if (isReplaced) return planReplacement(baseline, values);
-
-  const customDates = pattern === 'custom' ? values.customDates : undefined;
+  if (baseline.target === 'start') return planCorrection(baseline, values);
+  const changedFields = pickChangedFields({ endDate: values.endDate }, baseline.values);
   return {
-    subscriptionId: baseline.schedule.subscription.id,
-    changedFields: pickChangedFields({ endDate, customDates }, baseline.values),
-    replacement: null,
-    versions: quantity === baseline.values.quantity ? [] : [{ quantity, effectiveFrom: startDate }],
+    subscription: { ...changedFields, id: baseline.schedule.subscription.id },
+    versions: planVersions(baseline, values),
   };
 }
 
@@ -117,27 +137,18 @@ export function checkSubscriptionEdit(
   values: SubscriptionFormValues,
   context: z.RefinementCtx,
 ): void {
-  const { replacement, changedFields } = planSubscriptionEdit(baseline, values);
-  checkSubscriptionFields(
-    replacement ?? { ...baseline.schedule.subscription, ...changedFields },
-    context,
-  );
+  if (baseline.target === 'start' || planVersions(baseline, values).length > 0) {
+    checkSubscriptionFields(toSubscriptionFields(values), context);
+  } else {
+    checkSubscriptionDates({ ...baseline.schedule.subscription, endDate: values.endDate }, context);
+  }
 }
 
 /** Returns the schedule that is in force after `edit`, without storing anything. */
 export function previewEditedSchedule(schedule: Schedule, edit: SubscriptionEdit): Schedule {
-  const { subscriptionId, changedFields, replacement } = edit;
-  const addedVersions = edit.versions.map((version) => ({
-    ...version,
-    subscriptionId,
-    id: getSubscriptionVersionId(subscriptionId, version.effectiveFrom),
-  }));
-  const keptVersions = schedule.versions.filter(
-    ({ effectiveFrom }) => !addedVersions.some((added) => added.effectiveFrom === effectiveFrom),
-  );
   return {
     ...schedule,
-    subscription: { ...schedule.subscription, ...(replacement ?? changedFields) },
-    versions: replacement ? addedVersions : [...keptVersions, ...addedVersions],
+    subscription: { ...schedule.subscription, ...edit.subscription },
+    versions: edit.versions.reduce(applyVersionPayload, schedule.versions),
   };
 }

@@ -1,24 +1,19 @@
 import { isDateInRange } from '@domain/dates';
-import { PATTERNS, SHIFTS } from '@domain/enums';
-import { customDatesField, dateField, idField, positiveLineQuantityField } from '@domain/fields';
-import { checkPatternDays, checkSubscriptionDates, type Subscription } from '@domain/subscription';
+import { dateField } from '@domain/fields';
+import { checkSubscriptionDates, type Subscription } from '@domain/subscription';
+import { checkPatternDays, termsSchema, type Terms } from '@domain/terms';
 import { z } from 'zod';
 
-export const subscriptionFieldsSchema = z.object({
-  productId: idField,
-  quantity: positiveLineQuantityField,
-  pattern: z.enum(PATTERNS),
+export const subscriptionFieldsSchema = termsSchema.extend({
   weekdays: z.array(z.number()),
-  customDates: customDatesField.nullable(),
-  shift: z.enum(SHIFTS),
   /** For a running subscription, the date from which the changes apply. */
   startDate: dateField,
   endDate: dateField.nullable(),
-  swapsAlternateDays: z.boolean(),
+  restartsAlternateDays: z.boolean(),
 });
 
 export type SubscriptionFormValues = z.infer<typeof subscriptionFieldsSchema>;
-export type SubscriptionFields = Omit<Subscription, 'id' | 'customerId'>;
+export type SubscriptionFields = Terms & Pick<Subscription, 'startDate' | 'endDate'>;
 
 export function createDefaultValues(productId: string, today: string): SubscriptionFormValues {
   return {
@@ -30,7 +25,7 @@ export function createDefaultValues(productId: string, today: string): Subscript
     shift: 'morning',
     startDate: today,
     endDate: null,
-    swapsAlternateDays: false,
+    restartsAlternateDays: false,
   };
 }
 

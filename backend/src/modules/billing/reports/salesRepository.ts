@@ -1,8 +1,8 @@
-import { type SQL, sql } from 'drizzle-orm';
-
-import type { ReadContext } from '../../../db/contexts.ts';
+import { sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow } from '../../../db/businessRows.ts';
+import type { ReadContext } from '../../../db/contexts.ts';
 import { getEarlierDate, getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
+import { selectRouteIdOn } from '../../customers/index.ts';
 import { buildInvoiceCalculation } from '../invoices/calculationQuery.ts';
 import type { MonthReport } from './schemas.ts';
 
@@ -22,9 +22,32 @@ function buildCorrections({ businessId }: ReadContext, month: string): SQL {
       and ${isDateInMonth(sql`date`, month)}`;
 }
 
+/**
+ * An invoice line has no dates, so `sumSales` counts it on its customer's route at the month's end.
+ * These rows move the amounts of the days before a move from that route to the one of their date.
+ */
+function buildRouteTransfers(context: ReadContext, month: string, lastRouteId: SQL): SQL {
+  const firstDate = getMonthStartDate(month);
+  return sql`
+    select transfer.route_id, round(sum(transfer.sign * dated.amount_paise))::bigint as amount_paise
+    from customers,
+      lateral (
+        select date, product_id, unit_price_paise, delivered_qty * unit_price_paise as amount_paise
+        from deliveries
+        where customer_id = customers.id and delivered_qty > 0 and ${isDateInMonth(sql`date`, month)}
+        union all
+        select date, product_id, null, amount_paise from corrections where customer_id = customers.id
+      ) as dated,
+      lateral (values (${selectRouteIdOn(sql`dated.date`)}, 1), (${lastRouteId}, -1)) as transfer (route_id, sign)
+    where customers.business_id = ${context.businessId}
+      and customers.former_routes -> -1 ->> 'toDate' >= ${firstDate}
+    group by customers.id, dated.product_id, dated.unit_price_paise, transfer.route_id`;
+}
+
 /** Adds up invoice lines, stored or as Finalize would write them, so it rounds as the ledger does. */
 export async function sumSales(context: ReadContext, month: string): Promise<SalesTotals> {
   const periodEndDate = sql`${getEarlierDate(getMonthEndDate(month), context.today)}::date`;
+  const lastRouteId = selectRouteIdOn(periodEndDate);
   const { rows } = await context.transaction.execute<SalesTotals>(sql`
     with bills as (
       select true as is_final, customer_id, lines, delivery_charge_paise, subtotal_paise
@@ -47,10 +70,14 @@ export async function sumSales(context: ReadContext, month: string): Promise<Sal
       group by products.id
     ), by_route as (
       select routes.id, routes.name, sum(amount_paise) as "amountPaise"
-      from sales
-      join customers on customers.id = sales.customer_id
-      left join routes on routes.id = customers.route_id
-      group by routes.id
+      from (
+        select ${lastRouteId} as route_id, amount_paise
+        from sales join customers on customers.id = sales.customer_id
+        union all
+        ${buildRouteTransfers(context, month, lastRouteId)}
+      ) as routed
+      left join routes on routes.id = routed.route_id
+      group by routes.id having sum(amount_paise) <> 0
     )
     select coalesce(sum(delivery_charge_paise), 0) as "deliveryChargePaise",
       coalesce(sum(subtotal_paise) filter (where is_final), 0) as "billedPaise",

@@ -1,16 +1,13 @@
 import type { ReadContext } from '../../../db/contexts.ts';
 import * as tables from '../../../db/schema/index.ts';
 import { groupBy, indexById } from '../../../domain/collections.ts';
-import { getLaterDate } from '../../../domain/dates.ts';
+import { addDays, getLaterDate, isDateInRange, sortVersions } from '../../../domain/dates.ts';
 import type { Language } from '../../../domain/enums.ts';
 import { IMPORT_FIELDS } from '../../../domain/importFields.ts';
 import { buildPriceIndex, findPriceVersion, type PriceIndex } from '../../../domain/prices.ts';
 import type { Product } from '../../../domain/product.ts';
-import {
-  getQuantityInForce,
-  getSubscriptionStatus,
-  type Schedule,
-} from '../../../domain/schedule.ts';
+import { getSubscriptionStatus, matchesPattern, type Schedule } from '../../../domain/schedule.ts';
+import { getTermsInForce, listTermsPeriods, type TermsPeriod } from '../../../domain/terms.ts';
 import { loadSchedules } from '../../customers/index.ts';
 import { formatPriceCell, toPrice } from '../imports/cells/amounts.ts';
 import {
@@ -28,10 +25,10 @@ import {
 } from '../imports/cells/vocabulary.ts';
 import { getEarliestImportedDate } from '../imports/plans/planSubscriptions.ts';
 import { listBusinessRows } from '../imports/repository.ts';
+import { defineImportColumns, IMPORT_SHEET_TITLES, type ImportableRow } from './importColumns.ts';
 import { listCustomersInStopOrder, type CustomerRecord } from './repository.ts';
 import type { ExportOptions } from './schemas.ts';
 import type { SheetDefinition } from './workbookWriter.ts';
-import { defineImportColumns, IMPORT_SHEET_TITLES, type ImportableRow } from './importColumns.ts';
 
 // This sheet imports into another business, so each row also describes its product.
 
@@ -98,24 +95,47 @@ function buildProductCells(
   };
 }
 
+/** An import counts alternate days from a row's start date, which must therefore be a due one. */
+function getRowStartDate(period: TermsPeriod): string {
+  const isBetweenDueDates =
+    period.pattern === 'alternate' && !matchesPattern(period, period.fromDate);
+  return isBetweenDueDates ? addDays(period.fromDate, 1) : period.fromDate;
+}
+
 /** Keeps the pauses and quantity changes that affect the deliveries an import would create. */
-function buildScheduleCells(schedule: Schedule, { today, language }: CellContext): ImportableRow {
-  const { subscription, pauses } = schedule;
-  const firstDate = getLaterDate(subscription.startDate, getEarliestImportedDate(today));
-  const changes = schedule.versions.filter(({ effectiveFrom }) => effectiveFrom > firstDate);
+function buildScheduleCells(
+  schedule: Schedule,
+  period: TermsPeriod,
+  { today, language }: CellContext,
+): ImportableRow {
+  const firstDate = getLaterDate(period.fromDate, getEarliestImportedDate(today));
+  const changes = sortVersions(schedule.versions)
+    .filter(({ effectiveFrom }) =>
+      isDateInRange(effectiveFrom, addDays(firstDate, 1), period.toDate),
+    )
+    .flatMap(({ effectiveFrom, quantity }) => (quantity ? { effectiveFrom, quantity } : []));
   return {
-    quantity: getQuantityInForce(schedule, firstDate),
-    pattern: formatRecurrenceCell(subscription, language),
-    shift: SHIFT_WORDS.format(subscription.shift, language),
-    startDate: subscription.startDate,
-    endDate: subscription.endDate,
+    quantity: getTermsInForce(schedule, firstDate).quantity,
+    pattern: formatRecurrenceCell(period, language),
+    shift: SHIFT_WORDS.format(period.shift, language),
+    startDate: period.fromDate,
+    endDate: period.toDate,
     pauses: formatPausesCell(
-      pauses.toSorted((first, second) => first.fromDate.localeCompare(second.fromDate)),
+      schedule.pauses.toSorted((first, second) => first.fromDate.localeCompare(second.fromDate)),
     ),
-    quantityChanges: formatQuantityChangesCell(
-      changes.toSorted((first, second) => first.effectiveFrom.localeCompare(second.effectiveFrom)),
-    ),
+    quantityChanges: formatQuantityChangesCell(changes),
   };
+}
+
+/** A row has one product, pattern and shift, so a change of one of them starts another row. */
+function listRowPeriods(schedule: Schedule, today: string): TermsPeriod[] {
+  return listTermsPeriods(
+    schedule,
+    ['productId', 'pattern', 'shift'],
+    schedule.subscription.startDate,
+  )
+    .map((period) => ({ ...period, fromDate: getRowStartDate(period) }))
+    .filter(({ fromDate, toDate }) => toDate === null || toDate >= getLaterDate(fromDate, today));
 }
 
 async function loadRunningSchedules(context: ReadContext): Promise<Schedule[]> {
@@ -123,7 +143,7 @@ async function loadRunningSchedules(context: ReadContext): Promise<Schedule[]> {
   return schedules.filter((schedule) => getSubscriptionStatus(schedule, context.today) !== 'ended');
 }
 
-/** One row per running subscription. An own price without a subscription is an "On call" row. */
+/** One row per current or planned period. An own price without a subscription is an "On call" row. */
 function buildProductRows(
   product: Product,
   customerId: string,
@@ -131,9 +151,11 @@ function buildProductRows(
   cellContext: CellContext,
 ): ImportableRow[] {
   const productCells = buildProductCells(product, customerId, cellContext);
-  const rows = schedules
-    .filter((schedule) => schedule.subscription.productId === product.id)
-    .map((schedule) => ({ ...productCells, ...buildScheduleCells(schedule, cellContext) }));
+  const rows = schedules.flatMap((schedule) =>
+    listRowPeriods(schedule, cellContext.today)
+      .filter((period) => period.productId === product.id)
+      .map((period) => ({ ...productCells, ...buildScheduleCells(schedule, period, cellContext) })),
+  );
   if (rows.length > 0 || productCells.ownPrice === null) return rows;
   return [{ ...productCells, pattern: PATTERN_WORDS.format('onCall', cellContext.language) }];
 }
@@ -154,7 +176,9 @@ async function* streamCustomerRows(
   for (const [customerIndex, customer] of (await listCustomersInStopOrder(context)).entries()) {
     const schedules = schedulesByCustomerId.get(customer.id) ?? [];
     const productIds = new Set([
-      ...schedules.map((schedule) => schedule.subscription.productId),
+      ...schedules
+        .flatMap((schedule) => listRowPeriods(schedule, context.today))
+        .map((period) => period.productId),
       ...(pricesByCustomerId.get(customer.id) ?? []).map((version) => version.productId),
     ]);
     const [firstRow, ...otherRows] = [...productIds].flatMap((productId) => {

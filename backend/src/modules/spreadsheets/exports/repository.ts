@@ -7,6 +7,7 @@ import type { LedgerReason } from '../../../domain/ledgerEntry.ts';
 import type { Payment } from '../../../domain/payment.ts';
 import type { Packaging } from '../../../domain/quantities.ts';
 import { STOP_ORDER } from '../../billing/index.ts';
+import { selectRouteIdOn } from '../../customers/index.ts';
 import { isPendingLine } from '../../rounds/index.ts';
 import { streamRows } from './cursor.ts';
 import type { ExportOptions } from './schemas.ts';
@@ -85,7 +86,7 @@ export function streamDeliveries(
     from deliveries
     join customers on customers.id = deliveries.customer_id
     join products on products.id = deliveries.product_id
-    left join routes on routes.id = customers.route_id
+    left join routes on routes.id = ${selectRouteIdOn(sql`deliveries.date`)}
     where deliveries.business_id = ${context.businessId} and date between ${fromDate} and ${toDate}
       and (status <> 'pending' or ${isPendingLine})`;
   return streamRows(

@@ -3,16 +3,16 @@ import { getLastSequence } from '../../../db/rowSource.ts';
 import { createPutEffect, createReconciliation, type Change } from '../../../domain/changes.ts';
 import { groupBy, sumBy } from '../../../domain/collections.ts';
 import { planNewCustomer } from '../../../domain/customer.ts';
-import { getEarlierDate, getLaterDate } from '../../../domain/dates.ts';
+import { getEarlierDate } from '../../../domain/dates.ts';
 import { ROUTE_DEFAULTS } from '../../../domain/route.ts';
-import { buildLineFilter } from '../../../domain/subscription.ts';
+import { buildLineFilter, getFirstTrackedDate } from '../../../domain/subscription.ts';
 import { applyChanges } from '../../rounds/index.ts';
+import type { CustomerImport, TableSummary } from '../shared/schemas.ts';
 import { customerRowSchema, type CustomerValues } from './cells/rowSchemas.ts';
 import { planCustomers, type CustomerPlan, type PlannedCustomer } from './plans/planCustomers.ts';
 import { planCatalogueChange } from './plans/planPriceList.ts';
-import { getEarliestImportedDate, type PlannedSubscription } from './plans/planSubscriptions.ts';
+import type { PlannedSubscription } from './plans/planSubscriptions.ts';
 import { loadCustomerPlanContext } from './repository.ts';
-import type { CustomerImport, TableSummary } from '../shared/schemas.ts';
 import type { Importer } from './service.ts';
 
 type CustomerSummary = Omit<CustomerImport, keyof TableSummary>;
@@ -52,10 +52,7 @@ function summarizePlan({ customers, newProducts, newRoutes }: CustomerPlan): Cus
 
 function planSchedules(planned: readonly PlannedSubscription[], today: string): Change[] {
   const subscriptions = planned.map(({ subscription }) => subscription);
-  const firstStartDate = subscriptions
-    .map(({ startDate }) => startDate)
-    .reduce(getEarlierDate, today);
-  const fromDate = getLaterDate(firstStartDate, getEarliestImportedDate(today));
+  const fromDate = subscriptions.map(getFirstTrackedDate).reduce(getEarlierDate, today);
   return [
     ...planned.flatMap(({ subscription, pauses, versions }) => [
       createPutEffect('subscriptions', subscription),

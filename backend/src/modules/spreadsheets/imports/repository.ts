@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { VersionedTable } from '../../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
-import { customers, products, routes } from '../../../db/schema/index.ts';
+import { listSyncedRows } from '../../../db/rowSource.ts';
+import { customers, products } from '../../../db/schema/index.ts';
 import { loadPriceIndex } from '../../catalogue/index.ts';
 import type { CustomerPlanContext, PlanContext } from './plans/context.ts';
 import type { Diagnostics } from './tables/diagnostics.ts';
@@ -35,7 +36,7 @@ export async function loadCustomerPlanContext(
 ): Promise<CustomerPlanContext> {
   return {
     ...(await loadPlanContext(context, diagnostics)),
-    routes: await listBusinessRows(context, routes),
+    routes: await listSyncedRows(context, 'routes', { deletedDate: null }),
     customers: await listBusinessRows(context, customers),
   };
 }

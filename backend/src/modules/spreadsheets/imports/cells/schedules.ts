@@ -1,6 +1,5 @@
 import type { Language, Pattern } from '../../../../domain/enums.ts';
 import type { Pause } from '../../../../domain/pause.ts';
-import type { SubscriptionVersion } from '../../../../domain/subscriptionVersion.ts';
 import { parseDecimal } from '../../../../domain/typedInput.ts';
 import { formatDateCell, parseDateCell } from './dates.ts';
 import { PATTERN_WORDS, WEEKDAY_WORDS } from './vocabulary.ts';
@@ -13,7 +12,11 @@ export interface Recurrence {
 }
 
 export type PauseDates = Pick<Pause, 'fromDate' | 'toDate'>;
-export type QuantityChange = Pick<SubscriptionVersion, 'effectiveFrom' | 'quantity'>;
+
+export interface QuantityChange {
+  effectiveFrom: string;
+  quantity: number;
+}
 
 /** Returns null unless every item parses. */
 function parseList<Item>(

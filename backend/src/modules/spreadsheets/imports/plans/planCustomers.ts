@@ -17,7 +17,7 @@ import { planSubscriptions, type PlannedSubscription } from './planSubscriptions
 import { resolveProducts, type ResolvedProduct } from './resolveProducts.ts';
 import { resolveRoutes, type ResolvedRoute } from './resolveRoutes.ts';
 
-type CustomerFields = Required<Omit<NewCustomer, 'afterCustomerId' | 'actionDate'>>;
+type CustomerFields = Required<Omit<NewCustomer, 'afterCustomerId' | 'isDeleted' | 'actionDate'>>;
 
 export interface PlannedCustomer {
   customer: CustomerFields;

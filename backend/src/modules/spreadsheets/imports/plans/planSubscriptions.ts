@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy } from '../../../../domain/collections.ts';
 import { getMonth, getMonthStartDate } from '../../../../domain/dates.ts';
-import { getSubscriptionVersionId } from '../../../../domain/derivedIds.ts';
 import type { ImportField } from '../../../../domain/importFields.ts';
 import type { Pause } from '../../../../domain/pause.ts';
 import {
@@ -9,7 +8,7 @@ import {
   SUBSCRIPTION_DEFAULTS,
   type Subscription,
 } from '../../../../domain/subscription.ts';
-import type { SubscriptionVersion } from '../../../../domain/subscriptionVersion.ts';
+import { buildVersion, type SubscriptionVersion } from '../../../../domain/subscriptionVersion.ts';
 import { countPacks } from '../cells/measures.ts';
 import { reportError, reportIssues, reportWarning } from '../tables/diagnostics.ts';
 import type { ParsedRow } from '../tables/parseRows.ts';
@@ -73,7 +72,9 @@ function buildSubscription(
     return null;
   }
   if (startDate < today) reportWarning(diagnostics, 'STARTS_IN_PAST', row);
-  return { ...SUBSCRIPTION_DEFAULTS, ...result.data };
+  const earliestDate = getEarliestImportedDate(today);
+  const trackedFromDate = startDate < earliestDate ? earliestDate : null;
+  return { ...SUBSCRIPTION_DEFAULTS, ...result.data, trackedFromDate };
 }
 
 function buildScheduleChanges(
@@ -83,11 +84,9 @@ function buildScheduleChanges(
   const { pauses = [], quantityChanges = [] } = values;
   return {
     pauses: pauses.map((dates) => ({ id: randomUUID(), subscriptionId, ...dates })),
-    versions: quantityChanges.map((change) => ({
-      id: getSubscriptionVersionId(subscriptionId, change.effectiveFrom),
-      subscriptionId,
-      ...change,
-    })),
+    versions: quantityChanges.map(({ effectiveFrom, quantity }) =>
+      buildVersion(subscriptionId, effectiveFrom, { quantity }),
+    ),
   };
 }
 

@@ -1,0 +1,142 @@
+import {
+  createPatchEffect,
+  createPutEffect,
+  createReconciliation,
+  type Change,
+} from './changes.ts';
+import { groupBy } from './collections.ts';
+import { addDays, type OpenDateRange } from './dates.ts';
+import type { Delivery } from './delivery.ts';
+import { getInactiveProductPauseId } from './derivedIds.ts';
+import { buildLineFilter, type Subscription } from './subscription.ts';
+import { buildVersion, type SubscriptionVersion } from './subscriptionVersion.ts';
+import { listTermsPeriods } from './terms.ts';
+import type { RowSource } from './writes.ts';
+
+/** What is still to be delivered to a customer, or of a product. */
+export interface Commitments {
+  /** Null for a customer's commitments, which cover every product. */
+  productId: string | null;
+  subscriptions: readonly Subscription[];
+  versions: readonly SubscriptionVersion[];
+  orders: readonly Delivery[];
+}
+
+async function loadCustomerSubscriptions(
+  source: RowSource,
+  customerId: string,
+): Promise<Omit<Commitments, 'orders'>> {
+  const subscriptions = await source.listRows('subscriptions', { customerId });
+  const versions: SubscriptionVersion[] = [];
+  for (const { id } of subscriptions) {
+    versions.push(...(await source.listRows('subscriptionVersions', { subscriptionId: id })));
+  }
+  return { productId: null, subscriptions, versions };
+}
+
+/** Includes the subscriptions that name the product only in a version. */
+async function loadProductSubscriptions(
+  source: RowSource,
+  productId: string,
+): Promise<Omit<Commitments, 'orders'>> {
+  const versions = await source.listRows('subscriptionVersions', {});
+  const changedIds = new Set(
+    versions.filter((row) => row.productId === productId).map((row) => row.subscriptionId),
+  );
+  const subscriptions = (await source.listRows('subscriptions', {})).filter(
+    (row) => row.productId === productId || changedIds.has(row.id),
+  );
+  return { productId, subscriptions, versions };
+}
+
+export async function loadCommitments(
+  source: RowSource,
+  filter: { customerId: string } | { productId: string },
+): Promise<Commitments> {
+  return {
+    ...('customerId' in filter
+      ? await loadCustomerSubscriptions(source, filter.customerId)
+      : await loadProductSubscriptions(source, filter.productId)),
+    orders: await source.listRows('deliveries', {
+      ...filter,
+      subscriptionId: null,
+      status: 'pending',
+    }),
+  };
+}
+
+interface CommittedPeriod extends OpenDateRange {
+  subscription: Subscription;
+  /** The version that takes effect on `fromDate`. */
+  version: SubscriptionVersion | undefined;
+  isLast: boolean;
+}
+
+function listCommittedPeriods(
+  { productId, subscriptions, versions: allVersions }: Commitments,
+  earliestDate: string,
+): CommittedPeriod[] {
+  const versionsBySubscriptionId = groupBy(allVersions, (version) => version.subscriptionId);
+  return subscriptions.flatMap((subscription) => {
+    const versions: SubscriptionVersion[] = versionsBySubscriptionId.get(subscription.id) ?? [];
+    return listTermsPeriods(
+      { subscription, versions },
+      productId ? ['productId'] : [],
+      earliestDate,
+    )
+      .filter((period) => productId === null || period.productId === productId)
+      .map(({ fromDate, toDate }) => ({
+        fromDate,
+        toDate,
+        subscription,
+        version: versions.find(({ effectiveFrom }) => effectiveFrom === fromDate),
+        isLast: toDate === subscription.endDate,
+      }));
+  });
+}
+
+export function countEndingSubscriptions(commitments: Commitments, stopDate: string): number {
+  return listCommittedPeriods(commitments, stopDate).filter((period) => period.isLast).length;
+}
+
+/**
+ * Leaves nothing due from `stopDate` on. A subscription ends, unless it is planned to continue with
+ * another product: then it is paused until that change.
+ */
+export function planCancellation(commitments: Commitments, stopDate: string): Change[] {
+  const periods = listCommittedPeriods(commitments, stopDate);
+  return [
+    ...periods.map(({ subscription: { id: subscriptionId }, fromDate, toDate, isLast }) => {
+      if (isLast)
+        return createPatchEffect('subscriptions', subscriptionId, {
+          endDate: addDays(fromDate, -1),
+        });
+      const id = getInactiveProductPauseId(subscriptionId, fromDate);
+      return createPutEffect('pauses', { id, subscriptionId, fromDate, toDate });
+    }),
+    ...commitments.orders
+      .filter((order) => order.date >= stopDate)
+      .map((order) => createPatchEffect('deliveries', order.id, { expectedQty: 0 })),
+    createReconciliation(buildLineFilter(periods.map((period) => period.subscription)), stopDate),
+  ];
+}
+
+/** Delivers `toProductId` in place of the product of `commitments`, from `fromDate` on. */
+export function planProductMove(
+  commitments: Commitments,
+  { toProductId: productId, fromDate }: { toProductId: string; fromDate: string },
+): Change[] {
+  const periods = listCommittedPeriods(commitments, fromDate);
+  return [
+    ...periods.map(({ subscription, version, fromDate: effectiveFrom }) =>
+      createPutEffect(
+        'subscriptionVersions',
+        buildVersion(subscription.id, effectiveFrom, { ...version, productId }),
+      ),
+    ),
+    ...commitments.orders
+      .filter((order) => order.date >= fromDate)
+      .map((order) => createPatchEffect('deliveries', order.id, { productId })),
+    createReconciliation(buildLineFilter(periods.map((period) => period.subscription)), fromDate),
+  ];
+}
