@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
+import appConfig from '../app.json';
 import { parseApiUrl } from '../src/lib/apiUrl';
 import type { Device } from '../src/lib/device';
 import { getLanguageCodes } from '../src/lib/locale';
@@ -20,6 +21,8 @@ export function createPreviewDevice(): Device {
       getPreviewSettings().apiUrl ?? process.env.EXPO_PUBLIC_PREVIEW_API_URL,
       true,
     ),
+    appVersion: appConfig.expo.version,
+    name: 'Browser preview',
     getNow: () => new Date(Date.now() + (getPreviewSettings().clockOffsetMs ?? 0)),
     createUuid: () => crypto.randomUUID(),
     secureStore,

@@ -47,7 +47,8 @@ export function createInMemoryServer(getNow: () => Date): InMemoryServer {
   const routesLosingResponse = new Set<string>();
 
   async function handleRequest(request: ServerRequest): Promise<unknown> {
-    if (!(request.route in auth.routes) && !auth.isAuthenticated(request.accessToken)) {
+    const isPublic = request.route in auth.routes || request.route.startsWith('GET /users/');
+    if (!isPublic && !auth.isAuthenticated(request.accessToken)) {
       throw new ErrorResponse(401, 'UNAUTHENTICATED');
     }
     const response = { ...auth.routes, ...sync.routes, ...server.responses }[request.route];

@@ -86,7 +86,12 @@ function listTourSteps(labels: typeof en): TourStep[] {
         { button: labels.dataExport.title },
         {
           button: settings.title,
-          next: [{ button: settings.businessDetails }, { button: settings.syncIssuesHint }],
+          next: [
+            { button: settings.businessDetails },
+            { button: settings.syncIssuesHint },
+            { button: settings.phones.title },
+            { button: settings.number.title },
+          ],
         },
       ],
     },

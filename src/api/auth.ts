@@ -16,3 +16,7 @@ export function verifySignInCode(
 export function revokeRefreshToken(api: HttpClient, refreshToken: string): Promise<void> {
   return api.post('/auth/signout', { body: { refreshToken } });
 }
+
+export async function isAccountDeleted(api: HttpClient, userId: string): Promise<boolean> {
+  return (await api.get('/users/{id}/status', { path: { id: userId } })).isDeleted;
+}

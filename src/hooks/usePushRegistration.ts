@@ -33,7 +33,7 @@ export function usePushRegistration(): PushRegistration {
     queryKey: ['pushToken'],
     queryFn: async () => {
       // Android 12 and earlier grant the permission unasked, so the channel may not exist yet.
-      await notifications.requestPermission(channelName);
+      await notifications.createChannel(channelName);
       const pushToken = await notifications.getPushToken();
       await api.post('/devices', { body: pushToken });
       return pushToken;

@@ -1,3 +1,5 @@
+import { nameField } from '@domain/fields';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
@@ -21,6 +23,9 @@ export function createPhoneDevice(): Device {
 
   return {
     apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL, __DEV__),
+    appVersion: Constants.expoConfig?.version ?? '',
+    // A name that the server would refuse must not block signing in.
+    name: nameField.safeParse(Constants.deviceName).data,
     getNow: () => new Date(),
     createUuid: randomUUID,
     secureStore,

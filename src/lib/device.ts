@@ -76,6 +76,9 @@ export type ErrorContext = Record<string, string | number | boolean>;
 export interface Device {
   /** Server origin without a trailing slash. */
   apiUrl: string;
+  appVersion: string;
+  /** The model, by which the user recognizes this phone in their list of signed-in phones. */
+  name: string | undefined;
   getNow(): Date;
   createUuid(): string;
   secureStore: SecureStore;

@@ -32,7 +32,9 @@ import { RouteRunScreen } from '../screens/routeRun/RouteRunScreen';
 import { RouteEditorScreen } from '../screens/routes/RouteEditorScreen';
 import { RouteListScreen } from '../screens/routes/RouteListScreen';
 import { BusinessDetailsScreen } from '../screens/settings/BusinessDetailsScreen';
+import { ChangeNumberScreen } from '../screens/settings/ChangeNumberScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SignedInPhonesScreen } from '../screens/settings/SignedInPhones';
 import type { RootStackParamList } from '../screens/shared/params';
 import { StockHistoryScreen } from '../screens/stock/StockHistoryScreen';
 import { SubscriptionEditorScreen } from '../screens/subscriptions/editor/SubscriptionEditorScreen';
@@ -101,6 +103,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="BusinessDetails" component={BusinessDetailsScreen} />
+          <Stack.Screen name="SignedInPhones" component={SignedInPhonesScreen} />
+          <Stack.Screen name="ChangeNumber" component={ChangeNumberScreen} />
 
           <Stack.Screen name="Reports" component={ReportsScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />

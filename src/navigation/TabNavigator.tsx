@@ -8,12 +8,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Typography, type IconName } from '../components';
 import { theme } from '../constants/theme';
-import { useColors, useMember } from '../hooks';
+import { useAppSelector, useColors, useMember } from '../hooks';
 import { BillingScreen } from '../screens/billing/BillingScreen';
 import { CustomersScreen } from '../screens/customers/CustomersScreen';
 import { hasMoreThanSettings } from '../screens/more/menuSections';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { OtherPhonesSheet } from '../screens/settings/SignedInPhones';
 import type { TabParamList } from '../screens/shared/params';
 import { StockScreen } from '../screens/stock/StockScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
@@ -66,6 +67,7 @@ const MAX_LABEL_FONT_SCALE = 1.3;
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const member = useMember();
+  const isNewSignIn = useAppSelector(({ session }) => session.isNewSignIn);
   const insets = useSafeAreaInsets();
   // The default bar height clips Mukta, whose lines are taller than the system font's.
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE);
@@ -73,37 +75,40 @@ export function TabNavigator(): ReactElement {
     HEIGHT_WITHOUT_LABEL + theme.typography.small.lineHeight * fontScale + insets.bottom;
 
   return (
-    <Tab.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height, paddingTop: 2 },
-      }}
-    >
-      {listTabs(member).map(({ name, labelKey, icon, component }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{
-            title: t(labelKey),
-            tabBarAccessibilityLabel: t(labelKey),
-            tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
-            tabBarLabel: ({ focused, children }) => (
-              <Typography
-                variant="small"
-                color={focused ? 'primary' : 'textSecondary'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-                adjustsFontSizeToFit
-              >
-                {children}
-              </Typography>
-            ),
-          }}
-        />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={{
+          headerShown: false,
+          tabBarLabelPosition: 'below-icon',
+          tabBarStyle: { height, paddingTop: 2 },
+        }}
+      >
+        {listTabs(member).map(({ name, labelKey, icon, component }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              title: t(labelKey),
+              tabBarAccessibilityLabel: t(labelKey),
+              tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
+              tabBarLabel: ({ focused, children }) => (
+                <Typography
+                  variant="small"
+                  color={focused ? 'primary' : 'textSecondary'}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                  adjustsFontSizeToFit
+                >
+                  {children}
+                </Typography>
+              ),
+            }}
+          />
+        ))}
+      </Tab.Navigator>
+      {isNewSignIn && <OtherPhonesSheet />}
+    </>
   );
 }
 

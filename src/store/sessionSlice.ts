@@ -13,7 +13,7 @@ export type SessionStatus =
   'suspended' | 'signedOut' | 'connecting' | 'needsBusiness' | 'firstSync' | 'active';
 
 /** Why the user was taken out of their business. */
-export type SessionNotice = 'sessionExpired' | 'membershipEnded';
+export type SessionNotice = 'sessionExpired' | 'membershipEnded' | 'accountDeleted';
 
 export interface Membership {
   member: Member;
@@ -26,6 +26,8 @@ interface SessionState {
   invitations: Invitation[];
   memberId: string | null;
   membership: Membership | null;
+  /** True from a sign-in until the user has been offered to sign their other phones out. */
+  isNewSignIn: boolean;
 }
 
 const initialState: SessionState = {
@@ -34,6 +36,7 @@ const initialState: SessionState = {
   invitations: [],
   memberId: null,
   membership: null,
+  isNewSignIn: false,
 };
 
 export const { actions: sessionActions, reducer: sessionReducer } = createSlice({
@@ -47,11 +50,19 @@ export const { actions: sessionActions, reducer: sessionReducer } = createSlice(
     startConnecting(_, { payload: notice }: PayloadAction<SessionNotice | null>): SessionState {
       return { ...initialState, status: 'connecting', notice };
     },
+    completeSignIn: (): SessionState => ({
+      ...initialState,
+      status: 'connecting',
+      isNewSignIn: true,
+    }),
+    clearNewSignIn(state) {
+      state.isNewSignIn = false;
+    },
     requireBusiness(
-      { notice },
+      { notice, isNewSignIn },
       { payload: invitations }: PayloadAction<Invitation[]>,
     ): SessionState {
-      return { ...initialState, status: 'needsBusiness', notice, invitations };
+      return { ...initialState, status: 'needsBusiness', notice, invitations, isNewSignIn };
     },
     setMembership(
       state,
@@ -59,7 +70,12 @@ export const { actions: sessionActions, reducer: sessionReducer } = createSlice(
     ): SessionState {
       const status = payload.membership ? 'active' : 'firstSync';
       // Every pull dispatches this. Unchanged objects keep their identity, so nothing re-renders.
-      return replaceEqualDeep(original(state), { ...initialState, ...payload, status });
+      return replaceEqualDeep(original(state), {
+        ...initialState,
+        ...payload,
+        status,
+        isNewSignIn: state.isNewSignIn,
+      });
     },
   },
 });

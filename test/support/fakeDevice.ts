@@ -62,6 +62,8 @@ export function createFakeDevice(): FakeDevice {
   const appState = createEmitter();
   return {
     apiUrl: 'https://pheri.test',
+    appVersion: '1.2.3',
+    name: 'Redmi 12',
     getNow: jest.fn(() => new Date(NOW)),
     createUuid: jest.fn((): string => randomUUID()),
     secureStore: createMemorySecureStore(),

@@ -2,7 +2,10 @@ import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 
 import type { Device, SqlConnection, SqlValue } from '../../src/lib/device';
 
-/** In-memory SQLite files. A file survives `closeAsync`, as it would on a phone. */
+/**
+ * In-memory SQLite files with expo-sqlite's contract: a file survives `closeAsync`, and cannot be
+ * deleted while it is open. A second open rejects here; on Android it fails at a later garbage collection.
+ */
 export interface SqlStorage extends Pick<Device, 'openDatabase' | 'deleteDatabase'> {
   listDatabaseNames(): string[];
   importFile(name: string, bytes: Uint8Array): Promise<void>;
@@ -24,7 +27,11 @@ function readAllRows<Row>(database: SqlJsDatabase, sql: string, params: SqlValue
   }
 }
 
-function createConnection(database: SqlJsDatabase, storage: SqlStorage): SqlConnection {
+function createConnection(
+  database: SqlJsDatabase,
+  storage: SqlStorage,
+  onClose: () => void,
+): SqlConnection {
   let isOpen = true;
   async function runStatement<Result>(sql: string, execute: () => Result): Promise<Result> {
     if (!isOpen) throw new Error('The connection is closed');
@@ -36,13 +43,18 @@ function createConnection(database: SqlJsDatabase, storage: SqlStorage): SqlConn
     runAsync: (sql, params) => runStatement(sql, () => void database.run(sql, params)),
     getAllAsync: (sql, params) => runStatement(sql, () => readAllRows(database, sql, params)),
     async closeAsync() {
+      if (!isOpen) throw new Error('The connection is closed');
       isOpen = false;
+      // The savepoint starts a transaction if none is open, so that ROLLBACK always succeeds.
+      database.exec('SAVEPOINT closing; ROLLBACK');
+      onClose();
     },
   };
 }
 
 export function createSqlStorage(): SqlStorage {
   const databasesByName = new Map<string, SqlJsDatabase>();
+  const openNames = new Set<string>();
   const storage: SqlStorage = {
     listDatabaseNames: () => [...databasesByName.keys()],
     onStatement: () => undefined,
@@ -57,11 +69,14 @@ export function createSqlStorage(): SqlStorage {
       return database.export();
     },
     async openDatabase(name) {
+      if (openNames.has(name)) throw new Error(`Database ${name} is already open`);
+      openNames.add(name);
       const database = databasesByName.get(name) ?? new (await sqlJs).Database();
       databasesByName.set(name, database);
-      return createConnection(database, storage);
+      return createConnection(database, storage, () => openNames.delete(name));
     },
     async deleteDatabase(name) {
+      if (openNames.has(name)) throw new Error(`Database ${name} is open`);
       databasesByName.get(name)?.close();
       if (!databasesByName.delete(name)) throw new Error(`Database ${name} does not exist`);
     },

@@ -1,10 +1,22 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '../../hooks';
 import { Typography } from '../basics/Typography';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { InputBox, inputStyles } from './InputBox';
+
+/** Inside a Modal, whether its window can open the keyboard yet. Null outside one. */
+export const ModalReadyContext = createContext<boolean | null>(null);
 
 export interface TextFieldProps extends TextInputProps, FieldProps {
   prefix?: string;
@@ -19,6 +31,8 @@ export function TextField({
   isOptional,
   prefix,
   suffix,
+  ref,
+  autoFocus,
   onFocus,
   onBlur,
   style,
@@ -26,6 +40,15 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  // In a Modal on Android, the native `autoFocus` takes the focus but opens no keyboard.
+  const isModalReady = useContext(ModalReadyContext);
+  useEffect(() => {
+    if (autoFocus && isModalReady) inputRef.current?.focus();
+  }, [autoFocus, isModalReady]);
+
   return (
     <FieldFrame label={label} hint={hint} error={error} isOptional={isOptional}>
       <InputBox isFocused={isFocused} isInvalid={error !== undefined}>
@@ -40,6 +63,8 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           {...inputProps}
+          ref={inputRef}
+          autoFocus={autoFocus && isModalReady === null}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

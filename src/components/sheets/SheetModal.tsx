@@ -1,7 +1,11 @@
 import { createContext, useContext, useEffect, useState, type ReactElement } from 'react';
 import { Modal, Platform, type ModalProps } from 'react-native';
 
+import { ModalReadyContext } from '../inputs/TextField';
+
 const IOS_DISMISSAL_DELAY_MS = 100;
+/** Android focuses a dialog's window shortly after `onShow`, and sends no event for that. */
+const WINDOW_FOCUS_DELAY_MS = 150;
 
 const ParentModalCountContext = createContext(0);
 let mountedModalCount = 0;
@@ -32,6 +36,14 @@ export function SheetModal({
     return () => clearTimeout(timer);
   }, [isDelayed]);
 
+  const [isShown, setIsShown] = useState(false);
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    if (!isShown) return undefined;
+    const timer = setTimeout(() => setIsReady(true), WINDOW_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isShown]);
+
   if (isDelayed) return null;
   return (
     <Modal
@@ -40,8 +52,11 @@ export function SheetModal({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={() => setIsShown(true)}
     >
-      <ParentModalCountContext value={parentModalCount + 1}>{children}</ParentModalCountContext>
+      <ParentModalCountContext value={parentModalCount + 1}>
+        <ModalReadyContext value={isReady}>{children}</ModalReadyContext>
+      </ParentModalCountContext>
     </Modal>
   );
 }

@@ -21,3 +21,7 @@ export function useUpdateMember(id: string): ServerMutation<RequestBody<'/member
 export function useRemoveMember(id: string): ServerMutation<void> {
   return useServerMutation((api) => api.delete('/members/{id}', { path: { id } }));
 }
+
+export function useTransferOwnership(id: string): ServerMutation<void> {
+  return useServerMutation((api) => api.post('/members/{id}/make-owner', { path: { id } }));
+}

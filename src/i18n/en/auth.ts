@@ -10,6 +10,7 @@ export const auth = {
   resend: 'Send a new code',
   resendCountdown: 'Send a new code in {{seconds}} s',
   codeResent: 'New code sent',
+  confirmTitle: 'Confirm that it is you',
   changeNumber: 'Use another number',
   deleteAccountMessage: 'Your mobile number will be removed from Pheri.',
   setupTitle: 'Set up your business',
@@ -21,6 +22,8 @@ export const auth = {
   createBusiness: 'Create business',
   worksForSomeone: 'Do you deliver for someone else?',
   joinInstead: 'Join their business',
+  invitedBy: '{{businessName}} has invited you',
+  seeInvitation: 'See invitation',
   invitationTitle: 'You are invited',
   invitationSubtitle: 'Join only if you know this business.',
   joinAsStaff: 'Join {{businessName}} as delivery staff',
@@ -35,6 +38,8 @@ export const auth = {
   receivedEntries: '{{total}} entries received',
   notices: {
     sessionExpired: 'Please sign in again. Your entries are safe on this phone.',
+    accountDeleted:
+      'Your account was deleted, so its customers and entries have been removed from this phone.',
     membershipEnded: 'You are no longer a member of the business that you worked for.',
   },
 };

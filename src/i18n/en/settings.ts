@@ -15,6 +15,37 @@ export const settings = {
   monthlyChargeHint: 'Added once a month to each bill. You can change it for one customer.',
   syncIssues: 'Sync',
   syncIssuesHint: 'Entries that have not been sent yet',
+  phones: {
+    title: 'Signed-in phones',
+    othersTitle: 'Your other phones',
+    advice:
+      'Sign out any phone that is lost or no longer yours. If your SIM was in it, get the SIM blocked too.',
+    unnamed: 'Phone',
+    current: 'This phone',
+    lastUsed: 'Last used: {{date}}',
+    signedIn: 'Since {{date}}',
+    none: 'No phone is signed in.',
+    signOut: 'Sign that phone out',
+    signOutMessage:
+      'That phone gets nothing new, and locks when it next connects. Entries that it has not sent stay on it until this number signs in there again.',
+    keep: 'Keep them signed in',
+  },
+  number: {
+    title: 'Change my number',
+    introduction:
+      'You sign in with {{phone}}. Keep both SIMs ready: each may get a code. Your entries stay as they are.',
+    newNumber: 'New mobile number',
+    submit: 'Change number',
+    changed: 'Number changed',
+  },
+  help: 'Help',
+  version: 'Pheri version {{version}}',
+  privacyPolicy: 'Privacy policy',
+  joinAfterDeleting:
+    'A number can be in only one business. If you made {{name}} by mistake, delete it and then join.',
+  joinAfterLeaving:
+    'A number can be in only one business. To join, ask the owner of {{name}} to remove you first.',
+  deleteOwnBusiness: 'Delete my business',
   signOut: 'Sign out',
   signOutMessage: 'You will need a new code to sign in again.',
   unsyncedWarning_one:

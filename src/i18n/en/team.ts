@@ -10,6 +10,14 @@ export const team = {
   roleHint: 'A manager sees every route, price and due.',
   routesHint: 'For a substitute, turn the same route on for a second person.',
   lastSynced: 'Last sync: {{date}}, {{time}}',
+  invitationValid: 'Not joined yet. The invitation lasts until {{date}}.',
+  invitationExpired: 'Invitation expired',
+  inviteAgain: 'Invite again',
+  handOver: 'Hand over the business',
+  handOverMessage:
+    '{{name}} becomes the owner of {{businessName}}, and you become a manager. Only they can hand it back. Bills keep the same UPI ID until they change it.',
+  makeOwner: 'Make them the owner',
+  handedOver: '{{name}} is now the owner',
   removeMember: 'Remove from team',
   removeMessage:
     '{{name}} loses access at once. Deliveries and cash still on their phone come to you for review for 7 days.',

@@ -6,6 +6,7 @@ export const validation: Record<ValidationCode, string> = {
   TEXT_TOO_LONG: 'This is too long. Shorten it',
   TEXT_INVALID: 'This has a character that cannot be saved. Type it again',
   PHONE_INVALID: 'Enter a 10-digit mobile number starting with 6, 7, 8 or 9',
+  PHONE_UNCHANGED: 'This is your number already',
   SIGN_IN_CODE_INVALID: 'Enter the 6-digit code',
   DATE_INVALID: 'Choose a valid date',
   END_BEFORE_START: 'The last day cannot be before the first day',

@@ -12,6 +12,7 @@ export const auth: typeof source = {
   resend: 'नया कोड भेजें',
   resendCountdown: 'नया कोड {{seconds}} सेकंड बाद',
   codeResent: 'नया कोड भेज दिया',
+  confirmTitle: 'पक्का करें कि यह आप हैं',
   changeNumber: 'दूसरा नंबर इस्तेमाल करें',
   deleteAccountMessage: 'आपका मोबाइल नंबर फेरी से हटा दिया जाएगा।',
   setupTitle: 'अपना व्यापार जोड़ें',
@@ -23,6 +24,8 @@ export const auth: typeof source = {
   createBusiness: 'व्यापार शुरू करें',
   worksForSomeone: 'क्या आप किसी और के लिए डिलीवरी करते हैं?',
   joinInstead: 'उनके व्यापार से जुड़ें',
+  invitedBy: '{{businessName}} ने आपको न्योता दिया है',
+  seeInvitation: 'न्योता देखें',
   invitationTitle: 'आपको न्योता मिला है',
   invitationSubtitle: 'इस व्यापार को जानते हों, तभी जुड़ें।',
   joinAsStaff: '{{businessName}} में डिलीवरी स्टाफ़ बनकर जुड़ें',
@@ -37,6 +40,7 @@ export const auth: typeof source = {
   receivedEntries: '{{total}} एंट्री आ गईं',
   notices: {
     sessionExpired: 'फिर से साइन इन करें। आपकी एंट्री इस फ़ोन में सुरक्षित हैं।',
+    accountDeleted: 'आपका खाता हटा दिया गया है, इसलिए उसके ग्राहक और एंट्री इस फ़ोन से मिटा दिए गए हैं।',
     membershipEnded: 'आप जिस व्यापार में काम करते थे, अब उसके सदस्य नहीं हैं।',
   },
 };

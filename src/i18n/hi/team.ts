@@ -11,6 +11,14 @@ export const team: typeof source = {
   roleHint: 'मैनेजर को सभी लाइनें, भाव और बाकी दिखते हैं।',
   routesHint: 'बदली वाले के लिए वही लाइन दूसरे सदस्य को भी दें।',
   lastSynced: 'पिछला सिंक: {{date}}, {{time}}',
+  invitationValid: 'अभी जुड़े नहीं। न्योता {{date}} तक चलेगा।',
+  invitationExpired: 'न्योते का समय निकल गया',
+  inviteAgain: 'दोबारा न्योता दें',
+  handOver: 'व्यापार सौंपें',
+  handOverMessage:
+    '{{name}} {{businessName}} के मालिक बनेंगे और आप मैनेजर। इसे सिर्फ़ वही लौटा सकेंगे। उनके बदलने तक बिलों पर यही UPI ID रहेगी।',
+  makeOwner: 'इन्हें मालिक बनाएँ',
+  handedOver: 'अब {{name}} मालिक हैं',
   removeMember: 'टीम से हटाएँ',
   removeMessage:
     '{{name}} को अब कुछ नहीं दिखेगा। उनके फ़ोन में बची डिलीवरी और नकद 7 दिन तक जाँच के लिए आपके पास आएँगे।',

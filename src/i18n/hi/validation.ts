@@ -6,6 +6,7 @@ export const validation: typeof source = {
   TEXT_TOO_LONG: 'यह बहुत लंबा है। छोटा करें',
   TEXT_INVALID: 'इसका एक अक्षर सेव नहीं हो सकता। फिर से लिखें',
   PHONE_INVALID: '6, 7, 8 या 9 से शुरू होने वाला 10 अंकों का मोबाइल नंबर लिखें',
+  PHONE_UNCHANGED: 'यह तो आपका अभी का नंबर है',
   SIGN_IN_CODE_INVALID: '6 अंकों का कोड लिखें',
   DATE_INVALID: 'सही तारीख चुनें',
   END_BEFORE_START: 'आखिरी दिन, पहले दिन से पहले नहीं हो सकता',

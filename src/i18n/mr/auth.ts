@@ -12,6 +12,7 @@ export const auth: typeof source = {
   resend: 'नवा कोड पाठवा',
   resendCountdown: 'नवा कोड {{seconds}} सेकंदांनी',
   codeResent: 'नवा कोड पाठवला',
+  confirmTitle: 'हे तुम्हीच आहात याची खात्री करा',
   changeNumber: 'दुसरा नंबर वापरा',
   deleteAccountMessage: 'तुमचा मोबाइल नंबर फेरीमधून काढला जाईल.',
   setupTitle: 'तुमचा व्यवसाय नोंदवा',
@@ -23,6 +24,8 @@ export const auth: typeof source = {
   createBusiness: 'व्यवसाय सुरू करा',
   worksForSomeone: 'तुम्ही दुसऱ्या कोणासाठी डिलिव्हरी करता का?',
   joinInstead: 'त्यांच्या व्यवसायात सामील व्हा',
+  invitedBy: '{{businessName}} कडून आमंत्रण आले आहे',
+  seeInvitation: 'आमंत्रण पहा',
   invitationTitle: 'तुम्हाला आमंत्रण आले आहे',
   invitationSubtitle: 'हा व्यवसाय ओळखीचा असेल तरच सामील व्हा.',
   joinAsStaff: '{{businessName}} मध्ये डिलिव्हरी कर्मचारी म्हणून सामील व्हा',
@@ -37,6 +40,7 @@ export const auth: typeof source = {
   receivedEntries: '{{total}} नोंदी आल्या',
   notices: {
     sessionExpired: 'पुन्हा साइन इन करा. तुमच्या नोंदी या फोनमध्ये सुरक्षित आहेत.',
+    accountDeleted: 'तुमचे खाते हटवले आहे, म्हणून त्यातले ग्राहक आणि नोंदी या फोनमधून पुसल्या आहेत.',
     membershipEnded: 'तुम्ही ज्या व्यवसायात काम करत होता, त्याचे आता सदस्य नाही.',
   },
 };

@@ -6,6 +6,7 @@ export const validation: typeof source = {
   TEXT_TOO_LONG: 'हे खूप मोठे आहे. लहान करा',
   TEXT_INVALID: 'यातले एक अक्षर सेव्ह होऊ शकत नाही. पुन्हा लिहा',
   PHONE_INVALID: '6, 7, 8 किंवा 9 ने सुरू होणारा 10 अंकी मोबाइल नंबर लिहा',
+  PHONE_UNCHANGED: 'हा तुमचा सध्याचाच नंबर आहे',
   SIGN_IN_CODE_INVALID: '6 अंकी कोड लिहा',
   DATE_INVALID: 'योग्य तारीख निवडा',
   END_BEFORE_START: 'शेवटचा दिवस पहिल्या दिवसाआधी असू शकत नाही',

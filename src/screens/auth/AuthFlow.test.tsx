@@ -85,6 +85,22 @@ describe('Sign-in', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it("sends the phone's name", async () => {
+    const { server } = await renderNewUser();
+
+    expect(server.requests.find(({ route }) => route === 'POST /auth/verify').body.deviceName).toBe(
+      'Redmi 12',
+    );
+  });
+
+  it('opens the privacy policy in the chosen language', async () => {
+    const { device } = await renderSignedOut({ language: 'mr' });
+
+    await pressButton('गोपनीयता धोरण');
+
+    expect(device.openUrl).toHaveBeenCalledWith('https://pheri.test/privacy?lang=mr');
+  });
+
   it('switches language before signing in', async () => {
     await renderSignedOut();
 
@@ -180,6 +196,17 @@ describe('Invitation', () => {
     await act(() => app.sync());
 
     expect(screen.getByTestId('home')).toBeOnTheScreen();
+  });
+
+  it('replaces a withdrawn invitation with a new one on returning to the app', async () => {
+    const { server, device } = await renderNewUser(responses);
+    server.responses['GET /me'] = buildAccount({
+      invitations: [{ ...invitation, id: 'resent', role: 'manager' }],
+    });
+
+    await act(async () => device.emitAppStateChange(true));
+
+    expect(await screen.findByText('Join Gokul Dairy as a manager')).toBeOnTheScreen();
   });
 
   it('lets an invited user start their own business', async () => {

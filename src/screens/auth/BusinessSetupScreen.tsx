@@ -6,20 +6,21 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Column,
-  ConfirmationSheet,
   Divider,
   ErrorNotice,
   FieldFrame,
   FormTextField,
+  InlineNotice,
   LanguageSwitch,
   Typography,
   useZodForm,
 } from '../../components';
-import { useAsyncAction, useLanguage, useSessionAction } from '../../hooks';
+import { useAppSelector, useAsyncAction, useLanguage, useSessionAction } from '../../hooks';
 import { startBusiness } from '../../services/session/signIn';
 import { eraseAccount } from '../../services/session/signOut';
 import { AuthLayout, ChangeNumberButton } from './AuthLayout';
 import type { AuthScreenProps } from './params';
+import { CodeConfirmationSheet } from './recentCode';
 import { suggestInvoicePrefix } from './suggestInvoicePrefix';
 
 /** For a user without a business, who cannot reach Settings. */
@@ -36,7 +37,7 @@ function DeleteAccountButton(): ReactElement {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmationSheet
+        <CodeConfirmationSheet
           isDestructive
           title={t('settings.deleteAccount')}
           message={t('auth.deleteAccountMessage')}
@@ -64,6 +65,8 @@ export function BusinessSetupScreen({
     gstin: null,
   });
   const name = useWatch({ control: form.control, name: 'name' });
+  const [invitation] = useAppSelector(({ session }) => session.invitations);
+  const openInvitations = (): void => navigation.navigate('Invitation', undefined, { pop: true });
   const createBusiness = useSessionAction(startBusiness);
   const { run, isRunning, error } = useAsyncAction();
 
@@ -78,6 +81,13 @@ export function BusinessSetupScreen({
 
   return (
     <AuthLayout title={t('auth.setupTitle')}>
+      {invitation && (
+        <InlineNotice
+          tone="info"
+          message={t('auth.invitedBy', { businessName: invitation.businessName })}
+          action={{ label: t('auth.seeInvitation'), onPress: openInvitations }}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="name"
@@ -115,7 +125,7 @@ export function BusinessSetupScreen({
           label={t('auth.joinInstead')}
           variant="outline"
           size="compact"
-          onPress={() => navigation.navigate('Invitation', undefined, { pop: true })}
+          onPress={openInvitations}
         />
         <ChangeNumberButton />
         <DeleteAccountButton />

@@ -15,11 +15,13 @@ import { useAppSelector, useSessionAction, type Invitation } from '../../hooks';
 import { joinBusiness, loadAccount } from '../../services/session/signIn';
 import { AuthLayout, ChangeNumberButton } from './AuthLayout';
 import type { AuthScreenProps } from './params';
+import { useRecentCode } from './recentCode';
 
 function InvitationOffer({ invitation }: { invitation: Invitation }): ReactElement {
   const { id, role, businessName } = invitation;
   const { t } = useTranslation();
   const acceptInvitation = useSessionAction(joinBusiness);
+  const { runWithRecentCode, codeSheet } = useRecentCode();
   return (
     <Column>
       <Row gap="md">
@@ -30,7 +32,11 @@ function InvitationOffer({ invitation }: { invitation: Invitation }): ReactEleme
           </Typography>
         </Fill>
       </Row>
-      <AsyncButton label={t('auth.join')} onPress={() => acceptInvitation(id)} />
+      <AsyncButton
+        label={t('auth.join')}
+        onPress={() => runWithRecentCode(() => acceptInvitation(id))}
+      />
+      {codeSheet}
     </Column>
   );
 }
@@ -48,9 +54,12 @@ export function InvitationScreen({ navigation }: AuthScreenProps<'Invitation'>):
       {invitations.map((invitation) => (
         <InvitationOffer key={invitation.id} invitation={invitation} />
       ))}
-      {!isInvited && (
-        <AsyncButton label={t('auth.checkAgain')} icon="refresh" onPress={reloadAccount} />
-      )}
+      <AsyncButton
+        label={t('auth.checkAgain')}
+        variant={isInvited ? 'ghost' : 'primary'}
+        icon="refresh"
+        onPress={reloadAccount}
+      />
       <Divider />
       <Column gap="sm">
         <Button

@@ -3,8 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, ErrorNotice, FormPhoneField, LanguageSwitch, useZodForm } from '../../components';
+import {
+  Button,
+  ErrorNotice,
+  FormPhoneField,
+  LanguageSwitch,
+  useOpenUrl,
+  useZodForm,
+} from '../../components';
 import { useAsyncAction, useLanguage, useSessionAction } from '../../hooks';
+import { usePrivacyPolicyUrl } from '../../hooks/queries/account';
 import { sendSignInCode } from '../../services/session/signIn';
 import { AuthLayout } from './AuthLayout';
 import type { AuthScreenProps } from './params';
@@ -14,6 +22,8 @@ const phoneSchema = z.object({ phone: phoneField });
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { language, setLanguage } = useLanguage();
+  const openUrl = useOpenUrl();
+  const privacyPolicyUrl = usePrivacyPolicyUrl();
   const form = useZodForm(phoneSchema, { phone: '' });
   const sendCode = useSessionAction(sendSignInCode);
   const { run, isRunning, error } = useAsyncAction();
@@ -39,6 +49,12 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
       />
       <ErrorNotice error={error} />
       <Button label={t('auth.sendCode')} isLoading={isRunning} onPress={submitPhone} />
+      <Button
+        label={t('settings.privacyPolicy')}
+        variant="ghost"
+        size="compact"
+        onPress={() => openUrl(privacyPolicyUrl)}
+      />
     </AuthLayout>
   );
 }

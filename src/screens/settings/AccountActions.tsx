@@ -5,6 +5,25 @@ import { Button, Column, ConfirmationSheet, InlineNotice } from '../../component
 import { useBusiness, useMember, useSessionAction, useSyncStatus } from '../../hooks';
 import { useDeleteBusiness, useDeleteOwnAccount } from '../../hooks/queries/business';
 import { signOut } from '../../services/session/signOut';
+import { CodeConfirmationSheet } from '../auth/recentCode';
+
+export function DeleteBusinessSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useBusiness();
+  const { phone } = useMember();
+  const sendDeletion = useDeleteBusiness();
+  return (
+    <CodeConfirmationSheet
+      isDestructive
+      title={t('settings.deleteBusiness')}
+      message={t('settings.deleteBusinessMessage', { name })}
+      confirmationText={phone}
+      confirmLabel={t('common.delete')}
+      onConfirm={sendDeletion}
+      onClose={onClose}
+    />
+  );
+}
 
 export function AccountActions(): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +32,6 @@ export function AccountActions(): ReactElement {
   const { unsyncedCount } = useSyncStatus();
   const runSignOut = useSessionAction(signOut);
   const deleteOwnAccount = useDeleteOwnAccount();
-  const sendBusinessDeletion = useDeleteBusiness();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteBusiness' | 'deleteAccount' | null>(
     null,
   );
@@ -57,19 +75,9 @@ export function AccountActions(): ReactElement {
           )}
         </ConfirmationSheet>
       )}
-      {openSheet === 'deleteBusiness' && (
-        <ConfirmationSheet
-          isDestructive
-          title={t('settings.deleteBusiness')}
-          message={t('settings.deleteBusinessMessage', { name: business.name })}
-          confirmationText={member.phone}
-          confirmLabel={t('common.delete')}
-          onConfirm={sendBusinessDeletion}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheet === 'deleteBusiness' && <DeleteBusinessSheet onClose={closeSheet} />}
       {openSheet === 'deleteAccount' && (
-        <ConfirmationSheet
+        <CodeConfirmationSheet
           isDestructive
           title={t('settings.deleteAccount')}
           message={t(isOwner ? 'settings.deleteBusinessMessage' : 'settings.deleteAccountMessage', {

@@ -16,6 +16,7 @@ import {
 import { useBusiness } from '../../hooks';
 import { useUpdateBusiness } from '../../hooks/queries/business';
 import { LANGUAGE_OPTIONS } from '../../i18n/languages';
+import { useRecentCode } from '../auth/recentCode';
 
 const businessFormSchema = businessInputSchema.superRefine(checkInvoicePrefix);
 
@@ -24,6 +25,7 @@ export function BusinessDetailsScreen(): ReactElement {
   const exitForm = useFormExit();
   const business = useBusiness();
   const sendUpdate = useUpdateBusiness();
+  const { runWithRecentCode, codeSheet } = useRecentCode();
   const form = useZodForm(businessFormSchema, {
     ...business,
     monthlyChargePaise: business.monthlyChargePaise ?? 0,
@@ -31,7 +33,7 @@ export function BusinessDetailsScreen(): ReactElement {
   const { control } = form;
 
   async function submitDetails(values: z.infer<typeof businessFormSchema>): Promise<void> {
-    await sendUpdate(values);
+    await runWithRecentCode(() => sendUpdate(values));
     exitForm();
   }
 
@@ -96,6 +98,7 @@ export function BusinessDetailsScreen(): ReactElement {
           hint={t('settings.monthlyChargeHint')}
         />
       </MoreOptions>
+      {codeSheet}
     </FormScreen>
   );
 }

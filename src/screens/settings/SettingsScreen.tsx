@@ -10,7 +10,9 @@ import {
   ScreenLayout,
 } from '../../components';
 import { useBusiness, useLanguage, useMember } from '../../hooks';
+import { AboutCard } from './AboutCard';
 import { AccountActions } from './AccountActions';
+import { InvitationNotice } from './InvitationNotice';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +30,7 @@ export function SettingsScreen(): ReactElement {
           subtitle={`${t(`common.roles.${member.role}`)} · ${member.phone}`}
         />
       </CardContainer>
+      <InvitationNotice />
       <CardContainer title={t('common.language')}>
         <LanguageSwitch value={language} onChange={setLanguage} />
       </CardContainer>
@@ -46,7 +49,18 @@ export function SettingsScreen(): ReactElement {
           subtitle={t('settings.syncIssuesHint')}
           onPress={() => navigation.navigate('SyncIssues')}
         />
+        <ListRow
+          icon="phone-portrait-outline"
+          title={t('settings.phones.title')}
+          onPress={() => navigation.navigate('SignedInPhones')}
+        />
+        <ListRow
+          icon="swap-horizontal-outline"
+          title={t('settings.number.title')}
+          onPress={() => navigation.navigate('ChangeNumber')}
+        />
       </CardContainer>
+      <AboutCard />
       <AccountActions />
     </ScreenLayout>
   );

@@ -65,6 +65,8 @@ export type RootStackParamList = {
   MemberDetail: { memberId: string };
   Settings: undefined;
   BusinessDetails: undefined;
+  SignedInPhones: undefined;
+  ChangeNumber: undefined;
 
   Reports: undefined;
   Import: { kind?: ImportKind } | undefined;

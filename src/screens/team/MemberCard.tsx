@@ -15,6 +15,7 @@ import {
 import { useFormatters } from '../../hooks';
 import type { TeamMember } from '../../hooks/queries/team';
 import { getMemberName } from '../shared/displayText';
+import { useIsInvitationExpired } from './MemberAccountActions';
 
 interface MemberCardProps {
   member: TeamMember;
@@ -25,6 +26,7 @@ interface MemberCardProps {
 export function MemberCard({ member, routes, onPress }: MemberCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
+  const isExpired = useIsInvitationExpired(member);
   const { name, phone, role, status, routeIds, lastSyncedAt } = member;
   return (
     <CardContainer onPress={onPress}>
@@ -38,7 +40,11 @@ export function MemberCard({ member, routes, onPress }: MemberCardProps): ReactE
       <Row wrap>
         <StatusTag tone="primary" label={t(`common.roles.${role}`)} />
         {status === 'invited' && (
-          <StatusTag tone="warning" icon="time-outline" label={t('team.invited')} />
+          <StatusTag
+            tone="warning"
+            icon="time-outline"
+            label={t(isExpired ? 'team.invitationExpired' : 'team.invited')}
+          />
         )}
         {routes
           .filter((route) => routeIds.includes(route.id))

@@ -1,7 +1,7 @@
 import { invitationInputSchema, memberSchema } from '@domain/member';
 import { DEFAULT_PERMISSIONS } from '@domain/permissions';
 import { pickChangedFields } from '@domain/writes';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
@@ -15,6 +15,7 @@ import {
   useFormExit,
   useZodForm,
 } from '../../components';
+import { useMember } from '../../hooks';
 import { useRoutes } from '../../hooks/queries/routes';
 import {
   useRemoveMember,
@@ -24,6 +25,7 @@ import {
 } from '../../hooks/queries/team';
 import { getMemberName } from '../shared/displayText';
 import type { StackScreenProps } from '../shared/params';
+import { InvitationStatus, MemberAccountActions } from './MemberAccountActions';
 import { MemberNameField, PermissionsField, RoleField, RouteAccessField } from './memberFields';
 
 const memberFormSchema = invitationInputSchema
@@ -68,6 +70,7 @@ function MemberForm({ member }: { member: TeamMember }): ReactElement {
       form={form}
       onSubmit={submitMember}
     >
+      <InvitationStatus member={member} />
       <MemberNameField control={control} name="name" />
       <RoleField
         control={control}
@@ -78,6 +81,7 @@ function MemberForm({ member }: { member: TeamMember }): ReactElement {
       />
       <RouteAccessField control={control} name="routeIds" routes={routes} />
       <PermissionsField control={control} name="perms" />
+      {member.status === 'active' && <MemberAccountActions member={member} />}
       <Button
         variant="dangerGhost"
         icon="person-remove-outline"
@@ -98,11 +102,21 @@ function MemberForm({ member }: { member: TeamMember }): ReactElement {
   );
 }
 
-export function MemberDetailScreen({ route }: StackScreenProps<'MemberDetail'>): ReactElement {
+export function MemberDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'MemberDetail'>): ReactElement | null {
   const { t } = useTranslation();
   const query = useTeamMembers();
   const member = query.data?.find(({ id }) => id === route.params.memberId);
 
+  // After handing the business over, the user can no longer manage the team.
+  const isOwner = useMember().role === 'owner';
+  useEffect(() => {
+    if (!isOwner) navigation.popToTop();
+  }, [isOwner, navigation]);
+
+  if (!isOwner) return null;
   if (member) return <MemberForm member={member} />;
   return (
     <ScreenLayout title={t('team.title')}>

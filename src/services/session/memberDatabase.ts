@@ -9,9 +9,14 @@ function getDatabaseName(memberId: string): string {
 }
 
 export async function openMemberDatabase({ device }: Runtime, memberId: string): Promise<Database> {
-  return prepareDatabase(
-    await device.openDatabase(getDatabaseName(memberId)).catch(throwStorageError),
-  );
+  const connection = await device.openDatabase(getDatabaseName(memberId)).catch(throwStorageError);
+  try {
+    return await prepareDatabase(connection);
+  } catch (error) {
+    // A retry must not open the file a second time.
+    await connection.closeAsync().catch(throwStorageError);
+    throw error;
+  }
 }
 
 /** Deletes the current user's database, which must be closed. */

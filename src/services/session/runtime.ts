@@ -33,7 +33,7 @@ export interface Workspace {
   close(): Promise<void>;
 }
 
-/** The app without its user interface. It is created once for each launch. */
+/** The app without its user interface. It is created once for each process. */
 export interface Runtime {
   device: RuntimeDevice;
   store: AppStore;
@@ -42,4 +42,6 @@ export interface Runtime {
   /** For calls that need no membership. */
   api: HttpClient;
   workspace: Workspace | null;
+  /** Serializes the requests whose response may open a workspace. */
+  runExclusively(work: () => Promise<void>): Promise<void>;
 }

@@ -1,10 +1,11 @@
 import { ErrorResponse } from '../../../dev/inMemoryServer';
 import { buildMember, MEMBER_ID } from '../../../test/support/rowFactories';
+import { failStatements } from '../../../test/support/sqlStorage';
 import { buildAccount, startTestApp } from '../../../test/support/testApp';
 import { getAccount } from '../../api/onboarding';
 import { saveCustomer } from '../customers';
 import { saveLanguage } from './language';
-import { connectSession, sendSignInCode, signIn, startBusiness } from './signIn';
+import { connectSession, loadAccount, sendSignInCode, signIn, startBusiness } from './signIn';
 import { eraseAccount, signOut } from './signOut';
 
 const MEMBER_REMOVED = new ErrorResponse(403, 'MEMBER_REMOVED');
@@ -128,6 +129,35 @@ describe('an expired session', () => {
   });
 });
 
+describe('an account that was deleted elsewhere', () => {
+  const STATUS_ROUTE = 'GET /users/user-1/status';
+
+  it('is erased from the phone, with a notice', async () => {
+    const app = await startWithQueuedItems(1, {
+      responses: { [STATUS_ROUTE]: { isDeleted: true } },
+    });
+
+    await revokeSession(app);
+
+    expect(await getSession(app)).toMatchObject({ status: 'signedOut', notice: 'accountDeleted' });
+    expect(app.device.sqlStorage.listDatabaseNames()).toEqual([]);
+  });
+
+  it('is erased at the next sign-in if the phone was signed out before', async () => {
+    const app = await startWithQueuedItems(1, {
+      responses: { [STATUS_ROUTE]: { isDeleted: false } },
+    });
+    await revokeSession(app);
+    expect(app.device.sqlStorage.listDatabaseNames()).toHaveLength(1);
+    app.server.responses[STATUS_ROUTE] = { isDeleted: true };
+    app.server.responses['GET /me'] = buildAccount({ user: { id: 'user-2' } });
+
+    await signInAgain(app);
+
+    expect(app.device.sqlStorage.listDatabaseNames()).toEqual([]);
+  });
+});
+
 describe('sign-out', () => {
   it('deletes a database that is fully synced', async () => {
     const app = await startTestApp();
@@ -246,6 +276,28 @@ it('recovers offline after the database failed to open at launch', async () => {
   await connectSession(app.runtime);
 
   expect(await getSession(app)).toMatchObject({ status: 'active' });
+});
+
+it('opens the database again after preparing it has failed', async () => {
+  const app = await startTestApp();
+  failStatements(app.device.sqlStorage, /PRAGMA/i);
+  await app.restart();
+  expect(await getSession(app)).toMatchObject({ status: 'connecting' });
+  app.device.sqlStorage.onStatement = () => undefined;
+
+  await connectSession(app.runtime);
+
+  expect(await getSession(app)).toMatchObject({ status: 'active' });
+});
+
+it('opens the database once when two responses bring the same membership', async () => {
+  const app = await startTestApp({ isSignedOut: true, responses: { 'GET /me': buildAccount() } });
+  await signInAgain(app);
+  app.server.responses['GET /me'] = buildAccount({ member: buildMember({ id: MEMBER_ID }) });
+
+  await Promise.all([loadAccount(app.runtime), loadAccount(app.runtime)]);
+
+  expect(app.device.openDatabase).toHaveBeenCalledTimes(1);
 });
 
 describe('language', () => {

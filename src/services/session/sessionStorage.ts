@@ -6,6 +6,7 @@ const USER_ID_KEY = 'userId';
 
 export interface SessionStorage extends TokenStore {
   loadTokens(): Promise<Tokens | null>;
+  loadUserId(): Promise<string | null>;
   saveUserId(userId: string | null): Promise<void>;
   /** The membership whose database the current user has on this phone. It outlives a session. */
   loadMemberId(): Promise<string | null>;
@@ -36,6 +37,7 @@ export function createSessionStorage(secureStore: SecureStore): SessionStorage {
       await saveItem(TOKENS_KEY, tokens && JSON.stringify(tokens));
       currentTokens = tokens;
     },
+    loadUserId: () => secureStore.getItem(USER_ID_KEY),
     saveUserId: (userId) => saveItem(USER_ID_KEY, userId),
     async loadMemberId() {
       const key = await loadMemberIdKey();

@@ -13,6 +13,7 @@ import { pushFinalItems } from '../sync/push';
 import { restoreLanguage } from './language';
 import { createMemberClient, deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
 import type { Runtime } from './runtime';
+import { eraseDataIfAccountDeleted } from './signOut';
 import { closeWorkspace, openWorkspace } from './workspace';
 
 /** For a membership that ended while its user was signed out on this phone. */
@@ -36,8 +37,11 @@ async function applyAccount(
 ): Promise<void> {
   const { sessionStorage, store } = runtime;
   const hasSignedOutMeanwhile = sessionStorage.getTokens() === null;
-  if (hasSignedOutMeanwhile) return;
+  const hasEnteredMeanwhile =
+    store.getState().session.memberId !== null && runtime.workspace !== null;
+  if (hasSignedOutMeanwhile || hasEnteredMeanwhile) return;
 
+  await closeWorkspace(runtime);
   await sessionStorage.saveUserId(user.id);
   const storedMemberId = await sessionStorage.loadMemberId();
   if (storedMemberId !== null && storedMemberId !== member?.id)
@@ -57,8 +61,8 @@ async function openStoredWorkspace(runtime: Runtime): Promise<boolean> {
   return memberId !== null;
 }
 
-export async function loadAccount(runtime: Runtime): Promise<void> {
-  await applyAccount(runtime, await getAccount(runtime.api));
+export function loadAccount(runtime: Runtime): Promise<void> {
+  return runtime.runExclusively(async () => applyAccount(runtime, await getAccount(runtime.api)));
 }
 
 /** Runs at launch, without the network. After a storage failure, `connectSession` can try again. */
@@ -93,28 +97,31 @@ export function sendSignInCode({ api }: Runtime, phone: string): Promise<void> {
 
 export async function signIn(
   runtime: Runtime,
-  input: { phone: string; code: string },
+  input: { phone: string; code: string; deviceName?: string },
 ): Promise<void> {
   const tokens = await verifySignInCode(runtime.api, input);
+  await eraseDataIfAccountDeleted(runtime);
   // Otherwise these tokens would open the database of the phone's previous user.
   await runtime.sessionStorage.saveUserId(null);
   await runtime.sessionStorage.saveTokens(tokens);
-  runtime.store.dispatch(sessionActions.startConnecting(null));
+  runtime.store.dispatch(sessionActions.completeSignIn());
 }
 
-async function enterBusiness(runtime: Runtime, request: Promise<Account>): Promise<void> {
-  const account = await request.catch((error: unknown) => {
-    // An earlier attempt succeeded, but its response was lost.
-    if (getErrorCode(error) === 'ALREADY_MEMBER') return getAccount(runtime.api);
-    throw error;
+function enterBusiness(runtime: Runtime, sendRequest: () => Promise<Account>): Promise<void> {
+  return runtime.runExclusively(async () => {
+    const account = await sendRequest().catch((error: unknown) => {
+      // An earlier attempt succeeded, but its response was lost.
+      if (getErrorCode(error) === 'ALREADY_MEMBER') return getAccount(runtime.api);
+      throw error;
+    });
+    await applyAccount(runtime, account);
   });
-  await applyAccount(runtime, account);
 }
 
 export function startBusiness(runtime: Runtime, business: NewBusiness): Promise<void> {
-  return enterBusiness(runtime, createBusiness(runtime.api, business));
+  return enterBusiness(runtime, () => createBusiness(runtime.api, business));
 }
 
 export function joinBusiness(runtime: Runtime, invitationId: string): Promise<void> {
-  return enterBusiness(runtime, acceptInvitation(runtime.api, invitationId));
+  return enterBusiness(runtime, () => acceptInvitation(runtime.api, invitationId));
 }

@@ -1,29 +1,42 @@
-import { revokeRefreshToken } from '../../api/auth';
+import { isAccountDeleted, revokeRefreshToken } from '../../api/auth';
 import { deleteAccount } from '../../api/settings';
 import { countOutboxItems } from '../../db/outbox';
-import { sessionActions, type SessionNotice } from '../../store/sessionSlice';
+import { sessionActions } from '../../store/sessionSlice';
 import { deleteMemberDatabase } from './memberDatabase';
 import type { Runtime } from './runtime';
 import { closeWorkspace } from './workspace';
 
-interface EndOptions {
-  deletesDatabase: boolean;
-  notice?: SessionNotice;
-}
-
 async function endSession(
   runtime: Runtime,
-  { deletesDatabase, notice }: EndOptions,
+  { deletesDatabase }: { deletesDatabase: boolean },
 ): Promise<void> {
   await runtime.sessionStorage.saveTokens(null);
-  runtime.store.dispatch(sessionActions.endSession(notice ?? null));
+  runtime.store.dispatch(sessionActions.endSession(null));
   await closeWorkspace(runtime);
   if (deletesDatabase) await deleteMemberDatabase(runtime);
 }
 
-/** Keeps the database, with its outbox, for this member's next sign-in. */
-export function expireSession(runtime: Runtime): Promise<void> {
-  return endSession(runtime, { deletesDatabase: false, notice: 'sessionExpired' });
+/** Does nothing unless the phone is signed out and still holds its last user's database. */
+export async function eraseDataIfAccountDeleted(runtime: Runtime): Promise<void> {
+  const { api, sessionStorage, store } = runtime;
+  const isSignedOut = (): boolean => store.getState().session.status === 'signedOut';
+  if (!isSignedOut()) return;
+  const userId = await sessionStorage.loadUserId();
+  if (userId === null || (await sessionStorage.loadMemberId()) === null) return;
+  // Without an answer the data stays. The next launch or sign-in asks again.
+  const isDeleted = await isAccountDeleted(api, userId).catch(() => false);
+  if (!isDeleted || !isSignedOut()) return;
+  await deleteMemberDatabase(runtime);
+  store.dispatch(sessionActions.endSession('accountDeleted'));
+}
+
+/** Keeps the database, with its outbox, for the next sign-in, unless the account was deleted. */
+export async function expireSession(runtime: Runtime): Promise<void> {
+  await endSession(runtime, { deletesDatabase: false });
+  await eraseDataIfAccountDeleted(runtime);
+  const { status, notice } = runtime.store.getState().session;
+  if (status === 'signedOut' && notice === null)
+    runtime.store.dispatch(sessionActions.endSession('sessionExpired'));
 }
 
 /** The server refuses this for an owner whose business still exists. */

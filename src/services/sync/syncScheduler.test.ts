@@ -69,6 +69,24 @@ it.each([
   expect(attemptSeconds).toEqual(expectedSeconds);
 });
 
+it('ignores a reconnect in the background', async () => {
+  const { sync, device } = await startScheduler();
+  device.emitAppStateChange(false);
+
+  device.emitNetworkChange(true);
+
+  expect(sync).toHaveBeenCalledTimes(1);
+});
+
+it('sends a waiting write without its timer on going to the background', async () => {
+  const { sync, device, requestSync } = await startScheduler();
+  requestSync();
+
+  device.emitAppStateChange(false);
+
+  expect(sync).toHaveBeenCalledTimes(2);
+});
+
 it('ignores a request after it is stopped', async () => {
   const { sync, requestSync, stopScheduler } = await startScheduler();
   stopScheduler();

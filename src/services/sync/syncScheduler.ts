@@ -40,6 +40,8 @@ export function createSyncScheduler(syncEngine: Pick<SyncEngine, 'sync'>): SyncS
   }
 
   function startSync(): void {
+    clearTimeout(writeTimer);
+    writeTimer = undefined;
     void syncAndReschedule();
   }
 
@@ -49,12 +51,14 @@ export function createSyncScheduler(syncEngine: Pick<SyncEngine, 'sync'>): SyncS
       isPolling = true;
       const subscriptions = [
         device.addNetworkListener((isConnected) => {
-          if (isConnected) startSync();
+          // In the background, the system runs the background task when it has a network.
+          if (isConnected && isPolling) startSync();
         }),
         device.addAppStateListener((isForeground) => {
           isPolling = isForeground;
-          if (isForeground) startSync();
-          else clearTimeout(pollTimer);
+          if (!isForeground) clearTimeout(pollTimer);
+          // Android stops timers in the background, so a write that is waiting for one is sent now.
+          if (isForeground || writeTimer !== undefined) startSync();
         }),
       ];
       startSync();

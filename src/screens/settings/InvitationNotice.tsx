@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InlineNotice } from '../../components';
+import { useBusiness, useMember } from '../../hooks';
+import { useOtherInvitations } from '../../hooks/queries/account';
+import { DeleteBusinessSheet } from './AccountActions';
+
+/** For someone who is in one business, perhaps their own by mistake, and is invited to another. */
+export function InvitationNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { name } = useBusiness();
+  const isOwner = useMember().role === 'owner';
+  const invitations = useOtherInvitations();
+  const [isDeleting, setIsDeleting] = useState(false);
+  if (invitations.length === 0) return null;
+
+  const businessName = invitations.map((invitation) => invitation.businessName).join(', ');
+  const deleteAction = {
+    label: t('settings.deleteOwnBusiness'),
+    onPress: (): void => setIsDeleting(true),
+  };
+  return (
+    <>
+      <InlineNotice
+        tone="info"
+        title={t('auth.invitedBy', { businessName })}
+        message={t(isOwner ? 'settings.joinAfterDeleting' : 'settings.joinAfterLeaving', { name })}
+        action={isOwner ? deleteAction : undefined}
+      />
+      {isDeleting && <DeleteBusinessSheet onClose={() => setIsDeleting(false)} />}
+    </>
+  );
+}
