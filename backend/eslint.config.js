@@ -44,7 +44,7 @@ export default defineConfig(
   globalIgnores(['dist']),
   eslint.configs.recommended,
   {
-    files: ['**/*.ts'],
+    files: ['**/*.{ts,tsx}'],
     extends: [typescriptEslint.configs.strict],
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
@@ -62,26 +62,26 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/**/*.ts'],
+    files: ['src/**/*.{ts,tsx}'],
     rules: {
       'no-console': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  restrictImports(['src/**/*.ts']),
-  restrictImports(['src/domain/**/*.ts'], {
+  restrictImports(['src/**/*.{ts,tsx}']),
+  restrictImports(['src/domain/**/*.{ts,tsx}'], {
     regex: '^(?!\\./|dayjs(/|$)|zod$|uuid$)',
     message: 'The app bundles src/domain, so it may import only dayjs, zod, uuid and itself.',
   }),
   ...MODULES.flatMap((name) => {
     const boundaries = listModuleBoundaries(name);
     return [
-      restrictImports([`src/modules/${name}/**/*.ts`], ...boundaries),
-      restrictImports([`src/modules/${name}/**/*[rR]outes.ts`], ...boundaries, {
+      restrictImports([`src/modules/${name}/**/*.{ts,tsx}`], ...boundaries),
+      restrictImports([`src/modules/${name}/**/*[rR]outes.{ts,tsx}`], ...boundaries, {
         regex: 'repository\\.ts$|/db/schema/|^drizzle-orm',
         message: 'Routes call services, and services call repositories.',
       }),
-      restrictImports([`src/modules/${name}/**/*[rR]epository.ts`], ...boundaries, {
+      restrictImports([`src/modules/${name}/**/*[rR]epository.{ts,tsx}`], ...boundaries, {
         regex: '(service|routes)\\.ts$',
         message: 'A repository must not import a service or a route.',
       }),
