@@ -143,6 +143,21 @@ test.describe('Send bills', () => {
     expect((await request.get(pdfUrl)).headers()['content-type']).toBe('application/pdf');
   });
 
+  test('remembers a chat opened without signal, and a skip, after a restart', async ({ app }) => {
+    await app.page.route('**/opened', (route) => route.abort());
+    await app.pressButton('Skip');
+    await app.getText('Next: Vijay More').waitFor();
+    await app.pressButton('Open WhatsApp');
+    await app.getText('1 of 2 opened').waitFor();
+
+    await app.restart();
+    await app.openTab('Billing');
+    await app.pressButton('Send bills');
+
+    await expect(app.getText('1 of 2 opened')).toBeVisible();
+    await expect(app.getText('Skipped')).toBeVisible();
+  });
+
   test('resumes with the next customer after a restart', async ({ app }) => {
     const isRecorded = (response: Response): boolean =>
       response.url().endsWith('/opened') && response.request().method() === 'POST';

@@ -14,7 +14,7 @@ function createContext(language: Language = 'en'): MessageContext {
   const t = i18n.getFixedT(language);
   return {
     t,
-    formatters: createFormatters(t, () => new Date()),
+    formatters: createFormatters(t, () => new Date('2026-11-10')),
     business: { name: 'Gokul Dairy', upiId: 'gokul@okbank' },
   };
 }
@@ -25,7 +25,7 @@ describe('buildBillMessage', () => {
 
     expect(buildBillMessage(createContext(), link).split('\n\n')).toEqual([
       'Namaste Asha Patil,',
-      'Your bill for October 2026 (GD-2610-0001)\nCow milk, 30 L: ₹1,800\nPrevious due: ₹200\n*Total: ₹2,000*',
+      'Your bill for October 2026 (GD-2610-0001)\nCow milk, 30 L at ₹60: ₹1,800\nPrevious due: ₹200\n*Total: ₹2,000*',
       'Pay by UPI: gokul@okbank',
       'See the full bill, day by day:\nhttps://pheri.example/bills/token',
       'Gokul Dairy',
@@ -34,14 +34,58 @@ describe('buildBillMessage', () => {
 
   it('does not ask for payment of a paid bill', () => {
     expect(
-      buildBillMessage(createContext(), buildInvoiceLink({ paidState: 'paid' })),
+      buildBillMessage(
+        createContext(),
+        buildInvoiceLink({ paidPaise: 180_000, outstandingPaise: 0 }),
+      ),
     ).not.toContain('UPI');
   });
 
   it('states what is left of a partly paid bill', () => {
-    const link = buildInvoiceLink({ paidState: 'partly_paid', outstandingPaise: 30_000 });
+    const link = buildInvoiceLink({ paidPaise: 150_000, outstandingPaise: 30_000 });
 
     expect(buildBillMessage(createContext(), link)).toContain('Still to pay: ₹300');
+  });
+
+  it.each([
+    [
+      { totalPaise: 187_250, reversedPaise: 150_000, outstandingPaise: 337_250 },
+      'Total: ₹1,872.50\nPayment reversed: ₹1,500\n*Still to pay: ₹3,372.50*',
+    ],
+    [
+      { totalPaise: -12_750, reversedPaise: 200_000, outstandingPaise: 187_250 },
+      'Payment reversed: ₹2,000\n*Still to pay: ₹1,872.50*',
+    ],
+    [{ totalPaise: -112_750 }, '*Advance left: ₹1,127.50*\n\nNothing to pay'],
+    [
+      { correctionPaise: -6000, outstandingPaise: 174_000 },
+      'Corrections since this bill: -₹60\n*Still to pay: ₹1,740*',
+    ],
+    [
+      { paidPaise: 180_000, outstandingPaise: 0, laterDuePaise: 186_000 },
+      'Also due, for later dates: ₹1,860\n\nPay by UPI',
+    ],
+  ])('states %j as %j', (amounts, expectedText) => {
+    expect(buildBillMessage(createContext(), buildInvoiceLink(amounts))).toContain(expectedText);
+  });
+
+  it('has both periods of a month with an early bill, and one total', () => {
+    const earlierLink = buildInvoiceLink({ periodEndDate: '2026-10-15' });
+    const link = buildInvoiceLink({
+      number: 'GD-2610-0002',
+      periodStartDate: '2026-10-16',
+      previousDuePaise: 130_000,
+      totalPaise: 310_000,
+    });
+
+    const message = buildBillMessage(createContext(), { ...link, earlierInvoices: [earlierLink] });
+
+    expect(message.split('\n\n').slice(1, 5)).toEqual([
+      'Your bills for October 2026',
+      '1 Oct to 15 Oct 2026 (GD-2610-0001)\nCow milk, 30 L at ₹60: ₹1,800',
+      '16 Oct to 31 Oct 2026 (GD-2610-0002)\nCow milk, 30 L at ₹60: ₹1,800',
+      'Earlier dues and payments: -₹500\n*Total: ₹3,100*',
+    ]);
   });
 
   it('sums a bill with more than five lines', () => {

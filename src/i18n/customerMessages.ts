@@ -1,5 +1,14 @@
 import type { Business } from '@domain/business';
+import { sumBy } from '@domain/collections';
 import type { Customer } from '@domain/customer';
+import { getMonthEndDate, getMonthStartDate } from '@domain/dates';
+import {
+  getAmountToPayPaise,
+  getIssuedTotal,
+  getPreviousDueKind,
+  listTotalChanges,
+  type PrimaryAmount,
+} from '@domain/invoiceAmounts';
 import { formatRupees } from '@domain/money';
 import type { Payment } from '@domain/payment';
 import type { TFunction } from 'i18next';
@@ -42,6 +51,36 @@ function formatUpiLine({ t, business }: MessageContext): string | null {
   return business.upiId && t('billing.messages.payByUpi', { upiId: business.upiId });
 }
 
+export function formatQuantityAtPrice(
+  t: TFunction,
+  { formatQuantity }: Formatters,
+  line: Invoice['lines'][number],
+): string {
+  return t('billing.quantityAtPrice', {
+    quantity: formatQuantity(line.qty, line),
+    price: formatRupees(line.pricePaise),
+  });
+}
+
+export function formatPeriod(
+  t: TFunction,
+  { formatDay, formatFullDate }: Formatters,
+  invoice: Invoice,
+): string {
+  return t('billing.period', {
+    fromDate: formatDay(invoice.periodStartDate),
+    toDate: formatFullDate(invoice.periodEndDate),
+  });
+}
+
+/** The month's name, or the period of a bill for part of it. */
+export function formatBilledDates(t: TFunction, formatters: Formatters, invoice: Invoice): string {
+  const { month, periodStartDate, periodEndDate } = invoice;
+  const isWholeMonth =
+    periodStartDate === getMonthStartDate(month) && periodEndDate === getMonthEndDate(month);
+  return isWholeMonth ? formatters.formatMonth(month) : formatPeriod(t, formatters, invoice);
+}
+
 function listChargeLines({ t, formatters }: MessageContext, invoice: Invoice): Paragraph {
   const { lines, deliveryChargePaise } = invoice;
   if (lines.length > MAX_ITEMIZED_LINE_COUNT)
@@ -49,7 +88,7 @@ function listChargeLines({ t, formatters }: MessageContext, invoice: Invoice): P
   return [
     ...lines.map((line) =>
       formatAmountLine(
-        `${line.name}, ${formatters.formatQuantity(line.qty, line)}`,
+        `${line.name}, ${formatQuantityAtPrice(t, formatters, line)}`,
         line.amountPaise,
       ),
     ),
@@ -64,25 +103,73 @@ export function formatBalance(t: TFunction, balancePaise: number): string {
   });
 }
 
-export function buildBillMessage(context: MessageContext, { invoice, url }: InvoiceLink): string {
+/** WhatsApp shows text between asterisks in bold. */
+function formatBold(text: string): string {
+  return `*${text}*`;
+}
+
+function listTotalLines({ t }: MessageContext, invoice: Invoice): Paragraph {
+  const formatTotal = ({ kind, amountPaise }: PrimaryAmount): string =>
+    formatAmountLine(t(`billing.amounts.${kind}`), amountPaise);
+  const totalLine = formatTotal(getIssuedTotal(invoice));
+  const changes = listTotalChanges(invoice);
+  if (changes.length === 0) return [formatBold(totalLine)];
+  return [
+    totalLine,
+    ...changes.map(({ kind, amountPaise }) =>
+      formatAmountLine(t(`billing.totalChanges.${kind}`), amountPaise),
+    ),
+    formatBold(formatTotal({ kind: 'stillToPay', amountPaise: getAmountToPayPaise(invoice) })),
+  ];
+}
+
+function describeInvoice(context: MessageContext, invoice: Invoice): Paragraph {
   const { t, formatters } = context;
-  const { previousDuePaise, totalPaise, paidState } = invoice;
-  const previousLabel = t(previousDuePaise < 0 ? 'billing.previousAdvance' : 'billing.previousDue');
-  return composeMessage(context, invoice.customerName, [
+  const { number, previousDuePaise } = invoice;
+  return [
+    t('billing.messages.billHeading', { month: formatBilledDates(t, formatters, invoice), number }),
+    ...listChargeLines(context, invoice),
+    previousDuePaise !== 0 &&
+      formatAmountLine(t(`billing.${getPreviousDueKind(invoice)}`), previousDuePaise),
+    ...listTotalLines(context, invoice),
+  ];
+}
+
+/** The total of `invoice` includes `earlierInvoices`, which have their own paragraphs. */
+function describeInvoices(
+  context: MessageContext,
+  earlierInvoices: readonly Invoice[],
+  invoice: Invoice,
+): Paragraph[] {
+  const { t, formatters } = context;
+  const otherPaise =
+    invoice.previousDuePaise - sumBy(earlierInvoices, (earlier) => earlier.subtotalPaise);
+  return [
+    [t('billing.messages.billsHeading', { month: formatters.formatMonth(invoice.month) })],
+    ...[...earlierInvoices, invoice].map((part) => [
+      `${formatPeriod(t, formatters, part)} (${part.number})`,
+      ...listChargeLines(context, part),
+    ]),
     [
-      t('billing.messages.billHeading', {
-        month: formatters.formatMonth(invoice.month),
-        number: invoice.number,
-      }),
-      ...listChargeLines(context, invoice),
-      previousDuePaise !== 0 && formatAmountLine(previousLabel, previousDuePaise),
-      // WhatsApp shows text between asterisks in bold.
-      `*${formatAmountLine(t('common.total'), totalPaise)}*`,
-      paidState === 'partly_paid' &&
-        formatAmountLine(t('billing.stillToPay'), invoice.outstandingPaise ?? 0),
+      otherPaise !== 0 && formatAmountLine(t('billing.messages.otherEntries'), otherPaise),
+      ...listTotalLines(context, invoice),
     ],
-    [paidState === 'paid' ? t('billing.messages.nothingToPay') : formatUpiLine(context)],
-    [t('billing.messages.fullBill'), url],
+  ];
+}
+
+export function buildBillMessage(context: MessageContext, link: InvoiceLink): string {
+  const { t } = context;
+  const { invoice, url } = link;
+  const { laterDuePaise } = invoice;
+  const earlierInvoices = link.earlierInvoices.map((earlier) => earlier.invoice);
+  const isAnythingDue = getAmountToPayPaise(invoice) + laterDuePaise > 0;
+  return composeMessage(context, invoice.customerName, [
+    ...(earlierInvoices.length > 0
+      ? describeInvoices(context, earlierInvoices, invoice)
+      : [describeInvoice(context, invoice)]),
+    [laterDuePaise > 0 && formatAmountLine(t('billing.laterDue'), laterDuePaise)],
+    [isAnythingDue ? formatUpiLine(context) : t('billing.messages.nothingToPay')],
+    [t('billing.messages.fullBill'), ...link.earlierInvoices.map((earlier) => earlier.url), url],
   ]);
 }
 

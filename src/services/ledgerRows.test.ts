@@ -9,7 +9,18 @@ function buildLocalPayment(id: string, overrides: Partial<NamedPayment> = {}): N
 }
 
 function buildLedger(refId: string, hasNextPage = false) {
-  return { entries: [{ refId, balancePaise: 200_000 } as LedgerEntry], hasNextPage };
+  return {
+    entries: [
+      {
+        refId,
+        date: '2026-11-01',
+        debitPaise: 200_000,
+        creditPaise: 0,
+        balancePaise: 200_000,
+      } as LedgerEntry,
+    ],
+    hasNextPage,
+  };
 }
 
 it('continues the running balance through unsynced payments', () => {
@@ -22,6 +33,18 @@ it('continues the running balance through unsynced payments', () => {
     ['newer', 100_000],
     ['older', 150_000],
     ['invoice', 200_000],
+  ]);
+});
+
+it('orders a backdated unsynced payment by its date', () => {
+  const rows = buildLedgerRows(
+    [buildLocalPayment('payment', { date: '2026-10-20' })],
+    buildLedger('invoice'),
+  );
+
+  expect(rows).toMatchObject([
+    { refId: 'invoice', balancePaise: 150_000 },
+    { refId: 'payment', balancePaise: -50_000 },
   ]);
 });
 

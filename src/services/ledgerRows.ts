@@ -1,6 +1,8 @@
+import { sumBy } from '@domain/collections';
+
 import type { ResponseBody } from '../api/operations';
 import type { NamedPayment } from '../db/queries/payments';
-import { mergeHistory } from './history';
+import { compareDatesDescending, mergeHistory } from './history';
 
 export type LedgerEntry = ResponseBody<'/customers/{id}/ledger'>['items'][number];
 
@@ -36,7 +38,7 @@ function toLedgerRow(payment: NamedPayment): LedgerRow {
 }
 
 /**
- * Returns the server's entries under the phone's payments that they lack, which continue the
+ * Returns the server's entries and the phone's payments that they lack, in date order with one
  * running balance. Both inputs and the result are newest first.
  */
 export function buildLedgerRows(
@@ -54,12 +56,16 @@ export function buildLedgerRows(
     getKey: (row) => row.refId,
     prefersServer: true,
   });
-  let balancePaise = 0;
-  return rows
-    .reverse()
-    .map((row) => {
-      balancePaise = row.balancePaise ?? balancePaise - row.creditPaise;
-      return { ...row, balancePaise };
-    })
-    .reverse();
+  const [newestEntry] = ledger.entries;
+  const unlistedRows = rows.filter((row) => row.balancePaise === null);
+  let nextBalancePaise =
+    (newestEntry?.balancePaise ?? 0) - sumBy(unlistedRows, (row) => row.creditPaise);
+  // The balance of a payment that is older than the loaded entries depends on the next page.
+  const oldestKnownDate = ledger.hasNextPage ? ledger.entries.at(-1)?.date : undefined;
+  return rows.sort(compareDatesDescending).map((row) => {
+    if (oldestKnownDate && row.date < oldestKnownDate) return row;
+    const balancePaise = nextBalancePaise;
+    nextBalancePaise += row.creditPaise - row.debitPaise;
+    return { ...row, balancePaise };
+  });
 }

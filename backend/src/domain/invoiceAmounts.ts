@@ -66,10 +66,14 @@ export function getIssuedTotal({ totalPaise }: InvoiceAmounts): PrimaryAmount {
   return { kind: totalPaise < 0 ? 'advanceLeft' : 'total', amountPaise: Math.abs(totalPaise) };
 }
 
-/** The figure to show first: what is still to pay if that has changed, or else the issued total. */
+/** The figure to show first. It is the issued total while that is unchanged, and once it is settled. */
 export function getPrimaryAmount(invoice: InvoiceAmounts): PrimaryAmount {
+  const { totalPaise, reversedPaise, correctionPaise, paidPaise } = invoice;
   const amountPaise = getAmountToPayPaise(invoice);
-  return amountPaise > 0 && amountPaise !== invoice.totalPaise
-    ? { kind: 'stillToPay', amountPaise }
-    : getIssuedTotal(invoice);
+  if (totalPaise >= 0 && (amountPaise === 0 || amountPaise === totalPaise))
+    return getIssuedTotal(invoice);
+  const advancePaise = paidPaise - totalPaise - reversedPaise - correctionPaise;
+  return advancePaise > 0
+    ? { kind: 'advanceLeft', amountPaise: advancePaise }
+    : { kind: 'stillToPay', amountPaise };
 }

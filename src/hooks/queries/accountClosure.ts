@@ -1,28 +1,39 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { RequestBody, ResponseBody } from '../../api/operations';
-import type { ScreenQueryOptions } from '../useFocusedQueryOptions';
-import { useIdempotencyId, useServerMutation, type ServerMutation } from '../useServerMutation';
+import { useIdempotencyId, useServerMutation } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';
 
 export type ClosurePreview = ResponseBody<'/customers/{id}/closure-preview'>;
 export type ClosureInput = Omit<RequestBody<'/customers/{id}/close'>, 'id'>;
 export type ClosureResult = ResponseBody<'/customers/{id}/close', 'post'>;
 
-export function useClosurePreview(
-  customerId: string,
-  options: ScreenQueryOptions,
-): UseQueryResult<ClosurePreview> {
-  return useServerQuery(
-    ['closurePreview', customerId],
-    (api) => api.get('/customers/{id}/closure-preview', { path: { id: customerId } }),
-    options,
-  );
+interface AccountClosure {
+  previewQuery: UseQueryResult<ClosurePreview>;
+  /** Null until this form has closed the account. */
+  result: ClosureResult | null;
+  closeAccount: (input: ClosureInput) => Promise<void>;
 }
 
-export function useCloseAccount(customerId: string): ServerMutation<ClosureInput, ClosureResult> {
+export function useAccountClosure(customerId: string): AccountClosure {
   const id = useIdempotencyId();
-  return useServerMutation((api, input) =>
-    api.post('/customers/{id}/close', { path: { id: customerId }, body: { ...input, id } }),
+  const path = { id: customerId };
+  const [result, setResult] = useState<ClosureResult | null>(null);
+  const previewQuery = useServerQuery(
+    ['closurePreview', customerId],
+    (api) => api.get('/customers/{id}/closure-preview', { path }),
+    { enabled: result === null },
   );
+  const submitClosure = useServerMutation((api, input: ClosureInput) =>
+    api.post('/customers/{id}/close', { path, body: { ...input, id } }),
+  );
+  // After a lost response, the next preview carries the result.
+  const lastClosure = previewQuery.data?.lastClosure;
+
+  return {
+    previewQuery,
+    result: result ?? (lastClosure?.id === id ? lastClosure.result : null),
+    closeAccount: async (input) => setResult(await submitClosure(input)),
+  };
 }

@@ -4,6 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ResponseBody } from '../../api/operations';
 import { listCashPayments, listRecentPayments, type NamedPayment } from '../../db/queries/payments';
 import { compareDatesDescending, mergeHistory } from '../../services/history';
+import type { ScreenQueryOptions } from '../useFocusedQueryOptions';
 import { useLocalQuery } from '../useLocalQuery';
 import { useServerMutation, type ServerMutation } from '../useServerMutation';
 import { usePagedServerQuery, useServerQuery, type PagedItems } from '../useServerQuery';
@@ -29,9 +30,14 @@ export function useCashPayments(date: string): UseQueryResult<NamedPayment[]> {
   return useLocalQuery(['cashPayments', date], (reader) => listCashPayments(reader, date));
 }
 
-export function useCashCollected(date: string): UseQueryResult<CashCollected> {
-  return useServerQuery(['cashCollected', date], (api) =>
-    api.get('/payments/cash-collected', { query: { date } }),
+export function useCashCollected(
+  date: string,
+  options?: ScreenQueryOptions,
+): UseQueryResult<CashCollected> {
+  return useServerQuery(
+    ['cashCollected', date],
+    (api) => api.get('/payments/cash-collected', { query: { date } }),
+    options,
   );
 }
 

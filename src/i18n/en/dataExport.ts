@@ -3,6 +3,7 @@ export const dataExport = {
   subtitle: 'For you and your accountant',
   period: 'Period',
   ownDates: 'The dates below',
+  byIssueDate: 'Choose bills by bill date, for a GST return',
   periods: {
     thisMonth: 'This month',
     lastMonth: 'Last month',
@@ -17,7 +18,7 @@ export const dataExport = {
     customers: 'Customers',
   },
   descriptions: {
-    invoices: 'Made in this period, with GST',
+    invoices: 'Final bills for this period, with GST',
     payments: 'With mode and who collected',
     ledger: 'Each customer’s entries and balance',
     deliveries: 'Each day’s quantity and price',

@@ -30,6 +30,7 @@ export const ledger = {
     unchanged: 'This is what was billed. Change the quantity.',
     customAmount: 'A different amount',
     offline: 'An adjustment needs the internet. Connect, then try again.',
+    alreadySaved: 'This adjustment was already saved, as you first entered it. See the ledger.',
     saved: 'Adjustment saved',
   },
   quantityDelivered: '{{quantity}} delivered',

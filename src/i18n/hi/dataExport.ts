@@ -5,6 +5,7 @@ export const dataExport: typeof source = {
   subtitle: 'आपके और आपके अकाउंटेंट के लिए',
   period: 'कब का',
   ownDates: 'नीचे की तारीखें',
+  byIssueDate: 'GST रिटर्न के लिए बिल की तारीख से बिल चुनें',
   periods: {
     thisMonth: 'यह महीना',
     lastMonth: 'पिछला महीना',
@@ -19,7 +20,7 @@ export const dataExport: typeof source = {
     customers: 'ग्राहक',
   },
   descriptions: {
-    invoices: 'इन तारीखों में बने, GST के साथ',
+    invoices: 'इन तारीखों के पक्के बिल, GST के साथ',
     payments: 'कैसे आए और किसने लिए',
     ledger: 'हर ग्राहक की एंट्री और बाकी',
     deliveries: 'हर दिन की मात्रा और भाव',

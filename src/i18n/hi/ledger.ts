@@ -32,6 +32,7 @@ export const ledger: typeof source = {
     unchanged: 'बिल में इतना ही है। मात्रा बदलें।',
     customAmount: 'दूसरी रकम',
     offline: 'सुधार के लिए इंटरनेट चाहिए। जुड़ने के बाद फिर कोशिश करें।',
+    alreadySaved: 'यह सुधार पहली बार भरी रकम के साथ सेव हो चुका है। खाता देखें।',
     saved: 'सुधार सेव हुआ',
   },
   quantityDelivered: '{{quantity}} दिया',

@@ -5,6 +5,7 @@ export const dataExport: typeof source = {
   subtitle: 'तुमच्यासाठी आणि अकाउंटंटसाठी',
   period: 'कालावधी',
   ownDates: 'खालील तारखा',
+  byIssueDate: 'GST रिटर्नसाठी बिलाच्या तारखेनुसार बिले निवडा',
   periods: {
     thisMonth: 'हा महिना',
     lastMonth: 'मागचा महिना',
@@ -19,7 +20,7 @@ export const dataExport: typeof source = {
     customers: 'ग्राहक',
   },
   descriptions: {
-    invoices: 'या काळात केलेली, GST सह',
+    invoices: 'या काळाची पक्की बिले, GST सह',
     payments: 'कसे आले आणि कोणी घेतले',
     ledger: 'प्रत्येक ग्राहकाच्या नोंदी आणि बाकी',
     deliveries: 'प्रत्येक दिवसाचे प्रमाण आणि दर',

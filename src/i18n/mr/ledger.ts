@@ -32,6 +32,7 @@ export const ledger: typeof source = {
     unchanged: 'बिलात एवढेच आहे. प्रमाण बदला.',
     customAmount: 'वेगळी रक्कम',
     offline: 'दुरुस्तीसाठी इंटरनेट लागते. जोडल्यावर पुन्हा प्रयत्न करा.',
+    alreadySaved: 'ही दुरुस्ती पहिल्यांदा भरलेल्या रकमेसह सेव्ह झाली आहे. खाते पाहा.',
     saved: 'दुरुस्ती सेव्ह झाली',
   },
   quantityDelivered: '{{quantity}} दिले',

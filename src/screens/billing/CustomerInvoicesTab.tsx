@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { useFormatters, usePermission, useToday } from '../../hooks';
 import { useGenerateOldestDraft, useInvoices } from '../../hooks/queries/invoices';
+import { formatBilledDates } from '../../i18n/customerMessages';
 import { InvoiceCard } from './InvoiceCard';
 
 interface CustomerInvoicesTabProps {
@@ -48,7 +49,7 @@ export function CustomerInvoicesTab({
   header,
 }: CustomerInvoicesTabProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
+  const formatters = useFormatters();
   const canManageBilling = usePermission('manage_billing');
   const invoices = useInvoices({ customerId });
 
@@ -62,7 +63,9 @@ export function CustomerInvoicesTab({
           <StaleDataNotice query={invoices.query} />
         </>
       }
-      renderItem={({ item }) => <InvoiceCard invoice={item} title={formatMonth(item.month)} />}
+      renderItem={({ item }) => (
+        <InvoiceCard invoice={item} title={formatBilledDates(t, formatters, item)} />
+      )}
       empty={
         <EmptyListMessage
           icon="receipt-outline"

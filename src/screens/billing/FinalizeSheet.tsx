@@ -37,11 +37,18 @@ export function FinalizeSheet({
   const isEarly = selection.month === getMonth(useToday());
   const finalize = useFinalizeInvoices();
   // `summary` is refetched, with no drafts left, just before the sheet closes.
-  const [initialSummary] = useState(summary);
+  const [draftSummary, setDraftSummary] = useState(summary);
+  if (summary !== draftSummary && summary.draftCount > 0) setDraftSummary(summary);
 
   async function finalizeDrafts(): Promise<void> {
     const { finalizedCount, changedTotals } = await finalize(selection);
-    showToast(t('billing.finalize.done', { count: finalizedCount }));
+    // No draft was left: an earlier request, whose response was lost, finalized them.
+    const wasAlreadyDone = finalizedCount === 0 && changedTotals.length === 0;
+    showToast(
+      wasAlreadyDone
+        ? t('billing.finalize.alreadyDone')
+        : t('billing.finalize.done', { count: finalizedCount }),
+    );
     onFinalized(changedTotals);
   }
 
@@ -52,17 +59,17 @@ export function FinalizeSheet({
 
   return (
     <ConfirmationSheet
-      title={t('billing.finalize.title', { count: initialSummary.draftCount })}
+      title={t('billing.finalize.title', { count: draftSummary.draftCount })}
       message={t('billing.finalize.message')}
       confirmLabel={t('billing.finalize.label')}
       onConfirm={finalizeDrafts}
       onClose={onClose}
     >
-      <MonthWarnings summary={initialSummary} onMarkRest={onMarkRest} />
+      <MonthWarnings summary={draftSummary} onMarkRest={onMarkRest} onNavigate={onClose} />
       {isEarly && <InlineNotice tone="info" message={t('billing.finalize.early')} />}
       <LabelValueRow
         label={t('billing.totals.draftSubtotal')}
-        value={formatRupees(initialSummary.draftSubtotalPaise)}
+        value={formatRupees(draftSummary.draftSubtotalPaise)}
       />
       {upiId ? (
         <LabelValueRow label={t('payments.upi.id')} value={upiId} />

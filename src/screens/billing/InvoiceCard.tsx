@@ -1,8 +1,9 @@
+import { getPrimaryAmount } from '@domain/invoiceAmounts';
 import { formatRupees } from '@domain/money';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CardContainer, Fill, Row, StatusTag, Typography } from '../../components';
 import { theme } from '../../constants/theme';
@@ -13,6 +14,7 @@ export function InvoiceCard({ invoice, title }: { invoice: Invoice; title: strin
   const { t } = useTranslation();
   const navigation = useNavigation();
   const state = getInvoiceState(invoice);
+  const { kind, amountPaise } = getPrimaryAmount(invoice);
   return (
     <CardContainer
       onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
@@ -24,9 +26,16 @@ export function InvoiceCard({ invoice, title }: { invoice: Invoice; title: strin
             {title}
           </Typography>
         </Fill>
-        <Typography variant="subheading" style={state === 'void' && styles.voidAmount}>
-          {formatRupees(invoice.totalPaise)}
-        </Typography>
+        <View style={styles.amount}>
+          {kind !== 'total' && (
+            <Typography variant="caption" color="textSecondary">
+              {t(`billing.amounts.${kind}`)}
+            </Typography>
+          )}
+          <Typography variant="subheading" style={state === 'void' && styles.voidAmount}>
+            {formatRupees(amountPaise)}
+          </Typography>
+        </View>
       </Row>
       <Row>
         <Fill>
@@ -42,5 +51,6 @@ export function InvoiceCard({ invoice, title }: { invoice: Invoice; title: strin
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: theme.spacing.md },
+  amount: { alignItems: 'flex-end' },
   voidAmount: { textDecorationLine: 'line-through' },
 });

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Column,
   EmptyListMessage,
+  LabelValueRow,
   MetricTile,
   PagedList,
   Row,
@@ -60,6 +61,12 @@ function MonthTotals({ summary }: { summary: MonthSummary }): ReactElement {
               onPress={() => navigation.navigate('Dues')}
             />
           </Row>
+          {summary.correctionPaise !== 0 && (
+            <LabelValueRow
+              label={t('billing.totals.corrections')}
+              value={formatRupees(summary.correctionPaise)}
+            />
+          )}
         </>
       )}
     </Column>

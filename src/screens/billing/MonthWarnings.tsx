@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,18 +10,29 @@ interface MonthWarningsProps {
   summary: MonthSummary;
   onMarkRest: () => void;
   onOpenMonth?: (month: string) => void;
+  /** Called before another screen opens. */
+  onNavigate?: () => void;
 }
 
-/** What would go unbilled if the drafts were finalized now. */
+/** What would be missing if the drafts were finalized now. */
 export function MonthWarnings({
   summary,
   onMarkRest,
   onOpenMonth,
+  onNavigate,
 }: MonthWarningsProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatMonth } = useFormatters();
   const [earlierMonth] = summary.earlierUnbilledMonths;
   const missingDraftCount = summary.unbilledCustomerCount - summary.draftCount;
+  const [productWithoutHsnCode] = summary.productsWithoutHsnCode;
+
+  function openProduct(productId: string): void {
+    onNavigate?.();
+    navigation.navigate('ProductEditor', { productId });
+  }
+
   return (
     <>
       {summary.unmarkedStopCount > 0 && (
@@ -43,6 +55,13 @@ export function MonthWarnings({
         <InlineNotice
           tone="info"
           message={t('billing.missingDrafts', { count: missingDraftCount })}
+        />
+      )}
+      {productWithoutHsnCode && (
+        <InlineNotice
+          tone="warning"
+          message={t('billing.noHsnCode', { name: productWithoutHsnCode.name })}
+          action={{ label: t('common.add'), onPress: () => openProduct(productWithoutHsnCode.id) }}
         />
       )}
     </>

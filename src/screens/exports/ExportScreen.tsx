@@ -9,9 +9,10 @@ import {
   Row,
   ScreenLayout,
   SelectField,
+  SwitchRow,
   type IconName,
 } from '../../components';
-import { useToday } from '../../hooks';
+import { useBusiness, useToday } from '../../hooks';
 import { useDownloadExport, type ExportKind } from '../../hooks/queries/spreadsheets';
 import { findMatchingPeriod, getPeriodDates, PERIODS, type PeriodDates } from './periods';
 import { WorkbookRow } from './WorkbookRow';
@@ -70,7 +71,12 @@ export function ExportScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [dates, setDates] = useState(() => getPeriodDates('thisMonth', today));
-  const downloadWorkbook = useDownloadExport(dates);
+  const hasGstin = useBusiness().gstin !== null;
+  const [usesIssueDate, setUsesIssueDate] = useState(false);
+  const downloadWorkbook = useDownloadExport({
+    ...dates,
+    invoiceDate: usesIssueDate ? 'issue' : undefined,
+  });
 
   function getFileName(kind: ExportKind): string {
     const period = kind === 'customers' ? today : `${dates.fromDate}_${dates.toDate}`;
@@ -80,6 +86,13 @@ export function ExportScreen(): ReactElement {
   return (
     <ScreenLayout title={t('dataExport.title')} subtitle={t('dataExport.subtitle')}>
       <PeriodFields dates={dates} onChange={setDates} />
+      {hasGstin && (
+        <SwitchRow
+          label={t('dataExport.byIssueDate')}
+          value={usesIssueDate}
+          onChange={setUsesIssueDate}
+        />
+      )}
       <CardContainer>
         {EXPORTS.map(({ kind, icon }) => (
           <WorkbookRow

@@ -2,7 +2,7 @@ import type { Customer } from '@domain/customer';
 import { amountPaiseField, lineQuantityField, noteField } from '@domain/fields';
 import type { Product } from '@domain/product';
 import { MAX_LINE_QUANTITY } from '@domain/quantities';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -62,15 +62,19 @@ export function DeliveryAdjustmentForm({
     enabled: !isSubmitting,
     keepsPreviousData: true,
   });
-  const isCredit = deliveredQty < previousQty;
+  // After a lost response, `previousQty` is refetched with this very correction in it.
+  const [submittedPreviousQty, setSubmittedPreviousQty] = useState<number>();
+  const initialQty = submittedPreviousQty ?? previousQty;
+  const isCredit = deliveredQty < initialQty;
 
   async function submitCorrection({ note }: z.output<typeof correctionFormSchema>): Promise<void> {
-    if (deliveredQty === previousQty) {
+    if (deliveredQty === initialQty) {
       form.setError('deliveredQty', { message: t('ledger.adjustment.unchanged') });
       return;
     }
     const amountPaise =
       customAmountPaise === null ? undefined : customAmountPaise * (isCredit ? -1 : 1);
+    setSubmittedPreviousQty(initialQty);
     await submitAdjustment({ customerId: customer.id, delivery: correction, amountPaise, note });
   }
 

@@ -11,6 +11,7 @@ import {
   DateField,
   EmptyListMessage,
   InitialsAvatar,
+  LabelValueRow,
   ListRow,
   QueryContent,
   ScreenLayout,
@@ -33,20 +34,30 @@ interface MemberTotalProps {
   memberName: string;
   amountPaise: number;
   paymentCount: number;
+  depositPaise?: number;
 }
 
 function sumAmounts(payments: readonly { amountPaise: number }[]): number {
   return sumBy(payments, (payment) => payment.amountPaise);
 }
 
-function MemberTotal({ memberName, amountPaise, paymentCount }: MemberTotalProps): ReactElement {
+function MemberTotal({
+  memberName,
+  amountPaise,
+  paymentCount,
+  depositPaise = 0,
+}: MemberTotalProps): ReactElement {
   const { t } = useTranslation();
+  const details = [
+    t('payments.cash.paymentCount', { count: paymentCount }),
+    depositPaise > 0 && t('payments.cash.includedDeposits', { amount: formatRupees(depositPaise) }),
+  ];
   return (
     <CardContainer style={styles.memberCard}>
       <ListRow
         leading={<InitialsAvatar name={memberName} />}
         title={memberName}
-        subtitle={t('payments.cash.paymentCount', { count: paymentCount })}
+        subtitle={details.filter(Boolean).join(' · ')}
         trailing={<Typography variant="heading">{formatRupees(amountPaise)}</Typography>}
       />
     </CardContainer>
@@ -65,9 +76,35 @@ function NoCashMessage({ query }: { query: QueryState<unknown> }): ReactElement 
 function RecentCashList({ date, renderHeader }: CashListProps): ReactElement {
   const { t } = useTranslation();
   const query = useCashPayments(date);
+  // Deposit entries are not synced, so only the server can add them up.
+  const canViewDeposits = usePermission('view_billing');
+  const serverQuery = useCashCollected(date, { enabled: canViewDeposits });
+  const deposits = serverQuery.data?.items.filter((item) => item.depositPaise > 0) ?? [];
+  const depositPaise = sumBy(deposits, (item) => item.depositPaise);
+  const header = (
+    <>
+      {renderHeader(query.data && sumAmounts(query.data) + depositPaise)}
+      {serverQuery.isLoadingError && (
+        <Typography variant="caption" color="textSecondary" align="center">
+          {t('payments.cash.depositsOffline')}
+        </Typography>
+      )}
+      {depositPaise > 0 && (
+        <CardContainer title={t('payments.cash.deposits')}>
+          {deposits.map((item) => (
+            <LabelValueRow
+              key={item.memberId}
+              label={item.memberName}
+              value={formatRupees(item.depositPaise)}
+            />
+          ))}
+        </CardContainer>
+      )}
+    </>
+  );
   return (
     <GroupedPaymentList
-      header={renderHeader(query.data && sumAmounts(query.data))}
+      header={header}
       groups={groupBy(query.data ?? [], (payment) => payment.recordedBy)}
       renderGroupHeader={({ recordedByName }, payments) => (
         <MemberTotal
@@ -76,7 +113,7 @@ function RecentCashList({ date, renderHeader }: CashListProps): ReactElement {
           paymentCount={payments.length}
         />
       )}
-      empty={<NoCashMessage query={query} />}
+      empty={depositPaise > 0 ? null : <NoCashMessage query={query} />}
     />
   );
 }

@@ -39,7 +39,13 @@ export function LedgerCard({
   );
 }
 
-export function DuesCard({ dues }: { dues: MonthReport['dues'] }): ReactElement | null {
+export function DuesCard({
+  dues,
+  isCurrentMonth,
+}: {
+  dues: MonthReport['dues'];
+  isCurrentMonth: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { totalPaise, advancePaise, depositPaise, byAge } = dues;
   if (totalPaise + advancePaise + depositPaise === 0) return null;
@@ -53,7 +59,10 @@ export function DuesCard({ dues }: { dues: MonthReport['dues'] }): ReactElement 
     amountPaise,
   }));
   return (
-    <BreakdownCard title={t('reports.duesByAge')} parts={parts}>
+    <BreakdownCard
+      title={t(isCurrentMonth ? 'reports.duesByAge' : 'reports.closingDuesByAge')}
+      parts={parts}
+    >
       <LabelValueRow isEmphasized label={t('common.total')} value={formatRupees(totalPaise)} />
       {advancePaise > 0 && (
         <LabelValueRow label={t('reports.advances')} value={formatRupees(advancePaise)} />
@@ -67,13 +76,17 @@ export function DuesCard({ dues }: { dues: MonthReport['dues'] }): ReactElement 
 
 export function ContainersCard({
   containers,
+  isCurrentMonth,
 }: {
+  isCurrentMonth: boolean;
   containers: MonthReport['containers'];
 }): ReactElement | null {
   const { t } = useTranslation();
   if (containers.length === 0) return null;
   return (
-    <CardContainer title={t('reports.containersOut')}>
+    <CardContainer
+      title={t(isCurrentMonth ? 'reports.containersOut' : 'reports.closingContainers')}
+    >
       {containers.map(({ type, heldCount, issued, returned, lost }) => (
         <ListRow
           key={type}

@@ -12,7 +12,13 @@ import { ContainersCard, DuesCard, LedgerCard } from './BalanceCards';
 import { BreakdownCard } from './BreakdownCard';
 import { SalesCards } from './SalesCards';
 
-function ReportTiles({ report }: { report: MonthReport }): ReactElement {
+function ReportTiles({
+  report,
+  isCurrentMonth,
+}: {
+  report: MonthReport;
+  isCurrentMonth: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sales, collections, dues } = report;
@@ -39,9 +45,9 @@ function ReportTiles({ report }: { report: MonthReport }): ReactElement {
         <MetricTile
           icon="hourglass-outline"
           tone={dues.totalPaise > 0 ? 'warning' : undefined}
-          label={t('reports.duesToday')}
+          label={t(isCurrentMonth ? 'reports.duesToday' : 'reports.closingDues')}
           value={formatRupees(dues.totalPaise)}
-          onPress={() => navigation.navigate('Dues')}
+          onPress={isCurrentMonth ? () => navigation.navigate('Dues') : undefined}
         />
       </Row>
     </Column>
@@ -80,6 +86,7 @@ export function ReportsScreen(): ReactElement {
   const currentMonth = getMonth(useToday());
   const [month, setMonth] = useState(currentMonth);
   const query = useMonthReport(month);
+  const isCurrentMonth = month === currentMonth;
 
   return (
     <ScreenLayout title={t('reports.title')} onRefresh={() => query.refetch()}>
@@ -87,12 +94,12 @@ export function ReportsScreen(): ReactElement {
       <QueryContent query={query}>
         {(report) => (
           <>
-            <ReportTiles report={report} />
+            <ReportTiles report={report} isCurrentMonth={isCurrentMonth} />
             <SalesCards sales={report.sales} />
             <CollectionCards collections={report.collections} />
-            <LedgerCard ledger={report.ledger} isCurrentMonth={month === currentMonth} />
-            <DuesCard dues={report.dues} />
-            <ContainersCard containers={report.containers} />
+            <LedgerCard ledger={report.ledger} isCurrentMonth={isCurrentMonth} />
+            <DuesCard dues={report.dues} isCurrentMonth={isCurrentMonth} />
+            <ContainersCard containers={report.containers} isCurrentMonth={isCurrentMonth} />
           </>
         )}
       </QueryContent>

@@ -1,7 +1,8 @@
 import { depositEntryPayloadSchema } from '@domain/depositEntry';
-import { DEPOSIT_ENTRY_KINDS } from '@domain/enums';
+import { DEPOSIT_ENTRY_KINDS, PAYMENT_MODES } from '@domain/enums';
 import { formatRupees } from '@domain/money';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -30,7 +31,13 @@ export function DepositEntrySheet({
   const { t } = useTranslation();
   const today = useToday();
   const record = useService(recordDepositEntry);
-  const form = useZodForm(depositEntrySchema, { customerId, kind: 'received', date: today });
+  const form = useZodForm(depositEntrySchema, {
+    customerId,
+    kind: 'received',
+    mode: 'cash',
+    date: today,
+  });
+  const isReceived = useWatch({ control: form.control, name: 'kind' }) === 'received';
   const kindOptions = DEPOSIT_ENTRY_KINDS.map((kind) => ({
     value: kind,
     label: t(`returnables.depositKinds.${kind}`),
@@ -52,6 +59,17 @@ export function DepositEntrySheet({
         />
       )}
       <FormAmountField control={form.control} name="amountPaise" label={t('common.amount')} />
+      {isReceived && (
+        <FormChoiceField
+          control={form.control}
+          name="mode"
+          label={t('payments.mode')}
+          options={PAYMENT_MODES.map((value) => ({
+            value,
+            label: t(`common.paymentModes.${value}`),
+          }))}
+        />
+      )}
       <FormDateField control={form.control} name="date" label={t('common.date')} maxDate={today} />
     </FormSheet>
   );

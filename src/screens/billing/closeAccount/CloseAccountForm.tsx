@@ -113,7 +113,12 @@ export function CloseAccountForm({
       form={form}
       submitLabel={t('billing.closure.submit')}
       onSubmit={({ ignoresUnmarkedStops }) =>
-        onSubmit({ containers, depositAction, ignoresUnmarkedStops })
+        onSubmit({
+          containers,
+          depositAction,
+          ignoresUnmarkedStops,
+          expectedAmounts: { balancePaise, unbilledPaise, depositPaise },
+        })
       }
     >
       <Typography color="textSecondary">{t('billing.closure.explanation')}</Typography>

@@ -1,14 +1,9 @@
 import type { Customer } from '@domain/customer';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '../../../components';
-import {
-  useCloseAccount,
-  useClosurePreview,
-  type ClosureInput,
-  type ClosureResult,
-} from '../../../hooks/queries/accountClosure';
+import { useAccountClosure } from '../../../hooks/queries/accountClosure';
 import { CustomerDetailsLoader } from '../../shared/CustomerDetailsLoader';
 import type { StackScreenProps } from '../../shared/params';
 import { CloseAccountForm } from './CloseAccountForm';
@@ -17,20 +12,14 @@ import { ClosureConfirmation } from './ClosureConfirmation';
 export function CloseAccountScreen({ route }: StackScreenProps<'CloseAccount'>): ReactElement {
   const { t } = useTranslation();
   const { customerId } = route.params;
-  const closeAccount = useCloseAccount(customerId);
-  const [result, setResult] = useState<ClosureResult | null>(null);
-  const previewQuery = useClosurePreview(customerId, { enabled: result === null });
-
-  async function submitClosure(input: ClosureInput): Promise<void> {
-    setResult(await closeAccount(input));
-  }
+  const { previewQuery, result, closeAccount } = useAccountClosure(customerId);
 
   function renderStep(customer: Customer): ReactElement {
     if (result) return <ClosureConfirmation customer={customer} result={result} />;
     return (
       <QueryScreen title={t('billing.closure.title')} query={previewQuery}>
         {(preview) => (
-          <CloseAccountForm customer={customer} preview={preview} onSubmit={submitClosure} />
+          <CloseAccountForm customer={customer} preview={preview} onSubmit={closeAccount} />
         )}
       </QueryScreen>
     );

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Row, SharingErrorNotice, useToast } from '../../../components';
 import { useAsyncAction, useCustomerMessage, usePermission } from '../../../hooks';
 import { useGenerateDraft, type Invoice } from '../../../hooks/queries/invoices';
-import { useInvoiceSharing } from '../../../hooks/queries/invoiceSharing';
+import { useBillMessageActions, useInvoiceSharing } from '../../../hooks/queries/invoiceSharing';
 import { buildBillMessage } from '../../../i18n/customerMessages';
 
 interface InvoiceFooterProps {
@@ -18,7 +18,8 @@ export function InvoiceFooter({ invoice, onFinalize }: InvoiceFooterProps): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { shareInvoicePdf, getInvoiceLink, recordMessageOpened } = useInvoiceSharing();
+  const { shareInvoicePdf, getInvoiceLink } = useInvoiceSharing();
+  const { saveOpened } = useBillMessageActions(invoice.month);
   const openMessage = useCustomerMessage();
   const generateDraft = useGenerateDraft();
   const canManageBilling = usePermission('manage_billing');
@@ -33,7 +34,7 @@ export function InvoiceFooter({ invoice, onFinalize }: InvoiceFooterProps): Reac
   async function openInWhatsApp(): Promise<void> {
     const link = await getInvoiceLink(id);
     await openMessage({ phone, language }, (context) => buildBillMessage(context, link));
-    await recordMessageOpened(id);
+    await saveOpened(id);
   }
 
   async function openNewDraft(): Promise<void> {

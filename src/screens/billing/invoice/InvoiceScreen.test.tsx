@@ -5,9 +5,9 @@ import { renderStackScreen } from '../../../../test/support/render';
 import type { TestAppOptions } from '../../../../test/support/testApp';
 import { InvoiceScreen } from './InvoiceScreen';
 
-function renderInvoice(member?: TestAppOptions['member']) {
+function renderInvoice(member?: TestAppOptions['member'], invoice = buildInvoice()) {
   const responses = {
-    'GET /invoices/invoice-1': buildInvoice(),
+    'GET /invoices/invoice-1': invoice,
     'GET /invoices/invoice-1/pdf': [0x25],
   };
   return renderStackScreen(InvoiceScreen, { invoiceId: 'invoice-1' }, { member, responses });
@@ -39,4 +39,30 @@ it('does not offer Void to a manager', async () => {
 
   expect(await screen.findByText('Open ledger')).toBeOnTheScreen();
   expect(screen.queryByText('Void bill')).toBeNull();
+});
+
+it('leads with what is still to pay after a reversed advance', async () => {
+  await renderInvoice(
+    undefined,
+    buildInvoice({ totalPaise: -12_750, reversedPaise: 200_000, outstandingPaise: 187_250 }),
+  );
+
+  expect(await screen.findByLabelText(/^Unpaid · Still to pay: ₹1,872.50/)).toBeOnTheScreen();
+});
+
+it('shows the days of the chosen product', async () => {
+  const lines = buildInvoice().lines.flatMap((line) => [
+    line,
+    { ...line, productId: 'product-2', name: 'Curd' },
+  ]);
+  const dailyQuantities = [
+    { productId: 'product-1', date: '2026-10-05', qty: 1.5 },
+    { productId: 'product-2', date: '2026-10-05', qty: 0.25 },
+  ];
+  await renderInvoice(undefined, buildInvoice({ lines, dailyQuantities }));
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Curd (1 L)' }));
+
+  expect(screen.getByText('0.25')).toBeOnTheScreen();
+  expect(screen.queryByText('1.5')).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { formatRupees } from '@domain/money';
+import { getPrimaryAmount } from '@domain/invoiceAmounts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +19,7 @@ import {
   type Invoice,
   type InvoiceDetail,
 } from '../../../hooks/queries/invoices';
+import { formatPeriod } from '../../../i18n/customerMessages';
 import type { StackScreenProps } from '../../shared/params';
 import { ChangedTotalsNotice } from '../ChangedTotalsNotice';
 import { FinalizeSheet } from '../FinalizeSheet';
@@ -68,22 +69,16 @@ function FinalizeInvoiceSheet({
 
 function InvoiceHero({ invoice }: { invoice: InvoiceDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, formatFullDate } = useFormatters();
+  const formatters = useFormatters();
   const state = getInvoiceState(invoice);
-  const captionLines = [
-    t('billing.period', {
-      fromDate: formatDay(invoice.periodStartDate),
-      toDate: formatFullDate(invoice.periodEndDate),
-    }),
-    state === 'partly_paid' &&
-      `${t('billing.stillToPay')}: ${formatRupees(invoice.outstandingPaise ?? 0)}`,
-  ];
+  const { kind, amountPaise } = getPrimaryAmount(invoice);
+  const stateLabel = t(`billing.states.${state}`);
   return (
     <AmountHero
       {...INVOICE_STATE_STYLES[state]}
-      label={t(`billing.states.${state}`)}
-      amountPaise={invoice.totalPaise}
-      caption={captionLines.filter(Boolean).join('\n')}
+      label={kind === 'total' ? stateLabel : `${stateLabel} · ${t(`billing.amounts.${kind}`)}`}
+      amountPaise={amountPaise}
+      caption={formatPeriod(t, formatters, invoice)}
     />
   );
 }

@@ -75,6 +75,8 @@ it('records an opened bill again on Retry after a lost response', async () => {
 
   await pressButton('Retry');
 
-  await waitFor(() => expect(screen.queryByText(/^Could not save/)).toBeNull());
-  expect(server.requests.filter(({ route }) => route.endsWith('/opened'))).toHaveLength(2);
+  await waitFor(() => expect(screen.queryByText(/^Opened bills are saved/)).toBeNull());
+  await waitFor(() =>
+    expect(server.requests.filter(({ route }) => route.endsWith('/opened'))).toHaveLength(2),
+  );
 });

@@ -1,3 +1,4 @@
+import { getAmountToPayPaise } from '@domain/invoiceAmounts';
 import { formatRupees } from '@domain/money';
 import { formatNumber } from '@domain/quantities';
 import { useRef, type ReactElement } from 'react';
@@ -48,7 +49,9 @@ function QueueRow({
       {...SEND_STATUS_STYLES[status]}
       title={invoice.customerName}
       subtitle={t(`billing.send.statuses.${status}`)}
-      trailing={<Typography variant="bodyStrong">{formatRupees(invoice.totalPaise)}</Typography>}
+      trailing={
+        <Typography variant="bodyStrong">{formatRupees(getAmountToPayPaise(invoice))}</Typography>
+      }
       onPress={onPress}
     />
   );
@@ -70,7 +73,7 @@ function NextCustomer({ invoice, onOpen, onSkip }: NextCustomerProps): ReactElem
             {t('billing.send.next', { name: invoice.customerName })}
           </Typography>
         </Fill>
-        <Typography variant="subheading">{formatRupees(invoice.totalPaise)}</Typography>
+        <Typography variant="subheading">{formatRupees(getAmountToPayPaise(invoice))}</Typography>
       </Row>
       <Row align="stretch">
         <Button label={t('billing.send.skip')} variant="outline" onPress={onSkip} />
@@ -128,18 +131,18 @@ export function SendBillsScreen({
   const footer = (
     <>
       <SharingErrorNotice error={error} />
-      {queue.unrecordedCount > 0 && (
+      {queue.hasRecordingFailed && (
         <InlineNotice
           tone="warning"
           message={t('billing.send.unrecorded')}
-          action={{ label: t('common.retry'), onPress: () => void queue.recordOpenedItems() }}
+          action={{ label: t('common.retry'), onPress: () => queue.recordOpened() }}
         />
       )}
       {nextItem ? (
         <NextCustomer
           invoice={nextItem.invoice}
           onOpen={() => openItem(nextItem)}
-          onSkip={() => queue.skipItem(nextItem)}
+          onSkip={() => void run(() => queue.skipItem(nextItem))}
         />
       ) : (
         <Button label={t('common.done')} disabled={!queue.isFinished} onPress={navigation.goBack} />

@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useCustomerMessage, type QueryState } from '../../../hooks';
 import {
+  useBillMessageActions,
+  useBillMessages,
   useInvoiceLinks,
-  useInvoiceSharing,
   type InvoiceLink,
 } from '../../../hooks/queries/invoiceSharing';
 import { buildBillMessage } from '../../../i18n/customerMessages';
@@ -23,56 +24,46 @@ interface SendQueue {
   openedCount: number;
   sendableCount: number;
   /** Opened on this phone, but the request that records it failed. */
-  unrecordedCount: number;
+  hasRecordingFailed: boolean;
   loadMore: () => void;
   openItem: (item: QueueItem) => Promise<void>;
-  skipItem: (item: QueueItem) => void;
-  recordOpenedItems: () => Promise<void>;
+  skipItem: (item: QueueItem) => Promise<void>;
+  recordOpened: () => void;
 }
 
-/** A month's final invoices in stop order. The server remembers which were opened, so it resumes. */
+/** A month's billed customers in stop order. It resumes from what the phone and the server stored. */
 export function useSendQueue(month: string): SendQueue {
   const openMessage = useCustomerMessage();
-  const { recordMessageOpened } = useInvoiceSharing();
+  const { saveOpened, saveSkipped, recordOpened, hasRecordingFailed } =
+    useBillMessageActions(month);
   const { query, items: links, loadMore } = useInvoiceLinks(month);
   // The queue advances on these, without waiting for the server.
-  const [localStatuses, setLocalStatuses] = useState<Record<string, SendStatus>>({});
-  const unrecordedIds = useRef(new Set<string>());
-  const [unrecordedCount, setUnrecordedCount] = useState(0);
+  const { data: messages } = useBillMessages(month);
+  const localStatuses = new Map(messages?.map(({ invoiceId, status }) => [invoiceId, status]));
 
   function getStatus({ invoice, openedAt }: InvoiceLink): SendStatus {
     if (invoice.customerPhone === null) return 'noPhone';
-    return openedAt ? 'opened' : (localStatuses[invoice.id] ?? 'pending');
-  }
-
-  function setStatus({ invoice }: QueueItem, status: SendStatus): void {
-    setLocalStatuses((statuses) => ({ ...statuses, [invoice.id]: status }));
-  }
-
-  async function recordOpenedItems(): Promise<void> {
-    const invoiceIds = unrecordedIds.current;
-    await Promise.allSettled(
-      [...invoiceIds].map((id) => recordMessageOpened(id).then(() => invoiceIds.delete(id))),
-    );
-    setUnrecordedCount(invoiceIds.size);
+    const status = localStatuses.get(invoice.id) ?? 'pending';
+    return openedAt || status === 'recorded' ? 'opened' : status;
   }
 
   async function openItem(item: QueueItem): Promise<void> {
     const { id, customerPhone: phone, language } = item.invoice;
     await openMessage({ phone, language }, (context) => buildBillMessage(context, item));
-    setStatus(item, 'opened');
-    unrecordedIds.current.add(id);
-    void recordOpenedItems();
+    await saveOpened(id);
   }
 
-  const items = links.map((link) => ({ ...link, status: getStatus(link) }));
+  const items = messages ? links.map((link) => ({ ...link, status: getStatus(link) })) : [];
   const nextItem = items.find((item) => item.status === 'pending');
   const { openedCount = 0, sendableCount = 0 } = query.data?.pages[0] ?? {};
   const newlyOpenedItems = items.filter((item) => item.status === 'opened' && !item.openedAt);
 
+  // A fetch that succeeds shows that the server is reachable again.
+  useEffect(() => recordOpened(), [recordOpened, query.dataUpdatedAt]);
+
   useEffect(() => {
-    if (!nextItem) loadMore();
-  }, [nextItem, links, loadMore]);
+    if (messages && !nextItem) loadMore();
+  }, [messages, nextItem, links, loadMore]);
 
   return {
     query,
@@ -81,10 +72,10 @@ export function useSendQueue(month: string): SendQueue {
     isFinished: query.data !== undefined && !nextItem && !query.hasNextPage,
     openedCount: openedCount + newlyOpenedItems.length,
     sendableCount,
-    unrecordedCount,
+    hasRecordingFailed,
     loadMore,
     openItem,
-    skipItem: (item) => setStatus(item, 'skipped'),
-    recordOpenedItems,
+    skipItem: (item) => saveSkipped(item.invoice.id),
+    recordOpened,
   };
 }
