@@ -6,6 +6,7 @@ import {
   billMonth,
   createBilledAccount,
   createDeliveredAccount,
+  downloadInvoicePdf,
   generateDrafts,
   NOVEMBER,
   voidInvoice,
@@ -21,10 +22,6 @@ import { setUpTestServer } from '../support/testServer.ts';
 import { readPageTexts, readText, scanQrCode } from './pdfReader.ts';
 
 const server = setUpTestServer();
-
-async function downloadPdf(client: RequestClient, invoiceId = ''): Promise<Buffer> {
-  return (await client.get(`/invoices/${invoiceId}/pdf`).expect(200)).body;
-}
 
 describe('GET /invoices/:id/pdf', () => {
   it('names the file after the invoice number', async () => {
@@ -44,7 +41,7 @@ describe('GET /invoices/:id/pdf', () => {
       customer: { openingBalancePaise: 20_000 },
     });
 
-    expect(await scanQrCode(await downloadPdf(owner, invoice.id))).toContain(
+    expect(await scanQrCode(await downloadInvoicePdf(owner, invoice.id))).toContain(
       'pa=gokul@okbank&pn=Gokul%20Dairy&am=2000.00',
     );
   });
@@ -60,7 +57,7 @@ describe('GET /invoices/:id/pdf', () => {
       });
       await recordPayment(owner, { customerId: customer.id, amountPaise });
 
-      expect(await scanQrCode(await downloadPdf(owner, invoice.id))).toEqual(expectedUri);
+      expect(await scanQrCode(await downloadInvoicePdf(owner, invoice.id))).toEqual(expectedUri);
     },
   );
 
@@ -68,7 +65,7 @@ describe('GET /invoices/:id/pdf', () => {
     const { owner, invoice, customer } = await createBilledAccount(server);
     await recordPayment(owner, { customerId: customer.id, amountPaise: 130_000 });
 
-    expect(await readText(await downloadPdf(owner, invoice.id))).toContain(
+    expect(await readText(await downloadInvoicePdf(owner, invoice.id))).toContain(
       'Total ₹1,800.00 Paid towards this bill − ₹1,300.00 Still to pay ₹500.00',
     );
   });
@@ -80,7 +77,7 @@ describe('GET /invoices/:id/pdf', () => {
     await markDelivery(owner, subscription);
     const invoice = await billMonth(owner, '2026-12');
 
-    expect(await readText(await downloadPdf(owner, invoice.id))).toContain(
+    expect(await readText(await downloadInvoicePdf(owner, invoice.id))).toContain(
       [
         'Previous due ₹240.00',
         'Last bill GD-2611-0001 ₹1,800.00',
@@ -102,7 +99,7 @@ describe('GET /invoices/:id/pdf', () => {
         customer: { language: customerLanguage },
       });
 
-      const text = await readText(await downloadPdf(owner, invoice.id));
+      const text = await readText(await downloadInvoicePdf(owner, invoice.id));
 
       // The reader inserts spaces around vowel signs that are positioned separately.
       expect(text.replaceAll(' ', '')).toContain(expectedText.replaceAll(' ', ''));
@@ -111,7 +108,7 @@ describe('GET /invoices/:id/pdf', () => {
 
   it('is unchanged by later edits', async () => {
     const { owner, invoice, customer, product } = await createBilledAccount(server);
-    const originalText = await readText(await downloadPdf(owner, invoice.id));
+    const originalText = await readText(await downloadInvoicePdf(owner, invoice.id));
 
     await owner.patch(`/businesses/${owner.businessId}`, { name: 'New Dairy' }).expect(200);
     await applyItem(owner, 'customer', {
@@ -121,14 +118,14 @@ describe('GET /invoices/:id/pdf', () => {
     });
     await applyItem(owner, 'product', { id: product.id, name: 'New product', pricePaise: 9900 });
 
-    expect(await readText(await downloadPdf(owner, invoice.id))).toBe(originalText);
+    expect(await readText(await downloadInvoicePdf(owner, invoice.id))).toBe(originalText);
   });
 
   it('renders a draft', async () => {
     const { owner } = await createDeliveredAccount(server);
     const [draft] = await generateDrafts(owner);
 
-    expect(await readText(await downloadPdf(owner, draft?.id))).toContain('DRAFT');
+    expect(await readText(await downloadInvoicePdf(owner, draft?.id))).toContain('DRAFT');
   });
 });
 

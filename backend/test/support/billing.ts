@@ -153,7 +153,7 @@ export async function reversePayment(client: RequestClient, paymentId: string): 
   await client.post(`/payments/${paymentId}/reverse`, { reason: 'Mistyped amount' }).expect(200);
 }
 
-export async function downloadInvoicePdf(client: RequestClient, id: string): Promise<Buffer> {
+export async function downloadInvoicePdf(client: RequestClient, id = ''): Promise<Buffer> {
   return (await client.get(`/invoices/${id}/pdf`).expect(200)).body;
 }
 

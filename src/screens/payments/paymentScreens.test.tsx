@@ -77,7 +77,7 @@ describe('CashCollectedScreen', () => {
     ];
     const app = await renderStackScreen(CashCollectedScreen, undefined, {
       rows: { ...rows, payments },
-      member: { role: 'staff' },
+      member: { role: 'staff', perms: ['collect_cash', 'view_all_routes'] },
     });
     app.server.isReachable = false;
 
@@ -86,6 +86,18 @@ describe('CashCollectedScreen', () => {
     );
 
     expect(await screen.findByLabelText('You collected: ₹700')).toBeOnTheScreen();
+  });
+
+  it("adds the day's cash deposits to the phone's payments", async () => {
+    const payments = [buildPayment({ customerId, amountPaise: 50_000 })];
+    const items = [{ memberId: 'member-2', memberName: 'Raju', depositPaise: 30_000 }];
+
+    await renderStackScreen(CashCollectedScreen, undefined, {
+      rows: { ...rows, payments },
+      responses: { 'GET /payments/cash-collected': { items } },
+    });
+
+    expect(await screen.findByLabelText('Total cash: ₹800')).toBeOnTheScreen();
   });
 
   it('loads a date that the phone no longer stores from the server', async () => {
