@@ -1,6 +1,6 @@
 import { PERMISSIONS } from '@domain/permissions';
 
-import { connectSession, joinBusiness, startBusiness } from '../../src/services/session/signIn';
+import { joinBusiness, startBusiness } from '../../src/services/session/signIn';
 import { addCustomer, addProduct, addRoute } from './actions/masterDataActions';
 import {
   getPhoneMember,
@@ -74,7 +74,8 @@ export function removeAndInviteMember(simulation: Simulation): Promise<void> {
       simulation.violations.push(`${phone.name} kept its database after the removal`);
     }
     phone.resolvedClientIds = new Set(phone.writes.keys());
-    await connectSession(phone.runtime);
+    // A session from before the removal cannot join without a new code.
+    await signInPhone(simulation, phone);
     await syncPhone(owner);
     await addMember(simulation, phone);
   });

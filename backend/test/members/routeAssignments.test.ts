@@ -39,6 +39,14 @@ it.each([
   expect((await getRow(routes, route.id)).assigneeMemberId).toBeNull();
 });
 
+it('refuses to give a member a deleted route', async () => {
+  const { owner, staff } = await createAssignedRoute();
+  const { id } = await createRoute(owner);
+  await server.database.update(routes).set({ deletedDate: '2026-11-01' }).where(eq(routes.id, id));
+
+  await owner.patch(`/members/${staff.memberId}`, { routeIds: [id] }).expect(404);
+});
+
 it('moves access from the previous assignee to the next', async () => {
   const { owner, route, staff } = await createAssignedRoute();
   const nextStaff = await createMember(owner);

@@ -9,7 +9,7 @@ import { SettingsScreen } from './SettingsScreen';
 it("shows the app's version", async () => {
   await renderScreen(<SettingsScreen />);
 
-  expect(screen.getByText('Pheri version 1.2.3')).toBeOnTheScreen();
+  expect(await screen.findByText('Pheri version 1.2.3')).toBeOnTheScreen();
 });
 
 it('opens the privacy policy', async () => {

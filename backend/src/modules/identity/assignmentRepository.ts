@@ -9,7 +9,11 @@ export async function countRoutes(
 ): Promise<number> {
   return transaction.$count(
     routes,
-    and(eq(routes.businessId, businessId), isAnyOf(routes.id, routeIds)),
+    and(
+      eq(routes.businessId, businessId),
+      isAnyOf(routes.id, routeIds),
+      isNull(routes.deletedDate),
+    ),
   );
 }
 

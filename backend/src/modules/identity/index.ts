@@ -7,7 +7,7 @@ export { deleteExpiredCredentialsJob } from './codeService.ts';
 export { deviceEndpoints } from './deviceRoutes.ts';
 export { memberEndpoints } from './memberRoutes.ts';
 export { operatorEndpoints } from './operatorRoutes.ts';
-export { accountPageEndpoints } from './pages/routes.tsx';
+export { accountPageEndpoints } from './pageRoutes.tsx';
 export { enqueuePush, sendPushJob, type PushText } from './pushJob.ts';
 export { createRelayPushGateway } from './relayPushGateway.ts';
 export {

@@ -1,7 +1,7 @@
 import type { VNode } from 'preact';
-import type { Language } from '../../../domain/enums.ts';
-import { PageLayout } from '../../../pages/layout.tsx';
-import type { ServerConfig } from '../../../platform/config.ts';
+import type { Language } from '../../domain/enums.ts';
+import { PageLayout } from '../../pages/layout.tsx';
+import type { ServerConfig } from '../../platform/config.ts';
 import { DELETION_TEXTS } from './deletionTexts.ts';
 import { PRIVACY_TEXTS } from './privacyTexts.ts';
 

@@ -1,5 +1,5 @@
-import { defineEndpoint } from '../../../http/defineEndpoint.ts';
-import { PAGE_RESPONSE, pageLanguageSchema, renderPage } from '../../../pages/layout.tsx';
+import { defineEndpoint } from '../../http/defineEndpoint.ts';
+import { PAGE_RESPONSE, pageLanguageSchema, renderPage } from '../../pages/layout.tsx';
 import { DeletionPage } from './DeletionPage.tsx';
 import { submitDeletionForm } from './deletionService.ts';
 import { PrivacyPage } from './PrivacyPage.tsx';

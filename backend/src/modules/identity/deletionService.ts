@@ -1,13 +1,13 @@
-import { runMemberTransaction } from '../../../db/transactions.ts';
-import type { ErrorCode } from '../../../domain/errorCodes.ts';
-import { phoneField, signInCodeField } from '../../../domain/fields.ts';
-import { HttpError } from '../../../domain/httpError.ts';
-import type { PublicRequestContext } from '../../../http/requestContext.ts';
-import { findUserId, type Membership } from '../accountRepository.ts';
-import { eraseUser, findActiveMembership } from '../accountService.ts';
-import { eraseBusiness } from '../businessService.ts';
-import { consumeCode, requestCode } from '../codeService.ts';
-import { signDeletionToken, verifyDeletionToken } from '../tokens.ts';
+import { runMemberTransaction } from '../../db/transactions.ts';
+import type { ErrorCode } from '../../domain/errorCodes.ts';
+import { phoneField, signInCodeField } from '../../domain/fields.ts';
+import { HttpError } from '../../domain/httpError.ts';
+import type { PublicRequestContext } from '../../http/requestContext.ts';
+import { findUserId, type Membership } from './accountRepository.ts';
+import { eraseUser, findActiveMembership } from './accountService.ts';
+import { eraseBusiness } from './businessService.ts';
+import { consumeCode, requestCode } from './codeService.ts';
+import { signDeletionToken, verifyDeletionToken } from './tokens.ts';
 import type { DeletionError } from './deletionTexts.ts';
 
 export type DeletionState = { error?: DeletionError } & (

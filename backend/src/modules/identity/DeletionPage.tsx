@@ -1,6 +1,6 @@
 import type { ComponentChildren, VNode } from 'preact';
-import type { Language } from '../../../domain/enums.ts';
-import { PageLayout } from '../../../pages/layout.tsx';
+import type { Language } from '../../domain/enums.ts';
+import { PageLayout } from '../../pages/layout.tsx';
 import type { DeletionState } from './deletionService.ts';
 import { DELETION_TEXTS } from './deletionTexts.ts';
 import { OperatorContact, type OperatorPageProps } from './PrivacyPage.tsx';
