@@ -33,7 +33,7 @@ export async function createTourBusiness(server: TestServer): Promise<TestMember
 type TourStep = ({ tab: string } | { button: string }) & { menu?: string; next?: TourStep[] };
 
 function listTourSteps(labels: typeof en): TourStep[] {
-  const { billing, catalogue, common, customers, payments, prices, settings, stock } = labels;
+  const { billing, catalogue, common, customers, payments, settings, stock } = labels;
   const customerMenuSteps = [customers.ownPrices, customers.closeAccount].map((button) => ({
     menu: common.moreActions,
     button,
@@ -71,7 +71,7 @@ function listTourSteps(labels: typeof en): TourStep[] {
           next: [
             {
               button: NAMES.product,
-              next: [{ button: catalogue.pricesHint, next: [{ button: prices.correctPast }] }],
+              next: [{ button: catalogue.pricesHint }],
             },
           ],
         },

@@ -24,7 +24,6 @@ import { PaymentListScreen } from '../screens/payments/PaymentListScreen';
 import { UpiQrScreen } from '../screens/payments/UpiQrScreen';
 import { PickListScreen } from '../screens/pickList/PickListScreen';
 import { CustomerPricesScreen } from '../screens/prices/CustomerPricesScreen';
-import { PriceCorrectionScreen } from '../screens/prices/PriceCorrectionScreen';
 import { ProductPricesScreen } from '../screens/prices/ProductPricesScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { NeedsReviewScreen } from '../screens/reviews/NeedsReviewScreen';
@@ -93,7 +92,6 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ProductEditor" component={ProductEditorScreen} />
           <Stack.Screen name="ProductPrices" component={ProductPricesScreen} />
           <Stack.Screen name="CustomerPrices" component={CustomerPricesScreen} />
-          <Stack.Screen name="PriceCorrection" component={PriceCorrectionScreen} />
           <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
           <Stack.Screen name="Routes" component={RouteListScreen} />
           <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />

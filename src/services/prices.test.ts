@@ -1,11 +1,14 @@
 import {
   buildCustomer,
+  buildDelivery,
   buildPriceVersion,
   buildProduct,
+  buildSubscription,
+  NOW,
   TODAY,
 } from '../../test/support/rowFactories';
 import { startTestApp } from '../../test/support/testApp';
-import { deletePrice, savePrice, saveProduct } from './catalogue';
+import { deletePrice, endOwnPrice, previewPrice, savePrice, saveProduct } from './catalogue';
 
 const milk = buildProduct();
 const customer = buildCustomer();
@@ -77,4 +80,69 @@ it('refuses to delete the only list price', async () => {
   const { app } = await startApp();
 
   await expect(app.run(deletePrice, listPrice)).rejects.toMatchObject({ code: 'PRICE_REQUIRED' });
+});
+
+it('drops a planned own price when the customer goes back to the list price', async () => {
+  const { app } = await startApp();
+  const key = { productId: milk.id, customerId: customer.id };
+  await app.run(savePrice, { ...key, effectiveFrom: '2027-02-01', pricePaise: 6900 });
+
+  await app.run(endOwnPrice, { ...key, effectiveFrom: TODAY });
+
+  const versions = await app.listRows('priceVersions');
+  expect(versions.map((version) => version.pricePaise)).toEqual([7000, 6800, null]);
+});
+
+describe('₹72 from 1 November, with a billed and an unbilled delivery of 2 L at ₹70', () => {
+  const price = { productId: milk.id, effectiveFrom: '2026-11-01', pricePaise: 7200 };
+
+  function startDeliveredApp(firstDeliveryDate = '2026-11-08') {
+    const subscription = buildSubscription({
+      customerId: customer.id,
+      productId: milk.id,
+      quantity: 2,
+    });
+    return startTestApp({
+      rows: {
+        products: [{ ...milk, firstDeliveryDate }],
+        customers: [{ ...customer, lockedThroughDates: ['2026-11-08'] }],
+        priceVersions: [listPrice],
+        subscriptions: [subscription],
+        deliveries: ['2026-11-08', '2026-11-09'].map((date) =>
+          buildDelivery(subscription, { date, unitPricePaise: 7000 }),
+        ),
+      },
+    });
+  }
+
+  it.each([
+    ['2026-11-08', true],
+    ['2026-10-01', false],
+  ])(
+    'is previewed offline; with deliveries since %s, isComplete is %s',
+    async (date, isComplete) => {
+      const app = await startDeliveredApp(date);
+
+      expect(await app.run(previewPrice, price)).toMatchObject({
+        deliveryCount: 1,
+        differencePaise: 400,
+        lockedDeliveryCount: 1,
+        isComplete,
+      });
+    },
+  );
+
+  it.each([
+    [true, [7000, 7200]],
+    [false, [7000, 7000]],
+  ])('queues the answer %s with the price, and shows %j', async (updatesDeliveries, expected) => {
+    const app = await startDeliveredApp();
+
+    await app.run(savePrice, { ...price, updatesDeliveries });
+
+    expect(await app.listQueuedItems()).toMatchObject([
+      { payload: { updatesDeliveries, enteredAt: NOW } },
+    ]);
+    expect((await app.listRows('deliveries')).map((row) => row.unitPricePaise)).toEqual(expected);
+  });
 });

@@ -17,7 +17,7 @@ import {
   stockQuantityField,
 } from './fields.ts';
 import { changeGstRate } from './gst.ts';
-import { parseInput } from './httpError.ts';
+import { HttpError, parseInput } from './httpError.ts';
 import { requirePermission } from './permissions.ts';
 import {
   planPriceChange,
@@ -26,6 +26,7 @@ import {
   type PriceRows,
   type PriceVersion,
 } from './priceVersion.ts';
+import { loadReplacedRows, planReplacement, type ReplacedRows } from './productReplacement.ts';
 import {
   changesPackaging,
   createInUseError,
@@ -94,6 +95,12 @@ export const productPayloadSchema = productFieldsSchema
       .describe(
         "Lets a used product's `unit`, `packSize` or `returnableType` change, for past dates too.",
       ),
+    replaces: z
+      .strictObject({ productId: idField, fromDate: dateField })
+      .optional()
+      .describe(
+        "On a new product: takes over this one's subscriptions, orders, holidays and prices. Prices are scaled to `pricePaise`.",
+      ),
     isDeleted: z.boolean().optional().describe('Only for a product that was never used.'),
     actionDate: actionDateField,
   })
@@ -133,16 +140,17 @@ interface UpdateRows {
 
 type ProductRows =
   | { action: 'none' }
-  | { action: 'create' }
+  | { action: 'create'; replaced: ReplacedRows | null }
   | ({ action: 'update' } & UpdateRows)
   | ({ action: 'delete' } & DeletionRows);
 
 async function loadProductRows(source: RowSource, payload: ProductPayload): Promise<ProductRows> {
-  const { id: productId, isDeleted, pricePaise } = payload;
+  const { id: productId, replaces, isDeleted, pricePaise } = payload;
   const stored = await source.findRow('products', productId);
   if (!stored) {
     if (isDeleted || (await source.wasDeleted('products', productId))) return { action: 'none' };
-    return { action: 'create' };
+    const replaced = replaces ? await loadReplacedRows(source, replaces.productId) : null;
+    return { action: 'create', replaced };
   }
   if (isDeleted) return { action: 'delete', ...(await loadDeletionRows(source, stored)) };
   const needsCommitments = payload.active === false || changesPackaging(stored, payload);
@@ -162,13 +170,23 @@ function planListPrice(rows: PriceRows, payload: ProductPayload, author: Author)
   return planPriceChange(rows, parseInput(priceVersionPayloadSchema, price), author).changes;
 }
 
-function planCreation(payload: ProductPayload, author: Author): Change[] {
-  const { id } = parseInput(newProductSchema, payload);
+function planCreation(
+  replaced: ReplacedRows | null,
+  payload: ProductPayload,
+  author: Author,
+): Change[] {
+  const { id, pricePaise, replaces } = parseInput(newProductSchema, payload);
   const fields = productFieldsSchema.parse({ ...PRODUCT_DEFAULTS, ...payload });
   const product = { ...PRODUCT_DEFAULTS, ...fields, id };
+  // Two phones can each replace the same product. The later one would take over nothing.
+  if (replaced && !replaced.product.active) {
+    throw new HttpError(422, 'PRODUCT_INACTIVE', `product ${replaced.product.id} is inactive`);
+  }
   return [
     createPutEffect('products', product),
-    ...planListPrice({ product, versions: [] }, payload, author),
+    ...(replaced && replaces
+      ? planReplacement(replaced, { ...replaces, productId: id, pricePaise }, author.today)
+      : planListPrice({ product, versions: [] }, payload, author)),
   ];
 }
 
@@ -199,7 +217,7 @@ function planUpdate(
 }
 
 function planProduct(rows: ProductRows, payload: ProductPayload, author: Author): WritePlan {
-  if (rows.action === 'create') return planCreation(payload, author);
+  if (rows.action === 'create') return planCreation(rows.replaced, payload, author);
   if (rows.action === 'update') return planUpdate(rows, payload, author);
   return rows.action === 'delete' ? planDeletion(payload.id, rows) : 'superseded';
 }

@@ -82,6 +82,18 @@ describe('an own price of ₹55, with a list price of ₹60 that rises on the 3r
     expect(await deliverThreeDays(stop)).toEqual([5500, 6000, 6200]);
   });
 
+  it('does not return after a rise from a phone whose clock is ahead', async () => {
+    const stop = await createOwnPriceStop();
+
+    await savePrices(
+      stop,
+      { ...RISE, enteredAt: '2026-11-20T06:00:00Z' },
+      { customerId: stop.customerId, effectiveFrom: '2026-11-02' },
+    );
+
+    expect(await deliverThreeDays(stop)).toEqual([5500, 6000, 6200]);
+  });
+
   it('moves each of its weekday prices by the same amount', async () => {
     const stop = await createOwnPriceStop({
       weekdayPricesPaise: [5000, 5500, 5800, 5500, 5500, 5500, 5500],

@@ -1,10 +1,12 @@
+import { loadCommitments, type Commitments } from '@domain/commitments';
 import type { Customer } from '@domain/customer';
 import type { Delivery } from '@domain/delivery';
 import type { PriceVersion } from '@domain/priceVersion';
 import type { Product } from '@domain/product';
+import { isProductUnused } from '@domain/productUse';
 
 import type { Reader } from '../database';
-import { getRow, selectColumns, selectRows, selectRowsByIds } from '../rows';
+import { createRowSource, getRow, selectColumns, selectRows, selectRowsByIds } from '../rows';
 import { listPriceVersions, listProductPriceVersions, listProducts } from './masterData';
 
 export interface PricedProducts {
@@ -26,14 +28,20 @@ export async function getCatalogue(reader: Reader): Promise<PricedProducts> {
 export interface ProductEditorData extends PricedProducts {
   /** Null for a new product. `priceVersions` holds only this product's versions. */
   product: Product | null;
+  commitments: Commitments | null;
+  canDelete: boolean;
 }
 
 export async function getProductEditorData(
   reader: Reader,
   productId: string | undefined,
 ): Promise<ProductEditorData> {
+  const source = createRowSource(reader);
+  const product = productId ? await getRow(reader, 'products', productId) : null;
   return {
-    product: productId ? await getRow(reader, 'products', productId) : null,
+    product,
+    commitments: product && (await loadCommitments(source, { productId: product.id })),
+    canDelete: product !== null && (await isProductUnused(source, product)),
     products: await listProducts(reader),
     priceVersions: productId ? await listProductPriceVersions(reader, productId) : [],
   };

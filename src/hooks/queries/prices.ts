@@ -1,17 +1,18 @@
+import type { PriceCorrection } from '@domain/repricing';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { RequestBody, ResponseBody } from '../../api/operations';
 import {
   getCustomerPrices,
   getProductPrices,
   type CustomerPrices,
   type ProductPrices,
 } from '../../db/queries/catalogue';
+import type { PriceInput } from '../../services/catalogue';
+import type { ScreenQueryOptions } from '../useFocusedQueryOptions';
 import { useLocalQuery } from '../useLocalQuery';
-import { useServerMutation, type ServerMutation } from '../useServerMutation';
-
-export type PriceCorrection = ResponseBody<'/price-corrections', 'post'>;
-type CorrectionMutation = ServerMutation<RequestBody<'/price-corrections'>, PriceCorrection>;
+import { useWorkspace } from '../useRuntime';
+import { useServerQuery } from '../useServerQuery';
+import { useToday } from '../useToday';
 
 export function useProductPrices(productId: string): UseQueryResult<ProductPrices> {
   return useLocalQuery(['productPrices', productId], (reader) =>
@@ -25,11 +26,21 @@ export function useCustomerPrices(customerId: string): UseQueryResult<CustomerPr
   );
 }
 
-/** A mutation pushes the outbox first, so the preview sees a price that was saved just now. */
-export function usePreviewPriceCorrection(): CorrectionMutation {
-  return useServerMutation((api, body) => api.post('/price-corrections/preview', { body }));
-}
-
-export function useApplyPriceCorrection(): CorrectionMutation {
-  return useServerMutation((api, body) => api.post('/price-corrections', { body }));
+/** Counts what an unsaved price would change. The outbox goes first, so this phone's marks count. */
+export function useServerPricePreview(
+  price: PriceInput,
+  fromDate: string,
+  options: ScreenQueryOptions,
+): UseQueryResult<PriceCorrection> {
+  const { syncEngine } = useWorkspace();
+  const { productId, customerId } = price;
+  const body = { productId, customerId, fromDate, toDate: useToday(), price };
+  return useServerQuery(
+    ['pricePreview', body],
+    async (api) => {
+      await syncEngine.push();
+      return api.post('/price-corrections/preview', { body });
+    },
+    options,
+  );
 }

@@ -15,7 +15,6 @@ export const catalogue = {
   packSize: 'Pack size',
   packSizeHint: '1 for loose milk, 500 for a 500 ml pouch.',
   priceHint: 'For one pack.',
-  priceChangeHint: 'A change applies from today. Deliveries already marked keep their price.',
   pricesHint: 'By date, weekday or customer',
   returnableType: 'Container to take back',
   lowStockThreshold: 'Low-stock alert at',
@@ -30,4 +29,42 @@ export const catalogue = {
   gstRateHint: 'Your price already includes this tax.',
   active: 'Active',
   activeHint: 'Turning this off ends every subscription to this product.',
+  gstFrom: 'New rate from',
+  gstFromHint: 'Earlier deliveries keep the old rate.',
+  earlierGstRate: '{{rate}}% before {{date}}',
+  wrongPrice: 'Was {{price}} a mistake?',
+  newPriceFromToday: 'New price from today',
+  deleteProduct: 'Delete product',
+  deleteMessage: '{{name}} was never used. It is removed with its prices.',
+  deleted: 'Product deleted',
+  largePack: { title: 'Is one pack really {{packSize}}?', message: 'Choose what one pack holds.' },
+  duplicate: {
+    title: 'Use the same name twice?',
+    message: 'The catalogue already has {{name}} ({{packSize}}).',
+    confirm: 'Save anyway',
+  },
+  turnOff: {
+    title: 'Turn off {{name}}?',
+    message_one:
+      '{{count}} subscription ends today, and pending orders are cancelled. Turning the product on again does not bring them back.',
+    message_other:
+      '{{count}} subscriptions end today, and pending orders are cancelled. Turning the product on again does not bring them back.',
+    noSubscriptions: 'No subscription ends. Pending orders are cancelled.',
+    confirm: 'Turn off',
+  },
+  packaging: {
+    title: 'Is this a new pack?',
+    message:
+      'This product is already in use. A new product leaves earlier deliveries as they were. Correcting a mistake changes them too, in reports and in bills that are not final.',
+    replace: 'New product from a date',
+    correct: 'It was a mistake',
+  },
+  replacement: {
+    title: 'New product',
+    priceHint: 'For one new pack. Own prices change in proportion.',
+    message:
+      'Subscriptions and pending orders move to it with the same number of packs: {{oldQuantity}} becomes {{newQuantity}}. Its stock starts at 0.',
+    turnsOff: 'The old product is turned off.',
+    staysActive: 'The old product stays on until you turn it off.',
+  },
 };

@@ -10,25 +10,38 @@ export const prices = {
   useListPriceMessage: 'From today this customer pays the list price.',
   addProductFirst: 'Add a product in the catalogue first.',
   fromDate: 'From {{date}}',
-  effectiveFromHint: 'Deliveries already marked keep their price.',
   moveOwnPrices: 'Change own prices too',
-  moveOwnPricesHint_one: "{{count}} customer's price moves by the same amount.",
-  moveOwnPricesHint_other: "{{count}} customers' prices move by the same amount.",
   weekdayPricesHint: 'Fill in only the days that cost something different.',
   deletePrice: 'Delete the price from {{date}}',
-  deleteMessage:
-    'Deliveries already marked keep their price. The others use the price before this one.',
-  correctPast: 'Correct past deliveries',
-  correctPastHint: 'When a price was typed wrongly',
-  correctionNotice:
-    'First save the right price, from the date on which it should have started. Deliveries between these dates then get that price.',
-  nothingToCorrect:
-    'No delivery between these dates can be changed. Check that the right price is saved with the right date.',
   lockedDeliveries_one: '{{count}} delivery is on a final bill and will not change.',
   lockedDeliveries_other: '{{count}} deliveries are on final bills and will not change.',
-  checkCorrection: 'Check',
-  correctionMessage: 'Check these figures before you confirm.',
   deliveryCount: 'Deliveries',
   difference: 'Change in bills',
-  corrected: 'Deliveries corrected',
+  editPrice: 'Edit price',
+  kinds: { fixed: 'Fixed', below: 'Below list', above: 'Above list' },
+  amountLabels: {
+    fixed: 'Price',
+    below: 'Less than the list price by',
+    above: 'More than the list price by',
+  },
+  discounts: { below: '{{amount}} below list', above: '{{amount}} above list' },
+  nextPriceHint: 'Another price starts on {{date}}.',
+  carryWeekdays: 'Keep these weekday prices from {{date}} too',
+  moveOwnPricesHint_one:
+    "{{count}} customer's price moves by the same amount, now and at later changes.",
+  moveOwnPricesHint_other:
+    "{{count}} customers' prices move by the same amount, now and at later changes.",
+  discountsFollow_one: "{{count}} customer's own price moves with this price.",
+  discountsFollow_other: "{{count}} customers' own prices move with this price.",
+  deleteMessage: 'The price before this one applies instead.',
+  repricing: {
+    title: 'Update marked deliveries?',
+    message:
+      'These deliveries since {{date}} were marked at another price, and are not billed yet.',
+    update: 'Update these deliveries',
+    keep: 'Keep their old price',
+    nothingToUpdate: 'No delivery that is already marked will change.',
+    partialCount:
+      'This phone has counted only the last 7 days. Older unbilled deliveries are updated too.',
+  },
 };

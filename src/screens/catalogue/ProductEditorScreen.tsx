@@ -1,15 +1,17 @@
 import { RETURNABLE_TYPES, UNITS } from '@domain/enums';
 import { buildPriceIndex, findPriceVersion } from '@domain/prices';
-import { PRODUCT_DEFAULTS } from '@domain/product';
+import { PRODUCT_DEFAULTS, type Product } from '@domain/product';
 import { pickChangedFields } from '@domain/writes';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Button,
   CardContainer,
   ChipGroup,
+  ConfirmationSheet,
   FormAmountField,
   FormChoiceField,
   FormDecimalField,
@@ -23,27 +25,57 @@ import {
 } from '../../components';
 import { useService, useToday } from '../../hooks';
 import { useProductEditorData, type ProductEditorData } from '../../hooks/queries/catalogue';
-import { saveProduct } from '../../services/catalogue';
+import { deleteProduct, saveProduct } from '../../services/catalogue';
 import { formatPriceRange } from '../shared/displayText';
 import type { StackScreenProps } from '../shared/params';
+import { useQuestion } from '../shared/QuestionSheet';
 import { listCategories } from './CategoryFilter';
 import {
   productFormSchema,
   ProductOptionFields,
   type ProductFormValues,
 } from './ProductOptionFields';
+import { useProductQuestions } from './useProductQuestions';
 
-function ProductForm({
-  title,
+function DeleteProductButton({
   product,
-  products,
-  priceVersions,
-}: ProductEditorData & { title: string }): ReactElement {
+  onDelete,
+}: {
+  product: Product;
+  onDelete: () => Promise<void>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        variant="dangerGhost"
+        icon="trash-outline"
+        label={t('catalogue.deleteProduct')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmationSheet
+          isDestructive
+          title={t('catalogue.deleteProduct')}
+          message={t('catalogue.deleteMessage', { name: product.name })}
+          confirmLabel={t('common.delete')}
+          onConfirm={onDelete}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ProductForm({ title, ...data }: ProductEditorData & { title: string }): ReactElement {
+  const { product, products, priceVersions, canDelete } = data;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const exitForm = useFormExit();
   const today = useToday();
   const save = useService(saveProduct);
+  const removeProduct = useService(deleteProduct);
   const listPrice = product
     ? findPriceVersion(buildPriceIndex(priceVersions), {
         productId: product.id,
@@ -52,12 +84,15 @@ function ProductForm({
       })
     : undefined;
   const pricePaise = listPrice?.pricePaise ?? undefined;
+  const { askQuestion, questionSheet } = useQuestion();
+  const askProductQuestions = useProductQuestions(askQuestion, data, listPrice);
   const form = useZodForm(productFormSchema, {
     ...PRODUCT_DEFAULTS,
     name: '',
     unit: 'L',
     ...product,
     pricePaise,
+    gstEffectiveFrom: today,
   });
   const { control } = form;
   const [category, unit] = useWatch({ control, name: ['category', 'unit'] });
@@ -70,12 +105,20 @@ function ProductForm({
   useEffect(() => form.resetField('pricePaise', { defaultValue: pricePaise }), [form, pricePaise]);
 
   async function submitProduct(values: ProductFormValues): Promise<void> {
-    await save(
-      product
-        ? { id: product.id, ...pickChangedFields(values, form.formState.defaultValues) }
-        : values,
-    );
+    const changed = pickChangedFields(values, form.formState.defaultValues);
+    // The date is hidden while the rate is unchanged.
+    if (changed.gstRatePercent === undefined) delete changed.gstEffectiveFrom;
+    const input = await askProductQuestions(values, changed);
+    if (!input) return;
+    await save(input);
     exitForm();
+  }
+
+  async function deleteAndExit(productId: string): Promise<void> {
+    // Otherwise leaving would ask about the unsaved edits of a deleted product.
+    form.reset();
+    await removeProduct(productId);
+    exitForm(t('catalogue.deleted'));
   }
 
   return (
@@ -104,7 +147,7 @@ function ProductForm({
           control={control}
           name="pricePaise"
           label={t('prices.price')}
-          hint={t(product ? 'catalogue.priceChangeHint' : 'catalogue.priceHint')}
+          hint={t('catalogue.priceHint')}
         />
       )}
       {product && (
@@ -149,7 +192,11 @@ function ProductForm({
           hint={t('catalogue.activeHint')}
         />
       )}
-      <ProductOptionFields control={control} />
+      <ProductOptionFields control={control} product={product} />
+      {product && canDelete && (
+        <DeleteProductButton product={product} onDelete={() => deleteAndExit(product.id)} />
+      )}
+      {questionSheet}
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
-import { amountPaiseField } from '@domain/fields';
-import { productFieldsSchema } from '@domain/product';
+import { amountPaiseField, dateField } from '@domain/fields';
+import { productFieldsSchema, type Product } from '@domain/product';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +7,19 @@ import type { z } from 'zod';
 
 import {
   FormChoiceField,
+  FormDateField,
   FormDecimalField,
   FormSwitchField,
   FormTextField,
   MoreOptions,
+  Typography,
 } from '../../components';
-import { useBusiness } from '../../hooks';
+import { useBusiness, useFormatters } from '../../hooks';
 
-export const productFormSchema = productFieldsSchema.extend({ pricePaise: amountPaiseField });
+export const productFormSchema = productFieldsSchema.extend({
+  pricePaise: amountPaiseField,
+  gstEffectiveFrom: dateField,
+});
 
 export type ProductFormValues = z.infer<typeof productFormSchema>;
 
@@ -22,12 +27,18 @@ const QUANTITY_STEP_OPTIONS = [1, 0.5, 0.25].map((value) => ({ value, label: Str
 
 export function ProductOptionFields({
   control,
+  product,
 }: {
   control: Control<ProductFormValues>;
+  product: Product | null;
 }): ReactElement {
   const { t } = useTranslation();
   const business = useBusiness();
-  const tracksStock = useWatch({ control, name: 'tracksStock' });
+  const { formatFullDate } = useFormatters();
+  const [tracksStock, gstRatePercent] = useWatch({
+    control,
+    name: ['tracksStock', 'gstRatePercent'],
+  });
   return (
     <>
       <FormDecimalField
@@ -66,6 +77,19 @@ export function ProductOptionFields({
               hint={t('catalogue.gstRateHint')}
               suffix="%"
             />
+            {product && gstRatePercent !== product.gstRatePercent && (
+              <FormDateField
+                control={control}
+                name="gstEffectiveFrom"
+                label={t('catalogue.gstFrom')}
+                hint={t('catalogue.gstFromHint')}
+              />
+            )}
+            {product?.earlierGstRates.map(({ beforeDate, gstRatePercent: rate }) => (
+              <Typography key={beforeDate} variant="caption" color="textSecondary">
+                {t('catalogue.earlierGstRate', { rate, date: formatFullDate(beforeDate) })}
+              </Typography>
+            ))}
           </>
         )}
       </MoreOptions>

@@ -1,26 +1,24 @@
 import { buildPriceIndex, findPriceVersion } from '@domain/prices';
 import type { PriceVersion } from '@domain/priceVersion';
 import type { Product } from '@domain/product';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionMenuButton,
   Button,
   CardContainer,
   ConfirmationSheet,
   Divider,
-  Fill,
   ListRow,
-  Row,
   Typography,
 } from '../../components';
 import { useFormatters, usePermission, useService, useToday } from '../../hooks';
-import { savePrice } from '../../services/catalogue';
+import { endOwnPrice } from '../../services/catalogue';
 import { formatPriceRange } from '../shared/displayText';
+import { useQuestion } from '../shared/QuestionSheet';
 import { PriceSheet } from './PriceSheet';
 import { PriceVersionRow } from './PriceVersionRow';
+import { useRepricingQuestion } from './RepricingSheet';
 
 interface CustomerPriceCardProps {
   product: Product;
@@ -35,10 +33,11 @@ export function CustomerPriceCard({
 }: CustomerPriceCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatPackSize } = useFormatters();
-  const navigation = useNavigation();
   const today = useToday();
   const canEdit = usePermission('manage_catalogue');
-  const save = useService(savePrice);
+  const endPrice = useService(endOwnPrice);
+  const { askQuestion, questionSheet } = useQuestion();
+  const askRepricing = useRepricingQuestion(askQuestion);
   const [openSheet, setOpenSheet] = useState<'price' | 'endOwnPrice' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -53,6 +52,12 @@ export function CustomerPriceCard({
     .filter((version) => version.productId === productId && version.customerId === customerId)
     .reverse();
 
+  async function confirmListPrice(): Promise<void> {
+    const key = { productId, customerId, effectiveFrom: today };
+    const updatesDeliveries = await askRepricing(key);
+    if (updatesDeliveries !== null) await endPrice({ ...key, updatesDeliveries });
+  }
+
   return (
     <CardContainer>
       <ListRow
@@ -66,40 +71,34 @@ export function CustomerPriceCard({
       />
       {ownVersions.length > 0 && <Divider />}
       {ownVersions.map((version) => (
-        <PriceVersionRow key={version.id} version={version} canDelete={canEdit} />
+        <PriceVersionRow
+          key={version.id}
+          product={product}
+          version={version}
+          priceVersions={priceVersions}
+        />
       ))}
       {canEdit && (
-        <Row>
-          <Fill>
-            <Button
-              variant="secondary"
-              size="compact"
-              label={t('prices.setOwnPrice')}
-              onPress={() => setOpenSheet('price')}
-            />
-          </Fill>
-          <ActionMenuButton
-            title={product.name}
-            actions={[
-              hasOwnPrice && {
-                icon: 'arrow-undo-outline',
-                label: t('prices.useListPrice'),
-                onPress: () => setOpenSheet('endOwnPrice'),
-              },
-              {
-                icon: 'construct-outline',
-                label: t('prices.correctPast'),
-                onPress: () => navigation.navigate('PriceCorrection', { productId, customerId }),
-              },
-            ]}
-          />
-        </Row>
+        <Button
+          variant="secondary"
+          size="compact"
+          label={t('prices.setOwnPrice')}
+          onPress={() => setOpenSheet('price')}
+        />
+      )}
+      {canEdit && hasOwnPrice && (
+        <Button
+          variant="ghost"
+          size="compact"
+          label={t('prices.useListPrice')}
+          onPress={() => setOpenSheet('endOwnPrice')}
+        />
       )}
       {openSheet === 'price' && (
         <PriceSheet
           product={product}
           customerId={customerId}
-          currentPrice={price}
+          priceVersions={priceVersions}
           onClose={closeSheet}
         />
       )}
@@ -108,9 +107,11 @@ export function CustomerPriceCard({
           title={t('prices.useListPrice')}
           message={t('prices.useListPriceMessage')}
           confirmLabel={t('common.confirm')}
-          onConfirm={() => save({ productId, customerId, effectiveFrom: today, pricePaise: null })}
+          onConfirm={confirmListPrice}
           onClose={closeSheet}
-        />
+        >
+          {questionSheet}
+        </ConfirmationSheet>
       )}
     </CardContainer>
   );

@@ -1,14 +1,16 @@
 import { WEEKDAYS } from '@domain/dates';
-import { amountPaiseField, dateField } from '@domain/fields';
+import { carryWeekdayPrices, createPriceVersion, listLaterVersions } from '@domain/priceEdits';
+import { buildPriceIndex, isFixedPrice, listOwnPricesInForce } from '@domain/prices';
 import type { PriceVersion } from '@domain/priceVersion';
 import type { Product } from '@domain/product';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import {
+  DateField,
   FormAmountField,
-  FormDateField,
+  FormChoiceField,
   FormSheet,
   FormSwitchField,
   MoreOptions,
@@ -17,81 +19,153 @@ import {
 } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
 import { savePrice } from '../../services/catalogue';
+import { useQuestion } from '../shared/QuestionSheet';
+import {
+  getAmountValues,
+  PRICE_KINDS,
+  priceFormSchema,
+  toPriceFields,
+  type PriceFormValues,
+  type PriceKind,
+} from './priceForm';
+import { useRepricingQuestion } from './RepricingSheet';
 
-const priceFormSchema = z.object({
-  pricePaise: amountPaiseField,
-  effectiveFrom: dateField,
-  /** A null weekday costs `pricePaise`. */
-  weekdayOverrides: z.array(amountPaiseField.nullable()),
-  movesCustomerPrices: z.boolean(),
-});
+const AMOUNT_FIELD_NAMES = [
+  'kind',
+  'amountPaise',
+  ...WEEKDAYS.map((weekday) => `weekdayOverrides.${weekday}` as const),
+] as const;
 
 interface PriceSheetProps {
   product: Product;
   /** Null changes the list price. */
   customerId: string | null;
-  currentPrice: PriceVersion | undefined;
-  /** How many customers have their own price, which a list price change offers to move. */
-  ownPriceCount?: number;
+  priceVersions: readonly PriceVersion[];
+  /** The saved price to edit. Without it, the sheet adds one. */
+  editedVersion?: PriceVersion;
   onClose: () => void;
 }
 
 export function PriceSheet({
   product,
   customerId,
-  currentPrice,
-  ownPriceCount = 0,
+  priceVersions,
+  editedVersion,
   onClose,
 }: PriceSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatPackSize, formatWeekday } = useFormatters();
+  const { formatFullDate, formatPackSize, formatWeekday } = useFormatters();
+  const today = useToday();
   const save = useService(savePrice);
-  const initialOverrides = WEEKDAYS.map((weekday) => {
-    const weekdayPrice = currentPrice?.weekdayPricesPaise?.[weekday] ?? null;
-    return weekdayPrice === currentPrice?.pricePaise ? null : weekdayPrice;
-  });
+  const { askQuestion, questionSheet } = useQuestion();
+  const askRepricing = useRepricingQuestion(askQuestion);
+
+  const key = { productId: product.id, customerId };
+  const prices = buildPriceIndex(priceVersions);
+  const initialDate = editedVersion?.effectiveFrom ?? today;
   const form = useZodForm(priceFormSchema, {
-    pricePaise: currentPrice?.pricePaise ?? undefined,
-    effectiveFrom: useToday(),
-    weekdayOverrides: initialOverrides,
+    ...getAmountValues(prices, { ...key, date: initialDate }),
+    effectiveFrom: initialDate,
     movesCustomerPrices: false,
+    carriesWeekdayPrices: true,
   });
   const { control } = form;
+  const [kind, amountPaise, weekdayOverrides, effectiveFrom] = useWatch({
+    control,
+    name: ['kind', 'amountPaise', 'weekdayOverrides', 'effectiveFrom'],
+  });
 
-  function submitPrice({
-    weekdayOverrides,
-    ...values
-  }: z.infer<typeof priceFormSchema>): Promise<void> {
-    const weekdayPricesPaise = weekdayOverrides.every((price) => price === null)
-      ? null
-      : weekdayOverrides.map((price) => price ?? values.pricePaise);
-    return save({ ...values, productId: product.id, customerId, weekdayPricesPaise });
+  const draft = createPriceVersion({
+    ...toPriceFields({ kind, amountPaise, weekdayOverrides }),
+    ...key,
+    effectiveFrom,
+  });
+  const isOtherVersion = ({ id }: PriceVersion): boolean => id !== editedVersion?.id;
+  const nextVersion = listLaterVersions(priceVersions, draft).find(isOtherVersion);
+  const carriedVersion = carryWeekdayPrices(priceVersions, draft).find(isOtherVersion);
+  const ownPrices = customerId ? [] : listOwnPricesInForce(prices, product.id, effectiveFrom);
+  const fixedPriceCount = ownPrices.filter(isFixedPrice).length;
+  const discountCount = ownPrices.length - fixedPriceCount;
+
+  /** A new price starts from the one in force on `date`, apart from the amounts already typed. */
+  function changeDate(date: string): void {
+    form.setValue('effectiveFrom', date, { shouldDirty: true });
+    if (editedVersion) return;
+    const isEdited = AMOUNT_FIELD_NAMES.some((name) => form.getFieldState(name).isDirty);
+    const values = getAmountValues(prices, { ...key, date }, isEdited ? kind : undefined);
+    if (!isEdited) form.resetField('kind', { defaultValue: values.kind });
+    if (!form.getFieldState('amountPaise').isDirty) {
+      form.resetField('amountPaise', { defaultValue: values.amountPaise });
+    }
+    for (const [weekday, defaultValue] of values.weekdayOverrides.entries()) {
+      const name = `weekdayOverrides.${weekday}` as const;
+      if (!form.getFieldState(name).isDirty) form.resetField(name, { defaultValue });
+    }
   }
 
+  function convertAmounts(newKind: PriceKind): void {
+    const values = getAmountValues(prices, { ...key, date: effectiveFrom }, newKind);
+    form.setValue('amountPaise', values.amountPaise);
+    form.setValue('weekdayOverrides', values.weekdayOverrides);
+  }
+
+  async function submitPrice(values: PriceFormValues): Promise<boolean> {
+    const price = {
+      ...toPriceFields(values),
+      ...key,
+      effectiveFrom: values.effectiveFrom,
+      previousEffectiveFrom: editedVersion?.effectiveFrom,
+      movesCustomerPrices: values.movesCustomerPrices,
+      carriesWeekdayPrices: values.carriesWeekdayPrices && carriedVersion !== undefined,
+    };
+    const updatesDeliveries = await askRepricing(price);
+    if (updatesDeliveries === null) return false;
+    await save({ ...price, updatesDeliveries });
+    return true;
+  }
+
+  const newPriceTitle = t(customerId === null ? 'prices.changePrice' : 'prices.setOwnPrice');
   return (
     <FormSheet
-      title={t(customerId === null ? 'prices.changePrice' : 'prices.setOwnPrice')}
+      title={editedVersion ? t('prices.editPrice') : newPriceTitle}
       subtitle={`${product.name} · ${formatPackSize(product)}`}
       form={form}
       onSubmit={submitPrice}
       onClose={onClose}
     >
-      <FormAmountField control={control} name="pricePaise" label={t('prices.price')} />
-      <FormDateField
+      {customerId !== null && (
+        <FormChoiceField
+          control={control}
+          name="kind"
+          label={t('prices.ownPrice')}
+          options={PRICE_KINDS.map((value) => ({ value, label: t(`prices.kinds.${value}`) }))}
+          onValueChange={convertAmounts}
+        />
+      )}
+      <FormAmountField
         control={control}
-        name="effectiveFrom"
-        label={t('common.fromDate')}
-        hint={t('prices.effectiveFromHint')}
+        name="amountPaise"
+        label={t(`prices.amountLabels.${kind}`)}
+        hint={discountCount > 0 ? t('prices.discountsFollow', { count: discountCount }) : undefined}
       />
-      {ownPriceCount > 0 && (
+      <DateField
+        label={t('common.fromDate')}
+        hint={
+          nextVersion &&
+          t('prices.nextPriceHint', { date: formatFullDate(nextVersion.effectiveFrom) })
+        }
+        value={effectiveFrom}
+        onChange={changeDate}
+      />
+      {fixedPriceCount > 0 && (
         <FormSwitchField
           control={control}
           name="movesCustomerPrices"
           label={t('prices.moveOwnPrices')}
-          hint={t('prices.moveOwnPricesHint', { count: ownPriceCount })}
+          hint={t('prices.moveOwnPricesHint', { count: fixedPriceCount })}
         />
       )}
-      <MoreOptions isInitiallyOpen={initialOverrides.some((price) => price !== null)}>
+      <MoreOptions isInitiallyOpen={weekdayOverrides.some((override) => override !== null)}>
         <Typography color="textSecondary">{t('prices.weekdayPricesHint')}</Typography>
         {WEEKDAYS.map((weekday) => (
           <FormAmountField
@@ -101,7 +175,17 @@ export function PriceSheet({
             label={formatWeekday(weekday)}
           />
         ))}
+        {carriedVersion && (
+          <FormSwitchField
+            control={control}
+            name="carriesWeekdayPrices"
+            label={t('prices.carryWeekdays', {
+              date: formatFullDate(carriedVersion.effectiveFrom),
+            })}
+          />
+        )}
       </MoreOptions>
+      {questionSheet}
     </FormSheet>
   );
 }

@@ -1,49 +1,106 @@
+import { formatRupees } from '@domain/money';
+import { listWeekdayOverrides } from '@domain/prices';
 import type { PriceVersion } from '@domain/priceVersion';
+import type { Product } from '@domain/product';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet, IconButton, ListRow } from '../../components';
-import { useFormatters, useService } from '../../hooks';
+import { ConfirmationSheet, Fill, IconButton, ListRow, Row } from '../../components';
+import { useFormatters, usePermission, useService } from '../../hooks';
 import { deletePrice } from '../../services/catalogue';
-import { formatPriceRange } from '../shared/displayText';
+import { useQuestion } from '../shared/QuestionSheet';
+import { getPriceKind } from './priceForm';
+import { PriceSheet } from './PriceSheet';
+import { useRepricingQuestion } from './RepricingSheet';
+
+interface PriceVersionRowProps {
+  product: Product;
+  version: PriceVersion;
+  priceVersions: readonly PriceVersion[];
+  /** A product's only list price cannot be deleted. */
+  isRequired?: boolean;
+}
 
 export function PriceVersionRow({
+  product,
   version,
-  canDelete,
-}: {
-  version: PriceVersion;
-  canDelete: boolean;
-}): ReactElement {
+  priceVersions,
+  isRequired = false,
+}: PriceVersionRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatFullDate } = useFormatters();
+  const { formatFullDate, formatWeekday } = useFormatters();
+  const canEdit = usePermission('manage_catalogue');
   const removePrice = useService(deletePrice);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const date = formatFullDate(version.effectiveFrom);
+  const { askQuestion, questionSheet } = useQuestion();
+  const askRepricing = useRepricingQuestion(askQuestion);
+  const [openSheet, setOpenSheet] = useState<'edit' | 'delete' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const { productId, customerId, effectiveFrom, discountPaise } = version;
+
+  function formatAmount(amountPaise: number): string {
+    const kind = getPriceKind(discountPaise === null ? null : amountPaise);
+    const amount = formatRupees(Math.abs(amountPaise));
+    return kind === 'fixed' ? amount : t(`prices.discounts.${kind}`, { amount });
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const key = { productId, customerId, effectiveFrom };
+    const updatesDeliveries = await askRepricing({ ...key, isDeleted: true });
+    if (updatesDeliveries !== null) await removePrice({ ...key, updatesDeliveries });
+  }
+
+  const date = formatFullDate(effectiveFrom);
+  const basePaise = discountPaise ?? version.pricePaise;
+  const weekdayTexts = listWeekdayOverrides(
+    basePaise,
+    version.weekdayDiscountsPaise ?? version.weekdayPricesPaise,
+  ).flatMap((amountPaise, weekday) =>
+    amountPaise === null ? [] : `${formatWeekday(weekday)} ${formatAmount(amountPaise)}`,
+  );
+  const title =
+    basePaise === null
+      ? t('prices.listPrice')
+      : [formatAmount(basePaise), ...weekdayTexts].join(' · ');
+
   return (
     <>
-      <ListRow
-        title={formatPriceRange(version) || t('prices.listPrice')}
-        subtitle={t('prices.fromDate', { date })}
-        trailing={
-          canDelete && (
-            <IconButton
-              icon="trash-outline"
-              color="danger"
-              label={t('prices.deletePrice', { date })}
-              onPress={() => setIsConfirming(true)}
-            />
-          )
-        }
-      />
-      {isConfirming && (
+      <Row>
+        <Fill>
+          <ListRow
+            title={title}
+            subtitle={t('prices.fromDate', { date })}
+            onPress={canEdit ? () => setOpenSheet('edit') : undefined}
+          />
+        </Fill>
+        {canEdit && !isRequired && (
+          <IconButton
+            icon="trash-outline"
+            color="danger"
+            label={t('prices.deletePrice', { date })}
+            onPress={() => setOpenSheet('delete')}
+          />
+        )}
+      </Row>
+      {openSheet === 'edit' && (
+        <PriceSheet
+          product={product}
+          customerId={customerId}
+          priceVersions={priceVersions}
+          editedVersion={version}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'delete' && (
         <ConfirmationSheet
           isDestructive
           title={t('prices.deletePrice', { date })}
           message={t('prices.deleteMessage')}
           confirmLabel={t('common.delete')}
-          onConfirm={() => removePrice(version)}
-          onClose={() => setIsConfirming(false)}
-        />
+          onConfirm={confirmDeletion}
+          onClose={closeSheet}
+        >
+          {questionSheet}
+        </ConfirmationSheet>
       )}
     </>
   );

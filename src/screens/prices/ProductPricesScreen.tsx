@@ -1,5 +1,6 @@
 import { indexById } from '@domain/collections';
 import { buildPriceIndex, findPriceVersion, listOwnPricesInForce } from '@domain/prices';
+import type { Product } from '@domain/product';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -36,21 +37,18 @@ export function ProductPricesScreen({
   const ownPrices = listOwnPricesInForce(priceIndex, productId, today);
   const customersById = indexById(query.data?.customers ?? []);
 
-  const header = (
+  const renderHeader = (product: Product): ReactElement => (
     <>
       <CardContainer title={t('prices.listPrice')}>
         {listVersions.map((version) => (
-          <PriceVersionRow key={version.id} version={version} canDelete={listVersions.length > 1} />
+          <PriceVersionRow
+            key={version.id}
+            product={product}
+            version={version}
+            priceVersions={versions}
+            isRequired={listVersions.length === 1}
+          />
         ))}
-      </CardContainer>
-      <CardContainer>
-        <ListRow
-          icon="construct-outline"
-          tone="warning"
-          title={t('prices.correctPast')}
-          subtitle={t('prices.correctPastHint')}
-          onPress={() => navigation.navigate('PriceCorrection', { productId })}
-        />
       </CardContainer>
       {ownPrices.length > 0 && <SectionTitle title={t('prices.ownPrices')} />}
     </>
@@ -67,7 +65,7 @@ export function ProductPricesScreen({
         {({ product }) => (
           <>
             <VirtualList
-              header={header}
+              header={renderHeader(product)}
               data={ownPrices}
               keyExtractor={(version) => version.id}
               renderItem={({ item }) => (
@@ -79,7 +77,9 @@ export function ProductPricesScreen({
                   <ListRow
                     title={customersById.get(item.customerId)?.name ?? ''}
                     trailing={
-                      <Typography variant="subheading">{formatPriceRange(item)}</Typography>
+                      <Typography variant="subheading">
+                        {formatPriceRange(findPriceVersion(priceIndex, { ...item, date: today }))}
+                      </Typography>
                     }
                   />
                 </CardContainer>
@@ -89,12 +89,7 @@ export function ProductPricesScreen({
               <PriceSheet
                 product={product}
                 customerId={null}
-                currentPrice={findPriceVersion(priceIndex, {
-                  productId,
-                  customerId: null,
-                  date: today,
-                })}
-                ownPriceCount={ownPrices.length}
+                priceVersions={versions}
                 onClose={() => setIsChanging(false)}
               />
             )}

@@ -55,7 +55,6 @@ export type RootStackParamList = {
   ProductEditor: { productId?: string } | undefined;
   ProductPrices: { productId: string };
   CustomerPrices: { customerId: string };
-  PriceCorrection: { productId: string; customerId?: string };
   StockHistory: { productId?: string } | undefined;
   Routes: undefined;
   RouteEditor: { routeId?: string } | undefined;

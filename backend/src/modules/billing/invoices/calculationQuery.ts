@@ -2,6 +2,7 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../../../db/bulk.ts';
 import type { ReadContext } from '../../../db/contexts.ts';
+import { getMonthStartDate } from '../../../domain/dates.ts';
 import { buildPeriodEndDate, buildPeriodStartDate, isBillable, STOP_ORDER } from './expressions.ts';
 import type { BillingSelection } from './schemas.ts';
 
@@ -21,40 +22,40 @@ const GST_RATE_PERCENT = sql`(
 
 /**
  * One row per product, price and GST rate. Deliveries are first summed between the dates on which
- * any rate changed, so a rate is not looked up for each of them. `round` on numeric equals
- * `calculateLineAmountPaise`.
+ * any rate changed, so a rate is not looked up for each of them. `dated_rate` is null if no rate has
+ * changed since the month began. `round` on numeric equals `calculateLineAmountPaise`.
  */
-function buildLineAmounts(businessId: string): SQL {
+function buildLineAmounts(businessId: string, month: string): SQL {
   const rateChangeDates = sql`array(
-    select distinct (rate ->> 'beforeDate')::date
-    from products, jsonb_array_elements(earlier_gst_rates) as rate
-    where business_id = ${businessId} order by 1)`;
+    select distinct "beforeDate"
+    from products, jsonb_to_recordset(earlier_gst_rates) as rate ("beforeDate" date)
+    where business_id = ${businessId} and "beforeDate" > ${getMonthStartDate(month)} order by 1)`;
   return sql`
-    select product_id, unit_price_paise, ${GST_RATE_PERCENT} as gst_rate_percent,
-      min(first_date) as first_date, sum(qty) as qty,
+    select product_id, unit_price_paise, min(first_date) as first_date, sum(qty) as qty,
+      case when cardinality(${rateChangeDates}) > 0 then ${GST_RATE_PERCENT} end as dated_rate,
       round(sum(qty) * unit_price_paise)::bigint as amount_paise
     from (
       select product_id, unit_price_paise, min(date) as first_date, sum(delivered_qty) as qty
       from deliveries
       where ${isBillable(sql`period_start_date`, sql`period_end_date`)}
       group by unit_price_paise, product_id, width_bucket(date, ${rateChangeDates})) as period
-    group by unit_price_paise, product_id, gst_rate_percent`;
+    group by unit_price_paise, product_id, dated_rate`;
 }
 
 /**
  * One row, or none for a customer without deliveries, who therefore gets no invoice. `limit 1`
  * makes the product a key lookup; a plain join builds a hash table for every customer.
  */
-function buildCustomerLines(businessId: string): SQL {
+function buildCustomerLines(businessId: string, month: string): SQL {
   return sql`
     select sum(line.amount_paise) as amount_paise,
       json_agg(printed order by printed.name, line.product_id, line.first_date, line.unit_price_paise)
         as lines
-    from (${buildLineAmounts(businessId)}) as line
+    from (${buildLineAmounts(businessId, month)}) as line
     cross join lateral (
       select id as "productId", name, unit, pack_size as "packSize", hsn_code as "hsnCode",
-        line.gst_rate_percent as "gstRatePercent", line.qty, line.unit_price_paise as "pricePaise",
-        line.amount_paise as "amountPaise"
+        coalesce(line.dated_rate, gst_rate_percent) as "gstRatePercent", line.qty,
+        line.unit_price_paise as "pricePaise", line.amount_paise as "amountPaise"
       from products where id = line.product_id limit 1) as printed
     having count(*) > 0`;
 }
@@ -105,5 +106,5 @@ export function buildInvoiceCalculation(
       billed.amount_paise + ${deliveryChargePaise} as subtotal_paise,
       balance_paise as previous_due_paise, deposit_paise, bottle_count, can_count, crate_count
     from (${selectedCustomers}) as customers
-    cross join lateral (${buildCustomerLines(businessId)}) as billed`;
+    cross join lateral (${buildCustomerLines(businessId, month)}) as billed`;
 }

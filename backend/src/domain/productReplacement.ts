@@ -1,0 +1,79 @@
+import { v5 as createUuidV5 } from 'uuid';
+import { createPatchEffect, createPutEffect, type Change } from './changes.ts';
+import { loadCommitments, planProductMove, type Commitments } from './commitments.ts';
+import { findVersionInForce, getLaterDate } from './dates.ts';
+import type { Holiday } from './holiday.ts';
+import { MAX_AMOUNT_PAISE } from './money.ts';
+import { createPriceVersion } from './priceEdits.ts';
+import { buildPriceIndex, findListVersion } from './prices.ts';
+import { loadPriceRows, type PriceRows, type PriceVersion } from './priceVersion.ts';
+import type { RowSource } from './writes.ts';
+
+// A new product that takes over from another on a date, which leaves the other's history as it is.
+
+export interface ReplacedRows extends PriceRows {
+  commitments: Commitments;
+  holidays: Holiday[];
+}
+
+export async function loadReplacedRows(
+  source: RowSource,
+  productId: string,
+): Promise<ReplacedRows> {
+  return {
+    ...(await loadPriceRows(source, { productId, customerId: null })),
+    commitments: await loadCommitments(source, { productId }),
+    holidays: await source.listRows('holidays', { productId }),
+  };
+}
+
+interface Replacement {
+  productId: string;
+  pricePaise: number;
+  fromDate: string;
+}
+
+/** A price is per pack, so every price changes in the proportion of the two list prices. */
+function scalePrices(
+  { product, versions }: PriceRows,
+  { productId, pricePaise, fromDate }: Replacement,
+): PriceVersion[] {
+  const prices = buildPriceIndex(versions);
+  const list = findListVersion(prices, product.id, fromDate);
+  const ratio = list?.pricePaise ? pricePaise / list.pricePaise : 1;
+  const scaleAmount = (amountPaise: number): number =>
+    Math.max(-MAX_AMOUNT_PAISE, Math.min(MAX_AMOUNT_PAISE, Math.round(amountPaise * ratio)));
+  const inForce = new Set([...prices.values()].map((rows) => findVersionInForce(rows, fromDate)));
+  return versions
+    .filter((row) => row === list || inForce.has(row) || row.effectiveFrom > fromDate)
+    .map((row) =>
+      createPriceVersion({
+        productId,
+        customerId: row.customerId,
+        effectiveFrom: getLaterDate(row.effectiveFrom, fromDate),
+        pricePaise: row === list ? pricePaise : row.pricePaise && scaleAmount(row.pricePaise),
+        weekdayPricesPaise: row.weekdayPricesPaise?.map(scaleAmount),
+        discountPaise: row.discountPaise && scaleAmount(row.discountPaise),
+        weekdayDiscountsPaise: row.weekdayDiscountsPaise?.map(scaleAmount),
+      }),
+    );
+}
+
+/** The replaced product stays active if it is still to be delivered today. */
+export function planReplacement(
+  replaced: ReplacedRows,
+  replacement: Replacement,
+  today: string,
+): Change[] {
+  const { productId, fromDate } = replacement;
+  const fromProductId = replaced.product.id;
+  const holidays = replaced.holidays
+    .filter((holiday) => holiday.toDate >= fromDate)
+    .map((holiday) => ({ ...holiday, id: createUuidV5(holiday.id, productId), productId }));
+  return [
+    ...scalePrices(replaced, replacement).map((row) => createPutEffect('priceVersions', row)),
+    ...holidays.map((row) => createPutEffect('holidays', row)),
+    ...planProductMove(replaced.commitments, { toProductId: productId, fromDate }),
+    ...(fromDate <= today ? [createPatchEffect('products', fromProductId, { active: false })] : []),
+  ];
+}

@@ -1,0 +1,72 @@
+import { amountPaiseField, dateField } from '@domain/fields';
+import type { Product } from '@domain/product';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import {
+  FormAmountField,
+  FormDateField,
+  FormSheet,
+  Typography,
+  useZodForm,
+} from '../../components';
+import { useFormatters, useToday } from '../../hooks';
+import type { AnswerHandler } from '../shared/QuestionSheet';
+import type { ProductFormValues } from './ProductOptionFields';
+
+const replacementFormSchema = z.object({ pricePaise: amountPaiseField, fromDate: dateField });
+export type ReplacementValues = z.infer<typeof replacementFormSchema>;
+
+interface ReplacementSheetProps {
+  product: Product;
+  values: ProductFormValues;
+  /** Omitted when the price in the editor is still that of another pack size. */
+  pricePaise: number | undefined;
+  onAnswer: AnswerHandler<ReplacementValues>;
+}
+
+export function ReplacementSheet({
+  product,
+  values,
+  pricePaise,
+  onAnswer,
+}: ReplacementSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatPackSize, formatQuantity } = useFormatters();
+  const today = useToday();
+  const form = useZodForm(replacementFormSchema, { pricePaise, fromDate: today });
+  const { control } = form;
+  const fromDate = useWatch({ control, name: 'fromDate' });
+
+  return (
+    <FormSheet
+      title={t('catalogue.replacement.title')}
+      subtitle={`${values.name} · ${formatPackSize(values)}`}
+      form={form}
+      onSubmit={onAnswer}
+      onClose={() => onAnswer(null)}
+    >
+      <FormAmountField
+        control={control}
+        name="pricePaise"
+        label={t('prices.price')}
+        hint={t('catalogue.replacement.priceHint')}
+      />
+      <FormDateField
+        control={control}
+        name="fromDate"
+        label={t('common.fromDate')}
+        hint={t(`catalogue.replacement.${fromDate > today ? 'staysActive' : 'turnsOff'}`)}
+        minDate={today}
+      />
+      <Typography color="textSecondary">
+        {t('catalogue.replacement.message', {
+          oldQuantity: formatQuantity(1, product),
+          newQuantity: formatQuantity(1, values),
+        })}
+      </Typography>
+    </FormSheet>
+  );
+}
