@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { listAccessibilityViolations } from './support/accessibility';
 import { openCustomer, selectOption } from './support/customerSteps';
 import { createCustomer, createProduct, createStop, createSubscription } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { listServerRows } from './support/serverData';
+import { applyPayloads, listServerRows } from './support/serverData';
 
 function submitSheet(app, name) {
   return app.getSheet().getByRole('button', { name, exact: true }).click();
@@ -185,4 +187,33 @@ test('pauses and resumes both shifts with one action each', async ({ app, owner 
 
   const pause = { fromDate: '2026-11-10', toDate: '2026-11-10' };
   await expect.poll(() => listServerRows(owner, 'pauses')).toMatchObject([pause, pause]);
+});
+
+test('extends a running pause', async ({ app, owner }) => {
+  const { subscription } = await createStop(owner, { subscription: { startDate: '2026-11-01' } });
+  const dates = { fromDate: '2026-11-09', toDate: '2026-11-13' };
+  await applyPayloads(owner, 'pause', [
+    { id: randomUUID(), subscriptionId: subscription.id, ...dates },
+  ]);
+  await openCustomer(app, owner);
+
+  await app.pressButton('Change');
+  await submitSheet(app, 'Edit');
+  await app.pressButton(/^To:/);
+  await app.pickDate('2026-11-16');
+  await submitSheet(app, 'Save');
+
+  await expect(app.getText('Paused 9 Nov to 16 Nov')).toBeVisible();
+});
+
+test('a pause also covers the subscription that continues this one', async ({ app, owner }) => {
+  const { subscription } = await createStop(owner, { subscription: { endDate: '2026-11-12' } });
+  const { customerId, productId } = subscription;
+  await createSubscription(owner, { customerId, productId, startDate: '2026-11-13' });
+  await openCustomer(app, owner);
+
+  await app.getButton('Pause').first().click();
+  await submitSheet(app, 'Pause');
+
+  await expect(app.getField('14 Nov: Paused')).toBeVisible();
 });

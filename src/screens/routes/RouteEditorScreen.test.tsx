@@ -86,3 +86,21 @@ it('queues no stop order when only the name changes', async () => {
     expect(await app.listQueuedItems()).toMatchObject([{ entity: 'route' }]),
   );
 });
+
+it.each([
+  ['Keep both', 1],
+  ['Cancel', 0],
+])(
+  'asks before a second route of the same name, and on %s queues %i',
+  async (answer, itemCount) => {
+    const app = await renderStackScreen(RouteEditorScreen, {}, { rows: buildRoundRows() });
+    await screen.findByLabelText('Route name');
+    await typeText('Route name', 'route a');
+    await pressButton('Save');
+    await screen.findByText('Use this name twice?');
+
+    await pressButton(answer);
+
+    await waitFor(async () => expect(await app.listQueuedItems()).toHaveLength(itemCount));
+  },
+);
