@@ -1,5 +1,6 @@
 import { inspect } from 'node:util';
 
+import { closeWorkspace } from '../../src/services/session/workspace';
 import type { Backend } from './backend';
 import { checkInvariants } from './invariants';
 import { createPhone, syncPhone } from './phone';
@@ -58,7 +59,8 @@ export async function runSeed(
     result.violations.push(inspect(error));
   }
   // sql.js databases are outside the garbage collector's heap.
-  for (const { sqlStorage } of simulation.phones) {
+  for (const { runtime, sqlStorage } of simulation.phones) {
+    await closeWorkspace(runtime);
     await Promise.all(sqlStorage.listDatabaseNames().map(sqlStorage.deleteDatabase));
   }
   for (const line of backend.server.outputLines.splice(0))

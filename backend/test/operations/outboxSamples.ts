@@ -79,7 +79,7 @@ function buildEntry({ customerId }: RowIds, id: string = randomUUID()) {
 
 // prettier-ignore
 export const ITEM_SAMPLES: ItemSample[] = [
-  { entity: 'product', access: ['manage_catalogue'], build: (ids) => ({ id: ids.productId, ...PRODUCT }) },
+  { entity: 'product', access: ['manage_catalogue'], build: (ids) => ({ id: ids.productId, ...PRODUCT, correctsPackaging: true }) },
   { entity: 'priceVersion', access: ['manage_catalogue'], build: ({ productId, customerId }) => ({ productId, customerId, effectiveFrom: TODAY, pricePaise: 5000, weekdayPricesPaise: Array(7).fill(5000), movesCustomerPrices: false, isDeleted: false }) },
   { entity: 'route', access: ['manage_routes'], build: (ids) => ({ id: ids.routeId, name: 'Kothrud', assigneeMemberId: ids.memberId, assumeDelivered: true, actionDate: TODAY }) },
   { entity: 'route', variant: 'deleted', access: ['manage_routes'], ignoresUnknownIds: true, build: (ids) => ({ id: ids.routeId, isDeleted: true }) },

@@ -54,7 +54,9 @@ it('changes a delivered line to skipped with a reason', async () => {
 });
 
 it('sends an extra for a future date without a status', async () => {
-  const { saveSheet } = await renderSheet(createSubscriptionLine(subscription, '2026-11-12', 1));
+  const { saveSheet } = await renderSheet(
+    createSubscriptionLine(subscription, '2026-11-12', { ...subscription, expectedQty: 1 }),
+  );
 
   await pressButton('Increase Cow milk');
 

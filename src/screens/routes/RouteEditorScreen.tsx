@@ -44,11 +44,12 @@ function RouteForm({
   const exitForm = useFormExit();
   const save = useService(saveRouteWithStops);
   const { requestConfirmation, confirmationSheet } = useConfirmation();
+  const { assigneeMemberId, assumeDelivered } = route ?? ROUTE_DEFAULTS;
   // `customerIds` stays empty until the user reorders, so that saving a new name sends no order.
   const form = useZodForm(routeFormSchema, {
-    ...ROUTE_DEFAULTS,
-    name: '',
-    ...route,
+    name: route?.name ?? '',
+    assigneeMemberId,
+    assumeDelivered,
     customerIds: [],
   });
   const { control } = form;
