@@ -18,6 +18,7 @@ import { useRouteSummaries } from '../../hooks/queries/rounds';
 import { useSetupProgress } from '../../hooks/queries/today';
 import { useDevice } from '../../lib/DeviceContext';
 import { NeedsReviewNotice } from '../reviews/NeedsReviewNotice';
+import { InvitationNotice } from '../settings/InvitationNotice';
 import { ClockSkewNotice, UpdateRequiredNotice } from '../syncIssues/syncNotices';
 import { CollectionTiles } from './CollectionTiles';
 import { LowStockBanners } from './LowStockBanners';
@@ -140,6 +141,7 @@ export function TodayScreen(): ReactElement {
       <NeedsReviewNotice />
       <OtherDateNotice date={date} onChangeDate={selectDate} />
       {(receivesPushes || hasPermission(member, 'manage_stock')) && <LowStockBanners />}
+      {setup && !isSetUp && <InvitationNotice />}
       {setup && !isSetUp && hasPermission(member, 'view_all_routes') && (
         <SetupPrompts progress={setup} />
       )}
