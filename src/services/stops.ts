@@ -161,7 +161,8 @@ export function summarizeRoutes(
       serverLines: customers.flatMap(({ id }) => serverByCustomerId.get(id) ?? []),
     };
     const lines = buildRound(round, buildLineStates);
-    const isListed = route !== null || lines.length > 0 || customers.some(({ active }) => active);
+    const isListed =
+      route?.deletedDate === null || lines.length > 0 || customers.some(({ active }) => active);
     return isListed ? summarizeRoute(route, lines) : [];
   });
 }

@@ -90,7 +90,9 @@ export function SubscriptionActions({
       {openSheet === 'pause' && (
         <PauseSheet schedules={[schedule]} continuations={continuations} onClose={closeSheet} />
       )}
-      {openSheet === 'resume' && <ResumeSheet schedules={[schedule]} onClose={closeSheet} />}
+      {openSheet === 'resume' && (
+        <ResumeSheet schedules={[schedule, ...continuations]} onClose={closeSheet} />
+      )}
       {openSheet === 'quantity' && (
         <QuantityChangeSheet
           schedule={schedule}
