@@ -7,6 +7,10 @@ import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
 import { ADD_BILL_MESSAGES } from './migrations/002-billMessages';
 import { DATED_PRICES } from './migrations/003-datedPrices';
 import { DATED_SCHEDULES } from './migrations/004-datedSchedules';
+import { BUILDINGS } from './migrations/005-buildings';
+import { MARK_HISTORY } from './migrations/006-markHistory';
+import { RETAINED_ITEMS } from './migrations/007-retainedItems';
+import { RUNNING_AMOUNTS } from './migrations/008-runningAmounts';
 import type { Migration, StoredItem } from './migrations/migration';
 import { applyNewEffects } from './serverRows';
 
@@ -16,6 +20,10 @@ export const MIGRATIONS: readonly Migration[] = [
   ADD_BILL_MESSAGES,
   DATED_PRICES,
   DATED_SCHEDULES,
+  BUILDINGS,
+  MARK_HISTORY,
+  RETAINED_ITEMS,
+  RUNNING_AMOUNTS,
 ];
 
 /** Uses the columns that `table` has now, which can differ from those of its row schema. */
