@@ -131,4 +131,17 @@ module.exports = defineConfig([
     [DEVICE_LIBRARY_IMPORTS, REACT_IMPORTS],
   ),
   restrictImports(['lib'], [...VIEW_LAYERS, 'store', 'services', 'db', 'api'], []),
+  {
+    files: ['test/simulation/model/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^(?!\\./[^./]+$)', message: 'The model imports only its own files.' },
+          ],
+        },
+      ],
+    },
+  },
 ]);

@@ -58,6 +58,9 @@ export const errors = {
     FIGURES_CHANGED: 'The amounts have changed. Check them again.',
     CONTAINERS_HELD:
       'Some containers are still with this customer. Enter each as returned or lost.',
+    DELIVERY_STOPPED: 'This delivery had been stopped or cancelled.',
+    REVIEW_LIMIT_REACHED:
+      'Too many of your entries are waiting for the owner. Try again after they are reviewed.',
     FILE_UNREADABLE: 'Could not read this file. Save it as XLSX or CSV UTF-8 and try again.',
     TOO_MANY_ROWS: 'There are too many rows. Split them into smaller parts.',
     IMPORT_HAS_ERRORS: 'Fix the problems in the file first.',
