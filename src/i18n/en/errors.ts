@@ -61,6 +61,8 @@ export const errors = {
     DELIVERY_STOPPED: 'This delivery had been stopped or cancelled.',
     REVIEW_LIMIT_REACHED:
       'Too many of your entries are waiting for the owner. Try again after they are reviewed.',
+    TEAM_UNCONFIRMED:
+      'The owner must confirm the team before this phone gets updates. You can keep marking, and your entries are still sent.',
     FILE_UNREADABLE: 'Could not read this file. Save it as XLSX or CSV UTF-8 and try again.',
     TOO_MANY_ROWS: 'There are too many rows. Split them into smaller parts.',
     IMPORT_HAS_ERRORS: 'Fix the problems in the file first.',
