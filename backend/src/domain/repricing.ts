@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { sumBy } from './collections.ts';
 import { isDateInRange, type OpenDateRange } from './dates.ts';
-import { findOwnVersion, isFixedPrice, resolveUnitPricePaise, type PriceIndex } from './prices.ts';
+import {
+  findOwnVersion,
+  isFixedPrice,
+  resolveUnitPricePaise,
+  type PriceIndex,
+  type PriceQuery,
+} from './prices.ts';
 import { toThousandths } from './quantities.ts';
 
 /** What a price write means for the deliveries that have already copied a price. */
@@ -14,6 +20,14 @@ export interface Repricing extends OpenDateRange {
   /** An ISO 8601 timestamp. */
   enteredAt: string;
   updatesDeliveries: boolean;
+  /** True for a correction of every customer's deliveries. */
+  coversFixedOwnPrices?: boolean;
+}
+
+export interface PriceHistory {
+  prices: PriceIndex;
+  /** The latest writes that led to `prices`, in their order of arrival. Only the server has them. */
+  repricings?: readonly Repricing[];
 }
 
 /** Deliveries that share a copied price and also resolve to one price in force. */
@@ -55,11 +69,38 @@ export function listMispricedGroups<Group extends PriceGroup>(
 }
 
 /** A list price does not cover a customer on the dates of their fixed own price. */
-function isGroupCovered(repricing: Repricing, group: PriceGroup): boolean {
+function isGroupCovered(
+  repricing: Repricing,
+  group: Pick<PriceGroup, 'customerId' | 'date'>,
+): boolean {
   const { productId, customerId, prices, fromDate, toDate } = repricing;
   if (!isDateInRange(group.date, fromDate, toDate)) return false;
   if (customerId !== null) return group.customerId === customerId;
+  if (repricing.coversFixedOwnPrices) return true;
   return !isFixedPrice(findOwnVersion(prices, { ...group, productId }));
+}
+
+/** Returns the price that a mark would hold now if it had reached the server at `markedAt`. */
+export function resolveMarkPricePaise(
+  { prices, repricings = [] }: PriceHistory,
+  line: PriceQuery,
+  markedAt: string,
+): number | null {
+  const isEnteredLater = ({ enteredAt }: Repricing): boolean =>
+    Date.parse(enteredAt) > Date.parse(markedAt);
+  const writes = repricings.filter(({ productId }) => productId === line.productId);
+  const firstLaterWrite = writes.find(isEnteredLater);
+  if (!firstLaterWrite) return resolveUnitPricePaise(prices, line);
+
+  let pricePaise = resolveUnitPricePaise(firstLaterWrite.previousPrices, line);
+  for (const write of writes.slice(writes.indexOf(firstLaterWrite))) {
+    const writtenPaise = resolveUnitPricePaise(write.prices, line);
+    const changesPrice = writtenPaise !== resolveUnitPricePaise(write.previousPrices, line);
+    const isApplied = write.updatesDeliveries || (changesPrice && !isEnteredLater(write));
+    if (pricePaise === null || (isApplied && isGroupCovered(write, line)))
+      pricePaise = writtenPaise;
+  }
+  return pricePaise;
 }
 
 /** Returns the groups that the written price covers, and that hold another price. */

@@ -1,5 +1,5 @@
 import { groupBy } from './collections.ts';
-import { addDays, countDaysBetween, getWeekday, isDateInRange } from './dates.ts';
+import { countDaysBetween, getWeekday, isDateInRange } from './dates.ts';
 import type { Holiday } from './holiday.ts';
 import type { Pause } from './pause.ts';
 import { getRouteIdOn, type RouteHistory } from './routeHistory.ts';
@@ -114,11 +114,4 @@ export function getSubscriptionStatus(schedule: Schedule, today: string): Subscr
 export interface LineFilter {
   subscriptionIds?: readonly string[];
   customerIds?: readonly string[];
-}
-
-const MAX_BACKDATED_DAY_COUNT = 120;
-
-/** A schedule change that reaches an earlier date is refused, which bounds the lines it rewrites. */
-export function getEarliestChangeDate(today: string): string {
-  return addDays(today, -MAX_BACKDATED_DAY_COUNT);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getEarliestChangeDate } from './backdating.ts';
 import {
   createPatchEffect,
   createPutEffect,
@@ -6,7 +7,7 @@ import {
   type Change,
 } from './changes.ts';
 import type { Customer } from './customer.ts';
-import { addDays, getLaterDate } from './dates.ts';
+import { addDays, getLaterDate, getMonth, getMonthStartDate } from './dates.ts';
 import { dateField, idField } from './fields.ts';
 import { HttpError, parseInput } from './httpError.ts';
 import { requirePermission, requireRouteAccess } from './permissions.ts';
@@ -38,7 +39,9 @@ export const subscriptionSchema = z
     ...editableFields.shape,
     trackedFromDate: dateField
       .nullable()
-      .describe('If set, nothing is due before it: an opening balance covers the earlier days.'),
+      .describe(
+        'If set, nothing is due before it: an opening balance or Close account settled the earlier days.',
+      ),
   })
   .describe('Holds the starting terms. Each applies until a subscription version changes it.')
   .meta({ id: 'Subscription' });
@@ -125,20 +128,40 @@ interface SubscriptionRows {
   getProduct: RowLookup<Product>;
 }
 
+/** A start beyond the backdating limit says since when a customer buys, and is due from last month. */
+function getTrackedFromDate(startDate: string, today: string): string | null {
+  if (startDate >= getEarliestChangeDate(today)) return null;
+  const lastMonth = getMonth(addDays(getMonthStartDate(getMonth(today)), -1));
+  return getMonthStartDate(lastMonth);
+}
+
 function planCreation(
   { customer, getProduct }: SubscriptionRows,
   payload: SubscriptionPayload,
+  today: string,
 ): Change[] {
-  const subscription = { ...SUBSCRIPTION_DEFAULTS, ...parseInput(newSubscriptionSchema, payload) };
+  const fields = parseInput(newSubscriptionSchema, payload);
+  const trackedFromDate = getTrackedFromDate(fields.startDate, today);
+  const subscription = { ...SUBSCRIPTION_DEFAULTS, ...fields, trackedFromDate };
   requireActive(customer, getProduct(subscription.productId));
   return [
     createPutEffect('subscriptions', subscription),
-    createReconciliation(buildLineFilter([subscription]), subscription.startDate),
+    createReconciliation(buildLineFilter([subscription]), getFirstTrackedDate(subscription)),
   ];
 }
 
 export function getFirstTrackedDate({ startDate, trackedFromDate }: Subscription): string {
   return trackedFromDate ?? startDate;
+}
+
+/** After Close account, no later change to a pause or a holiday makes an earlier day due. */
+export function planSubscriptionClosure(
+  subscriptions: readonly Subscription[],
+  closedDate: string,
+): Change[] {
+  return subscriptions
+    .filter((subscription) => subscription.startDate < closedDate)
+    .map(({ id }) => createPatchEffect('subscriptions', id, { trackedFromDate: closedDate }));
 }
 
 function findFirstChangedDate(stored: Subscription, changed: Subscription): string | undefined {
@@ -200,8 +223,10 @@ export const subscriptionWrite = {
       getProduct: createRowLookup('products', await source.listRows('products', {})),
     };
   },
-  planChanges(rows, payload, { member }) {
+  planChanges(rows, payload, { member, today }) {
     requireRouteAccess(member, rows.customer.routeId);
-    return rows.stored ? planUpdate(rows.stored, rows, payload) : planCreation(rows, payload);
+    return rows.stored
+      ? planUpdate(rows.stored, rows, payload)
+      : planCreation(rows, payload, today);
   },
 } satisfies WriteDefinition<SubscriptionPayload, SubscriptionRows>;

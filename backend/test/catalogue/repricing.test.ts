@@ -98,6 +98,58 @@ describe('a price of ₹66 from 2 November that syncs late', () => {
   });
 });
 
+describe('a mark from 06:00 that syncs at 09:00', () => {
+  const DATE = '2026-11-02';
+  const toTimestamp = (time: string) => `${DATE}T${time}:00+05:30`;
+  const at5 = { enteredAt: toTimestamp('05:00') };
+  const at7 = { enteredAt: toTimestamp('07:00') };
+  const at8 = { enteredAt: toTimestamp('08:00') };
+
+  async function savePrices(prices: object[]) {
+    const stop = await createStop(server);
+    server.clock.setDate(DATE, '09:00');
+    const key = { productId: stop.productId, effectiveFrom: DATE };
+    for (const price of prices) await applyItem(stop.owner, 'priceVersion', { ...key, ...price });
+    return stop;
+  }
+
+  async function syncMark({ owner, subscription }: TestStop) {
+    await markDelivery(owner, subscription, { markedAt: toTimestamp('06:00') });
+    return (await fetchDeliveries(owner, DATE, DATE))[0]?.unitPricePaise;
+  }
+
+  it.each([
+    ['₹66 was entered at 05:00', 6600, [{ ...at5, pricePaise: 6600 }]],
+    ['₹66 was entered at 07:00 with Keep', 6000, [{ ...at7, pricePaise: 6600 }]],
+    [
+      '₹66 was entered at 07:00 with Update, then ₹70 with Keep',
+      6600,
+      [
+        { ...at7, pricePaise: 6600, updatesDeliveries: true },
+        { ...at8, pricePaise: 7000 },
+      ],
+    ],
+    [
+      '₹66 was entered at 05:00, then deleted with Keep',
+      6600,
+      [
+        { ...at5, pricePaise: 6600 },
+        { ...at7, isDeleted: true },
+      ],
+    ],
+  ])('after %s costs %i paise', async (_, expected, prices) => {
+    expect(await syncMark(await savePrices(prices))).toBe(expected);
+  });
+
+  it('gets the price of a correction that covers its date', async () => {
+    const stop = await savePrices([{ ...at7, pricePaise: 6600 }]);
+    const correction = { productId: stop.productId, fromDate: DATE, toDate: DATE };
+    await stop.owner.post('/price-corrections', correction).expect(200);
+
+    expect(await syncMark(stop)).toBe(6600);
+  });
+});
+
 describe('₹64 from 21 November, saved after the month was delivered at ₹60', () => {
   async function createAccount() {
     const account = await createDeliveredAccount(server);

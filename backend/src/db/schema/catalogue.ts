@@ -9,14 +9,22 @@ import {
   numeric,
   pgTable,
   text,
+  timestamp,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 
 import type { ReturnableType, Unit } from '../../domain/enums.ts';
 import type { GstRates } from '../../domain/gst.ts';
+import type { PriceVersion } from '../../domain/priceVersion.ts';
 import { businesses } from './accounts.ts';
-import { QUANTITY_COLUMN, referenceWithinBusiness, syncedColumns } from './columns.ts';
+import {
+  entryOrderColumns,
+  identityColumns,
+  QUANTITY_COLUMN,
+  referenceWithinBusiness,
+  syncedColumns,
+} from './columns.ts';
 import { customers } from './customers.ts';
 
 export const products = pgTable(
@@ -79,5 +87,32 @@ export const priceVersions = pgTable(
       'price_versions_fixed_or_discount',
       sql`${table.pricePaise} is null or ${table.discountPaise} is null`,
     ),
+  ],
+);
+
+/** Each price write, so that a mark that syncs after it gets the price from the time of the mark. */
+export const priceChanges = pgTable(
+  'price_changes',
+  {
+    ...identityColumns,
+    ...entryOrderColumns,
+    productId: uuid().notNull(),
+    customerId: uuid(),
+    fromDate: date().notNull(),
+    toDate: date(),
+    enteredAt: timestamp({ withTimezone: true }).notNull(),
+    updatesDeliveries: boolean().notNull(),
+    coversFixedOwnPrices: boolean().notNull().default(false),
+    savedVersionIds: uuid().array().notNull(),
+    /** The versions that the write overwrote or deleted. */
+    replacedVersions: jsonb().$type<PriceVersion[]>().notNull(),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'price_changes_product_fk',
+      [table.businessId, table.productId],
+      products,
+    ),
+    index('price_changes_entered_index').on(table.businessId, table.enteredAt),
   ],
 );

@@ -1,3 +1,3 @@
-export { loadPriceIndex } from './priceRepository.ts';
+export { insertPriceChange, loadPriceHistory, loadPriceIndex } from './priceRepository.ts';
 export { stockEndpoints } from './stockRoutes.ts';
 export { raiseLowStockAlerts } from './stockService.ts';

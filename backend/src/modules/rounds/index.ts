@@ -16,4 +16,4 @@ export { midnightJob } from './midnightJob.ts';
 export { priceCorrectionEndpoints } from './priceCorrectionRoutes.ts';
 export { reconcileDeliveries } from './reconciliationService.ts';
 export { createReviewItems, findAccessLoss, type ItemOutcome } from './reviewIntake.ts';
-export { applyChanges, applyWrite } from './writeService.ts';
+export { applyChanges, applyWrite, closeSubscriptions } from './writeService.ts';

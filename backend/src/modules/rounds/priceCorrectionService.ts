@@ -3,7 +3,7 @@ import type { MemberReadContext, MemberWriteContext } from '../../db/contexts.ts
 import { createRowSource } from '../../db/rowSource.ts';
 import { products } from '../../db/schema/index.ts';
 import type { Change } from '../../domain/changes.ts';
-import { resolveUnitPricePaise } from '../../domain/prices.ts';
+import { buildPriceIndex, resolveUnitPricePaise } from '../../domain/prices.ts';
 import { loadPriceRows, planPriceChange } from '../../domain/priceVersion.ts';
 import {
   listMispricedGroups,
@@ -14,7 +14,7 @@ import {
   type Repricing,
 } from '../../domain/repricing.ts';
 import { requireUnchangedFields } from '../../domain/writes.ts';
-import { loadPriceIndex } from '../catalogue/index.ts';
+import { insertPriceChange, loadPriceIndex } from '../catalogue/index.ts';
 import { requireCustomerInScope } from '../customers/index.ts';
 import { selectPriceGroups, updateCopiedPrices } from './priceCorrectionRepository.ts';
 import type { PriceCorrectionRequest, PricePreviewRequest } from './priceCorrectionSchemas.ts';
@@ -52,6 +52,16 @@ export async function correctPrices(
 ): Promise<PriceCorrection> {
   const groups = await findMispricedGroups(context, request);
   await updateCopiedPrices(context, request, groups);
+  const changedPrices = buildPriceIndex([]);
+  await insertPriceChange(context, {
+    ...request,
+    customerId: request.customerId ?? null,
+    previousPrices: changedPrices,
+    prices: changedPrices,
+    enteredAt: context.now.toISOString(),
+    updatesDeliveries: true,
+    coversFixedOwnPrices: true,
+  });
   return summarizeGroups(groups);
 }
 
@@ -78,5 +88,6 @@ export async function repriceDeliveries(
       await updateCopiedPrices(context, repricing, listRepricedGroups(groups, repricing));
     }
     await repriceLaterMarks(context, repricing);
+    await insertPriceChange(context, repricing);
   }
 }

@@ -18,13 +18,7 @@ import { listRouteCustomerIds, loadSchedules } from '../customers/index.ts';
 import { getBusiness } from '../identity/index.ts';
 import { listStopPolicies, listStoredLines, type StoredDelivery } from './deliveryRepository.ts';
 import { listAssumedRoutes } from './generationRepository.ts';
-import {
-  indexSchedules,
-  isPendingBeforeClosure,
-  isStopLocked,
-  reconcileLine,
-  type LineRules,
-} from './lineRules.ts';
+import { indexSchedules, isStopLocked, reconcileLine, type LineRules } from './lineRules.ts';
 import { saveLineUpdates, type LineUpdate } from './lineUpdateService.ts';
 
 /** Bounds the memory that a long date range needs in a large business. */
@@ -79,6 +73,13 @@ function listMissingLines(
   );
 }
 
+/** Nothing is due before Close account, but the days that it billed stay delivered after a void. */
+function isSettledAssumedMark({ schedulesById }: LineRules, line: Delivery): boolean {
+  if (line.markSource !== 'assumed' || line.subscriptionId === null) return false;
+  const trackedFromDate = schedulesById.get(line.subscriptionId)?.subscription.trackedFromDate;
+  return line.date < (trackedFromDate ?? line.date);
+}
+
 function saveReconciledLines(
   context: WriteContext,
   rules: LineRules,
@@ -91,7 +92,7 @@ function saveReconciledLines(
   ];
   const updates = candidates
     .filter(({ line }) => !isStopLocked(rules.getStop, line))
-    .filter(({ line }) => !isPendingBeforeClosure(rules.getStop, line))
+    .filter(({ line }) => !isSettledAssumedMark(rules, line))
     .map(({ stored, line }) => ({ stored, line: reconcileLine(line, rules) }))
     .filter(({ stored, line }) => line !== stored);
   return saveLineUpdates(context, updates);

@@ -1,8 +1,9 @@
 import type { MemberWriteContext, WriteContext } from '../../db/contexts.ts';
-import { planServerWrite } from '../../db/rowSource.ts';
+import { createRowSource, planServerWrite } from '../../db/rowSource.ts';
 import { saveChanges } from '../../db/saveChanges.ts';
 import type { Change } from '../../domain/changes.ts';
 import type { Payload, SingleEntity } from '../../domain/entities.ts';
+import { planSubscriptionClosure } from '../../domain/subscription.ts';
 import { raiseLowStockAlerts } from '../catalogue/index.ts';
 import { requireNoEntries } from '../customers/index.ts';
 import {
@@ -53,4 +54,13 @@ export async function applyWrite<Entity extends SingleEntity>(
   await applyChanges(context, plan);
   await repriceDeliveries(context, plan);
   return 'applied';
+}
+
+/** Call after the customer's unmarked stops have been skipped. */
+export async function closeSubscriptions(
+  context: MemberWriteContext,
+  customerId: string,
+): Promise<void> {
+  const subscriptions = await createRowSource(context).listRows('subscriptions', { customerId });
+  await saveChanges(context, planSubscriptionClosure(subscriptions, context.today));
 }
