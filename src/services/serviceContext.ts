@@ -1,3 +1,4 @@
+import { requireWithinBackdatingLimit } from '@domain/backdating';
 import { isEffect, type Effect } from '@domain/changes';
 import { getBusinessDate } from '@domain/dates';
 import {
@@ -98,6 +99,7 @@ export async function enqueueWrite<Entity extends SingleEntity>(
   const author = { member, now: new Date(now), today };
   const plan = await planWrite(createRowSource(transaction), author, entity, payload);
   if (plan === 'superseded' || plan.length === 0) return;
+  requireWithinBackdatingLimit(plan, today);
   const effects = [...plan.filter(isEffect), ...(await predictRepricing(transaction, plan))];
   await enqueueChanges(context, entity, [{ payload, effects }]);
 }

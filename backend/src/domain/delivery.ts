@@ -15,7 +15,6 @@ import {
 } from './fields.ts';
 import { HttpError } from './httpError.ts';
 import { applyLineChange, getLineId, isChangeSuperseded } from './marks.ts';
-import { resolveUnitPricePaise, type PriceIndex } from './prices.ts';
 import { planFirstDelivery, type Product } from './product.ts';
 import {
   addQuantities,
@@ -23,6 +22,7 @@ import {
   subtractQuantities,
   sumQuantities,
 } from './quantities.ts';
+import { resolveMarkPricePaise, type PriceHistory } from './repricing.ts';
 import { countIssuedContainers, planContainerIssue } from './returnableTxn.ts';
 import { planStockBalance } from './stockMovement.ts';
 import { requireActive } from './subscription.ts';
@@ -96,12 +96,11 @@ export function isMark({ status }: DeliveryLinePayload): boolean {
   return status === 'delivered' || status === 'skipped';
 }
 
-export interface DeliveryRows {
+export interface DeliveryRows extends PriceHistory {
   /** Every line that the payload names, apart from a new order. */
   linesById: ReadonlyMap<string, Delivery>;
   getStop: RowLookup<Pick<Customer, 'id' | 'active'>>;
   getProduct: RowLookup<Product>;
-  prices: PriceIndex;
 }
 
 function createOrder(
@@ -153,7 +152,7 @@ export function planLineChanges(
   for (const change of payload.lines) {
     const line = resolveLine(rows, payload, change);
     if (isChangeSuperseded(line, change.status, origin)) continue;
-    const pricePaise = resolveUnitPricePaise(rows.prices, line);
+    const pricePaise = resolveMarkPricePaise(rows, line, payload.markedAt);
     changedLinesById.set(line.id, applyLineChange(line, change, origin, pricePaise));
   }
   return [...changedLinesById.values()];

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { alertWrite } from './alert.ts';
-import type { Change } from './changes.ts';
+import { getEarliestEnteredDate, requireWithinBackdatingLimit } from './backdating.ts';
 import { customerWrite } from './customer.ts';
 import { deliveryPayloadSchema } from './delivery.ts';
 import { depositEntryWrite } from './depositEntry.ts';
 import { holidayWrite } from './holiday.ts';
-import { HttpError, parseInput } from './httpError.ts';
+import { parseInput } from './httpError.ts';
 import { pauseWrite } from './pause.ts';
 import { paymentWrite } from './payment.ts';
 import type { MemberAccess } from './permissions.ts';
@@ -13,7 +13,6 @@ import { priceVersionWrite } from './priceVersion.ts';
 import { productWrite } from './product.ts';
 import { returnableTxnWrite } from './returnableTxn.ts';
 import { routeWrite } from './route.ts';
-import { getEarliestChangeDate } from './schedule.ts';
 import { stockMovementWrite } from './stockMovement.ts';
 import { stopOrderWrite } from './stopOrder.ts';
 import { subscriptionWrite } from './subscription.ts';
@@ -65,15 +64,6 @@ export function authorizeWrite<Entity extends SingleEntity>(
   return payload;
 }
 
-function requireWithinBackdatingLimit(changes: readonly Change[], today: string): void {
-  const earliestDate = getEarliestChangeDate(today);
-  for (const change of changes) {
-    if (change.kind !== 'reconcile' || change.range.fromDate >= earliestDate) continue;
-    const message = `fromDate (${change.range.fromDate}) precedes earliestDate (${earliestDate})`;
-    throw new HttpError(422, 'DATE_TOO_OLD', message, { earliestDate });
-  }
-}
-
 export async function planWrite<Entity extends SingleEntity>(
   source: RowSource,
   author: Author,
@@ -82,6 +72,7 @@ export async function planWrite<Entity extends SingleEntity>(
 ): Promise<WritePlan> {
   const definition = DEFINITIONS[entity];
   const plan = definition.planChanges(await definition.loadRows(source, payload), payload, author);
-  if (plan !== 'superseded') requireWithinBackdatingLimit(plan, author.today);
+  if (plan !== 'superseded')
+    requireWithinBackdatingLimit(plan, getEarliestEnteredDate(author.today));
   return plan;
 }

@@ -10,6 +10,7 @@ import {
 } from '../support/billing.ts';
 import { createRoute, markDeliveries, markDelivery, recordPayment } from '../support/factories.ts';
 import { applyItem } from '../support/outbox.ts';
+import { pullPage } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 import { deliverOrder } from './factories.ts';
 
@@ -239,6 +240,14 @@ describe('14 unmarked days that are closed without billing', () => {
     await account.owner.post('/deliveries/mark-rest', { month: '2026-11' }).expect(200);
 
     expect(await generateDrafts(account.owner)).toEqual([]);
+  });
+
+  it('are settled in the subscription, from which a phone computes its pending days', async () => {
+    const { owner } = await closeUnmarkedAccount();
+
+    const { subscriptions } = (await pullPage(owner)).changes;
+
+    expect(subscriptions).toMatchObject([{ trackedFromDate: '2026-11-15' }]);
   });
 });
 

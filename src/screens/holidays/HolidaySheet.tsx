@@ -1,9 +1,9 @@
+import { getEarliestChangeDate } from '@domain/backdating';
 import { addDays } from '@domain/dates';
 import { checkDateRange, dateField } from '@domain/fields';
 import { holidayPayloadSchema } from '@domain/holiday';
 import type { Product } from '@domain/product';
 import type { Route } from '@domain/route';
-import { getEarliestChangeDate } from '@domain/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

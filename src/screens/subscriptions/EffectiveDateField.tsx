@@ -1,5 +1,5 @@
+import { getEarliestChangeDate } from '@domain/backdating';
 import { addDays, getLaterDate } from '@domain/dates';
-import { getEarliestChangeDate } from '@domain/schedule';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 

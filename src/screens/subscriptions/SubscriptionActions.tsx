@@ -1,4 +1,4 @@
-import { getEarliestChangeDate } from '@domain/schedule';
+import { getEarliestChangeDate } from '@domain/backdating';
 import { getFirstTrackedDate } from '@domain/subscription';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';

@@ -12,7 +12,7 @@ import {
 import { createSubscriptionLine } from '../../domain/deliveryLines.ts';
 import { getLineId } from '../../domain/marks.ts';
 import { createRowLookup } from '../../domain/writes.ts';
-import { loadPriceIndex } from '../catalogue/index.ts';
+import { loadPriceHistory } from '../catalogue/index.ts';
 import { loadSchedules } from '../customers/index.ts';
 import { findDeliveries, listStopPolicies, type StoredDelivery } from './deliveryRepository.ts';
 import { listAssumedRoutes } from './generationRepository.ts';
@@ -69,6 +69,10 @@ export async function loadMarkInputs(
     getProduct: await loadRowLookup(context, products, productIds),
     schedulesById: indexSchedules(await loadSchedules(context, { subscriptionIds }, fromDate)),
     assumedRoutesById: indexById(canBeAssumed ? await listAssumedRoutes(context) : []),
-    prices: await loadPriceIndex(context, customerIds),
+    ...(await loadPriceHistory(
+      context,
+      customerIds,
+      payloads.map(({ markedAt }) => markedAt),
+    )),
   };
 }

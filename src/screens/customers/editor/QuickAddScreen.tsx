@@ -1,6 +1,6 @@
+import { getEarliestChangeDate } from '@domain/backdating';
 import { SHIFTS } from '@domain/enums';
 import { dateField, idField, positiveLineQuantityField } from '@domain/fields';
-import { getEarliestChangeDate } from '@domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -10,7 +10,12 @@ import { CONTAINER_TYPES } from '../../../domain/enums.ts';
 import { HttpError, parseInput } from '../../../domain/httpError.ts';
 import { getHeldCount, returnableTxnPayloadSchema } from '../../../domain/returnableTxn.ts';
 import { requireCustomerInScope } from '../../customers/index.ts';
-import { applyWrite, catchUpDeliveries, skipPendingLines } from '../../rounds/index.ts';
+import {
+  applyWrite,
+  catchUpDeliveries,
+  closeSubscriptions,
+  skipPendingLines,
+} from '../../rounds/index.ts';
 import { finalizeInvoices, generateInvoices } from '../invoices/monthCloseService.ts';
 import { selectInvoiceIds } from '../invoices/readRepository.ts';
 import {
@@ -149,6 +154,7 @@ export async function closeAccount(
   const settlement = settleDeposit(duePaise, depositPaise, request.depositAction);
   await applyWrite(context, 'customer', { id: customerId, active: false });
   await skipUnmarkedStops(context, customerId);
+  await closeSubscriptions(context, customerId);
   await settleContainers(context, customerId, request.containers);
   await recordSettlement(context, customerId, settlement);
   // Billing comes last, so that the final invoice's total is what is left to collect.
