@@ -13,7 +13,13 @@ export type VersionedTable = IdentifiedTable & { syncVersion: PgColumn };
 /** A selection whose result has the type `Row`. */
 export type RowColumns<Row> = { [Key in keyof Row]: SQL<Row[Key]> };
 
-/** Selects the columns that `rowSchema` names and no others. Timestamps become ISO 8601 strings. */
+/** The fields of synced rows that are calculated as they are read, and have no column. */
+export const DERIVED_FIELDS = ['unbilledPaise', 'unbilledMonths', 'corrections'];
+
+/**
+ * Selects the columns that `rowSchema` names and no others. Timestamps become ISO 8601 strings.
+ * `DERIVED_FIELDS` are null, unless the caller selects an expression for them.
+ */
 export function selectRowColumns<Schema extends z.ZodObject>(
   table: PgTable,
   rowSchema: Schema,
@@ -21,6 +27,7 @@ export function selectRowColumns<Schema extends z.ZodObject>(
   const toIsoString = (timestamp: string): string => new Date(timestamp).toISOString();
   const columns = getTableColumns(table);
   const entries = Object.keys(rowSchema.shape).map((key) => {
+    if (DERIVED_FIELDS.includes(key)) return [key, sql`null`];
     const column = columns[key];
     if (!column) throw new Error(`${getTableName(table)} has no column ${key}`);
     return [

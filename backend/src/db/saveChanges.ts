@@ -5,7 +5,9 @@ import { groupBy } from '../domain/collections.ts';
 import { LEDGER_KIND_BY_REASON } from '../domain/ledgerEntry.ts';
 import { SYNCED_ROW_SCHEMAS, SYNCED_TABLES, type SyncedTable } from '../domain/syncProtocol.ts';
 import { insertRows, isAnyOf, toIdentifier, updateRows, upsertRows } from './bulk.ts';
+import { DERIVED_FIELDS } from './businessRows.ts';
 import type { WriteContext } from './contexts.ts';
+import { resyncCustomers } from './customerResync.ts';
 import { getVersionedTable } from './rowSource.ts';
 import { depositEntries, ledgerEntries, returnableTxns, stockMovements } from './schema/index.ts';
 
@@ -16,7 +18,12 @@ type TableWriter = (
 ) => Promise<void>;
 
 const putRows: TableWriter = ({ transaction, businessId, syncVersion }, tableName, effects) => {
-  const keys = [...Object.keys(SYNCED_ROW_SCHEMAS[tableName].shape), 'businessId', 'syncVersion'];
+  const fields = Object.keys(SYNCED_ROW_SCHEMAS[tableName].shape);
+  const keys = [
+    ...fields.filter((key) => !DERIVED_FIELDS.includes(key)),
+    'businessId',
+    'syncVersion',
+  ];
   const rows = effects
     .filter((effect) => effect.kind === 'put')
     .map(({ row }) => ({ ...row, businessId, syncVersion }));
@@ -103,7 +110,7 @@ async function appendEntries(
   await insertRows(
     transaction,
     depositEntries,
-    [...ENTRY_KEYS, 'customerId', 'kind', 'amountPaise', 'mode', 'recordedBy'],
+    [...ENTRY_KEYS, 'customerId', 'kind', 'amountPaise', 'recordedBy'],
     changes
       .filter((change) => change.kind === 'depositEntry')
       .map(({ entry }) => stampEntry(entry)),
@@ -130,6 +137,11 @@ async function appendEntries(
   );
 }
 
+/** Unbilled deliveries are grouped by GST rate before they are rounded. */
+function changesGstRate(change: Change): boolean {
+  return change.kind === 'patch' && 'gstRatePercent' in change.fields;
+}
+
 /** Stores the rows and entries of a plan, with set-based statements in foreign key order. */
 export async function saveChanges(
   context: WriteContext,
@@ -144,6 +156,7 @@ export async function saveChanges(
     await incrementRows(context, tableName, effects);
   }
   await appendEntries(context, changes);
+  if (changes.some(changesGstRate)) await resyncCustomers(context);
   for (const [tableName, effects] of groups.reverse())
     await deleteRows(context, tableName, effects);
 }

@@ -1,3 +1,4 @@
+import type { Customer } from './customer.ts';
 import type { OpenDateRange } from './dates.ts';
 import type { DepositEntry } from './depositEntry.ts';
 import type { LedgerPosting } from './ledgerEntry.ts';
@@ -8,6 +9,7 @@ import type { ContainerIssue } from './returnableTxn.ts';
 import type { LineFilter } from './schedule.ts';
 import type { StockMovement } from './stockMovement.ts';
 import type { SyncedRow, SyncedTable } from './syncProtocol.ts';
+import { applyUnbilledChanges, type UnbilledChange } from './unbilled.ts';
 
 export type StoredRow = { id: string } & Record<string, unknown>;
 
@@ -20,6 +22,8 @@ export type Effect = { table: SyncedTable; id: string } & (
   | { kind: 'patch'; fields: Record<string, unknown> }
   | { kind: 'increment'; field: string; amount: number }
   | { kind: 'delete' }
+  /** Only on the phone. The server derives a customer's unbilled amounts as it reads. */
+  | { kind: 'unbilled'; changes: UnbilledChange[]; defaultChargePaise: number }
 );
 
 /** Updates the stored pending and assumed lines. The phone computes pending lines as it reads. */
@@ -105,6 +109,8 @@ export function applyEffect(row: StoredRow | null, effect: Effect): StoredRow | 
   if (effect.kind === 'put') return effect.row;
   if (effect.kind === 'delete' || row === null) return null;
   if (effect.kind === 'patch') return { ...row, ...effect.fields };
+  if (effect.kind === 'unbilled')
+    return applyUnbilledChanges(row as Customer, effect.changes, effect.defaultChargePaise);
   const balance = row[effect.field];
   // An amount is null for a member without `view_billing`, and stays null.
   if (typeof balance !== 'number') return row;

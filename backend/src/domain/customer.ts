@@ -37,6 +37,7 @@ import { planContainerIssue } from './returnableTxn.ts';
 import type { Route } from './route.ts';
 import { formerRouteSchema, getRouteIdOn, moveToRoute, removeFromRoute } from './routeHistory.ts';
 import { loadStops, moveStopAfter, planSequences } from './stopOrder.ts';
+import { unbilledMonthSchema } from './unbilled.ts';
 import {
   createNotFoundError,
   loadRow,
@@ -71,6 +72,13 @@ export const customerSchema = z
       .describe('Earliest first. `routeId` applies after the last one.'),
     sequence: z.int(),
     balancePaise: restrictedAmountField,
+    unbilledPaise: restrictedAmountField.describe(
+      'What the next invoices would add to `balancePaise`. Null without `view_billing`.',
+    ),
+    unbilledMonths: z
+      .array(unbilledMonthSchema)
+      .nullable()
+      .describe('The parts of `unbilledPaise`, oldest first.'),
     depositPaise: restrictedAmountField,
     bottleCount: z.int(),
     canCount: z.int(),
@@ -95,6 +103,8 @@ export const CUSTOMER_DEFAULTS = {
   monthlyChargePaise: null,
   active: true,
   balancePaise: 0,
+  unbilledPaise: 0,
+  unbilledMonths: [],
   depositPaise: 0,
   bottleCount: 0,
   canCount: 0,
@@ -149,7 +159,7 @@ function pickRowFields(payload: CustomerPayload): Partial<Customer> {
 }
 
 /** The opening values are entries like any others, so each stored balance stays a sum of entries. */
-function planOpeningEntries(
+export function planOpeningEntries(
   { id: customerId, openingBalancePaise, depositPaise, openingContainers }: CustomerPayload,
   date: string,
 ): Change[] {

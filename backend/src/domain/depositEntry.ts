@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { createIncrementEffect, type Change } from './changes.ts';
+import { createIncrementEffect, createPutEffect, type Change } from './changes.ts';
 import type { Customer } from './customer.ts';
 import { DEPOSIT_ENTRY_KINDS, PAYMENT_MODES, type DepositEntryKind } from './enums.ts';
-import { dateField, idField, positiveAmountPaiseField } from './fields.ts';
+import { dateField, idField, positiveAmountPaiseField, timestampField } from './fields.ts';
 import { HttpError } from './httpError.ts';
 import { planLedgerEntry } from './ledgerEntry.ts';
 import { requirePermission, requireRouteAccess } from './permissions.ts';
@@ -25,6 +25,17 @@ export const depositEntrySchema = z
   .omit({ mode: true })
   .meta({ id: 'DepositEntry' });
 export type DepositEntry = z.infer<typeof depositEntryPayloadSchema> & { recordedBy?: string };
+
+/** A deposit that a member took. Phones hold these entries only, for Cash collected. */
+export const depositReceiptSchema = z
+  .object({
+    ...depositEntrySchema.shape,
+    mode: z.enum(PAYMENT_MODES),
+    recordedBy: idField,
+    createdAt: timestampField,
+  })
+  .meta({ id: 'DepositReceipt' });
+export type DepositReceipt = z.infer<typeof depositReceiptSchema>;
 
 export const DEPOSIT_ACTIONS = ['apply', 'refund'] as const;
 export type DepositAction = (typeof DEPOSIT_ACTIONS)[number];
@@ -81,11 +92,14 @@ export const depositEntryWrite = {
   planChanges(customer, entry, author) {
     requireRouteAccess(author.member, customer.routeId);
     requireDateNotInFuture(author, entry.date);
-    const mode = entry.kind === 'received' ? (entry.mode ?? 'cash') : undefined;
-    return planDepositEntry(customer.depositPaise ?? 0, {
-      ...entry,
-      mode,
-      recordedBy: author.member.id,
-    });
+    const recordedBy = author.member.id;
+    if (entry.kind !== 'received')
+      return planDepositEntry(customer.depositPaise ?? 0, { ...entry, recordedBy });
+    const { mode = 'cash', amountPaise } = entry;
+    const createdAt = author.now.toISOString();
+    return [
+      createPutEffect('depositEntries', { ...entry, mode, recordedBy, createdAt }),
+      createIncrementEffect('customers', customer.id, 'depositPaise', amountPaise),
+    ];
   },
 } satisfies WriteDefinition<DepositEntry, Customer>;

@@ -91,6 +91,8 @@ export const depositEntries = pgTable(
     /** Set for a deposit that a member took. Null for an opening deposit, a refund or an application. */
     mode: text().$type<PaymentMode>(),
     recordedBy: uuid(),
+    /** Set, like `mode`, for a deposit that a member took. */
+    syncVersion: bigint({ mode: 'number' }),
   },
   (table) => [
     referenceWithinBusiness(
@@ -104,6 +106,9 @@ export const depositEntries = pgTable(
       members,
     ),
     index('deposit_entries_customer_index').on(table.businessId, table.customerId, table.entryNo),
+    index('deposit_entries_sync_index')
+      .on(table.businessId, table.syncVersion, table.id)
+      .where(sql`${table.syncVersion} is not null`),
     check('deposit_entries_amount_positive', sql`${table.amountPaise} > 0`),
   ],
 );

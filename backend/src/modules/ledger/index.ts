@@ -1,6 +1,6 @@
 export { isEntryInForce, isMoneyEntry } from './conditions.ts';
 export { duesEndpoints } from './duesRoutes.ts';
-export { memberDisplayName } from './paymentRepository.ts';
+export { isReceiptVisible, memberDisplayName } from './paymentRepository.ts';
 export { paymentEndpoints } from './paymentRoutes.ts';
 export { buildSettledCharges } from './settlementQuery.ts';
 export { reserveEntryNo } from './statementRepository.ts';

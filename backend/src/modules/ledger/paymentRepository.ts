@@ -1,6 +1,6 @@
 import { and, desc, eq, gte, lte, or, sql, type SQL } from 'drizzle-orm';
 import { selectRowColumns } from '../../db/businessRows.ts';
-import type { MemberReadContext } from '../../db/contexts.ts';
+import type { MemberReadContext, MemberRecord } from '../../db/contexts.ts';
 import { customers, depositEntries, members, payments } from '../../db/schema/index.ts';
 import { isCustomerInScope, isRouteInScope } from '../../db/scope.ts';
 import { paymentSchema } from '../../domain/payment.ts';
@@ -10,15 +10,21 @@ import type { CashCollection, PaymentDetail, PaymentListQuery } from './paymentS
 
 export const memberDisplayName = sql<string>`coalesce(${members.name}, ${members.phone})`;
 
+type ReceiptTable = typeof payments | typeof depositEntries;
+
 /** Without `view_billing`, a member sees only the money that they recorded. */
-function isEntryVisible(
-  { businessId, member }: MemberReadContext,
-  table: typeof payments | typeof depositEntries,
-): SQL | undefined {
+export function isReceiptVisible(member: MemberRecord, table: ReceiptTable): SQL | undefined {
   const isInScope = hasPermission(member, 'view_billing')
     ? isCustomerInScope(member, table.customerId)
     : undefined;
-  return and(eq(table.businessId, businessId), or(eq(table.recordedBy, member.id), isInScope));
+  return or(eq(table.recordedBy, member.id), isInScope);
+}
+
+function isEntryVisible(
+  { businessId, member }: MemberReadContext,
+  table: ReceiptTable,
+): SQL | undefined {
+  return and(eq(table.businessId, businessId), isReceiptVisible(member, table));
 }
 
 /** Newest first. */

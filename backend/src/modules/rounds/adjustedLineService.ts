@@ -11,6 +11,7 @@ import {
   findActiveAdjustments,
   insertAdjustment,
   insertDeliveryAdjustment,
+  resyncAdjustedLine,
   type DeliveryAdjustment,
 } from './adjustmentRepository.ts';
 import type { Adjustment, AdjustmentPreview } from './adjustmentSchemas.ts';
@@ -84,7 +85,7 @@ export function previewCorrection(line: AdjustedLine, deliveredQty: number): Adj
   return { ...change, amountPaise: calculateCorrectionPaise(change) };
 }
 
-/** Posts the money, stock and container differences. The locked delivery row stays as it is. */
+/** Posts the money, stock and container differences. The delivery row keeps what was billed. */
 export async function postCorrection(
   context: MemberWriteContext,
   line: AdjustedLine,
@@ -97,6 +98,7 @@ export async function postCorrection(
 
   const change = { productId, date, previousQty, deliveredQty };
   await insertDeliveryAdjustment(context, { ...change, id, deliveryId, unitPricePaise, markedAt });
+  await resyncAdjustedLine(context, line);
   await saveChanges(
     context,
     planLedgerEntry({

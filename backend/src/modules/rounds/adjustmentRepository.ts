@@ -2,8 +2,15 @@ import { and, between, eq, getTableColumns, isNull, not, sql, type SQL } from 'd
 
 import { isAnyOf } from '../../db/bulk.ts';
 import type { MemberWriteContext, ReadContext, WriteContext } from '../../db/contexts.ts';
-import { adjustments, deliveryAdjustments, subscriptions } from '../../db/schema/index.ts';
+import {
+  adjustments,
+  deliveries,
+  deliveryAdjustments,
+  subscriptions,
+} from '../../db/schema/index.ts';
 import { getMonthEndDate, getMonthStartDate } from '../../domain/dates.ts';
+import type { Delivery } from '../../domain/delivery.ts';
+import { HttpError } from '../../domain/httpError.ts';
 import type { Adjustment } from './adjustmentSchemas.ts';
 
 export type DeliveryAdjustment = typeof deliveryAdjustments.$inferSelect &
@@ -32,6 +39,24 @@ export async function insertDeliveryAdjustment(
   row: Omit<typeof deliveryAdjustments.$inferInsert, 'businessId'>,
 ): Promise<void> {
   await transaction.insert(deliveryAdjustments).values({ ...row, businessId });
+}
+
+/** Makes phones pull the line. One that has no row, as on a paused day, gets a row with nothing due. */
+export async function resyncAdjustedLine(
+  { transaction, businessId, syncVersion }: WriteContext,
+  { id, customerId, productId, subscriptionId, date, shift }: Delivery,
+): Promise<void> {
+  const key = { id, businessId, customerId, productId, subscriptionId, date, shift };
+  const { rowCount } = await transaction
+    .insert(deliveries)
+    .values({ ...key, expectedQty: 0, syncVersion })
+    .onConflictDoUpdate({
+      target: deliveries.id,
+      set: { syncVersion },
+      setWhere: eq(deliveries.businessId, businessId),
+    });
+  if (rowCount === 0)
+    throw new HttpError(409, 'ID_CONFLICT', `delivery id ${id} is already in use`);
 }
 
 function selectActiveAdjustments(

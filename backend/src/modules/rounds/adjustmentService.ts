@@ -1,8 +1,9 @@
-import { isRepeatedWrite, requireRow } from '../../db/businessRows.ts';
+import { findRow, isRepeatedWrite, requireRow } from '../../db/businessRows.ts';
 import type { MemberReadContext, MemberWriteContext } from '../../db/contexts.ts';
 import { saveChanges } from '../../db/saveChanges.ts';
-import { products, subscriptions } from '../../db/schema/index.ts';
+import { deliveries, products, subscriptions } from '../../db/schema/index.ts';
 import { isDateLocked } from '../../domain/customer.ts';
+import { requireOrderId } from '../../domain/delivery.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
 import { getLineId } from '../../domain/marks.ts';
@@ -24,10 +25,13 @@ import type {
 
 async function requireLineReferences(
   context: MemberReadContext,
-  { customerId, productId, subscriptionId }: LineKey,
+  { id, customerId, productId, subscriptionId }: LineKey,
 ): Promise<void> {
   await requireRow(context, products, productId);
-  if (subscriptionId === null) return;
+  if (subscriptionId === null) {
+    if (!(await findRow(context, deliveries, id))) requireOrderId(id);
+    return;
+  }
   const subscription = await requireRow(context, subscriptions, subscriptionId);
   if (subscription.customerId !== customerId) {
     throw new HttpError(404, 'NOT_FOUND', `subscription ${subscriptionId} has another customerId`);

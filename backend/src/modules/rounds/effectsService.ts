@@ -1,5 +1,6 @@
 import { loadRowLookup } from '../../db/businessRows.ts';
 import type { WriteContext } from '../../db/contexts.ts';
+import { resyncCustomers } from '../../db/customerResync.ts';
 import { saveChanges } from '../../db/saveChanges.ts';
 import { products } from '../../db/schema/index.ts';
 import { planQuantityChanges, type QuantityChange } from '../../domain/delivery.ts';
@@ -20,6 +21,14 @@ export async function postDeliveryEffects(
   );
   await saveChanges(context, changes);
   await raiseLowStockAlerts(context, changes);
+  // An unchanged quantity can have a new price.
+  const billableChanges = quantityChanges.filter(
+    (change) => change.deliveredQty > 0 || change.previousQty > 0,
+  );
+  await resyncCustomers(
+    context,
+    billableChanges.map((change) => change.customerId),
+  );
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { MemberReadContext } from '../../db/contexts.ts';
+import { applyCorrections } from '../../domain/corrections.ts';
 import type { Delivery } from '../../domain/delivery.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import {
@@ -32,5 +33,5 @@ export async function listDeliveries(
     { fromDate: after?.date ?? fromDate, toDate },
     { after, limit: limit + 1 },
   );
-  return buildPage(rows, limit, ({ date, id }) => ({ date, id }));
+  return buildPage(rows.map(applyCorrections), limit, ({ date, id }) => ({ date, id }));
 }

@@ -23,13 +23,13 @@ const GST_RATE_PERCENT = sql`(
 /**
  * One row per product, price and GST rate. Deliveries are first summed between the dates on which
  * any rate changed, so a rate is not looked up for each of them. `dated_rate` is null if no rate has
- * changed since the month began. `round` on numeric equals `calculateLineAmountPaise`.
+ * changed since `fromDate`. `round` on numeric equals `calculateLineAmountPaise`.
  */
-function buildLineAmounts(businessId: string, month: string): SQL {
+export function buildLineAmounts(businessId: string, fromDate = '-infinity'): SQL {
   const rateChangeDates = sql`array(
     select distinct "beforeDate"
     from products, jsonb_to_recordset(earlier_gst_rates) as rate ("beforeDate" date)
-    where business_id = ${businessId} and "beforeDate" > ${getMonthStartDate(month)} order by 1)`;
+    where business_id = ${businessId} and "beforeDate" > ${fromDate} order by 1)`;
   return sql`
     select product_id, unit_price_paise, min(first_date) as first_date, sum(qty) as qty,
       case when cardinality(${rateChangeDates}) > 0 then ${GST_RATE_PERCENT} end as dated_rate,
@@ -51,13 +51,20 @@ function buildCustomerLines(businessId: string, month: string): SQL {
     select sum(line.amount_paise) as amount_paise,
       json_agg(printed order by printed.name, line.product_id, line.first_date, line.unit_price_paise)
         as lines
-    from (${buildLineAmounts(businessId, month)}) as line
+    from (${buildLineAmounts(businessId, getMonthStartDate(month))}) as line
     cross join lateral (
       select id as "productId", name, unit, pack_size as "packSize", hsn_code as "hsnCode",
         coalesce(line.dated_rate, gst_rate_percent) as "gstRatePercent", line.qty,
         line.unit_price_paise as "pricePaise", line.amount_paise as "amountPaise"
       from products where id = line.product_id limit 1) as printed
     having count(*) > 0`;
+}
+
+/** The monthly charge is on the month's first invoice. */
+export function buildDeliveryCharge(businessId: string): SQL {
+  return sql`(case when extract(day from period_start_date) > 1 then 0
+    else coalesce(customers.monthly_charge_paise,
+      (select monthly_charge_paise from businesses where id = ${businessId})) end)`;
 }
 
 function hasDraft(businessId: string, month: string): SQL {
@@ -89,9 +96,7 @@ export function buildInvoiceCalculation(
       and ${customerIds ? isAnyOf(sql`customers.id`, customerIds) : sql`true`}
       and ${requiresDraft ? hasDraft(businessId, month) : sql`true`}
     order by stop_no`;
-  const deliveryChargePaise = sql`(case when extract(day from period_start_date) > 1 then 0
-    else coalesce(customers.monthly_charge_paise,
-      (select monthly_charge_paise from businesses where id = ${businessId})) end)`;
+  const deliveryChargePaise = buildDeliveryCharge(businessId);
 
   return sql`
     select customers.id as customer_id, period_start_date, period_end_date,

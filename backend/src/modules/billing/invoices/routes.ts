@@ -14,8 +14,10 @@ import {
   invoiceSchema,
   monthSummaryQuerySchema,
   monthSummarySchema,
+  unmarkedDatesSchema,
   voidRequestSchema,
 } from './schemas.ts';
+import { listUnmarkedDates } from './summaryRepository.ts';
 import { getMonthSummary } from './summaryService.ts';
 import { voidInvoice } from './voidService.ts';
 
@@ -91,6 +93,17 @@ export const invoiceEndpoints = [
     handle: async ({ params }, request) => {
       await ensureDeliveriesGenerated(request);
       return runMemberRead(request, (context) => getInvoiceDetail(context, params.id));
+    },
+  }),
+  defineEndpoint({
+    method: 'get',
+    path: '/deliveries/unmarked-dates',
+    operationId: 'listUnmarkedDates',
+    summary: 'List the unbilled days before today that have an unmarked stop, from last month on',
+    response: unmarkedDatesSchema,
+    handle: async (_input, request) => {
+      await ensureDeliveriesGenerated(request);
+      return { dates: await runMemberRead(request, listUnmarkedDates) };
     },
   }),
 ];

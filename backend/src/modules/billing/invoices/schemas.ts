@@ -147,3 +147,5 @@ export const monthSummarySchema = z
   })
   .meta({ id: 'MonthSummary' });
 export type MonthSummary = z.infer<typeof monthSummarySchema>;
+
+export const unmarkedDatesSchema = z.object({ dates: z.array(z.iso.date()) });

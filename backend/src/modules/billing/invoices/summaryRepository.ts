@@ -1,7 +1,15 @@
 import { sql } from 'drizzle-orm';
 import { getOnlyRow } from '../../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
-import { getEarlierDate, getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
+import {
+  addDays,
+  addMonths,
+  getEarlierDate,
+  getMonth,
+  getMonthEndDate,
+  getMonthStartDate,
+  listDates,
+} from '../../../domain/dates.ts';
 import { matchesCustomerFilter } from '../../customers/index.ts';
 import { buildSettledCharges } from '../../ledger/index.ts';
 import { isDeliveryLocked, isPendingLine } from '../../rounds/index.ts';
@@ -95,6 +103,23 @@ export async function countUnmarkedStopsByDate(
     group by deliveries.date
     order by deliveries.date`);
   return rows;
+}
+
+/** From the 1st of last month to yesterday. Each date's search ends at its first pending line. */
+export async function listUnmarkedDates(context: MemberReadContext): Promise<string[]> {
+  const { transaction, businessId, today } = context;
+  const dates = listDates(getMonthStartDate(addMonths(getMonth(today), -1)), addDays(today, -1));
+  const { rows } = await transaction.execute<{ date: string }>(sql`
+    select days.date
+    from unnest(${sql.param(dates)}::date[]) as days (date)
+    cross join lateral (
+      select from deliveries
+      cross join lateral (select * from customers where id = deliveries.customer_id limit 1) as customers
+      where deliveries.business_id = ${businessId} and deliveries.date = days.date
+        and ${isPendingLine} and not ${isDeliveryLocked} and ${matchesCustomerFilter(context, {})}
+      limit 1) as unmarked
+    order by days.date`);
+  return rows.map((row) => row.date);
 }
 
 /** The months up to `lastMonth` in which the business has any delivery row, oldest first. */

@@ -1,0 +1,28 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { MemberRecord } from '../../db/contexts.ts';
+import type { Delivery } from '../../domain/delivery.ts';
+import { hasPermission } from '../../domain/permissions.ts';
+
+// SQL expressions over the unaliased `deliveries` table.
+
+const IS_IN_FORCE = sql`corrected.business_id = deliveries.business_id
+  and corrected.delivery_id = deliveries.id and corrected.reversed_at is null`;
+
+export const isCorrected = sql`exists (select from delivery_adjustments as corrected where ${IS_IN_FORCE})`;
+
+/** A delivery's `corrections`. With `viewer`, their amounts need `view_billing`. */
+export function selectCorrections(viewer?: MemberRecord): SQL<Delivery['corrections']> {
+  const hidesAmounts = viewer && !hasPermission(viewer, 'view_billing');
+  const selectAmount = (column: SQL): SQL => (hidesAmounts ? sql`null` : column);
+  return sql`(
+    select json_agg(
+      json_build_object('previousQty', corrected.previous_qty, 'deliveredQty', corrected.delivered_qty,
+        'unitPricePaise', ${selectAmount(sql`corrected.unit_price_paise`)},
+        'amountPaise', ${selectAmount(sql`adjustments.amount_paise`)},
+        'createdBy', adjustments.created_by,
+        'createdAt', to_char(adjustments.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+      order by adjustments.entry_no)
+    from delivery_adjustments as corrected
+    join adjustments on adjustments.id = corrected.id
+    where ${IS_IN_FORCE})`;
+}
