@@ -111,7 +111,7 @@ export async function enqueueDeliveries(
     const payload = parseInput(deliveryPayloadSchema, input);
     return { payload, effects: planStopEffects(context, rows, payload) };
   });
-  await enqueueChanges(context, 'delivery', items);
+  await enqueueChanges(context, 'delivery', items, currentLines);
 }
 
 /** Queues one `delivery` item for each customer and date that has a changed line. */

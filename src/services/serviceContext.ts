@@ -1,6 +1,7 @@
 import { requireWithinBackdatingLimit } from '@domain/backdating';
 import { isEffect, type Effect } from '@domain/changes';
 import { getBusinessDate } from '@domain/dates';
+import type { Delivery } from '@domain/delivery';
 import {
   authorizeWrite,
   planWrite,
@@ -19,6 +20,7 @@ import { createRowSource, getRow } from '../db/rows';
 import type { Device } from '../lib/device';
 import { reportFailure } from './reportFailure';
 import { predictRepricing } from './repricing';
+import { addUnbilledEffects } from './unbilled';
 
 export interface ServiceContext {
   transaction: Transaction;
@@ -67,14 +69,16 @@ export async function runService<Input, Result>(
 }
 
 /** Queues one outbox item for each change, and applies its effects to the local rows. */
-export function enqueueChanges<Entity extends OutboxEntity>(
+export async function enqueueChanges<Entity extends OutboxEntity>(
   { transaction, now, createUuid }: ServiceContext,
   entity: Entity,
   changes: readonly PlannedItem<Entity>[],
+  previousLines: readonly Delivery[] = [],
 ): Promise<void> {
+  const items = await addUnbilledEffects(transaction, changes, previousLines);
   return insertOutboxItems(
     transaction,
-    changes.map((change) => ({ ...change, entity, clientId: createUuid(), createdAt: now })),
+    items.map((change) => ({ ...change, entity, clientId: createUuid(), createdAt: now })),
   );
 }
 

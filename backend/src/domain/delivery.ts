@@ -2,6 +2,7 @@ import { version as getUuidVersion } from 'uuid';
 import { z } from 'zod';
 import type { Change } from './changes.ts';
 import { groupBy } from './collections.ts';
+import { lineCorrectionSchema } from './corrections.ts';
 import type { Customer } from './customer.ts';
 import { createPendingLine, replaceProduct } from './deliveryLines.ts';
 import { DELIVERY_LINE_STATUSES, MARK_SOURCES, SHIFTS, SKIP_REASONS } from './enums.ts';
@@ -49,6 +50,10 @@ export const deliverySchema = z
     markSource: z.enum(MARK_SOURCES).nullable(),
     markedBy: idField.nullable(),
     markedAt: timestampField.nullable(),
+    corrections: z
+      .array(lineCorrectionSchema)
+      .nullable()
+      .describe('Oldest first, or null. The status and quantities include them.'),
   })
   .meta({ id: 'Delivery' });
 export type Delivery = z.infer<typeof deliverySchema>;
@@ -92,6 +97,13 @@ export type DeliveryPayload = z.output<typeof deliveryPayloadSchema>;
 
 const DERIVED_ID_VERSION = 5;
 
+/** An order must not take the id of a subscription line that is not generated yet. */
+export function requireOrderId(id: string): void {
+  if (getUuidVersion(id) === DERIVED_ID_VERSION) {
+    throw new HttpError(409, 'ID_CONFLICT', `id ${id} is reserved for subscription lines`);
+  }
+}
+
 export function isMark({ status }: DeliveryLinePayload): boolean {
   return status === 'delivered' || status === 'skipped';
 }
@@ -108,10 +120,7 @@ function createOrder(
   { customerId, date }: DeliveryPayload,
   change: DeliveryLinePayload,
 ): Delivery {
-  // Otherwise an order could take the id of a subscription line that is not generated yet.
-  if (getUuidVersion(change.id) === DERIVED_ID_VERSION) {
-    throw new HttpError(409, 'ID_CONFLICT', `id ${change.id} is reserved for subscription lines`);
-  }
+  requireOrderId(change.id);
   const product = rows.getProduct(change.productId);
   if (!isMark(change)) requireActive(rows.getStop(customerId), product);
   return createPendingLine({ ...change, customerId, date, shift: change.shift ?? 'morning' });

@@ -27,6 +27,7 @@ export function createPendingLine(
     markSource: null,
     markedBy: null,
     markedAt: null,
+    corrections: null,
   };
 }
 

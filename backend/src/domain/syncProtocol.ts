@@ -4,6 +4,7 @@ import { businessSchema } from './business.ts';
 import { customerSchema } from './customer.ts';
 import { addDays } from './dates.ts';
 import { deliverySchema } from './delivery.ts';
+import { depositReceiptSchema } from './depositEntry.ts';
 import { holidaySchema } from './holiday.ts';
 import { memberSchema } from './member.ts';
 import { pauseSchema } from './pause.ts';
@@ -40,6 +41,7 @@ export const SYNCED_ROW_SCHEMAS = {
   returnableTxns: returnableTxnSchema,
   stockMovements: stockMovementSchema,
   alerts: alertSchema,
+  depositEntries: depositReceiptSchema,
 };
 
 export type SyncedTable = keyof typeof SYNCED_ROW_SCHEMAS;
@@ -53,6 +55,7 @@ export const DATED_TABLES = [
   'returnableTxns',
   'stockMovements',
   'alerts',
+  'depositEntries',
 ] as const satisfies SyncedTable[];
 
 export function getEarliestRetainedDate(today: string): string {

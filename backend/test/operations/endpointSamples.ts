@@ -63,6 +63,7 @@ export const ENDPOINT_SAMPLES: SampleRequest[] = [
   { title: 'pullChanges', access: [], build: () => ({ query: { since: undefined, limit: 1000 } }) },
   { title: 'listDeliveries', access: [], ignoresUnknownIds: true, build: ({ customerId, routeId }) => ({ query: { ...PAGE, ...DATE_RANGE, customerId, routeId } }) },
   { title: 'listDeliveries unfiltered', access: [], build: () => ({ query: DATE_RANGE }) },
+  { title: 'listUnmarkedDates', access: [] },
   { title: 'listReturnableTxns', access: [], build: buildCustomerPage },
   { title: 'listStockMovements', access: ['manage_stock'], ignoresUnknownIds: true, build: ({ productId }) => ({ query: { ...PAGE, productId } }) },
   { title: 'listStockMovements unfiltered', access: ['manage_stock'] },

@@ -70,6 +70,7 @@ it('sends staff their route, every product and alert, and their own member row',
     payments: 0,
     returnableTxns: 1,
     stockMovements: 0,
+    depositEntries: 0,
     alerts: 2,
   });
 });

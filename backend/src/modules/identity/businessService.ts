@@ -1,4 +1,5 @@
 import type { MemberWriteContext } from '../../db/contexts.ts';
+import { resyncCustomers } from '../../db/customerResync.ts';
 import { runMemberTransaction, runTransaction } from '../../db/transactions.ts';
 import type { Business } from '../../domain/business.ts';
 import { getBusinessDate } from '../../domain/dates.ts';
@@ -52,6 +53,7 @@ export async function editBusiness(
     const details = parseInput(businessDetailsSchema, { ...business, ...changes });
     // Clearing counts as a change, or two requests could replace `upiId` without a code.
     if (business.upiId && details.upiId !== business.upiId) requireRecentCode(request);
+    if (details.monthlyChargePaise !== business.monthlyChargePaise) await resyncCustomers(context);
     return toBusiness(await updateBusiness(context, details), context.member);
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, gte, lte, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lte, not, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
 import { hideAmount, selectRowColumns } from '../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../db/contexts.ts';
@@ -10,6 +10,7 @@ import { deliverySchema, type Delivery } from '../../domain/delivery.ts';
 import type { RouteHistory } from '../../domain/routeHistory.ts';
 import type { LineFilter } from '../../domain/schedule.ts';
 import { matchesLineFilter, ROUTE_HISTORY_COLUMNS, selectRouteIdOn } from '../customers/index.ts';
+import { isCorrected, selectCorrections } from './adjustmentQuery.ts';
 import type { DeliverySortKey } from './deliverySchemas.ts';
 
 export type StoredDelivery = Delivery & {
@@ -125,7 +126,11 @@ export function selectVisibleDeliveries(
 ): Promise<Delivery[]> {
   const { id, date } = deliveries;
   return transaction
-    .select({ ...DELIVERY_COLUMNS, unitPricePaise: hideAmount(member, deliveries.unitPricePaise) })
+    .select({
+      ...DELIVERY_COLUMNS,
+      unitPricePaise: hideAmount(member, deliveries.unitPricePaise),
+      corrections: selectCorrections(member),
+    })
     .from(deliveries)
     .where(
       and(
@@ -133,7 +138,7 @@ export function selectVisibleDeliveries(
         isCustomerInScope(member, deliveries.customerId),
         isSelected(filter, range),
         routeId ? isOnRoute(routeId) : undefined,
-        not(isCancelled),
+        or(not(isCancelled), isCorrected),
         after && sql`(${date}, ${id}) > (${after.date}, ${after.id})`,
       ),
     )

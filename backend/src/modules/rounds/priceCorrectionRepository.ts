@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { MemberReadContext, MemberWriteContext } from '../../db/contexts.ts';
+import { resyncCustomers } from '../../db/customerResync.ts';
 import type { OpenDateRange } from '../../domain/dates.ts';
 import type { MispricedGroup, PriceGroup } from '../../domain/repricing.ts';
 import { matchesCustomerFilter } from '../customers/index.ts';
@@ -68,10 +69,15 @@ export async function updateCopiedPrices(
   );
   const key = sql`concat(deliveries.date, ':', ${buildGroupCustomerId(context.businessId, selection)})`;
   const pricePaise = sql`(${JSON.stringify(pricesByKey)}::jsonb -> ${key})::integer`;
-  await context.transaction.execute(sql`
+  const { rows } = await context.transaction.execute<{ id: string }>(sql`
     update deliveries
     set unit_price_paise = ${pricePaise}, sync_version = ${context.syncVersion}
     from customers
     where ${isSelected(context, selection)} and not ${isDeliveryLocked}
-      and deliveries.unit_price_paise <> ${pricePaise}`);
+      and deliveries.unit_price_paise <> ${pricePaise}
+    returning customers.id`);
+  await resyncCustomers(
+    context,
+    rows.map((row) => row.id),
+  );
 }

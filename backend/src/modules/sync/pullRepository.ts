@@ -71,15 +71,16 @@ export async function listChangeKeys(
 
 export async function loadSourceRows(
   { transaction, businessId }: ReadContext,
-  { table, columns }: SyncSource,
+  { table, columns, completeRow }: SyncSource,
   ids: readonly string[],
 ): Promise<unknown[]> {
   if (ids.length === 0) return [];
   // Adjacent rows of one customer repeat the same UUIDs, which gzip then stores once.
   const sortColumn = table.customerId ?? table.id;
-  return transaction
+  const rows = await transaction
     .select(columns)
     .from(table)
     .where(and(eq(table.businessId, businessId), isAnyOf(table.id, ids)))
     .orderBy(sortColumn);
+  return completeRow ? rows.map(completeRow) : rows;
 }

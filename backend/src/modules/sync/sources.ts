@@ -4,8 +4,12 @@ import type { MemberRecord } from '../../db/contexts.ts';
 import { hideAmount, selectRowColumns, type VersionedTable } from '../../db/businessRows.ts';
 import * as tables from '../../db/schema/index.ts';
 import { isCustomerInScope, isRouteInScope } from '../../db/scope.ts';
+import { applyCorrections } from '../../domain/corrections.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { SYNCED_ROW_SCHEMAS, type SyncedTable } from '../../domain/syncProtocol.ts';
+import { addUnbilledPaise, selectUnbilledMonths } from '../billing/index.ts';
+import { isReceiptVisible } from '../ledger/index.ts';
+import { selectCorrections } from '../rounds/index.ts';
 
 /** The business row is not paged: its version changes with every write, so every page carries it. */
 type PagedTable = Exclude<SyncedTable, 'businesses'>;
@@ -17,7 +21,14 @@ export interface SyncSource {
   table: VersionedTable & { date?: PgColumn; customerId?: PgColumn };
   columns: SelectedFieldsFlat;
   isVisible: SQL | undefined;
+  /** Calculates the fields that `columns` alone do not give. */
+  completeRow?(row: object): object;
 }
+
+const ROW_COMPLETERS: Partial<Record<PagedTable, SyncSource['completeRow']>> = {
+  customers: addUnbilledPaise,
+  deliveries: applyCorrections,
+};
 
 const ALL_ROWS = undefined;
 const NO_ROWS = sql`false`;
@@ -30,7 +41,7 @@ function isSubscriptionInScope(member: MemberRecord, idColumn: SQLWrapper): SQL 
 }
 
 function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL | undefined> {
-  const { holidays, payments, priceVersions } = tables;
+  const { holidays, priceVersions } = tables;
   const canViewBilling = hasPermission(member, 'view_billing');
   const canViewTeam = member.role !== 'staff' || hasPermission(member, 'manage_routes');
   return {
@@ -46,13 +57,11 @@ function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL |
     pauses: isSubscriptionInScope(member, tables.pauses.subscriptionId),
     holidays: or(isNull(holidays.routeId), isRouteInScope(member, holidays.routeId)),
     deliveries: isCustomerInScope(member, tables.deliveries.customerId),
-    payments: or(
-      eq(payments.recordedBy, member.id),
-      canViewBilling ? isCustomerInScope(member, payments.customerId) : NO_ROWS,
-    ),
+    payments: isReceiptVisible(member, tables.payments),
     returnableTxns: isCustomerInScope(member, tables.returnableTxns.customerId),
     stockMovements: hasPermission(member, 'manage_stock') ? ALL_ROWS : NO_ROWS,
     alerts: ALL_ROWS,
+    depositEntries: isReceiptVisible(member, tables.depositEntries),
   };
 }
 
@@ -61,10 +70,14 @@ function getAmountColumns(member: MemberRecord): Partial<Record<PagedTable, Sele
   return {
     customers: {
       balancePaise: hideAmount(member, customers.balancePaise),
+      unbilledMonths: selectUnbilledMonths(member),
       depositPaise: hideAmount(member, customers.depositPaise),
       monthlyChargePaise: hideAmount(member, customers.monthlyChargePaise),
     },
-    deliveries: { unitPricePaise: hideAmount(member, deliveries.unitPricePaise) },
+    deliveries: {
+      unitPricePaise: hideAmount(member, deliveries.unitPricePaise),
+      corrections: selectCorrections(member),
+    },
   };
 }
 
@@ -91,6 +104,7 @@ export function listSyncSources(member: MemberRecord): SyncSource[] {
         ...amountColumns[name],
       },
       isVisible: conditions[name],
+      completeRow: ROW_COMPLETERS[name],
     })),
   ];
 }
