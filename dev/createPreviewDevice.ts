@@ -9,6 +9,7 @@ import { openInspectableDatabase } from './inspectableDatabase';
 import { getPreviewSettings } from './previewSettings';
 import { createBackgroundTask } from './standIns/backgroundTask';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
+import { pickContact } from './standIns/contacts';
 import { pickDocument } from './standIns/documentPicker';
 import { notifications } from './standIns/notifications';
 import { secureStore } from './standIns/secureStore';
@@ -40,6 +41,7 @@ export function createPreviewDevice(): Device {
     notifications,
     DatePicker: BrowserDatePicker,
     pickDocument,
+    pickContact,
     reportError: (error, context) => console.warn('Crash report:', error, context),
   };
 }

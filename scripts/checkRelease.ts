@@ -50,6 +50,7 @@ function checkAndroidProject(sourceDirectory: string): void {
   const manifestPath = path.join(sourceDirectory, 'AndroidManifest.xml');
   assertFileContains(manifestPath, 'android:allowBackup="false"');
   assertFileContains(manifestPath, 'SYSTEM_ALERT_WINDOW" tools:node="remove"');
+  assertFileContains(manifestPath, 'WRITE_CONTACTS" tools:node="remove"');
   assertFilesLack([manifestPath], ['usesCleartextTraffic="true"']);
   // WorkManager declares this permission, and reschedules the background task with it on boot.
   assertFilesLack([manifestPath], ['RECEIVE_BOOT_COMPLETED" tools:node="remove"']);
@@ -70,6 +71,7 @@ function checkIosProject(sourceDirectory: string): void {
 
   const infoPlistPath = path.join(sourceDirectory, 'Info.plist');
   assertFileContains(infoPlistPath, '<string>EXExpoAppSceneDelegate</string>');
+  assertFileContains(infoPlistPath, 'NSContactsUsageDescription');
   assertFileContains(infoPlistPath, '<string>processing</string>');
   assertFileContains(infoPlistPath, '<string>com.expo.modules.backgroundtask.processing</string>');
 }

@@ -57,9 +57,9 @@ describe('a preview', () => {
   });
 
   it('reads the requested sheet and names the others', async () => {
-    const file = await buildXlsx([['Name'], ['Asha']], (sheet) =>
-      sheet.workbook.addWorksheet('Baner').addRows([['Name'], ['Ravi'], ['Meena']]),
-    );
+    const file = await buildXlsx([['Name'], ['Asha']], {}, [
+      { name: 'Baner', rows: [['Name'], ['Ravi'], ['Meena']] },
+    ]);
 
     expect(await previewFile(file, '?sheetIndex=1')).toMatchObject({
       sheetNames: ['Sheet 1', 'Baner'],

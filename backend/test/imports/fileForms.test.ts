@@ -202,24 +202,25 @@ describe('a workbook', () => {
   it('reads date cells, number cells and formula results', async () => {
     const grid = replaceColumns({
       'Start date': [new Date('2026-11-03'), new Date('2026-12-01')],
-      'Opening due': [{ formula: '100000+25000', result: 125000 }, '', -250.50000000000003],
+      'Opening due': [{ formula: '100000+25000', formulaResult: 125000 }, '', -250.50000000000003],
     });
 
     expect(await importFile(await buildXlsx(grid))).toMatchObject(CLEAN_RESULT);
   });
 
   it('applies a merged cell to each of its rows', async () => {
-    const file = await buildXlsx(CLEAN_GRID, (sheet) => {
-      for (const range of ['A2:A3', 'B2:B3', 'C2:C3', 'F2:F3', 'L2:L3']) sheet.mergeCells(range);
-    });
+    const file = await buildXlsx(
+      replaceColumns({ Name: ['Asha Patil', ''], Product: ['Cow milk', ''] }),
+      { merges: ['A2:A3', 'F2:F3', 'L2:L3'] },
+    );
 
     expect(await importFile(file)).toMatchObject(CLEAN_RESULT);
   });
 
   it('finds the list behind a cover sheet', async () => {
-    const file = await buildXlsx([['Prepared by our accountant']], (sheet) =>
-      sheet.workbook.addWorksheet('List').addRows(CLEAN_GRID),
-    );
+    const file = await buildXlsx([['Prepared by our accountant']], {}, [
+      { name: 'List', rows: [HEADER, ...ROWS] },
+    ]);
 
     expect(await importFile(file)).toMatchObject(CLEAN_RESULT);
   });

@@ -27,7 +27,7 @@ describe('an unreadable file', () => {
       { reason: 'UNBALANCED_QUOTE', row: 3 },
     ],
     [
-      'an .xls workbook',
+      'a compound file without a readable workbook',
       Buffer.from('d0cf11e0a1b11ae1', 'hex'),
       { reason: 'LEGACY_OR_ENCRYPTED_WORKBOOK' },
     ],
@@ -90,13 +90,22 @@ describe('the limits', () => {
     });
   });
 
-  it.each([
-    ['XFD2', { details: { reason: 'TOO_MANY_COLUMNS' } }],
-    ['A1048576', { code: 'TOO_MANY_ROWS' }],
-  ])('refuse a workbook with a stray value in %s', async (address, expected) => {
-    const file = await buildXlsx(ONE_CUSTOMER, (sheet) => {
-      sheet.getCell(address).value = 'x';
+  it('refuse a workbook of over 100 sheets', async () => {
+    const sheets = Array.from({ length: 100 }, (_, index) => ({
+      name: `Route ${index}`,
+      rows: [],
+    }));
+
+    expect(await previewFile(await buildXlsx(ONE_CUSTOMER, {}, sheets))).toMatchObject({
+      details: { reason: 'WORKBOOK_TOO_LARGE' },
     });
+  });
+
+  it.each([
+    ['1,16383', { details: { reason: 'TOO_MANY_COLUMNS' } }],
+    ['1048575,0', { code: 'TOO_MANY_ROWS' }],
+  ])('refuse a workbook with a stray value at row and column %s', async (position, expected) => {
+    const file = await buildXlsx(ONE_CUSTOMER, { cells: new Map([[position, { value: 'x' }]]) });
 
     expect(await previewFile(file)).toMatchObject(expected);
   });

@@ -82,7 +82,7 @@ describe('a cell error', () => {
   });
 
   it.each([
-    ['failed', { formula: '1/0', result: { error: '#DIV/0!' as const } }],
+    ['failed', { formula: '1/0', formulaResult: '#DIV/0!', formulaResultType: 'error' as const }],
     ['was never calculated', { formula: '100+50' }],
   ])('is reported for a workbook formula that %s', async (_state, cell) => {
     const { errors } = await previewFile(

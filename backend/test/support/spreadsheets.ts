@@ -1,26 +1,29 @@
-import ExcelJS from 'exceljs';
+import { readXlsx, writeXlsx, type Cell, type CellValue, type WriteSheet } from 'hucre';
 import Papa from 'papaparse';
-import { readSheet } from 'read-excel-file/node';
 import type { Test } from 'supertest';
 
 import type { RequestClient } from './apiClient.ts';
 
-export type Grid = ExcelJS.CellValue[][];
+export type Grid = (CellValue | Partial<Cell> | undefined)[][];
 
 export function buildCsv(grid: Grid, options: Papa.UnparseConfig = {}): Buffer {
   return Buffer.from(Papa.unparse(grid, { newline: '\n', ...options }));
 }
 
-/** `customize` may change the first sheet, or add others through `sheet.workbook`. */
+/** `grid` and `options` describe the first sheet. */
 export async function buildXlsx(
   grid: Grid,
-  customize?: (sheet: ExcelJS.Worksheet) => void,
+  options: Partial<WriteSheet> = {},
+  otherSheets: WriteSheet[] = [],
 ): Promise<Buffer> {
-  const workbook = new ExcelJS.Workbook();
-  const sheet = workbook.addWorksheet('Sheet 1');
-  sheet.addRows(grid);
-  customize?.(sheet);
-  return Buffer.from(await workbook.xlsx.writeBuffer());
+  const rows = grid.map((cells) => cells.map((cell) => cell ?? null));
+  return Buffer.from(
+    await writeXlsx({ sheets: [{ name: 'Sheet 1', rows, ...options }, ...otherSheets] }),
+  );
+}
+
+export async function readSheet(file: Buffer): Promise<CellValue[][]> {
+  return (await readXlsx(file)).sheets[0]?.rows ?? [];
 }
 
 export function uploadFile(client: RequestClient, path: string, file: Buffer | string): Test {

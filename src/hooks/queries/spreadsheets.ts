@@ -3,9 +3,8 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import type { RequestParameters, RequestQuery, ResponseBody } from '../../api/operations';
 import { useLanguage } from '../useLanguage';
-import { useApi } from '../useRuntime';
+import { useApi, useWorkspace } from '../useRuntime';
 import { useServerMutation, type ServerMutation } from '../useServerMutation';
-import { useSyncNow } from '../useSync';
 
 export type ExportKind = RequestParameters<'/exports/{kind}', 'get'>['path']['kind'];
 export type CustomerImport = ResponseBody<'/imports/customers', 'post'>;
@@ -22,12 +21,11 @@ export interface ImportUpload {
 export function useDownloadExport(
   dates: Omit<RequestQuery<'/exports/{kind}'>, 'language'>,
 ): (kind: ExportKind) => Promise<Uint8Array> {
-  const api = useApi();
-  const syncNow = useSyncNow();
+  const { api, syncEngine } = useWorkspace();
   const { language } = useLanguage();
   return async (kind) => {
     // The export must include the work that is still in this phone's outbox.
-    await syncNow();
+    await syncEngine.push();
     return api.download('/exports/{kind}', { path: { kind }, query: { ...dates, language } });
   };
 }
@@ -42,14 +40,13 @@ export function useImportPreview(
   fileId: string,
   { kind, bytes, query }: ImportUpload,
 ): UseQueryResult<ImportSummary> {
-  const api = useApi();
-  const syncNow = useSyncNow();
+  const { api, syncEngine } = useWorkspace();
   // Not `useServerQuery`, which would upload the file again after every pull.
   return useQuery({
     queryKey: ['importPreview', fileId, query],
     queryFn: async (): Promise<ImportSummary> => {
       // The file may name a product that is still in this phone's outbox.
-      await syncNow();
+      await syncEngine.push();
       return api.upload(`/imports/${kind}/preview`, bytes, { query });
     },
     placeholderData: keepPreviousData,

@@ -1,6 +1,6 @@
 export const dataImport = {
   title: 'Import from Excel',
-  limits: 'XLSX or CSV, up to {{megabytes}} MB and {{rows}} rows',
+  limits: 'Excel or CSV, up to {{megabytes}} MB and {{rows}} rows',
   kind: 'What to import',
   kinds: {
     customers: 'Customers',
@@ -83,7 +83,7 @@ export const dataImport = {
     UNBALANCED_QUOTE:
       'Row {{row}} has a quotation mark (") without its pair. Remove it, or save the file as .xlsx.',
     LEGACY_OR_ENCRYPTED_WORKBOOK:
-      'This is an old .xls file, or it has a password. Save it as .xlsx without a password.',
+      'The file has a password, or is damaged. Save it as .xlsx without a password.',
     WORKBOOK_CORRUPT:
       'The file is damaged or is not an Excel workbook. Open it and save it again as .xlsx.',
     WORKBOOK_TOO_LARGE: 'The workbook holds too much. Copy only your list into a new file.',

@@ -2,7 +2,7 @@ import type { dataImport as source } from '../en/dataImport';
 
 export const dataImport: typeof source = {
   title: 'Excel से लाएँ',
-  limits: 'XLSX या CSV, {{megabytes}} MB और {{rows}} पंक्तियों तक',
+  limits: 'Excel या CSV, {{megabytes}} MB और {{rows}} पंक्तियों तक',
   kind: 'क्या लाना है',
   kinds: {
     customers: 'ग्राहक',
@@ -81,8 +81,7 @@ export const dataImport: typeof source = {
     NOT_UTF8:
       'फ़ाइल Excel वर्कबुक या UTF-8 टेक्स्ट नहीं है, इसलिए इसके अक्षर पढ़े नहीं जा सकते। Excel में Save As से “Excel Workbook (.xlsx)” या “CSV UTF-8” चुनें।',
     UNBALANCED_QUOTE: 'पंक्ति {{row}} में एक " चिह्न बिना जोड़े के है। उसे हटाएँ, या फ़ाइल .xlsx में सेव करें।',
-    LEGACY_OR_ENCRYPTED_WORKBOOK:
-      'यह पुरानी .xls फ़ाइल है, या इस पर पासवर्ड है। बिना पासवर्ड के .xlsx में सेव करें।',
+    LEGACY_OR_ENCRYPTED_WORKBOOK: 'फ़ाइल पर पासवर्ड है, या वह खराब है। बिना पासवर्ड के .xlsx में सेव करें।',
     WORKBOOK_CORRUPT: 'फ़ाइल खराब है या Excel वर्कबुक नहीं है। इसे खोलकर फिर से .xlsx में सेव करें।',
     WORKBOOK_TOO_LARGE: 'इस फ़ाइल में बहुत ज़्यादा भरा है। सिर्फ़ अपनी सूची नई फ़ाइल में कॉपी करें।',
     TOO_MANY_COLUMNS: 'फ़ाइल में {{maxColumnCount}} से ज़्यादा कॉलम हैं। फ़ालतू कॉलम हटाएँ।',

@@ -2,7 +2,7 @@ import type { dataImport as source } from '../en/dataImport';
 
 export const dataImport: typeof source = {
   title: 'Excel मधून आणा',
-  limits: 'XLSX किंवा CSV, {{megabytes}} MB आणि {{rows}} ओळींपर्यंत',
+  limits: 'Excel किंवा CSV, {{megabytes}} MB आणि {{rows}} ओळींपर्यंत',
   kind: 'काय आणायचे',
   kinds: {
     customers: 'ग्राहक',
@@ -83,7 +83,7 @@ export const dataImport: typeof source = {
     UNBALANCED_QUOTE:
       'ओळ {{row}} मध्ये एक " चिन्ह जोडीशिवाय आहे. ते काढा, किंवा फाइल .xlsx म्हणून सेव्ह करा.',
     LEGACY_OR_ENCRYPTED_WORKBOOK:
-      'ही जुनी .xls फाइल आहे, किंवा तिला पासवर्ड आहे. पासवर्डशिवाय .xlsx म्हणून सेव्ह करा.',
+      'फाइलला पासवर्ड आहे, किंवा ती खराब आहे. पासवर्डशिवाय .xlsx म्हणून सेव्ह करा.',
     WORKBOOK_CORRUPT: 'फाइल खराब आहे किंवा Excel वर्कबुक नाही. ती उघडून पुन्हा .xlsx म्हणून सेव्ह करा.',
     WORKBOOK_TOO_LARGE: 'या फाइलमध्ये खूप जास्त मजकूर आहे. फक्त तुमची यादी नव्या फाइलमध्ये कॉपी करा.',
     TOO_MANY_COLUMNS: 'फाइलमध्ये {{maxColumnCount}} पेक्षा जास्त कॉलम आहेत. नको असलेले कॉलम काढा.',

@@ -3,12 +3,12 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Readable, Writable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { once } from 'node:events';
-import { finished } from 'node:stream/promises';
+import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 
-import ExcelJS from 'exceljs';
+import { writeXlsxStream, type Cell, type CellValue } from 'hucre';
 
 import type { Language } from '../../../domain/enums.ts';
 import type { Translations } from '../../../domain/importFields.ts';
@@ -21,6 +21,8 @@ const COLUMN_FORMATS = {
   paise: { width: 14, numFmt: '#,##0.00' },
   date: { width: 12, numFmt: 'dd/mm/yyyy' },
 };
+
+const HEADER_STYLE = { font: { name: 'Calibri', size: 11, bold: true } };
 
 /** Other requests, and the ZIP compression, run between slices of this many rows. */
 const ROWS_PER_EVENT_LOOP_TURN = 20;
@@ -42,46 +44,39 @@ function toCellValue<Row>(
   { format, getValue }: SheetColumn<Row>,
   row: Row,
   language: Language,
-): ExcelJS.CellValue {
+): CellValue {
   const value = getValue(row, language) ?? '';
   if (value === '') return null;
   if (format === 'paise') return Number(value) / 100;
-  // ExcelJS converts a Date as UTC, so the cell does not depend on the host's time zone.
+  // The writer converts a Date as UTC, so the cell does not depend on the host's time zone.
   return format === 'date' ? new Date(`${value}T00:00:00Z`) : value;
 }
 
-async function writeSheet<Row>(
-  stream: Writable,
-  { title, columns, rows }: SheetDefinition<Row>,
+async function* streamCells<Row>(
+  { columns, rows }: SheetDefinition<Row>,
   language: Language,
-): Promise<void> {
-  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
-    stream,
-    useStyles: true,
-    useSharedStrings: true,
-  });
-  workbook.creator = 'Pheri';
-  const worksheet = workbook.addWorksheet(title[language], {
-    views: [{ state: 'frozen', ySplit: 1 }],
-  });
-  worksheet.columns = columns.map((column) => {
-    const header = column.title[language];
-    const { width, numFmt } = COLUMN_FORMATS[column.format];
-    return { header, width: Math.max(width, header.length + 2), style: { numFmt } };
-  });
-  worksheet.getRow(1).font = { name: 'Calibri', size: 11, bold: true };
-
+): AsyncGenerator<(CellValue | Pick<Cell, 'value' | 'style'>)[]> {
+  yield columns.map(({ title }) => ({ value: title[language], style: HEADER_STYLE }));
+  let rowCount = 0;
   for await (const row of rows) {
-    if (stream.errored) throw stream.errored;
-    const sheetRow = worksheet.addRow(columns.map((column) => toCellValue(column, row, language)));
-    // ExcelJS caches styles by identity, and would serialize each cell's own copy again.
-    sheetRow.eachCell((cell, columnNumber) => {
-      cell.style = worksheet.getColumn(columnNumber).style;
-    });
-    sheetRow.commit();
-    if (sheetRow.number % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+    yield columns.map((column) => toCellValue(column, row, language));
+    rowCount += 1;
+    if (rowCount % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
   }
-  await workbook.commit();
+}
+
+function streamWorkbook<Row>(
+  sheet: SheetDefinition<Row>,
+  language: Language,
+): ReadableStream<Uint8Array> {
+  return writeXlsxStream(streamCells(sheet, language), {
+    name: sheet.title[language],
+    freezePane: { rows: 1 },
+    columns: sheet.columns.map(({ title, format }) => {
+      const { width, numFmt } = COLUMN_FORMATS[format];
+      return { width: Math.max(width, title[language].length + 2), style: { numFmt } };
+    }),
+  });
 }
 
 /**
@@ -95,7 +90,7 @@ export async function writeWorkbook<Row>(
   const path = join(tmpdir(), `pheri-${randomUUID()}.xlsx`);
   const output = createWriteStream(path, { flags: 'wx', mode: 0o600 });
   try {
-    await Promise.all([writeSheet(output, sheet, language), finished(output)]);
+    await pipeline(streamWorkbook(sheet, language), output);
     const content = createReadStream(path);
     await once(content, 'open');
     return content;

@@ -7,9 +7,6 @@ import {
 import { createLookup } from './matchKey.ts';
 import { HEADER_SYNONYMS } from './headerSynonyms.ts';
 
-/** The header is searched for among this many leading rows. */
-export const MAX_HEADER_ROW_COUNT = 30;
-
 const MAX_TITLE_LENGTH = 100;
 
 /** The hint in "Opening due (₹)", "Start date (dd/mm/yyyy)" or "Rate Rs.". */

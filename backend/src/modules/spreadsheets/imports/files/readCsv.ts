@@ -1,45 +1,36 @@
 import Papa from 'papaparse';
 
-import type { ImportKind } from '../../../../domain/importFields.ts';
-import { findHeaderIndex, MAX_HEADER_ROW_COUNT } from '../cells/headers.ts';
 import {
   buildSheet,
   createTooManyRowsError,
   createUnreadableFileError,
+  MAX_HEADER_ROW_COUNT,
   MAX_SCANNED_ROW_COUNT,
   type SheetContent,
 } from './sheet.ts';
 
 const MAX_HEADER_LENGTH = 5000;
 
-function decodeUtf8(bytes: Buffer): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw createUnreadableFileError('NOT_UTF8');
-  }
-}
+/** Returns the index of the row that holds the column titles, or null. */
+export type HeaderFinder = (rows: string[][]) => number | null;
 
 /**
  * Runs Papa Parse's detection on the header line alone. On the whole text, a title row and the
  * commas of addresses and amounts outweigh a semicolon.
  */
-function detectDelimiter(text: string, kind: ImportKind): string | undefined {
+function detectDelimiter(text: string, findHeaderIndex: HeaderFinder): string | undefined {
   const lines = text
     .trimStart()
     .split('\n', MAX_HEADER_ROW_COUNT)
     .map((line) => Papa.parse<string[]>(line.slice(0, MAX_HEADER_LENGTH)));
-  const headerIndex = findHeaderIndex(
-    lines.map((line) => line.data.flat()),
-    kind,
-  );
+  const headerIndex = findHeaderIndex(lines.map((line) => line.data.flat()));
   return lines[headerIndex ?? 0]?.meta.delimiter;
 }
 
-export function readCsv(bytes: Buffer, kind: ImportKind): SheetContent {
-  const text = decodeUtf8(bytes).replace(/\r\n?/g, '\n');
+export function readCsv(content: string, findHeaderIndex: HeaderFinder): SheetContent {
+  const text = content.replace(/\r\n?/g, '\n');
   const { data, errors, meta } = Papa.parse<string[]>(text, {
-    delimiter: detectDelimiter(text, kind),
+    delimiter: detectDelimiter(text, findHeaderIndex),
     preview: MAX_SCANNED_ROW_COUNT,
   });
   if (meta.truncated) throw createTooManyRowsError();

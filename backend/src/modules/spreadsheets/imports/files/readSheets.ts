@@ -1,18 +1,30 @@
-import type { ImportKind } from '../../../../domain/importFields.ts';
-import { readCsv } from './readCsv.ts';
-import { readWorkbook } from './readWorkbook.ts';
+import { readCsv, type HeaderFinder } from './readCsv.ts';
+import { isWorkbook, readHtmlTables, readWorkbook } from './readWorkbook.ts';
 import { createUnreadableFileError, type SheetContent } from './sheet.ts';
 
-const ZIP_SIGNATURE = '504b0304';
+function decodeUtf8(bytes: Buffer): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw createUnreadableFileError('NOT_UTF8');
+  }
+}
 
-/** The container of .xls files and of password-protected .xlsx files. */
-const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
+function readText(text: string, findHeaderIndex: HeaderFinder): SheetContent[] {
+  const isHtml = text.trimStart().startsWith('<') && /<table\b/i.test(text);
+  return isHtml ? readHtmlTables(text) : [readCsv(text, findHeaderIndex)];
+}
 
-/** Returns the non-empty sheets of an XLSX workbook, or a CSV file as one sheet. */
-export async function readSheets(bytes: Buffer, kind: ImportKind): Promise<SheetContent[]> {
-  const signature = bytes.toString('hex', 0, 4);
-  if (signature === COMPOUND_FILE_SIGNATURE)
-    throw createUnreadableFileError('LEGACY_OR_ENCRYPTED_WORKBOOK');
-  const sheets = signature === ZIP_SIGNATURE ? await readWorkbook(bytes) : [readCsv(bytes, kind)];
+/**
+ * Returns the non-empty sheets of an XLSX, XLS, HTML or delimited text file, told apart by content.
+ * Text is never converted. A number cell has its plain digits, and a date cell is `YYYY-MM-DD`.
+ */
+export async function readSheets(
+  bytes: Buffer,
+  findHeaderIndex: HeaderFinder,
+): Promise<SheetContent[]> {
+  const sheets = isWorkbook(bytes)
+    ? await readWorkbook(bytes)
+    : readText(decodeUtf8(bytes), findHeaderIndex);
   return sheets.filter((sheet) => sheet.rows.length > 0);
 }

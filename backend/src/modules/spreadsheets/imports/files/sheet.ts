@@ -4,6 +4,9 @@ import { HttpError } from '../../../../domain/httpError.ts';
 
 export const MAX_COLUMN_COUNT = 100;
 
+/** The header is searched for among this many leading rows. */
+export const MAX_HEADER_ROW_COUNT = 30;
+
 /** Reading stops here. The margin over the row limit is for titles and blank rows. */
 export const MAX_SCANNED_ROW_COUNT = 2 * MAX_IMPORT_ROW_COUNT + 100;
 

@@ -8,11 +8,12 @@ import { readSheets } from '../files/readSheets.ts';
 import {
   createTooManyRowsError,
   createUnreadableFileError,
+  MAX_HEADER_ROW_COUNT,
   type SheetContent,
   type SheetRow,
 } from '../files/sheet.ts';
 import type { ImportQuery } from '../../shared/schemas.ts';
-import { findHeaderIndex, matchTitles, MAX_HEADER_ROW_COUNT } from '../cells/headers.ts';
+import { findHeaderIndex, matchTitles } from '../cells/headers.ts';
 
 /** One sheet of a file, split at its header. */
 export interface Table {
@@ -45,7 +46,7 @@ export async function readTable(
   kind: ImportKind,
   query: ImportQuery,
 ): Promise<Table> {
-  const sheets = await readSheets(bytes, kind);
+  const sheets = await readSheets(bytes, (lines) => findHeaderIndex(lines, kind));
   if (sheets.length === 0) throw createUnreadableFileError('NO_ROWS');
   const sheetIndex = query.sheetIndex ?? findDefaultSheetIndex(sheets, kind);
   const sheet = sheets[sheetIndex];
