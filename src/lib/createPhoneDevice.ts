@@ -5,6 +5,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { parseApiUrl } from './apiUrl';
 import { defineBackgroundTask } from './backgroundTask';
+import { pickContact } from './contacts';
 import { startCrashReporter } from './crashReporter';
 import type { Device } from './device';
 import { pickDocument } from './documentPicker';
@@ -43,6 +44,7 @@ export function createPhoneDevice(): Device {
     notifications,
     DatePicker: NativeDatePicker,
     pickDocument,
+    pickContact,
     reportError,
   };
 }

@@ -34,6 +34,12 @@ export interface PickedDocument {
   readBytes(): Promise<Uint8Array>;
 }
 
+export interface PickedContact {
+  name: string;
+  /** As the address book holds them. */
+  phoneNumbers: string[];
+}
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface Notifications {
@@ -103,6 +109,8 @@ export interface Device {
   DatePicker: ComponentType<DatePickerProps>;
   /** Resolves with `null` when the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<PickedDocument | null>;
+  /** Asks for permission first. Resolves with `null` when the user cancels. */
+  pickContact(): Promise<PickedContact | 'denied' | null>;
   /** Never throws. Does nothing when crash reporting is not configured. */
   reportError(error: unknown, context?: ErrorContext): void;
 }

@@ -89,6 +89,7 @@ export function createFakeDevice(): FakeDevice {
     },
     DatePicker: jest.fn((_props) => null),
     pickDocument: jest.fn().mockResolvedValue(null),
+    pickContact: jest.fn().mockResolvedValue(null),
     reportError: jest.fn(),
   };
 }

@@ -1,5 +1,4 @@
-import ExcelJS from 'exceljs';
-import { Readable } from 'node:stream';
+import { readXlsx } from 'hucre';
 import { describe, expect, it } from 'vitest';
 
 import { runBusinessRead } from '../../src/db/transactions.ts';
@@ -225,9 +224,8 @@ describe.each(KINDS)('the %s export', (kind) => {
 
     const file = await downloadFile(owner, `/exports/${kind}`);
 
-    // ExcelJS reads a formula cell as an object, so an equal string is a text cell.
-    const workbook = await new ExcelJS.Workbook().xlsx.read(Readable.from(file));
-    expect(workbook.worksheets[0]?.getRow(2).values).toContain('=1+1');
+    const [sheet] = (await readXlsx(file, { sparse: true })).sheets;
+    expect([...(sheet?.cells?.values() ?? [])]).toContainEqual({ type: 'string', value: '=1+1' });
   });
 
   it("has none of another business's rows", async () => {

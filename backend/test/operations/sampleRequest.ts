@@ -1,4 +1,4 @@
-import { readSheet } from 'read-excel-file/node';
+import { readSheet } from '../support/spreadsheets.ts';
 import { XLSX_CONTENT_TYPE } from '../../src/domain/importFields.ts';
 import type { Permission } from '../../src/domain/permissions.ts';
 import { endpoints } from '../../src/endpoints.ts';
