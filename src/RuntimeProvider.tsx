@@ -1,5 +1,11 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useLayoutEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Provider } from 'react-redux';
 
 import { useLocalQueryInvalidation } from './hooks/useLocalQuery';
@@ -7,6 +13,7 @@ import { RuntimeContext, useAppSelector } from './hooks/useRuntime';
 import { useServerQueryInvalidation } from './hooks/useServerQuery';
 import { TodayProvider } from './hooks/useToday';
 import { i18n } from './i18n/i18n';
+import { DeviceProvider, useDevice } from './lib/DeviceContext';
 import type { Runtime } from './services/session/runtime';
 
 function createQueryClient(): QueryClient {
@@ -37,12 +44,20 @@ export function RuntimeProvider({
   runtime,
   children,
 }: PropsWithChildren<{ runtime: Runtime }>): ReactElement {
+  const device = useDevice();
+  // Screens get the corrected clock in place of the phone's.
+  const correctedDevice = useMemo(
+    () => ({ ...device, getNow: runtime.clock.getNow }),
+    [device, runtime],
+  );
   return (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
-        <TodayProvider>
-          <SessionScope>{children}</SessionScope>
-        </TodayProvider>
+        <DeviceProvider device={correctedDevice}>
+          <TodayProvider>
+            <SessionScope>{children}</SessionScope>
+          </TodayProvider>
+        </DeviceProvider>
       </Provider>
     </RuntimeContext>
   );

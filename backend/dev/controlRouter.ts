@@ -1,6 +1,8 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
 import { jobDefinitions, runQueuedJobs } from '../src/jobRunner.ts';
+import { prepareRestoredBusinesses } from '../src/modules/sync/index.ts';
+import { dumpDatabase, replaceWithDump } from './databaseDump.ts';
 import type { DevDependencies } from './dependencies.ts';
 import { seedDairyIfMissing } from './seed/seedDairy.ts';
 
@@ -11,8 +13,9 @@ const clockSettingSchema = z.object({
 
 /** Lets a test in another process read the stand-ins, set the clock and trigger scheduled jobs. */
 export function createControlRouter(dependencies: DevDependencies): Router {
-  const { clock, codeSender, pushGateway } = dependencies;
+  const { clock, codeSender, config, database, pushGateway } = dependencies;
   const router = Router();
+  let backup: string | undefined;
 
   router.get('/dev/codes/:phone', (request, response) => {
     const code = codeSender.getLastCode(request.params.phone);
@@ -35,6 +38,18 @@ export function createControlRouter(dependencies: DevDependencies): Router {
 
   router.post('/dev/seed', async (_request, response) => {
     await seedDairyIfMissing(dependencies);
+    response.sendStatus(204);
+  });
+
+  router.post('/dev/backup', (_request, response) => {
+    backup = dumpDatabase(config.DATABASE_URL);
+    response.sendStatus(204);
+  });
+
+  router.post('/dev/restore', async (_request, response) => {
+    if (!backup) throw new Error('POST /dev/backup must precede POST /dev/restore');
+    await replaceWithDump(config.DATABASE_URL, backup);
+    await prepareRestoredBusinesses(database, 0, clock.getNow());
     response.sendStatus(204);
   });
 

@@ -12,7 +12,10 @@ export function dumpDatabase(databaseUrl: string): string {
     '--rows-per-insert=1000',
     '--exclude-schema=graphile_worker',
   ];
-  const lines = execFileSync('pg_dump', [...options, databaseUrl], { encoding: 'utf8' })
+  const lines = execFileSync('pg_dump', [...options, databaseUrl], {
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  })
     .split('\n')
     .filter((line) => !OMITTED_LINE_PATTERN.test(line));
   return `${lines.join('\n')}\n`;
@@ -26,4 +29,12 @@ export async function loadDump(databaseUrl: string, dump: string): Promise<void>
   } finally {
     await client.end();
   }
+}
+
+/** Replaces every table with those of `dump`, in one transaction. Servers can stay connected. */
+export function replaceWithDump(databaseUrl: string, dump: string): Promise<void> {
+  return loadDump(
+    databaseUrl,
+    `drop schema public, drizzle cascade; create schema public; ${dump}`,
+  );
 }

@@ -46,7 +46,7 @@ export function createEndpointRouter(
     const memberId = parseInput(memberHeadersSchema, request.headers)['x-member-id'];
     const identity = await loadIdentity(sessionId, memberId);
     if (endpoint.access !== 'user') {
-      authorizeMember(endpoint, identity.member, dependencies.clock.getNow());
+      authorizeMember(endpoint, identity.member, identity.business);
     }
     return { ...context, ...identity };
   }

@@ -2,7 +2,9 @@ import { SYNCED_TABLES, type SyncedRow, type SyncedTable } from '@domain/syncPro
 
 import type { OutboxResult, SyncPage } from '../../src/api/sync';
 import type { OutboxItem } from '../../src/db/outbox';
-import { ErrorResponse, type RouteHandler } from './http';
+import { ErrorResponse, type RouteHandler, type ServerRequest } from './http';
+
+const MAX_CLOCK_ERROR_MS = 2 * 60_000;
 
 export type RowsByTable = { [Table in SyncedTable]?: SyncedRow<Table>[] };
 
@@ -17,6 +19,9 @@ interface ChangeLogEntry {
 export interface InMemorySync {
   routes: Record<string, RouteHandler>;
   pageSize: number;
+  isTeamConfirmed: boolean;
+  /** Forgets every outcome, as a restore of an empty backup would. The rows stay. */
+  restore(): void;
   /** Runs once for each `clientId`. Throwing `ErrorResponse` rejects the item. */
   applyItem(item: OutboxItem): void;
   appliedItems: OutboxItem[];
@@ -31,6 +36,7 @@ export function createInMemorySync(getNow: () => Date): InMemorySync {
   let changeLog: ChangeLogEntry[] = [];
   let syncVersion = 0;
   let scopeVersion = 1;
+  let restoreVersion = 0;
 
   function logChange(table: SyncedTable, id: string, row: object | null): void {
     syncVersion += 1;
@@ -56,6 +62,13 @@ export function createInMemorySync(getNow: () => Date): InMemorySync {
     return result;
   }
 
+  function receiveBatch({ body }: ServerRequest): object {
+    const clockErrorMs = Math.abs(Date.parse(String(body.sentAt)) - getNow().getTime());
+    const isCurrent = clockErrorMs <= MAX_CLOCK_ERROR_MS && body.restoreVersion === restoreVersion;
+    const results = isCurrent ? (body.items as OutboxItem[]).map(receiveItem) : [];
+    return { results, serverTime: getNow().toISOString(), restoreVersion };
+  }
+
   function readPage(cursor: unknown): SyncPage {
     const [cursorScopeVersion, cursorVersion = 0] = String(cursor).split(':').map(Number);
     const requiresFullSync = cursorScopeVersion !== scopeVersion;
@@ -75,15 +88,26 @@ export function createInMemorySync(getNow: () => Date): InMemorySync {
       requiresFullSync,
       syncVersion,
       serverTime: getNow().toISOString(),
+      restoreVersion,
+      isTeamConfirmed: sync.isTeamConfirmed,
     };
   }
 
   const sync: InMemorySync = {
     routes: {
-      'POST /outbox': ({ body }) => ({ results: (body.items as OutboxItem[]).map(receiveItem) }),
+      'POST /outbox': receiveBatch,
       'GET /sync': ({ query }) => readPage(query.since),
     },
     pageSize: Infinity,
+    isTeamConfirmed: true,
+    restore() {
+      resultsByClientId.clear();
+      sync.appliedItems = [];
+      sync.isTeamConfirmed = false;
+      scopeVersion += 1;
+      syncVersion += 1;
+      restoreVersion = syncVersion;
+    },
     applyItem: () => undefined,
     appliedItems: [],
     putRows(rows) {

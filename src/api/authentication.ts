@@ -9,6 +9,8 @@ export type Tokens = Pick<ResponseBody<'/auth/refresh', 'post'>, 'accessToken' |
 export interface TokenStore {
   getTokens(): Tokens | null;
   saveTokens(tokens: Tokens | null): Promise<void>;
+  /** Changes only the copy in memory. */
+  setAccessToken(accessToken: string): void;
 }
 
 interface AuthenticationOptions {
@@ -30,7 +32,11 @@ export function addAuthentication(
     try {
       const data = { refreshToken: tokens.refreshToken };
       const newTokens = await send<Tokens>({ method: 'post', url: '/auth/refresh', data });
-      if (isSameSession()) await tokenStore.saveTokens(newTokens);
+      if (!isSameSession()) return;
+      // On a full disk the stored refresh token stays valid, because its successor is never used.
+      await tokenStore
+        .saveTokens(newTokens)
+        .catch(() => tokenStore.setAccessToken(newTokens.accessToken));
     } catch (error) {
       if (getErrorCode(error) === 'UNAUTHENTICATED' && isSameSession()) await onSessionExpired();
       throw error;

@@ -9,13 +9,25 @@ export type OutboxResult = ResponseBody<'/outbox', 'post'>['results'][number];
 
 type SentItem = RequestBody<'/outbox'>['items'][number];
 
-export async function sendOutboxItems(
+type StoredItem = Omit<SentItem, 'replayVersion'> & { replayVersion: number | null };
+
+export function sendOutboxItems(
   api: HttpClient,
-  storedItems: readonly (SentItem & Record<'attempts' | 'lastError' | 'createdAt', unknown>)[],
-): Promise<OutboxResult[]> {
-  const items = storedItems.map(({ attempts, lastError, createdAt, ...item }) => item);
-  const { results } = await api.post('/outbox', { body: { items } });
-  return results;
+  storedItems: readonly StoredItem[],
+  options: Omit<RequestBody<'/outbox'>, 'items'>,
+): Promise<ResponseBody<'/outbox', 'post'>> {
+  const items = storedItems.map(({ clientId, entity, payload, replayVersion, isUpdate }) => ({
+    clientId,
+    entity,
+    payload,
+    replayVersion: replayVersion ?? undefined,
+    isUpdate: isUpdate || undefined,
+  })) as SentItem[];
+  return api.post('/outbox', { body: { ...options, items } });
+}
+
+export async function wasBusinessRestored(api: HttpClient, id: string): Promise<boolean> {
+  return (await api.get('/businesses/{id}/status', { path: { id } })).wasRestored;
 }
 
 export function getSyncPage(api: HttpClient, cursor: string | null): Promise<SyncPage> {

@@ -8,16 +8,17 @@ import { applyNewEffects, rebuildRows } from './serverRows';
 
 /**
  * `queued`: not sent, or sent with an unknown outcome. `acknowledged`: applied by the server, and
- * kept for its effects until the next complete pull. `rejected`: listed in Sync issues.
+ * kept for its effects until the next complete pull. `retained`: kept after that, without
+ * effects, in case the server is restored from a backup. `rejected`: listed in Sync issues.
  */
-type OutboxState = 'queued' | 'acknowledged' | 'rejected';
+type OutboxState = 'queued' | 'acknowledged' | 'retained' | 'rejected';
 
 export interface OutboxError {
   code: string;
   details?: Record<string, unknown>;
 }
 
-type EntityPayload = {
+export type EntityPayload = {
   [Entity in OutboxEntity]: { entity: Entity; payload: Payload<Entity> };
 }[OutboxEntity];
 
@@ -27,6 +28,12 @@ export type OutboxItem = EntityPayload & {
   attempts: number;
   lastError: OutboxError | null;
   createdAt: string;
+  /** The `syncVersion` that first accepted the item, which orders it in a replay. */
+  replayVersion: number | null;
+  /** True if the item changes the existing row `payload.id`. */
+  isUpdate: boolean;
+  /** Saved because the row that has this name may leave the phone. */
+  subjectName: string | null;
 };
 
 export interface NewOutboxItem {
@@ -35,6 +42,7 @@ export interface NewOutboxItem {
   payload: unknown;
   effects: readonly Effect[];
   createdAt: string;
+  subjectName?: string | null;
 }
 
 export interface OutboxCounts {
@@ -43,6 +51,21 @@ export interface OutboxCounts {
 }
 
 const NO_LIMIT = -1;
+
+function isRowUpdate({ payload, effects }: NewOutboxItem): boolean {
+  const { id } = payload as { id?: string };
+  const rowEffects = effects.filter((effect) => effect.id === id);
+  return rowEffects.length > 0 && rowEffects.every((effect) => effect.kind !== 'put');
+}
+
+/** The server stored no outcome, so the item is sent again under the same `clientId`. */
+export function isRetryable({ lastError }: OutboxItem): boolean {
+  return lastError?.details?.isRetryable === true;
+}
+
+export function isSentForReview({ lastError }: OutboxItem): boolean {
+  return lastError?.details?.isSentForReview === true;
+}
 
 export async function insertOutboxItems(
   transaction: Transaction,
@@ -53,10 +76,11 @@ export async function insertOutboxItems(
     effects.map((effect) => ({ clientId, effect })),
   );
   await transaction.run(
-    `INSERT INTO outbox (clientId, entity, payload, createdAt)
-     SELECT value ->> 'clientId', value ->> 'entity', value -> 'payload', value ->> 'createdAt'
+    `INSERT INTO outbox (clientId, entity, payload, createdAt, isUpdate, subjectName)
+     SELECT value ->> 'clientId', value ->> 'entity', value -> 'payload', value ->> 'createdAt',
+       value ->> 'isUpdate', value ->> 'subjectName'
      FROM json_each(?) ORDER BY key`,
-    [JSON.stringify(items)],
+    [JSON.stringify(items.map((item) => ({ ...item, effects: [], isUpdate: isRowUpdate(item) })))],
   );
   await transaction.run(
     `INSERT INTO outboxEffects (clientId, tableName, id, effect)
@@ -76,20 +100,23 @@ export async function listOutboxItems(
   reader: Reader,
   state: OutboxState,
   limit = NO_LIMIT,
+  offset = 0,
 ): Promise<OutboxItem[]> {
   const rows = await reader.getAll<{ item: string }>(
     `SELECT json_object(
        'clientId', clientId, 'entity', entity, 'payload', json(payload), 'attempts', attempts,
-       'lastError', json(lastError), 'createdAt', createdAt
-     ) AS item FROM outbox WHERE state = ? ORDER BY sequence LIMIT ?`,
-    [state, limit],
+       'lastError', json(lastError), 'createdAt', createdAt, 'replayVersion', replayVersion,
+       'isUpdate', json(iif(isUpdate, 'true', 'false')), 'subjectName', subjectName
+     ) AS item FROM outbox WHERE state = ? ORDER BY sequence LIMIT ? OFFSET ?`,
+    [state, limit, offset],
   );
   return rows.map(({ item }) => JSON.parse(item) as OutboxItem);
 }
 
 export async function countOutboxItems(reader: Reader): Promise<OutboxCounts> {
   const rows = await reader.getAll<{ state: OutboxState; itemCount: number }>(
-    'SELECT state, count(*) AS itemCount FROM outbox GROUP BY state',
+    `SELECT state, count(*) AS itemCount FROM outbox
+     WHERE state IN ('queued', 'rejected') GROUP BY state`,
   );
   const getCount = (state: OutboxState): number =>
     rows.find((row) => row.state === state)?.itemCount ?? 0;
@@ -151,16 +178,37 @@ export async function rejectOutboxItem(
   transaction.changedTables.add('outbox');
 }
 
+export async function deleteEffects(
+  transaction: Transaction,
+  clientIds: readonly string[],
+): Promise<void> {
+  const effects = await listEffects(transaction, clientIds);
+  await transaction.run(`DELETE FROM outboxEffects WHERE clientId IN ${JSON_LIST}`, [
+    JSON.stringify(clientIds),
+  ]);
+  await rebuildAffectedRows(transaction, effects);
+}
+
 /** Deletes the items and reverts their remaining effects. */
 export async function deleteOutboxItems(
   transaction: Transaction,
   clientIds: readonly string[],
 ): Promise<void> {
   if (clientIds.length === 0) return;
-  const effects = await listEffects(transaction, clientIds);
-  const params = [JSON.stringify(clientIds)];
-  await transaction.run(`DELETE FROM outbox WHERE clientId IN ${JSON_LIST}`, params);
-  await transaction.run(`DELETE FROM outboxEffects WHERE clientId IN ${JSON_LIST}`, params);
-  await rebuildAffectedRows(transaction, effects);
+  await transaction.run(`DELETE FROM outbox WHERE clientId IN ${JSON_LIST}`, [
+    JSON.stringify(clientIds),
+  ]);
+  await deleteEffects(transaction, clientIds);
   transaction.changedTables.add('outbox');
+}
+
+export function saveItemTimes(
+  transaction: Transaction,
+  { clientId, payload, createdAt }: Pick<NewOutboxItem, 'clientId' | 'payload' | 'createdAt'>,
+): Promise<void> {
+  return transaction.run('UPDATE outbox SET payload = ?, createdAt = ? WHERE clientId = ?', [
+    JSON.stringify(payload),
+    createdAt,
+    clientId,
+  ]);
 }

@@ -9,11 +9,25 @@ interface SyncState {
   cursor: string | null;
   /** The end of the last complete pull. Null until the first one. */
   lastSyncedAt: string | null;
+  /** The `syncVersion` of the last complete pull. */
+  pulledVersion: number | null;
+  /** The server's time minus the phone's. */
+  clockOffsetMs: number;
+  /** The last restore of the server for which the outbox was replayed. */
+  restoreVersion: number;
 }
 
 export async function readSyncState(reader: Reader): Promise<SyncState> {
-  const [state] = await reader.getAll<SyncState>('SELECT cursor, lastSyncedAt FROM syncState');
-  return state ?? { cursor: null, lastSyncedAt: null };
+  const [state] = await reader.getAll<SyncState>('SELECT * FROM syncState');
+  return (
+    state ?? {
+      cursor: null,
+      lastSyncedAt: null,
+      pulledVersion: null,
+      clockOffsetMs: 0,
+      restoreVersion: 0,
+    }
+  );
 }
 
 export function saveCursor(transaction: Transaction, cursor: string): Promise<void> {
@@ -21,8 +35,19 @@ export function saveCursor(transaction: Transaction, cursor: string): Promise<vo
   return transaction.run('UPDATE syncState SET cursor = ?', [cursor]);
 }
 
-export function saveLastSyncedAt(transaction: Transaction, lastSyncedAt: string): Promise<void> {
-  return transaction.run('UPDATE syncState SET lastSyncedAt = ?', [lastSyncedAt]);
+export function saveCompletedPull(
+  transaction: Transaction,
+  lastSyncedAt: string,
+  pulledVersion: number,
+): Promise<void> {
+  return transaction.run('UPDATE syncState SET lastSyncedAt = ?, pulledVersion = ?', [
+    lastSyncedAt,
+    pulledVersion,
+  ]);
+}
+
+export function saveClockOffset(transaction: Transaction, offsetMs: number): Promise<void> {
+  return transaction.run('UPDATE syncState SET clockOffsetMs = ?', [offsetMs]);
 }
 
 export function storeTombstones(

@@ -1,34 +1,40 @@
 import { getBusinessDate } from '@domain/dates';
 import {
   createContext,
+  useCallback,
   useContext,
-  useEffect,
-  useState,
+  useSyncExternalStore,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 
 import { useDevice } from '../lib/DeviceContext';
+import { useRuntime } from './useRuntime';
 
 const CLOCK_CHECK_INTERVAL_MS = 15_000;
 
 const TodayContext = createContext<string | null>(null);
 
-export function TodayProvider({ children }: PropsWithChildren): ReactElement {
+/** Renders again whenever the passing of time, or a correction of the clock, changes the result. */
+export function useClockValue<Value extends string | boolean>(select: (now: Date) => Value): Value {
   const device = useDevice();
-  const [today, setToday] = useState(() => getBusinessDate(device.getNow()));
+  const { clock, store } = useRuntime();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const timer = setInterval(onChange, CLOCK_CHECK_INTERVAL_MS);
+      const subscriptions = [device.addAppStateListener(onChange), store.subscribe(onChange)];
+      return () => {
+        clearInterval(timer);
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+      };
+    },
+    [device, store],
+  );
+  return useSyncExternalStore(subscribe, () => select(clock.getNow()));
+}
 
-  useEffect(() => {
-    const updateToday = (): void => setToday(getBusinessDate(device.getNow()));
-    const timer = setInterval(updateToday, CLOCK_CHECK_INTERVAL_MS);
-    const unsubscribe = device.addAppStateListener(updateToday);
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }, [device]);
-
-  return <TodayContext value={today}>{children}</TodayContext>;
+export function TodayProvider({ children }: PropsWithChildren): ReactElement {
+  return <TodayContext value={useClockValue(getBusinessDate)}>{children}</TodayContext>;
 }
 
 /** The current date in Asia/Kolkata. It changes at midnight while the app is open. */

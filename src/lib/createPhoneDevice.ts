@@ -28,6 +28,7 @@ export function createPhoneDevice(): Device {
     // A name that the server would refuse must not block signing in.
     name: nameField.safeParse(Constants.deviceName).data,
     getNow: () => new Date(),
+    getMonotonicMs: () => performance.now(),
     createUuid: randomUUID,
     secureStore,
     openDatabase: openDatabaseAsync,

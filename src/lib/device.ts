@@ -86,6 +86,8 @@ export interface Device {
   /** The model, by which the user recognizes this phone in their list of signed-in phones. */
   name: string | undefined;
   getNow(): Date;
+  /** Unaffected by setting the clock. Without it, a change is noticed only at the next sync. */
+  getMonotonicMs?(): number;
   createUuid(): string;
   secureStore: SecureStore;
   openDatabase(databaseName: string): Promise<SqlConnection>;

@@ -50,15 +50,16 @@ export async function runService<Input, Result>(
   service: Service<Input, Result>,
   input: Input,
 ): Promise<Result> {
-  const now = device.getNow().toISOString();
-  const context = {
-    memberId,
-    now,
-    today: getBusinessDate(now),
-    createUuid: () => device.createUuid(),
-  };
   try {
-    return await database.write((transaction) => service({ ...context, transaction }, input));
+    return await database.write((transaction) => {
+      // Read inside the transaction: one that ran before it may have corrected the clock.
+      const now = device.getNow().toISOString();
+      const createUuid = (): string => device.createUuid();
+      return service(
+        { transaction, memberId, now, today: getBusinessDate(now), createUuid },
+        input,
+      );
+    });
   } catch (error) {
     if (error instanceof HttpError)
       throw new AppError(error.code, error.message, { details: error.details });

@@ -13,7 +13,8 @@ export type SessionStatus =
   'suspended' | 'signedOut' | 'connecting' | 'needsBusiness' | 'firstSync' | 'active';
 
 /** Why the user was taken out of their business. */
-export type SessionNotice = 'sessionExpired' | 'membershipEnded' | 'accountDeleted';
+export type SessionNotice =
+  'sessionExpired' | 'membershipEnded' | 'membershipLost' | 'accountDeleted';
 
 export interface Membership {
   member: Member;

@@ -8,6 +8,8 @@ export interface SyncStatus extends OutboxCounts {
   /** Why the last sync failed. Null after one that succeeded. */
   errorCode: AppErrorCode | null;
   isClockSkewed: boolean;
+  /** False on the owner's phone, from a restore of the server until they confirm the team. */
+  isTeamConfirmed: boolean;
   lastSyncedAt: string | null;
   /** The progress of a pull that has several pages. */
   receivedRowCount: number;
@@ -21,6 +23,7 @@ const initialState: SyncStatus = {
   isSyncing: false,
   errorCode: null,
   isClockSkewed: false,
+  isTeamConfirmed: true,
   lastSyncedAt: null,
   receivedRowCount: 0,
   serverVersion: null,

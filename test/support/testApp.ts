@@ -20,7 +20,7 @@ import { connectSession, restoreSession } from '../../src/services/session/signI
 import { closeWorkspace, getWorkspace } from '../../src/services/session/workspace';
 import type { RootState } from '../../src/store/store';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
-import { buildBusiness, buildMember, MEMBER_ID, NOW } from './rowFactories';
+import { buildBusiness, buildMember, MEMBER_ID } from './rowFactories';
 
 export interface TestAppOptions {
   /** The server's rows, which the first sync stores. */
@@ -41,6 +41,8 @@ export interface TestApp {
   readonly database: Database;
   run<Input, Result>(service: Service<Input, Result>, input: NoInfer<Input>): Promise<Result>;
   sync(): Promise<void>;
+  /** Sets the phone's clock ahead of the server's. Mocking `device.getNow` moves both. */
+  setClockError(errorMs: number): void;
   /** Starts a new runtime on the same storage. */
   restart(): Promise<void>;
   /** Resolves once the store reflects every committed transaction. */
@@ -54,10 +56,13 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
   return { user, member: null, business: null, invitations: [], ...overrides };
 }
 
-function createTestServer({ rows = {}, responses, ...options }: TestAppOptions): InMemoryServer {
+function createTestServer(
+  { rows = {}, responses, ...options }: TestAppOptions,
+  getNow: () => Date,
+): InMemoryServer {
   const member = buildMember({ id: MEMBER_ID, ...options.member });
   const business = buildBusiness(options.business);
-  const server = createInMemoryServer(() => new Date(NOW));
+  const server = createInMemoryServer(getNow);
   server.sync.putRows({ businesses: [business], members: [member] });
   server.sync.putRows(rows);
   server.responses = { 'GET /me': buildAccount({ member, business }), ...responses };
@@ -65,8 +70,10 @@ function createTestServer({ rows = {}, responses, ...options }: TestAppOptions):
 }
 
 export async function startTestApp(options: TestAppOptions = {}): Promise<TestApp> {
-  const server = createTestServer(options);
   const device = createFakeDevice();
+  let clockErrorMs = 0;
+  const getServerNow = (): Date => new Date(device.getNow().getTime() - clockErrorMs);
+  const server = createTestServer(options, getServerNow);
   device.getLanguageCodes.mockReturnValue([options.language ?? 'en']);
 
   const app: TestApp = {
@@ -80,6 +87,10 @@ export async function startTestApp(options: TestAppOptions = {}): Promise<TestAp
     async sync() {
       await getWorkspace(app.runtime).syncEngine.sync();
       await app.getState();
+    },
+    setClockError(errorMs) {
+      device.getNow.mockReturnValue(new Date(getServerNow().getTime() + errorMs));
+      clockErrorMs = errorMs;
     },
     async restart() {
       await closeWorkspace(app.runtime);

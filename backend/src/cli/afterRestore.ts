@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { openDatabase } from '../db/database.ts';
 import { migrateDatabase } from '../db/migrate.ts';
-import { advanceRestoredCounters } from '../modules/sync/index.ts';
+import { prepareRestoredBusinesses } from '../modules/sync/index.ts';
 import { databaseConfigSchema, parseConfig } from '../platform/config.ts';
 import { createLogger } from '../platform/logger.ts';
 import { runCommand } from './runCommand.ts';
@@ -17,9 +17,9 @@ await runCommand(async () => {
 
   await migrateDatabase(DATABASE_URL);
   const database = openDatabase(DATABASE_URL, 1, createLogger('warn'));
-  const businessCount = await advanceRestoredCounters(database, skip);
+  const businessCount = await prepareRestoredBusinesses(database, skip, new Date());
   await database.$client.end();
   process.stdout.write(
-    `Reset the sync cursors and advanced the invoice numbers of ${businessCount} business(es). Take a new backup now.\n`,
+    `Prepared ${businessCount} business(es), whose owners must confirm their teams in the app. Take a new backup now.\n`,
   );
 });

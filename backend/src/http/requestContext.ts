@@ -17,6 +17,9 @@ export interface SessionState {
 export interface BusinessSyncState {
   syncVersion: number;
   syncEpoch: string;
+  restoreVersion: number;
+  restoredAt: Date | null;
+  isTeamConfirmed: boolean;
   generatedThroughDate: string;
 }
 
@@ -42,8 +45,8 @@ export interface RequestContextByAccess {
   user: UserRequestContext;
   member: MemberRequestContext;
   owner: MemberRequestContext;
-  /** Also admits a recently removed member. The handler must check `member.status`. */
-  memberOrRecentlyRemoved: MemberRequestContext;
+  /** Also admits a removed or unconfirmed member, so the handler must return no rows. */
+  memberOrRemoved: MemberRequestContext;
 }
 
 export type Access = keyof RequestContextByAccess;

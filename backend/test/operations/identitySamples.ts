@@ -31,6 +31,7 @@ export const IDENTITY_SAMPLES: SampleRequest[] = [
   { title: 'signOut', access: 'public', build: () => ({ body: { refreshToken: 'token' } }) },
 
   { title: 'getAccountStatus', access: 'public', build: (ids) => ({ params: { id: ids.memberId } }) },
+  { title: 'getBusinessStatus', access: 'public', build: (ids) => ({ params: { id: ids.businessId } }) },
   { title: 'getOperator', access: 'public' },
   { title: 'getFont', access: 'public', build: () => ({ params: { fileName: 'mukta-400.ttf' } }) },
   { title: 'getPrivacyPage', access: 'public', build: () => ({ query: { lang: 'mr' } }) },
@@ -47,6 +48,8 @@ export const IDENTITY_SAMPLES: SampleRequest[] = [
   { title: 'createBusiness', access: 'user', build: () => ({ body: BUSINESS }) },
   { title: 'acceptInvitation', access: 'user', build: (ids) => ({ params: { id: ids.memberId } }) },
 
+  { title: 'getRestoreReport', access: 'owner' },
+  { title: 'confirmTeam', access: 'owner' },
   { title: 'updateBusiness', access: 'owner', build: (ids) => ({ params: { id: ids.businessId }, body: BUSINESS }) },
   { title: 'deleteBusiness', access: 'owner', build: (ids) => ({ params: { id: ids.businessId } }) },
   { title: 'listMembers', access: 'owner' },

@@ -1,13 +1,13 @@
 import type { Product } from '@domain/product';
 
-import type { Reader } from '../database';
-import { listOutboxItems, type OutboxItem } from '../outbox';
+import type { Reader, Transaction } from '../database';
+import { listOutboxItems, type EntityPayload, type OutboxItem } from '../outbox';
 import { findRow } from '../rows';
 import { listProducts } from './masterData';
 
 export interface SyncIssue {
   item: OutboxItem;
-  /** The customer, product or route that the item is about, if the phone still has it. */
+  /** The customer, product or route that the item is about. */
   subjectName: string | null;
 }
 
@@ -35,9 +35,9 @@ async function findSubscriberName(
   return findName(reader, 'customers', subscription?.customerId);
 }
 
-async function findSubjectName(
+export async function findSubjectName(
   reader: Reader,
-  { entity, payload }: OutboxItem,
+  { entity, payload }: EntityPayload,
 ): Promise<string | null> {
   switch (entity) {
     case 'delivery':
@@ -74,10 +74,23 @@ async function findSubjectName(
   }
 }
 
+/** Call before rows leave the phone: an item that is rejected later still needs their names. */
+export async function saveSubjectNames(transaction: Transaction): Promise<void> {
+  for (const state of ['queued', 'rejected'] as const) {
+    for (const item of await listOutboxItems(transaction, state)) {
+      if (item.subjectName !== null) continue;
+      await transaction.run('UPDATE outbox SET subjectName = ? WHERE clientId = ?', [
+        await findSubjectName(transaction, item),
+        item.clientId,
+      ]);
+    }
+  }
+}
+
 export async function listSyncIssues(reader: Reader): Promise<SyncIssueList> {
   const issues: SyncIssue[] = [];
   for (const item of await listOutboxItems(reader, 'rejected')) {
-    issues.push({ item, subjectName: await findSubjectName(reader, item) });
+    issues.push({ item, subjectName: item.subjectName ?? (await findSubjectName(reader, item)) });
   }
   return { issues, products: await listProducts(reader) };
 }

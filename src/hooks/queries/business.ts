@@ -1,10 +1,9 @@
 import type { RequestBody } from '../../api/operations';
 import { deleteBusiness } from '../../api/settings';
 import { eraseAccount } from '../../services/session/signOut';
-import { useApi } from '../useRuntime';
+import { useWorkspace } from '../useRuntime';
 import { useServerMutation, type ServerMutation } from '../useServerMutation';
 import { useBusiness, useMember, useSessionAction } from '../useSession';
-import { useSyncNow } from '../useSync';
 
 export function useUpdateBusiness(): ServerMutation<RequestBody<'/businesses/{id}', 'patch'>> {
   const { id } = useBusiness();
@@ -17,14 +16,13 @@ export function useDeleteBusiness(): ServerMutation<void> {
 }
 
 export function useDeleteOwnAccount(): () => Promise<void> {
-  const api = useApi();
+  const { api, syncEngine } = useWorkspace();
   const { id } = useBusiness();
   const isOwner = useMember().role === 'owner';
-  const syncNow = useSyncNow();
   const runEraseAccount = useSessionAction(eraseAccount);
   return async () => {
     // A business cannot outlive its owner. Anyone else's queued work still belongs to the business.
-    await (isOwner ? deleteBusiness(api, id) : syncNow());
+    await (isOwner ? deleteBusiness(api, id) : syncEngine.push());
     await runEraseAccount();
   };
 }

@@ -40,6 +40,8 @@ export const auth = {
     sessionExpired: 'Please sign in again. Your entries are safe on this phone.',
     accountDeleted:
       'Your account was deleted, so its customers and entries have been removed from this phone.',
+    membershipLost:
+      'The server went back to an older backup. Ask the owner to invite you again. Your entries are safe on this phone.',
     membershipEnded: 'You are no longer a member of the business that you worked for.',
   },
 };

@@ -92,7 +92,7 @@ describe('SyncStatusIndicator', () => {
 
 it("shows a notice once a sync finds the phone's clock wrong", async () => {
   const app = await renderScreen(<ClockSkewNotice />);
-  app.device.getNow.mockReturnValue(new Date('2026-01-01'));
+  app.setClockError(3_600_000);
 
   await act(() => app.sync());
 

@@ -7,6 +7,7 @@ import { createMutex } from '../../db/database';
 import type { Device } from '../../lib/device';
 import { createAppStore } from '../../store/store';
 import { reportFailure } from '../reportFailure';
+import { createClock } from '../sync/clock';
 import type { Runtime, RuntimeDevice } from './runtime';
 import { createSessionStorage } from './sessionStorage';
 import { restoreSession } from './signIn';
@@ -21,6 +22,7 @@ export function createRuntime(device: RuntimeDevice, httpAdapter?: AxiosAdapter)
   });
   const runtime: Runtime = {
     device,
+    clock: createClock(device),
     store: createAppStore(),
     sessionStorage,
     send,

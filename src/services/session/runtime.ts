@@ -4,6 +4,7 @@ import type { Database } from '../../db/database';
 import type { Device } from '../../lib/device';
 import type { AppStore } from '../../store/store';
 import type { Service } from '../serviceContext';
+import type { Clock } from '../sync/clock';
 import type { SyncEngine } from '../sync/syncEngine';
 import type { SyncScheduler } from '../sync/syncScheduler';
 import type { SessionStorage } from './sessionStorage';
@@ -12,6 +13,7 @@ export type RuntimeDevice = Pick<
   Device,
   | 'apiUrl'
   | 'getNow'
+  | 'getMonotonicMs'
   | 'createUuid'
   | 'secureStore'
   | 'openDatabase'
@@ -36,6 +38,8 @@ export interface Workspace {
 /** The app without its user interface. It is created once for each process. */
 export interface Runtime {
   device: RuntimeDevice;
+  /** Every date and time comes from here, never from `device.getNow`. */
+  clock: Clock;
   store: AppStore;
   sessionStorage: SessionStorage;
   send: Transport;

@@ -104,7 +104,7 @@ describe('an expired session', () => {
     await revokeSession(app);
     app.server.responses['GET /me'] = buildAccount({
       user: { id: 'user-2' },
-      member: buildMember(),
+      member: buildMember({ phone: '9000000099' }),
     });
 
     await signInAgain(app);
@@ -230,9 +230,38 @@ describe('a removed member', () => {
     expect(await app.listQueuedItems()).toHaveLength(1);
   });
 
-  it('deletes the database once the server refuses the outbox too', async () => {
+  it('sends an item that was rejected before the removal', async () => {
+    const app = await startWithQueuedItems(1, { member: { role: 'manager' } });
+    app.server.sync.applyItem = jest.fn().mockImplementationOnce(() => {
+      throw new ErrorResponse(403, 'FORBIDDEN');
+    });
+    await app.sync();
+    app.server.responses['GET /sync'] = MEMBER_REMOVED;
+
+    await app.sync();
+
+    expect(app.server.sync.appliedItems).toHaveLength(1);
+  });
+
+  it.each([
+    new ErrorResponse(429, 'REVIEW_LIMIT_REACHED'),
+    new ErrorResponse(500, 'INTERNAL_ERROR', { isRetryable: true }),
+  ])('keeps the database while an item is refused with $code', async (error) => {
     const app = await startRemovedMember();
-    app.server.responses['POST /outbox'] = MEMBER_REMOVED;
+    app.server.sync.applyItem = () => {
+      throw error;
+    };
+
+    await expect(app.sync()).rejects.toMatchObject({ code: 'MEMBER_REMOVED' });
+
+    expect((await app.getState()).sync.rejectedCount).toBe(1);
+  });
+
+  it('deletes the database of a business that was deleted', async () => {
+    const app = await startRemovedMember();
+    const { businessId } = buildMember();
+    app.server.responses['POST /outbox'] = new ErrorResponse(403, 'MEMBERSHIP_REQUIRED');
+    app.server.responses[`GET /businesses/${businessId}/status`] = { wasRestored: false };
 
     await app.sync();
 

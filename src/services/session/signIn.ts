@@ -7,28 +7,29 @@ import {
   type Account,
   type NewBusiness,
 } from '../../api/onboarding';
+import { readSyncState } from '../../db/syncState';
 import { sessionActions } from '../../store/sessionSlice';
 import { reportFailure } from '../reportFailure';
-import { pushFinalItems } from '../sync/push';
+import { pushFinalItems } from '../sync/finalPush';
 import { restoreLanguage } from './language';
-import { createMemberClient, deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
+import {
+  adoptKeptOutbox,
+  createMemberClient,
+  releaseMemberDatabase,
+  withMemberDatabase,
+} from './memberDatabase';
 import type { Runtime } from './runtime';
 import { eraseDataIfAccountDeleted } from './signOut';
 import { closeWorkspace, openWorkspace } from './workspace';
 
 /** For a membership that ended while its user was signed out on this phone. */
 async function retireMembership(runtime: Runtime, memberId: string): Promise<void> {
-  const database = await openMemberDatabase(runtime, memberId);
-  try {
-    await pushFinalItems({
-      database,
-      api: createMemberClient(runtime, memberId),
-      device: runtime.device,
-    });
-  } finally {
-    await database.close();
-  }
-  await deleteMemberDatabase(runtime);
+  const { clock, device } = runtime;
+  const outcome = await withMemberDatabase(runtime, memberId, async (database) => {
+    clock.offsetMs = (await database.read(readSyncState)).clockOffsetMs;
+    return pushFinalItems({ database, api: createMemberClient(runtime, memberId), clock, device });
+  });
+  await releaseMemberDatabase(runtime, memberId, outcome);
 }
 
 async function applyAccount(
@@ -47,6 +48,7 @@ async function applyAccount(
   if (storedMemberId !== null && storedMemberId !== member?.id)
     await retireMembership(runtime, storedMemberId);
   if (member) {
+    await adoptKeptOutbox(runtime, member);
     await sessionStorage.saveMemberId(member.id);
     await openWorkspace(runtime, member.id);
   } else {

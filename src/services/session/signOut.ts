@@ -10,6 +10,8 @@ async function endSession(
   runtime: Runtime,
   { deletesDatabase }: { deletesDatabase: boolean },
 ): Promise<void> {
+  const member = runtime.store.getState().session.membership?.member;
+  if (member && !deletesDatabase) await runtime.sessionStorage.saveKeptMemberId(member, member.id);
   await runtime.sessionStorage.saveTokens(null);
   runtime.store.dispatch(sessionActions.endSession(null));
   await closeWorkspace(runtime);

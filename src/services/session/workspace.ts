@@ -3,14 +3,15 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Reader } from '../../db/database';
 import { countOutboxItems } from '../../db/outbox';
 import { findRow } from '../../db/rows';
-import { readSyncState } from '../../db/syncState';
+import { readSyncState, saveClockOffset } from '../../db/syncState';
 import { sessionActions, type Membership } from '../../store/sessionSlice';
 import { syncActions } from '../../store/syncSlice';
 import { reportFailure } from '../reportFailure';
 import { runService } from '../serviceContext';
+import type { FinalPushOutcome } from '../sync/finalPush';
 import { createSyncEngine } from '../sync/syncEngine';
 import { createSyncScheduler } from '../sync/syncScheduler';
-import { createMemberClient, deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
+import { createMemberClient, openMemberDatabase, releaseMemberDatabase } from './memberDatabase';
 import type { Runtime, RuntimeDevice, Workspace } from './runtime';
 
 /** Returns null until the first pull is complete: a partial copy would show a wrong round. */
@@ -33,15 +34,22 @@ export async function closeWorkspace(runtime: Runtime): Promise<void> {
   store.dispatch(syncActions.resetStatus());
 }
 
-async function endMembership(runtime: Runtime): Promise<void> {
+async function endMembership(
+  runtime: Runtime,
+  memberId: string,
+  outcome: FinalPushOutcome,
+): Promise<void> {
   const { store } = runtime;
   const hasDeletedBusiness = store.getState().session.membership?.member.role === 'owner';
+  const notice = hasDeletedBusiness ? null : 'membershipEnded';
   store.dispatch(sessionActions.suspend());
   try {
     await closeWorkspace(runtime);
-    await deleteMemberDatabase(runtime);
+    await releaseMemberDatabase(runtime, memberId, outcome);
   } finally {
-    store.dispatch(sessionActions.startConnecting(hasDeletedBusiness ? null : 'membershipEnded'));
+    store.dispatch(
+      sessionActions.startConnecting(outcome === 'lostInRestore' ? 'membershipLost' : notice),
+    );
   }
 }
 
@@ -49,6 +57,7 @@ async function endMembership(runtime: Runtime): Promise<void> {
 export async function openWorkspace(runtime: Runtime, memberId: string): Promise<void> {
   const database = await openMemberDatabase(runtime, memberId);
   const api = createMemberClient(runtime, memberId);
+  const { clock } = runtime;
 
   // A sync that is under way at sign-out fails on the closed database, which concerns nobody.
   let isOpen = true;
@@ -57,6 +66,7 @@ export async function openWorkspace(runtime: Runtime, memberId: string): Promise
   }
   const device: RuntimeDevice = {
     ...runtime.device,
+    getNow: clock.getNow,
     reportError(error, context) {
       if (isOpen) runtime.device.reportError(error, context);
     },
@@ -77,6 +87,11 @@ export async function openWorkspace(runtime: Runtime, memberId: string): Promise
     database.read(publish).catch((error) => reportFailure(device, error, { operation: 'read' }));
   }
 
+  clock.onReset = () => {
+    database
+      .write((transaction) => saveClockOffset(transaction, clock.offsetMs))
+      .catch((error) => reportFailure(device, error, { operation: 'write' }));
+  };
   database.addCommitListener((changedTables) => {
     if (changedTables.has('outbox')) startPublishing(publishOutboxCounts);
     if (changedTables.has('syncState')) startPublishing(publishMembership);
@@ -84,9 +99,12 @@ export async function openWorkspace(runtime: Runtime, memberId: string): Promise
   const syncEngine = createSyncEngine({
     api,
     database,
+    clock,
     device,
+    pushState: { serverErrorCount: 0 },
     onStatusChange: (change) => dispatchWhileOpen(syncActions.updateStatus(change)),
-    onMembershipEnded: async () => (isOpen ? endMembership(runtime) : undefined),
+    onMembershipEnded: async (outcome) =>
+      isOpen ? endMembership(runtime, memberId, outcome) : undefined,
   });
   const syncScheduler = createSyncScheduler(syncEngine);
   runtime.workspace = {
@@ -108,7 +126,8 @@ export async function openWorkspace(runtime: Runtime, memberId: string): Promise
   };
 
   await database.read(async (reader) => {
-    const { lastSyncedAt } = await readSyncState(reader);
+    const { lastSyncedAt, clockOffsetMs } = await readSyncState(reader);
+    clock.offsetMs = clockOffsetMs;
     dispatchWhileOpen(syncActions.updateStatus({ lastSyncedAt }));
     await publishOutboxCounts(reader);
     await publishMembership(reader);

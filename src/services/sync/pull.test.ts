@@ -5,7 +5,6 @@ import {
   buildPayment,
   buildRoute,
   MEMBER_ID,
-  NOW,
 } from '../../../test/support/rowFactories';
 import { failStatements } from '../../../test/support/sqlStorage';
 import { startTestApp } from '../../../test/support/testApp';
@@ -67,7 +66,7 @@ it("keeps seven days of history by the server's date, whatever the phone's clock
     buildPayment({ customerId: asha.id, date }),
   );
   const app = await startTestApp({ rows: { payments } });
-  app.device.getNow.mockReturnValue(new Date('2027-01-01'));
+  app.setClockError(50 * 86_400_000);
 
   await app.sync();
 
@@ -80,7 +79,7 @@ it.each([
   [-6, true],
 ])('with the clock off by %i minutes, sets isClockSkewed to %s', async (minutes, expected) => {
   const app = await startTestApp();
-  app.device.getNow.mockReturnValue(new Date(Date.parse(NOW) + minutes * 60_000));
+  app.setClockError(minutes * 60_000);
 
   await app.sync();
 

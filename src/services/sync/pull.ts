@@ -4,7 +4,8 @@ import { getEarliestRetainedDate, SYNCED_TABLES } from '@domain/syncProtocol';
 
 import { getSyncPage, type SyncPage } from '../../api/sync';
 import type { Transaction } from '../../db/database';
-import { deleteOutboxItems, listOutboxItems } from '../../db/outbox';
+import { saveSubjectNames } from '../../db/queries/syncIssues';
+import { retainAcknowledgedItems } from '../../db/retainedItems';
 import { storeServerRows } from '../../db/serverRows';
 import {
   deleteRowsBefore,
@@ -12,34 +13,33 @@ import {
   markAllRowsStale,
   markRowsCurrent,
   readSyncState,
+  saveCompletedPull,
   saveCursor,
-  saveLastSyncedAt,
   storeTombstones,
 } from '../../db/syncState';
 import type { SyncStatus } from '../../store/syncSlice';
 import { reportFailure } from '../reportFailure';
-import type { PushDependencies } from './push';
+import { isClockSkewed } from './clock';
+import { adoptServerState, pushOutbox, type PushDependencies } from './push';
 
 export interface PullDependencies extends PushDependencies {
   onStatusChange(change: Partial<SyncStatus>): void;
 }
 
-const MAX_CLOCK_SKEW_MS = 5 * 60_000;
-
 /** Acknowledged items may still have effects on rows that the server left unchanged. */
-async function completePull(transaction: Transaction, serverTime: string): Promise<void> {
-  const acknowledgedItems = await listOutboxItems(transaction, 'acknowledged');
-  await deleteOutboxItems(
-    transaction,
-    acknowledgedItems.map((item) => item.clientId),
-  );
+async function completePull(
+  transaction: Transaction,
+  { serverTime, syncVersion }: SyncPage,
+): Promise<void> {
+  await retainAcknowledgedItems(transaction, serverTime);
   await deleteStaleRows(transaction);
   await deleteRowsBefore(transaction, getEarliestRetainedDate(getBusinessDate(serverTime)));
-  await saveLastSyncedAt(transaction, serverTime);
+  await saveCompletedPull(transaction, serverTime, syncVersion);
 }
 
 /** Ignores the tables that this app does not know. A table that `page` omits has no changes. */
 async function storePage(transaction: Transaction, page: SyncPage): Promise<void> {
+  if (page.requiresFullSync || page.tombstones.length > 0) await saveSubjectNames(transaction);
   if (page.requiresFullSync) await markAllRowsStale(transaction);
   for (const table of SYNCED_TABLES) {
     const tombstones = page.tombstones.filter((tombstone) => tombstone.table === table);
@@ -54,20 +54,26 @@ async function storePage(transaction: Transaction, page: SyncPage): Promise<void
     );
   }
   await saveCursor(transaction, page.cursor);
-  if (!page.hasMore) await completePull(transaction, page.serverTime);
+  if (!page.hasMore) await completePull(transaction, page);
 }
 
-async function pullPage({
-  api,
-  database,
-  device,
-  onStatusChange,
-}: PullDependencies): Promise<SyncPage> {
+/** After a restore, replays the outbox first: the page would erase the rows that it puts back. */
+async function fetchPage(dependencies: PullDependencies): Promise<SyncPage> {
+  const { api, clock, database } = dependencies;
+  const { cursor, restoreVersion } = await database.read(readSyncState);
+  const sentAt = clock.getNow();
+  const page = await getSyncPage(api, cursor);
+  await adoptServerState(dependencies, { sentAt, restoreVersion }, page);
+  if (page.restoreVersion === restoreVersion) return page;
+  await pushOutbox(dependencies);
+  return fetchPage(dependencies);
+}
+
+async function pullPage(dependencies: PullDependencies): Promise<SyncPage> {
+  const { clock, database, device, onStatusChange } = dependencies;
   try {
-    const { cursor } = await database.read(readSyncState);
-    const page = await getSyncPage(api, cursor);
-    const clockSkewMs = Math.abs(device.getNow().getTime() - Date.parse(page.serverTime));
-    onStatusChange({ isClockSkewed: clockSkewMs > MAX_CLOCK_SKEW_MS });
+    const page = await fetchPage(dependencies);
+    onStatusChange({ isClockSkewed: isClockSkewed(clock.offsetMs) });
     await database.write((transaction) => storePage(transaction, page));
     return page;
   } catch (error) {
@@ -89,5 +95,6 @@ export async function pullChanges(dependencies: PullDependencies): Promise<void>
     receivedRowCount: 0,
     lastSyncedAt: page.serverTime,
     serverVersion: page.syncVersion,
+    isTeamConfirmed: page.isTeamConfirmed,
   });
 }

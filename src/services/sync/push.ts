@@ -6,18 +6,30 @@ import { sendOutboxItems, type OutboxResult } from '../../api/sync';
 import type { Database, Transaction } from '../../db/database';
 import {
   acknowledgeOutboxItems,
+  isRetryable,
   listOutboxItems,
   recordFailedAttempt,
   rejectOutboxItem,
   type OutboxItem,
 } from '../../db/outbox';
+import { saveSubjectNames } from '../../db/queries/syncIssues';
+import { queueReplay, retainOutboxItems, saveReplayVersions } from '../../db/retainedItems';
+import { readSyncState } from '../../db/syncState';
 import type { Device } from '../../lib/device';
 import { reportFailure } from '../reportFailure';
+import type { Clock } from './clock';
+import { correctClock } from './clockCorrection';
+
+/** After this many 500s in a row, the server is asked to reject only the item that fails. */
+const MAX_SERVER_ERROR_COUNT = 3;
 
 export interface PushDependencies {
   api: HttpClient;
   database: Database;
-  device: Pick<Device, 'getNow' | 'reportError'>;
+  clock: Clock;
+  device: Pick<Device, 'createUuid' | 'reportError'>;
+  /** Carried from one push to the next. Without it, a failing item is rejected at once. */
+  pushState?: { serverErrorCount: number };
 }
 
 /** After these statuses, sending the same request again cannot succeed. */
@@ -25,85 +37,155 @@ function isRequestRefused(error: unknown): error is AppError {
   return error instanceof AppError && (error.status === 400 || error.status === 413);
 }
 
+/** Acts on a wrong clock and on a restored server. Returns true if either changed the queue. */
+export async function adoptServerState(
+  dependencies: PushDependencies,
+  request: { sentAt: Date; restoreVersion: number },
+  { serverTime, restoreVersion }: { serverTime: string; restoreVersion: number },
+): Promise<boolean> {
+  const wasClockWrong = await correctClock(dependencies, request.sentAt, serverTime);
+  if (restoreVersion === request.restoreVersion) return wasClockWrong;
+  await dependencies.database.write((transaction) => queueReplay(transaction, restoreVersion));
+  return true;
+}
+
 /** A superseded item is acknowledged too: the next pull replaces its effects with the winner's. */
 async function storeResults(
   transaction: Transaction,
+  items: readonly OutboxItem[],
   results: readonly OutboxResult[],
 ): Promise<void> {
-  const acknowledgedIds: string[] = [];
-  for (const { clientId, status, error } of results) {
-    if (status === 'rejected')
-      await rejectOutboxItem(transaction, clientId, error ?? { code: 'UNEXPECTED' });
-    else acknowledgedIds.push(clientId);
+  const accepted = results.filter(({ status }) => status !== 'rejected');
+  const rejected = results.filter(({ status }) => status === 'rejected');
+  const reviewed = rejected.filter(({ error }) => error?.details?.isSentForReview);
+  if (rejected.length > 0) await saveSubjectNames(transaction);
+  for (const { clientId, error } of rejected) {
+    await rejectOutboxItem(transaction, clientId, error ?? { code: 'UNEXPECTED' });
   }
-  await acknowledgeOutboxItems(transaction, acknowledgedIds);
+  await acknowledgeOutboxItems(
+    transaction,
+    accepted.map(({ clientId }) => clientId),
+  );
+  await saveReplayVersions(transaction, [...accepted, ...reviewed]);
+  // Their rejection has already reverted their effects.
+  const retriedIds = items.filter(isRetryable).map(({ clientId }) => clientId);
+  await retainOutboxItems(
+    transaction,
+    accepted.filter(({ clientId }) => retriedIds.includes(clientId)),
+  );
 }
 
-async function pushBatch(
+async function recordFailure(
+  { database, device, pushState }: PushDependencies,
+  items: readonly OutboxItem[],
+  error: unknown,
+): Promise<void> {
+  if (pushState && error instanceof AppError && error.status === 500)
+    pushState.serverErrorCount += 1;
+  reportFailure(device, error, {
+    operation: 'push',
+    itemCount: items.length,
+    entities: [...new Set(items.map((item) => item.entity))].join(),
+    attemptCount: Math.max(...items.map((item) => item.attempts)) + 1,
+  });
+  const clientIds = items.map((item) => item.clientId);
+  await database
+    .write((transaction) => recordFailedAttempt(transaction, clientIds))
+    .catch((writeError) => reportFailure(device, writeError, { operation: 'write' }));
+}
+
+/** Returns no results if the server applied nothing and the queue must be read again. */
+export async function sendBatch(
   dependencies: PushDependencies,
   items: readonly OutboxItem[],
-): Promise<void> {
-  const { api, database, device } = dependencies;
-  const results = await sendOutboxItems(api, items).catch(async (error: unknown) => {
-    reportFailure(device, error, {
-      operation: 'push',
-      itemCount: items.length,
-      entities: [...new Set(items.map((item) => item.entity))].join(),
-      attemptCount: Math.max(...items.map((item) => item.attempts)) + 1,
-    });
-    await database.write((transaction) =>
-      recordFailedAttempt(
-        transaction,
-        items.map((item) => item.clientId),
-      ),
-    );
+  failsOnServerError: boolean,
+): Promise<OutboxResult[]> {
+  const { api, clock, database } = dependencies;
+  const { pulledVersion, restoreVersion } = await database.read(readSyncState);
+  const sentAt = clock.getNow();
+  // A version from before a restore says nothing about the rows that were replayed since.
+  const hasPulledSinceRestore = pulledVersion !== null && pulledVersion >= restoreVersion;
+  const options = {
+    sentAt: sentAt.toISOString(),
+    pulledVersion: hasPulledSinceRestore ? pulledVersion : undefined,
+    restoreVersion,
+    failsOnServerError,
+  };
+  const response = await sendOutboxItems(api, items, options).catch(async (error: unknown) => {
+    await recordFailure(dependencies, items, error);
     throw error;
   });
-  await database.write((transaction) => storeResults(transaction, results));
+
+  if (response.results.length > 0) return response.results;
+  const hasChanged = await adoptServerState(dependencies, { sentAt, restoreVersion }, response);
+  if (hasChanged || items.length === 0) return [];
+  throw new AppError('OFFLINE', 'The request arrived too long after sentAt');
 }
 
-/** Isolates the item that made the server refuse a whole batch, so that it blocks no other. */
-async function pushSingly(
+/** If the server refuses the whole batch, sends its items singly, so that a bad one blocks no other. */
+async function fetchResults(
   dependencies: PushDependencies,
   items: readonly OutboxItem[],
-): Promise<void> {
-  for (const item of items) {
+): Promise<OutboxResult[]> {
+  const { database, pushState } = dependencies;
+  const failsOnServerError = (pushState?.serverErrorCount ?? Infinity) < MAX_SERVER_ERROR_COUNT;
+  try {
+    return await sendBatch(dependencies, items, failsOnServerError);
+  } catch (error) {
+    if (!isRequestRefused(error)) throw error;
+    const results: OutboxResult[] = [];
+    for (const item of items) {
+      try {
+        const [result] = await sendBatch(dependencies, [item], false);
+        if (!result) break;
+        results.push(result);
+      } catch (itemError) {
+        if (!isRequestRefused(itemError)) throw itemError;
+        await database.write((transaction) =>
+          rejectOutboxItem(transaction, item.clientId, itemError),
+        );
+      }
+    }
+    return results;
+  }
+}
+
+/** On a full disk, still sends every item before it rejects. */
+async function pushQueuedItems(dependencies: PushDependencies): Promise<void> {
+  const { database } = dependencies;
+  let unstoredCount = 0;
+  let storageError: unknown;
+  const readNextBatch = (): Promise<OutboxItem[]> =>
+    database.read((reader) =>
+      listOutboxItems(reader, 'queued', MAX_OUTBOX_BATCH_SIZE, unstoredCount),
+    );
+
+  for (let items = await readNextBatch(); items.length > 0; items = await readNextBatch()) {
+    const results = await fetchResults(dependencies, items);
     try {
-      await pushBatch(dependencies, [item]);
+      await database.write((transaction) => storeResults(transaction, items, results));
     } catch (error) {
-      if (!isRequestRefused(error)) throw error;
-      await dependencies.database.write((transaction) =>
-        rejectOutboxItem(transaction, item.clientId, error),
-      );
+      if (getErrorCode(error) !== 'STORAGE_FAILED') throw error;
+      storageError = error;
+      unstoredCount += results.length;
     }
   }
+  if (storageError) throw storageError;
 }
 
 /** Resolves once every queued item has a stored outcome. If it fails, the rest stay queued. */
 export async function pushOutbox(dependencies: PushDependencies): Promise<void> {
-  const readNextBatch = (): Promise<OutboxItem[]> =>
-    dependencies.database.read((reader) =>
-      listOutboxItems(reader, 'queued', MAX_OUTBOX_BATCH_SIZE),
-    );
-  for (let items = await readNextBatch(); items.length > 0; items = await readNextBatch()) {
-    try {
-      await pushBatch(dependencies, items);
-    } catch (error) {
-      if (!isRequestRefused(error)) throw error;
-      await pushSingly(dependencies, items);
-    }
+  const { database } = dependencies;
+  const rejectedItems = await database.read((reader) => listOutboxItems(reader, 'rejected'));
+  const retryableItems = rejectedItems.filter(isRetryable);
+  while (retryableItems.length > 0) {
+    const items = retryableItems.splice(0, MAX_OUTBOX_BATCH_SIZE);
+    const results = await sendBatch(dependencies, items, false);
+    // They stay retryable if this fails, and the queue must still be sent.
+    await database
+      .write((transaction) => storeResults(transaction, items, results))
+      .catch((error) => reportFailure(dependencies.device, error, { operation: 'write' }));
   }
-}
-
-export function isMembershipEnded(error: unknown): boolean {
-  return ['MEMBER_REMOVED', 'MEMBERSHIP_REQUIRED'].includes(getErrorCode(error));
-}
-
-/** For some days after a removal, the server still takes queued marks and cash for review. */
-export async function pushFinalItems(dependencies: PushDependencies): Promise<void> {
-  try {
-    await pushOutbox(dependencies);
-  } catch (error) {
-    if (!isMembershipEnded(error)) throw error;
-  }
+  await pushQueuedItems(dependencies);
+  if (dependencies.pushState) dependencies.pushState.serverErrorCount = 0;
 }

@@ -1,20 +1,51 @@
-import { deleteOutboxItems, listEffects, listOutboxItems } from '../../db/outbox';
-import { enqueueChanges, type ServiceContext } from '../serviceContext';
+import {
+  deleteOutboxItems,
+  insertOutboxItems,
+  isRetryable,
+  isSentForReview,
+  listEffects,
+  listOutboxItems,
+  type OutboxItem,
+} from '../../db/outbox';
+import { retainOutboxItems } from '../../db/retainedItems';
+import type { ServiceContext } from '../serviceContext';
 
-/** Uses a new `clientId`, because the server answers a repeated one with its stored rejection. */
-export async function retryRejectedItem(context: ServiceContext, clientId: string): Promise<void> {
-  const { transaction } = context;
-  const rejectedItems = await listOutboxItems(transaction, 'rejected');
-  const item = rejectedItems.find((rejectedItem) => rejectedItem.clientId === clientId);
-  if (!item) return;
-  const effects = await listEffects(transaction, [clientId]);
-  await deleteOutboxItems(transaction, [clientId]);
-  await enqueueChanges(context, item.entity, [{ payload: item.payload, effects }]);
+type RetryContext = Pick<ServiceContext, 'transaction' | 'createUuid'>;
+
+/** Uses a new `clientId` if the server would answer a repeated one with its stored rejection. */
+async function requeueItem(
+  { transaction, createUuid }: RetryContext,
+  item: OutboxItem,
+): Promise<void> {
+  const effects = await listEffects(transaction, [item.clientId]);
+  await deleteOutboxItems(transaction, [item.clientId]);
+  const clientId = isRetryable(item) ? item.clientId : createUuid();
+  await insertOutboxItems(transaction, [{ ...item, clientId, effects }]);
 }
 
-export function discardRejectedItems(
+export async function retryRejectedItem(context: ServiceContext, clientId: string): Promise<void> {
+  const rejectedItems = await listOutboxItems(context.transaction, 'rejected');
+  const item = rejectedItems.find((rejectedItem) => rejectedItem.clientId === clientId);
+  if (item) await requeueItem(context, item);
+}
+
+/** Keeps their order, and leaves out those that are with the owner. */
+export async function retryAllRejectedItems(context: RetryContext): Promise<void> {
+  for (const item of await listOutboxItems(context.transaction, 'rejected')) {
+    if (!isSentForReview(item)) await requeueItem(context, item);
+  }
+}
+
+/** An item that is with the owner is retained, since a restore could lose its review. */
+export async function discardRejectedItems(
   { transaction }: ServiceContext,
   clientIds: readonly string[],
 ): Promise<void> {
-  return deleteOutboxItems(transaction, clientIds);
+  const rejectedItems = await listOutboxItems(transaction, 'rejected');
+  const items = rejectedItems.filter((item) => clientIds.includes(item.clientId));
+  await retainOutboxItems(transaction, items.filter(isSentForReview));
+  await deleteOutboxItems(
+    transaction,
+    items.filter((item) => !isSentForReview(item)).map((item) => item.clientId),
+  );
 }

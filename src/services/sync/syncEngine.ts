@@ -1,11 +1,12 @@
 import { getErrorCode } from '../../api/appError';
 import { createMutex } from '../../db/database';
+import { isMembershipEnded, pushFinalItems, type FinalPushOutcome } from './finalPush';
 import { pullChanges, type PullDependencies } from './pull';
-import { isMembershipEnded, pushFinalItems, pushOutbox } from './push';
+import { pushOutbox, sendBatch } from './push';
 
 interface SyncDependencies extends PullDependencies {
   /** Called once the server has refused the membership and will accept no more queued items. */
-  onMembershipEnded(): Promise<void>;
+  onMembershipEnded(outcome: FinalPushOutcome): Promise<void>;
 }
 
 /** Runs one operation at a time. Both reject with the error that ended them. */
@@ -20,9 +21,15 @@ async function pushAndPull(dependencies: SyncDependencies): Promise<void> {
     await pushOutbox(dependencies);
     await pullChanges(dependencies);
   } catch (error) {
+    if (getErrorCode(error) === 'TEAM_UNCONFIRMED') {
+      // The pull is refused, so an empty push fetches the `restoreVersion` that starts the replay.
+      await sendBatch(dependencies, [], false);
+      await pushOutbox(dependencies);
+    }
     if (!isMembershipEnded(error)) throw error;
-    await pushFinalItems(dependencies);
-    await dependencies.onMembershipEnded();
+    const outcome = await pushFinalItems(dependencies);
+    if (outcome === 'incomplete') throw error;
+    await dependencies.onMembershipEnded(outcome);
   }
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   check,
   date,
   index,
@@ -96,6 +97,13 @@ export const businesses = pgTable(
     syncVersion: bigint({ mode: 'number' }).notNull().default(0),
     /** Part of every sync cursor. Replaced after a database restore to force a full sync. */
     syncEpoch: uuid().notNull().defaultRandom(),
+    /** The `syncVersion` that the last restore moved to, above every lost one. 0 without a restore. */
+    restoreVersion: bigint({ mode: 'number' }).notNull().default(0),
+    restoredAt: timestamp({ withTimezone: true }),
+    /** The last sync that the restored backup knew of. Later writes may have been lost. */
+    backupSyncedAt: timestamp({ withTimezone: true }),
+    /** False from a restore, which undoes removals, until the owner has checked the members. */
+    isTeamConfirmed: boolean().notNull().default(true),
     /** The last date whose pending deliveries exist. */
     generatedThroughDate: date().notNull(),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
@@ -120,6 +128,9 @@ export const members = pgTable(
     role: text().$type<MemberRole>().notNull(),
     perms: text().array().$type<Permission[]>().notNull(),
     routeIds: uuid().array().notNull().default([]),
+    /** The flags and routes that the member has held, besides the current ones. */
+    grantedPerms: text().array().$type<Permission[]>().notNull().default([]),
+    grantedRouteIds: uuid().array().notNull().default([]),
     status: text().$type<MemberStatus>().notNull(),
     /** When the invitation was last sent. */
     invitedAt: timestamp({ withTimezone: true }),

@@ -11,7 +11,7 @@ import {
 
 import type { ErrorCode } from '../../domain/errorCodes.ts';
 import type { SyncedTable } from '../../domain/syncProtocol.ts';
-import { businesses } from './accounts.ts';
+import { businesses, members } from './accounts.ts';
 
 interface StoredError {
   status: number;
@@ -28,7 +28,7 @@ export const outboxResults = pgTable(
       .notNull()
       .references(() => businesses.id, { onDelete: 'cascade' }),
     clientId: uuid().notNull(),
-    status: text().$type<'applied' | 'superseded' | 'rejected'>().notNull(),
+    status: text().$type<'applied' | 'superseded' | 'rejected' | 'held'>().notNull(),
     error: jsonb().$type<StoredError>(),
     syncVersion: bigint({ mode: 'number' }).notNull(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
@@ -52,4 +52,26 @@ export const tombstones = pgTable(
     primaryKey({ columns: [table.businessId, table.tableName, table.id] }),
     index('tombstones_sync_index').on(table.businessId, table.syncVersion, table.id),
   ],
+);
+
+/** After a restore: the outbox items that cannot apply yet, and the edits that have applied. */
+export const recoveryItems = pgTable(
+  'recovery_items',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id, { onDelete: 'cascade' }),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id, { onDelete: 'cascade' }),
+    /** The version that first accepted the item. Items are ordered by it, then by `id`. */
+    version: bigint({ mode: 'number' }).notNull(),
+    item: jsonb().$type<{ clientId: string; entity: string; payload?: unknown }>().notNull(),
+    /** Edits with the same key can overwrite each other. */
+    editKey: text(),
+    /** Why the item is held. Null once it has applied. */
+    errorCode: text().$type<ErrorCode>(),
+  },
+  (table) => [index('recovery_items_edit_index').on(table.businessId, table.editKey)],
 );

@@ -33,6 +33,16 @@ export function listCurrentMembers({
     );
 }
 
+export function listMembersByPhone(
+  { transaction, businessId }: ReadContext,
+  phone: string,
+): Promise<MemberRecord[]> {
+  return transaction
+    .select()
+    .from(members)
+    .where(and(eq(members.businessId, businessId), eq(members.phone, phone)));
+}
+
 export async function findInvitingBusinessId(
   database: Queryable,
   memberId: string,

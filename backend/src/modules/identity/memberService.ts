@@ -8,14 +8,20 @@ import { addPrerequisites, DEFAULT_PERMISSIONS } from '../../domain/permissions.
 import { HttpError } from '../../domain/httpError.ts';
 import { deleteMemberDevices } from './deviceRepository.ts';
 import { claimUnassignedRoutes, countRoutes, releaseRoutes } from './assignmentRepository.ts';
-import { findMember, insertMember, listCurrentMembers, updateMember } from './memberRepository.ts';
+import {
+  findMember,
+  insertMember,
+  listCurrentMembers,
+  listMembersByPhone,
+  updateMember,
+} from './memberRepository.ts';
 import {
   toTeamMember,
   type InvitationInput,
   type MemberUpdate,
   type TeamMember,
 } from './memberSchemas.ts';
-import { changeMember, getCurrentMember, getCurrentOwner } from './scopeService.ts';
+import { changeMember, collectGrants, getCurrentMember, getCurrentOwner } from './scopeService.ts';
 import { revokeBusinessAccess } from './sessionRepository.ts';
 
 export async function listTeam(context: ReadContext): Promise<{ items: TeamMember[] }> {
@@ -72,6 +78,7 @@ export async function inviteMember(
       role,
       perms: [...DEFAULT_PERMISSIONS[role]],
       status: 'invited',
+      ...collectGrants(await listMembersByPhone(context, phone)),
     }));
   await updateMember(context, member.id, { invitedAt: context.now });
   return editMember(context, member.id, {

@@ -42,6 +42,28 @@ function getScopeKey(member: MemberAccess): string {
   return [member.role, ...member.perms.toSorted(), ...routeIds.toSorted()].join();
 }
 
+/** Work that was queued under a flag or route which has since gone is received for review. */
+export function collectGrants(
+  members: readonly MemberRecord[],
+): Pick<MemberRecord, 'grantedPerms' | 'grantedRouteIds'> {
+  // An invitation that was never accepted granted nothing of its own.
+  const joined = members.filter((member) => member.userId !== null);
+  return {
+    grantedPerms: [
+      ...new Set([
+        ...members.flatMap((row) => row.grantedPerms),
+        ...joined.flatMap((row) => row.perms),
+      ]),
+    ],
+    grantedRouteIds: [
+      ...new Set([
+        ...members.flatMap((row) => row.grantedRouteIds),
+        ...joined.flatMap((row) => row.routeIds),
+      ]),
+    ],
+  };
+}
+
 /** Saves the changes. If they alter what the member may read, their phone makes a full sync. */
 export function changeMember(
   context: WriteContext,
@@ -50,7 +72,7 @@ export function changeMember(
 ): Promise<MemberRecord> {
   const isScopeChanged = getScopeKey(member) !== getScopeKey({ ...member, ...changes });
   const scopeVersion = member.scopeVersion + (isScopeChanged ? 1 : 0);
-  return updateMember(context, member.id, { ...changes, scopeVersion });
+  return updateMember(context, member.id, { ...changes, ...collectGrants([member]), scopeVersion });
 }
 
 async function revokeRoute(

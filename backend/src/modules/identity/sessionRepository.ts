@@ -44,6 +44,9 @@ export function prepareIdentityQuery(database: Queryable): IdentityQuery {
       business: {
         syncVersion: businesses.syncVersion,
         syncEpoch: businesses.syncEpoch,
+        restoreVersion: businesses.restoreVersion,
+        restoredAt: businesses.restoredAt,
+        isTeamConfirmed: businesses.isTeamConfirmed,
         generatedThroughDate: businesses.generatedThroughDate,
       },
     })

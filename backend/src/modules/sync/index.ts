@@ -1,3 +1,3 @@
-export { advanceRestoredCounters } from './restoreRepository.ts';
+export { prepareRestoredBusinesses } from './restoreRepository.ts';
 export { reviewEndpoints } from './reviewRoutes.ts';
 export { syncEndpoints } from './syncRoutes.ts';

@@ -1,11 +1,21 @@
 import type { Logger } from 'pino';
 import type { MemberWriteContext } from '../../db/contexts.ts';
-import { isTransientDatabaseError } from '../../db/errors.ts';
-import type { ItemOutcome } from '../rounds/index.ts';
-import { runGroupHandler, type ItemGroup } from './handlers.ts';
+import { runMemberTransaction } from '../../db/transactions.ts';
+import type { MemberRequestContext } from '../../http/requestContext.ts';
+import { ensureDeliveriesGenerated } from '../rounds/index.ts';
+import { applyGroups, groupConsecutiveDeliveries } from './groupService.ts';
 import { findStoredResults, insertResults } from './outboxRepository.ts';
-import type { OutboxItem, OutboxResult } from './outboxSchemas.ts';
-import { describeFailure, describeReview } from './rejections.ts';
+import type { OutboxBatch, OutboxItem, OutboxResponse, OutboxResult } from './outboxSchemas.ts';
+import { isRecovering, recoverItems } from './recoveryService.ts';
+
+/** Longer than any upload, so that only a wrong clock exceeds it. */
+const MAX_CLOCK_ERROR_MS = 2 * 60_000;
+
+interface BatchOptions {
+  failsOnServerError?: boolean;
+  /** Set while the business is recovering from a restore. */
+  recovery?: { isTeamConfirmed: boolean };
+}
 
 /** Returns the first item with each `clientId` that has no stored result. */
 function listUndecidedItems(
@@ -20,58 +30,6 @@ function listUndecidedItems(
   });
 }
 
-function groupConsecutiveDeliveries(items: readonly OutboxItem[]): ItemGroup[] {
-  const groups: ItemGroup[] = [];
-  for (const item of items) {
-    const lastGroup = groups.at(-1);
-    if (item.entity === 'delivery' && lastGroup?.[0].entity === 'delivery') lastGroup.push(item);
-    else groups.push([item]);
-  }
-  return groups;
-}
-
-function toResult(clientId: string, outcome: ItemOutcome, syncVersion: number): OutboxResult {
-  return outcome === 'applied' || outcome === 'superseded'
-    ? { clientId, status: outcome, syncVersion }
-    : { clientId, status: 'rejected', syncVersion, error: describeReview(outcome) };
-}
-
-/** Applies the group in a savepoint. If that fails, applies each item alone to find the bad ones. */
-async function applyGroup(
-  context: MemberWriteContext,
-  group: ItemGroup,
-  logger: Logger,
-): Promise<OutboxResult[]> {
-  const { syncVersion } = context;
-  try {
-    const outcomes = await context.transaction.transaction((transaction) =>
-      runGroupHandler({ ...context, transaction }, group),
-    );
-    return [...outcomes].map(([clientId, outcome]) => toResult(clientId, outcome, syncVersion));
-  } catch (error) {
-    // The items are not at fault, so nothing is stored and the phone sends the batch again.
-    if (isTransientDatabaseError(error)) throw error;
-    if (group.length > 1) {
-      const singleItemGroups = group.map((item): ItemGroup => [item]);
-      return applyGroups(context, singleItemGroups, logger);
-    }
-    const [{ clientId }] = group;
-    const failure = describeFailure(error);
-    if (failure.status >= 500) logger.error({ error, clientId }, 'outbox item failed');
-    return [{ clientId, status: 'rejected', syncVersion, error: failure }];
-  }
-}
-
-async function applyGroups(
-  context: MemberWriteContext,
-  groups: readonly ItemGroup[],
-  logger: Logger,
-): Promise<OutboxResult[]> {
-  const results: OutboxResult[] = [];
-  for (const group of groups) results.push(...(await applyGroup(context, group, logger)));
-  return results;
-}
-
 /**
  * Applies the items in order and stores each result in the same transaction as its effect. A
  * repeated `clientId` gets its stored result, before any rule runs.
@@ -80,15 +38,56 @@ export async function applyOutboxItems(
   context: MemberWriteContext,
   items: readonly OutboxItem[],
   logger: Logger,
+  { failsOnServerError, recovery }: BatchOptions = {},
 ): Promise<OutboxResult[]> {
   const clientIds = items.map((item) => item.clientId);
   const storedResults = await findStoredResults(context, clientIds);
-  const groups = groupConsecutiveDeliveries(listUndecidedItems(items, storedResults));
-  const newResults = await applyGroups(context, groups, logger);
-  await insertResults(context, newResults);
+  const newItems = listUndecidedItems(items, storedResults);
+  const options = { logger, failsOnServerError };
+  const newResults = recovery
+    ? await recoverItems(context, newItems, { ...options, ...recovery })
+    : await applyGroups(context, groupConsecutiveDeliveries(newItems), options);
+  await insertResults(
+    context,
+    newResults.filter(({ error }) => !error?.details?.isRetryable),
+  );
 
   const resultsByClientId = new Map(
     [...storedResults, ...newResults].map((result) => [result.clientId, result]),
   );
   return clientIds.flatMap((clientId) => resultsByClientId.get(clientId) ?? []);
+}
+
+/** A phone with a wrong clock, or unaware of a restore, has to change its queue before sending it. */
+function isSenderCurrent(
+  { business, clock }: MemberRequestContext,
+  { sentAt, restoreVersion = business.restoreVersion }: OutboxBatch,
+): boolean {
+  const clockErrorMs = sentAt ? Math.abs(Date.parse(sentAt) - clock.getNow().getTime()) : 0;
+  return clockErrorMs <= MAX_CLOCK_ERROR_MS && restoreVersion === business.restoreVersion;
+}
+
+async function applyBatch(
+  request: MemberRequestContext,
+  { items, failsOnServerError }: OutboxBatch,
+): Promise<OutboxResult[]> {
+  const { restoredAt, isTeamConfirmed } = request.business;
+  const hasReplays = restoredAt !== null && items.some((item) => item.replayVersion !== undefined);
+  const needsRecovery = hasReplays || isRecovering(restoredAt, request.clock.getNow());
+  const options = { failsOnServerError, recovery: needsRecovery ? { isTeamConfirmed } : undefined };
+  await ensureDeliveriesGenerated(request);
+  return runMemberTransaction(request, (context) =>
+    applyOutboxItems(context, items, request.logger, options),
+  );
+}
+
+export async function receiveBatch(
+  request: MemberRequestContext,
+  batch: OutboxBatch,
+): Promise<OutboxResponse> {
+  return {
+    results: isSenderCurrent(request, batch) ? await applyBatch(request, batch) : [],
+    serverTime: request.clock.getNow().toISOString(),
+    restoreVersion: request.business.restoreVersion,
+  };
 }

@@ -28,6 +28,10 @@ export const syncPageSchema = z
     requiresFullSync: z.boolean().describe('True on the first page of a full sync.'),
     syncVersion: z.int().describe("The business's version in the snapshot of this page."),
     serverTime: z.iso.datetime(),
+    restoreVersion: z.int().describe('Changes when the database is restored from a backup.'),
+    isTeamConfirmed: z
+      .boolean()
+      .describe('False from a restore until the owner confirms the team.'),
   })
   .meta({ id: 'SyncPage' });
 export type SyncPage = z.infer<typeof syncPageSchema>;

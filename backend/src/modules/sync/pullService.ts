@@ -59,7 +59,7 @@ export async function pullChanges(
 ): Promise<SyncPage> {
   const position = since ? decodeSyncCursor(context, since) : null;
   const wasBehind = await ensureDeliveriesGenerated(context);
-  const { syncVersion } = context.business;
+  const { syncVersion, restoreVersion, isTeamConfirmed } = context.business;
   const isUpToDate = position !== null && position.nextKey.version > syncVersion && !wasBehind;
   const page: PageContent = isUpToDate
     ? { rowsByName: {}, nextPosition: position, hasMore: false, syncVersion }
@@ -75,5 +75,7 @@ export async function pullChanges(
     requiresFullSync: position === null,
     syncVersion: page.syncVersion,
     serverTime: context.clock.getNow().toISOString(),
+    restoreVersion,
+    isTeamConfirmed,
   };
 }

@@ -3,10 +3,11 @@ import type { ReviewReason } from '../../domain/enums.ts';
 import { toHttpError, type ErrorResponse } from '../../http/errorHandler.ts';
 
 const UNIQUE_VIOLATION = '23505';
+const ACCESS_LOSS_CODES = ['ROUTE_NOT_ASSIGNED', 'MEMBER_REMOVED', 'FORBIDDEN'];
 
 export function describeReview(reason: ReviewReason): ErrorResponse {
   return {
-    status: reason === 'PERIOD_LOCKED' ? 409 : 403,
+    status: ACCESS_LOSS_CODES.includes(reason) ? 403 : 409,
     code: reason,
     message: 'item was not applied and is stored for review',
     details: { isSentForReview: true },

@@ -1,10 +1,9 @@
-import { runMemberTransaction } from '../../db/transactions.ts';
 import { defineEndpoint } from '../../http/defineEndpoint.ts';
-import { ensureDeliveriesGenerated } from '../rounds/index.ts';
 import { outboxBatchSchema, outboxResponseSchema, validBatchSchema } from './outboxSchemas.ts';
-import { applyOutboxItems } from './outboxService.ts';
+import { receiveBatch } from './outboxService.ts';
 import { syncPageSchema, syncQuerySchema } from './pullSchemas.ts';
 import { pullChanges } from './pullService.ts';
+import { restoreEndpoints } from './restoreRoutes.ts';
 
 export const syncEndpoints = [
   defineEndpoint({
@@ -21,16 +20,11 @@ export const syncEndpoints = [
     path: '/outbox',
     operationId: 'pushOutbox',
     summary: 'Apply queued writes in order, each once by its clientId',
-    access: 'memberOrRecentlyRemoved',
+    access: 'memberOrRemoved',
     body: outboxBatchSchema,
     documentedBody: validBatchSchema,
     response: outboxResponseSchema,
-    async handle({ body }, request) {
-      await ensureDeliveriesGenerated(request);
-      const results = await runMemberTransaction(request, (context) =>
-        applyOutboxItems(context, body.items, request.logger),
-      );
-      return { results };
-    },
+    handle: ({ body }, request) => receiveBatch(request, body),
   }),
+  ...restoreEndpoints,
 ];

@@ -1,0 +1,148 @@
+// After a restore, phones send their accepted items again, in any order of phones. An item that needs
+// another phone's is held, and the edits of one row end in the order in which they were first accepted.
+import dayjs from 'dayjs';
+import type { MemberWriteContext, WriteContext } from '../../db/contexts.ts';
+import { createRowSource } from '../../db/rowSource.ts';
+import type { OutboxEntity } from '../../domain/entities.ts';
+import { HttpError } from '../../domain/httpError.ts';
+import type { SyncedTable } from '../../domain/syncProtocol.ts';
+import { loadRow } from '../../domain/writes.ts';
+import type { ItemOutcome } from '../rounds/index.ts';
+import { applyGroup, groupConsecutiveDeliveries, type GroupOptions } from './groupService.ts';
+import { runGroupHandler, type ItemGroup } from './handlers.ts';
+import type { OutboxItem, OutboxResult } from './outboxSchemas.ts';
+import {
+  countHeldItems,
+  insertRecoveryItem,
+  listHeldItems,
+  listNewerEdits,
+  releaseHeldItem,
+  type NewRecoveryItem,
+} from './recoveryRepository.ts';
+import { getEditKey, isRefused, parseItem, shouldHold } from './recoveryRules.ts';
+
+const RECOVERY_PERIOD_DAYS = 30;
+const MAX_HELD_ITEM_COUNT = 5000;
+const FINAL_OUTCOMES: readonly ItemOutcome[] = ['applied', 'superseded', 'MEMBER_REMOVED'];
+
+/** For these entities, an update of a missing row would create it without its opening values. */
+const UPSERTED_TABLES: Partial<Record<OutboxEntity, SyncedTable>> = {
+  customer: 'customers',
+  product: 'products',
+  route: 'routes',
+};
+
+interface RecoveryOptions extends GroupOptions {
+  isTeamConfirmed: boolean;
+}
+
+export function isRecovering(restoredAt: Date | null, now: Date): boolean {
+  return restoredAt !== null && dayjs(now).diff(restoredAt, 'day') < RECOVERY_PERIOD_DAYS;
+}
+
+async function requireUpdatedRow(context: MemberWriteContext, item: OutboxItem): Promise<void> {
+  const validItem = item.isUpdate ? parseItem(item) : null;
+  const table = validItem && UPSERTED_TABLES[validItem.entity];
+  if (!table || !('id' in validItem.payload)) return;
+  const { id } = validItem.payload;
+  const source = createRowSource(context);
+  if (!(await source.wasDeleted(table, id))) await loadRow(source, table, id);
+}
+
+/** Until the team is confirmed, a lost route or flag may still come back, so a review waits too. */
+function attemptGroup(
+  context: MemberWriteContext,
+  group: ItemGroup,
+  options: RecoveryOptions,
+): Promise<OutboxResult[]> {
+  const runHandler: typeof runGroupHandler = async (savepointContext, items) => {
+    await requireUpdatedRow(savepointContext, items[0]);
+    const outcomes = await runGroupHandler(savepointContext, items);
+    const needsReview = items.some(
+      ({ clientId, replayVersion }) =>
+        replayVersion !== undefined &&
+        !FINAL_OUTCOMES.includes(outcomes.get(clientId) ?? 'applied'),
+    );
+    if (needsReview && !options.isTeamConfirmed) {
+      throw new HttpError(403, 'TEAM_UNCONFIRMED', 'review waits for the team to be confirmed');
+    }
+    return outcomes;
+  };
+  return applyGroup(context, group, { ...options, runHandler });
+}
+
+async function reapplyNewerEdits(
+  context: WriteContext,
+  { editKey, version }: NewRecoveryItem,
+  options: GroupOptions,
+): Promise<void> {
+  if (editKey === null) return;
+  for (const { item, member } of await listNewerEdits(context, editKey, version)) {
+    // The edit was authorized when it applied, whatever its author may do now.
+    const author = { ...member, role: 'owner', status: 'active' } as const;
+    await applyGroup({ ...context, member: author }, [item], options);
+  }
+}
+
+/** One pass is enough: an item was accepted after every item that it needs. */
+export async function retryHeldItems(
+  context: WriteContext,
+  options: RecoveryOptions,
+): Promise<void> {
+  for (const held of await listHeldItems(context)) {
+    const [result] = await attemptGroup({ ...context, member: held.member }, [held.item], {
+      ...options,
+      failsOnServerError: false,
+    });
+    if (!result || isRefused(result)) continue;
+    await releaseHeldItem(context, held.id, result);
+    if (result.status === 'applied') await reapplyNewerEdits(context, held, options);
+  }
+}
+
+/** Holds a refused item or logs an applied edit. Returns the result for the phone. */
+async function recordResult(
+  context: MemberWriteContext,
+  item: OutboxItem,
+  result: OutboxResult,
+  options: RecoveryOptions,
+): Promise<OutboxResult> {
+  const validItem = parseItem(item);
+  if (!validItem) return result;
+  const record = {
+    item,
+    // A claimed version cannot outrank the edits that are made after it arrives.
+    version: Math.min(item.replayVersion ?? Infinity, context.syncVersion),
+    editKey: getEditKey(validItem),
+    errorCode: result.error?.code ?? null,
+  };
+  if (shouldHold(item, result) && (await countHeldItems(context)) < MAX_HELD_ITEM_COUNT) {
+    await insertRecoveryItem(context, record);
+    return { ...result, status: 'held', error: undefined };
+  }
+  if (result.status === 'applied' && record.editKey !== null) {
+    await insertRecoveryItem(context, record);
+    await reapplyNewerEdits(context, record, options);
+  }
+  return result;
+}
+
+export async function recoverItems(
+  context: MemberWriteContext,
+  items: readonly OutboxItem[],
+  options: RecoveryOptions,
+): Promise<OutboxResult[]> {
+  const results: OutboxResult[] = [];
+  let hasRestoredRows = false;
+  for (const group of groupConsecutiveDeliveries(items)) {
+    const groupResults = await attemptGroup(context, group, options);
+    for (const item of group) {
+      const result = groupResults.find(({ clientId }) => clientId === item.clientId);
+      if (!result) continue;
+      results.push(await recordResult(context, item, result, options));
+      hasRestoredRows ||= item.replayVersion !== undefined && result.status === 'applied';
+    }
+  }
+  if (hasRestoredRows) await retryHeldItems(context, options);
+  return results;
+}
