@@ -84,8 +84,8 @@ function ProductForm({ title, ...data }: ProductEditorData & { title: string }):
       })
     : undefined;
   const pricePaise = listPrice?.pricePaise ?? undefined;
-  const { askQuestion, questionSheet } = useQuestion();
-  const askProductQuestions = useProductQuestions(askQuestion, data, listPrice);
+  const { questionSheet, ...prompts } = useQuestion();
+  const askProductQuestions = useProductQuestions(prompts, data, listPrice);
   const form = useZodForm(productFormSchema, {
     ...PRODUCT_DEFAULTS,
     name: '',

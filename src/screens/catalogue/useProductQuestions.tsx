@@ -10,7 +10,7 @@ import { useFormatters, useToday } from '../../hooks';
 import type { ProductEditorData } from '../../hooks/queries/catalogue';
 import type { ProductInput } from '../../services/catalogue';
 import { useRepricingQuestion } from '../prices/RepricingSheet';
-import { QuestionSheet, type AskQuestion, type Question } from '../shared/QuestionSheet';
+import type { QuestionPrompts } from '../shared/QuestionSheet';
 import type { ProductFormValues } from './ProductOptionFields';
 import { ReplacementSheet, type ReplacementValues } from './ReplacementSheet';
 
@@ -18,14 +18,14 @@ type ChangedValues = Partial<ProductFormValues>;
 
 const SMALLER_UNITS: Partial<Record<Unit, Unit>> = { L: 'ml', kg: 'g' };
 /** A 20 L can is common. From this size on, the smaller unit is the likelier meaning. */
-const MIN_DOUBTFUL_PACK_SIZE = 50;
+const PACK_SIZE_WARNING_THRESHOLD = 50;
 
 /**
- * Returns a function that asks whatever the form leaves open, and gives the write to save. It and
- * each question below give null if the user backs out.
+ * Returns a function that asks the questions that the edit requires, and resolves with the input of
+ * `saveProduct`, or with null if the user cancels one.
  */
 export function useProductQuestions(
-  askQuestion: AskQuestion,
+  { askQuestion, askChoice, askConfirmation }: QuestionPrompts,
   { product, products, commitments }: ProductEditorData,
   listPrice: PriceVersion | undefined,
 ): (values: ProductFormValues, changed: ChangedValues) => Promise<ProductInput | null> {
@@ -34,14 +34,10 @@ export function useProductQuestions(
   const today = useToday();
   const askRepricing = useRepricingQuestion(askQuestion);
 
-  function askChoice<Answer>(question: Question<Answer>): Promise<Answer | null> {
-    return askQuestion((onAnswer) => <QuestionSheet {...question} onAnswer={onAnswer} />);
-  }
-
   async function askUnit({ unit, packSize }: ProductFormValues): Promise<Unit | null> {
     const smallerUnit = SMALLER_UNITS[unit];
     const isUnchanged = unit === product?.unit && packSize === product.packSize;
-    if (!smallerUnit || packSize < MIN_DOUBTFUL_PACK_SIZE || isUnchanged) return unit;
+    if (!smallerUnit || packSize < PACK_SIZE_WARNING_THRESHOLD || isUnchanged) return unit;
     return askChoice({
       title: t('catalogue.largePack.title', { packSize: formatPackSize({ unit, packSize }) }),
       message: t('catalogue.largePack.message'),
@@ -52,36 +48,31 @@ export function useProductQuestions(
     });
   }
 
-  async function confirmName(name: string | undefined): Promise<boolean | null> {
+  async function confirmName(name: string | undefined): Promise<boolean> {
     const duplicate = products.find(
       (other) => other.id !== product?.id && other.name.toLowerCase() === name?.toLowerCase(),
     );
     if (!duplicate) return true;
-    return askChoice({
+    return askConfirmation({
       title: t('catalogue.duplicate.title'),
       message: t('catalogue.duplicate.message', {
         name: duplicate.name,
         packSize: formatPackSize(duplicate),
       }),
-      options: [
-        { label: t('catalogue.duplicate.confirm'), value: true },
-        { label: t('common.keepEditing'), value: null },
-      ],
+      confirmLabel: t('catalogue.duplicate.confirm'),
     });
   }
 
-  function confirmDeactivation({ name }: Product): Promise<boolean | null> {
+  function confirmDeactivation({ name }: Product): Promise<boolean> {
     const count = commitments ? countEndingSubscriptions(commitments, today) : 0;
-    return askChoice({
+    return askConfirmation({
       title: t('catalogue.turnOff.title', { name }),
       message:
         count > 0
           ? t('catalogue.turnOff.message', { count })
           : t('catalogue.turnOff.noSubscriptions'),
-      options: [
-        { label: t('catalogue.turnOff.confirm'), value: true, variant: 'danger' },
-        { label: t('common.cancel'), value: null },
-      ],
+      confirmLabel: t('catalogue.turnOff.confirm'),
+      variant: 'danger',
     });
   }
 

@@ -75,7 +75,7 @@ function RepricingSheet({
 }
 
 /**
- * Returns a function that gives the `updatesDeliveries` of a price, or null if the user backs out.
+ * Returns a function that gives the `updatesDeliveries` of a price, or null if the user cancels.
  * It asks only if a marked delivery may hold another price.
  */
 export function useRepricingQuestion(

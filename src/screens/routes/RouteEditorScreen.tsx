@@ -23,7 +23,7 @@ import { useRouteEditorData, type RouteEditorData } from '../../hooks/queries/ro
 import { saveRouteWithStops } from '../../services/routes';
 import { getMemberName } from '../shared/displayText';
 import type { StackScreenProps } from '../shared/params';
-import { useConfirmation } from '../shared/useConfirmation';
+import { useQuestion } from '../shared/QuestionSheet';
 import { DeleteRouteButton } from './DeleteRouteButton';
 import { StopOrderList } from './StopOrderList';
 
@@ -43,7 +43,7 @@ function RouteForm({
   const navigation = useNavigation();
   const exitForm = useFormExit();
   const save = useService(saveRouteWithStops);
-  const { requestConfirmation, confirmationSheet } = useConfirmation();
+  const { askConfirmation, questionSheet } = useQuestion();
   const { assigneeMemberId, assumeDelivered } = route ?? ROUTE_DEFAULTS;
   // `customerIds` stays empty until the user reorders, so that saving a new name sends no order.
   const form = useZodForm(routeFormSchema, {
@@ -60,13 +60,11 @@ function RouteForm({
   );
 
   async function confirmName(name: string): Promise<boolean> {
-    const isDuplicate = otherRoutes.some(
-      (other) => other.name.toLowerCase() === name.toLowerCase(),
-    );
-    if (!isDuplicate || name === route?.name) return true;
-    return requestConfirmation({
+    const duplicate = otherRoutes.find((other) => other.name.toLowerCase() === name.toLowerCase());
+    if (!duplicate || name === route?.name) return true;
+    return askConfirmation({
       title: t('routes.duplicateTitle'),
-      message: t('routes.duplicateMessage', { name }),
+      message: t('routes.duplicateMessage', { name: duplicate.name }),
       confirmLabel: t('routes.keepBoth'),
     });
   }
@@ -120,7 +118,7 @@ function RouteForm({
           />
         </MoreOptions>
       </StopOrderList>
-      {confirmationSheet}
+      {questionSheet}
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { Schedule } from '@domain/schedule';
 import { SUBSCRIPTION_DEFAULTS } from '@domain/subscription';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -16,7 +16,7 @@ import type { CustomerDetails } from '../../../hooks/queries/customers';
 import { applySubscriptionEdit, createSubscription } from '../../../services/subscriptions';
 import { CustomerDetailsLoader } from '../../shared/CustomerDetailsLoader';
 import type { StackScreenProps } from '../../shared/params';
-import { useConfirmation } from '../../shared/useConfirmation';
+import { useQuestion } from '../../shared/QuestionSheet';
 import { hasOverlap } from '../scheduleState';
 import {
   checkSubscriptionEdit,
@@ -42,12 +42,12 @@ const EDITOR_TITLES = {
 interface DuplicateCheck {
   /** Resolves with true unless `schedule` newly repeats another and the user declines. */
   confirmSchedule: (schedule: Schedule, fromDate: string) => Promise<boolean>;
-  confirmationSheet: ReactElement | null;
+  questionSheet: ReactNode;
 }
 
 function useDuplicateCheck({ schedules }: CustomerDetails, original?: Schedule): DuplicateCheck {
   const { t } = useTranslation();
-  const { requestConfirmation, confirmationSheet } = useConfirmation();
+  const { askConfirmation, questionSheet } = useQuestion();
 
   async function confirmSchedule(schedule: Schedule, fromDate: string): Promise<boolean> {
     const isDuplicate = schedules
@@ -55,14 +55,14 @@ function useDuplicateCheck({ schedules }: CustomerDetails, original?: Schedule):
       .filter((other) => !original || !hasOverlap(original, other, fromDate))
       .some((other) => hasOverlap(schedule, other, fromDate));
     if (!isDuplicate) return true;
-    return requestConfirmation({
+    return askConfirmation({
       title: t('subscriptions.duplicateTitle'),
       message: t('subscriptions.duplicateMessage'),
       confirmLabel: t('subscriptions.keepBoth'),
     });
   }
 
-  return { confirmSchedule, confirmationSheet };
+  return { confirmSchedule, questionSheet };
 }
 
 function NewSubscriptionForm({
@@ -79,7 +79,7 @@ function NewSubscriptionForm({
     newSubscriptionFormSchema,
     createDefaultValues(defaultProductId, useToday()),
   );
-  const { confirmSchedule, confirmationSheet } = useDuplicateCheck(details);
+  const { confirmSchedule, questionSheet } = useDuplicateCheck(details);
   const customerId = details.customer.id;
 
   async function submitSubscription(values: SubscriptionFormValues): Promise<void> {
@@ -115,7 +115,7 @@ function NewSubscriptionForm({
         products={details.products}
         previewSchedule={previewSchedule}
       />
-      {confirmationSheet}
+      {questionSheet}
     </FormScreen>
   );
 }
@@ -136,7 +136,7 @@ function EditSubscriptionForm({
   const [baseline] = useState(() =>
     createEditBaseline(schedule, details.deliveries, today, effectiveFrom),
   );
-  const { confirmSchedule, confirmationSheet } = useDuplicateCheck(details, schedule);
+  const { confirmSchedule, questionSheet } = useDuplicateCheck(details, schedule);
   const form = useZodForm(
     subscriptionFieldsSchema.superRefine((values, context) =>
       checkSubscriptionEdit(baseline, values, context),
@@ -166,7 +166,7 @@ function EditSubscriptionForm({
           previewEditedSchedule(schedule, planSubscriptionEdit(baseline, values))
         }
       />
-      {confirmationSheet}
+      {questionSheet}
     </FormScreen>
   );
 }
