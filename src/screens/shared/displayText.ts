@@ -6,11 +6,15 @@ import type { TFunction } from 'i18next';
 
 import type { LedgerEntry } from '../../hooks/queries/ledger';
 
+/** Returns text such as "402, Shanti Heights B, MG Road · Near the temple". */
 export function formatAddress({
+  flat,
+  building,
   addressLine,
   landmark,
-}: Pick<Customer, 'addressLine' | 'landmark'>): string {
-  return [addressLine, landmark].filter(Boolean).join(' · ');
+}: Pick<Customer, 'flat' | 'building' | 'addressLine' | 'landmark'>): string {
+  const address = [flat, building, addressLine].filter(Boolean).join(', ');
+  return [address, landmark].filter(Boolean).join(' · ');
 }
 
 export function getMemberName(member: Pick<Member, 'name' | 'phone'>): string {
