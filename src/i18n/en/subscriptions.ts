@@ -51,9 +51,11 @@ export const subscriptions = {
   editChange: 'Edit this change',
   correctStart: 'Correct from the start',
   removeChangeTitle: 'Remove this change?',
-  removeEndTitle: 'Continue with no last day?',
+  removeEndTitle: 'Remove the last day and keep delivering?',
   pastDaysDueAgain: 'The days since {{fromDate}} will be due again.',
   includeContinuation: 'Also {{product}} that starts on {{date}}',
+  unchangedOnDate:
+    'This is already the plan for that date. To move a planned change, go back and tap Change beside it.',
   notRunningOnDate: 'Choose a date between the start and the last day',
   duplicateTitle: 'Deliver this twice?',
   duplicateMessage:

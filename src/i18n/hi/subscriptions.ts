@@ -53,9 +53,11 @@ export const subscriptions: typeof source = {
   editChange: 'यह बदलाव सुधारें',
   correctStart: 'शुरू से सुधारें',
   removeChangeTitle: 'यह बदलाव हटाएँ?',
-  removeEndTitle: 'बंधी आगे भी चालू रखें?',
+  removeEndTitle: 'आखिरी दिन हटाकर बंधी चालू रखें?',
   pastDaysDueAgain: '{{fromDate}} से अब तक के दिनों की डिलीवरी फिर से लगेगी।',
   includeContinuation: '{{date}} से शुरू होने वाली {{product}} की बंधी भी',
+  unchangedOnDate:
+    'उस तारीख के लिए यही पहले से तय है। तय बदलाव की तारीख बदलनी हो तो वापस जाकर उसके आगे “बदलें” दबाएँ।',
   notRunningOnDate: 'शुरू और आखिरी दिन के बीच की तारीख चुनें',
   duplicateTitle: 'यह दो बार देना है?',
   duplicateMessage:

@@ -48,9 +48,11 @@ export const subscriptions: typeof source = {
   editChange: 'हा बदल दुरुस्त करा',
   correctStart: 'सुरुवातीपासून दुरुस्त करा',
   removeChangeTitle: 'हा बदल काढायचा?',
-  removeEndTitle: 'रतीब पुढेही चालू ठेवायचा?',
+  removeEndTitle: 'शेवटचा दिवस काढून रतीब चालू ठेवायचा?',
   pastDaysDueAgain: '{{fromDate}} पासूनच्या दिवसांची डिलिव्हरी पुन्हा लागेल.',
   includeContinuation: '{{date}} पासून सुरू होणारा {{product}} रतीबही',
+  unchangedOnDate:
+    'त्या तारखेसाठी हेच आधीपासून ठरले आहे. ठरलेल्या बदलाची तारीख बदलायची असेल, तर मागे जाऊन त्यापुढचे “बदला” दाबा.',
   notRunningOnDate: 'सुरुवात आणि शेवटचा दिवस यांमधली तारीख निवडा',
   duplicateTitle: 'हे दोनदा द्यायचे?',
   duplicateMessage:

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionMenuSheet, ConfirmationSheet, InlineNotice, type IconName } from '../../components';
 import type { Tone } from '../../constants/theme';
-import { usePermission } from '../../hooks';
+import { useFormatters, usePermission, useToday } from '../../hooks';
 
 interface PlannedChangeNoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
   removalTitle: string;
+  /** The first date that the removal makes due again. A past date gets a warning. */
+  restoredFromDate?: string;
   /** A result of the removal that the user may not expect. */
   removalWarning?: string | false;
   onEdit: () => void;
@@ -22,11 +24,14 @@ export function PlannedChangeNotice({
   tone = 'neutral',
   icon = 'calendar-outline',
   removalTitle,
+  restoredFromDate,
   removalWarning,
   onEdit,
   onRemove,
 }: PlannedChangeNoticeProps): ReactElement {
   const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const today = useToday();
   const canEdit = usePermission('manage_subscriptions');
   const [openSheet, setOpenSheet] = useState<'menu' | 'removal' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -66,6 +71,14 @@ export function PlannedChangeNotice({
           onConfirm={onRemove}
           onClose={closeSheet}
         >
+          {restoredFromDate !== undefined && restoredFromDate < today && (
+            <InlineNotice
+              tone="warning"
+              message={t('subscriptions.pastDaysDueAgain', {
+                fromDate: formatDay(restoredFromDate),
+              })}
+            />
+          )}
           {removalWarning ? <InlineNotice tone="warning" message={removalWarning} /> : null}
         </ConfirmationSheet>
       )}

@@ -104,7 +104,7 @@ export function SubscriptionActions({
       {openSheet === 'end' && (
         <EndSubscriptionSheet
           schedule={schedule}
-          continuations={continuations}
+          customerSchedules={details.schedules}
           onClose={closeSheet}
         />
       )}

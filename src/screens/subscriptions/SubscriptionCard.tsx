@@ -8,8 +8,9 @@ import { CardContainer, ListRow, StatusTag, Typography } from '../../components'
 import { useFormatters, usePermission, useToday } from '../../hooks';
 import type { CustomerDetails, ProductSchedule } from '../../hooks/queries/customers';
 import { SchedulePreview } from './SchedulePreview';
+import { canReopen } from './scheduleState';
 import { SubscriptionActions } from './SubscriptionActions';
-import { UpcomingChanges } from './UpcomingChanges';
+import { EndNotice, UpcomingChanges } from './UpcomingChanges';
 import { useScheduleSummary } from './useScheduleSummary';
 
 export function SubscriptionCard({
@@ -33,10 +34,14 @@ export function SubscriptionCard({
     return (
       <CardContainer>
         <ListRow title={product.name} subtitle={`${quantity} · ${summary}`} />
-        <StatusTag
-          tone="neutral"
-          label={t('subscriptions.endedOn', { date: formatFullDate(subscription.endDate) })}
-        />
+        {canEdit && canReopen(schedule, details, today) ? (
+          <EndNotice schedule={schedule} details={details} endDate={subscription.endDate} />
+        ) : (
+          <StatusTag
+            tone="neutral"
+            label={t('subscriptions.endedOn', { date: formatFullDate(subscription.endDate) })}
+          />
+        )}
       </CardContainer>
     );
   }
@@ -47,7 +52,7 @@ export function SubscriptionCard({
         subtitle={summary}
         trailing={<Typography variant="heading">{quantity}</Typography>}
       />
-      <SchedulePreview schedule={schedule} product={product} fromDate={today} />
+      <SchedulePreview schedule={schedule} details={details} fromDate={today} />
       <UpcomingChanges schedule={schedule} details={details} />
       {canEdit && (
         <SubscriptionActions schedule={schedule} details={details} isPaused={status === 'paused'} />

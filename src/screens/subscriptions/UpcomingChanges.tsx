@@ -1,6 +1,7 @@
-import { addDays, isDateInRange, sortVersions } from '@domain/dates';
+import { addDays, isDateInRange } from '@domain/dates';
 import type { Pause } from '@domain/pause';
 import type { SubscriptionVersion } from '@domain/subscriptionVersion';
+import { getTermsInForce } from '@domain/terms';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import { changeTerms, deletePause, updateSubscription } from '../../services/sub
 import { EndSubscriptionSheet } from './EndSubscriptionSheet';
 import { PauseSheet } from './PauseSheet';
 import { PlannedChangeNotice } from './PlannedChangeNotice';
-import { getProductOn, hasOverlap, listContinuations, listRemainingPauses } from './scheduleState';
+import { getProductOn, hasOverlapIfExtended } from './scheduleState';
 import { usePatternText } from './useScheduleSummary';
 
 interface ScheduleProps {
@@ -31,9 +32,11 @@ function VersionNotice({
   const saveVersion = useService(changeTerms);
   const { subscriptionId, effectiveFrom, productId, quantity, shift } = version;
   const product = getProductOn(schedule, details.products, effectiveFrom);
+  const quantityInForce = getTermsInForce(schedule, effectiveFrom).quantity;
   const terms = [
     productId && product.name,
-    quantity && formatQuantity(quantity, product),
+    // Two products may share a name, and then only the quantity's pack size distinguishes them.
+    (productId ?? quantity) && formatQuantity(quantityInForce, product),
     usePatternText(version),
     shift && t(`common.shifts.${shift}`),
   ];
@@ -64,7 +67,6 @@ function PauseNotice({
   const { formatDay } = useFormatters();
   const cancelPause = useService(deletePause);
   const [isEditing, setIsEditing] = useState(false);
-  const hasPastDays = pause.fromDate < useToday();
   const fromDate = formatDay(pause.fromDate);
   const message =
     pause.toDate === null
@@ -77,7 +79,7 @@ function PauseNotice({
         icon="pause-circle-outline"
         message={message}
         removalTitle={t('subscriptions.removePauseTitle')}
-        removalWarning={hasPastDays && t('subscriptions.pastDaysDueAgain', { fromDate })}
+        restoredFromDate={pause.fromDate}
         onEdit={() => setIsEditing(true)}
         onRemove={() => cancelPause(pause.id)}
       />
@@ -92,7 +94,7 @@ function PauseNotice({
   );
 }
 
-function EndNotice({
+export function EndNotice({
   schedule,
   details,
   endDate,
@@ -102,16 +104,14 @@ function EndNotice({
   const update = useService(updateSubscription);
   const [isEditing, setIsEditing] = useState(false);
   const { id } = schedule.subscription;
-  const openSchedule = { ...schedule, subscription: { ...schedule.subscription, endDate: null } };
-  const wouldOverlap = details.schedules.some(
-    (other) => other.subscription.id !== id && hasOverlap(openSchedule, other, addDays(endDate, 1)),
-  );
+  const wouldOverlap = hasOverlapIfExtended(schedule, details.schedules, null);
   return (
     <>
       <PlannedChangeNotice
         icon="stop-circle-outline"
         message={t('subscriptions.endsOn', { date: formatDay(endDate) })}
         removalTitle={t('subscriptions.removeEndTitle')}
+        restoredFromDate={addDays(endDate, 1)}
         removalWarning={wouldOverlap && t('subscriptions.duplicateMessage')}
         onEdit={() => setIsEditing(true)}
         onRemove={() => update({ id, endDate: null })}
@@ -119,7 +119,7 @@ function EndNotice({
       {isEditing && (
         <EndSubscriptionSheet
           schedule={schedule}
-          continuations={listContinuations(schedule, details.schedules)}
+          customerSchedules={details.schedules}
           onClose={() => setIsEditing(false)}
         />
       )}
@@ -127,17 +127,28 @@ function EndNotice({
   );
 }
 
-/** Lists the start, versions, pauses and end that apply from today or later. */
+/** Lists the start, versions, pauses and end that apply from today or later, in date order. */
 export function UpcomingChanges(props: ScheduleProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { formatDay } = useFormatters();
   const { schedule } = props;
   const { startDate, endDate } = schedule.subscription;
-  const versions = sortVersions(schedule.versions).filter(
+  const versions = schedule.versions.filter(
     ({ effectiveFrom }) =>
       effectiveFrom > startDate && isDateInRange(effectiveFrom, today, endDate),
   );
+  const pauses = schedule.pauses.filter(({ toDate }) => toDate === null || toDate >= today);
+  const datedNotices = [
+    ...versions.map((version) => ({
+      date: version.effectiveFrom,
+      notice: <VersionNotice key={version.id} {...props} version={version} />,
+    })),
+    ...pauses.map((pause) => ({
+      date: pause.fromDate,
+      notice: <PauseNotice key={pause.id} schedule={schedule} pause={pause} />,
+    })),
+  ].sort((first, second) => first.date.localeCompare(second.date));
 
   return (
     <>
@@ -148,12 +159,7 @@ export function UpcomingChanges(props: ScheduleProps): ReactElement {
           icon="calendar-outline"
         />
       )}
-      {versions.map((version) => (
-        <VersionNotice key={version.id} {...props} version={version} />
-      ))}
-      {listRemainingPauses(schedule, today).map((pause) => (
-        <PauseNotice key={pause.id} schedule={schedule} pause={pause} />
-      ))}
+      {datedNotices.map(({ notice }) => notice)}
       {endDate !== null && <EndNotice {...props} endDate={endDate} />}
     </>
   );

@@ -1,10 +1,10 @@
+import { getEarliestChangeDate } from '@domain/backdating';
 import { addDays, isDateInRange } from '@domain/dates';
-import type { Pause } from '@domain/pause';
 import type { Product } from '@domain/product';
 import { findHolidayOn, isPausedOn, isRunningOn, type Schedule } from '@domain/schedule';
 import { getTermsInForce, listTermsPeriods } from '@domain/terms';
 
-import type { ProductSchedule } from '../../hooks/queries/customers';
+import type { CustomerDetails, ProductSchedule } from '../../hooks/queries/customers';
 
 /** Returns what stops deliveries on `date`, within the subscription's own dates. */
 export function findSuspension(schedule: Schedule, date: string): 'paused' | 'holiday' | null {
@@ -40,6 +40,20 @@ export function hasOverlap(first: Schedule, second: Schedule, fromDate: string):
   );
 }
 
+/** True if `newEndDate` adds days on which another of `schedules` has the same product and shift. */
+export function hasOverlapIfExtended(
+  schedule: Schedule,
+  schedules: readonly Schedule[],
+  newEndDate: string | null,
+): boolean {
+  const { id, endDate } = schedule.subscription;
+  if (endDate === null) return false;
+  const extended = { ...schedule, subscription: { ...schedule.subscription, endDate: newEndDate } };
+  return schedules.some(
+    (other) => other.subscription.id !== id && hasOverlap(extended, other, addDays(endDate, 1)),
+  );
+}
+
 export function getProductOn(
   schedule: ProductSchedule,
   products: readonly Product[],
@@ -49,11 +63,14 @@ export function getProductOn(
   return products.find(({ id }) => id === productId) ?? schedule.product;
 }
 
-/** Returns the current and future pauses, earliest first. */
-export function listRemainingPauses({ pauses }: Schedule, today: string): Pause[] {
-  return pauses
-    .filter(({ toDate }) => toDate === null || toDate >= today)
-    .sort((first, second) => first.fromDate.localeCompare(second.fromDate));
+/** True if the end date of an ended subscription can still be moved or removed. */
+export function canReopen(
+  { subscription: { endDate }, product }: ProductSchedule,
+  { customer }: CustomerDetails,
+  today: string,
+): boolean {
+  const isRecent = endDate !== null && endDate >= getEarliestChangeDate(today);
+  return isRecent && customer.active && product.active;
 }
 
 export function formatProductNames(schedules: readonly ProductSchedule[]): string {

@@ -3,6 +3,7 @@ import { SUBSCRIPTION_DEFAULTS } from '@domain/subscription';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NIL as NIL_UUID } from 'uuid';
 
 import {
   EmptyListMessage,
@@ -94,7 +95,7 @@ function NewSubscriptionForm({
         ...SUBSCRIPTION_DEFAULTS,
         ...toSubscriptionFields(values),
         customerId,
-        id: '',
+        id: NIL_UUID,
       },
       customer: details.customer,
       versions: [],
@@ -110,11 +111,7 @@ function NewSubscriptionForm({
       form={form}
       onSubmit={submitSubscription}
     >
-      <SubscriptionFormFields
-        form={form}
-        products={details.products}
-        previewSchedule={previewSchedule}
-      />
+      <SubscriptionFormFields form={form} details={details} previewSchedule={previewSchedule} />
       {questionSheet}
     </FormScreen>
   );
@@ -139,7 +136,7 @@ function EditSubscriptionForm({
   const { confirmSchedule, questionSheet } = useDuplicateCheck(details, schedule);
   const form = useZodForm(
     subscriptionFieldsSchema.superRefine((values, context) =>
-      checkSubscriptionEdit(baseline, values, context),
+      checkSubscriptionEdit(baseline, values, context, t('subscriptions.unchangedOnDate')),
     ),
     baseline.values,
   );
@@ -160,7 +157,7 @@ function EditSubscriptionForm({
     >
       <SubscriptionFormFields
         form={form}
-        products={details.products}
+        details={details}
         baseline={baseline}
         previewSchedule={(values) =>
           previewEditedSchedule(schedule, planSubscriptionEdit(baseline, values))

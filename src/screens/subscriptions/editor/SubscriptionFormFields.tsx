@@ -1,5 +1,4 @@
 import { PATTERNS } from '@domain/enums';
-import type { Product } from '@domain/product';
 import type { Schedule } from '@domain/schedule';
 import { getTermsInForce } from '@domain/terms';
 import { pickChangedFields } from '@domain/writes';
@@ -15,6 +14,7 @@ import {
   MoreOptions,
 } from '../../../components';
 import { useFormatters } from '../../../hooks';
+import type { CustomerDetails } from '../../../hooks/queries/customers';
 import { EffectiveDateField } from '../EffectiveDateField';
 import { ProductField, ProductQuantityField, ShiftField } from '../productFields';
 import { SchedulePreview } from '../SchedulePreview';
@@ -24,7 +24,7 @@ import type { SubscriptionFormValues } from './subscriptionForm';
 
 interface SubscriptionFormFieldsProps {
   form: UseFormReturn<SubscriptionFormValues>;
-  products: readonly Product[];
+  details: CustomerDetails;
   /** Omitted for a new subscription. */
   baseline?: EditBaseline;
   previewSchedule: (values: SubscriptionFormValues) => Schedule;
@@ -32,7 +32,7 @@ interface SubscriptionFormFieldsProps {
 
 export function SubscriptionFormFields({
   form,
-  products,
+  details,
   baseline,
   previewSchedule,
 }: SubscriptionFormFieldsProps): ReactElement {
@@ -40,7 +40,7 @@ export function SubscriptionFormFields({
   const { formatDay } = useFormatters();
   const { control } = form;
   const values = useWatch({ control, compute: (allValues: SubscriptionFormValues) => allValues });
-  const product = products.find(({ id }) => id === values.productId);
+  const product = details.products.find(({ id }) => id === values.productId);
   const patternOptions = PATTERNS.map((pattern) => ({
     value: pattern,
     label: t(`subscriptions.patterns.${pattern}`),
@@ -73,7 +73,7 @@ export function SubscriptionFormFields({
       <ProductField
         control={control}
         name="productId"
-        products={products}
+        products={details.products}
         onValueChange={() => form.setValue('quantity', Math.ceil(values.quantity))}
       />
       {product && <ProductQuantityField control={control} name="quantity" product={product} />}
@@ -103,7 +103,7 @@ export function SubscriptionFormFields({
         <FieldFrame label={t('subscriptions.preview', { date: formatDay(values.startDate) })}>
           <SchedulePreview
             schedule={previewSchedule(values)}
-            product={product}
+            details={details}
             fromDate={values.startDate}
           />
         </FieldFrame>

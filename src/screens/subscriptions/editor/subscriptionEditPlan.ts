@@ -136,11 +136,15 @@ export function checkSubscriptionEdit(
   baseline: EditBaseline,
   values: SubscriptionFormValues,
   context: z.RefinementCtx,
+  unchangedMessage: string,
 ): void {
   if (baseline.target === 'start' || planVersions(baseline, values).length > 0) {
     checkSubscriptionFields(toSubscriptionFields(values), context);
-  } else {
+  } else if (values.endDate !== baseline.values.endDate) {
     checkSubscriptionDates({ ...baseline.schedule.subscription, endDate: values.endDate }, context);
+  } else if (values.startDate !== baseline.values.startDate) {
+    // A new date alone writes nothing, so "Saved" would suggest that a planned change has moved.
+    context.addIssue({ code: 'custom', path: ['startDate'], message: unchangedMessage });
   }
 }
 
