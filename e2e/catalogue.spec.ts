@@ -146,7 +146,7 @@ test.describe('editing a product with three days delivered at ₹750', () => {
     await app.getField('Price').fill('75');
     await app.pressButton('Save');
     await expect(app.getSheet()).toContainText('only the last 7 days');
-    await app.pressButton('Update these deliveries');
+    await app.pressButton('Yes, correct these deliveries');
     await app.setOffline(false);
 
     await expect

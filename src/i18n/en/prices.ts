@@ -9,6 +9,7 @@ export const prices = {
   useListPrice: 'Go back to the list price',
   useListPriceMessage: 'From today this customer pays the list price.',
   addProductFirst: 'Add a product in the catalogue first.',
+  currentFromDate: 'Current price, since {{date}}',
   fromDate: 'From {{date}}',
   moveOwnPrices: 'Change own prices too',
   weekdayPricesHint: 'Fill in only the days that cost something different.',

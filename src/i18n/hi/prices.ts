@@ -11,6 +11,7 @@ export const prices: typeof source = {
   useListPrice: 'फिर से आम भाव लगाएँ',
   useListPriceMessage: 'आज से इस ग्राहक को आम भाव लगेगा।',
   addProductFirst: 'पहले सामान की सूची में सामान जोड़ें।',
+  currentFromDate: 'अभी का भाव, {{date}} से',
   fromDate: '{{date}} से',
   moveOwnPrices: 'ख़ास भाव भी बदलें',
   weekdayPricesHint: 'सिर्फ़ वे दिन भरें जिनका भाव अलग है।',

@@ -11,6 +11,7 @@ export const prices: typeof source = {
   useListPrice: 'पुन्हा नेहमीचा दर लावा',
   useListPriceMessage: 'आजपासून या ग्राहकाला नेहमीचा दर लागेल.',
   addProductFirst: 'आधी मालाच्या यादीत माल जोडा.',
+  currentFromDate: 'सध्याचा दर, {{date}} पासून',
   fromDate: '{{date}} पासून',
   moveOwnPrices: 'खास दरही बदला',
   weekdayPricesHint: 'ज्या वारांचा दर वेगळा आहे तेवढेच भरा.',

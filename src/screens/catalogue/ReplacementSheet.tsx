@@ -9,7 +9,7 @@ import {
   FormAmountField,
   FormDateField,
   FormSheet,
-  Typography,
+  InlineNotice,
   useZodForm,
 } from '../../components';
 import { useFormatters, useToday } from '../../hooks';
@@ -61,12 +61,13 @@ export function ReplacementSheet({
         hint={t(`catalogue.replacement.${fromDate > today ? 'staysActive' : 'turnsOff'}`)}
         minDate={today}
       />
-      <Typography color="textSecondary">
-        {t('catalogue.replacement.message', {
+      <InlineNotice
+        tone="warning"
+        message={t('catalogue.replacement.message', {
           oldQuantity: formatQuantity(1, product),
           newQuantity: formatQuantity(1, values),
         })}
-      </Typography>
+      />
     </FormSheet>
   );
 }

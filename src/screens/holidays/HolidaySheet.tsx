@@ -15,7 +15,7 @@ import {
   useZodForm,
   type ChoiceOption,
 } from '../../components';
-import { useService, useToday } from '../../hooks';
+import { useFormatters, useService, useToday } from '../../hooks';
 import { saveHoliday } from '../../services/routes';
 
 const holidayFormSchema = holidayPayloadSchema
@@ -35,6 +35,7 @@ interface HolidaySheetProps {
 
 export function HolidaySheet({ routes, products, onClose }: HolidaySheetProps): ReactElement {
   const { t } = useTranslation();
+  const { formatPackSize } = useFormatters();
   const today = useToday();
   const save = useService(saveHoliday);
   const form = useZodForm(holidayFormSchema, {
@@ -81,7 +82,9 @@ export function HolidaySheet({ routes, products, onClose }: HolidaySheetProps): 
           name="productId"
           label={t('common.product')}
           emptyLabel={t('holidays.allProducts')}
-          options={products.filter((product) => product.active).map(toOption)}
+          options={products
+            .filter((product) => product.active)
+            .map((product) => ({ ...toOption(product), description: formatPackSize(product) }))}
         />
       )}
       <FormTextField

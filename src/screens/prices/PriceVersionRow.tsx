@@ -19,6 +19,7 @@ interface PriceVersionRowProps {
   priceVersions: readonly PriceVersion[];
   /** A product's only list price cannot be deleted. */
   isRequired?: boolean;
+  isCurrent?: boolean;
 }
 
 export function PriceVersionRow({
@@ -26,6 +27,7 @@ export function PriceVersionRow({
   version,
   priceVersions,
   isRequired = false,
+  isCurrent = false,
 }: PriceVersionRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatFullDate, formatWeekday } = useFormatters();
@@ -68,7 +70,7 @@ export function PriceVersionRow({
         <Fill>
           <ListRow
             title={title}
-            subtitle={t('prices.fromDate', { date })}
+            subtitle={t(isCurrent ? 'prices.currentFromDate' : 'prices.fromDate', { date })}
             onPress={canEdit ? () => setOpenSheet('edit') : undefined}
           />
         </Fill>

@@ -1,5 +1,10 @@
 import { indexById } from '@domain/collections';
-import { buildPriceIndex, findPriceVersion, listOwnPricesInForce } from '@domain/prices';
+import {
+  buildPriceIndex,
+  findListVersion,
+  findPriceVersion,
+  listOwnPricesInForce,
+} from '@domain/prices';
 import type { Product } from '@domain/product';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,6 +39,7 @@ export function ProductPricesScreen({
   const versions = query.data?.priceVersions ?? [];
   const priceIndex = buildPriceIndex(versions);
   const listVersions = versions.filter((version) => version.customerId === null).reverse();
+  const currentVersion = findListVersion(priceIndex, productId, today);
   const ownPrices = listOwnPricesInForce(priceIndex, productId, today);
   const customersById = indexById(query.data?.customers ?? []);
 
@@ -46,6 +52,7 @@ export function ProductPricesScreen({
             product={product}
             version={version}
             priceVersions={versions}
+            isCurrent={version.id === currentVersion?.id}
             isRequired={listVersions.length === 1}
           />
         ))}

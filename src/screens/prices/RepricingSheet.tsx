@@ -35,7 +35,8 @@ function RepricingSheet({
   const title = isUndated
     ? t('catalogue.wrongPrice', { price: formatRupees(oldPricePaise) })
     : t('prices.repricing.title');
-  const updateOption = canUpdate && { label: t('prices.repricing.update'), value: true };
+  const updateLabel = t(isUndated ? 'catalogue.correctPrice' : 'prices.repricing.update');
+  const updateOption = canUpdate && { label: updateLabel, value: true };
   const keepLabel = t(canUpdate ? 'prices.repricing.keep' : 'common.confirm');
 
   return (
@@ -47,7 +48,7 @@ function RepricingSheet({
           : t('prices.repricing.nothingToUpdate')
       }
       options={
-        isUndated
+        isUndated && canUpdate
           ? [{ label: t('catalogue.newPriceFromToday'), value: false }, updateOption]
           : [updateOption, { label: keepLabel, value: false }]
       }
