@@ -19,6 +19,7 @@ export interface Commitments {
   productId: string | null;
   subscriptions: readonly Subscription[];
   versions: readonly SubscriptionVersion[];
+  /** Those that no person has marked: pending or assumed. */
   orders: readonly Delivery[];
 }
 
@@ -53,15 +54,15 @@ export async function loadCommitments(
   source: RowSource,
   filter: { customerId: string } | { productId: string },
 ): Promise<Commitments> {
+  const orderFilter = { ...filter, subscriptionId: null };
   return {
     ...('customerId' in filter
       ? await loadCustomerSubscriptions(source, filter.customerId)
       : await loadProductSubscriptions(source, filter.productId)),
-    orders: await source.listRows('deliveries', {
-      ...filter,
-      subscriptionId: null,
-      status: 'pending',
-    }),
+    orders: [
+      ...(await source.listRows('deliveries', { ...orderFilter, status: 'pending' })),
+      ...(await source.listRows('deliveries', { ...orderFilter, markSource: 'assumed' })),
+    ],
   };
 }
 
@@ -105,6 +106,7 @@ export function countEndingSubscriptions(commitments: Commitments, stopDate: str
  */
 export function planCancellation(commitments: Commitments, stopDate: string): Change[] {
   const periods = listCommittedPeriods(commitments, stopDate);
+  const orders = commitments.orders.filter((order) => order.date >= stopDate);
   return [
     ...periods.map(({ subscription: { id: subscriptionId }, fromDate, toDate, isLast }) => {
       if (isLast)
@@ -114,9 +116,8 @@ export function planCancellation(commitments: Commitments, stopDate: string): Ch
       const id = getInactiveProductPauseId(subscriptionId, fromDate);
       return createPutEffect('pauses', { id, subscriptionId, fromDate, toDate });
     }),
-    ...commitments.orders
-      .filter((order) => order.date >= stopDate)
-      .map((order) => createPatchEffect('deliveries', order.id, { expectedQty: 0 })),
+    ...orders.map((order) => createPatchEffect('deliveries', order.id, { expectedQty: 0 })),
+    createReconciliation({ customerIds: orders.map((order) => order.customerId) }, stopDate),
     createReconciliation(buildLineFilter(periods.map((period) => period.subscription)), stopDate),
   ];
 }
@@ -135,7 +136,7 @@ export function planProductMove(
       ),
     ),
     ...commitments.orders
-      .filter((order) => order.date >= fromDate)
+      .filter((order) => order.date >= fromDate && order.status === 'pending')
       .map((order) => createPatchEffect('deliveries', order.id, { productId })),
     createReconciliation(buildLineFilter(periods.map((period) => period.subscription)), fromDate),
   ];

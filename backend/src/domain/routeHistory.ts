@@ -7,6 +7,7 @@ export const formerRouteSchema = z
     routeId: idField.nullable(),
     sequence: z.int(),
     toDate: dateField.describe("The customer's last date on this route."),
+    endsWithRoute: z.boolean().optional().describe('The route was deleted: nobody moved them.'),
   })
   .meta({ id: 'FormerRoute' });
 export type FormerRoute = z.infer<typeof formerRouteSchema>;
@@ -27,7 +28,11 @@ export function getRouteIdOn(history: RouteHistory, date: string): string | null
 }
 
 /** Returns an equivalent history in which a position starts on `date`. */
-function splitHistory(history: RouteHistory, date: string): RouteHistory {
+function splitHistory(
+  history: RouteHistory,
+  date: string,
+  cause: Pick<FormerRoute, 'endsWithRoute'> = {},
+): RouteHistory {
   const toDate = addDays(date, -1);
   const { routeId, sequence } = getPositionOn(history, toDate);
   return {
@@ -35,7 +40,7 @@ function splitHistory(history: RouteHistory, date: string): RouteHistory {
     sequence: history.sequence,
     formerRoutes: [
       ...history.formerRoutes.filter((former) => former.toDate < toDate),
-      { routeId, sequence, toDate },
+      { routeId, sequence, toDate, ...cause },
       ...history.formerRoutes.filter((former) => former.toDate > toDate),
     ],
   };
@@ -48,13 +53,16 @@ export function moveToRoute(
   date: string,
 ): RouteHistory {
   const split = splitHistory(history, date);
-  const replaced = split.formerRoutes.find(({ toDate }) => date <= toDate);
-  if (!replaced) return { ...split, ...position };
+  // A later deletion of the route that the customer left does not end the move.
+  const replaced = split.formerRoutes.find(
+    (former) => date <= former.toDate && !former.endsWithRoute,
+  );
+  const earlierRoutes = split.formerRoutes.filter(({ toDate }) => toDate < date);
+  if (!replaced) return { ...position, formerRoutes: earlierRoutes };
+  const laterRoutes = split.formerRoutes.filter(({ toDate }) => toDate > replaced.toDate);
   return {
     ...split,
-    formerRoutes: split.formerRoutes.map((former) =>
-      former === replaced ? { ...former, ...position } : former,
-    ),
+    formerRoutes: [...earlierRoutes, { ...replaced, ...position }, ...laterRoutes],
   };
 }
 
@@ -64,7 +72,10 @@ export function removeFromRoute(
   routeId: string,
   date: string,
 ): RouteHistory {
-  const split = splitHistory(history, date);
+  const position = getPositionOn(history, date);
+  const isInterrupted =
+    position.routeId === routeId && position === getPositionOn(history, addDays(date, -1));
+  const split = isInterrupted ? splitHistory(history, date, { endsWithRoute: true }) : history;
   return {
     routeId: split.routeId === routeId ? null : split.routeId,
     sequence: split.sequence,

@@ -301,3 +301,14 @@ describe.each([
     expect(result.error?.code).toBe(code);
   });
 });
+
+it('withdraws an assumed order when a deactivation from before its day syncs late', async () => {
+  const stop = await createStop(server, { route: { assumeDelivered: true } });
+  const { owner, subscription, customerId } = stop;
+  await applyItem(owner, 'delivery', buildOrder(owner, subscription, { date: '2026-11-02' }));
+  server.clock.setDate('2026-11-04');
+
+  await applyItem(owner, 'customer', { id: customerId, active: false, actionDate: '2026-11-01' });
+
+  expect(await fetchDeliveryDays(owner, '2026-11-01', '2026-11-04')).toEqual([]);
+});

@@ -114,6 +114,15 @@ it("keeps a deleted route's name on its sales", async () => {
   ]);
 });
 
+it('keeps a move on the 2nd that syncs after the old route was deleted on the 3rd', async () => {
+  const fixture = await createTwoRoutes();
+  await editRoute(fixture, { isDeleted: true });
+
+  await moveCustomer(fixture, fixture.otherRouteId, '2026-11-02');
+
+  expect(await fetchRouteDays(fixture, fixture.otherRouteId)).toEqual([2, 3, 4, 5]);
+});
+
 describe.each<[string, (fixture: Fixture) => Promise<void>]>([
   ['a move', (fixture) => moveCustomer(fixture, fixture.otherRouteId)],
   ['a deletion', (fixture) => editRoute(fixture, { isDeleted: true })],
