@@ -60,7 +60,9 @@ export const repricingFields = {
   updatesDeliveries: z
     .boolean()
     .optional()
-    .describe('Also gives the price to the unbilled deliveries that were marked earlier.'),
+    .describe(
+      'True gives the price to the unbilled deliveries that were marked earlier. False keeps their price, even if their marks sync later.',
+    ),
 };
 
 export const priceVersionPayloadSchema = z
@@ -193,7 +195,7 @@ export function planPriceChange(
     previousPrices: buildPriceIndex(rows.versions),
     prices: buildPriceIndex(versions),
     enteredAt: enteredAt.toISOString(),
-    updatesDeliveries: payload.updatesDeliveries ?? false,
+    updatesDeliveries: payload.updatesDeliveries,
   };
   const changes: Change[] = [
     ...saved.map((row) => createPutEffect('priceVersions', row)),

@@ -19,7 +19,8 @@ export interface Repricing extends OpenDateRange {
   prices: PriceIndex;
   /** An ISO 8601 timestamp. */
   enteredAt: string;
-  updatesDeliveries: boolean;
+  /** Undefined if the author was not asked. Only the marks that have yet to sync take the price then. */
+  updatesDeliveries: boolean | undefined;
   /** True for a correction of every customer's deliveries. */
   coversFixedOwnPrices?: boolean;
 }

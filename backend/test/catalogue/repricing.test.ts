@@ -108,7 +108,7 @@ describe('a mark from 06:00 that syncs at 09:00', () => {
   async function savePrices(prices: object[]) {
     const stop = await createStop(server);
     server.clock.setDate(DATE, '09:00');
-    const key = { productId: stop.productId, effectiveFrom: DATE };
+    const key = { productId: stop.productId, effectiveFrom: DATE, updatesDeliveries: false };
     for (const price of prices) await applyItem(stop.owner, 'priceVersion', { ...key, ...price });
     return stop;
   }
@@ -120,6 +120,11 @@ describe('a mark from 06:00 that syncs at 09:00', () => {
 
   it.each([
     ['₹66 was entered at 05:00', 6600, [{ ...at5, pricePaise: 6600 }]],
+    [
+      '₹66 was sent at 07:00 with no answer',
+      6600,
+      [{ ...at7, pricePaise: 6600, updatesDeliveries: undefined }],
+    ],
     ['₹66 was entered at 07:00 with Keep', 6000, [{ ...at7, pricePaise: 6600 }]],
     [
       '₹66 was entered at 07:00 with Update, then ₹70 with Keep',

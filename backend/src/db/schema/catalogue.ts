@@ -101,6 +101,7 @@ export const priceChanges = pgTable(
     fromDate: date().notNull(),
     toDate: date(),
     enteredAt: timestamp({ withTimezone: true }).notNull(),
+    /** False if the author chose to keep the price of earlier marks. */
     updatesDeliveries: boolean().notNull(),
     coversFixedOwnPrices: boolean().notNull().default(false),
     savedVersionIds: uuid().array().notNull(),

@@ -37,7 +37,7 @@ export async function loadPriceIndex(
 
 export async function insertPriceChange(
   { transaction, businessId, now }: WriteContext,
-  { previousPrices, prices, enteredAt, ...fields }: Repricing,
+  { previousPrices, prices, enteredAt, updatesDeliveries = true, ...fields }: Repricing,
 ): Promise<void> {
   // A version that the write left alone is the same object in both indexes.
   const previousVersions = new Set(listVersions(previousPrices));
@@ -48,6 +48,7 @@ export async function insertPriceChange(
     businessId,
     createdAt: now,
     enteredAt: new Date(enteredAt),
+    updatesDeliveries,
     savedVersionIds: [...versions].filter((row) => !previousVersions.has(row)).map(({ id }) => id),
     replacedVersions: [...previousVersions].filter((row) => !versions.has(row)),
   });
