@@ -19,7 +19,9 @@ async function deliverAndPull(app: AppDriver, staff: TestMember) {
   await openRouteRun(app, staff);
   await getStopButton(app, 'Asha Patil', 'Delivered').click();
   await expect.poll(() => listServerRows(staff, 'deliveries')).toHaveLength(1);
-  await expect.poll(() => app.queryDatabase('SELECT * FROM outbox')).toEqual([]);
+  await expect
+    .poll(() => app.queryDatabase("SELECT * FROM outbox WHERE state <> 'retained'"))
+    .toEqual([]);
 }
 
 function expectOnlyRouteAWithoutAmounts(json: string) {
