@@ -1,26 +1,51 @@
 import { MAX_NAME_LENGTH } from '@domain/fields';
+import {
+  buildSearchIndex,
+  createTextParser,
+  type GetSearchTexts,
+  type SearchIndex,
+} from '@domain/search/searchIndex';
+import { filterItems, searchItems } from '@domain/search/searchItems';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-
-import { buildSearchIndex, searchItems, type GetSearchTexts } from '../search/searchIndex';
 
 const DEBOUNCE_DELAY_MS = 300;
 
-/** Filters `items` in either script. `getTexts` must be stable, or every render rebuilds the index. */
+/** `getTexts` must be stable, or every render rebuilds the index. */
+function useMatchingItems<Item>(
+  items: readonly Item[],
+  searchText: string,
+  getTexts: GetSearchTexts<Item>,
+  selectItems: (index: SearchIndex<Item>, searchText: string) => Item[],
+): readonly Item[] {
+  const [parseText] = useState(createTextParser);
+  const deferredText = useDeferredValue(searchText).trim();
+  const isSearching = deferredText !== '';
+  const index = useMemo(
+    () => (isSearching ? buildSearchIndex(items, getTexts, parseText) : null),
+    [isSearching, items, getTexts, parseText],
+  );
+  return useMemo(
+    () => (index ? selectItems(index, deferredText) : items),
+    [index, items, deferredText, selectItems],
+  );
+}
+
+/** Searches `items` in either script. The closest come first, and the last can be weak matches. */
 export function useSearchResults<Item>(
   items: readonly Item[],
   searchText: string,
   getTexts: GetSearchTexts<Item>,
 ): readonly Item[] {
-  const deferredText = useDeferredValue(searchText).trim();
-  const isSearching = deferredText !== '';
-  const index = useMemo(
-    () => (isSearching ? buildSearchIndex(items, getTexts) : null),
-    [isSearching, items, getTexts],
-  );
-  return useMemo(
-    () => (index ? searchItems(index, deferredText) : items),
-    [index, items, deferredText],
-  );
+  return useMatchingItems(items, searchText, getTexts, searchItems);
+}
+
+/** Keeps the order of `items` and omits weak matches, so that an action can apply to every result. */
+export function useSearchFilter<Item>(
+  items: readonly Item[],
+  searchText: string,
+  getTexts: GetSearchTexts<Item>,
+): readonly Item[] {
+  return useMatchingItems(items, searchText, getTexts, filterItems);
 }
 
 /** Follows `searchText` once it stops changing, so that typing sends one request and not one per key. */

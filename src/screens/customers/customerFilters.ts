@@ -1,10 +1,8 @@
 import type { Customer } from '@domain/customer';
+import { isAdvanceLow } from '@domain/unbilled';
 
-export type CustomerFilter = 'all' | 'due' | 'noRoute' | 'inactive' | `route:${string}`;
-
-export function getCustomerSearchTexts(customer: Customer): (string | null)[] {
-  return [customer.name, customer.phone, customer.addressLine, customer.landmark];
-}
+export type CustomerFilter =
+  'all' | 'due' | 'lowAdvance' | 'noRoute' | 'inactive' | `route:${string}`;
 
 /** A route is listed in stop order. The other filters keep the order of `customers`. */
 export function filterCustomers(
@@ -18,6 +16,8 @@ export function filterCustomers(
       return [...activeCustomers, ...inactiveCustomers];
     case 'due':
       return customers.filter((customer) => (customer.balancePaise ?? 0) > 0);
+    case 'lowAdvance':
+      return activeCustomers.filter(isAdvanceLow);
     case 'noRoute':
       return activeCustomers.filter((customer) => customer.routeId === null);
     case 'inactive':
