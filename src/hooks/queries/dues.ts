@@ -1,5 +1,6 @@
 import { indexById, sumBy } from '@domain/collections';
 import type { Customer } from '@domain/customer';
+import { getCustomerSearchTexts } from '@domain/search/searchIndex';
 
 import { listCustomersWithDues } from '../../db/queries/customers';
 import type { QueryState } from '../useFocusedQueryOptions';
@@ -25,15 +26,11 @@ interface Dues {
 
 const NO_CUSTOMERS: Customer[] = [];
 
-function getSearchTexts({ name, phone, addressLine }: Customer): (string | null)[] {
-  return [name, phone, addressLine];
-}
-
 /** Balances are on the phone, so sorting by amount works offline. Ages need the server's ledger. */
 export function useDues(sortOrder: DueSortOrder, searchText: string): Dues {
   const localQuery = useLocalQuery(['customersWithDues'], listCustomersWithDues);
   const customers = localQuery.data ?? NO_CUSTOMERS;
-  const matchingCustomers = useSearchResults(customers, searchText, getSearchTexts);
+  const matchingCustomers = useSearchResults(customers, searchText, getCustomerSearchTexts);
   const search = useServerSearchText(searchText);
   const duesByAge = usePagedServerQuery(
     ['duesByAge', search],

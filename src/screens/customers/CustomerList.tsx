@@ -1,4 +1,5 @@
 import type { Customer } from '@domain/customer';
+import { getCustomerSearchTexts } from '@domain/search/searchIndex';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { theme } from '../../constants/theme';
 import { useSearchResults, useSyncNow } from '../../hooks';
 import type { CustomerDirectory } from '../../hooks/queries/customers';
 import { CustomerCard } from './CustomerCard';
-import { filterCustomers, getCustomerSearchTexts, type CustomerFilter } from './customerFilters';
+import { filterCustomers, type CustomerFilter } from './customerFilters';
 
 /** Offers a filter only when it would shorten the list without emptying it. */
 function useFilterOptions({
@@ -48,8 +49,11 @@ export function CustomerList({ directory }: { directory: CustomerDirectory }): R
   const filter = filterOptions.some(({ value }) => value === selectedFilter)
     ? selectedFilter
     : 'all';
-  const searchResults = useSearchResults(directory.customers, searchText, getCustomerSearchTexts);
-  const customers = useMemo(() => filterCustomers(searchResults, filter), [searchResults, filter]);
+  const filteredCustomers = useMemo(
+    () => filterCustomers(directory.customers, filter),
+    [directory.customers, filter],
+  );
+  const customers = useSearchResults(filteredCustomers, searchText, getCustomerSearchTexts);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });

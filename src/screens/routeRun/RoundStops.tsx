@@ -1,11 +1,11 @@
+import { getCustomerSearchTexts } from '@domain/search/searchIndex';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, DoubleTapGuard, Fill, type DoubleTapGuardHandle } from '../../components';
 import { theme } from '../../constants/theme';
-import { useSearchResults } from '../../hooks';
+import { useSearchFilter } from '../../hooks';
 import { countStops, type Stop } from '../../services/stops';
-import { getCustomerSearchTexts } from '../customers/customerFilters';
 import { RoundProgress } from './RoundProgress';
 import type { StopSheetName } from './stopActions';
 import { StopCardList } from './StopCardList';
@@ -24,7 +24,7 @@ export function RoundStops({ stops }: { stops: readonly Stop[] }): ReactElement 
   const openSheet = useCallback((stop: Stop, name: StopSheetName) => setSheet({ name, stop }), []);
   const actions = useStopActions(guardRef, openSheet);
 
-  const matchingStops = useSearchResults(stops, searchText, getSearchTexts);
+  const matchingStops = useSearchFilter(stops, searchText, getSearchTexts);
   const visibleStops = matchingStops.filter(
     ({ status }) => statusFilter === 'all' || status === statusFilter,
   );

@@ -1,5 +1,5 @@
 export { requireCustomer, requireCustomerInScope, requireRouteInScope } from './access.ts';
-export { matchesCustomerFilter, type CustomerFilter } from './customerFilter.ts';
+export { matchesCustomerFilter, searchCustomerIds, type CustomerFilter } from './customerFilter.ts';
 export {
   listRouteCustomerIds,
   requireNoEntries,

@@ -7,7 +7,9 @@ import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 export const duesQuerySchema = pageQuerySchema.extend({
   sort: z.enum(['amount', 'age']).default('amount').describe('Largest first, or oldest first.'),
   routeId: idField.optional(),
-  search: shortTextField.optional().describe("Part of the customer's name or phone number."),
+  search: shortTextField
+    .optional()
+    .describe("Part of the customer's name, phone number or address, in Latin or Devanagari."),
 });
 export type DuesQuery = z.infer<typeof duesQuerySchema>;
 

@@ -6,7 +6,11 @@ import { groupBy } from '../../../domain/collections.ts';
 import type { InvoiceStatus, Language } from '../../../domain/enums.ts';
 import { toLatinDigits } from '../../../domain/typedInput.ts';
 import type { RowRange } from '../../../http/pagination.ts';
-import { matchesCustomerFilter, type CustomerFilter } from '../../customers/index.ts';
+import {
+  matchesCustomerFilter,
+  searchCustomerIds,
+  type CustomerFilter,
+} from '../../customers/index.ts';
 import { buildInvoiceCalculation } from './calculationQuery.ts';
 import { hasInvoiceContent, STOP_ORDER } from './expressions.ts';
 import type { Invoice } from './schemas.ts';
@@ -21,13 +25,18 @@ export type InvoiceRecord = typeof invoices.$inferSelect &
 export interface InvoiceFilter extends CustomerFilter {
   month?: string;
   statuses?: readonly InvoiceStatus[];
+  /** Matches the customer or the invoice's number. */
+  search?: string;
   /** A further condition on `invoices` and `customers`. */
   condition?: SQL;
 }
 
-function matchesSearch(context: MemberReadContext, search: string): SQL | undefined {
+async function buildSearchCondition(
+  context: MemberReadContext,
+  search: string,
+): Promise<SQL | undefined> {
   return or(
-    matchesCustomerFilter(context, { search }),
+    matchesCustomerFilter(context, { customerIds: await searchCustomerIds(context, search) }),
     sql`strpos(lower(${invoices.number}), lower(${toLatinDigits(search)})) > 0`,
   );
 }
@@ -49,7 +58,7 @@ export async function selectInvoiceIds(
         month ? eq(invoices.month, month) : undefined,
         statuses && isAnyOf(invoices.status, statuses),
         matchesCustomerFilter(context, customerFilter),
-        search ? matchesSearch(context, search) : undefined,
+        search ? await buildSearchCondition(context, search) : undefined,
         hasInvoiceContent(context.today),
         condition,
       ),

@@ -33,7 +33,9 @@ export const invoiceListQuerySchema = pageQuerySchema.extend({
   status: z.enum(INVOICE_STATUSES).optional(),
   search: shortTextField
     .optional()
-    .describe("Part of the customer's name or phone number, or of the invoice's number."),
+    .describe(
+      "Part of the invoice's number, or of the customer's name, phone number or address, in Latin or Devanagari.",
+    ),
 });
 export type InvoiceListQuery = z.infer<typeof invoiceListQuerySchema>;
 
