@@ -65,6 +65,7 @@ export const errors = {
       'The owner must confirm the team before this phone gets updates. You can keep marking, and your entries are still sent.',
     IMPORT_IN_USE:
       'This import can no longer be undone, because its customers or products have been used or changed since.',
+    PRODUCT_REPLACED: 'Someone has already added this new pack.',
     FILE_UNREADABLE: 'Could not read this file. Save it as XLSX or CSV UTF-8 and try again.',
     TOO_MANY_ROWS: 'There are too many rows. Split them into smaller parts.',
     IMPORT_HAS_ERRORS: 'Fix the problems in the file first.',
