@@ -95,6 +95,13 @@ it.each([
     expected: [1, 1, 1, 1],
   },
   {
+    name: 'a deleted pause that two phones entered',
+    rows: { pauses: [pause, { ...pause, id: route.id }] },
+    service: deletePause,
+    input: pause.id,
+    expected: [1, 1, 1, 1],
+  },
+  {
     name: 'a deleted pause',
     rows: { pauses: [pause] },
     service: deletePause,

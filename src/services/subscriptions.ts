@@ -50,16 +50,27 @@ export async function resumeSubscriptions(
     await enqueueWrite(context, 'pause', payload);
 }
 
-export function deletePause(context: ServiceContext, id: string): Promise<void> {
-  return enqueueWrite(context, 'pause', { id, isDeleted: true });
+/** Two phones can each enter the same pause. A person who then changes it means both. */
+async function listEqualPauses({ transaction }: ServiceContext, id: string): Promise<Pause[]> {
+  const { subscriptionId, fromDate, toDate } = await getRow(transaction, 'pauses', id);
+  return (await listPauses(transaction, [subscriptionId])).filter(
+    (pause) => pause.fromDate === fromDate && pause.toDate === toDate,
+  );
+}
+
+export async function deletePause(context: ServiceContext, pauseId: string): Promise<void> {
+  for (const { id } of await listEqualPauses(context, pauseId))
+    await enqueueWrite(context, 'pause', { id, isDeleted: true });
 }
 
 export async function updatePause(
   context: ServiceContext,
   { id, ...dates }: Omit<Pause, 'subscriptionId'>,
 ): Promise<void> {
-  const fields = pickChangedFields(dates, await getRow(context.transaction, 'pauses', id));
-  if (hasFields(fields)) await enqueueWrite(context, 'pause', { ...fields, id });
+  for (const pause of await listEqualPauses(context, id)) {
+    const fields = pickChangedFields(dates, pause);
+    if (hasFields(fields)) await enqueueWrite(context, 'pause', { ...fields, id: pause.id });
+  }
 }
 
 /** Returns the subscription's id. */

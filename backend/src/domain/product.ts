@@ -26,7 +26,12 @@ import {
   type PriceRows,
   type PriceVersion,
 } from './priceVersion.ts';
-import { loadReplacedRows, planReplacement, type ReplacedRows } from './productReplacement.ts';
+import {
+  loadReplacedRows,
+  planReplacement,
+  requireReplaceable,
+  type ReplacedRows,
+} from './productReplacement.ts';
 import {
   changesPackaging,
   createInUseError,
@@ -178,10 +183,7 @@ function planCreation(
   const { id, pricePaise, replaces } = parseInput(newProductSchema, payload);
   const fields = productFieldsSchema.parse({ ...PRODUCT_DEFAULTS, ...payload });
   const product = { ...PRODUCT_DEFAULTS, ...fields, id };
-  // Two phones can each replace the same product. The later one would take over nothing.
-  if (replaced && !replaced.product.active) {
-    throw new HttpError(422, 'PRODUCT_INACTIVE', `product ${replaced.product.id} is inactive`);
-  }
+  if (replaced) requireReplaceable(replaced, product);
   return [
     createPutEffect('products', product),
     ...(replaced && replaces

@@ -3,10 +3,13 @@ import { createPatchEffect, createPutEffect, type Change } from './changes.ts';
 import { loadCommitments, planProductMove, type Commitments } from './commitments.ts';
 import { findVersionInForce, getLaterDate } from './dates.ts';
 import type { Holiday } from './holiday.ts';
+import { HttpError } from './httpError.ts';
 import { MAX_AMOUNT_PAISE } from './money.ts';
 import { createPriceVersion } from './priceEdits.ts';
 import { buildPriceIndex, findListVersion } from './prices.ts';
 import { loadPriceRows, type PriceRows, type PriceVersion } from './priceVersion.ts';
+import type { Product } from './product.ts';
+import { changesPackaging } from './productUse.ts';
 import type { RowSource } from './writes.ts';
 
 // A new product that takes over from another on a date, which leaves the other's history as it is.
@@ -14,6 +17,8 @@ import type { RowSource } from './writes.ts';
 export interface ReplacedRows extends PriceRows {
   commitments: Commitments;
   holidays: Holiday[];
+  /** Every product of the business. */
+  products: Product[];
 }
 
 export async function loadReplacedRows(
@@ -24,7 +29,25 @@ export async function loadReplacedRows(
     ...(await loadPriceRows(source, { productId, customerId: null })),
     commitments: await loadCommitments(source, { productId }),
     holidays: await source.listRows('holidays', { productId }),
+    products: await source.listRows('products', {}),
   };
+}
+
+/** Two phones can each replace the same product. The later one would take over nothing. */
+export function requireReplaceable({ product, products }: ReplacedRows, successor: Product): void {
+  if (!product.active)
+    throw new HttpError(422, 'PRODUCT_INACTIVE', `product ${product.id} is inactive`);
+  const duplicate = products.find(
+    (other) =>
+      other.active &&
+      other.id !== product.id &&
+      other.name === successor.name &&
+      !changesPackaging(other, successor),
+  );
+  if (duplicate) {
+    const message = `product ${duplicate.id} already has this name and packaging`;
+    throw new HttpError(409, 'PRODUCT_REPLACED', message);
+  }
 }
 
 interface Replacement {

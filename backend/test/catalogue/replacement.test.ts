@@ -103,12 +103,15 @@ it('keeps the old pack on a mark from a phone that had not pulled', async () => 
   ]);
 });
 
-it('refuses to replace a product twice', async () => {
+it.each([
+  ['2026-11-11', 'PRODUCT_INACTIVE'],
+  ['2026-11-05', 'PRODUCT_REPLACED'],
+])('refuses to replace a product twice on %s with %s', async (today, expectedCode) => {
   const stop = await createStop(server);
-  server.clock.setDate('2026-11-11');
+  server.clock.setDate(today);
   await applyItem(stop.owner, 'product', buildPouch(stop));
 
   const result = await pushItem(stop.owner, 'product', buildPouch(stop));
 
-  expect(result.error?.code).toBe('PRODUCT_INACTIVE');
+  expect(result.error?.code).toBe(expectedCode);
 });
