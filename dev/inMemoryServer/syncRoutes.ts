@@ -56,16 +56,18 @@ export function createInMemorySync(getNow: () => Date): InMemorySync {
     return { clientId, status: 'applied', syncVersion };
   }
 
-  function receiveItem(item: OutboxItem): OutboxResult {
+  function receiveItem(item: OutboxItem, failsOnServerError: boolean): OutboxResult {
     const result = resultsByClientId.get(item.clientId) ?? applyNewItem(item);
-    resultsByClientId.set(item.clientId, result);
+    if (!result.error?.details?.isRetryable) resultsByClientId.set(item.clientId, result);
+    else if (failsOnServerError) throw new ErrorResponse(500, 'INTERNAL_ERROR');
     return result;
   }
 
   function receiveBatch({ body }: ServerRequest): object {
     const clockErrorMs = Math.abs(Date.parse(String(body.sentAt)) - getNow().getTime());
     const isCurrent = clockErrorMs <= MAX_CLOCK_ERROR_MS && body.restoreVersion === restoreVersion;
-    const results = isCurrent ? (body.items as OutboxItem[]).map(receiveItem) : [];
+    const items = isCurrent ? (body.items as OutboxItem[]) : [];
+    const results = items.map((item) => receiveItem(item, body.failsOnServerError === true));
     return { results, serverTime: getNow().toISOString(), restoreVersion };
   }
 

@@ -9,20 +9,25 @@ export type OutboxResult = ResponseBody<'/outbox', 'post'>['results'][number];
 
 type SentItem = RequestBody<'/outbox'>['items'][number];
 
-type StoredItem = Omit<SentItem, 'replayVersion'> & { replayVersion: number | null };
+type StoredItem = Omit<SentItem, 'replayVersion' | 'subjectName'> & {
+  replayVersion: number | null;
+  subjectName: string | null;
+};
 
 export function sendOutboxItems(
   api: HttpClient,
   storedItems: readonly StoredItem[],
   options: Omit<RequestBody<'/outbox'>, 'items'>,
 ): Promise<ResponseBody<'/outbox', 'post'>> {
-  const items = storedItems.map(({ clientId, entity, payload, replayVersion, isUpdate }) => ({
-    clientId,
-    entity,
-    payload,
-    replayVersion: replayVersion ?? undefined,
-    isUpdate: isUpdate || undefined,
-  })) as SentItem[];
+  const items = storedItems.map(
+    ({ clientId, entity, payload, replayVersion, isUpdate, subjectName }) => ({
+      clientId,
+      entity,
+      payload,
+      ...(replayVersion !== null && { replayVersion, subjectName: subjectName ?? undefined }),
+      isUpdate: isUpdate || undefined,
+    }),
+  ) as SentItem[];
   return api.post('/outbox', { body: { ...options, items } });
 }
 

@@ -1,13 +1,10 @@
-import { fork, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
-import { create as createAxios } from 'axios';
 
 import { createDatabase, type Database } from '../../src/db/database';
 import { createSqlStorage } from '../support/sqlStorage';
 import { createPhone, type Phone } from './phone';
+import { startServer } from './server';
 
 /** The last day of the scenario. */
 const CAPTURE_DATE = '2026-12-04';
@@ -28,13 +25,6 @@ function getNoon(date: string): Date {
   return new Date(`${date}T12:00:00+05:30`);
 }
 
-function receiveMessage<Message>(child: ChildProcess): Promise<Message> {
-  return new Promise((resolve, reject) => {
-    child.once('message', (message) => resolve(message as Message));
-    child.once('exit', (exitCode) => reject(new Error(`serverMain.ts exited with ${exitCode}`)));
-  });
-}
-
 /** Opens a copy of a phone's SQLite file, and runs no migration. */
 export async function openReleaseDatabase(release: string, name: string): Promise<Database> {
   const storage = createSqlStorage();
@@ -51,11 +41,9 @@ export async function restoreOfflinePhone(release: string, name: string): Promis
 
 export async function restoreRelease(release: string): Promise<RestoredRelease> {
   const directory = path.join(__dirname, release);
-  const child = fork(path.join(__dirname, 'serverMain.ts'), [path.join(directory, 'server.sql')], {
-    execArgv: ['--import', 'tsx'],
-  });
-  const apiUrl = await receiveMessage<string>(child);
-  const control = createAxios({ baseURL: apiUrl, proxy: false });
+  const { apiUrl, control, listViolations, stop } = await startServer(
+    path.join(directory, 'server.sql'),
+  );
   let now = getNoon(CAPTURE_DATE);
   const owner = createPhone(apiUrl, () => now);
   const staff = createPhone(apiUrl, () => now);
@@ -72,13 +60,9 @@ export async function restoreRelease(release: string): Promise<RestoredRelease> 
     },
     async listViolations() {
       const [business] = await owner.listRows('businesses');
-      child.send(business?.id ?? '');
-      return receiveMessage(child);
+      return listViolations(business?.id ?? '');
     },
-    async stop() {
-      child.disconnect();
-      await once(child, 'exit');
-    },
+    stop,
   };
   try {
     await restored.setDate(CAPTURE_DATE);

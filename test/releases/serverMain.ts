@@ -1,4 +1,4 @@
-// The child process of `restoreRelease`: Jest cannot load the server's ES modules itself.
+// The child process of `startServer`: Jest cannot load the server's ES modules itself.
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 
@@ -8,11 +8,11 @@ import { withTemporaryDatabase } from '../../backend/dev/temporaryDatabase';
 import { migrateDatabase } from '../../backend/src/db/migrate';
 import { connectAuditor } from '../../backend/test/support/auditor';
 
-const [dumpPath = ''] = process.argv.slice(2);
+const [dumpPath] = process.argv.slice(2);
 const disconnection = once(process, 'disconnect');
 
 void withTemporaryDatabase({ templateName: 'template0' }, async ({ url }) => {
-  await loadDump(url, readFileSync(dumpPath, 'utf8'));
+  if (dumpPath) await loadDump(url, readFileSync(dumpPath, 'utf8'));
   await migrateDatabase(url);
   const server = await spawnTestServer(url);
   const auditor = await connectAuditor(url);

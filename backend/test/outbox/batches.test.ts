@@ -10,6 +10,7 @@ import { setUpTestServer } from '../support/testServer.ts';
 const server = setUpTestServer();
 
 const INTERNAL_ERROR_SQLSTATE = 'XX000';
+const IO_ERROR_SQLSTATE = '58030';
 const DEADLOCK_SQLSTATE = '40P01';
 
 function buildItem(entity: string, fields: object = { name: 'Shivaji Nagar' }) {
@@ -166,5 +167,40 @@ it.each([
     .set('X-Format-Version', String(version));
 
   expect(response.body).toMatchObject({ status, code });
+  expect(await pullRows(owner, 'routes')).toEqual([]);
+});
+
+it('with failsOnServerError, answers 500 to an I/O error and rejects no dependent item', async () => {
+  const owner = await createOwner(server);
+  const customerItem = buildItem('customer');
+  const items = [customerItem, buildPaymentItem(customerItem.payload.id)];
+  const restoreInserts = await failInserts(owner, 'customers', IO_ERROR_SQLSTATE);
+  await owner.post('/outbox', { items, failsOnServerError: true }).expect(500);
+  await restoreInserts();
+
+  expect(listOutcomes(await pushItems(owner, items))).toEqual(['applied', 'applied']);
+});
+
+it('stores no result for an item that met an I/O error', async () => {
+  const owner = await createOwner(server);
+  const item = buildItem('customer');
+  const restoreInserts = await failInserts(owner, 'customers', IO_ERROR_SQLSTATE);
+  expect(await pushItems(owner, [item])).toMatchObject([
+    { error: { details: { isRetryable: true } } },
+  ]);
+  await restoreInserts();
+
+  expect(listOutcomes(await pushItems(owner, [item]))).toEqual(['applied']);
+});
+
+it.each([
+  ['a wrong clock', { sentAt: '2026-01-01T00:00:00.000Z' }],
+  ['another restoreVersion', { restoreVersion: 7 }],
+])('applies nothing from a phone with %s', async (_, fields) => {
+  const owner = await createOwner(server);
+
+  const { body } = await owner.post('/outbox', { items: [buildItem('route')], ...fields });
+
+  expect(body.results).toEqual([]);
   expect(await pullRows(owner, 'routes')).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { RequestBody, ResponseBody } from '../../api/operations';
+import type { EntityPayload } from '../../db/outbox';
 import { useServerMutation, type ServerMutation } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';
 
@@ -24,4 +25,23 @@ export function useRemoveMember(id: string): ServerMutation<void> {
 
 export function useTransferOwnership(id: string): ServerMutation<void> {
   return useServerMutation((api) => api.post('/members/{id}/make-owner', { path: { id } }));
+}
+
+type RestoreResponse = NonNullable<ResponseBody<'/restore'>['restore']>;
+export type HeldItem = Omit<RestoreResponse['heldItems'][number], 'item'> & {
+  item: EntityPayload & { clientId: string };
+};
+export type RestoreReport = Omit<RestoreResponse, 'heldItems'> & { heldItems: HeldItem[] };
+
+/** Null unless the server was recently restored from a backup. */
+export function useRestoreReport(): UseQueryResult<RestoreReport | null> {
+  // The generated payload types are those of a request, and the server has filled in their defaults.
+  return useServerQuery(
+    ['restore'],
+    async (api) => (await api.get('/restore')).restore as RestoreReport | null,
+  );
+}
+
+export function useConfirmTeam(): ServerMutation<void> {
+  return useServerMutation((api) => api.post('/restore/confirm-team'));
 }

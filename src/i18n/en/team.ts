@@ -19,8 +19,28 @@ export const team = {
   makeOwner: 'Make them the owner',
   handedOver: '{{name}} is now the owner',
   removeMember: 'Remove from team',
+  restore: {
+    title: 'The server went back to a backup',
+    notice: 'Your team gets no updates until you check it.',
+    checkTeam: 'Check',
+    summary:
+      'Changes after {{backupTime}} were lost. Each phone puts its own entries back when it next syncs.',
+    lostTitle: 'Do these again yourself',
+    lost: 'Bills, corrections, cancelled payments, imports, review decisions and business details from after that time. Also the entries of a phone that has signed out or been removed since.',
+    instructions:
+      'The team below is as it was then. Remove anyone who has left, check routes and permissions, and invite again anyone who is missing.',
+    confirm: 'The team is correct',
+    confirmTitle: 'Confirm the team?',
+    confirmMessage: 'Everyone in the list can see your business again.',
+    confirmLabel: 'Confirm',
+    showMore: 'Show more',
+    heldTitle_one: '{{count}} entry is not back in the books',
+    heldTitle_other: '{{count}} entries are not back in the books',
+    heldMessage:
+      'They may need an entry from another phone. Once every phone has synced, enter what is left here again.',
+  },
   removeMessage:
-    '{{name}} loses access at once. Deliveries and cash still on their phone come to you for review for 7 days.',
+    '{{name}} loses access at once. Entries still on their phone come to you for review.',
   removed: 'Removed from the team',
   permissionsTitle: 'What they can do',
   permissions: {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { ErrorResponse } from '../../../dev/inMemoryServer';
 import { pressButton } from '../../../test/support/interactions';
 import { renderScreen } from '../../../test/support/render';
 import type { TestApp } from '../../../test/support/testApp';
@@ -26,6 +27,17 @@ it('sends unsynced work before it downloads', async () => {
     'POST /outbox',
     EXPORT_ROUTE,
   ]);
+});
+
+it('downloads nothing when unsynced work cannot be sent', async () => {
+  const app = await renderExport();
+  await app.run(saveCustomer, { name: 'Asha Patil' });
+  app.server.responses['POST /outbox'] = new ErrorResponse(503, 'SERVER_BUSY');
+
+  await pressButton(/Ledger/);
+
+  expect(await screen.findByText(/busy/)).toBeOnTheScreen();
+  expect(app.device.shareFile).not.toHaveBeenCalled();
 });
 
 it('asks for a shorter period when the export has too many rows', async () => {

@@ -6,7 +6,7 @@ import { renderScreen } from '../../../test/support/render';
 import { buildCustomer, TODAY } from '../../../test/support/rowFactories';
 import { recordPayment } from '../../services/ledger';
 import { SyncIssuesScreen } from './SyncIssuesScreen';
-import { ClockSkewNotice } from './syncNotices';
+import { SyncNotices } from './syncNotices';
 import { SyncStatusIndicator } from './SyncStatusIndicator';
 
 const customer = buildCustomer();
@@ -43,6 +43,27 @@ describe('Sync issues', () => {
 
     expect(await screen.findByText('No issues')).toBeOnTheScreen();
     expect(await app.listQueuedItems()).toMatchObject([{ payload: payment }]);
+  });
+
+  it('queues every entry again on Retry all', async () => {
+    const app = await renderWithPayment(<SyncIssuesScreen />);
+    await act(() => app.run(recordPayment, payment));
+    await rejectQueuedItems(app);
+
+    await pressButton('Retry all');
+
+    expect(await screen.findByText('No issues')).toBeOnTheScreen();
+    expect(await app.listQueuedItems()).toHaveLength(2);
+  });
+
+  it("keeps the name of a customer who has left the member's routes", async () => {
+    const app = await renderWithPayment(<SyncIssuesScreen />);
+    app.server.sync.removeFromScope(customer.id);
+
+    await rejectQueuedItems(app);
+
+    expect(await app.listRows('customers')).toEqual([]);
+    expect(await screen.findByText('Asha Patil')).toBeOnTheScreen();
   });
 
   it('discards the entry after a confirmation', async () => {
@@ -91,10 +112,40 @@ describe('SyncStatusIndicator', () => {
 });
 
 it("shows a notice once a sync finds the phone's clock wrong", async () => {
-  const app = await renderScreen(<ClockSkewNotice />);
+  const app = await renderScreen(<SyncNotices />);
   app.setClockError(3_600_000);
 
   await act(() => app.sync());
 
   expect(screen.getByText(/date or time is wrong/)).toBeOnTheScreen();
+});
+
+it("says when yesterday's data was updated while requests hang", async () => {
+  const app = await renderScreen(
+    <>
+      <SyncStatusIndicator />
+      <SyncNotices />
+    </>,
+  );
+  app.device.getNow.mockReturnValue(new Date('2026-11-10T21:00:00+05:30'));
+  await act(() => app.sync());
+  app.server.responses['GET /sync'] = () => new Promise(() => undefined);
+
+  app.device.getNow.mockReturnValue(new Date('2026-11-11T04:30:00+05:30'));
+  await act(async () => void app.sync());
+
+  expect(screen.queryByText('Synced')).toBeNull();
+  expect(
+    await screen.findByText('Last updated 9 pm yesterday', {}, { timeout: 10_000 }),
+  ).toBeOnTheScreen();
+});
+
+it('leads the owner to the team after a restore', async () => {
+  const app = await renderScreen(<SyncNotices />);
+  app.server.sync.restore();
+  await act(() => app.sync());
+
+  await pressButton('Check');
+
+  expect(app.onNavigate.mock.lastCall).toMatchObject([{ payload: { name: 'Team' } }]);
 });

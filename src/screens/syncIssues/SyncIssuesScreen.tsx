@@ -1,4 +1,3 @@
-import { getBusinessDate, getBusinessTime } from '@domain/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import {
   Column,
   ConfirmationSheet,
   EmptyListMessage,
+  ErrorNotice,
   IconButton,
   InlineNotice,
   ListRow,
@@ -20,35 +20,30 @@ import {
 import {
   useAsyncAction,
   useErrorMessage,
-  useFormatters,
   useService,
   useSyncNow,
   useSyncStatus,
 } from '../../hooks';
-import { useSyncIssues } from '../../hooks/queries/syncIssues';
-import { discardRejectedItems } from '../../services/sync/rejectedItems';
+import { isSentForReview, useSyncIssues } from '../../hooks/queries/syncIssues';
+import { discardRejectedItems, retryAllRejectedItems } from '../../services/sync/rejectedItems';
 import { SyncIssueCard } from './SyncIssueCard';
 import { describeQueue } from './SyncStatusIndicator';
+import { useIsDataStale, useLastUpdatedText } from './useSyncTimes';
 
 function SyncStatusCard(): ReactElement {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
+  const lastUpdatedText = useLastUpdatedText();
+  const isStale = useIsDataStale();
   const getErrorMessage = useErrorMessage();
   const status = useSyncStatus();
   const syncNow = useSyncNow();
   const { run, isRunning } = useAsyncAction();
-  const { unsyncedCount, errorCode, lastSyncedAt } = status;
-  const { label, tone, icon } = describeQueue(t, status);
-  const lastSyncText = lastSyncedAt
-    ? t('sync.lastSynced', {
-        date: formatRelativeDate(getBusinessDate(lastSyncedAt)),
-        time: getBusinessTime(lastSyncedAt),
-      })
-    : undefined;
+  const { unsyncedCount, errorCode } = status;
+  const { label, tone, icon } = describeQueue(t, status, isStale);
 
   return (
     <CardContainer>
-      <ListRow title={label} subtitle={lastSyncText} icon={icon} tone={tone} />
+      <ListRow title={label} subtitle={lastUpdatedText} icon={icon} tone={tone} />
       {unsyncedCount > 0 && (
         <Typography color="textSecondary">{t('sync.unsyncedExplanation')}</Typography>
       )}
@@ -62,6 +57,24 @@ function SyncStatusCard(): ReactElement {
         onPress={() => void run(syncNow)}
       />
     </CardContainer>
+  );
+}
+
+function RetryAllButton(): ReactElement {
+  const { t } = useTranslation();
+  const retryAll = useService<void, void>(retryAllRejectedItems);
+  const { run, isRunning, error } = useAsyncAction();
+  return (
+    <>
+      <Button
+        label={t('sync.retryAll')}
+        icon="refresh-outline"
+        size="compact"
+        isLoading={isRunning}
+        onPress={() => void run(() => retryAll())}
+      />
+      <ErrorNotice error={error} />
+    </>
   );
 }
 
@@ -103,6 +116,9 @@ export function SyncIssuesScreen(): ReactElement {
               <Column>
                 <SyncStatusCard />
                 {issues.length > 0 && <SectionTitle title={t('sync.notAccepted')} />}
+                {issues.filter(({ item }) => !isSentForReview(item)).length > 1 && (
+                  <RetryAllButton />
+                )}
               </Column>
             }
             empty={

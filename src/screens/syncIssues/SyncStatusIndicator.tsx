@@ -8,6 +8,7 @@ import { ScalePressable, StatusTag, type IconName } from '../../components';
 import { theme, type Tone } from '../../constants/theme';
 import { useSyncStatus, useUpdateRequiredCode } from '../../hooks';
 import type { SyncStatus } from '../../store/syncSlice';
+import { useIsDataStale } from './useSyncTimes';
 
 interface QueueDescription {
   label: string;
@@ -18,6 +19,7 @@ interface QueueDescription {
 export function describeQueue(
   t: TFunction,
   { unsyncedCount, errorCode }: SyncStatus,
+  isStale: boolean,
 ): QueueDescription {
   if (unsyncedCount > 0) {
     const icon = errorCode ? 'cloud-offline-outline' : 'cloud-upload-outline';
@@ -26,6 +28,7 @@ export function describeQueue(
   if (errorCode === 'OFFLINE')
     return { label: t('sync.offline'), tone: 'neutral', icon: 'cloud-offline-outline' };
   if (errorCode) return { label: t('sync.failed'), tone: 'warning', icon: 'warning-outline' };
+  if (isStale) return { label: t('sync.notUpdated'), tone: 'warning', icon: 'time-outline' };
   return { label: t('sync.synced'), tone: 'success', icon: 'cloud-done-outline' };
 }
 
@@ -34,6 +37,7 @@ export function SyncStatusIndicator(): ReactElement {
   const navigation = useNavigation();
   const status = useSyncStatus();
   const needsUpdate = useUpdateRequiredCode() !== null;
+  const isStale = useIsDataStale();
   const hasIssues = status.rejectedCount > 0;
   const showsQueue = !needsUpdate && (status.unsyncedCount > 0 || !hasIssues);
   return (
@@ -45,7 +49,7 @@ export function SyncStatusIndicator(): ReactElement {
       {needsUpdate && (
         <StatusTag label={t('sync.updateNeeded')} tone="warning" icon="download-outline" />
       )}
-      {showsQueue && <StatusTag {...describeQueue(t, status)} />}
+      {showsQueue && <StatusTag {...describeQueue(t, status, isStale)} />}
       {hasIssues && (
         <StatusTag
           label={t('sync.issueCount', { count: status.rejectedCount })}

@@ -7,10 +7,13 @@ import { formatNumber } from '@domain/quantities';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks';
-import type { OutboxItem } from '../../hooks/queries/syncIssues';
+import type { EntityPayload } from '../../hooks/queries/syncIssues';
 
 /** Describes what the user entered, such as "10 Nov · ₹500 · Cash", so that they can enter it again. */
-export function useItemDetails(item: OutboxItem, products: readonly Product[]): string {
+export function useItemDetails(
+  item: EntityPayload & { createdAt?: string },
+  products: readonly Product[],
+): string {
   const { t } = useTranslation();
   const { formatDay, formatQuantity } = useFormatters();
 
@@ -28,7 +31,7 @@ export function useItemDetails(item: OutboxItem, products: readonly Product[]): 
       : [quantityText];
   }
 
-  function listFacts({ entity, payload }: OutboxItem): string[] {
+  function listFacts({ entity, payload }: EntityPayload): string[] {
     switch (entity) {
       case 'delivery':
         return payload.lines.flatMap(describeLine);
@@ -51,6 +54,7 @@ export function useItemDetails(item: OutboxItem, products: readonly Product[]): 
     }
   }
 
-  const date = 'date' in item.payload ? item.payload.date : getBusinessDate(item.createdAt);
-  return [formatDay(date), ...listFacts(item)].join(' · ');
+  const date =
+    'date' in item.payload ? item.payload.date : item.createdAt && getBusinessDate(item.createdAt);
+  return [...(date ? [formatDay(date)] : []), ...listFacts(item)].join(' · ');
 }

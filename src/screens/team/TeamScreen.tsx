@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet, InlineNotice, ListScreen, useZodForm } from '../../components';
 import { useMember } from '../../hooks';
 import { useRoutes } from '../../hooks/queries/routes';
-import { useTeamMembers, useUpdateMember } from '../../hooks/queries/team';
+import { useRestoreReport, useTeamMembers, useUpdateMember } from '../../hooks/queries/team';
 import type { StackScreenProps } from '../shared/params';
 import { InvitationSheet } from './InvitationSheet';
 import { MemberCard } from './MemberCard';
 import { MemberNameField } from './memberFields';
+import { RestoreSummary } from './RestoreSummary';
 
 const nameFormSchema = invitationInputSchema.pick({ name: true });
 
@@ -28,6 +29,7 @@ function OwnNameSheet({ onClose }: { onClose: () => void }): ReactElement {
 export function TeamScreen({ navigation }: StackScreenProps<'Team'>): ReactElement {
   const { t } = useTranslation();
   const query = useTeamMembers();
+  const restoreReport = useRestoreReport().data;
   const routes = useRoutes().data ?? [];
   const [isEditingOwnName, setIsEditingOwnName] = useState(false);
   const [isInviting, setIsInviting] = useState(false);
@@ -45,8 +47,13 @@ export function TeamScreen({ navigation }: StackScreenProps<'Team'>): ReactEleme
       query={query}
       data={query.data}
       header={
-        query.data?.length === 1 && <InlineNotice tone="info" message={t('team.introduction')} />
+        restoreReport ? (
+          <RestoreSummary report={restoreReport} />
+        ) : (
+          query.data?.length === 1 && <InlineNotice tone="info" message={t('team.introduction')} />
+        )
       }
+
       renderItem={({ item }) => (
         <MemberCard
           member={item}

@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, getBusinessDate } from '@domain/dates';
 
-import type { Database, Transaction } from '../../db/database';
+import type { Database, Reader, Transaction } from '../../db/database';
 import { listOutboxItems, saveItemTimes, type OutboxItem } from '../../db/outbox';
 import { readSyncState, saveClockOffset } from '../../db/syncState';
 import { isClockSkewed, type Clock } from './clock';
@@ -10,6 +10,8 @@ const MEASUREMENT_TOLERANCE_MS = 5_000;
 const MAX_ROUND_TRIP_MS = 60_000;
 /** An item that was queued during a pull is older than that pull's `serverTime`. */
 const MAX_PULL_DURATION_MS = 10 * 60_000;
+/** Allows for a pull that was suspended overnight between two pages. */
+const MAX_SUSPENDED_PULL_DURATION_MS = 2 * 86_400_000;
 
 /** Returns what to add to the clock, or 0 if `serverMs` agrees with it or proves nothing. */
 function measureErrorMs(sentMs: number, serverMs: number, receivedMs: number): number {
@@ -35,6 +37,16 @@ function shiftPayload({ payload, createdAt }: OutboxItem, correctedAt: string): 
   );
 }
 
+function shiftItem(transaction: Transaction, item: OutboxItem, shiftMs: number): Promise<void> {
+  const createdAt = new Date(Date.parse(item.createdAt) + shiftMs).toISOString();
+  return saveItemTimes(transaction, { ...item, createdAt, payload: shiftPayload(item, createdAt) });
+}
+
+/** A replayed item's times were accepted once, and stay. */
+async function listUnsentItems(reader: Reader): Promise<OutboxItem[]> {
+  return (await listOutboxItems(reader, 'queued')).filter((item) => item.replayVersion === null);
+}
+
 /** An item was made between the last pull and now, which shows whether the error applied to it. */
 async function correctQueuedItems(
   transaction: Transaction,
@@ -45,17 +57,12 @@ async function correctQueuedItems(
   const isPossible = (timeMs: number): boolean =>
     timeMs >= earliestMs && timeMs <= serverMs + MAX_ROUND_TRIP_MS;
 
-  for (const item of await listOutboxItems(transaction, 'queued')) {
+  for (const item of await listUnsentItems(transaction)) {
     const createdMs = Date.parse(item.createdAt);
-    if (item.replayVersion !== null || !isPossible(createdMs + errorMs)) continue;
+    if (!isPossible(createdMs + errorMs)) continue;
     // The phone's clock has been fixed, and the old offset was right until then.
     if (isPossible(createdMs) && !isClockSkewed(offsetMs) && isClockSkewed(errorMs)) continue;
-    const createdAt = new Date(createdMs + errorMs).toISOString();
-    await saveItemTimes(transaction, {
-      ...item,
-      createdAt,
-      payload: shiftPayload(item, createdAt),
-    });
+    await shiftItem(transaction, item, errorMs);
   }
 }
 
@@ -82,4 +89,32 @@ export async function correctClock(
     throw error;
   }
   return true;
+}
+
+function isMisdated({ createdAt }: OutboxItem, lastSyncedAt: string | null, now: Date): boolean {
+  const createdMs = Date.parse(createdAt);
+  const earliestMs = lastSyncedAt ? Date.parse(lastSyncedAt) - MAX_SUSPENDED_PULL_DURATION_MS : 0;
+  return createdMs < earliestMs || createdMs > now.getTime() + MAX_PULL_DURATION_MS;
+}
+
+/** True if the clock was wrong and then changed between two syncs, so its error was never measured. */
+export async function hasMisdatedItems(reader: Reader, now: Date): Promise<boolean> {
+  const { lastSyncedAt } = await readSyncState(reader);
+  return (await listUnsentItems(reader)).some((item) => isMisdated(item, lastSyncedAt, now));
+}
+
+/** Moves each run of misdated items so that it ends just before the next item, or the verified `now`. */
+export async function correctMisdatedItems(transaction: Transaction, now: Date): Promise<void> {
+  const { lastSyncedAt } = await readSyncState(transaction);
+  let nextMs = now.getTime();
+  let shiftMs: number | null = null;
+  for (const item of (await listUnsentItems(transaction)).reverse()) {
+    if (isMisdated(item, lastSyncedAt, now)) {
+      shiftMs ??= nextMs - 1 - Date.parse(item.createdAt);
+      await shiftItem(transaction, item, shiftMs);
+    } else {
+      nextMs = Date.parse(item.createdAt);
+      shiftMs = null;
+    }
+  }
 }

@@ -21,9 +21,13 @@ function isRefusedForNow(item: OutboxItem): boolean {
 
 /** For a membership that has ended. Rejected items go again, since they now reach Needs review. */
 export async function pushFinalItems(dependencies: PushDependencies): Promise<FinalPushOutcome> {
-  const { api, database, device } = dependencies;
+  const { api, clock, database, device } = dependencies;
   await database.write((transaction) =>
-    retryAllRejectedItems({ transaction, createUuid: device.createUuid }),
+    retryAllRejectedItems({
+      transaction,
+      now: clock.getNow().toISOString(),
+      createUuid: device.createUuid,
+    }),
   );
   try {
     // Only a push can tell a removed member of a restore, so one is sent even without items.

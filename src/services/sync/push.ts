@@ -18,7 +18,7 @@ import { readSyncState } from '../../db/syncState';
 import type { Device } from '../../lib/device';
 import { reportFailure } from '../reportFailure';
 import type { Clock } from './clock';
-import { correctClock } from './clockCorrection';
+import { correctClock, correctMisdatedItems, hasMisdatedItems } from './clockCorrection';
 
 /** After this many 500s in a row, the server is asked to reject only the item that fails. */
 const MAX_SERVER_ERROR_COUNT = 3;
@@ -45,7 +45,10 @@ export async function adoptServerState(
 ): Promise<boolean> {
   const wasClockWrong = await correctClock(dependencies, request.sentAt, serverTime);
   if (restoreVersion === request.restoreVersion) return wasClockWrong;
-  await dependencies.database.write((transaction) => queueReplay(transaction, restoreVersion));
+  await dependencies.database.write(async (transaction) => {
+    await queueReplay(transaction, restoreVersion);
+    await saveSubjectNames(transaction);
+  });
   return true;
 }
 
@@ -175,7 +178,12 @@ async function pushQueuedItems(dependencies: PushDependencies): Promise<void> {
 
 /** Resolves once every queued item has a stored outcome. If it fails, the rest stay queued. */
 export async function pushOutbox(dependencies: PushDependencies): Promise<void> {
-  const { database } = dependencies;
+  const { clock, database } = dependencies;
+  if (await database.read((reader) => hasMisdatedItems(reader, clock.getNow()))) {
+    // An empty push verifies the clock first.
+    await sendBatch(dependencies, [], false);
+    await database.write((transaction) => correctMisdatedItems(transaction, clock.getNow()));
+  }
   const rejectedItems = await database.read((reader) => listOutboxItems(reader, 'rejected'));
   const retryableItems = rejectedItems.filter(isRetryable);
   while (retryableItems.length > 0) {

@@ -10,17 +10,17 @@ import {
 import { retainOutboxItems } from '../../db/retainedItems';
 import type { ServiceContext } from '../serviceContext';
 
-type RetryContext = Pick<ServiceContext, 'transaction' | 'createUuid'>;
+type RetryContext = Pick<ServiceContext, 'transaction' | 'now' | 'createUuid'>;
 
 /** Uses a new `clientId` if the server would answer a repeated one with its stored rejection. */
 async function requeueItem(
-  { transaction, createUuid }: RetryContext,
+  { transaction, now, createUuid }: RetryContext,
   item: OutboxItem,
 ): Promise<void> {
   const effects = await listEffects(transaction, [item.clientId]);
   await deleteOutboxItems(transaction, [item.clientId]);
   const clientId = isRetryable(item) ? item.clientId : createUuid();
-  await insertOutboxItems(transaction, [{ ...item, clientId, effects }]);
+  await insertOutboxItems(transaction, [{ ...item, clientId, effects, createdAt: now }]);
 }
 
 export async function retryRejectedItem(context: ServiceContext, clientId: string): Promise<void> {

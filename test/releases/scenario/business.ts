@@ -34,7 +34,11 @@ const CUSTOMERS = [
   { name: 'Gita', route: 'East', product: 'Paper' },
 ];
 
-async function signInPhone(scenario: Scenario, { runtime }: Phone, phone: string): Promise<void> {
+export async function signInPhone(
+  scenario: Scenario,
+  { runtime }: Phone,
+  phone: string,
+): Promise<void> {
   await sendSignInCode(runtime, phone);
   await signIn(runtime, { phone, code: await scenario.getSignInCode(phone) });
   await connectSession(runtime);

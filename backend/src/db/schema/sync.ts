@@ -67,7 +67,9 @@ export const recoveryItems = pgTable(
       .references(() => members.id, { onDelete: 'cascade' }),
     /** The version that first accepted the item. Items are ordered by it, then by `id`. */
     version: bigint({ mode: 'number' }).notNull(),
-    item: jsonb().$type<{ clientId: string; entity: string; payload?: unknown }>().notNull(),
+    item: jsonb()
+      .$type<{ clientId: string; entity: string; payload?: unknown; subjectName?: string }>()
+      .notNull(),
     /** Edits with the same key can overwrite each other. */
     editKey: text(),
     /** Why the item is held. Null once it has applied. */

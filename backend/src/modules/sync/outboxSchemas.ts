@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ENTITIES, OUTBOX_ENTITIES } from '../../domain/entities.ts';
-import { idField } from '../../domain/fields.ts';
+import { idField, nameField } from '../../domain/fields.ts';
 import { MAX_OUTBOX_BATCH_SIZE } from '../../domain/syncProtocol.ts';
 import { errorResponseSchema } from '../../http/errorHandler.ts';
 
@@ -15,6 +15,9 @@ const itemFields = {
     .describe(
       'After a restore: the `syncVersion` of the result that the item had, or `restoreVersion` if it was still queued.',
     ),
+  subjectName: nameField
+    .optional()
+    .describe('With `replayVersion`: names the row for the owner, if it is lost.'),
   isUpdate: z
     .boolean()
     .optional()

@@ -4,6 +4,7 @@ import { validBatchSchema } from './outboxSchemas.ts';
 
 const heldItemSchema = z.object({
   item: validBatchSchema.shape.items.element,
+  subjectName: z.string().nullable(),
   memberName: z.string().describe('The name, or else the phone number.'),
   errorCode: z.enum(ERROR_CODES),
 });

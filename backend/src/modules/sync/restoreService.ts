@@ -15,6 +15,7 @@ export async function getRestoreReport(context: ReadContext): Promise<RestoreRep
     if (!validItem || !errorCode) return [];
     return {
       item: { clientId: item.clientId, ...validItem },
+      subjectName: item.subjectName ?? null,
       memberName: member.name ?? member.phone,
       errorCode,
     };
