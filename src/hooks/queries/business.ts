@@ -1,7 +1,7 @@
 import type { RequestBody } from '../../api/operations';
 import { deleteBusiness } from '../../api/settings';
-import { eraseAccount } from '../../services/session/signOut';
-import { useWorkspace } from '../useRuntime';
+import { eraseAccount, pushBeforeLeaving } from '../../services/session/signOut';
+import { useApi } from '../useRuntime';
 import { useServerMutation, type ServerMutation } from '../useServerMutation';
 import { useBusiness, useMember, useSessionAction } from '../useSession';
 
@@ -16,13 +16,14 @@ export function useDeleteBusiness(): ServerMutation<void> {
 }
 
 export function useDeleteOwnAccount(): () => Promise<void> {
-  const { api, syncEngine } = useWorkspace();
+  const api = useApi();
   const { id } = useBusiness();
   const isOwner = useMember().role === 'owner';
+  const runFinalPush = useSessionAction(pushBeforeLeaving);
   const runEraseAccount = useSessionAction(eraseAccount);
   return async () => {
     // A business cannot outlive its owner. Anyone else's queued work still belongs to the business.
-    await (isOwner ? deleteBusiness(api, id) : syncEngine.push());
+    await (isOwner ? deleteBusiness(api, id) : runFinalPush());
     await runEraseAccount();
   };
 }

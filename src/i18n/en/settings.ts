@@ -48,6 +48,7 @@ export const settings = {
   deleteOwnBusiness: 'Delete my business',
   signOut: 'Sign out',
   signOutMessage: 'You will need a new code to sign in again.',
+  issuesWarning: 'Check Sync issues first: an entry that was refused is deleted with your account.',
   unsyncedWarning_one:
     '{{count}} entry has not been sent yet. Connect to the internet first, so that it is not lost.',
   unsyncedWarning_other:

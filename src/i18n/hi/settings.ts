@@ -49,6 +49,7 @@ export const settings: typeof source = {
   deleteOwnBusiness: 'मेरा व्यापार हटाएँ',
   signOut: 'साइन आउट',
   signOutMessage: 'दोबारा साइन इन करने के लिए नया कोड लगेगा।',
+  issuesWarning: 'पहले सिंक की दिक्कतें देख लें: नामंज़ूर एंट्री आपके खाते के साथ मिट जाएगी।',
   unsyncedWarning_one: '{{count}} एंट्री अभी भेजी नहीं गई। पहले इंटरनेट चालू करें, ताकि वह खो न जाए।',
   unsyncedWarning_other: '{{count}} एंट्री अभी भेजी नहीं गईं। पहले इंटरनेट चालू करें, ताकि वे खो न जाएँ।',
   deleteBusiness: 'व्यापार हटाएँ',

@@ -49,6 +49,7 @@ export const settings: typeof source = {
   deleteOwnBusiness: 'माझा व्यवसाय हटवा',
   signOut: 'साइन आउट',
   signOutMessage: 'पुन्हा साइन इन करण्यासाठी नवा कोड लागेल.',
+  issuesWarning: 'आधी सिंकच्या अडचणी पाहा: नाकारलेली नोंद तुमच्या खात्यासोबत जाईल.',
   unsyncedWarning_one: '{{count}} नोंद अजून गेलेली नाही. ती हरवू नये म्हणून आधी इंटरनेट सुरू करा.',
   unsyncedWarning_other: '{{count}} नोंदी अजून गेलेल्या नाहीत. त्या हरवू नयेत म्हणून आधी इंटरनेट सुरू करा.',
   deleteBusiness: 'व्यवसाय हटवा',

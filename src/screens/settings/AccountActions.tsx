@@ -29,7 +29,7 @@ export function AccountActions(): ReactElement {
   const { t } = useTranslation();
   const business = useBusiness();
   const member = useMember();
-  const { unsyncedCount } = useSyncStatus();
+  const { unsyncedCount, rejectedCount } = useSyncStatus();
   const runSignOut = useSessionAction(signOut);
   const deleteOwnAccount = useDeleteOwnAccount();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteBusiness' | 'deleteAccount' | null>(
@@ -37,6 +37,12 @@ export function AccountActions(): ReactElement {
   );
   const closeSheet = (): void => setOpenSheet(null);
   const isOwner = member.role === 'owner';
+  const deletionMessages = [
+    t(isOwner ? 'settings.deleteBusinessMessage' : 'settings.deleteAccountMessage', {
+      name: business.name,
+    }),
+    ...(rejectedCount > 0 && !isOwner ? [t('settings.issuesWarning')] : []),
+  ];
 
   return (
     <Column gap="xs">
@@ -80,9 +86,7 @@ export function AccountActions(): ReactElement {
         <CodeConfirmationSheet
           isDestructive
           title={t('settings.deleteAccount')}
-          message={t(isOwner ? 'settings.deleteBusinessMessage' : 'settings.deleteAccountMessage', {
-            name: business.name,
-          })}
+          message={deletionMessages.join('\n\n')}
           confirmationText={member.phone}
           confirmLabel={t('common.delete')}
           onConfirm={deleteOwnAccount}

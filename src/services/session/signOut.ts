@@ -1,10 +1,11 @@
+import { AppError, type AppErrorCode } from '../../api/appError';
 import { isAccountDeleted, revokeRefreshToken } from '../../api/auth';
 import { deleteAccount } from '../../api/settings';
-import { countOutboxItems } from '../../db/outbox';
+import { countOutboxItems, isRetryable, isSentForReview, listOutboxItems } from '../../db/outbox';
 import { sessionActions } from '../../store/sessionSlice';
 import { deleteMemberDatabase } from './memberDatabase';
 import type { Runtime } from './runtime';
-import { closeWorkspace } from './workspace';
+import { closeWorkspace, getWorkspace } from './workspace';
 
 async function endSession(
   runtime: Runtime,
@@ -45,6 +46,19 @@ export async function expireSession(runtime: Runtime): Promise<void> {
 export async function eraseAccount(runtime: Runtime): Promise<void> {
   await deleteAccount(runtime.api);
   await endSession(runtime, { deletesDatabase: true });
+}
+
+/** Rejects while the server could still take an item of this phone, or has just refused one. */
+export async function pushBeforeLeaving(runtime: Runtime): Promise<void> {
+  const { database, syncEngine } = getWorkspace(runtime);
+  const queuedItems = await database.read((reader) => listOutboxItems(reader, 'queued'));
+  const queuedIds = new Set(queuedItems.map((item) => item.clientId));
+  await syncEngine.push();
+  const rejectedItems = await database.read((reader) => listOutboxItems(reader, 'rejected'));
+  const error = rejectedItems.find(
+    (item) => isRetryable(item) || (queuedIds.has(item.clientId) && !isSentForReview(item)),
+  )?.lastError;
+  if (error) throw new AppError(error.code as AppErrorCode, 'An outbox item was rejected', error);
 }
 
 /** Works offline. Deletes the database unless it holds work that the server has not accepted. */
