@@ -1,8 +1,20 @@
 import { createMember } from './support/accounts';
 import { createStop } from './support/factories';
-import { expect, test } from './support/fixtures';
+import { expect, test as baseTest, TODAY } from './support/fixtures';
 import { openRouteRun } from './support/rounds';
 import { listServerRows } from './support/serverData';
+import { startTestServer } from './support/testServer';
+
+// A restore affects every business in the database, so it gets a server of its own.
+const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+  server: async ({}, provide) => {
+    const server = await startTestServer();
+    await server.setDate(TODAY);
+    await provide(server);
+    await server.stop();
+  },
+});
 
 test("after a restore, the owner confirms the team and staff's mark is back", async ({
   app,
