@@ -11,6 +11,7 @@ import {
 } from '@domain/invoiceAmounts';
 import { formatRupees } from '@domain/money';
 import type { Payment } from '@domain/payment';
+import { getRunningBalancePaise } from '@domain/unbilled';
 import type { TFunction } from 'i18next';
 
 import type { ResponseBody } from '../api/operations';
@@ -103,6 +104,35 @@ export function formatBalance(t: TFunction, balancePaise: number): string {
   });
 }
 
+export type RunningAccount = Pick<Customer, 'balancePaise' | 'unbilledPaise'>;
+
+export interface LabeledAmount {
+  label: string;
+  amount: string;
+}
+
+/** The ledger balance unless it is 0, the unbilled amount, and last their sum. */
+export function listRunningAmounts(t: TFunction, account: RunningAccount): LabeledAmount[] {
+  const { balancePaise, unbilledPaise } = account;
+  const runningPaise = getRunningBalancePaise(account) ?? 0;
+  const labelAmount = (label: string, amountPaise: number): LabeledAmount => ({
+    label,
+    amount: formatRupees(Math.abs(amountPaise)),
+  });
+  return [
+    ...(balancePaise
+      ? [labelAmount(t(`ledger.running.${balancePaise < 0 ? 'advance' : 'due'}`), balancePaise)]
+      : []),
+    labelAmount(t('ledger.running.unbilled'), unbilledPaise ?? 0),
+    labelAmount(t(`ledger.running.${runningPaise < 0 ? 'advanceLeft' : 'toPay'}`), runningPaise),
+  ];
+}
+
+/** Returns "Advance ₹700 · Not yet billed ₹960 · To pay ₹260". */
+export function formatLabeledAmounts(amounts: readonly LabeledAmount[]): string {
+  return amounts.map(({ label, amount }) => `${label} ${amount}`).join(' · ');
+}
+
 /** WhatsApp shows text between asterisks in bold. */
 function formatBold(text: string): string {
   return `*${text}*`;
@@ -183,17 +213,19 @@ export function buildReminderMessage(
 
 export function buildReceiptMessage(
   context: MessageContext,
-  { name, balancePaise }: CustomerAccount,
+  customer: CustomerAccount & RunningAccount,
   payment: Pick<Payment, 'amountPaise' | 'mode' | 'date'>,
 ): string {
   const { t, formatters } = context;
+  const { name, balancePaise, unbilledPaise } = customer;
   const receipt = t('payments.receiptMessage', {
     amount: formatRupees(payment.amountPaise),
     mode: t(`common.paymentModes.${payment.mode}`),
     date: formatters.formatFullDate(payment.date),
   });
-  const balance =
-    balancePaise !== null &&
-    t('payments.receiptBalance', { balance: formatBalance(t, balancePaise) });
+  const balance = unbilledPaise
+    ? formatLabeledAmounts(listRunningAmounts(t, customer))
+    : balancePaise !== null &&
+      t('payments.receiptBalance', { balance: formatBalance(t, balancePaise) });
   return composeMessage(context, name, [[receipt, balance]]);
 }

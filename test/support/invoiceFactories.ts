@@ -27,6 +27,7 @@ export function buildInvoice(overrides: Partial<InvoiceDetail> = {}): InvoiceDet
       { ...product, unit: 'L', packSize: 1, qty: 30, pricePaise: 6000, amountPaise: 180_000 },
     ],
     dailyQuantities: [],
+    dailyCorrections: [],
     deliveryChargePaise: 0,
     subtotalPaise: 180_000,
     previousDuePaise: 0,

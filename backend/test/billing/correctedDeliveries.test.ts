@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { sumBy } from '../../src/domain/collections.ts';
 import { getDeliveryId } from '../../src/domain/derivedIds.ts';
+import { readText } from '../invoiceDocuments/pdfReader.ts';
 import { createMember } from '../support/accounts.ts';
 import {
   adjustDelivery,
   buildCorrection,
   createBilledAccount,
+  downloadInvoicePdf,
   voidInvoice,
 } from '../support/billing.ts';
 import { buildMark } from '../support/factories.ts';
 import { pushItem } from '../support/outbox.ts';
+import { downloadRows } from '../support/spreadsheets.ts';
 import { fetchDeliveries, pullPage } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
@@ -118,4 +122,49 @@ it('turns a correction into a plain mark when its invoice is voided', async () =
   expect(await fetchDeliveries(owner, DATE)).toMatchObject([
     { deliveredQty: 2, corrections: null },
   ]);
+});
+
+it("marks a corrected day in the PDF's grid, with its amount", async () => {
+  const { owner, subscription, invoice } = await createBilledAccount(server);
+
+  await adjustDelivery(owner, subscription, DATE, 0);
+
+  expect(await readText(await downloadInvoicePdf(owner, invoice.id))).toContain(
+    '1 1 0* * Delivery corrected, 30 November, Cow milk: − ₹60.00',
+  );
+});
+
+it('exports a day corrected to 0 as skipped and free', async () => {
+  const { owner, subscription } = await createBilledAccount(server);
+
+  await adjustDelivery(owner, subscription, DATE, 0);
+
+  expect(
+    await downloadRows(owner, `/exports/deliveries?fromDate=${DATE}&toDate=${DATE}`),
+  ).toMatchObject([
+    { Status: 'Skipped', 'Delivered quantity': 0, Amount: 0, 'Correction included': -60 },
+  ]);
+});
+
+it('exports amounts that add up to the report, although each has half a paisa', async () => {
+  const { owner, subscription } = await createBilledAccount(server, {
+    product: { pricePaise: 6225 },
+    subscription: { quantity: 0.5 },
+  });
+  await adjustDelivery(owner, subscription, DATE, 0);
+
+  const rows = await downloadRows(owner, `/exports/deliveries?toDate=${DATE}`);
+
+  const { body: report } = await owner.get('/reports/month', { month: '2026-11' }).expect(200);
+  expect(report.sales.totalPaise).toBe(93_375 - 3113);
+  expect(sumBy(rows, (row) => Math.round(Number(row.Amount) * 100))).toBe(93_375 - 3113);
+});
+
+it('previews a second correction from the billed and the corrected quantity', async () => {
+  const { owner, subscription } = await createBilledAccount(server);
+  await adjustDelivery(owner, subscription, DATE, 0);
+
+  const { body } = await owner.post('/adjustments/preview', buildCorrection(subscription, DATE, 2));
+
+  expect(body).toMatchObject({ billedQty: 1, previousQty: 0, amountPaise: 12_000 });
 });

@@ -85,6 +85,7 @@ export function buildInvoice({
     number: 'GD-2611-0001',
     issueDate: '2026-12-01',
     voidReason: null,
+    dailyCorrections: [],
     dailyQuantities: lines.flatMap(({ productId }) =>
       listDates('2026-11-01', '2026-11-30').map((date) => ({ productId, date, qty: 1 })),
     ),

@@ -40,10 +40,49 @@ export function listCustomerPayments(reader: Reader, customerId: string): Promis
   return selectPayments(reader, 'payments.customerId = ?', customerId);
 }
 
-export function listCashPayments(reader: Reader, date: string): Promise<NamedPayment[]> {
+function listCashPayments(reader: Reader, date: string): Promise<NamedPayment[]> {
   return selectPayments(
     reader,
     "payments.mode = 'cash' AND payments.reversalReason IS NULL AND payments.date = ?",
     date,
   );
+}
+
+/** Payments and deposits. Without `view_billing`, the phone holds only its member's own. */
+export async function sumCashPaise(reader: Reader, date: string): Promise<number> {
+  const [row] = await reader.getAll<{ totalPaise: number | null }>(
+    `SELECT sum(amountPaise) AS totalPaise FROM (
+       SELECT amountPaise, mode, date FROM payments WHERE reversalReason IS NULL
+       UNION ALL SELECT amountPaise, mode, date FROM depositEntries
+     ) WHERE mode = 'cash' AND date = ?`,
+    [date],
+  );
+  return row?.totalPaise ?? 0;
+}
+
+interface MemberDeposits {
+  memberId: string;
+  /** Null for a teammate whom the member may not see. */
+  memberName: string | null;
+  depositPaise: number;
+}
+
+export interface DailyCash {
+  payments: NamedPayment[];
+  deposits: MemberDeposits[];
+  totalPaise: number;
+}
+
+export async function getDailyCash(reader: Reader, date: string): Promise<DailyCash> {
+  const deposits = await reader.getAll<MemberDeposits>(
+    `SELECT recordedBy AS memberId, coalesce(name, phone) AS memberName, sum(amountPaise) AS depositPaise
+     FROM depositEntries LEFT JOIN members ON members.id = recordedBy
+     WHERE mode = 'cash' AND date = ? GROUP BY recordedBy ORDER BY depositPaise DESC`,
+    [date],
+  );
+  return {
+    payments: await listCashPayments(reader, date),
+    deposits,
+    totalPaise: await sumCashPaise(reader, date),
+  };
 }

@@ -6,6 +6,7 @@ import type { RouteHistory } from '@domain/routeHistory';
 import type { Reader } from '../database';
 import { selectColumns, selectRows } from '../rows';
 import { listProducts, listRoutes } from './masterData';
+import { sumCashPaise } from './payments';
 
 export interface SetupProgress {
   hasProduct: boolean;
@@ -60,19 +61,20 @@ export async function getProgressRows(reader: Reader, date: string): Promise<Pro
   };
 }
 
-export async function getCollectionTotals(
-  reader: Reader,
-  memberId: string,
-  date: string,
-): Promise<CollectionTotals> {
-  const [totals] = await reader.getAll<Record<keyof CollectionTotals, number | null>>(
-    `SELECT
-       (SELECT sum(balancePaise) FROM customers WHERE balancePaise > 0) AS pendingPaise,
-       (SELECT sum(amountPaise) FROM payments
-        WHERE date = ? AND recordedBy = ? AND mode = 'cash' AND reversalReason IS NULL) AS cashPaise`,
-    [date, memberId],
+export async function getCollectionTotals(reader: Reader, date: string): Promise<CollectionTotals> {
+  const [dues] = await reader.getAll<{ pendingPaise: number | null }>(
+    'SELECT sum(balancePaise) AS pendingPaise FROM customers WHERE balancePaise > 0',
   );
-  return { pendingPaise: totals?.pendingPaise ?? 0, cashPaise: totals?.cashPaise ?? 0 };
+  return { pendingPaise: dues?.pendingPaise ?? 0, cashPaise: await sumCashPaise(reader, date) };
+}
+
+export async function countUnbilledCustomers(reader: Reader, month: string): Promise<number> {
+  const [row] = await reader.getAll<{ customerCount: number }>(
+    `SELECT count(*) AS customerCount FROM customers, json_each(unbilledMonths)
+     WHERE value ->> 'month' = ?`,
+    [month],
+  );
+  return row?.customerCount ?? 0;
 }
 
 /** Follows the balance on the phone, so a warning appears offline and ends with a stock inward. */

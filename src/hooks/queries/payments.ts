@@ -2,7 +2,12 @@ import { addDays } from '@domain/dates';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ResponseBody } from '../../api/operations';
-import { listCashPayments, listRecentPayments, type NamedPayment } from '../../db/queries/payments';
+import {
+  getDailyCash,
+  listRecentPayments,
+  type DailyCash,
+  type NamedPayment,
+} from '../../db/queries/payments';
 import { compareDatesDescending, mergeHistory } from '../../services/history';
 import type { ScreenQueryOptions } from '../useFocusedQueryOptions';
 import { useLocalQuery } from '../useLocalQuery';
@@ -26,8 +31,8 @@ export function usePayments(retainedFromDate: string): PagedItems<NamedPayment> 
 }
 
 /** For a date that the phone retains. It works offline and counts unsynced cash. */
-export function useCashPayments(date: string): UseQueryResult<NamedPayment[]> {
-  return useLocalQuery(['cashPayments', date], (reader) => listCashPayments(reader, date));
+export function useDailyCash(date: string): UseQueryResult<DailyCash> {
+  return useLocalQuery(['dailyCash', date], (reader) => getDailyCash(reader, date));
 }
 
 export function useCashCollected(

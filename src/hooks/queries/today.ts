@@ -1,13 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
+  countUnbilledCustomers,
   getCollectionTotals,
   getSetupProgress,
   type CollectionTotals,
   type SetupProgress,
 } from '../../db/queries/today';
 import { useLocalQuery } from '../useLocalQuery';
-import { useMember } from '../useSession';
+import { useServerQuery } from '../useServerQuery';
 import { useToday } from '../useToday';
 
 export type { SetupProgress };
@@ -17,9 +18,23 @@ export function useSetupProgress(): UseQueryResult<SetupProgress> {
 }
 
 export function useCollectionTotals(): UseQueryResult<CollectionTotals> {
-  const memberId = useMember().id;
   const today = useToday();
-  return useLocalQuery(['collectionTotals', today], (reader) =>
-    getCollectionTotals(reader, memberId, today),
+  return useLocalQuery(['collectionTotals', today], (reader) => getCollectionTotals(reader, today));
+}
+
+export function useUnbilledCustomerCount(month: string): UseQueryResult<number> {
+  return useLocalQuery(
+    ['unbilledCustomerCount', month],
+    (reader) => countUnbilledCustomers(reader, month),
+    { tables: ['customers'] },
   );
+}
+
+/** Oldest first. Empty while offline, when the last answer may name a day that is marked since. */
+export function useUnmarkedDates(): string[] {
+  const today = useToday();
+  const { data, error } = useServerQuery(['unmarkedDates', today], (api) =>
+    api.get('/deliveries/unmarked-dates'),
+  );
+  return data && !error ? data.dates : [];
 }

@@ -88,6 +88,7 @@ export const billing = {
     paid: 'Paid towards this bill',
   },
   laterDue: 'Also due, for later dates',
+  gstRate: 'GST {{percent}}%',
   dailyQuantities: 'Day by day',
   sharePdf: 'Share PDF',
   shareFailed: 'Could not open sharing on this phone. Try again.',

@@ -3,6 +3,7 @@ export const customers = {
   activeCount: '{{total}} active',
   searchPlaceholder: 'Search name, phone or address',
   filter: 'Show customers',
+  lowAdvance: 'Advance running out',
   withDues: 'With dues',
   noResultsMessage: 'Try a shorter name, the phone number or a landmark.',
   emptyTitle: 'No customers yet',
@@ -80,6 +81,12 @@ export const customers = {
     scheduled: 'To deliver',
   },
   dayUnavailable: 'Not loaded',
+  monthAmount: 'Month’s amount',
+  monthAmounts: {
+    billed: 'Billed',
+    corrected: 'Corrected after billing',
+    unbilled: 'Not yet billed',
+  },
   deliveredTotal: '{{product}} delivered',
   olderHistoryOffline: 'Entries older than a week need the internet.',
 };

@@ -7,6 +7,19 @@ export const ledger = {
   quantityChange: '{{quantity}} instead of {{previousQuantity}}',
   emptyTitle: 'Nothing in the ledger yet',
   emptyMessage: 'Final bills and payments appear here.',
+  running: {
+    due: 'Billed due',
+    advance: 'Advance',
+    unbilled: 'Not yet billed',
+    toPay: 'To pay',
+    advanceLeft: 'Advance left',
+  },
+  marks: {
+    manual: 'Marked by {{name}} · {{time}}',
+    bulk: 'Marked with the rest by {{name}} · {{time}}',
+    assumed: 'Counted as delivered without marking · {{time}}',
+    corrected: 'Corrected by {{name}} · {{time}}',
+  },
   reasons: {
     invoice: 'Bill',
     invoice_void: 'Voided',
@@ -28,6 +41,8 @@ export const ledger = {
     billed: '{{quantity}} billed for {{date}}',
     deliveredQuantity: 'Really delivered',
     unchanged: 'This is what was billed. Change the quantity.',
+    alreadyCorrected: 'Already corrected to',
+    sameAsCorrected: 'It is already corrected to this. Change the quantity.',
     customAmount: 'A different amount',
     offline: 'An adjustment needs the internet. Connect, then try again.',
     alreadySaved: 'This adjustment was already saved, as you first entered it. See the ledger.',

@@ -5,6 +5,19 @@ export const today = {
   backToToday: 'Go to today',
   pendingCollection: 'Pending collection',
   cashCollected: 'Your cash today',
+  teamCashCollected: 'Cash today',
+  holiday: 'Holiday',
+  billsReady: {
+    message_one: '{{count}} bill for {{month}} is ready to check.',
+    message_other: '{{count}} bills for {{month}} are ready to check.',
+    open: 'Check',
+  },
+  unmarkedDays: {
+    message: 'Stops not marked on {{dates}}',
+    more_one: '{{dates}} and {{count}} earlier day',
+    more_other: '{{dates}} and {{count}} earlier days',
+    open: 'Open {{date}}',
+  },
   stopCount_one: '{{count}} stop',
   stopCount_other: '{{count}} stops',
   statusCounts: {

@@ -87,6 +87,7 @@ export const billing: typeof source = {
     paid: 'इस बिल के लिए जमा',
   },
   laterDue: 'इसके बाद का बाकी',
+  gstRate: 'GST {{percent}}%',
   dailyQuantities: 'रोज़ का हिसाब',
   sharePdf: 'PDF भेजें',
   shareFailed: 'इस फ़ोन से भेजा नहीं जा सका। फिर से कोशिश करें।',

@@ -5,6 +5,7 @@ export const customers: typeof source = {
   activeCount: '{{total}} चालू',
   searchPlaceholder: 'नाम, फ़ोन या पता खोजें',
   filter: 'ग्राहक दिखाएँ',
+  lowAdvance: 'एडवांस खत्म होने वाला',
   withDues: 'उधारी वाले',
   noResultsMessage: 'छोटा नाम, फ़ोन नंबर या पास की पहचान लिखकर देखें।',
   emptyTitle: 'अभी कोई ग्राहक नहीं',
@@ -82,6 +83,8 @@ export const customers: typeof source = {
     scheduled: 'देना है',
   },
   dayUnavailable: 'लोड नहीं हुआ',
+  monthAmount: 'महीने की रकम',
+  monthAmounts: { billed: 'बिल बन चुका', corrected: 'बिल के बाद सुधार', unbilled: 'बिल बनना बाकी' },
   deliveredTotal: 'कुल दिया: {{product}}',
   olderHistoryOffline: 'हफ़्ते से पुरानी एंट्री के लिए इंटरनेट चाहिए।',
 };

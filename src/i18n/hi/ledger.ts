@@ -9,6 +9,19 @@ export const ledger: typeof source = {
   quantityChange: '{{previousQuantity}} की जगह {{quantity}}',
   emptyTitle: 'खाते में अभी कुछ नहीं',
   emptyMessage: 'पक्के बिल और जमा यहाँ दिखेंगे।',
+  running: {
+    due: 'बिल का बाकी',
+    advance: 'एडवांस',
+    unbilled: 'बिल बनना बाकी',
+    toPay: 'देना है',
+    advanceLeft: 'बचा एडवांस',
+  },
+  marks: {
+    manual: '{{name}} ने दर्ज किया · {{time}}',
+    bulk: '{{name}} ने बाकी सबके साथ दर्ज किया · {{time}}',
+    assumed: 'बिना दर्ज किए पहुँचाया माना · {{time}}',
+    corrected: '{{name}} ने सुधारा · {{time}}',
+  },
   reasons: {
     invoice: 'बिल',
     invoice_void: 'रद्द बिल',
@@ -30,6 +43,8 @@ export const ledger: typeof source = {
     billed: '{{date}} के बिल में {{quantity}}',
     deliveredQuantity: 'असल में दिया',
     unchanged: 'बिल में इतना ही है। मात्रा बदलें।',
+    alreadyCorrected: 'पिछले सुधार के बाद',
+    sameAsCorrected: 'सुधार के बाद इतना ही है। मात्रा बदलें।',
     customAmount: 'दूसरी रकम',
     offline: 'सुधार के लिए इंटरनेट चाहिए। जुड़ने के बाद फिर कोशिश करें।',
     alreadySaved: 'यह सुधार पहली बार भरी रकम के साथ सेव हो चुका है। खाता देखें।',

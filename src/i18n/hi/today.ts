@@ -7,6 +7,19 @@ export const today: typeof source = {
   backToToday: 'आज पर जाएँ',
   pendingCollection: 'कुल उधारी',
   cashCollected: 'आज आपने लिया नकद',
+  teamCashCollected: 'आज का नकद',
+  holiday: 'छुट्टी',
+  billsReady: {
+    message_one: '{{month}} का {{count}} बिल जाँचने के लिए तैयार है।',
+    message_other: '{{month}} के {{count}} बिल जाँचने के लिए तैयार हैं।',
+    open: 'जाँचें',
+  },
+  unmarkedDays: {
+    message: 'दर्ज करना बाकी: {{dates}}',
+    more_one: '{{dates}} और पहले का {{count}} दिन',
+    more_other: '{{dates}} और पहले के {{count}} दिन',
+    open: '{{date}} खोलें',
+  },
   stopCount_one: '{{count}} घर',
   stopCount_other: '{{count}} घर',
   statusCounts: {

@@ -87,6 +87,7 @@ export const billing: typeof source = {
     paid: 'या बिलापोटी जमा',
   },
   laterDue: 'यानंतरची बाकी',
+  gstRate: 'GST {{percent}}%',
   dailyQuantities: 'रोजचा हिशोब',
   sharePdf: 'PDF पाठवा',
   shareFailed: 'या फोनवरून पाठवता आले नाही. पुन्हा प्रयत्न करा.',

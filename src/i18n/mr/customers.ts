@@ -5,6 +5,7 @@ export const customers: typeof source = {
   activeCount: '{{total}} चालू',
   searchPlaceholder: 'नाव, फोन किंवा पत्ता शोधा',
   filter: 'ग्राहक दाखवा',
+  lowAdvance: 'आगाऊ संपत आलेले',
   withDues: 'उधारी असलेले',
   noResultsMessage: 'लहान नाव, फोन नंबर किंवा जवळची खूण लिहून पहा.',
   emptyTitle: 'अजून ग्राहक नाहीत',
@@ -82,6 +83,8 @@ export const customers: typeof source = {
     scheduled: 'द्यायचे',
   },
   dayUnavailable: 'लोड झाले नाही',
+  monthAmount: 'महिन्याची रक्कम',
+  monthAmounts: { billed: 'बिल झालेले', corrected: 'बिलानंतरची दुरुस्ती', unbilled: 'बिल व्हायचे बाकी' },
   deliveredTotal: 'एकूण दिले: {{product}}',
   olderHistoryOffline: 'आठवड्यापेक्षा जुन्या नोंदींसाठी इंटरनेट हवे.',
 };

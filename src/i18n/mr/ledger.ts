@@ -9,6 +9,19 @@ export const ledger: typeof source = {
   quantityChange: '{{previousQuantity}} ऐवजी {{quantity}}',
   emptyTitle: 'खात्यात अजून काही नाही',
   emptyMessage: 'पक्की बिले आणि जमा इथे दिसतील.',
+  running: {
+    due: 'बिलाची बाकी',
+    advance: 'आगाऊ',
+    unbilled: 'बिल व्हायचे बाकी',
+    toPay: 'देणे',
+    advanceLeft: 'आगाऊ शिल्लक',
+  },
+  marks: {
+    manual: '{{name}} यांनी नोंद केली · {{time}}',
+    bulk: '{{name}} यांनी उरलेल्यांसोबत नोंद केली · {{time}}',
+    assumed: 'नोंद न करता दिले असे धरले · {{time}}',
+    corrected: '{{name}} यांनी दुरुस्त केले · {{time}}',
+  },
   reasons: {
     invoice: 'बिल',
     invoice_void: 'रद्द बिल',
@@ -30,6 +43,8 @@ export const ledger: typeof source = {
     billed: '{{date}} साठी बिलात {{quantity}}',
     deliveredQuantity: 'प्रत्यक्षात दिले',
     unchanged: 'बिलात एवढेच आहे. प्रमाण बदला.',
+    alreadyCorrected: 'आधीच्या दुरुस्तीनंतर',
+    sameAsCorrected: 'दुरुस्तीनंतर एवढेच आहे. प्रमाण बदला.',
     customAmount: 'वेगळी रक्कम',
     offline: 'दुरुस्तीसाठी इंटरनेट लागते. जोडल्यावर पुन्हा प्रयत्न करा.',
     alreadySaved: 'ही दुरुस्ती पहिल्यांदा भरलेल्या रकमेसह सेव्ह झाली आहे. खाते पाहा.',

@@ -7,6 +7,19 @@ export const today: typeof source = {
   backToToday: 'आजचे पाहा',
   pendingCollection: 'एकूण उधारी',
   cashCollected: 'आज तुम्ही घेतलेली रोख',
+  teamCashCollected: 'आजची रोख',
+  holiday: 'सुट्टी',
+  billsReady: {
+    message_one: '{{month}} चे {{count}} बिल तपासायला तयार आहे.',
+    message_other: '{{month}} ची {{count}} बिले तपासायला तयार आहेत.',
+    open: 'तपासा',
+  },
+  unmarkedDays: {
+    message: 'नोंद राहिली आहे: {{dates}}',
+    more_one: '{{dates}} आणि आधीचा {{count}} दिवस',
+    more_other: '{{dates}} आणि आधीचे {{count}} दिवस',
+    open: '{{date}} उघडा',
+  },
   stopCount_one: '{{count}} घर',
   stopCount_other: '{{count}} घरे',
   statusCounts: {

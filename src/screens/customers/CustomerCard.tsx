@@ -1,4 +1,5 @@
 import type { Customer } from '@domain/customer';
+import { isAdvanceLow } from '@domain/unbilled';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ import {
 } from '../../components';
 import { theme } from '../../constants/theme';
 import { usePermission } from '../../hooks';
+import { formatLabeledAmounts, listRunningAmounts } from '../../i18n/customerMessages';
 import { formatAddress } from '../shared/displayText';
 
 export const CustomerCard = memo(function CustomerCard({
@@ -25,6 +27,7 @@ export const CustomerCard = memo(function CustomerCard({
   const navigation = useNavigation();
   const canViewBilling = usePermission('view_billing');
   const subtitle = formatAddress(customer) || customer.phone;
+  const isAdvanceInUse = (customer.balancePaise ?? 0) < 0 && Boolean(customer.unbilledPaise);
   return (
     <CardContainer
       onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
@@ -39,6 +42,12 @@ export const CustomerCard = memo(function CustomerCard({
           <Typography variant="caption" color="textSecondary" numberOfLines={1}>
             {subtitle}
           </Typography>
+        )}
+        {isAdvanceInUse && (
+          <StatusTag
+            tone={isAdvanceLow(customer) ? 'warning' : 'neutral'}
+            label={formatLabeledAmounts(listRunningAmounts(t, customer).slice(-1))}
+          />
         )}
         {!customer.active && <StatusTag label={t('common.inactive')} tone="neutral" />}
       </Fill>

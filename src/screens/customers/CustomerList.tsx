@@ -28,6 +28,7 @@ function useFilterOptions({
   return useMemo(() => {
     const options: ChoiceOption<CustomerFilter>[] = [
       { value: 'due', label: t('customers.withDues') },
+      { value: 'lowAdvance', label: t('customers.lowAdvance') },
       ...routes.map((route) => ({ value: `route:${route.id}` as const, label: route.name })),
       { value: 'noRoute', label: t('common.noRoute') },
       { value: 'inactive', label: t('common.inactive') },

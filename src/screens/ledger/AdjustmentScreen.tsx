@@ -29,6 +29,7 @@ function DeliveryAdjustment({
         customer={customer}
         product={product}
         delivery={delivery}
+        billedQty={query.data.billedQty}
         previousQty={query.data.previousQty}
       />
     );

@@ -72,7 +72,7 @@ export function AmountAdjustmentForm({ customer }: { customer: Customer }): Reac
         label={t('common.reason')}
         hint={t('ledger.adjustment.reasonHint')}
       />
-      <BalancePreview balancePaise={customer.balancePaise} changePaise={changePaise} />
+      <BalancePreview customer={customer} changePaise={changePaise} />
     </FormScreen>
   );
 }

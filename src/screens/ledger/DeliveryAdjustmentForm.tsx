@@ -19,6 +19,7 @@ import {
   QueryContent,
   useZodForm,
 } from '../../components';
+import { LabelValueRow } from '../../components/content/LabelValueRow';
 import { useFormatters } from '../../hooks';
 import { useAdjustmentPreview, type DeliveryCorrection } from '../../hooks/queries/ledger';
 import { useAdjustmentSubmit } from './useAdjustmentSubmit';
@@ -27,6 +28,7 @@ interface DeliveryAdjustmentFormProps {
   customer: Customer;
   product: Product;
   delivery: DeliveryCorrection;
+  billedQty: number;
   /** The billed quantity, with earlier adjustments. */
   previousQty: number;
 }
@@ -41,14 +43,17 @@ export function DeliveryAdjustmentForm({
   customer,
   product,
   delivery,
+  billedQty,
   previousQty,
 }: DeliveryAdjustmentFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity, formatFullDate } = useFormatters();
   const submitAdjustment = useAdjustmentSubmit();
-  // Starts on the usual correction: a billed day was not delivered, or a skipped day was.
+  const isCorrected = previousQty !== billedQty;
+  // The usual first correction: a billed day was not delivered, or a skipped day was.
+  const oppositeQty = billedQty > 0 ? 0 : 1;
   const form = useZodForm(correctionFormSchema, {
-    deliveredQty: previousQty > 0 ? 0 : 1,
+    deliveredQty: isCorrected ? previousQty : oppositeQty,
     customAmountPaise: null,
     note: null,
   });
@@ -69,7 +74,11 @@ export function DeliveryAdjustmentForm({
 
   async function submitCorrection({ note }: z.output<typeof correctionFormSchema>): Promise<void> {
     if (deliveredQty === initialQty) {
-      form.setError('deliveredQty', { message: t('ledger.adjustment.unchanged') });
+      form.setError('deliveredQty', {
+        message: t(
+          isCorrected ? 'ledger.adjustment.sameAsCorrected' : 'ledger.adjustment.unchanged',
+        ),
+      });
       return;
     }
     const amountPaise =
@@ -91,10 +100,16 @@ export function DeliveryAdjustmentForm({
           tone="neutral"
           title={product.name}
           subtitle={t('ledger.adjustment.billed', {
-            quantity: formatQuantity(previousQty, product),
+            quantity: formatQuantity(billedQty, product),
             date: formatFullDate(delivery.date),
           })}
         />
+        {isCorrected && (
+          <LabelValueRow
+            label={t('ledger.adjustment.alreadyCorrected')}
+            value={formatQuantity(previousQty, product)}
+          />
+        )}
         <FormStepperField
           control={form.control}
           name="deliveredQty"
@@ -105,18 +120,20 @@ export function DeliveryAdjustmentForm({
           formatValue={(quantity) => formatQuantity(quantity, product)}
         />
       </CardContainer>
-      <QueryContent query={previewQuery}>
-        {({ amountPaise }) => (
-          <AmountHero
-            tone={isCredit ? 'success' : 'warning'}
-            icon={isCredit ? 'remove-circle-outline' : 'add-circle-outline'}
-            label={t(isCredit ? 'ledger.adjustment.credit' : 'ledger.adjustment.debit')}
-            amountPaise={
-              amountPaiseField.safeParse(customAmountPaise).data ?? Math.abs(amountPaise)
-            }
-          />
-        )}
-      </QueryContent>
+      {deliveredQty !== initialQty && (
+        <QueryContent query={previewQuery}>
+          {({ amountPaise }) => (
+            <AmountHero
+              tone={isCredit ? 'success' : 'warning'}
+              icon={isCredit ? 'remove-circle-outline' : 'add-circle-outline'}
+              label={t(isCredit ? 'ledger.adjustment.credit' : 'ledger.adjustment.debit')}
+              amountPaise={
+                amountPaiseField.safeParse(customAmountPaise).data ?? Math.abs(amountPaise)
+              }
+            />
+          )}
+        </QueryContent>
+      )}
       <MoreOptions>
         <FormAmountField
           isOptional

@@ -1,25 +1,32 @@
+import { getRunningBalancePaise } from '@domain/unbilled';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, LabelValueRow } from '../../components';
-import { formatBalance } from '../../i18n/customerMessages';
+import { formatBalance, type RunningAccount } from '../../i18n/customerMessages';
+import { RunningAmounts } from '../shared/RunningAmounts';
 
 interface BalancePreviewProps {
-  /** Null for a member who sees no amounts. */
-  balancePaise: number | null;
+  customer: RunningAccount;
   /** Zero or NaN while the form has no valid amount. */
-  changePaise: number;
+  changePaise?: number;
 }
 
+/** Renders nothing for a member who sees no amounts. */
 export function BalancePreview({
-  balancePaise,
-  changePaise,
+  customer,
+  changePaise = 0,
 }: BalancePreviewProps): ReactElement | null {
   const { t } = useTranslation();
+  const balancePaise = getRunningBalancePaise(customer);
   if (balancePaise === null) return null;
   return (
     <Column gap="xs">
-      <LabelValueRow label={t('ledger.balanceNow')} value={formatBalance(t, balancePaise)} />
+      {customer.unbilledPaise ? (
+        <RunningAmounts customer={customer} />
+      ) : (
+        <LabelValueRow label={t('ledger.balanceNow')} value={formatBalance(t, balancePaise)} />
+      )}
       {Boolean(changePaise) && (
         <LabelValueRow
           label={t('ledger.balanceAfter')}

@@ -20,7 +20,7 @@ import {
 } from '../../components';
 import { theme } from '../../constants/theme';
 import { usePermission, useSyncOnMount, useToday, type QueryState } from '../../hooks';
-import { useCashCollected, useCashPayments } from '../../hooks/queries/payments';
+import { useCashCollected, useDailyCash } from '../../hooks/queries/payments';
 import type { StackScreenProps } from '../shared/params';
 import { GroupedPaymentList } from './GroupedPaymentList';
 
@@ -75,26 +75,17 @@ function NoCashMessage({ query }: { query: QueryState<unknown> }): ReactElement 
 
 function RecentCashList({ date, renderHeader }: CashListProps): ReactElement {
   const { t } = useTranslation();
-  const query = useCashPayments(date);
-  // Deposit entries are not synced, so only the server can add them up.
-  const canViewDeposits = usePermission('view_billing');
-  const serverQuery = useCashCollected(date, { enabled: canViewDeposits });
-  const deposits = serverQuery.data?.items.filter((item) => item.depositPaise > 0) ?? [];
-  const depositPaise = sumBy(deposits, (item) => item.depositPaise);
+  const query = useDailyCash(date);
+  const { payments: allPayments = [], deposits = [], totalPaise } = query.data ?? {};
   const header = (
     <>
-      {renderHeader(query.data && sumAmounts(query.data) + depositPaise)}
-      {serverQuery.isLoadingError && (
-        <Typography variant="caption" color="textSecondary" align="center">
-          {t('payments.cash.depositsOffline')}
-        </Typography>
-      )}
-      {depositPaise > 0 && (
+      {renderHeader(totalPaise)}
+      {deposits.length > 0 && (
         <CardContainer title={t('payments.cash.deposits')}>
           {deposits.map((item) => (
             <LabelValueRow
               key={item.memberId}
-              label={item.memberName}
+              label={item.memberName ?? t('payments.cash.teammate')}
               value={formatRupees(item.depositPaise)}
             />
           ))}
@@ -105,7 +96,7 @@ function RecentCashList({ date, renderHeader }: CashListProps): ReactElement {
   return (
     <GroupedPaymentList
       header={header}
-      groups={groupBy(query.data ?? [], (payment) => payment.recordedBy)}
+      groups={groupBy(allPayments, (payment) => payment.recordedBy)}
       renderGroupHeader={({ recordedByName }, payments) => (
         <MemberTotal
           memberName={recordedByName ?? t('payments.cash.teammate')}
@@ -113,7 +104,7 @@ function RecentCashList({ date, renderHeader }: CashListProps): ReactElement {
           paymentCount={payments.length}
         />
       )}
-      empty={depositPaise > 0 ? null : <NoCashMessage query={query} />}
+      empty={deposits.length > 0 ? null : <NoCashMessage query={query} />}
     />
   );
 }

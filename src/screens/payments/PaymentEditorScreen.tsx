@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardContainer, LabelValueRow, QueryScreen, ScreenLayout } from '../../components';
+import { Button, CardContainer, QueryScreen, ScreenLayout } from '../../components';
 import { useService } from '../../hooks';
 import { useCustomers } from '../../hooks/queries/customers';
-import { formatBalance } from '../../i18n/customerMessages';
 import { useDevice } from '../../lib/DeviceContext';
 import { recordPayment } from '../../services/ledger';
 import type { StackScreenProps } from '../shared/params';
+import { BalancePreview } from './BalancePreview';
 import { PaymentForm, type PaymentValues } from './PaymentForm';
 import { PaymentHero } from './PaymentSheet';
 import { ReceiptButton } from './ReceiptButton';
@@ -38,11 +38,7 @@ function PaymentConfirmation({
       <PaymentHero payment={payment} />
       {customer.balancePaise !== null && (
         <CardContainer>
-          <LabelValueRow
-            isEmphasized
-            label={t('ledger.balanceNow')}
-            value={formatBalance(t, customer.balancePaise)}
-          />
+          <BalancePreview customer={customer} />
         </CardContainer>
       )}
       {onRecordAnother && (

@@ -1,6 +1,5 @@
 import type { Customer } from '@domain/customer';
 import { PAYMENT_MODES, type PaymentMode } from '@domain/enums';
-import { formatRupees } from '@domain/money';
 import { listPaymentPermissions, paymentPayloadSchema } from '@domain/payment';
 import { hasPermission, type MemberAccess } from '@domain/permissions';
 import { useMemo, type ReactElement } from 'react';
@@ -22,6 +21,7 @@ import {
 import { useMember, useToday } from '../../hooks';
 import { formatAddress } from '../shared/displayText';
 import { BalancePreview } from './BalancePreview';
+import { useDueOptions } from './useDueOptions';
 
 export function listAllowedModes(member: MemberAccess): PaymentMode[] {
   return PAYMENT_MODES.filter((mode) =>
@@ -60,14 +60,14 @@ export function PaymentForm({ customers, defaults, onSubmit }: PaymentFormProps)
       })),
     [customers],
   );
-  const { name, balancePaise = null } = customers.find(({ id }) => id === customerId) ?? {};
-  const duePaise = balancePaise ?? 0;
+  const selectedCustomer = customers.find(({ id }) => id === customerId);
+  const dueOptions = useDueOptions(selectedCustomer);
   const isCustomerFixed = defaults.customerId !== undefined;
 
   return (
     <FormScreen
       title={t('payments.record')}
-      subtitle={isCustomerFixed ? name : undefined}
+      subtitle={isCustomerFixed ? selectedCustomer?.name : undefined}
       form={form}
       onSubmit={onSubmit}
     >
@@ -86,18 +86,24 @@ export function PaymentForm({ customers, defaults, onSubmit }: PaymentFormProps)
           name="amountPaise"
           label={t('common.amount')}
         />
-        {duePaise > 0 && !amountPaise ? (
-          <Button
-            label={t('payments.fullDue', { amount: formatRupees(duePaise) })}
-            variant="secondary"
-            size="compact"
-            onPress={() =>
-              form.setValue('amountPaise', duePaise, { shouldDirty: true, shouldValidate: true })
-            }
-          />
-        ) : (
-          <BalancePreview balancePaise={balancePaise} changePaise={-amountPaise} />
+        {selectedCustomer && (
+          <BalancePreview customer={selectedCustomer} changePaise={-amountPaise} />
         )}
+        {!amountPaise &&
+          dueOptions.map((option) => (
+            <Button
+              key={option.value}
+              label={option.label}
+              variant="secondary"
+              size="compact"
+              onPress={() =>
+                form.setValue('amountPaise', option.amountPaise, {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
+              }
+            />
+          ))}
       </Column>
       <FormChoiceField
         control={control}

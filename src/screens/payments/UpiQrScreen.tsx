@@ -15,10 +15,13 @@ import {
   SwitchRow,
   Typography,
 } from '../../components';
+import { ChipGroup } from '../../components/inputs/ChipGroup';
 import { theme } from '../../constants/theme';
 import { useBusiness, useMember, usePermission } from '../../hooks';
 import { CustomerDetailsLoader } from '../shared/CustomerDetailsLoader';
 import type { StackScreenProps } from '../shared/params';
+import { RunningAmounts } from '../shared/RunningAmounts';
+import { useDueOptions, type DueOption } from './useDueOptions';
 
 const QR_CODE_SIZE = 240;
 
@@ -26,12 +29,22 @@ function QrCodeCard({ customer, upiId }: { customer: Customer; upiId: string }):
   const { t } = useTranslation();
   const payeeName = useBusiness().name;
   const [isAmountOpen, setIsAmountOpen] = useState(false);
-  // The balance is null for a member who sees no amounts.
-  const duePaise = customer.balancePaise ?? 0;
-  const amountPaise = duePaise > 0 && !isAmountOpen ? duePaise : null;
+  const [selectedValue, setSelectedValue] = useState<DueOption['value']>();
+  const dueOptions = useDueOptions(customer);
+  const due = dueOptions.find(({ value }) => value === selectedValue) ?? dueOptions[0];
+  const amountPaise = due && !isAmountOpen ? due.amountPaise : null;
 
   return (
     <>
+      {dueOptions.length > 1 && !isAmountOpen && (
+        <ChipGroup
+          isScrollable
+          label={t('common.amount')}
+          options={dueOptions}
+          value={due?.value}
+          onChange={setSelectedValue}
+        />
+      )}
       <CardContainer style={styles.card}>
         {amountPaise === null ? (
           <Typography variant="subheading" align="center">
@@ -54,7 +67,8 @@ function QrCodeCard({ customer, upiId }: { customer: Customer; upiId: string }):
           {upiId}
         </Typography>
       </CardContainer>
-      {duePaise > 0 && (
+      {Boolean(customer.unbilledPaise) && <RunningAmounts customer={customer} />}
+      {due && (
         <SwitchRow
           label={t('payments.upi.otherAmount')}
           value={isAmountOpen}

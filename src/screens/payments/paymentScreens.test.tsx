@@ -3,7 +3,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { renderStackScreen } from '../../../test/support/render';
 import { buildCustomer, buildPayment, TODAY } from '../../../test/support/rowFactories';
-import { recordPayment } from '../../services/ledger';
+import { recordDepositEntry, recordPayment } from '../../services/ledger';
 import { CashCollectedScreen } from './CashCollectedScreen';
 import { PaymentEditorScreen } from './PaymentEditorScreen';
 import { UpiQrScreen } from './UpiQrScreen';
@@ -88,14 +88,21 @@ describe('CashCollectedScreen', () => {
     expect(await screen.findByLabelText('You collected: ₹700')).toBeOnTheScreen();
   });
 
-  it("adds the day's cash deposits to the phone's payments", async () => {
+  it("adds the day's cash deposits to the phone's payments, offline too", async () => {
     const payments = [buildPayment({ customerId, amountPaise: 50_000 })];
-    const items = [{ memberId: 'member-2', memberName: 'Raju', depositPaise: 30_000 }];
-
-    await renderStackScreen(CashCollectedScreen, undefined, {
+    const app = await renderStackScreen(CashCollectedScreen, undefined, {
       rows: { ...rows, payments },
-      responses: { 'GET /payments/cash-collected': { items } },
     });
+    app.server.isReachable = false;
+
+    await act(() =>
+      app.run(recordDepositEntry, {
+        customerId,
+        kind: 'received',
+        amountPaise: 30_000,
+        date: TODAY,
+      }),
+    );
 
     expect(await screen.findByLabelText('Total cash: ₹800')).toBeOnTheScreen();
   });
@@ -134,4 +141,57 @@ describe('UpiQrScreen', () => {
 
     expect(await screen.findByText('Ask the owner to add it.')).toBeOnTheScreen();
   });
+});
+
+describe('an advance of ₹700, with 24 × ₹40 not yet billed', () => {
+  const options = {
+    rows: { customers: [{ ...customer, balancePaise: -70_000, unbilledPaise: 96_000 }] },
+    business: { upiId: 'gokul@okbank' },
+  };
+
+  it('leaves ₹260 to pay on the payment form', async () => {
+    await renderStackScreen(PaymentEditorScreen, { customerId }, options);
+
+    expect(
+      await screen.findByLabelText('Advance ₹700 · Not yet billed ₹960 · To pay ₹260'),
+    ).toBeOnTheScreen();
+  });
+
+  it('leaves ₹160 to pay on the receipt for ₹100', async () => {
+    const { device } = await renderStackScreen(PaymentEditorScreen, { customerId }, options);
+    const expectedText = 'Advance ₹800 · Not yet billed ₹960 · To pay ₹160';
+    await userEvent.paste(await screen.findByLabelText('Amount'), '100');
+    await pressButton('Save');
+    await screen.findByText('Payment saved');
+    await screen.findByLabelText(expectedText);
+
+    await pressButton('Send receipt');
+
+    expect(device.openUrl).toHaveBeenCalledWith(
+      expect.stringContaining(encodeURIComponent(expectedText)),
+    );
+  });
+
+  it('asks for ₹260 in the QR code', async () => {
+    await renderStackScreen(UpiQrScreen, { customerId }, options);
+
+    await screen.findByText('gokul@okbank');
+
+    expect(screen.UNSAFE_getByType(QRCode).props.value).toContain('am=260.00');
+  });
+});
+
+it('lets a customer pay only what is billed by QR code', async () => {
+  await renderStackScreen(
+    UpiQrScreen,
+    { customerId },
+    {
+      rows: { customers: [{ ...customer, unbilledPaise: 30_000 }] },
+      business: { upiId: 'gokul@okbank' },
+    },
+  );
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Billed only: ₹2,000' }));
+
+  expect(screen.UNSAFE_getByType(QRCode).props.value).toContain('am=2000.00');
 });

@@ -28,7 +28,7 @@ export function CollectionTiles(): ReactElement | null {
       {canCollectCash && (
         <MetricTile
           icon="cash-outline"
-          label={t('today.cashCollected')}
+          label={t(canViewBilling ? 'today.teamCashCollected' : 'today.cashCollected')}
           value={formatRupees(totals.cashPaise)}
           onPress={() => navigation.navigate('CashCollected')}
         />

@@ -1,4 +1,5 @@
 import { DELIVERY_LINE_STATUSES } from '@domain/enums';
+import { listRouteHolidays } from '@domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import {
   StatusTag,
   Typography,
 } from '../../components';
+import { useHolidays } from '../../hooks/queries/routes';
 import type { RouteSummary } from '../../services/stops';
 import { STATUS_STYLES } from '../deliveries/lineDisplay';
 
@@ -32,8 +34,12 @@ export const RouteProgressCard = memo(function RouteProgressCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = route?.name ?? t('common.noRoute');
+  const [holiday] = listRouteHolidays(useHolidays().data ?? [], route?.id ?? null, date);
+  const emptyText = holiday
+    ? [t('today.holiday'), holiday.note].filter(Boolean).join(': ')
+    : t('routeRun.noStops');
   const stopCountText =
-    counts.total > 0 ? t('today.stopCount', { count: counts.total }) : t('routeRun.noStops');
+    counts.total > 0 ? t('today.stopCount', { count: counts.total }) : emptyText;
 
   return (
     <CardContainer

@@ -106,7 +106,7 @@ describe('collections', () => {
     expect(await screen.findByLabelText('Pending collection: ₹1,00,000')).toBeOnTheScreen();
   });
 
-  it("counts only this member's unreversed cash of today", async () => {
+  it("counts the team's unreversed cash and cash deposits of today, as Cash collected does", async () => {
     const rows = buildRoundRows();
     const payments = [
       { amountPaise: 12_000 },
@@ -116,10 +116,59 @@ describe('collections', () => {
       { reversalReason: 'Typed twice' },
     ].map((overrides) => buildPayment({ customerId: rows.customers[0].id, ...overrides }));
 
-    await renderToday({ ...rows, payments });
+    const depositEntries = ['cash', 'upi'].map((mode) => ({
+      ...payments[0],
+      id: randomUUID(),
+      kind: 'received',
+      mode,
+      amountPaise: 30_000,
+    }));
 
-    expect(await screen.findByLabelText('Your cash today: ₹120')).toBeOnTheScreen();
+    await renderToday({ ...rows, payments, depositEntries });
+
+    expect(await screen.findByLabelText('Cash today: ₹920')).toBeOnTheScreen();
   });
+});
+
+describe('earlier work', () => {
+  it('counts the customers whose last month is not billed', async () => {
+    const customers = ['2026-10', '2026-10', '2026-11'].map((month) => ({
+      unbilledMonths: [{ month, chargePaise: 1000, lines: [] }],
+    }));
+
+    await renderToday(buildRoundRows(customers));
+
+    expect(
+      await screen.findByText('2 bills for October 2026 are ready to check.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('names the latest unmarked days, and opens the last', async () => {
+    const dates = ['2026-10-30', '2026-11-05', '2026-11-06', '2026-11-08'];
+    await renderToday(buildRoundRows(), {
+      responses: { 'GET /deliveries/unmarked-dates': { dates } },
+    });
+    await screen.findByText('Stops not marked on 5 Nov, 6 Nov, 8 Nov and 1 earlier day');
+
+    await pressButton('Open 8 Nov');
+
+    expect(await screen.findByText('Sun, 8 Nov')).toBeOnTheScreen();
+  });
+});
+
+it('names the holiday on a route that has no stops', async () => {
+  const holiday = {
+    id: randomUUID(),
+    fromDate: TODAY,
+    toDate: TODAY,
+    routeId: null,
+    productId: null,
+    note: 'Diwali',
+  };
+
+  await renderToday({ ...buildRoundRows(), holidays: [holiday] });
+
+  expect(await screen.findByText('Holiday: Diwali')).toBeOnTheScreen();
 });
 
 describe('the low-stock banner', () => {

@@ -20,6 +20,7 @@ import { useDevice } from '../../lib/DeviceContext';
 import { NeedsReviewNotice } from '../reviews/NeedsReviewNotice';
 import { InvitationNotice } from '../settings/InvitationNotice';
 import { ClockSkewNotice, UpdateRequiredNotice } from '../syncIssues/syncNotices';
+import { BillsReadyNotice, UnmarkedDaysNotice } from './backlogNotices';
 import { CollectionTiles } from './CollectionTiles';
 import { LowStockBanners } from './LowStockBanners';
 import { OtherDateNotice } from './OtherDateNotice';
@@ -129,6 +130,7 @@ export function TodayScreen(): ReactElement {
 
   // Routes are optional: customers without one are listed under "No route".
   const isSetUp = setup?.hasProduct && setup.hasCustomer;
+  const showsToday = isSetUp && date === today;
   const receivesPushes = member.role !== 'staff';
 
   return (
@@ -145,7 +147,11 @@ export function TodayScreen(): ReactElement {
       {setup && !isSetUp && hasPermission(member, 'view_all_routes') && (
         <SetupPrompts progress={setup} />
       )}
-      {isSetUp && date === today && <CollectionTiles />}
+      {showsToday && hasPermission(member, 'manage_billing') && <BillsReadyNotice />}
+      {showsToday && <CollectionTiles />}
+      {showsToday && hasPermission(member, 'mark_deliveries') && (
+        <UnmarkedDaysNotice onOpenDate={selectDate} />
+      )}
       <RouteList date={date} />
       {isSetUp && <QuickActions />}
       {receivesPushes && <NotificationNotice />}

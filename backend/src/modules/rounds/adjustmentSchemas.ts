@@ -27,13 +27,15 @@ export type AdjustmentPreviewRequest = z.infer<typeof adjustmentPreviewRequestSc
 
 export const adjustmentPreviewSchema = z
   .object({
+    billedQty: z.number(),
     previousQty: z.number().describe('The billed quantity, with earlier adjustments.'),
     deliveredQty: z.number(),
     unitPricePaise: z.int(),
     amountPaise: z.int().describe("Positive raises the customer's dues."),
   })
   .meta({ id: 'AdjustmentPreview' });
-export type AdjustmentPreview = z.infer<typeof adjustmentPreviewSchema>;
+export type AdjustmentPreviewResponse = z.infer<typeof adjustmentPreviewSchema>;
+export type AdjustmentPreview = Omit<AdjustmentPreviewResponse, 'billedQty'>;
 
 export const adjustmentRequestSchema = z
   .object({

@@ -15,11 +15,11 @@ import {
   type AdjustedLine,
   type LineKey,
 } from './adjustedLineService.ts';
-import { findAdjustment, insertAdjustment } from './adjustmentRepository.ts';
+import { findActiveAdjustments, findAdjustment, insertAdjustment } from './adjustmentRepository.ts';
 import type {
   Adjustment,
-  AdjustmentPreview,
   AdjustmentPreviewRequest,
+  AdjustmentPreviewResponse,
   AdjustmentRequest,
 } from './adjustmentSchemas.ts';
 
@@ -69,11 +69,13 @@ async function requireLockedLine(
 export async function previewAdjustment(
   context: MemberReadContext,
   request: AdjustmentPreviewRequest,
-): Promise<AdjustmentPreview> {
-  return previewCorrection(
-    await requireLockedLine(context, request),
-    request.delivery.deliveredQty,
-  );
+): Promise<AdjustmentPreviewResponse> {
+  const line = await requireLockedLine(context, request);
+  const [firstAdjustment] = await findActiveAdjustments(context, [line.id]);
+  return {
+    ...previewCorrection(line, request.delivery.deliveredQty),
+    billedQty: firstAdjustment?.previousQty ?? line.deliveredQty,
+  };
 }
 
 async function postManualAdjustment(

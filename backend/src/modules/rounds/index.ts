@@ -5,7 +5,7 @@ export {
   type AdjustedLine,
   type LineKey,
 } from './adjustedLineService.ts';
-export { selectCorrections } from './adjustmentQuery.ts';
+export { isCorrected, selectCorrections } from './adjustmentQuery.ts';
 export { adjustmentEndpoints } from './adjustmentRoutes.ts';
 export type { AdjustmentPreview } from './adjustmentSchemas.ts';
 export { convertAdjustmentsToMarks, skipPendingLines } from './billingMarkService.ts';

@@ -1,10 +1,10 @@
-import { groupBy } from '@domain/collections';
 import {
   getAmountToPayPaise,
   getIssuedTotal,
   getPreviousDueKind,
   listTotalChanges,
 } from '@domain/invoiceAmounts';
+import { buildDayGrid } from '@domain/invoiceDays';
 import { formatRupees } from '@domain/money';
 import { formatNumber } from '@domain/quantities';
 import { useState, type ReactElement } from 'react';
@@ -24,6 +24,7 @@ import {
   SectionTitle,
   Typography,
 } from '../../../components';
+import type { CalendarDay } from '../../../components/inputs/CalendarDayCell';
 import { theme } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks';
 import type { InvoiceDetail } from '../../../hooks/queries/invoices';
@@ -37,13 +38,20 @@ interface InvoiceProps {
 export function InvoiceLinesCard({ invoice }: InvoiceProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
+
+  function describeLine(line: InvoiceDetail['lines'][number]): string {
+    const text = formatQuantityAtPrice(t, formatters, line);
+    const isTaxed = invoice.seller.gstin !== null && line.gstRatePercent > 0;
+    return isTaxed ? `${text} · ${t('billing.gstRate', { percent: line.gstRatePercent })}` : text;
+  }
+
   return (
     <CardContainer>
       {invoice.lines.map((line, index) => (
         <ListRow
           key={index}
           title={line.name}
-          subtitle={formatQuantityAtPrice(t, formatters, line)}
+          subtitle={describeLine(line)}
           trailing={<Typography variant="subheading">{formatRupees(line.amountPaise)}</Typography>}
         />
       ))}
@@ -123,43 +131,51 @@ export function InvoiceTotalsCard({ invoice }: InvoiceProps): ReactElement {
   );
 }
 
-/** The billed quantities, for the customer who asks at the door which days they are paying for. */
+/** For the customer who asks at the door which days they are paying for. */
 export function InvoiceCalendarCard({ invoice }: InvoiceProps): ReactElement {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatters();
-  // A product has one line per price.
-  const products = [...groupBy(invoice.lines, (line) => line.productId)].map(([value, [line]]) => ({
-    value,
-    label: `${line.name} (${formatQuantity(1, line)})`,
-  }));
+  const { formatDay, formatQuantity } = useFormatters();
+  const products = buildDayGrid(invoice);
   const [selectedId, setSelectedId] = useState<string>();
-  const productId =
-    (products.find(({ value }) => value === selectedId) ?? products[0])?.value ?? '';
-  const quantitiesByDate = new Map(
-    invoice.dailyQuantities
-      .filter((day) => day.productId === productId)
-      .map(({ date, qty }) => [date, formatNumber(qty)]),
+  const selected = products.find(({ productId }) => productId === selectedId) ?? products[0];
+  const corrections = invoice.dailyCorrections.filter(
+    ({ productId }) => productId === selected?.productId,
   );
+  const correctedLabel = t('ledger.reasons.delivery_adjustment');
+
+  function getDay(date: string): CalendarDay {
+    const day = selected?.daysByDate.get(date);
+    if (!day) return {};
+    const caption = formatNumber(day.qty);
+    return day.isCorrected
+      ? { caption: `${caption}*`, description: `${correctedLabel}, ${caption}`, tone: 'warning' }
+      : { caption, description: caption, tone: 'success' };
+  }
+
   return (
     <Column gap="sm">
       <SectionTitle title={t('billing.dailyQuantities')} />
       {products.length > 1 && (
         <ChipGroup
           label={t('billing.dailyQuantities')}
-          options={products}
-          value={productId}
+          options={products.map((product) => ({
+            value: product.productId,
+            label: `${product.name} (${formatQuantity(1, product)})`,
+          }))}
+          value={selected?.productId}
           onChange={setSelectedId}
         />
       )}
       <CardContainer style={styles.calendar}>
-        <MonthCalendar
-          month={invoice.month}
-          getDay={(date) => {
-            const caption = quantitiesByDate.get(date);
-            return caption ? { caption, description: caption, tone: 'success' } : {};
-          }}
-        />
+        <MonthCalendar month={invoice.month} getDay={getDay} />
       </CardContainer>
+      {corrections.map(({ date, amountPaise }) => (
+        <LabelValueRow
+          key={date}
+          label={`* ${correctedLabel}, ${formatDay(date)}`}
+          value={formatRupees(amountPaise)}
+        />
+      ))}
     </Column>
   );
 }

@@ -66,3 +66,27 @@ it('shows the days of the chosen product', async () => {
   expect(screen.getByText('0.25')).toBeOnTheScreen();
   expect(screen.queryByText('1.5')).toBeNull();
 });
+
+it('shows a corrected day with its amount', async () => {
+  const day = { ...buildInvoice().lines[0], date: '2026-10-05', qty: 1 };
+  const dailyCorrections = [{ ...day, changeQty: -1, amountPaise: -6000 }];
+
+  await renderInvoice(undefined, buildInvoice({ dailyQuantities: [day], dailyCorrections }));
+
+  expect(await screen.findByText('0*')).toBeOnTheScreen();
+  expect(screen.getByLabelText('* Delivery corrected, 5 Oct: -₹60')).toBeOnTheScreen();
+});
+
+it("names each line's GST rate when the business has a GSTIN", async () => {
+  const { seller, lines } = buildInvoice();
+
+  await renderInvoice(
+    undefined,
+    buildInvoice({
+      seller: { ...seller, gstin: '27AAPFU0939F1ZV' },
+      lines: [{ ...lines[0], gstRatePercent: 12 }],
+    }),
+  );
+
+  expect(await screen.findByText(/· GST 12%$/)).toBeOnTheScreen();
+});

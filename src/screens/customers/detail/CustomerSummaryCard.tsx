@@ -17,6 +17,7 @@ import {
   useOpenUrl,
 } from '../../../components';
 import { useFormatters, usePermission } from '../../../hooks';
+import { RunningAmounts } from '../../shared/RunningAmounts';
 
 function ContactButtons({ phone }: { phone: string }): ReactElement {
   const { t } = useTranslation();
@@ -51,6 +52,7 @@ export function CustomerSummaryCard({ customer }: { customer: Customer }): React
   const heldContainers = useFormatters().formatContainerCounts(customer);
   const contactText = [customer.landmark, customer.phone].filter(Boolean).join('\n');
   const depositPaise = customer.depositPaise ?? 0;
+  const hasUnbilledAmount = Boolean(customer.unbilledPaise);
   const hasTags = !customer.active || depositPaise > 0 || heldContainers !== '';
 
   return (
@@ -71,10 +73,11 @@ export function CustomerSummaryCard({ customer }: { customer: Customer }): React
             </Typography>
           )}
         </Fill>
-        {canViewBilling && (
+        {canViewBilling && !hasUnbilledAmount && (
           <BalanceText balancePaise={customer.balancePaise ?? 0} variant="heading" />
         )}
       </Row>
+      {canViewBilling && hasUnbilledAmount && <RunningAmounts customer={customer} />}
       {hasTags && (
         <Row wrap>
           {!customer.active && (

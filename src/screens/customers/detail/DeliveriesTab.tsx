@@ -1,6 +1,7 @@
 import { getMonth, getMonthStartDate } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
 import { formatNumber, sumQuantities } from '@domain/quantities';
+import { isRunningOn } from '@domain/schedule';
 import { getTermsInForce } from '@domain/terms';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,6 +39,7 @@ import {
   summarizeDay,
   type DayState,
 } from './deliveryCalendar';
+import { MonthAmountCard } from './MonthAmountCard';
 
 const DAY_STATE_STYLES: Record<DayState, { tone: Tone; icon?: IconName }> = {
   delivered: { tone: 'success', icon: 'checkmark' },
@@ -67,9 +69,9 @@ function CalendarLegend(): ReactElement {
 export function DeliveriesTab({ details, header }: CustomerTabProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { formatQuantity } = useFormatters();
+  const { formatQuantity, formatPackSize } = useFormatters();
   const refreshControl = useRefreshControl(useSyncNow());
-  const canMark = usePermission('mark_deliveries');
+  const canViewBilling = usePermission('view_billing');
   const [month, setMonth] = useState(getMonth(today));
   const [selectedProductId, setSelectedProductId] = useState<string | null>(null);
   const [editedDate, setEditedDate] = useState<string | null>(null);
@@ -77,7 +79,12 @@ export function DeliveriesTab({ details, header }: CustomerTabProps): ReactEleme
 
   const monthLines = [...linesByDate.values()].flat();
   const products = listMonthProducts(details, monthLines, month);
-  const product = products.find(({ id }) => id === selectedProductId) ?? products[0];
+  const currentProductId = details.schedules.find((schedule) => isRunningOn(schedule, today))
+    ?.product.id;
+  const product =
+    products.find(({ id }) => id === (selectedProductId ?? currentProductId)) ?? products[0];
+  const hasRepeatedName = new Set(products.map(({ name }) => name)).size < products.length;
+  const isMonthLoaded = linesByDate.has(getMonthStartDate(month));
   const isProductLine = (line: Delivery): boolean => line.productId === product?.id;
   const deliveredQuantity = sumQuantities(
     monthLines.filter(isProductLine).map((line) => line.deliveredQty),
@@ -117,7 +124,10 @@ export function DeliveriesTab({ details, header }: CustomerTabProps): ReactEleme
           <ChipGroup
             isScrollable
             label={t('common.product')}
-            options={products.map(({ id, name }) => ({ value: id, label: name }))}
+            options={products.map((option) => ({
+              value: option.id,
+              label: hasRepeatedName ? `${option.name} (${formatPackSize(option)})` : option.name,
+            }))}
             value={product?.id}
             onChange={setSelectedProductId}
           />
@@ -129,12 +139,12 @@ export function DeliveriesTab({ details, header }: CustomerTabProps): ReactEleme
           month={month}
           onChangeMonth={setMonth}
           getDay={getDay}
-          onPressDay={canMark ? setEditedDate : undefined}
+          onPressDay={setEditedDate}
         />
         {listMonthHolidays(details.schedules, month).map((holiday) => (
           <HolidayNotice key={holiday.id} holiday={holiday} />
         ))}
-        {product && linesByDate.has(getMonthStartDate(month)) && (
+        {product && isMonthLoaded && (
           <CardContainer>
             <LabelValueRow
               isEmphasized
@@ -142,6 +152,13 @@ export function DeliveriesTab({ details, header }: CustomerTabProps): ReactEleme
               value={formatQuantity(deliveredQuantity, product)}
             />
           </CardContainer>
+        )}
+        {canViewBilling && (
+          <MonthAmountCard
+            customer={details.customer}
+            month={month}
+            monthLines={isMonthLoaded ? monthLines : null}
+          />
         )}
         <CalendarLegend />
       </Column>

@@ -1,4 +1,6 @@
-import { indexById } from '@domain/collections';
+import { indexById, sumBy } from '@domain/collections';
+import { sumCorrectionPaise } from '@domain/corrections';
+import type { Customer } from '@domain/customer';
 import { getMonthEndDate, getMonthStartDate, listDates } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
 import type { Holiday } from '@domain/holiday';
@@ -7,6 +9,7 @@ import type { Product } from '@domain/product';
 import { sumQuantities } from '@domain/quantities';
 import { findHolidayOn, isRunningOn, type Schedule } from '@domain/schedule';
 import { listTermsPeriods } from '@domain/terms';
+import { sumUnbilledMonths } from '@domain/unbilled';
 
 import { findSuspension } from '../../subscriptions/scheduleState';
 
@@ -63,4 +66,25 @@ export function listMonthProducts(
     .filter(({ fromDate }) => fromDate <= getMonthEndDate(month));
   const productIds = new Set([...periods, ...monthLines].map((row) => row.productId));
   return [...productIds].flatMap((productId) => products.find(({ id }) => id === productId) ?? []);
+}
+
+interface MonthAmount {
+  kind: 'billed' | 'corrected' | 'unbilled';
+  amountPaise: number;
+}
+
+/** The parts of the month's amount that are not 0. */
+export function listMonthAmounts(
+  { unbilledMonths }: Customer,
+  month: string,
+  monthLines: readonly Delivery[],
+  finalInvoices: readonly { subtotalPaise: number }[],
+): MonthAmount[] {
+  const unbilled = unbilledMonths?.filter((candidate) => candidate.month === month) ?? [];
+  const amounts: MonthAmount[] = [
+    { kind: 'billed', amountPaise: sumBy(finalInvoices, (invoice) => invoice.subtotalPaise) },
+    { kind: 'corrected', amountPaise: sumBy(monthLines, sumCorrectionPaise) },
+    { kind: 'unbilled', amountPaise: sumUnbilledMonths(unbilled) },
+  ];
+  return amounts.filter(({ amountPaise }) => amountPaise !== 0);
 }

@@ -1,9 +1,14 @@
-import { type SQL, sql } from 'drizzle-orm';
-
+import { sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../../db/bulk.ts';
 import type { ReadContext } from '../../../db/contexts.ts';
 import { getMonthStartDate } from '../../../domain/dates.ts';
-import { buildPeriodEndDate, buildPeriodStartDate, isBillable, STOP_ORDER } from './expressions.ts';
+import {
+  buildPeriodEndDate,
+  buildPeriodStartDate,
+  CUSTOMER_ADDRESS,
+  isBillable,
+  STOP_ORDER,
+} from './expressions.ts';
 import type { BillingSelection } from './schemas.ts';
 
 export interface CalculationOptions {
@@ -12,13 +17,15 @@ export interface CalculationOptions {
   requiresDraft?: boolean;
 }
 
-/** `getGstRatePercent` for a row of `period`. */
-const GST_RATE_PERCENT = sql`(
-  select coalesce(
-    jsonb_path_query_first(earlier_gst_rates, '$[*] ? ($date < @.beforeDate).gstRatePercent',
-      jsonb_build_object('date', period.first_date))::numeric,
-    gst_rate_percent)
-  from products where id = period.product_id)`;
+/** `getGstRatePercent` in SQL. */
+export function buildGstRatePercent(productId: SQL, date: SQL): SQL {
+  return sql`(
+    select coalesce(
+      jsonb_path_query_first(earlier_gst_rates, '$[*] ? ($date < @.beforeDate).gstRatePercent',
+        jsonb_build_object('date', ${date}))::numeric,
+      gst_rate_percent)
+    from products where id = ${productId})`;
+}
 
 /**
  * One row per product, price and GST rate. Deliveries are first summed between the dates on which
@@ -32,7 +39,8 @@ export function buildLineAmounts(businessId: string, fromDate = '-infinity'): SQ
     where business_id = ${businessId} and "beforeDate" > ${fromDate} order by 1)`;
   return sql`
     select product_id, unit_price_paise, min(first_date) as first_date, sum(qty) as qty,
-      case when cardinality(${rateChangeDates}) > 0 then ${GST_RATE_PERCENT} end as dated_rate,
+      case when cardinality(${rateChangeDates}) > 0
+        then ${buildGstRatePercent(sql`period.product_id`, sql`period.first_date`)} end as dated_rate,
       round(sum(qty) * unit_price_paise)::bigint as amount_paise
     from (
       select product_id, unit_price_paise, min(date) as first_date, sum(delivered_qty) as qty
@@ -104,7 +112,7 @@ export function buildInvoiceCalculation(
       (select json_build_object(
         'name', name, 'address', address, 'phone', phone, 'gstin', gstin, 'upiId', upi_id)
         from businesses where id = ${businessId}) as seller,
-      json_build_object('name', name, 'addressLine', address_line, 'landmark', landmark,
+      json_build_object('name', name, 'addressLine', ${CUSTOMER_ADDRESS}, 'landmark', landmark,
         'phone', phone, 'gstin', gstin) as buyer,
       billed.lines,
       ${deliveryChargePaise} as delivery_charge_paise,

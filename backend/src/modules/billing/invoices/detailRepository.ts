@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
-
 import { isAnyOf } from '../../../db/bulk.ts';
 import type { ReadContext } from '../../../db/contexts.ts';
+import type { DailyCorrection } from '../../../domain/invoiceDays.ts';
 import type { DailyQuantity } from '../../../domain/invoiceSnapshot.ts';
 import { isBillable } from './expressions.ts';
 import type { Invoice, PreviousDueEntry } from './schemas.ts';
@@ -34,6 +34,26 @@ export async function findDailyQuantities(
       group by date, product_id) as daily
     where customers.business_id = ${businessId}
     order by daily.date, daily."productId"`);
+  return rows;
+}
+
+export async function findDailyCorrections(
+  { transaction, businessId }: ReadContext,
+  invoiceIds: readonly string[],
+): Promise<OfInvoice<DailyCorrection>[]> {
+  const { rows } = await transaction.execute<OfInvoice<DailyCorrection>>(sql`
+    select invoices.id as "invoiceId", products.id as "productId", name, unit, pack_size as "packSize",
+      corrected.date, sum(delivered_qty - previous_qty) as "changeQty", sum(amount_paise) as "amountPaise"
+    from invoices
+    join adjustments using (business_id, customer_id)
+    join delivery_adjustments as corrected on corrected.id = adjustments.id and reversed_at is null
+      and corrected.date between period_start_date and period_end_date
+    join products on products.id = corrected.product_id
+    where invoices.business_id = ${businessId} and ${isAnyOf(sql`invoices.id`, invoiceIds)}
+      and invoices.status = 'final'
+    group by invoices.id, products.id, corrected.date
+    having sum(delivered_qty - previous_qty) <> 0 or sum(amount_paise) <> 0
+    order by corrected.date, name`);
   return rows;
 }
 

@@ -13,6 +13,9 @@ import { isPendingLine } from '../../rounds/index.ts';
 /** Customers without a route come last. */
 export const STOP_ORDER = sql`routes.name, routes.id, customers.sequence, customers.id`;
 
+export const CUSTOMER_ADDRESS = sql`concat_ws(', ',
+  nullif(customers.flat, ''), nullif(customers.building, ''), nullif(customers.address_line, ''))`;
+
 /** The first date of `month` that no final invoice of the customer covers. */
 export function buildPeriodStartDate(month: string): SQL {
   const startDate = getMonthStartDate(month);

@@ -1,11 +1,11 @@
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
 import { groupBy, indexById } from '../../../domain/collections.ts';
-
 import { HttpError } from '../../../domain/httpError.ts';
 import { REVERSAL_REASONS } from '../../../domain/ledgerEntry.ts';
 import { canAccessRoute } from '../../../domain/permissions.ts';
 import { loadOffsetPage, type Page } from '../../../http/pagination.ts';
 import {
+  findDailyCorrections,
   findDailyQuantities,
   findPreviousDueRows,
   type PreviousDueRow,
@@ -68,6 +68,7 @@ export async function loadInvoiceDetails(
 ): Promise<InvoiceDetail[]> {
   const records = await loadRecordsInOrder(context, ids);
   const quantityRows = groupBy(await findDailyQuantities(context, records), (row) => row.invoiceId);
+  const correctionRows = groupBy(await findDailyCorrections(context, ids), (row) => row.invoiceId);
   const previousDueRows = groupBy(await findPreviousDueRows(context, ids), (row) => row.invoiceId);
   return records.map((record) => {
     const { id, seller, buyer, depositPaise, bottleCount, canCount, crateCount } = record;
@@ -78,6 +79,7 @@ export async function loadInvoiceDetails(
       buyer,
       dailyQuantities:
         record.dailyQuantities ?? (quantityRows.get(id) ?? []).map(({ invoiceId, ...row }) => row),
+      dailyCorrections: (correctionRows.get(id) ?? []).map(({ invoiceId, ...row }) => row),
       previousDueEntries: toPreviousDueEntries(previousDueRows.get(id) ?? []),
       depositPaise,
       bottleCount,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { INVOICE_STATUSES, LANGUAGES } from '../../../domain/enums.ts';
 import { idField, monthField, reasonField, shortTextField } from '../../../domain/fields.ts';
 import { invoiceAmountsSchema } from '../../../domain/invoiceAmounts.ts';
+import { dailyCorrectionSchema } from '../../../domain/invoiceDays.ts';
 import {
   dailyQuantitySchema,
   invoiceBuyerSchema,
@@ -80,7 +81,8 @@ export const invoiceDetailSchema = z
     ...invoiceSchema.shape,
     seller: invoiceSellerSchema,
     buyer: invoiceBuyerSchema,
-    dailyQuantities: z.array(dailyQuantitySchema),
+    dailyQuantities: z.array(dailyQuantitySchema).describe('As billed. They add up to `lines`.'),
+    dailyCorrections: z.array(dailyCorrectionSchema).describe('Empty unless the invoice is final.'),
     previousDueEntries: z
       .array(previousDueEntrySchema)
       .describe('The last invoice and the entries since. They add up to `previousDuePaise`.'),

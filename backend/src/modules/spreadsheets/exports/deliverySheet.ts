@@ -1,12 +1,14 @@
 import type { ReadContext } from '../../../db/contexts.ts';
+import { applyCorrections, sumCorrectionPaise } from '../../../domain/corrections.ts';
 import type { DeliveryLineStatus } from '../../../domain/enums.ts';
 import { IMPORT_FIELD_TITLES, type Translations } from '../../../domain/importFields.ts';
-import { toThousandths } from '../../../domain/quantities.ts';
+import { calculateLineAmountPaise } from '../../../domain/money.ts';
+import { addQuantities } from '../../../domain/quantities.ts';
 import { SHIFT_WORDS, UNIT_WORDS } from '../imports/cells/vocabulary.ts';
-import { type DeliveryRecord, streamDeliveries } from './repository.ts';
+import { streamDeliveries, type DeliveryRecord } from './repository.ts';
 import type { ExportOptions } from './schemas.ts';
-import type { SheetColumn, SheetDefinition } from './workbookWriter.ts';
 import { CONTACT_COLUMNS, DATE_COLUMN, SHARED_TITLES } from './sharedColumns.ts';
+import type { SheetColumn, SheetDefinition } from './workbookWriter.ts';
 
 const STATUS_LABELS: Record<DeliveryLineStatus, Translations> = {
   pending: { en: 'Not marked', hi: 'दर्ज नहीं', mr: 'नोंद नाही' },
@@ -14,7 +16,9 @@ const STATUS_LABELS: Record<DeliveryLineStatus, Translations> = {
   skipped: { en: 'Skipped', hi: 'नहीं दिया', mr: 'दिले नाही' },
 };
 
-const COLUMNS: SheetColumn<DeliveryRecord>[] = [
+type DeliveryRow = DeliveryRecord & { amountPaise: number };
+
+const COLUMNS: SheetColumn<DeliveryRow>[] = [
   DATE_COLUMN,
   ...CONTACT_COLUMNS,
   { title: IMPORT_FIELD_TITLES.route, format: 'text', getValue: (row) => row.routeName },
@@ -52,18 +56,41 @@ const COLUMNS: SheetColumn<DeliveryRecord>[] = [
   {
     title: SHARED_TITLES.amount,
     format: 'paise',
-    // Not rounded, because an invoice rounds the sum of a line's deliveries once.
-    getValue: (row) => (toThousandths(row.deliveredQty) * (row.unitPricePaise ?? 0)) / 1000,
+    getValue: (row) => row.amountPaise,
+  },
+  {
+    title: { en: 'Correction included', hi: 'इसमें सुधार', mr: 'यातील दुरुस्ती' },
+    format: 'paise',
+    getValue: (row) => row.corrections && sumCorrectionPaise(row),
   },
 ];
+
+/** An invoice rounds each line once, so a delivery's amount is what it adds to its rounded line. */
+async function* streamDeliveryRows(
+  context: ReadContext,
+  options: ExportOptions,
+): AsyncGenerator<DeliveryRow> {
+  const quantitiesByLineKey = new Map<string | null, number>();
+  for await (const record of streamDeliveries(context, options)) {
+    const { invoiceLineKey, deliveredQty } = record;
+    const pricePaise = record.unitPricePaise ?? 0;
+    const earlierQty = quantitiesByLineKey.get(invoiceLineKey) ?? 0;
+    const lineQty = addQuantities(earlierQty, deliveredQty);
+    if (invoiceLineKey) quantitiesByLineKey.set(invoiceLineKey, lineQty);
+    const billedPaise =
+      calculateLineAmountPaise(lineQty, pricePaise) -
+      calculateLineAmountPaise(earlierQty, pricePaise);
+    yield { ...applyCorrections(record), amountPaise: billedPaise + sumCorrectionPaise(record) };
+  }
+}
 
 export function defineDeliveriesSheet(
   context: ReadContext,
   options: ExportOptions,
-): SheetDefinition<DeliveryRecord> {
+): SheetDefinition<DeliveryRow> {
   return {
     title: { en: 'Deliveries', hi: 'डिलीवरी', mr: 'डिलिव्हरी' },
     columns: COLUMNS,
-    rows: streamDeliveries(context, options),
+    rows: streamDeliveryRows(context, options),
   };
 }

@@ -6,9 +6,9 @@ import type { InvoiceBuyer, InvoiceLine, InvoiceSeller } from '../../../domain/i
 import type { LedgerReason } from '../../../domain/ledgerEntry.ts';
 import type { Payment } from '../../../domain/payment.ts';
 import type { Packaging } from '../../../domain/quantities.ts';
-import { STOP_ORDER } from '../../billing/index.ts';
+import { buildGstRatePercent, CUSTOMER_ADDRESS, STOP_ORDER } from '../../billing/index.ts';
 import { selectRouteIdOn } from '../../customers/index.ts';
-import { isPendingLine } from '../../rounds/index.ts';
+import { isCorrected, isPendingLine, selectCorrections } from '../../rounds/index.ts';
 import { streamRows } from './cursor.ts';
 import type { ExportOptions } from './schemas.ts';
 
@@ -24,10 +24,12 @@ export type DeliveryRecord = CustomerContact &
   Packaging &
   Pick<
     Delivery,
-    'date' | 'shift' | 'status' | 'expectedQty' | 'deliveredQty' | 'unitPricePaise'
+    'date' | 'shift' | 'status' | 'expectedQty' | 'deliveredQty' | 'unitPricePaise' | 'corrections'
   > & {
     routeName: string | null;
     productName: string;
+    /** Shared by the deliveries that an invoice rounds together. Null if the amount is whole paise. */
+    invoiceLineKey: string | null;
   };
 
 export interface InvoiceRecord {
@@ -61,7 +63,12 @@ export interface LedgerRecord extends CustomerContact {
   balancePaise: number;
 }
 
-const CONTACT_COLUMNS = sql`customers.name as "customerName", customers.phone, customers.address_line as "addressLine"`;
+const CONTACT_COLUMNS = sql`customers.name as "customerName", customers.phone, ${CUSTOMER_ADDRESS} as "addressLine"`;
+
+const INVOICE_LINE_KEY = sql`case when delivered_qty * unit_price_paise % 1 <> 0 then concat_ws(':',
+  customer_id, product_id, unit_price_paise, to_char(date, 'YYYY-MM'),
+  (select count(*) from unnest(locked_through_dates) as end_date where end_date < date),
+  ${buildGstRatePercent(sql`deliveries.product_id`, sql`deliveries.date`)}) end`;
 
 export function listCustomersInStopOrder({
   transaction,
@@ -82,13 +89,14 @@ export function streamDeliveries(
   const selection = sql`
     select date, ${CONTACT_COLUMNS}, routes.name as "routeName", products.name as "productName",
       unit, pack_size as "packSize", shift, status, expected_qty as "expectedQty",
-      delivered_qty as "deliveredQty", unit_price_paise as "unitPricePaise"
+      delivered_qty as "deliveredQty", unit_price_paise as "unitPricePaise",
+      ${selectCorrections()} as corrections, ${INVOICE_LINE_KEY} as "invoiceLineKey"
     from deliveries
     join customers on customers.id = deliveries.customer_id
     join products on products.id = deliveries.product_id
     left join routes on routes.id = ${selectRouteIdOn(sql`deliveries.date`)}
     where deliveries.business_id = ${context.businessId} and date between ${fromDate} and ${toDate}
-      and (status <> 'pending' or ${isPendingLine})`;
+      and (status <> 'pending' or ${isPendingLine} or ${isCorrected})`;
   return streamRows(
     context,
     selection,

@@ -1,11 +1,12 @@
 import { listDates } from '../../../../domain/dates.ts';
-import type { InvoiceLine } from '../../../../domain/invoiceSnapshot.ts';
+import { buildDayGrid, type ProductDays } from '../../../../domain/invoiceDays.ts';
 import { formatNumber } from '../../../../domain/quantities.ts';
 import type { InvoiceDetail } from '../../invoices/schemas.ts';
 import { formatLocalDate } from './dateFormats.ts';
 import { createStack } from './elements.ts';
 import { LABELS } from './labels.ts';
 import type { Section } from './pagination.ts';
+import { formatSignedAmount } from './paymentSection.ts';
 import { createTable, type TableColumn } from './table.ts';
 import { createFigure, createText } from './text.ts';
 import { COLORS, TEXT_STYLES } from './theme.ts';
@@ -19,41 +20,52 @@ const COLUMN_GAP = 2;
 const PRODUCT_STYLE = { ...TEXT_STYLES.caption, color: COLORS.text };
 const QUANTITY_STYLE = { ...TEXT_STYLES.label, color: COLORS.primaryDark };
 
+/** Explains each day that the grid marks with an asterisk. */
+function buildCorrectionNotes({ dailyCorrections, language }: InvoiceDetail): Section {
+  const notes = dailyCorrections.map(({ date, name, amountPaise }) => {
+    const title = LABELS[language].ledgerReasons.delivery_adjustment;
+    const day = formatLocalDate(date, language, 'dayAndMonth');
+    return `* ${title}, ${day}, ${name}: ${formatSignedAmount(amountPaise)}`;
+  });
+  return { rows: notes.map((note) => createText(note, TEXT_STYLES.caption)) };
+}
+
 /** The quantity of each product on each day of the period, in packs. */
 export function buildDailySections(invoice: InvoiceDetail): Section[] {
   const { language } = invoice;
   const labels = LABELS[language];
-  // A product has one line per price.
-  const products = [...new Map(invoice.lines.map((line) => [line.productId, line])).values()];
-  const quantities = new Map(
-    invoice.dailyQuantities.map(({ productId, date, qty }) => [`${productId} ${date}`, qty]),
-  );
+  const products = buildDayGrid(invoice);
 
-  const productColumn: TableColumn<InvoiceLine> = {
+  const productColumn: TableColumn<ProductDays> = {
     header: createText(labels.dailyQuantities, TEXT_STYLES.label),
     width: PRODUCT_COLUMN_WIDTH,
     createCell: ({ name, packSize, unit }) =>
       createText(`${name} (${formatNumber(packSize)} ${labels.units[unit]})`, PRODUCT_STYLE),
   };
 
-  function createDayColumn(date: string): TableColumn<InvoiceLine> {
+  function createDayColumn(date: string): TableColumn<ProductDays> {
     return {
       header: createStack([
         createFigure(formatLocalDate(date, language, 'day'), TEXT_STYLES.label, 'center'),
         createFigure(formatLocalDate(date, language, 'weekday'), TEXT_STYLES.small, 'center'),
       ]),
       width: DAY_COLUMN_WIDTH,
-      createCell({ productId }) {
-        const quantity = quantities.get(`${productId} ${date}`);
-        return quantity
-          ? createFigure(formatNumber(quantity), QUANTITY_STYLE, 'center')
+      createCell({ daysByDate }) {
+        const day = daysByDate.get(date);
+        return day
+          ? createFigure(
+              `${formatNumber(day.qty)}${day.isCorrected ? '*' : ''}`,
+              QUANTITY_STYLE,
+              'center',
+            )
           : createFigure('–', TEXT_STYLES.caption, 'center');
       },
     };
   }
 
   const dayColumns = listDates(invoice.periodStartDate, invoice.periodEndDate).map(createDayColumn);
-  return [dayColumns.slice(0, DAYS_PER_TABLE), dayColumns.slice(DAYS_PER_TABLE)]
+  const tables = [dayColumns.slice(0, DAYS_PER_TABLE), dayColumns.slice(DAYS_PER_TABLE)]
     .filter((columns) => columns.length > 0)
     .map((columns) => createTable([productColumn, ...columns], products, COLUMN_GAP));
+  return invoice.dailyCorrections.length > 0 ? [...tables, buildCorrectionNotes(invoice)] : tables;
 }

@@ -26,13 +26,16 @@ const MAX_UPI_ID_LINE_LENGTH = 24;
 const MAX_NOTE_LENGTH = 60;
 const MAX_ENTRY_ROW_COUNT = 8;
 
+/** In print, a hyphen merges with the crossbar of the rupee sign. */
+export function formatSignedAmount(amountPaise: number): string {
+  return formatRupeesWithPaise(amountPaise).replace('-', '− ');
+}
+
 function createAmountRow(label: string, amountPaise: number, style: TextStyle): Element {
-  // In print, a hyphen merges with the crossbar of the rupee sign.
-  const amountText = formatRupeesWithPaise(amountPaise).replace('-', '− ');
   return createRow(
     [
       { element: createText(label, style) },
-      { element: createFigure(amountText, style), width: 6 * style.size },
+      { element: createFigure(formatSignedAmount(amountPaise), style), width: 6 * style.size },
     ],
     { gap: 4 },
   );
