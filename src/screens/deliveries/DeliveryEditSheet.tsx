@@ -8,6 +8,7 @@ import { BottomSheet, Button, Typography } from '../../components';
 import { useFormatters, usePermission } from '../../hooks';
 import { attachProducts, type StopLine } from '../../services/stops';
 import { LineEditFormSheet } from './LineEditFormSheet';
+import { LineHistory } from './LineHistory';
 import { OneOffOrderSheet } from './OneOffOrderSheet';
 import { ProductLoader } from './ProductLoader';
 import { ReadOnlyLines } from './ReadOnlyLines';
@@ -53,6 +54,7 @@ export function DeliveryEditSheet({
     if (isEditable && stopLines.length > 0) {
       return (
         <LineEditFormSheet {...sheetProps} lines={stopLines}>
+          <LineHistory lines={stopLines} />
           {orderButton}
         </LineEditFormSheet>
       );
@@ -68,6 +70,7 @@ export function DeliveryEditSheet({
           isLocked={isLocked}
           onClose={onClose}
         />
+        <LineHistory lines={stopLines} />
         {orderButton}
       </BottomSheet>
     );

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { FormAmountField, FormSheet, LabelValueRow, useToast, useZodForm } from '../../components';
 import { useService, useToday } from '../../hooks';
 import { recordPayment } from '../../services/ledger';
+import { RunningAmounts } from '../shared/RunningAmounts';
 
 interface CollectCashSheetProps {
   customer: Customer;
@@ -37,7 +38,8 @@ export function CollectCashSheet({ customer, onClose }: CollectCashSheetProps): 
       onSubmit={submitCash}
       onClose={onClose}
     >
-      {duePaise > 0 && (
+      {Boolean(customer.unbilledPaise) && <RunningAmounts customer={customer} />}
+      {duePaise > 0 && !customer.unbilledPaise && (
         <LabelValueRow isEmphasized label={t('common.due')} value={formatRupees(duePaise)} />
       )}
       <FormAmountField
