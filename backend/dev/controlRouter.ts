@@ -1,7 +1,7 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
 import { jobDefinitions, runQueuedJobs } from '../src/jobRunner.ts';
-import { prepareRestoredBusinesses } from '../src/modules/sync/index.ts';
+import { prepareRestoredBusinesses } from '../src/modules/sync/restoreRepository.ts';
 import { dumpDatabase, replaceWithDump } from './databaseDump.ts';
 import type { DevDependencies } from './dependencies.ts';
 import { seedDairyIfMissing } from './seed/seedDairy.ts';

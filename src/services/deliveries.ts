@@ -6,8 +6,15 @@ import type { LineChange } from '@domain/marks';
 import { addQuantities } from '@domain/quantities';
 import { z } from 'zod';
 
-import { changeLines, enqueueDeliveries } from './deliveryChanges';
+import { changeLines, enqueueDeliveries, readCurrentLines } from './deliveryChanges';
 import type { ServiceContext } from './serviceContext';
+import {
+  buildReset,
+  buildUndo,
+  findLatestBulkMark,
+  hasMark,
+  listLatestUndoTargets,
+} from './undoMarks';
 
 interface MarkInput {
   lines: readonly Delivery[];
@@ -40,12 +47,35 @@ export function markStop(
   });
 }
 
-export function undoStop(
+/**
+ * Withdraws the stop's latest action, which may have marked several lines. Resolves with true if an
+ * earlier mark shows in its place.
+ */
+export async function undoStop(
+  context: ServiceContext,
+  { lines }: { lines: readonly Delivery[] },
+): Promise<boolean> {
+  const { transaction, memberId, today } = context;
+  const targets = listLatestUndoTargets(await readCurrentLines(transaction, lines), memberId);
+  const changesByLineId = new Map(
+    targets.map(({ line, mark }) => [line.id, buildUndo(line, mark, today)]),
+  );
+  const undoneLines = targets.map(({ line }) => line);
+  await changeLines(context, undoneLines, (line) => changesByLineId.get(line.id) ?? null);
+  return (await readCurrentLines(transaction, undoneLines)).some(
+    (line) => line.status !== 'pending',
+  );
+}
+
+/** Withdraws the member's latest Mark the rest from each of `lines` that it reached. */
+export async function undoMarkRest(
   context: ServiceContext,
   { lines }: { lines: readonly Delivery[] },
 ): Promise<void> {
-  return changeLines(context, lines, (line) =>
-    line.status === 'pending' ? null : { status: 'pending' },
+  const { transaction, memberId, today } = context;
+  const mark = findLatestBulkMark(await readCurrentLines(transaction, lines), memberId);
+  await changeLines(context, lines, (line) =>
+    mark && hasMark(line, mark.id) ? buildUndo(line, mark, today) : null,
   );
 }
 
@@ -72,16 +102,36 @@ export function addExtra(
   }));
 }
 
+type LineEdit = { line: Delivery } & Partial<LineChange>;
+
+/** Returns what is left of `edit` once a line that it makes pending has lost its marks. */
+function getRemainingChange(
+  line: Delivery,
+  edit: LineEdit | undefined,
+): Partial<LineChange> | null {
+  if (edit?.status !== 'pending') return edit ?? null;
+  const { expectedQty = line.expectedQty, extraQty = line.extraQty } = edit;
+  return expectedQty === line.expectedQty && extraQty === line.extraQty
+    ? null
+    : { expectedQty, extraQty };
+}
+
 /** Sets the given fields of each line. An omitted field keeps its value. */
-export function editLines(
+export async function editLines(
   context: ServiceContext,
-  edits: readonly ({ line: Delivery } & Partial<LineChange>)[],
+  edits: readonly LineEdit[],
 ): Promise<void> {
+  const unmarkedLines = edits.filter((edit) => edit.status === 'pending').map(({ line }) => line);
+  if (unmarkedLines.length > 0) {
+    await changeLines(context, unmarkedLines, (line) =>
+      line.status === 'pending' ? null : buildReset(line, context.today),
+    );
+  }
   const editsByLineId = new Map(edits.map((edit) => [edit.line.id, edit]));
-  return changeLines(
+  await changeLines(
     context,
     edits.map(({ line }) => line),
-    (line) => editsByLineId.get(line.id) ?? null,
+    (line) => getRemainingChange(line, editsByLineId.get(line.id)),
   );
 }
 

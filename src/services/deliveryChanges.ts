@@ -7,13 +7,13 @@ import {
   planLineChanges,
   planQuantityChanges,
   type Delivery,
-  type DeliveryPayload,
   type DeliveryRows,
+  type SentMark,
 } from '@domain/delivery';
 import { rescheduleLine } from '@domain/deliveryLines';
 import type { Payload, PayloadInput } from '@domain/entities';
 import { parseInput } from '@domain/httpError';
-import { getPlannedQuantity, type LineChange } from '@domain/marks';
+import { getPlannedQuantity, listMarks, type LineChange } from '@domain/marks';
 import { buildPriceIndex } from '@domain/prices';
 import { subtractQuantities } from '@domain/quantities';
 import { createRowLookup } from '@domain/writes';
@@ -35,7 +35,10 @@ interface LineEdit {
 }
 
 /** The lines on screen can be one tap behind, so a stored row replaces its displayed line. */
-async function readCurrentLines(reader: Reader, lines: readonly Delivery[]): Promise<Delivery[]> {
+export async function readCurrentLines(
+  reader: Reader,
+  lines: readonly Delivery[],
+): Promise<Delivery[]> {
   const storedById = indexById(
     await selectRowsByIds(
       reader,
@@ -55,11 +58,13 @@ async function readCurrentLines(reader: Reader, lines: readonly Delivery[]): Pro
 
 function completeChange(line: Delivery, change: Partial<LineChange>): LineChange {
   return {
-    // Without a status, the server takes a change to a marked line for a late extra and drops it.
+    // Without a status, a change to a marked line would be a quantity, which any mark outranks.
     status: change.status ?? (line.status === 'pending' ? undefined : line.status),
     expectedQty: change.expectedQty ?? line.expectedQty,
     extraQty: change.extraQty ?? subtractQuantities(getPlannedQuantity(line), line.expectedQty),
     skipReason: change.skipReason ?? line.skipReason,
+    seenMarkId: line.markId ?? listMarks(line)[0]?.id ?? null,
+    withdrawnMarkIds: change.withdrawnMarkIds,
   };
 }
 
@@ -69,15 +74,8 @@ function getMarkTime(now: string, edits: readonly LineEdit[]): string {
   return new Date(Math.max(Date.parse(now), ...previousTimes)).toISOString();
 }
 
-function planStopEffects(
-  context: ServiceContext,
-  rows: DeliveryRows,
-  payload: DeliveryPayload,
-): Effect[] {
-  const lines = planLineChanges(rows, payload, {
-    markedBy: context.memberId,
-    today: context.today,
-  });
+function planStopEffects(rows: DeliveryRows, sent: SentMark, today: string): Effect[] {
+  const lines = planLineChanges(rows, sent, today);
   const quantityChanges = lines.flatMap((line) =>
     listQuantityChanges(rows.linesById.get(line.id), line),
   );
@@ -104,12 +102,14 @@ export async function enqueueDeliveries(
     getProduct: createRowLookup('products', await listProducts(transaction)),
     prices: buildPriceIndex(await listPriceVersions(transaction, customerIds)),
   };
+  const markId = context.createUuid();
   const items = inputs.map((input) => {
     if (isDateLocked(rows.getStop(input.customerId).lockedThroughDates, input.date)) {
       throw new AppError('PERIOD_LOCKED', `date (${input.date}) is covered by a final invoice`);
     }
-    const payload = parseInput(deliveryPayloadSchema, input);
-    return { payload, effects: planStopEffects(context, rows, payload) };
+    const payload = parseInput(deliveryPayloadSchema, { ...input, markId });
+    const sent = { markId, memberId: context.memberId, payload };
+    return { payload, effects: planStopEffects(rows, sent, context.today) };
   });
   await enqueueChanges(context, 'delivery', items, currentLines);
 }

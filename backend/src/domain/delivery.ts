@@ -4,7 +4,7 @@ import type { Change } from './changes.ts';
 import { groupBy } from './collections.ts';
 import { lineCorrectionSchema } from './corrections.ts';
 import type { Customer } from './customer.ts';
-import { createPendingLine, replaceProduct } from './deliveryLines.ts';
+import { createPendingLine } from './deliveryLines.ts';
 import { DELIVERY_LINE_STATUSES, MARK_SOURCES, SHIFTS, SKIP_REASONS } from './enums.ts';
 import {
   dateField,
@@ -15,7 +15,8 @@ import {
   timestampField,
 } from './fields.ts';
 import { HttpError } from './httpError.ts';
-import { applyLineChange, getLineId, isChangeSuperseded } from './marks.ts';
+import { markSchema } from './markRanking.ts';
+import { applyLineChange, getLineId, MAX_MARKS_PER_LINE, type MarkOrigin } from './marks.ts';
 import { planFirstDelivery, type Product } from './product.ts';
 import {
   addQuantities,
@@ -50,6 +51,12 @@ export const deliverySchema = z
     markSource: z.enum(MARK_SOURCES).nullable(),
     markedBy: idField.nullable(),
     markedAt: timestampField.nullable(),
+    markId: idField.nullable().describe('The mark, or the quantity, that the line shows.'),
+    marks: z
+      .array(markSchema)
+      .nullable()
+      .describe('Every mark that stands on the line. Null if the fields above hold the only one.'),
+    withdrawnMarkIds: z.array(idField).nullable(),
     corrections: z
       .array(lineCorrectionSchema)
       .nullable()
@@ -75,6 +82,14 @@ const deliveryLinePayloadSchema = z
     expectedQty: lineQuantityField,
     extraQty: extraQuantityField.default(0),
     skipReason: z.enum(SKIP_REASONS).nullable().default(null),
+    seenMarkId: idField.nullish().describe("The line's `markId` on the sender's phone."),
+    withdrawnMarkIds: z
+      .array(idField)
+      .max(MAX_MARKS_PER_LINE + 1)
+      .optional()
+      .describe(
+        "Read with `status: pending`. The nil UUID names the assumed mark. By default, the sender's earlier marks, or everyone's if they have none.",
+      ),
   })
   .refine((line) => addQuantities(line.expectedQty, line.extraQty) >= 0, {
     path: ['extraQty'],
@@ -89,6 +104,9 @@ export type DeliveryLinePayload = z.output<typeof deliveryLinePayloadSchema>;
 export const deliveryPayloadSchema = z.strictObject({
   customerId: idField,
   date: dateField,
+  markId: idField
+    .optional()
+    .describe("Names the mark on each line. By default, the item's `clientId`."),
   markedAt: timestampField,
   markSource: z.enum(['manual', 'bulk']).default('manual'),
   lines: z.array(deliveryLinePayloadSchema).min(1).max(MAX_LINES_PER_STOP),
@@ -113,6 +131,20 @@ export interface DeliveryRows extends PriceHistory {
   linesById: ReadonlyMap<string, Delivery>;
   getStop: RowLookup<Pick<Customer, 'id' | 'active'>>;
   getProduct: RowLookup<Product>;
+  /** True if the schedule has nothing due on the line. A phone marks only lines that are due. */
+  isLineStopped?: (line: Delivery) => boolean;
+}
+
+export interface SentMark {
+  /** The payload's `markId`, or its default. */
+  markId: string;
+  memberId: string;
+  payload: DeliveryPayload;
+}
+
+export function getMarkOrigin({ markId, memberId, payload }: SentMark): MarkOrigin {
+  const { markSource, markedAt } = payload;
+  return { id: markId, markSource, markedAt, markedBy: memberId };
 }
 
 function createOrder(
@@ -141,28 +173,26 @@ function resolveLine(
     const message = `no line ${line.id} has this customerId, date and subscriptionId`;
     throw new HttpError(404, 'NOT_FOUND', message);
   }
-  const productId =
-    change.productId === line.productId ? line.productId : rows.getProduct(change.productId).id;
-  // A mark records what was handed over, which a change that the phone had not pulled cannot alter.
-  return isMark(change)
-    ? { ...replaceProduct(line, productId), shift: change.shift ?? line.shift }
-    : line;
+  // Throws for a product that the business does not have.
+  if (change.productId !== line.productId) rows.getProduct(change.productId);
+  return line;
 }
 
-/** Returns the lines as `payload` leaves them, without those where it is superseded. */
-export function planLineChanges(
-  rows: DeliveryRows,
-  payload: DeliveryPayload,
-  { markedBy, today }: { markedBy: string; today: string },
-): Delivery[] {
+/** Returns the lines that the payload changes, including those where another mark still wins. */
+export function planLineChanges(rows: DeliveryRows, sent: SentMark, today: string): Delivery[] {
+  const { payload } = sent;
   if (payload.lines.some(isMark)) requireDateNotInFuture({ today }, payload.date);
-  const origin = { markSource: payload.markSource, markedAt: payload.markedAt, markedBy };
   const changedLinesById = new Map<string, Delivery>();
   for (const change of payload.lines) {
     const line = resolveLine(rows, payload, change);
-    if (isChangeSuperseded(line, change.status, origin)) continue;
-    const pricePaise = resolveMarkPricePaise(rows, line, payload.markedAt);
-    changedLinesById.set(line.id, applyLineChange(line, change, origin, pricePaise));
+    const isPlainOrder = !rows.linesById.has(line.id) && !change.status && change.extraQty === 0;
+    const changedLine = isPlainOrder
+      ? line
+      : applyLineChange(line, change, getMarkOrigin(sent), {
+          getPricePaise: (marked, markedAt) => resolveMarkPricePaise(rows, marked, markedAt),
+          isStopped: rows.isLineStopped?.(line),
+        });
+    if (changedLine !== rows.linesById.get(line.id)) changedLinesById.set(line.id, changedLine);
   }
   return [...changedLinesById.values()];
 }

@@ -27,6 +27,9 @@ export function createPendingLine(
     markSource: null,
     markedBy: null,
     markedAt: null,
+    markId: null,
+    marks: null,
+    withdrawnMarkIds: null,
     corrections: null,
   };
 }

@@ -5,7 +5,7 @@ import { customerWrite } from './customer.ts';
 import { deliveryPayloadSchema } from './delivery.ts';
 import { depositEntryWrite } from './depositEntry.ts';
 import { holidayWrite } from './holiday.ts';
-import { parseInput } from './httpError.ts';
+import { HttpError, parseInput } from './httpError.ts';
 import { pauseWrite } from './pause.ts';
 import { paymentWrite } from './payment.ts';
 import type { MemberAccess } from './permissions.ts';
@@ -62,6 +62,20 @@ export function authorizeWrite<Entity extends SingleEntity>(
   const payload = parseInput(definition.payloadSchema, input);
   definition.authorize(member, payload);
   return payload;
+}
+
+export function isWriteAuthorized<Entity extends SingleEntity>(
+  member: MemberAccess,
+  entity: Entity,
+  payload: Payload<Entity>,
+): boolean {
+  try {
+    DEFINITIONS[entity].authorize(member, payload);
+    return true;
+  } catch (error) {
+    if (error instanceof HttpError) return false;
+    throw error;
+  }
 }
 
 export async function planWrite<Entity extends SingleEntity>(

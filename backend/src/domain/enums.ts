@@ -51,10 +51,23 @@ export const PAID_STATES = ['unpaid', 'partly_paid', 'paid', 'cleared'] as const
 
 export type PaidState = (typeof PAID_STATES)[number];
 
-/** The error codes of outbox items that go to Needs review. */
-export const REVIEW_REASONS = ['PERIOD_LOCKED', 'ROUTE_NOT_ASSIGNED', 'MEMBER_REMOVED'] as const;
+/** The member could once have made the write. */
+export const ACCESS_LOSS_REASONS = ['MEMBER_REMOVED', 'FORBIDDEN', 'ROUTE_NOT_ASSIGNED'] as const;
 
+/** The error codes of outbox items that go to Needs review. */
+export const REVIEW_REASONS = [
+  ...ACCESS_LOSS_REASONS,
+  'PERIOD_LOCKED',
+  'DELIVERY_STOPPED',
+  'RETURN_EXCEEDS_HELD',
+  'AMOUNT_EXCEEDS_DEPOSIT',
+  'NOT_FOUND',
+] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
+
+/** A conflict rejects no outbox item: both marks are stored. */
+export const REVIEW_ITEM_REASONS = [...REVIEW_REASONS, 'MARK_CONFLICT'] as const;
+export type ReviewItemReason = (typeof REVIEW_ITEM_REASONS)[number];
 
 export const REVIEW_STATUSES = ['pending', 'accepted', 'dismissed'] as const;
 

@@ -1,19 +1,46 @@
+import { NIL as NIL_UUID } from 'uuid';
+import { getBusinessDate } from './dates.ts';
 import type { Delivery, DeliveryLinePayload } from './delivery.ts';
+import { isCancelledLine, replaceProduct } from './deliveryLines.ts';
 import { getDeliveryId } from './derivedIds.ts';
-import type { DeliveryLineStatus, MarkSource } from './enums.ts';
+import {
+  compareMarkTimes,
+  isBulkDelivery,
+  isQuantityOnly,
+  rankMarks,
+  type Mark,
+} from './markRanking.ts';
 import { addQuantities, MAX_LINE_QUANTITY } from './quantities.ts';
 
-export interface MarkOrigin {
-  markSource: MarkSource;
-  /** An ISO 8601 timestamp. */
-  markedAt: string;
-  markedBy: string | null;
-}
+/** An Undo names this id to withdraw the assumed mark, which is derived and has none of its own. */
+export const ASSUMED_MARK_ID: string = NIL_UUID;
+export const MAX_MARKS_PER_LINE = 20;
+const MARK_CONTENT_KEYS = [
+  'markedBy',
+  'markedAt',
+  'markSource',
+  'status',
+  'productId',
+  'shift',
+  'expectedQty',
+  'extraQty',
+  'skipReason',
+] as const;
+const UNKNOWN_TIME = new Date(0).toISOString();
 
-export type LineChange = Pick<
-  DeliveryLinePayload,
-  'status' | 'expectedQty' | 'extraQty' | 'skipReason'
->;
+export type MarkOrigin = Pick<Mark, 'id' | 'markSource' | 'markedAt' | 'markedBy'>;
+
+export type LineChange = Pick<DeliveryLinePayload, 'expectedQty' | 'extraQty' | 'skipReason'> &
+  Partial<
+    Pick<DeliveryLinePayload, 'status' | 'productId' | 'shift' | 'seenMarkId' | 'withdrawnMarkIds'>
+  >;
+
+export interface MarkRules {
+  /** The price that a delivered mark copies. Edits keep it, and a pending line has none. */
+  getPricePaise: (line: Delivery, markedAt: string) => number | null;
+  /** True if the schedule has nothing due on the line. */
+  isStopped?: boolean;
+}
 
 export function getLineId(
   line: Pick<DeliveryLinePayload, 'id' | 'subscriptionId'>,
@@ -27,53 +54,212 @@ export function getPlannedQuantity(line: Pick<Delivery, 'expectedQty' | 'extraQt
   return Math.min(MAX_LINE_QUANTITY, Math.max(0, addQuantities(line.expectedQty, line.extraQty)));
 }
 
-/** Decides whether the stored line wins over an incoming change with `status` and `origin`. */
-export function isChangeSuperseded(
-  stored: Pick<Delivery, 'status' | 'markSource' | 'markedAt'>,
-  status: DeliveryLineStatus | undefined,
-  origin: MarkOrigin,
-): boolean {
-  const isMarked = stored.status !== 'pending';
-  // The person at the door did not see this extra, so it was not handed over and is not billed.
-  if (status === undefined) return isMarked && stored.markSource !== 'assumed';
-  if (origin.markSource !== 'manual') return isMarked;
-  return (
-    stored.markSource === 'manual' &&
-    stored.markedAt !== null &&
-    Date.parse(stored.markedAt) > Date.parse(origin.markedAt)
-  );
+/** Returns the marks that stand on the line. One that was stored without an id takes the line's. */
+export function listMarks(line: Delivery): Mark[] {
+  if (line.marks) return line.marks;
+  const isMarked = line.status !== 'pending' && line.markSource !== 'assumed';
+  if (!isMarked && line.extraQty === 0) return [];
+  const { productId, shift, expectedQty, extraQty, skipReason, status, markedBy } = line;
+  const fields = {
+    id: line.markId ?? line.id,
+    productId,
+    shift,
+    expectedQty,
+    extraQty,
+    skipReason,
+    seenMarkId: null,
+  };
+  const markSource = line.markSource === 'bulk' ? 'bulk' : 'manual';
+  return [
+    isMarked
+      ? { ...fields, status, markSource, markedBy, markedAt: line.markedAt ?? UNKNOWN_TIME }
+      : {
+          ...fields,
+          status: 'pending',
+          markSource: 'manual',
+          markedBy: null,
+          markedAt: UNKNOWN_TIME,
+        },
+  ];
 }
 
-/**
- * Returns `stored` after a change that is not superseded. `priceInForcePaise` is the price on the
- * delivery's date: it is copied at the first delivered mark, kept by edits and cleared by Undo.
- */
-export function applyLineChange(
+function setPending(
+  line: Delivery,
+  { expectedQty, extraQty }: Pick<Mark, 'expectedQty' | 'extraQty'>,
+): Delivery {
+  return {
+    ...line,
+    status: 'pending',
+    expectedQty,
+    extraQty,
+    requestedQty: extraQty === 0 ? null : getPlannedQuantity({ expectedQty, extraQty }),
+    deliveredQty: 0,
+    skipReason: null,
+    unitPricePaise: null,
+    markSource: null,
+    markedBy: null,
+    markedAt: null,
+  };
+}
+
+function setMarked(stored: Delivery, mark: Mark, { getPricePaise }: MarkRules): Delivery {
+  const { id: markId, status, shift, skipReason, markSource, markedBy, markedAt } = mark;
+  const line = replaceProduct(stored, mark.productId);
+  const isDelivered = status === 'delivered';
+  return {
+    ...setPending(line, mark),
+    markId,
+    status,
+    shift,
+    skipReason,
+    markSource,
+    markedBy,
+    markedAt,
+    deliveredQty: isDelivered ? getPlannedQuantity(mark) : 0,
+    unitPricePaise: line.unitPricePaise ?? (isDelivered ? getPricePaise(line, markedAt) : null),
+  };
+}
+
+export function setAssumed(
+  line: Delivery,
+  { markedAt, unitPricePaise }: Pick<Delivery, 'markedAt' | 'unitPricePaise'>,
+): Delivery {
+  const deliveredQty = getPlannedQuantity(line);
+  return {
+    ...line,
+    status: 'delivered',
+    markSource: 'assumed',
+    markedBy: null,
+    markedAt,
+    deliveredQty,
+    unitPricePaise,
+  };
+}
+
+function isOrderCancelled(line: Delivery, marks: readonly Mark[]): boolean {
+  return line.subscriptionId === null && [line, ...marks].some(isCancelledLine);
+}
+
+/** Returns the line as `marks` leave it. It is pending if none of them counts. */
+export function resolveMarks(stored: Delivery, marks: Mark[], rules: MarkRules): Delivery {
+  const isStopped = rules.isStopped || isOrderCancelled(stored, marks);
+  const rankedMarks = rankMarks(marks, stored.date);
+  const best = rankedMarks.find((mark) => !(isStopped && isBulkDelivery(mark)));
+  if (best && !isQuantityOnly(best)) {
+    const fitsInRow = marks.length === 1 && best.seenMarkId === null;
+    return { ...setMarked(stored, best, rules), marks: fitsInRow ? null : marks };
+  }
+  const line = setPending(stored, best ?? { expectedQty: stored.expectedQty, extraQty: 0 });
+  return {
+    ...line,
+    ...(isStopped && { expectedQty: 0, extraQty: line.requestedQty ?? 0 }),
+    markId: best?.id ?? null,
+    marks: marks.length === 0 ? null : marks,
+  };
+}
+
+function createMark(line: Delivery, change: LineChange, origin: MarkOrigin): Mark {
+  const {
+    status = 'pending',
+    productId = line.productId,
+    shift = line.shift,
+    expectedQty,
+    extraQty,
+  } = change;
+  const markSource = status === 'pending' ? 'manual' : origin.markSource;
+  // Without `seenMarkId`, the later arrival wins a tie.
+  const {
+    seenMarkId = rankMarks(listMarks(line), line.date).find(
+      (mark) => compareMarkTimes(mark, origin) === 0,
+    )?.id,
+  } = change;
+  return {
+    ...origin,
+    status,
+    productId,
+    shift,
+    expectedQty,
+    extraQty,
+    skipReason: status === 'skipped' ? (change.skipReason ?? 'other') : null,
+    markSource,
+    seenMarkId: markSource === 'manual' ? (seenMarkId ?? null) : null,
+  };
+}
+
+function withdrawMarks(line: Delivery, markIds: readonly string[], rules: MarkRules): Delivery {
+  const withdrawnIds = [...new Set([...(line.withdrawnMarkIds ?? []), ...markIds])].sort();
+  const marks = listMarks(line).filter(({ id }) => !markIds.includes(id));
+  return {
+    ...resolveMarks(line, marks, rules),
+    withdrawnMarkIds: withdrawnIds.length > 0 ? withdrawnIds : null,
+  };
+}
+
+function addMark(line: Delivery, mark: Mark, rules: MarkRules): Delivery {
+  const storedMarks = listMarks(line);
+  const knownIds = [...storedMarks.map(({ id }) => id), ...(line.withdrawnMarkIds ?? [])];
+  if (knownIds.includes(mark.id)) return line;
+  // Each press of a stepper sends a quantity, and withdraws the previous one to save space.
+  const previousStep = storedMarks.find(
+    (seen) =>
+      seen.id === mark.seenMarkId &&
+      seen.markedBy === mark.markedBy &&
+      [seen, mark].every(isQuantityOnly),
+  );
+  const base = previousStep ? withdrawMarks(line, [previousStep.id], rules) : line;
+  const marks = [
+    ...storedMarks.filter((stored) => stored !== previousStep),
+    previousStep ? { ...mark, seenMarkId: previousStep.seenMarkId } : mark,
+  ].sort((first, second) => compareMarkTimes(first, second) || (first.id < second.id ? -1 : 1));
+
+  const resolved = resolveMarks(base, marks.slice(-MAX_MARKS_PER_LINE), rules);
+  const staysAssumed =
+    line.markSource === 'assumed' && resolved.status === 'pending' && !isCancelledLine(resolved);
+  return staysAssumed ? setAssumed(resolved, line) : resolved;
+}
+
+/** An Undo without ids withdraws its sender's earlier marks, or else everyone's, and sets its quantity. */
+function applyUnnamedUndo(
   stored: Delivery,
   change: LineChange,
   origin: MarkOrigin,
-  priceInForcePaise: number | null,
+  rules: MarkRules,
 ): Delivery {
-  const status = change.status ?? stored.status;
-  const { markSource, markedAt, markedBy } = change.status === undefined ? stored : origin;
-  const unitPricePaiseByStatus = {
-    pending: null,
-    skipped: stored.unitPricePaise,
-    delivered: stored.unitPricePaise ?? priceInForcePaise,
-  };
-  const plannedQty = getPlannedQuantity(change);
-  const isRequested = change.extraQty !== 0 || plannedQty === stored.requestedQty;
-  return {
-    ...stored,
-    status,
-    expectedQty: change.expectedQty,
-    extraQty: change.extraQty,
-    requestedQty: isRequested ? plannedQty : null,
-    deliveredQty: status === 'delivered' ? plannedQty : 0,
-    skipReason: status === 'skipped' ? (change.skipReason ?? 'other') : null,
-    unitPricePaise: unitPricePaiseByStatus[status],
-    markSource,
-    markedAt,
-    markedBy,
-  };
+  const marks = listMarks(stored).filter(
+    (mark) =>
+      !isQuantityOnly(mark) && (mark.markSource === 'bulk' || compareMarkTimes(mark, origin) <= 0),
+  );
+  const ownMarks = marks.filter((mark) => mark.markedBy === origin.markedBy);
+  const markIds = (ownMarks.length > 0 ? ownMarks : marks).map((mark) => mark.id);
+  if (getBusinessDate(origin.markedAt) > stored.date) markIds.push(ASSUMED_MARK_ID);
+
+  const line = withdrawMarks(stored, markIds, rules);
+  const setsQuantity =
+    line.status === 'pending' &&
+    !rules.isStopped &&
+    getPlannedQuantity(change) !== getPlannedQuantity(line);
+  return setsQuantity ? addMark(line, createMark(line, change, origin), rules) : line;
+}
+
+/** Adds a mark or a quantity to the line, or withdraws marks. Returns `line` itself for a repeated mark. */
+export function applyLineChange(
+  line: Delivery,
+  change: LineChange,
+  origin: MarkOrigin,
+  rules: MarkRules,
+): Delivery {
+  if (change.status === 'pending') {
+    return change.withdrawnMarkIds
+      ? withdrawMarks(line, change.withdrawnMarkIds, rules)
+      : applyUnnamedUndo(line, change, origin, rules);
+  }
+  const mark = createMark(line, change, origin);
+  // A payload without ids gets another `markId` when it is retried under a new `clientId`.
+  const isRetry =
+    change.seenMarkId === undefined && MARK_CONTENT_KEYS.every((key) => line[key] === mark[key]);
+  return isRetry ? line : addMark(line, mark, rules);
+}
+
+export function showsSameMark(first: Delivery, second: Delivery): boolean {
+  return first.markId === second.markId && first.status === second.status;
 }

@@ -93,22 +93,15 @@ export function planContainerIssue(entry: ContainerIssue): Change[] {
   ];
 }
 
-function planReturnableTxn(
-  customer: Customer,
+/** Checks nothing, so the held count can become negative. */
+export function planContainerEntry(
   { chargePaise, ...txn }: ReturnableTxnPayload,
-  author: Author,
+  now: Date,
 ): Change[] {
   const { id, customerId, type, date } = txn;
-  requireRouteAccess(author.member, customer.routeId);
-  requireDateNotInFuture(author, date);
-  const heldCount = getHeldCount(customer, type);
-  if (exceedsHeldCount(txn, heldCount)) {
-    const message = `returned (${txn.returned}) plus lost (${txn.lost}) exceeds heldCount (${heldCount})`;
-    throw new HttpError(422, 'RETURN_EXCEEDS_HELD', message, { heldCount, type });
-  }
   const charge = { customerId, date, amountPaise: chargePaise, refId: id };
   return [
-    createPutEffect('returnableTxns', { ...txn, createdAt: author.now.toISOString() }),
+    createPutEffect('returnableTxns', { ...txn, createdAt: now.toISOString() }),
     createIncrementEffect(
       'customers',
       customerId,
@@ -117,6 +110,22 @@ function planReturnableTxn(
     ),
     ...(chargePaise > 0 ? planLedgerEntry({ ...charge, reason: 'lost_container' }) : []),
   ];
+}
+
+function planReturnableTxn(
+  customer: Customer,
+  txn: ReturnableTxnPayload,
+  author: Author,
+): Change[] {
+  const { type, date } = txn;
+  requireRouteAccess(author.member, customer.routeId);
+  requireDateNotInFuture(author, date);
+  const heldCount = getHeldCount(customer, type);
+  if (exceedsHeldCount(txn, heldCount)) {
+    const message = `returned (${txn.returned}) plus lost (${txn.lost}) exceeds heldCount (${heldCount})`;
+    throw new HttpError(422, 'RETURN_EXCEEDS_HELD', message, { heldCount, type });
+  }
+  return planContainerEntry(txn, author.now);
 }
 
 export const returnableTxnWrite = {

@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
-
 import { describe, expect, it } from 'vitest';
-
-import type { ReviewItem } from '../../src/modules/sync/reviewSchemas.ts';
+import { DEFAULT_PERMISSIONS } from '../../src/domain/permissions.ts';
 import { createMember } from '../support/accounts.ts';
-import type { RequestClient } from '../support/apiClient.ts';
 import {
   adjustDelivery,
   billMonth,
@@ -15,26 +12,11 @@ import {
 } from '../support/billing.ts';
 import { buildMark } from '../support/factories.ts';
 import { pushItem } from '../support/outbox.ts';
+import { acceptAllItems, decideItems, fetchReviewItems } from '../support/reviews.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 import { buildDeliveredOrder } from './factories.ts';
 
 const server = setUpTestServer();
-
-async function listReviewItems(client: RequestClient): Promise<ReviewItem[]> {
-  return (await client.get('/reviews').expect(200)).body.items;
-}
-
-async function decideItems(
-  client: RequestClient,
-  items: ReviewItem[],
-  decision: 'accept' | 'dismiss',
-) {
-  for (const item of items) await client.post(`/reviews/${item.id}/${decision}`).expect(200);
-}
-
-async function acceptAllItems(client: RequestClient) {
-  await decideItems(client, await listReviewItems(client), 'accept');
-}
 
 /** November billed at ₹1,800, and a mark of 3 L on the 10th that arrived afterwards. */
 async function createLateMark() {
@@ -49,10 +31,16 @@ async function createLateMark() {
   return account;
 }
 
-/** A staff member who does not have the customer's route. */
+/** A staff member who can no longer reach the customer. */
 async function createUnassignedStaff() {
   const account = await createAccount(server);
-  return { ...account, staff: await createMember(account.owner, { name: 'Ravi' }) };
+  const perms = DEFAULT_PERMISSIONS.staff;
+  const staff = await createMember(account.owner, {
+    name: 'Ravi',
+    perms: [...perms, 'view_all_routes'],
+  });
+  await account.owner.patch(`/members/${staff.memberId}`, { perms }).expect(200);
+  return { ...account, staff };
 }
 
 describe('a mark that arrives after its period was locked', () => {
@@ -83,12 +71,12 @@ describe('a mark that arrives after its period was locked', () => {
     { decisions: ['dismiss', 'accept'], balancePaise: 180_000 },
   ] as const)('follows only the first of $decisions', async ({ decisions, balancePaise }) => {
     const { owner, customer } = await createLateMark();
-    const items = await listReviewItems(owner);
+    const items = await fetchReviewItems(owner);
 
     for (const decision of decisions) await decideItems(owner, items, decision);
 
     expect(await getBalancePaise(owner, customer.id)).toBe(balancePaise);
-    expect(await listReviewItems(owner)).toEqual([]);
+    expect(await fetchReviewItems(owner)).toEqual([]);
   });
 
   it('is applied to the delivery itself after a void', async () => {
@@ -103,12 +91,12 @@ describe('a mark that arrives after its period was locked', () => {
   it('loses to a later mark that was accepted first', async () => {
     const { owner, customer, subscription } = await createLateMark();
     await pushItem(
-      owner,
+      await createMember(owner, { role: 'manager' }),
       'delivery',
       buildMark(owner, subscription, { date: '2026-11-10', extraQty: 1 }),
     );
 
-    await decideItems(owner, (await listReviewItems(owner)).toReversed(), 'accept');
+    await decideItems(owner, (await fetchReviewItems(owner)).toReversed(), 'accept');
 
     expect(await getBalancePaise(owner, customer.id)).toBe(186_000);
   });
@@ -163,7 +151,7 @@ describe('an item from a member without the route', () => {
       date: '2026-11-01',
     });
 
-    expect(await listReviewItems(owner)).toMatchObject([
+    expect(await fetchReviewItems(owner)).toMatchObject([
       {
         entity: 'payment',
         reason: 'ROUTE_NOT_ASSIGNED',

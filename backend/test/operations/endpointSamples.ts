@@ -103,6 +103,9 @@ export const ENDPOINT_SAMPLES: SampleRequest[] = [
   { title: 'createAdjustment repeated', access: ['manage_payments'], build: ({ adjustmentId, customerId }) => ({ body: { id: adjustmentId, customerId, amountPaise: 100 } }) },
   { title: 'listReviewItems', access: ['manage_payments'], build: () => ({ query: PAGE }) },
   { title: 'acceptReviewItem', access: ['manage_payments'], build: buildReviewPath },
+  { title: 'acceptReviewItems', access: ['manage_payments'], ignoresUnknownIds: true, build: (ids) => ({ body: { ids: [ids.reviewItemId] } }) },
+  { title: 'reopenReviewItem', access: ['manage_payments'], build: buildReviewPath },
+  { title: 'listReviewOutcomes', access: [] },
   { title: 'dismissReviewItem', access: ['manage_payments'], build: buildReviewPath },
 
   { title: 'previewPriceCorrection', access: ['manage_catalogue'], build: buildPriceCorrection },

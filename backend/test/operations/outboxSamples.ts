@@ -62,11 +62,13 @@ function buildStop({ customerId, productId }: RowIds, line: object): PayloadInpu
     expectedQty: 1,
     extraQty: 2,
     skipReason: null,
+    seenMarkId: null,
   } as const;
   const lines = [{ id: randomUUID(), productId, ...mark, ...line }];
   return {
     customerId,
     date: TODAY,
+    markId: randomUUID(),
     markedAt: `${TODAY}T06:00:00+05:30`,
     markSource: 'manual',
     lines,
@@ -102,6 +104,7 @@ export const ITEM_SAMPLES: ItemSample[] = [
   { entity: 'holiday', variant: 'for every route', access: ['manage_subscriptions', 'view_all_routes'], build: () => ({ id: randomUUID(), ...DATE_RANGE }) },
 
   { entity: 'delivery', access: ['mark_deliveries'], build: (ids) => buildStop(ids, { subscriptionId: ids.subscriptionId }) },
+  { entity: 'delivery', variant: 'undone', access: ['mark_deliveries'], build: (ids) => buildStop(ids, { subscriptionId: ids.subscriptionId, status: 'pending', withdrawnMarkIds: [randomUUID()] }) },
   { entity: 'delivery', variant: 'of a new order', access: ['mark_deliveries'], build: (ids) => buildStop(ids, {}) },
   { entity: 'delivery', variant: 'of a stored order', access: ['mark_deliveries'], build: (ids) => buildStop(ids, { id: ids.orderId }) },
   { entity: 'returnableTxn', access: ['mark_deliveries'], alternativeFlags: ['manage_customers'], build: (ids) => ({ ...buildEntry(ids), type: 'bottle', issued: 1, returned: 1 }) },

@@ -8,6 +8,7 @@ import {
   markDelivery,
 } from '../support/factories.ts';
 import { pushItem } from '../support/outbox.ts';
+import { fetchReviewItems } from '../support/reviews.ts';
 import { fetchDeliveries, pullRows } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
@@ -68,7 +69,7 @@ describe.each([
     expect(await pullRows(owner, 'payments')).toEqual([]);
   });
 
-  it('rejects another entity without a review', async () => {
+  it('sends a container entry to review', async () => {
     const { owner, staff, cash } = await createFormerStaff();
     const { id, customerId } = cash;
 
@@ -81,7 +82,7 @@ describe.each([
     });
 
     expect(result.error?.code).toBe(code);
-    expect(await countReviews(owner)).toBe(0);
+    expect(await countReviews(owner)).toBe(1);
   });
 
   it("rejects a mark that refers to another business's subscription without a review", async () => {
@@ -121,7 +122,7 @@ describe('in a locked period', () => {
     expect(await fetchDeliveries(owner, date)).toMatchObject([{ status: 'delivered' }]);
   });
 
-  it('needs no review for a mark that a later one supersedes', async () => {
+  it('shows a tap that a later one supersedes as a conflict', async () => {
     const { owner, staff, subscription } = await createLockedDelivery();
     const mark = buildMark(staff, subscription, {
       status: 'skipped',
@@ -129,7 +130,9 @@ describe('in a locked period', () => {
     });
 
     expect((await pushItem(staff, 'delivery', mark)).status).toBe('superseded');
-    expect(await countReviews(owner)).toBe(0);
+    expect(await fetchReviewItems(owner)).toMatchObject([
+      { reason: 'MARK_CONFLICT', isLocked: true, amountPaise: -6000 },
+    ]);
   });
 
   it('needs no review for a late mark that agrees with the invoice', async () => {
@@ -147,7 +150,9 @@ describe('in a locked period', () => {
 
     await pushItem(staff, 'delivery', buildMark(staff, subscription));
 
-    expect(await countReviews(owner)).toBe(2);
+    expect(await fetchReviewItems(owner)).toMatchObject([
+      { amountPaise: 0, lines: [{ recordedStatus: 'delivered' }] },
+    ]);
   });
 
   it('still applies a payment', async () => {

@@ -4,6 +4,7 @@ import type { PayloadInput } from '../../src/domain/entities.ts';
 import { createMember } from '../support/accounts.ts';
 import { buildMark, markDelivery } from '../support/factories.ts';
 import { applyItem, applyItems, pushItem } from '../support/outbox.ts';
+import { acceptAllItems, fetchReviewItems } from '../support/reviews.ts';
 import { createStop } from '../support/stops.ts';
 import { pullRows } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -26,19 +27,19 @@ async function createStopHolding(bottleCount: number) {
   return { ...stop, buildTxn };
 }
 
-it('refuses a return of more than the customer holds', async () => {
+it('sends a return of more than the customer holds to review', async () => {
   const { owner, buildTxn } = await createStopHolding(2);
 
   const result = await pushItem(owner, 'returnableTxn', buildTxn({ returned: 3 }));
 
   expect(result.error).toMatchObject({
     code: 'RETURN_EXCEEDS_HELD',
-    details: { heldCount: 2, type: 'bottle' },
+    details: { isSentForReview: true },
   });
   expect(await pullRows(owner, 'customers')).toMatchObject([{ bottleCount: 2 }]);
 });
 
-it('accepts one of two phones that return the same bottles, and explains the other', async () => {
+it('accepts one of two phones that return the same bottles, and reviews the other', async () => {
   const { owner, routeId, buildTxn } = await createStopHolding(2);
   const staff = await createMember(owner, { routeIds: [routeId] });
 
@@ -47,9 +48,28 @@ it('accepts one of two phones that return the same bottles, and explains the oth
   );
 
   expect(results.flatMap((result) => result.error ?? [])).toMatchObject([
-    { code: 'RETURN_EXCEEDS_HELD', details: { heldCount: 0 } },
+    { code: 'RETURN_EXCEEDS_HELD', details: { isSentForReview: true } },
   ]);
   expect(await pullRows(owner, 'customers')).toMatchObject([{ bottleCount: 0 }]);
+});
+
+it('applies a waiting return when the delivery that issued its bottles arrives', async () => {
+  const { owner, subscription, buildTxn } = await createStopHolding(0);
+  await pushItem(owner, 'returnableTxn', buildTxn({ returned: 2 }));
+
+  await markDelivery(owner, subscription, { extraQty: 2 });
+
+  expect(await pullRows(owner, 'customers')).toMatchObject([{ bottleCount: 1 }]);
+  expect(await fetchReviewItems(owner)).toEqual([]);
+});
+
+it('lets the owner accept a return of more than the customer holds', async () => {
+  const { owner, buildTxn } = await createStopHolding(2);
+  await pushItem(owner, 'returnableTxn', buildTxn({ returned: 3 }));
+
+  await acceptAllItems(owner);
+
+  expect(await pullRows(owner, 'customers')).toMatchObject([{ bottleCount: -1 }]);
 });
 
 it('counts the containers that an earlier item of the same batch issued', async () => {

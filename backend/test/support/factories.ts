@@ -94,6 +94,7 @@ export function buildMark(
     date = getToday(client),
     markedAt = client.server.clock.getNow().toISOString(),
     markSource,
+    markId,
     ...lineOverrides
   } = overrides;
   const line = {
@@ -104,7 +105,7 @@ export function buildMark(
     expectedQty: subscription.quantity,
     ...lineOverrides,
   };
-  return { customerId: subscription.customerId, date, markedAt, markSource, lines: [line] };
+  return { customerId: subscription.customerId, date, markedAt, markSource, markId, lines: [line] };
 }
 
 export function markDelivery(

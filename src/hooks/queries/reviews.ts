@@ -1,18 +1,26 @@
+import type { ReviewStatus } from '@domain/enums';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { AppError } from '../../api/appError';
+import type { HttpClient } from '../../api/client';
 import type { ResponseBody } from '../../api/operations';
 import { useServerMutation, type ServerMutation } from '../useServerMutation';
-import { usePagedServerQuery, useServerQuery, type PagedItems } from '../useServerQuery';
+import { useServerQuery } from '../useServerQuery';
 import { usePermission } from '../useSession';
+import { listAllPages, MAX_PAGE_SIZE } from './allPages';
 
 export type ReviewItem = ResponseBody<'/reviews'>['items'][number];
 
 export interface ReviewDecision {
   id: string;
-  action: 'accept' | 'dismiss';
+  action: 'accept' | 'dismiss' | 'reopen';
 }
 
-export function useReviewItems(): PagedItems<ReviewItem> {
-  return usePagedServerQuery(['reviews'], (api, cursor) =>
-    api.get('/reviews', { query: { cursor } }),
+/** Loads every page, so that Accept all covers the whole of a member's day. */
+export function useReviewItems(): UseQueryResult<ReviewItem[]> {
+  return useServerQuery(['reviews'], (api) =>
+    listAllPages((query) => api.get('/reviews', { query })),
   );
 }
 
@@ -27,8 +35,39 @@ export function usePendingReviewCount(): number {
   return enabled && data ? data.pendingCount : 0;
 }
 
+/** What became of the member's own items, by `clientId`. Undefined until it has loaded. */
+export function useReviewOutcomes(options: {
+  enabled: boolean;
+}): ReadonlyMap<string, ReviewStatus> | undefined {
+  const { data } = useServerQuery(
+    ['reviewOutcomes'],
+    (api) => api.get('/reviews/outcomes'),
+    options,
+  );
+  return useMemo(
+    () => data && new Map(data.items.map(({ clientId, status }) => [clientId, status])),
+    [data],
+  );
+}
+
 export function useDecideReview(): ServerMutation<ReviewDecision> {
   return useServerMutation((api, { id, action }) =>
     api.post(`/reviews/{id}/${action}`, { path: { id } }),
   );
+}
+
+async function acceptReviews(api: HttpClient, allIds: readonly string[]): Promise<void> {
+  const decisions = [];
+  for (let offset = 0; offset < allIds.length; offset += MAX_PAGE_SIZE) {
+    const ids = allIds.slice(offset, offset + MAX_PAGE_SIZE);
+    decisions.push(...(await api.post('/reviews/accept', { body: { ids } })).decisions);
+  }
+  const refusal = decisions.find((decision) => decision.errorCode);
+  if (refusal?.errorCode)
+    throw new AppError(refusal.errorCode, `review item ${refusal.id} was not accepted`);
+}
+
+/** Accepts every item that it can, then rejects with the first refusal. */
+export function useAcceptReviews(): ServerMutation<readonly string[]> {
+  return useServerMutation(acceptReviews);
 }

@@ -10,7 +10,6 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { HttpClient } from '../../api/client';
 import type { RequestQuery } from '../../api/operations';
 import type { CustomerDetails } from '../../db/queries/customers';
 import {
@@ -35,6 +34,7 @@ import { useLocalQuery } from '../useLocalQuery';
 import { useServerQuery } from '../useServerQuery';
 import { useMember } from '../useSession';
 import { useToday } from '../useToday';
+import { listAllPages } from './allPages';
 import { useAllRoutes } from './routes';
 
 export type { ProductSummary };
@@ -47,26 +47,17 @@ interface RoundScope {
 
 type DeliveryFilter = Omit<RequestQuery<'/deliveries'>, 'cursor' | 'limit'>;
 
-const PAGE_SIZE = 500;
 const NO_LINES: readonly Delivery[] = [];
-
-/** Follows `nextCursor` to the last page. */
-async function listAllDeliveries(api: HttpClient, filter: DeliveryFilter): Promise<Delivery[]> {
-  const deliveries: Delivery[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api.get('/deliveries', { query: { ...filter, cursor, limit: PAGE_SIZE } });
-    deliveries.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return deliveries;
-}
 
 function useServerDeliveries(
   filter: DeliveryFilter,
   options: ScreenQueryOptions,
 ): UseQueryResult<Delivery[]> {
-  return useServerQuery(['deliveries', filter], (api) => listAllDeliveries(api, filter), options);
+  return useServerQuery(
+    ['deliveries', filter],
+    (api) => listAllPages((page) => api.get('/deliveries', { query: { ...filter, ...page } })),
+    options,
+  );
 }
 
 function getQueryStatus(query: UseQueryResult): Omit<QueryState<unknown>, 'data'> {

@@ -29,5 +29,12 @@ export const routeRun = {
   markRestMessage_other:
     '{{count}} pending stops will be marked delivered. Skipped stops stay as they are.',
   markRestConfirm: 'Mark delivered',
+  undoMarkRest: 'Undo mark the rest',
+  undoMarkRestMessage_one:
+    'That mark will be taken off {{count}} stop. Stops marked one by one stay as they are.',
+  undoMarkRestMessage_other:
+    'That mark will be taken off {{count}} stops. Stops marked one by one stay as they are.',
+  undoMarkRestConfirm: 'Yes, undo',
+  earlierMarkRestored: 'The earlier mark is back',
   assumedHint: 'Unmarked stops count as delivered when the day ends.',
 };

@@ -29,5 +29,10 @@ export const routeRun: typeof source = {
   markRestMessage_one: 'बचे हुए {{count}} घर पर "दिया" लिखा जाएगा। नागा वैसे ही रहेंगे।',
   markRestMessage_other: 'बचे हुए {{count}} घरों पर "दिया" लिखा जाएगा। नागा वैसे ही रहेंगे।',
   markRestConfirm: 'हाँ, दे दिया',
+  undoMarkRest: '"सबको दिया" वापस लें',
+  undoMarkRestMessage_one: '{{count}} घर से यह एंट्री हटेगी। एक-एक करके लिखे घर वैसे ही रहेंगे।',
+  undoMarkRestMessage_other: '{{count}} घरों से यह एंट्री हटेगी। एक-एक करके लिखे घर वैसे ही रहेंगे।',
+  undoMarkRestConfirm: 'हाँ, वापस लें',
+  earlierMarkRestored: 'पहले वाली एंट्री वापस आ गई',
   assumedHint: 'दिन खत्म होने पर बाकी सब "दिया" माने जाएँगे।',
 };

@@ -29,5 +29,10 @@ export const routeRun: typeof source = {
   markRestMessage_one: 'उरलेल्या {{count}} घरी "दिले" अशी नोंद होईल. खाडे तसेच राहतील.',
   markRestMessage_other: 'उरलेल्या {{count}} घरी "दिले" अशी नोंद होईल. खाडे तसेच राहतील.',
   markRestConfirm: 'हो, दिले',
+  undoMarkRest: '"सर्वांना दिले" मागे घ्या',
+  undoMarkRestMessage_one: '{{count}} घराची ही नोंद काढली जाईल. एकेक करून नोंदवलेली घरे तशीच राहतील.',
+  undoMarkRestMessage_other: '{{count}} घरांची ही नोंद काढली जाईल. एकेक करून नोंदवलेली घरे तशीच राहतील.',
+  undoMarkRestConfirm: 'हो, मागे घ्या',
+  earlierMarkRestored: 'आधीची नोंद परत आली',
   assumedHint: 'दिवस संपल्यावर उरलेले सर्व "दिले" धरले जातील.',
 };

@@ -7,78 +7,154 @@ import {
   Button,
   CardContainer,
   Column,
+  Divider,
   Fill,
   LabelValueRow,
   ListRow,
   Row,
   Typography,
+  type IconName,
 } from '../../components';
-import { useFormatters } from '../../hooks';
-import type { ReviewDecision, ReviewItem } from '../../hooks/queries/reviews';
-import { useQuantityChangeText } from '../ledger/useQuantityChangeText';
+import type { ReviewItem } from '../../hooks/queries/reviews';
+import { canAccept, isConflict, isMoneyEntry } from './reviewRows';
+import { useReviewTexts } from './useReviewTexts';
+
+export type CardAction = 'accept' | 'dismiss';
 
 interface ReviewCardProps {
   item: ReviewItem;
-  /** The decision that is being sent, for this item or another. */
-  pendingDecision: ReviewDecision | null;
-  onDecide: (decision: ReviewDecision) => void;
+  /** True while a decision is being sent, for this item or another. */
+  isDisabled: boolean;
+  /** This item's decision that is being sent. */
+  pendingAction: CardAction | null;
+  onDecide: (item: ReviewItem, action: CardAction) => void;
 }
 
-function getAmountLabel(t: TFunction, { paymentMode, amountPaise, isLocked }: ReviewItem): string {
+interface DecisionButtonProps extends ReviewCardProps {
+  action: CardAction;
+  label: string;
+}
+
+function getAmountLabel(
+  t: TFunction,
+  { entity, paymentMode, amountPaise, isLocked }: ReviewItem,
+): string {
   if (paymentMode) return t('reviews.collected', { mode: t(`common.paymentModes.${paymentMode}`) });
+  if (entity === 'depositEntry') return t('common.amount');
   const direction = amountPaise < 0 ? 'decrease' : 'increase';
-  return t(isLocked ? `reviews.duesChange.${direction}` : `reviews.billChange.${direction}`);
+  const isOnNextBill = entity === 'delivery' && !isLocked;
+  return t(isOnNextBill ? `reviews.billChange.${direction}` : `reviews.duesChange.${direction}`);
 }
 
-export function ReviewCard({ item, pendingDecision, onDecide }: ReviewCardProps): ReactElement {
+function getIcon(item: ReviewItem): IconName {
+  if (isConflict(item)) return 'git-compare-outline';
+  if (isMoneyEntry(item)) return 'cash-outline';
+  if (item.entity === 'returnableTxn') return 'repeat-outline';
+  return item.entity === 'delivery' ? 'bicycle-outline' : 'create-outline';
+}
+
+export function ReviewCard(props: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatWeekdayDate } = useFormatters();
-  const describeQuantityChange = useQuantityChangeText();
-  const isPayment = item.entity === 'payment';
-
-  function renderButton(action: ReviewDecision['action']): ReactElement {
-    return (
-      <Fill>
-        <Button
-          label={t(`reviews.actions.${action}`)}
-          variant={action === 'accept' ? 'primary' : 'outline'}
-          size="compact"
-          disabled={pendingDecision !== null}
-          isLoading={pendingDecision?.id === item.id && pendingDecision.action === action}
-          onPress={() => onDecide({ id: item.id, action })}
-        />
-      </Fill>
-    );
-  }
-
+  const { item } = props;
+  const fallbackTitle = item.customerId
+    ? t('reviews.deletedCustomer')
+    : t(`sync.entities.${item.entity}`);
   return (
     <CardContainer>
       <ListRow
-        icon={isPayment ? 'cash-outline' : 'bicycle-outline'}
-        tone={isPayment ? 'success' : 'info'}
-        title={item.customerName}
-        subtitle={formatWeekdayDate(item.date)}
+        icon={getIcon(item)}
+        tone={isMoneyEntry(item) ? 'success' : 'info'}
+        title={item.customerName || fallbackTitle}
       />
+      {isConflict(item) ? <ConflictChoices {...props} /> : <ItemDecision {...props} />}
+    </CardContainer>
+  );
+}
+
+function DecisionButton({
+  item,
+  action,
+  label,
+  isDisabled,
+  pendingAction,
+  onDecide,
+}: DecisionButtonProps): ReactElement {
+  return (
+    <Button
+      label={label}
+      variant={action === 'accept' && !isConflict(item) ? 'primary' : 'outline'}
+      size="compact"
+      disabled={isDisabled}
+      isLoading={pendingAction === action}
+      onPress={() => onDecide(item, action)}
+    />
+  );
+}
+
+function AmountRow({ item }: { item: ReviewItem }): ReactElement | null {
+  const { t } = useTranslation();
+  if (item.amountPaise === 0) return null;
+  return (
+    <LabelValueRow
+      label={getAmountLabel(t, item)}
+      value={formatRupees(Math.abs(item.amountPaise))}
+    />
+  );
+}
+
+function ItemDecision(props: ReviewCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { item } = props;
+  const { recordedText, bookedText } = useReviewTexts(item);
+  return (
+    <>
       <Column gap="xs">
-        {item.lines.length > 0 && (
-          <Typography variant="bodyStrong">
-            {item.lines.map(describeQuantityChange).join('\n')}
-          </Typography>
+        {recordedText !== '' && <Typography variant="bodyStrong">{recordedText}</Typography>}
+        {item.lines.some((line) => line.previousStatus !== 'pending') && (
+          <Typography>{t('reviews.booked', { marks: bookedText })}</Typography>
         )}
-        {item.amountPaise !== 0 && (
-          <LabelValueRow
-            label={getAmountLabel(t, item)}
-            value={formatRupees(Math.abs(item.amountPaise))}
-          />
-        )}
+        <AmountRow item={item} />
         <Typography variant="caption" color="textSecondary">
           {t(`reviews.reasons.${item.reason}`, { name: item.memberName })}
         </Typography>
       </Column>
       <Row>
-        {renderButton('dismiss')}
-        {renderButton('accept')}
+        <Fill>
+          <DecisionButton {...props} action="dismiss" label={t('reviews.actions.dismiss')} />
+        </Fill>
+        {canAccept(item) && (
+          <Fill>
+            <DecisionButton {...props} action="accept" label={t('reviews.actions.accept')} />
+          </Fill>
+        )}
       </Row>
-    </CardContainer>
+    </>
+  );
+}
+
+/** Dismissing keeps the mark that is in the books, and accepting replaces it with the sender's. */
+function ConflictChoices(props: ReviewCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { item } = props;
+  const { recordedText, bookedText } = useReviewTexts(item);
+  const bookedNames = [...new Set(item.lines.flatMap((line) => line.previousMemberName ?? []))];
+  return (
+    <>
+      <Typography variant="caption" color="textSecondary">
+        {t('reviews.reasons.MARK_CONFLICT')}
+      </Typography>
+      <Column gap="xs">
+        <Typography>{t('reviews.conflict.booked', { name: bookedNames.join(', ') })}</Typography>
+        <Typography variant="bodyStrong">{bookedText}</Typography>
+        <DecisionButton {...props} action="dismiss" label={t('reviews.conflict.keep')} />
+      </Column>
+      <Divider />
+      <Column gap="xs">
+        <Typography>{item.memberName}</Typography>
+        <Typography variant="bodyStrong">{recordedText}</Typography>
+        <AmountRow item={item} />
+        <DecisionButton {...props} action="accept" label={t('reviews.conflict.replace')} />
+      </Column>
+    </>
   );
 }

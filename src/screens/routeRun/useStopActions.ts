@@ -1,6 +1,7 @@
 import type { Delivery } from '@domain/delivery';
 import { getPlannedQuantity } from '@domain/marks';
 import { useMemo, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useToast, type DoubleTapGuardHandle } from '../../components';
 import { useErrorMessage, useService } from '../../hooks';
@@ -19,6 +20,7 @@ export function useStopActions(
   guardRef: RefObject<DoubleTapGuardHandle | null>,
   openSheet: StopActions['openSheet'],
 ): StopActions {
+  const { t } = useTranslation();
   const device = useDevice();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -44,6 +46,11 @@ export function useStopActions(
       return reportOutcome(write, haptic);
     }
 
+    async function undoLatestMark({ lines }: Stop): Promise<void> {
+      // The stop stays marked then, which would otherwise look like a tap that did nothing.
+      if (await saveUndo({ lines })) showToast(t('routeRun.earlierMarkRestored'));
+    }
+
     return {
       openSheet,
       markDelivered: (stop) =>
@@ -56,11 +63,11 @@ export function useStopActions(
           saveMark({ lines: listPendingLines(stop), status: 'skipped', skipReason }),
           'warning',
         ),
-      undoMark: (stop) => trackStatusChange(saveUndo({ lines: stop.lines }), 'selection'),
+      undoMark: (stop) => trackStatusChange(undoLatestMark(stop), 'selection'),
       stepQuantity: (line, direction) => {
         const quantity = Math.max(direction * line.product.quantityStep, -getPlannedQuantity(line));
         void reportOutcome(saveExtra({ line, quantity }), 'selection');
       },
     };
-  }, [device, getErrorMessage, guardRef, openSheet, saveExtra, saveMark, saveUndo, showToast]);
+  }, [device, getErrorMessage, guardRef, openSheet, saveExtra, saveMark, saveUndo, showToast, t]);
 }

@@ -11,8 +11,8 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { Payload } from '../../domain/entities.ts';
-import type { ReviewReason, ReviewStatus } from '../../domain/enums.ts';
+import type { OutboxEntity, Payload } from '../../domain/entities.ts';
+import type { ReviewItemReason, ReviewStatus } from '../../domain/enums.ts';
 import { members } from './accounts.ts';
 import { products } from './catalogue.ts';
 import {
@@ -75,29 +75,29 @@ export const deliveryAdjustments = pgTable(
   ],
 );
 
-export type ReviewedChange =
-  | { entity: 'delivery'; payload: Payload<'delivery'> }
-  | { entity: 'payment'; payload: Payload<'payment'> };
+export type ReviewedChange = {
+  [Entity in OutboxEntity]: { entity: Entity; payload: Payload<Entity> };
+}[OutboxEntity];
 
-/** An outbox item that was not applied, and waits for a decision in Needs review. */
+/** A write that is not in the books, and waits for a decision in Needs review. */
 export const reviewItems = pgTable(
   'review_items',
   {
     ...identityColumns,
     ...entryOrderColumns,
-    customerId: uuid().notNull(),
+    /** Not a foreign key: the customer may have been deleted, or be waiting for review too. */
+    customerId: uuid(),
     /** The sender. */
     memberId: uuid().notNull(),
-    reason: text().$type<ReviewReason>().notNull(),
+    /** The outbox item that was answered with `reason`. */
+    clientId: uuid(),
+    /** Set for a dispute: the line already stores the mark, and `change` repeats it. */
+    deliveryId: uuid(),
+    reason: text().$type<ReviewItemReason>().notNull(),
     change: jsonb().$type<ReviewedChange>().notNull(),
     status: text().$type<ReviewStatus>().notNull().default('pending'),
   },
   (table) => [
-    referenceWithinBusiness(
-      'review_items_customer_fk',
-      [table.businessId, table.customerId],
-      customers,
-    ),
     referenceWithinBusiness('review_items_member_fk', [table.businessId, table.memberId], members),
     index('review_items_customer_index').on(table.businessId, table.customerId),
     index('review_items_pending_index')

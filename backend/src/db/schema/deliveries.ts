@@ -6,6 +6,7 @@ import {
   foreignKey,
   index,
   integer,
+  jsonb,
   numeric,
   pgTable,
   text,
@@ -14,6 +15,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { DeliveryLineStatus, MarkSource, Shift, SkipReason } from '../../domain/enums.ts';
+import type { Mark } from '../../domain/markRanking.ts';
 import { members } from './accounts.ts';
 import { products } from './catalogue.ts';
 import { identityColumns, QUANTITY_COLUMN, referenceWithinBusiness } from './columns.ts';
@@ -39,6 +41,9 @@ export const deliveries = pgTable(
     markSource: text().$type<MarkSource>(),
     markedBy: uuid(),
     markedAt: timestamp({ withTimezone: true }),
+    markId: uuid(),
+    marks: jsonb().$type<Mark[]>(),
+    withdrawnMarkIds: uuid().array(),
     /** The `markedAt` that copied `unitPricePaise`. Null until the row is changed again. */
     firstMarkedAt: timestamp({ withTimezone: true }),
     clientId: uuid(),

@@ -7,7 +7,7 @@ import type { Delivery } from '../../domain/delivery.ts';
 import { createPendingLine } from '../../domain/deliveryLines.ts';
 import { getDeliveryId } from '../../domain/derivedIds.ts';
 import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
-import { applyLineChange } from '../../domain/marks.ts';
+import { applyLineChange, type LineChange } from '../../domain/marks.ts';
 import { addQuantities } from '../../domain/quantities.ts';
 import { calculateCorrectionPaise } from './adjustedLineService.ts';
 import {
@@ -17,6 +17,7 @@ import {
 } from './adjustmentRepository.ts';
 import { findDeliveries, listPendingLines } from './deliveryRepository.ts';
 import { saveLineUpdates } from './lineUpdateService.ts';
+import { createBulkOrigin, markAsPlanned } from './pendingLineService.ts';
 
 // The marks that Void and Close account write.
 
@@ -47,8 +48,7 @@ async function markAsAdjusted(
   const [stored] = await findDeliveries(context, [deliveryId]);
   const previousLine = stored ?? (await createMissingLine(context, adjustment));
   const expectedQty = previousLine.expectedQty || deliveredQty;
-  const line = applyLineChange(
-    previousLine,
+  const change: LineChange =
     deliveredQty > 0
       ? {
           status: 'delivered',
@@ -56,9 +56,17 @@ async function markAsAdjusted(
           extraQty: addQuantities(deliveredQty, -expectedQty),
           skipReason: null,
         }
-      : { status: 'skipped', expectedQty, extraQty: 0, skipReason: 'other' },
-    { markSource: 'manual', markedAt: markedAt.toISOString(), markedBy: createdBy },
-    unitPricePaise,
+      : { status: 'skipped', expectedQty, extraQty: 0, skipReason: 'other' };
+  const line = applyLineChange(
+    previousLine,
+    { ...change, seenMarkId: previousLine.markId ?? previousLine.id },
+    {
+      id: adjustment.id,
+      markSource: 'manual',
+      markedAt: markedAt.toISOString(),
+      markedBy: createdBy,
+    },
+    { getPricePaise: () => unitPricePaise },
   );
   await saveLineUpdates(context, [{ stored, line }]);
 }
@@ -96,18 +104,17 @@ export async function skipPendingLines(
   customer: Pick<Customer, 'id' | 'lockedThroughDates'>,
   fromDate: string,
 ): Promise<void> {
-  const { member, now, today } = context;
   const lines = await listPendingLines(
     context,
     { customerIds: [customer.id] },
-    { fromDate, toDate: today },
+    { fromDate, toDate: context.today },
   );
-  const origin = { markSource: 'bulk', markedAt: now.toISOString(), markedBy: member.id } as const;
+  const origin = createBulkOrigin(context);
   const updates = lines
     .filter((line) => !isDateLocked(customer.lockedThroughDates, line.date))
     .map((stored) => ({
       stored,
-      line: applyLineChange(stored, { ...stored, status: 'skipped' }, origin, null),
+      line: markAsPlanned(stored, 'skipped', origin, { getPricePaise: () => null }),
     }));
   await saveLineUpdates(context, updates);
 }

@@ -1,4 +1,4 @@
-import { and, eq, gte, lte, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
 import { hideAmount, selectRowColumns } from '../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../db/contexts.ts';
@@ -26,17 +26,18 @@ export type StopPolicy = Pick<
   Customer,
   keyof RouteHistory | 'id' | 'active' | 'lockedThroughDates'
 > & {
-  /** The date of the last Close account. No earlier day becomes due again. */
-  closedDate: string | null;
+  /** True while a return of more containers than they hold waits for review. */
+  hasWaitingReturn: boolean;
 };
 
 /** A pending row with `expectedQty` 0 is cancelled, and counts nowhere. */
 export const isPendingLine = sql`(${deliveries.status} = 'pending' and ${deliveries.expectedQty} > 0)`;
 const isCancelled = sql`(${deliveries.status} = 'pending' and ${deliveries.expectedQty} = 0)`;
 
-const CLOSED_DATE = sql<string | null>`(
-  select (max(created_at) at time zone 'Asia/Kolkata')::date
-  from account_closures where account_closures.customer_id = customers.id)`;
+const HAS_WAITING_RETURN = sql<boolean>`exists (
+  select from review_items
+  where review_items.business_id = customers.business_id and review_items.customer_id = customers.id
+    and review_items.status = 'pending' and review_items.reason = 'RETURN_EXCEEDS_HELD')`;
 
 const DELIVERY_COLUMNS = selectRowColumns(deliveries, deliverySchema);
 
@@ -82,13 +83,35 @@ export function listPendingLines(
   return selectStoredDeliveries(context, and(isSelected(filter, range), isPendingLine));
 }
 
+/** The lines that other members delivered in bulk after `syncVersion`. */
+export function listBulkLinesAfter(
+  context: MemberReadContext,
+  syncVersion: number,
+): Promise<StoredDelivery[]> {
+  return selectStoredDeliveries(
+    context,
+    and(
+      gt(deliveries.syncVersion, syncVersion),
+      eq(deliveries.markSource, 'bulk'),
+      eq(deliveries.status, 'delivered'),
+      ne(deliveries.markedBy, context.member.id),
+    ),
+  );
+}
+
 export function listStopPolicies(
   { transaction, businessId }: ReadContext,
   { customerIds }: LineFilter,
 ): Promise<StopPolicy[]> {
   const { id, active, lockedThroughDates } = customers;
   return transaction
-    .select({ ...ROUTE_HISTORY_COLUMNS, id, active, lockedThroughDates, closedDate: CLOSED_DATE })
+    .select({
+      ...ROUTE_HISTORY_COLUMNS,
+      id,
+      active,
+      lockedThroughDates,
+      hasWaitingReturn: HAS_WAITING_RETURN,
+    })
     .from(customers)
     .where(and(eq(customers.businessId, businessId), customerIds && isAnyOf(id, customerIds)));
 }
@@ -102,12 +125,16 @@ export async function listReviewedStops(
   const { customerId, change } = reviewItems;
   const customerIds = stops.map((stop) => stop.customerId);
   return transaction
-    .select({ customerId, date: sql<string>`${change} -> 'payload' ->> 'date'` })
+    .select({
+      customerId: sql<string>`${customerId}`,
+      date: sql<string>`${change} -> 'payload' ->> 'date'`,
+    })
     .from(reviewItems)
     .where(
       and(
         eq(reviewItems.businessId, businessId),
         isAnyOf(customerId, customerIds),
+        isNull(reviewItems.deliveryId),
         sql`${change} ->> 'entity' = 'delivery'`,
       ),
     );

@@ -12,9 +12,21 @@ export { convertAdjustmentsToMarks, skipPendingLines } from './billingMarkServic
 export { isDeliveryLocked, isPendingLine } from './deliveryRepository.ts';
 export { deliveryEndpoints } from './deliveryRoutes.ts';
 export { catchUpDeliveries, ensureDeliveriesGenerated } from './generationService.ts';
-export { applyAcceptedMark, applyDeliveryItems } from './markService.ts';
+export {
+  applyAcceptedMarks,
+  applyDeliveryItems,
+  clampMarkedAt,
+  disputeUnseenBulkMarks,
+} from './markService.ts';
 export { midnightJob } from './midnightJob.ts';
 export { priceCorrectionEndpoints } from './priceCorrectionRoutes.ts';
+export { repriceDeliveries } from './priceCorrectionService.ts';
 export { reconcileDeliveries } from './reconciliationService.ts';
-export { createReviewItems, findAccessLoss, type ItemOutcome } from './reviewIntake.ts';
+export {
+  ENTRY_ENTITIES,
+  holdItems,
+  MAX_PENDING_REVIEWS_PER_MEMBER,
+  restoreFormerAccess,
+  type ItemOutcome,
+} from './reviewIntake.ts';
 export { applyChanges, applyWrite, closeSubscriptions } from './writeService.ts';

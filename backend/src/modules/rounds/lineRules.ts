@@ -1,10 +1,10 @@
 import type { ReadContext } from '../../db/contexts.ts';
 import type { Reconciliation } from '../../domain/changes.ts';
 import { isDateLocked } from '../../domain/customer.ts';
-import { getBusinessDate } from '../../domain/dates.ts';
 import type { Delivery } from '../../domain/delivery.ts';
-import { createPendingLine, rescheduleLine } from '../../domain/deliveryLines.ts';
-import { applyLineChange, type MarkOrigin } from '../../domain/marks.ts';
+import { rescheduleLine } from '../../domain/deliveryLines.ts';
+import { isBulkDelivery } from '../../domain/markRanking.ts';
+import { ASSUMED_MARK_ID, resolveMarks, setAssumed, type MarkRules } from '../../domain/marks.ts';
 import { resolveUnitPricePaise, type PriceIndex } from '../../domain/prices.ts';
 import { isAssumedOn, type Route } from '../../domain/route.ts';
 import { getRouteIdOn } from '../../domain/routeHistory.ts';
@@ -33,15 +33,14 @@ export function isStopLocked(
   return isDateLocked(getStop(customerId).lockedThroughDates, date);
 }
 
-export function isPendingBeforeClosure(getStop: RowLookup<StopPolicy>, line: Delivery): boolean {
-  const { closedDate } = getStop(line.customerId);
-  return line.status === 'pending' && closedDate !== null && line.date < closedDate;
+export function createMarkRules(prices: PriceIndex): MarkRules {
+  return { getPricePaise: (line) => resolveUnitPricePaise(prices, line) };
 }
 
-/** Marks the line delivered with its expected quantity and its extra. */
-export function markAsPlanned(line: Delivery, origin: MarkOrigin, prices: PriceIndex): Delivery {
-  const pricePaise = resolveUnitPricePaise(prices, line);
-  return applyLineChange(line, { ...line, status: 'delivered' }, origin, pricePaise);
+export function isUnscheduled(line: Delivery, schedulesById: LineRules['schedulesById']): boolean {
+  if (line.subscriptionId === null) return false;
+  const schedule = schedulesById.get(line.subscriptionId);
+  return !schedule || getScheduledFields(schedule, line.date).expectedQty === 0;
 }
 
 /** Returns `line` itself if it already has the scheduled fields. */
@@ -49,6 +48,12 @@ function followSchedule(line: Delivery, { schedulesById }: LineRules): Delivery 
   if (line.subscriptionId === null) return line;
   const { productId, shift, expectedQty } = line;
   const schedule = schedulesById.get(line.subscriptionId);
+  // Nothing is due before Close account, but the days that it billed stay delivered after a void.
+  if (
+    line.markSource === 'assumed' &&
+    line.date < (schedule?.subscription.trackedFromDate ?? line.date)
+  )
+    return line;
   const fields = schedule
     ? getScheduledFields(schedule, line.date)
     : { productId, shift, expectedQty: 0 };
@@ -63,13 +68,19 @@ function isOnAssumedRoute({ customerId, date }: DatedStop, rules: LineRules): bo
 }
 
 function isAssumedDelivered(line: Delivery, rules: LineRules): boolean {
-  // An Undo made after the day ended withdrew the assumed mark on purpose.
-  const wasUndoneLater = line.markedAt !== null && getBusinessDate(line.markedAt) > line.date;
-  return line.date < rules.today && !wasUndoneLater && isOnAssumedRoute(line, rules);
+  const isWithdrawn = line.withdrawnMarkIds?.includes(ASSUMED_MARK_ID);
+  return line.date < rules.today && !isWithdrawn && isOnAssumedRoute(line, rules);
 }
 
 function withdrawAssumedMark(line: Delivery): Delivery {
-  return { ...createPendingLine(line), extraQty: line.extraQty, requestedQty: line.requestedQty };
+  return {
+    ...line,
+    status: 'pending',
+    deliveredQty: 0,
+    unitPricePaise: null,
+    markSource: null,
+    markedAt: null,
+  };
 }
 
 /**
@@ -80,6 +91,10 @@ export function reconcileLine(line: Delivery, rules: LineRules): Delivery {
   const isPending = line.status === 'pending';
   if (!isPending && line.markSource !== 'assumed') return line;
   const scheduledLine = followSchedule(line, rules);
+  // A bulk mark that waited while the line was stopped counts once it is due again.
+  if (scheduledLine.expectedQty > 0 && line.marks?.some(isBulkDelivery)) {
+    return resolveMarks(scheduledLine, line.marks, createMarkRules(rules.prices));
+  }
   if (
     scheduledLine.expectedQty === 0 ||
     (rules.rechecksAssumedMarks && !isOnAssumedRoute(line, rules))
@@ -88,7 +103,9 @@ export function reconcileLine(line: Delivery, rules: LineRules): Delivery {
   }
   const needsAssumedMark = isPending ? isAssumedDelivered(line, rules) : scheduledLine !== line;
   if (!needsAssumedMark) return scheduledLine;
-  const markedAt = rules.now.toISOString();
-  const origin = { markSource: 'assumed', markedAt, markedBy: null } as const;
-  return markAsPlanned(scheduledLine, origin, rules.prices);
+  return setAssumed(scheduledLine, {
+    markedAt: rules.now.toISOString(),
+    unitPricePaise:
+      scheduledLine.unitPricePaise ?? resolveUnitPricePaise(rules.prices, scheduledLine),
+  });
 }

@@ -4,6 +4,7 @@ import { deliveries } from '../../db/schema/index.ts';
 import { listQuantityChanges, type Delivery } from '../../domain/delivery.ts';
 import type { StoredDelivery } from './deliveryRepository.ts';
 import { postDeliveryEffects, reverseDeliveryAdjustments } from './effectsService.ts';
+import { saveDisputes } from './markDisputes.ts';
 
 export interface LineUpdate {
   /** Undefined for a line that has no row yet. */
@@ -11,6 +12,8 @@ export interface LineUpdate {
   line: Delivery;
   /** The outbox item that made the change. */
   clientId?: string;
+  /** True for a locked line that only stores another mark, so its adjustments still apply. */
+  keepsAdjustments?: boolean;
 }
 
 /** Phones compute a line that only the schedule has written, so its row is not sent to them. */
@@ -20,7 +23,9 @@ function isSyncedLine({ stored, line }: LineUpdate): boolean {
     wasSynced ||
     line.subscriptionId === null ||
     line.markSource !== null ||
-    line.requestedQty !== null
+    line.requestedQty !== null ||
+    line.marks !== null ||
+    line.withdrawnMarkIds !== null
   );
 }
 
@@ -40,6 +45,9 @@ const CHANGED_KEYS = [
   'markSource',
   'markedBy',
   'markedAt',
+  'markId',
+  'marks',
+  'withdrawnMarkIds',
   'firstMarkedAt',
   'clientId',
   'syncVersion',
@@ -68,6 +76,9 @@ function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedCol
     markSource: line.markSource,
     markedBy: line.markedBy,
     markedAt: line.markedAt === null ? null : new Date(line.markedAt),
+    markId: line.markId,
+    marks: line.marks,
+    withdrawnMarkIds: line.withdrawnMarkIds,
     firstMarkedAt: getFirstMarkedAt(update),
     clientId: update.clientId ?? update.stored?.clientId ?? null,
     syncVersion: isSyncedLine(update) ? context.syncVersion : null,
@@ -81,14 +92,14 @@ function toNewRow(context: WriteContext, update: LineUpdate): DeliveryRow {
   return { businessId, customerId, subscriptionId, date, ...changedColumns };
 }
 
-/** Writes delivery rows together with their stock and container differences. */
+/** Writes delivery rows together with their stock and container differences, and their disputes. */
 export async function saveLineUpdates(
   context: WriteContext,
   updates: readonly LineUpdate[],
 ): Promise<void> {
   if (updates.length === 0) return;
   const editedIds = updates
-    .filter((update) => update.stored ?? isSyncedLine(update))
+    .filter((update) => !update.keepsAdjustments && (update.stored ?? isSyncedLine(update)))
     .map(({ line }) => line.id);
   await reverseDeliveryAdjustments(context, editedIds);
 
@@ -104,4 +115,5 @@ export async function saveLineUpdates(
     context,
     updates.flatMap(({ stored, line }) => listQuantityChanges(stored, line)),
   );
+  await saveDisputes(context, updates);
 }

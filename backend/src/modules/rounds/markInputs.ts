@@ -9,14 +9,15 @@ import {
   type DeliveryPayload,
   type DeliveryRows,
 } from '../../domain/delivery.ts';
-import { createSubscriptionLine } from '../../domain/deliveryLines.ts';
+import { createSubscriptionLine, isCancelledLine } from '../../domain/deliveryLines.ts';
+import { isBulkDelivery } from '../../domain/markRanking.ts';
 import { getLineId } from '../../domain/marks.ts';
 import { createRowLookup } from '../../domain/writes.ts';
 import { loadPriceHistory } from '../catalogue/index.ts';
 import { loadSchedules } from '../customers/index.ts';
 import { findDeliveries, listStopPolicies, type StoredDelivery } from './deliveryRepository.ts';
 import { listAssumedRoutes } from './generationRepository.ts';
-import { indexSchedules, type LineRules } from './lineRules.ts';
+import { indexSchedules, isUnscheduled, type LineRules } from './lineRules.ts';
 
 /** Every row that a list of delivery payloads refers to. */
 export interface MarkInputs extends LineRules, Omit<DeliveryRows, 'getStop'> {
@@ -33,8 +34,8 @@ export async function loadMarkInputs(
   const { now, today } = context;
   const customerIds = payloads.map((payload) => payload.customerId);
   const fromDate = payloads.map((payload) => payload.date).reduce(getEarlierDate, today);
-  const lines = payloads.flatMap(({ lines, date }) =>
-    lines.map((line) => ({ ...line, date, id: getLineId(line, date) })),
+  const lines = payloads.flatMap(({ lines, date, markSource }) =>
+    lines.map((line) => ({ ...line, date, markSource, id: getLineId(line, date) })),
   );
   const lineIds = lines.map((line) => line.id);
   const storedLines = await findDeliveries(context, lineIds);
@@ -57,7 +58,15 @@ export async function loadMarkInputs(
   const productIds = hasNewProduct ? lines.map((line) => line.productId) : [];
   // A mark keeps what the phone sent. Only the other lines follow the schedule, or are assumed.
   const unmarkedLines = lines.filter((line) => !isMark(line));
-  const subscriptionIds = unmarkedLines.flatMap((line) => line.subscriptionId ?? []);
+  // A stored line that is pending with a quantity is known to be due.
+  const uncertainBulkLines = lines.filter(isBulkDelivery).filter(({ id }) => {
+    const stored = storedLinesById.get(id);
+    return stored?.status !== 'pending' || isCancelledLine(stored);
+  });
+  const subscriptionIds = [...unmarkedLines, ...uncertainBulkLines].flatMap(
+    (line) => line.subscriptionId ?? [],
+  );
+  const schedulesById = indexSchedules(await loadSchedules(context, { subscriptionIds }, fromDate));
   const canBeAssumed = unmarkedLines.some((line) => line.date < today);
 
   return {
@@ -67,7 +76,10 @@ export async function loadMarkInputs(
     linesById: indexById<Delivery>([...storedLines, ...scheduledLines]),
     getStop: createRowLookup('customers', await listStopPolicies(context, { customerIds })),
     getProduct: await loadRowLookup(context, products, productIds),
-    schedulesById: indexSchedules(await loadSchedules(context, { subscriptionIds }, fromDate)),
+    schedulesById,
+    isLineStopped: (line) =>
+      subscriptionIds.some((id) => id === line.subscriptionId) &&
+      isUnscheduled(line, schedulesById),
     assumedRoutesById: indexById(canBeAssumed ? await listAssumedRoutes(context) : []),
     ...(await loadPriceHistory(
       context,

@@ -1,118 +1,214 @@
-import type { MemberWriteContext, WriteContext } from '../../db/contexts.ts';
+import type { MemberRecord, MemberWriteContext, WriteContext } from '../../db/contexts.ts';
+import { getEarlierDate } from '../../domain/dates.ts';
 import {
   listQuantityChanges,
   planLineChanges,
   type Delivery,
   type DeliveryPayload,
+  type SentMark,
 } from '../../domain/delivery.ts';
-import type { Payload } from '../../domain/entities.ts';
-import { requirePermission } from '../../domain/permissions.ts';
+import type { ReviewReason } from '../../domain/enums.ts';
+import { listDisputes } from '../../domain/markRanking.ts';
+import { getLineId, listMarks, resolveMarks, showsSameMark } from '../../domain/marks.ts';
+import {
+  canAccessRoute,
+  hasPermission,
+  requirePermission,
+  requireRouteAccess,
+} from '../../domain/permissions.ts';
 import { getRouteIdOn } from '../../domain/routeHistory.ts';
-import { listReviewedStops, type DatedStop } from './deliveryRepository.ts';
-import { isStopLocked, reconcileLine } from './lineRules.ts';
+import { createRowLookup } from '../../domain/writes.ts';
+import { loadSchedules } from '../customers/index.ts';
+import {
+  listBulkLinesAfter,
+  listReviewedStops,
+  listStopPolicies,
+  type DatedStop,
+  type StopPolicy,
+} from './deliveryRepository.ts';
+import { indexSchedules, isStopLocked, isUnscheduled, reconcileLine } from './lineRules.ts';
 import { saveLineUpdates, type LineUpdate } from './lineUpdateService.ts';
 import { loadMarkInputs, type MarkInputs } from './markInputs.ts';
-import {
-  createReviewItems,
-  findAccessLoss,
-  type ItemOutcome,
-  type NewReviewItem,
-} from './reviewIntake.ts';
+import { holdItems, restoreFormerAccess, type HeldItem, type ItemOutcome } from './reviewIntake.ts';
 
 export interface DeliveryItem {
   clientId: string;
-  payload: Payload<'delivery'>;
+  payload: DeliveryPayload;
 }
 
 /** A phone whose clock is ahead must not win over the marks that others make later. */
-function clampMarkedAt(payload: Payload<'delivery'>, now: Date): Payload<'delivery'> {
+export function clampMarkedAt(payload: DeliveryPayload, now: Date): DeliveryPayload {
   const markedAt = new Date(Math.min(Date.parse(payload.markedAt), now.getTime()));
   return { ...payload, markedAt: markedAt.toISOString() };
 }
 
-function computeChangedLines(
-  inputs: MarkInputs,
-  payload: DeliveryPayload,
-  markedBy: string,
-): Delivery[] {
-  return planLineChanges(inputs, payload, { markedBy, today: inputs.today }).map((line) =>
-    reconcileLine(line, inputs),
-  );
+/** Throws if the stop was never in the member's scope. */
+function findAccessLoss(member: MemberRecord, stop: StopPolicy, date: string): ReviewReason | null {
+  requireRouteAccess(restoreFormerAccess(member, stop), stop.routeId);
+  if (member.status === 'removed') return 'MEMBER_REMOVED';
+  if (!hasPermission(member, 'mark_deliveries')) return 'FORBIDDEN';
+  // A mark is in scope on the route that the customer has now, and on the one of its date.
+  const routeIds = [stop.routeId, getRouteIdOn(stop, date)];
+  return routeIds.some((id) => canAccessRoute(member, id)) ? null : 'ROUTE_NOT_ASSIGNED';
 }
 
-function changesDeliveredGoods({ storedLinesById }: MarkInputs, line: Delivery): boolean {
-  return listQuantityChanges(storedLinesById.get(line.id), line).some(
+function changesDeliveredGoods(inputs: MarkInputs, line: Delivery): boolean {
+  return listQuantityChanges(inputs.storedLinesById.get(line.id), reconcileLine(line, inputs)).some(
     (change) => change.deliveredQty !== change.previousQty,
   );
 }
 
-function classifyChange(
+function findLockViolation(
   inputs: MarkInputs,
-  { customerId, date }: Payload<'delivery'>,
-  changedLines: readonly Delivery[],
+  { customerId, date }: DatedStop,
+  lines: readonly Delivery[],
   reviewedStops: readonly DatedStop[],
-): ItemOutcome {
-  if (changedLines.length === 0) return 'superseded';
-  if (!isStopLocked(inputs.getStop, { customerId, date })) return 'applied';
+): 'PERIOD_LOCKED' | null {
+  if (!isStopLocked(inputs.getStop, { customerId, date })) return null;
   // A late mark that agrees with the invoice matters only if it corrects an earlier late mark.
   const needsReview =
-    changedLines.some((line) => changesDeliveredGoods(inputs, line)) ||
-    reviewedStops.some((stop) => stop.customerId === customerId && stop.date === date);
-  return needsReview ? 'PERIOD_LOCKED' : 'superseded';
+    lines.some((line) => changesDeliveredGoods(inputs, line)) ||
+    (lines.length > 0 &&
+      reviewedStops.some((stop) => stop.customerId === customerId && stop.date === date));
+  return needsReview ? 'PERIOD_LOCKED' : null;
+}
+
+function keepsShownMark({ linesById }: MarkInputs, line: Delivery): boolean {
+  const previous = linesById.get(line.id);
+  return previous !== undefined && showsSameMark(previous, line);
+}
+
+/** Call before `lines` are stored in `inputs`. */
+function classifyStoredMark(
+  inputs: MarkInputs,
+  sent: SentMark,
+  lines: readonly Delivery[],
+): ItemOutcome {
+  const disputes = lines.flatMap(listDisputes);
+  if (disputes.some(({ reason, mark }) => reason === 'DELIVERY_STOPPED' && mark.id === sent.markId))
+    return 'DELIVERY_STOPPED';
+  if (isStopLocked(inputs.getStop, sent.payload)) return 'superseded';
+  const { date, markedAt } = sent.payload;
+  const wasAlreadyShown = sent.payload.lines.some((change) => {
+    const line = inputs.linesById.get(getLineId(change, date));
+    return (
+      line?.markedBy === sent.memberId &&
+      line.markedAt === markedAt &&
+      line.status === change.status
+    );
+  });
+  const takesEffect = lines.some(
+    (line) => line.status === 'pending' || !keepsShownMark(inputs, line),
+  );
+  return takesEffect || wasAlreadyShown ? 'applied' : 'superseded';
+}
+
+/** Stores the lines in `inputs`. A locked line only keeps the marks that do not replace its own. */
+function stageLines(
+  inputs: MarkInputs,
+  lines: readonly Delivery[],
+  clientId?: string,
+): LineUpdate[] {
+  return lines.flatMap((changedLine) => {
+    const isLocked = isStopLocked(inputs.getStop, changedLine);
+    if (isLocked && !keepsShownMark(inputs, changedLine)) return [];
+    const line = isLocked ? changedLine : reconcileLine(changedLine, inputs);
+    inputs.linesById.set(line.id, line);
+    return {
+      stored: inputs.storedLinesById.get(line.id),
+      line,
+      clientId,
+      keepsAdjustments: isLocked,
+    };
+  });
+}
+
+function saveLastUpdates(context: WriteContext, updates: readonly LineUpdate[]): Promise<void> {
+  return saveLineUpdates(context, [
+    ...new Map(updates.map((update) => [update.line.id, update])).values(),
+  ]);
+}
+
+export interface DeliveryOutcomes {
+  outcomesByClientId: Map<string, ItemOutcome>;
+  /** The customers of the items whose returned containers wait for review. */
+  waitingCustomerIds: string[];
 }
 
 /** Applies the items in order in memory, then writes the result with set-based statements. */
 export async function applyDeliveryItems(
   context: MemberWriteContext,
   items: readonly DeliveryItem[],
-): Promise<Map<string, ItemOutcome>> {
+): Promise<DeliveryOutcomes> {
   const { member } = context;
-  requirePermission(member, 'mark_deliveries');
+  requirePermission(restoreFormerAccess(member), 'mark_deliveries');
   const payloads = items.map((item) => item.payload);
   const inputs = await loadMarkInputs(context, payloads);
   const lockedStops = payloads.filter((payload) => isStopLocked(inputs.getStop, payload));
   const reviewedStops = await listReviewedStops(context, lockedStops);
-  const updatesById = new Map<string, LineUpdate>();
-  const reviewItems: NewReviewItem[] = [];
+  const updates: LineUpdate[] = [];
+  const heldItems: HeldItem[] = [];
   const outcomesByClientId = new Map<string, ItemOutcome>();
 
-  for (const { clientId, payload: sentPayload } of items) {
-    const payload = clampMarkedAt(sentPayload, context.now);
-    const stop = inputs.getStop(payload.customerId);
-    // A mark is in scope on the route that the customer has now, and on the one of its date.
-    const routeIds = [stop.routeId, getRouteIdOn(stop, payload.date)];
-
-    const lines = computeChangedLines(inputs, payload, member.id);
-    const outcome =
-      findAccessLoss(member, routeIds) ?? classifyChange(inputs, payload, lines, reviewedStops);
-    if (outcome === 'applied') {
-      for (const line of lines) {
-        inputs.linesById.set(line.id, line);
-        updatesById.set(line.id, { stored: inputs.storedLinesById.get(line.id), line, clientId });
-      }
-    } else if (outcome !== 'superseded') {
-      const change = { entity: 'delivery', payload } as const;
-      reviewItems.push({ memberId: member.id, reason: outcome, change });
+  for (const { clientId, payload } of items) {
+    const { customerId, date } = payload;
+    const sent = { markId: payload.markId ?? clientId, memberId: member.id, payload };
+    const accessLoss = findAccessLoss(member, inputs.getStop(customerId), date);
+    const lines = planLineChanges(inputs, sent, context.today);
+    const reason = accessLoss ?? findLockViolation(inputs, payload, lines, reviewedStops);
+    outcomesByClientId.set(clientId, reason ?? classifyStoredMark(inputs, sent, lines));
+    if (reason) {
+      heldItems.push({ clientId, customerId, reason, change: { entity: 'delivery', payload } });
       reviewedStops.push(payload);
+    } else {
+      updates.push(...stageLines(inputs, lines, clientId));
     }
-    outcomesByClientId.set(clientId, outcome);
   }
 
-  await saveLineUpdates(context, [...updatesById.values()]);
-  await createReviewItems(context, reviewItems);
-  return outcomesByClientId;
+  await holdItems(context, heldItems);
+  await saveLastUpdates(context, updates);
+  const customerIds = payloads.map((payload) => payload.customerId);
+  return {
+    outcomesByClientId,
+    waitingCustomerIds: customerIds.filter((id) => inputs.getStop(id).hasWaitingReturn),
+  };
 }
 
-/** Applies a payload from Needs review. The caller has checked that its date is not locked. */
-export async function applyAcceptedMark(
+/** Applies marks from Needs review in order. Those on a locked date are checked, and not stored. */
+export async function applyAcceptedMarks(
   context: WriteContext,
-  payload: Payload<'delivery'>,
-  markedBy: string,
+  marks: readonly SentMark[],
 ): Promise<void> {
-  const inputs = await loadMarkInputs(context, [payload]);
-  const updates = computeChangedLines(inputs, payload, markedBy).map((line) => ({
-    stored: inputs.storedLinesById.get(line.id),
-    line,
-  }));
-  await saveLineUpdates(context, updates);
+  const inputs = await loadMarkInputs(
+    context,
+    marks.map((mark) => mark.payload),
+  );
+  const updates = marks.flatMap((sent) => {
+    const lines = planLineChanges(inputs, sent, context.today);
+    return isStopLocked(inputs.getStop, sent.payload) ? [] : stageLines(inputs, lines);
+  });
+  await saveLastUpdates(context, updates);
+}
+
+/**
+ * Call after the member changed schedules on a phone that had pulled up to `pulledVersion`. A bulk
+ * mark that they stopped without seeing it goes to Needs review, as if it had arrived afterwards.
+ */
+export async function disputeUnseenBulkMarks(
+  context: MemberWriteContext,
+  pulledVersion: number,
+): Promise<void> {
+  const lines = await listBulkLinesAfter(context, pulledVersion);
+  if (lines.length === 0) return;
+  const filter = { customerIds: lines.map((line) => line.customerId) };
+  const fromDate = lines.map((line) => line.date).reduce(getEarlierDate);
+  const schedulesById = indexSchedules(await loadSchedules(context, filter, fromDate));
+  const getStop = createRowLookup('customers', await listStopPolicies(context, filter));
+  const rules = { getPricePaise: () => null, isStopped: true };
+  await saveLineUpdates(
+    context,
+    lines
+      .filter((line) => isUnscheduled(line, schedulesById) && !isStopLocked(getStop, line))
+      .map((stored) => ({ stored, line: resolveMarks(stored, listMarks(stored), rules) })),
+  );
 }

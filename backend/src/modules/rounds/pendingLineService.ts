@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { loadRowLookup } from '../../db/businessRows.ts';
 import type { MemberWriteContext, ReadContext } from '../../db/contexts.ts';
 import { customers } from '../../db/schema/index.ts';
@@ -9,6 +10,8 @@ import {
   listDates,
   type OpenDateRange,
 } from '../../domain/dates.ts';
+import type { Delivery } from '../../domain/delivery.ts';
+import { applyLineChange, type MarkOrigin, type MarkRules } from '../../domain/marks.ts';
 import { requireRouteAccess } from '../../domain/permissions.ts';
 import type { LineFilter } from '../../domain/schedule.ts';
 import { createRowLookup } from '../../domain/writes.ts';
@@ -16,8 +19,22 @@ import { loadPriceIndex } from '../catalogue/index.ts';
 import { listPendingLines, listStopPolicies, type StoredDelivery } from './deliveryRepository.ts';
 import type { MarkRestInput, MarkRestResult } from './deliverySchemas.ts';
 import { catchUpDeliveries } from './generationService.ts';
-import { isStopLocked, markAsPlanned } from './lineRules.ts';
+import { createMarkRules, isStopLocked } from './lineRules.ts';
 import { saveLineUpdates } from './lineUpdateService.ts';
+
+export function createBulkOrigin({ member, now }: MemberWriteContext): MarkOrigin {
+  return { id: randomUUID(), markSource: 'bulk', markedAt: now.toISOString(), markedBy: member.id };
+}
+
+export function markAsPlanned(
+  line: Delivery,
+  status: 'delivered' | 'skipped',
+  origin: MarkOrigin,
+  rules: MarkRules,
+): Delivery {
+  const { expectedQty, extraQty } = line;
+  return applyLineChange(line, { status, expectedQty, extraQty, skipReason: null }, origin, rules);
+}
 
 async function listUnlockedPendingLines(
   context: ReadContext,
@@ -39,11 +56,13 @@ async function markDateDelivered(
 ): Promise<number> {
   const lines = await listUnlockedPendingLines(context, filter, { fromDate: date, toDate: date });
   if (lines.length === 0) return 0;
-  const { member, now } = context;
   const customerIds = [...new Set(lines.map((line) => line.customerId))];
-  const prices = await loadPriceIndex(context, customerIds);
-  const origin = { markSource: 'bulk', markedAt: now.toISOString(), markedBy: member.id } as const;
-  const updates = lines.map((stored) => ({ stored, line: markAsPlanned(stored, origin, prices) }));
+  const rules = createMarkRules(await loadPriceIndex(context, customerIds));
+  const origin = createBulkOrigin(context);
+  const updates = lines.map((stored) => ({
+    stored,
+    line: markAsPlanned(stored, 'delivered', origin, rules),
+  }));
   await saveLineUpdates(context, updates);
   return customerIds.length;
 }

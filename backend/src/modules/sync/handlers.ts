@@ -1,46 +1,87 @@
 import type { MemberWriteContext } from '../../db/contexts.ts';
+import { planServerWrite } from '../../db/rowSource.ts';
+import type { ReviewedChange } from '../../db/schema/index.ts';
 import { deliveryPayloadSchema } from '../../domain/delivery.ts';
-import { authorizeWrite, type Payload, type SingleEntity } from '../../domain/entities.ts';
+import { authorizeWrite, type SingleEntity } from '../../domain/entities.ts';
 import { HttpError, parseInput } from '../../domain/httpError.ts';
-import { requireCustomer } from '../customers/index.ts';
+import { hasPermission, type Permission } from '../../domain/permissions.ts';
+import type { WritePlan } from '../../domain/writes.ts';
 import {
+  applyChanges,
   applyDeliveryItems,
-  applyWrite,
-  createReviewItems,
-  findAccessLoss,
+  clampMarkedAt,
+  disputeUnseenBulkMarks,
+  repriceDeliveries,
+  restoreFormerAccess,
   type ItemOutcome,
 } from '../rounds/index.ts';
 import { outboxEntitySchema, type OutboxItem } from './outboxSchemas.ts';
+import { acceptCoveredReturns } from './reviewAcceptance.ts';
+import { holdRefusedItem } from './reviewTriage.ts';
 
 /** One item of any entity, or consecutive `delivery` items. */
 export type ItemGroup = [OutboxItem, ...OutboxItem[]];
 
-async function applyPaymentItem(
-  context: MemberWriteContext,
-  payload: Payload<'payment'>,
-): Promise<ItemOutcome> {
-  const { member } = context;
-  const customer = await requireCustomer(context, payload.customerId);
-  const reason = findAccessLoss(member, [customer.routeId]);
-  if (!reason) return applyWrite(context, 'payment', payload);
-  await createReviewItems(context, [
-    { memberId: member.id, reason, change: { entity: 'payment', payload } },
-  ]);
-  return reason;
+/** The entities that can stop a subscription's deliveries, and the flag that each needs. */
+const STOP_PERMISSIONS = new Map<string, Permission>([
+  ['pause', 'manage_subscriptions'],
+  ['holiday', 'manage_subscriptions'],
+  ['subscription', 'manage_subscriptions'],
+  ['subscriptionVersion', 'manage_subscriptions'],
+  ['customer', 'manage_customers'],
+  ['product', 'manage_catalogue'],
+]);
+
+function createRemovalError({ member }: MemberWriteContext): HttpError {
+  return new HttpError(403, 'MEMBER_REMOVED', `member ${member.id} was removed`);
 }
 
-function runSingleHandler(
+async function runSingleHandler(
   context: MemberWriteContext,
   entity: SingleEntity,
-  input: unknown,
+  item: OutboxItem,
 ): Promise<ItemOutcome> {
   const { member } = context;
-  if (entity === 'payment') return applyPaymentItem(context, authorizeWrite(member, entity, input));
-  // Of a removed member's items, only deliveries and payments are received, into Needs review.
-  if (member.status === 'removed') {
-    throw new HttpError(403, 'MEMBER_REMOVED', `member ${member.id} was removed`);
+  const payload = authorizeWrite(restoreFormerAccess(member), entity, item.payload);
+  const change = { entity, payload } as ReviewedChange;
+  let plan: WritePlan;
+  try {
+    if (member.status === 'removed') throw createRemovalError(context);
+    plan = await planServerWrite(context, entity, authorizeWrite(member, entity, item.payload));
+  } catch (error) {
+    // That a member read an alert is of no use to anyone else.
+    if (!(error instanceof HttpError) || entity === 'alert') throw error;
+    return holdRefusedItem(context, item.clientId, change, error);
   }
-  return applyWrite(context, entity, authorizeWrite(member, entity, input));
+  if (plan === 'superseded') return plan;
+  await applyChanges(context, plan);
+  await repriceDeliveries(context, plan);
+  if (change.entity === 'returnableTxn' && change.payload.issued > 0) {
+    await acceptCoveredReturns(context, [change.payload.customerId]);
+  }
+  return 'applied';
+}
+
+async function runDeliveryHandler(
+  context: MemberWriteContext,
+  group: ItemGroup,
+): Promise<Map<string, ItemOutcome>> {
+  const items = group.map(({ clientId, payload }) => ({
+    clientId,
+    payload: clampMarkedAt(parseInput(deliveryPayloadSchema, payload), context.now),
+  }));
+  try {
+    const { outcomesByClientId, waitingCustomerIds } = await applyDeliveryItems(context, items);
+    await acceptCoveredReturns(context, waitingCustomerIds);
+    return outcomesByClientId;
+  } catch (error) {
+    // A missing row is found before any write. The caller repeats a failed group item by item.
+    const [item] = items;
+    if (!item || items.length > 1 || !(error instanceof HttpError) || error.code !== 'NOT_FOUND')
+      throw error;
+    const change = { entity: 'delivery', payload: item.payload } as const;
+    return new Map([[item.clientId, await holdRefusedItem(context, item.clientId, change, error)]]);
+  }
 }
 
 /** Returns the outcomes by `clientId`. Throws if any item of the group is rejected. */
@@ -50,13 +91,28 @@ export async function runGroupHandler(
 ): Promise<Map<string, ItemOutcome>> {
   const [firstItem] = group;
   const entity = parseInput(outboxEntitySchema, firstItem.entity);
-  if (entity !== 'delivery') {
-    const outcome = await runSingleHandler(context, entity, firstItem.payload);
-    return new Map([[firstItem.clientId, outcome]]);
+  try {
+    return entity === 'delivery'
+      ? await runDeliveryHandler(context, group)
+      : new Map([[firstItem.clientId, await runSingleHandler(context, entity, firstItem)]]);
+  } catch (error) {
+    const isAccessRefusal = error instanceof HttpError && error.status === 403;
+    throw isAccessRefusal && context.member.status === 'removed'
+      ? createRemovalError(context)
+      : error;
   }
-  const items = group.map(({ clientId, payload }) => ({
-    clientId,
-    payload: parseInput(deliveryPayloadSchema, payload),
-  }));
-  return applyDeliveryItems(context, items);
+}
+
+/** Call after a batch is applied. A batch of marks or cash costs no statement. */
+export async function reviewUnseenMarks(
+  context: MemberWriteContext,
+  { items, pulledVersion }: { items: readonly OutboxItem[]; pulledVersion?: number },
+): Promise<void> {
+  const { member } = context;
+  const canStopDeliveries = items.some(({ entity }) => {
+    const permission = STOP_PERMISSIONS.get(entity);
+    return permission && member.status !== 'removed' && hasPermission(member, permission);
+  });
+  if (canStopDeliveries && pulledVersion !== undefined)
+    await disputeUnseenBulkMarks(context, pulledVersion);
 }

@@ -1,70 +1,111 @@
-import { and, count, eq, getTableColumns, gt, type SQL } from 'drizzle-orm';
-import type { MemberReadContext, WriteContext } from '../../db/contexts.ts';
+import { and, desc, eq, getTableColumns, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../../db/bulk.ts';
+import type { MemberReadContext, ReadContext, WriteContext } from '../../db/contexts.ts';
 import { customers, members, reviewItems } from '../../db/schema/index.ts';
 import { isCustomerInScope } from '../../db/scope.ts';
 import type { ReviewStatus } from '../../domain/enums.ts';
 import { memberDisplayName } from '../ledger/index.ts';
+import { MAX_PENDING_REVIEWS_PER_MEMBER } from '../rounds/index.ts';
+import type { ReviewOutcome } from './reviewSchemas.ts';
 
 export type ReviewItemRecord = typeof reviewItems.$inferSelect & {
-  customerName: string;
-  lockedThroughDates: string[];
-  memberName: string;
+  /** The `id` of the payload. */
+  rowId: string | null;
+  /** Null if the customer does not exist, like `lockedThroughDates`. */
+  customerName: string | null;
+  lockedThroughDates: string[] | null;
 };
 
-function isItemVisible({ businessId, member }: MemberReadContext): SQL | undefined {
-  return and(
-    eq(reviewItems.businessId, businessId),
-    isCustomerInScope(member, reviewItems.customerId),
+const ROW_ID = sql<string | null>`${reviewItems.change} -> 'payload' ->> 'id'`;
+
+/** Oldest first. */
+function selectReviewItems(
+  { transaction, businessId }: ReadContext,
+  ...conditions: SQL[]
+): Promise<ReviewItemRecord[]> {
+  return transaction
+    .select({
+      ...getTableColumns(reviewItems),
+      rowId: ROW_ID,
+      customerName: customers.name,
+      lockedThroughDates: customers.lockedThroughDates,
+    })
+    .from(reviewItems)
+    .leftJoin(
+      customers,
+      and(eq(customers.businessId, businessId), eq(customers.id, reviewItems.customerId)),
+    )
+    .where(and(eq(reviewItems.businessId, businessId), ...conditions))
+    .orderBy(reviewItems.entryNo);
+}
+
+export function listItemsInScope(
+  context: MemberReadContext,
+  filter: { status: ReviewStatus } | { ids: readonly string[] },
+): Promise<ReviewItemRecord[]> {
+  return selectReviewItems(
+    context,
+    isCustomerInScope(context.member, reviewItems.customerId),
+    'ids' in filter ? isAnyOf(reviewItems.id, filter.ids) : eq(reviewItems.status, filter.status),
   );
 }
 
-/** Oldest first. */
-export function selectReviewItems(
-  context: MemberReadContext,
-  {
-    id,
-    status,
-    afterEntryNo,
-    limit,
-  }: { id?: string; status?: ReviewStatus; afterEntryNo?: number; limit: number },
+/** The pending and dismissed items that write one of the rows `rowIds`. */
+export function listUnacceptedWrites(
+  context: ReadContext,
+  rowIds: readonly string[],
 ): Promise<ReviewItemRecord[]> {
-  return context.transaction
-    .select({
-      ...getTableColumns(reviewItems),
-      customerName: customers.name,
-      lockedThroughDates: customers.lockedThroughDates,
-      memberName: memberDisplayName,
-    })
-    .from(reviewItems)
-    .innerJoin(customers, eq(customers.id, reviewItems.customerId))
-    .innerJoin(members, eq(members.id, reviewItems.memberId))
-    .where(
-      and(
-        isItemVisible(context),
-        id ? eq(reviewItems.id, id) : undefined,
-        status ? eq(reviewItems.status, status) : undefined,
-        afterEntryNo ? gt(reviewItems.entryNo, afterEntryNo) : undefined,
-      ),
-    )
-    .orderBy(reviewItems.entryNo)
-    .limit(limit);
+  return selectReviewItems(context, ne(reviewItems.status, 'accepted'), isAnyOf(ROW_ID, rowIds));
 }
 
-export async function countPendingItems(context: MemberReadContext): Promise<number> {
-  const [row] = await context.transaction
-    .select({ itemCount: count() })
+export function listWaitingReturns(
+  context: ReadContext,
+  customerIds: readonly string[],
+): Promise<ReviewItemRecord[]> {
+  return selectReviewItems(
+    context,
+    isAnyOf(reviewItems.customerId, customerIds),
+    eq(reviewItems.status, 'pending'),
+    eq(reviewItems.reason, 'RETURN_EXCEEDS_HELD'),
+  );
+}
+
+export async function loadMemberNames({
+  transaction,
+  businessId,
+}: ReadContext): Promise<Map<string | null, string>> {
+  const rows = await transaction
+    .select({ id: members.id, name: memberDisplayName })
+    .from(members)
+    .where(eq(members.businessId, businessId));
+  return new Map(rows.map(({ id, name }) => [id, name]));
+}
+
+/** Newest first. */
+export function listOwnOutcomes({
+  transaction,
+  businessId,
+  member,
+}: MemberReadContext): Promise<ReviewOutcome[]> {
+  const { clientId, status, memberId, entryNo } = reviewItems;
+  return transaction
+    .select({ clientId: sql<string>`${clientId}`, status })
     .from(reviewItems)
-    .where(and(isItemVisible(context), eq(reviewItems.status, 'pending')));
-  return row?.itemCount ?? 0;
+    .where(
+      and(eq(reviewItems.businessId, businessId), eq(memberId, member.id), isNotNull(clientId)),
+    )
+    .orderBy(desc(entryNo))
+    .limit(MAX_PENDING_REVIEWS_PER_MEMBER);
 }
 
 export async function setReviewStatus(
   { transaction, businessId }: WriteContext,
-  id: string,
+  records: readonly { id: string }[],
   status: ReviewStatus,
 ): Promise<void> {
+  const ids = records.map((record) => record.id);
   await transaction
     .update(reviewItems)
     .set({ status })
-    .where(and(eq(reviewItems.businessId, businessId), eq(reviewItems.id, id)));
+    .where(and(eq(reviewItems.businessId, businessId), isAnyOf(reviewItems.id, ids)));
 }

@@ -1,124 +1,121 @@
-import { randomUUID } from 'node:crypto';
-import { findRow, isRepeatedWrite } from '../../db/businessRows.ts';
-import type { MemberReadContext, MemberWriteContext } from '../../db/contexts.ts';
-import { saveChanges } from '../../db/saveChanges.ts';
-import { payments } from '../../db/schema/index.ts';
-import { sumBy } from '../../domain/collections.ts';
-import { isDateLocked } from '../../domain/customer.ts';
-import type { Payload } from '../../domain/entities.ts';
+import type { MemberWriteContext } from '../../db/contexts.ts';
+import type { ReviewStatus } from '../../domain/enums.ts';
 import { HttpError } from '../../domain/httpError.ts';
-import { planPayment } from '../../domain/payment.ts';
-import { loadEntryNoPage, type PageQuery } from '../../http/pagination.ts';
-import {
-  applyAcceptedMark,
-  catchUpDeliveries,
-  loadAdjustedLines,
-  postCorrection,
-} from '../rounds/index.ts';
-import { listLineKeys, planReviewedLines, type ReviewedLine } from './reviewedLines.ts';
-import {
-  countPendingItems,
-  selectReviewItems,
-  setReviewStatus,
-  type ReviewItemRecord,
-} from './reviewRepository.ts';
-import type { ReviewDecision, ReviewItem, ReviewPage } from './reviewSchemas.ts';
+import { catchUpDeliveries, ENTRY_ENTITIES } from '../rounds/index.ts';
+import { acceptCoveredReturns, acceptGroup, acceptMarkGroups } from './reviewAcceptance.ts';
+import { canDecide, groupRecords, type ReviewGroup } from './reviewGroups.ts';
+import { listItemsInScope, setReviewStatus, type ReviewItemRecord } from './reviewRepository.ts';
+import type { ReviewDecision } from './reviewSchemas.ts';
 
-/** Checked now, not on arrival: the period may have been locked or unlocked since. */
-function isLockedMark({ change, lockedThroughDates }: ReviewItemRecord): boolean {
-  return change.entity === 'delivery' && isDateLocked(lockedThroughDates, change.payload.date);
-}
-
-function toReviewItem(record: ReviewItemRecord, lines: readonly ReviewedLine[]): ReviewItem {
-  const { id, reason, customerId, customerName, memberId, memberName, change } = record;
-  const payment = change.entity === 'payment' ? change.payload : undefined;
-  return {
-    id,
-    entity: change.entity,
-    reason,
-    customerId,
-    customerName,
-    memberId,
-    memberName,
-    date: change.payload.date,
-    amountPaise: payment?.amountPaise ?? sumBy(lines, (line) => line.correction.amountPaise),
-    paymentMode: payment?.mode ?? null,
-    lines: lines.map(({ current, status, correction }) => ({
-      productId: current.productId,
-      status,
-      previousQty: correction.previousQty,
-      deliveredQty: correction.deliveredQty,
-    })),
-    isLocked: isLockedMark(record),
-  };
-}
-
-export async function listReviewItems(
-  context: MemberReadContext,
-  query: PageQuery,
-): Promise<ReviewPage> {
-  const { items: records, nextCursor } = await loadEntryNoPage(query, (afterEntryNo, limit) =>
-    selectReviewItems(context, { status: 'pending', afterEntryNo, limit }),
-  );
-  const getAdjustedLine = await loadAdjustedLines(context, records.flatMap(listLineKeys));
-  return {
-    items: records.map((record) =>
-      toReviewItem(record, planReviewedLines(record, getAdjustedLine)),
-    ),
-    nextCursor,
-    pendingCount: await countPendingItems(context),
-  };
-}
-
-async function adjustLockedLines(
+async function listDecidableItems(
   context: MemberWriteContext,
-  record: ReviewItemRecord,
-): Promise<void> {
-  const getAdjustedLine = await loadAdjustedLines(context, listLineKeys(record));
-  // A payload may name one line twice. Each plan starts from the stored line, so the last one counts.
-  const linesById = new Map(
-    planReviewedLines(record, getAdjustedLine).map((line) => [line.current.id, line]),
-  );
-  for (const { current, correction } of linesById.values()) {
-    await postCorrection(context, current, { ...correction, id: randomUUID(), note: null });
-  }
+  filter: Parameters<typeof listItemsInScope>[1],
+): Promise<ReviewItemRecord[]> {
+  const records = await listItemsInScope(context, filter);
+  return records.filter((record) => canDecide(context.member, record));
 }
 
-async function acceptPayment(
+/** Returns the groups with `status` that hold one of `ids`, oldest first. */
+async function findGroups(
   context: MemberWriteContext,
-  payment: Payload<'payment'>,
-  recordedBy: string,
-): Promise<void> {
-  if (isRepeatedWrite(await findRow(context, payments, payment.id), payment)) return;
-  await saveChanges(context, planPayment(payment, recordedBy, context));
+  ids: readonly string[],
+  status: ReviewStatus,
+): Promise<ReviewGroup[]> {
+  const groups = groupRecords(await listDecidableItems(context, { status }));
+  return groups.filter((group) => group.some(({ id }) => ids.includes(id)));
 }
 
-async function applyReviewedChange(
-  context: MemberWriteContext,
-  record: ReviewItemRecord,
-): Promise<void> {
-  const { change, memberId } = record;
-  if (change.entity === 'payment') {
-    await acceptPayment(context, change.payload, memberId);
-  } else if (isLockedMark(record)) {
-    await adjustLockedLines(context, record);
-  } else {
-    await catchUpDeliveries(context);
-    await applyAcceptedMark(context, change.payload, memberId);
-  }
+async function getDecision(context: MemberWriteContext, id: string): Promise<ReviewDecision> {
+  const [record] = await listDecidableItems(context, { ids: [id] });
+  if (!record) throw new HttpError(404, 'NOT_FOUND', `review item ${id} does not exist`);
+  return { id, status: record.status };
+}
+
+function listCustomerIds(groups: readonly ReviewGroup[]): string[] {
+  return groups.flatMap(([record]) => record.customerId ?? []);
 }
 
 /** The first decision stands: a later one changes nothing, and returns the first. */
-export async function decideReviewItem(
+export async function acceptReviewItem(
   context: MemberWriteContext,
   id: string,
-  status: 'accepted' | 'dismissed',
 ): Promise<ReviewDecision> {
-  const [record] = await selectReviewItems(context, { id, limit: 1 });
-  if (!record) throw new HttpError(404, 'NOT_FOUND', `review item ${id} does not exist`);
-  if (record.status !== 'pending') return { id, status: record.status };
+  await catchUpDeliveries(context);
+  const groups = await findGroups(context, [id], 'pending');
+  for (const group of groups) await acceptGroup(context, group);
+  await acceptCoveredReturns(context, listCustomerIds(groups));
+  return getDecision(context, id);
+}
 
-  if (status === 'accepted') await applyReviewedChange(context, record);
-  await setReviewStatus(context, id, status);
-  return { id, status };
+export async function dismissReviewItem(
+  context: MemberWriteContext,
+  id: string,
+): Promise<ReviewDecision> {
+  await setReviewStatus(context, (await findGroups(context, [id], 'pending')).flat(), 'dismissed');
+  return getDecision(context, id);
+}
+
+export async function reopenReviewItem(
+  context: MemberWriteContext,
+  id: string,
+): Promise<ReviewDecision> {
+  await setReviewStatus(context, (await findGroups(context, [id], 'dismissed')).flat(), 'pending');
+  return getDecision(context, id);
+}
+
+/** Runs `write` in a savepoint, and returns its refusal if it was rolled back. */
+async function findRefusal(
+  context: MemberWriteContext,
+  write: (context: MemberWriteContext) => Promise<void>,
+): Promise<HttpError | null> {
+  try {
+    await context.transaction.transaction((transaction) => write({ ...context, transaction }));
+    return null;
+  } catch (error) {
+    if (error instanceof HttpError) return error;
+    throw error;
+  }
+}
+
+/** Joins the marks between two edits into one batch. Other entries do not affect marks. */
+function batchGroups(groups: readonly ReviewGroup[]): ReviewGroup[][] {
+  const batches: ReviewGroup[][] = [];
+  let markBatch: ReviewGroup[] = [];
+  for (const group of groups) {
+    const { entity } = group[0].change;
+    if (entity === 'delivery') {
+      if (markBatch.length === 0) batches.push(markBatch);
+      markBatch.push(group);
+    } else {
+      if (!ENTRY_ENTITIES.includes(entity)) markBatch = [];
+      batches.push([group]);
+    }
+  }
+  return batches;
+}
+
+/** Accepts the items, oldest first. One that is refused stays pending, and does not stop the others. */
+export async function acceptReviewItems(
+  context: MemberWriteContext,
+  ids: readonly string[],
+): Promise<ReviewDecision[]> {
+  await catchUpDeliveries(context);
+  const groups = await findGroups(context, ids, 'pending');
+  const refusalsById = new Map<string, HttpError | null>();
+  for (const batch of batchGroups(groups)) {
+    const isAccepted =
+      batch.length > 1 &&
+      !(await findRefusal(context, (nested) => acceptMarkGroups(nested, batch)));
+    if (isAccepted) continue;
+    for (const group of batch) {
+      refusalsById.set(
+        group[0].id,
+        await findRefusal(context, (nested) => acceptGroup(nested, group)),
+      );
+    }
+  }
+  await acceptCoveredReturns(context, listCustomerIds(groups));
+
+  const records = await listDecidableItems(context, { ids });
+  return records.map(({ id, status }) => ({ id, status, errorCode: refusalsById.get(id)?.code }));
 }

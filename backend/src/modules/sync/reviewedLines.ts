@@ -1,23 +1,35 @@
-import type { Delivery, DeliveryLinePayload } from '../../domain/delivery.ts';
+import { groupBy } from '../../domain/collections.ts';
+import {
+  getMarkOrigin,
+  type Delivery,
+  type DeliveryLinePayload,
+  type DeliveryPayload,
+  type SentMark,
+} from '../../domain/delivery.ts';
+import { createPendingLine } from '../../domain/deliveryLines.ts';
 import { getSubstituteLineId } from '../../domain/derivedIds.ts';
-import type { Payload } from '../../domain/entities.ts';
-import { applyLineChange, getLineId, isChangeSuperseded } from '../../domain/marks.ts';
+import { applyLineChange, getLineId, listMarks, showsSameMark } from '../../domain/marks.ts';
 import {
   previewCorrection,
   type AdjustedLine,
   type AdjustmentPreview,
   type LineKey,
 } from '../rounds/index.ts';
+import type { ReviewGroup } from './reviewGroups.ts';
 import type { ReviewItemRecord } from './reviewRepository.ts';
+
+export type AdjustedLineLookup = (key: LineKey) => AdjustedLine;
 
 /** What accepting a review item does to one delivery line. */
 export interface ReviewedLine {
   current: AdjustedLine;
+  /** The line as the sender's marks alone leave it. */
+  recorded: Delivery;
   status: Delivery['status'];
   correction: AdjustmentPreview & { markedAt: Date };
 }
 
-function toLineKey({ customerId, date }: Payload<'delivery'>, line: DeliveryLinePayload): LineKey {
+function toLineKey({ customerId, date }: DeliveryPayload, line: DeliveryLinePayload): LineKey {
   const { productId, subscriptionId } = line;
   return { id: getLineId(line, date), customerId, productId, subscriptionId, date };
 }
@@ -33,36 +45,94 @@ export function listLineKeys({ change }: ReviewItemRecord): LineKey[] {
   return [...keys, ...keys.map(toSubstituteKey)];
 }
 
-/** Applies the same conflict rule as a mark that arrives in time. */
+/** A disputed mark is already on its line, so accepting it repeats it as a tap over all the others. */
+function repeatAsTap(
+  payload: DeliveryPayload,
+  markId: string,
+  getAdjustedLine: AdjustedLineLookup,
+): DeliveryPayload {
+  const getCurrentLine = (line: DeliveryLinePayload): Delivery =>
+    getAdjustedLine(toLineKey(payload, line));
+  const marks = [payload, ...payload.lines.map(getCurrentLine).flatMap(listMarks)];
+  const latestTime = Math.max(...marks.map((mark) => Date.parse(mark.markedAt)));
+  return {
+    ...payload,
+    markId,
+    markSource: 'manual',
+    markedAt: new Date(latestTime + 1).toISOString(),
+    lines: payload.lines.map((line) => ({ ...line, seenMarkId: getCurrentLine(line).markId })),
+  };
+}
+
+/** The marks that accepting the records applies, in order. */
+export function listAcceptedMarks(
+  records: readonly ReviewItemRecord[],
+  getAdjustedLine: AdjustedLineLookup,
+): SentMark[] {
+  return records.flatMap(({ id, clientId, memberId, deliveryId, change }) => {
+    if (change.entity !== 'delivery') return [];
+    const payload = deliveryId ? repeatAsTap(change.payload, id, getAdjustedLine) : change.payload;
+    return { markId: payload.markId ?? clientId ?? id, memberId, payload };
+  });
+}
+
+interface LineStep {
+  key: LineKey;
+  change: DeliveryLinePayload;
+  sent: SentMark;
+}
+
+function applySteps(line: Delivery, steps: readonly LineStep[]): Delivery {
+  const rules = { getPricePaise: () => null };
+  return steps.reduce(
+    (result, { change, sent }) => applyLineChange(result, change, getMarkOrigin(sent), rules),
+    line,
+  );
+}
+
+/** Applies the same rules as to marks that arrive in time. */
 export function planReviewedLines(
-  { change, memberId }: ReviewItemRecord,
-  getAdjustedLine: (key: LineKey) => AdjustedLine,
+  group: ReviewGroup,
+  getAdjustedLine: AdjustedLineLookup,
 ): ReviewedLine[] {
-  if (change.entity !== 'delivery') return [];
-  const { markSource, markedAt } = change.payload;
-  const origin = { markSource, markedAt, markedBy: memberId };
-
-  function buildReviewedLine(
-    current: AdjustedLine,
-    { status, deliveredQty }: Pick<Delivery, 'status' | 'deliveredQty'>,
-  ): ReviewedLine {
-    const correction = {
-      ...previewCorrection(current, deliveredQty),
-      markedAt: new Date(markedAt),
-    };
-    return { current, status, correction };
-  }
-
-  return change.payload.lines.flatMap((line) => {
-    const key = toLineKey(change.payload, line);
+  const allSteps = listAcceptedMarks(group, getAdjustedLine).flatMap((sent) =>
+    // A mark is added once, and the last of a payload's entries for one line is the one that counts.
+    [
+      ...new Map(
+        sent.payload.lines.map((change) => [getLineId(change, sent.payload.date), change]),
+      ).values(),
+    ].map((change) => ({ key: toLineKey(sent.payload, change), change, sent })),
+  );
+  return [...groupBy(allSteps, (step) => step.key.id).values()].flatMap((steps) => {
+    const { key } = steps[0];
     const current = getAdjustedLine(key);
-    if (isChangeSuperseded(current, line.status, origin))
-      return buildReviewedLine(current, current);
-    const marked = applyLineChange(current, line, origin, current.unitPricePaise);
-    if (line.productId === current.productId) return buildReviewedLine(current, marked);
+    const recorded = applySteps(createPendingLine(current), steps);
+    const marked = applySteps(current, steps);
+    const markedAt = new Date(
+      Math.max(...steps.map(({ sent }) => Date.parse(sent.payload.markedAt))),
+    );
+
+    function buildReviewedLine(
+      line: AdjustedLine,
+      { status, deliveredQty }: Pick<Delivery, 'status' | 'deliveredQty'>,
+    ): ReviewedLine {
+      return {
+        current: line,
+        recorded,
+        status,
+        correction: { ...previewCorrection(line, deliveredQty), markedAt },
+      };
+    }
+
+    if (showsSameMark(current, marked)) return buildReviewedLine(current, current);
+    if (marked.productId === current.productId) return buildReviewedLine(current, marked);
+    const replaced = { status: 'skipped', deliveredQty: 0 } as const;
     return [
-      buildReviewedLine(current, { status: 'skipped', deliveredQty: 0 }),
-      buildReviewedLine(getAdjustedLine(toSubstituteKey(key)), marked),
+      { ...buildReviewedLine(current, replaced), recorded: { ...current, ...replaced } },
+      buildReviewedLine(
+        getAdjustedLine(toSubstituteKey({ ...key, productId: marked.productId })),
+        marked,
+      ),
     ];
   });
 }

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { requireRow } from '../../db/businessRows.ts';
+import type { MemberWriteContext } from '../../db/contexts.ts';
+import { saveChanges } from '../../db/saveChanges.ts';
+import { members } from '../../db/schema/index.ts';
+import { HttpError } from '../../domain/httpError.ts';
+import { exceedsHeldCount, getHeldCount, planContainerEntry } from '../../domain/returnableTxn.ts';
+import { requireCustomer } from '../customers/index.ts';
+import {
+  applyAcceptedMarks,
+  applyWrite,
+  loadAdjustedLines,
+  postCorrection,
+} from '../rounds/index.ts';
+import { listAcceptedMarks, listLineKeys, planReviewedLines } from './reviewedLines.ts';
+import { canDecide, isLockedMark, type ReviewGroup } from './reviewGroups.ts';
+import { listDependencies } from './reviewReferences.ts';
+import { listWaitingReturns, setReviewStatus, type ReviewItemRecord } from './reviewRepository.ts';
+import { createFormerContext } from './reviewTriage.ts';
+
+async function adjustLockedLines(context: MemberWriteContext, group: ReviewGroup): Promise<void> {
+  const getAdjustedLine = await loadAdjustedLines(context, group.flatMap(listLineKeys));
+  for (const { current, correction } of planReviewedLines(group, getAdjustedLine)) {
+    await postCorrection(context, current, { ...correction, id: randomUUID(), note: null });
+  }
+}
+
+/** Accepts groups of marks. Those on unlocked dates share one set of statements. */
+export async function acceptMarkGroups(
+  context: MemberWriteContext,
+  groups: readonly ReviewGroup[],
+): Promise<void> {
+  const records = groups.flat();
+  // First, because applying the marks deletes the pending disputes that they settle.
+  await setReviewStatus(context, records, 'accepted');
+  const getAdjustedLine = await loadAdjustedLines(context, records.flatMap(listLineKeys));
+  await applyAcceptedMarks(context, listAcceptedMarks(records, getAdjustedLine));
+  for (const group of groups) {
+    if (isLockedMark(group[0])) await adjustLockedLines(context, group);
+  }
+}
+
+/** Runs the entity's ordinary plan as its sender. */
+async function acceptWrite(context: MemberWriteContext, record: ReviewItemRecord): Promise<void> {
+  const { entity, payload } = record.change;
+  if (entity === 'delivery') return acceptMarkGroups(context, [[record]]);
+  const sender = await requireRow(context, members, record.memberId);
+  try {
+    await applyWrite(
+      await createFormerContext(context, sender, record.customerId),
+      entity,
+      payload,
+    );
+  } catch (error) {
+    const exceedsHeld = error instanceof HttpError && error.code === 'RETURN_EXCEEDS_HELD';
+    if (entity !== 'returnableTxn' || !exceedsHeld) throw error;
+    // The containers did come back, so the count is negative until their deliveries are recorded.
+    await saveChanges(context, planContainerEntry(payload, context.now));
+  }
+  await setReviewStatus(context, [record], 'accepted');
+}
+
+/** Follows only earlier items, so the recursion ends. */
+async function acceptDependencies(
+  context: MemberWriteContext,
+  record: ReviewItemRecord,
+): Promise<void> {
+  const dependencies = await listDependencies(context, record.change);
+  const dependency = dependencies.find(({ entryNo }) => entryNo < record.entryNo);
+  if (!dependency) return;
+  if (!canDecide(context.member, dependency)) {
+    throw new HttpError(
+      403,
+      'FORBIDDEN',
+      `member cannot accept review item ${dependency.id}, which ${record.id} depends on`,
+    );
+  }
+  await acceptGroup(context, [dependency]);
+  await acceptDependencies(context, record);
+}
+
+/** Accepts the group after the items that create its rows, even those that were dismissed. */
+export async function acceptGroup(context: MemberWriteContext, group: ReviewGroup): Promise<void> {
+  for (const record of group) await acceptDependencies(context, record);
+  await (group.length > 1 ? acceptMarkGroups(context, [group]) : acceptWrite(context, group[0]));
+}
+
+/** A return that reached the server before its containers were issued needs no decision. */
+export async function acceptCoveredReturns(
+  context: MemberWriteContext,
+  customerIds: readonly string[],
+): Promise<void> {
+  if (customerIds.length === 0) return;
+  for (const record of await listWaitingReturns(context, customerIds)) {
+    const { entity, payload } = record.change;
+    if (entity !== 'returnableTxn') continue;
+    const heldCount = getHeldCount(
+      await requireCustomer(context, payload.customerId),
+      payload.type,
+    );
+    if (!exceedsHeldCount(payload, heldCount)) await acceptWrite(context, record);
+  }
+}

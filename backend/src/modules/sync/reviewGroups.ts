@@ -1,0 +1,36 @@
+import type { MemberRecord } from '../../db/contexts.ts';
+import { groupBy } from '../../domain/collections.ts';
+import { isDateLocked } from '../../domain/customer.ts';
+import { isWriteAuthorized } from '../../domain/entities.ts';
+import { ACCESS_LOSS_REASONS } from '../../domain/enums.ts';
+import type { ReviewItemRecord } from './reviewRepository.ts';
+
+/** The records that are listed and decided as one item, oldest first. It has the id of the first. */
+export type ReviewGroup = [ReviewItemRecord, ...ReviewItemRecord[]];
+
+/** A member's marks for one stop form a group. Their disputes there form one for each reason. */
+function getGroupKey({ id, memberId, deliveryId, reason, change }: ReviewItemRecord): string {
+  if (change.entity !== 'delivery') return id;
+  return [memberId, change.payload.customerId, change.payload.date, deliveryId && reason].join();
+}
+
+export function groupRecords(records: readonly ReviewItemRecord[]): ReviewGroup[] {
+  return [...groupBy(records, getGroupKey).values()];
+}
+
+/** Accepting must not let a member make a write that their own flags refuse. */
+export function canDecide(
+  member: MemberRecord,
+  { memberId, reason, change }: ReviewItemRecord,
+): boolean {
+  if (member.role === 'owner') return true;
+  if (memberId === member.id && ACCESS_LOSS_REASONS.some((code) => code === reason)) return false;
+  return change.entity === 'delivery' || isWriteAuthorized(member, change.entity, change.payload);
+}
+
+/** Checked now, not on arrival: the period may have been locked or unlocked since. */
+export function isLockedMark({ change, lockedThroughDates }: ReviewItemRecord): boolean {
+  return (
+    change.entity === 'delivery' && isDateLocked(lockedThroughDates ?? [], change.payload.date)
+  );
+}

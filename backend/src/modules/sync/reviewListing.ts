@@ -1,0 +1,106 @@
+import type { MemberReadContext } from '../../db/contexts.ts';
+import type { ReviewedChange } from '../../db/schema/index.ts';
+import { sumBy } from '../../domain/collections.ts';
+import { getBusinessDate } from '../../domain/dates.ts';
+import { getPlannedQuantity } from '../../domain/marks.ts';
+import { loadEntryNoPage, type PageQuery } from '../../http/pagination.ts';
+import { loadAdjustedLines } from '../rounds/index.ts';
+import { listLineKeys, planReviewedLines, type AdjustedLineLookup } from './reviewedLines.ts';
+import { canDecide, groupRecords, isLockedMark, type ReviewGroup } from './reviewGroups.ts';
+import {
+  listItemsInScope,
+  listUnacceptedWrites,
+  loadMemberNames,
+  type ReviewItemRecord,
+} from './reviewRepository.ts';
+import { reviewSubjectSchema, type ReviewItem, type ReviewPage } from './reviewSchemas.ts';
+
+interface ItemSources {
+  getAdjustedLine: AdjustedLineLookup;
+  memberNames: ReadonlyMap<string | null, string>;
+  /** The names of the customers who exist only in Needs review, by id. */
+  heldNames: ReadonlyMap<string | null, string>;
+}
+
+async function loadHeldNames(
+  context: MemberReadContext,
+  records: readonly ReviewItemRecord[],
+): Promise<ItemSources['heldNames']> {
+  const ids = records.flatMap(({ customerId, customerName }) =>
+    customerId && !customerName ? customerId : [],
+  );
+  const writes = ids.length > 0 ? await listUnacceptedWrites(context, ids) : [];
+  return new Map(
+    writes.flatMap(({ rowId, change: { payload } }) =>
+      'name' in payload && payload.name ? [[rowId, payload.name]] : [],
+    ),
+  );
+}
+
+function getItemDate({ change: { payload }, createdAt }: ReviewItemRecord): string {
+  if ('date' in payload) return payload.date;
+  return ('actionDate' in payload && payload.actionDate) || getBusinessDate(createdAt);
+}
+
+function getEntryAmountPaise({ payload }: ReviewedChange): number {
+  if ('amountPaise' in payload) return payload.amountPaise;
+  return 'chargePaise' in payload ? payload.chargePaise : 0;
+}
+
+function toReviewItem(
+  group: ReviewGroup,
+  { getAdjustedLine, memberNames, heldNames }: ItemSources,
+): ReviewItem {
+  const [record] = group;
+  const { id, reason, customerId, memberId, change } = record;
+  const lines = planReviewedLines(group, getAdjustedLine);
+  return {
+    id,
+    entity: change.entity,
+    reason,
+    customerId,
+    customerName: record.customerName ?? heldNames.get(customerId) ?? '',
+    memberId,
+    memberName: memberNames.get(memberId) ?? '',
+    date: getItemDate(record),
+    amountPaise: getEntryAmountPaise(change) + sumBy(lines, (line) => line.correction.amountPaise),
+    paymentMode: change.entity === 'payment' ? change.payload.mode : null,
+    lines: lines.map(({ current, recorded, status, correction }) => ({
+      productId: current.productId,
+      status,
+      previousStatus: current.status,
+      previousQty: correction.previousQty,
+      previousMemberName: memberNames.get(current.markedBy) ?? null,
+      deliveredQty: correction.deliveredQty,
+      recordedStatus: recorded.status,
+      recordedQty: recorded.status === 'skipped' ? 0 : getPlannedQuantity(recorded),
+    })),
+    subject: reviewSubjectSchema.parse(change.payload),
+    isLocked: isLockedMark(record),
+  };
+}
+
+export async function listReviewItems(
+  context: MemberReadContext,
+  query: PageQuery,
+): Promise<ReviewPage> {
+  const pendingRecords = await listItemsInScope(context, { status: 'pending' });
+  const groups = groupRecords(pendingRecords.filter((record) => canDecide(context.member, record)));
+  const page = await loadEntryNoPage(query, async (afterEntryNo = 0, limit) =>
+    groups
+      .map((group) => ({ group, entryNo: group[0].entryNo }))
+      .filter(({ entryNo }) => entryNo > afterEntryNo)
+      .slice(0, limit),
+  );
+  const records = page.items.flatMap(({ group }) => group);
+  const sources = {
+    getAdjustedLine: await loadAdjustedLines(context, records.flatMap(listLineKeys)),
+    memberNames: await loadMemberNames(context),
+    heldNames: await loadHeldNames(context, records),
+  };
+  return {
+    items: page.items.map(({ group }) => toReviewItem(group, sources)),
+    nextCursor: page.nextCursor,
+    pendingCount: groups.length,
+  };
+}

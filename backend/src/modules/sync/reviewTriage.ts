@@ -1,0 +1,82 @@
+import { findRow } from '../../db/businessRows.ts';
+import type { MemberRecord, MemberWriteContext } from '../../db/contexts.ts';
+import { planServerWrite } from '../../db/rowSource.ts';
+import { customers, type ReviewedChange } from '../../db/schema/index.ts';
+import { ACCESS_LOSS_REASONS, REVIEW_REASONS, type ReviewReason } from '../../domain/enums.ts';
+import { HttpError } from '../../domain/httpError.ts';
+import { ENTRY_ENTITIES, holdItems, restoreFormerAccess } from '../rounds/index.ts';
+import { findCustomerId, listDependencies, refersToDeletedRow } from './reviewReferences.ts';
+
+/** More was taken back than the server knows of. Another phone may still hold the difference. */
+const BALANCE_REASONS = ['RETURN_EXCEEDS_HELD', 'AMOUNT_EXCEEDS_DEPOSIT'] as const;
+
+function findReason(
+  reasons: readonly ReviewReason[],
+  code: string | undefined,
+): ReviewReason | undefined {
+  return reasons.find((reason) => reason === code);
+}
+
+/** Returns the context in which `member` has all the access that they have ever had to the customer. */
+export async function createFormerContext(
+  context: MemberWriteContext,
+  member: MemberRecord,
+  customerId: string | null,
+): Promise<MemberWriteContext> {
+  const customer = customerId ? await findRow(context, customers, customerId) : undefined;
+  return { ...context, member: restoreFormerAccess(member, customer) };
+}
+
+/** Returns the refusal that would remain if the sender had lost no access. Writes nothing. */
+async function findRemainingRefusal(
+  context: MemberWriteContext,
+  { entity, payload }: ReviewedChange,
+  customerId: string | null,
+  refusal: HttpError,
+): Promise<HttpError | null> {
+  // `applyDeliveryItems` has already allowed for lost access.
+  if (entity === 'delivery' || !findReason(ACCESS_LOSS_REASONS, refusal.code)) return refusal;
+  try {
+    await planServerWrite(
+      await createFormerContext(context, context.member, customerId),
+      entity,
+      payload,
+    );
+    return null;
+  } catch (error) {
+    if (error instanceof HttpError) return error;
+    throw error;
+  }
+}
+
+/**
+ * Stores a refused item in Needs review and returns the reason, or throws if the refusal stands.
+ * The caller has checked that the sender has held the flags that the item needs.
+ */
+export async function holdRefusedItem(
+  context: MemberWriteContext,
+  clientId: string,
+  change: ReviewedChange,
+  refusal: HttpError,
+): Promise<ReviewReason> {
+  const customerId = await findCustomerId(context, change);
+  const remainingRefusal = await findRemainingRefusal(context, change, customerId, refusal);
+  const remainingCode = remainingRefusal?.code;
+  if (findReason(ACCESS_LOSS_REASONS, remainingCode)) throw remainingRefusal;
+
+  const [dependency] = remainingRefusal ? await listDependencies(context, change) : [];
+  const isOrphanedEntry =
+    remainingCode === 'NOT_FOUND' &&
+    ENTRY_ENTITIES.includes(change.entity) &&
+    (await refersToDeletedRow(context, change));
+  const isOtherwiseValid = !remainingRefusal || findReason(BALANCE_REASONS, remainingCode);
+  const reason = isOrphanedEntry
+    ? 'NOT_FOUND'
+    : findReason(REVIEW_REASONS, isOtherwiseValid ? refusal.code : dependency?.reason);
+  if (!reason) throw remainingRefusal;
+
+  await holdItems(context, [
+    { clientId, customerId: customerId ?? dependency?.customerId ?? null, reason, change },
+  ]);
+  return reason;
+}

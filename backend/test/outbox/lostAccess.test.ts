@@ -1,0 +1,305 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { MAX_PENDING_REVIEWS_PER_MEMBER } from '../../src/modules/rounds/reviewIntake.ts';
+import { createMember } from '../support/accounts.ts';
+import { buildMark, createCustomer, createProduct } from '../support/factories.ts';
+import { applyItem, pushItem, pushItems } from '../support/outbox.ts';
+import {
+  acceptAllItems,
+  createStaffedStop,
+  decideItems,
+  fetchReviewItems,
+  type StaffedStop,
+} from '../support/reviews.ts';
+import { buildOrder, getBalances } from '../support/stops.ts';
+import { pullRow, pullRows } from '../support/sync.ts';
+import { setUpTestServer } from '../support/testServer.ts';
+
+const server = setUpTestServer();
+const date = '2026-11-01';
+
+function buildCash(customerId: string, amountPaise: number) {
+  return { id: randomUUID(), customerId, amountPaise, mode: 'cash', date } as const;
+}
+
+function buildReturn(customerId: string, returned: number) {
+  return { id: randomUUID(), customerId, type: 'bottle', returned, date } as const;
+}
+
+const removeStaff = ({ owner, staff }: StaffedStop) =>
+  owner.delete(`/members/${staff.memberId}`).expect(204);
+const changeStaff = ({ owner, staff }: StaffedStop, changes: object) =>
+  owner.patch(`/members/${staff.memberId}`, changes).expect(200);
+
+describe.each([
+  ['ROUTE_NOT_ASSIGNED', (stop: StaffedStop) => changeStaff(stop, { routeIds: [] })],
+  ['FORBIDDEN', (stop: StaffedStop) => changeStaff(stop, { perms: [] })],
+  ['MEMBER_REMOVED', removeStaff],
+])('a round that arrives after its access is gone (%s)', (reason, revokeAccess) => {
+  it('reviews the returned bottles with the deliveries', async () => {
+    const stop = await createStaffedStop(server);
+    const { owner, staff, subscription, customerId } = stop;
+    await revokeAccess(stop);
+    await pushItem(staff, 'delivery', buildMark(staff, subscription, { extraQty: 2 }));
+    await pushItem(staff, 'returnableTxn', buildReturn(customerId, 2));
+
+    const items = await fetchReviewItems(owner);
+    await acceptAllItems(owner);
+
+    expect(items).toMatchObject([
+      { reason, entity: 'delivery' },
+      { reason, subject: { type: 'bottle', returned: 2 } },
+    ]);
+    expect(await getBalances(owner)).toEqual({ stockBalance: -3, bottleCount: 1 });
+  });
+});
+
+it('reviews ₹378 from staff who lost Collect cash and were then removed', async () => {
+  const stop = await createStaffedStop(server);
+  await changeStaff(stop, { perms: ['mark_deliveries'] });
+  await removeStaff(stop);
+
+  await pushItem(stop.staff, 'payment', buildCash(stop.customerId, 37_800));
+
+  expect(await fetchReviewItems(stop.owner)).toMatchObject([
+    { reason: 'MEMBER_REMOVED', amountPaise: 37_800 },
+  ]);
+});
+
+it('reviews ₹15,000 that a removed member sends 8 days later', async () => {
+  const stop = await createStaffedStop(server);
+  await removeStaff(stop);
+  server.clock.setDate('2026-11-09');
+
+  await pushItem(stop.staff, 'payment', buildCash(stop.customerId, 1_500_000));
+
+  expect(await fetchReviewItems(stop.owner)).toMatchObject([{ date, amountPaise: 1_500_000 }]);
+});
+
+it("reviews cash for a customer who has moved off the member's route", async () => {
+  const { owner, staff, customerId } = await createStaffedStop(server);
+  await applyItem(owner, 'customer', { id: customerId, routeId: null });
+
+  await pushItem(staff, 'payment', buildCash(customerId, 500));
+
+  expect(await acceptAllItems(owner)).toMatchObject([{ status: 'accepted' }]);
+});
+
+describe('a removed manager who added a customer, delivered to them and took ₹1,000', () => {
+  async function sendManagerQueue() {
+    const { owner, routeId, productId } = await createStaffedStop(server);
+    const manager = await createMember(owner, { role: 'manager' });
+    await owner.delete(`/members/${manager.memberId}`).expect(204);
+    const customerId = randomUUID();
+    const subscription = { id: randomUUID(), customerId, productId, quantity: 2 };
+    await pushItems(manager, [
+      { entity: 'customer', payload: { id: customerId, name: 'Meera Iyer', routeId } },
+      { entity: 'subscription', payload: { ...subscription, pattern: 'daily', startDate: date } },
+      { entity: 'delivery', payload: buildMark(manager, subscription) },
+      { entity: 'payment', payload: buildCash(customerId, 100_000) },
+    ]);
+    return { owner, customerId, items: await fetchReviewItems(owner) };
+  }
+
+  it("has every item listed under the new customer's name", async () => {
+    const { items } = await sendManagerQueue();
+
+    expect(items).toMatchObject(
+      ['customer', 'subscription', 'delivery', 'payment'].map((entity) => ({
+        entity,
+        reason: 'MEMBER_REMOVED',
+        customerName: 'Meera Iyer',
+      })),
+    );
+  });
+
+  it('has all of it booked by Accept all', async () => {
+    const { owner, customerId } = await sendManagerQueue();
+
+    await acceptAllItems(owner);
+
+    expect(await pullRow(owner, 'customers', customerId)).toMatchObject({
+      balancePaise: -100_000,
+      bottleCount: 2,
+    });
+  });
+
+  it.each([
+    ['payment', ['subscription', 'delivery']],
+    ['delivery', ['payment']],
+  ])(
+    'has the rows of the %s accepted with it, and no others',
+    async (entity, remainingEntities) => {
+      const { owner, items } = await sendManagerQueue();
+
+      await decideItems(
+        owner,
+        items.filter((item) => item.entity === entity),
+        'accept',
+      );
+
+      expect((await fetchReviewItems(owner)).map((item) => item.entity)).toEqual(remainingEntities);
+    },
+  );
+});
+
+describe('what a member was never allowed', () => {
+  it.each([
+    ['ROUTE_NOT_ASSIGNED', { routeIds: [] }],
+    ['FORBIDDEN', { perms: [] }],
+  ])('is refused with %s and no review', async (code, access) => {
+    const { owner, routeId, subscription, customerId } = await createStaffedStop(server);
+    const member = await createMember(owner, { routeIds: [routeId], ...access });
+
+    const results = await pushItems(member, [
+      { entity: 'delivery', payload: buildMark(member, subscription) },
+      { entity: 'payment', payload: buildCash(customerId, 500) },
+    ]);
+
+    expect(results.map((result) => result.error?.code)).toEqual([code, code]);
+    expect(await fetchReviewItems(owner)).toEqual([]);
+  });
+
+  it('stays refused after their removal', async () => {
+    const stop = await createStaffedStop(server);
+    await removeStaff(stop);
+
+    await pushItem(stop.staff, 'product', { id: stop.productId, pricePaise: 1 });
+
+    expect(await fetchReviewItems(stop.owner)).toEqual([]);
+  });
+});
+
+describe('a manager', () => {
+  it('cannot accept their own item after losing its flag', async () => {
+    const { owner, subscription } = await createStaffedStop(server);
+    const manager = await createMember(owner, { role: 'manager' });
+    await owner
+      .patch(`/members/${manager.memberId}`, { perms: ['manage_payments', 'view_all_routes'] })
+      .expect(200);
+    await pushItem(manager, 'delivery', buildMark(manager, subscription));
+    const [item] = await fetchReviewItems(owner);
+
+    const response = await manager.post(`/reviews/${item?.id}/accept`);
+
+    expect(response.status).toBe(404);
+  });
+
+  it('is not shown a price change that they could not make', async () => {
+    const stop = await createStaffedStop(server);
+    const manager = await createMember(stop.owner, { role: 'manager' });
+    await changeStaff(stop, { perms: ['manage_catalogue'] });
+    await removeStaff(stop);
+
+    await pushItem(stop.staff, 'product', { id: stop.productId, pricePaise: 100 });
+
+    expect(await fetchReviewItems(stop.owner)).toMatchObject([
+      { customerId: null, subject: { pricePaise: 100 } },
+    ]);
+    expect(await fetchReviewItems(manager)).toEqual([]);
+  });
+});
+
+describe('an entry for a row that was deleted meanwhile', () => {
+  it('reaches the owner for a deleted customer, and cannot be accepted', async () => {
+    const { owner, staff, routeId } = await createStaffedStop(server);
+    const { id } = await createCustomer(owner, { routeId });
+    await applyItem(owner, 'customer', { id, isDeleted: true });
+
+    await pushItem(staff, 'payment', buildCash(id, 20_000));
+
+    expect(await fetchReviewItems(owner)).toMatchObject([
+      { reason: 'NOT_FOUND', amountPaise: 20_000 },
+    ]);
+    expect(await acceptAllItems(owner)).toMatchObject([
+      { status: 'pending', errorCode: 'NOT_FOUND' },
+    ]);
+  });
+
+  it('reaches the owner for a deleted product', async () => {
+    const { owner, staff, subscription } = await createStaffedStop(server);
+    const { id: productId } = await createProduct(owner, { name: 'Curd' });
+    await applyItem(owner, 'product', { id: productId, isDeleted: true });
+
+    await pushItem(
+      staff,
+      'delivery',
+      buildOrder(staff, subscription, { productId, status: 'delivered' }),
+    );
+
+    expect(await fetchReviewItems(owner)).toMatchObject([
+      { reason: 'NOT_FOUND', lines: [{ recordedQty: 1 }] },
+    ]);
+  });
+});
+
+describe("a removed member's items", () => {
+  async function createRemovedStaff() {
+    const stop = await createStaffedStop(server);
+    await removeStaff(stop);
+    return stop;
+  }
+
+  it('are one card for three taps on one stop, with the last of them', async () => {
+    const { owner, staff, subscription } = await createRemovedStaff();
+
+    for (const status of ['delivered', 'pending', 'skipped'] as const) {
+      await pushItem(staff, 'delivery', buildMark(staff, subscription, { status }));
+    }
+
+    expect(await fetchReviewItems(owner)).toMatchObject([
+      { lines: [{ recordedStatus: 'skipped', deliveredQty: 0 }] },
+    ]);
+  });
+
+  it('list cash once when it is sent twice', async () => {
+    const { owner, staff, customerId } = await createRemovedStaff();
+    const cash = buildCash(customerId, 500);
+
+    await pushItem(staff, 'payment', cash);
+    await pushItem(staff, 'payment', cash);
+
+    expect(await fetchReviewItems(owner)).toHaveLength(1);
+  });
+
+  it('can be accepted after a dismissal is undone', async () => {
+    const { owner, staff, customerId } = await createRemovedStaff();
+    await pushItem(staff, 'payment', buildCash(customerId, 500));
+    const items = await fetchReviewItems(owner);
+
+    for (const decision of ['dismiss', 'reopen', 'accept', 'reopen', 'accept'] as const)
+      await decideItems(owner, items, decision);
+
+    expect(await pullRows(owner, 'payments')).toMatchObject([
+      { amountPaise: 500, recordedBy: staff.memberId },
+    ]);
+  });
+
+  it('are refused once too many are waiting', async () => {
+    const { staff, customerId } = await createRemovedStaff();
+    await pushItem(staff, 'payment', buildCash(customerId, 500));
+    await server.database.execute(sql`
+      insert into review_items (id, business_id, created_at, member_id, reason, change)
+      select gen_random_uuid(), business_id, created_at, member_id, reason, change
+      from review_items, generate_series(2, ${MAX_PENDING_REVIEWS_PER_MEMBER}) where member_id = ${staff.memberId}`);
+
+    const result = await pushItem(staff, 'payment', buildCash(customerId, 500));
+
+    expect(result.error?.code).toBe('REVIEW_LIMIT_REACHED');
+  });
+});
+
+it('tells the sender, and nobody else, what became of an item', async () => {
+  const stop = await createStaffedStop(server);
+  const { owner, staff, customerId } = stop;
+  await changeStaff(stop, { routeIds: [] });
+  const { clientId } = await pushItem(staff, 'payment', buildCash(customerId, 500));
+
+  await decideItems(owner, await fetchReviewItems(owner), 'dismiss');
+
+  expect((await staff.get('/reviews/outcomes')).body).toEqual({
+    items: [{ clientId, status: 'dismissed' }],
+  });
+  expect((await owner.get('/reviews/outcomes')).body).toEqual({ items: [] });
+});

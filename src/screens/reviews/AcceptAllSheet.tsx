@@ -1,0 +1,49 @@
+import { formatRupees } from '@domain/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationSheet, LabelValueRow, useToast } from '../../components';
+import { useFormatters } from '../../hooks';
+import { useAcceptReviews } from '../../hooks/queries/reviews';
+import { sumAmountsPaise, type ReviewSection } from './reviewRows';
+
+interface AcceptAllSheetProps {
+  section: ReviewSection;
+  onClose: () => void;
+}
+
+export function AcceptAllSheet({
+  section: { memberName, date, acceptableItems: items },
+  onClose,
+}: AcceptAllSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const showToast = useToast();
+  const acceptReviews = useAcceptReviews();
+
+  async function acceptItems(): Promise<void> {
+    await acceptReviews(items.map((item) => item.id));
+    showToast(t('reviews.accepted'));
+  }
+
+  return (
+    <ConfirmationSheet
+      title={t('reviews.acceptAll.title', { itemCount: items.length })}
+      message={t('reviews.acceptAll.message', { name: memberName, date: formatDay(date) })}
+      confirmLabel={t('reviews.acceptAll.confirm')}
+      onConfirm={acceptItems}
+      onClose={onClose}
+    >
+      {(['delivery', 'payment'] as const).map((entity) => {
+        const amountPaise = sumAmountsPaise(items, entity);
+        return amountPaise === 0 ? null : (
+          <LabelValueRow
+            key={entity}
+            label={t(`reviews.acceptAll.totals.${entity}`)}
+            value={formatRupees(amountPaise)}
+          />
+        );
+      })}
+    </ConfirmationSheet>
+  );
+}
