@@ -33,7 +33,10 @@ function applyAdjustment(line: Delivery, adjustment: DeliveryAdjustment): Delive
     status: deliveredQty > 0 ? 'delivered' : 'skipped',
     deliveredQty,
     unitPricePaise,
+    markId: adjustment.id,
+    marks: null,
     markSource: 'manual',
+    markedBy: adjustment.createdBy,
     markedAt: markedAt.toISOString(),
   };
 }

@@ -4,6 +4,7 @@ import { runMemberTransaction } from '../../db/transactions.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
 import { ensureDeliveriesGenerated } from '../rounds/index.ts';
 import { applyGroups, groupConsecutiveDeliveries } from './groupService.ts';
+import { reviewUnseenMarks } from './handlers.ts';
 import { findStoredResults, insertResults } from './outboxRepository.ts';
 import type { OutboxBatch, OutboxItem, OutboxResponse, OutboxResult } from './outboxSchemas.ts';
 import { isRecovering, recoverItems } from './recoveryService.ts';
@@ -69,16 +70,18 @@ function isSenderCurrent(
 
 async function applyBatch(
   request: MemberRequestContext,
-  { items, failsOnServerError }: OutboxBatch,
+  { items, failsOnServerError, pulledVersion }: OutboxBatch,
 ): Promise<OutboxResult[]> {
   const { restoredAt, isTeamConfirmed } = request.business;
   const hasReplays = restoredAt !== null && items.some((item) => item.replayVersion !== undefined);
   const needsRecovery = hasReplays || isRecovering(restoredAt, request.clock.getNow());
   const options = { failsOnServerError, recovery: needsRecovery ? { isTeamConfirmed } : undefined };
   await ensureDeliveriesGenerated(request);
-  return runMemberTransaction(request, (context) =>
-    applyOutboxItems(context, items, request.logger, options),
-  );
+  return runMemberTransaction(request, async (context) => {
+    const results = await applyOutboxItems(context, items, request.logger, options);
+    if (!hasReplays) await reviewUnseenMarks(context, { items, pulledVersion });
+    return results;
+  });
 }
 
 export async function receiveBatch(
