@@ -22,6 +22,7 @@ export const settings = {
       'Sign out any phone that is lost or no longer yours. If your SIM was in it, get the SIM blocked too.',
     unnamed: 'Phone',
     current: 'This phone',
+    signOutTitle: 'Sign out {{name}}?',
     lastUsed: 'Last used: {{date}}',
     signedIn: 'Since {{date}}',
     none: 'No phone is signed in.',

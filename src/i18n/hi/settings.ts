@@ -24,6 +24,7 @@ export const settings: typeof source = {
       'जो फ़ोन खो गया है या अब आपके पास नहीं है, उसे साइन आउट करें। उसमें आपका सिम था तो सिम भी बंद करवाएँ।',
     unnamed: 'फ़ोन',
     current: 'यह फ़ोन',
+    signOutTitle: '{{name}} को साइन आउट करें?',
     lastUsed: 'इस्तेमाल: {{date}}',
     signedIn: '{{date}} से',
     none: 'कोई फ़ोन साइन इन नहीं है।',

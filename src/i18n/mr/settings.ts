@@ -23,6 +23,7 @@ export const settings: typeof source = {
     advice: 'हरवलेला किंवा आता तुमच्याकडे नसलेला फोन साइन आउट करा. त्यात तुमचे सिम असेल तर सिमही बंद करून घ्या.',
     unnamed: 'फोन',
     current: 'हा फोन',
+    signOutTitle: '{{name}} साइन आउट करायचा?',
     lastUsed: 'शेवटचा वापर: {{date}}',
     signedIn: '{{date}} पासून',
     none: 'कोणताही फोन साइन इन नाही.',

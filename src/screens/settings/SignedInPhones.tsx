@@ -20,6 +20,7 @@ import {
   useSignOutPhone,
   type SignedInPhone,
 } from '../../hooks/queries/account';
+import { useFormatPastTime } from '../syncIssues/useSyncTimes';
 
 interface PhoneListProps {
   phones: readonly SignedInPhone[];
@@ -29,16 +30,15 @@ interface PhoneListProps {
 
 export function PhoneList({ phones, memberId }: PhoneListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatFullDate, formatRelativeDate } = useFormatters();
+  const { formatFullDate } = useFormatters();
+  const formatPastTime = useFormatPastTime();
   const signOutPhone = useSignOutPhone(memberId);
   const [selectedPhone, setSelectedPhone] = useState<SignedInPhone | null>(null);
   const getName = ({ deviceName }: SignedInPhone): string =>
     deviceName ?? t('settings.phones.unnamed');
 
   function formatUsage({ lastUsedAt, signedInAt }: SignedInPhone): string {
-    const lines = [
-      t('settings.phones.lastUsed', { date: formatRelativeDate(getBusinessDate(lastUsedAt)) }),
-    ];
+    const lines = [t('settings.phones.lastUsed', { date: formatPastTime(lastUsedAt) })];
     if (signedInAt)
       lines.push(
         t('settings.phones.signedIn', { date: formatFullDate(getBusinessDate(signedInAt)) }),
@@ -74,7 +74,7 @@ export function PhoneList({ phones, memberId }: PhoneListProps): ReactElement {
       {selectedPhone && (
         <ConfirmationSheet
           isDestructive
-          title={getName(selectedPhone)}
+          title={t('settings.phones.signOutTitle', { name: getName(selectedPhone) })}
           message={t('settings.phones.signOutMessage')}
           confirmLabel={t('settings.phones.signOut')}
           onConfirm={() => signOutPhone(selectedPhone.id)}
