@@ -32,7 +32,7 @@ export async function pushFinalItems(dependencies: PushDependencies): Promise<Fi
   try {
     // Only a push can tell a removed member of a restore, so one is sent even without items.
     await sendBatch(dependencies, [], false);
-    await pushOutbox(dependencies);
+    await pushOutbox({ ...dependencies, pushState: undefined });
   } catch (error) {
     if (getErrorCode(error) !== 'MEMBERSHIP_REQUIRED') throw error;
     const [business] = await database.read((reader) => selectRows(reader, 'businesses'));
