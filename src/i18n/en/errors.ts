@@ -29,7 +29,7 @@ export const errors = {
     CODE_EXPIRED: 'That code has expired. Ask for a new one.',
     CODE_ATTEMPTS_EXCEEDED: 'Too many wrong codes. Ask for a new one.',
     CODE_SEND_FAILED: 'Could not send the SMS. Try again.',
-    RECENT_CODE_REQUIRED: 'This needs the code from an SMS. Try again to get one.',
+    RECENT_CODE_REQUIRED: 'Not saved. This needs the code from an SMS. Try again to get one.',
     PHONE_IN_USE:
       'That number has its own Pheri account. Delete that account first, or use another number.',
     INVITATION_EXPIRED: 'This invitation has expired. Ask the owner to invite you again.',
