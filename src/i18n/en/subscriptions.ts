@@ -56,6 +56,7 @@ export const subscriptions = {
   includeContinuation: 'Also {{product}} that starts on {{date}}',
   unchangedOnDate:
     'This is already the plan for that date. To move a planned change, go back and tap Change beside it.',
+  marksStay: 'Deliveries that are already marked or billed do not change.',
   notRunningOnDate: 'Choose a date between the start and the last day',
   duplicateTitle: 'Deliver this twice?',
   duplicateMessage:

@@ -58,6 +58,7 @@ export const subscriptions: typeof source = {
   includeContinuation: '{{date}} से शुरू होने वाली {{product}} की बंधी भी',
   unchangedOnDate:
     'उस तारीख के लिए यही पहले से तय है। तय बदलाव की तारीख बदलनी हो तो वापस जाकर उसके आगे “बदलें” दबाएँ।',
+  marksStay: 'जो डिलीवरी दर्ज हो चुकी हैं या बिल में आ चुकी हैं, वे नहीं बदलेंगी।',
   notRunningOnDate: 'शुरू और आखिरी दिन के बीच की तारीख चुनें',
   duplicateTitle: 'यह दो बार देना है?',
   duplicateMessage:

@@ -53,6 +53,7 @@ export const subscriptions: typeof source = {
   includeContinuation: '{{date}} पासून सुरू होणारा {{product}} रतीबही',
   unchangedOnDate:
     'त्या तारखेसाठी हेच आधीपासून ठरले आहे. ठरलेल्या बदलाची तारीख बदलायची असेल, तर मागे जाऊन त्यापुढचे “बदला” दाबा.',
+  marksStay: 'आधीच नोंदलेल्या किंवा बिल झालेल्या डिलिव्हरी बदलणार नाहीत.',
   notRunningOnDate: 'सुरुवात आणि शेवटचा दिवस यांमधली तारीख निवडा',
   duplicateTitle: 'हे दोनदा द्यायचे?',
   duplicateMessage:

@@ -1,4 +1,3 @@
-import { getEarliestChangeDate } from '@domain/backdating';
 import { addDays } from '@domain/dates';
 import { checkDateRange, dateField } from '@domain/fields';
 import { holidayPayloadSchema } from '@domain/holiday';
@@ -17,6 +16,7 @@ import {
 } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
 import { saveHoliday } from '../../services/routes';
+import { EffectiveDateField } from '../subscriptions/EffectiveDateField';
 
 const holidayFormSchema = holidayPayloadSchema
   .pick({ routeId: true, productId: true, note: true })
@@ -54,12 +54,7 @@ export function HolidaySheet({ routes, products, onClose }: HolidaySheetProps): 
       onSubmit={(values) => save({ ...values, toDate: values.toDate ?? values.fromDate })}
       onClose={onClose}
     >
-      <FormDateField
-        control={control}
-        name="fromDate"
-        label={t('common.fromDate')}
-        minDate={getEarliestChangeDate(today)}
-      />
+      <EffectiveDateField control={control} name="fromDate" label={t('common.fromDate')} />
       <FormDateField
         isOptional
         control={control}

@@ -2,6 +2,7 @@ import { getEarliestChangeDate } from '@domain/backdating';
 import { addDays, getLaterDate } from '@domain/dates';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { ChipGroup, Column, DateField, useFormField, type FormFieldProps } from '../../components';
 import { useFormatters, useToday } from '../../hooks';
@@ -11,15 +12,20 @@ export function EffectiveDateField<Values extends FieldValues>({
   control,
   name,
   minDate,
+  canHaveMarks = true,
   onDateChange,
   ...fieldProps
 }: FormFieldProps<Values> & {
   minDate?: string;
+  /** False hides the hint that a change from today or earlier leaves marked deliveries alone. */
+  canHaveMarks?: boolean;
   onDateChange?: (date: string, previousDate: string) => void;
 }): ReactElement {
+  const { t } = useTranslation();
   const today = useToday();
   const { formatRelativeDate } = useFormatters();
   const { value, onChange, error } = useFormField({ control, name });
+  const selectedDate: string = value;
   const earliestDate = getLaterDate(minDate ?? '', getEarliestChangeDate(today));
   const shortcuts = [today, addDays(today, 1)]
     .filter((date) => date >= earliestDate)
@@ -27,23 +33,24 @@ export function EffectiveDateField<Values extends FieldValues>({
 
   function changeDate(date: string | null): void {
     onChange(date);
-    if (date) onDateChange?.(date, value);
+    if (date) onDateChange?.(date, selectedDate);
   }
 
   return (
     <Column gap="xs">
       <DateField
         {...fieldProps}
-        value={value}
+        value={selectedDate}
         onChange={changeDate}
         error={error}
+        hint={canHaveMarks && selectedDate <= today ? t('subscriptions.marksStay') : undefined}
         minDate={earliestDate}
       />
       {shortcuts.length > 1 && (
         <ChipGroup<string>
           label={fieldProps.label}
           options={shortcuts}
-          value={value}
+          value={selectedDate}
           onChange={changeDate}
         />
       )}

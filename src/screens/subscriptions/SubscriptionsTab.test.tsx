@@ -1,7 +1,7 @@
 import { buildVersion } from '@domain/subscriptionVersion';
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/support/interactions';
+import { pressButton, selectOption } from '../../../test/support/interactions';
 import { pickDate, renderScreen } from '../../../test/support/render';
 import {
   buildCustomer,
@@ -63,6 +63,16 @@ it('lists versions and pauses in date order', async () => {
 
   expect(first).toHaveTextContent('Paused from 20 Nov');
   expect(second).toHaveTextContent('2 L from 25 Nov');
+});
+
+it('says that a pause from today leaves marked deliveries alone', async () => {
+  await renderTab({ deliveries: [buildDelivery(subscription)] });
+  await pressButton('Pause');
+  expect(screen.queryByText(/already marked/)).toBeNull();
+
+  await selectOption('Today');
+
+  expect(screen.getByText(/already marked/)).toBeOnTheScreen();
 });
 
 it('reopens an ended subscription, with a warning about the past days', async () => {

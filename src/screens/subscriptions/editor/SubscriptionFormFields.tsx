@@ -97,6 +97,7 @@ export function SubscriptionFormFields({
           control={control}
           name="startDate"
           label={t('subscriptions.startDate')}
+          canHaveMarks={baseline !== undefined}
         />
       )}
       {product && (
