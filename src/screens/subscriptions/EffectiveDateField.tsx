@@ -13,13 +13,11 @@ export function EffectiveDateField<Values extends FieldValues>({
   name,
   minDate,
   canHaveMarks = true,
-  onDateChange,
   ...fieldProps
 }: FormFieldProps<Values> & {
   minDate?: string;
   /** False hides the hint that a change from today or earlier leaves marked deliveries alone. */
   canHaveMarks?: boolean;
-  onDateChange?: (date: string, previousDate: string) => void;
 }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
@@ -31,17 +29,12 @@ export function EffectiveDateField<Values extends FieldValues>({
     .filter((date) => date >= earliestDate)
     .map((date) => ({ value: date, label: formatRelativeDate(date) }));
 
-  function changeDate(date: string | null): void {
-    onChange(date);
-    if (date) onDateChange?.(date, selectedDate);
-  }
-
   return (
     <Column gap="xs">
       <DateField
         {...fieldProps}
         value={selectedDate}
-        onChange={changeDate}
+        onChange={onChange}
         error={error}
         hint={canHaveMarks && selectedDate <= today ? t('subscriptions.marksStay') : undefined}
         minDate={earliestDate}
@@ -51,7 +44,7 @@ export function EffectiveDateField<Values extends FieldValues>({
           label={fieldProps.label}
           options={shortcuts}
           value={selectedDate}
-          onChange={changeDate}
+          onChange={onChange}
         />
       )}
     </Column>

@@ -130,9 +130,12 @@ function EditSubscriptionForm({
   const today = useToday();
   const exitForm = useFormExit();
   const applyEdit = useService(applySubscriptionEdit);
-  const [baseline] = useState(() =>
+  const [initialBaseline] = useState(() =>
     createEditBaseline(schedule, details.deliveries, today, effectiveFrom),
   );
+  // A new version is compared with the latest schedule, which a sync can change during the edit.
+  const baseline =
+    initialBaseline.target === 'newVersion' ? { ...initialBaseline, schedule } : initialBaseline;
   const { confirmSchedule, questionSheet } = useDuplicateCheck(details, schedule);
   const form = useZodForm(
     subscriptionFieldsSchema.superRefine((values, context) =>

@@ -2,7 +2,7 @@ import { PATTERNS } from '@domain/enums';
 import type { Schedule } from '@domain/schedule';
 import { getTermsInForce } from '@domain/terms';
 import { pickChangedFields } from '@domain/writes';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -30,6 +30,24 @@ interface SubscriptionFormFieldsProps {
   previewSchedule: (values: SubscriptionFormValues) => Schedule;
 }
 
+/** Keeps the terms that the user has not edited equal to those of `schedule` on `date`. */
+function useTermsInForce(
+  form: UseFormReturn<SubscriptionFormValues>,
+  schedule: Schedule | null,
+  date: string,
+): void {
+  const previousValuesRef = useRef<SubscriptionFormValues>(null);
+  useEffect(() => {
+    if (!schedule) return;
+    const values = getValuesOn(schedule, date);
+    if (previousValuesRef.current) {
+      const edits = pickChangedFields(form.getValues(), previousValuesRef.current);
+      form.reset({ ...values, ...edits }, { keepDefaultValues: true });
+    }
+    previousValuesRef.current = values;
+  }, [form, schedule, date]);
+}
+
 export function SubscriptionFormFields({
   form,
   details,
@@ -52,12 +70,11 @@ export function SubscriptionFormFields({
     currentTerms?.pattern === 'alternate' &&
     values.pattern === 'alternate';
 
-  /** The terms that the user has not changed follow those in force on the chosen date. */
-  function refillTerms(date: string, previousDate: string): void {
-    if (baseline?.target !== 'newVersion') return;
-    const edits = pickChangedFields(form.getValues(), getValuesOn(baseline.schedule, previousDate));
-    form.reset({ ...getValuesOn(baseline.schedule, date), ...edits }, { keepDefaultValues: true });
-  }
+  useTermsInForce(
+    form,
+    baseline?.target === 'newVersion' ? baseline.schedule : null,
+    values.startDate,
+  );
 
   return (
     <>
@@ -67,7 +84,6 @@ export function SubscriptionFormFields({
           name="startDate"
           label={t('subscriptions.changeDate')}
           minDate={baseline.schedule.subscription.startDate}
-          onDateChange={refillTerms}
         />
       )}
       <ProductField

@@ -17,7 +17,7 @@ import {
 /** What an edit writes: the starting terms, a new version, or a stored version. */
 export type EditTarget = 'start' | 'newVersion' | 'storedVersion';
 
-/** A stored subscription as it was when its editor opened. */
+/** What an edit is compared with: the stored schedule and the form's initial values. */
 export interface EditBaseline {
   schedule: Schedule;
   target: EditTarget;
