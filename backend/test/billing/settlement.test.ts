@@ -15,6 +15,7 @@ import {
   voidInvoice,
 } from '../support/billing.ts';
 import { markDeliveries, recordPayment } from '../support/factories.ts';
+import { downloadRows } from '../support/spreadsheets.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
@@ -34,23 +35,23 @@ describe('a payment that a bill counted and that is then reversed', () => {
     {
       openingBalancePaise: 150_000,
       amountPaise: 150_000,
-      outstandingPaise: 330_000,
-      printed: '₹3,300.00',
-      requested: '3300.00',
+      outstandingPaise: 337_250,
+      printed: '₹3,372.50',
+      requested: '3372.50',
     },
     {
       openingBalancePaise: 0,
       amountPaise: 200_000,
-      outstandingPaise: 180_000,
-      printed: '₹1,800.00',
-      requested: '1800.00',
+      outstandingPaise: 187_250,
+      printed: '₹1,872.50',
+      requested: '1872.50',
     },
   ])(
     'leaves $printed to pay on the bill, its PDF and its QR code',
     async ({ openingBalancePaise, amountPaise, outstandingPaise, printed, requested }) => {
       const { owner, customer } = await createDeliveredAccount(server, {
         business: { upiId: 'gokul@okbank' },
-        customer: { openingBalancePaise },
+        customer: { openingBalancePaise, monthlyChargePaise: 7250 },
       });
       const payment = await recordPayment(owner, { customerId: customer.id, amountPaise });
       const { id } = await billMonth(owner);
@@ -67,6 +68,16 @@ describe('a payment that a bill counted and that is then reversed', () => {
       expect(await readText(pdf)).toContain(`Still to pay ${printed}`);
       expect(await scanQrCode(pdf)).toContain(`&am=${requested}&`);
     },
+  );
+});
+
+it('prints what is left of an advance that covers the bill', async () => {
+  const { owner, invoice } = await createBilledAccount(server, {
+    customer: { openingBalancePaise: -300_000, monthlyChargePaise: 7250 },
+  });
+
+  expect(await readText(await downloadInvoicePdf(owner, invoice.id))).toContain(
+    'Advance left ₹1,127.50',
   );
 });
 
@@ -187,4 +198,19 @@ it('pays the current UPI ID from the QR code of a final bill', async () => {
   expect(await scanQrCode(await downloadInvoicePdf(owner, invoice.id))).toContain(
     'pa=gokul@okbank&',
   );
+});
+
+it("names a later reversal in a period's ledger export", async () => {
+  const { owner, customer } = await createDeliveredAccount(server);
+  const payment = await recordPayment(owner, {
+    customerId: customer.id,
+    amountPaise: 50_000,
+    date: '2026-11-20',
+  });
+
+  await reversePayment(owner, payment.id);
+
+  expect(await downloadRows(owner, '/exports/ledger?toDate=2026-11-30')).toMatchObject([
+    { Credit: 500, Balance: -500, 'Cancelled on': new Date('2026-12-01') },
+  ]);
 });

@@ -1,3 +1,5 @@
+import { buffer } from 'node:stream/consumers';
+import { renderInvoices } from '../../src/modules/billing/documents/pdf/renderInvoices.ts';
 import { randomUUID } from 'node:crypto';
 import { sumBy } from '../../src/domain/collections.ts';
 import { listDates } from '../../src/domain/dates.ts';
@@ -105,4 +107,8 @@ export function buildDueEntry(overrides: Partial<PreviousDueEntry> = {}): Previo
     deliveryDate: null,
     ...overrides,
   };
+}
+
+export function renderPdf(invoice: InvoiceDetail): Promise<Buffer> {
+  return buffer(renderInvoices('Test', [invoice]));
 }

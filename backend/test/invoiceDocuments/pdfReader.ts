@@ -1,12 +1,11 @@
-import { buffer } from 'node:stream/consumers';
+import { createRequire } from 'node:module';
 import { PDFiumLibrary, type PDFiumDocument } from '@hyzyla/pdfium';
-import jsQR from 'jsqr';
-import { renderInvoices } from '../../src/modules/billing/documents/pdf/renderInvoices.ts';
-import type { InvoiceDetail } from '../../src/modules/billing/invoices/schemas.ts';
 
 /** 216 dots per inch. */
 const RENDER_SCALE = 3;
 
+// The server's and the app's type checks disagree about a default import of this CommonJS package.
+const jsQR: typeof import('jsqr') = createRequire(import.meta.url)('jsqr');
 const pdfium = await PDFiumLibrary.init();
 
 async function readDocument<Result>(
@@ -19,10 +18,6 @@ async function readDocument<Result>(
   } finally {
     document.destroy();
   }
-}
-
-export function renderPdf(invoice: InvoiceDetail): Promise<Buffer> {
-  return buffer(renderInvoices('Test', [invoice]));
 }
 
 /** Whitespace is collapsed. Devanagari comes back in glyph order, so "बिल" reads as "िबल". */

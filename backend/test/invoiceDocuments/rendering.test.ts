@@ -4,8 +4,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { LANGUAGES } from '../../src/domain/enums.ts';
 import { renderInvoices } from '../../src/modules/billing/documents/pdf/renderInvoices.ts';
 import type { InvoiceDetail } from '../../src/modules/billing/invoices/schemas.ts';
-import { buildDueEntry, buildInvoice, buildLine } from './invoiceFactory.ts';
-import { readPageTexts, readText, renderPdf, scanQrCode } from './pdfReader.ts';
+import { buildDueEntry, buildInvoice, buildLine, renderPdf } from './invoiceFactory.ts';
+import { readPageTexts, readText, scanQrCode } from './pdfReader.ts';
 
 const GSTIN = '27AAPFU0939F1ZV';
 const UPI_SELLER = { upiId: 'gokul@okbank' };

@@ -5,8 +5,8 @@ import {
   splitScriptRuns,
 } from '../../src/modules/billing/documents/pdf/scriptRuns.ts';
 import { wrapText } from '../../src/modules/billing/documents/pdf/text.ts';
-import { buildInvoice } from './invoiceFactory.ts';
-import { readText, renderPdf } from './pdfReader.ts';
+import { buildInvoice, renderPdf } from './invoiceFactory.ts';
+import { readText } from './pdfReader.ts';
 
 describe('Devanagari shaping', () => {
   // The expected ids are the output of HarfBuzz, the shaper in browsers, for Mukta Regular.

@@ -4,12 +4,14 @@ import { REVERSAL_REASONS } from '../../domain/ledgerEntry.ts';
 
 // SQL conditions on a row of `ledger_entries`.
 
-export const isEntryReversed = sql<boolean>`exists (
-  select from ledger_entries as reversal
+export const REVERSAL_DATE_QUERY = sql`
+  select reversal.date from ledger_entries as reversal
   where reversal.customer_id = ledger_entries.customer_id
     and reversal.entry_no > ledger_entries.entry_no
     and (reversal.kind, reversal.ref_id) = (ledger_entries.kind, ledger_entries.ref_id)
-    and ${isAnyOf(sql`reversal.reason`, REVERSAL_REASONS)})`;
+    and ${isAnyOf(sql`reversal.reason`, REVERSAL_REASONS)}`;
+
+export const isEntryReversed = sql<boolean>`exists (${REVERSAL_DATE_QUERY})`;
 
 /** Neither reversed nor a reversal. */
 export const isEntryInForce = sql`(not ${isAnyOf(sql`ledger_entries.reason`, REVERSAL_REASONS)}

@@ -1,4 +1,4 @@
-export { isEntryInForce, isMoneyEntry } from './conditions.ts';
+export { isEntryInForce, isMoneyEntry, REVERSAL_DATE_QUERY } from './conditions.ts';
 export { duesEndpoints } from './duesRoutes.ts';
 export { isReceiptVisible, memberDisplayName } from './paymentRepository.ts';
 export { paymentEndpoints } from './paymentRoutes.ts';

@@ -45,6 +45,12 @@ const COLUMNS: SheetColumn<LedgerRecord>[] = [
     getValue: (row) => row.balancePaise,
   },
   { title: IMPORT_FIELD_TITLES.notes, format: 'longText', getValue: (row) => row.note },
+  // A report leaves a reversed entry out, even if the reversal is after the exported period.
+  {
+    title: { en: 'Cancelled on', hi: 'रद्द होने की तारीख', mr: 'रद्द केल्याची तारीख' },
+    format: 'date',
+    getValue: (row) => row.reversalDate,
+  },
 ];
 
 export function defineLedgerSheet(

@@ -8,6 +8,7 @@ import type { Payment } from '../../../domain/payment.ts';
 import type { Packaging } from '../../../domain/quantities.ts';
 import { buildGstRatePercent, CUSTOMER_ADDRESS, STOP_ORDER } from '../../billing/index.ts';
 import { selectRouteIdOn } from '../../customers/index.ts';
+import { REVERSAL_DATE_QUERY } from '../../ledger/index.ts';
 import { isCorrected, isPendingLine, selectCorrections } from '../../rounds/index.ts';
 import { streamRows } from './cursor.ts';
 import type { ExportOptions } from './schemas.ts';
@@ -61,6 +62,7 @@ export interface LedgerRecord extends CustomerContact {
   debitPaise: number;
   creditPaise: number;
   balancePaise: number;
+  reversalDate: string | null;
 }
 
 const CONTACT_COLUMNS = sql`customers.name as "customerName", customers.phone, ${CUSTOMER_ADDRESS} as "addressLine"`;
@@ -144,17 +146,18 @@ export function streamLedgerEntries(
 ): AsyncGenerator<LedgerRecord> {
   const selection = sql`
     select date, ${CONTACT_COLUMNS}, reason, invoices.number as "invoiceNumber", note,
-      debit_paise as "debitPaise", credit_paise as "creditPaise", running_paise as "balancePaise"
+      debit_paise as "debitPaise", credit_paise as "creditPaise", running_paise as "balancePaise",
+      reversal_date as "reversalDate"
     from (
       select *, sum(net_paise) over (partition by customer_id order by date, entry_no) as running_paise
       from (
         select customer_id, date, entry_no, reason, ref_id, note, debit_paise, credit_paise,
-          debit_paise - credit_paise as net_paise
+          debit_paise - credit_paise as net_paise, (${REVERSAL_DATE_QUERY}) as reversal_date
         from ledger_entries
         where business_id = ${context.businessId} and date between ${fromDate} and ${toDate}
         union all
         select customer_id, ${fromDate}::date, 0, 'brought_forward', null, null, 0, 0,
-          sum(debit_paise - credit_paise)
+          sum(debit_paise - credit_paise), null
         from ledger_entries
         where business_id = ${context.businessId} and date < ${fromDate}
         group by customer_id having sum(debit_paise - credit_paise) <> 0) as period_entries
