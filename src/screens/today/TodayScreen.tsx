@@ -19,7 +19,7 @@ import { useSetupProgress } from '../../hooks/queries/today';
 import { useDevice } from '../../lib/DeviceContext';
 import { NeedsReviewNotice } from '../reviews/NeedsReviewNotice';
 import { InvitationNotice } from '../settings/InvitationNotice';
-import { ClockSkewNotice, UpdateRequiredNotice } from '../syncIssues/syncNotices';
+import { SyncNotices } from '../syncIssues/syncNotices';
 import { BillsReadyNotice, UnmarkedDaysNotice } from './backlogNotices';
 import { CollectionTiles } from './CollectionTiles';
 import { LowStockBanners } from './LowStockBanners';
@@ -138,8 +138,7 @@ export function TodayScreen(): ReactElement {
       header={<TodayHeader date={date} onChangeDate={selectDate} />}
       onRefresh={syncNow}
     >
-      <UpdateRequiredNotice />
-      <ClockSkewNotice />
+      <SyncNotices />
       <NeedsReviewNotice />
       <OtherDateNotice date={date} onChangeDate={selectDate} />
       {(receivesPushes || hasPermission(member, 'manage_stock')) && <LowStockBanners />}
