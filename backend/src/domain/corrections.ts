@@ -35,11 +35,6 @@ export function applyCorrections<Line extends CorrectableLine>(line: Line): Line
   };
 }
 
-/** The quantity before any correction. */
-export function getBilledQuantity(line: Pick<Delivery, 'deliveredQty' | 'corrections'>): number {
-  return line.corrections?.[0]?.previousQty ?? line.deliveredQty;
-}
-
 export function sumCorrectionPaise({ corrections }: Pick<Delivery, 'corrections'>): number {
   return sumBy(corrections ?? [], (correction) => correction.amountPaise ?? 0);
 }

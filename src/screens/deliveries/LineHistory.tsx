@@ -22,14 +22,21 @@ export function LineHistory({ lines }: { lines: readonly StopLine[] }): ReactEle
   const getLineTitle = useLineTitle(lines);
   const describeChange = useQuantityChangeText();
 
+  function getAuthorName(memberId: string | null): string {
+    const member = members?.find(({ id }) => id === memberId);
+    if (!member) return t('payments.cash.teammate');
+    return member.role === 'owner' && !member.name
+      ? t('common.roles.owner')
+      : getMemberName(member);
+  }
+
   function describeEvent(
     kind: MarkSource | 'corrected',
     memberId: string | null,
     timestamp: string,
   ): string {
-    const member = members?.find(({ id }) => id === memberId);
     return t(`ledger.marks.${kind}`, {
-      name: member ? getMemberName(member) : t('payments.cash.teammate'),
+      name: getAuthorName(memberId),
       time: `${formatDay(getBusinessDate(timestamp))}, ${getBusinessTime(timestamp)}`,
     });
   }

@@ -28,6 +28,12 @@ export function ReadOnlyLines({
   const getLineTitle = useLineTitle(lines);
   const canAdjust = usePermission('manage_payments') && isLocked;
 
+  function describeLine(line: StopLine): string {
+    if (line.corrections) return formatQuantity(line.deliveredQty, line.product);
+    if (line.skipReason) return t(`common.skipReasons.${line.skipReason}`);
+    return formatQuantity(getPlannedQuantity(line), line.product);
+  }
+
   function renderAdjustmentButton(delivery?: StopLine): ReactElement {
     return (
       <Button
@@ -57,11 +63,7 @@ export function ReadOnlyLines({
         <Column key={line.id} gap="xs">
           <ListRow
             title={getLineTitle(line)}
-            subtitle={
-              line.skipReason
-                ? t(`common.skipReasons.${line.skipReason}`)
-                : formatQuantity(getPlannedQuantity(line), line.product)
-            }
+            subtitle={describeLine(line)}
             trailing={
               <StatusTag
                 label={t(`common.deliveryStatuses.${line.status}`)}

@@ -8,6 +8,7 @@ import { useFormatters, useToday } from '../../hooks';
 import { useUnbilledCustomerCount, useUnmarkedDates } from '../../hooks/queries/today';
 
 const MAX_NAMED_DATE_COUNT = 3;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Shown until every customer's deliveries of last month are on a final invoice. */
 export function BillsReadyNotice(): ReactElement | null {
@@ -41,7 +42,10 @@ export function UnmarkedDaysNotice({
   const latestDate = unmarkedDates.at(-1);
   if (!latestDate) return null;
 
-  const dates = unmarkedDates.slice(-MAX_NAMED_DATE_COUNT).map(formatDay).join(', ');
+  const dates = unmarkedDates
+    .slice(-MAX_NAMED_DATE_COUNT)
+    .map((date) => formatDay(date).replace(' ', NO_BREAK_SPACE))
+    .join(', ');
   const count = unmarkedDates.length - MAX_NAMED_DATE_COUNT;
   return (
     <InlineNotice
