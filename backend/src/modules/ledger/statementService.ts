@@ -34,7 +34,9 @@ export async function listDepositEntries(
     selectDepositEntries(context, customerId, beforeEntryNo, limit),
   );
   return {
-    items: items.map(({ businessId, entryNo, createdAt, mode, recordedBy, ...entry }) => entry),
+    items: items.map(
+      ({ businessId, entryNo, createdAt, mode, recordedBy, syncVersion, ...entry }) => entry,
+    ),
     nextCursor,
   };
 }
