@@ -3,6 +3,8 @@ export const reviews = {
   open: 'Review',
   pendingCount_one: '{{count}} entry needs your review.',
   pendingCount_other: '{{count}} entries need your review.',
+  billingWarning_one: '{{count}} entry is waiting for review, and may change these bills.',
+  billingWarning_other: '{{count}} entries are waiting for review, and may change these bills.',
   explanation: 'These are not in your books until you accept them.',
   reasons: {
     PERIOD_LOCKED: 'From {{name}}. It arrived after the bill was final.',

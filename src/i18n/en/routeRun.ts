@@ -29,7 +29,7 @@ export const routeRun = {
   markRestMessage_other:
     '{{count}} pending stops will be marked delivered. Skipped stops stay as they are.',
   markRestConfirm: 'Mark delivered',
-  undoMarkRest: 'Undo mark the rest',
+  undoMarkRest: 'Undo "Mark the rest"',
   undoMarkRestMessage_one:
     'That mark will be taken off {{count}} stop. Stops marked one by one stay as they are.',
   undoMarkRestMessage_other:

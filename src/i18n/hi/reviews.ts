@@ -5,6 +5,8 @@ export const reviews: typeof source = {
   open: 'जाँचें',
   pendingCount_one: '{{count}} एंट्री आपको जाँचनी है।',
   pendingCount_other: '{{count}} एंट्री आपको जाँचनी हैं।',
+  billingWarning_one: '{{count}} एंट्री की जाँच बाकी है। इससे ये बिल बदल सकते हैं।',
+  billingWarning_other: '{{count}} एंट्री की जाँच बाकी है। इनसे ये बिल बदल सकते हैं।',
   explanation: 'मंज़ूर करने तक ये आपके हिसाब में नहीं जुड़ेंगी।',
   reasons: {
     PERIOD_LOCKED: '{{name}} की एंट्री। बिल पक्का होने के बाद पहुँची।',

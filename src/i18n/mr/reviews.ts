@@ -5,6 +5,8 @@ export const reviews: typeof source = {
   open: 'तपासा',
   pendingCount_one: '{{count}} नोंद तुम्हाला तपासायची आहे.',
   pendingCount_other: '{{count}} नोंदी तुम्हाला तपासायच्या आहेत.',
+  billingWarning_one: '{{count}} नोंद तपासायची बाकी आहे. त्यामुळे ही बिले बदलू शकतात.',
+  billingWarning_other: '{{count}} नोंदी तपासायच्या बाकी आहेत. त्यामुळे ही बिले बदलू शकतात.',
   explanation: 'मंजूर करेपर्यंत या नोंदी हिशोबात धरल्या जाणार नाहीत.',
   reasons: {
     PERIOD_LOCKED: '{{name}} यांची नोंद. बिल पक्के झाल्यावर पोहोचली.',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { InlineNotice } from '../../components';
 import { useFormatters } from '../../hooks';
 import type { MonthSummary } from '../../hooks/queries/invoices';
+import { usePendingReviewCount } from '../../hooks/queries/reviews';
 
 interface MonthWarningsProps {
   summary: MonthSummary;
@@ -24,6 +25,7 @@ export function MonthWarnings({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMonth } = useFormatters();
+  const reviewCount = usePendingReviewCount();
   const [earlierMonth] = summary.earlierUnbilledMonths;
   const missingDraftCount = summary.unbilledCustomerCount - summary.draftCount;
   const [productWithoutHsnCode] = summary.productsWithoutHsnCode;
@@ -33,8 +35,20 @@ export function MonthWarnings({
     navigation.navigate('ProductEditor', { productId });
   }
 
+  function openReviews(): void {
+    onNavigate?.();
+    navigation.navigate('NeedsReview');
+  }
+
   return (
     <>
+      {reviewCount > 0 && (
+        <InlineNotice
+          tone="warning"
+          message={t('reviews.billingWarning', { count: reviewCount })}
+          action={{ label: t('reviews.open'), onPress: openReviews }}
+        />
+      )}
       {summary.unmarkedStopCount > 0 && (
         <InlineNotice
           tone="warning"

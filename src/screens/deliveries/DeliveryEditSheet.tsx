@@ -4,12 +4,12 @@ import type { Delivery } from '@domain/delivery';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, Typography } from '../../components';
+import { BottomSheet, Typography } from '../../components';
 import { useFormatters, usePermission } from '../../hooks';
 import { attachProducts, type StopLine } from '../../services/stops';
 import { LineEditFormSheet } from './LineEditFormSheet';
 import { LineHistory } from './LineHistory';
-import { OneOffOrderSheet } from './OneOffOrderSheet';
+import { OneOffOrderSheet, OrderButton } from './OneOffOrderSheet';
 import { ProductLoader } from './ProductLoader';
 import { ReadOnlyLines } from './ReadOnlyLines';
 
@@ -40,22 +40,13 @@ export function DeliveryEditSheet({
   }
 
   const sheetProps = { title: customer.name, subtitle: formatWeekdayDate(date), onClose };
-  const orderButton = isEditable && (
-    <Button
-      label={t('deliveries.order')}
-      icon="add"
-      variant="secondary"
-      size="compact"
-      onPress={() => setIsAddingOrder(true)}
-    />
-  );
+  const openOrderSheet = (): void => setIsAddingOrder(true);
 
   function renderSheet(stopLines: StopLine[]): ReactElement {
     if (isEditable && stopLines.length > 0) {
       return (
-        <LineEditFormSheet {...sheetProps} lines={stopLines}>
+        <LineEditFormSheet {...sheetProps} lines={stopLines} onAddOrder={openOrderSheet}>
           <LineHistory lines={stopLines} />
-          {orderButton}
         </LineEditFormSheet>
       );
     }
@@ -71,7 +62,7 @@ export function DeliveryEditSheet({
           onClose={onClose}
         />
         <LineHistory lines={stopLines} />
-        {orderButton}
+        {isEditable && <OrderButton onPress={openOrderSheet} />}
       </BottomSheet>
     );
   }

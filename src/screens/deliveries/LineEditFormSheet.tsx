@@ -10,17 +10,22 @@ import {
   FormStepperField,
   useZodForm,
 } from '../../components';
+import { ErrorNotice } from '../../components/content/ErrorNotice';
 import { useFormatters, useService, useToday } from '../../hooks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { editLines } from '../../services/deliveries';
 import type { StopLine } from '../../services/stops';
 import { useLineTitle } from './lineDisplay';
 import { lineFormSchema, toLineChange, toLineValues, type LineFormValues } from './lineEdits';
+import { OrderButton } from './OneOffOrderSheet';
 
 interface LineEditFormSheetProps {
   title: string;
   subtitle: string;
   lines: readonly StopLine[];
   onClose: () => void;
+  /** Called once the edits are saved, since the order's sheet replaces this one. */
+  onAddOrder: () => void;
   children: ReactNode;
 }
 
@@ -33,6 +38,7 @@ interface LineFieldsProps {
 
 export function LineEditFormSheet({
   lines: currentLines,
+  onAddOrder,
   children,
   ...sheetProps
 }: LineEditFormSheetProps): ReactElement {
@@ -41,6 +47,7 @@ export function LineEditFormSheet({
   const form = useZodForm(lineFormSchema, { lines: lines.map(toLineValues) });
   const getLineTitle = useLineTitle(lines);
   const saveEdits = useService(editLines);
+  const orderAction = useAsyncAction();
 
   function submitEdits(values: LineFormValues): Promise<void> {
     const edits = lines.flatMap((line, index) => {
@@ -49,6 +56,11 @@ export function LineEditFormSheet({
       return change ? { line, ...change } : [];
     });
     return saveEdits(edits);
+  }
+
+  async function submitAndAddOrder(values: LineFormValues): Promise<void> {
+    await submitEdits(values);
+    onAddOrder();
   }
 
   return (
@@ -60,6 +72,8 @@ export function LineEditFormSheet({
         </Fragment>
       ))}
       {children}
+      <ErrorNotice error={orderAction.error} />
+      <OrderButton onPress={() => void orderAction.run(form.handleSubmit(submitAndAddOrder))} />
     </FormSheet>
   );
 }

@@ -15,6 +15,7 @@ import {
   useToast,
   useZodForm,
 } from '../../components';
+import { Button } from '../../components/basics/Button';
 import { useService, useToday } from '../../hooks';
 import { addOrder } from '../../services/deliveries';
 import { ProductField, ProductQuantityField, ShiftField } from '../subscriptions/productFields';
@@ -34,6 +35,19 @@ const orderFormSchema = z.object({
   shift: z.enum(SHIFTS),
   isDelivered: z.boolean(),
 });
+
+export function OrderButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('deliveries.order')}
+      icon="add"
+      variant="secondary"
+      size="compact"
+      onPress={onPress}
+    />
+  );
+}
 
 export function OneOffOrderSheet(props: OneOffOrderSheetProps): ReactElement {
   return (

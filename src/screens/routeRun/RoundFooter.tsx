@@ -5,8 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmationSheet, Fill, IconButton, Row, SelectSheet } from '../../components';
 import { useMember, useService, useToday } from '../../hooks';
 import type { Round } from '../../hooks/queries/rounds';
-import { markRestDelivered } from '../../services/deliveries';
+import { markRestDelivered, undoMarkRest } from '../../services/deliveries';
+import type { Stop } from '../../services/stops';
+import { findLatestBulkMark, hasMark } from '../../services/undoMarks';
 import { OneOffOrderSheet } from '../deliveries/OneOffOrderSheet';
+import { formatAddress } from '../shared/displayText';
 import { getStopAccess } from './stopActions';
 
 interface RoundFooterProps {
@@ -15,15 +18,21 @@ interface RoundFooterProps {
   shift: Shift | undefined;
 }
 
-type FooterSheetName = 'markRest' | 'customers';
+type BulkAction = 'markRest' | 'undoMarkRest';
+type FooterSheetName = BulkAction | 'customers';
+
+const BULK_ICONS = {
+  markRest: 'checkmark-done-outline',
+  undoMarkRest: 'arrow-undo-outline',
+} as const;
 
 interface FooterButtonsProps {
-  canMarkRest: boolean;
+  bulkAction: BulkAction | null;
   onOpenSheet: (sheetName: FooterSheetName) => void;
 }
 
 const FooterButtons = memo(function FooterButtons({
-  canMarkRest,
+  bulkAction,
   onOpenSheet,
 }: FooterButtonsProps): ReactElement {
   const { t } = useTranslation();
@@ -33,22 +42,31 @@ const FooterButtons = memo(function FooterButtons({
     onPress: (): void => onOpenSheet('customers'),
   } as const;
 
-  if (!canMarkRest) return <Button {...orderAction} variant="secondary" size="compact" />;
+  if (!bulkAction) return <Button {...orderAction} variant="secondary" size="compact" />;
   return (
     <Row>
       <Fill>
         <Button
-          label={t('routeRun.markRest')}
-          icon="checkmark-done-outline"
+          label={t(`routeRun.${bulkAction}`)}
+          icon={BULK_ICONS[bulkAction]}
           variant="secondary"
           size="compact"
-          onPress={() => onOpenSheet('markRest')}
+          onPress={() => onOpenSheet(bulkAction)}
         />
       </Fill>
       <IconButton {...orderAction} variant="tinted" />
     </Row>
   );
 });
+
+/** The stops that the member's latest Mark the rest reached. */
+function listBulkMarkedStops(stops: readonly Stop[], memberId: string): Stop[] {
+  const mark = findLatestBulkMark(
+    stops.flatMap((stop) => stop.lines),
+    memberId,
+  );
+  return mark ? stops.filter((stop) => stop.lines.some((line) => hasMark(line, mark.id))) : [];
+}
 
 export function RoundFooter({
   round: { stops, customers },
@@ -59,18 +77,24 @@ export function RoundFooter({
   const member = useMember();
   const today = useToday();
   const markRest = useService(markRestDelivered);
+  const undoRest = useService(undoMarkRest);
   const [openSheet, setOpenSheet] = useState<FooterSheetName | null>(null);
   const [orderCustomerId, setOrderCustomerId] = useState<string | null>(null);
 
-  const markableStops = stops.filter(
-    (stop) => stop.status === 'pending' && getStopAccess(stop, member, today).canMark,
-  );
+  const canMark = (stop: Stop): boolean => getStopAccess(stop, member, today).canMark;
+  const markableStops = stops.filter((stop) => stop.status === 'pending' && canMark(stop));
+  const canMarkRest = markableStops.length > 0;
+  const bulkMarkedStops = canMarkRest ? [] : listBulkMarkedStops(stops.filter(canMark), member.id);
+  const undoAction = bulkMarkedStops.length > 0 ? 'undoMarkRest' : null;
   const orderCustomer = customers.find(({ id }) => id === orderCustomerId);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <>
-      <FooterButtons canMarkRest={markableStops.length > 0} onOpenSheet={setOpenSheet} />
+      <FooterButtons
+        bulkAction={canMarkRest ? 'markRest' : undoAction}
+        onOpenSheet={setOpenSheet}
+      />
       {openSheet === 'markRest' && (
         <ConfirmationSheet
           title={t('routeRun.markRest')}
@@ -80,15 +104,24 @@ export function RoundFooter({
           onClose={closeSheet}
         />
       )}
+      {openSheet === 'undoMarkRest' && (
+        <ConfirmationSheet
+          title={t('routeRun.undoMarkRest')}
+          message={t('routeRun.undoMarkRestMessage', { count: bulkMarkedStops.length })}
+          confirmLabel={t('routeRun.undoMarkRestConfirm')}
+          onConfirm={() => undoRest({ lines: bulkMarkedStops.flatMap((stop) => stop.lines) })}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'customers' && (
         <SelectSheet
           title={t('routeRun.orderCustomer')}
           options={customers
             .filter(({ active }) => active)
-            .map(({ id, name, addressLine }) => ({
-              value: id,
-              label: name,
-              description: addressLine,
+            .map((customer) => ({
+              value: customer.id,
+              label: customer.name,
+              description: formatAddress(customer),
             }))}
           onSelect={setOrderCustomerId}
           onClose={closeSheet}

@@ -11,6 +11,7 @@ import {
   TODAY,
 } from '../../../test/support/rowFactories';
 import { failStatements } from '../../../test/support/sqlStorage';
+import { addOrder } from '../../services/deliveries';
 import { RouteRunScreen } from './RouteRunScreen';
 
 async function renderRouteRun(rows, { params = {}, ...options } = {}) {
@@ -201,19 +202,58 @@ describe('the stop list', () => {
 });
 
 describe('a round left open overnight', () => {
-  it("offers the new day's round", async () => {
+  async function advanceToNextMorning({ device }) {
+    device.getNow.mockReturnValue(new Date('2026-11-11T05:00:00+05:30'));
+    await act(async () => device.emitAppStateChange(true));
+  }
+
+  it("marks the new day's round", async () => {
     const rows = buildRoundRows();
-    const { device } = await renderRouteRun({
+    const app = await renderRouteRun({
       ...rows,
       deliveries: [buildDelivery(rows.subscriptions[0])],
     });
-    device.getNow.mockReturnValue(new Date('2026-11-11T05:00:00+05:30'));
-    await act(async () => device.emitAppStateChange(true));
+    await advanceToNextMorning(app);
 
-    await pressButton('Go to today');
+    await pressButton('Delivered');
 
-    expect(await screen.findByText('0 of 1 marked')).toBeOnTheScreen();
+    await screen.findByText('1 of 1 marked');
+    expect(await app.listQueuedItems()).toMatchObject([{ payload: { date: '2026-11-11' } }]);
   });
+
+  it('stays on an earlier date that the user chose', async () => {
+    const app = await renderRouteRun(buildRoundRows(), { params: { date: '2026-11-09' } });
+
+    await advanceToNextMorning(app);
+
+    expect(screen.getByRole('button', { name: 'Go to today' })).toBeOnTheScreen();
+  });
+});
+
+it('marks only the morning line after an evening order is added to the morning round', async () => {
+  const rows = buildRoundRows();
+  const app = await renderRouteRun(rows);
+  const { customerId, productId } = rows.subscriptions[0];
+  await act(() =>
+    app.run(addOrder, { customerId, productId, date: TODAY, quantity: 2, shift: 'evening' }),
+  );
+  await screen.findByText('Today · Morning');
+
+  await pressButton('Delivered');
+
+  await screen.findByText('Delivered · 1 L');
+  expect((await app.listQueuedItems()).at(-1).payload.lines).toMatchObject([{ shift: 'morning' }]);
+});
+
+it('undoes Mark the rest', async () => {
+  await renderRouteRun(buildRoundRows([{}, {}]));
+  await pressButton('Mark the rest delivered');
+  await pressButton('Mark delivered');
+
+  await pressButton('Undo "Mark the rest"');
+  await pressButton('Yes, undo');
+
+  expect(await screen.findByText('0 of 2 marked')).toBeOnTheScreen();
 });
 
 describe('the stop menu', () => {

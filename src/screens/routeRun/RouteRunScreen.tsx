@@ -24,8 +24,12 @@ import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
 import { OtherDateNotice } from '../today/OtherDateNotice';
 import { RoundFooter } from './RoundFooter';
 import { RoundStops } from './RoundStops';
+import { useDateRollover, useSingleShift, type SetRoundParams } from './useRoundParams';
 
-type RoundContentProps = RootStackParamList['RouteRun'] & { assumesDelivered: boolean };
+type RoundContentProps = RootStackParamList['RouteRun'] & {
+  assumesDelivered: boolean;
+  setParams: SetRoundParams;
+};
 
 export function RouteRunScreen({
   navigation,
@@ -36,6 +40,7 @@ export function RouteRunScreen({
   const { name, route, isUnavailable } = useDeliveryRoute(params.routeId, params.date);
   const holidays = listRouteHolidays(useHolidays().data ?? [], params.routeId, params.date);
   const hasFooter = usePermission('mark_deliveries');
+  useDateRollover(params.date, navigation.setParams);
 
   if (isUnavailable) {
     return (
@@ -75,6 +80,7 @@ export function RouteRunScreen({
       <RoundContent
         key={params.date}
         {...params}
+        setParams={navigation.setParams}
         assumesDelivered={route !== undefined && isAssumedOn(route, params.date)}
       />
     </ScreenLayout>
@@ -82,11 +88,18 @@ export function RouteRunScreen({
 }
 
 /** Separate from the screen, so that a mark does not re-render the header. */
-function RoundContent({ routeId, date, shift, assumesDelivered }: RoundContentProps): ReactElement {
+function RoundContent({
+  routeId,
+  date,
+  shift,
+  assumesDelivered,
+  setParams,
+}: RoundContentProps): ReactElement {
   const { t } = useTranslation();
   const canMarkDeliveries = usePermission('mark_deliveries');
   const query = useRound({ routeId, date, shift });
   const round = query.data;
+  useSingleShift(shift, round?.stops, setParams);
   if (!round) return <QueryFallback query={query} />;
 
   return (
