@@ -177,8 +177,11 @@ it.each([
     await staff.sync();
 
     await restoreServer();
-    await syncPhones(...order.map((role) => ({ owner, manager, staff })[role]));
-    await confirmTeam(owner);
+    for (const role of order) {
+      await syncPhones({ owner, manager, staff }[role]);
+      if (role === 'owner') await confirmTeam(owner);
+    }
+    await owner.sync();
 
     expect(await owner.listRows('customers')).toMatchObject([
       { name: 'Asha Kale', landmark: 'Temple', balancePaise: 6000 },

@@ -1,3 +1,4 @@
+import type { ReviewStatus } from '@domain/enums';
 import type { Product } from '@domain/product';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,19 +14,32 @@ import {
   Typography,
 } from '../../components';
 import { useAsyncAction, useErrorMessage, useService } from '../../hooks';
-import type { SyncIssue } from '../../hooks/queries/syncIssues';
+import { isSentForReview, type SyncIssue } from '../../hooks/queries/syncIssues';
 import { discardRejectedItems, retryRejectedItem } from '../../services/sync/rejectedItems';
 import { useItemDetails } from './useItemDetails';
+
+/** `settled`: a later change, such as an Undo, left the owner nothing to decide. */
+type ReviewOutcome = ReviewStatus | 'settled';
+
+const OUTCOME_STYLES = {
+  pending: { tone: 'info', icon: 'paper-plane-outline' },
+  accepted: { tone: 'success' },
+  dismissed: { tone: 'warning' },
+  settled: { tone: 'neutral' },
+} as const;
 
 interface SyncIssueCardProps {
   issue: SyncIssue;
   products: readonly Product[];
+  /** Unknown while offline. */
+  reviewOutcome?: ReviewOutcome;
   onDiscard(): void;
 }
 
 export function SyncIssueCard({
   issue: { item, subjectName },
   products,
+  reviewOutcome = 'pending',
   onDiscard,
 }: SyncIssueCardProps): ReactElement {
   const { clientId, entity, lastError } = item;
@@ -45,14 +59,20 @@ export function SyncIssueCard({
         {subjectName !== null && <Typography variant="subheading">{subjectName}</Typography>}
         <Typography>{details}</Typography>
       </View>
-      {lastError?.details?.isSentForReview ? (
+      {isSentForReview(item) ? (
         <>
-          <InlineNotice
-            tone="info"
-            icon="paper-plane-outline"
-            title={getErrorMessage(lastError)}
-            message={getErrorMessage({ code: lastError.code })}
-          />
+          {reviewOutcome === 'pending' ? (
+            <InlineNotice
+              {...OUTCOME_STYLES.pending}
+              title={getErrorMessage(lastError)}
+              message={getErrorMessage({ code: lastError?.code })}
+            />
+          ) : (
+            <InlineNotice
+              {...OUTCOME_STYLES[reviewOutcome]}
+              message={t(`sync.reviewOutcomes.${reviewOutcome}`)}
+            />
+          )}
           <Button
             label={t('sync.dismiss')}
             variant="outline"

@@ -78,6 +78,19 @@ describe('Sync issues', () => {
     expect(await app.listQueuedItems()).toEqual([]);
   });
 
+  it.each([
+    ['accepted', 'The owner accepted this'],
+    ['dismissed', 'The owner did not accept this'],
+  ])('shows that a reviewed entry was %s', async (status, expectedText) => {
+    const app = await renderWithPayment(<SyncIssuesScreen />);
+    const [{ clientId }] = await app.listQueuedItems();
+    app.server.responses['GET /reviews/outcomes'] = { items: [{ clientId, status }] };
+
+    await rejectQueuedItems(app, new ErrorResponse(403, 'FORBIDDEN', { isSentForReview: true }));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('offers no Retry for an entry that was sent to the owner', async () => {
     const app = await renderWithPayment(<SyncIssuesScreen />);
 

@@ -24,6 +24,7 @@ import {
   useSyncNow,
   useSyncStatus,
 } from '../../hooks';
+import { useReviewOutcomes } from '../../hooks/queries/reviews';
 import { isSentForReview, useSyncIssues } from '../../hooks/queries/syncIssues';
 import { discardRejectedItems, retryAllRejectedItems } from '../../services/sync/rejectedItems';
 import { SyncIssueCard } from './SyncIssueCard';
@@ -84,6 +85,9 @@ export function SyncIssuesScreen(): ReactElement {
   const discardItems = useService(discardRejectedItems);
   const syncNow = useSyncNow();
   const [idsToDiscard, setIdsToDiscard] = useState<string[]>([]);
+  const outcomes = useReviewOutcomes({
+    enabled: query.data?.issues.some(({ item }) => isSentForReview(item)) ?? false,
+  });
   const allIds = query.data?.issues.map(({ item }) => item.clientId) ?? [];
 
   return (
@@ -109,6 +113,7 @@ export function SyncIssuesScreen(): ReactElement {
               <SyncIssueCard
                 issue={issue}
                 products={products}
+                reviewOutcome={outcomes && (outcomes.get(issue.item.clientId) ?? 'settled')}
                 onDiscard={() => setIdsToDiscard([issue.item.clientId])}
               />
             )}

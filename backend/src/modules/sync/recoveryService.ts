@@ -49,7 +49,16 @@ async function requireUpdatedRow(context: MemberWriteContext, item: OutboxItem):
   if (!(await source.wasDeleted(table, id))) await loadRow(source, table, id);
 }
 
-/** Until the team is confirmed, a lost route or flag may still come back, so a review waits too. */
+/**
+ * A replayed item is kept out of Needs review while its cause may be a write that is not back yet:
+ * a row on any other phone, or a route or flag until the owner has confirmed the team.
+ */
+function requireFinalOutcome(outcome: ItemOutcome | undefined, isTeamConfirmed: boolean): void {
+  if (outcome === 'NOT_FOUND') throw new HttpError(404, outcome, 'item refers to a missing row');
+  if (!outcome || isTeamConfirmed || FINAL_OUTCOMES.includes(outcome)) return;
+  throw new HttpError(403, 'TEAM_UNCONFIRMED', 'review waits for the team to be confirmed');
+}
+
 function attemptGroup(
   context: MemberWriteContext,
   group: ItemGroup,
@@ -58,13 +67,9 @@ function attemptGroup(
   const runHandler: typeof runGroupHandler = async (savepointContext, items) => {
     await requireUpdatedRow(savepointContext, items[0]);
     const outcomes = await runGroupHandler(savepointContext, items);
-    const needsReview = items.some(
-      ({ clientId, replayVersion }) =>
-        replayVersion !== undefined &&
-        !FINAL_OUTCOMES.includes(outcomes.get(clientId) ?? 'applied'),
-    );
-    if (needsReview && !options.isTeamConfirmed) {
-      throw new HttpError(403, 'TEAM_UNCONFIRMED', 'review waits for the team to be confirmed');
+    for (const { clientId, replayVersion } of items) {
+      if (replayVersion !== undefined)
+        requireFinalOutcome(outcomes.get(clientId), options.isTeamConfirmed);
     }
     return outcomes;
   };
