@@ -6,6 +6,8 @@ import {
   DEFAULT_CLOSURE_VALUES,
   settleContainers,
 } from '../../src/screens/billing/closeAccount/closureForm';
+import { checkRefusal } from './arrivals';
+import { TICK_MS } from './intents';
 import { listPhoneRows } from './phone';
 import { getOwnerPhone } from './team';
 import type { Simulation } from './types';
@@ -98,4 +100,38 @@ export async function closeAccount(simulation: Simulation): Promise<void> {
       ignoresUnmarkedStops: true,
     },
   });
+}
+
+/** Dismisses a card that cannot be accepted, which must not be a lost mark, rupee or container. */
+export async function acceptAllReviews(simulation: Simulation): Promise<void> {
+  const api = getOwnerApi(simulation);
+  for (;;) {
+    const [review] = (await api.get('/reviews', { query: { limit: 1 } })).items;
+    if (!review) return;
+    simulation.now += TICK_MS;
+    const { decisions } = await api.post('/reviews/accept', { body: { ids: [review.id] } });
+    const errorCode = decisions[0]?.errorCode;
+    if (!errorCode) continue;
+    checkRefusal(simulation, review.entity, errorCode, review);
+    await api.post('/reviews/{id}/dismiss', { path: { id: review.id } });
+  }
+}
+
+export async function billAllMonths(simulation: Simulation): Promise<void> {
+  const today = getBusinessDate(simulation.now);
+  const dates = [...simulation.model.lines.values()].map((line) => line.date);
+  simulation.now += TICK_MS;
+  for (const month of new Set(
+    dates
+      .filter((date) => date <= today)
+      .sort()
+      .map(getMonth),
+  )) {
+    for (const path of [
+      '/deliveries/mark-rest',
+      '/invoices/generate',
+      '/invoices/finalize',
+    ] as const)
+      await getOwnerApi(simulation).post(path, { body: { month } });
+  }
 }

@@ -1,4 +1,4 @@
-// Usage: npm run test:simulation -- [--seeds 5] [--first-seed 1] [--steps 100] [--workers N] [--trace]
+// Usage: npm run test:simulation -- [--seeds 5] [--first-seed 1] [--steps 100] [--workers N] [--trace] [--bail]
 import cluster from 'node:cluster';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
@@ -18,6 +18,7 @@ const { values: options } = parseArgs({
     'first-seed': { type: 'string', default: '1' },
     steps: { type: 'string', default: '100' },
     workers: { type: 'string', default: String(availableParallelism()) },
+    bail: { type: 'boolean', default: false },
     trace: { type: 'boolean', default: false },
   },
 });
@@ -38,7 +39,9 @@ async function runWorker(workerIndex: number): Promise<void> {
   const backend = await startBackend();
   try {
     for (let offset = workerIndex; offset < endOffset; offset += workerCount) {
-      process.send?.(await runSeed(backend, firstSeed + offset, stepCount));
+      const result = await runSeed(backend, firstSeed + offset, stepCount);
+      process.send?.(result);
+      if (options.bail && result.violations.length > 0) break;
     }
   } finally {
     await backend.stop();

@@ -1,6 +1,7 @@
 import { getAdapter, type AxiosAdapter, type AxiosResponse } from 'axios';
 
 import { closeWorkspace } from '../../src/services/session/workspace';
+import { observeResponse, runMidnightJob } from './arrivals';
 import type { Phone, Simulation } from './types';
 
 interface Exchange {
@@ -69,10 +70,19 @@ export function createFaultyAdapter(simulation: Simulation, phone: Phone): Axios
       ? { ...config.params, limit: random.pickItem(PAGE_SIZES) }
       : config.params;
 
+    const memberId = phone.runtime.workspace?.memberId;
+    let isObserved = false;
+
     async function sendRequest(): Promise<AxiosResponse> {
-      const response = await sendOverHttp({ ...config, params, proxy: false });
+      await simulation.backend.freezeClock(simulation.now);
+      const response = await sendOverHttp({ ...config, params, proxy: false, maxRedirects: 0 });
       if (response.status >= 500)
         simulation.violations.push(`${route} answered ${response.status}`);
+      // A duplicated request is one action.
+      if (isObserved) return response;
+      isObserved = response.status < 300;
+      await runMidnightJob(simulation);
+      if (response.status < 300) await observeResponse(simulation, response, memberId);
       return response;
     }
 

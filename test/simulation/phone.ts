@@ -2,7 +2,7 @@ import type { Member } from '@domain/member';
 import type { SyncedRow, SyncedTable } from '@domain/syncProtocol';
 
 import type { Reader } from '../../src/db/database';
-import { listOutboxItems } from '../../src/db/outbox';
+import { listOutboxItems, type OutboxItem } from '../../src/db/outbox';
 import { getRow, selectRows } from '../../src/db/rows';
 import { runService, type Service } from '../../src/services/serviceContext';
 import { createRuntime } from '../../src/services/session/createRuntime';
@@ -109,17 +109,22 @@ export function getPhoneMember(phone: Phone): Promise<Member> {
   );
 }
 
-/** Runs a user action, and records the items that it queued in `phone.writes`. */
+/** Runs a service, and returns the items that it queued after recording them in `phone.writes`. */
 export async function runPhoneService<Input>(
   simulation: Simulation,
   phone: Phone,
   service: Service<Input, unknown>,
   input: Input,
-): Promise<void> {
+): Promise<OutboxItem[]> {
   await runService(getWorkspace(phone.runtime), service, input);
-  for (const item of await readPhone(phone, (reader) => listOutboxItems(reader, 'queued'))) {
-    if (phone.writes.has(item.clientId)) continue;
+  const queuedItems = await readPhone(phone, (reader) => listOutboxItems(reader, 'queued'));
+  const items = queuedItems.filter(({ clientId }) => !phone.writes.has(clientId));
+  for (const item of items) {
     phone.writes.set(item.clientId, item);
-    simulation.recordEvent(`write ${item.entity}`, `${phone.name} ${JSON.stringify(item.payload)}`);
+    simulation.recordEvent(
+      `write ${item.entity}`,
+      `${phone.name} ${item.clientId} ${JSON.stringify(item.payload)}`,
+    );
   }
+  return items;
 }

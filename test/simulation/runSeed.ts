@@ -2,15 +2,21 @@ import { inspect } from 'node:util';
 
 import { closeWorkspace } from '../../src/services/session/workspace';
 import type { Backend } from './backend';
+import { acceptAllReviews, billAllMonths } from './billingSteps';
 import { checkInvariants } from './invariants';
+import { createModel } from './model/state';
+import { checkBooks, checkDisputes, checkRounds } from './modelChecks';
 import { createPhone, syncPhone } from './phone';
 import { createRandom } from './random';
-import { deliverDelayedRequests, runConcurrentStep, runRandomStep } from './steps';
+import { runRestore } from './restore';
+import { drainQueues, runConcurrentStep, runRandomStep } from './steps';
 import { setUpBusiness } from './team';
 import type { Simulation } from './types';
 
 /** Close to a month's end, which most seeds then cross. */
 const START_TIME = Date.parse('2026-11-28T06:00:00+05:30');
+/** A restore costs as much as the rest of a seed. */
+const RESTORE_PROBABILITY = 0.15;
 const PHONE_NAMES = ['owner', 'manager', 'staff'];
 
 export interface SeedResult {
@@ -19,11 +25,16 @@ export interface SeedResult {
   events: { event: string; detail?: string }[];
 }
 
-/** The second pass gives each phone what the later phones pushed in the first. */
-async function drainQueues(simulation: Simulation): Promise<void> {
+/** Decides every review and bills every month, so that each recorded item must be in the books. */
+async function checkFinalState(simulation: Simulation): Promise<void> {
+  await drainQueues(simulation);
+  await checkDisputes(simulation);
+  await acceptAllReviews(simulation);
   for (const phone of simulation.phones) await syncPhone(phone);
-  await deliverDelayedRequests(simulation);
-  for (const phone of simulation.phones) await syncPhone(phone);
+  await checkInvariants(simulation);
+  await checkRounds(simulation);
+  await billAllMonths(simulation);
+  await checkBooks(simulation);
 }
 
 export async function runSeed(
@@ -36,6 +47,14 @@ export async function runSeed(
     backend,
     random: createRandom(seed),
     now: START_TIME,
+    isMidnightJobDue: false,
+    model: createModel(START_TIME),
+    intents: new Map(),
+    markTimes: new Map(),
+    acceptedDisputeIds: new Set(),
+    voidedInvoiceIds: new Set(),
+    businessId: '',
+    ownerMemberId: '',
     phones: [],
     hasFaults: false,
     delayedRequests: [],
@@ -48,13 +67,20 @@ export async function runSeed(
   );
 
   try {
-    await backend.freezeClock(simulation.now);
+    simulation.recordEvent('seed', String(seed));
+    await backend.database.deleteAllAccounts();
     await setUpBusiness(simulation);
     simulation.hasFaults = true;
-    for (let index = 0; index < stepCount; index += 1) await runRandomStep(simulation);
+    const { random } = simulation;
+    const restoreIndex = random.getBoolean(RESTORE_PROBABILITY)
+      ? random.getInteger(0, stepCount - 1)
+      : null;
+    for (let index = 0; index < stepCount; index += 1) {
+      if (index === restoreIndex) await runRestore(simulation);
+      await runRandomStep(simulation);
+    }
     simulation.hasFaults = false;
-    await drainQueues(simulation);
-    await checkInvariants(simulation);
+    await checkFinalState(simulation);
   } catch (error) {
     result.violations.push(inspect(error));
   }

@@ -4,9 +4,15 @@ import { AppError } from '../../src/api/appError';
 import { listOutboxItems } from '../../src/db/outbox';
 import { signOut } from '../../src/services/session/signOut';
 import { discardRejectedItems, retryRejectedItem } from '../../src/services/sync/rejectedItems';
-import { MASTER_DATA_ACTIONS } from './actions/masterDataActions';
+import { CATALOGUE_ACTIONS } from './actions/catalogueActions';
+import { CUSTOMER_ACTIONS } from './actions/customerActions';
+import type { UserAction } from './actions/picks';
 import { ROUND_ACTIONS } from './actions/roundActions';
+import { ROUTE_ACTIONS } from './actions/routeActions';
+import { SUBSCRIPTION_ACTIONS } from './actions/subscriptionActions';
+import { runMidnightJob } from './arrivals';
 import * as billing from './billingSteps';
+import { runUserAction, TICK_MS } from './intents';
 import {
   getPhoneMember,
   readPhone,
@@ -24,24 +30,32 @@ import type { Phone, Simulation } from './types';
 type Step = (simulation: Simulation, phone: Phone) => Promise<unknown> | void;
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const CLOCK_SKEWS_MS = [0, 0, 10 * MINUTE_MS, -10 * MINUTE_MS, DAY_MS, -DAY_MS];
-const USER_ACTIONS = [...ROUND_ACTIONS, ...MASTER_DATA_ACTIONS];
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+const CLOCK_SKEWS_MS = [0, 10 * MINUTE_MS, HOUR_MS, -HOUR_MS, 3 * DAY_MS, -5 * DAY_MS];
+const USER_ACTIONS = [
+  ROUND_ACTIONS,
+  CUSTOMER_ACTIONS,
+  SUBSCRIPTION_ACTIONS,
+  ROUTE_ACTIONS,
+  CATALOGUE_ACTIONS,
+].flat();
 
-async function performUserAction(simulation: Simulation, phone: Phone): Promise<void> {
+export async function performUserAction(
+  simulation: Simulation,
+  phone: Phone,
+  actions: readonly UserAction[] = USER_ACTIONS,
+): Promise<void> {
   const { random } = simulation;
   const member = await getPhoneMember(phone);
-  const permittedActions = USER_ACTIONS.filter(({ permission }) =>
-    hasPermission(member, permission),
-  );
+  const permittedActions = actions.filter(({ permission }) => hasPermission(member, permission));
   const action = random.pickWeighted(permittedActions.map(({ run, weight }) => [run, weight]));
-  await runPhoneService(simulation, phone, (context) => action({ ...context, random }), null);
+  await runUserAction(simulation, phone, action);
 }
 
 /** Uses the owner's phone, which no change takes a row away from. */
 function performCheckedAction(simulation: Simulation): Promise<void> {
   const owner = getOwnerPhone(simulation);
-  owner.clockSkewMs = 0;
   return runWithoutFaults(simulation, async () => {
     await syncPhone(owner);
     await performUserAction(simulation, owner);
@@ -61,7 +75,9 @@ async function resolveIssue(simulation: Simulation, phone: Phone): Promise<void>
   if (lastError?.details?.isSentForReview || random.getBoolean(0.3)) {
     await runPhoneService(simulation, phone, discardRejectedItems, [clientId]);
   } else {
-    await runPhoneService(simulation, phone, retryRejectedItem, clientId);
+    const [item] = await runPhoneService(simulation, phone, retryRejectedItem, clientId);
+    const intent = simulation.intents.get(clientId);
+    if (item && intent) simulation.intents.set(item.clientId, intent);
   }
   phone.resolvedClientIds.add(clientId);
 }
@@ -70,8 +86,15 @@ function changeConnectivity({ random }: Simulation, phone: Phone): void {
   phone.isOnline = !phone.isOnline || random.getBoolean();
 }
 
-function skewClock({ random }: Simulation, phone: Phone): void {
-  phone.clockSkewMs = random.pickItem(CLOCK_SKEWS_MS);
+/** A phone that shows the wrong date syncs before anyone uses it. One that is an hour off may not. */
+function skewClock(simulation: Simulation, phone: Phone): Promise<void> {
+  return runWithoutFaults(simulation, async () => {
+    await syncPhone(phone);
+    const wasSkewed = phone.clockSkewMs !== 0;
+    phone.clockSkewMs = simulation.random.pickItem(CLOCK_SKEWS_MS);
+    simulation.recordEvent('clock skew', `${phone.name} ${phone.clockSkewMs}`);
+    if (wasSkewed || Math.abs(phone.clockSkewMs) > HOUR_MS) await syncPhone(phone);
+  });
 }
 
 function signOutAndIn(simulation: Simulation, phone: Phone): Promise<void> {
@@ -82,24 +105,30 @@ function signOutAndIn(simulation: Simulation, phone: Phone): Promise<void> {
   });
 }
 
-export async function deliverDelayedRequests({ delayedRequests }: Simulation): Promise<void> {
-  for (const send of delayedRequests.splice(0)) await send();
+export async function deliverDelayedRequests(simulation: Simulation): Promise<void> {
+  for (const sendRequest of simulation.delayedRequests.splice(0)) {
+    simulation.now += TICK_MS;
+    await sendRequest();
+  }
 }
 
-async function advanceClock(simulation: Simulation, durationMs: number): Promise<void> {
-  simulation.now += durationMs;
-  await simulation.backend.freezeClock(simulation.now);
+/** The second pass gives each phone what the later phones pushed in the first. */
+export async function drainQueues(simulation: Simulation): Promise<void> {
+  for (const phone of simulation.phones) await syncPhone(phone);
+  await deliverDelayedRequests(simulation);
+  for (const phone of simulation.phones) await syncPhone(phone);
 }
 
-function advanceMinutes(simulation: Simulation): Promise<void> {
-  return advanceClock(simulation, simulation.random.getInteger(1, 20) * MINUTE_MS);
+function advanceMinutes(simulation: Simulation): void {
+  simulation.now += simulation.random.getInteger(1, 20) * MINUTE_MS;
 }
 
 /** The midnight job is sometimes missed, as when the server is down. */
 async function advanceDays(simulation: Simulation): Promise<void> {
-  const { backend, random } = simulation;
-  await advanceClock(simulation, (random.getBoolean(0.8) ? 1 : random.getInteger(2, 9)) * DAY_MS);
-  if (random.getBoolean(0.7)) await backend.server.runJob('midnight');
+  const { random } = simulation;
+  simulation.now += (random.getBoolean(0.8) ? 1 : random.getInteger(2, 9)) * DAY_MS;
+  simulation.isMidnightJobDue = true;
+  if (random.getBoolean(0.7)) await runMidnightJob(simulation);
 }
 
 const STEPS: [Step, number][] = [
@@ -126,7 +155,8 @@ const STEPS: [Step, number][] = [
 ];
 
 /** A coded error is a refusal or an injected fault, which the app would show to its user. */
-async function runStep(simulation: Simulation, step: Step, phone: Phone): Promise<void> {
+export async function runStep(simulation: Simulation, step: Step, phone: Phone): Promise<void> {
+  simulation.now += TICK_MS;
   simulation.recordEvent(
     `step ${step.name}`,
     `${phone.name} ${new Date(simulation.now).toISOString()}`,

@@ -1,15 +1,11 @@
 import { PERMISSIONS } from '@domain/permissions';
 
 import { joinBusiness, startBusiness } from '../../src/services/session/signIn';
-import { addCustomer, addProduct, addRoute } from './actions/masterDataActions';
-import {
-  getPhoneMember,
-  listPhoneRows,
-  runPhoneService,
-  runWithoutFaults,
-  signInPhone,
-  syncPhone,
-} from './phone';
+import { addProduct } from './actions/catalogueActions';
+import { addCustomer } from './actions/customerActions';
+import { addRoute } from './actions/routeActions';
+import { runUserAction } from './intents';
+import { getPhoneMember, listPhoneRows, runWithoutFaults, signInPhone, syncPhone } from './phone';
 import type { Phone, Simulation } from './types';
 
 const INITIAL_ACTIONS = [
@@ -27,7 +23,9 @@ export function getOwnerPhone({ phones: [owner] }: Simulation): Phone {
 
 async function pickRouteIds(simulation: Simulation): Promise<string[]> {
   const routes = await listPhoneRows(getOwnerPhone(simulation), 'routes');
-  return routes.filter(() => simulation.random.getBoolean(0.7)).map((route) => route.id);
+  return routes
+    .filter((route) => !route.deletedDate && simulation.random.getBoolean(0.7))
+    .map((route) => route.id);
 }
 
 async function addMember(simulation: Simulation, phone: Phone): Promise<void> {
@@ -40,14 +38,19 @@ async function addMember(simulation: Simulation, phone: Phone): Promise<void> {
 }
 
 export async function setUpBusiness(simulation: Simulation): Promise<void> {
-  const { phones, random } = simulation;
+  const { phones } = simulation;
   const owner = getOwnerPhone(simulation);
   for (const phone of phones) await signInPhone(simulation, phone);
-  await startBusiness(owner.runtime, { name: 'Gokul Dairy', language: 'en', invoicePrefix: 'GD' });
+  await startBusiness(owner.runtime, {
+    name: 'Gokul Dairy',
+    language: 'en',
+    invoicePrefix: 'GD',
+    gstin: '27AAPFU0939F1ZV',
+  });
   await syncPhone(owner);
-  for (const action of INITIAL_ACTIONS) {
-    await runPhoneService(simulation, owner, (context) => action({ ...context, random }), null);
-  }
+  const { id, businessId } = await getPhoneMember(owner);
+  Object.assign(simulation, { businessId, ownerMemberId: id });
+  for (const action of INITIAL_ACTIONS) await runUserAction(simulation, owner, action);
   await syncPhone(owner);
   for (const phone of phones.slice(1)) await addMember(simulation, phone);
 }

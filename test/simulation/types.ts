@@ -2,7 +2,11 @@ import type { OutboxItem } from '../../src/db/outbox';
 import type { Runtime, RuntimeDevice } from '../../src/services/session/runtime';
 import type { SqlStorage } from '../support/sqlStorage';
 import type { Backend } from './backend';
+import type { Model } from './model/state';
 import type { Random } from './random';
+
+/** Does to the model what a person meant by an action. */
+export type Intent = (model: Model) => unknown;
 
 export interface Phone {
   name: string;
@@ -24,6 +28,17 @@ export interface Simulation {
   random: Random;
   /** The server's clock, in epoch milliseconds. */
   now: number;
+  /** True from the start of a day until the server has generated its lines. */
+  isMidnightJobDue: boolean;
+  model: Model;
+  /** The intent of each outbox item that is not in the books yet, by `clientId`. */
+  intents: Map<string, Intent>;
+  /** The true time of each mark, by its id. The model names a mark by its time. */
+  markTimes: Map<string, number>;
+  acceptedDisputeIds: Set<string>;
+  voidedInvoiceIds: Set<string>;
+  businessId: string;
+  ownerMemberId: string;
   /** The first phone is the owner's. */
   phones: Phone[];
   hasFaults: boolean;

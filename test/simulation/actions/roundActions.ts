@@ -8,10 +8,12 @@ import {
   editLines,
   markRestDelivered,
   markStop,
+  undoMarkRest,
   undoStop,
 } from '../../../src/services/deliveries';
 import { recordDepositEntry, recordPayment, recordReturnables } from '../../../src/services/ledger';
 import { listDeliveryLines } from '../../support/deliveryLines';
+import type { Account } from '../model/state';
 import {
   pickAmountPaise,
   pickDate,
@@ -20,6 +22,8 @@ import {
   type ActionContext,
   type UserAction,
 } from './picks';
+
+// These actions record no intent for a mark: `createMarkIntent` reads it from the queued item.
 
 /** Mostly today's, so that phones often mark the same line. */
 function listRoundLines(context: ActionContext): Promise<Delivery[]> {
@@ -54,8 +58,16 @@ async function markRest(context: ActionContext): Promise<void> {
   await markRestDelivered(context, { lines: await listRoundLines(context) });
 }
 
+async function withdrawMarkRest(context: ActionContext): Promise<void> {
+  await undoMarkRest(context, { lines: await listRoundLines(context) });
+}
+
 async function changeExtra(context: ActionContext): Promise<void> {
-  const line = context.random.pickItem(await listRoundLines(context));
+  const { random, transaction } = context;
+  const lines = random.getBoolean()
+    ? listRoundLines(context)
+    : listDeliveryLines(transaction, pickDate(context, 1, 3));
+  const line = random.pickItem(await lines);
   await editLines(context, [{ line, extraQty: pickQuantity(context) - 1 }]);
 }
 
@@ -76,30 +88,45 @@ async function withdrawOrder(context: ActionContext): Promise<void> {
   ]);
 }
 
+/** `id` defaults to a new one, for an entry that no later action names. */
+function recordEntry(
+  context: ActionContext,
+  entry: Partial<Account> & { customerId: string },
+  id = context.createUuid(),
+): Promise<void> {
+  return context.recordIntent((model) => model.entries.set(id, entry));
+}
+
 async function returnBottles(context: ActionContext): Promise<void> {
+  const entry = await pickEntry(context);
   const returned = context.random.getInteger(1, 3);
-  await recordReturnables(context, [{ ...(await pickEntry(context)), type: 'bottle', returned }]);
+  await recordReturnables(context, [{ ...entry, type: 'bottle', returned }]);
+  await recordEntry(context, { ...entry, bottleCount: -returned });
 }
 
 async function chargeLostBottle(context: ActionContext): Promise<void> {
-  const loss = { type: 'bottle', lost: 1, chargePaise: pickAmountPaise(context) } as const;
-  await recordReturnables(context, [{ ...(await pickEntry(context)), ...loss }]);
+  const entry = await pickEntry(context);
+  const chargePaise = pickAmountPaise(context);
+  await recordReturnables(context, [{ ...entry, type: 'bottle', lost: 1, chargePaise }]);
+  await recordEntry(context, { ...entry, bottleCount: -1, balancePaise: chargePaise });
 }
 
 async function collectCash(context: ActionContext): Promise<void> {
-  await recordPayment(context, {
-    ...(await pickEntry(context)),
-    mode: 'cash',
-    amountPaise: pickAmountPaise(context),
-  });
+  const entry = await pickEntry(context);
+  const amountPaise = pickAmountPaise(context);
+  const id = await recordPayment(context, { ...entry, mode: 'cash', amountPaise });
+  await recordEntry(context, { ...entry, balancePaise: -amountPaise }, id);
 }
 
 async function changeDeposit(context: ActionContext): Promise<void> {
+  const entry = await pickEntry(context);
   const kind = context.random.pickItem(DEPOSIT_ENTRY_KINDS);
-  await recordDepositEntry(context, {
-    ...(await pickEntry(context)),
-    kind,
-    amountPaise: pickAmountPaise(context),
+  const amountPaise = pickAmountPaise(context);
+  await recordDepositEntry(context, { ...entry, kind, amountPaise });
+  await recordEntry(context, {
+    ...entry,
+    depositPaise: kind === 'received' ? amountPaise : -amountPaise,
+    balancePaise: kind === 'applied' ? -amountPaise : 0,
   });
 }
 
@@ -122,8 +149,9 @@ export const ROUND_ACTIONS: UserAction[] = [
   { run: deliverStop, permission: 'mark_deliveries', weight: 12 },
   { run: skipStop, permission: 'mark_deliveries', weight: 4 },
   { run: undoMark, permission: 'mark_deliveries', weight: 4 },
-  { run: markRest, permission: 'mark_deliveries', weight: 2 },
-  { run: changeExtra, permission: 'mark_deliveries', weight: 4 },
+  { run: markRest, permission: 'mark_deliveries', weight: 4 },
+  { run: withdrawMarkRest, permission: 'mark_deliveries', weight: 2 },
+  { run: changeExtra, permission: 'mark_deliveries', weight: 8 },
   { run: placeOrder, permission: 'mark_deliveries', weight: 3 },
   { run: withdrawOrder, permission: 'mark_deliveries', weight: 2 },
   { run: returnBottles, permission: 'mark_deliveries', weight: 4 },

@@ -1,0 +1,195 @@
+// Tells the model of each action when the server takes it, even if its response is then lost.
+import type { AxiosResponse } from 'axios';
+
+import type { components } from '../../src/api/schema';
+import { listRecordedMarks } from './intents';
+import { closeAccount, finalizeDraft, generateDraft, voidBill } from './model/bills';
+import { getDate, getMonth } from './model/calendar';
+import { markPendingLines, overruleMarks } from './model/markEdits';
+import { correctPrices } from './model/priceEdits';
+import { updateLines } from './model/rounds';
+import type { Model } from './model/state';
+import type { Intent, Simulation } from './types';
+
+type OutboxResult = components['schemas']['OutboxResult'];
+
+/** A successful POST. The server has validated both bodies. */
+interface Exchange {
+  simulation: Simulation;
+  model: Model;
+  memberId?: string;
+  /** The id in the path. */
+  id: string;
+  request: AxiosResponse['data'];
+  response: AxiosResponse['data'];
+}
+
+const UUID_PATTERN = /[\da-f-]{36}/;
+
+/** A mark can depend on a subscription that was refused, and an order needs an active customer. */
+const ALLOWED_REFUSALS: Record<string, string[]> = {
+  delivery: ['NOT_FOUND', 'CUSTOMER_INACTIVE', 'PRODUCT_INACTIVE'],
+  payment: [],
+  depositEntry: [],
+  returnableTxn: [],
+};
+
+export function checkRefusal(
+  simulation: Simulation,
+  entity: string,
+  code: string,
+  item: { customerId: string | null },
+): void {
+  const isAllowed = ALLOWED_REFUSALS[entity]?.includes(code) ?? true;
+  if (!isAllowed)
+    simulation.violations.push(`${entity} ${JSON.stringify(item)} was refused with ${code}`);
+}
+
+function applyIntent(model: Model, intent: Intent): void {
+  intent(model);
+  updateLines(model);
+}
+
+/** Does nothing for an item that was applied before. */
+function applyItemIntent({ model, intents, recordEvent }: Simulation, clientId: string): void {
+  const intent = intents.get(clientId);
+  if (!intent) return;
+  intents.delete(clientId);
+  recordEvent('intent applied', clientId);
+  applyIntent(model, intent);
+}
+
+/** Accepting a card also accepts the items that it needs, and a delivery can release a return. */
+async function applyAcceptedReviews({ simulation, model }: Exchange): Promise<void> {
+  const { backend, businessId, acceptedDisputeIds } = simulation;
+  model.arrival = { ...model.arrival, isAccepted: true };
+  for (const item of await backend.database.listReviewItems(businessId)) {
+    const { id, clientId, deliveryId, memberId, change } = item;
+    if (item.status !== 'accepted' || acceptedDisputeIds.has(id)) continue;
+    if (deliveryId && change.entity === 'delivery') {
+      acceptedDisputeIds.add(id);
+      simulation.recordEvent(`dispute accepted ${item.reason}`, JSON.stringify(change.payload));
+      for (const { key, mark } of listRecordedMarks(simulation, change.payload, {
+        memberId,
+        time: 0,
+      }))
+        applyIntent(model, () => overruleMarks(model, key, mark));
+    } else if (clientId) {
+      applyItemIntent(simulation, clientId);
+    }
+  }
+}
+
+async function applyOutboxResults(exchange: Exchange): Promise<void> {
+  const { simulation, model, memberId, request, response } = exchange;
+  const results: OutboxResult[] = response.results;
+  results.forEach(({ clientId, status, error, syncVersion }, index) => {
+    const { entity, payload } = request.items[index];
+    simulation.recordEvent(`result ${error?.code ?? status}`, clientId);
+    model.arrival = {
+      memberId,
+      version: syncVersion,
+      seenVersion: request.pulledVersion ?? Infinity,
+    };
+    // A line keeps a mark that does not count.
+    const isKept =
+      entity === 'delivery' && (status === 'superseded' || error?.code === 'DELIVERY_STOPPED');
+    if (status === 'applied' || isKept) applyItemIntent(simulation, clientId);
+    else if (error && !error.details?.isSentForReview)
+      checkRefusal(simulation, entity, error.code, payload);
+  });
+  if (results.length > 0) await applyAcceptedReviews(exchange);
+}
+
+function listCustomerIds({ model, request }: Exchange): string[] {
+  return request.customerIds ?? [...model.customers.keys()];
+}
+
+const OBSERVERS: Record<string, (exchange: Exchange) => unknown> = {
+  '/outbox': applyOutboxResults,
+  '/reviews/{id}/accept': applyAcceptedReviews,
+  '/reviews/accept': applyAcceptedReviews,
+  '/deliveries/mark-rest'(exchange) {
+    const { simulation, model, request } = exchange;
+    const hasEnded = (date: string): boolean =>
+      getMonth(date) === request.month && date < getDate(model.now);
+    for (const id of listCustomerIds(exchange))
+      markPendingLines(model, id, hasEnded, {
+        status: 'delivered',
+        memberId: simulation.ownerMemberId,
+      });
+  },
+  '/invoices/generate'(exchange) {
+    for (const id of listCustomerIds(exchange))
+      generateDraft(exchange.model, id, exchange.request.month);
+  },
+  '/invoices/finalize'(exchange) {
+    for (const id of listCustomerIds(exchange))
+      finalizeDraft(exchange.model, id, exchange.request.month);
+  },
+  '/invoices/void'({ simulation, model, response }) {
+    if (simulation.voidedInvoiceIds.has(response.id)) return;
+    simulation.voidedInvoiceIds.add(response.id);
+    voidBill(model, response.customerId, response.periodEndDate);
+  },
+  '/adjustments'({ simulation, model, request: { customerId, delivery } }) {
+    const { productId, shift, expectedQty, deliveredQty: quantity } = delivery;
+    overruleMarks(
+      model,
+      { ...delivery, customerId },
+      {
+        productId,
+        shift,
+        quantity,
+        scheduledQuantity: expectedQty,
+        status: quantity > 0 ? 'delivered' : 'skipped',
+        memberId: simulation.ownerMemberId,
+        time: model.now,
+        isBulk: false,
+      },
+    );
+  },
+  '/payments/{id}/reverse': ({ model, id }) => model.entries.delete(id),
+  '/price-corrections': ({ model, request }) => correctPrices(model, request.productId, request),
+  '/customers/{id}/close': ({ simulation, model, id, request }) =>
+    closeAccount(model, id, request.id, simulation.ownerMemberId),
+};
+
+export async function observeResponse(
+  simulation: Simulation,
+  { config, data }: AxiosResponse,
+  memberId?: string,
+): Promise<void> {
+  const { model, backend, businessId } = simulation;
+  const { method, url = '' } = config;
+  const observe = method === 'post' && OBSERVERS[url.replace(UUID_PATTERN, '{id}')];
+  if (!observe) return;
+  if (url !== '/outbox') {
+    simulation.recordEvent('online action', `${url} ${config.data}`);
+    model.arrival = {
+      version: await backend.database.getSyncVersion(businessId),
+      seenVersion: Infinity,
+    };
+  }
+  model.now = simulation.now;
+  const id = UUID_PATTERN.exec(url)?.[0] ?? '';
+  await observe({
+    simulation,
+    model,
+    memberId,
+    id,
+    request: JSON.parse(config.data ?? '{}'),
+    response: JSON.parse(data),
+  });
+  updateLines(model);
+}
+
+/** After a missed midnight, call this once the first request has had the chance to catch up. */
+export async function runMidnightJob(simulation: Simulation): Promise<void> {
+  const { backend, model, now } = simulation;
+  if (!simulation.isMidnightJobDue) return;
+  simulation.isMidnightJobDue = false;
+  applyIntent(model, () => (model.now = now));
+  await backend.freezeClock(now);
+  await backend.server.runJob('midnight');
+}

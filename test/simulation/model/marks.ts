@@ -1,0 +1,83 @@
+import { getDate } from './calendar';
+import type { Line, Mark, Outcome } from './state';
+
+// Which of a line's marks counts, and which the owner must be shown.
+
+/** An Undo names this time to withdraw the assumed mark. */
+export const ASSUMED_MARK_TIME = 0;
+
+/** Oldest first. */
+function listMarks({ marks, withdrawnTimes }: Line): Mark[] {
+  return marks
+    .filter(({ time }) => !withdrawnTimes.includes(time))
+    .sort((first, second) => first.time - second.time);
+}
+
+function isTap({ isBulk, status }: Mark): boolean {
+  return !isBulk && status !== 'pending';
+}
+
+function isMarkRest({ isBulk, status }: Mark): boolean {
+  return isBulk && status === 'delivered';
+}
+
+function isDoorQuantity({ status, time, scheduledQuantity }: Mark, { date }: Line): boolean {
+  return status === 'pending' && scheduledQuantity > 0 && getDate(time) >= date;
+}
+
+/** Mark the rest completes a quantity that was set at the door, which then counts as a tap. */
+function findLastTap(line: Line): Mark | undefined {
+  const marks = listMarks(line);
+  const isCompleted = marks.some(isMarkRest);
+  return marks.findLast((mark) => isTap(mark) || (isCompleted && isDoorQuantity(mark, line)));
+}
+
+/** The last tap, or else Close account's skip, or else the first Mark the rest. */
+export function findWinningMark(line: Line): Mark | undefined {
+  const marks = listMarks(line);
+  return (
+    findLastTap(line) ??
+    marks.find(({ status }) => status === 'skipped') ??
+    (line.isStopped ? undefined : marks.find(isMarkRest))
+  );
+}
+
+export function getOutcome(line: Line): Outcome {
+  const winner = findWinningMark(line);
+  if (winner) return { ...winner, status: winner.status === 'skipped' ? 'skipped' : 'delivered' };
+  // A quantity set for one day is a total, and stays while that day is due.
+  const request = listMarks(line).findLast(({ status }) => status === 'pending');
+  const isRequested =
+    request && request.quantity !== request.scheduledQuantity && line.scheduled.quantity > 0;
+  const { quantity } = isRequested ? request : line.scheduled;
+  return { ...line.scheduled, quantity, status: line.isAssumed ? 'delivered' : 'pending' };
+}
+
+export function describeGoods({ status, quantity, productId }: Outcome): string {
+  return status === 'skipped' || quantity === 0 ? 'nothing' : `${quantity} ${productId}`;
+}
+
+/** True if someone who knew of the mark, having seen or made it, recorded another. */
+function isOverruled(mark: Mark, marks: readonly Mark[]): boolean {
+  return marks.some(
+    (later) =>
+      later.time > mark.time &&
+      (isTap(later) || (later.status === 'pending' && mark.status === 'pending')) &&
+      (later.memberId === mark.memberId || later.seenTime === mark.time),
+  );
+}
+
+/** The marks that are not in the books although nobody overruled them knowingly. */
+export function listDisputedMarks(line: Line): Mark[] {
+  const marks = listMarks(line);
+  const restMarks = marks.filter(isMarkRest);
+  const tap = findLastTap(line);
+  if (!tap) return line.outcome.status === 'delivered' ? [] : restMarks.slice(0, 1);
+  const isConflicting = (mark: Mark): boolean =>
+    mark.memberId !== tap.memberId && describeGoods(mark) !== describeGoods(tap);
+  const isUnconfirmed = tap.status === 'pending' && restMarks.every(isConflicting);
+  return marks
+    .filter((mark) => isTap(mark) || isDoorQuantity(mark, line))
+    .filter((mark) => isConflicting(mark) && !isOverruled(mark, marks))
+    .concat(isUnconfirmed ? restMarks.slice(0, 1) : []);
+}

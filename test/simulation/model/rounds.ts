@@ -1,0 +1,115 @@
+import { addDays, getDate, listDates } from './calendar';
+import { ASSUMED_MARK_TIME, findWinningMark, getOutcome } from './marks';
+import { getMarkPricePaise } from './prices';
+import { getScheduledGoods, isOnAssumedRoute } from './schedule';
+import { getEntry, isBilled, type Goods, type Line, type Model } from './state';
+
+// Each day's lines, as the schedule and the marks leave them.
+
+export const PREDICTED_DAY_COUNT = 6;
+
+export interface LineKey extends Pick<Line, 'customerId' | 'subscriptionId' | 'date'> {
+  /** Read only for a one-off order. */
+  id?: string;
+}
+
+/** Creates a missing line with `scheduled`. */
+export function getLine(
+  model: Model,
+  { id, customerId, subscriptionId, date }: LineKey,
+  scheduled: Goods,
+): Line {
+  const key = `${subscriptionId ?? id} ${date}`;
+  const line: Line = model.lines.get(key) ?? {
+    customerId,
+    subscriptionId,
+    date,
+    scheduled,
+    marks: [],
+    withdrawnTimes: [],
+    version: 0,
+    isStopped: false,
+    isAssumed: false,
+    outcome: { ...scheduled, status: 'pending' },
+    price: null,
+    billedPaise: 0,
+  };
+  model.lines.set(key, line);
+  return line;
+}
+
+export function listLines(model: Model, customerId: string): Line[] {
+  return [...model.lines.values()].filter((line) => line.customerId === customerId);
+}
+
+export function isPending({ outcome, scheduled }: Line): boolean {
+  return outcome.status === 'pending' && scheduled.quantity > 0;
+}
+
+/** The lines that the rounds of all dates show. */
+export function predictRounds(model: Model): Line[] {
+  return [...model.lines.values()].filter(
+    (line) => line.outcome.status !== 'pending' || isPending(line),
+  );
+}
+
+function followSchedule(model: Model, line: Line): void {
+  const { customerId, subscriptionId, date } = line;
+  if (subscriptionId) {
+    // Close account settled the days before it as they were.
+    const { closedDate } = getEntry(model.subscriptions, subscriptionId);
+    if (line.isAssumed && closedDate && date < closedDate) return;
+    const wasDue = line.scheduled.quantity > 0;
+    line.scheduled = getScheduledGoods(model, subscriptionId, date);
+    const { seenVersion, memberId } = model.arrival;
+    if (wasDue)
+      line.isStopped = findWinningMark(line)?.memberId !== memberId && line.version > seenVersion;
+  }
+  const isDue = line.scheduled.quantity > 0;
+  line.isStopped &&= !isDue;
+  line.isAssumed = isDue && date < getDate(model.now) && isOnAssumedRoute(model, customerId, date);
+}
+
+/** A billed line no longer follows the schedule. */
+function updateLine(model: Model, line: Line): void {
+  if (!isBilled(model, line.customerId, line.date)) followSchedule(model, line);
+  const winner = findWinningMark(line);
+  if (winner || line.withdrawnTimes.includes(ASSUMED_MARK_TIME)) line.isAssumed = false;
+  line.outcome = getOutcome(line);
+
+  const { status, productId } = line.outcome;
+  if (status === 'pending' || line.price?.productId !== productId) line.price = null;
+  if (status !== 'delivered' || line.price) return;
+  const time = winner?.time ?? model.now;
+  line.price = {
+    productId,
+    time,
+    pricePaise: getMarkPricePaise(model, { ...line, productId }, time),
+  };
+}
+
+/** Call after each change to the model, and after a day has ended. */
+export function updateLines(model: Model): void {
+  const lastDate = addDays(getDate(model.now), PREDICTED_DAY_COUNT);
+  for (const {
+    id: subscriptionId,
+    customerId,
+    startDate,
+    productId,
+    shift,
+  } of model.subscriptions.values()) {
+    for (const date of listDates(startDate, lastDate)) {
+      getLine(model, { customerId, subscriptionId, date }, { productId, shift, quantity: 0 });
+    }
+  }
+  for (const line of model.lines.values()) updateLine(model, line);
+}
+
+export function removeCustomer(model: Model, customerId: string): void {
+  if (listLines(model, customerId).some((line) => line.outcome.status !== 'pending'))
+    throw new Error(`customerId ${customerId} has a marked line, and cannot be deleted`);
+  model.customers.delete(customerId);
+  for (const map of [model.subscriptions, model.lines]) {
+    for (const [key, item] of map) if (item.customerId === customerId) map.delete(key);
+  }
+}

@@ -1,0 +1,175 @@
+// The model predicts each round, bill and account from what people meant and did, in the order in
+// which the server heard of it. It follows docs/business-rules.md and imports nothing from the app.
+import { isInRange, type DateRange, type Timeline } from './calendar';
+
+export const PATTERNS = ['daily', 'alternate', 'weekdays', 'custom'] as const;
+
+export interface Goods {
+  productId: string;
+  shift: 'morning' | 'evening';
+  quantity: number;
+}
+
+export interface Terms extends Goods {
+  pattern: (typeof PATTERNS)[number];
+  weekdays: number[] | null;
+  customDates: string[] | null;
+}
+
+export interface Subscription extends Terms {
+  id: string;
+  customerId: string;
+  startDate: string;
+  endDate: string | null;
+  /** The date of Close account. Nothing is due before it any more. */
+  closedDate: string | null;
+  changes: Timeline<Partial<Terms>>;
+}
+
+export interface PriceOwner {
+  productId: string;
+  /** Null for the list price. */
+  customerId: string | null;
+}
+
+export interface Amounts {
+  basePaise: number;
+  /** Seven amounts, Sunday first. */
+  weekdayPaise: number[];
+}
+
+export interface Price extends PriceOwner, Amounts {
+  fromDate: string;
+  /** `list` puts a customer back on the list price. */
+  kind: 'fixed' | 'discount' | 'list';
+}
+
+export interface PriceChange extends PriceOwner, DateRange {
+  time: number;
+  updatesDeliveries: boolean;
+  coversAllCustomers?: boolean;
+  before: readonly Price[];
+  after: readonly Price[];
+}
+
+export interface Outcome extends Goods {
+  status: 'pending' | 'delivered' | 'skipped';
+}
+
+/** A `pending` mark sets only a quantity. No two marks of a line share a `time`. */
+export interface Mark extends Outcome {
+  time: number;
+  memberId: string;
+  isBulk: boolean;
+  /** The quantity that the schedule had on the member's phone. */
+  scheduledQuantity: number;
+  /** The `time` of the mark that their phone showed. */
+  seenTime?: number;
+}
+
+/** A subscription on one date, or a one-off order. */
+export interface Line {
+  customerId: string;
+  subscriptionId: string | null;
+  date: string;
+  scheduled: Goods;
+  marks: Mark[];
+  withdrawnTimes: number[];
+  /** The `Arrival.version` of the last change to `marks`. */
+  version: number;
+  /** Mark the rest does not count, because the line was stopped by someone who had not seen it. */
+  isStopped: boolean;
+  isAssumed: boolean;
+  outcome: Outcome;
+  /** Copied at `time` by the first delivered mark. */
+  price: { productId: string; pricePaise: number; time: number } | null;
+  /** What the line was worth when it was billed. A later difference is a correction. */
+  billedPaise: number;
+}
+
+export interface BillLine {
+  productId: string;
+  packSize: number;
+  gstRatePercent: number;
+  qty: number;
+  pricePaise: number;
+  amountPaise: number;
+}
+
+export interface Bill {
+  customerId: string;
+  fromDate: string;
+  toDate: string;
+  lines: BillLine[];
+  subtotalPaise: number;
+  totalPaise: number;
+  isVoid: boolean;
+}
+
+export interface Account {
+  balancePaise: number;
+  depositPaise: number;
+  bottleCount: number;
+}
+
+/** Places an action in the server's order, and says how much of that order its sender had seen. */
+export interface Arrival {
+  version: number;
+  seenVersion: number;
+  memberId?: string;
+  /** True for an item that comes out of Needs review. */
+  isAccepted?: boolean;
+}
+
+export interface Model {
+  now: number;
+  arrival: Arrival;
+  routes: Map<string, { isAssumed: Timeline<boolean>; deletedDate: string | null }>;
+  customers: Map<string, { routeIds: Timeline<string | null>; monthlyChargePaise: number }>;
+  products: Map<string, { packSize: number; hasBottle: boolean; gstRates: Timeline<number> }>;
+  subscriptions: Map<string, Subscription>;
+  pauses: Map<string, DateRange & { subscriptionId: string }>;
+  holidays: Map<
+    string,
+    { fromDate: string; toDate: string; routeId: string | null; productId: string | null }
+  >;
+  prices: readonly Price[];
+  priceChanges: PriceChange[];
+  lines: Map<string, Line>;
+  /** Opening values, payments, deposits and returned bottles, as changes to an account. */
+  entries: Map<string, Partial<Account> & { customerId: string }>;
+  /** Each is a customer's id and a month. */
+  drafts: Set<string>;
+  bills: Bill[];
+}
+
+export function createModel(now: number): Model {
+  return {
+    now,
+    arrival: { version: 0, seenVersion: 0 },
+    routes: new Map(),
+    customers: new Map(),
+    products: new Map(),
+    subscriptions: new Map(),
+    pauses: new Map(),
+    holidays: new Map(),
+    prices: [],
+    priceChanges: [],
+    lines: new Map(),
+    entries: new Map(),
+    drafts: new Set(),
+    bills: [],
+  };
+}
+
+export function getEntry<Value>(map: ReadonlyMap<string, Value>, id: string): Value {
+  const value = map.get(id);
+  if (value === undefined) throw new Error(`The model has no entry with id ${id}`);
+  return value;
+}
+
+export function isBilled({ bills }: Model, customerId: string, date: string): boolean {
+  return bills.some(
+    (bill) => bill.customerId === customerId && !bill.isVoid && isInRange(date, bill),
+  );
+}
