@@ -97,9 +97,10 @@ export function resolveMarkPricePaise(
   for (const write of writes.slice(writes.indexOf(firstLaterWrite))) {
     const writtenPaise = resolveUnitPricePaise(write.prices, line);
     const changesPrice = writtenPaise !== resolveUnitPricePaise(write.previousPrices, line);
-    const isApplied = write.updatesDeliveries || (changesPrice && !isEnteredLater(write));
-    if (pricePaise === null || (isApplied && isGroupCovered(write, line)))
-      pricePaise = writtenPaise;
+    const isApplied = write.updatesDeliveries
+      ? changesPrice || isGroupCovered(write, line)
+      : changesPrice && !isEnteredLater(write);
+    if (isApplied || pricePaise === null) pricePaise = writtenPaise;
   }
   return pricePaise;
 }

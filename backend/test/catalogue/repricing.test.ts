@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { billMonth, createDeliveredAccount, generateDrafts } from '../support/billing.ts';
-import { markDelivery } from '../support/factories.ts';
-import { applyItem } from '../support/outbox.ts';
+import { buildMark, markDelivery } from '../support/factories.ts';
+import { applyItem, pushItem } from '../support/outbox.ts';
 import { createStop, type TestStop } from '../support/stops.ts';
 import { fetchDeliveries } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -144,6 +145,37 @@ describe('a mark from 06:00 that syncs at 09:00', () => {
     ],
   ])('after %s costs %i paise', async (_, expected, prices) => {
     expect(await syncMark(await savePrices(prices))).toBe(expected);
+  });
+
+  it('keeps an own price of ₹55 when it waited for a pause to be deleted', async () => {
+    const stop = await savePrices([]);
+    const { owner, productId, customerId, subscriptionId } = stop;
+    const price = { productId, customerId, effectiveFrom: DATE, updatesDeliveries: false };
+    const pause = { id: randomUUID(), subscriptionId, fromDate: DATE };
+    await applyItem(owner, 'priceVersion', { ...price, ...at5, pricePaise: 5500 });
+    await applyItem(owner, 'priceVersion', { ...price, ...at7, pricePaise: 5800 });
+    await applyItem(owner, 'pause', pause);
+    const mark = buildMark(owner, stop.subscription, {
+      markedAt: toTimestamp('06:00'),
+      markSource: 'bulk',
+    });
+    await pushItem(owner, 'delivery', mark);
+
+    await applyItem(owner, 'pause', { id: pause.id, isDeleted: true });
+
+    expect(await fetchDeliveries(owner, DATE, DATE)).toMatchObject([{ unitPricePaise: 5500 }]);
+  });
+
+  it("gets a corrected first price, even for a day before the product's first delivery", async () => {
+    const stop = await createStop(server, { subscription: { startDate: '2026-10-31' } });
+    const { owner, productId, subscription } = stop;
+    server.clock.setDate(DATE, '09:00');
+    const price = { productId, effectiveFrom: '2026-11-01', pricePaise: 6600 };
+    await applyItem(owner, 'priceVersion', { ...price, updatesDeliveries: true });
+
+    await markDelivery(owner, subscription, { date: '2026-10-31', markedAt: toTimestamp('06:00') });
+
+    expect(await fetchDeliveries(owner, '2026-10-31')).toMatchObject([{ unitPricePaise: 6600 }]);
   });
 
   it('gets the price of a correction that covers its date', async () => {

@@ -11,14 +11,22 @@ import {
 } from '../../domain/dates.ts';
 import type { Delivery } from '../../domain/delivery.ts';
 import { createSubscriptionLine } from '../../domain/deliveryLines.ts';
+import { isBulkDelivery } from '../../domain/markRanking.ts';
+import type { PriceHistory } from '../../domain/repricing.ts';
 import { getScheduledFields, type LineFilter } from '../../domain/schedule.ts';
 import { createRowLookup } from '../../domain/writes.ts';
-import { loadPriceIndex } from '../catalogue/index.ts';
+import { loadPriceHistory, loadPriceIndex } from '../catalogue/index.ts';
 import { listRouteCustomerIds, loadSchedules } from '../customers/index.ts';
 import { getBusiness } from '../identity/index.ts';
 import { listStopPolicies, listStoredLines, type StoredDelivery } from './deliveryRepository.ts';
 import { listAssumedRoutes } from './generationRepository.ts';
-import { indexSchedules, isStopLocked, reconcileLine, type LineRules } from './lineRules.ts';
+import {
+  indexSchedules,
+  isStopLocked,
+  listMarkTimes,
+  reconcileLine,
+  type LineRules,
+} from './lineRules.ts';
 import { saveLineUpdates, type LineUpdate } from './lineUpdateService.ts';
 
 /** Bounds the memory that a long date range needs in a large business. */
@@ -73,14 +81,24 @@ function listMissingLines(
   );
 }
 
-/** Nothing is due before Close account, but the days that it billed stay delivered after a void. */
-function isSettledAssumedMark({ schedulesById }: LineRules, line: Delivery): boolean {
-  if (line.markSource !== 'assumed' || line.subscriptionId === null) return false;
-  const trackedFromDate = schedulesById.get(line.subscriptionId)?.subscription.trackedFromDate;
-  return line.date < (trackedFromDate ?? line.date);
+/** A bulk mark that waits on a stopped line takes the price of its time once the line is due. */
+async function loadWaitingMarkPrices(
+  context: ReadContext,
+  lines: readonly Delivery[],
+): Promise<PriceHistory | null> {
+  if (lines.length === 0) return null;
+  return loadPriceHistory(
+    context,
+    lines.map((line) => line.customerId),
+    listMarkTimes(lines),
+  );
 }
 
-function saveReconciledLines(
+function hasWaitingMark({ status, marks }: Delivery): boolean {
+  return status === 'pending' && marks !== null && marks.some(isBulkDelivery);
+}
+
+async function saveReconciledLines(
   context: WriteContext,
   rules: LineRules,
   storedLines: readonly StoredDelivery[],
@@ -90,12 +108,18 @@ function saveReconciledLines(
     ...storedLines.map((line) => ({ stored: line, line })),
     ...missingLines.map((line) => ({ stored: undefined, line })),
   ];
+  const markRules = {
+    ...rules,
+    ...(await loadWaitingMarkPrices(context, storedLines.filter(hasWaitingMark))),
+  };
   const updates = candidates
     .filter(({ line }) => !isStopLocked(rules.getStop, line))
-    .filter(({ line }) => !isSettledAssumedMark(rules, line))
-    .map(({ stored, line }) => ({ stored, line: reconcileLine(line, rules) }))
+    .map(({ stored, line }) => ({
+      stored,
+      line: reconcileLine(line, hasWaitingMark(line) ? markRules : rules),
+    }))
     .filter(({ stored, line }) => line !== stored);
-  return saveLineUpdates(context, updates);
+  await saveLineUpdates(context, updates);
 }
 
 type ReconciliationOptions = Pick<Reconciliation, 'rechecksAssumedMarks'>;
