@@ -5,8 +5,8 @@ import type { Delivery } from '../../domain/delivery.ts';
 import { createPendingLine } from '../../domain/deliveryLines.ts';
 import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
 import { calculateLineAmountPaise } from '../../domain/money.ts';
-import { resolveUnitPricePaise } from '../../domain/prices.ts';
-import { loadPriceIndex } from '../catalogue/index.ts';
+import { resolveMarkPricePaise } from '../../domain/repricing.ts';
+import { loadPriceHistory } from '../catalogue/index.ts';
 import {
   findActiveAdjustments,
   insertAdjustment,
@@ -18,7 +18,13 @@ import type { Adjustment, AdjustmentPreview } from './adjustmentSchemas.ts';
 import { findDeliveries } from './deliveryRepository.ts';
 import { postDeliveryEffects } from './effectsService.ts';
 
-export type LineKey = Pick<Delivery, 'id' | 'customerId' | 'productId' | 'subscriptionId' | 'date'>;
+export type LineKey = Pick<
+  Delivery,
+  'id' | 'customerId' | 'productId' | 'subscriptionId' | 'date'
+> & {
+  /** The time of a late mark, which decides its price. */
+  markedAt?: string;
+};
 
 /** A delivery as its adjustments have left it, with the price that a further one would use. */
 export type AdjustedLine = Delivery & { unitPricePaise: number };
@@ -50,9 +56,10 @@ export async function loadAdjustedLines(
   const storedById = indexById(await findDeliveries(context, ids));
   const adjustments = await findActiveAdjustments(context, ids);
   const latestByDeliveryId = new Map(adjustments.map((row) => [row.deliveryId, row]));
-  const priceIndex = await loadPriceIndex(
+  const history = await loadPriceHistory(
     context,
     keys.map((key) => key.customerId),
+    keys.flatMap((key) => key.markedAt ?? []),
   );
 
   return (key) => {
@@ -62,7 +69,10 @@ export async function loadAdjustedLines(
     const line = adjustment ? applyAdjustment(stored, adjustment) : stored;
     return {
       ...line,
-      unitPricePaise: line.unitPricePaise ?? resolveUnitPricePaise(priceIndex, line) ?? 0,
+      unitPricePaise:
+        line.unitPricePaise ??
+        resolveMarkPricePaise(history, line, key.markedAt ?? context.now.toISOString()) ??
+        0,
     };
   };
 }

@@ -5,7 +5,8 @@ import type { Delivery } from '../../domain/delivery.ts';
 import { rescheduleLine } from '../../domain/deliveryLines.ts';
 import { isBulkDelivery } from '../../domain/markRanking.ts';
 import { ASSUMED_MARK_ID, resolveMarks, setAssumed, type MarkRules } from '../../domain/marks.ts';
-import { resolveUnitPricePaise, type PriceIndex } from '../../domain/prices.ts';
+import { resolveUnitPricePaise } from '../../domain/prices.ts';
+import { resolveMarkPricePaise, type PriceHistory } from '../../domain/repricing.ts';
 import { isAssumedOn, type Route } from '../../domain/route.ts';
 import { getRouteIdOn } from '../../domain/routeHistory.ts';
 import { getScheduledFields, type Schedule } from '../../domain/schedule.ts';
@@ -13,13 +14,15 @@ import type { RowLookup } from '../../domain/writes.ts';
 import type { DatedStop, StopPolicy } from './deliveryRepository.ts';
 
 export interface LineRules
-  extends Pick<ReadContext, 'now' | 'today'>, Pick<Reconciliation, 'rechecksAssumedMarks'> {
+  extends
+    PriceHistory,
+    Pick<ReadContext, 'now' | 'today'>,
+    Pick<Reconciliation, 'rechecksAssumedMarks'> {
   getStop: RowLookup<StopPolicy>;
   /** Nothing is due for a subscription that is missing here. */
   schedulesById: ReadonlyMap<string, Schedule>;
   /** No day is assumed on a route that is missing here. */
   assumedRoutesById: ReadonlyMap<string | null, Route>;
-  prices: PriceIndex;
 }
 
 export function indexSchedules(schedules: readonly Schedule[]): Map<string, Schedule> {
@@ -33,8 +36,12 @@ export function isStopLocked(
   return isDateLocked(getStop(customerId).lockedThroughDates, date);
 }
 
-export function createMarkRules(prices: PriceIndex): MarkRules {
-  return { getPricePaise: (line) => resolveUnitPricePaise(prices, line) };
+export function createMarkRules(history: PriceHistory): MarkRules {
+  return { getPricePaise: (line, markedAt) => resolveMarkPricePaise(history, line, markedAt) };
+}
+
+export function listMarkTimes(lines: readonly Delivery[]): string[] {
+  return lines.flatMap((line) => line.marks ?? []).map((mark) => mark.markedAt);
 }
 
 export function isUnscheduled(line: Delivery, schedulesById: LineRules['schedulesById']): boolean {
@@ -93,7 +100,7 @@ export function reconcileLine(line: Delivery, rules: LineRules): Delivery {
   const scheduledLine = followSchedule(line, rules);
   // A bulk mark that waited while the line was stopped counts once it is due again.
   if (scheduledLine.expectedQty > 0 && line.marks?.some(isBulkDelivery)) {
-    return resolveMarks(scheduledLine, line.marks, createMarkRules(rules.prices));
+    return resolveMarks(scheduledLine, line.marks, createMarkRules(rules));
   }
   if (
     scheduledLine.expectedQty === 0 ||

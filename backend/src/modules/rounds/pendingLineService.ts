@@ -15,11 +15,11 @@ import { applyLineChange, type MarkOrigin, type MarkRules } from '../../domain/m
 import { requireRouteAccess } from '../../domain/permissions.ts';
 import type { LineFilter } from '../../domain/schedule.ts';
 import { createRowLookup } from '../../domain/writes.ts';
-import { loadPriceIndex } from '../catalogue/index.ts';
+import { loadPriceHistory } from '../catalogue/index.ts';
 import { listPendingLines, listStopPolicies, type StoredDelivery } from './deliveryRepository.ts';
 import type { MarkRestInput, MarkRestResult } from './deliverySchemas.ts';
 import { catchUpDeliveries } from './generationService.ts';
-import { createMarkRules, isStopLocked } from './lineRules.ts';
+import { createMarkRules, isStopLocked, listMarkTimes } from './lineRules.ts';
 import { saveLineUpdates } from './lineUpdateService.ts';
 
 export function createBulkOrigin({ member, now }: MemberWriteContext): MarkOrigin {
@@ -57,7 +57,7 @@ async function markDateDelivered(
   const lines = await listUnlockedPendingLines(context, filter, { fromDate: date, toDate: date });
   if (lines.length === 0) return 0;
   const customerIds = [...new Set(lines.map((line) => line.customerId))];
-  const rules = createMarkRules(await loadPriceIndex(context, customerIds));
+  const rules = createMarkRules(await loadPriceHistory(context, customerIds, listMarkTimes(lines)));
   const origin = createBulkOrigin(context);
   const updates = lines.map((stored) => ({
     stored,

@@ -29,9 +29,12 @@ export interface ReviewedLine {
   correction: AdjustmentPreview & { markedAt: Date };
 }
 
-function toLineKey({ customerId, date }: DeliveryPayload, line: DeliveryLinePayload): LineKey {
+function toLineKey(
+  { customerId, date, markedAt }: DeliveryPayload,
+  line: DeliveryLinePayload,
+): LineKey {
   const { productId, subscriptionId } = line;
-  return { id: getLineId(line, date), customerId, productId, subscriptionId, date };
+  return { id: getLineId(line, date), customerId, productId, subscriptionId, date, markedAt };
 }
 
 /** A billed line keeps its product, so a late mark of another product corrects a line of its own. */
