@@ -52,12 +52,59 @@ test('changes a matched column', async ({ app, owner }) => {
     .toMatchObject([{ balancePaise: 25_000 }]);
 });
 
+test('asks which product a quantity is of', async ({ app, owner }) => {
+  await createProduct(owner);
+  const { id: productId } = await createProduct(owner, { name: 'Buffalo milk' });
+  await openImport(app, owner);
+  await pickCsv(app, ['Name,Litre', 'Lata More,2']);
+
+  await app.pressButton(/Which product is the column “Litre” for/);
+  await app.getSheet().getByText('Buffalo milk').click();
+  await app.pressButton('Add 1 customer');
+
+  await expect
+    .poll(() => listServerRows(owner, 'subscriptions'))
+    .toMatchObject([{ productId, quantity: 2 }]);
+});
+
+test('reports the real count when the first response is lost', async ({ app, owner }) => {
+  await openImport(app, owner);
+  await pickCsv(app, ['Name,Due', 'Lata More,700']);
+  await app.page.route(
+    /\/imports\/customers\?/,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await app.pressButton('Add 1 customer');
+  await expect(app.getText(/No internet/)).toBeVisible();
+
+  await app.pressButton('Add 1 customer');
+
+  await expect(app.getText('1 customer added')).toBeVisible();
+});
+
+test('undoes an import', async ({ app, owner }) => {
+  await openImport(app, owner);
+  await pickCsv(app, ['Name,Due', 'Lata More,700']);
+  await app.pressButton('Add 1 customer');
+  await app.pressButton('Import from Excel');
+
+  await app.pressButton('Undo import');
+  await app.getSheet().getByRole('button', { name: 'Undo import' }).click();
+
+  await expect(app.getText('Import undone')).toBeVisible();
+  expect(await listServerRows(owner, 'customers')).toEqual([]);
+});
+
 test('lists problems by row and column, and offers no confirmation', async ({ app, owner }) => {
   await openImport(app, owner);
 
-  await pickCsv(app, ['Name,Phone', 'Asha Patil,9876543210', 'Ravi Joshi,12345']);
+  await pickCsv(app, ['Name,Due', 'Asha Patil,500', 'Ravi Joshi,some']);
 
-  await expect(app.getText('Row 3, column B · Phone')).toBeVisible();
+  await expect(app.getText('Row 3, column B · Opening due')).toBeVisible();
   await expect(app.getButton(/^Add /)).toBeHidden();
   expect(await listAccessibilityViolations(app.page)).toEqual([]);
 });

@@ -16,16 +16,15 @@ export type UnreadableFileReason = (typeof UNREADABLE_FILE_REASONS)[number];
 export const IMPORT_ERROR_CODES = [
   'COLUMN_MISSING',
   'COLUMN_DUPLICATED',
+  'COLUMN_UNMAPPED',
   'CELL_WITHOUT_COLUMN',
   'FORMULA_ERROR',
   'TEXT_UNREADABLE',
-  'PHONE_TRUNCATED',
   'DATE_NOT_DAY_FIRST',
   'PERCENT_AMBIGUOUS',
   'QUANTITY_MISSING',
   'PATTERN_INVALID',
   'SHIFT_INVALID',
-  'UNIT_INVALID',
   'UNIT_MISMATCH',
   'CONTAINER_TYPE_INVALID',
   'CONTAINER_TYPE_AMBIGUOUS',
@@ -33,6 +32,11 @@ export const IMPORT_ERROR_CODES = [
   'BOOLEAN_INVALID',
   'PAUSES_INVALID',
   'QUANTITY_CHANGES_INVALID',
+  'PRICE_CHANGES_INVALID',
+  'PRICE_AMBIGUOUS',
+  'TOTAL_AMBIGUOUS',
+  'SUBSCRIPTION_AMBIGUOUS',
+  'PRODUCT_MISSING',
   'PRODUCT_UNKNOWN',
   'PRODUCT_AMBIGUOUS',
   'PRODUCT_INACTIVE',
@@ -56,5 +60,42 @@ export const IMPORT_WARNING_CODES = [
   'NAME_ONLY',
   'OPENING_VALUE_REPEATED',
   'STARTS_IN_PAST',
+  'PHONE_IN_NOTES',
+  'PHONE_TRUNCATED',
+  'NO_QUANTITY',
+  'OPENING_VALUE_DIFFERS',
+  'SUBSCRIPTION_DIFFERS',
 ] as const;
 export type ImportWarningCode = (typeof IMPORT_WARNING_CODES)[number];
+
+export const IMPORT_QUESTION_KINDS = [
+  'column',
+  'sourceColumn',
+  'columnProduct',
+  'product',
+  'unit',
+  'quantityUnit',
+  'total',
+  'sameCustomer',
+  'storedCustomer',
+  'extraSubscription',
+] as const;
+export type ImportQuestionKind = (typeof IMPORT_QUESTION_KINDS)[number];
+
+export const IGNORE_ANSWER = 'ignore';
+
+/** The answers that are not a field, a unit, a column index or a product id. */
+export const IMPORT_ANSWERS = [
+  IGNORE_ANSWER,
+  'add',
+  'total',
+  'entry',
+  'same',
+  'keep',
+  'different',
+] as const;
+
+/** The key `*` answers every question of the kind that has no suggestion. */
+export function getQuestionId(kind: ImportQuestionKind, key: string | number): string {
+  return `${kind}.${key}`;
+}

@@ -30,9 +30,19 @@ export const IMPORT_FIELD_TITLES = {
   bottles: { en: 'Bottles held', hi: 'बोतलें', mr: 'बाटल्या' },
   cans: { en: 'Cans held', hi: 'कैन', mr: 'कॅन' },
   crates: { en: 'Crates held', hi: 'क्रेट', mr: 'क्रेट' },
+  advance: { en: 'Advance', hi: 'एडवांस', mr: 'आगाऊ जमा' },
+  building: { en: 'Building', hi: 'बिल्डिंग', mr: 'इमारत' },
+  wing: { en: 'Wing', hi: 'विंग', mr: 'विंग' },
+  flat: { en: 'Flat', hi: 'फ़्लैट', mr: 'फ्लॅट' },
+  deliveryInstruction: { en: 'Delivery instruction', hi: 'डिलीवरी की सूचना', mr: 'डिलिव्हरीची सूचना' },
   endDate: { en: 'End date', hi: 'आखिरी तारीख', mr: 'शेवटची तारीख' },
   pauses: { en: 'Pauses', hi: 'छुट्टी', mr: 'सुट्टी' },
   quantityChanges: { en: 'Quantity changes', hi: 'मात्रा में बदलाव', mr: 'प्रमाणातील बदल' },
+  ownPriceChanges: {
+    en: 'Own price changes',
+    hi: 'ग्राहक के भाव में बदलाव',
+    mr: 'ग्राहकाच्या दरातील बदल',
+  },
   notes: { en: 'Notes', hi: 'नोट', mr: 'टीप' },
   language: { en: 'Bill language', hi: 'बिल की भाषा', mr: 'बिलाची भाषा' },
   gstin: { en: 'GSTIN', hi: 'GSTIN', mr: 'GSTIN' },
@@ -47,6 +57,7 @@ export const IMPORT_FIELD_TITLES = {
   packSize: { en: 'Pack size', hi: 'पैक साइज़', mr: 'पॅक साइज' },
   unit: { en: 'Unit', hi: 'इकाई', mr: 'एकक' },
   listPrice: { en: 'List price', hi: 'आम भाव', mr: 'नेहमीचा दर' },
+  listPriceChanges: { en: 'List price changes', hi: 'आम भाव में बदलाव', mr: 'नेहमीच्या दरातील बदल' },
   containerType: { en: 'Container type', hi: 'बर्तन का प्रकार', mr: 'भांड्याचा प्रकार' },
   quantityStep: { en: 'Quantity step', hi: 'सबसे छोटी मात्रा', mr: 'सर्वात लहान प्रमाण' },
   tracksStock: { en: 'Track stock', hi: 'स्टॉक गिनें', mr: 'स्टॉक मोजा' },
@@ -73,8 +84,15 @@ export const IMPORT_FIELDS: Record<ImportKind, readonly ImportField[]> = {
   ],
 };
 
-/** Registers often split an address into flat, building and area. These columns are joined. */
-export const MULTI_COLUMN_FIELDS: readonly ImportField[] = ['address', 'notes'];
+/** Each quantity column is a subscription. The columns of the other fields are joined. */
+export const MULTI_COLUMN_FIELDS: readonly ImportField[] = [
+  'quantity',
+  'phone',
+  'address',
+  'building',
+  'flat',
+  'notes',
+];
 
 /** Returns the spreadsheet name of a zero-based column: A, B, ... Z, AA. */
 export function getColumnName(columnIndex: number): string {

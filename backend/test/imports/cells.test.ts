@@ -3,10 +3,10 @@ import { describe, expect, it } from 'vitest';
 import { IMPORT_FIELD_TITLES, IMPORT_FIELDS, IMPORT_KINDS } from '../../src/domain/importFields.ts';
 import { parseAmountCell } from '../../src/modules/spreadsheets/imports/cells/amounts.ts';
 import { parseDateCell } from '../../src/modules/spreadsheets/imports/cells/dates.ts';
-import { toMatchKey } from '../../src/modules/spreadsheets/imports/cells/matchKey.ts';
+import { toMatchKey } from '../../src/domain/matchKey.ts';
 import { parseMeasureCell } from '../../src/modules/spreadsheets/imports/cells/measures.ts';
 import { parseRecurrenceCell } from '../../src/modules/spreadsheets/imports/cells/schedules.ts';
-import { matchTitles } from '../../src/modules/spreadsheets/imports/cells/headers.ts';
+import { parseTitle } from '../../src/modules/spreadsheets/imports/cells/headers.ts';
 import { HEADER_SYNONYMS } from '../../src/modules/spreadsheets/imports/cells/headerSynonyms.ts';
 
 it.each([
@@ -69,6 +69,6 @@ it.each(IMPORT_KINDS)('gives no title of a %s file to two fields', (kind) => {
       ...(HEADER_SYNONYMS[kind][field]?.split(',') ?? []),
     ];
 
-    expect(new Set(matchTitles(titles, kind))).toEqual(new Set([field]));
+    expect(new Set(titles.map((title) => parseTitle(title, kind).field))).toEqual(new Set([field]));
   }
 });

@@ -78,9 +78,11 @@ describe('confirming', () => {
   });
 
   it('writes nothing when one row has an error', async () => {
-    const { body } = await uploadFile(owner, '/imports/customers', `${FILE}\nMeena,123`).expect(
-      422,
-    );
+    const { body } = await uploadFile(
+      owner,
+      '/imports/customers',
+      `${FILE}\nMeena,,,Cow milk,some`,
+    ).expect(422);
 
     expect(body).toMatchObject({ code: 'IMPORT_HAS_ERRORS', details: { errorCount: 1 } });
     expect((await owner.get('/sync')).body.changes).toMatchObject({ customers: [], routes: [] });
@@ -103,9 +105,13 @@ describe('confirming', () => {
   });
 
   it('joins an address that is split over columns', async () => {
-    await importFile('Name,Flat no,Society\nAsha,A-12,Shanti');
+    await importFile(
+      'Name,Flat no,Wing,Society,Address 1,Address 2\nAsha,12,A,Shanti,Paud Road,Pune',
+    );
 
-    expect(await loadStoredCustomers(owner)).toMatchObject([{ addressLine: 'A-12, Shanti' }]);
+    expect(await loadStoredCustomers(owner)).toMatchObject([
+      { flat: '12', building: 'Shanti A', addressLine: 'Paud Road, Pune' },
+    ]);
   });
 
   it("appends stops to a stored route in the file's order", async () => {

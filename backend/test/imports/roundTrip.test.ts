@@ -27,6 +27,9 @@ async function createVariedBusiness(): Promise<MemberClient> {
     customer: {
       routeId,
       phone: '9876543210',
+      building: 'Shanti Heights B',
+      flat: '502',
+      deliveryInstruction: 'Do not ring',
       landmark: 'Temple',
       notes: 'Ring twice\nBeware of the dog',
       language: 'mr',
@@ -136,6 +139,7 @@ it('adds nothing when the export is imported into its own business', async () =>
 
   expect((await uploadFile(owner, '/imports/customers', file)).body).toMatchObject({
     customerCount: 0,
+    updatedCustomerCount: 0,
     errors: [],
   });
 });
@@ -156,6 +160,39 @@ it('carries the own price of a customer who orders on call', async () => {
   expect(changes.subscriptions).toEqual([]);
   expect(changes.priceVersions).toContainEqual(
     expect.objectContaining({ customerId: changes.customers[0].id, pricePaise: 3000 }),
+  );
+});
+
+it.each(LANGUAGES)('carries discounts and planned prices in %s', async (language) => {
+  const source = await createOwner(server);
+  const {
+    customer: { id: customerId },
+    product,
+  } = await createSubscribedCustomer(source);
+  for (const price of [
+    { effectiveFrom: '2026-11-20', pricePaise: 6400 },
+    {
+      effectiveFrom: '2026-11-01',
+      customerId,
+      discountPaise: 200,
+      weekdayDiscountsPaise: [50, 200, 200, 200, 200, 200, 200],
+    },
+    { effectiveFrom: '2026-12-01', customerId, discountPaise: -150 },
+    { effectiveFrom: '2027-01-01', customerId, pricePaise: 6100 },
+    { effectiveFrom: '2027-02-01', customerId },
+  ]) {
+    await applyItem(source, 'priceVersion', { ...price, productId: product.id });
+  }
+  const pullPrices = async (client: MemberClient) =>
+    new Set(
+      (await pullRows(client, 'priceVersions')).map(({ id, productId, customerId, ...price }) => ({
+        ...price,
+        isOwn: customerId !== null,
+      })),
+    );
+
+  expect(await pullPrices(await copyToNewBusiness(source, language))).toEqual(
+    await pullPrices(source),
   );
 });
 

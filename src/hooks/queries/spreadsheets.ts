@@ -4,7 +4,8 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import type { RequestParameters, RequestQuery, ResponseBody } from '../../api/operations';
 import { useLanguage } from '../useLanguage';
 import { useApi, useWorkspace } from '../useRuntime';
-import { useServerMutation, type ServerMutation } from '../useServerMutation';
+import { useIdempotencyId, useServerMutation, type ServerMutation } from '../useServerMutation';
+import { useServerQuery } from '../useServerQuery';
 
 export type ExportKind = RequestParameters<'/exports/{kind}', 'get'>['path']['kind'];
 export type CustomerImport = ResponseBody<'/imports/customers', 'post'>;
@@ -55,7 +56,22 @@ export function useImportPreview(
 }
 
 export function useConfirmImport(): ServerMutation<ImportUpload, ImportSummary> {
+  const importId = useIdempotencyId();
   return useServerMutation((api, { kind, bytes, query }) =>
-    api.upload(`/imports/${kind}`, bytes, { query }),
+    api.upload(`/imports/${kind}`, bytes, { query: { ...query, importId } }),
+  );
+}
+
+export function useLatestImport(
+  kind: ImportKind,
+): UseQueryResult<ResponseBody<'/imports/{kind}/latest', 'get'>> {
+  return useServerQuery(['latestImport', kind], (api) =>
+    api.get('/imports/{kind}/latest', { path: { kind } }),
+  );
+}
+
+export function useUndoImport(kind: ImportKind): ServerMutation<string> {
+  return useServerMutation((api, importId) =>
+    api.post('/imports/{kind}/undo', { path: { kind }, body: { importId } }),
   );
 }

@@ -16,12 +16,12 @@ export const dataImport = {
   tips: {
     customers: [
       'Only the name is required. Add your products first.',
-      'One row for each subscription. Repeat the name, phone and address.',
+      'Quantities can have a column for each product, or for morning and evening.',
       'Left blank, a subscription is daily, in the morning, from today.',
-      'Dates are day first: 25/11/2026. An advance is a negative due.',
+      'Dates are day first: 25/11/2026.',
     ],
     products: [
-      'A new product needs a name, a unit and a price.',
+      'A new product needs a name and a price. You can check its unit before saving.',
       'For a product you already have, only the list price changes, from today.',
       'Write a different price on some days as “5; Sat 6; Sun 7”.',
     ],
@@ -51,13 +51,65 @@ export const dataImport = {
   notImported: 'Not imported',
   ignoredColumns_one: 'This column is not imported. You can change that under Columns.',
   ignoredColumns_other: 'These columns are not imported. You can change that under Columns.',
+  averageDay: 'On an average day',
+  totalLitres: 'In all',
+  ownPrices: 'Own prices ({{ownPriceCount}})',
+  listPrice: 'list price {{amount}}',
+  updates: 'Customers that change ({{updatedCustomerCount}})',
+  addedValue: '{{field}}: {{value}} (new)',
+  changedValue: '{{field}}: {{value}} (was {{previousValue}})',
+  latestImport: 'Last import',
+  undo: 'Undo import',
+  undoTitle: 'Undo the last import?',
+  undoMessage:
+    'Everything that the file added is removed, and everything that it changed goes back. You can import it again.',
+  undone: 'Import undone',
+  openQuestions: 'Tell us first',
+  openQuestionCount_one: 'Answer {{count}} question to go on',
+  openQuestionCount_other: 'Answer {{count}} questions to go on',
+  suggestedAnswers: 'Is this right?',
+  chooseAnswer: 'Choose',
+  repeatAnswer: 'Same answer for the rest',
+  questions: {
+    column: 'What is “{{subject}}”? It has numbers such as {{detail}}.',
+    sourceColumn: 'Which column is “{{subject}}”?',
+    columnProduct: 'Which product is the column “{{subject}}” for?',
+    product:
+      'Which of your products is “{{subject}}”? If it is new, add it to the catalogue first.',
+    unit: 'What is the unit of “{{subject}}”?',
+    quantityUnit: 'What do the numbers under “{{subject}}” count?',
+    total: 'Is “{{subject}}” in row {{row}} a total?',
+    sameCustomer: 'Is {{subject}} in row {{row}} the customer in row {{detail}}?',
+    storedCustomer: 'Is {{subject}} your customer {{detail}}?',
+    extraSubscription:
+      '{{subject}} already takes something that is not in this file. Add {{detail}} as well?',
+  },
+  answers: {
+    ignore: 'Leave it out',
+    add: 'Add it as well',
+    total: 'Yes, skip it',
+    entry: 'No, import it',
+    same: 'Yes, the same customer',
+    keep: 'Yes, but keep the old details',
+    different: 'No, another customer',
+    L: 'Litres',
+    ml: 'Millilitres',
+    kg: 'Kilos',
+    g: 'Grams',
+    piece: 'Pieces',
+    pack: 'Packs',
+  },
   confirm: {
+    updates_one: 'Save {{count}} customer',
+    updates_other: 'Save {{count}} customers',
     customers_one: 'Add {{count}} customer',
     customers_other: 'Add {{count}} customers',
     products_one: 'Save {{count}} price',
     products_other: 'Save {{count}} prices',
   },
   imported: {
+    updates_one: '{{count}} customer saved',
+    updates_other: '{{count}} customers saved',
     customers_one: '{{count}} customer added',
     customers_other: '{{count}} customers added',
     products_one: '{{count}} price saved',
@@ -67,7 +119,7 @@ export const dataImport = {
   errorCount_other: '{{count}} problems to fix',
   errorsHint:
     'Nothing is saved yet. Fix the file and choose it again, or change the columns below.',
-  showMore: 'Show {{errorCount}} more',
+  showMore: 'Show {{moreCount}} more',
   row: 'Row {{row}}',
   cell: 'Row {{row}}, column {{column}}',
   rows_one: 'Row {{rows}}',
@@ -99,14 +151,12 @@ export const dataImport = {
     FORMULA_ERROR: 'This formula has no result. Type the value instead.',
     TEXT_UNREADABLE:
       'These letters were lost when the file was saved. Save the original as .xlsx or “CSV UTF-8”.',
-    PHONE_TRUNCATED: 'Excel shortened this number. Type it again and save the file as .xlsx.',
     DATE_NOT_DAY_FIRST: 'Write a real date with the day first, such as 25/11/2026.',
     PERCENT_AMBIGUOUS:
       'Write the rate as a plain number, such as 5, in a cell that is not formatted as a percentage.',
     QUANTITY_MISSING: 'Give a quantity, or write “On call” as the pattern.',
     PATTERN_INVALID: 'Write Daily, Alternate days, On call, days such as “Mon, Thu”, or dates.',
     SHIFT_INVALID: 'Write Morning or Evening. For both, use two rows.',
-    UNIT_INVALID: 'Write L, ml, kg, g, piece or pack.',
     UNIT_MISMATCH: 'The product is not sold in this unit. Write only the number of packs.',
     CONTAINER_TYPE_INVALID: 'Write Bottle, Can or Crate, or leave it blank.',
     CONTAINER_TYPE_AMBIGUOUS: 'Are these bottles, cans or crates? Choose which under Columns.',
@@ -114,6 +164,13 @@ export const dataImport = {
     BOOLEAN_INVALID: 'Write Yes or No.',
     PAUSES_INVALID: 'Write a pause as 10/11/2026 - 12/11/2026.',
     QUANTITY_CHANGES_INVALID: 'Write a change as 15/11/2026: 2, with one change for each date.',
+    COLUMN_UNMAPPED: 'This column has numbers. Choose what it means, or leave it out.',
+    PRICE_CHANGES_INVALID: 'Write a change as 15/11/2026: 62, with one change for each date.',
+    PRICE_AMBIGUOUS:
+      'This row has one rate and several products. Name the product in the title, such as “Cow rate”.',
+    TOTAL_AMBIGUOUS: 'This row may be a total.',
+    SUBSCRIPTION_AMBIGUOUS: 'This customer already has another subscription.',
+    PRODUCT_MISSING: 'These quantities need a product. Add it to your catalogue first.',
     PRODUCT_UNKNOWN:
       'This is not in your catalogue. Check the spelling, add the product first, or give its unit and list price in the file.',
     PRODUCT_AMBIGUOUS:
@@ -141,6 +198,15 @@ export const dataImport = {
     NAME_ONLY: 'Only a name is given. Check that this is a customer, not a heading or a note.',
     OPENING_VALUE_REPEATED:
       'The customer’s due, deposit or containers are repeated from an earlier row, and counted once.',
+    PHONE_IN_NOTES:
+      'A second number, or one that is not a mobile number, is kept in the customer’s notes.',
+    PHONE_TRUNCATED:
+      'Excel shortened the phone number, so it is left out. To keep it, type it again and save the file as .xlsx.',
+    NO_QUANTITY: 'No quantity, so no subscription.',
+    OPENING_VALUE_DIFFERS:
+      'The due, deposit or containers differ from Pheri’s, which stay. Correct them on the customer’s page, or undo the earlier import.',
+    SUBSCRIPTION_DIFFERS:
+      'The product, quantity or price differs from Pheri’s, which stays. Change it on the customer’s page.',
     STARTS_IN_PAST:
       'The start date has passed. This month’s earlier days can be marked and billed, so leave them out of the opening due.',
   },

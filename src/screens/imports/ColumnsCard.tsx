@@ -1,3 +1,4 @@
+import { getQuestionId, IGNORE_ANSWER } from '@domain/importCodes';
 import {
   getColumnName,
   IMPORT_FIELD_TITLES,
@@ -13,20 +14,21 @@ import { StyleSheet, View } from 'react-native';
 import { CardContainer, ListRow, SelectSheet, StatusTag, Typography } from '../../components';
 import { useLanguage } from '../../hooks';
 import type { ImportSummary } from '../../hooks/queries/spreadsheets';
+import type { ImportAnswers } from './importFile';
 
 interface ColumnsCardProps {
   kind: ImportKind;
   columns: ImportSummary['columns'];
   /** Set while `columns` does not yet show the previous change. */
   isDisabled: boolean;
-  onChange: (fields: (ImportField | null)[]) => void;
+  onAnswer: (answers: ImportAnswers) => void;
 }
 
 export function ColumnsCard({
   kind,
   columns,
   isDisabled,
-  onChange,
+  onAnswer,
 }: ColumnsCardProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useLanguage();
@@ -43,10 +45,13 @@ export function ColumnsCard({
   /** Giving a field to the edited column takes it from the column that had it. */
   function assignField(newField: ImportField | null): void {
     const isExclusive = newField !== null && !MULTI_COLUMN_FIELDS.includes(newField);
-    const otherFields = columns.map(({ field }) =>
-      isExclusive && field === newField ? null : field,
-    );
-    onChange(otherFields.map((field, index) => (index === editedIndex ? newField : field)));
+    const answers: ImportAnswers = {};
+    for (const [index, { field }] of columns.entries()) {
+      const id = getQuestionId('column', index);
+      if (index === editedIndex) answers[id] = newField ?? IGNORE_ANSWER;
+      else if (isExclusive && field === newField) answers[id] = IGNORE_ANSWER;
+    }
+    onAnswer(answers);
   }
 
   return (

@@ -1,14 +1,54 @@
+import type { Unit } from '@domain/enums';
 import { formatRupees } from '@domain/money';
-import { formatNumber } from '@domain/quantities';
+import { formatNumber, sumQuantities } from '@domain/quantities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, InlineNotice, MetricTile, Row } from '../../components';
+import {
+  CardContainer,
+  Column,
+  InlineNotice,
+  LabelValueRow,
+  MetricTile,
+  Row,
+} from '../../components';
+import { useFormatters } from '../../hooks';
 import type { CustomerImport } from '../../hooks/queries/spreadsheets';
+
+const LITRES_PER_UNIT: Partial<Record<Unit, number>> = { L: 1, ml: 0.001 };
+
+function DailyQuantitiesCard({
+  totals,
+}: {
+  totals: CustomerImport['dailyQuantities'];
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatters();
+  const litres = sumQuantities(
+    totals.map(
+      ({ product, quantity }) => quantity * product.packSize * (LITRES_PER_UNIT[product.unit] ?? 0),
+    ),
+  );
+  return (
+    <CardContainer title={t('dataImport.averageDay')}>
+      {totals.map(({ product, quantity }, index) => (
+        <LabelValueRow key={index} label={product.name} value={formatQuantity(quantity, product)} />
+      ))}
+      {litres > 0 && !totals.some(({ quantity }) => quantity === litres) && (
+        <LabelValueRow
+          label={t('dataImport.totalLitres')}
+          value={formatQuantity(litres, { unit: 'L', packSize: 1 })}
+          isEmphasized
+        />
+      )}
+    </CardContainer>
+  );
+}
 
 export function CustomerSummary({ summary }: { summary: CustomerImport }): ReactElement {
   const { t } = useTranslation();
-  const { newRouteNames, newProductNames } = summary;
+  const { newRouteNames, newProductNames, advanceTotalPaise, depositTotalPaise, dailyQuantities } =
+    summary;
   return (
     <>
       <Column>
@@ -26,14 +66,17 @@ export function CustomerSummary({ summary }: { summary: CustomerImport }): React
         <Row gap="md">
           <MetricTile
             label={t('dataImport.openingDues')}
-            value={formatRupees(summary.openingBalanceTotalPaise)}
+            value={formatRupees(summary.openingBalanceTotalPaise + advanceTotalPaise)}
           />
-          <MetricTile
-            label={t('dataImport.deposits')}
-            value={formatRupees(summary.depositTotalPaise)}
-          />
+          <MetricTile label={t('common.advance')} value={formatRupees(advanceTotalPaise)} />
         </Row>
+        {depositTotalPaise > 0 && (
+          <Row>
+            <MetricTile label={t('dataImport.deposits')} value={formatRupees(depositTotalPaise)} />
+          </Row>
+        )}
       </Column>
+      {dailyQuantities.length > 0 && <DailyQuantitiesCard totals={dailyQuantities} />}
       {newRouteNames.length > 0 && (
         <InlineNotice
           tone="primary"

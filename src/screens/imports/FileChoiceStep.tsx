@@ -16,6 +16,7 @@ import {
 import { useDownloadImportTemplate } from '../../hooks/queries/spreadsheets';
 import { WorkbookRow } from '../exports/WorkbookRow';
 import { describeFileError, LIMIT_VALUES } from './importFile';
+import { LatestImportCard } from './LatestImportCard';
 
 interface FileChoiceStepProps {
   kinds: readonly ImportKind[];
@@ -60,6 +61,7 @@ export function FileChoiceStep({
           onChange={onChangeKind}
         />
       )}
+      <LatestImportCard kind={kind} />
       <CardContainer>
         <WorkbookRow
           icon="grid-outline"

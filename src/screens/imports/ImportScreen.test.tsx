@@ -16,6 +16,8 @@ function buildPreview(overrides: Partial<CustomerImport> = {}): CustomerImport {
     sheetIndex: 0,
     columns: [{ title: 'Name', sample: 'Asha', field: 'name' }],
     rowCount: 1,
+    openQuestionCount: 0,
+    questions: [],
     errorCount: 0,
     errors: [],
     warnings: [],
@@ -26,12 +28,20 @@ function buildPreview(overrides: Partial<CustomerImport> = {}): CustomerImport {
     newProductNames: [],
     newRouteNames: [],
     sampleCustomers: [],
+    updatedCustomerCount: 0,
+    updates: [],
+    advanceTotalPaise: 0,
+    dailyQuantities: [],
+    ownPriceCount: 0,
+    ownPrices: [],
     ...overrides,
   };
 }
 
 function renderImport(preview: object = buildPreview()): Promise<TestApp> {
-  return renderStackScreen(ImportScreen, undefined, { responses: { [PREVIEW_ROUTE]: preview } });
+  return renderStackScreen(ImportScreen, undefined, {
+    responses: { [PREVIEW_ROUTE]: preview, 'GET /imports/customers/latest': { latest: null } },
+  });
 }
 
 async function pickFile({ device }: TestApp, sizeBytes = 9): Promise<void> {
@@ -114,6 +124,16 @@ it('shows the problems that arose between the preview and confirming', async () 
   await pressButton('Add 1 customer');
 
   expect(await screen.findByText('Row 2, column A · Name')).toBeOnTheScreen();
+});
+
+it('says that nothing was new when another phone imported the file first', async () => {
+  const app = await renderImport();
+  await pickFile(app);
+  app.server.responses[CONFIRM_ROUTE] = buildPreview({ customerCount: 0 });
+
+  await pressButton('Add 1 customer');
+
+  expect(await screen.findByText('This file has nothing new to add.')).toBeOnTheScreen();
 });
 
 it('offers a manager no price list', async () => {

@@ -1,21 +1,26 @@
-import { getColumnName, type ImportField, type ImportKind } from '@domain/importFields';
+import { getQuestionId } from '@domain/importCodes';
+import { getColumnName, type ImportKind } from '@domain/importFields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineNotice, SelectField } from '../../components';
-import type { ImportQuery, ImportSummary } from '../../hooks/queries/spreadsheets';
+import type { ImportSummary } from '../../hooks/queries/spreadsheets';
 import { ColumnsCard } from './ColumnsCard';
+import { CustomerCards } from './CustomerCards';
 import { CustomerSummary } from './CustomerSummary';
-import { countChanges } from './importFile';
+import { countChanges, type ImportAnswers } from './importFile';
 import { PriceListSummary } from './PriceListSummary';
+import { QuestionsCard } from './QuestionsCard';
 import { RowErrorList } from './RowErrorList';
-import { SampleCustomersCard } from './SampleCustomersCard';
 
 /** Names every row and column that the import skips or interprets. */
 function ImportWarnings({ summary }: { summary: ImportSummary }): ReactElement {
   const { t } = useTranslation();
+  const questionIds = summary.questions.map(({ id }) => id);
   const ignoredTitles = summary.columns.flatMap(({ field, title, sample }, index) =>
-    field === null && sample !== '' ? title || getColumnName(index) : [],
+    field === null && sample !== '' && !questionIds.includes(getQuestionId('column', index))
+      ? title || getColumnName(index)
+      : [],
   );
 
   function formatRows({ rows, rowCount }: ImportSummary['warnings'][number]): string {
@@ -50,7 +55,8 @@ interface PreviewContentProps {
   kind: ImportKind;
   summary: ImportSummary;
   isUpdating: boolean;
-  onChangeQuery: (query: ImportQuery) => void;
+  onChangeSheet: (sheetIndex: number) => void;
+  onAnswer: (answers: ImportAnswers) => void;
 }
 
 function PreviewOutcome({ summary }: { summary: ImportSummary }): ReactElement {
@@ -69,14 +75,11 @@ export function PreviewContent({
   kind,
   summary,
   isUpdating,
-  onChangeQuery,
+  onChangeSheet,
+  onAnswer,
 }: PreviewContentProps): ReactElement {
   const { t } = useTranslation();
-  const { sheetNames, sheetIndex } = summary;
-
-  function changeFields(fields: (ImportField | null)[]): void {
-    onChangeQuery({ sheetIndex, columns: fields.join(',') });
-  }
+  const { sheetNames, sheetIndex, questions } = summary;
 
   return (
     <>
@@ -86,19 +89,29 @@ export function PreviewContent({
           hint={t('dataImport.sheetHint', { sheetCount: sheetNames.length })}
           options={sheetNames.map((label, value) => ({ label, value }))}
           value={sheetIndex}
-          onChange={(index) => onChangeQuery({ sheetIndex: index })}
+          onChange={onChangeSheet}
         />
       )}
+      <QuestionsCard
+        title={t('dataImport.openQuestions')}
+        questions={questions.filter(({ suggestion }) => suggestion === null)}
+        onAnswer={onAnswer}
+      />
       <PreviewOutcome summary={summary} />
       <ImportWarnings summary={summary} />
+      <QuestionsCard
+        title={t('dataImport.suggestedAnswers')}
+        questions={questions.filter(({ suggestion }) => suggestion !== null)}
+        onAnswer={onAnswer}
+      />
       {'sampleCustomers' in summary && summary.errorCount === 0 && (
-        <SampleCustomersCard customers={summary.sampleCustomers} />
+        <CustomerCards summary={summary} />
       )}
       <ColumnsCard
         kind={kind}
         columns={summary.columns}
         isDisabled={isUpdating}
-        onChange={changeFields}
+        onAnswer={onAnswer}
       />
     </>
   );

@@ -10,17 +10,24 @@ import {
   IconButton,
   QueryContent,
   ScreenLayout,
+  Typography,
   useToast,
 } from '../../components';
 import { getErrorCode, useAsyncAction, type AppErrorCode, type QueryState } from '../../hooks';
 import {
   useConfirmImport,
   useImportPreview,
-  type ImportQuery,
   type ImportSummary,
   type ImportUpload,
 } from '../../hooks/queries/spreadsheets';
-import { countChanges, describeFileError, type ImportFile } from './importFile';
+import {
+  countChanges,
+  describeFileError,
+  formatAnswers,
+  getChangeKind,
+  type ImportAnswers,
+  type ImportFile,
+} from './importFile';
 import { PreviewContent } from './PreviewContent';
 
 interface PreviewFooterProps {
@@ -40,7 +47,12 @@ function PreviewFooter({ upload, preview, onPickFile }: PreviewFooterProps): Rea
   async function importFile(): Promise<void> {
     try {
       const summary = await confirm(upload);
-      showToast(t(`dataImport.imported.${upload.kind}`, { count: countChanges(summary) }));
+      const count = countChanges(summary);
+      showToast(
+        count === 0
+          ? t('dataImport.nothingNew')
+          : t(`dataImport.imported.${getChangeKind(summary)}`, { count }),
+      );
       if (navigation.isFocused()) navigation.goBack();
     } catch (confirmError) {
       // The stored rows changed after the preview, so it no longer lists every problem.
@@ -49,7 +61,15 @@ function PreviewFooter({ upload, preview, onPickFile }: PreviewFooterProps): Rea
     }
   }
 
-  if (changeCount === 0) {
+  const openQuestionCount = preview.data?.openQuestionCount;
+  if (openQuestionCount) {
+    return (
+      <Typography variant="bodyStrong" align="center">
+        {t('dataImport.openQuestionCount', { count: openQuestionCount })}
+      </Typography>
+    );
+  }
+  if (!preview.data || changeCount === 0) {
     return (
       <Button
         variant="secondary"
@@ -63,7 +83,7 @@ function PreviewFooter({ upload, preview, onPickFile }: PreviewFooterProps): Rea
     <>
       <ErrorNotice error={error} />
       <Button
-        label={t(`dataImport.confirm.${upload.kind}`, { count: changeCount })}
+        label={t(`dataImport.confirm.${getChangeKind(preview.data)}`, { count: changeCount })}
         isLoading={isRunning || preview.isFetching}
         onPress={() => void run(importFile)}
       />
@@ -82,9 +102,19 @@ interface PreviewStepProps {
 
 export function PreviewStep({ kind, file, onPickFile }: PreviewStepProps): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState<ImportQuery>({});
-  const upload = { kind, bytes: file.bytes, query };
+  const [sheetIndex, setSheetIndex] = useState<number>();
+  const [answers, setAnswers] = useState<ImportAnswers>({});
+  const upload = {
+    kind,
+    bytes: file.bytes,
+    query: { sheetIndex, answers: formatAnswers(answers) },
+  };
   const preview = useImportPreview(file.id, upload);
+
+  function changeSheet(index: number): void {
+    setSheetIndex(index);
+    setAnswers({});
+  }
 
   return (
     <ScreenLayout
@@ -99,7 +129,13 @@ export function PreviewStep({ kind, file, onPickFile }: PreviewStepProps): React
       }
       footer={
         !preview.isPending && (
-          <PreviewFooter upload={upload} preview={preview} onPickFile={onPickFile} />
+          // Other answers are another import, which needs its own id.
+          <PreviewFooter
+            key={JSON.stringify(upload.query)}
+            upload={upload}
+            preview={preview}
+            onPickFile={onPickFile}
+          />
         )
       }
     >
@@ -116,7 +152,8 @@ export function PreviewStep({ kind, file, onPickFile }: PreviewStepProps): React
               kind={kind}
               summary={summary}
               isUpdating={preview.isFetching}
-              onChangeQuery={setQuery}
+              onChangeSheet={changeSheet}
+              onAnswer={(newAnswers) => setAnswers({ ...answers, ...newAnswers })}
             />
           )}
         </QueryContent>

@@ -1,4 +1,5 @@
 import { formatRupees } from '@domain/money';
+import { listWeekdayOverrides } from '@domain/prices';
 import { formatNumber } from '@domain/quantities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +10,31 @@ import type { ProductImport } from '../../hooks/queries/spreadsheets';
 
 export function PriceListSummary({ summary }: { summary: ProductImport }): ReactElement {
   const { t } = useTranslation();
-  const { formatPackSize } = useFormatters();
+  const { formatPackSize, formatWeekday } = useFormatters();
 
-  function describeChange(previousPricePaise: number | null): string {
-    return previousPricePaise === null
-      ? t('dataImport.newProduct')
-      : t('dataImport.previousPrice', { amount: formatRupees(previousPricePaise) });
+  function listWeekdayPrices(pricePaise: number, weekdayPricesPaise: number[] | null): string[] {
+    return listWeekdayOverrides(pricePaise, weekdayPricesPaise).flatMap((amountPaise, weekday) =>
+      amountPaise === null ? [] : `${formatWeekday(weekday)} ${formatRupees(amountPaise)}`,
+    );
+  }
+
+  function describeChange(change: ProductImport['sampleChanges'][number]): string {
+    const { pricePaise, weekdayPricesPaise, previousPricePaise, previousWeekdayPricesPaise } =
+      change;
+    const history =
+      previousPricePaise === null
+        ? t('dataImport.newProduct')
+        : t('dataImport.previousPrice', {
+            amount: [
+              formatRupees(previousPricePaise),
+              ...listWeekdayPrices(previousPricePaise, previousWeekdayPricesPaise),
+            ].join(', '),
+          });
+    return [
+      formatPackSize(change),
+      ...listWeekdayPrices(pricePaise, weekdayPricesPaise),
+      history,
+    ].join(' · ');
   }
 
   return (
@@ -39,7 +59,7 @@ export function PriceListSummary({ summary }: { summary: ProductImport }): React
           <ListRow
             key={index}
             title={change.name}
-            subtitle={`${formatPackSize(change)} · ${describeChange(change.previousPricePaise)}`}
+            subtitle={describeChange(change)}
             trailing={
               <Typography variant="subheading">{formatRupees(change.pricePaise)}</Typography>
             }

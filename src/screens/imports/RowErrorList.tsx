@@ -1,15 +1,13 @@
 import { IMPORT_FIELD_TITLES } from '@domain/importFields';
-import { Fragment, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, CardContainer, Divider, InlineNotice, Typography } from '../../components';
+import { CardContainer, InlineNotice, Typography } from '../../components';
 import { useLanguage } from '../../hooks';
 import type { ImportSummary } from '../../hooks/queries/spreadsheets';
 import { isValidationCode } from '../../i18n/translateError';
-
-/** Keeps the column mapping, which often causes the errors, within reach. */
-const COLLAPSED_ERROR_COUNT = 5;
+import { CollapsedList } from './CollapsedList';
 
 function RowError({ error }: { error: ImportSummary['errors'][number] }): ReactElement {
   const { t } = useTranslation();
@@ -33,11 +31,11 @@ function RowError({ error }: { error: ImportSummary['errors'][number] }): ReactE
   );
 }
 
-export function RowErrorList({ summary }: { summary: ImportSummary }): ReactElement {
+export function RowErrorList({ summary }: { summary: ImportSummary }): ReactElement | null {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const { errors, errorCount } = summary;
-  const visibleErrors = isExpanded ? errors : errors.slice(0, COLLAPSED_ERROR_COUNT);
+  const errors = summary.errors.filter((error) => !error.questionId);
+  const errorCount = summary.errorCount - summary.openQuestionCount;
+  if (errors.length === 0) return null;
   return (
     <>
       <InlineNotice
@@ -46,19 +44,7 @@ export function RowErrorList({ summary }: { summary: ImportSummary }): ReactElem
         message={t('dataImport.errorsHint')}
       />
       <CardContainer>
-        {visibleErrors.map((error, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            <RowError error={error} />
-          </Fragment>
-        ))}
-        {visibleErrors.length < errors.length && (
-          <Button
-            variant="ghost"
-            label={t('dataImport.showMore', { errorCount: errors.length - visibleErrors.length })}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
+        <CollapsedList items={errors} renderItem={(error) => <RowError error={error} />} />
       </CardContainer>
     </>
   );

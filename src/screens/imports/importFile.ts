@@ -19,6 +19,9 @@ export interface ImportFile {
   bytes: Uint8Array;
 }
 
+/** Answers by question id. */
+export type ImportAnswers = Record<string, string>;
+
 /** Android's providers label a CSV file with any of these types. */
 const MIME_TYPES = [
   XLSX_CONTENT_TYPE,
@@ -64,6 +67,20 @@ export function describeFileError(t: TFunction, error: unknown): string {
 /** The number of customers or products that confirming adds or changes. */
 export function countChanges(summary: ImportSummary): number {
   return 'customerCount' in summary
-    ? summary.customerCount
+    ? summary.customerCount + summary.updatedCustomerCount
     : summary.newProductCount + summary.priceChangeCount;
+}
+
+/** Selects the wording of the confirm button and of its toast. */
+export function getChangeKind(summary: ImportSummary): 'customers' | 'updates' | 'products' {
+  if (!('customerCount' in summary)) return 'products';
+  return summary.updatedCustomerCount > 0 ? 'updates' : 'customers';
+}
+
+export function formatAnswers(answers: ImportAnswers): string | undefined {
+  return (
+    Object.entries(answers)
+      .map((entry) => entry.join(':'))
+      .join(',') || undefined
+  );
 }

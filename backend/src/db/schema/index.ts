@@ -3,6 +3,7 @@ export * from './catalogue.ts';
 export * from './corrections.ts';
 export * from './customers.ts';
 export * from './deliveries.ts';
+export * from './imports.ts';
 export * from './inventory.ts';
 export * from './invoiceMessages.ts';
 export * from './invoices.ts';

@@ -4,12 +4,20 @@ import { groupBy, indexById } from '../../../domain/collections.ts';
 import { addDays, getLaterDate, isDateInRange, sortVersions } from '../../../domain/dates.ts';
 import type { Language } from '../../../domain/enums.ts';
 import { IMPORT_FIELDS } from '../../../domain/importFields.ts';
-import { buildPriceIndex, findPriceVersion, type PriceIndex } from '../../../domain/prices.ts';
+import { listLaterVersions } from '../../../domain/priceEdits.ts';
+import {
+  buildPriceIndex,
+  findListVersion,
+  findOwnVersion,
+  type PriceIndex,
+} from '../../../domain/prices.ts';
+import type { PriceVersion } from '../../../domain/priceVersion.ts';
 import type { Product } from '../../../domain/product.ts';
 import { getSubscriptionStatus, matchesPattern, type Schedule } from '../../../domain/schedule.ts';
 import { getTermsInForce, listTermsPeriods, type TermsPeriod } from '../../../domain/terms.ts';
 import { loadSchedules } from '../../customers/index.ts';
 import { formatPriceCell, toPrice } from '../imports/cells/amounts.ts';
+import { formatOwnPriceCell, formatPriceChangesCell } from '../imports/cells/ownPrices.ts';
 import {
   formatPausesCell,
   formatQuantityChangesCell,
@@ -36,16 +44,22 @@ interface CellContext {
   today: string;
   language: Language;
   prices: PriceIndex;
+  /** The key null has the list prices. */
+  pricesByCustomerId: ReadonlyMap<string | null, readonly PriceVersion[]>;
 }
 
-/** The held containers have one column per type instead. */
-const FIELDS = IMPORT_FIELDS.customers.filter((field) => field !== 'containers');
+/** The held containers have one column per type instead, and the building includes its wing. */
+const FIELDS = IMPORT_FIELDS.customers.filter(
+  (field) => field !== 'containers' && field !== 'wing',
+);
 
 function buildIdentityCells(customer: CustomerRecord, customerIndex: number): ImportableRow {
   return {
     name: customer.name,
     phone: customer.phone,
     address: customer.addressLine,
+    building: customer.building,
+    flat: customer.flat,
     route: customer.routeName,
     // The code keeps two customers with the same name, phone and address apart.
     customerCode: `C${customerIndex + 1}`,
@@ -61,6 +75,7 @@ function buildAccountCells(customer: CustomerRecord, { language }: CellContext):
     bottles: customer.bottleCount,
     cans: customer.canCount,
     crates: customer.crateCount,
+    deliveryInstruction: customer.deliveryInstruction,
     notes: customer.notes,
     language: customer.language && LANGUAGE_WORDS.format(customer.language, language),
     gstin: customer.gstin,
@@ -72,17 +87,22 @@ function buildAccountCells(customer: CustomerRecord, { language }: CellContext):
 function buildProductCells(
   product: Product,
   customerId: string,
-  { today, language, prices }: CellContext,
+  { today, language, prices, pricesByCustomerId }: CellContext,
 ): ImportableRow {
-  const listVersion = findPriceVersion(prices, {
-    productId: product.id,
-    customerId: null,
-    date: today,
-  });
-  const version = findPriceVersion(prices, { productId: product.id, customerId, date: today });
+  const listVersion = findListVersion(prices, product.id, today);
+  const ownVersion = findOwnVersion(prices, { productId: product.id, customerId, date: today });
+  const formatLaterPrices = (ownerId: string | null): string => {
+    const key = { productId: product.id, customerId: ownerId, effectiveFrom: today };
+    return formatPriceChangesCell(
+      listLaterVersions(pricesByCustomerId.get(ownerId) ?? [], key),
+      language,
+    );
+  };
   return {
     product: product.name,
-    ownPrice: version === listVersion ? null : formatPriceCell(toPrice(version), language),
+    ownPrice: ownVersion ? formatOwnPriceCell(ownVersion, language) : null,
+    ownPriceChanges: formatLaterPrices(customerId),
+    listPriceChanges: formatLaterPrices(null),
     category: product.category,
     packSize: product.packSize,
     unit: UNIT_WORDS.format(product.unit, language),
@@ -156,7 +176,8 @@ function buildProductRows(
       .filter((period) => period.productId === product.id)
       .map((period) => ({ ...productCells, ...buildScheduleCells(schedule, period, cellContext) })),
   );
-  if (rows.length > 0 || productCells.ownPrice === null) return rows;
+  if (rows.length > 0 || (productCells.ownPrice === null && !productCells.ownPriceChanges))
+    return rows;
   return [{ ...productCells, pattern: PATTERN_WORDS.format('onCall', cellContext.language) }];
 }
 
@@ -171,7 +192,12 @@ async function* streamCustomerRows(
     await loadRunningSchedules(context),
     (schedule) => schedule.subscription.customerId,
   );
-  const cellContext = { today: context.today, language, prices: buildPriceIndex(priceVersions) };
+  const cellContext = {
+    today: context.today,
+    language,
+    prices: buildPriceIndex(priceVersions),
+    pricesByCustomerId,
+  };
 
   for (const [customerIndex, customer] of (await listCustomersInStopOrder(context)).entries()) {
     const schedules = schedulesByCustomerId.get(customer.id) ?? [];

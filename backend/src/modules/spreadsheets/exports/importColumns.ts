@@ -18,6 +18,8 @@ export const IMPORT_SHEET_TITLES: Record<ImportKind, Translations> = {
 const FIELD_FORMATS: Partial<Record<ImportField, SheetColumn<ImportableRow>['format']>> = {
   name: 'longText',
   address: 'longText',
+  building: 'longText',
+  deliveryInstruction: 'longText',
   notes: 'longText',
   pauses: 'longText',
   quantity: 'number',

@@ -1,7 +1,7 @@
 import { getBusinessDate } from '../../../domain/dates.ts';
 import { XLSX_CONTENT_TYPE } from '../../../domain/importFields.ts';
 import { defineEndpoint } from '../../../http/defineEndpoint.ts';
-import { languageQuerySchema, templateParamsSchema } from '../shared/schemas.ts';
+import { languageQuerySchema, importKindParamsSchema } from '../shared/schemas.ts';
 import { exportParamsSchema, exportQuerySchema } from './schemas.ts';
 import { createExport } from './service.ts';
 import { createTemplate } from './templateService.ts';
@@ -22,7 +22,7 @@ export const exportEndpoints = [
     path: '/imports/:kind/template',
     operationId: 'downloadImportTemplate',
     summary: 'Get an XLSX template with example rows',
-    params: templateParamsSchema,
+    params: importKindParamsSchema,
     query: languageQuerySchema,
     response: { contentTypes: [XLSX_CONTENT_TYPE] },
     handle: ({ params, query }, { clock }) =>

@@ -1,54 +1,32 @@
+import { eq } from 'drizzle-orm';
+
+import { isAnyOf } from '../../../db/bulk.ts';
 import type { MemberWriteContext } from '../../../db/contexts.ts';
 import { getLastSequence } from '../../../db/rowSource.ts';
-import { createPutEffect, createReconciliation, type Change } from '../../../domain/changes.ts';
-import { groupBy, sumBy } from '../../../domain/collections.ts';
-import { planNewCustomer } from '../../../domain/customer.ts';
+import { tombstones, type UndoPlan } from '../../../db/schema/index.ts';
+import {
+  createPatchEffect,
+  createPutEffect,
+  createReconciliation,
+  createRouteReconciliation,
+  type Change,
+} from '../../../domain/changes.ts';
+import { planNewCustomer, planOpeningEntries } from '../../../domain/customer.ts';
 import { getEarlierDate } from '../../../domain/dates.ts';
 import { ROUTE_DEFAULTS } from '../../../domain/route.ts';
+import { moveToRoute } from '../../../domain/routeHistory.ts';
 import { buildLineFilter, getFirstTrackedDate } from '../../../domain/subscription.ts';
+import { hasFields } from '../../../domain/writes.ts';
 import { applyChanges } from '../../rounds/index.ts';
-import type { CustomerImport, TableSummary } from '../shared/schemas.ts';
 import { customerRowSchema, type CustomerValues } from './cells/rowSchemas.ts';
-import { planCustomers, type CustomerPlan, type PlannedCustomer } from './plans/planCustomers.ts';
+import { summarizeCustomerPlan, type CustomerSummary } from './customerSummary.ts';
+import { planCustomerFile, type CustomerPlan } from './plans/planCustomerFile.ts';
 import { planCatalogueChange } from './plans/planPriceList.ts';
 import type { PlannedSubscription } from './plans/planSubscriptions.ts';
 import { loadCustomerPlanContext } from './repository.ts';
 import type { Importer } from './service.ts';
-
-type CustomerSummary = Omit<CustomerImport, keyof TableSummary>;
-
-const SAMPLE_CUSTOMER_COUNT = 3;
-
-function toSampleCustomer({
-  customer,
-  subscriptions,
-}: PlannedCustomer): CustomerSummary['sampleCustomers'][number] {
-  const { name, phone, addressLine, openingBalancePaise } = customer;
-  return {
-    name,
-    phone,
-    addressLine,
-    openingBalancePaise,
-    subscriptions: subscriptions.map(
-      ({ subscription: { id, customerId, productId, ...terms }, product }) => ({
-        ...terms,
-        product: { name: product.name, unit: product.unit, packSize: product.packSize },
-      }),
-    ),
-  };
-}
-
-function summarizePlan({ customers, newProducts, newRoutes }: CustomerPlan): CustomerSummary {
-  return {
-    customerCount: customers.length,
-    subscriptionCount: sumBy(customers, ({ subscriptions }) => subscriptions.length),
-    openingBalanceTotalPaise: sumBy(customers, ({ customer }) => customer.openingBalancePaise),
-    depositTotalPaise: sumBy(customers, ({ customer }) => customer.depositPaise),
-    newProductNames: newProducts.map((product) => product.name),
-    newRouteNames: newRoutes.map((route) => route.name),
-    sampleCustomers: customers.slice(0, SAMPLE_CUSTOMER_COUNT).map(toSampleCustomer),
-  };
-}
+import { invertChanges } from './undo/invertChanges.ts';
+import { deleteBusinessRows } from './undo/repository.ts';
 
 function planSchedules(planned: readonly PlannedSubscription[], today: string): Change[] {
   const subscriptions = planned.map(({ subscription }) => subscription);
@@ -63,40 +41,89 @@ function planSchedules(planned: readonly PlannedSubscription[], today: string): 
   ];
 }
 
-/** Appends each customer to their route, in the order of `planned`. */
-async function planStops(
+/** A customer who gets a route joins its end, in the file's order. */
+async function planCustomerRows(
   context: MemberWriteContext,
-  planned: readonly PlannedCustomer[],
+  { customers, repairs, today }: CustomerPlan,
 ): Promise<Change[]> {
+  const lastSequences = new Map<string | null, number>();
+  async function reserveSequence(routeId: string | null): Promise<number> {
+    const sequence = (lastSequences.get(routeId) ?? (await getLastSequence(context, routeId))) + 1;
+    lastSequences.set(routeId, sequence);
+    return sequence;
+  }
+
   const changes: Change[] = [];
-  for (const [routeId, stops] of groupBy(planned, ({ customer }) => customer.routeId ?? null)) {
-    const lastSequence = await getLastSequence(context, routeId);
-    for (const [index, { customer, ownPrices }] of stops.entries()) {
-      changes.push(
-        ...planNewCustomer(customer, lastSequence + index + 1, context),
-        ...ownPrices.map((price) => createPutEffect('priceVersions', price)),
-      );
-    }
+  for (const { stored, fields, openingValues } of repairs) {
+    const { routeId } = fields;
+    const position = routeId
+      ? moveToRoute(stored, { routeId, sequence: await reserveSequence(routeId) }, today)
+      : {};
+    if (hasFields(fields))
+      changes.push(createPatchEffect('customers', stored.id, { ...fields, ...position }));
+    changes.push(...planOpeningEntries({ ...openingValues, id: stored.id }, today));
+  }
+  for (const { customer } of customers) {
+    changes.push(...planNewCustomer(customer, await reserveSequence(customer.routeId), context));
   }
   return changes;
 }
 
-async function applyPlan(
-  context: MemberWriteContext,
-  { customers, newProducts, newRoutes }: CustomerPlan,
-): Promise<void> {
-  const { today } = context;
-  await applyChanges(context, [
+function planRouteChanges({ repairs, today }: CustomerPlan): Change[] {
+  const moved = repairs.filter(({ fields }) => fields.routeId);
+  if (moved.length === 0) return [];
+  return [
+    {
+      kind: 'resyncRoutes',
+      routeIds: [...new Set(moved.map(({ fields }) => fields.routeId ?? null))],
+    },
+    createRouteReconciliation({ customerIds: moved.map(({ stored }) => stored.id) }, today),
+  ];
+}
+
+async function applyPlan(context: MemberWriteContext, plan: CustomerPlan): Promise<UndoPlan> {
+  const { customers, repairs, stepChanges, today } = plan;
+  const newProducts = plan.products.filter(({ isNew }) => isNew);
+  const newRoutes = plan.routes.filter(({ isNew }) => isNew);
+  const newCustomerIds = customers.map(({ customer }) => customer.id);
+  const routeChanges = planRouteChanges(plan);
+  const allCustomers = [...customers, ...repairs];
+  const changes = [
     ...newProducts.flatMap((product) =>
       planCatalogueChange({ product, listPrice: product.listPrice }, today),
     ),
+    ...stepChanges.map(({ product, quantityStep }) =>
+      createPatchEffect('products', product.id, { quantityStep }),
+    ),
     ...newRoutes.map(({ id, name }) => createPutEffect('routes', { ...ROUTE_DEFAULTS, id, name })),
-    ...(await planStops(context, customers)),
+    ...(await planCustomerRows(context, plan)),
+    ...allCustomers
+      .flatMap(({ ownPrices }) => ownPrices)
+      .map((price) => createPutEffect('priceVersions', price)),
+    ...routeChanges,
     ...planSchedules(
-      customers.flatMap(({ subscriptions }) => subscriptions),
+      allCustomers.flatMap(({ subscriptions }) => subscriptions),
       today,
     ),
-  ]);
+  ];
+  const effects = await invertChanges(context, changes);
+
+  // Ids are derived from the file, so a customer who was deleted returns under the same one.
+  await deleteBusinessRows(
+    context,
+    tombstones,
+    eq(tombstones.tableName, 'customers'),
+    isAnyOf(tombstones.id, newCustomerIds),
+  );
+  await applyChanges(context, changes);
+  return {
+    // A route is deleted by its own write, which also removes it from members.
+    effects: effects.filter(({ table }) => table !== 'routes'),
+    routeChanges,
+    customerIds: [...newCustomerIds, ...repairs.map(({ stored }) => stored.id)],
+    productIds: newProducts.map(({ id }) => id),
+    newRouteIds: newRoutes.map(({ id }) => id),
+  };
 }
 
 export const customerImporter: Importer<CustomerValues, CustomerPlan, CustomerSummary> = {
@@ -104,7 +131,8 @@ export const customerImporter: Importer<CustomerValues, CustomerPlan, CustomerSu
   rowSchema: customerRowSchema,
   requiredFields: ['name'],
   createPlan: async (context, { rows, diagnostics }) =>
-    planCustomers(await loadCustomerPlanContext(context, diagnostics), rows),
-  summarizePlan,
+    planCustomerFile(await loadCustomerPlanContext(context, diagnostics), rows),
+  summarizePlan: summarizeCustomerPlan,
+  countChanges: ({ customers, repairs }) => customers.length + repairs.length,
   applyPlan,
 };

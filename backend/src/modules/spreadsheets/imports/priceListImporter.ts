@@ -1,9 +1,12 @@
+import type { MemberWriteContext } from '../../../db/contexts.ts';
 import { saveChanges } from '../../../db/saveChanges.ts';
+import type { UndoPlan } from '../../../db/schema/index.ts';
 import { productRowSchema, type RowValues } from './cells/rowSchemas.ts';
 import { planCatalogueChange, planPriceList, type PriceListPlan } from './plans/planPriceList.ts';
 import { loadPlanContext } from './repository.ts';
 import type { ProductImport, TableSummary } from '../shared/schemas.ts';
 import type { Importer } from './service.ts';
+import { invertChanges } from './undo/invertChanges.ts';
 
 type PriceListSummary = Omit<ProductImport, keyof TableSummary>;
 
@@ -20,8 +23,26 @@ function summarizePlan({ changes, unchangedCount }: PriceListPlan): PriceListSum
       unit: product.unit,
       packSize: product.packSize,
       pricePaise: listPrice.pricePaise,
+      weekdayPricesPaise: listPrice.weekdayPricesPaise,
+      previousWeekdayPricesPaise: product.isNew ? null : product.listPrice.weekdayPricesPaise,
       previousPricePaise: product.isNew ? null : product.listPrice.pricePaise,
     })),
+  };
+}
+
+async function applyPlan(
+  context: MemberWriteContext,
+  { changes }: PriceListPlan,
+): Promise<UndoPlan> {
+  const rowChanges = changes.flatMap((change) => planCatalogueChange(change, context.today));
+  const effects = await invertChanges(context, rowChanges);
+  await saveChanges(context, rowChanges);
+  return {
+    effects,
+    routeChanges: [],
+    customerIds: [],
+    productIds: changes.map(({ product }) => product.id),
+    newRouteIds: [],
   };
 }
 
@@ -32,9 +53,6 @@ export const priceListImporter: Importer<RowValues, PriceListPlan, PriceListSumm
   createPlan: async (context, { rows, diagnostics }) =>
     planPriceList(await loadPlanContext(context, diagnostics), rows),
   summarizePlan,
-  applyPlan: (context, { changes }) =>
-    saveChanges(
-      context,
-      changes.flatMap((change) => planCatalogueChange(change, context.today)),
-    ),
+  countChanges: ({ changes }) => changes.length,
+  applyPlan,
 };

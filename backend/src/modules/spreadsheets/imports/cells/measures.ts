@@ -1,4 +1,5 @@
 import type { Unit } from '../../../../domain/enums.ts';
+import { positiveStockQuantityField } from '../../../../domain/fields.ts';
 import { type Packaging, toThousandths } from '../../../../domain/quantities.ts';
 import { parseDecimal, toLatinDigits } from '../../../../domain/typedInput.ts';
 import { UNIT_WORDS } from './vocabulary.ts';
@@ -18,6 +19,10 @@ const FRACTION_DECIMALS: Record<string, string> = {
   '3/4': '.75',
 };
 const FRACTION_SUFFIX = / ?([¼½¾]|\b\d\/\d)$/;
+
+const PACK_PATTERN =
+  /(?:(\d+) ?[x×*] ?)?((?:\d )?\d\/\d ?[\p{L}\p{M}]+|[\d.¼½¾][\d.,¼½¾]* ?[\p{L}\p{M}]+)/giu;
+const MAX_PACK_TEXT_LENGTH = 200;
 
 const BASE_UNITS: Record<Unit, { baseUnit: Unit; factor: number }> = {
   L: { baseUnit: 'ml', factor: 1000 },
@@ -39,6 +44,42 @@ export function parseMeasureCell(text: string): Measure | null {
   if (!unitText) return { value, unit: null };
   const unit = UNIT_WORDS.parse(unitText);
   return unit && { value, unit };
+}
+
+export function isMeasuredUnit(unit: Unit | null): boolean {
+  return unit !== null && unit !== 'piece' && unit !== 'pack';
+}
+
+/** Splits "Toned milk 500 ml", "Packet (500ml)" or "Curd 2 x 200 g" into its pack and the rest. */
+export function splitPackText(text: string): { name: string; packaging: Packaging | null } {
+  const matches =
+    text.length > MAX_PACK_TEXT_LENGTH ? [] : [...toLatinDigits(text).matchAll(PACK_PATTERN)];
+  const packs = matches.flatMap((match) => {
+    const [, packCount = '1', measureText = ''] = match;
+    const measure = parseMeasureCell(measureText);
+    if (!measure?.unit) return [];
+    const packSize = positiveStockQuantityField.safeParse(
+      toThousandths(Number(packCount) * measure.value) / 1000,
+    ).data;
+    const rest = `${text.slice(0, match.index)} ${text.slice(match.index + match[0].length)}`;
+    const name = rest
+      .replace(/\(\s*\)/, '')
+      .replace(/\s+/g, ' ')
+      .replace(/^[\s,.-]+|[\s,.-]+$/g, '');
+    return packSize ? { name, packaging: { unit: measure.unit, packSize } } : [];
+  });
+  const [pack, otherPack] = packs;
+  return pack && !otherPack ? pack : { name: text, packaging: null };
+}
+
+/** Parses a Pack size or Unit cell: "500", "Litre", "per kg" or "Packet (500ml)". */
+export function parsePackCell(text: string): Measure | null {
+  const unit = UNIT_WORDS.parse(text.replace(/^per /i, ''));
+  if (unit) return { value: 1, unit };
+  const { packaging } = splitPackText(text);
+  return (
+    parseMeasureCell(text) ?? (packaging && { value: packaging.packSize, unit: packaging.unit })
+  );
 }
 
 /** Returns how many times `divisor` goes into `dividend`, or null if their units do not convert. */

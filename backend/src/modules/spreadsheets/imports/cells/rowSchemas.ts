@@ -7,15 +7,16 @@ import { parseDecimal } from '../../../../domain/typedInput.ts';
 import type { RowErrorCode } from '../../shared/schemas.ts';
 import { parseAmountCell, parsePriceCell } from './amounts.ts';
 import { parseDateCell } from './dates.ts';
-import { parseMeasureCell } from './measures.ts';
-import { parsePausesCell, parseQuantityChangesCell, parseRecurrenceCell } from './schedules.ts';
+import { parseMeasureCell, parsePackCell } from './measures.ts';
 import {
-  BOOLEAN_WORDS,
-  CONTAINER_WORDS,
-  LANGUAGE_WORDS,
-  SHIFT_WORDS,
-  UNIT_WORDS,
-} from './vocabulary.ts';
+  parseOwnPriceCell,
+  parsePriceChangesCell,
+  type PriceChange,
+  type PriceTerms,
+} from './ownPrices.ts';
+import { parsePhoneCell } from './phones.ts';
+import { parsePausesCell, parseQuantityChangesCell, parseRecurrenceCell } from './schedules.ts';
+import { BOOLEAN_WORDS, CONTAINER_WORDS, LANGUAGE_WORDS, SHIFT_WORDS } from './vocabulary.ts';
 
 // Each cell's text is parsed, then checked by the same rule as the form field that it replaces.
 
@@ -42,17 +43,32 @@ const decimalCell = defineCell(parseDecimal, 'NUMBER_INVALID');
 const countCell = decimalCell.pipe(fields.containerCountField);
 const amountCell = defineCell(parseAmountCell, 'AMOUNT_INVALID');
 
-const phoneCell = z
-  .string()
-  // A spreadsheet saves a number in a narrow column as 9.87654E+09, and its last digits are lost.
-  .refine((text) => !/^[\d.]+e\+?\d+$/i.test(text), 'PHONE_TRUNCATED')
-  // It also decorates numbers: 9876543210.0, '9876543210 and ="9876543210".
-  .overwrite((text) => text.replace(/^'|^="|"$|(?<=\d{10})\.0+$/g, ''))
-  .pipe(fields.phoneField);
+const measureSchema = z.object({
+  value: fields.stockQuantityField,
+  unit: z.enum(UNITS).nullable(),
+});
 
-const measureCell = defineCell(parseMeasureCell, 'NUMBER_INVALID').pipe(
-  z.object({ value: fields.positiveStockQuantityField, unit: z.enum(UNITS).nullable() }),
-);
+/** Text that names no pack is left undefined, and the preview asks for the unit. */
+const packCell = z
+  .string()
+  .transform((text) => parsePackCell(text) ?? undefined)
+  .pipe(measureSchema.extend({ value: fields.positiveStockQuantityField }).optional());
+
+const priceTermsSchema = z.object({
+  pricePaise: fields.amountPaiseField.nullish(),
+  weekdayPricesPaise: z.array(fields.amountPaiseField).nullish(),
+  discountPaise: fields.signedAmountPaiseField.nullish(),
+  weekdayDiscountsPaise: z.array(fields.signedAmountPaiseField).nullish(),
+});
+
+function definePriceChangesCell(
+  parseTerms: (text: string) => PriceTerms | null,
+): z.ZodType<PriceChange[], string> {
+  return defineCell(
+    (text) => parsePriceChangesCell(text, parseTerms),
+    'PRICE_CHANGES_INVALID',
+  ).pipe(z.array(priceTermsSchema.extend({ effectiveFrom: z.string() })));
+}
 
 const priceCell = defineCell(parsePriceCell, 'AMOUNT_INVALID').pipe(
   z.object({
@@ -80,9 +96,10 @@ const quantityChangesCell = defineCell(parseQuantityChangesCell, 'QUANTITY_CHANG
 const productCells = {
   product: nameCell,
   category: fields.shortTextField,
-  packSize: measureCell,
-  unit: defineCell(UNIT_WORDS.parse, 'UNIT_INVALID'),
+  packSize: packCell,
+  unit: packCell,
   listPrice: priceCell,
+  listPriceChanges: definePriceChangesCell(parsePriceCell),
   containerType: defineCell(CONTAINER_WORDS.parse, 'CONTAINER_TYPE_INVALID'),
   quantityStep: decimalCell.pipe(fields.positiveLineQuantityField),
   tracksStock: booleanCell,
@@ -95,11 +112,16 @@ const productCells = {
 
 const customerCells = {
   name: nameCell,
-  phone: phoneCell,
+  phone: fields.noteField.transform(parsePhoneCell),
+  building: fields.shortTextField,
+  wing: fields.shortTextField,
+  flat: fields.shortTextField,
+  deliveryInstruction: fields.addressField,
   address: fields.addressField,
   landmark: fields.shortTextField,
   route: nameCell,
   openingDue: amountCell.pipe(fields.signedAmountPaiseField),
+  advance: amountCell.transform(Math.abs).pipe(fields.amountPaiseField),
   deposit: amountCell.pipe(fields.amountPaiseField),
   containers: countCell,
   bottles: countCell,
@@ -114,10 +136,11 @@ const customerCells = {
 };
 
 const subscriptionCells = {
-  quantity: measureCell,
+  quantity: defineCell(parseMeasureCell, 'NUMBER_INVALID').pipe(measureSchema),
   pattern: recurrenceCell,
   shift: defineCell(SHIFT_WORDS.parse, 'SHIFT_INVALID'),
-  ownPrice: priceCell,
+  ownPrice: defineCell(parseOwnPriceCell, 'AMOUNT_INVALID').pipe(priceTermsSchema),
+  ownPriceChanges: definePriceChangesCell(parseOwnPriceCell),
   startDate: dateCell,
   endDate: dateCell,
   pauses: pausesCell,

@@ -83,16 +83,28 @@ export function formatPausesCell(pauses: readonly PauseDates[]): string {
     .join('; ');
 }
 
-/** Parses "15/11/2026: 2; 01/12/2026: 1.5". */
-export function parseQuantityChangesCell(text: string): QuantityChange[] | null {
-  const changes = parseList(text, /;/, (changeText) => {
-    const [, dateText = '', quantityText = ''] = /^([^:]+):(.+)$/.exec(changeText) ?? [];
+/** Parses items of the form "15/11/2026: value". Returns null if a date repeats. */
+export function parseDatedList<Value extends object>(
+  text: string,
+  separator: RegExp,
+  parseValue: (valueText: string) => Value | null,
+): (Value & { effectiveFrom: string })[] | null {
+  const changes = parseList(text, separator, (changeText) => {
+    const [, dateText = '', valueText = ''] = /^([^:]+):(.+)$/.exec(changeText) ?? [];
     const effectiveFrom = parseDateCell(dateText);
-    const quantity = parseDecimal(quantityText);
-    return effectiveFrom && quantity !== null ? { effectiveFrom, quantity } : null;
+    const value = parseValue(valueText.trim());
+    return effectiveFrom && value ? { ...value, effectiveFrom } : null;
   });
   const distinctDates = new Set(changes?.map((change) => change.effectiveFrom));
   return distinctDates.size === changes?.length ? changes : null;
+}
+
+/** Parses "15/11/2026: 2; 01/12/2026: 1.5". */
+export function parseQuantityChangesCell(text: string): QuantityChange[] | null {
+  return parseDatedList(text, /;/, (quantityText) => {
+    const quantity = parseDecimal(quantityText);
+    return quantity === null ? null : { quantity };
+  });
 }
 
 export function formatQuantityChangesCell(changes: readonly QuantityChange[]): string {

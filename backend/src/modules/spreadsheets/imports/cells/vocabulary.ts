@@ -1,6 +1,6 @@
 import type { Language, ReturnableType, Shift, Unit } from '../../../../domain/enums.ts';
 import type { Translations } from '../../../../domain/importFields.ts';
-import { createLookup } from './matchKey.ts';
+import { createLookup } from '../../../../domain/matchKey.ts';
 
 /** The words for a closed set of values. `parse` accepts everything that `format` writes. */
 export interface Vocabulary<Value> {
@@ -108,4 +108,8 @@ export const MONTH_WORDS = defineVocabulary<number>([
   [10, { en: 'October', hi: 'अक्टूबर', mr: 'ऑक्टोबर' }, ['oct', 'अक्तूबर']],
   [11, { en: 'November', hi: 'नवंबर', mr: 'नोव्हेंबर' }, ['nov', 'नवम्बर']],
   [12, { en: 'December', hi: 'दिसंबर', mr: 'डिसेंबर' }, ['dec', 'दिसम्बर']],
+]);
+
+export const LIST_PRICE_WORDS = defineVocabulary<'list'>([
+  ['list', { en: 'List', hi: 'आम भाव', mr: 'नेहमीचा दर' }, ['list price']],
 ]);

@@ -49,7 +49,8 @@ export function mergeOpeningValue(
   const nonZeroCells = cells.filter((cell) => cell.value);
   const value = mergeCells(diagnostics, nonZeroCells) ?? 0;
   for (const cell of nonZeroCells.slice(1)) {
-    if (cell.value === value) reportWarning(diagnostics, 'OPENING_VALUE_REPEATED', cell.row);
+    if (cell.value === value && cell.row.rowNumber !== nonZeroCells[0]?.row.rowNumber)
+      reportWarning(diagnostics, 'OPENING_VALUE_REPEATED', cell.row);
   }
   return value;
 }

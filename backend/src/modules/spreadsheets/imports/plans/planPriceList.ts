@@ -1,11 +1,13 @@
 import { createPutEffect, type Change } from '../../../../domain/changes.ts';
 import { groupBy } from '../../../../domain/collections.ts';
 import { createPriceVersion } from '../../../../domain/priceEdits.ts';
-import type { PriceKey, PriceVersion } from '../../../../domain/priceVersion.ts';
+import { buildWeekdayAmounts, listWeekdayOverrides } from '../../../../domain/prices.ts';
 import { isSamePrice, type Price } from '../cells/amounts.ts';
+import { combinePriceChanges } from '../cells/ownPrices.ts';
 import type { ParsedRow } from '../tables/parseRows.ts';
 import type { PlanContext } from './context.ts';
 import { mergeField } from './mergeValues.ts';
+import { toPackPrice } from './packaging.ts';
 import { resolveProducts, type ResolvedProduct } from './resolveProducts.ts';
 
 /** A new product, or a stored product whose list price changes. */
@@ -19,8 +21,21 @@ export interface PriceListPlan {
   unchangedCount: number;
 }
 
-export function buildPriceVersion(key: PriceKey, price: Price): PriceVersion {
-  return createPriceVersion({ ...key, ...price });
+/** A cell that names no weekday leaves the stored weekday prices as they are. */
+function mergeListPrice(
+  { diagnostics }: PlanContext,
+  rows: readonly [ParsedRow, ...ParsedRow[]],
+  product: ResolvedProduct,
+): Price | undefined {
+  const [row] = rows;
+  const value = mergeField(diagnostics, rows, 'listPrice');
+  const price = value && toPackPrice(diagnostics, { row, field: 'listPrice', value }, product);
+  if (!price || row.texts.listPrice?.includes(';')) return price;
+  const overrides = listWeekdayOverrides(
+    product.listPrice.pricePaise,
+    product.listPrice.weekdayPricesPaise,
+  );
+  return { ...price, weekdayPricesPaise: buildWeekdayAmounts(price.pricePaise, overrides) };
 }
 
 /** Of a stored product, only the price changes. */
@@ -29,7 +44,7 @@ export function planPriceList(context: PlanContext, rows: readonly ParsedRow[]):
   const entries = [...groupBy(rows, (row) => productsByRow.get(row))].flatMap(
     ([product, productRows]) => {
       if (product?.isNew) return { product, listPrice: product.listPrice };
-      const listPrice = product && mergeField(context.diagnostics, productRows, 'listPrice');
+      const listPrice = product && mergeListPrice(context, productRows, product);
       return listPrice ? { product, listPrice } : [];
     },
   );
@@ -44,7 +59,11 @@ export function planCatalogueChange(
   { product, listPrice }: CatalogueChange,
   today: string,
 ): Change[] {
-  const key = { productId: product.id, customerId: null, effectiveFrom: today };
-  const price = createPutEffect('priceVersions', buildPriceVersion(key, listPrice));
-  return product.isNew ? [createPutEffect('products', product), price] : [price];
+  const prices = combinePriceChanges(
+    { ...listPrice, effectiveFrom: today },
+    product.listPriceChanges,
+  )
+    .map((change) => createPriceVersion({ ...change, productId: product.id, customerId: null }))
+    .map((version) => createPutEffect('priceVersions', version));
+  return product.isNew ? [createPutEffect('products', product), ...prices] : prices;
 }

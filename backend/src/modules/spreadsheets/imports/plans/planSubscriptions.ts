@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy } from '../../../../domain/collections.ts';
 import { getMonth, getMonthStartDate } from '../../../../domain/dates.ts';
+import type { Unit } from '../../../../domain/enums.ts';
 import type { ImportField } from '../../../../domain/importFields.ts';
 import type { Pause } from '../../../../domain/pause.ts';
 import {
@@ -9,11 +10,19 @@ import {
   type Subscription,
 } from '../../../../domain/subscription.ts';
 import { buildVersion, type SubscriptionVersion } from '../../../../domain/subscriptionVersion.ts';
-import { countPacks } from '../cells/measures.ts';
-import { reportError, reportIssues, reportWarning } from '../tables/diagnostics.ts';
+import { countPacks, isMeasuredUnit } from '../cells/measures.ts';
+import { UNIT_WORDS } from '../cells/vocabulary.ts';
+import {
+  buildCellError,
+  findColumn,
+  reportError,
+  reportIssues,
+  reportWarning,
+} from '../tables/diagnostics.ts';
 import type { ParsedRow } from '../tables/parseRows.ts';
+import { askQuestion, toOptions } from '../tables/questions.ts';
 import type { PlanContext } from './context.ts';
-import type { CustomerRows } from './groupNewCustomers.ts';
+import type { CustomerRows } from './groupCustomers.ts';
 import type { ResolvedProduct } from './resolveProducts.ts';
 
 export interface PlannedSubscription {
@@ -28,6 +37,7 @@ export interface PlannedSubscription {
 const PRODUCT_DEPENDENT_FIELDS: readonly ImportField[] = [
   'quantity',
   'ownPrice',
+  'ownPriceChanges',
   'pauses',
   'quantityChanges',
 ];
@@ -35,6 +45,50 @@ const PRODUCT_DEPENDENT_FIELDS: readonly ImportField[] = [
 /** An import creates no delivery before this date, because the opening due covers past months. */
 export function getEarliestImportedDate(today: string): string {
   return getMonthStartDate(getMonth(today));
+}
+
+/** "1" of a 500 ml pouch is one pack, unless the column's title or an answer says litres. */
+export function askQuantityUnits(
+  { diagnostics }: PlanContext,
+  productsByRow: ReadonlyMap<ParsedRow, ResolvedProduct>,
+): void {
+  const unclearRows = [...productsByRow].filter(
+    ([{ values }, { unit, packSize }]) =>
+      values.quantity?.unit === null &&
+      !values.packSize &&
+      !values.unit &&
+      isMeasuredUnit(unit) &&
+      packSize !== 1,
+  );
+  for (const [column, entries] of groupBy(unclearRows, ([row]) => findColumn(row, 'quantity'))) {
+    if (!column) continue;
+    const suggestion = column.unit ?? 'pack';
+    const bulkUnits = entries.map(([, { unit }]) => (unit === 'g' || unit === 'kg' ? 'kg' : 'L'));
+    const units = [...new Set<Unit>(['pack', suggestion, ...bulkUnits])];
+    const answer = askQuestion(
+      diagnostics,
+      {
+        kind: 'quantityUnit',
+        key: column.index,
+        subject: column.title,
+        options: toOptions(units),
+        suggestion,
+      },
+      buildCellError(diagnostics, 'UNIT_MISMATCH', diagnostics.table.header, column.index),
+    );
+    column.unit = units.find((unit) => unit === answer) ?? null;
+  }
+}
+
+/** Without a pack size, a plain Unit cell is the unit of the quantity beside it. */
+function getQuantityUnit(row: ParsedRow): Unit | null {
+  const { quantity, packSize } = row.values;
+  const rowUnit = packSize ? null : UNIT_WORDS.parse(row.texts.unit ?? '');
+  return (
+    quantity?.unit ??
+    findColumn(row, 'quantity')?.unit ??
+    (isMeasuredUnit(rowUnit) ? rowUnit : null)
+  );
 }
 
 function buildSubscription(
@@ -51,7 +105,12 @@ function buildSubscription(
     endDate = null,
   } = row.values;
   if (pattern?.pattern === 'onCall') return null;
-  const packCount = quantity && countPacks(quantity, product);
+  // Under a product's own column, a blank means none.
+  if (quantity?.value === 0 || (!quantity && !row.values.product)) {
+    reportWarning(diagnostics, 'NO_QUANTITY', row);
+    return null;
+  }
+  const packCount = quantity && countPacks({ ...quantity, unit: getQuantityUnit(row) }, product);
   if (!packCount) {
     reportError(diagnostics, quantity ? 'UNIT_MISMATCH' : 'QUANTITY_MISSING', row, 'quantity');
     return null;
@@ -63,7 +122,7 @@ function buildSubscription(
     productId: product.id,
     quantity: packCount,
     ...(pattern ?? { pattern: 'daily' }),
-    shift,
+    shift: findColumn(row, 'quantity')?.shift ?? shift,
     startDate,
     endDate,
   });
@@ -111,7 +170,11 @@ export function planSubscriptions(
   productsByRow: ReadonlyMap<ParsedRow, ResolvedProduct>,
 ): PlannedSubscription[] {
   const plannedSubscriptions = rows.flatMap((row) => {
-    if (!row.values.product && PRODUCT_DEPENDENT_FIELDS.some((field) => field in row.texts)) {
+    const needsProduct =
+      !row.values.product &&
+      !findColumn(row, 'quantity')?.productId &&
+      row.values.quantity?.value !== 0;
+    if (needsProduct && PRODUCT_DEPENDENT_FIELDS.some((field) => field in row.texts)) {
       reportError(context.diagnostics, 'REQUIRED', row, 'product');
     }
     const product = productsByRow.get(row);

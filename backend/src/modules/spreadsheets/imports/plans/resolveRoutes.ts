@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { groupBy } from '../../../../domain/collections.ts';
 import { hasPermission } from '../../../../domain/permissions.ts';
-import { toMatchKey } from '../cells/matchKey.ts';
+import { toMatchKey } from '../../../../domain/matchKey.ts';
 import { reportError } from '../tables/diagnostics.ts';
 import type { ParsedRow } from '../tables/parseRows.ts';
 import type { CustomerPlanContext } from './context.ts';

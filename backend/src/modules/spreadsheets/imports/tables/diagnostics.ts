@@ -6,13 +6,15 @@ import { getColumnName, type ImportField } from '../../../../domain/importFields
 import type { SheetRow } from '../files/sheet.ts';
 import {
   type ImportError,
+  type ImportQuestion,
   type RowErrorCode,
   rowErrorCodeSchema,
   type TableSummary,
 } from '../../shared/schemas.ts';
-import type { Table } from './readTable.ts';
+import type { Column, Table } from './readTable.ts';
 
 const MAX_LISTED_ERROR_COUNT = 100;
+const MAX_LISTED_QUESTION_COUNT = 100;
 const MAX_LISTED_WARNING_ROW_COUNT = 10;
 const MAX_QUOTED_LENGTH = 80;
 
@@ -20,35 +22,56 @@ const MAX_QUOTED_LENGTH = 80;
 export interface TextRow {
   rowNumber: number;
   texts: Partial<Record<ImportField, string>>;
+  /** The columns that `texts` was read from. At most one holds a quantity. */
+  columns: readonly Column[];
 }
 
 /** Collects everything that the user is told about a table, so one preview lists it all. */
 export interface Diagnostics {
   table: Table;
+  /** The request's answers, by question id. */
+  answers: ReadonlyMap<string, string>;
+  questions: ImportQuestion[];
   errors: ImportError[];
   warnings: { code: ImportWarningCode; rowNumber: number }[];
 }
 
-export function createDiagnostics(table: Table): Diagnostics {
-  return { table, errors: [], warnings: [] };
+export function createDiagnostics(
+  table: Table,
+  answers: Diagnostics['answers'] = new Map(),
+): Diagnostics {
+  return { table, answers, questions: [], errors: [], warnings: [] };
 }
 
-export function reportError(
-  { table, errors }: Diagnostics,
+export function findColumn(
+  { columns }: Pick<TextRow, 'columns'>,
+  field: ImportField,
+): Column | undefined {
+  return columns.find((column) => column.field === field);
+}
+
+export function buildError(
   code: RowErrorCode,
   row: TextRow,
   field: ImportField,
   otherRow?: TextRow,
-): void {
-  const columnIndex = table.fields.indexOf(field);
-  errors.push({
+): ImportError {
+  const column = findColumn(row, field);
+  return {
     code,
     row: row.rowNumber,
-    column: columnIndex === -1 ? null : getColumnName(columnIndex),
+    column: column ? getColumnName(column.index) : null,
     field,
     value: row.texts[field] ?? '',
     otherRow: otherRow?.rowNumber ?? null,
-  });
+  };
+}
+
+export function reportError(
+  { errors }: Diagnostics,
+  ...details: Parameters<typeof buildError>
+): void {
+  errors.push(buildError(...details));
 }
 
 /** Reports one issue per field. An issue's path starts with its field, and its message is a code. */
@@ -67,20 +90,20 @@ export function reportIssues(diagnostics: Diagnostics, row: TextRow, { issues }:
 }
 
 /** For a cell that its field does not identify: the column has no field, or shares it. */
-export function reportCellError(
-  { table, errors }: Diagnostics,
+export function buildCellError(
+  { table }: Diagnostics,
   code: RowErrorCode,
   row: SheetRow,
   columnIndex: number,
-): void {
-  errors.push({
+): ImportError {
+  return {
     code,
     row: row.rowNumber,
     column: getColumnName(columnIndex),
-    field: table.fields[columnIndex] ?? null,
+    field: table.columns[columnIndex]?.field ?? null,
     value: row.cells[columnIndex] ?? '',
     otherRow: null,
-  });
+  };
 }
 
 export function reportWarning(
@@ -95,15 +118,42 @@ function truncateText(text = ''): string {
   return text.slice(0, MAX_QUOTED_LENGTH);
 }
 
-export function summarizeTable({ table, errors, warnings }: Diagnostics): TableSummary {
+/** Keeps the file's order. Past the limit, answered questions give way to open ones. */
+function listQuestions(questions: readonly ImportQuestion[]): ImportQuestion[] {
+  const openFirst = questions.toSorted(
+    (first, second) => Number(first.answer !== null) - Number(second.answer !== null),
+  );
+  const listed = new Set(openFirst.slice(0, MAX_LISTED_QUESTION_COUNT));
+  return questions
+    .filter((question) => listed.has(question))
+    .map((question) => ({
+      ...question,
+      subject: truncateText(question.subject),
+      detail: truncateText(question.detail),
+    }));
+}
+
+export function summarizeTable({
+  table,
+  questions,
+  errors: reportedErrors,
+  warnings,
+}: Diagnostics): TableSummary {
+  // A sheet row is parsed once for each of its quantity columns.
+  const errorGroups = groupBy(reportedErrors, ({ code, row, column, field }) =>
+    [code, row, column, field].join(),
+  );
+  const errors = [...errorGroups.values()].map(([error]) => error);
   return {
     sheetNames: table.sheetNames,
     sheetIndex: table.sheetIndex,
-    columns: table.fields.map((field, columnIndex) => ({
-      title: truncateText(table.header.cells[columnIndex]),
-      sample: truncateText(table.rows.find((row) => row.cells[columnIndex])?.cells[columnIndex]),
+    columns: table.columns.map(({ title, sample, field }) => ({
+      title: truncateText(title),
+      sample: truncateText(sample),
       field,
     })),
+    openQuestionCount: questions.filter(({ answer }) => answer === null).length,
+    questions: listQuestions(questions),
     rowCount: table.rows.length,
     errorCount: errors.length,
     errors: errors

@@ -2,20 +2,22 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { z } from 'zod';
 
-import { type ImportField, MULTI_COLUMN_FIELDS } from '../../../../domain/importFields.ts';
+import { isBlankCell, parseNumberCell } from '../cells/numbers.ts';
 import type { RowValues } from '../cells/rowSchemas.ts';
 import type { SheetRow } from '../files/sheet.ts';
 import { mapInSlices } from '../../shared/mapInSlices.ts';
 import type { RowErrorCode } from '../../shared/schemas.ts';
 import {
   type Diagnostics,
-  reportCellError,
+  buildCellError,
+  findColumn,
   reportError,
   reportIssues,
   reportWarning,
   type TextRow,
 } from './diagnostics.ts';
-import type { Table } from './readTable.ts';
+import type { Column, Table } from './readTable.ts';
+import { createTotalRowDetector } from './totalRows.ts';
 
 export interface ParsedRow<Values = RowValues> extends TextRow {
   values: Values;
@@ -24,31 +26,16 @@ export interface ParsedRow<Values = RowValues> extends TextRow {
 /** Room for the longest valid cell, a list of 366 dates. */
 const MAX_CELL_LENGTH = 5000;
 
-const BLANK_PLACEHOLDER = /^((₹\s*)?[-–—]+|n\.?\/?a\.?|nil|null)$/i;
 const SEPARATOR_LINE = /^[-=_*~`]+$/;
-const TOTAL_LABEL = /^((grand |sub ?)?totals?|कुल( योग)?|योग|टोटल|एकूण|बेरीज)\s?:?$/i;
 const FORMULA_ERROR = /^(#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|ERROR!)|#{3,})$/;
 
 /** Devanagari that went through a Western encoding becomes "???", U+FFFD or "à¤". */
 const CORRUPTED_TEXT = /^\?{2,}|(?<!\S)\?{3,}(?!\S)|\ufffd|à[¤¥]/;
 
-function checkColumns(diagnostics: Diagnostics, requiredFields: readonly ImportField[]): void {
-  const { header, fields } = diagnostics.table;
-  for (const field of requiredFields) {
-    if (!fields.includes(field))
-      reportError(diagnostics, 'COLUMN_MISSING', { ...header, texts: {} }, field);
-  }
-  fields.forEach((field, columnIndex) => {
-    if (field && !MULTI_COLUMN_FIELDS.includes(field) && fields.indexOf(field) < columnIndex) {
-      reportCellError(diagnostics, 'COLUMN_DUPLICATED', header, columnIndex);
-    }
-  });
-}
-
-function findCellError({ fields }: Table, text: string, columnIndex: number): RowErrorCode | null {
-  if (!text || fields[columnIndex] === null) return null;
+function findCellError({ columns }: Table, text: string, columnIndex: number): RowErrorCode | null {
+  if (!text || columns[columnIndex]?.field === null) return null;
   // An unquoted comma in an address shifts the rest of its row past the last title.
-  if (columnIndex >= fields.length) return 'CELL_WITHOUT_COLUMN';
+  if (columnIndex >= columns.length) return 'CELL_WITHOUT_COLUMN';
   if (text.length > MAX_CELL_LENGTH) return 'TEXT_TOO_LONG';
   if (FORMULA_ERROR.test(text)) return 'FORMULA_ERROR';
   return CORRUPTED_TEXT.test(text) ? 'TEXT_UNREADABLE' : null;
@@ -60,20 +47,66 @@ function checkCells(diagnostics: Diagnostics, row: SheetRow): boolean {
     findCellError(diagnostics.table, text, columnIndex),
   );
   codes.forEach(
-    (code, columnIndex) => code && reportCellError(diagnostics, code, row, columnIndex),
+    (code, columnIndex) =>
+      code && diagnostics.errors.push(buildCellError(diagnostics, code, row, columnIndex)),
   );
   return codes.every((code) => code === null);
 }
 
-function toTextRow({ fields }: Table, { rowNumber, cells }: SheetRow): TextRow {
+function toTextRow(columns: readonly Column[], { rowNumber, cells }: SheetRow): TextRow {
   const texts: TextRow['texts'] = {};
-  fields.forEach((field, columnIndex) => {
-    const text = cells[columnIndex];
+  for (const { field, index } of columns) {
+    const text = cells[index];
     // Nil is also a first name.
-    if (!field || !text || (field !== 'name' && BLANK_PLACEHOLDER.test(text))) return;
+    if (!field || !text || (field !== 'name' && isBlankCell(text))) continue;
     texts[field] = texts[field] ? `${texts[field]}, ${text}` : text;
+  }
+  return { rowNumber, texts, columns };
+}
+
+/** Leaves out the other quantity columns, and the prices of other products. */
+function selectColumns({ columns }: Table, quantityColumn: Column | undefined): Column[] {
+  const priceColumns = quantityColumn ? columns.filter(({ field }) => field === 'ownPrice') : [];
+  const priceColumn =
+    priceColumns.find(({ productId }) => productId === quantityColumn?.productId) ??
+    priceColumns.find(({ productId }) => productId === null);
+  return columns.filter(
+    (column) =>
+      column === quantityColumn ||
+      column === priceColumn ||
+      (column.field !== 'quantity' && column.field !== 'ownPrice'),
+  );
+}
+
+function countProducts(columns: readonly (Column | undefined)[]): number {
+  return new Set(columns.map((column) => column?.productId)).size;
+}
+
+/** Returns one row for each filled quantity column, as the template would have it. */
+function splitRow(diagnostics: Diagnostics, row: SheetRow): TextRow[] {
+  const { table } = diagnostics;
+  const quantityColumns = table.columns.filter(({ field }) => field === 'quantity');
+  if (quantityColumns.length === 0) return [toTextRow(table.columns, row)];
+
+  const filledColumns = quantityColumns.filter(({ index }) => {
+    const text = row.cells[index] ?? '';
+    return !isBlankCell(text) && parseNumberCell(text) !== 0;
   });
-  return { rowNumber, texts };
+  if (filledColumns.length === 0) {
+    const column = countProducts(quantityColumns) === 1 ? quantityColumns[0] : undefined;
+    return [toTextRow(selectColumns(table, column), row)];
+  }
+
+  const textRows = filledColumns.map((column) => toTextRow(selectColumns(table, column), row));
+  const sharedPriceRows = textRows.filter(
+    (textRow) => textRow.texts.ownPrice && !findColumn(textRow, 'ownPrice')?.productId,
+  );
+  if (
+    sharedPriceRows[0] &&
+    countProducts(sharedPriceRows.map((textRow) => findColumn(textRow, 'quantity'))) > 1
+  )
+    reportError(diagnostics, 'PRICE_AMBIGUOUS', sharedPriceRows[0], 'ownPrice');
+  return textRows;
 }
 
 /** A header repeated on each printed page, or a line drawn between sections. */
@@ -81,44 +114,37 @@ function isHeadingRow({ header }: Table, { cells }: SheetRow): boolean {
   return isDeepStrictEqual(cells, header.cells) || SEPARATOR_LINE.test(cells.join(''));
 }
 
-function isTotalRow({ cells }: SheetRow, { texts }: TextRow): boolean {
-  return TOTAL_LABEL.test(texts.name ?? texts.product ?? cells.find(Boolean) ?? '');
-}
-
 function parseRow<Values>(
   diagnostics: Diagnostics,
   schema: z.ZodType<Values>,
   row: SheetRow,
-): ParsedRow<Values> | null {
-  const textRow = toTextRow(diagnostics.table, row);
-  if (isHeadingRow(diagnostics.table, row)) {
-    reportWarning(diagnostics, 'TITLE_ROW_SKIPPED', row);
-    return null;
-  }
-  if (isTotalRow(row, textRow)) {
-    reportWarning(diagnostics, 'TOTAL_ROW_SKIPPED', row);
-    return null;
-  }
-  if (!checkCells(diagnostics, row)) return null;
-
-  const result = schema.safeParse(textRow.texts);
-  if (result.success) return { ...textRow, values: result.data };
-  reportIssues(diagnostics, textRow, result.error);
-  return null;
+): ParsedRow<Values>[] {
+  if (!checkCells(diagnostics, row)) return [];
+  return splitRow(diagnostics, row).flatMap((textRow) => {
+    const result = schema.safeParse(textRow.texts);
+    if (result.success) return { ...textRow, values: result.data };
+    reportIssues(diagnostics, textRow, result.error);
+    return [];
+  });
 }
 
 /** Returns the valid rows. Every other row of the sheet is reported as an error or a warning. */
 export async function parseRows<Values>(
   diagnostics: Diagnostics,
   schema: z.ZodType<Values>,
-  requiredFields: readonly ImportField[],
 ): Promise<ParsedRow<Values>[]> {
   const { table } = diagnostics;
   if (!table.isHeaderRecognized) reportWarning(diagnostics, 'HEADER_UNRECOGNIZED', table.header);
   for (const row of table.titleRows) reportWarning(diagnostics, 'TITLE_ROW_SKIPPED', row);
-
-  checkColumns(diagnostics, requiredFields);
+  // While a column is unclear, the errors of its rows would only repeat that.
   if (diagnostics.errors.length > 0) return [];
-  const rows = await mapInSlices(table.rows, (row) => parseRow(diagnostics, schema, row));
-  return rows.filter((row) => row !== null);
+
+  const isTotalRow = createTotalRowDetector(diagnostics);
+  const rows = await mapInSlices(table.rows, (row) => {
+    if (isHeadingRow(table, row)) reportWarning(diagnostics, 'TITLE_ROW_SKIPPED', row);
+    else if (isTotalRow(row)) reportWarning(diagnostics, 'TOTAL_ROW_SKIPPED', row);
+    else return parseRow(diagnostics, schema, row);
+    return [];
+  });
+  return rows.flat();
 }

@@ -1,8 +1,4 @@
-import {
-  type ImportField,
-  type ImportKind,
-  MAX_IMPORT_ROW_COUNT,
-} from '../../../../domain/importFields.ts';
+import { type ImportKind, MAX_IMPORT_ROW_COUNT } from '../../../../domain/importFields.ts';
 import { HttpError } from '../../../../domain/httpError.ts';
 import { readSheets } from '../files/readSheets.ts';
 import {
@@ -13,7 +9,16 @@ import {
   type SheetRow,
 } from '../files/sheet.ts';
 import type { ImportQuery } from '../../shared/schemas.ts';
-import { findHeaderIndex, matchTitles } from '../cells/headers.ts';
+import { findHeaderIndex, parseTitle, type ParsedTitle } from '../cells/headers.ts';
+
+export interface Column extends ParsedTitle {
+  index: number;
+  title: string;
+  /** The first cell that is not empty. */
+  sample: string;
+  /** Set for a quantity or price column of one product. */
+  productId: string | null;
+}
 
 /** One sheet of a file, split at its header. */
 export interface Table {
@@ -22,8 +27,8 @@ export interface Table {
   titleRows: SheetRow[];
   header: SheetRow;
   isHeaderRecognized: boolean;
-  /** The field of each column. Null ignores the column. */
-  fields: (ImportField | null)[];
+  /** A column without a field is not imported. */
+  columns: Column[];
   rows: SheetRow[];
 }
 
@@ -63,14 +68,19 @@ export async function readTable(
   if (!header || rows.length === 0) throw createUnreadableFileError('NO_ROWS');
   if (rows.length > MAX_IMPORT_ROW_COUNT) throw createTooManyRowsError();
 
-  const fields = query.columns ?? matchTitles(header.cells, kind);
   return {
     sheetNames: sheets.map(({ name }) => name),
     sheetIndex,
     titleRows: sheet.rows.slice(0, headerIndex ?? 0),
     header,
     isHeaderRecognized: headerIndex !== null,
-    fields: header.cells.map((_, columnIndex) => fields[columnIndex] ?? null),
+    columns: header.cells.map((title, index) => ({
+      ...parseTitle(title, kind),
+      index,
+      title,
+      sample: rows.find((row) => row.cells[index])?.cells[index] ?? '',
+      productId: null,
+    })),
     rows,
   };
 }

@@ -1,4 +1,4 @@
-import { toLatinDigits } from '../../../../domain/typedInput.ts';
+import { toLatinDigits } from './typedInput.ts';
 
 /**
  * Returns `text` without the differences that people do not see as one: case, spacing,
@@ -22,4 +22,14 @@ export function createLookup<Value>(
     for (const spelling of spellings) valuesByKey.set(toMatchKey(spelling), value);
   }
   return (text) => valuesByKey.get(toMatchKey(text)) ?? null;
+}
+
+/** Returns a predicate for the comma-separated entries of `list`. */
+export function createWordSet(list: string): (text: string) => boolean {
+  const keys = new Set(list.split(',').map(toMatchKey));
+  return (text) => keys.has(toMatchKey(text));
+}
+
+export function splitWords(text: string): string[] {
+  return text.match(/[\p{L}\p{M}]+|\p{N}+/gu) ?? [];
 }

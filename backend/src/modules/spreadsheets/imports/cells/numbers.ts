@@ -1,0 +1,18 @@
+import { parseAmountCell } from './amounts.ts';
+import { parseMeasureCell } from './measures.ts';
+
+// For cells whose field is not known yet.
+
+const BLANK_PLACEHOLDER = /^((₹\s*)?[-–—]+|n\.?\/?a\.?|nil|null|)$/i;
+const MAX_NUMBER_LENGTH = 40;
+
+export function isBlankCell(text: string): boolean {
+  return BLANK_PLACEHOLDER.test(text);
+}
+
+/** Returns the value of an amount in rupees, or of a quantity without its unit. */
+export function parseNumberCell(text: string): number | null {
+  if (!text || text.length > MAX_NUMBER_LENGTH) return null;
+  const amountPaise = parseAmountCell(text);
+  return amountPaise === null ? (parseMeasureCell(text)?.value ?? null) : amountPaise / 100;
+}

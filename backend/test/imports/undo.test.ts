@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, expect, it } from 'vitest';
+import { createOwner, type MemberClient } from '../support/accounts.ts';
+import {
+  createCustomer,
+  createProduct,
+  createSubscription,
+  markDelivery,
+  recordPayment,
+} from '../support/factories.ts';
+import { applyItem } from '../support/outbox.ts';
+import { uploadFile } from '../support/spreadsheets.ts';
+import { pullRows } from '../support/sync.ts';
+import { setUpTestServer } from '../support/testServer.ts';
+import { importCustomers } from './importRequests.ts';
+import { loadStoredCustomers } from './storedCustomers.ts';
+
+const server = setUpTestServer();
+let owner: MemberClient;
+
+beforeEach(async () => {
+  owner = await createOwner(server);
+  await createProduct(owner, { name: 'Cow milk', pricePaise: 6000 });
+});
+
+const FILE = `Name,Phone,Address,Route,Product,Qty,Rate,List price,Due,Deposit,Cans
+Lata,9876543210,4 Tilak Road,Baner,Cow milk,0.5,58,,700,300,2
+Omkar,,,Baner,Bread,1,,40,200,100,1`;
+
+async function fetchLatest(kind = 'customers') {
+  return (await owner.get(`/imports/${kind}/latest`).expect(200)).body.latest;
+}
+
+async function undoLatest(kind = 'customers') {
+  return owner.post(`/imports/${kind}/undo`, { importId: (await fetchLatest(kind)).id });
+}
+
+async function pullBooks() {
+  const { businesses, members, routes, ...rows } = (await owner.get('/sync')).body.changes;
+  return { ...rows, routes: routes.filter((route) => !route.deletedDate) };
+}
+
+it('restores every row that an import added or changed', async () => {
+  const { id } = await createCustomer(owner, {
+    name: 'Lata',
+    phone: '9876543210',
+    addressLine: 'Pune',
+  });
+  const expected = await pullBooks();
+  await importCustomers(owner, FILE);
+
+  await undoLatest();
+
+  expect(await pullBooks()).toEqual(expected);
+  expect((await owner.get(`/customers/${id}/ledger`)).body.items).toEqual([]);
+});
+
+it('tells phones to delete the imported rows', async () => {
+  await importCustomers(owner, 'Name,Qty,Cans\nLata,1,2');
+  const { cursor } = (await owner.get('/sync')).body;
+
+  await undoLatest();
+
+  const { tombstones } = (await owner.get('/sync', { since: cursor })).body;
+  expect(tombstones.map(({ table }) => table).sort()).toEqual([
+    'customers',
+    'returnableTxns',
+    'subscriptions',
+  ]);
+});
+
+it('lets the same file be imported again', async () => {
+  await createCustomer(owner, { name: 'Lata', phone: '9876543210' });
+  await importCustomers(owner, FILE);
+  const expected = await loadStoredCustomers(owner);
+  await undoLatest();
+
+  expect(await importCustomers(owner, FILE)).toMatchObject({
+    customerCount: 1,
+    updatedCustomerCount: 1,
+  });
+  expect(await loadStoredCustomers(owner)).toEqual(expected);
+});
+
+it('succeeds when it is repeated', async () => {
+  await importCustomers(owner, FILE);
+  const { id: importId } = await fetchLatest();
+  await undoLatest();
+
+  expect((await owner.post('/imports/customers/undo', { importId })).status).toBe(204);
+});
+
+it("leaves another business's import alone", async () => {
+  await importCustomers(owner, FILE);
+  const otherOwner = await createOwner(server);
+
+  await otherOwner.post('/imports/customers/undo', { importId: (await fetchLatest()).id });
+
+  expect(await fetchLatest()).toMatchObject({ changeCount: 2, canUndo: true });
+});
+
+it.each([
+  ['a payment', ({ customerId }) => recordPayment(owner, { customerId, amountPaise: 100 })],
+  ['an edit', ({ customerId }) => applyItem(owner, 'customer', { id: customerId, notes: 'Dog' })],
+  [
+    'a pause',
+    ({ id }) =>
+      applyItem(owner, 'pause', { id: randomUUID(), subscriptionId: id, fromDate: '2026-11-09' }),
+  ],
+  ['a mark', (subscription) => markDelivery(owner, subscription)],
+  [
+    'a subscription to its product',
+    async ({ productId }) =>
+      createSubscription(owner, { customerId: (await createCustomer(owner)).id, productId }),
+  ],
+])('is refused after %s', async (_write, applyWrite) => {
+  await importCustomers(owner, 'Name,Product,Qty,List price\nLata,Bread,1,40');
+  await applyWrite((await pullRows(owner, 'subscriptions'))[0]);
+
+  expect((await undoLatest()).body).toMatchObject({ status: 409, code: 'IMPORT_IN_USE' });
+  expect(await fetchLatest()).toMatchObject({ canUndo: false });
+});
+
+it.each(['2026-11-01', '2026-11-05'])(
+  'restores the catalogue after a price list of %s',
+  async (date) => {
+    server.clock.setDate(date);
+    const expected = await pullBooks();
+    await uploadFile(owner, '/imports/products', 'Item,Rate\nCow milk,62\nBread,40').expect(200);
+
+    await undoLatest('products');
+
+    expect(await pullBooks()).toEqual(expected);
+  },
+);
