@@ -3,6 +3,7 @@ export { billing } from './billing';
 export { catalogue } from './catalogue';
 export { common } from './common';
 export { crash } from './crash';
+export { customerEditor } from './customerEditor';
 export { customers } from './customers';
 export { dataExport } from './dataExport';
 export { dataImport } from './dataImport';

@@ -13,6 +13,7 @@ import {
 import { useBusiness, usePermission } from '../../../hooks';
 import { LANGUAGE_OPTIONS } from '../../../i18n/languages';
 import type { CustomerFormValues } from './customerForm';
+import { DeliveryInstructionField } from './deliveryFields';
 import { OpeningBalanceFields } from './OpeningBalanceFields';
 
 interface AdditionalCustomerFieldsProps {
@@ -59,6 +60,7 @@ export function AdditionalCustomerFields({
             isOptional
           />
         ))}
+      <DeliveryInstructionField control={control} name="deliveryInstruction" />
       <FormTextField
         control={control}
         name="notes"

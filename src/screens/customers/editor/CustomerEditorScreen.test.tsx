@@ -60,3 +60,40 @@ it('has no amount fields for a member who cannot manage payments', async () => {
   expect(screen.getByLabelText('Notes')).toBeVisible();
   expect(screen.queryByText('₹')).toBeNull();
 });
+
+it('takes the name and the chosen mobile number from a contact', async () => {
+  const app = await renderStackScreen(CustomerEditorScreen, undefined);
+  app.device.pickContact.mockResolvedValue({
+    name: 'Ravi Joshi',
+    phoneNumbers: ['020 2000 0001', '+91 98765 43210', '91234 56780'],
+  });
+
+  await pressButton('Pick from contacts');
+  await selectOption('9123456780');
+
+  expect(await saveAndGetPayload(app)).toMatchObject({ name: 'Ravi Joshi', phone: '9123456780' });
+});
+
+it('offers the settings when contacts are denied', async () => {
+  const app = await renderStackScreen(CustomerEditorScreen, undefined);
+  app.device.pickContact.mockResolvedValue('denied');
+
+  await pressButton('Pick from contacts');
+  await pressButton('Open settings');
+
+  expect(app.device.openAppSettings).toHaveBeenCalled();
+});
+
+it('adds a duplicate only once that is confirmed', async () => {
+  const app = await renderStackScreen(CustomerEditorScreen, undefined, {
+    rows: { customers: [buildCustomer({ name: 'Ravi Joshi' })] },
+  });
+  await typeText('Name', 'ravi joshi');
+
+  await pressButton('Save');
+  await screen.findByText('Already a customer?');
+  expect(await app.listQueuedItems()).toEqual([]);
+  await pressButton('Add as another customer');
+
+  await waitFor(async () => expect(await app.listQueuedItems()).toHaveLength(1));
+});

@@ -12,11 +12,13 @@ import {
   useZodForm,
 } from '../../../components';
 import { useService } from '../../../hooks';
+import { useHasBuildings } from '../../../hooks/queries/customerEditor';
 import { useCustomerFormData, type CustomerFormData } from '../../../hooks/queries/customers';
 import { saveCustomer } from '../../../services/customers';
 import { listContainerTypes } from '../../returnables/HeldContainersCard';
 import type { StackScreenProps } from '../../shared/params';
 import { AdditionalCustomerFields } from './AdditionalCustomerFields';
+import { ContactPickerButton } from './ContactPickerButton';
 import {
   customerFormSchema,
   NEW_CUSTOMER_VALUES,
@@ -24,7 +26,9 @@ import {
   toSaveInput,
   type CustomerFormValues,
 } from './customerForm';
+import { BuildingFields } from './deliveryFields';
 import { StopPositionField } from './StopPositionField';
+import { useDuplicateCheck } from './useDuplicateCheck';
 import { useRouteChoices } from './useRouteChoices';
 
 type CustomerEditorProps = StackScreenProps<'CustomerEditor'>;
@@ -50,8 +54,14 @@ function CustomerForm({
         },
   );
   const { control } = form;
+  const { confirmNewCustomer, duplicateSheet } = useDuplicateCheck();
+  const hasBuildings = useHasBuildings();
+  const buildingFields = (
+    <BuildingFields control={control} flatName="flat" buildingName="building" />
+  );
 
   async function submitCustomer(values: CustomerFormValues): Promise<void> {
+    if (!original && !(await confirmNewCustomer(values))) return;
     const customerId = await save(toSaveInput(values, original));
     showToast(t('common.saved'));
     if (original) navigation.goBack();
@@ -64,6 +74,13 @@ function CustomerForm({
       form={form}
       onSubmit={submitCustomer}
     >
+      {!original && (
+        <ContactPickerButton
+          onPick={(field, value) =>
+            form.setValue(field, value, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      )}
       <FormTextField
         control={control}
         name="name"
@@ -73,6 +90,7 @@ function CustomerForm({
         autoFocus={!original}
       />
       <FormPhoneField control={control} name="phone" label={t('common.phone')} isOptional />
+      {hasBuildings && buildingFields}
       <FormTextField
         control={control}
         name="addressLine"
@@ -93,12 +111,14 @@ function CustomerForm({
       )}
       <StopPositionField control={control} customer={original} />
       <MoreOptions>
+        {!hasBuildings && buildingFields}
         <AdditionalCustomerFields
           control={control}
           isNew={!original}
           containerTypes={listContainerTypes(formData.products)}
         />
       </MoreOptions>
+      {duplicateSheet}
     </FormScreen>
   );
 }

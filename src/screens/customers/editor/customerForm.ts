@@ -26,6 +26,9 @@ export const basicCustomerSchema = openingBalanceSchema.extend({
   name: nameField,
   phone: phoneField.nullable(),
   addressLine: addressField,
+  building: shortTextField.nullable(),
+  flat: shortTextField.nullable(),
+  deliveryInstruction: addressField.nullable(),
   routeId: idField.nullable(),
 });
 
