@@ -116,6 +116,8 @@ export const ENDPOINT_SAMPLES: SampleRequest[] = [
   { title: 'confirmCustomerImport', access: CUSTOMER_IMPORT_FLAGS, build: buildCustomerFile },
   { title: 'previewProductImport', access: ['manage_catalogue'], build: buildProductFile },
   { title: 'confirmProductImport', access: ['manage_catalogue'], build: buildProductFile },
+  { title: 'getLatestImport', access: CUSTOMER_IMPORT_FLAGS, build: () => ({ params: { kind: 'customers' } }) },
+  { title: 'undoImport', access: CUSTOMER_IMPORT_FLAGS, build: () => ({ params: { kind: 'customers' }, body: { importId: randomUUID() } }) },
   { title: 'getMonthReport', access: REPORT_FLAGS, build: () => ({ query: { month: BILLED_MONTH } }) },
   ...['customers', 'deliveries', 'invoices', 'payments', 'ledger'].map((kind) => (
     { title: `downloadExport of ${kind}`, access: REPORT_FLAGS, build: () => ({ params: { kind }, query: { ...DATE_RANGE, language: 'en' } }) }
