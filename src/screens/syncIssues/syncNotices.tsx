@@ -9,7 +9,7 @@ import { useIsDataStale, useLastUpdatedText } from './useSyncTimes';
 /** A sync at launch usually ends within this time, and the notice would only make the list jump. */
 const STALE_NOTICE_DELAY_MS = 2000;
 
-export function ClockSkewNotice(): ReactElement | null {
+function ClockSkewNotice(): ReactElement | null {
   const { t } = useTranslation();
   const isClockSkewed = useAppSelector(({ sync }) => sync.isClockSkewed);
   if (!isClockSkewed) return null;

@@ -49,12 +49,8 @@ async function requireUpdatedRow(context: MemberWriteContext, item: OutboxItem):
   if (!(await source.wasDeleted(table, id))) await loadRow(source, table, id);
 }
 
-/**
- * A replayed item is kept out of Needs review while its cause may be a write that is not back yet:
- * a row on any other phone, or a route or flag until the owner has confirmed the team.
- */
+/** Until the team is confirmed, a lost route or flag may still come back, so a review waits too. */
 function requireFinalOutcome(outcome: ItemOutcome | undefined, isTeamConfirmed: boolean): void {
-  if (outcome === 'NOT_FOUND') throw new HttpError(404, outcome, 'item refers to a missing row');
   if (!outcome || isTeamConfirmed || FINAL_OUTCOMES.includes(outcome)) return;
   throw new HttpError(403, 'TEAM_UNCONFIRMED', 'review waits for the team to be confirmed');
 }
