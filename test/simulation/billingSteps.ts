@@ -15,6 +15,9 @@ import type { Simulation } from './types';
 // The owner's online actions. They skip the push that the app does first, which makes late marks
 // more frequent.
 
+/** An entry for a deleted row, or beyond the deposit, stays in Needs review until it is dismissed. */
+const UNACCEPTABLE_REASONS = ['NOT_FOUND', 'AMOUNT_EXCEEDS_DEPOSIT'];
+
 function getOwnerApi(simulation: Simulation): HttpClient {
   return getOwnerPhone(simulation).runtime.api;
 }
@@ -112,7 +115,8 @@ export async function acceptAllReviews(simulation: Simulation): Promise<void> {
     const { decisions } = await api.post('/reviews/accept', { body: { ids: [review.id] } });
     const errorCode = decisions[0]?.errorCode;
     if (!errorCode) continue;
-    checkRefusal(simulation, review.entity, errorCode, review);
+    if (!UNACCEPTABLE_REASONS.includes(errorCode))
+      checkRefusal(simulation, review.entity, errorCode, review);
     await api.post('/reviews/{id}/dismiss', { path: { id: review.id } });
   }
 }

@@ -42,6 +42,7 @@ export function runRestore(simulation: Simulation): Promise<void> {
     for (const phone of phones) await syncPhone(phone);
 
     await backend.restoreDatabase();
+    simulation.wasRestored = true;
     simulation.recordEvent('database restored');
     const firstPhones = random.pickSubset(phones).reverse();
     for (const phone of new Set([...firstPhones, ...phones])) await replayItems(simulation, phone);

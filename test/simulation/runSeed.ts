@@ -48,6 +48,7 @@ export async function runSeed(
     random: createRandom(seed),
     now: START_TIME,
     isMidnightJobDue: false,
+    wasRestored: false,
     model: createModel(START_TIME),
     intents: new Map(),
     markTimes: new Map(),

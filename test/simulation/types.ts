@@ -30,6 +30,7 @@ export interface Simulation {
   now: number;
   /** True from the start of a day until the server has generated its lines. */
   isMidnightJobDue: boolean;
+  wasRestored: boolean;
   model: Model;
   /** The intent of each outbox item that is not in the books yet, by `clientId`. */
   intents: Map<string, Intent>;

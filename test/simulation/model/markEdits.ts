@@ -12,8 +12,10 @@ function openLine(model: Model, key: LineKey, { productId, shift, scheduledQuant
   const { quantity } = key.subscriptionId
     ? getScheduledGoods(model, key.subscriptionId, key.date)
     : line.scheduled;
-  const isCorrection = model.arrival.isAccepted && isBilled(model, key.customerId, key.date);
-  line.isStopped = quantity === 0 && !isCorrection;
+  const isConfirmed =
+    isBilled(model, key.customerId, key.date) &&
+    (model.arrival.isAccepted || line.outcome.status === 'delivered');
+  line.isStopped = quantity === 0 && !isConfirmed;
   line.version = model.arrival.version;
   return line;
 }
