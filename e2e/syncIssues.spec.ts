@@ -34,7 +34,8 @@ test('two phones that return the same bottle offline end with one explained revi
   await secondApp.setOffline(false);
   await secondApp.pressButton('1 issue');
 
-  await expect(secondApp.getText('This customer has none to return.')).toBeVisible();
+  await expect(secondApp.getText('Sent to the owner')).toBeVisible();
+  await expect(secondApp.getText('That is more than this customer has.')).toBeVisible();
   expect(await listServerRows(owner, 'customers')).toMatchObject([{ bottleCount: 0 }]);
 });
 

@@ -32,7 +32,7 @@ export const sync = {
     'Your entries are saved on this phone. They are sent as soon as there is internet.',
   syncNow: 'Sync now',
   clockSkew: 'This phone’s date or time is wrong. Set it to automatic in the phone’s settings.',
-  notAccepted: 'Not in the books',
+  listTitle: 'Entries to check',
   emptyTitle: 'No issues',
   emptyMessage: 'An entry that cannot be accepted appears here, with the reason.',
   retry: 'Retry',

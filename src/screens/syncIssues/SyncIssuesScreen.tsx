@@ -120,7 +120,7 @@ export function SyncIssuesScreen(): ReactElement {
             header={
               <Column>
                 <SyncStatusCard />
-                {issues.length > 0 && <SectionTitle title={t('sync.notAccepted')} />}
+                {issues.length > 0 && <SectionTitle title={t('sync.listTitle')} />}
                 {issues.filter(({ item }) => !isSentForReview(item)).length > 1 && (
                   <RetryAllButton />
                 )}

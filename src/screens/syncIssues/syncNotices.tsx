@@ -16,7 +16,7 @@ function ClockSkewNotice(): ReactElement | null {
   return <InlineNotice tone="warning" icon="time-outline" message={t('sync.clockSkew')} />;
 }
 
-export function UpdateRequiredNotice(): ReactElement | null {
+function UpdateRequiredNotice(): ReactElement | null {
   const getErrorMessage = useErrorMessage();
   const code = useUpdateRequiredCode();
   if (!code) return null;
