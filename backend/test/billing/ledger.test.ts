@@ -150,8 +150,9 @@ describe('a deposit entry', () => {
 
     expect(error).toMatchObject({
       code: 'AMOUNT_EXCEEDS_DEPOSIT',
-      details: { depositPaise: 30_000 },
+      details: { isSentForReview: true },
     });
+    expect((await pullAccountRows(owner)).customer.depositPaise).toBe(30_000);
   });
 
   it('posts once when it is sent again under a new clientId', async () => {
