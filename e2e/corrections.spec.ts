@@ -80,7 +80,7 @@ for (const { buttonName, expectedBalancePaise } of [
     await expect(lateSkip).rejects.toThrow('PERIOD_LOCKED');
     await app.open(owner);
     await app.pressButton('Review');
-    await expect(app.getText('Cow milk: 1 L not delivered')).toBeVisible();
+    await expect(app.getText('Cow milk · Skipped')).toBeVisible();
     expect(await listAccessibilityViolations(app.page)).toEqual([]);
 
     await app.pressButton(buttonName);

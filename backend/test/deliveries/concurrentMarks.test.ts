@@ -44,6 +44,17 @@ async function runSyncs(
   return stop;
 }
 
+/** Pulls now, and returns a sync that sends the edit without pulling again. */
+async function queueEdit(
+  client: MemberClient,
+  entity: string,
+  payload: object,
+): Promise<() => Promise<unknown>> {
+  const pulledVersion = (await pullPage(client)).syncVersion;
+  const items = [{ clientId: randomUUID(), entity, payload }];
+  return () => client.post('/outbox', { items, pulledVersion }).expect(200);
+}
+
 async function fetchDeliveredQuantities(owner: MemberClient): Promise<number[]> {
   const lines = await fetchDeliveries(owner, date);
   return lines.filter((line) => line.status === 'delivered').map((line) => line.deliveredQty);
@@ -96,15 +107,11 @@ describe.each([
   it('Mark the rest on a paused home goes to review', async () => {
     const stop = await createStaffedStop(server);
     const { owner, subscriptionId } = stop;
-    const pulledVersion = (await pullPage(owner)).syncVersion;
-    const items = [
-      {
-        clientId: randomUUID(),
-        entity: 'pause',
-        payload: { id: randomUUID(), subscriptionId, fromDate: date },
-      },
-    ];
-    const pushPause = () => owner.post('/outbox', { items, pulledVersion }).expect(200);
+    const pushPause = await queueEdit(owner, 'pause', {
+      id: randomUUID(),
+      subscriptionId,
+      fromDate: date,
+    });
 
     for (const sync of arrangeSyncs(
       pushPause,
@@ -133,6 +140,23 @@ describe.each([
     expect(await fetchReviewItems(owner)).toMatchObject([
       { reason: 'DELIVERY_STOPPED', amountPaise: 6000 },
     ]);
+  });
+
+  it("Mark the rest on a deactivated customer's order goes to review", async () => {
+    const order = { id: randomUUID(), subscriptionId: null };
+    const stop = await runSyncs([buildSync('owner', ['00:10', { ...order, status: undefined }])]);
+    const pushDeactivation = await queueEdit(stop.owner, 'customer', {
+      id: stop.customerId,
+      active: false,
+    });
+
+    for (const sync of arrangeSyncs(
+      pushDeactivation,
+      buildSync('staff', ['05:20', { ...order, markSource: 'bulk' }]),
+    ))
+      await sync(stop);
+
+    expect(await fetchReviewItems(stop.owner)).toMatchObject([{ reason: 'DELIVERY_STOPPED' }]);
   });
 
   it('the owner is shown both of two taps that differ', async () => {
@@ -241,16 +265,13 @@ it('keeps a bulk mark that the owner had pulled before pausing its date', async 
   const { owner, subscriptionId } = await runSyncs([
     buildSync('staff', ['05:20', { markSource: 'bulk' }]),
   ]);
-  const items = [
-    {
-      clientId: randomUUID(),
-      entity: 'pause',
-      payload: { id: randomUUID(), subscriptionId, fromDate: date },
-    },
-  ];
-  const pulledVersion = (await pullPage(owner)).syncVersion;
+  const pushPause = await queueEdit(owner, 'pause', {
+    id: randomUUID(),
+    subscriptionId,
+    fromDate: date,
+  });
 
-  await owner.post('/outbox', { items, pulledVersion }).expect(200);
+  await pushPause();
 
   expect(await fetchDeliveredQuantities(owner)).toEqual([1]);
 });

@@ -54,6 +54,7 @@ export const reviews = {
   accepted: 'Accepted',
   dismissed: 'Dismissed: {{name}}',
   conflict: {
+    you: 'You',
     booked: '{{name}} (in your books now)',
     keep: 'Keep this',
     replace: 'Use this instead',

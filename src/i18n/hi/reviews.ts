@@ -54,6 +54,7 @@ export const reviews: typeof source = {
   accepted: 'मंज़ूर किया',
   dismissed: 'नामंज़ूर किया: {{name}}',
   conflict: {
+    you: 'आप',
     booked: '{{name}} (अभी हिसाब में)',
     keep: 'यही रखें',
     replace: 'इसे सही मानें',

@@ -55,6 +55,7 @@ export const reviews: typeof source = {
   accepted: 'मंजूर केले',
   dismissed: 'नामंजूर केले: {{name}}',
   conflict: {
+    you: 'तुम्ही',
     booked: '{{name}} (सध्या हिशोबात)',
     keep: 'हीच ठेवा',
     replace: 'ही बरोबर धरा',

@@ -137,7 +137,14 @@ function ConflictChoices(props: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
   const { item } = props;
   const { recordedText, bookedText } = useReviewTexts(item);
-  const bookedNames = [...new Set(item.lines.flatMap((line) => line.previousMemberName ?? []))];
+  const { id: ownId } = useMember();
+  const getName = (id: string | null, name: string | null): string | null =>
+    id === ownId ? t('reviews.conflict.you') : name;
+  const bookedNames = [
+    ...new Set(
+      item.lines.flatMap((line) => getName(line.previousMemberId, line.previousMemberName) ?? []),
+    ),
+  ];
   return (
     <>
       <Typography variant="caption" color="textSecondary">
@@ -150,7 +157,7 @@ function ConflictChoices(props: ReviewCardProps): ReactElement {
       </Column>
       <Divider />
       <Column gap="xs">
-        <Typography>{item.memberName}</Typography>
+        <Typography>{getName(item.memberId, item.memberName)}</Typography>
         <Typography variant="bodyStrong">{recordedText}</Typography>
         <AmountRow item={item} />
         <DecisionButton {...props} action="accept" label={t('reviews.conflict.replace')} />

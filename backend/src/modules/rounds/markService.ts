@@ -204,11 +204,16 @@ export async function disputeUnseenBulkMarks(
   const fromDate = lines.map((line) => line.date).reduce(getEarlierDate);
   const schedulesById = indexSchedules(await loadSchedules(context, filter, fromDate));
   const getStop = createRowLookup('customers', await listStopPolicies(context, filter));
+  // Deactivating a customer cancels their orders too.
+  const isStopped = (line: Delivery): boolean =>
+    line.subscriptionId === null
+      ? !getStop(line.customerId).active
+      : isUnscheduled(line, schedulesById);
   const rules = { getPricePaise: () => null, isStopped: true };
   await saveLineUpdates(
     context,
     lines
-      .filter((line) => isUnscheduled(line, schedulesById) && !isStopLocked(getStop, line))
+      .filter((line) => isStopped(line) && !isStopLocked(getStop, line))
       .map((stored) => ({ stored, line: resolveMarks(stored, listMarks(stored), rules) })),
   );
 }

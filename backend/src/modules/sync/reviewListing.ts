@@ -70,12 +70,15 @@ function toReviewItem(
       status,
       previousStatus: current.status,
       previousQty: correction.previousQty,
+      previousMemberId: current.markedBy,
       previousMemberName: memberNames.get(current.markedBy) ?? null,
       deliveredQty: correction.deliveredQty,
       recordedStatus: recorded.status,
       recordedQty: recorded.status === 'skipped' ? 0 : getPlannedQuantity(recorded),
     })),
-    subject: reviewSubjectSchema.parse(change.payload),
+    subject: reviewSubjectSchema.parse(
+      change.payload satisfies ReviewItem['subject'] & Record<string, unknown>,
+    ),
     isLocked: isLockedMark(record),
   };
 }

@@ -17,6 +17,7 @@ const reviewLineSchema = z
     status: z.enum(DELIVERY_LINE_STATUSES).describe('After accepting.'),
     previousStatus: z.enum(DELIVERY_LINE_STATUSES),
     previousQty: z.number(),
+    previousMemberId: z.uuid().nullable(),
     previousMemberName: z
       .string()
       .nullable()
