@@ -15,6 +15,7 @@ import {
   Typography,
   type IconName,
 } from '../../components';
+import { useMember } from '../../hooks';
 import type { ReviewItem } from '../../hooks/queries/reviews';
 import { canAccept, isConflict, isMoneyEntry } from './reviewRows';
 import { useReviewTexts } from './useReviewTexts';
