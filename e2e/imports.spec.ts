@@ -79,7 +79,7 @@ test('reports the real count when the first response is lost', async ({ app, own
     { times: 1 },
   );
   await app.pressButton('Add 1 customer');
-  await expect(app.getText(/No internet/)).toBeVisible();
+  await expect(app.getText(/Could not connect/)).toBeVisible();
 
   await app.pressButton('Add 1 customer');
 

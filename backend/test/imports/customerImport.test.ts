@@ -163,7 +163,11 @@ describe('a second import', () => {
 
     expect(summary).toMatchObject({
       customerCount: 0,
-      warnings: [{ code: 'CUSTOMER_EXISTS', rows: [2, 3, 4] }],
+      updatedCustomerCount: 0,
+      warnings: [
+        { code: 'OPENING_VALUE_REPEATED', rows: [3] },
+        { code: 'CUSTOMER_EXISTS', rows: [2, 3, 4] },
+      ],
     });
     expect(await loadStoredCustomers(owner)).toEqual(expected);
   });
@@ -185,12 +189,13 @@ describe('a second import', () => {
     expect(await importFile(FILE)).toMatchObject({ customerCount: 0 });
   });
 
-  it('adds only the rows that are new', async () => {
+  it('adds the new customer, and completes the one who was typed in', async () => {
     await createCustomer(owner, { name: 'RAVI', phone: '9123456780', addressLine: '' });
 
     expect(await importFile(FILE)).toMatchObject({
       customerCount: 1,
-      openingBalanceTotalPaise: 50_000,
+      updatedCustomerCount: 1,
+      openingBalanceTotalPaise: 40_000,
     });
   });
 });

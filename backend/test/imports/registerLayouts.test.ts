@@ -61,6 +61,12 @@ describe('a quantity without a Product column', () => {
     ]);
   });
 
+  it.each(['0,5', '#REF!', 'half'])('reports the unreadable quantity %s', async (value) => {
+    const { errors } = await previewCustomers(owner, `Name,Morning,Evening\nLata,1,"${value}"`);
+
+    expect(errors).toMatchObject([{ row: 2, column: 'C', value }]);
+  });
+
   it('refuses one rate for two products', async () => {
     await createProduct(owner, { name: 'Buffalo milk' });
 
@@ -114,11 +120,17 @@ describe('a column of numbers', () => {
     });
   });
 
-  it('blocks the import while its meaning is unknown', async () => {
-    const { body } = await uploadFile(owner, '/imports/customers', 'Name,Khata\nLata,700');
+  it.each(['700', '7,00'])(
+    'such as %s blocks the import while its meaning is unknown',
+    async (cell) => {
+      const { body } = await uploadFile(owner, '/imports/customers', `Name,Khata\nLata,"${cell}"`);
 
-    expect(body).toMatchObject({ status: 422, details: { errors: [{ code: 'COLUMN_UNMAPPED' }] } });
-  });
+      expect(body).toMatchObject({
+        status: 422,
+        details: { errors: [{ code: 'COLUMN_UNMAPPED' }] },
+      });
+    },
+  );
 
   it.each([
     ['column.1:openingDue', 70_000],

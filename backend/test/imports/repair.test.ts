@@ -66,6 +66,7 @@ describe('a corrected contact', () => {
     ['Name,Due\nLata More,700', 'Name,Due\nLata Moer,750'],
     ['Name,Phone\nLata,9876543210', 'Name,Phone\nLata,9876543211'],
     ['Name,Flat\nLata,502', 'Name,Flat,Society\nLata,502,Shanti'],
+    ['Name,Flat,Due\nLata,502,700', 'Name,Flat,Due\nMrs More,502,700'],
     ['Name,Flat,Due\nLata,502,700', 'Name,Flat,Due\nLata,503,700'],
   ])('is a question when fewer than two parts agree: %j', async (file, correctedFile) => {
     await importCustomers(owner, file);

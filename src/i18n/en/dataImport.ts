@@ -80,7 +80,7 @@ export const dataImport = {
     quantityUnit: 'What do the numbers under “{{subject}}” count?',
     total: 'Is “{{subject}}” in row {{row}} a total?',
     sameCustomer: 'Is {{subject}} in row {{row}} the customer in row {{detail}}?',
-    storedCustomer: 'Is {{subject}} your customer {{detail}}?',
+    storedCustomer: 'Is this the same customer?\nIn the file: {{subject}}\nIn Pheri: {{detail}}',
     extraSubscription:
       '{{subject}} already takes something that is not in this file. Add {{detail}} as well?',
   },

@@ -80,7 +80,7 @@ export const dataImport: typeof source = {
     quantityUnit: '“{{subject}}” के अंक किसमें हैं?',
     total: 'क्या पंक्ति {{row}} का “{{subject}}” कुल जोड़ है?',
     sameCustomer: 'क्या पंक्ति {{row}} के {{subject}} पंक्ति {{detail}} वाले ही ग्राहक हैं?',
-    storedCustomer: 'क्या {{subject}} आपके ग्राहक {{detail}} ही हैं?',
+    storedCustomer: 'क्या यह वही ग्राहक हैं?\nफ़ाइल में: {{subject}}\nफेरी में: {{detail}}',
     extraSubscription: '{{subject}} की एक बंधी इस फ़ाइल में नहीं है। उसके साथ {{detail}} भी जोड़ें?',
   },
   answers: {

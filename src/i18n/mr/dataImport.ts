@@ -80,7 +80,7 @@ export const dataImport: typeof source = {
     quantityUnit: '“{{subject}}” मधले आकडे कशात आहेत?',
     total: 'ओळ {{row}} मधले “{{subject}}” ही एकूण बेरीज आहे का?',
     sameCustomer: 'ओळ {{row}} मधले {{subject}} हे ओळ {{detail}} मधलेच ग्राहक आहेत का?',
-    storedCustomer: '{{subject}} हे तुमचे ग्राहक {{detail}} आहेत का?',
+    storedCustomer: 'हे तेच ग्राहक आहेत का?\nफाइलमध्ये: {{subject}}\nफेरीमध्ये: {{detail}}',
     extraSubscription: '{{subject}} यांचा एक रतीब या फाइलमध्ये नाही. त्यासोबत {{detail}} पण जोडायचे?',
   },
   answers: {

@@ -51,6 +51,16 @@ function ImportWarnings({ summary }: { summary: ImportSummary }): ReactElement {
   );
 }
 
+/** False where there is only one choice, or the subject is the suggested product's own name. */
+function isAssumption({
+  suggestion,
+  options,
+  subject,
+}: ImportSummary['questions'][number]): boolean {
+  const suggested = options.find(({ value }) => value === suggestion);
+  return suggested !== undefined && options.length > 1 && suggested.label !== subject;
+}
+
 interface PreviewContentProps {
   kind: ImportKind;
   summary: ImportSummary;
@@ -101,7 +111,7 @@ export function PreviewContent({
       <ImportWarnings summary={summary} />
       <QuestionsCard
         title={t('dataImport.suggestedAnswers')}
-        questions={questions.filter(({ suggestion }) => suggestion !== null)}
+        questions={questions.filter(isAssumption)}
         onAnswer={onAnswer}
       />
       {'sampleCustomers' in summary && summary.errorCount === 0 && (

@@ -3,7 +3,7 @@ import * as tables from '../../../db/schema/index.ts';
 import { groupBy, indexById } from '../../../domain/collections.ts';
 import { addDays, getLaterDate, isDateInRange, sortVersions } from '../../../domain/dates.ts';
 import type { Language } from '../../../domain/enums.ts';
-import { IMPORT_FIELDS } from '../../../domain/importFields.ts';
+import { IMPORT_FIELDS, type ImportField } from '../../../domain/importFields.ts';
 import { listLaterVersions } from '../../../domain/priceEdits.ts';
 import {
   buildPriceIndex,
@@ -48,10 +48,9 @@ interface CellContext {
   pricesByCustomerId: ReadonlyMap<string | null, readonly PriceVersion[]>;
 }
 
-/** The held containers have one column per type instead, and the building includes its wing. */
-const FIELDS = IMPORT_FIELDS.customers.filter(
-  (field) => field !== 'containers' && field !== 'wing',
-);
+/** Other columns hold these: one for each container type, the building and the opening due. */
+const OMITTED_FIELDS: readonly ImportField[] = ['containers', 'wing', 'advance'];
+const FIELDS = IMPORT_FIELDS.customers.filter((field) => !OMITTED_FIELDS.includes(field));
 
 function buildIdentityCells(customer: CustomerRecord, customerIndex: number): ImportableRow {
   return {

@@ -1,4 +1,5 @@
 import { parseAmountCell } from './amounts.ts';
+import { parseDateCell } from './dates.ts';
 import { parseMeasureCell } from './measures.ts';
 
 // For cells whose field is not known yet.
@@ -15,4 +16,13 @@ export function parseNumberCell(text: string): number | null {
   if (!text || text.length > MAX_NUMBER_LENGTH) return null;
   const amountPaise = parseAmountCell(text);
   return amountPaise === null ? (parseMeasureCell(text)?.value ?? null) : amountPaise / 100;
+}
+
+/** Also true of numbers that no field accepts, such as "0,5" or "1+1". */
+export function resemblesNumber(text: string): boolean {
+  if (text.length > MAX_NUMBER_LENGTH) return false;
+  return (
+    parseNumberCell(text) !== null ||
+    (/\p{N}/u.test(text) && !/\p{L}/u.test(text) && !parseDateCell(text))
+  );
 }

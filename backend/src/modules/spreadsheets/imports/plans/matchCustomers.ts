@@ -40,6 +40,7 @@ function listCandidateKeys({ name, phone, address }: Identity): string[] {
     `nameAndAddress:${name},${address}`,
     `nameStart:${name.slice(0, NAME_END_LENGTH)},${phone},${address}`,
     `nameEnd:${name.slice(-NAME_END_LENGTH)},${phone},${address}`,
+    ...(address ? [`address:${address}`] : []),
     ...(phone ? [`phone:${phone}`, `phoneAndAddress:${phone},${address}`] : []),
   ];
 }
@@ -74,22 +75,30 @@ function askMatch(
   };
 }
 
+/** With the same due, one agreeing part is enough to ask. */
+function repeatsDue({ identity, rows }: CustomerRows, entry: StoredEntry): boolean {
+  const { balancePaise } = entry.stored;
+  return (
+    balancePaise !== 0 &&
+    rows.some(({ values }) => values.openingDue === balancePaise) &&
+    (['name', 'phone', 'address'] as const).some(
+      (part) => identity[part] !== '' && identity[part] === entry.identity[part],
+    )
+  );
+}
+
 function matchCandidates(
   context: CustomerPlanContext,
   group: CustomerRows,
   candidates: readonly StoredEntry[],
 ): CustomerMatch | null {
-  const { openingDue } = group.rows[0].values;
   const entriesByResult = groupBy(candidates, ({ identity }) =>
     compareIdentities(group.identity, identity),
   );
   const sameEntries = entriesByResult.get('same');
   const entry =
     (sameEntries ?? entriesByResult.get('similar'))?.[0] ??
-    candidates.find(
-      ({ stored, identity }) =>
-        identity.name === group.identity.name && openingDue && stored.balancePaise === openingDue,
-    );
+    candidates.find((candidate) => repeatsDue(group, candidate));
   return entry ? askMatch(context, group, entry.stored, sameEntries?.length === 1) : null;
 }
 

@@ -11,8 +11,9 @@ import type { Product } from '../../../../domain/product.ts';
 import { findTitleField } from '../cells/headers.ts';
 import { SERIAL_NUMBER_TITLES, UNUSED_NUMBER_TITLES } from '../cells/headerSynonyms.ts';
 import { createWordSet } from '../../../../domain/matchKey.ts';
-import { isBlankCell, parseNumberCell } from '../cells/numbers.ts';
+import { isBlankCell, parseNumberCell, resemblesNumber } from '../cells/numbers.ts';
 import { splitPackText } from '../cells/measures.ts';
+import { BOOLEAN_WORDS } from '../cells/vocabulary.ts';
 import { buildCellError, reportError, type Diagnostics } from './diagnostics.ts';
 import {
   assignColumnProducts,
@@ -54,7 +55,7 @@ function isMostly(texts: readonly string[], predicate: (text: string) => boolean
 }
 
 function hasNumbers(table: Table, column: Column): boolean {
-  return isMostly(listSamples(table, column), (text) => parseNumberCell(text) !== null);
+  return isMostly(listSamples(table, column), resemblesNumber);
 }
 
 function hasSerialNumbers(table: Table, column: Column): boolean {
@@ -72,8 +73,14 @@ function inferField(
   { kind, activeProducts }: ColumnOptions,
 ): ImportField | null {
   const { field, title } = column;
-  if (field === 'quantity' && !findTitleField(title, kind))
-    return hasNumbers(table, column) ? field : null;
+  if (field === 'quantity' && !findTitleField(title, kind)) {
+    // A Morning column of Yes and No holds no quantities.
+    return listSamples(table, column).every(
+      (text) => !resemblesNumber(text) && BOOLEAN_WORDS.parse(text) !== null,
+    )
+      ? null
+      : field;
+  }
   if (field) return field;
   if (kind === 'products') {
     const hasPacks = isMostly(listSamples(table, column), (text) => {

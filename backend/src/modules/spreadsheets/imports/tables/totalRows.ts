@@ -42,7 +42,7 @@ interface RowFacts {
   hasAmount: boolean;
   /** Of the rows above whose sums equal every number of this row, or 0. */
   summedRowCount: number;
-  /** Every number is under half of its column's sum, or no row is above. */
+  /** Every number is at most half of its section's sum, or no row is above. */
   isTooSmall: boolean;
   isLast: boolean;
 }
