@@ -11,6 +11,9 @@ import { BUILDINGS } from './migrations/005-buildings';
 import { MARK_HISTORY } from './migrations/006-markHistory';
 import { RETAINED_ITEMS } from './migrations/007-retainedItems';
 import { RUNNING_AMOUNTS } from './migrations/008-runningAmounts';
+import { PRODUCT_OPTIONS } from './migrations/009-productOptions';
+import { DOOR_SALES } from './migrations/010-doorSales';
+import { COLLECTIONS } from './migrations/011-collections';
 import type { Migration, StoredItem } from './migrations/migration';
 import { applyNewEffects } from './serverRows';
 
@@ -24,6 +27,9 @@ export const MIGRATIONS: readonly Migration[] = [
   MARK_HISTORY,
   RETAINED_ITEMS,
   RUNNING_AMOUNTS,
+  PRODUCT_OPTIONS,
+  DOOR_SALES,
+  COLLECTIONS,
 ];
 
 /** Uses the columns that `table` has now, which can differ from those of its row schema. */
