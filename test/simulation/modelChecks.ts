@@ -165,7 +165,11 @@ export async function checkDisputes(simulation: Simulation): Promise<void> {
   const decided = actual
     .filter(({ status }) => status !== 'pending')
     .map((item) => item.description);
-  const isUndecided = (description: string): boolean => !decided.includes(description);
+  const decidedLines = [...model.lines.values()]
+    .filter((line) => line.isDecided)
+    .map((line) => `${line.date} ${line.subscriptionId ?? 'order'}`);
+  const isUndecided = (description: string): boolean =>
+    ![...decided, ...decidedLines].some((prefix) => description.startsWith(prefix));
   compareDescriptions(
     simulation,
     'dispute',

@@ -17,6 +17,7 @@ function openLine(model: Model, key: LineKey, { productId, shift, scheduledQuant
     (model.arrival.isAccepted || line.outcome.status === 'delivered');
   line.isStopped = quantity === 0 && !isConfirmed;
   line.version = model.arrival.version;
+  if (model.arrival.isAccepted && isBilled(model, key.customerId, key.date)) line.isDecided = true;
   return line;
 }
 

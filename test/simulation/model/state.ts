@@ -79,6 +79,8 @@ export interface Line {
   version: number;
   /** Mark the rest does not count, because the line was stopped by someone who had not seen it. */
   isStopped: boolean;
+  /** The owner accepted a late mark after the bill, which settles the line's disputes. */
+  isDecided?: boolean;
   isAssumed: boolean;
   outcome: Outcome;
   /** Copied at `time` by the first delivered mark. */
