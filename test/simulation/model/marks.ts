@@ -1,5 +1,5 @@
 import { getDate } from './calendar';
-import type { Line, Mark, Outcome } from './state';
+import type { Arrival, Line, Mark, Outcome } from './state';
 
 // Which of a line's marks counts, and which the owner must be shown.
 
@@ -39,6 +39,17 @@ export function findWinningMark(line: Line): Mark | undefined {
     findLastTap(line) ??
     marks.find(({ status }) => status === 'skipped') ??
     (line.isStopped ? undefined : marks.find(isMarkRest))
+  );
+}
+
+/** True if Mark the rest delivered the line, and the sender of `arrival` did not know that. */
+export function hasUnseenMarkRest(line: Line, { memberId, seenVersion }: Arrival): boolean {
+  const mark = findWinningMark(line);
+  return (
+    mark !== undefined &&
+    isMarkRest(mark) &&
+    mark.memberId !== memberId &&
+    line.version > seenVersion
   );
 }
 

@@ -1,5 +1,5 @@
 import { addDays, getDate, listDates } from './calendar';
-import { ASSUMED_MARK_TIME, findWinningMark, getOutcome } from './marks';
+import { ASSUMED_MARK_TIME, findWinningMark, getOutcome, hasUnseenMarkRest } from './marks';
 import { getMarkPricePaise } from './prices';
 import { getScheduledGoods, isOnAssumedRoute } from './schedule';
 import { getEntry, isBilled, type Goods, type Line, type Model } from './state';
@@ -61,9 +61,7 @@ function followSchedule(model: Model, line: Line): void {
     if (line.isAssumed && closedDate && date < closedDate) return;
     const wasDue = line.scheduled.quantity > 0;
     line.scheduled = getScheduledGoods(model, subscriptionId, date);
-    const { seenVersion, memberId } = model.arrival;
-    if (wasDue)
-      line.isStopped = findWinningMark(line)?.memberId !== memberId && line.version > seenVersion;
+    if (wasDue) line.isStopped = hasUnseenMarkRest(line, model.arrival);
   }
   const isDue = line.scheduled.quantity > 0;
   line.isStopped &&= !isDue;

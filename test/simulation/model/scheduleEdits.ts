@@ -6,8 +6,10 @@ import {
   MIN_DATE,
   type DateRange,
 } from './calendar';
+import { hasUnseenMarkRest } from './marks';
+import { listLines } from './rounds';
 import { getRouteIdOn, getTermsOn } from './schedule';
-import { getEntry, type Line, type Model, type Subscription, type Terms } from './state';
+import { getEntry, isBilled, type Line, type Model, type Subscription, type Terms } from './state';
 
 // What people do to routes and subscriptions. Pauses and holidays are stored as they are entered.
 
@@ -82,6 +84,11 @@ export function deactivateCustomer(model: Model, customerId: string, date: strin
   }
   for (const order of listOpenOrders(model, date)) {
     if (order.customerId === customerId) order.scheduled.quantity = 0;
+  }
+  for (const line of listLines(model, customerId)) {
+    if (line.subscriptionId || isBilled(model, customerId, line.date)) continue;
+    line.isStopped ||= hasUnseenMarkRest(line, model.arrival);
+    if (line.isStopped) line.scheduled.quantity = 0;
   }
 }
 
