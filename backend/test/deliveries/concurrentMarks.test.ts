@@ -332,3 +332,15 @@ it('gives the same books and reviews for any order of marks, an Undo and a retur
     { seed: 15, numRuns: 10 },
   );
 });
+
+it('keeps an unseen bulk mark that an earlier edit had stopped knowingly', async () => {
+  const stop = await createStaffedStop(server);
+  const { owner, customerId, subscriptionId } = stop;
+  const pushStaleEdit = await queueEdit(owner, 'customer', { id: customerId, name: 'Asha Kale' });
+  await buildSync('staff', ['05:20', { markSource: 'bulk' }])(stop);
+  await applyItem(owner, 'pause', { id: randomUUID(), subscriptionId, fromDate: date });
+
+  await pushStaleEdit();
+
+  expect(await fetchDeliveredQuantities(owner)).toEqual([1]);
+});

@@ -12,12 +12,8 @@ export { convertAdjustmentsToMarks, skipPendingLines } from './billingMarkServic
 export { isDeliveryLocked, isPendingLine } from './deliveryRepository.ts';
 export { deliveryEndpoints } from './deliveryRoutes.ts';
 export { catchUpDeliveries, ensureDeliveriesGenerated } from './generationService.ts';
-export {
-  applyAcceptedMarks,
-  applyDeliveryItems,
-  clampMarkedAt,
-  disputeUnseenBulkMarks,
-} from './markService.ts';
+export { applyAcceptedMarks, applyDeliveryItems, clampMarkedAt } from './markService.ts';
+export { runWithUnseenMarkReview } from './markStopService.ts';
 export { midnightJob } from './midnightJob.ts';
 export { priceCorrectionEndpoints } from './priceCorrectionRoutes.ts';
 export { repriceDeliveries } from './priceCorrectionService.ts';

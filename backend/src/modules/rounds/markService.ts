@@ -1,5 +1,4 @@
 import type { MemberRecord, MemberWriteContext, WriteContext } from '../../db/contexts.ts';
-import { getEarlierDate } from '../../domain/dates.ts';
 import {
   listQuantityChanges,
   planLineChanges,
@@ -9,7 +8,7 @@ import {
 } from '../../domain/delivery.ts';
 import type { ReviewReason } from '../../domain/enums.ts';
 import { listDisputes } from '../../domain/markRanking.ts';
-import { getLineId, listMarks, resolveMarks, showsSameMark } from '../../domain/marks.ts';
+import { getLineId, showsSameMark } from '../../domain/marks.ts';
 import {
   canAccessRoute,
   hasPermission,
@@ -17,16 +16,8 @@ import {
   requireRouteAccess,
 } from '../../domain/permissions.ts';
 import { getRouteIdOn } from '../../domain/routeHistory.ts';
-import { createRowLookup } from '../../domain/writes.ts';
-import { loadSchedules } from '../customers/index.ts';
-import {
-  listBulkLinesAfter,
-  listReviewedStops,
-  listStopPolicies,
-  type DatedStop,
-  type StopPolicy,
-} from './deliveryRepository.ts';
-import { indexSchedules, isStopLocked, isUnscheduled, reconcileLine } from './lineRules.ts';
+import { listReviewedStops, type DatedStop, type StopPolicy } from './deliveryRepository.ts';
+import { isStopLocked, reconcileLine } from './lineRules.ts';
 import { saveLineUpdates, type LineUpdate } from './lineUpdateService.ts';
 import { loadMarkInputs, type MarkInputs } from './markInputs.ts';
 import { holdItems, restoreFormerAccess, type HeldItem, type ItemOutcome } from './reviewIntake.ts';
@@ -188,32 +179,4 @@ export async function applyAcceptedMarks(
     return isStopLocked(inputs.getStop, sent.payload) ? [] : stageLines(inputs, lines);
   });
   await saveLastUpdates(context, updates);
-}
-
-/**
- * Call after the member changed schedules on a phone that had pulled up to `pulledVersion`. A bulk
- * mark that they stopped without seeing it goes to Needs review, as if it had arrived afterwards.
- */
-export async function disputeUnseenBulkMarks(
-  context: MemberWriteContext,
-  pulledVersion: number,
-): Promise<void> {
-  const lines = await listBulkLinesAfter(context, pulledVersion);
-  if (lines.length === 0) return;
-  const filter = { customerIds: lines.map((line) => line.customerId) };
-  const fromDate = lines.map((line) => line.date).reduce(getEarlierDate);
-  const schedulesById = indexSchedules(await loadSchedules(context, filter, fromDate));
-  const getStop = createRowLookup('customers', await listStopPolicies(context, filter));
-  // Deactivating a customer cancels their orders too.
-  const isStopped = (line: Delivery): boolean =>
-    line.subscriptionId === null
-      ? !getStop(line.customerId).active
-      : isUnscheduled(line, schedulesById);
-  const rules = { getPricePaise: () => null, isStopped: true };
-  await saveLineUpdates(
-    context,
-    lines
-      .filter((line) => isStopped(line) && !isStopLocked(getStop, line))
-      .map((stored) => ({ stored, line: resolveMarks(stored, listMarks(stored), rules) })),
-  );
 }

@@ -4,13 +4,11 @@ import type { ReviewedChange } from '../../db/schema/index.ts';
 import { deliveryPayloadSchema } from '../../domain/delivery.ts';
 import { authorizeWrite, type SingleEntity } from '../../domain/entities.ts';
 import { HttpError, parseInput } from '../../domain/httpError.ts';
-import { hasPermission, type Permission } from '../../domain/permissions.ts';
 import type { WritePlan } from '../../domain/writes.ts';
 import {
   applyChanges,
   applyDeliveryItems,
   clampMarkedAt,
-  disputeUnseenBulkMarks,
   repriceDeliveries,
   restoreFormerAccess,
   type ItemOutcome,
@@ -21,16 +19,6 @@ import { holdRefusedItem } from './reviewTriage.ts';
 
 /** One item of any entity, or consecutive `delivery` items. */
 export type ItemGroup = [OutboxItem, ...OutboxItem[]];
-
-/** The entities that can stop a subscription's deliveries, and the flag that each needs. */
-const STOP_PERMISSIONS = new Map<string, Permission>([
-  ['pause', 'manage_subscriptions'],
-  ['holiday', 'manage_subscriptions'],
-  ['subscription', 'manage_subscriptions'],
-  ['subscriptionVersion', 'manage_subscriptions'],
-  ['customer', 'manage_customers'],
-  ['product', 'manage_catalogue'],
-]);
 
 function createRemovalError({ member }: MemberWriteContext): HttpError {
   return new HttpError(403, 'MEMBER_REMOVED', `member ${member.id} was removed`);
@@ -101,18 +89,4 @@ export async function runGroupHandler(
       ? createRemovalError(context)
       : error;
   }
-}
-
-/** Call after a batch is applied. A batch of marks or cash costs no statement. */
-export async function reviewUnseenMarks(
-  context: MemberWriteContext,
-  { items, pulledVersion }: { items: readonly OutboxItem[]; pulledVersion?: number },
-): Promise<void> {
-  const { member } = context;
-  const canStopDeliveries = items.some(({ entity }) => {
-    const permission = STOP_PERMISSIONS.get(entity);
-    return permission && member.status !== 'removed' && hasPermission(member, permission);
-  });
-  if (canStopDeliveries && pulledVersion !== undefined)
-    await disputeUnseenBulkMarks(context, pulledVersion);
 }
