@@ -2,9 +2,8 @@ import type { Logger } from 'pino';
 import type { MemberWriteContext } from '../../db/contexts.ts';
 import { runMemberTransaction } from '../../db/transactions.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
-import { ensureDeliveriesGenerated } from '../rounds/index.ts';
+import { ensureDeliveriesGenerated, runWithUnseenMarkReview } from '../rounds/index.ts';
 import { applyGroups, groupConsecutiveDeliveries } from './groupService.ts';
-import { reviewUnseenMarks } from './handlers.ts';
 import { findStoredResults, insertResults } from './outboxRepository.ts';
 import type { OutboxBatch, OutboxItem, OutboxResponse, OutboxResult } from './outboxSchemas.ts';
 import { isRecovering, recoverItems } from './recoveryService.ts';
@@ -77,11 +76,13 @@ async function applyBatch(
   const needsRecovery = hasReplays || isRecovering(restoredAt, request.clock.getNow());
   const options = { failsOnServerError, recovery: needsRecovery ? { isTeamConfirmed } : undefined };
   await ensureDeliveriesGenerated(request);
-  return runMemberTransaction(request, async (context) => {
-    const results = await applyOutboxItems(context, items, request.logger, options);
-    if (!hasReplays) await reviewUnseenMarks(context, { items, pulledVersion });
-    return results;
-  });
+  return runMemberTransaction(request, (context) =>
+    runWithUnseenMarkReview(
+      context,
+      { items, pulledVersion: hasReplays ? undefined : pulledVersion },
+      () => applyOutboxItems(context, items, request.logger, options),
+    ),
+  );
 }
 
 export async function receiveBatch(
