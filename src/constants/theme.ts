@@ -1,3 +1,4 @@
+import type { ProductColor } from '@domain/product';
 import type { TextStyle } from 'react-native';
 
 export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'info' | 'neutral';
@@ -32,6 +33,16 @@ export const lightPalette = {
     info: { foreground: '#1D4ED8', background: '#DBEAFE' },
     neutral: { foreground: '#475569', background: '#F1F5F9' },
   } satisfies Record<Tone, ToneColors>,
+  productColors: {
+    blue: '#2563EB',
+    green: '#16A34A',
+    orange: '#F97316',
+    yellow: '#FACC15',
+    red: '#DC2626',
+    pink: '#F472B6',
+    purple: '#7E22CE',
+    white: '#FFFFFF',
+  } satisfies Record<ProductColor, string>,
 };
 
 export type Palette = typeof lightPalette;
@@ -60,6 +71,16 @@ export const darkPalette: Palette = {
     danger: { foreground: '#FCA5A5', background: '#4C1519' },
     info: { foreground: '#93C5FD', background: '#172B54' },
     neutral: { foreground: '#CBD5E1', background: '#222E43' },
+  },
+  productColors: {
+    blue: '#3B82F6',
+    green: '#22C55E',
+    orange: '#FB923C',
+    yellow: '#FDE047',
+    red: '#EF4444',
+    pink: '#F9A8D4',
+    purple: '#A855F7',
+    white: '#F8FAFC',
   },
 };
 

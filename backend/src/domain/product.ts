@@ -42,6 +42,19 @@ import {
 } from './productUse.ts';
 import type { Author, RowSource, WriteDefinition, WritePlan } from './writes.ts';
 
+/** The colours in which dairies print their pouches. */
+export const PRODUCT_COLORS = [
+  'blue',
+  'green',
+  'orange',
+  'yellow',
+  'red',
+  'pink',
+  'purple',
+  'white',
+] as const;
+export type ProductColor = (typeof PRODUCT_COLORS)[number];
+
 export const productFieldsSchema = z.object({
   name: nameField,
   category: shortTextField,
@@ -49,7 +62,11 @@ export const productFieldsSchema = z.object({
   packSize: positiveStockQuantityField,
   quantityStep: positiveLineQuantityField,
   returnableType: z.enum(RETURNABLE_TYPES),
-  lowStockThreshold: stockQuantityField,
+  exchangesContainers: z
+    .boolean()
+    .describe('A delivery takes back as many containers as it gives, up to the number held.'),
+  color: z.enum(PRODUCT_COLORS).nullable(),
+  lowStockThreshold: stockQuantityField.nullable().describe('Null raises no alert.'),
   tracksStock: z.boolean(),
   hsnCode: hsnCodeField.nullable(),
   gstRatePercent: gstRatePercentField,
@@ -64,6 +81,11 @@ export const productSchema = z
     earlierGstRates: z
       .array(z.object({ beforeDate: dateField, gstRatePercent: gstRatePercentField }))
       .describe('Oldest first. `gstRatePercent` applies from the last `beforeDate`.'),
+    exchangesFromDate: dateField
+      .nullable()
+      .describe(
+        'The date on which `exchangesContainers` was last turned on. Null means since creation.',
+      ),
     firstDeliveryDate: dateField.nullable().describe('The earliest date ever marked delivered.'),
   })
   .meta({ id: 'Product' });
@@ -74,7 +96,10 @@ export const PRODUCT_DEFAULTS = {
   packSize: 1,
   quantityStep: 1,
   returnableType: 'none',
-  lowStockThreshold: 0,
+  exchangesContainers: false,
+  exchangesFromDate: null,
+  color: null,
+  lowStockThreshold: null,
   tracksStock: true,
   stockBalance: 0,
   hsnCode: null,
@@ -122,7 +147,8 @@ export const newProductSchema = productPayloadSchema.required({
 export function isLowStock(
   product: Pick<Product, 'active' | 'tracksStock' | 'stockBalance' | 'lowStockThreshold'>,
 ): boolean {
-  return product.active && product.tracksStock && product.stockBalance <= product.lowStockThreshold;
+  const { active, tracksStock, stockBalance, lowStockThreshold } = product;
+  return active && tracksStock && lowStockThreshold !== null && stockBalance <= lowStockThreshold;
 }
 
 /** `deliveries` are those whose quantity changed, at least one. */
@@ -211,8 +237,10 @@ function planUpdate(
     gstRatePercent === undefined ||
     (gstRatePercent === stored.gstRatePercent && !payload.gstEffectiveFrom);
   const gstRates = keepsGstRates ? {} : changeGstRate(stored, gstRatePercent, gstEffectiveFrom);
+  const startsExchange = fields.exchangesContainers && !stored.exchangesContainers;
+  const exchange = startsExchange ? { exchangesFromDate: actionDate } : {};
   return [
-    createPatchEffect('products', id, { ...fields, ...gstRates }),
+    createPatchEffect('products', id, { ...fields, ...gstRates, ...exchange }),
     ...planListPrice({ product: stored, versions }, payload, author),
     ...(commitments && fields.active === false ? planCancellation(commitments, actionDate) : []),
   ];

@@ -83,14 +83,11 @@ export async function listLowStockWarnings(
   memberId: string,
   today: string,
 ): Promise<LowStockWarning[]> {
-  const alerts = await selectRows(reader, 'alerts');
+  const alerts = await selectRows(reader, 'alerts', 'WHERE date = ?', [today]);
   const products = await listProducts(reader);
   return products.filter(isLowStock).flatMap((product) => {
-    const productAlerts = alerts.filter((alert) => alert.productId === product.id);
-    const currentAlert = productAlerts.find((alert) => alert.date === today);
-    const isUnused =
-      product.stockBalance === 0 && product.lowStockThreshold === 0 && productAlerts.length === 0;
-    if (isUnused || currentAlert?.readBy.includes(memberId)) return [];
+    const currentAlert = alerts.find((alert) => alert.productId === product.id);
+    if (currentAlert?.readBy.includes(memberId)) return [];
     return { product, alertId: currentAlert?.id ?? null };
   });
 }

@@ -5,6 +5,7 @@ export const stock = {
   negative: 'Below zero',
   sufficient: 'In stock',
   orderSoon: 'Order soon',
+  noAlert: 'No low-stock alert',
   alertAt: 'Alert at {{quantity}}',
   inward: 'Stock inward',
   adjust: 'Adjust',

@@ -7,6 +7,7 @@ export const stock: typeof source = {
   negative: 'शून्य से कम',
   sufficient: 'स्टॉक है',
   orderSoon: 'जल्दी मँगाएँ',
+  noAlert: 'कम स्टॉक की सूचना बंद',
   alertAt: '{{quantity}} पर सूचना',
   inward: 'माल आया',
   adjust: 'घटाएँ-बढ़ाएँ',

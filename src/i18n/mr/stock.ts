@@ -7,6 +7,7 @@ export const stock: typeof source = {
   negative: 'शून्याखाली',
   sufficient: 'स्टॉक आहे',
   orderSoon: 'लवकर मागवा',
+  noAlert: 'कमी स्टॉकची सूचना बंद',
   alertAt: '{{quantity}} उरल्यावर सूचना',
   inward: 'माल आला',
   adjust: 'कमी-जास्त',

@@ -42,6 +42,7 @@ export function ProductOptionFields({
   return (
     <>
       <FormDecimalField
+        isOptional
         control={control}
         name="lowStockThreshold"
         label={t('catalogue.lowStockThreshold')}

@@ -40,7 +40,7 @@ export function StockCard({ product, onRecord }: StockCardProps): ReactElement {
   const tone = TONE_BY_LEVEL[level];
   const fullBarQuantity = Math.max(
     1,
-    product.lowStockThreshold * FULL_BAR_MULTIPLE,
+    (product.lowStockThreshold ?? 0) * FULL_BAR_MULTIPLE,
     product.stockBalance,
   );
 
@@ -50,9 +50,13 @@ export function StockCard({ product, onRecord }: StockCardProps): ReactElement {
         icon="cube-outline"
         tone={tone}
         title={product.name}
-        subtitle={t('stock.alertAt', {
-          quantity: formatQuantity(product.lowStockThreshold, product),
-        })}
+        subtitle={
+          product.lowStockThreshold === null
+            ? t('stock.noAlert')
+            : t('stock.alertAt', {
+                quantity: formatQuantity(product.lowStockThreshold, product),
+              })
+        }
         trailing={
           <IconButton
             icon="time-outline"

@@ -176,7 +176,8 @@ describe('the low-stock banner', () => {
     { stockBalance: 10, lowStockThreshold: 10, bannerCount: 1 },
     { stockBalance: 11, lowStockThreshold: 10, bannerCount: 0 },
     { stockBalance: -1, lowStockThreshold: 0, bannerCount: 1 },
-    { stockBalance: 0, lowStockThreshold: 0, bannerCount: 0 },
+    { stockBalance: 0, lowStockThreshold: 0, bannerCount: 1 },
+    { stockBalance: -1, lowStockThreshold: null, bannerCount: 0 },
   ])(
     'count is $bannerCount at balance $stockBalance and threshold $lowStockThreshold',
     async ({ bannerCount, ...product }) => {

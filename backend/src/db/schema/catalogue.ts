@@ -17,6 +17,7 @@ import {
 import type { ReturnableType, Unit } from '../../domain/enums.ts';
 import type { GstRates } from '../../domain/gst.ts';
 import type { PriceVersion } from '../../domain/priceVersion.ts';
+import type { ProductColor } from '../../domain/product.ts';
 import { businesses } from './accounts.ts';
 import {
   entryOrderColumns,
@@ -40,7 +41,10 @@ export const products = pgTable(
     packSize: numeric(QUANTITY_COLUMN).notNull(),
     quantityStep: numeric(QUANTITY_COLUMN).notNull(),
     returnableType: text().$type<ReturnableType>().notNull(),
-    lowStockThreshold: numeric(QUANTITY_COLUMN).notNull(),
+    exchangesContainers: boolean().notNull().default(false),
+    exchangesFromDate: date(),
+    color: text().$type<ProductColor>(),
+    lowStockThreshold: numeric(QUANTITY_COLUMN),
     tracksStock: boolean().notNull(),
     /** The stored sum of the product's stock movements. */
     stockBalance: numeric(QUANTITY_COLUMN).notNull().default(0),
