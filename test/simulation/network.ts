@@ -47,7 +47,9 @@ async function killApp(exchange: Exchange): Promise<never> {
 
 async function delayResponse({ simulation, phone, sendRequest }: Exchange): Promise<AxiosResponse> {
   const response = await sendRequest();
-  await simulation.runConcurrentStep(phone);
+  // A slow response would leave a wrong clock seconds off, which is the interval between actions.
+  const isClockMeasured = phone.runtime.clock.getNow().getTime() === simulation.now;
+  if (isClockMeasured) await simulation.runConcurrentStep(phone);
   return response;
 }
 

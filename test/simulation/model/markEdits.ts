@@ -1,4 +1,4 @@
-import { describeGoods, findWinningMark, getOutcome } from './marks';
+import { describeGoods, findWinningMark, getOutcome, listMarks } from './marks';
 import { getLine, isPending, listLines, type LineKey } from './rounds';
 import { getScheduledGoods } from './schedule';
 import { isBilled, type Line, type Mark, type Model, type Outcome } from './state';
@@ -50,7 +50,7 @@ export function withdrawMarks(model: Model, key: LineKey, undo: Mark, times: num
 /** Makes `mark` a tap over the one in the books: a correction, or a disputed mark that is accepted. */
 export function overruleMarks(model: Model, key: LineKey, mark: Mark): void {
   const line = openLine(model, key, mark);
-  const time = Math.max(mark.time, ...line.marks.map((other) => other.time + 1));
+  const time = Math.max(mark.time, ...listMarks(line).map((other) => other.time + 1));
   line.marks.push({ ...mark, time, isBulk: false, seenTime: findWinningMark(line)?.time });
 }
 

@@ -7,7 +7,7 @@ import type { Arrival, Line, Mark, Outcome } from './state';
 export const ASSUMED_MARK_TIME = 0;
 
 /** Oldest first. */
-function listMarks({ marks, withdrawnTimes }: Line): Mark[] {
+export function listMarks({ marks, withdrawnTimes }: Line): Mark[] {
   return marks
     .filter(({ time }) => !withdrawnTimes.includes(time))
     .sort((first, second) => first.time - second.time);
