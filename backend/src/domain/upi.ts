@@ -1,9 +1,13 @@
+import { getCustomerCode } from './customerCode.ts';
+
 export interface UpiRequest {
   /** A value that passed `upiIdField`, so it has no character that needs escaping. */
   upiId: string;
   payeeName: string;
   /** Null lets the payer type the amount. */
   amountPaise: number | null;
+  /** The payer. Their code starts the note, because banks cut its end. */
+  customerId?: string;
   note: string;
 }
 
@@ -15,7 +19,9 @@ function encodeText(text: string): string {
 }
 
 /** Avoids `URLSearchParams`, which writes a space as "+": UPI apps show that plus sign. */
-export function buildUpiUri({ upiId, payeeName, amountPaise, note }: UpiRequest): string {
+export function buildUpiUri(request: UpiRequest): string {
+  const { upiId, payeeName, amountPaise, customerId } = request;
+  const note = customerId ? `${getCustomerCode(customerId)} ${request.note}` : request.note;
   const parameters = [
     `pa=${upiId}`,
     `pn=${encodeText(payeeName)}`,
