@@ -73,6 +73,10 @@ export default defineConfig(
     regex: '^(?!\\./|dayjs(/|$)|zod$|uuid$)',
     message: 'The app bundles src/domain, so it may import only dayjs, zod, uuid and itself.',
   }),
+  restrictImports(['src/domain/*/*.ts'], {
+    regex: '^(?!\\.\\.?/\\w)',
+    message: 'A subdirectory of src/domain imports only src/domain.',
+  }),
   ...MODULES.flatMap((name) => {
     const boundaries = listModuleBoundaries(name);
     return [

@@ -14,4 +14,4 @@ export * from './useSearchResults';
 export type { PagedItems } from './useServerQuery';
 export * from './useSession';
 export * from './useSync';
-export { useToday } from './useToday';
+export { useClockValue, useToday } from './useToday';

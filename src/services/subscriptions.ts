@@ -2,7 +2,7 @@ import type { PayloadInput } from '@domain/entities';
 import { dateField } from '@domain/fields';
 import { parseInput } from '@domain/httpError';
 import { planResume, type Pause } from '@domain/pause';
-import { calculateEndDate, newSubscriptionSchema } from '@domain/subscription';
+import { calculateEndDate, type newSubscriptionSchema } from '@domain/subscription';
 import { hasFields, pickChangedFields } from '@domain/writes';
 import { z } from 'zod';
 

@@ -1,6 +1,5 @@
 import { countEndingSubscriptions } from '@domain/commitments';
 import type { Unit } from '@domain/enums';
-import { formatRupees } from '@domain/money';
 import type { PriceVersion } from '@domain/priceVersion';
 import type { Product } from '@domain/product';
 import { changesPackaging, hasHistory } from '@domain/productUse';

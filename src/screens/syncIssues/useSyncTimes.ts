@@ -1,8 +1,7 @@
 import { addDays, getBusinessDate, getBusinessTime } from '@domain/dates';
 import { useTranslation } from 'react-i18next';
 
-import { useAppSelector, useFormatters, useToday } from '../../hooks';
-import { useClockValue } from '../../hooks/useToday';
+import { useAppSelector, useClockValue, useFormatters, useToday } from '../../hooks';
 
 /** An open app syncs every 30 seconds, so older data means that syncs are not getting through. */
 const MAX_DATA_AGE_MS = 15 * 60_000;

@@ -2,9 +2,8 @@ import { runMemberRead, runMemberTransaction } from '../../db/transactions.ts';
 import { defineEndpoint } from '../../http/defineEndpoint.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { ensureDeliveriesGenerated } from '../rounds/index.ts';
-import { wasBusinessRestored } from './restoreRepository.ts';
 import { businessStatusSchema, restoreReportSchema } from './restoreSchemas.ts';
-import { confirmTeam, getRestoreReport } from './restoreService.ts';
+import { confirmTeam, getBusinessStatus, getRestoreReport } from './restoreService.ts';
 
 export const restoreEndpoints = [
   defineEndpoint({
@@ -35,8 +34,6 @@ export const restoreEndpoints = [
     access: 'public',
     params: idParamsSchema,
     response: businessStatusSchema,
-    handle: async ({ params }, { database }) => ({
-      wasRestored: await wasBusinessRestored(database, params.id),
-    }),
+    handle: ({ params }, request) => getBusinessStatus(request, params.id),
   }),
 ];

@@ -1,9 +1,11 @@
 import type { Logger } from 'pino';
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
+import type { Dependencies } from '../../runtime/dependencies.ts';
 import { getBusiness, updateBusiness } from '../identity/index.ts';
 import { listHeldItems } from './recoveryRepository.ts';
 import { parseItem } from './recoveryRules.ts';
 import { isRecovering, retryHeldItems } from './recoveryService.ts';
+import { wasBusinessRestored } from './restoreRepository.ts';
 import type { RestoreReport } from './restoreSchemas.ts';
 
 export async function getRestoreReport(context: ReadContext): Promise<RestoreReport> {
@@ -34,4 +36,11 @@ export async function getRestoreReport(context: ReadContext): Promise<RestoreRep
 export async function confirmTeam(context: WriteContext, logger: Logger): Promise<void> {
   await updateBusiness(context, { isTeamConfirmed: true });
   await retryHeldItems(context, { logger, isTeamConfirmed: true });
+}
+
+export async function getBusinessStatus(
+  { database }: Dependencies,
+  businessId: string,
+): Promise<{ wasRestored: boolean }> {
+  return { wasRestored: await wasBusinessRestored(database, businessId) };
 }

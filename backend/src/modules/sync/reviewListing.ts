@@ -9,11 +9,17 @@ import { listLineKeys, planReviewedLines, type AdjustedLineLookup } from './revi
 import { canDecide, groupRecords, isLockedMark, type ReviewGroup } from './reviewGroups.ts';
 import {
   listItemsInScope,
+  listOwnOutcomes,
   listUnacceptedWrites,
   loadMemberNames,
   type ReviewItemRecord,
 } from './reviewRepository.ts';
-import { reviewSubjectSchema, type ReviewItem, type ReviewPage } from './reviewSchemas.ts';
+import {
+  reviewSubjectSchema,
+  type ReviewItem,
+  type ReviewOutcome,
+  type ReviewPage,
+} from './reviewSchemas.ts';
 
 interface ItemSources {
   getAdjustedLine: AdjustedLineLookup;
@@ -106,4 +112,10 @@ export async function listReviewItems(
     nextCursor: page.nextCursor,
     pendingCount: groups.length,
   };
+}
+
+export async function getOwnOutcomes(
+  context: MemberReadContext,
+): Promise<{ items: ReviewOutcome[] }> {
+  return { items: await listOwnOutcomes(context) };
 }

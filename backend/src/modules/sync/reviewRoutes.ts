@@ -2,8 +2,7 @@ import { runMemberRead, runMemberTransaction } from '../../db/transactions.ts';
 import { defineEndpoint } from '../../http/defineEndpoint.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
-import { listReviewItems } from './reviewListing.ts';
-import { listOwnOutcomes } from './reviewRepository.ts';
+import { getOwnOutcomes, listReviewItems } from './reviewListing.ts';
 import {
   reviewDecisionSchema,
   reviewDecisionsSchema,
@@ -84,6 +83,6 @@ export const reviewEndpoints = [
     operationId: 'listReviewOutcomes',
     summary: "List what became of the caller's latest 5,000 items that went to review",
     response: reviewOutcomesSchema,
-    handle: async (_input, request) => ({ items: await runMemberRead(request, listOwnOutcomes) }),
+    handle: (_input, request) => runMemberRead(request, getOwnOutcomes),
   }),
 ];

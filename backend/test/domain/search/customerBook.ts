@@ -18,7 +18,8 @@ export function parseWordPairs(text: string): WordPair[] {
 export function buildCustomerBook(pairs: WordPairs, scriptIndex: 0 | 1, customerCount: number) {
   return Array.from({ length: customerCount }, (_, index) => {
     const pickWord = (list: WordPair[], stride: number) =>
-      list[(index + stride * (1 + Math.floor(index / list.length))) % list.length]![scriptIndex];
+      list[(index + stride * (1 + Math.floor(index / list.length))) % list.length]?.[scriptIndex] ??
+      '';
     return {
       name: `${pickWord(pairs.givenNames, 0)} ${pickWord(pairs.surnames, 1)}`,
       phone: String(9_000_000_000 + index * 99_991),

@@ -10,7 +10,7 @@ import {
   IconButton,
   type MenuAction,
 } from '../../../components';
-import type { CustomerDetails } from '../../../db/queries/customers';
+import type { CustomerDetails } from '../../../hooks/queries/customers';
 import { useMember, useService, useToday } from '../../../hooks';
 import { deleteCustomer, saveCustomer } from '../../../services/customers';
 import { OneOffOrderSheet } from '../../deliveries/OneOffOrderSheet';

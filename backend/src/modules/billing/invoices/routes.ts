@@ -17,8 +17,7 @@ import {
   unmarkedDatesSchema,
   voidRequestSchema,
 } from './schemas.ts';
-import { listUnmarkedDates } from './summaryRepository.ts';
-import { getMonthSummary } from './summaryService.ts';
+import { getMonthSummary, getUnmarkedDates } from './summaryService.ts';
 import { voidInvoice } from './voidService.ts';
 
 export const invoiceEndpoints = [
@@ -103,7 +102,7 @@ export const invoiceEndpoints = [
     response: unmarkedDatesSchema,
     handle: async (_input, request) => {
       await ensureDeliveriesGenerated(request);
-      return { dates: await runMemberRead(request, listUnmarkedDates) };
+      return runMemberRead(request, getUnmarkedDates);
     },
   }),
 ];

@@ -6,6 +6,7 @@ import {
   countUnbilledCustomers,
   countUnmarkedStopsByDate,
   listDeliveryMonths,
+  listUnmarkedDates,
   sumDrafts,
   sumFinalInvoices,
 } from './summaryRepository.ts';
@@ -38,4 +39,8 @@ export async function getMonthSummary(
     unmarkedDates,
     earlierUnbilledMonths: await listEarlierUnbilledMonths(context, query),
   };
+}
+
+export async function getUnmarkedDates(context: MemberReadContext): Promise<{ dates: string[] }> {
+  return { dates: await listUnmarkedDates(context) };
 }
