@@ -90,5 +90,5 @@ export function listDisputedMarks(line: Line): Mark[] {
   return marks
     .filter((mark) => isTap(mark) || isDoorQuantity(mark, line))
     .filter((mark) => isConflicting(mark) && !isOverruled(mark, marks))
-    .concat(isUnconfirmed ? restMarks.slice(0, 1) : []);
+    .concat(restMarks.filter((mark) => isUnconfirmed && !isOverruled(mark, marks)).slice(0, 1));
 }
