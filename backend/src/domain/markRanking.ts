@@ -117,7 +117,8 @@ function listConflictingMarks(storedMarks: readonly Mark[], date: string): Mark[
   const isUnconfirmedQuantity =
     storedMarks.some((mark) => mark.id === winner.id && isQuantityOnly(mark)) &&
     bulkMarks.every(isConflicting);
-  return [...taps.filter(isConflicting), ...(isUnconfirmedQuantity ? bulkMarks.slice(0, 1) : [])];
+  const firstBulkMarks = bulkMarks.filter((mark) => !isReplaced(mark, marks)).slice(0, 1);
+  return [...taps.filter(isConflicting), ...(isUnconfirmedQuantity ? firstBulkMarks : [])];
 }
 
 export function listDisputes(line: {

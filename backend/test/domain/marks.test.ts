@@ -153,3 +153,25 @@ it('does not treat a quantity as a mark', () => {
 it("derives the delivery id that Python's uuid.uuid5 gives", () => {
   expect(getDeliveryId(SUBSCRIPTION_ID, '2026-11-10')).toBe('5f0244ed-2532-5612-b39a-dae95bf28369');
 });
+
+it('disputes only the skip of a member who corrected their own Mark the rest', () => {
+  const steps = [
+    ['staff', 'bulk', { status: 'delivered' }],
+    ['staff', 'manual', { status: 'skipped' }],
+    ['owner', 'manual', { extraQty: 1 }],
+  ] as const;
+  const line = createLine();
+  const actions = steps.map(([markedBy, markSource, change], index) => ({
+    change: { expectedQty: 1, extraQty: 0, skipReason: null, ...change },
+    origin: {
+      id: `mark ${index}`,
+      markSource,
+      markedBy,
+      markedAt: `${line.date}T0${index}:00:00Z`,
+    },
+  }));
+
+  expect(listDisputes(applyActions(line, actions))).toMatchObject([
+    { mark: { status: 'skipped' } },
+  ]);
+});
