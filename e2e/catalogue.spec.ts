@@ -36,6 +36,25 @@ test('adds a loose product whose stock is not counted', async ({ app, owner }) =
     .toMatchObject([{ quantityStep: 0.25, tracksStock: false }]);
 });
 
+test('asks about the exchange of empties when a product is made returnable', async ({
+  app,
+  owner,
+}) => {
+  await app.open(owner);
+  await app.pressButton(/^Add product/);
+  await app.getField('Product name').fill('Water');
+  await app.getField('Price').fill('40');
+
+  for (const name of ['Can', 'Yes, an empty for each full one', 'Blue']) {
+    await app.page.getByRole('radio', { name, exact: true }).click();
+  }
+  await app.pressButton('Save');
+
+  await expect
+    .poll(() => listServerRows(owner, 'products'))
+    .toMatchObject([{ exchangesContainers: true, color: 'blue', lowStockThreshold: null }]);
+});
+
 test('keeps what was typed when the price is invalid', async ({ app, owner }) => {
   await app.open(owner);
   await openCatalogue(app);

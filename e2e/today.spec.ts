@@ -47,7 +47,7 @@ test('acceptance check 7: crossing the threshold gives a banner and one push for
 
   await getStopButton(app, 'Customer 1', 'Delivered').click();
   await app.pressButton('Back');
-  await expect(app.getButton('Low stock: Cow milk 9 L left')).toBeVisible();
+  await expect(app.getText('Low stock: Cow milk · 9 L left')).toBeVisible();
   await expect.poll(listOwnerPushes).toHaveLength(1);
 
   await app.pressButton(/^Route A/);
@@ -71,6 +71,22 @@ test('a date that the phone no longer stores loads from the server', async ({
   await app.pickDate('2026-11-10');
 
   await expect(app.getText('1 done')).toBeVisible();
+});
+
+test('a small screen shows the first route and the quick actions without scrolling', async ({
+  app,
+  owner,
+}) => {
+  await createStop(owner, { product: { lowStockThreshold: 10 } });
+  for (const name of ['Route B', 'Route C', 'Route D', 'Route E'])
+    await createRoute(owner, { name });
+  await app.page.setViewportSize({ width: 360, height: 640 });
+
+  await app.open(owner, { notificationPermission: 'denied' });
+
+  for (const name of [/^Route A/, 'Tomorrow', 'Record payment', 'Add customer']) {
+    await expect(app.getButton(name)).toBeInViewport({ ratio: 1 });
+  }
 });
 
 test('the empty Today has no accessibility violation', async ({ app, owner }) => {

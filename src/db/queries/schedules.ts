@@ -1,28 +1,40 @@
 import type { Customer } from '@domain/customer';
 import type { Pause } from '@domain/pause';
 import { buildSchedules, type Schedule } from '@domain/schedule';
+import { createRowLookup } from '@domain/writes';
 
 import type { Reader } from '../database';
 import { JSON_LIST, selectRows } from '../rows';
 import { listHolidays } from './masterData';
 
-/** Lists the schedules of `customer`, with those that have ended. */
-export async function listSchedules(reader: Reader, customer: Customer): Promise<Schedule[]> {
-  const params = [customer.id];
-  const bySubscription =
-    'JOIN subscriptions ON subscriptions.id = subscriptionId WHERE customerId = ?';
+/** Lists the schedules of `customers`, with those that have ended. */
+export async function listCustomerSchedules(
+  reader: Reader,
+  customers: readonly Customer[],
+): Promise<Schedule[]> {
+  const params = [JSON.stringify(customers.map(({ id }) => id))];
+  const byCustomer = `WHERE customerId IN ${JSON_LIST}`;
+  const bySubscription = `JOIN subscriptions ON subscriptions.id = subscriptionId ${byCustomer}`;
   const subscriptions = await selectRows(
     reader,
     'subscriptions',
-    'WHERE customerId = ? ORDER BY startDate',
+    `${byCustomer} ORDER BY startDate`,
     params,
   );
+  const getCustomer = createRowLookup('customers', customers);
   return buildSchedules({
-    subscribers: subscriptions.map((subscription) => ({ subscription, customer })),
+    subscribers: subscriptions.map((subscription) => ({
+      subscription,
+      customer: getCustomer(subscription.customerId),
+    })),
     versions: await selectRows(reader, 'subscriptionVersions', bySubscription, params),
     pauses: await selectRows(reader, 'pauses', bySubscription, params),
     holidays: await listHolidays(reader),
   });
+}
+
+export function listSchedules(reader: Reader, customer: Customer): Promise<Schedule[]> {
+  return listCustomerSchedules(reader, [customer]);
 }
 
 export function listPauses(reader: Reader, subscriptionIds: readonly string[]): Promise<Pause[]> {

@@ -19,11 +19,12 @@ export const catalogue = {
   returnableType: 'Container to take back',
   color: 'Pouch colour',
   colorHint: 'Shown beside the product on rounds and pick-lists.',
-  noColor: 'None',
+  noColor: 'No colour',
   exchangeQuestion: 'Do you take back empties with each delivery?',
   exchanges: 'Yes, an empty for each full one',
   doesNotExchange: 'No, I note returns myself',
-  exchangeHint: 'Delivered then also counts the empties. You can change the number at the door.',
+  exchangeHint:
+    'With Yes, Delivered also counts the empties. You can change the number at the door.',
   colors: {
     blue: 'Blue',
     green: 'Green',

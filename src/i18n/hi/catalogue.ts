@@ -21,11 +21,11 @@ export const catalogue: typeof source = {
   returnableType: 'वापस लेने का बर्तन',
   color: 'थैली का रंग',
   colorHint: 'फेरी और माल की सूची में सामान के साथ दिखेगा।',
-  noColor: 'कोई नहीं',
+  noColor: 'रंग नहीं',
   exchangeQuestion: 'क्या हर डिलीवरी पर ख़ाली वापस लेते हैं?',
   exchanges: 'हाँ, भरे के बदले ख़ाली',
   doesNotExchange: 'नहीं, वापसी ख़ुद लिखेंगे',
-  exchangeHint: 'डिलीवरी के साथ ख़ाली भी गिने जाएँगे। गिनती दरवाज़े पर बदल सकते हैं।',
+  exchangeHint: '"हाँ" चुनने पर डिलीवरी के साथ ख़ाली भी गिने जाएँगे। गिनती दरवाज़े पर बदल सकते हैं।',
   colors: {
     blue: 'नीला',
     green: 'हरा',

@@ -21,11 +21,11 @@ export const catalogue: typeof source = {
   returnableType: 'परत घ्यायचे भांडे',
   color: 'पिशवीचा रंग',
   colorHint: 'फेरीत आणि मालाच्या यादीत मालाशेजारी दिसेल.',
-  noColor: 'नाही',
+  noColor: 'रंग नाही',
   exchangeQuestion: 'प्रत्येक डिलिव्हरीला रिकामे परत घेता का?',
   exchanges: 'हो, भरलेल्याच्या बदली रिकामे',
   doesNotExchange: 'नाही, परतीची नोंद मी करेन',
-  exchangeHint: 'डिलिव्हरीसोबत रिकामेही मोजले जातील. आकडा दारात बदलता येतो.',
+  exchangeHint: '"हो" निवडल्यास डिलिव्हरीसोबत रिकामेही मोजले जातील. आकडा दारात बदलता येतो.',
   colors: {
     blue: 'निळा',
     green: 'हिरवा',

@@ -15,6 +15,7 @@ import { useFormatters, usePermission, useToday } from '../../hooks';
 import { useCatalogue } from '../../hooks/queries/catalogue';
 import { formatPriceRange } from '../shared/displayText';
 import type { StackScreenProps } from '../shared/params';
+import { ProductSwatch } from '../shared/ProductSwatch';
 import { CategoryFilter, filterByCategory } from './CategoryFilter';
 
 export function CatalogueScreen({ navigation }: StackScreenProps<'Catalogue'>): ReactElement {
@@ -35,7 +36,8 @@ export function CatalogueScreen({ navigation }: StackScreenProps<'Catalogue'>): 
         onPress={canEdit ? () => navigation.navigate('ProductEditor', { productId }) : undefined}
       >
         <ListRow
-          icon="pricetag-outline"
+          icon={product.color ? undefined : 'pricetag-outline'}
+          leading={<ProductSwatch color={product.color} size={40} />}
           tone={product.active ? 'primary' : 'neutral'}
           title={product.name}
           subtitle={[formatPackSize(product), product.category].filter(Boolean).join(' · ')}

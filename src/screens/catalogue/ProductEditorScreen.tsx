@@ -30,6 +30,7 @@ import { formatPriceRange } from '../shared/displayText';
 import type { StackScreenProps } from '../shared/params';
 import { useQuestion } from '../shared/QuestionSheet';
 import { listCategories } from './CategoryFilter';
+import { ProductColorField } from './ProductColorField';
 import {
   productFormSchema,
   ProductOptionFields,
@@ -95,7 +96,10 @@ function ProductForm({ title, ...data }: ProductEditorData & { title: string }):
     gstEffectiveFrom: today,
   });
   const { control } = form;
-  const [category, unit] = useWatch({ control, name: ['category', 'unit'] });
+  const [category, unit, returnableType] = useWatch({
+    control,
+    name: ['category', 'unit', 'returnableType'],
+  });
   const categories = listCategories(products).filter(Boolean);
   // Weekday prices and customers' own prices need the choices that the price screen offers.
   const hasSinglePrice =
@@ -183,7 +187,23 @@ function ProductForm({ title, ...data }: ProductEditorData & { title: string }):
           value,
           label: t(`common.containers.${value}`),
         }))}
+        onValueChange={(value) => {
+          if (value === 'none') form.setValue('exchangesContainers', false, { shouldDirty: true });
+        }}
       />
+      {returnableType !== 'none' && (
+        <FormChoiceField
+          control={control}
+          name="exchangesContainers"
+          label={t('catalogue.exchangeQuestion')}
+          hint={t('catalogue.exchangeHint')}
+          options={[
+            { value: true, label: t('catalogue.exchanges') },
+            { value: false, label: t('catalogue.doesNotExchange') },
+          ]}
+        />
+      )}
+      <ProductColorField control={control} />
       {product && (
         <FormSwitchField
           control={control}

@@ -69,6 +69,20 @@ it('shares the totals as text, grouped by category', async () => {
   );
 });
 
+it('shares skipped stops apart from the totals', async () => {
+  const rows = buildRoundRows([{}, {}, {}]);
+  const skipped = buildDelivery(rows.subscriptions[0], { status: 'skipped' });
+  const { device } = await renderPickList({ ...rows, deliveries: [skipped] });
+
+  await pressButton('Share');
+
+  await waitFor(() =>
+    expect(device.shareText).toHaveBeenCalledWith(
+      'Pick-list\nRoute A · Tue, 10 Nov\n\nMilk\n• Cow milk: 2 L\n\nSkipped, not in the totals\n• Cow milk: 1 L',
+    ),
+  );
+});
+
 it('shows a notice when sharing fails', async () => {
   const { device } = await renderPickList(buildRoundRows());
   device.shareText.mockRejectedValue(new Error('No activity'));

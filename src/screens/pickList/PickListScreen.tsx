@@ -21,18 +21,18 @@ import { useDeliveryRoute } from '../../hooks/queries/routes';
 import { useDevice } from '../../lib/DeviceContext';
 import { hasBothShifts } from '../../services/stops';
 import type { StackScreenProps } from '../shared/params';
-import { calculatePickList, type CategoryTotals } from './pickListTotals';
+import { calculatePickList, type PickListSection } from './pickListTotals';
 
-function CategoryCard({ category, totals }: CategoryTotals): ReactElement {
+function SectionCard({ title, totals, isSkipped }: PickListSection): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   return (
-    <CardContainer title={category || undefined}>
+    <CardContainer title={title || undefined} tone={isSkipped ? 'neutral' : undefined}>
       {totals.map(({ product, quantity, pendingQuantity }) => (
         <Row key={product.id} accessible>
           <Fill>
             <Typography variant="bodyStrong">{product.name}</Typography>
-            {pendingQuantity !== quantity && (
+            {!isSkipped && pendingQuantity !== quantity && (
               <Typography variant="caption" color="textSecondary">
                 {t('pickList.leftToDeliver', {
                   quantity: formatQuantity(pendingQuantity, product),
@@ -40,7 +40,7 @@ function CategoryCard({ category, totals }: CategoryTotals): ReactElement {
               </Typography>
             )}
           </Fill>
-          <Typography variant="heading" color="primary">
+          <Typography variant="heading" color={isSkipped ? 'neutral' : 'primary'}>
             {formatQuantity(quantity, product)}
           </Typography>
         </Row>
@@ -63,23 +63,26 @@ export function PickListScreen({ route: { params } }: StackScreenProps<'PickList
   const lines = round.data?.stops.flatMap((stop) => stop.lines) ?? [];
   const isSplitByShift = hasBothShifts(lines);
   const shift = isSplitByShift && selectedShift !== 'all' ? selectedShift : undefined;
-  const categories = calculatePickList(lines.filter((line) => !shift || line.shift === shift));
+  const sections = calculatePickList(
+    lines.filter((line) => !shift || line.shift === shift),
+    t('pickList.skipped'),
+  );
 
   function shareList(): Promise<void> {
     const scope = [routeName, formatWeekdayDate(date), shift && t(`common.shifts.${shift}`)];
     const heading = [t('pickList.title'), scope.filter(Boolean).join(' · ')];
-    const sections = categories.map(({ category, totals }) => [
-      category,
+    const paragraphs = sections.map(({ title, totals }) => [
+      title,
       ...totals.map(
         ({ product, quantity }) => `• ${product.name}: ${formatQuantity(quantity, product)}`,
       ),
     ]);
     return device.shareText(
-      [heading, ...sections].map((rows) => rows.join('\n').trim()).join('\n\n'),
+      [heading, ...paragraphs].map((rows) => rows.join('\n').trim()).join('\n\n'),
     );
   }
 
-  const footer = categories.length > 0 && (
+  const footer = sections.length > 0 && (
     <>
       {sharing.error !== null && <InlineNotice tone="danger" message={t('pickList.shareFailed')} />}
       <Button
@@ -110,15 +113,15 @@ export function PickListScreen({ route: { params } }: StackScreenProps<'PickList
         />
       )}
       {!round.data && <QueryFallback query={round} />}
-      {round.data && categories.length === 0 && (
+      {round.data && sections.length === 0 && (
         <EmptyListMessage
           icon="clipboard-outline"
           title={t('pickList.emptyTitle')}
           message={t('pickList.emptyMessage')}
         />
       )}
-      {categories.map((totals) => (
-        <CategoryCard key={totals.category} {...totals} />
+      {sections.map((section) => (
+        <SectionCard key={section.title} {...section} />
       ))}
     </ScreenLayout>
   );

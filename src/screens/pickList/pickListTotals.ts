@@ -13,10 +13,11 @@ export interface ProductTotal {
   pendingQuantity: number;
 }
 
-export interface CategoryTotals {
+export interface PickListSection {
   /** Empty for products without a category. */
-  category: string;
+  title: string;
   totals: ProductTotal[];
+  isSkipped: boolean;
 }
 
 function sumPlannedQuantities(lines: readonly StopLine[]): number {
@@ -24,9 +25,9 @@ function sumPlannedQuantities(lines: readonly StopLine[]): number {
 }
 
 /** Sorted by category, then by product name. */
-export function calculatePickList(lines: readonly StopLine[]): CategoryTotals[] {
+function calculateProductTotals(lines: readonly StopLine[]): ProductTotal[] {
   const linesByProductId = groupBy(lines, (line) => line.productId);
-  const productTotals = [...indexById(lines.map((line) => line.product)).values()]
+  return [...indexById(lines.map((line) => line.product)).values()]
     .sort(
       (first, second) =>
         first.category.localeCompare(second.category) || first.name.localeCompare(second.name),
@@ -42,7 +43,18 @@ export function calculatePickList(lines: readonly StopLine[]): CategoryTotals[] 
       };
     })
     .filter(({ quantity }) => quantity > 0);
-  return [...groupBy(productTotals, ({ product }) => product.category)].map(
-    ([category, totals]) => ({ category, totals }),
+}
+
+/** One section for each category, then one titled `skippedTitle` if any line was skipped. */
+export function calculatePickList(
+  lines: readonly StopLine[],
+  skippedTitle: string,
+): PickListSection[] {
+  const productTotals = calculateProductTotals(lines.filter(({ status }) => status !== 'skipped'));
+  const skippedTotals = calculateProductTotals(lines.filter(({ status }) => status === 'skipped'));
+  const sections = [...groupBy(productTotals, ({ product }) => product.category)].map(
+    ([title, totals]) => ({ title, totals, isSkipped: false }),
   );
+  if (skippedTotals.length === 0) return sections;
+  return [...sections, { title: skippedTitle, totals: skippedTotals, isSkipped: true }];
 }

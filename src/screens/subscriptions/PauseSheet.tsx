@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormDateField, FormSheet, useZodForm } from '../../components';
+import { ChipGroup, FormDateField, FormSheet, useZodForm } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
 import type { ProductSchedule } from '../../hooks/queries/customers';
 import { pauseSubscriptions, updatePause } from '../../services/subscriptions';
@@ -23,6 +23,8 @@ interface PauseSheetProps {
   continuations?: readonly ProductSchedule[];
   /** Omitted for a new pause. */
   editedPause?: Pause;
+  /** By default, a new pause starts tomorrow and has no end. */
+  defaultDates?: Pick<Pause, 'fromDate' | 'toDate'>;
   onClose: () => void;
 }
 
@@ -30,15 +32,18 @@ export function PauseSheet({
   schedules,
   continuations = [],
   editedPause,
+  defaultDates,
   onClose,
 }: PauseSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeekdayDate } = useFormatters();
   const pause = useService(pauseSubscriptions);
   const update = useService(updatePause);
+  const tomorrow = addDays(useToday(), 1);
   const form = useZodForm(pauseSchema, {
-    fromDate: addDays(useToday(), 1),
+    fromDate: tomorrow,
     toDate: null,
+    ...defaultDates,
     ...editedPause,
     includesContinuations: true,
   });
@@ -65,6 +70,23 @@ export function PauseSheet({
       onSubmit={submitPause}
       onClose={onClose}
     >
+      <ChipGroup
+        label={t('subscriptions.pauseLengths.label')}
+        options={[
+          {
+            value: fromDate,
+            label: t(
+              `subscriptions.pauseLengths.${fromDate === tomorrow ? 'tomorrowOnly' : 'oneDay'}`,
+            ),
+          },
+          { value: addDays(fromDate, 2), label: t('subscriptions.pauseLengths.threeDays') },
+          { value: addDays(fromDate, 6), label: t('subscriptions.pauseLengths.week') },
+        ]}
+        value={toDate}
+        onChange={(date) =>
+          form.setValue('toDate', date, { shouldDirty: true, shouldValidate: true })
+        }
+      />
       <EffectiveDateField control={form.control} name="fromDate" label={t('common.fromDate')} />
       <FormDateField
         control={form.control}

@@ -14,7 +14,7 @@ import { EndSubscriptionSheet } from './EndSubscriptionSheet';
 import { PauseSheet } from './PauseSheet';
 import { PlannedChangeNotice } from './PlannedChangeNotice';
 import { getProductOn, hasOverlapIfExtended } from './scheduleState';
-import { usePatternText } from './useScheduleSummary';
+import { usePatternText, usePauseText } from './useScheduleSummary';
 
 interface ScheduleProps {
   schedule: ProductSchedule;
@@ -64,20 +64,15 @@ function PauseNotice({
   pause: Pause;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatDay } = useFormatters();
+  const getPauseText = usePauseText();
   const cancelPause = useService(deletePause);
   const [isEditing, setIsEditing] = useState(false);
-  const fromDate = formatDay(pause.fromDate);
-  const message =
-    pause.toDate === null
-      ? t('subscriptions.pausedFrom', { fromDate })
-      : t('subscriptions.pausedBetween', { fromDate, toDate: formatDay(pause.toDate) });
   return (
     <>
       <PlannedChangeNotice
         tone="info"
         icon="pause-circle-outline"
-        message={message}
+        message={getPauseText(pause)}
         removalTitle={t('subscriptions.removePauseTitle')}
         restoredFromDate={pause.fromDate}
         onEdit={() => setIsEditing(true)}

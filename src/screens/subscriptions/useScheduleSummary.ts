@@ -1,3 +1,4 @@
+import type { Pause } from '@domain/pause';
 import type { ChangedTerms, Terms } from '@domain/terms';
 import { useTranslation } from 'react-i18next';
 
@@ -19,4 +20,15 @@ export function useScheduleSummary(terms: Pick<Terms, 'pattern' | 'weekdays' | '
   const { t } = useTranslation();
   const days = usePatternText(terms) ?? '';
   return terms.shift === 'morning' ? days : `${days} · ${t(`common.shifts.${terms.shift}`)}`;
+}
+
+export function usePauseText(): (pause: Pause) => string {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  return (pause) => {
+    const fromDate = formatDay(pause.fromDate);
+    if (pause.toDate === null) return t('subscriptions.pausedFrom', { fromDate });
+    if (pause.toDate === pause.fromDate) return t('subscriptions.pausedOn', { date: fromDate });
+    return t('subscriptions.pausedBetween', { fromDate, toDate: formatDay(pause.toDate) });
+  };
 }

@@ -3,6 +3,7 @@ import { listRouteHolidays } from '@domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   CardContainer,
@@ -14,9 +15,13 @@ import {
   StatusTag,
   Typography,
 } from '../../components';
+import { theme } from '../../constants/theme';
+import { useMember } from '../../hooks';
+import { useStoredMembers } from '../../hooks/queries/members';
 import { useHolidays } from '../../hooks/queries/routes';
 import type { RouteSummary } from '../../services/stops';
 import { STATUS_STYLES } from '../deliveries/lineDisplay';
+import { getMemberName } from '../shared/displayText';
 
 /** The counts are separate props, so that `memo` skips the routes whose counts are unchanged. */
 interface RouteProgressCardProps extends RouteSummary {
@@ -40,17 +45,27 @@ export const RouteProgressCard = memo(function RouteProgressCard({
     : t('routeRun.noStops');
   const stopCountText =
     counts.total > 0 ? t('today.stopCount', { count: counts.total }) : emptyText;
+  const memberId = useMember().id;
+  const assignee = useStoredMembers().data?.find(
+    ({ id }) => id === route?.assigneeMemberId && id !== memberId,
+  );
+  const details = [
+    assignee && getMemberName(assignee),
+    shift && t(`common.shifts.${shift}`),
+    stopCountText,
+  ];
 
   return (
     <CardContainer
       onPress={() => navigation.navigate('RouteRun', { routeId: route?.id ?? null, date, shift })}
+      style={styles.card}
     >
       <Row gap="md">
         <IconTile icon={shift ? SHIFT_ICONS[shift] : 'bicycle-outline'} />
         <Fill>
           <Typography variant="subheading">{name}</Typography>
           <Typography variant="caption" color="textSecondary">
-            {shift ? `${t(`common.shifts.${shift}`)} · ${stopCountText}` : stopCountText}
+            {details.filter(Boolean).join(' · ')}
           </Typography>
         </Fill>
         <Icon name="chevron-forward" color="textSecondary" />
@@ -71,4 +86,8 @@ export const RouteProgressCard = memo(function RouteProgressCard({
       )}
     </CardContainer>
   );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: theme.spacing.sm, padding: theme.spacing.md },
 });
