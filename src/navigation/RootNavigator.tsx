@@ -40,6 +40,7 @@ import { SubscriptionEditorScreen } from '../screens/subscriptions/editor/Subscr
 import { SyncIssuesScreen } from '../screens/syncIssues/SyncIssuesScreen';
 import { MemberDetailScreen } from '../screens/team/MemberDetailScreen';
 import { TeamScreen } from '../screens/team/TeamScreen';
+import { TomorrowScreen } from '../screens/tomorrow/TomorrowScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -71,6 +72,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="RouteRun" component={RouteRunScreen} />
           <Stack.Screen name="PickList" component={PickListScreen} />
+          <Stack.Screen name="Tomorrow" component={TomorrowScreen} />
 
           <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
           <Stack.Screen name="CustomerEditor" component={CustomerEditorScreen} />

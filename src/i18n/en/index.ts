@@ -27,4 +27,5 @@ export { subscriptions } from './subscriptions';
 export { sync } from './sync';
 export { team } from './team';
 export { today } from './today';
+export { tomorrow } from './tomorrow';
 export { validation } from './validation';

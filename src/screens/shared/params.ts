@@ -20,6 +20,7 @@ export type RootStackParamList = {
   RouteRun: { routeId: string | null; date: string; shift?: Shift };
   /** Without `routeId`, all accessible routes together. */
   PickList: { routeId?: string | null; date: string; shift?: Shift };
+  Tomorrow: undefined;
 
   CustomerDetail: {
     customerId: string;

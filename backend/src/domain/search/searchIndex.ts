@@ -19,7 +19,7 @@ export interface SearchIndex<Item> {
   parseText: ParseText;
 }
 
-const CUSTOMER_SEARCH_FIELDS = [
+export const CUSTOMER_SEARCH_FIELDS = [
   'name',
   'phone',
   'building',
