@@ -9,7 +9,13 @@ import {
   receiveStock,
 } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { createRound, getStopButton, getStopCard, openRouteRun } from './support/rounds';
+import {
+  createRound,
+  createWing,
+  getStopButton,
+  getStopCard,
+  openRouteRun,
+} from './support/rounds';
 import { listServerRows } from './support/serverData';
 
 async function swipeStop(app: AppDriver, customerName: string, direction: 'left' | 'right') {
@@ -159,15 +165,55 @@ test('a route reopens at its first pending stop', async ({ app, owner }) => {
   await expect(getStopCard(app, 'Customer 21')).toBeInViewport({ ratio: 0.95 });
 });
 
-test('a reopened route shows its earlier stops on request', async ({ app, owner }) => {
-  const subscriptions = await createRound(owner, 3);
-  for (const subscription of subscriptions.slice(0, 2)) await markDeliveries(owner, subscription);
+test('a reopened route keeps its earlier stops above', async ({ app, owner }) => {
+  await markDeliveries(owner, (await createRound(owner, 30)).slice(0, 10));
+  await openRouteRun(app, owner);
+  await getStopCard(app, 'Customer 11').hover();
+
+  await expect(async () => {
+    await app.page.mouse.wheel(0, -600);
+    await expect(getStopButton(app, 'Customer 1', 'Undo')).toBeInViewport({ timeout: 100 });
+  }).toPass();
+});
+
+test('the next stop stays in view as a round is marked', async ({ app, owner }) => {
+  await createRound(owner, 20);
   await openRouteRun(app, owner);
 
-  await app.pressButton('Show 2 earlier stops');
-
-  await expect(getStopButton(app, 'Customer 1', 'Undo')).toBeInViewport();
+  for (let stopNumber = 1; stopNumber <= 10; stopNumber += 1) {
+    await getStopButton(app, `Customer ${stopNumber}`, 'Delivered').click();
+    await expect(getStopButton(app, `Customer ${stopNumber + 1}`, 'Skipped')).toBeInViewport({
+      ratio: 1,
+    });
+  }
 });
+
+test('a 20-flat wing is marked in 1 tap', async ({ app, owner }) => {
+  await createWing(owner, 20);
+  await openRouteRun(app, owner);
+  await expect(app.getButton('All delivered')).toBeInViewport({ ratio: 1 });
+
+  await app.pressButton('All delivered');
+
+  await expect(app.getText('20 of 20 marked')).toBeVisible();
+  await expect.poll(() => listServerRows(owner, 'products')).toMatchObject([{ stockBalance: -20 }]);
+});
+
+for (const [roundName, createStops] of [
+  ['houses', createRound],
+  ['a wing', createWing],
+] as const) {
+  test(`5 stops of ${roundName} are visible at 360 × 640`, async ({ app, owner }) => {
+    await app.page.setViewportSize({ width: 360, height: 640 });
+    await createStops(owner, 20);
+
+    await openRouteRun(app, owner);
+
+    for (const stopNumber of [1, 2, 3, 4, 5]) {
+      await expect(getStopCard(app, `Customer ${stopNumber}`)).toBeInViewport({ ratio: 1 });
+    }
+  });
+}
 
 test('a customer with nothing due gets a stop from a one-off order', async ({ app, owner }) => {
   await createProduct(owner);
@@ -197,14 +243,14 @@ test('a date that the phone no longer stores can be marked', async ({ app, owner
 
   await expect.poll(() => listServerRows(owner, 'products')).toMatchObject([{ stockBalance: -1 }]);
   await expect(app.getText('Synced')).toBeVisible();
-  await expect(app.getText('Delivered · 1 L')).toBeVisible();
+  await expect(app.getText('Delivered · 1 L Cow milk')).toBeVisible();
 });
 
 for (const { view, buttonName } of [
   { view: 'Route Run', buttonName: '+Extra' },
   { view: 'the pick-list', buttonName: 'Pick-list' },
   { view: 'the skip sheet', buttonName: 'Skipped' },
-  { view: 'the delivery editor', buttonName: /^Customer 2/ },
+  { view: 'the delivery editor', buttonName: /Customer 2/ },
 ]) {
   test(`${view} has no accessibility violation`, async ({ app, owner }) => {
     const [, second, third] = await createRound(owner, 3);

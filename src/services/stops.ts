@@ -36,7 +36,7 @@ export interface Stop extends Pick<StopRows, 'customer' | 'stopNumber'> {
 
 export type StopCounts = Record<DeliveryLineStatus | 'total', number>;
 
-interface StopOptions extends Pick<RoundInput<Delivery>, 'date' | 'shift' | 'serverLines'> {
+export interface StopOptions extends Pick<RoundInput<Delivery>, 'date' | 'shift' | 'serverLines'> {
   productsById: ReadonlyMap<string, ProductSummary>;
   holidays: readonly Holiday[];
 }
@@ -57,10 +57,10 @@ export function hasBothShifts(lines: readonly Pick<Delivery, 'shift'>[]): boolea
 }
 
 /** Omits a line whose product has not been pulled yet. */
-export function attachProducts(
-  lines: readonly Delivery[],
+export function attachProducts<Line extends { productId: string }>(
+  lines: readonly Line[],
   productsById: ReadonlyMap<string, ProductSummary>,
-): StopLine[] {
+): (Line & { product: ProductSummary })[] {
   return lines.flatMap((line) => {
     const product = productsById.get(line.productId);
     return product ? { ...line, product } : [];
@@ -91,7 +91,7 @@ export function buildRound<Line extends LineState>(
   return lines.filter((line) => !isCancelledLine(line) && (!shift || line.shift === shift));
 }
 
-function buildCustomerSchedules(
+export function buildCustomerSchedules(
   customer: RouteHistory,
   subscriptionRows: readonly SubscriptionRows[],
   holidays: readonly Holiday[],

@@ -3,20 +3,32 @@ import type { Customer } from '@domain/customer';
 import type { Delivery } from '@domain/delivery';
 import type { Holiday } from '@domain/holiday';
 import type { Pause } from '@domain/pause';
+import type { Payment } from '@domain/payment';
 import type { Product } from '@domain/product';
+import type { ReturnableTxn } from '@domain/returnableTxn';
 import { getPositionOn } from '@domain/routeHistory';
 import type { Subscription } from '@domain/subscription';
 import type { SubscriptionVersion } from '@domain/subscriptionVersion';
 
 import type { Reader } from '../database';
-import { JSON_LIST, selectRows } from '../rows';
+import { JSON_LIST, selectColumns, selectRows } from '../rows';
 import { listHolidays } from './masterData';
 
 /** Omits `stockBalance`, which every mark changes and which would re-render every stop. */
-export type ProductSummary = Pick<
-  Product,
-  'id' | 'name' | 'category' | 'unit' | 'packSize' | 'quantityStep'
->;
+const PRODUCT_SUMMARY_COLUMNS = [
+  'id',
+  'name',
+  'category',
+  'unit',
+  'packSize',
+  'quantityStep',
+  'color',
+  'returnableType',
+  'exchangesContainers',
+  'exchangesFromDate',
+] as const;
+
+export type ProductSummary = Pick<Product, (typeof PRODUCT_SUMMARY_COLUMNS)[number]>;
 
 /** The rows of one customer's stop that a mark can change. */
 export interface StopRows {
@@ -24,18 +36,14 @@ export interface StopRows {
   /** Counts the active customers from 1, without the gaps that `sequence` has. Null if inactive. */
   stopNumber: number | null;
   storedLines: Delivery[];
+  payments: Payment[];
+  returnableTxns: ReturnableTxn[];
 }
 
 export interface RoundRows {
   products: ProductSummary[];
   /** One entry for each customer, in stop order, whether or not anything is due. */
   stopRows: StopRows[];
-}
-
-function listProductSummaries(reader: Reader): Promise<ProductSummary[]> {
-  return reader.getAll(
-    'SELECT id, name, category, unit, packSize, quantityStep FROM products ORDER BY id',
-  );
 }
 
 /** Lists the customers who were on the route on `date`, in the stop order of that date. */
@@ -57,6 +65,10 @@ async function listRoundCustomers(
     .map(({ customer }) => customer);
 }
 
+function groupByCustomerId<Row extends { customerId: string }>(rows: Row[]): Map<string, Row[]> {
+  return groupBy(rows, (row) => row.customerId);
+}
+
 /** A null `routeId` selects the customers without a route, and an undefined one selects all. */
 export async function getRoundRows(
   reader: Reader,
@@ -66,22 +78,22 @@ export async function getRoundRows(
   const customers = await (routeId === undefined
     ? selectRows(reader, 'customers')
     : listRoundCustomers(reader, routeId, date));
-  const storedLines = await selectRows(
-    reader,
-    'deliveries',
-    `WHERE date = ? AND customerId IN ${JSON_LIST}`,
-    [date, JSON.stringify(customers.map(({ id }) => id))],
-  );
+  const clause = `WHERE date = ? AND customerId IN ${JSON_LIST}`;
+  const params = [date, JSON.stringify(customers.map(({ id }) => id))];
+  const lines = groupByCustomerId(await selectRows(reader, 'deliveries', clause, params));
+  const payments = groupByCustomerId(await selectRows(reader, 'payments', clause, params));
+  const txns = groupByCustomerId(await selectRows(reader, 'returnableTxns', clause, params));
   const stopNumbersById = new Map(
     customers.filter(({ active }) => active).map(({ id }, index) => [id, index + 1]),
   );
-  const linesByCustomerId = groupBy(storedLines, (line) => line.customerId);
   return {
-    products: await listProductSummaries(reader),
+    products: await selectColumns(reader, 'products', PRODUCT_SUMMARY_COLUMNS, 'ORDER BY id'),
     stopRows: customers.map((customer) => ({
       customer,
       stopNumber: stopNumbersById.get(customer.id) ?? null,
-      storedLines: linesByCustomerId.get(customer.id) ?? [],
+      storedLines: lines.get(customer.id) ?? [],
+      payments: payments.get(customer.id) ?? [],
+      returnableTxns: txns.get(customer.id) ?? [],
     })),
   };
 }

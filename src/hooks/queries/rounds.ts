@@ -17,10 +17,12 @@ import {
   getRoundSchedules,
   SCHEDULE_TABLES,
   type ProductSummary,
+  type RoundRows,
   type StopRows,
   type SubscriptionRows,
 } from '../../db/queries/rounds';
 import { getProgressRows } from '../../db/queries/today';
+import { buildRoundStop, type RoundStop } from '../../services/roundStops';
 import {
   buildLinesByDate,
   buildStop,
@@ -91,18 +93,29 @@ function useRoundSources<Rows>(
   return { ...getQueryStatus(serverLines ? localQuery : serverQuery), data };
 }
 
-export interface Round {
-  stops: Stop[];
+export interface Round<Item = Stop> {
+  stops: Item[];
   /** Every customer in the scope, including those with nothing due. */
   customers: Customer[];
 }
 
-/** The stops of one date. A date that the phone no longer stores is loaded from the server. */
-export function useRound({
-  date,
-  routeId,
-  shift,
-}: RoundScope & { shift?: Shift }): QueryState<Round> {
+type ShiftScope = RoundScope & { shift?: Shift };
+
+function hasEarlierRound({ rows, schedules }: RoundSources<RoundRows>, date: string): boolean {
+  const previousDate = addDays(date, -1);
+  return rows.stopRows.some(
+    ({ customer }) =>
+      getRouteIdOn(customer, previousDate) === getRouteIdOn(customer, date) &&
+      schedules.rowsByCustomerId[customer.id]?.some(
+        ({ subscription }) => subscription.startDate < date,
+      ),
+  );
+}
+
+function useRoundItems<Item>(
+  { date, routeId, shift }: ShiftScope,
+  buildItem: (...args: Parameters<typeof buildRoundStop>) => Item | null,
+): QueryState<Round<Item>> {
   const rowQuery = useLocalQuery(['roundRows', date, { routeId }], (reader) =>
     getRoundRows(reader, date, routeId),
   );
@@ -110,21 +123,23 @@ export function useRound({
   const products = sources?.rows.products;
   const holidays = sources?.schedules.holidays;
   const serverLines = sources?.serverLines;
+  const isFirstRound = sources !== undefined && !hasEarlierRound(sources, date);
 
   // A refetch keeps the identity of unchanged rows, so a mark recomputes and re-renders one stop.
   const getStop = useMemo(() => {
     const productsById = indexById(products ?? []);
     const linesByCustomerId = groupBy(serverLines ?? [], (line) => line.customerId);
     return weakMapMemoize((rows: StopRows, subscriptionRows: SubscriptionRows[] = []) =>
-      buildStop(rows, subscriptionRows, {
+      buildItem(rows, subscriptionRows, {
         date,
         shift,
+        isFirstRound,
         productsById,
         holidays: holidays ?? [],
         serverLines: linesByCustomerId.get(rows.customer.id) ?? [],
       }),
     );
-  }, [date, shift, products, holidays, serverLines]);
+  }, [buildItem, date, shift, isFirstRound, products, holidays, serverLines]);
 
   const data = useMemo(() => {
     if (!sources) return undefined;
@@ -137,6 +152,16 @@ export function useRound({
   }, [sources, getStop]);
 
   return { ...status, data };
+}
+
+/** The stops of one date. A date that the phone no longer stores is loaded from the server. */
+export function useRound(scope: ShiftScope): QueryState<Round> {
+  return useRoundItems(scope, buildStop);
+}
+
+/** Like `useRound`, with each stop's changes, and with the homes that have no delivery. */
+export function useRouteRun(scope: ShiftScope): QueryState<Round<RoundStop>> {
+  return useRoundItems(scope, buildRoundStop);
 }
 
 /** Counts the stops of every route on `date`. */

@@ -2,25 +2,62 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, CardContainer, Row, StatusTag } from '../../components';
+import {
+  Button,
+  CardContainer,
+  Fill,
+  IconButton,
+  Row,
+  StatusTag,
+  Typography,
+} from '../../components';
 import { theme } from '../../constants/theme';
+import { useColors } from '../../hooks';
+import { OmittedProducts } from './lineParts';
 import type { StopViewProps } from './stopActions';
-import { StopHeading } from './StopHeading';
 import { StopLineRow } from './StopLineRow';
+import {
+  DeliveryInstruction,
+  formatStopAddress,
+  HeldContainers,
+  StopMenuButton,
+  StopNumber,
+} from './stopParts';
 
-interface PendingStopProps extends StopViewProps {
-  onDeliver: () => void;
-  onSkip: () => void;
+function StopHeading({ stop, access, actions }: StopViewProps): ReactElement {
+  const { t } = useTranslation();
+  const address = formatStopAddress(stop.customer);
+  return (
+    <Row>
+      <StopNumber stop={stop} />
+      <Fill>
+        <Typography variant="subheading">{stop.customer.name}</Typography>
+        {address !== '' && (
+          <Typography variant="caption" color="textSecondary">
+            {address}
+          </Typography>
+        )}
+        <HeldContainers customer={stop.customer} />
+      </Fill>
+      <Row style={styles.headingButtons}>
+        {access.canChangeQuantity && (
+          <IconButton
+            icon="bag-add-outline"
+            label={t('deliveries.order')}
+            color="primary"
+            onPress={() => actions.openSheet(stop, 'order')}
+          />
+        )}
+        <StopMenuButton stop={stop} actions={actions} />
+      </Row>
+    </Row>
+  );
 }
 
-export function PendingStop({
-  stop,
-  access,
-  actions,
-  onDeliver,
-  onSkip,
-}: PendingStopProps): ReactElement {
+/** The full card of the open stop. */
+export function PendingStop({ stop, access, actions }: StopViewProps): ReactElement {
   const { t } = useTranslation();
+  const borderColor = useColors().primary;
   const [showsSteppers, setShowsSteppers] = useState(false);
 
   /** With several lines, the user picks the line with its stepper. */
@@ -30,13 +67,22 @@ export function PendingStop({
     setShowsSteppers(true);
   }
 
+  function markDelivered(): void {
+    // The list then continues from this stop, and scrolls to the next one.
+    actions.openStop(stop);
+    actions.markDelivered(stop);
+  }
+
   return (
-    <CardContainer style={styles.card}>
-      <StopHeading stop={stop} onOpenMenu={() => actions.openSheet(stop, 'menu')} />
+    <CardContainer style={[styles.card, { borderColor }]}>
+      <StopHeading stop={stop} access={access} actions={actions} />
+      <DeliveryInstruction customer={stop.customer} />
+      <OmittedProducts stop={stop} />
       {stop.lines.map((line) => (
         <StopLineRow
           key={line.id}
           line={line}
+          change={stop.changes.find(({ lineId }) => lineId === line.id)}
           onStep={showsSteppers && access.canChangeQuantity ? actions.stepQuantity : undefined}
         />
       ))}
@@ -46,14 +92,14 @@ export function PendingStop({
             <Button
               label={t('common.deliveryStatuses.delivered')}
               icon="checkmark"
-              onPress={onDeliver}
+              onPress={markDelivered}
               style={styles.deliveredButton}
             />
             <Button
               label={t('common.deliveryStatuses.skipped')}
               variant="outline"
               size="compact"
-              onPress={onSkip}
+              onPress={() => actions.openSheet(stop, 'skip')}
               style={styles.secondaryButton}
             />
           </>
@@ -80,7 +126,8 @@ export function PendingStop({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: theme.spacing.xs, padding: theme.spacing.md },
+  card: { gap: 0, padding: theme.spacing.sm, paddingTop: theme.spacing.xs, borderWidth: 2 },
+  headingButtons: { gap: 0, alignSelf: 'flex-start', marginRight: -theme.spacing.sm },
   deliveredButton: { flexGrow: 4 },
   secondaryButton: { flexGrow: 1, alignSelf: 'stretch' },
 });

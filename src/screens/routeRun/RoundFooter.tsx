@@ -1,115 +1,121 @@
+import type { Customer } from '@domain/customer';
 import type { Shift } from '@domain/enums';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmationSheet, Fill, IconButton, Row, SelectSheet } from '../../components';
-import { useMember, useService, useToday } from '../../hooks';
-import type { Round } from '../../hooks/queries/rounds';
+import { useMember, usePermission, useService, useToday } from '../../hooks';
 import { markRestDelivered, undoMarkRest } from '../../services/deliveries';
-import type { Stop } from '../../services/stops';
-import { findLatestBulkMark, hasMark } from '../../services/undoMarks';
+import type { RoundStop } from '../../services/roundStops';
 import { OneOffOrderSheet } from '../deliveries/OneOffOrderSheet';
 import { formatAddress } from '../shared/displayText';
-import { getStopAccess } from './stopActions';
+import { getBulkTargets, listLines } from './stopActions';
 
-interface RoundFooterProps {
-  round: Round;
-  date: string;
-  shift: Shift | undefined;
+interface SearchToggleProps {
+  isSearchOpen: boolean;
+  onToggleSearch: () => void;
 }
 
-type BulkAction = 'markRest' | 'undoMarkRest';
+interface RoundFooterProps extends SearchToggleProps {
+  /** The stops that match the search. A bulk action reaches no other. */
+  stops: readonly RoundStop[];
+  customers: readonly Customer[];
+  date: string;
+  shift: Shift | undefined;
+  isSearching: boolean;
+}
+
+type BulkAction = 'markRest' | 'markMatches' | 'undoMarkRest';
 type FooterSheetName = BulkAction | 'customers';
 
-const BULK_ICONS = {
-  markRest: 'checkmark-done-outline',
-  undoMarkRest: 'arrow-undo-outline',
-} as const;
-
-interface FooterButtonsProps {
+interface FooterButtonsProps extends SearchToggleProps {
   bulkAction: BulkAction | null;
   onOpenSheet: (sheetName: FooterSheetName) => void;
 }
 
 const FooterButtons = memo(function FooterButtons({
   bulkAction,
+  isSearchOpen,
+  onToggleSearch,
   onOpenSheet,
 }: FooterButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const canMarkDeliveries = usePermission('mark_deliveries');
+  const searchAction = {
+    icon: isSearchOpen ? 'close' : 'search-outline',
+    label: t(isSearchOpen ? 'routeRun.closeSearch' : 'routeRun.search'),
+    onPress: onToggleSearch,
+  } as const;
   const orderAction = {
     icon: 'bag-add-outline',
     label: t('deliveries.order'),
     onPress: (): void => onOpenSheet('customers'),
   } as const;
 
-  if (!bulkAction) return <Button {...orderAction} variant="secondary" size="compact" />;
+  if (!canMarkDeliveries) return <Button {...searchAction} variant="secondary" size="compact" />;
   return (
     <Row>
+      <IconButton {...searchAction} variant="tinted" />
       <Fill>
-        <Button
-          label={t(`routeRun.${bulkAction}`)}
-          icon={BULK_ICONS[bulkAction]}
-          variant="secondary"
-          size="compact"
-          onPress={() => onOpenSheet(bulkAction)}
-        />
+        {bulkAction ? (
+          <Button
+            label={t(`routeRun.${bulkAction}`)}
+            icon={bulkAction === 'undoMarkRest' ? 'arrow-undo-outline' : 'checkmark-done-outline'}
+            variant="secondary"
+            size="compact"
+            onPress={() => onOpenSheet(bulkAction)}
+          />
+        ) : (
+          <Button {...orderAction} variant="secondary" size="compact" />
+        )}
       </Fill>
-      <IconButton {...orderAction} variant="tinted" />
+      {bulkAction && <IconButton {...orderAction} variant="tinted" />}
     </Row>
   );
 });
 
-/** The stops that the member's latest Mark the rest reached. */
-function listBulkMarkedStops(stops: readonly Stop[], memberId: string): Stop[] {
-  const mark = findLatestBulkMark(
-    stops.flatMap((stop) => stop.lines),
-    memberId,
-  );
-  return mark ? stops.filter((stop) => stop.lines.some((line) => hasMark(line, mark.id))) : [];
-}
-
 export function RoundFooter({
-  round: { stops, customers },
+  stops,
+  customers,
   date,
   shift,
+  isSearching,
+  ...searchToggleProps
 }: RoundFooterProps): ReactElement {
   const { t } = useTranslation();
-  const member = useMember();
-  const today = useToday();
   const markRest = useService(markRestDelivered);
   const undoRest = useService(undoMarkRest);
   const [openSheet, setOpenSheet] = useState<FooterSheetName | null>(null);
   const [orderCustomerId, setOrderCustomerId] = useState<string | null>(null);
 
-  const canMark = (stop: Stop): boolean => getStopAccess(stop, member, today).canMark;
-  const markableStops = stops.filter((stop) => stop.status === 'pending' && canMark(stop));
-  const canMarkRest = markableStops.length > 0;
-  const bulkMarkedStops = canMarkRest ? [] : listBulkMarkedStops(stops.filter(canMark), member.id);
-  const undoAction = bulkMarkedStops.length > 0 ? 'undoMarkRest' : null;
+  const { pendingStops, undoableStops } = getBulkTargets(stops, useMember(), useToday());
+  const markAction = isSearching ? 'markMatches' : 'markRest';
+  const undoAction = undoableStops.length > 0 ? 'undoMarkRest' : null;
   const orderCustomer = customers.find(({ id }) => id === orderCustomerId);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <>
       <FooterButtons
-        bulkAction={canMarkRest ? 'markRest' : undoAction}
+        {...searchToggleProps}
+        bulkAction={pendingStops.length > 0 ? markAction : undoAction}
         onOpenSheet={setOpenSheet}
       />
-      {openSheet === 'markRest' && (
+      {openSheet === markAction && (
         <ConfirmationSheet
-          title={t('routeRun.markRest')}
-          message={t('routeRun.markRestMessage', { count: markableStops.length })}
+          title={t(`routeRun.${markAction}`)}
+          message={t('routeRun.markRestMessage', { count: pendingStops.length })}
           confirmLabel={t('routeRun.markRestConfirm')}
-          onConfirm={() => markRest({ lines: markableStops.flatMap((stop) => stop.lines) })}
+          onConfirm={() => markRest({ lines: listLines(pendingStops) })}
           onClose={closeSheet}
         />
       )}
       {openSheet === 'undoMarkRest' && (
         <ConfirmationSheet
           title={t('routeRun.undoMarkRest')}
-          message={t('routeRun.undoMarkRestMessage', { count: bulkMarkedStops.length })}
+          message={t('routeRun.undoMarkRestMessage', { count: undoableStops.length })}
           confirmLabel={t('routeRun.undoMarkRestConfirm')}
-          onConfirm={() => undoRest({ lines: bulkMarkedStops.flatMap((stop) => stop.lines) })}
+          onConfirm={() => undoRest({ lines: listLines(undoableStops) })}
           onClose={closeSheet}
         />
       )}

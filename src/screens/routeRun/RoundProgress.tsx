@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,15 +6,21 @@ import { Fill, ProgressBar, Row, Typography } from '../../components';
 import type { StopCounts } from '../../services/stops';
 import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
 
+interface RoundProgressProps {
+  counts: StopCounts;
+  /** Shown before the progress bar. */
+  children: ReactNode;
+}
+
 export function RoundProgress({
   counts: { pending, total },
-}: {
-  counts: StopCounts;
-}): ReactElement {
+  children,
+}: RoundProgressProps): ReactElement {
   const { t } = useTranslation();
   const markedCount = total - pending;
   return (
-    <Row gap="md">
+    <Row>
+      {children}
       <Fill>
         <Typography variant="label">{t('routeRun.markedCount', { markedCount, total })}</Typography>
         <ProgressBar label={t('routeRun.progress')} value={markedCount / total} />
@@ -28,5 +34,5 @@ export function RoundProgress({
 
 const styles = StyleSheet.create({
   // Wide enough for "1 unsynced", so that the bar keeps its length from one mark to the next.
-  syncStatus: { minWidth: 112, alignItems: 'flex-end' },
+  syncStatus: { minWidth: 108, maxWidth: '40%', alignItems: 'flex-end' },
 });

@@ -1,61 +1,149 @@
+import type { Shift } from '@domain/enums';
 import { getCustomerSearchTexts } from '@domain/search/searchIndex';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, DoubleTapGuard, Fill, type DoubleTapGuardHandle } from '../../components';
+import {
+  Column,
+  DoubleTapGuard,
+  EmptyListMessage,
+  Fill,
+  ScreenFooter,
+  Typography,
+  type DoubleTapGuardHandle,
+} from '../../components';
 import { theme } from '../../constants/theme';
 import { useSearchFilter } from '../../hooks';
-import { countStops, type Stop } from '../../services/stops';
+import type { Round } from '../../hooks/queries/rounds';
+import { countRoundStops, type RoundStop } from '../../services/roundStops';
+import { isChangedStop } from '../../services/stopChanges';
+import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
+import { RoundChanges } from './RoundChanges';
+import { RoundFooter } from './RoundFooter';
 import { RoundProgress } from './RoundProgress';
 import type { StopSheetName } from './stopActions';
-import { StopCardList } from './StopCardList';
 import { StopFilterBar, type StatusFilter } from './StopFilterBar';
+import { StopList } from './StopList';
 import { StopSheet } from './StopSheet';
+import { useSavingStops } from './useSavingStops';
 import { useStopActions } from './useStopActions';
 
-const getSearchTexts = (stop: Stop): (string | null)[] => getCustomerSearchTexts(stop.customer);
+interface RoundStopsProps {
+  round: Round<RoundStop>;
+  routeName: string;
+  date: string;
+  shift?: Shift;
+  assumesDelivered: boolean;
+}
 
-export function RoundStops({ stops }: { stops: readonly Stop[] }): ReactElement {
+const getSearchTexts = (stop: RoundStop): (string | null)[] =>
+  getCustomerSearchTexts(stop.customer);
+
+/** Keeps the sync status in view, because the last marks may have been sent to Needs review. */
+export function NoStopsMessage(messageProps: { title: string; message?: string }): ReactElement {
+  return (
+    <Fill style={styles.message}>
+      <EmptyListMessage icon="bicycle-outline" {...messageProps} />
+      <SyncStatusIndicator />
+    </Fill>
+  );
+}
+
+export function RoundStops({
+  round: { stops, customers },
+  routeName,
+  date,
+  shift,
+  assumesDelivered,
+}: RoundStopsProps): ReactElement {
+  const { t } = useTranslation();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
   const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
-  const [sheet, setSheet] = useState<{ name: StopSheetName; stop: Stop } | null>(null);
+  const [cursor, setCursor] = useState<{ stop: RoundStop }>();
+  const [sheet, setSheet] = useState<{ name: StopSheetName; stop: RoundStop } | null>(null);
   const guardRef = useRef<DoubleTapGuardHandle>(null);
 
-  const openSheet = useCallback((stop: Stop, name: StopSheetName) => setSheet({ name, stop }), []);
-  const actions = useStopActions(guardRef, openSheet);
+  const { isSaving, trackMark } = useSavingStops(stops);
+  const openStop = useCallback((stop: RoundStop) => setCursor({ stop }), []);
+  const openSheet = useCallback(
+    (stop: RoundStop, name: StopSheetName) => setSheet({ name, stop }),
+    [],
+  );
+  const actions = useStopActions({ guardRef, openStop, openSheet, trackMark });
+  const toggleSearch = useCallback(() => {
+    setIsSearchOpen((isOpen) => !isOpen);
+    setSearchText('');
+    setStatusFilter('all');
+  }, []);
 
   const matchingStops = useSearchFilter(stops, searchText, getSearchTexts);
-  const visibleStops = matchingStops.filter(
-    ({ status }) => statusFilter === 'all' || status === statusFilter,
-  );
   const isSearching = matchingStops !== stops;
+  const orderShift = shift ?? stops.find(({ lines }) => lines.length > 0)?.lines[0]?.shift;
 
   return (
     <>
-      <Column gap="xs" style={styles.toolbar}>
-        <RoundProgress counts={countStops(stops.map(({ status }) => status))} />
-        <StopFilterBar
-          searchText={searchText}
-          statusFilter={statusFilter}
-          onChangeSearchText={setSearchText}
-          onChangeStatusFilter={setStatusFilter}
-        />
-      </Column>
-      <Fill>
-        <StopCardList
-          // Remounting starts results at the top, and returns to the first pending stop afterwards.
-          key={`${statusFilter}:${isSearching}`}
-          stops={visibleStops}
+      {stops.length === 0 ? (
+        <NoStopsMessage title={t('routeRun.noStops')} message={t('routeRun.noStopsHint')} />
+      ) : (
+        <>
+          <Column gap="xs" style={styles.toolbar}>
+            {isSearchOpen && (
+              <StopFilterBar
+                searchText={searchText}
+                statusFilter={statusFilter}
+                onChangeSearchText={setSearchText}
+                onChangeStatusFilter={setStatusFilter}
+              />
+            )}
+            <RoundProgress counts={countRoundStops(stops)}>
+              <RoundChanges
+                stops={stops.filter(isChangedStop)}
+                routeName={routeName}
+                date={date}
+                shift={shift}
+              />
+            </RoundProgress>
+          </Column>
+          <Fill>
+            <StopList
+              // Remounting starts results at the top, and returns to the open stop afterwards.
+              key={`${statusFilter}:${isSearching}`}
+              stops={matchingStops.filter(
+                ({ status }) => statusFilter === 'all' || status === statusFilter,
+              )}
+              cursor={cursor}
+              isSearching={isSearching}
+              isSaving={isSaving}
+              actions={actions}
+            />
+            <DoubleTapGuard ref={guardRef} />
+          </Fill>
+        </>
+      )}
+      <ScreenFooter>
+        {assumesDelivered && (
+          <Typography variant="caption" color="textSecondary" align="center">
+            {t('routeRun.assumedHint')}
+          </Typography>
+        )}
+        <RoundFooter
+          stops={matchingStops}
+          customers={customers}
+          date={date}
+          shift={orderShift}
           isSearching={isSearching}
-          actions={actions}
+          isSearchOpen={isSearchOpen}
+          onToggleSearch={toggleSearch}
         />
-        <DoubleTapGuard ref={guardRef} />
-      </Fill>
+      </ScreenFooter>
       {sheet && (
         <StopSheet
           name={sheet.name}
           // The fallback keeps typed values on screen when a sync removes the stop.
           stop={stops.find(({ customer }) => customer.id === sheet.stop.customer.id) ?? sheet.stop}
+          shift={orderShift}
           actions={actions}
           onClose={() => setSheet(null)}
         />
@@ -65,5 +153,6 @@ export function RoundStops({ stops }: { stops: readonly Stop[] }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.sm },
+  toolbar: { paddingHorizontal: theme.spacing.md },
+  message: { alignItems: 'center' },
 });

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ErrorResponse } from '../../../dev/inMemoryServer';
 import { pressButton, selectOption, typeText } from '../../../test/support/interactions';
-import { renderStackScreen } from '../../../test/support/render';
+import { renderRouteRun } from '../../../test/support/renderRouteRun';
 import { buildRoundRows } from '../../../test/support/roundRows';
 import {
   buildDelivery,
@@ -12,14 +12,6 @@ import {
 } from '../../../test/support/rowFactories';
 import { failStatements } from '../../../test/support/sqlStorage';
 import { addOrder } from '../../services/deliveries';
-import { RouteRunScreen } from './RouteRunScreen';
-
-async function renderRouteRun(rows, { params = {}, ...options } = {}) {
-  const routeParams = { routeId: rows.routes[0].id, date: TODAY, ...params };
-  const app = await renderStackScreen(RouteRunScreen, routeParams, { rows, ...options });
-  await screen.findByText('Customer 1');
-  return app;
-}
 
 function buildTwoProductRows() {
   const rows = buildRoundRows();
@@ -38,7 +30,7 @@ describe('marking', () => {
 
     await pressButton('Delivered');
 
-    await screen.findByText('Delivered · 1 L, 1 kg');
+    await screen.findByText('Delivered · 1 L Cow milk, 1 kg Curd');
     expect(await app.listQueuedItems()).toHaveLength(1);
   });
 
@@ -49,7 +41,7 @@ describe('marking', () => {
 
     await pressButton('Delivered');
 
-    await screen.findByText('Delivered · 1 L');
+    await screen.findByText('Delivered · 1 L Cow milk');
     expect(await app.listQueuedItems()).toHaveLength(1);
     expect(screen.getByText('Update needed')).toBeOnTheScreen();
   });
@@ -59,7 +51,7 @@ describe('marking', () => {
 
     await pressButton('Delivered');
 
-    await screen.findByText('Delivered · 1 L');
+    await screen.findByText('Delivered · 1 L Cow milk');
     expect(device.triggerHaptic.mock.calls).toEqual([['success']]);
   });
 
@@ -90,7 +82,7 @@ describe('marking', () => {
 
     await pressButton('Delivered');
 
-    expect(await screen.findByText('Delivered · 1 kg')).toBeOnTheScreen();
+    expect(await screen.findByText('Delivered · 1 kg Curd')).toBeOnTheScreen();
   });
 
   it('shows a mark as saving until it is committed', async () => {
@@ -144,7 +136,7 @@ describe('quantities', () => {
 
     await pressButton('+Extra');
 
-    expect(await screen.findByText('1.25 L')).toBeOnTheScreen();
+    expect(await screen.findByText('1 → 1.25 L')).toBeOnTheScreen();
   });
 
   it('changes only the chosen line of a stop with two products', async () => {
@@ -154,7 +146,7 @@ describe('quantities', () => {
     await pressButton('Increase Curd');
     await pressButton('Delivered');
 
-    expect(await screen.findByText('Delivered · 1 L, 2 kg')).toBeOnTheScreen();
+    expect(await screen.findByText('Delivered · 1 L Cow milk, 2 kg Curd')).toBeOnTheScreen();
   });
 
   it('refuses a quantity above 99', async () => {
@@ -175,6 +167,7 @@ describe('the stop list', () => {
   it('finds a Devanagari name from Latin text', async () => {
     await renderRouteRun(buildRoundRows([{}, { name: 'राजेश तिवारी' }]));
 
+    await pressButton('Search stops');
     await typeText('Search stops', 'rajesh');
 
     await waitFor(() => expect(screen.queryByText('Customer 1')).not.toBeOnTheScreen());
@@ -185,6 +178,7 @@ describe('the stop list', () => {
     const rows = buildRoundRows([{}, {}]);
     await renderRouteRun({ ...rows, deliveries: [buildDelivery(rows.subscriptions[1])] });
 
+    await pressButton('Search stops');
     await pressButton('Show: All');
     await selectOption('Pending');
 
@@ -241,7 +235,7 @@ it('marks only the morning line after an evening order is added to the morning r
 
   await pressButton('Delivered');
 
-  await screen.findByText('Delivered · 1 L');
+  await screen.findByText('Delivered · 1 L Cow milk');
   expect((await app.listQueuedItems()).at(-1).payload.lines).toMatchObject([{ shift: 'morning' }]);
 });
 

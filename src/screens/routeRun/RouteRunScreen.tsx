@@ -4,29 +4,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Column,
-  EmptyListMessage,
-  Fill,
-  QueryFallback,
-  ScreenFooter,
-  ScreenLayout,
-  Typography,
-} from '../../components';
+import { Button, Column, QueryFallback, ScreenLayout } from '../../components';
 import { theme } from '../../constants/theme';
-import { useFormatters, usePermission } from '../../hooks';
-import { useRound } from '../../hooks/queries/rounds';
+import { useFormatters } from '../../hooks';
+import { useRouteRun } from '../../hooks/queries/rounds';
 import { useDeliveryRoute, useHolidays } from '../../hooks/queries/routes';
 import { HolidayNotice } from '../holidays/HolidayNotice';
 import type { RootStackParamList, StackScreenProps } from '../shared/params';
-import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
 import { OtherDateNotice } from '../today/OtherDateNotice';
-import { RoundFooter } from './RoundFooter';
-import { RoundStops } from './RoundStops';
+import { NoStopsMessage, RoundStops } from './RoundStops';
 import { useDateRollover, useSingleShift, type SetRoundParams } from './useRoundParams';
 
 type RoundContentProps = RootStackParamList['RouteRun'] & {
+  routeName: string;
   assumesDelivered: boolean;
   setParams: SetRoundParams;
 };
@@ -39,7 +29,6 @@ export function RouteRunScreen({
   const dateText = useFormatters().formatRelativeDate(params.date);
   const { name, route, isUnavailable } = useDeliveryRoute(params.routeId, params.date);
   const holidays = listRouteHolidays(useHolidays().data ?? [], params.routeId, params.date);
-  const hasFooter = usePermission('mark_deliveries');
   useDateRollover(params.date, navigation.setParams);
 
   if (isUnavailable) {
@@ -63,7 +52,7 @@ export function RouteRunScreen({
         />
       }
       isScrollable={false}
-      hasBottomInset={!hasFooter}
+      hasBottomInset={false}
     >
       <OtherDateNotice
         date={params.date}
@@ -80,6 +69,7 @@ export function RouteRunScreen({
       <RoundContent
         key={params.date}
         {...params}
+        routeName={name}
         setParams={navigation.setParams}
         assumesDelivered={route !== undefined && isAssumedOn(route, params.date)}
       />
@@ -88,51 +78,12 @@ export function RouteRunScreen({
 }
 
 /** Separate from the screen, so that a mark does not re-render the header. */
-function RoundContent({
-  routeId,
-  date,
-  shift,
-  assumesDelivered,
-  setParams,
-}: RoundContentProps): ReactElement {
-  const { t } = useTranslation();
-  const canMarkDeliveries = usePermission('mark_deliveries');
-  const query = useRound({ routeId, date, shift });
+function RoundContent({ routeId, setParams, ...viewProps }: RoundContentProps): ReactElement {
+  const { date, shift } = viewProps;
+  const query = useRouteRun({ routeId, date, shift });
   const round = query.data;
   useSingleShift(shift, round?.stops, setParams);
-  if (!round) return <QueryFallback query={query} />;
-
-  return (
-    <>
-      <Fill>
-        {round.stops.length > 0 ? (
-          <RoundStops stops={round.stops} />
-        ) : (
-          <NoStopsMessage title={t('routeRun.noStops')} message={t('routeRun.noStopsHint')} />
-        )}
-      </Fill>
-      {canMarkDeliveries && (
-        <ScreenFooter>
-          {assumesDelivered && (
-            <Typography variant="caption" color="textSecondary" align="center">
-              {t('routeRun.assumedHint')}
-            </Typography>
-          )}
-          <RoundFooter round={round} date={date} shift={shift} />
-        </ScreenFooter>
-      )}
-    </>
-  );
-}
-
-/** Keeps the sync status in view, because the last marks may have been sent to Needs review. */
-function NoStopsMessage(messageProps: { title: string; message?: string }): ReactElement {
-  return (
-    <Column align="center">
-      <EmptyListMessage icon="bicycle-outline" {...messageProps} />
-      <SyncStatusIndicator />
-    </Column>
-  );
+  return round ? <RoundStops {...viewProps} round={round} /> : <QueryFallback query={query} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,10 +3,8 @@ import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { measure } from 'react-native-reanimated';
 
-import { renderStackScreen } from '../../../test/support/render';
+import { renderRouteRun } from '../../../test/support/renderRouteRun';
 import { buildRoundRows } from '../../../test/support/roundRows';
-import { TODAY } from '../../../test/support/rowFactories';
-import { RouteRunScreen } from './RouteRunScreen';
 import * as swipeAreaModule from './StopSwipeArea';
 
 // Swipeable measures its panels when a gesture starts, and Jest has no layout.
@@ -15,16 +13,6 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   measure: jest.fn(),
 }));
-
-async function renderStops(rows) {
-  const app = await renderStackScreen(
-    RouteRunScreen,
-    { routeId: rows.routes[0].id, date: TODAY },
-    { rows },
-  );
-  await screen.findByText('Customer 1');
-  return app;
-}
 
 async function swipeStop(translationX: number) {
   // The end of the left panel, the start of the row and the start of the right panel.
@@ -43,7 +31,7 @@ describe('a swipe', () => {
     { translationX: 120, title: 'Record return' },
     { translationX: -120, title: 'Collect cash' },
   ])('of $translationX dp opens "$title"', async ({ translationX, title }) => {
-    await renderStops(buildRoundRows([{ bottleCount: 2 }]));
+    await renderRouteRun(buildRoundRows([{ bottleCount: 2 }]));
 
     await swipeStop(translationX);
 
@@ -54,31 +42,35 @@ describe('a swipe', () => {
 describe('one tap on a 300-stop route', () => {
   const rows = buildRoundRows(Array(300).fill({}), { returnableType: 'bottle' });
 
-  async function markSecondStop() {
-    fireEvent.press(screen.getAllByRole('button', { name: 'Delivered' })[1]);
+  async function markStopAt(index) {
+    fireEvent.press(screen.getAllByRole('button', { name: 'Delivered' })[index]);
     await screen.findByText('1 of 300 marked');
   }
 
-  it('re-renders only that card', async () => {
+  it.each([
+    { index: 1, expectedNames: ['Customer 2'] },
+    // Marking the open stop opens the next one.
+    { index: 0, expectedNames: ['Customer 1', 'Customer 2'] },
+  ])('re-renders only $expectedNames', async ({ index, expectedNames }) => {
     // Every render of a card renders its swipe area.
     const renderSpy = jest.spyOn(swipeAreaModule, 'StopSwipeArea');
-    await renderStops(rows);
+    await renderRouteRun(rows);
     renderSpy.mockClear();
 
-    await markSecondStop();
+    await markStopAt(index);
 
     const renderedNames = renderSpy.mock.calls.map(
       ([{ children }]) => children.props.stop.customer.name,
     );
-    expect(new Set(renderedNames)).toEqual(new Set(['Customer 2']));
+    expect(new Set(renderedNames)).toEqual(new Set(expectedNames));
   });
 
   it('commits one SQLite transaction', async () => {
-    const { database } = await renderStops(rows);
+    const { database } = await renderRouteRun(rows);
     const onCommit = jest.fn();
     database.addCommitListener(onCommit);
 
-    await markSecondStop();
+    await markStopAt(1);
 
     expect(onCommit).toHaveBeenCalledTimes(1);
   });

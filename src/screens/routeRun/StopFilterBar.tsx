@@ -30,6 +30,7 @@ export const StopFilterBar = memo(function StopFilterBar({
     <Row align="stretch">
       <Fill>
         <SearchField
+          autoFocus
           value={searchText}
           onChangeText={onChangeSearchText}
           placeholder={t('routeRun.search')}

@@ -1,43 +1,33 @@
 import { getPlannedQuantity } from '@domain/marks';
-import { formatNumber, MAX_LINE_QUANTITY } from '@domain/quantities';
+import { MAX_LINE_QUANTITY } from '@domain/quantities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, Row, StatusTag, Typography } from '../../components';
+import { IconButton, Row, StatusTag } from '../../components';
 import { theme } from '../../constants/theme';
-import { useFormatters } from '../../hooks';
+import type { StopChange } from '../../services/stopChanges';
 import type { StopLine } from '../../services/stops';
 import { STATUS_STYLES } from '../deliveries/lineDisplay';
+import { ProductQuantity } from './lineParts';
 import type { StopActions } from './stopActions';
 
 interface StopLineRowProps {
   line: StopLine;
+  change: StopChange | undefined;
   /** The stepper is shown only when this is set. */
   onStep?: StopActions['stepQuantity'];
 }
 
-export function StopLineRow({ line, onStep }: StopLineRowProps): ReactElement {
+export function StopLineRow({ line, change, onStep }: StopLineRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatters();
-  const { product, status, extraQty } = line;
+  const { product, status } = line;
   const quantity = getPlannedQuantity(line);
 
   return (
     <Row style={styles.row}>
       <Row wrap style={styles.description}>
-        <Typography aria-live="polite" variant="title">
-          {formatQuantity(quantity, product)}
-        </Typography>
-        <Typography variant="subheading" style={styles.name}>
-          {product.name}
-        </Typography>
-        {extraQty !== 0 && (
-          <Typography
-            variant="label"
-            color="warning"
-          >{`${extraQty > 0 ? '+' : ''}${formatNumber(extraQty)}`}</Typography>
-        )}
+        <ProductQuantity isLarge product={product} quantity={quantity} change={change} />
         {status !== 'pending' && (
           <StatusTag label={t(`common.deliveryStatuses.${status}`)} {...STATUS_STYLES[status]} />
         )}

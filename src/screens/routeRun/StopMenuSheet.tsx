@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionMenuSheet, useOpenUrl } from '../../components';
 import { useBusiness, useMember, useToday } from '../../hooks';
-import type { Stop } from '../../services/stops';
+import type { RoundStop } from '../../services/roundStops';
 import { getStopAccess, type StopSheetName } from './stopActions';
 
 interface StopMenuSheetProps {
-  stop: Stop;
+  stop: RoundStop;
   onOpenSheet: (sheetName: StopSheetName) => void;
   onClose: () => void;
 }
@@ -47,11 +47,12 @@ export function StopMenuSheet({ stop, onOpenSheet, onClose }: StopMenuSheetProps
           label: t('routeRun.showUpiQr'),
           onPress: () => navigation.navigate('UpiQr', { customerId }),
         },
-        (access.canChangeQuantity || access.isLocked) && {
-          icon: 'create-outline',
-          label: t('routeRun.editDelivery'),
-          onPress: () => onOpenSheet('edit'),
-        },
+        stop.lines.length > 0 &&
+          (access.canChangeQuantity || access.isLocked) && {
+            icon: 'create-outline',
+            label: t('routeRun.editDelivery'),
+            onPress: () => onOpenSheet('edit'),
+          },
         access.canChangeQuantity && {
           icon: 'bag-add-outline',
           label: t('deliveries.order'),

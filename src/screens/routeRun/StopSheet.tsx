@@ -1,21 +1,25 @@
+import type { Shift } from '@domain/enums';
 import type { ReactElement } from 'react';
 
-import type { Stop } from '../../services/stops';
+import type { RoundStop } from '../../services/roundStops';
 import { DeliveryEditSheet } from '../deliveries/DeliveryEditSheet';
 import { OneOffOrderSheet } from '../deliveries/OneOffOrderSheet';
 import { ReturnContainersSheet } from '../returnables/ReturnContainersSheet';
 import { CollectCashSheet } from './CollectCashSheet';
+import { SkipReasonSheet } from './SkipReasonSheet';
 import type { StopActions, StopSheetName } from './stopActions';
 import { StopMenuSheet } from './StopMenuSheet';
 
 interface StopSheetProps {
   name: StopSheetName;
-  stop: Stop;
+  stop: RoundStop;
+  /** The round's shift, for an order at a stop that has no line. */
+  shift: Shift | undefined;
   actions: StopActions;
   onClose: () => void;
 }
 
-export function StopSheet({ name, stop, actions, onClose }: StopSheetProps): ReactElement {
+export function StopSheet({ name, stop, shift, actions, onClose }: StopSheetProps): ReactElement {
   const { customer, date, lines } = stop;
 
   switch (name) {
@@ -27,17 +31,18 @@ export function StopSheet({ name, stop, actions, onClose }: StopSheetProps): Rea
           onClose={onClose}
         />
       );
-    case 'edit':
-      return <DeliveryEditSheet customer={customer} date={date} lines={lines} onClose={onClose} />;
-    case 'order':
+    case 'skip':
       return (
-        <OneOffOrderSheet
-          customer={customer}
-          date={date}
-          shift={lines[0]?.shift}
+        <SkipReasonSheet
+          customerName={customer.name}
+          onSelect={(skipReason) => actions.markSkipped(stop, skipReason)}
           onClose={onClose}
         />
       );
+    case 'edit':
+      return <DeliveryEditSheet customer={customer} date={date} lines={lines} onClose={onClose} />;
+    case 'order':
+      return <OneOffOrderSheet customer={customer} date={date} shift={shift} onClose={onClose} />;
     case 'containers':
       return <ReturnContainersSheet customer={customer} date={date} onClose={onClose} />;
     case 'cash':

@@ -3,20 +3,24 @@ import { CONTAINER_TYPES, type SkipReason } from '@domain/enums';
 import { hasPermission, type MemberAccess } from '@domain/permissions';
 import { getHeldCount } from '@domain/returnableTxn';
 
-import type { Stop, StopLine } from '../../services/stops';
+import type { RoundStop } from '../../services/roundStops';
+import type { StopLine } from '../../services/stops';
+import { findLatestBulkMark, hasMark } from '../../services/undoMarks';
 
-export type StopSheetName = 'menu' | 'edit' | 'order' | 'containers' | 'cash';
+export type StopSheetName = 'menu' | 'skip' | 'edit' | 'order' | 'containers' | 'cash';
 
 /** One stable object serves every card, so that a card re-renders only when its stop changes. */
 export interface StopActions {
-  /** Resolves with false after a failed write, which has been reported to the user. */
-  markDelivered: (stop: Stop) => Promise<boolean>;
-  /** Resolves like `markDelivered`. */
-  markSkipped: (stop: Stop, skipReason: SkipReason) => Promise<boolean>;
-  undoMark: (stop: Stop) => void;
+  /** Makes `stop` the full card. Once it is marked, the next pending stop opens. */
+  openStop: (stop: RoundStop) => void;
+  markDelivered: (stop: RoundStop) => void;
+  markSkipped: (stop: RoundStop, skipReason: SkipReason) => void;
+  undoMark: (stop: RoundStop) => void;
+  markBuilding: (stops: readonly RoundStop[]) => void;
+  undoBuildingMark: (stops: readonly RoundStop[]) => void;
   /** `direction` is 1 to add one quantity step, and -1 to remove one. */
   stepQuantity: (line: StopLine, direction: 1 | -1) => void;
-  openSheet: (stop: Stop, sheetName: StopSheetName) => void;
+  openSheet: (stop: RoundStop, sheetName: StopSheetName) => void;
 }
 
 export interface StopAccess {
@@ -28,7 +32,7 @@ export interface StopAccess {
 }
 
 export function getStopAccess(
-  { customer, date }: Stop,
+  { customer, date }: RoundStop,
   member: MemberAccess,
   today: string,
 ): StopAccess {
@@ -44,8 +48,35 @@ export function getStopAccess(
   };
 }
 
+export interface BulkTargets {
+  pendingStops: RoundStop[];
+  /** The stops that the member's latest bulk mark reached. Empty while any stop is pending. */
+  undoableStops: RoundStop[];
+}
+
+export function getBulkTargets(
+  stops: readonly RoundStop[],
+  member: MemberAccess & { id: string },
+  today: string,
+): BulkTargets {
+  const markableStops = stops.filter((stop) => getStopAccess(stop, member, today).canMark);
+  const pendingStops = markableStops.filter(({ status }) => status === 'pending');
+  if (pendingStops.length > 0) return { pendingStops, undoableStops: [] };
+  const mark = findLatestBulkMark(listLines(markableStops), member.id);
+  return {
+    pendingStops,
+    undoableStops: markableStops.filter(
+      ({ lines }) => mark && lines.some((line) => hasMark(line, mark.id)),
+    ),
+  };
+}
+
+export function listLines(stops: readonly RoundStop[]): StopLine[] {
+  return stops.flatMap((stop) => stop.lines);
+}
+
 export interface StopViewProps {
-  stop: Stop;
+  stop: RoundStop;
   access: StopAccess;
   actions: StopActions;
 }

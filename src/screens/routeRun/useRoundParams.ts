@@ -21,7 +21,7 @@ export function useDateRollover(date: string, setParams: SetRoundParams): void {
 /** A round opened without a `shift` has only one, and keeps to it when the other gets a line. */
 export function useSingleShift(
   shift: Shift | undefined,
-  stops: readonly Stop[] | undefined,
+  stops: readonly Pick<Stop, 'lines'>[] | undefined,
   setParams: SetRoundParams,
 ): void {
   const openedShiftRef = useRef<Shift>('morning');

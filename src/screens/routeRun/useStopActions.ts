@@ -7,25 +7,42 @@ import { useToast, type DoubleTapGuardHandle } from '../../components';
 import { useErrorMessage, useService } from '../../hooks';
 import type { HapticKind } from '../../lib/device';
 import { useDevice } from '../../lib/DeviceContext';
-import { addExtra, markStop, undoStop } from '../../services/deliveries';
-import type { Stop } from '../../services/stops';
-import type { StopActions } from './stopActions';
+import {
+  addExtra,
+  markRestDelivered,
+  markStop,
+  undoMarkRest,
+  undoStop,
+} from '../../services/deliveries';
+import type { RoundStop } from '../../services/roundStops';
+import { listLines, type StopActions } from './stopActions';
+import type { SavingStops } from './useSavingStops';
+
+/** Every callback must be stable. */
+interface StopActionOptions
+  extends Pick<StopActions, 'openStop' | 'openSheet'>, Pick<SavingStops, 'trackMark'> {
+  guardRef: RefObject<DoubleTapGuardHandle | null>;
+}
 
 /** A line that someone has already marked keeps its mark. */
-function listPendingLines(stop: Stop): Delivery[] {
+function listPendingLines(stop: RoundStop): Delivery[] {
   return stop.lines.filter((line) => line.status === 'pending');
 }
 
-export function useStopActions(
-  guardRef: RefObject<DoubleTapGuardHandle | null>,
-  openSheet: StopActions['openSheet'],
-): StopActions {
+export function useStopActions({
+  guardRef,
+  openStop,
+  openSheet,
+  trackMark,
+}: StopActionOptions): StopActions {
   const { t } = useTranslation();
   const device = useDevice();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const saveMark = useService(markStop);
   const saveUndo = useService(undoStop);
+  const saveBulkMark = useService(markRestDelivered);
+  const saveBulkUndo = useService(undoMarkRest);
   const saveExtra = useService(addExtra);
 
   return useMemo(() => {
@@ -41,33 +58,65 @@ export function useStopActions(
       }
     }
 
-    function trackStatusChange(write: Promise<void>, haptic: HapticKind): Promise<boolean> {
+    function startMark(
+      stops: readonly RoundStop[],
+      write: Promise<void>,
+      haptic: HapticKind,
+    ): void {
       guardRef.current?.blockSecondTap();
-      return reportOutcome(write, haptic);
+      void trackMark(stops, reportOutcome(write, haptic));
     }
 
-    async function undoLatestMark({ lines }: Stop): Promise<void> {
+    function startUndo(write: Promise<void>): void {
+      guardRef.current?.blockSecondTap();
+      void reportOutcome(write, 'selection');
+    }
+
+    async function undoLatestMark({ lines }: RoundStop): Promise<void> {
       // The stop stays marked then, which would otherwise look like a tap that did nothing.
       if (await saveUndo({ lines })) showToast(t('routeRun.earlierMarkRestored'));
     }
 
     return {
       openSheet,
-      markDelivered: (stop) =>
-        trackStatusChange(
-          saveMark({ lines: listPendingLines(stop), status: 'delivered' }),
-          'success',
-        ),
-      markSkipped: (stop, skipReason) =>
-        trackStatusChange(
-          saveMark({ lines: listPendingLines(stop), status: 'skipped', skipReason }),
-          'warning',
-        ),
-      undoMark: (stop) => trackStatusChange(undoLatestMark(stop), 'selection'),
+      openStop: (stop) => {
+        guardRef.current?.blockSecondTap();
+        openStop(stop);
+      },
+      markDelivered: (stop) => {
+        const lines = listPendingLines(stop);
+        startMark([stop], saveMark({ lines, status: 'delivered' }), 'success');
+      },
+      markSkipped: (stop, skipReason) => {
+        const lines = listPendingLines(stop);
+        openStop(stop);
+        startMark([stop], saveMark({ lines, status: 'skipped', skipReason }), 'warning');
+      },
+      undoMark: (stop) => {
+        openStop(stop);
+        startUndo(undoLatestMark(stop));
+      },
+      markBuilding: (stops) =>
+        startMark(stops, saveBulkMark({ lines: listLines(stops) }), 'success'),
+      undoBuildingMark: (stops) => startUndo(saveBulkUndo({ lines: listLines(stops) })),
       stepQuantity: (line, direction) => {
         const quantity = Math.max(direction * line.product.quantityStep, -getPlannedQuantity(line));
         void reportOutcome(saveExtra({ line, quantity }), 'selection');
       },
     };
-  }, [device, getErrorMessage, guardRef, openSheet, saveExtra, saveMark, saveUndo, showToast, t]);
+  }, [
+    device,
+    getErrorMessage,
+    guardRef,
+    openSheet,
+    openStop,
+    saveBulkMark,
+    saveBulkUndo,
+    saveExtra,
+    saveMark,
+    saveUndo,
+    showToast,
+    t,
+    trackMark,
+  ]);
 }

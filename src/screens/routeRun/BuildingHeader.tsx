@@ -1,0 +1,128 @@
+import { groupBy } from '@domain/collections';
+import { getPlannedQuantity } from '@domain/marks';
+import { sumQuantities } from '@domain/quantities';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Fill, Icon, Row, ScalePressable, Typography } from '../../components';
+import { theme } from '../../constants/theme';
+import { useMember, useToday } from '../../hooks';
+import { countRoundStops, type RoundStop } from '../../services/roundStops';
+import { InlineList, ProductQuantity } from './lineParts';
+import type { BuildingItem } from './roundItems';
+import { getBulkTargets, listLines, type StopActions } from './stopActions';
+
+interface BuildingHeaderProps {
+  building: BuildingItem;
+  /** Every stop is marked, but not every mark is committed. */
+  isSaving: boolean;
+  actions: StopActions;
+  onChangeCollapsed: (isCollapsed: boolean) => void;
+}
+
+function PendingTotals({ stops }: { stops: readonly RoundStop[] }): ReactNode {
+  const lines = listLines(stops).filter(({ status }) => status === 'pending');
+  return [...groupBy(lines, (line) => line.productId)].map(([productId, productLines]) => (
+    <ProductQuantity
+      key={productId}
+      product={productLines[0].product}
+      quantity={sumQuantities(productLines.map(getPlannedQuantity))}
+    />
+  ));
+}
+
+export function BuildingHeader({
+  building: { name, stops, isCollapsed },
+  isSaving,
+  actions,
+  onChangeCollapsed,
+}: BuildingHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { pendingStops, undoableStops } = getBulkTargets(stops, useMember(), useToday());
+  const counts = countRoundStops(stops);
+  const summary = (['delivered', 'skipped'] as const)
+    .filter((status) => counts[status] > 0)
+    .map((status) => t(`routeRun.building.${status}Count`, { stopCount: counts[status] }))
+    .join(' · ');
+  const title = (
+    <Typography role="heading" variant="subheading" style={styles.title}>
+      {name}
+    </Typography>
+  );
+
+  function markAll(): void {
+    actions.markBuilding(pendingStops);
+    onChangeCollapsed(true);
+  }
+
+  function undoAll(): void {
+    actions.undoBuildingMark(undoableStops);
+    onChangeCollapsed(false);
+  }
+
+  if (counts.pending > 0 && !isSaving) {
+    return (
+      <Row role="group" aria-label={name} style={styles.header}>
+        <Fill>
+          {title}
+          <InlineList>
+            <Typography variant="caption" color="textSecondary">
+              {t('routeRun.building.carry')}
+            </Typography>
+            <PendingTotals stops={stops} />
+          </InlineList>
+        </Fill>
+        {pendingStops.length > 0 && (
+          <Button
+            label={t('routeRun.building.markAll')}
+            variant="secondary"
+            size="compact"
+            onPress={markAll}
+            style={styles.button}
+          />
+        )}
+      </Row>
+    );
+  }
+  return (
+    <Row role="group" aria-label={name} style={styles.header}>
+      <ScalePressable
+        aria-expanded={!isCollapsed}
+        onPress={() => onChangeCollapsed(!isCollapsed)}
+        style={styles.toggle}
+      >
+        <Icon name={isCollapsed ? 'chevron-forward' : 'chevron-down'} />
+        <Fill>
+          {title}
+          <Typography variant="label" color={isSaving ? 'neutral' : 'success'}>
+            {isSaving ? t('routeRun.saving') : summary}
+          </Typography>
+        </Fill>
+      </ScalePressable>
+      {undoableStops.length > 0 && (
+        <Button
+          label={t('common.undo')}
+          icon="arrow-undo-outline"
+          variant="outline"
+          size="compact"
+          onPress={undoAll}
+          style={styles.button}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: theme.spacing.xs, paddingLeft: theme.spacing.xs },
+  title: { fontFamily: theme.fontFamilies.extraBold },
+  toggle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.sm,
+    minHeight: theme.touchTargetSize,
+  },
+  button: { maxWidth: '35%' },
+});

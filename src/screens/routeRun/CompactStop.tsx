@@ -1,0 +1,94 @@
+import { getPlannedQuantity } from '@domain/marks';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon, IconButton, Row, Typography } from '../../components';
+import { theme } from '../../constants/theme';
+import { isChangedStop } from '../../services/stopChanges';
+import { InlineList, OmittedProducts, ProductQuantity } from './lineParts';
+import type { StopViewProps } from './stopActions';
+import {
+  DeliveryInstruction,
+  formatStopAddress,
+  HeldContainers,
+  StopMenuButton,
+  StopRow,
+} from './stopParts';
+import { StopReceipts } from './StopReceipts';
+
+/** A pending stop that is not the open one. Pressing it opens it. */
+export function CompactStop({
+  stop,
+  access,
+  actions,
+  showsAddress,
+}: StopViewProps & { showsAddress: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { customer, lines, changes } = stop;
+  return (
+    <StopRow
+      stop={stop}
+      tone={isChangedStop(stop) ? 'warning' : undefined}
+      address={showsAddress ? formatStopAddress(customer) : undefined}
+      onPress={() => actions.openStop(stop)}
+      trailing={
+        access.canMark && (
+          <IconButton
+            icon="checkmark"
+            variant="tinted"
+            label={t('common.deliveryStatuses.delivered')}
+            onPress={() => actions.markDelivered(stop)}
+            style={styles.deliveredButton}
+          />
+        )
+      }
+    >
+      <InlineList>
+        {lines
+          .filter(({ status }) => status === 'pending')
+          .map((line) => (
+            <ProductQuantity
+              key={line.id}
+              product={line.product}
+              quantity={getPlannedQuantity(line)}
+              change={changes.find(({ lineId }) => lineId === line.id)}
+            />
+          ))}
+        <OmittedProducts stop={stop} />
+        <HeldContainers customer={customer} />
+      </InlineList>
+      <DeliveryInstruction customer={customer} />
+    </StopRow>
+  );
+}
+
+export function NoDeliveryStop({ stop, actions }: StopViewProps): ReactElement {
+  const { t } = useTranslation();
+  const tone = isChangedStop(stop) ? 'warning' : 'neutral';
+  return (
+    <StopRow
+      stop={stop}
+      tone={tone}
+      onPress={() => actions.openSheet(stop, 'menu')}
+      trailing={<StopMenuButton stop={stop} actions={actions} />}
+    >
+      <Row gap="xs">
+        <Icon name="ban-outline" size={16} color={tone} />
+        <Typography variant="bodyStrong" color={tone}>
+          {t('routeRun.noDelivery')}
+        </Typography>
+      </Row>
+      <StopReceipts stop={stop} />
+    </StopRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  deliveredButton: {
+    width: 56,
+    height: 'auto',
+    alignSelf: 'stretch',
+    borderRadius: theme.radii.lg,
+  },
+});

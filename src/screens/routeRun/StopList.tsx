@@ -1,0 +1,118 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyListMessage, VirtualList } from '../../components';
+import { theme } from '../../constants/theme';
+import { useSyncNow, useToday } from '../../hooks';
+import type { RoundStop } from '../../services/roundStops';
+import { BuildingHeader } from './BuildingHeader';
+import { buildRoundItems, findOpenStop, type RoundItem } from './roundItems';
+import type { StopActions } from './stopActions';
+import { StopCard } from './StopCard';
+
+interface StopListProps {
+  stops: readonly RoundStop[];
+  /** The stop that the user last opened, as it was then. Each tap makes a new object. */
+  cursor: { stop: RoundStop } | undefined;
+  isSearching: boolean;
+  isSaving: (stop: RoundStop) => boolean;
+  actions: StopActions;
+}
+
+/** The height of two compact rows, which stay in view below the open stop. */
+const LOOKAHEAD_HEIGHT = 2 * (theme.touchTargetSize + theme.spacing.xs);
+
+function scrollItemIntoView(list: FlashListRef<RoundItem>, index: number): void {
+  const layout = list.getLayout(index);
+  if (!layout) return;
+  const currentOffset = list.getAbsoluteLastScrollOffset();
+  const minOffset = layout.y + layout.height + LOOKAHEAD_HEIGHT - list.getWindowSize().height;
+  const offset = Math.min(layout.y, Math.max(currentOffset, minOffset));
+  // Not animated: a tap on a moving list only stops it.
+  if (offset !== currentOffset) list.scrollToOffset({ offset, animated: false });
+}
+
+export function StopList({
+  stops,
+  cursor,
+  isSearching,
+  isSaving,
+  actions,
+}: StopListProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const syncNow = useSyncNow();
+  const listRef = useRef<FlashListRef<RoundItem>>(null);
+  const [collapsedKeys, setCollapsedKeys] = useState<string[]>([]);
+
+  const isPending = (stop: RoundStop): boolean => stop.status === 'pending' && !isSaving(stop);
+  const items = buildRoundItems(stops, collapsedKeys, isPending);
+  const openStop = findOpenStop(stops, cursor?.stop.customer.id, isPending);
+  const openIndex = items.findIndex(({ key }) => key === openStop?.customer.id);
+  // The item above the open stop is its building's header, or the stop that was marked last.
+  const [initial] = useState({
+    cursor,
+    index: isSearching || openIndex < 2 ? undefined : openIndex - 1,
+  });
+
+  const showOpenStop = useEffectEvent(() => {
+    if (listRef.current && openStop) scrollItemIntoView(listRef.current, openIndex);
+  });
+  // Only a tap on a pending stop scrolls the list. An Undo or a sync does not.
+  useEffect(() => {
+    if (cursor !== initial.cursor && cursor?.stop.status === 'pending') showOpenStop();
+  }, [cursor, initial]);
+
+  function setCollapsed(key: string, isCollapsed: boolean): void {
+    setCollapsedKeys((keys) =>
+      isCollapsed ? [...keys, key] : keys.filter((other) => other !== key),
+    );
+  }
+
+  function renderItem({ item }: { item: RoundItem }): ReactElement {
+    return item.type === 'building' ? (
+      <BuildingHeader
+        building={item}
+        isSaving={item.stops.some(isSaving) && !item.stops.some(isPending)}
+        actions={actions}
+        onChangeCollapsed={(isCollapsed) => setCollapsed(item.key, isCollapsed)}
+      />
+    ) : (
+      <StopCard
+        stop={item.stop}
+        today={today}
+        hasHeader={item.hasHeader}
+        isOpen={item.stop === openStop}
+        isSaving={isSaving(item.stop)}
+        actions={actions}
+      />
+    );
+  }
+
+  return (
+    <VirtualList
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      initialScrollIndex={initial.index}
+      ItemSeparatorComponent={null}
+      contentContainerStyle={styles.content}
+      empty={
+        <EmptyListMessage
+          icon="search-outline"
+          title={t('common.noResults')}
+          message={t('routeRun.noMatchHint')}
+        />
+      }
+      onRefresh={syncNow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: theme.spacing.md, paddingBottom: theme.spacing.sm },
+});

@@ -1,0 +1,31 @@
+import { groupBy, sumBy } from '@domain/collections';
+import type { ContainerType } from '@domain/enums';
+import { formatRupees } from '@domain/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Typography } from '../../components';
+import { useFormatters } from '../../hooks';
+import type { RoundStop } from '../../services/roundStops';
+
+function countReturns({ returnableTxns }: RoundStop, type: ContainerType): number {
+  return sumBy(returnableTxns, (txn) => (txn.type === type ? txn.returned : 0));
+}
+
+/** The money and the empties that were taken from the customer on the stop's date. */
+export function StopReceipts({ stop }: { stop: RoundStop }): ReactElement | null {
+  const { t } = useTranslation();
+  const containers = useFormatters().formatContainerCounts({
+    bottleCount: countReturns(stop, 'bottle'),
+    canCount: countReturns(stop, 'can'),
+    crateCount: countReturns(stop, 'crate'),
+  });
+  const payments = stop.payments.filter(({ reversalReason }) => reversalReason === null);
+  const texts = [...groupBy(payments, ({ mode }) => mode)].map(([mode, modePayments]) => {
+    const amount = formatRupees(sumBy(modePayments, ({ amountPaise }) => amountPaise));
+    return `${t(`common.paymentModes.${mode}`)} ${amount}`;
+  });
+  if (containers !== '') texts.push(t('routeRun.returned', { containers }));
+
+  return texts.length > 0 ? <Typography variant="label">{texts.join(' · ')}</Typography> : null;
+}

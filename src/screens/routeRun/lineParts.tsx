@@ -1,0 +1,86 @@
+import { formatNumber } from '@domain/quantities';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Row, StatusTag, Typography } from '../../components';
+import { useFormatters } from '../../hooks';
+import type { ProductSummary } from '../../hooks/queries/rounds';
+import type { RoundStop } from '../../services/roundStops';
+import type { StopChange } from '../../services/stopChanges';
+import { ProductSwatch } from '../shared/ProductSwatch';
+
+/** Returns "3 → " to put before a quantity that has changed, and "" before one that has not. */
+export function formatPreviousQuantity(change: StopChange | undefined): string {
+  return change && change.previousQty !== change.quantity
+    ? `${formatNumber(change.previousQty)} → `
+    : '';
+}
+
+export function getChangeTag(change: StopChange | undefined): 'new' | 'resumed' | 'order' | null {
+  const kind = change?.kind;
+  return kind === 'new' || kind === 'resumed' || kind === 'order' ? kind : null;
+}
+
+/** Wraps like the words of a paragraph, with no gap between its lines. */
+export function InlineList({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap style={styles.inline}>
+      {children}
+    </Row>
+  );
+}
+
+interface ProductQuantityProps {
+  product: ProductSummary;
+  quantity: number;
+  change?: StopChange;
+  isLarge?: boolean;
+}
+
+export function ProductQuantity({
+  product,
+  quantity,
+  change,
+  isLarge = false,
+}: ProductQuantityProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatters();
+  const prefix = formatPreviousQuantity(change);
+  const tag = getChangeTag(change);
+  return (
+    <Row wrap gap="xs" style={styles.inline}>
+      <ProductSwatch color={product.color} />
+      <Typography
+        aria-live={isLarge ? 'polite' : undefined}
+        variant={isLarge ? 'heading' : 'bodyStrong'}
+        color={prefix ? 'warning' : 'text'}
+      >
+        {prefix + formatQuantity(quantity, product)}
+      </Typography>
+      <Typography variant={isLarge ? 'subheading' : 'caption'} style={styles.name}>
+        {product.name}
+      </Typography>
+      {tag && <StatusTag label={t(`routeRun.changes.${tag}`)} tone="info" />}
+    </Row>
+  );
+}
+
+/** Names the products that `stop` usually gets, and does not get on its date. */
+export function OmittedProducts({ stop }: { stop: RoundStop }): ReactNode {
+  const { t } = useTranslation();
+  const names = stop.changes.filter(({ lineId }) => !lineId).map(({ product }) => product.name);
+  return [...new Set(names)].map((product) => (
+    <StatusTag
+      key={product}
+      label={t('routeRun.omittedProduct', { product })}
+      tone="danger"
+      icon="ban-outline"
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  inline: { rowGap: 0, flexShrink: 1 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,137 @@
+import type { Customer } from '@domain/customer';
+import { CONTAINER_TYPES } from '@domain/enums';
+import { getHeldCount } from '@domain/returnableTxn';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  CardContainer,
+  Fill,
+  Icon,
+  IconButton,
+  Row,
+  ScalePressable,
+  Typography,
+} from '../../components';
+import { theme, type Tone } from '../../constants/theme';
+import { useFormatters } from '../../hooks';
+import type { RoundStop } from '../../services/roundStops';
+import { formatAddress } from '../shared/displayText';
+import type { StopViewProps } from './stopActions';
+
+/** Omits the flat, which `StopNumber` shows. */
+export function formatStopAddress(customer: Customer): string {
+  return formatAddress({ ...customer, flat: null });
+}
+
+/** The flat in large type. A stop without one shows its index in the round, muted. */
+export function StopNumber({ stop }: { stop: RoundStop }): ReactElement {
+  const { flat } = stop.customer;
+  return flat ? (
+    <Typography variant="title" align="center" style={styles.flat}>
+      {flat}
+    </Typography>
+  ) : (
+    <Typography variant="label" color="textSecondary" align="center" style={styles.index}>
+      {stop.stopNumber ?? '–'}
+    </Typography>
+  );
+}
+
+export function HeldContainers({ customer }: { customer: Customer }): ReactElement | null {
+  const { t } = useTranslation();
+  const containers = useFormatters().formatContainerCounts(customer);
+  if (containers === '') return null;
+  const isNegative = CONTAINER_TYPES.some((type) => getHeldCount(customer, type) < 0);
+  return (
+    <Typography variant="caption" color={isNegative ? 'danger' : 'textSecondary'}>
+      {t('routeRun.held', { containers })}
+    </Typography>
+  );
+}
+
+export function DeliveryInstruction({ customer }: { customer: Customer }): ReactElement | null {
+  if (!customer.deliveryInstruction) return null;
+  return (
+    <Row gap="xs">
+      <Icon name="chatbox-ellipses-outline" size={16} color="info" />
+      <Fill>
+        <Typography variant="label" color="info">
+          {customer.deliveryInstruction}
+        </Typography>
+      </Fill>
+    </Row>
+  );
+}
+
+export function StopMenuButton({ stop, actions }: Omit<StopViewProps, 'access'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="ellipsis-vertical"
+      label={t('common.moreActions')}
+      color="textSecondary"
+      onPress={() => actions.openSheet(stop, 'menu')}
+    />
+  );
+}
+
+interface StopRowProps {
+  stop: RoundStop;
+  tone?: Tone;
+  /** Follows the name, on the same line. */
+  address?: string;
+  trailing: ReactNode;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** The layout of every stop but the open one. `children` appear under the name. */
+export function StopRow({
+  stop,
+  tone,
+  address,
+  trailing,
+  onPress,
+  children,
+}: StopRowProps): ReactElement {
+  return (
+    <CardContainer tone={tone} style={styles.row}>
+      <ScalePressable onPress={onPress} style={styles.summary}>
+        <StopNumber stop={stop} />
+        <Fill>
+          <Row>
+            <Typography numberOfLines={1} style={styles.name}>
+              {stop.customer.name}
+            </Typography>
+            {Boolean(address) && (
+              <Fill>
+                <Typography variant="caption" color="textSecondary" numberOfLines={1}>
+                  {address}
+                </Typography>
+              </Fill>
+            )}
+          </Row>
+          {children}
+        </Fill>
+      </ScalePressable>
+      {trailing}
+    </CardContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  flat: { minWidth: theme.touchTargetSize, maxWidth: '40%' },
+  index: { minWidth: theme.spacing.xl },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.sm,
+    minHeight: theme.touchTargetSize,
+    paddingLeft: theme.spacing.sm,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,121 @@
+import { addDays } from '@domain/dates';
+import type { Delivery } from '@domain/delivery';
+import type { Shift } from '@domain/enums';
+import { getPlannedQuantity } from '@domain/marks';
+import { getRouteIdOn } from '@domain/routeHistory';
+import {
+  findHolidayOn,
+  isPausedOn,
+  isRunningOn,
+  matchesPattern,
+  type Schedule,
+} from '@domain/schedule';
+import { getTermsInForce, type TermsInForce } from '@domain/terms';
+
+/** A subscription with no scheduled date in this many days counts as new. */
+const LOOKBACK_DAY_COUNT = 31;
+
+/** One way in which a stop differs from its previous scheduled date. */
+export interface StopChange {
+  /** `stopped` is the first scheduled date without a delivery, and `paused` is each later one. */
+  kind: 'new' | 'resumed' | 'order' | 'quantity' | 'stopped' | 'paused';
+  productId: string;
+  /** Null for `stopped` and `paused`. */
+  lineId: string | null;
+  previousQty: number;
+  quantity: number;
+}
+
+export interface ChangeScope {
+  date: string;
+  /** Undefined selects both shifts. */
+  shift?: Shift;
+  /** No stop is `new` on a route's first round, because all of them would be. */
+  isFirstRound: boolean;
+}
+
+interface ScheduledDay extends TermsInForce {
+  date: string;
+}
+
+/** Skips holidays and the pattern's off days, so that neither makes the next date a change. */
+function findPreviousDay(schedule: Schedule, date: string): ScheduledDay | undefined {
+  for (let dayCount = 1; dayCount <= LOOKBACK_DAY_COUNT; dayCount += 1) {
+    const previousDate = addDays(date, -dayCount);
+    if (previousDate < schedule.subscription.startDate) break;
+    const terms = getTermsInForce(schedule, previousDate);
+    if (matchesPattern(terms, previousDate) && !findHolidayOn(schedule, previousDate))
+      return { ...terms, date: previousDate };
+  }
+  return undefined;
+}
+
+function isSameRoundAndProduct({ customer }: Schedule, day: ScheduledDay, line: Delivery): boolean {
+  return (
+    day.productId === line.productId &&
+    day.shift === line.shift &&
+    getRouteIdOn(customer, day.date) === getRouteIdOn(customer, line.date)
+  );
+}
+
+/** `schedule` is undefined for a one-off order. */
+function findLineChange(
+  line: Delivery,
+  schedule: Schedule | undefined,
+  isFirstRound: boolean,
+): StopChange | null {
+  const quantity = getPlannedQuantity(line);
+  const fields = { productId: line.productId, lineId: line.id, quantity };
+  if (!schedule) return { ...fields, kind: 'order', previousQty: line.expectedQty };
+
+  const previous = findPreviousDay(schedule, line.date);
+  const isRecurring = previous !== undefined && isSameRoundAndProduct(schedule, previous, line);
+  const previousQty = isRecurring ? previous.quantity : line.expectedQty;
+  if (!isRecurring && !isFirstRound) return { ...fields, kind: 'new', previousQty };
+  if (isRecurring && isPausedOn(schedule, previous.date))
+    return { ...fields, kind: 'resumed', previousQty };
+  return previousQty === quantity ? null : { ...fields, kind: 'quantity', previousQty };
+}
+
+/** Returns what `schedule` would usually deliver, as a change for a stop that lacks that product. */
+function findOmission(schedule: Schedule, { date, shift }: ChangeScope): StopChange | null {
+  if (findHolidayOn(schedule, date)) return null;
+  const isInRound = (terms: TermsInForce): boolean =>
+    matchesPattern(terms, date) && (!shift || terms.shift === shift);
+  const createOmission = (kind: StopChange['kind'], terms: TermsInForce): StopChange => ({
+    kind,
+    productId: terms.productId,
+    lineId: null,
+    previousQty: terms.quantity,
+    quantity: 0,
+  });
+
+  const previous = findPreviousDay(schedule, date);
+  const wasDue =
+    previous && isRunningOn(schedule, previous.date) && !isPausedOn(schedule, previous.date);
+  if (wasDue && isInRound(previous)) return createOmission('stopped', previous);
+  const terms = getTermsInForce(schedule, date);
+  const isPaused = isRunningOn(schedule, date) && isPausedOn(schedule, date);
+  return isPaused && isInRound(terms) ? createOmission('paused', terms) : null;
+}
+
+/** `schedules` are one customer's, and `lines` are that customer's lines within `scope`. */
+export function listStopChanges(
+  schedules: readonly Schedule[],
+  lines: readonly Delivery[],
+  scope: ChangeScope,
+): StopChange[] {
+  const lineChanges = lines.flatMap((line) => {
+    const schedule = schedules.find(({ subscription }) => subscription.id === line.subscriptionId);
+    return findLineChange(line, schedule, scope.isFirstRound) ?? [];
+  });
+  const omissions = schedules
+    .flatMap((schedule) => findOmission(schedule, scope) ?? [])
+    .filter(({ productId }) => !lines.some((line) => line.productId === productId));
+  return [...lineChanges, ...omissions];
+}
+
+/** A pause counts on its first date only, so that a long one does not hide the day's changes. */
+export function isChangedStop({ changes }: { changes: readonly StopChange[] }): boolean {
+  return changes.some(({ kind }) => kind !== 'paused');
+}
