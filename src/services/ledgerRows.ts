@@ -17,8 +17,9 @@ interface ServerLedger {
   hasNextPage: boolean;
 }
 
-function toLedgerRow(payment: NamedPayment): LedgerRow {
-  return {
+/** Newest first, so a round-off precedes its payment. */
+function toLedgerRows(payment: NamedPayment): LedgerRow[] {
+  const paymentRow: LedgerRow = {
     id: payment.id,
     refId: payment.id,
     customerId: payment.customerId,
@@ -32,9 +33,22 @@ function toLedgerRow(payment: NamedPayment): LedgerRow {
     isUnsynced: payment.isUnsynced,
     note: payment.reference,
     paymentMode: payment.mode,
+    paymentRoundOffPaise: payment.roundOffPaise,
     invoiceNumber: null,
     delivery: null,
   };
+  if (payment.roundOffPaise === 0) return [paymentRow];
+  const roundOffRow: LedgerRow = {
+    ...paymentRow,
+    id: `${payment.id}:roundOff`,
+    kind: 'adjustment',
+    reason: 'round_off',
+    creditPaise: payment.roundOffPaise,
+    note: null,
+    paymentMode: null,
+    paymentRoundOffPaise: null,
+  };
+  return [roundOffRow, paymentRow];
 }
 
 /**
@@ -45,13 +59,13 @@ export function buildLedgerRows(
   localPayments: readonly NamedPayment[],
   ledger: ServerLedger | null,
 ): LedgerRow[] {
-  if (!ledger) return localPayments.map(toLedgerRow);
+  if (!ledger) return localPayments.flatMap(toLedgerRows);
 
   // A synced payment that is not listed may be on a page that has not loaded.
   const localRows = localPayments
     .filter((payment) => payment.reversalReason === null)
     .filter((payment) => payment.isUnsynced || !ledger.hasNextPage)
-    .map(toLedgerRow);
+    .flatMap(toLedgerRows);
   const rows = mergeHistory<LedgerRow>(localRows, ledger.entries, {
     getKey: (row) => row.refId,
     prefersServer: true,

@@ -16,7 +16,7 @@ import {
 import type { MemberWriteContext, ReadContext } from './contexts.ts';
 import * as tables from './schema/index.ts';
 
-/** Every synced table but `businesses`, which no outbox item reads or writes. */
+/** Every synced table but `businesses`, which no outbox item writes. */
 export function getVersionedTable(tableName: SyncedTable): VersionedTable {
   if (tableName === 'businesses') throw new Error('businesses has no businessId column');
   return tables[tableName];
@@ -27,14 +27,15 @@ export async function listSyncedRows<Table extends SyncedTable>(
   tableName: Table,
   filter: Partial<SyncedRow<Table>> | { id: string } = {},
 ): Promise<SyncedRow<Table>[]> {
-  const table = getVersionedTable(tableName);
+  const table = tableName === 'businesses' ? tables.businesses : getVersionedTable(tableName);
+  const businessIdColumn = 'businessId' in table ? table.businessId : table.id;
   const conditions = Object.entries(filter).map(([key, value]) =>
     value === null ? isNull(toIdentifier(key)) : eq(toIdentifier(key), value),
   );
   const rows = await transaction
     .select(selectRowColumns<z.ZodObject>(table, SYNCED_ROW_SCHEMAS[tableName]))
     .from(table)
-    .where(and(eq(table.businessId, businessId), ...conditions));
+    .where(and(eq(businessIdColumn, businessId), ...conditions));
   return rows as SyncedRow<Table>[];
 }
 
@@ -76,6 +77,9 @@ const ENTRY_TABLES: Partial<Record<SingleEntity, IdentifiedTable>> = {
   stockMovement: tables.stockMovements,
 };
 
+/** The stored values of these payment fields can differ from those that were sent. */
+const ADJUSTABLE_FIELDS = ['roundOffPaise', 'distinctFromIds'];
+
 async function isStoredEntry(
   context: MemberWriteContext,
   table: IdentifiedTable,
@@ -88,7 +92,9 @@ async function isStoredEntry(
     const customer = await requireRow(context, tables.customers, payload.customerId);
     requireRouteAccess(context.member, customer.routeId);
   }
-  const storedFields = Object.entries(payload).filter(([key]) => key in stored);
+  const storedFields = Object.entries(payload).filter(
+    ([key]) => key in stored && !ADJUSTABLE_FIELDS.includes(key),
+  );
   return isRepeatedWrite({ ...stored, id }, Object.fromEntries(storedFields));
 }
 

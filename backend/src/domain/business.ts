@@ -23,12 +23,18 @@ export const businessSchema = z
     upiId: z.string().nullable(),
     invoicePrefix: z.string(),
     monthlyChargePaise: restrictedAmountField,
+    roundOffLimitPaise: z
+      .int()
+      .nullable()
+      .describe('The most that one payment can waive. Null without `view_dues`.'),
   })
   .meta({ id: 'Business' });
 export type Business = z.infer<typeof businessSchema>;
 
 /** GST limits an invoice number to 16 characters, and "-YYMM-" with a counter takes up to 12. */
 const MAX_GST_PREFIX_LENGTH = 4;
+
+const MAX_ROUND_OFF_LIMIT_PAISE = 10_000;
 
 export const businessInputSchema = z.object({
   name: nameField,
@@ -39,6 +45,9 @@ export const businessInputSchema = z.object({
   phone: phoneField.nullish(),
   upiId: upiIdField.nullish(),
   monthlyChargePaise: amountPaiseField.optional(),
+  roundOffLimitPaise: amountPaiseField
+    .max(MAX_ROUND_OFF_LIMIT_PAISE, 'NUMBER_TOO_LARGE')
+    .optional(),
 });
 
 /** A `superRefine` check. For a partial update, run it on the stored row merged with the input. */

@@ -71,7 +71,9 @@ export const customerSchema = z
       .array(formerRouteSchema)
       .describe('Earliest first. `routeId` applies after the last one.'),
     sequence: z.int(),
-    balancePaise: restrictedAmountField,
+    balancePaise: restrictedAmountField.describe(
+      'Null without `view_dues`. Without `view_billing`, an advance is 0.',
+    ),
     unbilledPaise: restrictedAmountField.describe(
       'What the next invoices would add to `balancePaise`. Null without `view_billing`.',
     ),

@@ -4,10 +4,12 @@ import { getEarliestEnteredDate, requireWithinBackdatingLimit } from './backdati
 import { customerWrite } from './customer.ts';
 import { deliveryPayloadSchema } from './delivery.ts';
 import { depositEntryWrite } from './depositEntry.ts';
+import { dueFollowUpWrite } from './dueFollowUp.ts';
 import { holidayWrite } from './holiday.ts';
 import { HttpError, parseInput } from './httpError.ts';
 import { pauseWrite } from './pause.ts';
 import { paymentWrite } from './payment.ts';
+import { paymentClaimWrite } from './paymentClaim.ts';
 import type { MemberAccess } from './permissions.ts';
 import { priceVersionWrite } from './priceVersion.ts';
 import { productWrite } from './product.ts';
@@ -31,6 +33,8 @@ export const ENTITIES = {
   pause: pauseWrite,
   holiday: holidayWrite,
   payment: paymentWrite,
+  paymentClaim: paymentClaimWrite,
+  dueFollowUp: dueFollowUpWrite,
   returnableTxn: returnableTxnWrite,
   depositEntry: depositEntryWrite,
   stockMovement: stockMovementWrite,

@@ -17,6 +17,9 @@ export const invoiceAmountsSchema = z.object({
     .int()
     .describe('Corrections and voids since, to this invoice and older dues. Negative is a credit.'),
   paidPaise: z.int().describe('Money received since, for this invoice and older dues.'),
+  roundOffPaise: z
+    .int()
+    .describe('Waived since, of this invoice and older dues. Negative after a reversal.'),
   outstandingPaise: z
     .int()
     .nullable()
@@ -27,7 +30,7 @@ export const invoiceAmountsSchema = z.object({
 export type InvoiceAmounts = z.infer<typeof invoiceAmountsSchema>;
 
 export interface TotalChange {
-  kind: 'laterInvoices' | 'reversed' | 'corrected' | 'paid';
+  kind: 'laterInvoices' | 'reversed' | 'corrected' | 'paid' | 'roundedOff';
   amountPaise: number;
 }
 
@@ -49,6 +52,7 @@ export function listTotalChanges(invoice: InvoiceAmounts): TotalChange[] {
     { kind: 'reversed', amountPaise: invoice.reversedPaise },
     { kind: 'corrected', amountPaise: invoice.correctionPaise },
     { kind: 'paid', amountPaise: -invoice.paidPaise },
+    { kind: 'roundedOff', amountPaise: -invoice.roundOffPaise },
   ];
   return changes.filter((change) => change.amountPaise !== 0);
 }
@@ -68,11 +72,11 @@ export function getIssuedTotal({ totalPaise }: InvoiceAmounts): PrimaryAmount {
 
 /** The figure to show first. It is the issued total while that is unchanged, and once it is settled. */
 export function getPrimaryAmount(invoice: InvoiceAmounts): PrimaryAmount {
-  const { totalPaise, reversedPaise, correctionPaise, paidPaise } = invoice;
+  const { totalPaise, reversedPaise, correctionPaise, paidPaise, roundOffPaise } = invoice;
   const amountPaise = getAmountToPayPaise(invoice);
   if (totalPaise >= 0 && (amountPaise === 0 || amountPaise === totalPaise))
     return getIssuedTotal(invoice);
-  const advancePaise = paidPaise - totalPaise - reversedPaise - correctionPaise;
+  const advancePaise = paidPaise + roundOffPaise - totalPaise - reversedPaise - correctionPaise;
   return advancePaise > 0
     ? { kind: 'advanceLeft', amountPaise: advancePaise }
     : { kind: 'stillToPay', amountPaise };

@@ -13,6 +13,8 @@ export const LEDGER_REASONS = [
   'delivery_adjustment_reversal',
   'lost_container',
   'deposit_applied',
+  'round_off',
+  'round_off_reversal',
 ] as const;
 
 export type LedgerReason = (typeof LEDGER_REASONS)[number];
@@ -28,6 +30,8 @@ export const LEDGER_KIND_BY_REASON: Record<LedgerReason, LedgerEntryKind> = {
   delivery_adjustment_reversal: 'adjustment',
   lost_container: 'adjustment',
   deposit_applied: 'adjustment',
+  round_off: 'adjustment',
+  round_off_reversal: 'adjustment',
 };
 
 /** An entry with one of these reasons cancels the earlier entry with the same `refId`. */
@@ -35,6 +39,7 @@ export const REVERSAL_REASONS = [
   'invoice_void',
   'payment_reversal',
   'delivery_adjustment_reversal',
+  'round_off_reversal',
 ] as const satisfies LedgerReason[];
 
 export interface LedgerPosting {

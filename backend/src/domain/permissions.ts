@@ -4,6 +4,7 @@ import { HttpError } from './httpError.ts';
 export const PERMISSIONS = [
   'mark_deliveries',
   'collect_cash',
+  'view_dues',
   'view_all_routes',
   'manage_customers',
   'manage_subscriptions',
@@ -45,8 +46,13 @@ export interface MemberAccess {
   routeIds: readonly string[];
 }
 
-export function hasPermission(member: MemberAccess, permission: Permission): boolean {
-  return member.role === 'owner' || member.perms.includes(permission);
+/** True if another flag of `perms` already allows everything that `permission` does. */
+export function isPermissionImplied(perms: readonly Permission[], permission: Permission): boolean {
+  return permission === 'view_dues' && perms.includes('view_billing');
+}
+
+export function hasPermission({ role, perms }: MemberAccess, permission: Permission): boolean {
+  return role === 'owner' || perms.includes(permission) || isPermissionImplied(perms, permission);
 }
 
 /** A null `routeId` is a customer without a route, visible only with `view_all_routes`. */

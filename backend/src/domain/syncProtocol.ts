@@ -5,10 +5,12 @@ import { customerSchema } from './customer.ts';
 import { addDays } from './dates.ts';
 import { deliverySchema } from './delivery.ts';
 import { depositReceiptSchema } from './depositEntry.ts';
+import { dueFollowUpSchema } from './dueFollowUp.ts';
 import { holidaySchema } from './holiday.ts';
 import { memberSchema } from './member.ts';
 import { pauseSchema } from './pause.ts';
 import { paymentSchema } from './payment.ts';
+import { paymentClaimSchema } from './paymentClaim.ts';
 import { priceVersionSchema } from './priceVersion.ts';
 import { productSchema } from './product.ts';
 import { returnableTxnSchema } from './returnableTxn.ts';
@@ -42,6 +44,8 @@ export const SYNCED_ROW_SCHEMAS = {
   stockMovements: stockMovementSchema,
   alerts: alertSchema,
   depositEntries: depositReceiptSchema,
+  paymentClaims: paymentClaimSchema,
+  dueFollowUps: dueFollowUpSchema,
 };
 
 export type SyncedTable = keyof typeof SYNCED_ROW_SCHEMAS;

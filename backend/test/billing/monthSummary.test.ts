@@ -22,6 +22,7 @@ describe('GET /invoices/summary', () => {
     expect(await getMonthSummary(await createOwner(server))).toEqual({
       billedPaise: 0,
       collectedPaise: 0,
+      roundOffPaise: 0,
       outstandingPaise: 0,
       finalCount: 0,
       draftCount: 0,

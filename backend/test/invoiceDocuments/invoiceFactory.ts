@@ -51,6 +51,7 @@ export function buildInvoice({
     laterInvoicePaise: 0,
     reversedPaise: 0,
     correctionPaise: 0,
+    roundOffPaise: 0,
     paidPaise: 0,
     laterDuePaise: 0,
     language: 'en',

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
+import { getCustomerCode } from '../../src/domain/customerCode.ts';
 import { LANGUAGES } from '../../src/domain/enums.ts';
 import { renderInvoices } from '../../src/modules/billing/documents/pdf/renderInvoices.ts';
 import type { InvoiceDetail } from '../../src/modules/billing/invoices/schemas.ts';
@@ -127,7 +128,7 @@ describe('UPI QR code', () => {
     const pdf = await renderPdf(buildInvoice({ seller: UPI_SELLER, previousDuePaise: 20_050 }));
 
     expect(await scanQrCode(pdf)).toBe(
-      'upi://pay?pa=gokul@okbank&pn=Gokul%20Dairy&am=2000.50&cu=INR&tn=Bill%20GD-2611-0001',
+      `upi://pay?pa=gokul@okbank&pn=Gokul%20Dairy&am=2000.50&cu=INR&tn=${getCustomerCode(buildInvoice().customerId)}%20Bill%20GD-2611-0001`,
     );
   });
 

@@ -16,6 +16,7 @@ const SAMPLES = [...ENDPOINT_SAMPLES, ...OUTBOX_SAMPLES];
 const SIGNED_IN_SAMPLES = SAMPLES.filter(({ access }) => access !== 'public');
 const MEMBER_SAMPLES = SIGNED_IN_SAMPLES.filter(({ access }) => access !== 'user');
 const FLAG_SAMPLES = MEMBER_SAMPLES.filter(({ access }) => access !== 'owner');
+const FLAGS_WITHOUT_BILLING = revokePermission(PERMISSIONS, 'view_billing');
 
 /** The ids that a member on the other route may know. Every other id belongs to the hidden route. */
 const SHARED_ID_KEYS = [
@@ -151,8 +152,10 @@ describe('a member with every other flag', () => {
     expect(await sendSample(member, sample)).toMatchObject({ status: 403 });
   });
 
-  it.each(FLAG_SAMPLES)('receives no amount from $title without view_billing', async (sample) => {
-    const member = await configureMember({ perms: revokePermission(PERMISSIONS, 'view_billing') });
+  it.each(FLAG_SAMPLES)('receives no amount from $title without view_dues', async (sample) => {
+    const member = await configureMember({
+      perms: revokePermission(FLAGS_WITHOUT_BILLING, 'view_dues'),
+    });
 
     const { content } = await sendSample(member, sample);
 
@@ -160,6 +163,19 @@ describe('a member with every other flag', () => {
       new RegExp(
         `${business.secrets.pricePaise}|${business.secrets.paymentPaise}|"(balance|deposit|price)Paise":-?\\d`,
       ),
+    );
+  });
+
+  it.each(FLAG_SAMPLES)('receives only dues from $title without view_billing', async (sample) => {
+    const member = await configureMember({ perms: FLAGS_WITHOUT_BILLING });
+
+    const { content } = await sendSample(member, sample);
+
+    expect(content).not.toMatch(
+      new RegExp(`${business.secrets.pricePaise}|${business.secrets.paymentPaise}`),
+    );
+    expect(content).not.toMatch(
+      /"(deposit|price|unitPrice|unbilled|subtotal|monthlyCharge|debit)Paise":-?\d/,
     );
   });
 });

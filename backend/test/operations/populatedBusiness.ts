@@ -34,6 +34,8 @@ async function createDependentRows(
     depositEntryId: randomUUID(),
     stockMovementId: randomUUID(),
     adjustmentId: randomUUID(),
+    claimId: randomUUID(),
+    repeatedPaymentId: randomUUID(),
   };
   const dateRange = { fromDate: '2026-11-20', toDate: '2026-11-21' };
   const lines = [{ id: ids.orderId, productId, expectedQty: 1 }];
@@ -59,6 +61,21 @@ async function createDependentRows(
       },
     },
     {
+      entity: 'payment',
+      payload: {
+        id: ids.repeatedPaymentId,
+        customerId,
+        amountPaise: 500,
+        mode: 'upi',
+        date: TODAY,
+      },
+    },
+    {
+      entity: 'paymentClaim',
+      payload: { id: ids.claimId, customerId, amountPaise: 500, paidDate: TODAY },
+    },
+    { entity: 'dueFollowUp', payload: { customerId, type: 'reminder' } },
+    {
       entity: 'stockMovement',
       payload: { id: ids.stockMovementId, productId, type: 'inward', qty: 1, date: TODAY },
     },
@@ -81,6 +98,7 @@ export async function createPopulatedBusiness(
   const owner = await createOwner(server);
   const route = await createRoute(owner);
   const { product, customer, subscription } = await createSubscribedCustomer(owner, {
+    product: { lowStockThreshold: 0 },
     customer: { name: secrets.name, routeId: route.id },
   });
   const ownPrice = {

@@ -168,6 +168,7 @@ it("opens each month with the previous month's closing balance", async () => {
     openingPaise: 0,
     invoicedPaise: 0,
     adjustedPaise: 20_000,
+    roundOffPaise: 0,
     collectedPaise: 3000,
     closingPaise: 17_000,
   });
@@ -175,6 +176,7 @@ it("opens each month with the previous month's closing balance", async () => {
     openingPaise: 17_000,
     invoicedPaise: 6538,
     adjustedPaise: 0,
+    roundOffPaise: 0,
     collectedPaise: 500,
     closingPaise: 23_038,
   });

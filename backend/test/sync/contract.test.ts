@@ -19,7 +19,10 @@ const date = '2026-11-01';
 async function createFixture() {
   const owner = await createOwner(server);
   const { id: routeId } = await createRoute(owner);
-  const { subscription } = await createSubscribedCustomer(owner, { customer: { routeId } });
+  const { subscription } = await createSubscribedCustomer(owner, {
+    product: { lowStockThreshold: 0 },
+    customer: { routeId },
+  });
   const { customerId, productId, id: subscriptionId } = subscription;
   const neighbour = await createCustomer(owner, { routeId });
   await applyItem(owner, 'stockMovement', {
@@ -88,6 +91,14 @@ const CASES: {
   payment: {
     buildPayload: ({ id, customerId }) => ({ id, customerId, amountPaise: 500, mode: 'upi', date }),
     expectedChanges: { payments: [{ amountPaise: 500 }], customers: [{ balancePaise: -500 }] },
+  },
+  paymentClaim: {
+    buildPayload: ({ id, customerId }) => ({ id, customerId, amountPaise: 500, paidDate: date }),
+    expectedChanges: { paymentClaims: [{ amountPaise: 500, status: 'pending' }], customers: [] },
+  },
+  dueFollowUp: {
+    buildPayload: ({ customerId }) => ({ customerId, type: 'reminder' }),
+    expectedChanges: { dueFollowUps: [{ type: 'reminder', lastDate: date }] },
   },
   returnableTxn: {
     buildPayload: ({ id, customerId }) => ({ id, customerId, type: 'can', issued: 2, date }),

@@ -35,7 +35,9 @@ function countRows(rowsByKey: Map<string, unknown>, table: string): number {
 
 it.each([1, 2, 7])('returns the same rows in pages of %i as in one page', async (limit) => {
   const owner = await createOwner(server);
-  const { subscription } = await createSubscribedCustomer(owner);
+  const { subscription } = await createSubscribedCustomer(owner, {
+    product: { lowStockThreshold: 0 },
+  });
   server.clock.setDate('2026-11-05');
   await markDeliveries(owner, subscription, '2026-11-01', '2026-11-05');
 

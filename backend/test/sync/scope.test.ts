@@ -19,6 +19,7 @@ async function createPopulatedRoute(owner: MemberClient) {
   const { id: routeId } = await createRoute(owner);
   const amounts = { openingBalancePaise: 900, depositPaise: 800, monthlyChargePaise: 700 };
   const { subscription } = await createSubscribedCustomer(owner, {
+    product: { lowStockThreshold: 0 },
     customer: { routeId, openingContainers: { can: 1 }, ...amounts },
   });
   const { id: subscriptionId, customerId, productId } = subscription;
@@ -38,6 +39,14 @@ async function createPopulatedRoute(owner: MemberClient) {
   await applyItem(owner, 'holiday', { id: randomUUID(), routeId, fromDate: date, toDate: date });
   await markDelivery(owner, subscription);
   await recordPayment(owner, { customerId, amountPaise: 500 });
+  await applyItem(owner, 'paymentClaim', {
+    id: randomUUID(),
+    customerId,
+    amountPaise: 400,
+    paidDate: '2026-11-01',
+    reference: '412345678901',
+  });
+  await applyItem(owner, 'dueFollowUp', { customerId, type: 'reminder' });
   return { routeId, customerId, subscriptionId };
 }
 
@@ -71,6 +80,8 @@ it('sends staff their route, every product and alert, and their own member row',
     returnableTxns: 1,
     stockMovements: 0,
     depositEntries: 0,
+    paymentClaims: 0,
+    dueFollowUps: 0,
     alerts: 2,
   });
 });
@@ -97,6 +108,30 @@ it("sends amounts with view_billing, but nothing of another route's customers", 
 
   expect(page.changes.customers).toMatchObject([{ balancePaise: 400, depositPaise: 800 }]);
   expect(JSON.stringify(page)).not.toMatch(new RegExp(Object.values(unassigned).join('|')));
+});
+
+it("sends only the dues and claims of the member's own customers once view_dues is granted", async () => {
+  const { owner, staff, unassigned } = await createTwoRoutes();
+  const { cursor } = await pullPage(staff);
+  await owner.patch(`/members/${staff.memberId}`, { perms: ['view_dues'] }).expect(200);
+
+  const content = JSON.stringify(await pullPage(staff, { since: cursor }));
+
+  expect(content.match(/\w+Paise":-?\d+/g)?.sort()).toEqual([
+    'amountPaise":400',
+    'balancePaise":400',
+    'roundOffLimitPaise":1000',
+  ]);
+  expect(content).not.toMatch(new RegExp(['412345678901', ...Object.values(unassigned)].join('|')));
+});
+
+it('sends an advance as no dues with view_dues alone', async () => {
+  const { owner, staff, assigned } = await createTwoRoutes();
+  await owner.patch(`/members/${staff.memberId}`, { perms: ['view_dues'] }).expect(200);
+
+  await recordPayment(owner, { customerId: assigned.customerId, amountPaise: 5000 });
+
+  expect(await pullRows(staff, 'customers')).toMatchObject([{ balancePaise: 0 }]);
 });
 
 it('sends every stop of a long-standing route that is assigned after the first sync', async () => {

@@ -2,7 +2,7 @@ import type { Payment } from '@domain/payment';
 
 import type { Reader } from '../database';
 
-export interface NamedPayment extends Payment {
+export interface NamedPayment extends Omit<Payment, 'distinctFromIds'> {
   /** Null for a customer who has left the member's routes. */
   customerName: string | null;
   /** Null for a teammate whom the member may not see. */

@@ -42,6 +42,8 @@ export async function findSubjectName(
   switch (entity) {
     case 'delivery':
     case 'payment':
+    case 'paymentClaim':
+    case 'dueFollowUp':
     case 'returnableTxn':
     case 'depositEntry':
       return findName(reader, 'customers', payload.customerId);

@@ -82,6 +82,7 @@ export const billing = {
     advanceLeft: 'Advance left',
   },
   totalChanges: {
+    roundedOff: 'Round-off',
     laterInvoices: 'Asked for on a later bill',
     reversed: 'Payment reversed',
     corrected: 'Corrections since this bill',

@@ -31,6 +31,8 @@ export const ledger = {
     delivery_adjustment_reversal: 'Correction cancelled',
     lost_container: 'Lost containers',
     deposit_applied: 'Paid from deposit',
+    round_off: 'Round-off',
+    round_off_reversal: 'Round-off reversed',
   },
   adjustment: {
     title: 'Adjustment',

@@ -13,6 +13,8 @@ export const settings = {
   gstin: 'GST number',
   monthlyCharge: 'Monthly delivery charge',
   monthlyChargeHint: 'Added once a month to each bill. You can change it for one customer.',
+  roundOffLimit: 'Round off up to',
+  roundOffLimitHint: 'A payment this much short can clear the dues. At most ₹100; 0 turns it off.',
   syncIssues: 'Sync',
   syncIssuesHint: 'Entries that have not been sent yet',
   phones: {

@@ -54,6 +54,8 @@ export const sync = {
     holiday: 'Holiday',
     delivery: 'Delivery',
     payment: 'Payment',
+    paymentClaim: 'Says paid by UPI',
+    dueFollowUp: 'Reminder or Come later',
     returnableTxn: 'Containers',
     depositEntry: 'Deposit',
     stockMovement: 'Stock',

@@ -46,6 +46,7 @@ export const team = {
   permissions: {
     mark_deliveries: 'Mark deliveries and containers',
     collect_cash: 'Collect cash',
+    view_dues: 'See what their customers owe',
     view_all_routes: 'See all routes',
     manage_customers: 'Add and edit customers',
     manage_subscriptions: 'Change and pause subscriptions',

@@ -81,6 +81,7 @@ export const billing: typeof source = {
     advanceLeft: 'बचा हुआ एडवांस',
   },
   totalChanges: {
+    roundedOff: 'छूट',
     laterInvoices: 'आगे के बिल में माँगा गया',
     reversed: 'जमा रद्द',
     corrected: 'बिल के बाद सुधार',

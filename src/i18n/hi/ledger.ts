@@ -33,6 +33,8 @@ export const ledger: typeof source = {
     delivery_adjustment_reversal: 'सुधार रद्द',
     lost_container: 'खोए बर्तन',
     deposit_applied: 'डिपॉज़िट से जमा',
+    round_off: 'छूट',
+    round_off_reversal: 'छूट रद्द',
   },
   adjustment: {
     title: 'सुधार',

@@ -15,6 +15,8 @@ export const settings: typeof source = {
   gstin: 'GST नंबर',
   monthlyCharge: 'महीने का डिलीवरी चार्ज',
   monthlyChargeHint: 'हर बिल में महीने में एक बार जुड़ेगा। किसी ग्राहक के लिए अलग भी रख सकते हैं।',
+  roundOffLimit: 'छूट की सीमा',
+  roundOffLimitHint: 'इतने तक कम मिलें, तो बाकी छोड़ सकते हैं। ज़्यादा से ज़्यादा ₹100; 0 से छूट बंद।',
   syncIssues: 'सिंक',
   syncIssuesHint: 'जो एंट्री अभी भेजी नहीं गईं',
   phones: {

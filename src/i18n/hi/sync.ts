@@ -53,6 +53,8 @@ export const sync: typeof source = {
     holiday: 'छुट्टी का दिन',
     delivery: 'डिलीवरी',
     payment: 'जमा',
+    paymentClaim: 'UPI से दिया, ऐसा कहा',
+    dueFollowUp: 'याद दिलाना या बाद में आना',
     returnableTxn: 'खाली बर्तन',
     depositEntry: 'डिपॉज़िट',
     stockMovement: 'स्टॉक',

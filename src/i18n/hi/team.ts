@@ -45,6 +45,7 @@ export const team: typeof source = {
   permissions: {
     mark_deliveries: 'डिलीवरी और बर्तन दर्ज करना',
     collect_cash: 'नकद लेना',
+    view_dues: 'अपने ग्राहकों की बाकी देखना',
     view_all_routes: 'सभी लाइनें देखना',
     manage_customers: 'ग्राहक जोड़ना और बदलना',
     manage_subscriptions: 'बंधी बदलना और छुट्टी लगाना',

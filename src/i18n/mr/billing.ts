@@ -81,6 +81,7 @@ export const billing: typeof source = {
     advanceLeft: 'शिल्लक आगाऊ रक्कम',
   },
   totalChanges: {
+    roundedOff: 'सूट',
     laterInvoices: 'पुढच्या बिलात मागितलेले',
     reversed: 'जमा रद्द',
     corrected: 'बिलानंतरची दुरुस्ती',

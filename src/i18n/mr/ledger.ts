@@ -33,6 +33,8 @@ export const ledger: typeof source = {
     delivery_adjustment_reversal: 'दुरुस्ती रद्द',
     lost_container: 'हरवलेली भांडी',
     deposit_applied: 'डिपॉझिटमधून जमा',
+    round_off: 'सूट',
+    round_off_reversal: 'सूट रद्द',
   },
   adjustment: {
     title: 'दुरुस्ती',

@@ -15,6 +15,8 @@ export const settings: typeof source = {
   gstin: 'GST नंबर',
   monthlyCharge: 'महिन्याचा डिलिव्हरी चार्ज',
   monthlyChargeHint: 'प्रत्येक बिलात महिन्यातून एकदा लागेल. एखाद्या ग्राहकासाठी वेगळाही ठेवता येतो.',
+  roundOffLimit: 'सूट किती रुपयांपर्यंत',
+  roundOffLimitHint: 'इतके कमी मिळाले, तर उरलेले सोडता येतील. जास्तीत जास्त ₹100; 0 म्हणजे सूट बंद.',
   syncIssues: 'सिंक',
   syncIssuesHint: 'अजून न गेलेल्या नोंदी',
   phones: {

@@ -53,6 +53,8 @@ export const sync: typeof source = {
     holiday: 'सुट्टीचा दिवस',
     delivery: 'डिलिव्हरी',
     payment: 'जमा',
+    paymentClaim: 'UPI ने भरले म्हणतात',
+    dueFollowUp: 'आठवण किंवा नंतर या',
     returnableTxn: 'रिकामी भांडी',
     depositEntry: 'डिपॉझिट',
     stockMovement: 'स्टॉक',

@@ -46,6 +46,7 @@ export const team: typeof source = {
   permissions: {
     mark_deliveries: 'डिलिव्हरी आणि भांडी नोंदवणे',
     collect_cash: 'रोख घेणे',
+    view_dues: 'आपल्या ग्राहकांची बाकी पाहणे',
     view_all_routes: 'सर्व लाइन पाहणे',
     manage_customers: 'ग्राहक जोडणे आणि बदलणे',
     manage_subscriptions: 'रतीब बदलणे आणि सुट्टी लावणे',

@@ -29,6 +29,7 @@ export function BusinessDetailsScreen(): ReactElement {
   const form = useZodForm(businessFormSchema, {
     ...business,
     monthlyChargePaise: business.monthlyChargePaise ?? 0,
+    roundOffLimitPaise: business.roundOffLimitPaise ?? undefined,
   });
   const { control } = form;
 
@@ -96,6 +97,12 @@ export function BusinessDetailsScreen(): ReactElement {
           name="monthlyChargePaise"
           label={t('settings.monthlyCharge')}
           hint={t('settings.monthlyChargeHint')}
+        />
+        <FormAmountField
+          control={control}
+          name="roundOffLimitPaise"
+          label={t('settings.roundOffLimit')}
+          hint={t('settings.roundOffLimitHint')}
         />
       </MoreOptions>
       {codeSheet}

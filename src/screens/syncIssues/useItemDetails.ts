@@ -37,6 +37,7 @@ export function useItemDetails(
         return payload.lines.flatMap(describeLine);
       case 'payment':
         return [formatRupees(payload.amountPaise), t(`common.paymentModes.${payload.mode}`)];
+      case 'paymentClaim':
       case 'depositEntry':
         return [formatRupees(payload.amountPaise)];
       case 'priceVersion':

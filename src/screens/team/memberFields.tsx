@@ -2,6 +2,7 @@ import type { MemberRole } from '@domain/enums';
 import { invitationInputSchema } from '@domain/member';
 import {
   addPrerequisites,
+  isPermissionImplied,
   PERMISSIONS,
   revokePermission,
   type Permission,
@@ -85,7 +86,8 @@ export function PermissionsField<Values extends FieldValues>(
         <SwitchRow
           key={permission}
           label={t(`team.permissions.${permission}`)}
-          value={perms.includes(permission)}
+          value={perms.includes(permission) || isPermissionImplied(perms, permission)}
+          disabled={isPermissionImplied(perms, permission)}
           onChange={(isGranted) =>
             onChange(
               isGranted

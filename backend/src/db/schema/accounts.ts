@@ -93,6 +93,7 @@ export const businesses = pgTable(
     nextInvoiceNo: integer().notNull().default(1),
     currency: text().$type<'INR'>().notNull().default('INR'),
     monthlyChargePaise: integer().notNull().default(0),
+    roundOffLimitPaise: integer().notNull().default(1000),
     /** Incremented first by every write transaction, which also serializes those transactions. */
     syncVersion: bigint({ mode: 'number' }).notNull().default(0),
     /** Part of every sync cursor. Replaced after a database restore to force a full sync. */
@@ -111,6 +112,7 @@ export const businesses = pgTable(
   (table) => [
     check('businesses_next_invoice_no_positive', sql`${table.nextInvoiceNo} > 0`),
     check('businesses_monthly_charge_not_negative', sql`${table.monthlyChargePaise} >= 0`),
+    check('businesses_round_off_limit_not_negative', sql`${table.roundOffLimitPaise} >= 0`),
   ],
 );
 

@@ -11,7 +11,13 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { DepositEntryKind, LedgerEntryKind, PaymentMode } from '../../domain/enums.ts';
+import type { FollowUpType } from '../../domain/dueFollowUp.ts';
+import type {
+  DepositEntryKind,
+  LedgerEntryKind,
+  PaymentMode,
+  ReviewStatus,
+} from '../../domain/enums.ts';
 import type { LedgerReason } from '../../domain/ledgerEntry.ts';
 import { members } from './accounts.ts';
 import {
@@ -61,8 +67,12 @@ export const payments = pgTable(
     ...customerEntryColumns,
     ...syncedColumns,
     amountPaise: integer().notNull(),
+    roundOffPaise: integer().notNull().default(0),
     mode: text().$type<PaymentMode>().notNull(),
     reference: text(),
+    /** `normalizeReference(reference)`, stored so that it can be indexed. */
+    referenceKey: text(),
+    distinctFromIds: uuid().array().notNull().default([]),
     recordedBy: uuid().notNull(),
     /** Set once the payment is reversed. */
     reversalReason: text(),
@@ -77,7 +87,61 @@ export const payments = pgTable(
     index('payments_customer_index').on(table.customerId, table.date),
     index('payments_date_index').on(table.businessId, table.date, table.entryNo),
     index('payments_sync_index').on(table.businessId, table.syncVersion, table.id),
+    index('payments_reference_index')
+      .on(table.businessId, table.referenceKey)
+      .where(sql`${table.referenceKey} is not null`),
     check('payments_amount_positive', sql`${table.amountPaise} > 0`),
+    check('payments_round_off_not_negative', sql`${table.roundOffPaise} >= 0`),
+  ],
+);
+
+export const paymentClaims = pgTable(
+  'payment_claims',
+  {
+    ...syncedColumns,
+    customerId: uuid().notNull(),
+    amountPaise: integer().notNull(),
+    reference: text(),
+    /** Not `date`, by which sync omits old rows: a claim stays on phones until it is decided. */
+    paidDate: date().notNull(),
+    recordedBy: uuid(),
+    status: text().$type<ReviewStatus>().notNull(),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'payment_claims_customer_fk',
+      [table.businessId, table.customerId],
+      customers,
+    ),
+    referenceWithinBusiness(
+      'payment_claims_member_fk',
+      [table.businessId, table.recordedBy],
+      members,
+    ),
+    index('payment_claims_customer_index').on(table.customerId),
+    index('payment_claims_sync_index').on(table.businessId, table.syncVersion, table.id),
+    check('payment_claims_amount_positive', sql`${table.amountPaise} > 0`),
+  ],
+);
+
+/** One row for each customer and type. */
+export const dueFollowUps = pgTable(
+  'due_follow_ups',
+  {
+    ...syncedColumns,
+    customerId: uuid().notNull(),
+    type: text().$type<FollowUpType>().notNull(),
+    lastDate: date().notNull(),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'due_follow_ups_customer_fk',
+      [table.businessId, table.customerId],
+      customers,
+    ),
+    index('due_follow_ups_customer_index').on(table.customerId),
+    index('due_follow_ups_sync_index').on(table.businessId, table.syncVersion, table.id),
   ],
 );
 

@@ -13,5 +13,19 @@ export function toBusiness(business: BusinessRecord, viewer: MemberAccess): Busi
   const monthlyChargePaise = hasPermission(viewer, 'view_billing')
     ? business.monthlyChargePaise
     : null;
-  return { id, name, language, gstin, address, phone, upiId, invoicePrefix, monthlyChargePaise };
+  const roundOffLimitPaise = hasPermission(viewer, 'view_dues')
+    ? business.roundOffLimitPaise
+    : null;
+  return {
+    id,
+    name,
+    language,
+    gstin,
+    address,
+    phone,
+    upiId,
+    invoicePrefix,
+    monthlyChargePaise,
+    roundOffLimitPaise,
+  };
 }

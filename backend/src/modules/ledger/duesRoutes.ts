@@ -9,7 +9,7 @@ export const duesEndpoints = [
     path: '/dues',
     operationId: 'listDues',
     summary: 'List the customers who owe money, by amount or by age',
-    permission: 'view_billing',
+    permission: ['view_billing', 'view_dues'],
     query: duesQuerySchema,
     response: duesPageSchema,
     handle: ({ query }, request) => runMemberRead(request, (context) => listDues(context, query)),

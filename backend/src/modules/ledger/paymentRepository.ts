@@ -1,9 +1,10 @@
-import { and, desc, eq, gte, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { selectRowColumns } from '../../db/businessRows.ts';
 import type { MemberReadContext, MemberRecord } from '../../db/contexts.ts';
 import { customers, depositEntries, members, payments } from '../../db/schema/index.ts';
 import { isCustomerInScope, isRouteInScope } from '../../db/scope.ts';
-import { paymentSchema } from '../../domain/payment.ts';
+import { MAX_DISTINCT_PAYMENT_COUNT, paymentSchema } from '../../domain/payment.ts';
+import type { PaymentIdentity } from '../../domain/paymentDuplicates.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import type { EntrySortKey } from '../../http/pagination.ts';
 import type { CashCollection, PaymentDetail, PaymentListQuery } from './paymentSchemas.ts';
@@ -27,12 +28,16 @@ function isEntryVisible(
   return and(eq(table.businessId, businessId), isReceiptVisible(member, table));
 }
 
+type PaymentRecord = PaymentDetail & EntrySortKey;
+
+const MAX_REPEATED_PAYMENT_COUNT = 2000;
+
 /** Newest first. */
-export function selectPayments(
+function selectVisiblePayments(
   context: MemberReadContext,
-  filter: Omit<PaymentListQuery, 'cursor'> & { id?: string; before?: EntrySortKey },
-): Promise<(PaymentDetail & EntrySortKey)[]> {
-  const { id, customerId, recordedBy, mode, fromDate, toDate, before } = filter;
+  condition: SQL | undefined,
+  limit: number,
+): Promise<PaymentRecord[]> {
   return context.transaction
     .select({
       ...selectRowColumns(payments, paymentSchema),
@@ -46,21 +51,66 @@ export function selectPayments(
       customers,
       and(eq(customers.id, payments.customerId), isRouteInScope(context.member, customers.routeId)),
     )
-    .where(
-      and(
-        isEntryVisible(context, payments),
-        id ? eq(payments.id, id) : undefined,
-        customerId ? eq(payments.customerId, customerId) : undefined,
-        recordedBy ? eq(payments.recordedBy, recordedBy) : undefined,
-        mode ? eq(payments.mode, mode) : undefined,
-        fromDate ? gte(payments.date, fromDate) : undefined,
-        toDate ? lte(payments.date, toDate) : undefined,
-        before &&
-          sql`(${payments.date}, ${payments.entryNo}) < (${before.date}, ${before.entryNo})`,
-      ),
-    )
+    .where(and(isEntryVisible(context, payments), condition))
     .orderBy(desc(payments.date), desc(payments.entryNo))
-    .limit(filter.limit);
+    .limit(limit);
+}
+
+export function toPaymentDetail({ entryNo, ...payment }: PaymentRecord): PaymentDetail {
+  return payment;
+}
+
+/** Newest first. */
+export function selectPayments(
+  context: MemberReadContext,
+  filter: Omit<PaymentListQuery, 'cursor'> & { id?: string; before?: EntrySortKey },
+): Promise<PaymentRecord[]> {
+  const { id, customerId, recordedBy, mode, fromDate, toDate, before } = filter;
+  const condition = and(
+    id ? eq(payments.id, id) : undefined,
+    customerId ? eq(payments.customerId, customerId) : undefined,
+    recordedBy ? eq(payments.recordedBy, recordedBy) : undefined,
+    mode ? eq(payments.mode, mode) : undefined,
+    fromDate ? gte(payments.date, fromDate) : undefined,
+    toDate ? lte(payments.date, toDate) : undefined,
+    before && sql`(${payments.date}, ${payments.entryNo}) < (${before.date}, ${before.entryNo})`,
+  );
+  return selectVisiblePayments(context, condition, filter.limit);
+}
+
+/** The unreversed payments with this reference, or with this customer, amount and date. */
+export async function selectSimilarPayments(
+  context: MemberReadContext,
+  { customerId, amountPaise, date, referenceKey }: PaymentIdentity,
+): Promise<PaymentDetail[]> {
+  const isSimilar = or(
+    and(
+      eq(payments.customerId, customerId),
+      eq(payments.date, date),
+      eq(payments.amountPaise, amountPaise),
+    ),
+    referenceKey ? eq(payments.referenceKey, referenceKey) : undefined,
+  );
+  const condition = and(isNull(payments.reversalReason), isSimilar);
+  const records = await selectVisiblePayments(context, condition, MAX_DISTINCT_PAYMENT_COUNT);
+  return records.map(toPaymentDetail);
+}
+
+/** The unreversed payments from `fromDate` that are similar to another one, oldest first. */
+export async function selectRepeatedPayments(
+  context: MemberReadContext,
+  fromDate: string,
+): Promise<PaymentDetail[]> {
+  const isRepeated = sql`${payments.id} = any(array(
+    select id from (
+      select id, count(*) over (partition by customer_id, date, amount_paise) as same_day_count,
+        count(reference_key) over (partition by reference_key) as same_reference_count
+      from payments
+      where business_id = ${context.businessId} and date >= ${fromDate} and reversal_reason is null
+    ) as counted
+    where same_day_count > 1 or same_reference_count > 1))`;
+  const records = await selectVisiblePayments(context, isRepeated, MAX_REPEATED_PAYMENT_COUNT);
+  return records.map(toPaymentDetail).reverse();
 }
 
 export async function sumCashByMember(

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { PAYMENT_MODES } from '../../domain/enums.ts';
-import { dateField, idField } from '../../domain/fields.ts';
+import {
+  dateField,
+  idField,
+  positiveAmountPaiseField,
+  shortTextField,
+} from '../../domain/fields.ts';
 import { paymentSchema } from '../../domain/payment.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 
@@ -24,6 +29,18 @@ export const paymentDetailSchema = z
   })
   .meta({ id: 'PaymentDetail' });
 export type PaymentDetail = z.infer<typeof paymentDetailSchema>;
+
+export const paymentMatchQuerySchema = z.object({
+  customerId: idField,
+  amountPaise: z.coerce.number().pipe(positiveAmountPaiseField),
+  date: dateField,
+  reference: shortTextField.optional(),
+});
+export type PaymentMatchQuery = z.infer<typeof paymentMatchQuerySchema>;
+
+export const duplicatePairSchema = z
+  .object({ earlier: paymentDetailSchema, later: paymentDetailSchema })
+  .meta({ id: 'DuplicatePair', description: 'Both payments count until one is reversed.' });
 
 export const cashCollectionSchema = z
   .object({

@@ -1,32 +1,39 @@
 import type { MemberReadContext, MemberWriteContext } from '../../db/contexts.ts';
 import { planServerWrite } from '../../db/rowSource.ts';
 import { saveChanges } from '../../db/saveChanges.ts';
-import { createPatchEffect } from '../../domain/changes.ts';
 import { sumBy } from '../../domain/collections.ts';
 import type { Payload } from '../../domain/entities.ts';
 import { HttpError } from '../../domain/httpError.ts';
-import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
-import { paymentWrite } from '../../domain/payment.ts';
+import { paymentWrite, planPaymentReversal } from '../../domain/payment.ts';
 import { loadEntryPage, type Page } from '../../http/pagination.ts';
 import { requireCustomerInScope } from '../customers/index.ts';
-import { selectPayments, sumCashByMember } from './paymentRepository.ts';
+import { selectPayments, sumCashByMember, toPaymentDetail } from './paymentRepository.ts';
 import type { CashCollected, PaymentDetail, PaymentListQuery } from './paymentSchemas.ts';
 
-async function getPayment(context: MemberReadContext, id: string): Promise<PaymentDetail> {
+export async function getPayment(context: MemberReadContext, id: string): Promise<PaymentDetail> {
   const [record] = await selectPayments(context, { id, limit: 1 });
   if (!record) throw new HttpError(404, 'NOT_FOUND', `payment ${id} does not exist`);
-  const { entryNo, ...payment } = record;
-  return payment;
+  return toPaymentDetail(record);
 }
 
+/** Unlike an outbox item, a request fails as a whole if its round-off cannot be granted. */
 export async function createPayment(
   context: MemberWriteContext,
   payment: Payload<'payment'>,
 ): Promise<PaymentDetail> {
   paymentWrite.authorize(context.member, payment);
   const plan = await planServerWrite(context, 'payment', payment);
-  if (plan !== 'superseded') await saveChanges(context, plan);
-  return getPayment(context, payment.id);
+  if (plan === 'superseded')
+    throw new HttpError(409, 'ID_CONFLICT', `claim ${payment.claimId} is already accepted`);
+  await saveChanges(context, plan);
+  const stored = await getPayment(context, payment.id);
+  const { roundOffPaise = 0 } = payment;
+  if (roundOffPaise > stored.roundOffPaise) {
+    const message = `roundOffPaise (${roundOffPaise}) exceeds what the dues and roundOffLimitPaise allow (${stored.roundOffPaise})`;
+    const issues = [{ path: 'roundOffPaise', message: 'NUMBER_TOO_LARGE' }];
+    throw new HttpError(400, 'VALIDATION_FAILED', message, { issues });
+  }
+  return stored;
 }
 
 /** Reversing a reversed payment changes nothing. */
@@ -36,21 +43,10 @@ export async function reversePayment(
   reason: string,
 ): Promise<PaymentDetail> {
   const payment = await getPayment(context, id);
-  const { customerId, amountPaise } = payment;
-  await requireCustomerInScope(context, customerId);
+  await requireCustomerInScope(context, payment.customerId);
   if (payment.reversalReason !== null) return payment;
 
-  await saveChanges(context, [
-    createPatchEffect('payments', id, { reversalReason: reason }),
-    ...planLedgerEntry({
-      customerId,
-      date: context.today,
-      reason: 'payment_reversal',
-      amountPaise,
-      refId: id,
-      note: reason,
-    }),
-  ]);
+  await saveChanges(context, planPaymentReversal(payment, reason, context.today));
   return { ...payment, reversalReason: reason };
 }
 

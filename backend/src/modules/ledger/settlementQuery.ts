@@ -19,6 +19,7 @@ function buildNetAmounts(asOfDate: string | undefined): SQL {
       min(billed.period_end_date) over (order by entry_no desc) as next_period_end_date
     from (
       select coalesce(${CORRECTED_INVOICE_ID}, ref_id) as source_id, ${isMoneyEntry} as is_money,
+        bool_or(reason = 'round_off') as is_round_off,
         min(date) as date, min(entry_no) as entry_no, sum(debit_paise - credit_paise)::bigint as net_paise
       from ledger_entries
       where customer_id = customers.id and ${isIncluded}
@@ -30,14 +31,14 @@ function buildNetAmounts(asOfDate: string | undefined): SQL {
  * Oldest-first settlement, as a subquery on a row of `customers`. Invoices are ordered by period.
  * Any other charge is ordered by its date, but precedes every invoice that printed it as a due.
  *
- * It has one row per charge: `invoice_id`, `date`, `unpaid_paise` and `paid_paise`, which is money
- * only. The two `_through_paise` columns add the older charges to those amounts.
+ * It has one row per charge: `invoice_id`, `date`, `unpaid_paise`, `round_off_paise` and
+ * `paid_paise`, which is money only. The `_through_paise` columns add the older charges to those amounts.
  */
 export function buildSettledCharges(asOfDate?: string): SQL {
   return sql`(
     with amounts as (${buildNetAmounts(asOfDate)}
     ), credits as (
-      select is_money, -net_paise as amount_paise,
+      select is_money, is_round_off, -net_paise as amount_paise,
         sum(-net_paise) over (order by entry_no)::bigint + net_paise as start_paise
       from amounts where net_paise < 0
     ), charges as (
@@ -49,17 +50,24 @@ export function buildSettledCharges(asOfDate?: string): SQL {
     )
     select invoice_id, date, unpaid_through_paise,
       least(amount_paise, unpaid_through_paise) as unpaid_paise,
-      ${buildMoneyWithin(sql`end_paise`)} as paid_through_paise,
-      ${buildMoneyWithin(sql`end_paise`)} - ${buildMoneyWithin(sql`end_paise - charges.amount_paise`)}
-        as paid_paise
+      ${buildCreditWithin(sql`is_money`, sql`end_paise`)} as paid_through_paise,
+      ${buildChargeCredit(sql`is_money`)} as paid_paise,
+      ${buildCreditWithin(sql`is_round_off`, sql`end_paise`)} as round_off_through_paise,
+      ${buildChargeCredit(sql`is_round_off`)} as round_off_paise
     from charges,
       (select coalesce(sum(amount_paise), 0)::bigint as credit_paise from credits) as total,
       greatest(end_paise - credit_paise, 0) as unpaid_through_paise)`;
 }
 
-/** How much of the first `limitPaise` of `credits` is money. */
-function buildMoneyWithin(limitPaise: SQL): SQL {
+/** How much of the first `limitPaise` of `credits` meets `condition`. */
+function buildCreditWithin(condition: SQL, limitPaise: SQL): SQL {
   return sql`(
     select coalesce(sum(least(credits.amount_paise, ${limitPaise} - start_paise)), 0)
-    from credits where is_money and start_paise < ${limitPaise})`;
+    from credits where ${condition} and start_paise < ${limitPaise})`;
+}
+
+/** How much of a row of `charges` is settled by credits that meet `condition`. */
+function buildChargeCredit(condition: SQL): SQL {
+  return sql`${buildCreditWithin(condition, sql`end_paise`)}
+    - ${buildCreditWithin(condition, sql`end_paise - charges.amount_paise`)}`;
 }

@@ -29,6 +29,7 @@ export function selectLedgerEntries(
       note: ledgerEntries.note,
       invoiceNumber: invoices.number,
       paymentMode: payments.mode,
+      paymentRoundOffPaise: payments.roundOffPaise,
       delivery: {
         productId: deliveryAdjustments.productId,
         date: deliveryAdjustments.date,
@@ -38,7 +39,14 @@ export function selectLedgerEntries(
     })
     .from(ledgerEntries)
     .leftJoin(invoices, and(eq(invoices.businessId, businessId), eq(invoices.id, refId)))
-    .leftJoin(payments, and(eq(payments.customerId, customerId), eq(payments.id, refId)))
+    .leftJoin(
+      payments,
+      and(
+        eq(ledgerEntries.kind, 'payment'),
+        eq(payments.customerId, customerId),
+        eq(payments.id, refId),
+      ),
+    )
     .leftJoin(
       deliveryAdjustments,
       and(eq(deliveryAdjustments.businessId, businessId), eq(deliveryAdjustments.id, refId)),

@@ -18,6 +18,10 @@ export const ledgerEntrySchema = z
     note: z.string().nullable().describe('A payment reference, or the reason that a person typed.'),
     invoiceNumber: z.string().nullable(),
     paymentMode: z.enum(PAYMENT_MODES).nullable(),
+    paymentRoundOffPaise: z
+      .int()
+      .nullable()
+      .describe('Waived with this payment, in an entry of its own.'),
     delivery: z
       .object({
         productId: z.uuid(),

@@ -20,6 +20,9 @@ import { holdRefusedItem } from './reviewTriage.ts';
 /** One item of any entity, or consecutive `delivery` items. */
 export type ItemGroup = [OutboxItem, ...OutboxItem[]];
 
+/** These change nothing in the books, so a refused one needs no decision. */
+const UNREVIEWED_ENTITIES: readonly SingleEntity[] = ['alert', 'dueFollowUp'];
+
 function createRemovalError({ member }: MemberWriteContext): HttpError {
   return new HttpError(403, 'MEMBER_REMOVED', `member ${member.id} was removed`);
 }
@@ -37,8 +40,7 @@ async function runSingleHandler(
     if (member.status === 'removed') throw createRemovalError(context);
     plan = await planServerWrite(context, entity, authorizeWrite(member, entity, item.payload));
   } catch (error) {
-    // That a member read an alert is of no use to anyone else.
-    if (!(error instanceof HttpError) || entity === 'alert') throw error;
+    if (!(error instanceof HttpError) || UNREVIEWED_ENTITIES.includes(entity)) throw error;
     return holdRefusedItem(context, item.clientId, change, error);
   }
   if (plan === 'superseded') return plan;

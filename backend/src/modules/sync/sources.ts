@@ -1,4 +1,4 @@
-import { eq, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, SelectedFieldsFlat } from 'drizzle-orm/pg-core';
 import type { MemberRecord } from '../../db/contexts.ts';
 import { hideAmount, selectRowColumns, type VersionedTable } from '../../db/businessRows.ts';
@@ -41,7 +41,8 @@ function isSubscriptionInScope(member: MemberRecord, idColumn: SQLWrapper): SQL 
 }
 
 function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL | undefined> {
-  const { holidays, priceVersions } = tables;
+  const { holidays, priceVersions, paymentClaims, dueFollowUps } = tables;
+  const canViewDues = hasPermission(member, 'view_dues');
   const canViewBilling = hasPermission(member, 'view_billing');
   const canViewTeam = member.role !== 'staff' || hasPermission(member, 'manage_routes');
   return {
@@ -62,14 +63,26 @@ function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL |
     stockMovements: hasPermission(member, 'manage_stock') ? ALL_ROWS : NO_ROWS,
     alerts: ALL_ROWS,
     depositEntries: isReceiptVisible(member, tables.depositEntries),
+    paymentClaims: and(
+      isCustomerInScope(member, paymentClaims.customerId),
+      canViewDues ? ALL_ROWS : eq(paymentClaims.recordedBy, member.id),
+    ),
+    dueFollowUps: canViewDues ? isCustomerInScope(member, dueFollowUps.customerId) : NO_ROWS,
   };
 }
 
+/** `view_dues` alone shows what a customer owes, and not an advance. */
+function selectBalance(member: MemberRecord): SQL {
+  const { balancePaise } = tables.customers;
+  if (hasPermission(member, 'view_billing')) return sql`${balancePaise}`;
+  return hasPermission(member, 'view_dues') ? sql`greatest(${balancePaise}, 0)` : sql`null`;
+}
+
 function getAmountColumns(member: MemberRecord): Partial<Record<PagedTable, SelectedFieldsFlat>> {
-  const { customers, deliveries } = tables;
+  const { customers, deliveries, paymentClaims } = tables;
   return {
     customers: {
-      balancePaise: hideAmount(member, customers.balancePaise),
+      balancePaise: selectBalance(member),
       unbilledMonths: selectUnbilledMonths(member),
       depositPaise: hideAmount(member, customers.depositPaise),
       monthlyChargePaise: hideAmount(member, customers.monthlyChargePaise),
@@ -78,6 +91,7 @@ function getAmountColumns(member: MemberRecord): Partial<Record<PagedTable, Sele
       unitPricePaise: hideAmount(member, deliveries.unitPricePaise),
       corrections: selectCorrections(member),
     },
+    paymentClaims: { reference: hideAmount(member, paymentClaims.reference) },
   };
 }
 

@@ -87,7 +87,8 @@ export async function findPreviousDueRows(
       and entry.entry_no between ${LAST_INVOICE_ENTRY_NO} and ${CUTOFF_NO}
     left join invoices as referenced
       on (referenced.business_id, referenced.id) = (entry.business_id, entry.ref_id)
-    left join payments on (payments.customer_id, payments.id) = (entry.customer_id, entry.ref_id)
+    left join payments on entry.kind = 'payment'
+      and (payments.customer_id, payments.id) = (entry.customer_id, entry.ref_id)
     left join delivery_adjustments as adjusted
       on (adjusted.business_id, adjusted.id) = (entry.business_id, entry.ref_id)
     where invoices.business_id = ${businessId} and ${isAnyOf(sql`invoices.id`, invoiceIds)}

@@ -1,7 +1,7 @@
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
 import { groupBy, indexById } from '../../../domain/collections.ts';
 import { HttpError } from '../../../domain/httpError.ts';
-import { REVERSAL_REASONS } from '../../../domain/ledgerEntry.ts';
+import { LEDGER_KIND_BY_REASON, REVERSAL_REASONS } from '../../../domain/ledgerEntry.ts';
 import { canAccessRoute } from '../../../domain/permissions.ts';
 import { loadOffsetPage, type Page } from '../../../http/pagination.ts';
 import {
@@ -39,7 +39,7 @@ function toInvoice(record: InvoiceRecord): Invoice {
 
 /** Omits an entry together with its reversal: a corrected typing mistake is not the customer's concern. */
 function toPreviousDueEntries(rows: readonly PreviousDueRow[]): PreviousDueEntry[] {
-  return [...groupBy(rows, (row) => row.refId).values()]
+  return [...groupBy(rows, (row) => `${LEDGER_KIND_BY_REASON[row.reason]}:${row.refId}`).values()]
     .filter(([, secondRow]) => !REVERSAL_REASONS.some((reason) => reason === secondRow?.reason))
     .flat()
     .map(({ invoiceId, refId, ...entry }) => entry);

@@ -135,9 +135,12 @@ export const monthSummarySchema = z
     collectedPaise: z
       .int()
       .describe('The money that settled those invoices, whenever it was paid.'),
+    roundOffPaise: z.int().describe('The part of those invoices that was waived.'),
     outstandingPaise: z
       .int()
-      .describe('`billedPaise` plus `correctionPaise` minus `collectedPaise`.'),
+      .describe(
+        '`billedPaise` plus `correctionPaise`, minus `collectedPaise` and `roundOffPaise`.',
+      ),
     finalCount: z.int(),
     draftCount: z.int(),
     draftSubtotalPaise: z.int(),

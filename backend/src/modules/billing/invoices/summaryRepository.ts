@@ -19,7 +19,7 @@ import type { MonthSummary, MonthSummaryQuery } from './schemas.ts';
 
 type FinalTotals = Pick<
   MonthSummary,
-  'finalCount' | 'billedPaise' | 'collectedPaise' | 'outstandingPaise'
+  'finalCount' | 'billedPaise' | 'collectedPaise' | 'roundOffPaise' | 'outstandingPaise'
 >;
 type DraftTotals = Pick<
   MonthSummary,
@@ -33,6 +33,7 @@ export async function sumFinalInvoices(
   const { rows } = await context.transaction.execute<FinalTotals>(sql`
     select count(*) as "finalCount", coalesce(sum(subtotal_paise), 0) as "billedPaise",
       coalesce(sum(paid_paise), 0) as "collectedPaise",
+      coalesce(sum(round_off_paise), 0) as "roundOffPaise",
       coalesce(sum(unpaid_paise), 0) as "outstandingPaise"
     from invoices
     join customers on customers.id = invoices.customer_id

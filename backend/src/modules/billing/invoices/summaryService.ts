@@ -33,7 +33,8 @@ export async function getMonthSummary(
   return {
     ...totals,
     ...(await sumDrafts(context, query)),
-    correctionPaise: totals.collectedPaise + totals.outstandingPaise - totals.billedPaise,
+    correctionPaise:
+      totals.collectedPaise + totals.roundOffPaise + totals.outstandingPaise - totals.billedPaise,
     unbilledCustomerCount: await countUnbilledCustomers(context, query),
     unmarkedStopCount: sumBy(unmarkedDates, (day) => day.stopCount),
     unmarkedDates,

@@ -103,6 +103,7 @@ export async function sumLedgerMovement(
   const { rows } = await transaction.execute<LedgerMovement>(sql`
     select coalesce(sum(debit_paise - credit_paise) filter (where kind = 'invoice'), 0) as "invoicedPaise",
       coalesce(sum(debit_paise - credit_paise) filter (where kind = 'adjustment'), 0) as "adjustedPaise",
+      coalesce(sum(credit_paise) filter (where reason = 'round_off'), 0) as "roundOffPaise",
       coalesce(sum(credit_paise) filter (where kind = 'payment'), 0) as "collectedPaise"
     from ledger_entries
     where business_id = ${businessId} and ${isDateInMonth(sql`date`, month)} and ${isEntryInForce}`);

@@ -44,6 +44,9 @@ const ledgerSchema = z
       'Invoices issued in the month, whichever month they cover.',
     ),
     adjustedPaise: amountPaise,
+    roundOffPaise: amountPaise.describe(
+      'Waived with payments. `adjustedPaise` includes it as a credit.',
+    ),
     collectedPaise: amountPaise,
     closingPaise: amountPaise,
   })

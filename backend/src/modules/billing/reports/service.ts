@@ -68,10 +68,11 @@ async function loadLedgerMovement(
   month: string,
   totals: BalanceTotals,
 ): Promise<MonthReport['ledger']> {
-  const { invoicedPaise, adjustedPaise, collectedPaise } = await sumLedgerMovement(context, month);
+  const movement = await sumLedgerMovement(context, month);
+  const { invoicedPaise, adjustedPaise, collectedPaise } = movement;
   const closingPaise = totals.duePaise - totals.advancePaise;
   const openingPaise = closingPaise - invoicedPaise - adjustedPaise + collectedPaise;
-  return { openingPaise, invoicedPaise, adjustedPaise, collectedPaise, closingPaise };
+  return { openingPaise, ...movement, closingPaise };
 }
 
 async function loadDues(

@@ -6,7 +6,7 @@ import type { ExportOptions } from './schemas.ts';
 import type { SheetColumn, SheetDefinition } from './workbookWriter.ts';
 import { CONTACT_COLUMNS, DATE_COLUMN, SHARED_TITLES } from './sharedColumns.ts';
 
-const REASON_LABELS: Record<LedgerRecord['reason'], Translations> = {
+export const REASON_LABELS: Record<LedgerRecord['reason'], Translations> = {
   brought_forward: { en: 'Brought forward', hi: 'पिछला बाकी', mr: 'मागील बाकी' },
   invoice: { en: 'Bill', hi: 'बिल', mr: 'बिल' },
   invoice_void: { en: 'Bill cancelled', hi: 'बिल रद्द', mr: 'बिल रद्द' },
@@ -18,6 +18,8 @@ const REASON_LABELS: Record<LedgerRecord['reason'], Translations> = {
   delivery_adjustment_reversal: { en: 'Correction reversed', hi: 'सुधार रद्द', mr: 'दुरुस्ती रद्द' },
   lost_container: { en: 'Lost container', hi: 'खोया बर्तन', mr: 'हरवलेले भांडे' },
   deposit_applied: { en: 'Paid from deposit', hi: 'डिपॉज़िट से जमा', mr: 'डिपॉझिटमधून जमा' },
+  round_off: { en: 'Round-off', hi: 'छूट', mr: 'सूट' },
+  round_off_reversal: { en: 'Round-off reversed', hi: 'छूट रद्द', mr: 'सूट रद्द' },
 };
 
 const COLUMNS: SheetColumn<LedgerRecord>[] = [

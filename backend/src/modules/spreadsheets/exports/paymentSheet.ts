@@ -1,6 +1,7 @@
 import type { ReadContext } from '../../../db/contexts.ts';
 import type { PaymentMode } from '../../../domain/enums.ts';
 import type { Translations } from '../../../domain/importFields.ts';
+import { REASON_LABELS } from './ledgerSheet.ts';
 import { type PaymentRecord, streamPayments } from './repository.ts';
 import type { ExportOptions } from './schemas.ts';
 import type { SheetColumn, SheetDefinition } from './workbookWriter.ts';
@@ -46,6 +47,12 @@ const COLUMNS: SheetColumn<PaymentRecord>[] = [
     title: SHARED_TITLES.cancellationReason,
     format: 'longText',
     getValue: (row) => row.reversalReason,
+  },
+  {
+    title: REASON_LABELS.round_off,
+    format: 'paise',
+    getValue: (row) =>
+      row.reversalReason === null && row.roundOffPaise > 0 ? row.roundOffPaise : null,
   },
 ];
 

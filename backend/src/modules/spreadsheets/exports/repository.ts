@@ -50,7 +50,10 @@ export interface InvoiceRecord {
 }
 
 export type PaymentRecord = CustomerContact &
-  Pick<Payment, 'date' | 'amountPaise' | 'mode' | 'reference' | 'reversalReason'> & {
+  Pick<
+    Payment,
+    'date' | 'amountPaise' | 'roundOffPaise' | 'mode' | 'reference' | 'reversalReason'
+  > & {
     memberName: string;
   };
 
@@ -131,6 +134,7 @@ export function streamPayments(
 ): AsyncGenerator<PaymentRecord> {
   const selection = sql`
     select date, ${CONTACT_COLUMNS}, amount_paise as "amountPaise", mode, reference,
+      round_off_paise as "roundOffPaise",
       coalesce(members.name, members.phone) as "memberName", reversal_reason as "reversalReason"
     from payments
     join customers on customers.id = payments.customer_id

@@ -137,7 +137,7 @@ function createUpiId(upiId: string, language: Language): Element {
 
 /** Follows later payments, so that a customer who reopens their link is not asked to pay twice. */
 function createPaymentRequest(invoice: InvoiceDetail): Element | null {
-  const { seller, laterDuePaise, language } = invoice;
+  const { seller, customerId, laterDuePaise, language } = invoice;
   const labels = LABELS[language];
   const amountPaise = getAmountToPayPaise(invoice);
   if (invoice.status === 'void') return null;
@@ -146,7 +146,13 @@ function createPaymentRequest(invoice: InvoiceDetail): Element | null {
   if (!seller.upiId) return null;
 
   const note = `Bill ${invoice.number ?? invoice.month}`;
-  const upiUri = buildUpiUri({ upiId: seller.upiId, payeeName: seller.name, amountPaise, note });
+  const upiUri = buildUpiUri({
+    upiId: seller.upiId,
+    payeeName: seller.name,
+    amountPaise,
+    customerId,
+    note,
+  });
   const instructions = createStack(
     [createText(labels.scanToPay, TEXT_STYLES.body), createUpiId(seller.upiId, language)],
     6,
