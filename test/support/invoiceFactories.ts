@@ -37,6 +37,7 @@ export function buildInvoice(overrides: Partial<InvoiceDetail> = {}): InvoiceDet
     laterInvoicePaise: 0,
     reversedPaise: 0,
     correctionPaise: 0,
+    roundOffPaise: 0,
     paidPaise: 0,
     laterDuePaise: 0,
     depositPaise: 0,
@@ -60,6 +61,7 @@ export function buildMonthSummary(overrides: Partial<MonthSummary> = {}): MonthS
   return {
     billedPaise: 0,
     correctionPaise: 0,
+    roundOffPaise: 0,
     collectedPaise: 0,
     outstandingPaise: 0,
     finalCount: 0,

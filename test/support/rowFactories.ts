@@ -34,6 +34,7 @@ export function buildBusiness(overrides: Overrides<Business> = {}): Business {
     language: 'en',
     invoicePrefix: 'GD',
     monthlyChargePaise: 0,
+    roundOffLimitPaise: 1000,
     ...contact,
     ...overrides,
   };
@@ -137,7 +138,10 @@ export function buildPayment(overrides: Overrides<Payment, 'customerId'>): Payme
     id: randomUUID(),
     amountPaise: 50_000,
     mode: 'cash',
+    roundOffPaise: 0,
     reference: null,
+    referenceKey: null,
+    distinctFromIds: [],
     reversalReason: null,
     ...origin,
     ...overrides,

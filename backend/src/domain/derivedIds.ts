@@ -23,6 +23,10 @@ export function getOpeningDepositId(customerId: string): string {
   return createUuidV5('openingDeposit', customerId);
 }
 
+export function getDueFollowUpId(customerId: string, type: string): string {
+  return createUuidV5(`followUp:${type}`, customerId);
+}
+
 export function getInactiveProductPauseId(subscriptionId: string, fromDate: string): string {
   return createUuidV5(`inactiveProduct:${fromDate}`, subscriptionId);
 }

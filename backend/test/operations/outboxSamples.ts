@@ -113,6 +113,11 @@ export const ITEM_SAMPLES: ItemSample[] = [
 
   { entity: 'payment', variant: 'in cash', access: ['collect_cash'], alternativeFlags: ['manage_payments'], build: (ids) => ({ ...buildEntry(ids), amountPaise: 500, mode: 'cash', reference: 'Receipt 1' }) },
   { entity: 'payment', variant: 'by UPI', access: ['manage_payments'], build: (ids) => ({ ...buildEntry(ids), amountPaise: 500, mode: 'upi' }) },
+  { entity: 'payment', variant: 'with a round-off', access: ['collect_cash', 'view_dues'], alternativeFlags: ['manage_payments', 'view_billing'], build: (ids) => ({ ...buildEntry(ids), amountPaise: 500, mode: 'cash', roundOffPaise: 50, distinctFromIds: [randomUUID()] }) },
+  { entity: 'payment', variant: 'for a claim', access: ['manage_payments'], build: (ids) => ({ ...buildEntry(ids), amountPaise: 500, mode: 'cash', claimId: ids.claimId }) },
+  { entity: 'paymentClaim', access: ['collect_cash'], alternativeFlags: ['manage_payments'], build: ({ customerId }) => ({ id: randomUUID(), customerId, amountPaise: 500, paidDate: TODAY, reference: '412345678901' }) },
+  { entity: 'paymentClaim', variant: 'dismissed', access: ['manage_payments'], build: ({ claimId, customerId }) => ({ id: claimId, customerId, amountPaise: 500, paidDate: TODAY, isDismissed: true }) },
+  { entity: 'dueFollowUp', access: ['view_dues'], alternativeFlags: ['view_billing'], build: ({ customerId }) => ({ customerId, type: 'deferral', actionDate: TODAY }) },
   { entity: 'depositEntry', access: ['manage_payments'], build: (ids) => ({ ...buildEntry(ids), kind: 'applied', amountPaise: 500 }) },
   { entity: 'depositEntry', variant: 'repeated', access: ['manage_payments'], build: (ids) => ({ ...buildEntry(ids, ids.depositEntryId), kind: 'received', amountPaise: 10_000 }) },
 

@@ -68,7 +68,7 @@ const INVARIANTS = [
     name: 'payment was credited once',
     table: 'payments',
     condition: `${sumEntries('credit_paise - debit_paise', 'ledger_entries', 'ref_id = subject.id')}
-      = case when reversal_reason is null then amount_paise else 0 end`,
+      = case when reversal_reason is null then amount_paise + round_off_paise else 0 end`,
   },
   {
     name: 'invoice was debited once',
