@@ -25,4 +25,5 @@ export {
   restoreFormerAccess,
   type ItemOutcome,
 } from './reviewIntake.ts';
+export { getRequestFilter, roundChangePushJob, trackRoundChanges } from './roundChangeService.ts';
 export { applyChanges, applyWrite, closeSubscriptions } from './writeService.ts';

@@ -2,7 +2,9 @@ import type { MemberWriteContext, WriteContext } from '../../db/contexts.ts';
 import { createRowSource, planServerWrite } from '../../db/rowSource.ts';
 import { saveChanges } from '../../db/saveChanges.ts';
 import type { Change } from '../../domain/changes.ts';
+import { isDateInRange } from '../../domain/dates.ts';
 import type { Payload, SingleEntity } from '../../domain/entities.ts';
+import type { LineFilter } from '../../domain/schedule.ts';
 import { planSubscriptionClosure } from '../../domain/subscription.ts';
 import { raiseLowStockAlerts } from '../catalogue/index.ts';
 import { requireNoEntries } from '../customers/index.ts';
@@ -14,6 +16,7 @@ import {
 import { repriceDeliveries } from './priceCorrectionService.ts';
 import { reconcileDeliveries } from './reconciliationService.ts';
 import type { ItemOutcome } from './reviewIntake.ts';
+import { trackRoundChanges } from './roundChangeService.ts';
 
 async function updateRouteAccess(context: WriteContext, change: Change): Promise<void> {
   if (change.kind === 'assignRoute') {
@@ -25,11 +28,7 @@ async function updateRouteAccess(context: WriteContext, change: Change): Promise
   }
 }
 
-/** Carries out every change of a plan. */
-export async function applyChanges(
-  context: WriteContext,
-  changes: readonly Change[],
-): Promise<void> {
+async function writeChanges(context: WriteContext, changes: readonly Change[]): Promise<void> {
   for (const change of changes) {
     if (change.kind === 'delete' && change.table === 'customers')
       await requireNoEntries(context, change.id);
@@ -41,6 +40,26 @@ export async function applyChanges(
     if (change.kind === 'reconcile')
       await reconcileDeliveries(context, change.filter, change.range, change);
   }
+}
+
+/** Selects the lines of `today` that `changes` can alter. Returns null if there is none. */
+function getTodayFilter(changes: readonly Change[], today: string): LineFilter | null {
+  const idLists = changes
+    .filter((change) => change.kind === 'reconcile')
+    .filter(({ range }) => isDateInRange(today, range.fromDate, range.toDate))
+    .map(({ filter }) => ('routeId' in filter ? undefined : filter.customerIds));
+  if (idLists.length === 0) return null;
+  return idLists.every((ids) => ids !== undefined) ? { customerIds: idLists.flat() } : {};
+}
+
+/** Carries out every change of a plan. */
+export function applyChanges(
+  context: MemberWriteContext,
+  changes: readonly Change[],
+): Promise<void> {
+  return trackRoundChanges(context, getTodayFilter(changes, context.today), () =>
+    writeChanges(context, changes),
+  );
 }
 
 /** The caller has checked the member's flags. */
