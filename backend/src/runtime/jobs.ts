@@ -10,6 +10,8 @@ export interface JobDefinition<Payload = unknown> {
   maxAttempts?: number;
   /** A cron expression in UTC. A run that was missed while no server was up is made at start. */
   schedule?: string;
+  /** A run starts `delaySeconds` after it is queued, and absorbs later ones with the same key. */
+  coalescing?: { delaySeconds: number; getKey(payload: Payload): string };
   run(dependencies: Dependencies, payload: Payload): Promise<void>;
 }
 
@@ -19,7 +21,10 @@ export async function enqueueJob<Payload>(
   job: JobDefinition<Payload>,
   payload: Payload,
 ): Promise<void> {
+  const key = job.coalescing ? `${job.name}:${job.coalescing.getKey(payload)}` : null;
   await transaction.execute(sql`
     select graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${job.maxAttempts ?? null})`);
+      ${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${job.maxAttempts ?? null},
+      run_at => now() + make_interval(secs => ${job.coalescing?.delaySeconds ?? 0}),
+      job_key => ${key}, job_key_mode => 'preserve_run_at')`);
 }

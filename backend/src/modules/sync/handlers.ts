@@ -9,8 +9,10 @@ import {
   applyChanges,
   applyDeliveryItems,
   clampMarkedAt,
+  getRequestFilter,
   repriceDeliveries,
   restoreFormerAccess,
+  trackRoundChanges,
   type ItemOutcome,
 } from '../rounds/index.ts';
 import { outboxEntitySchema, type OutboxItem } from './outboxSchemas.ts';
@@ -61,7 +63,11 @@ async function runDeliveryHandler(
     payload: clampMarkedAt(parseInput(deliveryPayloadSchema, payload), context.now),
   }));
   try {
-    const { outcomesByClientId, waitingCustomerIds } = await applyDeliveryItems(context, items);
+    const { outcomesByClientId, waitingCustomerIds } = await trackRoundChanges(
+      context,
+      getRequestFilter(context, items),
+      () => applyDeliveryItems(context, items),
+    );
     await acceptCoveredReturns(context, waitingCustomerIds);
     return outcomesByClientId;
   } catch (error) {
