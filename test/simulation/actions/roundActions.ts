@@ -83,9 +83,9 @@ async function placeOrder(context: ActionContext): Promise<void> {
 
 async function withdrawOrder(context: ActionContext): Promise<void> {
   const orders = (await listRoundLines(context)).filter((line) => line.subscriptionId === null);
-  await editLines(context, [
-    { line: context.random.pickItem(orders), expectedQty: 0, extraQty: 0 },
-  ]);
+  const line = context.random.pickItem(orders);
+  const status = line.status === 'pending' ? undefined : 'pending';
+  await editLines(context, [{ line, status, expectedQty: 0, extraQty: 0 }]);
 }
 
 /** `id` defaults to a new one, for an entry that no later action names. */
