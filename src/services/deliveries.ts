@@ -1,12 +1,10 @@
 import type { Delivery } from '@domain/delivery';
 import type { DeliveryLineStatus, Shift, SkipReason } from '@domain/enums';
-import { positiveLineQuantityField } from '@domain/fields';
-import { parseInput } from '@domain/httpError';
 import type { LineChange } from '@domain/marks';
 import { addQuantities } from '@domain/quantities';
-import { z } from 'zod';
 
-import { changeLines, enqueueDeliveries, readCurrentLines } from './deliveryChanges';
+import { orderBasket, sellBasket } from './basket';
+import { changeLines, readCurrentLines } from './deliveryChanges';
 import type { ServiceContext } from './serviceContext';
 import {
   buildReset,
@@ -22,6 +20,14 @@ interface MarkInput {
   skipReason?: SkipReason;
 }
 
+interface EmptiesStep {
+  line: Delivery;
+  /** Added to the stored count, so that no quick tap is lost, or else to `shownCount`. */
+  difference: number;
+  shownCount: number;
+  maxCount: number;
+}
+
 interface OrderInput {
   customerId: string;
   productId: string;
@@ -30,8 +36,6 @@ interface OrderInput {
   shift?: Shift;
   isDelivered?: boolean;
 }
-
-const orderSchema = z.object({ quantity: positiveLineQuantityField });
 
 /** Ignores lines that already have this manual mark, so a double tap queues one item. */
 export function markStop(
@@ -49,7 +53,7 @@ export function markStop(
 
 /**
  * Withdraws the stop's latest action, which may have marked several lines. Resolves with true if an
- * earlier mark shows in its place.
+ * earlier mark shows in its place. A sale's orders are cancelled, so that no bulk mark bills them.
  */
 export async function undoStop(
   context: ServiceContext,
@@ -62,6 +66,12 @@ export async function undoStop(
   );
   const undoneLines = targets.map(({ line }) => line);
   await changeLines(context, undoneLines, (line) => changesByLineId.get(line.id) ?? null);
+  const soldLines = targets.flatMap(({ line, mark }) => (line.saleId === mark.id ? line : []));
+  if (soldLines.length > 0) {
+    await changeLines(context, soldLines, (line) =>
+      line.status === 'pending' ? { expectedQty: 0, extraQty: 0 } : null,
+    );
+  }
   return (await readCurrentLines(transaction, undoneLines)).some(
     (line) => line.status !== 'pending',
   );
@@ -102,6 +112,16 @@ export function addExtra(
   }));
 }
 
+/** Sets the empties that a pending line takes back once it is delivered. */
+export function planEmpties(
+  context: ServiceContext,
+  { line, shownCount, difference, maxCount }: EmptiesStep,
+): Promise<void> {
+  return changeLines(context, [line], ({ returnedCount }) => ({
+    returnedCount: Math.min(maxCount, Math.max(0, (returnedCount ?? shownCount) + difference)),
+  }));
+}
+
 type LineEdit = { line: Delivery } & Partial<LineChange>;
 
 /** Returns what is left of `edit` once a line that it makes pending has lost its marks. */
@@ -137,13 +157,7 @@ export async function editLines(
 
 /** A one-off order is a delivery without a subscription. */
 export function addOrder(context: ServiceContext, input: OrderInput): Promise<void> {
-  const { customerId, date, productId, shift = 'morning' } = input;
-  const expectedQty = parseInput(orderSchema, input).quantity;
-  const status = input.isDelivered ? 'delivered' : undefined;
-  const line = { id: context.createUuid(), productId, shift, status, expectedQty } as const;
-  return enqueueDeliveries(
-    context,
-    [{ customerId, date, markedAt: context.now, lines: [line] }],
-    [],
-  );
+  const { customerId, date, productId, quantity, shift = 'morning' } = input;
+  const basket = { customerId, date, shift, items: [{ productId, quantity }] };
+  return input.isDelivered ? sellBasket(context, basket) : orderBasket(context, basket);
 }

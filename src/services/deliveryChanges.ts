@@ -3,17 +3,18 @@ import { groupBy, indexById } from '@domain/collections';
 import { isDateLocked } from '@domain/customer';
 import {
   deliveryPayloadSchema,
-  listQuantityChanges,
   planLineChanges,
-  planQuantityChanges,
+  setsSalePrice,
   type Delivery,
   type DeliveryRows,
   type SentMark,
 } from '@domain/delivery';
+import { listQuantityChanges, planQuantityChanges } from '@domain/deliveryEffects';
 import { rescheduleLine } from '@domain/deliveryLines';
 import type { Payload, PayloadInput } from '@domain/entities';
 import { parseInput } from '@domain/httpError';
 import { getPlannedQuantity, listMarks, type LineChange } from '@domain/marks';
+import { requirePermission } from '@domain/permissions';
 import { buildPriceIndex } from '@domain/prices';
 import { subtractQuantities } from '@domain/quantities';
 import { createRowLookup } from '@domain/writes';
@@ -21,7 +22,8 @@ import { createRowLookup } from '@domain/writes';
 import { AppError } from '../api/appError';
 import type { Reader } from '../db/database';
 import { listPriceVersions, listProducts } from '../db/queries/masterData';
-import { selectRowsByIds } from '../db/rows';
+import { getRow, selectRowsByIds } from '../db/rows';
+import { addExchanges } from './exchanges';
 import { enqueueChanges, type ServiceContext } from './serviceContext';
 
 type ClientMarkSource = Payload<'delivery'>['markSource'];
@@ -29,9 +31,11 @@ type ClientMarkSource = Payload<'delivery'>['markSource'];
 /** Returns the fields to change in the line's current state, or null to leave the line alone. */
 type GetLineChange = (line: Delivery) => Partial<LineChange> | null;
 
+export type LineInput = PayloadInput<'delivery'>['lines'][number];
+
 interface LineEdit {
   line: Delivery;
-  change: LineChange;
+  change: Partial<LineChange>;
 }
 
 /** The lines on screen can be one tap behind, so a stored row replaces its displayed line. */
@@ -56,12 +60,18 @@ export async function readCurrentLines(
   });
 }
 
-function completeChange(line: Delivery, change: Partial<LineChange>): LineChange {
+export function buildLineInput(line: Delivery, change: Partial<LineChange>): LineInput {
+  const { id, subscriptionId, productId, shift } = line;
   return {
+    id,
+    subscriptionId,
+    productId,
+    shift,
     // Without a status, a change to a marked line would be a quantity, which any mark outranks.
     status: change.status ?? (line.status === 'pending' ? undefined : line.status),
     expectedQty: change.expectedQty ?? line.expectedQty,
     extraQty: change.extraQty ?? subtractQuantities(getPlannedQuantity(line), line.expectedQty),
+    returnedCount: change.returnedCount,
     skipReason: change.skipReason ?? line.skipReason,
     seenMarkId: line.markId ?? listMarks(line)[0]?.id ?? null,
     withdrawnMarkIds: change.withdrawnMarkIds,
@@ -103,12 +113,17 @@ export async function enqueueDeliveries(
     prices: buildPriceIndex(await listPriceVersions(transaction, customerIds)),
   };
   const markId = context.createUuid();
-  const items = inputs.map((input) => {
+  const payloads = inputs.map((input) => {
     if (isDateLocked(rows.getStop(input.customerId).lockedThroughDates, input.date)) {
       throw new AppError('PERIOD_LOCKED', `date (${input.date}) is covered by a final invoice`);
     }
-    const payload = parseInput(deliveryPayloadSchema, { ...input, markId });
-    const sent = { markId, memberId: context.memberId, payload };
+    return parseInput(deliveryPayloadSchema, { markId, ...input });
+  });
+  if (payloads.some(setsSalePrice)) {
+    requirePermission(await getRow(transaction, 'members', context.memberId), 'manage_catalogue');
+  }
+  const items = (await addExchanges(transaction, rows, payloads)).map((payload) => {
+    const sent = { markId: payload.markId ?? markId, memberId: context.memberId, payload };
     return { payload, effects: planStopEffects(rows, sent, context.today) };
   });
   await enqueueChanges(context, 'delivery', items, currentLines);
@@ -124,7 +139,7 @@ export async function changeLines(
   const currentLines = await readCurrentLines(context.transaction, lines);
   const edits = currentLines.flatMap((line) => {
     const change = getChange(line);
-    return change ? { line, change: completeChange(line, change) } : [];
+    return change ? { line, change } : [];
   });
   const editsByStop = groupBy(edits, ({ line }) => `${line.customerId}:${line.date}`);
   const inputs = [...editsByStop.values()].map((stopEdits) => ({
@@ -132,13 +147,7 @@ export async function changeLines(
     date: stopEdits[0].line.date,
     markedAt: getMarkTime(context.now, stopEdits),
     markSource,
-    lines: stopEdits.map(({ line: { id, subscriptionId, productId, shift }, change }) => ({
-      id,
-      subscriptionId,
-      productId,
-      shift,
-      ...change,
-    })),
+    lines: stopEdits.map(({ line, change }) => buildLineInput(line, change)),
   }));
   await enqueueDeliveries(context, inputs, currentLines);
 }

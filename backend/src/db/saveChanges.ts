@@ -127,11 +127,12 @@ async function appendEntries(
   await insertRows(
     transaction,
     returnableTxns,
-    [...ENTRY_KEYS, 'deliveryId', 'customerId', 'type', 'issued', 'syncVersion'],
+    [...ENTRY_KEYS, 'deliveryId', 'customerId', 'type', 'issued', 'returned', 'syncVersion'],
     changes
       .filter((change) => change.kind === 'containerEntry')
       .map(({ entry }) => ({
         ...stampEntry(entry),
+        returned: entry.returned ?? 0,
         syncVersion: entry.deliveryId ? null : syncVersion,
       })),
   );

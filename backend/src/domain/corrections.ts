@@ -9,6 +9,7 @@ export const lineCorrectionSchema = z
   .object({
     previousQty: z.number(),
     deliveredQty: z.number(),
+    returnedCount: z.int().nullable().describe('The empties taken back, once corrected.'),
     unitPricePaise: restrictedAmountField,
     amountPaise: restrictedAmountField,
     createdBy: idField,
@@ -23,11 +24,12 @@ type CorrectableLine = Pick<Delivery, 'expectedQty' | 'corrections'>;
 export function applyCorrections<Line extends CorrectableLine>(line: Line): Line {
   const latest = line.corrections?.at(-1);
   if (!latest) return line;
-  const { deliveredQty, unitPricePaise } = latest;
+  const { deliveredQty, returnedCount, unitPricePaise } = latest;
   const isDelivered = deliveredQty > 0;
   return {
     ...line,
     deliveredQty,
+    returnedCount,
     unitPricePaise,
     status: isDelivered ? 'delivered' : 'skipped',
     extraQty: isDelivered ? subtractQuantities(deliveredQty, line.expectedQty) : 0,

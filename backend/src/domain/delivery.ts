@@ -1,12 +1,12 @@
 import { version as getUuidVersion } from 'uuid';
 import { z } from 'zod';
-import type { Change } from './changes.ts';
-import { groupBy } from './collections.ts';
 import { lineCorrectionSchema } from './corrections.ts';
 import type { Customer } from './customer.ts';
 import { createPendingLine } from './deliveryLines.ts';
 import { DELIVERY_LINE_STATUSES, MARK_SOURCES, SHIFTS, SKIP_REASONS } from './enums.ts';
 import {
+  amountPaiseField,
+  containerCountField,
   dateField,
   extraQuantityField,
   idField,
@@ -17,16 +17,9 @@ import {
 import { HttpError } from './httpError.ts';
 import { markSchema } from './markRanking.ts';
 import { applyLineChange, getLineId, MAX_MARKS_PER_LINE, type MarkOrigin } from './marks.ts';
-import { planFirstDelivery, type Product } from './product.ts';
-import {
-  addQuantities,
-  MAX_LINE_QUANTITY,
-  subtractQuantities,
-  sumQuantities,
-} from './quantities.ts';
+import type { Product } from './product.ts';
+import { addQuantities, MAX_LINE_QUANTITY } from './quantities.ts';
 import { resolveMarkPricePaise, type PriceHistory } from './repricing.ts';
-import { countIssuedContainers, planContainerIssue } from './returnableTxn.ts';
-import { planStockBalance } from './stockMovement.ts';
 import { requireActive } from './subscription.ts';
 import { requireDateNotInFuture, type RowLookup } from './writes.ts';
 
@@ -45,9 +38,19 @@ export const deliverySchema = z
       .nullable()
       .describe('The total that a person set for this date. A schedule change keeps it.'),
     deliveredQty: z.number(),
+    returnedCount: z
+      .int()
+      .nullable()
+      .describe('The empties taken back, or planned while pending. Null without an exchange.'),
     status: z.enum(DELIVERY_LINE_STATUSES),
     skipReason: z.enum(SKIP_REASONS).nullable(),
     unitPricePaise: restrictedAmountField,
+    salePricePaise: restrictedAmountField.describe(
+      'A rate for this order alone, which no repricing changes. Null without `view_billing`.',
+    ),
+    saleId: idField
+      .nullable()
+      .describe("Set on an order sold at the door. Also the id of the sale's mark and payment."),
     markSource: z.enum(MARK_SOURCES).nullable(),
     markedBy: idField.nullable(),
     markedAt: timestampField.nullable(),
@@ -82,6 +85,13 @@ const deliveryLinePayloadSchema = z
     expectedQty: lineQuantityField,
     extraQty: extraQuantityField.default(0),
     skipReason: z.enum(SKIP_REASONS).nullable().default(null),
+    returnedCount: containerCountField
+      .optional()
+      .describe('The empties that a delivered mark takes back. By default, none.'),
+    salePricePaise: amountPaiseField
+      .optional()
+      .describe('The rate of this one-off order. Needs `manage_catalogue`.'),
+    saleId: idField.optional().describe('The sale at the door that created this one-off order.'),
     seenMarkId: idField.nullish().describe("The line's `markId` on the sender's phone."),
     withdrawnMarkIds: z
       .array(idField)
@@ -98,6 +108,10 @@ const deliveryLinePayloadSchema = z
   .refine((line) => addQuantities(line.expectedQty, line.extraQty) <= MAX_LINE_QUANTITY, {
     path: ['extraQty'],
     error: 'QUANTITY_TOO_LARGE',
+  })
+  .refine((line) => line.salePricePaise === undefined || line.subscriptionId === null, {
+    path: ['salePricePaise'],
+    error: 'AMOUNT_INVALID',
   });
 export type DeliveryLinePayload = z.output<typeof deliveryLinePayloadSchema>;
 
@@ -124,6 +138,11 @@ export function requireOrderId(id: string): void {
 
 export function isMark({ status }: DeliveryLinePayload): boolean {
   return status === 'delivered' || status === 'skipped';
+}
+
+/** Such a payload also needs `manage_catalogue`. */
+export function setsSalePrice({ lines }: DeliveryPayload): boolean {
+  return lines.some((line) => line.salePricePaise !== undefined);
 }
 
 export interface DeliveryRows extends PriceHistory {
@@ -178,13 +197,25 @@ function resolveLine(
   return line;
 }
 
+/** Also applies to a stored order, since a later item of the sale can be the first to be applied. */
+function applySaleTerms(line: Delivery, change: DeliveryLinePayload): Delivery {
+  if (line.subscriptionId !== null) return line;
+  const saleId = line.saleId ?? change.saleId ?? null;
+  const { salePricePaise = line.salePricePaise } = change;
+  if (salePricePaise === line.salePricePaise) {
+    return saleId === line.saleId ? line : { ...line, saleId };
+  }
+  const unitPricePaise = line.unitPricePaise === null ? null : salePricePaise;
+  return { ...line, saleId, salePricePaise, unitPricePaise };
+}
+
 /** Returns the lines that the payload changes, including those where another mark still wins. */
 export function planLineChanges(rows: DeliveryRows, sent: SentMark, today: string): Delivery[] {
   const { payload } = sent;
   if (payload.lines.some(isMark)) requireDateNotInFuture({ today }, payload.date);
   const changedLinesById = new Map<string, Delivery>();
   for (const change of payload.lines) {
-    const line = resolveLine(rows, payload, change);
+    const line = applySaleTerms(resolveLine(rows, payload, change), change);
     const isPlainOrder = !rows.linesById.has(line.id) && !change.status && change.extraQty === 0;
     const changedLine = isPlainOrder
       ? line
@@ -195,63 +226,4 @@ export function planLineChanges(rows: DeliveryRows, sent: SentMark, today: strin
     if (changedLine !== rows.linesById.get(line.id)) changedLinesById.set(line.id, changedLine);
   }
   return [...changedLinesById.values()];
-}
-
-/** The quantity of the delivery `id` changed from `previousQty` to `deliveredQty`. */
-export type QuantityChange = Pick<
-  Delivery,
-  'id' | 'customerId' | 'productId' | 'date' | 'deliveredQty'
-> & { previousQty: number };
-
-/** A line whose product changed returns all of the earlier product. */
-export function listQuantityChanges(
-  previous: Delivery | undefined,
-  line: Delivery,
-): QuantityChange[] {
-  const previousQty = previous?.deliveredQty ?? 0;
-  if (!previous || previous.productId === line.productId) return [{ ...line, previousQty }];
-  return [
-    { ...previous, previousQty, deliveredQty: 0 },
-    { ...line, previousQty: 0 },
-  ];
-}
-
-function planStockEntries(product: Product, changes: readonly QuantityChange[]): Change[] {
-  if (!product.tracksStock) return [];
-  const entries = changes.map(({ id, date, previousQty, deliveredQty }) => ({
-    deliveryId: id,
-    productId: product.id,
-    date,
-    qty: subtractQuantities(previousQty, deliveredQty),
-  }));
-  return [
-    ...entries.map((entry): Change => ({ kind: 'stockEntry', entry })),
-    ...planStockBalance(product, sumQuantities(entries.map((entry) => entry.qty))),
-  ];
-}
-
-function planContainerEntries(
-  { returnableType: type }: Product,
-  changes: readonly QuantityChange[],
-): Change[] {
-  if (type === 'none') return [];
-  return changes.flatMap(({ id, customerId, date, previousQty, deliveredQty }) => {
-    const issued = countIssuedContainers(deliveredQty) - countIssuedContainers(previousQty);
-    return planContainerIssue({ deliveryId: id, customerId, date, type, issued });
-  });
-}
-
-/** Posts each quantity difference to the product's stock and to the containers issued. */
-export function planQuantityChanges(
-  allChanges: readonly QuantityChange[],
-  getProduct: RowLookup<Product>,
-): Change[] {
-  const changes = allChanges.filter((change) => change.deliveredQty !== change.previousQty);
-  return [...groupBy(changes, (change) => getProduct(change.productId))].flatMap(
-    ([product, productChanges]) => [
-      ...planFirstDelivery(product, productChanges),
-      ...planStockEntries(product, productChanges),
-      ...planContainerEntries(product, productChanges),
-    ],
-  );
 }

@@ -21,9 +21,12 @@ export function createPendingLine(
     extraQty: 0,
     requestedQty: null,
     deliveredQty: 0,
+    returnedCount: null,
     status: 'pending',
     skipReason: null,
     unitPricePaise: null,
+    salePricePaise: null,
+    saleId: null,
     markSource: null,
     markedBy: null,
     markedAt: null,
@@ -53,7 +56,9 @@ export function rescheduleLine(line: Delivery, fields: ScheduledFields): Deliver
 
 /** The price that the line copied for another product no longer applies. */
 export function replaceProduct(line: Delivery, productId: string): Delivery {
-  return productId === line.productId ? line : { ...line, productId, unitPricePaise: null };
+  return productId === line.productId
+    ? line
+    : { ...line, productId, unitPricePaise: null, salePricePaise: null };
 }
 
 /**

@@ -3,6 +3,7 @@ import { getBusinessDate } from './dates.ts';
 import { DELIVERY_LINE_STATUSES, SHIFTS, SKIP_REASONS, type DeliveryLineStatus } from './enums.ts';
 import { idField, timestampField } from './fields.ts';
 import { addQuantities } from './quantities.ts';
+import { countIssuedContainers } from './returnableTxn.ts';
 
 // Every function here depends on the set of a line's marks, and not on their order.
 
@@ -16,6 +17,7 @@ export const markSchema = z
     shift: z.enum(SHIFTS),
     expectedQty: z.number(),
     extraQty: z.number(),
+    returnedCount: z.int().optional().describe('The empties taken back in exchange.'),
     skipReason: z.enum(SKIP_REASONS).nullable(),
     markSource: z.enum(['manual', 'bulk']),
     markedBy: idField.nullable(),
@@ -72,12 +74,22 @@ function getPrecedence(mark: Mark): number {
   return isTap(mark) ? 3 : 2;
 }
 
+/** Without a count of its own, it takes back the empties of the bulk marks, up to what it gives. */
+function completeQuantity(mark: Mark, bulkMarks: readonly Mark[]): Mark {
+  const bulkCounts = bulkMarks.flatMap(({ returnedCount }) => returnedCount ?? []);
+  if (mark.returnedCount !== undefined || bulkCounts.length === 0) {
+    return { ...mark, status: 'delivered' };
+  }
+  const issued = countIssuedContainers(addQuantities(mark.expectedQty, mark.extraQty));
+  return { ...mark, status: 'delivered', returnedCount: Math.min(issued, Math.max(...bulkCounts)) };
+}
+
 /** Returns the marks, best first. A door quantity that a bulk mark completes is returned as a tap. */
 export function rankMarks(storedMarks: readonly Mark[], date: string): Mark[] {
-  const hasBulkDelivery = storedMarks.some(isBulkDelivery);
+  const bulkMarks = storedMarks.filter(isBulkDelivery);
   const marks = storedMarks.map((mark): Mark =>
-    hasBulkDelivery && isDoorQuantity(mark, date) && !isReplaced(mark, storedMarks)
-      ? { ...mark, status: 'delivered' }
+    bulkMarks.length > 0 && isDoorQuantity(mark, date) && !isReplaced(mark, storedMarks)
+      ? completeQuantity(mark, bulkMarks)
       : mark,
   );
   return [...marks].sort(
@@ -96,6 +108,14 @@ function getGoodsKey(mark: Mark): string {
   return quantity === 0 ? '' : `${mark.productId}:${quantity}`;
 }
 
+/** A mark without a count says nothing of the empties. */
+function disagreeOnEmpties(
+  { returnedCount: first }: Mark,
+  { returnedCount: second }: Mark,
+): boolean {
+  return first !== undefined && second !== undefined && first !== second;
+}
+
 /** A mark that is not in the books, although nobody who knew of it overruled it. */
 export interface Dispute {
   reason: 'MARK_CONFLICT' | 'DELIVERY_STOPPED';
@@ -107,7 +127,8 @@ function listConflictingMarks(storedMarks: readonly Mark[], date: string): Mark[
   const [winner] = marks;
   if (!winner || !isTap(winner)) return [];
   const isConflicting = (mark: Mark): boolean =>
-    mark.markedBy !== winner.markedBy && getGoodsKey(mark) !== getGoodsKey(winner);
+    mark.markedBy !== winner.markedBy &&
+    (getGoodsKey(mark) !== getGoodsKey(winner) || disagreeOnEmpties(mark, winner));
 
   const taps = marks.filter(
     (mark) => (isTap(mark) || isDoorQuantity(mark, date)) && !isReplaced(mark, marks),

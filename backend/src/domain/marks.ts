@@ -32,7 +32,10 @@ export type MarkOrigin = Pick<Mark, 'id' | 'markSource' | 'markedAt' | 'markedBy
 
 export type LineChange = Pick<DeliveryLinePayload, 'expectedQty' | 'extraQty' | 'skipReason'> &
   Partial<
-    Pick<DeliveryLinePayload, 'status' | 'productId' | 'shift' | 'seenMarkId' | 'withdrawnMarkIds'>
+    Pick<
+      DeliveryLinePayload,
+      'status' | 'productId' | 'shift' | 'returnedCount' | 'seenMarkId' | 'withdrawnMarkIds'
+    >
   >;
 
 export interface MarkRules {
@@ -66,6 +69,7 @@ export function listMarks(line: Delivery): Mark[] {
     shift,
     expectedQty,
     extraQty,
+    returnedCount: isMarked ? (line.returnedCount ?? undefined) : undefined,
     skipReason,
     seenMarkId: null,
   };
@@ -83,9 +87,18 @@ export function listMarks(line: Delivery): Mark[] {
   ];
 }
 
+/** The empties that a person set on a line that nobody has marked. */
+export function getPlannedReturnedCount({ marks, date }: Delivery): number | null {
+  return rankMarks(marks ?? [], date).find(isQuantityOnly)?.returnedCount ?? null;
+}
+
 function setPending(
   line: Delivery,
-  { expectedQty, extraQty }: Pick<Mark, 'expectedQty' | 'extraQty'>,
+  {
+    expectedQty,
+    extraQty,
+    returnedCount,
+  }: Pick<Mark, 'expectedQty' | 'extraQty' | 'returnedCount'>,
 ): Delivery {
   return {
     ...line,
@@ -94,6 +107,7 @@ function setPending(
     extraQty,
     requestedQty: extraQty === 0 ? null : getPlannedQuantity({ expectedQty, extraQty }),
     deliveredQty: 0,
+    returnedCount: returnedCount ?? null,
     skipReason: null,
     unitPricePaise: null,
     markSource: null,
@@ -116,7 +130,9 @@ function setMarked(stored: Delivery, mark: Mark, { getPricePaise }: MarkRules): 
     markedBy,
     markedAt,
     deliveredQty: isDelivered ? getPlannedQuantity(mark) : 0,
-    unitPricePaise: line.unitPricePaise ?? (isDelivered ? getPricePaise(line, markedAt) : null),
+    unitPricePaise:
+      line.unitPricePaise ??
+      (isDelivered ? (line.salePricePaise ?? getPricePaise(line, markedAt)) : null),
   };
 }
 
@@ -132,7 +148,7 @@ export function setAssumed(
     markedBy: null,
     markedAt,
     deliveredQty,
-    unitPricePaise,
+    unitPricePaise: line.salePricePaise ?? unitPricePaise,
   };
 }
 
@@ -180,6 +196,7 @@ function createMark(line: Delivery, change: LineChange, origin: MarkOrigin): Mar
     shift,
     expectedQty,
     extraQty,
+    returnedCount: status === 'skipped' ? undefined : change.returnedCount,
     skipReason: status === 'skipped' ? (change.skipReason ?? 'other') : null,
     markSource,
     seenMarkId: markSource === 'manual' ? (seenMarkId ?? null) : null,
@@ -256,7 +273,9 @@ export function applyLineChange(
   const mark = createMark(line, change, origin);
   // A payload without ids gets another `markId` when it is retried under a new `clientId`.
   const isRetry =
-    change.seenMarkId === undefined && MARK_CONTENT_KEYS.every((key) => line[key] === mark[key]);
+    change.seenMarkId === undefined &&
+    line.returnedCount === (mark.returnedCount ?? null) &&
+    MARK_CONTENT_KEYS.every((key) => line[key] === mark[key]);
   return isRetry ? line : addMark(line, mark, rules);
 }
 

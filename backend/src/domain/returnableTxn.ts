@@ -20,7 +20,7 @@ export const returnableTxnSchema = z
     customerId: idField,
     type: z.enum(CONTAINER_TYPES),
     issued: z.int().describe('Negative when a corrected mark takes containers back.'),
-    returned: z.int(),
+    returned: z.int().describe('Negative when a corrected mark reverses its exchange.'),
     lost: z.int(),
     date: dateField,
     createdAt: timestampField,
@@ -82,14 +82,16 @@ export interface ContainerIssue extends Pick<
 > {
   /** Null for the containers that a new customer already holds. */
   deliveryId: string | null;
+  /** The empties that the delivery took in exchange. */
+  returned?: number;
 }
 
 export function planContainerIssue(entry: ContainerIssue): Change[] {
-  const { customerId, type, issued } = entry;
-  if (issued === 0) return [];
+  const { customerId, type, issued, returned = 0 } = entry;
+  if (issued === 0 && returned === 0) return [];
   return [
     { kind: 'containerEntry', entry },
-    createIncrementEffect('customers', customerId, HELD_COUNT_FIELDS[type], issued),
+    createIncrementEffect('customers', customerId, HELD_COUNT_FIELDS[type], issued - returned),
   ];
 }
 

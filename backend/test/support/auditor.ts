@@ -7,6 +7,13 @@ const EFFECTIVE_QUANTITY = `coalesce((
   order by adjustments.entry_no desc limit 1
 ), subject.delivered_qty)`;
 
+const EFFECTIVE_RETURNED_COUNT = `coalesce((
+  select coalesce(corrected.returned_count, 0)
+  from delivery_adjustments corrected join adjustments using (id)
+  where corrected.delivery_id = subject.id and corrected.reversed_at is null
+  order by adjustments.entry_no desc limit 1
+), case when subject.status = 'delivered' then subject.returned_count end, 0)`;
+
 function sumEntries(expression: string, table: string, condition: string): string {
   return `(select coalesce(sum(${expression}), 0) from ${table}
     where business_id = subject.business_id and ${condition})`;
@@ -63,6 +70,18 @@ const INVARIANTS = [
     condition: `${sumEntries('issued', 'returnable_txns', 'delivery_id = subject.id')} = (
       select case when returnable_type = 'none' then 0 else ceil(${EFFECTIVE_QUANTITY}) end
       from products where id = subject.product_id)`,
+  },
+  {
+    name: 'delivery took back its empties once',
+    table: 'deliveries',
+    condition: `${sumEntries('returned', 'returnable_txns', 'delivery_id = subject.id')} = (
+      select case when returnable_type = 'none' then 0 else ${EFFECTIVE_RETURNED_COUNT} end
+      from products where id = subject.product_id)`,
+  },
+  {
+    name: 'a rate for one sale is the price that it bills',
+    table: 'deliveries',
+    condition: 'coalesce(unit_price_paise = sale_price_paise, true)',
   },
   {
     name: 'payment was credited once',

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +8,19 @@ import { Fill, Row } from '../basics/Flex';
 import { ErrorNotice } from '../content/ErrorNotice';
 import { InlineNotice } from '../content/InlineNotice';
 import { BottomSheet, type BottomSheetProps } from '../sheets/BottomSheet';
-import { hasDirtyFields, type FormContainerProps } from './formContainer';
+import { hasDirtyFields, type FormContainerProps, type SubmitValues } from './formContainer';
+
+export interface FormActionProps<Output> {
+  /** Validates the form, then passes its values to `onSubmit`: by default, the sheet's own. */
+  submitForm: (onSubmit?: SubmitValues<Output>) => void;
+  isRunning: boolean;
+}
 
 interface FormSheetProps<Input extends FieldValues, Output extends FieldValues>
   extends FormContainerProps<Input, Output>, Omit<BottomSheetProps, 'footer' | 'isScrollable'> {
   isDestructive?: boolean;
+  /** Replaces the submit button, for a form that can be submitted in several ways. */
+  renderActions?: (props: FormActionProps<Output>) => ReactNode;
 }
 
 /**
@@ -24,6 +32,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   onSubmit,
   submitLabel,
   isDestructive = false,
+  renderActions,
   onClose,
   children,
   ...sheetProps
@@ -33,8 +42,11 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   const { run, isRunning, error } = useAsyncAction();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  async function submitAndClose(values: Output): Promise<void> {
-    if ((await onSubmit(values)) !== false) onClose();
+  function submitForm(submitValues = onSubmit): void {
+    const submitAndClose = form.handleSubmit(async (values) => {
+      if ((await submitValues(values)) !== false) onClose();
+    });
+    void run(submitAndClose);
   }
 
   function requestClose(): void {
@@ -61,12 +73,14 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   const submitFooter = (
     <>
       <ErrorNotice error={error} />
-      <Button
-        label={submitLabel ?? t('common.save')}
-        variant={isDestructive ? 'danger' : 'primary'}
-        isLoading={isRunning}
-        onPress={() => void run(form.handleSubmit(submitAndClose))}
-      />
+      {renderActions?.({ submitForm, isRunning }) ?? (
+        <Button
+          label={submitLabel ?? t('common.save')}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isRunning}
+          onPress={() => submitForm()}
+        />
+      )}
     </>
   );
 

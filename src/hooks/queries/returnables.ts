@@ -1,9 +1,13 @@
 import type { ReturnableTxn } from '@domain/returnableTxn';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import type { ResponseBody } from '../../api/operations';
+import { listContainerHolders, type ContainerHolder } from '../../db/queries/containerHolders';
 import type { CustomerDetails } from '../../db/queries/customers';
 import { compareDatesDescending, mergeHistory } from '../../services/history';
-import { usePagedServerQuery, type PagedItems } from '../useServerQuery';
+import { useLocalQuery } from '../useLocalQuery';
+import { usePagedServerQuery, useServerQuery, type PagedItems } from '../useServerQuery';
 
 type DepositEntry = ResponseBody<'/customers/{id}/deposits'>['items'][number];
 
@@ -26,4 +30,31 @@ export function useDepositEntries(customerId: string): PagedItems<DepositEntry> 
   return usePagedServerQuery(['depositEntries', customerId], (api, cursor) =>
     api.get('/customers/{id}/deposits', { path: { id: customerId }, query: { cursor } }),
   );
+}
+
+export type { ContainerHolder };
+
+export function useLocalContainerHolders(): UseQueryResult<ContainerHolder[]> {
+  return useLocalQuery(['containerHolders'], listContainerHolders);
+}
+
+/** Longest idle first. Offline, `lastDate` is null for a movement that the phone no longer stores. */
+export function useContainerHolders(): { query: UseQueryResult; holders: ContainerHolder[] } {
+  const query = useLocalContainerHolders();
+  const { data: response } = useServerQuery(['containerHolders'], (api) =>
+    api.get('/container-holders'),
+  );
+  const localHolders = query.data;
+  const holders = useMemo(() => {
+    const serverDatesById = new Map(
+      response?.items.map((item) => [item.customerId, item.lastDate]),
+    );
+    return (localHolders ?? [])
+      .map((holder) => ({
+        ...holder,
+        lastDate: holder.lastDate ?? serverDatesById.get(holder.id) ?? null,
+      }))
+      .sort((first, second) => (first.lastDate ?? '').localeCompare(second.lastDate ?? ''));
+  }, [localHolders, response]);
+  return { query, holders };
 }

@@ -8,4 +8,26 @@ export const deliveries = {
   lockedAdjust: 'It cannot be changed. Add an adjustment to correct the account.',
   lockedAskOwner: 'It cannot be changed. Ask the owner to add an adjustment.',
   addAdjustment: 'Add adjustment',
+  basket: {
+    title: 'Sell more',
+    search: 'Search products',
+    add: 'Add {{name}}',
+    typeQuantity: '{{quantity}}, type the quantity',
+    typeQuantityOrRate: '{{quantity}}, type the quantity or rate',
+    rate: 'Rate for this sale',
+    includeStop: 'With the regular delivery',
+    total: 'Total',
+    onAccount: 'On account',
+    noProducts: 'No product found.',
+    moreProducts: 'Search to find the other products.',
+    sold: 'Added to the account',
+    paid: '{{amount}} received',
+  },
+  paidSale: {
+    title: 'This sale was paid for',
+    payment: '{{amount}} received: {{mode}}',
+    message:
+      'The payment stays in the customer’s account when the items change. If the money was given back, have it reversed in Payments.',
+    confirm: 'Undo the sale, keep the payment',
+  },
 };

@@ -15,6 +15,7 @@ export const returnables = {
     issued: 'Given: {{containers}}',
     corrected: 'Correction: {{containers}}',
     returned: 'Returned: {{containers}}',
+    returnCorrected: 'Return cancelled: {{containers}}',
     lost: 'Lost: {{containers}}',
   },
   noEntries: 'No entries yet',
@@ -27,4 +28,13 @@ export const returnables = {
   depositKinds: { received: 'Received', refunded: 'Refunded', applied: 'Applied to dues' },
   history: 'History',
   depositHistory: 'Deposit history',
+  empties: 'Empties back',
+  holders: {
+    title: 'With customers',
+    subtitle: 'Longest idle first',
+    idleDays_one: 'Idle {{count}} day',
+    idleDays_other: 'Idle {{count}} days',
+    idleOverWeek: 'Idle over a week',
+    empty: 'No customer has your containers',
+  },
 };

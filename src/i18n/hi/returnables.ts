@@ -17,6 +17,7 @@ export const returnables: typeof source = {
     issued: 'दिए: {{containers}}',
     corrected: 'सुधार: {{containers}}',
     returned: 'वापस: {{containers}}',
+    returnCorrected: 'वापसी रद्द: {{containers}}',
     lost: 'खोए: {{containers}}',
   },
   noEntries: 'अभी कोई एंट्री नहीं',
@@ -29,4 +30,13 @@ export const returnables: typeof source = {
   depositKinds: { received: 'मिला', refunded: 'लौटाया', applied: 'बाकी में काटा' },
   history: 'पुरानी एंट्री',
   depositHistory: 'डिपॉज़िट की एंट्री',
+  empties: 'खाली वापस',
+  holders: {
+    title: 'ग्राहकों के पास',
+    subtitle: 'सबसे ज़्यादा दिन से पड़े पहले',
+    idleDays_one: '{{count}} दिन से पड़े',
+    idleDays_other: '{{count}} दिन से पड़े',
+    idleOverWeek: 'हफ़्ते से ज़्यादा से पड़े',
+    empty: 'किसी ग्राहक के पास आपकी बोतल, कैन या क्रेट नहीं है',
+  },
 };

@@ -10,4 +10,26 @@ export const deliveries: typeof source = {
   lockedAdjust: 'यात बदल करता येत नाही. हिशोब बरोबर करण्यासाठी दुरुस्ती जोडा.',
   lockedAskOwner: 'यात बदल करता येत नाही. मालकांना दुरुस्ती जोडायला सांगा.',
   addAdjustment: 'दुरुस्ती जोडा',
+  basket: {
+    title: 'आणखी माल द्या',
+    search: 'माल शोधा',
+    add: '{{name}} जोडा',
+    typeQuantity: '{{quantity}}, प्रमाण लिहा',
+    typeQuantityOrRate: '{{quantity}}, प्रमाण किंवा दर लिहा',
+    rate: 'या वेळचा दर',
+    includeStop: 'रोजच्या रतिबासह',
+    total: 'एकूण',
+    onAccount: 'खात्यावर',
+    noProducts: 'माल सापडला नाही.',
+    moreProducts: 'बाकीचा माल शोधून जोडा.',
+    sold: 'खात्यावर लिहिले',
+    paid: '{{amount}} जमा झाले',
+  },
+  paidSale: {
+    title: 'या विक्रीचे पैसे मिळाले आहेत',
+    payment: '{{amount}} जमा: {{mode}}',
+    message:
+      'माल बदलला तरी पैसे ग्राहकाच्या खात्यात जमा राहतील. पैसे परत दिले असतील तर ती जमा रद्द करून घ्या.',
+    confirm: 'विक्री काढा, जमा राहू द्या',
+  },
 };

@@ -17,6 +17,7 @@ export const returnables: typeof source = {
     issued: 'दिले: {{containers}}',
     corrected: 'दुरुस्ती: {{containers}}',
     returned: 'परत: {{containers}}',
+    returnCorrected: 'परतीची नोंद रद्द: {{containers}}',
     lost: 'हरवले: {{containers}}',
   },
   noEntries: 'अजून नोंदी नाहीत',
@@ -29,4 +30,13 @@ export const returnables: typeof source = {
   depositKinds: { received: 'मिळाले', refunded: 'परत केले', applied: 'बाकीत वळते केले' },
   history: 'जुन्या नोंदी',
   depositHistory: 'डिपॉझिटच्या नोंदी',
+  empties: 'रिकामे परत',
+  holders: {
+    title: 'ग्राहकांकडे',
+    subtitle: 'जास्त दिवस पडून असलेले आधी',
+    idleDays_one: '{{count}} दिवस पडून',
+    idleDays_other: '{{count}} दिवस पडून',
+    idleOverWeek: 'आठवड्याहून जास्त पडून',
+    empty: 'कोणाकडेही तुमच्या बाटल्या, कॅन किंवा क्रेट नाहीत',
+  },
 };

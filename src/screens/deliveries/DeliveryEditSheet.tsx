@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, Typography } from '../../components';
 import { useFormatters, usePermission } from '../../hooks';
 import { attachProducts, type StopLine } from '../../services/stops';
-import { LineEditFormSheet } from './LineEditFormSheet';
+import { BasketSheet } from './BasketSheet';
+import { LineEditFormSheet, OrderButton } from './LineEditFormSheet';
 import { LineHistory } from './LineHistory';
-import { OneOffOrderSheet, OrderButton } from './OneOffOrderSheet';
 import { ProductLoader } from './ProductLoader';
 import { ReadOnlyLines } from './ReadOnlyLines';
 
@@ -35,7 +35,13 @@ export function DeliveryEditSheet({
 
   if (isAddingOrder) {
     return (
-      <OneOffOrderSheet customer={customer} date={date} shift={lines[0]?.shift} onClose={onClose} />
+      <BasketSheet
+        mode="order"
+        customer={customer}
+        date={date}
+        shift={lines[0]?.shift}
+        onClose={onClose}
+      />
     );
   }
 
@@ -45,7 +51,12 @@ export function DeliveryEditSheet({
   function renderSheet(stopLines: StopLine[]): ReactElement {
     if (isEditable && stopLines.length > 0) {
       return (
-        <LineEditFormSheet {...sheetProps} lines={stopLines} onAddOrder={openOrderSheet}>
+        <LineEditFormSheet
+          {...sheetProps}
+          customer={customer}
+          lines={stopLines}
+          onAddOrder={openOrderSheet}
+        >
           <LineHistory lines={stopLines} />
         </LineEditFormSheet>
       );

@@ -1,6 +1,8 @@
+import type { Customer } from '@domain/customer';
 import { DELIVERY_LINE_STATUSES, SKIP_REASONS } from '@domain/enums';
+import { getDefaultReturnedCount } from '@domain/exchanges';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -10,18 +12,21 @@ import {
   FormStepperField,
   useZodForm,
 } from '../../components';
+import { Button } from '../../components/basics/Button';
 import { ErrorNotice } from '../../components/content/ErrorNotice';
 import { useFormatters, useService, useToday } from '../../hooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { editLines } from '../../services/deliveries';
 import type { StopLine } from '../../services/stops';
+import { createStopTracker, EmptiesRow } from '../returnables/EmptiesStepper';
 import { useLineTitle } from './lineDisplay';
 import { lineFormSchema, toLineChange, toLineValues, type LineFormValues } from './lineEdits';
-import { OrderButton } from './OneOffOrderSheet';
+import { PaidSaleNotices } from './paidSales';
 
 interface LineEditFormSheetProps {
   title: string;
   subtitle: string;
+  customer: Customer;
   lines: readonly StopLine[];
   onClose: () => void;
   /** Called once the edits are saved, since the order's sheet replaces this one. */
@@ -34,9 +39,25 @@ interface LineFieldsProps {
   index: number;
   line: StopLine;
   title: string;
+  /** The most empties that the line can take back. */
+  emptyCount: number;
+}
+
+export function OrderButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('deliveries.order')}
+      icon="add"
+      variant="secondary"
+      size="compact"
+      onPress={onPress}
+    />
+  );
 }
 
 export function LineEditFormSheet({
+  customer,
   lines: currentLines,
   onAddOrder,
   children,
@@ -48,6 +69,7 @@ export function LineEditFormSheet({
   const getLineTitle = useLineTitle(lines);
   const saveEdits = useService(editLines);
   const orderAction = useAsyncAction();
+  const { countEmpties } = createStopTracker(customer, [...lines, ...currentLines]);
 
   function submitEdits(values: LineFormValues): Promise<void> {
     const edits = lines.flatMap((line, index) => {
@@ -65,9 +87,16 @@ export function LineEditFormSheet({
 
   return (
     <FormSheet {...sheetProps} form={form} onSubmit={submitEdits}>
+      <PaidSaleNotices lines={lines} />
       {lines.map((line, index) => (
         <Fragment key={line.id}>
-          <LineFields control={form.control} index={index} line={line} title={getLineTitle(line)} />
+          <LineFields
+            control={form.control}
+            index={index}
+            line={line}
+            title={getLineTitle(line)}
+            emptyCount={countEmpties(line)}
+          />
           <Divider />
         </Fragment>
       ))}
@@ -78,7 +107,7 @@ export function LineEditFormSheet({
   );
 }
 
-function LineFields({ control, index, line, title }: LineFieldsProps): ReactElement {
+function LineFields({ control, index, line, title, emptyCount }: LineFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const isFuture = line.date > useToday();
@@ -110,6 +139,9 @@ function LineFields({ control, index, line, title }: LineFieldsProps): ReactElem
           formatValue={(quantity) => formatQuantity(quantity, line.product)}
         />
       )}
+      {status === 'delivered' && (
+        <EmptiesField control={control} index={index} line={line} emptyCount={emptyCount} />
+      )}
       {status === 'skipped' && (
         <FormChoiceField
           control={control}
@@ -123,4 +155,23 @@ function LineFields({ control, index, line, title }: LineFieldsProps): ReactElem
       )}
     </>
   );
+}
+
+/** Shows the default for the edited quantity until the member sets a count. */
+function EmptiesField({
+  control,
+  index,
+  line,
+  emptyCount,
+}: Omit<LineFieldsProps, 'title'>): ReactElement | null {
+  const quantity = useWatch({ control, name: `lines.${index}.quantity` });
+  const { field } = useController({ control, name: `lines.${index}.returnedCount` });
+  const defaultCount = getDefaultReturnedCount(
+    { ...line, deliveredQty: quantity },
+    { previous: line, product: line.product, emptyCount },
+  );
+  const plannedCount = line.status === 'pending' ? line.returnedCount : null;
+  const count = field.value ?? plannedCount ?? defaultCount;
+  if (count === null) return null;
+  return <EmptiesRow count={count} maxCount={emptyCount} onChange={field.onChange} />;
 }

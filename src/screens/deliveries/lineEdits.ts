@@ -1,6 +1,6 @@
 import type { Delivery } from '@domain/delivery';
 import { DELIVERY_LINE_STATUSES, SKIP_REASONS } from '@domain/enums';
-import { lineQuantityField } from '@domain/fields';
+import { containerCountField, lineQuantityField } from '@domain/fields';
 import { getPlannedQuantity, type LineChange } from '@domain/marks';
 import { subtractQuantities } from '@domain/quantities';
 import { z } from 'zod';
@@ -9,6 +9,8 @@ const lineValuesSchema = z.object({
   /** `cancelled` applies to one-off orders only. */
   status: z.enum([...DELIVERY_LINE_STATUSES, 'cancelled']),
   quantity: lineQuantityField,
+  /** Null until the member sets it. */
+  returnedCount: containerCountField.nullable(),
   skipReason: z.enum(SKIP_REASONS),
 });
 export type LineValues = z.infer<typeof lineValuesSchema>;
@@ -20,6 +22,7 @@ export function toLineValues(line: Delivery): LineValues {
   return {
     status: line.status,
     quantity: getPlannedQuantity(line),
+    returnedCount: null,
     skipReason: line.skipReason ?? 'customer_away',
   };
 }
@@ -30,6 +33,7 @@ export function toLineChange(line: Delivery, values: LineValues): Partial<LineCh
   if (
     values.status === initial.status &&
     values.quantity === initial.quantity &&
+    values.returnedCount === null &&
     values.skipReason === initial.skipReason
   ) {
     return null;
@@ -41,6 +45,7 @@ export function toLineChange(line: Delivery, values: LineValues): Partial<LineCh
   return {
     status,
     extraQty: subtractQuantities(values.quantity, line.expectedQty),
+    returnedCount: newStatus === 'delivered' ? (values.returnedCount ?? undefined) : undefined,
     skipReason: newStatus === 'skipped' ? values.skipReason : null,
   };
 }

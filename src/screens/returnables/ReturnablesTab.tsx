@@ -18,6 +18,7 @@ function ReturnableTxnRow({ txn }: { txn: ReturnableTxn }): ReactElement {
     { kind: 'issued', count: txn.issued },
     { kind: 'corrected', count: -txn.issued },
     { kind: 'returned', count: txn.returned },
+    { kind: 'returnCorrected', count: -txn.returned },
     { kind: 'lost', count: txn.lost },
   ] as const;
   const title = movements
@@ -28,11 +29,12 @@ function ReturnableTxnRow({ txn }: { txn: ReturnableTxn }): ReactElement {
       }),
     )
     .join(', ');
+  const arrowIcon = isIncrease ? 'arrow-up-outline' : 'arrow-down-outline';
   const decreaseTone = txn.lost > 0 ? 'danger' : 'success';
 
   return (
     <ListRow
-      icon={isIncrease ? 'arrow-up-outline' : 'arrow-down-outline'}
+      icon={heldCountChange === 0 ? 'swap-vertical-outline' : arrowIcon}
       tone={isIncrease ? 'info' : decreaseTone}
       title={title}
       subtitle={formatFullDate(txn.date)}

@@ -14,6 +14,7 @@ import {
 import { usePermission, useSyncNow } from '../../hooks';
 import { useStockedProducts } from '../../hooks/queries/stock';
 import { CategoryFilter, filterByCategory } from '../catalogue/CategoryFilter';
+import { ContainerHoldersCard } from '../returnables/ContainerHoldersScreen';
 import { StockCard } from './StockCard';
 import { StockMovementSheet, type MovementTarget } from './StockMovementSheet';
 
@@ -48,6 +49,7 @@ export function StockScreen(): ReactElement {
           message={lowProducts.map((product) => product.name).join(', ')}
         />
       )}
+      <ContainerHoldersCard />
       <CategoryFilter products={products} category={category} onChange={setCategory} />
     </>
   );
@@ -66,7 +68,7 @@ export function StockScreen(): ReactElement {
       query={query}
       data={filterByCategory(products, category)}
       renderItem={({ item }) => <StockCard product={item} onRecord={setMovementTarget} />}
-      header={products.length > 0 && header}
+      header={products.length > 0 ? header : <ContainerHoldersCard />}
       empty={
         <EmptyListMessage
           icon="cube-outline"

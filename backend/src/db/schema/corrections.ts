@@ -59,6 +59,9 @@ export const deliveryAdjustments = pgTable(
     date: date().notNull(),
     previousQty: numeric(QUANTITY_COLUMN).notNull(),
     deliveredQty: numeric(QUANTITY_COLUMN).notNull(),
+    previousReturnedCount: integer().notNull().default(0),
+    /** The empties taken back, once corrected. Null without an exchange. */
+    returnedCount: integer(),
     unitPricePaise: integer().notNull(),
     /** When the person made the correction. Of two corrections, the later one wins. */
     markedAt: timestamp({ withTimezone: true }).notNull(),

@@ -1,5 +1,6 @@
 export { isEntryInForce, isMoneyEntry, REVERSAL_DATE_QUERY } from './conditions.ts';
 export { duesEndpoints } from './duesRoutes.ts';
+export { holdingsEndpoints } from './holdingsRoutes.ts';
 export { isReceiptVisible, memberDisplayName } from './paymentRepository.ts';
 export { paymentEndpoints } from './paymentRoutes.ts';
 export { buildSettledCharges } from './settlementQuery.ts';

@@ -3,6 +3,7 @@ import { saveChanges } from '../../db/saveChanges.ts';
 import { indexById } from '../../domain/collections.ts';
 import type { Delivery } from '../../domain/delivery.ts';
 import { createPendingLine } from '../../domain/deliveryLines.ts';
+import { getReturnedCount } from '../../domain/exchanges.ts';
 import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
 import { calculateLineAmountPaise } from '../../domain/money.ts';
 import { resolveMarkPricePaise } from '../../domain/repricing.ts';
@@ -24,6 +25,8 @@ export type LineKey = Pick<
 > & {
   /** The time of a late mark, which decides its price. */
   markedAt?: string;
+  /** The rate that a late order came with. */
+  salePricePaise?: number;
 };
 
 /** A delivery as its adjustments have left it, with the price that a further one would use. */
@@ -38,6 +41,7 @@ function applyAdjustment(line: Delivery, adjustment: DeliveryAdjustment): Delive
     date,
     status: deliveredQty > 0 ? 'delivered' : 'skipped',
     deliveredQty,
+    returnedCount: adjustment.returnedCount,
     unitPricePaise,
     markId: adjustment.id,
     marks: null,
@@ -67,10 +71,13 @@ export async function loadAdjustedLines(
       storedById.get(key.id) ?? createPendingLine({ ...key, shift: 'morning', expectedQty: 0 });
     const adjustment = latestByDeliveryId.get(key.id);
     const line = adjustment ? applyAdjustment(stored, adjustment) : stored;
+    const salePricePaise = line.salePricePaise ?? key.salePricePaise ?? null;
     return {
       ...line,
+      salePricePaise,
       unitPricePaise:
         line.unitPricePaise ??
+        salePricePaise ??
         resolveMarkPricePaise(history, line, key.markedAt ?? context.now.toISOString()) ??
         0,
     };
@@ -102,15 +109,28 @@ export function previewCorrection(line: AdjustedLine, deliveredQty: number): Adj
 export async function postCorrection(
   context: MemberWriteContext,
   line: AdjustedLine,
-  correction: AdjustmentPreview & Pick<Adjustment, 'id' | 'note'> & { markedAt: Date },
+  correction: AdjustmentPreview &
+    Pick<Adjustment, 'id' | 'note'> &
+    Pick<Delivery, 'returnedCount'> & { markedAt: Date },
 ): Promise<void> {
   const { id: deliveryId, customerId, productId, date } = line;
   const { id, amountPaise, note, previousQty, deliveredQty, unitPricePaise, markedAt } = correction;
+  const { returnedCount } = correction;
+  const previousReturnedCount = getReturnedCount(line);
+  const returnedDifference = (returnedCount ?? 0) - previousReturnedCount;
   await insertAdjustment(context, { id, customerId, amountPaise, note });
-  if (amountPaise === 0 && deliveredQty === previousQty) return;
+  if (amountPaise === 0 && deliveredQty === previousQty && returnedDifference === 0) return;
 
   const change = { productId, date, previousQty, deliveredQty };
-  await insertDeliveryAdjustment(context, { ...change, id, deliveryId, unitPricePaise, markedAt });
+  await insertDeliveryAdjustment(context, {
+    ...change,
+    id,
+    deliveryId,
+    previousReturnedCount,
+    returnedCount,
+    unitPricePaise,
+    markedAt,
+  });
   await resyncAdjustedLine(context, line);
   await saveChanges(
     context,
@@ -123,5 +143,7 @@ export async function postCorrection(
       note,
     }),
   );
-  await postDeliveryEffects(context, [{ ...change, id: deliveryId, customerId }]);
+  await postDeliveryEffects(context, [
+    { ...change, id: deliveryId, customerId, returnedDifference },
+  ]);
 }

@@ -17,6 +17,7 @@ export function selectCorrections(viewer?: MemberRecord): SQL<Delivery['correcti
   return sql`(
     select json_agg(
       json_build_object('previousQty', corrected.previous_qty, 'deliveredQty', corrected.delivered_qty,
+        'returnedCount', corrected.returned_count,
         'unitPricePaise', ${selectAmount(sql`corrected.unit_price_paise`)},
         'amountPaise', ${selectAmount(sql`adjustments.amount_paise`)},
         'createdBy', adjustments.created_by,

@@ -44,12 +44,12 @@ export async function insertDeliveryAdjustment(
 /** Makes phones pull the line. One that has no row, as on a paused day, gets a row with nothing due. */
 export async function resyncAdjustedLine(
   { transaction, businessId, syncVersion }: WriteContext,
-  { id, customerId, productId, subscriptionId, date, shift }: Delivery,
+  { id, customerId, productId, subscriptionId, date, shift, salePricePaise }: Delivery,
 ): Promise<void> {
   const key = { id, businessId, customerId, productId, subscriptionId, date, shift };
   const { rowCount } = await transaction
     .insert(deliveries)
-    .values({ ...key, expectedQty: 0, syncVersion })
+    .values({ ...key, expectedQty: 0, salePricePaise, syncVersion })
     .onConflictDoUpdate({
       target: deliveries.id,
       set: { syncVersion },

@@ -22,6 +22,7 @@ import type {
   AdjustmentPreviewResponse,
   AdjustmentRequest,
 } from './adjustmentSchemas.ts';
+import { loadExchangeTracker } from './exchangeService.ts';
 
 async function requireLineReferences(
   context: MemberReadContext,
@@ -98,6 +99,16 @@ async function postManualAdjustment(
   return adjustment;
 }
 
+async function resolveReturnedCount(
+  context: MemberReadContext,
+  line: AdjustedLine,
+  deliveredQty: number,
+): Promise<number | null> {
+  if (deliveredQty === 0) return null;
+  const tracker = await loadExchangeTracker(context, [line]);
+  return tracker?.deliverLine({ ...line, deliveredQty, returnedCount: null }) ?? null;
+}
+
 /** A repeated `id` changes nothing, and returns the stored adjustment. */
 export async function createAdjustment(
   context: MemberWriteContext,
@@ -116,6 +127,14 @@ export async function createAdjustment(
   const line = await requireLockedLine(context, { customerId, delivery });
   const preview = previewCorrection(line, delivery.deliveredQty);
   const amountPaise = requested.amountPaise ?? preview.amountPaise;
-  await postCorrection(context, line, { ...preview, id, note, amountPaise, markedAt: context.now });
+  const returnedCount = await resolveReturnedCount(context, line, delivery.deliveredQty);
+  await postCorrection(context, line, {
+    ...preview,
+    id,
+    note,
+    amountPaise,
+    returnedCount,
+    markedAt: context.now,
+  });
   return { ...requested, amountPaise };
 }

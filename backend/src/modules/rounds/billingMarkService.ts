@@ -44,16 +44,18 @@ async function markAsAdjusted(
   context: WriteContext,
   adjustment: DeliveryAdjustment,
 ): Promise<void> {
-  const { deliveryId, deliveredQty, unitPricePaise, markedAt, createdBy } = adjustment;
+  const { deliveryId, deliveredQty, returnedCount, unitPricePaise, markedAt, createdBy } =
+    adjustment;
   const [stored] = await findDeliveries(context, [deliveryId]);
   const previousLine = stored ?? (await createMissingLine(context, adjustment));
   const expectedQty = previousLine.expectedQty || deliveredQty;
   const change: LineChange =
-    deliveredQty > 0
+    deliveredQty > 0 || returnedCount !== null
       ? {
           status: 'delivered',
           expectedQty,
           extraQty: addQuantities(deliveredQty, -expectedQty),
+          returnedCount: returnedCount ?? undefined,
           skipReason: null,
         }
       : { status: 'skipped', expectedQty, extraQty: 0, skipReason: 'other' };

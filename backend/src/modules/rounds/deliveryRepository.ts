@@ -156,6 +156,7 @@ export function selectVisibleDeliveries(
     .select({
       ...DELIVERY_COLUMNS,
       unitPricePaise: hideAmount(member, deliveries.unitPricePaise),
+      salePricePaise: hideAmount(member, deliveries.salePricePaise),
       corrections: selectCorrections(member),
     })
     .from(deliveries)

@@ -3,7 +3,11 @@ import type { WriteContext } from '../../db/contexts.ts';
 import { resyncCustomers } from '../../db/customerResync.ts';
 import { saveChanges } from '../../db/saveChanges.ts';
 import { products } from '../../db/schema/index.ts';
-import { planQuantityChanges, type QuantityChange } from '../../domain/delivery.ts';
+import {
+  movesGoods,
+  planQuantityChanges,
+  type QuantityChange,
+} from '../../domain/deliveryEffects.ts';
 import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
 import { raiseLowStockAlerts } from '../catalogue/index.ts';
 import { findActiveAdjustments, markAdjustmentsReversed } from './adjustmentRepository.ts';
@@ -12,9 +16,7 @@ export async function postDeliveryEffects(
   context: WriteContext,
   quantityChanges: readonly QuantityChange[],
 ): Promise<void> {
-  const productIds = quantityChanges
-    .filter((change) => change.deliveredQty !== change.previousQty)
-    .map((change) => change.productId);
+  const productIds = quantityChanges.filter(movesGoods).map((change) => change.productId);
   const changes = planQuantityChanges(
     quantityChanges,
     await loadRowLookup(context, products, productIds),
@@ -61,13 +63,12 @@ export async function reverseDeliveryAdjustments(
   );
   await postDeliveryEffects(
     context,
-    adjustments.map(({ deliveryId, customerId, productId, date, previousQty, deliveredQty }) => ({
-      id: deliveryId,
-      customerId,
-      productId,
-      date,
-      previousQty: deliveredQty,
-      deliveredQty: previousQty,
+    adjustments.map((adjustment) => ({
+      ...adjustment,
+      id: adjustment.deliveryId,
+      previousQty: adjustment.deliveredQty,
+      deliveredQty: adjustment.previousQty,
+      returnedDifference: adjustment.previousReturnedCount - (adjustment.returnedCount ?? 0),
     })),
   );
 }

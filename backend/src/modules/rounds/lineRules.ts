@@ -4,7 +4,13 @@ import { isDateLocked } from '../../domain/customer.ts';
 import type { Delivery } from '../../domain/delivery.ts';
 import { rescheduleLine } from '../../domain/deliveryLines.ts';
 import { isBulkDelivery } from '../../domain/markRanking.ts';
-import { ASSUMED_MARK_ID, resolveMarks, setAssumed, type MarkRules } from '../../domain/marks.ts';
+import {
+  ASSUMED_MARK_ID,
+  getPlannedReturnedCount,
+  resolveMarks,
+  setAssumed,
+  type MarkRules,
+} from '../../domain/marks.ts';
 import { resolveUnitPricePaise } from '../../domain/prices.ts';
 import { resolveMarkPricePaise, type PriceHistory } from '../../domain/repricing.ts';
 import { isAssumedOn, type Route } from '../../domain/route.ts';
@@ -84,6 +90,7 @@ function withdrawAssumedMark(line: Delivery): Delivery {
     ...line,
     status: 'pending',
     deliveredQty: 0,
+    returnedCount: getPlannedReturnedCount(line),
     unitPricePaise: null,
     markSource: null,
     markedAt: null,

@@ -1,9 +1,11 @@
 import { insertRows, updateRows } from '../../db/bulk.ts';
 import type { WriteContext } from '../../db/contexts.ts';
 import { deliveries } from '../../db/schema/index.ts';
-import { listQuantityChanges, type Delivery } from '../../domain/delivery.ts';
+import type { Delivery } from '../../domain/delivery.ts';
+import { listQuantityChanges } from '../../domain/deliveryEffects.ts';
 import type { StoredDelivery } from './deliveryRepository.ts';
 import { postDeliveryEffects, reverseDeliveryAdjustments } from './effectsService.ts';
+import { addAssumedExchanges } from './exchangeService.ts';
 import { saveDisputes } from './markDisputes.ts';
 
 export interface LineUpdate {
@@ -39,9 +41,12 @@ const CHANGED_KEYS = [
   'extraQty',
   'requestedQty',
   'deliveredQty',
+  'returnedCount',
   'status',
   'skipReason',
   'unitPricePaise',
+  'salePricePaise',
+  'saleId',
   'markSource',
   'markedBy',
   'markedAt',
@@ -70,9 +75,12 @@ function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedCol
     extraQty: line.extraQty,
     requestedQty: line.requestedQty,
     deliveredQty: line.deliveredQty,
+    returnedCount: line.returnedCount,
     status: line.status,
     skipReason: line.skipReason,
     unitPricePaise: line.unitPricePaise,
+    salePricePaise: line.salePricePaise,
+    saleId: line.saleId,
     markSource: line.markSource,
     markedBy: line.markedBy,
     markedAt: line.markedAt === null ? null : new Date(line.markedAt),
@@ -95,9 +103,10 @@ function toNewRow(context: WriteContext, update: LineUpdate): DeliveryRow {
 /** Writes delivery rows together with their stock and container differences, and their disputes. */
 export async function saveLineUpdates(
   context: WriteContext,
-  updates: readonly LineUpdate[],
+  plannedUpdates: readonly LineUpdate[],
 ): Promise<void> {
-  if (updates.length === 0) return;
+  if (plannedUpdates.length === 0) return;
+  const updates = await addAssumedExchanges(context, plannedUpdates);
   const editedIds = updates
     .filter((update) => !update.keepsAdjustments && (update.stored ?? isSyncedLine(update)))
     .map(({ line }) => line.id);

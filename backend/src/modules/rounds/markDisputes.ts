@@ -19,7 +19,19 @@ function toPayload(
     markId: mark.id,
     markSource,
     markedAt,
-    lines: [{ id, subscriptionId, productId, shift, status, expectedQty, extraQty, skipReason }],
+    lines: [
+      {
+        id,
+        subscriptionId,
+        productId,
+        shift,
+        status,
+        expectedQty,
+        extraQty,
+        skipReason,
+        returnedCount: mark.returnedCount,
+      },
+    ],
   };
 }
 

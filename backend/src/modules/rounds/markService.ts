@@ -1,11 +1,12 @@
 import type { MemberRecord, MemberWriteContext, WriteContext } from '../../db/contexts.ts';
 import {
-  listQuantityChanges,
   planLineChanges,
+  setsSalePrice,
   type Delivery,
   type DeliveryPayload,
   type SentMark,
 } from '../../domain/delivery.ts';
+import { changesQuantity, listQuantityChanges, movesGoods } from '../../domain/deliveryEffects.ts';
 import type { ReviewReason } from '../../domain/enums.ts';
 import { listDisputes } from '../../domain/markRanking.ts';
 import { getLineId, showsSameMark } from '../../domain/marks.ts';
@@ -33,20 +34,28 @@ export function clampMarkedAt(payload: DeliveryPayload, now: Date): DeliveryPayl
   return { ...payload, markedAt: markedAt.toISOString() };
 }
 
-/** Throws if the stop was never in the member's scope. */
-function findAccessLoss(member: MemberRecord, stop: StopPolicy, date: string): ReviewReason | null {
-  requireRouteAccess(restoreFormerAccess(member, stop), stop.routeId);
+/** Throws if the stop was never in the member's scope, or they could never set a rate. */
+function findAccessLoss(
+  member: MemberRecord,
+  stop: StopPolicy,
+  payload: DeliveryPayload,
+): ReviewReason | null {
+  const formerAccess = restoreFormerAccess(member, stop);
+  requireRouteAccess(formerAccess, stop.routeId);
+  if (setsSalePrice(payload)) requirePermission(formerAccess, 'manage_catalogue');
   if (member.status === 'removed') return 'MEMBER_REMOVED';
   if (!hasPermission(member, 'mark_deliveries')) return 'FORBIDDEN';
+  if (setsSalePrice(payload) && !hasPermission(member, 'manage_catalogue')) return 'FORBIDDEN';
   // A mark is in scope on the route that the customer has now, and on the one of its date.
-  const routeIds = [stop.routeId, getRouteIdOn(stop, date)];
+  const routeIds = [stop.routeId, getRouteIdOn(stop, payload.date)];
   return routeIds.some((id) => canAccessRoute(member, id)) ? null : 'ROUTE_NOT_ASSIGNED';
 }
 
 function changesDeliveredGoods(inputs: MarkInputs, line: Delivery): boolean {
-  return listQuantityChanges(inputs.storedLinesById.get(line.id), reconcileLine(line, inputs)).some(
-    (change) => change.deliveredQty !== change.previousQty,
-  );
+  const reconciledLine = reconcileLine(line, inputs);
+  const changes = listQuantityChanges(inputs.storedLinesById.get(line.id), reconciledLine);
+  // The empties of an assumed mark are only calculated as it is saved.
+  return changes.some(reconciledLine.markSource === 'assumed' ? changesQuantity : movesGoods);
 }
 
 function findLockViolation(
@@ -66,7 +75,7 @@ function findLockViolation(
 
 function keepsShownMark({ linesById }: MarkInputs, line: Delivery): boolean {
   const previous = linesById.get(line.id);
-  return previous !== undefined && showsSameMark(previous, line);
+  return previous?.salePricePaise === line.salePricePaise && showsSameMark(previous, line);
 }
 
 /** Call before `lines` are stored in `inputs`. */
@@ -142,9 +151,9 @@ export async function applyDeliveryItems(
   const outcomesByClientId = new Map<string, ItemOutcome>();
 
   for (const { clientId, payload } of items) {
-    const { customerId, date } = payload;
+    const { customerId } = payload;
     const sent = { markId: payload.markId ?? clientId, memberId: member.id, payload };
-    const accessLoss = findAccessLoss(member, inputs.getStop(customerId), date);
+    const accessLoss = findAccessLoss(member, inputs.getStop(customerId), payload);
     const lines = planLineChanges(inputs, sent, context.today);
     const reason = accessLoss ?? findLockViolation(inputs, payload, lines, reviewedStops);
     outcomesByClientId.set(clientId, reason ?? classifyStoredMark(inputs, sent, lines));

@@ -11,13 +11,19 @@ import {
   type OpenDateRange,
 } from '../../domain/dates.ts';
 import type { Delivery } from '../../domain/delivery.ts';
-import { applyLineChange, type MarkOrigin, type MarkRules } from '../../domain/marks.ts';
+import {
+  applyLineChange,
+  getPlannedQuantity,
+  type MarkOrigin,
+  type MarkRules,
+} from '../../domain/marks.ts';
 import { requireRouteAccess } from '../../domain/permissions.ts';
 import type { LineFilter } from '../../domain/schedule.ts';
 import { createRowLookup } from '../../domain/writes.ts';
 import { loadPriceHistory } from '../catalogue/index.ts';
 import { listPendingLines, listStopPolicies, type StoredDelivery } from './deliveryRepository.ts';
 import type { MarkRestInput, MarkRestResult } from './deliverySchemas.ts';
+import { loadExchangeTracker } from './exchangeService.ts';
 import { catchUpDeliveries } from './generationService.ts';
 import { createMarkRules, isStopLocked, listMarkTimes } from './lineRules.ts';
 import { saveLineUpdates } from './lineUpdateService.ts';
@@ -33,7 +39,9 @@ export function markAsPlanned(
   rules: MarkRules,
 ): Delivery {
   const { expectedQty, extraQty } = line;
-  return applyLineChange(line, { status, expectedQty, extraQty, skipReason: null }, origin, rules);
+  const returnedCount = line.returnedCount ?? undefined;
+  const change = { status, expectedQty, extraQty, returnedCount, skipReason: null };
+  return applyLineChange(line, change, origin, rules);
 }
 
 async function listUnlockedPendingLines(
@@ -59,10 +67,15 @@ async function markDateDelivered(
   const customerIds = [...new Set(lines.map((line) => line.customerId))];
   const rules = createMarkRules(await loadPriceHistory(context, customerIds, listMarkTimes(lines)));
   const origin = createBulkOrigin(context);
-  const updates = lines.map((stored) => ({
-    stored,
-    line: markAsPlanned(stored, 'delivered', origin, rules),
-  }));
+  const tracker = await loadExchangeTracker(context, lines);
+  const updates = lines.map((stored) => {
+    const returnedCount =
+      tracker?.deliverLine({ ...stored, deliveredQty: getPlannedQuantity(stored) }) ?? null;
+    return {
+      stored,
+      line: markAsPlanned({ ...stored, returnedCount }, 'delivered', origin, rules),
+    };
+  });
   await saveLineUpdates(context, updates);
   return customerIds.length;
 }

@@ -23,7 +23,7 @@ function isSelected(
     : matchesCustomerFilter(context, {});
   return sql`deliveries.business_id = ${context.businessId} and deliveries.product_id = ${productId}
     and deliveries.date between ${fromDate} and ${toDate ?? context.today}
-    and deliveries.unit_price_paise is not null
+    and deliveries.unit_price_paise is not null and deliveries.sale_price_paise is null
     and customers.id = deliveries.customer_id
     and ${customerId ? sql`customers.id = ${customerId}` : sql`true`} and ${isEligible}`;
 }

@@ -1,0 +1,50 @@
+import type { Delivery } from '@domain/delivery';
+import type { Payment } from '@domain/payment';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationSheet } from '../../components';
+import { useService } from '../../hooks';
+import { findUndoPayment } from '../../services/basket';
+import { undoStop } from '../../services/deliveries';
+import { usePaidSaleTitle } from './paidSales';
+
+interface UndoInput {
+  lines: readonly Delivery[];
+}
+
+interface StopUndo {
+  /** Resolves with true if an earlier mark shows in place of the withdrawn one. */
+  undoLatestMark: (input: UndoInput) => Promise<boolean>;
+  /** Asks before a paid sale is undone, since its payment stays. */
+  paidSaleSheet: ReactNode;
+}
+
+export function useStopUndo(): StopUndo {
+  const { t } = useTranslation();
+  const getTitle = usePaidSaleTitle();
+  const findPayment = useService(findUndoPayment);
+  const saveUndo = useService(undoStop);
+  const [paidSale, setPaidSale] = useState<(UndoInput & { payment: Payment }) | null>(null);
+
+  const undoLatestMark = useCallback(
+    async ({ lines }: UndoInput) => {
+      const payment = lines.some((line) => line.saleId) && (await findPayment({ lines }));
+      if (!payment) return saveUndo({ lines });
+      setPaidSale({ lines, payment });
+      return false;
+    },
+    [findPayment, saveUndo],
+  );
+
+  const paidSaleSheet = paidSale && (
+    <ConfirmationSheet
+      title={getTitle(paidSale.payment)}
+      message={t('deliveries.paidSale.message')}
+      confirmLabel={t('deliveries.paidSale.confirm')}
+      onConfirm={() => saveUndo(paidSale)}
+      onClose={() => setPaidSale(null)}
+    />
+  );
+  return { undoLatestMark, paidSaleSheet };
+}

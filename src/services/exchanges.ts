@@ -1,0 +1,82 @@
+import type { Customer } from '@domain/customer';
+import type { Delivery, DeliveryLinePayload, DeliveryPayload } from '@domain/delivery';
+import { createPendingLine } from '@domain/deliveryLines';
+import { createExchangeTracker, type ExchangeTracker } from '@domain/exchanges';
+import { getPlannedQuantity } from '@domain/marks';
+import type { Product } from '@domain/product';
+import type { RowLookup } from '@domain/writes';
+
+import { AppError } from '../api/appError';
+import type { Reader } from '../db/database';
+import { JSON_LIST, selectRows } from '../db/rows';
+
+interface StopRows {
+  linesById: ReadonlyMap<string, Delivery>;
+  getStop: RowLookup<Customer>;
+  getProduct: RowLookup<Product>;
+}
+
+function addReturnedCount(
+  tracker: ExchangeTracker,
+  rows: StopRows,
+  { customerId, date }: DeliveryPayload,
+  change: DeliveryLinePayload,
+): DeliveryLinePayload {
+  const line =
+    rows.linesById.get(change.id) ??
+    createPendingLine({ ...change, customerId, date, shift: change.shift ?? 'morning' });
+  if (change.status === 'pending' || change.status === 'skipped') {
+    tracker.recordLine(createPendingLine(line));
+    return change;
+  }
+  const heldCount = tracker.countEmpties(line);
+  if ((change.returnedCount ?? 0) > heldCount) {
+    const message = `returnedCount (${change.returnedCount}) exceeds heldCount (${heldCount})`;
+    const type = rows.getProduct(line.productId).returnableType;
+    throw new AppError('RETURN_EXCEEDS_HELD', message, { details: { heldCount, type } });
+  }
+  const chosenCount =
+    change.returnedCount ?? (line.status === 'pending' ? line.returnedCount : null);
+  const deliveredQty = getPlannedQuantity(change);
+  const returnedCount = change.status
+    ? tracker.deliverLine({ ...line, deliveredQty, returnedCount: chosenCount })
+    : chosenCount;
+  return returnedCount === null ? change : { ...change, returnedCount };
+}
+
+/**
+ * States in each mark the empties that this phone shows for it, so that the books do not depend on
+ * when it syncs. Runs no query unless a line exchanges containers.
+ */
+export async function addExchanges(
+  reader: Reader,
+  rows: StopRows,
+  payloads: readonly DeliveryPayload[],
+): Promise<readonly DeliveryPayload[]> {
+  const currentLines = [...rows.linesById.values()];
+  const hasExchange =
+    currentLines.some((line) => line.returnedCount !== null) ||
+    payloads.some(({ lines }) =>
+      lines.some((line) => rows.getProduct(line.productId).exchangesContainers),
+    );
+  if (!hasExchange) return payloads;
+
+  const storedLines = await selectRows(
+    reader,
+    'deliveries',
+    `WHERE date IN ${JSON_LIST} AND customerId IN ${JSON_LIST}`,
+    [
+      JSON.stringify(payloads.map((payload) => payload.date)),
+      JSON.stringify(payloads.map((payload) => payload.customerId)),
+    ],
+  );
+  const tracker = createExchangeTracker({
+    getProduct: rows.getProduct,
+    getCustomer: rows.getStop,
+    lines: [...storedLines, ...currentLines],
+  });
+  return payloads.map((payload) => ({
+    ...payload,
+    lines: payload.lines.map((change) => addReturnedCount(tracker, rows, payload, change)),
+  }));
+}
