@@ -18,7 +18,12 @@ import {
   operatorEndpoints,
   sessionEndpoints,
 } from './modules/identity/index.ts';
-import { duesEndpoints, ledgerEndpoints, paymentEndpoints } from './modules/ledger/index.ts';
+import {
+  duesEndpoints,
+  holdingsEndpoints,
+  ledgerEndpoints,
+  paymentEndpoints,
+} from './modules/ledger/index.ts';
 import {
   adjustmentEndpoints,
   deliveryEndpoints,
@@ -46,6 +51,7 @@ export const endpoints: Endpoint[] = [
   ...invoiceLinkEndpoints,
   ...invoiceEndpoints,
   ...ledgerEndpoints,
+  ...holdingsEndpoints,
   ...memberEndpoints,
   ...operatorEndpoints,
   ...paymentEndpoints,

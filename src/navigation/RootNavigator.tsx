@@ -26,6 +26,7 @@ import { PickListScreen } from '../screens/pickList/PickListScreen';
 import { CustomerPricesScreen } from '../screens/prices/CustomerPricesScreen';
 import { ProductPricesScreen } from '../screens/prices/ProductPricesScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { ContainerHoldersScreen } from '../screens/returnables/ContainerHoldersScreen';
 import { NeedsReviewScreen } from '../screens/reviews/NeedsReviewScreen';
 import { RouteRunScreen } from '../screens/routeRun/RouteRunScreen';
 import { RouteEditorScreen } from '../screens/routes/RouteEditorScreen';
@@ -95,6 +96,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ProductPrices" component={ProductPricesScreen} />
           <Stack.Screen name="CustomerPrices" component={CustomerPricesScreen} />
           <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
+          <Stack.Screen name="ContainerHolders" component={ContainerHoldersScreen} />
           <Stack.Screen name="Routes" component={RouteListScreen} />
           <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />
           <Stack.Screen name="Holidays" component={HolidayListScreen} />

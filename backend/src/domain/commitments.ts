@@ -137,7 +137,9 @@ export function planProductMove(
     ),
     ...commitments.orders
       .filter((order) => order.date >= fromDate && order.status === 'pending')
-      .map((order) => createPatchEffect('deliveries', order.id, { productId })),
+      .map((order) =>
+        createPatchEffect('deliveries', order.id, { productId, salePricePaise: null }),
+      ),
     createReconciliation(buildLineFilter(periods.map((period) => period.subscription)), fromDate),
   ];
 }

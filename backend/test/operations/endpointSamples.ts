@@ -65,6 +65,7 @@ export const ENDPOINT_SAMPLES: SampleRequest[] = [
   { title: 'listDeliveries unfiltered', access: [], build: () => ({ query: DATE_RANGE }) },
   { title: 'listUnmarkedDates', access: [] },
   { title: 'listReturnableTxns', access: [], build: buildCustomerPage },
+  { title: 'listContainerHolders', access: [] },
   { title: 'listStockMovements', access: ['manage_stock'], ignoresUnknownIds: true, build: ({ productId }) => ({ query: { ...PAGE, productId } }) },
   { title: 'listStockMovements unfiltered', access: ['manage_stock'] },
 

@@ -93,7 +93,7 @@ export function listPricedDeliveries(
     reader,
     'deliveries',
     PRICED_COLUMNS,
-    'WHERE date >= ? AND productId = ? AND unitPricePaise IS NOT NULL',
+    'WHERE date >= ? AND productId = ? AND unitPricePaise IS NOT NULL AND salePricePaise IS NULL',
     [fromDate, productId],
   );
 }

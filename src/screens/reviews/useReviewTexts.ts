@@ -36,12 +36,17 @@ export function useReviewTexts({ entity, lines, subject, customerName }: ReviewI
     { productId }: ReviewLine,
     status: DeliveryLineStatus,
     quantity: number,
+    returnedCount: number | undefined,
   ): string {
     const productText = describeProduct(
       productId,
       status === 'skipped' || quantity === 0 ? null : quantity,
     );
-    return [productText, t(`common.deliveryStatuses.${status}`)].filter(Boolean).join(' · ');
+    const emptiesText =
+      returnedCount !== undefined && `${t('returnables.empties')}: ${returnedCount}`;
+    return [productText, t(`common.deliveryStatuses.${status}`), emptiesText]
+      .filter(Boolean)
+      .join(' · ');
   }
 
   function listContainerFacts(): string[] {
@@ -77,13 +82,17 @@ export function useReviewTexts({ entity, lines, subject, customerName }: ReviewI
     if (entity === 'payment') return [];
     if (entity === 'returnableTxn') return listContainerFacts();
     if (entity !== 'delivery') return [listEditFacts().join(' · ')];
-    return lines.map((line) => describeMark(line, line.recordedStatus, line.recordedQty));
+    return lines.map((line) =>
+      describeMark(line, line.recordedStatus, line.recordedQty, line.recordedReturnedCount),
+    );
   }
 
   return {
     recordedText: listRecordedFacts().join('\n'),
     bookedText: lines
-      .map((line) => describeMark(line, line.previousStatus, line.previousQty))
+      .map((line) =>
+        describeMark(line, line.previousStatus, line.previousQty, line.previousReturnedCount),
+      )
       .join('\n'),
   };
 }

@@ -57,6 +57,7 @@ export type RootStackParamList = {
   ProductPrices: { productId: string };
   CustomerPrices: { customerId: string };
   StockHistory: { productId?: string } | undefined;
+  ContainerHolders: undefined;
   Routes: undefined;
   RouteEditor: { routeId?: string } | undefined;
   Holidays: undefined;

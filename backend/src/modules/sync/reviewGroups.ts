@@ -1,8 +1,10 @@
 import type { MemberRecord } from '../../db/contexts.ts';
 import { groupBy } from '../../domain/collections.ts';
 import { isDateLocked } from '../../domain/customer.ts';
+import { setsSalePrice } from '../../domain/delivery.ts';
 import { isWriteAuthorized } from '../../domain/entities.ts';
 import { ACCESS_LOSS_REASONS } from '../../domain/enums.ts';
+import { hasPermission } from '../../domain/permissions.ts';
 import type { ReviewItemRecord } from './reviewRepository.ts';
 
 /** The records that are listed and decided as one item, oldest first. It has the id of the first. */
@@ -25,7 +27,8 @@ export function canDecide(
 ): boolean {
   if (member.role === 'owner') return true;
   if (memberId === member.id && ACCESS_LOSS_REASONS.some((code) => code === reason)) return false;
-  return change.entity === 'delivery' || isWriteAuthorized(member, change.entity, change.payload);
+  if (change.entity !== 'delivery') return isWriteAuthorized(member, change.entity, change.payload);
+  return !setsSalePrice(change.payload) || hasPermission(member, 'manage_catalogue');
 }
 
 /** Checked now, not on arrival: the period may have been locked or unlocked since. */

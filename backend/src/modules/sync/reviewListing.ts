@@ -81,6 +81,8 @@ function toReviewItem(
       deliveredQty: correction.deliveredQty,
       recordedStatus: recorded.status,
       recordedQty: recorded.status === 'skipped' ? 0 : getPlannedQuantity(recorded),
+      recordedReturnedCount: recorded.returnedCount ?? undefined,
+      previousReturnedCount: current.returnedCount ?? undefined,
     })),
     subject: reviewSubjectSchema.parse(
       change.payload satisfies ReviewItem['subject'] & Record<string, unknown>,

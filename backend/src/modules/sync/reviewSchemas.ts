@@ -24,6 +24,8 @@ const reviewLineSchema = z
       .describe('The author of the mark that is in the books.'),
     recordedStatus: z.enum(DELIVERY_LINE_STATUSES).describe('What the sender finally recorded.'),
     recordedQty: z.number(),
+    recordedReturnedCount: z.int().optional().describe('The empties that the sender took back.'),
+    previousReturnedCount: z.int().optional(),
     deliveredQty: z
       .number()
       .describe('After accepting. It equals `previousQty` if a later mark wins.'),

@@ -26,15 +26,23 @@ export interface ReviewedLine {
   /** The line as the sender's marks alone leave it. */
   recorded: Delivery;
   status: Delivery['status'];
-  correction: AdjustmentPreview & { markedAt: Date };
+  correction: AdjustmentPreview & Pick<Delivery, 'returnedCount'> & { markedAt: Date };
 }
 
 function toLineKey(
   { customerId, date, markedAt }: DeliveryPayload,
   line: DeliveryLinePayload,
 ): LineKey {
-  const { productId, subscriptionId } = line;
-  return { id: getLineId(line, date), customerId, productId, subscriptionId, date, markedAt };
+  const { productId, subscriptionId, salePricePaise } = line;
+  return {
+    id: getLineId(line, date),
+    customerId,
+    productId,
+    subscriptionId,
+    date,
+    markedAt,
+    salePricePaise,
+  };
 }
 
 /** A billed line keeps its product, so a late mark of another product corrects a line of its own. */
@@ -117,19 +125,27 @@ export function planReviewedLines(
 
     function buildReviewedLine(
       line: AdjustedLine,
-      { status, deliveredQty }: Pick<Delivery, 'status' | 'deliveredQty'>,
+      {
+        status,
+        deliveredQty,
+        returnedCount,
+      }: Pick<Delivery, 'status' | 'deliveredQty' | 'returnedCount'>,
     ): ReviewedLine {
       return {
         current: line,
         recorded,
         status,
-        correction: { ...previewCorrection(line, deliveredQty), markedAt },
+        correction: {
+          ...previewCorrection(line, deliveredQty),
+          returnedCount: status === 'pending' ? null : returnedCount,
+          markedAt,
+        },
       };
     }
 
     if (showsSameMark(current, marked)) return buildReviewedLine(current, current);
     if (marked.productId === current.productId) return buildReviewedLine(current, marked);
-    const replaced = { status: 'skipped', deliveredQty: 0 } as const;
+    const replaced = { status: 'skipped', deliveredQty: 0, returnedCount: null } as const;
     return [
       { ...buildReviewedLine(current, replaced), recorded: { ...current, ...replaced } },
       buildReviewedLine(

@@ -89,6 +89,7 @@ function getAmountColumns(member: MemberRecord): Partial<Record<PagedTable, Sele
     },
     deliveries: {
       unitPricePaise: hideAmount(member, deliveries.unitPricePaise),
+      salePricePaise: hideAmount(member, deliveries.salePricePaise),
       corrections: selectCorrections(member),
     },
     paymentClaims: { reference: hideAmount(member, paymentClaims.reference) },

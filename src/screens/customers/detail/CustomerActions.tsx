@@ -13,7 +13,7 @@ import {
 import type { CustomerDetails } from '../../../hooks/queries/customers';
 import { useMember, useService, useToday } from '../../../hooks';
 import { deleteCustomer, saveCustomer } from '../../../services/customers';
-import { OneOffOrderSheet } from '../../deliveries/OneOffOrderSheet';
+import { BasketSheet } from '../../deliveries/BasketSheet';
 
 /** The header buttons of the customer screen, limited to what the member may do. */
 export function CustomerActions({
@@ -87,7 +87,7 @@ export function CustomerActions({
       )}
       {actions.some(Boolean) && <ActionMenuButton title={customer.name} actions={actions} />}
       {openSheet === 'order' && (
-        <OneOffOrderSheet customer={customer} date={today} onClose={closeSheet} />
+        <BasketSheet mode="order" customer={customer} date={today} onClose={closeSheet} />
       )}
       {openSheet === 'activation' && (
         <ConfirmationSheet
