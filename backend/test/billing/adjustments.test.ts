@@ -77,6 +77,7 @@ describe('POST /adjustments/preview', () => {
       .expect(200);
 
     expect(body).toEqual({
+      billedQty: 1,
       previousQty: 1,
       deliveredQty: 0.25,
       unitPricePaise: 6000,

@@ -77,6 +77,9 @@ describe('GET /invoices/:id', () => {
 
     expect(await getInvoice(owner, invoice.id)).toEqual({
       ...invoice,
+      dailyCorrections: [
+        expect.objectContaining({ date: '2026-11-10', changeQty: 2, amountPaise: 12_000 }),
+      ],
       customerName: 'Asha Joshi',
       correctionPaise: 12_000,
       paidPaise: 5000,
