@@ -16,6 +16,7 @@ const stepArbitrary = fc.record({
   memberId: fc.constantFrom('owner', 'manager', 'staff'),
   kind: fc.constantFrom('deliver', 'skip', 'bulk', 'quantity', 'undo', 'cancel'),
   extraQty: fc.constantFrom(-0.5, 0, 1),
+  returnedCount: fc.constantFrom(undefined, 0, 2),
   pullsFirst: fc.boolean(),
   elapsedHours: fc.integer({ min: 0, max: 2 }),
 });
@@ -55,6 +56,7 @@ function recordActions(line: Delivery, steps: readonly Step[]): MarkAction[] {
         expectedQty: 1,
         extraQty: 0,
         skipReason: null,
+        returnedCount: step.returnedCount,
         seenMarkId: shown.markId,
         ...change,
       },

@@ -51,6 +51,8 @@ export function EmptiesRow({
   );
 }
 
+type ExchangeStop = Pick<Stop, 'customer' | 'lines'>;
+
 interface PlannedExchange {
   line: StopLine;
   shownCount: number;
@@ -58,7 +60,7 @@ interface PlannedExchange {
 }
 
 /** What Delivered would take back on each pending line. */
-function listPlannedExchanges({ customer, lines }: Stop): PlannedExchange[] {
+function listPlannedExchanges({ customer, lines }: ExchangeStop): PlannedExchange[] {
   const tracker = createStopTracker(customer, lines);
   return lines
     .filter((line) => line.status === 'pending')
@@ -74,7 +76,7 @@ export function EmptiesStepper({
   stop,
   isEditable,
 }: {
-  stop: Stop;
+  stop: ExchangeStop;
   isEditable: boolean;
 }): ReactElement[] {
   const showToast = useToast();
