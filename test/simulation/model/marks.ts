@@ -42,7 +42,7 @@ export function findWinningMark(line: Line): Mark | undefined {
   );
 }
 
-/** True if Mark the rest delivered the line, and the sender of `arrival` did not know that. */
+/** True if Mark the rest delivered the line, and the sender of `arrival` had not seen it as it is. */
 export function hasUnseenMarkRest(line: Line, { memberId, seenVersion }: Arrival): boolean {
   const mark = findWinningMark(line);
   return (

@@ -45,10 +45,13 @@ export function createAmounts(basePaise: number, weekdayPaise?: number[] | null)
 function recordChange(model: Model, change: PriceChange): void {
   model.prices = change.after;
   model.priceChanges.push(change);
-  for (const { customerId, date, price } of model.lines.values()) {
+  for (const line of model.lines.values()) {
+    const { customerId, date, price } = line;
     if (!price || isBilled(model, customerId, date)) continue;
     const purchase = { customerId, date, productId: price.productId };
-    price.pricePaise = findChangedPricePaise(change, purchase, price.time) ?? price.pricePaise;
+    const pricePaise = findChangedPricePaise(change, purchase, price.time) ?? price.pricePaise;
+    if (pricePaise !== price.pricePaise) line.version = model.arrival.version;
+    price.pricePaise = pricePaise;
   }
 }
 

@@ -75,7 +75,7 @@ export interface Line {
   scheduled: Goods;
   marks: Mark[];
   withdrawnTimes: number[];
-  /** The `Arrival.version` of the last change to `marks`. */
+  /** The `Arrival.version` of the last change to `marks` or `price`. */
   version: number;
   /** Mark the rest does not count, because the line was stopped by someone who had not seen it. */
   isStopped: boolean;
