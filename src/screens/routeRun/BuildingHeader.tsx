@@ -115,7 +115,7 @@ export function BuildingHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: theme.spacing.xs, paddingLeft: theme.spacing.xs },
+  header: { paddingBottom: theme.spacing.xs, paddingLeft: theme.spacing.xs },
   title: { fontFamily: theme.fontFamilies.extraBold },
   toggle: {
     flex: 1,

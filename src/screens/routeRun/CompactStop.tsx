@@ -7,14 +7,8 @@ import { Icon, IconButton, Row, Typography } from '../../components';
 import { theme } from '../../constants/theme';
 import { isChangedStop } from '../../services/stopChanges';
 import { InlineList, OmittedProducts, ProductQuantity } from './lineParts';
-import type { StopViewProps } from './stopActions';
-import {
-  DeliveryInstruction,
-  formatStopAddress,
-  HeldContainers,
-  StopMenuButton,
-  StopRow,
-} from './stopParts';
+import type { StopRowViewProps } from './stopActions';
+import { DeliveryInstruction, HeldContainers, StopMenuButton, StopRow } from './stopParts';
 import { StopReceipts } from './StopReceipts';
 
 /** A pending stop that is not the open one. Pressing it opens it. */
@@ -23,14 +17,14 @@ export function CompactStop({
   access,
   actions,
   showsAddress,
-}: StopViewProps & { showsAddress: boolean }): ReactElement {
+}: StopRowViewProps): ReactElement {
   const { t } = useTranslation();
   const { customer, lines, changes } = stop;
   return (
     <StopRow
       stop={stop}
       tone={isChangedStop(stop) ? 'warning' : undefined}
-      address={showsAddress ? formatStopAddress(customer) : undefined}
+      showsAddress={showsAddress}
       onPress={() => actions.openStop(stop)}
       trailing={
         access.canMark && (
@@ -63,13 +57,14 @@ export function CompactStop({
   );
 }
 
-export function NoDeliveryStop({ stop, actions }: StopViewProps): ReactElement {
+export function NoDeliveryStop({ stop, actions, showsAddress }: StopRowViewProps): ReactElement {
   const { t } = useTranslation();
   const tone = isChangedStop(stop) ? 'warning' : 'neutral';
   return (
     <StopRow
       stop={stop}
       tone={tone}
+      showsAddress={showsAddress}
       onPress={() => actions.openSheet(stop, 'menu')}
       trailing={<StopMenuButton stop={stop} actions={actions} />}
     >

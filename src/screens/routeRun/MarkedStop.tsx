@@ -4,17 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { Icon, IconButton, Typography } from '../../components';
 import { useFormatters } from '../../hooks';
 import { STATUS_STYLES } from '../deliveries/lineDisplay';
-import type { StopViewProps } from './stopActions';
+import type { StopRowViewProps } from './stopActions';
 import { StopMenuButton, StopRow } from './stopParts';
 import { StopReceipts } from './StopReceipts';
 
-interface MarkedStopProps extends StopViewProps {
+interface MarkedStopProps extends StopRowViewProps {
   /** The mark is not committed yet, so the row must not look saved. */
   isSaving: boolean;
 }
 
 /** The collapsed form of a stop that is delivered or skipped. Pressing it edits the mark. */
-export function MarkedStop({ stop, access, actions, isSaving }: MarkedStopProps): ReactElement {
+export function MarkedStop({
+  stop,
+  access,
+  actions,
+  showsAddress,
+  isSaving,
+}: MarkedStopProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const status = stop.status === 'skipped' ? 'skipped' : 'delivered';
@@ -34,6 +40,7 @@ export function MarkedStop({ stop, access, actions, isSaving }: MarkedStopProps)
     <StopRow
       stop={stop}
       tone={tone}
+      showsAddress={showsAddress}
       onPress={() => actions.openSheet(stop, 'edit')}
       trailing={
         <>

@@ -30,14 +30,14 @@ export const StopCard = memo(function StopCard({
 }: StopCardProps): ReactElement {
   const access = getStopAccess(stop, useMember(), today);
   const viewProps = { stop, access, actions };
+  const rowProps = { ...viewProps, showsAddress: !hasHeader };
 
   function renderContent(): ReactElement {
     // The key resets the card's state when the list recycles it for another stop.
     if (isOpen) return <PendingStop key={stop.customer.id} {...viewProps} />;
-    if (stop.status === 'noDelivery') return <NoDeliveryStop {...viewProps} />;
-    if (stop.status === 'pending' && !isSaving)
-      return <CompactStop {...viewProps} showsAddress={!hasHeader} />;
-    return <MarkedStop {...viewProps} isSaving={isSaving} />;
+    if (stop.status === 'noDelivery') return <NoDeliveryStop {...rowProps} />;
+    if (stop.status === 'pending' && !isSaving) return <CompactStop {...rowProps} />;
+    return <MarkedStop {...rowProps} isSaving={isSaving} />;
   }
 
   return (

@@ -1,9 +1,10 @@
 import { formatNumber } from '@domain/quantities';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Row, StatusTag, Typography } from '../../components';
+import { StatusTag, Typography } from '../../components';
+import { theme } from '../../constants/theme';
 import { useFormatters } from '../../hooks';
 import type { ProductSummary } from '../../hooks/queries/rounds';
 import type { RoundStop } from '../../services/roundStops';
@@ -24,11 +25,7 @@ export function getChangeTag(change: StopChange | undefined): 'new' | 'resumed' 
 
 /** Wraps like the words of a paragraph, with no gap between its lines. */
 export function InlineList({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Row wrap style={styles.inline}>
-      {children}
-    </Row>
-  );
+  return <View style={[styles.inline, styles.list]}>{children}</View>;
 }
 
 interface ProductQuantityProps {
@@ -49,7 +46,7 @@ export function ProductQuantity({
   const prefix = formatPreviousQuantity(change);
   const tag = getChangeTag(change);
   return (
-    <Row wrap gap="xs" style={styles.inline}>
+    <View style={styles.inline}>
       <ProductSwatch color={product.color} />
       <Typography
         aria-live={isLarge ? 'polite' : undefined}
@@ -62,7 +59,7 @@ export function ProductQuantity({
         {product.name}
       </Typography>
       {tag && <StatusTag label={t(`routeRun.changes.${tag}`)} tone="info" />}
-    </Row>
+    </View>
   );
 }
 
@@ -81,6 +78,13 @@ export function OmittedProducts({ stop }: { stop: RoundStop }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  inline: { rowGap: 0, flexShrink: 1 },
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: theme.spacing.xs,
+  },
+  list: { columnGap: theme.spacing.sm },
   name: { flexShrink: 1 },
 });

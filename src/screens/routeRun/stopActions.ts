@@ -80,3 +80,7 @@ export interface StopViewProps {
   access: StopAccess;
   actions: StopActions;
 }
+
+export interface StopRowViewProps extends StopViewProps {
+  showsAddress: boolean;
+}

@@ -80,8 +80,7 @@ export function StopMenuButton({ stop, actions }: Omit<StopViewProps, 'access'>)
 interface StopRowProps {
   stop: RoundStop;
   tone?: Tone;
-  /** Follows the name, on the same line. */
-  address?: string;
+  showsAddress: boolean;
   trailing: ReactNode;
   onPress: () => void;
   children: ReactNode;
@@ -91,7 +90,7 @@ interface StopRowProps {
 export function StopRow({
   stop,
   tone,
-  address,
+  showsAddress,
   trailing,
   onPress,
   children,
@@ -105,10 +104,10 @@ export function StopRow({
             <Typography numberOfLines={1} style={styles.name}>
               {stop.customer.name}
             </Typography>
-            {Boolean(address) && (
+            {showsAddress && (
               <Fill>
                 <Typography variant="caption" color="textSecondary" numberOfLines={1}>
-                  {address}
+                  {formatStopAddress(stop.customer)}
                 </Typography>
               </Fill>
             )}
@@ -132,6 +131,7 @@ const styles = StyleSheet.create({
     gap: theme.spacing.sm,
     minHeight: theme.touchTargetSize,
     paddingLeft: theme.spacing.sm,
+    paddingRight: theme.spacing.xs,
   },
   name: { flexShrink: 1 },
 });
