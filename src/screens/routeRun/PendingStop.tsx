@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { theme } from '../../constants/theme';
 import { useColors } from '../../hooks';
+import { EmptiesStepper } from '../returnables/EmptiesStepper';
 import { OmittedProducts } from './lineParts';
 import type { StopViewProps } from './stopActions';
 import { StopLineRow } from './StopLineRow';
@@ -43,7 +44,7 @@ function StopHeading({ stop, access, actions }: StopViewProps): ReactElement {
         {access.canChangeQuantity && (
           <IconButton
             icon="bag-add-outline"
-            label={t('deliveries.order')}
+            label={t('deliveries.basket.title')}
             color="primary"
             onPress={() => actions.openSheet(stop, 'order')}
           />
@@ -86,7 +87,8 @@ export function PendingStop({ stop, access, actions }: StopViewProps): ReactElem
           onStep={showsSteppers && access.canChangeQuantity ? actions.stepQuantity : undefined}
         />
       ))}
-      <Row wrap>
+      {access.canMark && <EmptiesStepper stop={stop} isEditable />}
+      <Row wrap style={styles.buttons}>
         {access.canMark && (
           <>
             <Button
@@ -128,6 +130,7 @@ export function PendingStop({ stop, access, actions }: StopViewProps): ReactElem
 const styles = StyleSheet.create({
   card: { gap: 0, padding: theme.spacing.sm, paddingTop: 0, borderWidth: 2 },
   headingButtons: { gap: 0, alignSelf: 'flex-start', marginRight: -theme.spacing.sm },
+  buttons: { paddingTop: theme.spacing.xs },
   deliveredButton: { flexGrow: 4 },
   secondaryButton: { flexGrow: 1, alignSelf: 'stretch' },
 });

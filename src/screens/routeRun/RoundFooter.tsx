@@ -7,7 +7,7 @@ import { Button, ConfirmationSheet, Fill, IconButton, Row, SelectSheet } from '.
 import { useMember, usePermission, useService, useToday } from '../../hooks';
 import { markRestDelivered, undoMarkRest } from '../../services/deliveries';
 import type { RoundStop } from '../../services/roundStops';
-import { OneOffOrderSheet } from '../deliveries/OneOffOrderSheet';
+import { BasketSheet } from '../deliveries/BasketSheet';
 import { formatAddress } from '../shared/displayText';
 import { getBulkTargets, listLines } from './stopActions';
 
@@ -134,7 +134,8 @@ export function RoundFooter({
         />
       )}
       {orderCustomer && (
-        <OneOffOrderSheet
+        <BasketSheet
+          mode="order"
           customer={orderCustomer}
           date={date}
           shift={shift ?? stops[0]?.lines[0]?.shift}

@@ -176,3 +176,13 @@ it("shows the day's cash and empties on a marked row", async () => {
 
   expect(await screen.findByText('Cash ₹250 · 1 bottle back')).toBeOnTheScreen();
 });
+
+it('shows the empties that a delivery took back', async () => {
+  await renderRouteRun(
+    buildRoundRows([{ canCount: 4 }], { returnableType: 'can', exchangesContainers: true }),
+  );
+
+  await pressButton('Delivered');
+
+  expect(await screen.findByText('1 can back')).toBeOnTheScreen();
+});

@@ -18,6 +18,7 @@ import { useSearchFilter } from '../../hooks';
 import type { Round } from '../../hooks/queries/rounds';
 import { countRoundStops, type RoundStop } from '../../services/roundStops';
 import { isChangedStop } from '../../services/stopChanges';
+import { useStopUndo } from '../deliveries/useStopUndo';
 import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
 import { RoundChanges } from './RoundChanges';
 import { RoundFooter } from './RoundFooter';
@@ -71,7 +72,8 @@ export function RoundStops({
     (stop: RoundStop, name: StopSheetName) => setSheet({ name, stop }),
     [],
   );
-  const actions = useStopActions({ guardRef, openStop, openSheet, trackMark });
+  const { undoLatestMark: saveUndo, paidSaleSheet } = useStopUndo();
+  const actions = useStopActions({ guardRef, openStop, openSheet, trackMark, saveUndo });
   const toggleSearch = useCallback(() => {
     setIsSearchOpen((isOpen) => !isOpen);
     setSearchText('');
@@ -138,6 +140,7 @@ export function RoundStops({
           onToggleSearch={toggleSearch}
         />
       </ScreenFooter>
+      {paidSaleSheet}
       {sheet && (
         <StopSheet
           name={sheet.name}

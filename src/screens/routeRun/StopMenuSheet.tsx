@@ -55,7 +55,7 @@ export function StopMenuSheet({ stop, onOpenSheet, onClose }: StopMenuSheetProps
           },
         access.canChangeQuantity && {
           icon: 'bag-add-outline',
-          label: t('deliveries.order'),
+          label: t('deliveries.basket.title'),
           onPress: () => onOpenSheet('order'),
         },
         {

@@ -1,5 +1,6 @@
 import { groupBy, sumBy } from '@domain/collections';
 import type { ContainerType } from '@domain/enums';
+import { getReturnedCount } from '@domain/exchanges';
 import { formatRupees } from '@domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +9,10 @@ import { Typography } from '../../components';
 import { useFormatters } from '../../hooks';
 import type { RoundStop } from '../../services/roundStops';
 
-function countReturns({ returnableTxns }: RoundStop, type: ContainerType): number {
-  return sumBy(returnableTxns, (txn) => (txn.type === type ? txn.returned : 0));
+function countReturns({ lines, returnableTxns }: RoundStop, type: ContainerType): number {
+  const txns = returnableTxns.filter((txn) => txn.type === type);
+  const typeLines = lines.filter(({ product }) => product.returnableType === type);
+  return sumBy(txns, (txn) => txn.returned) + sumBy(typeLines, getReturnedCount);
 }
 
 /** The money and the empties that were taken from the customer on the stop's date. */

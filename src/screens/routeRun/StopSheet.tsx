@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { RoundStop } from '../../services/roundStops';
 import { DeliveryEditSheet } from '../deliveries/DeliveryEditSheet';
-import { OneOffOrderSheet } from '../deliveries/OneOffOrderSheet';
+import { BasketSheet } from '../deliveries/BasketSheet';
 import { ReturnContainersSheet } from '../returnables/ReturnContainersSheet';
 import { CollectCashSheet } from './CollectCashSheet';
 import { SkipReasonSheet } from './SkipReasonSheet';
@@ -42,7 +42,16 @@ export function StopSheet({ name, stop, shift, actions, onClose }: StopSheetProp
     case 'edit':
       return <DeliveryEditSheet customer={customer} date={date} lines={lines} onClose={onClose} />;
     case 'order':
-      return <OneOffOrderSheet customer={customer} date={date} shift={shift} onClose={onClose} />;
+      return (
+        <BasketSheet
+          mode="sale"
+          lines={lines}
+          customer={customer}
+          date={date}
+          shift={shift}
+          onClose={onClose}
+        />
+      );
     case 'containers':
       return <ReturnContainersSheet customer={customer} date={date} onClose={onClose} />;
     case 'cash':

@@ -7,13 +7,7 @@ import { useToast, type DoubleTapGuardHandle } from '../../components';
 import { useErrorMessage, useService } from '../../hooks';
 import type { HapticKind } from '../../lib/device';
 import { useDevice } from '../../lib/DeviceContext';
-import {
-  addExtra,
-  markRestDelivered,
-  markStop,
-  undoMarkRest,
-  undoStop,
-} from '../../services/deliveries';
+import { addExtra, markRestDelivered, markStop, undoMarkRest } from '../../services/deliveries';
 import type { RoundStop } from '../../services/roundStops';
 import { listLines, type StopActions } from './stopActions';
 import type { SavingStops } from './useSavingStops';
@@ -22,6 +16,8 @@ import type { SavingStops } from './useSavingStops';
 interface StopActionOptions
   extends Pick<StopActions, 'openStop' | 'openSheet'>, Pick<SavingStops, 'trackMark'> {
   guardRef: RefObject<DoubleTapGuardHandle | null>;
+  /** Resolves with true if an earlier mark shows in place of the withdrawn one. */
+  saveUndo: (input: { lines: readonly Delivery[] }) => Promise<boolean>;
 }
 
 /** A line that someone has already marked keeps its mark. */
@@ -34,13 +30,13 @@ export function useStopActions({
   openStop,
   openSheet,
   trackMark,
+  saveUndo,
 }: StopActionOptions): StopActions {
   const { t } = useTranslation();
   const device = useDevice();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const saveMark = useService(markStop);
-  const saveUndo = useService(undoStop);
   const saveBulkMark = useService(markRestDelivered);
   const saveBulkUndo = useService(undoMarkRest);
   const saveExtra = useService(addExtra);
