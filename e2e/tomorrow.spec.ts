@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { listAccessibilityViolations } from './support/accessibility';
+import { billMonth, getBalancePaise } from './support/billing';
 import { selectOption } from './support/customerSteps';
 import { createStop } from './support/factories';
 import { expect, test } from './support/fixtures';
@@ -16,10 +17,10 @@ async function searchTomorrow(app, searchText) {
   await app.page.keyboard.type(searchText);
 }
 
-async function listServerQuantities(owner) {
+async function listServerQuantities(owner, date = TOMORROW) {
   const lines = await listServerRows(owner, 'deliveries');
   return lines
-    .filter(({ date }) => date === TOMORROW)
+    .filter((line) => line.date === date)
     .map(({ expectedQty, extraQty }) => expectedQty + extraQty);
 }
 
@@ -74,6 +75,34 @@ test("Undo removes an extra and another phone's later pause", async ({ app, owne
 
   await expect.poll(() => listServerQuantities(owner)).toEqual([1]);
   await expect(app.getText('No changes for this day')).toBeVisible();
+});
+
+test('the subscription card and the bill follow the changes of two dates', async ({
+  app,
+  owner,
+  server,
+}) => {
+  const { customer } = await createStop(owner, {
+    customer: CUSTOMER,
+    route: { assumeDelivered: true },
+    subscription: { endDate: '2026-11-13' },
+  });
+  await app.open(owner);
+  await searchTomorrow(app, 'meera');
+
+  await app.pressButton('None: Cow milk');
+  await selectOption(app, 'Thu, 12 Nov');
+  await app.pressButton('Increase Cow milk');
+  await app.pressButton('Increase Cow milk');
+
+  await app.pressButton(/^Meera Kulkarni/);
+  await expect(app.getField('11 Nov: Paused')).toBeVisible();
+  await expect(app.getField('12 Nov: 3 L')).toBeVisible();
+  await expect.poll(() => listServerQuantities(owner, '2026-11-12')).toEqual([3]);
+  await server.setDate('2026-12-01');
+  await billMonth(owner);
+  // 1 + 0 + 3 + 1 litres at ₹60.
+  expect(await getBalancePaise(owner, customer.id)).toBe(30_000);
 });
 
 test('pauses for a week from tomorrow', async ({ app, owner }) => {

@@ -43,6 +43,17 @@ describe('low-stock alerts', () => {
     expect(await pullRows(owner, 'alerts')).toHaveLength(alertCount);
   });
 
+  it.each([
+    [null, 0],
+    [0, 1],
+  ])('a negative balance at a threshold of %s raises %i', async (lowStockThreshold, alertCount) => {
+    const { owner, productId } = await createStop(server, { product: { lowStockThreshold } });
+
+    await applyItem(owner, 'stockMovement', buildMovement(productId, -1));
+
+    expect(await pullRows(owner, 'alerts')).toHaveLength(alertCount);
+  });
+
   it('raises none when stock rises but stays low', async () => {
     const { owner, productId } = await createStop(server, { product: { lowStockThreshold: 10 } });
 

@@ -21,6 +21,7 @@ import { useDeliveryRoute } from '../../hooks/queries/routes';
 import { useDevice } from '../../lib/DeviceContext';
 import { hasBothShifts } from '../../services/stops';
 import type { StackScreenProps } from '../shared/params';
+import { ProductSwatch } from '../shared/ProductSwatch';
 import { calculatePickList, type PickListSection } from './pickListTotals';
 
 function SectionCard({ title, totals, isSkipped }: PickListSection): ReactElement {
@@ -30,6 +31,7 @@ function SectionCard({ title, totals, isSkipped }: PickListSection): ReactElemen
     <CardContainer title={title || undefined} tone={isSkipped ? 'neutral' : undefined}>
       {totals.map(({ product, quantity, pendingQuantity }) => (
         <Row key={product.id} accessible>
+          <ProductSwatch color={product.color} size={24} />
           <Fill>
             <Typography variant="bodyStrong">{product.name}</Typography>
             {!isSkipped && pendingQuantity !== quantity && (

@@ -19,9 +19,10 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
+import { useFormatters } from '../../hooks';
 import type { CustomerDay, ProductDayItem } from '../../hooks/queries/customerDays';
 import { formatAddress } from '../shared/displayText';
-import { DayItemSummary, getDayItemTitle, type DayItemProps } from './DayItemSummary';
+import { DayItemStatus, DayItemTitle, getDayItemTitle, type DayItemProps } from './dayItemLabels';
 
 export type DayChangeHandler = (item: ProductDayItem, change: DayChange) => void;
 
@@ -31,10 +32,16 @@ function DayItemEditor({
   onChange,
 }: DayItemProps & { onChange: DayChangeHandler }): ReactElement {
   const { t } = useTranslation();
+  const { formatQuantity } = useFormatters();
   const title = getDayItemTitle(t, { day, item });
   return (
     <Column gap="xs">
-      <DayItemSummary day={day} item={item} />
+      <Row>
+        <DayItemTitle day={day} item={item} />
+        <Typography variant="bodyStrong">
+          {item.regularQty > 0 && formatQuantity(item.regularQty, item.product)}
+        </Typography>
+      </Row>
       {item.isMarked ? (
         <StatusTag tone="neutral" icon="checkmark" label={t('tomorrow.alreadyMarked')} />
       ) : (
@@ -68,6 +75,8 @@ function DayItemEditor({
           />
         </Row>
       )}
+      {/* Below the stepper, so that the first tap does not move it. */}
+      <DayItemStatus item={item} />
     </Column>
   );
 }

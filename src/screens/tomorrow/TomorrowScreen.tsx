@@ -73,7 +73,8 @@ export function TomorrowScreen(): ReactElement {
   function changeItem(item: ProductDayItem, change: DayChange): void {
     setError(null);
     if (change.kind === 'reset' && item.lines.some(startsLongerPause)) setResumedItem(item);
-    else saveChange({ key: item, change }).catch(setError);
+    // `item` can be of the previous date, whose rows stay on screen until the new ones load.
+    else saveChange({ key: { ...item, date }, change }).catch(setError);
   }
 
   return (

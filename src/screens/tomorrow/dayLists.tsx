@@ -10,6 +10,7 @@ import {
   EmptyListMessage,
   Fill,
   QueryFallback,
+  Row,
   ScalePressable,
   SectionTitle,
   Typography,
@@ -21,7 +22,7 @@ import { useSyncNow } from '../../hooks';
 import { useChangedCustomerDays, type CustomerDaySearch } from '../../hooks/queries/customerDays';
 import { formatAddress } from '../shared/displayText';
 import { CustomerDayCard, type DayChangeHandler } from './CustomerDayCard';
-import { DayItemSummary, type DayItemProps } from './DayItemSummary';
+import { DayItemStatus, DayItemTitle, type DayItemProps } from './dayItemLabels';
 
 interface SearchResultListProps extends CustomerDaySearch {
   onChange: DayChangeHandler;
@@ -75,7 +76,10 @@ function ChangeRow({ day, item, onEdit, onUndo }: ChangeRowProps): ReactElement 
             {address}
           </Typography>
         )}
-        <DayItemSummary day={day} item={item} />
+        <Row wrap style={styles.itemRow}>
+          <DayItemTitle day={day} item={item} />
+          <DayItemStatus item={item} />
+        </Row>
       </ScalePressable>
       <Button size="compact" variant="ghost" label={t('common.undo')} onPress={onUndo} />
     </CardContainer>
@@ -135,5 +139,6 @@ export function ChangeList({ date, onChange, onSearch }: ChangeListProps): React
 
 const styles = StyleSheet.create({
   changeRow: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
+  itemRow: { rowGap: 0 },
   changeText: { flex: 1, paddingVertical: theme.spacing.sm, paddingLeft: theme.spacing.md },
 });

@@ -1,10 +1,11 @@
 import { isDateInRange } from '@domain/dates';
 import { hasDayChange, type DayItem } from '@domain/dayItems';
+import { formatNumber } from '@domain/quantities';
 import { findHolidayOn } from '@domain/schedule';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Row, StatusTag, Typography } from '../../components';
 import { useFormatters } from '../../hooks';
@@ -37,42 +38,40 @@ function useNotDueReason({ schedules, date, lines }: DayItem): string | null {
   return lines.length === 0 ? t('tomorrow.notDue') : null;
 }
 
-function QuantityText({ item }: Pick<DayItemProps, 'item'>): ReactElement | null {
+export function DayItemTitle({ day, item }: DayItemProps): ReactElement {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatters();
-  const { product, quantity, regularQty } = item;
-  const text = quantity === 0 ? t('tomorrow.none') : formatQuantity(quantity, product);
-  if (!hasDayChange(item))
-    return quantity === 0 ? null : <Typography variant="bodyStrong">{text}</Typography>;
   return (
-    <StatusTag
-      tone={quantity === 0 ? 'danger' : 'info'}
-      label={`${regularQty === 0 ? 0 : formatQuantity(regularQty, product)} → ${text}`}
-    />
+    <Row style={styles.shrinkable}>
+      <ProductSwatch color={item.product.color} />
+      <Typography style={styles.shrinkable}>{getDayItemTitle(t, { day, item })}</Typography>
+    </Row>
   );
 }
 
-export function DayItemSummary({ day, item }: DayItemProps): ReactElement {
+/** Shows a change, such as "1 → 3 L", and why the subscription is not due. */
+export function DayItemStatus({ item }: Pick<DayItemProps, 'item'>): ReactElement {
   const { t } = useTranslation();
+  const { formatQuantity } = useFormatters();
   const notDueReason = useNotDueReason(item);
+  const { product, quantity, regularQty } = item;
+  const changeText =
+    quantity === 0
+      ? `${formatQuantity(regularQty, product)} → ${t('tomorrow.none')}`
+      : `${formatNumber(regularQty)} → ${formatQuantity(quantity, product)}`;
   return (
-    <View>
-      <Row wrap style={styles.row}>
-        <ProductSwatch color={item.product.color} />
-        <Typography style={styles.title}>{getDayItemTitle(t, { day, item })}</Typography>
-        <QuantityText item={item} />
-      </Row>
+    <>
+      {hasDayChange(item) && (
+        <StatusTag tone={quantity === 0 ? 'danger' : 'info'} label={changeText} />
+      )}
       {notDueReason !== null && (
         <Typography variant="caption" color="textSecondary">
           {notDueReason}
         </Typography>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  // The height of a StatusTag, so that the first change does not move the stepper below it.
-  row: { rowGap: 0, minHeight: 24 },
-  title: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
 });
