@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { MAX_PENDING_REVIEWS_PER_MEMBER } from '../../src/modules/rounds/reviewIntake.ts';
 import { createMember } from '../support/accounts.ts';
 import { buildMark, createCustomer, createProduct } from '../support/factories.ts';
 import { applyItem, pushItem, pushItems } from '../support/outbox.ts';
@@ -13,22 +11,16 @@ import {
   type StaffedStop,
 } from '../support/reviews.ts';
 import { buildOrder, getBalances } from '../support/stops.ts';
-import { pullRow, pullRows } from '../support/sync.ts';
+import { pullRow } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
+import { buildCash, ENTRY_DATE, removeStaff } from './lostAccessSteps.ts';
 
 const server = setUpTestServer();
-const date = '2026-11-01';
-
-function buildCash(customerId: string, amountPaise: number) {
-  return { id: randomUUID(), customerId, amountPaise, mode: 'cash', date } as const;
-}
 
 function buildReturn(customerId: string, returned: number) {
-  return { id: randomUUID(), customerId, type: 'bottle', returned, date } as const;
+  return { id: randomUUID(), customerId, type: 'bottle', returned, date: ENTRY_DATE } as const;
 }
 
-const removeStaff = ({ owner, staff }: StaffedStop) =>
-  owner.delete(`/members/${staff.memberId}`).expect(204);
 const changeStaff = ({ owner, staff }: StaffedStop, changes: object) =>
   owner.patch(`/members/${staff.memberId}`, changes).expect(200);
 
@@ -74,7 +66,9 @@ it('reviews ₹15,000 that a removed member sends 8 days later', async () => {
 
   await pushItem(stop.staff, 'payment', buildCash(stop.customerId, 1_500_000));
 
-  expect(await fetchReviewItems(stop.owner)).toMatchObject([{ date, amountPaise: 1_500_000 }]);
+  expect(await fetchReviewItems(stop.owner)).toMatchObject([
+    { date: ENTRY_DATE, amountPaise: 1_500_000 },
+  ]);
 });
 
 it("reviews cash for a customer who has moved off the member's route", async () => {
@@ -95,7 +89,10 @@ describe('a removed manager who added a customer, delivered to them and took ₹
     const subscription = { id: randomUUID(), customerId, productId, quantity: 2 };
     await pushItems(manager, [
       { entity: 'customer', payload: { id: customerId, name: 'Meera Iyer', routeId } },
-      { entity: 'subscription', payload: { ...subscription, pattern: 'daily', startDate: date } },
+      {
+        entity: 'subscription',
+        payload: { ...subscription, pattern: 'daily', startDate: ENTRY_DATE },
+      },
       { entity: 'delivery', payload: buildMark(manager, subscription) },
       { entity: 'payment', payload: buildCash(customerId, 100_000) },
     ]);
@@ -231,62 +228,6 @@ describe('an entry for a row that was deleted meanwhile', () => {
     expect(await fetchReviewItems(owner)).toMatchObject([
       { reason: 'NOT_FOUND', lines: [{ recordedQty: 1 }] },
     ]);
-  });
-});
-
-describe("a removed member's items", () => {
-  async function createRemovedStaff() {
-    const stop = await createStaffedStop(server);
-    await removeStaff(stop);
-    return stop;
-  }
-
-  it('are one card for three taps on one stop, with the last of them', async () => {
-    const { owner, staff, subscription } = await createRemovedStaff();
-
-    for (const status of ['delivered', 'pending', 'skipped'] as const) {
-      await pushItem(staff, 'delivery', buildMark(staff, subscription, { status }));
-    }
-
-    expect(await fetchReviewItems(owner)).toMatchObject([
-      { lines: [{ recordedStatus: 'skipped', deliveredQty: 0 }] },
-    ]);
-  });
-
-  it('list cash once when it is sent twice', async () => {
-    const { owner, staff, customerId } = await createRemovedStaff();
-    const cash = buildCash(customerId, 500);
-
-    await pushItem(staff, 'payment', cash);
-    await pushItem(staff, 'payment', cash);
-
-    expect(await fetchReviewItems(owner)).toHaveLength(1);
-  });
-
-  it('can be accepted after a dismissal is undone', async () => {
-    const { owner, staff, customerId } = await createRemovedStaff();
-    await pushItem(staff, 'payment', buildCash(customerId, 500));
-    const items = await fetchReviewItems(owner);
-
-    for (const decision of ['dismiss', 'reopen', 'accept', 'reopen', 'accept'] as const)
-      await decideItems(owner, items, decision);
-
-    expect(await pullRows(owner, 'payments')).toMatchObject([
-      { amountPaise: 500, recordedBy: staff.memberId },
-    ]);
-  });
-
-  it('are refused once too many are waiting', async () => {
-    const { staff, customerId } = await createRemovedStaff();
-    await pushItem(staff, 'payment', buildCash(customerId, 500));
-    await server.database.execute(sql`
-      insert into review_items (id, business_id, created_at, member_id, reason, change)
-      select gen_random_uuid(), business_id, created_at, member_id, reason, change
-      from review_items, generate_series(2, ${MAX_PENDING_REVIEWS_PER_MEMBER}) where member_id = ${staff.memberId}`);
-
-    const result = await pushItem(staff, 'payment', buildCash(customerId, 500));
-
-    expect(result.error?.code).toBe('REVIEW_LIMIT_REACHED');
   });
 });
 
