@@ -1,10 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
 import { IMPORT_FIELD_TITLES, IMPORT_FIELDS, IMPORT_KINDS } from '../../src/domain/importFields.ts';
-import { parseAmountCell } from '../../src/modules/spreadsheets/imports/cells/amounts.ts';
+import {
+  parseAmountCell,
+  parseBalanceCell,
+} from '../../src/modules/spreadsheets/imports/cells/amounts.ts';
 import { parseDateCell } from '../../src/modules/spreadsheets/imports/cells/dates.ts';
 import { toMatchKey } from '../../src/domain/matchKey.ts';
-import { parseMeasureCell } from '../../src/modules/spreadsheets/imports/cells/measures.ts';
+import {
+  parseMeasureCell,
+  parseQuantityCell,
+} from '../../src/modules/spreadsheets/imports/cells/measures.ts';
 import { parseRecurrenceCell } from '../../src/modules/spreadsheets/imports/cells/schedules.ts';
 import { parseTitle } from '../../src/modules/spreadsheets/imports/cells/headers.ts';
 import { HEADER_SYNONYMS } from '../../src/modules/spreadsheets/imports/cells/headerSynonyms.ts';
@@ -41,6 +47,26 @@ it.each([
   ['2 x 500 ml', null],
 ])('parseMeasureCell(%j) is %j', (text, expected) => {
   expect(parseMeasureCell(text)).toEqual(expected);
+});
+
+it.each([
+  ['500 बाकी', 50_000],
+  ['२०० जमा', -20_000],
+  ['Rs. 200 adv.', -20_000],
+  ['-200 जमा', null],
+  ['200 paid', null],
+  ['जमा', null],
+])('parseBalanceCell(%j) is %j', (text, expected) => {
+  expect(parseBalanceCell(text)).toBe(expected);
+});
+
+it.each([
+  ['अर्धा', { value: 0.5, unit: null }],
+  ['डेढ़ लीटर', { value: 1.5, unit: 'L' }],
+  ['सवा दो', null],
+  ['सवा 2', null],
+])('parseQuantityCell(%j) is %j', (text, expected) => {
+  expect(parseQuantityCell(text)).toEqual(expected);
 });
 
 it.each([

@@ -218,3 +218,24 @@ describe('two rows with only the same surname', () => {
     });
   });
 });
+
+it('asks about an unrecognized column whose numbers are followed by a word', async () => {
+  const { errors } = await previewCustomers(owner, 'Name,Khata\nLata,500 lena\nRavi,200 dena');
+
+  expect(errors).toMatchObject([{ code: 'COLUMN_UNMAPPED', column: 'B' }]);
+});
+
+it('reads dues and advances that are written with a word', async () => {
+  await importCustomers(owner, 'नाम,पिछला हिसाब\nGupta,500 बाकी\nVarma,200 जमा\nYadav,निल');
+
+  const customers = await loadStoredCustomers(owner);
+  expect(customers.map(({ balancePaise }) => balancePaise)).toEqual([50_000, -20_000, 0]);
+});
+
+it('reads an abbreviated product and shift in a title', async () => {
+  await createProduct(owner, { name: 'Buffalo milk' });
+
+  expect(await importSubscriptions('Name,Buff संध्या. (लि.),Buff rate\nLata,दीड,78')).toMatchObject([
+    { product: { name: 'Buffalo milk' }, quantity: 1.5, shift: 'evening', pricePaise: 7800 },
+  ]);
+});

@@ -1,4 +1,5 @@
 import type { Language } from '../../../../domain/enums.ts';
+import { createWordSet } from '../../../../domain/matchKey.ts';
 import type { PriceVersion } from '../../../../domain/priceVersion.ts';
 import { parseRupeesToPaise, toLatinDigits } from '../../../../domain/typedInput.ts';
 import { WEEKDAY_WORDS } from './vocabulary.ts';
@@ -13,6 +14,10 @@ export interface Price {
 const CREDIT_PATTERN = /^\((.+)\)$|^(.+)cr\.?$/i;
 const DEBIT_SUFFIX = /dr\.?$/i;
 
+const TRAILING_WORD = /(?<![\p{L}\p{M}])[\p{L}\p{M}]+\.?$/u;
+const isAdvanceWord = createWordSet('advance, adv, jama, जमा, एडवांस, आगाऊ');
+const isDueWord = createWordSet('due, baki, बाकी, बकाया, उधार, येणे');
+
 /** "1.500" could mean ₹1.50 or ₹1,500. */
 const AMBIGUOUS_DECIMALS = /\d\.\d{3}(?!\d)/;
 
@@ -21,6 +26,16 @@ export function parseAmountCell(text: string): number | null {
   const amountText = toLatinDigits(text).replace(/[−–]/g, '-');
   if (AMBIGUOUS_DECIMALS.test(amountText)) return null;
   return parseRupeesToPaise(amountText.replace(CREDIT_PATTERN, '-$1$2').replace(DEBIT_SUFFIX, ''));
+}
+
+/** Also accepts a direction after the amount, as in "500 बाकी" or "200 adv". An advance is negative. */
+export function parseBalanceCell(text: string): number | null {
+  return parseAmountCell(
+    text.replace(TRAILING_WORD, (word) => {
+      if (isAdvanceWord(word)) return 'Cr';
+      return isDueWord(word) ? 'Dr' : word;
+    }),
+  );
 }
 
 /** Parses "60", or a price with its weekday exceptions: "4.50; Sat 5; Sun 6". */

@@ -23,9 +23,9 @@ export const HEADER_SYNONYMS: Record<ImportKind, Synonyms> = {
     ...PRODUCT_DETAIL_SYNONYMS,
     name: 'customer, customer name, name of customer, full name, party, party name, ग्राहक, ग्राहक का नाम, ग्राहकाचे नाव, ग्राहक नाम, ग्राहक नाव, नांव',
     phone:
-      'phone 1, phone 2, mobile 1, mobile 2, alternate phone, landline, whatsapp, whatsapp no, phone no, phone number, mobile, mobile no, mobile number, mob, mob no, contact, contact no, contact number, फ़ोन, फ़ोन नंबर, फ़ोन नं, मोबाइल नंबर, मोबाइल नं, मोबाईल नंबर, मोबाईल नं, मोबाईल क्रमांक, संपर्क',
+      'phone 1, phone 2, mobile 1, mobile 2, alternate phone, landline, whatsapp, whatsapp no, phone no, phone number, mobile, mobile no, mobile number, mob, mob no, contact, contact no, contact number, फ़ोन, फ़ोन नंबर, फ़ोन नं, मोबाइल नंबर, मोबाइल नं, मोबाईल नंबर, मोबाईल नं, मोबाईल क्रमांक, मो, मो नं, संपर्क',
     address:
-      'address line, address 1, address 2, address line 1, address line 2, house no, street, घर नंबर',
+      'address line, address 1, address 2, address line 1, address line 2, house no, street, घर नंबर, मोहल्ला, राहणार',
     building: 'building name, bldg, society, society name, apartment, सोसायटी, सोसाइटी',
     wing: 'tower',
     flat: 'flat no, flat number, room, room no, फ़्लैट नं, फ़्लैट नंबर, फ्लॅट नं, फ्लॅट नंबर',
@@ -36,13 +36,13 @@ export const HEADER_SYNONYMS: Record<ImportKind, Synonyms> = {
     product: PRODUCT,
     quantity: 'qty, daily qty, copies, संख्या, नग',
     pattern:
-      'frequency, schedule, days, delivery days, दिन, दिवस, वार, पैटर्न, पॅटर्न, वारंवारता, आवृत्ति',
+      'frequency, schedule, days, delivery days, कब, कधी, दिन, दिवस, वार, पैटर्न, पॅटर्न, वारंवारता, आवृत्ति',
     shift: 'time, slot, शिफ्ट, पाली, पाळी',
     ownPrice: `${PRICE}, customer price, special price, special rate, own rate, खास भाव, खास दर`,
     startDate:
       'start, from, from date, starting date, since, शुरू, शुरुआत, शुरू तारीख, सुरुवात, सुरू तारीख, सुरुवात तारीख, सुरुवात दिनांक, आरंभ तिथि',
     openingDue:
-      'due, dues, balance, bal, outstanding, pending, arrears, baki, baaki, udhari, बाकी, बकाया, उधार, उधारी, थकबाकी, येणे',
+      'due, dues, balance, bal, outstanding, pending, arrears, baki, baaki, udhari, बाकी, बकाया, उधार, उधारी, थकबाकी, येणे, पिछला हिसाब, पुराना हिसाब, मागील हिशोब, मागचा हिशोब',
     deposit: 'security deposit, अनामत, अमानत, जमानत, अनामत रक्कम, ठेव',
     containers: 'containers, empties, बर्तन, भांडी, कंटेनर',
     bottles: 'bottles, बोतल, बाटली',

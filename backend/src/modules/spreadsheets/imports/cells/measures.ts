@@ -1,5 +1,6 @@
 import type { Unit } from '../../../../domain/enums.ts';
 import { positiveStockQuantityField } from '../../../../domain/fields.ts';
+import { createLookup } from '../../../../domain/matchKey.ts';
 import { type Packaging, toThousandths } from '../../../../domain/quantities.ts';
 import { parseDecimal, toLatinDigits } from '../../../../domain/typedInput.ts';
 import { UNIT_WORDS } from './vocabulary.ts';
@@ -19,6 +20,16 @@ const FRACTION_DECIMALS: Record<string, string> = {
   '3/4': '.75',
 };
 const FRACTION_SUFFIX = / ?([¼½¾]|\b\d\/\d)$/;
+
+const LEADING_WORD = /^[\p{L}\p{M}]+(?=$| \p{L})/u;
+const findFractionDecimal = createLookup([
+  ['0.25', ['पाव']],
+  ['0.5', ['आधा', 'अर्धा']],
+  ['0.75', ['पौन', 'पौना', 'पाऊण']],
+  ['1.25', ['सवा', 'सव्वा']],
+  ['1.5', ['डेढ़', 'दीड']],
+  ['2.5', ['ढाई', 'अडीच']],
+]);
 
 const PACK_PATTERN =
   /(?:(\d+) ?[x×*] ?)?((?:\d )?\d\/\d ?[\p{L}\p{M}]+|[\d.¼½¾][\d.,¼½¾]* ?[\p{L}\p{M}]+)/giu;
@@ -44,6 +55,11 @@ export function parseMeasureCell(text: string): Measure | null {
   if (!unitText) return { value, unit: null };
   const unit = UNIT_WORDS.parse(unitText);
   return unit && { value, unit };
+}
+
+/** Also accepts a fraction in words: "आधा" or "दीड लिटर". */
+export function parseQuantityCell(text: string): Measure | null {
+  return parseMeasureCell(text.replace(LEADING_WORD, (word) => findFractionDecimal(word) ?? word));
 }
 
 export function isMeasuredUnit(unit: Unit | null): boolean {

@@ -5,9 +5,9 @@ import { checkDateRange } from '../../../../domain/fields.ts';
 import type { ImportField } from '../../../../domain/importFields.ts';
 import { parseDecimal } from '../../../../domain/typedInput.ts';
 import type { RowErrorCode } from '../../shared/schemas.ts';
-import { parseAmountCell, parsePriceCell } from './amounts.ts';
+import { parseAmountCell, parseBalanceCell, parsePriceCell } from './amounts.ts';
 import { parseDateCell } from './dates.ts';
-import { parseMeasureCell, parsePackCell } from './measures.ts';
+import { parsePackCell, parseQuantityCell } from './measures.ts';
 import {
   parseOwnPriceCell,
   parsePriceChangesCell,
@@ -120,7 +120,7 @@ const customerCells = {
   address: fields.addressField,
   landmark: fields.shortTextField,
   route: nameCell,
-  openingDue: amountCell.pipe(fields.signedAmountPaiseField),
+  openingDue: defineCell(parseBalanceCell, 'AMOUNT_INVALID').pipe(fields.signedAmountPaiseField),
   advance: amountCell.transform(Math.abs).pipe(fields.amountPaiseField),
   deposit: amountCell.pipe(fields.amountPaiseField),
   containers: countCell,
@@ -136,7 +136,7 @@ const customerCells = {
 };
 
 const subscriptionCells = {
-  quantity: defineCell(parseMeasureCell, 'NUMBER_INVALID').pipe(measureSchema),
+  quantity: defineCell(parseQuantityCell, 'NUMBER_INVALID').pipe(measureSchema),
   pattern: recurrenceCell,
   shift: defineCell(SHIFT_WORDS.parse, 'SHIFT_INVALID'),
   ownPrice: defineCell(parseOwnPriceCell, 'AMOUNT_INVALID').pipe(priceTermsSchema),

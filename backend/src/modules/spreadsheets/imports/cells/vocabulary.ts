@@ -38,11 +38,11 @@ export const PATTERN_WORDS = defineVocabulary<'daily' | 'alternate' | 'onCall'>(
 ]);
 
 export const SHIFT_WORDS = defineVocabulary<Shift>([
-  ['morning', { en: 'Morning', hi: 'सुबह', mr: 'सकाळ' }, ['am', 'm', 'सकाळी', 'सवेरे']],
+  ['morning', { en: 'Morning', hi: 'सुबह', mr: 'सकाळ' }, ['am', 'm', 'morn', 'सकाळी', 'सवेरे']],
   [
     'evening',
     { en: 'Evening', hi: 'शाम', mr: 'संध्याकाळ' },
-    ['pm', 'e', 'eve', 'संध्याकाळी', 'सायंकाळ', 'सायंकाळी'],
+    ['pm', 'e', 'eve', 'संध्या', 'सायं', 'संध्याकाळी', 'सायंकाळ', 'सायंकाळी'],
   ],
 ]);
 

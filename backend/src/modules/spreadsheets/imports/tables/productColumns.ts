@@ -6,6 +6,9 @@ import { buildCellError, type Diagnostics } from './diagnostics.ts';
 import { askQuestion, toProductOptions } from './questions.ts';
 import type { Column } from './readTable.ts';
 
+/** As in "Buff" for Buffalo milk. */
+const MIN_ABBREVIATION_LENGTH = 4;
+
 function isPriceWord(word: string): boolean {
   return findTitleField(word, 'customers') === 'ownPrice';
 }
@@ -16,6 +19,12 @@ function listNameKeys(text: string): string[] {
     .map(toMatchKey);
 }
 
+function matchesNameKey(titleKey: string, nameKey: string): boolean {
+  return titleKey.length >= MIN_ABBREVIATION_LENGTH
+    ? nameKey.startsWith(titleKey)
+    : nameKey === titleKey;
+}
+
 /** "Cow" and "Cow milk evening (L)" name Cow milk. A product with no further words comes first. */
 export function listTitleProducts(title: string, products: readonly Product[]): Product[] {
   const { packaging } = splitPackText(title);
@@ -24,7 +33,9 @@ export function listTitleProducts(title: string, products: readonly Product[]): 
   const matches = products
     .filter((product) => !packaging || getPackagingKey(packaging) === getPackagingKey(product))
     .map((product) => ({ product, keys: listNameKeys(product.name) }))
-    .filter(({ keys }) => titleKeys.every((key) => keys.includes(key)));
+    .filter(({ keys }) =>
+      titleKeys.every((key) => keys.some((nameKey) => matchesNameKey(key, nameKey))),
+    );
   const exactMatches = matches.filter(({ keys }) => keys.length === titleKeys.length);
   return (exactMatches.length > 0 ? exactMatches : matches).map(({ product }) => product);
 }
