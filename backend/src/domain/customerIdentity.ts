@@ -1,5 +1,6 @@
 import type { Customer } from './customer.ts';
 import { createWordSet, splitWords, toMatchKey } from './matchKey.ts';
+import { isDevanagari } from './search/phoneticKeys.ts';
 
 export type Contact = Pick<Customer, 'name' | 'phone' | 'addressLine' | 'building' | 'flat'>;
 
@@ -89,7 +90,10 @@ function compareAddresses(first: Identity, second: Identity): Agreement {
   return containments.some(Boolean) ? 'near' : 'different';
 }
 
-/** `same` agrees on two of name, phone and address. `similar` differs only by blanks or one slip. */
+/**
+ * `same` agrees on two of name, phone and address. `similar` differs only by blanks or one slip,
+ * or has the same phone and a name in the other script, which match keys cannot compare.
+ */
 export function compareIdentities(
   first: Identity,
   second: Identity,
@@ -101,6 +105,7 @@ export function compareIdentities(
   const countParts = (expected: Agreement): number =>
     agreements.filter((agreement) => agreement === expected).length;
   if (countParts('equal') >= 2) return 'same';
+  if (phone === 'equal' && isDevanagari(first.name) !== isDevanagari(second.name)) return 'similar';
   return countParts('different') === 0 && countParts('near') <= 1 ? 'similar' : 'different';
 }
 

@@ -65,6 +65,7 @@ describe('a corrected contact', () => {
   it.each([
     ['Name,Due\nLata More,700', 'Name,Due\nLata Moer,750'],
     ['Name,Phone\nLata,9876543210', 'Name,Phone\nLata,9876543211'],
+    ['Name,Phone\nलता मोरे,9876543210', 'Name,Phone\nLata More,9876543210'],
     ['Name,Flat\nLata,502', 'Name,Flat,Society\nLata,502,Shanti'],
     ['Name,Flat,Due\nLata,502,700', 'Name,Flat,Due\nMrs More,502,700'],
     ['Name,Flat,Due\nLata,502,700', 'Name,Flat,Due\nLata,503,700'],
