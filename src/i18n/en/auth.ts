@@ -42,6 +42,7 @@ export const auth = {
       'Your account was deleted, so its customers and entries have been removed from this phone.',
     membershipLost:
       'The server went back to an older backup. Ask the owner to invite you again. Your entries are safe on this phone.',
-    membershipEnded: 'You are no longer a member of the business that you worked for.',
+    membershipEnded:
+      'You are no longer a member of the business that you worked for. If the owner removed you, your unsent entries have gone to them for review.',
   },
 };

@@ -25,7 +25,7 @@ export const reports: typeof source = {
   openingBalance: '1 तारीख की बाकी',
   billsIssued: 'इस महीने बने बिल',
   adjustments: 'पुरानी बाकी और सुधार',
-  closingBalance: 'महीने के अंत में बाकी',
+  closingBalance: 'महीने के अंत का हिसाब',
   balanceToday: 'अभी का हिसाब',
   duesByAge: 'आज की बाकी कितनी पुरानी',
   closingDuesByAge: 'महीने के अंत की बाकी कितनी पुरानी',

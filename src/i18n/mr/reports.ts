@@ -25,7 +25,7 @@ export const reports: typeof source = {
   openingBalance: '1 तारखेची बाकी',
   billsIssued: 'या महिन्यात केलेली बिले',
   adjustments: 'जुनी बाकी आणि दुरुस्ती',
-  closingBalance: 'महिनाअखेरची बाकी',
+  closingBalance: 'महिनाअखेरचा हिशोब',
   balanceToday: 'आताचा हिशोब',
   duesByAge: 'आजची बाकी किती जुनी',
   closingDuesByAge: 'महिनाअखेरची बाकी किती जुनी',

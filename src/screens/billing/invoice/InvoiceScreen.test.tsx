@@ -47,7 +47,7 @@ it('leads with what is still to pay after a reversed advance', async () => {
     buildInvoice({ totalPaise: -12_750, reversedPaise: 200_000, outstandingPaise: 187_250 }),
   );
 
-  expect(await screen.findByLabelText(/^Unpaid · Still to pay: ₹1,872.50/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Still to pay: ₹1,872.50\. 1 /)).toBeOnTheScreen();
 });
 
 it('shows the days of the chosen product', async () => {

@@ -73,10 +73,13 @@ function InvoiceHero({ invoice }: { invoice: InvoiceDetail }): ReactElement {
   const state = getInvoiceState(invoice);
   const { kind, amountPaise } = getPrimaryAmount(invoice);
   const stateLabel = t(`billing.states.${state}`);
+  const amountLabel = t(`billing.amounts.${kind}`);
+  // In Hindi and Marathi, "Still to pay" repeats the word for "Unpaid".
+  const combinedLabel = state === 'unpaid' ? amountLabel : `${stateLabel} · ${amountLabel}`;
   return (
     <AmountHero
       {...INVOICE_STATE_STYLES[state]}
-      label={kind === 'total' ? stateLabel : `${stateLabel} · ${t(`billing.amounts.${kind}`)}`}
+      label={kind === 'total' ? stateLabel : combinedLabel}
       amountPaise={amountPaise}
       caption={formatPeriod(t, formatters, invoice)}
     />
