@@ -46,6 +46,53 @@ test('a payment recorded offline is in the ledger once, before and after it sync
   await expect(paymentRows).toHaveText([/₹500 due$/]);
 });
 
+test('records the next payment in two taps, with the mode of the one before', async ({
+  app,
+  owner,
+}) => {
+  await createCustomer(owner, { openingBalancePaise: 438_000 });
+  await createCustomer(owner, { name: 'Amit Shah', openingBalancePaise: 229_500 });
+  await app.open(owner);
+  await app.openTab('More');
+  await app.pressButton(/^Payments/);
+  await app.pressButton('Record payment');
+  await app.page.getByRole('searchbox').fill('AMIT RAMESH SHAH');
+  await app.pressButton(/Amit Shah/);
+  await selectOption(app, 'UPI');
+  await app.pressButton('Save');
+  await expect(app.page.getByRole('searchbox')).toBeFocused();
+
+  await app.page.keyboard.type('4380');
+  await app.pressButton(/Asha Patil/);
+  await app.pressButton('Save');
+
+  await expect(app.getText('₹4,380 saved')).toBeVisible();
+  await expect
+    .poll(async () => (await owner.api.get('/payments')).data.items)
+    .toMatchObject([
+      { customerName: 'Asha Patil', amountPaise: 438_000, mode: 'upi' },
+      { customerName: 'Amit Shah', amountPaise: 229_500, mode: 'upi' },
+    ]);
+  expect(await listAccessibilityViolations(app.page)).toEqual([]);
+});
+
+test('reverses one of two payments that two phones recorded', async ({ app, owner }) => {
+  const { customer, route } = await createStop(owner, {
+    customer: { openingBalancePaise: 50_000 },
+  });
+  const payment = { customerId: customer.id, amountPaise: 50_000 };
+  await recordPayment(owner, payment);
+  await recordPayment(await createMember(owner, { routeIds: [route.id] }), payment);
+  await app.open(owner);
+  await app.pressButton('Review');
+
+  await app.getButton('Reverse this one').last().click();
+  await app.pressButton('Reverse payment');
+
+  await expect(app.getButton('Keep both')).toBeHidden();
+  await expect.poll(() => getBalancePaise(owner, customer.id)).toBe(0);
+});
+
 test('reverses a mistyped payment from the payment list', async ({ app, owner }) => {
   const customer = await createCustomer(owner, { openingBalancePaise: 150_000 });
   await recordPayment(owner, { customerId: customer.id, amountPaise: 1_000_000 });

@@ -106,6 +106,16 @@ export function formatBalance(t: TFunction, balancePaise: number): string {
 
 export type RunningAccount = Pick<Customer, 'balancePaise' | 'unbilledPaise'>;
 
+export type ReceiptValues = Pick<Payment, 'amountPaise' | 'roundOffPaise' | 'mode' | 'date'>;
+
+/** A member with `view_dues` alone has no `unbilledPaise`, and does not know the size of an advance. */
+export function getVisibleBalancePaise({
+  balancePaise,
+  unbilledPaise,
+}: RunningAccount): number | null {
+  return balancePaise !== null && unbilledPaise === null ? Math.max(0, balancePaise) : balancePaise;
+}
+
 export interface LabeledAmount {
   label: string;
   amount: string;
@@ -214,10 +224,11 @@ export function buildReminderMessage(
 export function buildReceiptMessage(
   context: MessageContext,
   customer: CustomerAccount & RunningAccount,
-  payment: Pick<Payment, 'amountPaise' | 'mode' | 'date'>,
+  payment: ReceiptValues,
 ): string {
   const { t, formatters } = context;
-  const { name, balancePaise, unbilledPaise } = customer;
+  const { name, unbilledPaise } = customer;
+  const balancePaise = getVisibleBalancePaise(customer);
   const receipt = t('payments.receiptMessage', {
     amount: formatRupees(payment.amountPaise),
     mode: t(`common.paymentModes.${payment.mode}`),
@@ -227,5 +238,8 @@ export function buildReceiptMessage(
     ? formatLabeledAmounts(listRunningAmounts(t, customer))
     : balancePaise !== null &&
       t('payments.receiptBalance', { balance: formatBalance(t, balancePaise) });
-  return composeMessage(context, name, [[receipt, balance]]);
+  const roundOff =
+    payment.roundOffPaise > 0 &&
+    formatAmountLine(t('ledger.reasons.round_off'), payment.roundOffPaise);
+  return composeMessage(context, name, [[receipt, roundOff, balance]]);
 }

@@ -193,20 +193,38 @@ const voidInvoice: Action = async (scenario, account) => {
   }
 };
 
-/** Mostly backdated, and often more than is owed. */
-const addPayment: Action = async (scenario, account) => {
+/** Mostly backdated. With `asksForRoundOff`, dues of up to ₹10 that the payment leaves are waived. */
+async function payAmount(
+  scenario: Scenario,
+  account: Account,
+  amountPaise: number,
+  asksForRoundOff: boolean,
+): Promise<void> {
   const { phone, random, today } = scenario;
-  const payment = {
-    date: random.pickItem(listDates(START_DATE, today)),
-    amountPaise: random.getInteger(1, 80_000),
-  };
+  const payment = { date: random.pickItem(listDates(START_DATE, today)), amountPaise };
+  const requestedPaise = asksForRoundOff ? calculateBalancePaise(account) - amountPaise : 0;
   const id = await phone.run(recordPayment, {
     ...payment,
     customerId: account.customerId,
     mode: 'cash',
+    roundOffPaise: requestedPaise,
   });
-  account.payments.push({ ...payment, id });
+  account.payments.push({
+    ...payment,
+    id,
+    roundOffPaise: requestedPaise <= 1000 ? requestedPaise : 0,
+  });
   await checkCustomer(scenario, account);
+}
+
+/** Often more than is owed. */
+const addPayment: Action = (scenario, account) =>
+  payAmount(scenario, account, scenario.random.getInteger(1, 80_000), false);
+
+const addShortPayment: Action = async (scenario, account) => {
+  const amountPaise =
+    calculateBalancePaise(account) - scenario.random.pickItem([50, 700, 1000, 1001]);
+  if (amountPaise > 0) await payAmount(scenario, account, amountPaise, true);
 };
 
 const reversePayment: Action = async ({ phone, random }, account) => {
@@ -236,7 +254,8 @@ export const ACTIONS: [Action, number][] = [
   [billMonth, 4],
   [correctLine, 5],
   [voidInvoice, 2],
-  [addPayment, 3],
-  [reversePayment, 1],
+  [addPayment, 2],
+  [addShortPayment, 3],
+  [reversePayment, 2],
   [addDiscount, 1],
 ];

@@ -14,6 +14,7 @@ import {
   listLines,
   listMonthInvoices,
   listMonthLines,
+  listRoundOffs,
   sumAmounts,
   sumCorrections,
   sumSubtotals,
@@ -143,7 +144,7 @@ function calculateLedgerClosingPaise(
 
 export async function checkReportAndExports(scenario: Scenario, month: string): Promise<void> {
   const { phone, accounts, products } = scenario;
-  const { sales, collections, dues } = await phone.runtime.api.get('/reports/month', {
+  const { sales, collections, ledger, dues } = await phone.runtime.api.get('/reports/month', {
     query: { month },
   });
   const sumAccounts = (getValue: (account: Account) => number): number =>
@@ -170,6 +171,7 @@ export async function checkReportAndExports(scenario: Scenario, month: string): 
   );
   assert.equal(sumAmounts(sales.byDay), sales.totalPaise);
   assert.equal(collections.totalPaise, sumAmounts(payments));
+  assert.equal(ledger.roundOffPaise, sumAmounts(listRoundOffs({ payments })));
   assert.equal(
     dues.totalPaise,
     sumAccounts((account) => Math.max(0, getClosingPaise(account))),
@@ -199,10 +201,9 @@ export async function checkReportAndExports(scenario: Scenario, month: string): 
     sumColumnPaise(await downloadRows(scenario, 'invoices', month), 'Amount'),
     sales.billedPaise,
   );
-  assert.equal(
-    sumColumnPaise(await downloadRows(scenario, 'payments', month), 'Amount'),
-    collections.totalPaise,
-  );
+  const paymentRows = await downloadRows(scenario, 'payments', month);
+  assert.equal(sumColumnPaise(paymentRows, 'Amount'), collections.totalPaise);
+  assert.equal(sumColumnPaise(paymentRows, 'Round-off'), ledger.roundOffPaise);
   for (const account of accounts) {
     assert.equal(
       calculateLedgerClosingPaise(

@@ -34,7 +34,7 @@ export interface Account {
   /** Without void invoices. */
   invoices: ModelInvoice[];
   /** Without reversed payments. */
-  payments: (DatedAmount & { id: string })[];
+  payments: (DatedAmount & { id: string; roundOffPaise: number })[];
   discounts: DatedAmount[];
 }
 
@@ -107,6 +107,10 @@ export function calculateMonthPaise(account: Account, month: string): number {
   );
 }
 
+export function listRoundOffs({ payments }: Pick<Account, 'payments'>): DatedAmount[] {
+  return payments.map(({ date, roundOffPaise }) => ({ date, amountPaise: roundOffPaise }));
+}
+
 export function calculateBalancePaise(account: Account, asOfDate = '9999-12-31'): number {
   const sumUntilDate = (entries: readonly DatedAmount[]): number =>
     sumAmounts(entries.filter(({ date }) => date <= asOfDate));
@@ -120,7 +124,10 @@ export function calculateBalancePaise(account: Account, asOfDate = '9999-12-31')
       .flatMap((line) => line.corrections)
       .map((entry) => ({ ...entry, date: entry.postedDate })),
   ];
-  return sumUntilDate(debits) - sumUntilDate([...account.payments, ...account.discounts]);
+  return (
+    sumUntilDate(debits) -
+    sumUntilDate([...account.payments, ...listRoundOffs(account), ...account.discounts])
+  );
 }
 
 /** Credits settle the oldest period first, so what is owed belongs to the latest periods. */

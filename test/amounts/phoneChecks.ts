@@ -61,7 +61,12 @@ export async function checkCustomer(scenario: Scenario, account: Account): Promi
   assert.equal(customer.balancePaise, balancePaise);
   assert.equal(customer.unbilledPaise, unbilledPaise);
 
-  const payment = { amountPaise: 100, mode: 'cash', date: scenario.today } as const;
+  const payment = {
+    amountPaise: 100,
+    roundOffPaise: 0,
+    mode: 'cash',
+    date: scenario.today,
+  } as const;
   const receipt = buildReceiptMessage(MESSAGE_CONTEXT, customer, payment).replace('No dues', '₹0');
   assert.equal(
     parseLastAmount(receipt, 'To pay|Advance left|balance now'),

@@ -125,10 +125,10 @@ describe('GST', () => {
 
 describe('UPI QR code', () => {
   it('decodes to the payee and the total', async () => {
-    const pdf = await renderPdf(buildInvoice({ seller: UPI_SELLER, previousDuePaise: 20_050 }));
+    const invoice = buildInvoice({ seller: UPI_SELLER, previousDuePaise: 20_050 });
 
-    expect(await scanQrCode(pdf)).toBe(
-      `upi://pay?pa=gokul@okbank&pn=Gokul%20Dairy&am=2000.50&cu=INR&tn=${getCustomerCode(buildInvoice().customerId)}%20Bill%20GD-2611-0001`,
+    expect(await scanQrCode(await renderPdf(invoice))).toBe(
+      `upi://pay?pa=gokul@okbank&pn=Gokul%20Dairy&am=2000.50&cu=INR&tn=${getCustomerCode(invoice.customerId)}%20Bill%20GD-2611-0001`,
     );
   });
 

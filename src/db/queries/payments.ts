@@ -14,7 +14,7 @@ export interface NamedPayment extends Omit<Payment, 'distinctFromIds'> {
 async function selectPayments(
   reader: Reader,
   condition: string,
-  value: string,
+  ...params: (string | null)[]
 ): Promise<NamedPayment[]> {
   const rows = await reader.getAll<NamedPayment & { effectCount: number }>(
     `SELECT payments.*, customers.name AS customerName,
@@ -26,7 +26,7 @@ async function selectPayments(
      LEFT JOIN members ON members.id = payments.recordedBy
      WHERE ${condition}
      ORDER BY payments.date DESC, payments.createdAt DESC`,
-    [value],
+    params,
   );
   return rows.map(({ effectCount, ...payment }) => ({ ...payment, isUnsynced: effectCount > 0 }));
 }
@@ -38,6 +38,19 @@ export function listRecentPayments(reader: Reader, fromDate: string): Promise<Na
 
 export function listCustomerPayments(reader: Reader, customerId: string): Promise<NamedPayment[]> {
   return selectPayments(reader, 'payments.customerId = ?', customerId);
+}
+
+/** The payments of this customer, and those with this reference. */
+export function listRelatedPayments(
+  reader: Reader,
+  { customerId, referenceKey }: Pick<Payment, 'customerId' | 'referenceKey'>,
+): Promise<NamedPayment[]> {
+  return selectPayments(
+    reader,
+    'payments.customerId = ? OR referenceKey = ?',
+    customerId,
+    referenceKey,
+  );
 }
 
 function listCashPayments(reader: Reader, date: string): Promise<NamedPayment[]> {

@@ -1,61 +1,95 @@
-import { indexById, sumBy } from '@domain/collections';
-import type { Customer } from '@domain/customer';
-import { getCustomerSearchTexts } from '@domain/search/searchIndex';
+import { sumBy } from '@domain/collections';
+import { getCustomerSearchTexts, type SearchTexts } from '@domain/search/searchIndex';
+import type { UseQueryResult } from '@tanstack/react-query';
 
-import { listCustomersWithDues } from '../../db/queries/customers';
-import type { QueryState } from '../useFocusedQueryOptions';
+import {
+  listCollectionStops,
+  listDebtors,
+  listDueRoutes,
+  listPendingClaims,
+  type CollectionStop,
+  type Debtor,
+  type DueRoute,
+  type NamedClaim,
+  type RouteFilter,
+} from '../../db/queries/dues';
+import type { QueryState, ScreenQueryOptions } from '../useFocusedQueryOptions';
 import { useLocalQuery } from '../useLocalQuery';
 import { useSearchResults, useServerSearchText } from '../useSearchResults';
 import { usePagedServerQuery } from '../useServerQuery';
+import { useToday } from '../useToday';
+
+export type { CollectionStop, Debtor, DueRoute, NamedClaim, RouteFilter };
 
 export const DUE_SORT_ORDERS = ['amount', 'age'] as const;
 export type DueSortOrder = (typeof DUE_SORT_ORDERS)[number];
 
-export interface DueItem {
-  customer: Customer;
+export interface DueItem extends Debtor {
   oldestDueDate?: string;
 }
 
 interface Dues {
   query: QueryState<unknown>;
-  items: DueItem[];
+  items: readonly DueItem[];
   totalPaise: number;
   customerCount: number;
   loadMore?: () => void;
 }
 
-const NO_CUSTOMERS: Customer[] = [];
+const NO_DEBTORS: Debtor[] = [];
+
+export function getDebtorSearchTexts({ customer }: Pick<Debtor, 'customer'>): SearchTexts {
+  return getCustomerSearchTexts(customer);
+}
+
+export function useDebtors(routeId: RouteFilter): UseQueryResult<Debtor[]> {
+  // In an array, a query key would not tell undefined from null.
+  return useLocalQuery(['debtors', { routeId }], (reader) => listDebtors(reader, routeId), {
+    keepsPreviousData: true,
+  });
+}
 
 /** Balances are on the phone, so sorting by amount works offline. Ages need the server's ledger. */
-export function useDues(sortOrder: DueSortOrder, searchText: string): Dues {
-  const localQuery = useLocalQuery(['customersWithDues'], listCustomersWithDues);
-  const customers = localQuery.data ?? NO_CUSTOMERS;
-  const matchingCustomers = useSearchResults(customers, searchText, getCustomerSearchTexts);
-  const search = useServerSearchText(searchText);
+export function useDues(sortOrder: DueSortOrder, searchText: string, routeId: RouteFilter): Dues {
+  const localQuery = useDebtors(routeId);
+  const debtors = localQuery.data ?? NO_DEBTORS;
+  const matchingDebtors = useSearchResults<Debtor>(debtors, searchText, getDebtorSearchTexts);
+  const filter = { search: useServerSearchText(searchText), routeId: routeId ?? undefined };
   const duesByAge = usePagedServerQuery(
-    ['duesByAge', search],
-    (api, cursor) => api.get('/dues', { query: { sort: 'age', search, cursor } }),
+    ['duesByAge', filter],
+    (api, cursor) => api.get('/dues', { query: { ...filter, sort: 'age', cursor } }),
     {
       enabled: sortOrder === 'age',
       keepsPreviousData: true,
     },
   );
   const totals = {
-    totalPaise: sumBy(customers, (customer) => customer.balancePaise ?? 0),
-    customerCount: customers.length,
+    totalPaise: sumBy(debtors, ({ customer }) => customer.balancePaise ?? 0),
+    customerCount: debtors.length,
   };
 
-  if (sortOrder === 'amount') {
-    return {
-      ...totals,
-      query: localQuery,
-      items: matchingCustomers.map((customer) => ({ customer })),
-    };
-  }
-  const customersById = indexById(customers);
+  if (sortOrder === 'amount') return { ...totals, query: localQuery, items: matchingDebtors };
+  const debtorsById = new Map(debtors.map((debtor) => [debtor.customer.id, debtor]));
   const items = duesByAge.items.flatMap(({ customerId, oldestDueDate }) => {
-    const customer = customersById.get(customerId);
-    return customer ? { customer, oldestDueDate } : [];
+    const debtor = debtorsById.get(customerId);
+    return debtor ? { ...debtor, oldestDueDate } : [];
   });
   return { ...totals, ...duesByAge, items };
+}
+
+/** The routes on which somebody owes money, or has paid today. */
+export function useDueRoutes(): UseQueryResult<DueRoute[]> {
+  const today = useToday();
+  return useLocalQuery(['dueRoutes', today], (reader) => listDueRoutes(reader, today));
+}
+
+export function useCollectionStops(routeId: string | null): UseQueryResult<CollectionStop[]> {
+  const today = useToday();
+  return useLocalQuery(['collectionStops', routeId, today], (reader) =>
+    listCollectionStops(reader, { routeId, today }),
+  );
+}
+
+export function usePendingClaims(options?: ScreenQueryOptions): UseQueryResult<NamedClaim[]> {
+  return useLocalQuery(['pendingClaims'], listPendingClaims, options);
 }

@@ -9,6 +9,8 @@ import { useServerMutation, type ServerMutation } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';
 import { usePermission } from '../useSession';
 import { listAllPages, MAX_PAGE_SIZE } from './allPages';
+import { usePendingClaims } from './dues';
+import { useDuplicatePairs } from './payments';
 
 export type ReviewItem = ResponseBody<'/reviews'>['items'][number];
 
@@ -32,7 +34,9 @@ export function usePendingReviewCount(): number {
     (api) => api.get('/reviews', { query: { limit: 1 } }),
     { enabled },
   );
-  return enabled && data ? data.pendingCount : 0;
+  const { data: claims = [] } = usePendingClaims({ enabled });
+  const { data: pairs = [] } = useDuplicatePairs({ enabled });
+  return enabled ? (data?.pendingCount ?? 0) + claims.length + pairs.length : 0;
 }
 
 /** What became of the member's own items, by `clientId`. Undefined until it has loaded. */

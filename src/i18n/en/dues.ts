@@ -15,4 +15,28 @@ export const dues = {
     'A gentle reminder: *{{amount}}* is due. Please ignore this if you have already paid.',
   emptyTitle: 'Nobody owes you anything',
   emptyMessage: 'Customers with an unpaid final bill appear here.',
+  remindedOn: 'Reminded: {{date}}',
+  reminders: {
+    title: 'Send reminders',
+    open: 'Remind',
+    progress: '{{remindedCount}} of {{totalCount}} reminded',
+    statuses: {
+      pending: 'Not reminded yet',
+      skipped: 'Skipped',
+      claimed: 'Says paid by UPI',
+      noPhone: 'No mobile number',
+    },
+  },
+  collect: {
+    title: 'Collect',
+    progress: '{{visitedCount}} of {{stopCount}} done',
+    paidToday: '{{amount}} paid today',
+    full: 'Full {{amount}}',
+    part: 'Part',
+    defer: 'Come later',
+    reopen: 'Collect now',
+    paid: 'Paid {{amount}}',
+    deferred: 'Said come later · {{date}}',
+    emptyTitle: 'Nothing to collect',
+  },
 };

@@ -53,7 +53,7 @@ export const sync: typeof source = {
     holiday: 'छुट्टी का दिन',
     delivery: 'डिलीवरी',
     payment: 'जमा',
-    paymentClaim: 'UPI से दिया, ऐसा कहा',
+    paymentClaim: 'कहा, UPI से दिया',
     dueFollowUp: 'याद दिलाना या बाद में आना',
     returnableTxn: 'खाली बर्तन',
     depositEntry: 'डिपॉज़िट',

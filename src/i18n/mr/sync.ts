@@ -53,7 +53,7 @@ export const sync: typeof source = {
     holiday: 'सुट्टीचा दिवस',
     delivery: 'डिलिव्हरी',
     payment: 'जमा',
-    paymentClaim: 'UPI ने भरले म्हणतात',
+    paymentClaim: 'UPI केले म्हणतात',
     dueFollowUp: 'आठवण किंवा नंतर या',
     returnableTxn: 'रिकामी भांडी',
     depositEntry: 'डिपॉझिट',

@@ -61,6 +61,12 @@ function MonthTotals({ summary }: { summary: MonthSummary }): ReactElement {
               onPress={() => navigation.navigate('Dues')}
             />
           </Row>
+          {summary.roundOffPaise > 0 && (
+            <LabelValueRow
+              label={t('ledger.reasons.round_off')}
+              value={formatRupees(-summary.roundOffPaise)}
+            />
+          )}
           {summary.correctionPaise !== 0 && (
             <LabelValueRow
               label={t('billing.totals.corrections')}

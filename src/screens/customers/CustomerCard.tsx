@@ -51,7 +51,7 @@ export const CustomerCard = memo(function CustomerCard({
         )}
         {!customer.active && <StatusTag label={t('common.inactive')} tone="neutral" />}
       </Fill>
-      {canViewBilling && customer.balancePaise !== null && (
+      {customer.balancePaise !== null && (canViewBilling || customer.balancePaise > 0) && (
         <BalanceText balancePaise={customer.balancePaise} />
       )}
     </CardContainer>

@@ -9,7 +9,9 @@ import { useTranslation } from 'react-i18next';
 
 import {
   ActionMenuSheet,
+  Button,
   EmptyListMessage,
+  Fill,
   MetricTile,
   QueryContent,
   Row,
@@ -23,7 +25,7 @@ import {
 } from '../../components';
 import {
   useAsyncAction,
-  useCustomerMessage,
+  useFormatters,
   useMember,
   useServerRefresh,
   useSyncOnMount,
@@ -31,13 +33,17 @@ import {
 } from '../../hooks';
 import {
   DUE_SORT_ORDERS,
+  useDueRoutes,
   useDues,
   type DueItem,
   type DueSortOrder,
+  type RouteFilter,
 } from '../../hooks/queries/dues';
-import { buildReminderMessage } from '../../i18n/customerMessages';
 import { listAllowedModes } from '../payments/PaymentForm';
+import { formatAddress } from '../shared/displayText';
 import { DueCard } from './DueCard';
+import { RouteChips } from './RouteChips';
+import { useReminder } from './useReminder';
 
 function DueActionsSheet({
   customer,
@@ -81,26 +87,56 @@ export function DuesScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const refresh = useServerRefresh();
-  const openMessage = useCustomerMessage();
+  const navigation = useNavigation();
+  const { formatRelativeDate } = useFormatters();
+  const openReminder = useReminder();
+  const { data: routes = [] } = useDueRoutes();
+  const [routeId, setRouteId] = useState<RouteFilter>();
   const { run, error } = useAsyncAction();
   const [sortOrder, setSortOrder] = useState<DueSortOrder>('amount');
   const [searchText, setSearchText] = useState('');
   const [selectedCustomer, setSelectedCustomer] = useState<Customer | null>(null);
-  const { query, items, totalPaise, customerCount, loadMore } = useDues(sortOrder, searchText);
+  const { query, items, totalPaise, customerCount, loadMore } = useDues(
+    sortOrder,
+    searchText,
+    routeId,
+  );
   useSyncOnMount();
 
   function describeDue({ customer, oldestDueDate }: DueItem): string {
-    if (!oldestDueDate) return customer.addressLine;
+    if (!oldestDueDate) return formatAddress(customer);
     const dayCount = countDaysBetween(oldestDueDate, today);
     return dayCount > 0 ? t('dues.age', { count: dayCount }) : t('dues.sinceToday');
   }
 
-  function openReminder(customer: Customer): Promise<void> {
-    return run(() => openMessage(customer, (context) => buildReminderMessage(context, customer)));
+  function describeFollowUp({ claim, remindedDate }: DueItem): string | undefined {
+    if (claim) return t('payments.claim.summary', { amount: formatRupees(claim.amountPaise) });
+    return remindedDate && t('dues.remindedOn', { date: formatRelativeDate(remindedDate) });
   }
 
+  const footer = customerCount > 0 && (
+    <>
+      <SharingErrorNotice error={error} />
+      <Row align="stretch">
+        <Button
+          label={t('dues.reminders.open')}
+          icon="logo-whatsapp"
+          variant="secondary"
+          onPress={() => navigation.navigate('Reminders', { routeId })}
+        />
+        <Fill>
+          <Button
+            label={t('dues.collect.title')}
+            icon="walk-outline"
+            onPress={() => navigation.navigate('Collect', { routeId })}
+          />
+        </Fill>
+      </Row>
+    </>
+  );
   const header = customerCount > 0 && (
     <>
+      <RouteChips hasAllOption routes={routes} value={routeId} onChange={setRouteId} />
       <Row>
         <MetricTile tone="warning" label={t('dues.total')} value={formatRupees(totalPaise)} />
         <MetricTile label={t('dues.customerCount')} value={formatNumber(customerCount)} />
@@ -130,11 +166,7 @@ export function DuesScreen(): ReactElement {
     );
 
   return (
-    <ScreenLayout
-      title={t('dues.title')}
-      footer={error ? <SharingErrorNotice error={error} /> : null}
-      isScrollable={false}
-    >
+    <ScreenLayout title={t('dues.title')} footer={footer} isScrollable={false}>
       <VirtualList
         header={header}
         data={items}
@@ -142,9 +174,9 @@ export function DuesScreen(): ReactElement {
         renderItem={({ item }) => (
           <DueCard
             customer={item.customer}
-            description={describeDue(item)}
+            description={[describeDue(item), describeFollowUp(item)].filter(Boolean).join('\n')}
             onPress={() => setSelectedCustomer(item.customer)}
-            onRemind={() => void openReminder(item.customer)}
+            onRemind={() => void run(() => openReminder(item.customer))}
           />
         )}
         empty={<QueryContent query={query}>{() => emptyMessage}</QueryContent>}

@@ -64,6 +64,7 @@ export function LedgerTab({ customerId, header }: LedgerTabProps): ReactElement 
         date,
         mode,
         amountPaise: row.creditPaise,
+        roundOffPaise: row.paymentRoundOffPaise ?? 0,
         reference: row.note,
         isReversed,
       });

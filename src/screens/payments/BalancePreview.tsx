@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, LabelValueRow } from '../../components';
-import { formatBalance, type RunningAccount } from '../../i18n/customerMessages';
+import {
+  formatBalance,
+  getVisibleBalancePaise,
+  type RunningAccount,
+} from '../../i18n/customerMessages';
 import { RunningAmounts } from '../shared/RunningAmounts';
 
 interface BalancePreviewProps {
@@ -20,17 +24,19 @@ export function BalancePreview({
   const { t } = useTranslation();
   const balancePaise = getRunningBalancePaise(customer);
   if (balancePaise === null) return null;
+  const formatVisibleBalance = (amountPaise: number): string =>
+    formatBalance(t, getVisibleBalancePaise({ ...customer, balancePaise: amountPaise }) ?? 0);
   return (
     <Column gap="xs">
       {customer.unbilledPaise ? (
         <RunningAmounts customer={customer} />
       ) : (
-        <LabelValueRow label={t('ledger.balanceNow')} value={formatBalance(t, balancePaise)} />
+        <LabelValueRow label={t('ledger.balanceNow')} value={formatVisibleBalance(balancePaise)} />
       )}
       {Boolean(changePaise) && (
         <LabelValueRow
           label={t('ledger.balanceAfter')}
-          value={formatBalance(t, balancePaise + changePaise)}
+          value={formatVisibleBalance(balancePaise + changePaise)}
           tone="primary"
         />
       )}

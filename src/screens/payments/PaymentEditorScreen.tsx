@@ -4,27 +4,21 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, CardContainer, QueryScreen, ScreenLayout } from '../../components';
-import { useService } from '../../hooks';
 import { useCustomers } from '../../hooks/queries/customers';
-import { useDevice } from '../../lib/DeviceContext';
-import { recordPayment } from '../../services/ledger';
 import type { StackScreenProps } from '../shared/params';
 import { BalancePreview } from './BalancePreview';
-import { PaymentForm, type PaymentValues } from './PaymentForm';
+import { PayerSearch } from './PayerSearch';
+import { PaymentForm } from './PaymentForm';
 import { PaymentHero } from './PaymentSheet';
 import { ReceiptButton } from './ReceiptButton';
+import type { SavedPayment } from './usePaymentForm';
 
 interface PaymentConfirmationProps {
   customer: Customer;
-  payment: PaymentValues;
-  onRecordAnother?: () => void;
+  payment: SavedPayment;
 }
 
-function PaymentConfirmation({
-  customer,
-  payment,
-  onRecordAnother,
-}: PaymentConfirmationProps): ReactElement {
+function PaymentConfirmation({ customer, payment }: PaymentConfirmationProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const footer = (
@@ -41,43 +35,21 @@ function PaymentConfirmation({
           <BalancePreview customer={customer} />
         </CardContainer>
       )}
-      {onRecordAnother && (
-        <Button
-          label={t('payments.recordAnother')}
-          icon="add"
-          variant="ghost"
-          onPress={onRecordAnother}
-        />
-      )}
     </ScreenLayout>
   );
 }
 
 export function PaymentEditorScreen({ route }: StackScreenProps<'PaymentEditor'>): ReactElement {
   const { t } = useTranslation();
-  const device = useDevice();
-  const defaults = route.params ?? {};
-  const savePayment = useService(recordPayment);
-  const customersQuery = useCustomers(defaults.customerId);
-  const [savedPayment, setSavedPayment] = useState<PaymentValues | null>(null);
-
-  async function submitPayment(values: PaymentValues): Promise<void> {
-    await savePayment(values);
-    device.triggerHaptic('success');
-    setSavedPayment(values);
-  }
+  const { customerId, ...defaults } = route.params ?? {};
+  const customersQuery = useCustomers(customerId);
+  const [savedPayment, setSavedPayment] = useState<SavedPayment | null>(null);
 
   function renderStep(customers: Customer[]): ReactElement {
-    const customer = customers.find(({ id }) => id === savedPayment?.customerId);
-    if (!savedPayment || !customer)
-      return <PaymentForm customers={customers} defaults={defaults} onSubmit={submitPayment} />;
-    return (
-      <PaymentConfirmation
-        customer={customer}
-        payment={savedPayment}
-        onRecordAnother={defaults.customerId ? undefined : () => setSavedPayment(null)}
-      />
-    );
+    const customer = customers.find(({ id }) => id === customerId);
+    if (!customer) return <PayerSearch customers={customers} />;
+    if (savedPayment) return <PaymentConfirmation customer={customer} payment={savedPayment} />;
+    return <PaymentForm customer={customer} defaults={defaults} onSaved={setSavedPayment} />;
   }
 
   return (

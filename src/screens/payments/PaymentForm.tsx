@@ -1,11 +1,9 @@
-import type { Customer } from '@domain/customer';
 import { PAYMENT_MODES, type PaymentMode } from '@domain/enums';
-import { listPaymentPermissions, paymentPayloadSchema } from '@domain/payment';
+import { formatRupees } from '@domain/money';
+import { listPaymentPermissions } from '@domain/payment';
 import { hasPermission, type MemberAccess } from '@domain/permissions';
-import { useMemo, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 
 import {
   Button,
@@ -14,14 +12,15 @@ import {
   FormChoiceField,
   FormDateField,
   FormScreen,
-  FormSelectField,
+  FormSheet,
   FormTextField,
-  useZodForm,
+  SwitchRow,
 } from '../../components';
 import { useMember, useToday } from '../../hooks';
 import { formatAddress } from '../shared/displayText';
 import { BalancePreview } from './BalancePreview';
 import { useDueOptions } from './useDueOptions';
+import { usePaymentForm, type PaymentFormOptions, type PaymentFormState } from './usePaymentForm';
 
 export function listAllowedModes(member: MemberAccess): PaymentMode[] {
   return PAYMENT_MODES.filter((mode) =>
@@ -29,82 +28,53 @@ export function listAllowedModes(member: MemberAccess): PaymentMode[] {
   );
 }
 
-const paymentFormSchema = paymentPayloadSchema.omit({ id: true });
-export type PaymentValues = z.output<typeof paymentFormSchema>;
-
-interface PaymentFormProps {
-  customers: readonly Customer[];
-  /** With a `customerId`, the customer cannot be changed. */
-  defaults: { customerId?: string; mode?: PaymentMode };
-  onSubmit: (values: PaymentValues) => Promise<void>;
+function AmountFields({ state }: { state: PaymentFormState }): ReactElement {
+  const { t } = useTranslation();
+  const { form, customer, amountPaise, offeredRoundOffPaise, roundOffPaise } = state;
+  const dueOptions = useDueOptions(customer);
+  const otherOptions = dueOptions.filter((option) => option.amountPaise !== amountPaise);
+  const isCustomAmount = Boolean(amountPaise) && otherOptions.length === dueOptions.length;
+  return (
+    <Column gap="sm">
+      <FormAmountField
+        autoFocus={!form.formState.defaultValues?.amountPaise}
+        control={form.control}
+        name="amountPaise"
+        label={t('common.amount')}
+      />
+      {offeredRoundOffPaise > 0 && (
+        <SwitchRow
+          label={t('payments.roundOffOffer', { amount: formatRupees(offeredRoundOffPaise) })}
+          value={roundOffPaise > 0}
+          onChange={state.setIsRoundedOff}
+        />
+      )}
+      <BalancePreview customer={customer} changePaise={-amountPaise - roundOffPaise} />
+      {!isCustomAmount &&
+        otherOptions.map((option) => (
+          <Button
+            key={option.value}
+            label={option.label}
+            variant="secondary"
+            size="compact"
+            onPress={() =>
+              form.setValue('amountPaise', option.amountPaise, {
+                shouldDirty: true,
+                shouldValidate: true,
+              })
+            }
+          />
+        ))}
+    </Column>
+  );
 }
 
-export function PaymentForm({ customers, defaults, onSubmit }: PaymentFormProps): ReactElement {
+function DetailFields({ form: { control } }: Pick<PaymentFormState, 'form'>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const modes = listAllowedModes(useMember());
-  const form = useZodForm(paymentFormSchema, {
-    mode: 'cash',
-    date: today,
-    reference: null,
-    ...defaults,
-  });
-  const { control } = form;
-  const [customerId, amountPaise] = useWatch({ control, name: ['customerId', 'amountPaise'] });
-  const customerOptions = useMemo(
-    () =>
-      customers.map((customer) => ({
-        value: customer.id,
-        label: customer.name,
-        description: formatAddress(customer),
-      })),
-    [customers],
-  );
-  const selectedCustomer = customers.find(({ id }) => id === customerId);
-  const dueOptions = useDueOptions(selectedCustomer);
-  const isCustomerFixed = defaults.customerId !== undefined;
-
   return (
-    <FormScreen
-      title={t('payments.record')}
-      subtitle={isCustomerFixed ? selectedCustomer?.name : undefined}
-      form={form}
-      onSubmit={onSubmit}
-    >
-      {!isCustomerFixed && (
-        <FormSelectField
-          control={control}
-          name="customerId"
-          label={t('common.customer')}
-          options={customerOptions}
-        />
-      )}
-      <Column gap="sm">
-        <FormAmountField
-          autoFocus={isCustomerFixed}
-          control={control}
-          name="amountPaise"
-          label={t('common.amount')}
-        />
-        {selectedCustomer && (
-          <BalancePreview customer={selectedCustomer} changePaise={-amountPaise} />
-        )}
-        {!amountPaise &&
-          dueOptions.map((option) => (
-            <Button
-              key={option.value}
-              label={option.label}
-              variant="secondary"
-              size="compact"
-              onPress={() =>
-                form.setValue('amountPaise', option.amountPaise, {
-                  shouldDirty: true,
-                  shouldValidate: true,
-                })
-              }
-            />
-          ))}
-      </Column>
+    <>
       <FormChoiceField
         control={control}
         name="mode"
@@ -119,6 +89,52 @@ export function PaymentForm({ customers, defaults, onSubmit }: PaymentFormProps)
         label={t('payments.reference')}
         hint={t('payments.referenceHint')}
       />
+    </>
+  );
+}
+
+export function PaymentForm(options: PaymentFormOptions): ReactElement {
+  const { t } = useTranslation();
+  const state = usePaymentForm(options);
+  return (
+    <FormScreen
+      title={t('payments.record')}
+      subtitle={options.customer.name}
+      form={state.form}
+      onSubmit={state.submitPayment}
+    >
+      <AmountFields state={state} />
+      <DetailFields form={state.form} />
+      {state.questionSheet}
     </FormScreen>
+  );
+}
+
+interface PaymentFormSheetProps extends PaymentFormOptions {
+  /** Asks only for the amount, which is cash received today. */
+  isCashOnly?: boolean;
+  onClose: () => void;
+}
+
+export function PaymentFormSheet({
+  isCashOnly = false,
+  onClose,
+  ...options
+}: PaymentFormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const state = usePaymentForm(options);
+  const { customer, form } = state;
+  return (
+    <FormSheet
+      title={isCashOnly ? t('routeRun.collectCash') : customer.name}
+      subtitle={isCashOnly ? customer.name : formatAddress(customer) || undefined}
+      form={form}
+      onSubmit={state.submitPayment}
+      onClose={onClose}
+    >
+      <AmountFields state={state} />
+      {!isCashOnly && <DetailFields form={form} />}
+      {state.questionSheet}
+    </FormSheet>
   );
 }

@@ -14,30 +14,37 @@ import {
 import { useFormatters, usePermission } from '../../hooks';
 import { useCustomers } from '../../hooks/queries/customers';
 import { useReversePayment } from '../../hooks/queries/payments';
+import type { ReceiptValues } from '../../i18n/customerMessages';
 import { ReceiptButton } from './ReceiptButton';
 
 interface PaymentHeroProps {
-  payment: Pick<Payment, 'amountPaise' | 'mode' | 'date'>;
+  payment: ReceiptValues;
   isReversed?: boolean;
 }
 
 export function PaymentHero({ payment, isReversed = false }: PaymentHeroProps): ReactElement {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
+  const details = [
+    t(`common.paymentModes.${payment.mode}`),
+    formatFullDate(payment.date),
+    payment.roundOffPaise > 0 &&
+      `${t('ledger.reasons.round_off')} ${formatRupees(payment.roundOffPaise)}`,
+  ];
   return (
     <AmountHero
       tone={isReversed ? 'neutral' : 'success'}
       icon={isReversed ? 'arrow-undo-outline' : 'checkmark-circle-outline'}
       label={t(isReversed ? 'payments.reversed' : 'payments.received')}
       amountPaise={payment.amountPaise}
-      caption={`${t(`common.paymentModes.${payment.mode}`)} · ${formatFullDate(payment.date)}`}
+      caption={details.filter(Boolean).join(' · ')}
     />
   );
 }
 
 export interface PaymentSummary extends Pick<
   Payment,
-  'id' | 'customerId' | 'amountPaise' | 'mode' | 'date' | 'reference'
+  'id' | 'customerId' | 'amountPaise' | 'roundOffPaise' | 'mode' | 'date' | 'reference'
 > {
   isReversed: boolean;
   reversalReason?: string | null;
@@ -54,12 +61,12 @@ export function PaymentSheet({
   const { t } = useTranslation();
   const showToast = useToast();
   const canManagePayments = usePermission('manage_payments');
-  const submitReversal = useReversePayment(payment.id);
+  const submitReversal = useReversePayment();
   const [isReversing, setIsReversing] = useState(false);
   const customer = useCustomers(payment.customerId).data?.[0];
 
   async function reverseWithReason(reason: string): Promise<void> {
-    await submitReversal({ reason });
+    await submitReversal({ id: payment.id, reason });
     showToast(t('payments.reversed'));
   }
 
@@ -67,7 +74,9 @@ export function PaymentSheet({
     return (
       <ReasonSheet
         title={t('payments.reverse.title')}
-        message={t('payments.reverse.message', { amount: formatRupees(payment.amountPaise) })}
+        message={t('payments.reverse.message', {
+          amount: formatRupees(payment.amountPaise + payment.roundOffPaise),
+        })}
         submitLabel={t('payments.reverse.label')}
         onSubmit={reverseWithReason}
         onClose={onClose}

@@ -1,18 +1,17 @@
 import type { Customer } from '@domain/customer';
-import type { Payment } from '@domain/payment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, SharingErrorNotice } from '../../components';
+import { Button, SharingErrorNotice, type ButtonProps } from '../../components';
 import { useAsyncAction, useCustomerMessage } from '../../hooks';
-import { buildReceiptMessage } from '../../i18n/customerMessages';
+import { buildReceiptMessage, type ReceiptValues } from '../../i18n/customerMessages';
 
-interface ReceiptButtonProps {
+interface ReceiptButtonProps extends Pick<ButtonProps, 'size'> {
   customer: Customer;
-  payment: Pick<Payment, 'amountPaise' | 'mode' | 'date'>;
+  payment: ReceiptValues;
 }
 
-export function ReceiptButton({ customer, payment }: ReceiptButtonProps): ReactElement {
+export function ReceiptButton({ customer, payment, size }: ReceiptButtonProps): ReactElement {
   const { t } = useTranslation();
   const openMessage = useCustomerMessage();
   const { run, error } = useAsyncAction();
@@ -28,6 +27,7 @@ export function ReceiptButton({ customer, payment }: ReceiptButtonProps): ReactE
         label={t('payments.sendReceipt')}
         icon={customer.phone ? 'logo-whatsapp' : 'share-social-outline'}
         variant="secondary"
+        size={size}
         onPress={() => void run(openReceipt)}
       />
     </>

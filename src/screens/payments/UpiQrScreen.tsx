@@ -14,6 +14,7 @@ import {
   ScreenLayout,
   SwitchRow,
   Typography,
+  useFormExit,
 } from '../../components';
 import { ChipGroup } from '../../components/inputs/ChipGroup';
 import { theme } from '../../constants/theme';
@@ -21,21 +22,76 @@ import { useBusiness, useMember, usePermission } from '../../hooks';
 import { CustomerDetailsLoader } from '../shared/CustomerDetailsLoader';
 import type { StackScreenProps } from '../shared/params';
 import { RunningAmounts } from '../shared/RunningAmounts';
+import { ClaimSheet } from './ClaimSheet';
 import { useDueOptions, type DueOption } from './useDueOptions';
 
 const QR_CODE_SIZE = 240;
 
-function QrCodeCard({ customer, upiId }: { customer: Customer; upiId: string }): ReactElement {
+function QrCodeFooter({
+  customer,
+  amountPaise,
+}: {
+  customer: Customer;
+  amountPaise: number | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<StackScreenProps<'UpiQr'>['navigation']>();
+  const exitForm = useFormExit();
+  const canManagePayments = usePermission('manage_payments');
+  const canCollectCash = usePermission('collect_cash');
+  const [isClaiming, setIsClaiming] = useState(false);
+  const paymentParams = {
+    customerId: customer.id,
+    mode: 'upi',
+    amountPaise: amountPaise ?? undefined,
+  } as const;
+  return (
+    <>
+      <Typography variant="caption" color="textSecondary" align="center">
+        {t(canManagePayments ? 'payments.upi.recordYourself' : 'payments.upi.ownerRecords')}
+      </Typography>
+      {canManagePayments && (
+        <Button
+          label={t('payments.record')}
+          onPress={() => navigation.replace('PaymentEditor', paymentParams)}
+        />
+      )}
+      {!canManagePayments && canCollectCash && (
+        <Button label={t('payments.claim.title')} onPress={() => setIsClaiming(true)} />
+      )}
+      {isClaiming && (
+        <ClaimSheet
+          customer={customer}
+          amountPaise={amountPaise}
+          onSaved={exitForm}
+          onClose={() => setIsClaiming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface QrCodePageProps {
+  customer: Customer;
+  upiId: string;
+  initialDue: DueOption['value'];
+}
+
+function QrCodePage({ customer, upiId, initialDue }: QrCodePageProps): ReactElement {
   const { t } = useTranslation();
   const payeeName = useBusiness().name;
   const [isAmountOpen, setIsAmountOpen] = useState(false);
-  const [selectedValue, setSelectedValue] = useState<DueOption['value']>();
+  const [selectedValue, setSelectedValue] = useState(initialDue);
   const dueOptions = useDueOptions(customer);
   const due = dueOptions.find(({ value }) => value === selectedValue) ?? dueOptions[0];
   const amountPaise = due && !isAmountOpen ? due.amountPaise : null;
 
   return (
-    <>
+    <ScreenLayout
+      title={t('payments.upi.title')}
+      subtitle={customer.name}
+      footer={<QrCodeFooter customer={customer} amountPaise={amountPaise} />}
+    >
       {dueOptions.length > 1 && !isAmountOpen && (
         <ChipGroup
           isScrollable
@@ -55,7 +111,13 @@ function QrCodeCard({ customer, upiId }: { customer: Customer; upiId: string }):
         )}
         <View accessible role="img" aria-label={t('payments.upi.title')} style={styles.qrCode}>
           <QRCode
-            value={buildUpiUri({ upiId, payeeName, amountPaise, note: customer.name })}
+            value={buildUpiUri({
+              upiId,
+              payeeName,
+              amountPaise,
+              customerId: customer.id,
+              note: customer.name,
+            })}
             size={QR_CODE_SIZE}
             quietZone={theme.spacing.xl}
           />
@@ -75,7 +137,7 @@ function QrCodeCard({ customer, upiId }: { customer: Customer; upiId: string }):
           onChange={setIsAmountOpen}
         />
       )}
-    </>
+    </ScreenLayout>
   );
 }
 
@@ -97,24 +159,10 @@ function NoUpiIdMessage(): ReactElement {
   );
 }
 
-export function UpiQrScreen({ navigation, route }: StackScreenProps<'UpiQr'>): ReactElement {
+export function UpiQrScreen({ route }: StackScreenProps<'UpiQr'>): ReactElement {
   const { t } = useTranslation();
-  const { customerId } = route.params;
+  const { customerId, isBilledOnly } = route.params;
   const { upiId } = useBusiness();
-  const canManagePayments = usePermission('manage_payments');
-  const footer = (
-    <>
-      <Typography variant="caption" color="textSecondary" align="center">
-        {t(canManagePayments ? 'payments.upi.recordYourself' : 'payments.upi.ownerRecords')}
-      </Typography>
-      {canManagePayments && (
-        <Button
-          label={t('payments.record')}
-          onPress={() => navigation.replace('PaymentEditor', { customerId, mode: 'upi' })}
-        />
-      )}
-    </>
-  );
 
   if (upiId === null) {
     return (
@@ -126,9 +174,11 @@ export function UpiQrScreen({ navigation, route }: StackScreenProps<'UpiQr'>): R
   return (
     <CustomerDetailsLoader customerId={customerId}>
       {({ customer }) => (
-        <ScreenLayout title={t('payments.upi.title')} subtitle={customer.name} footer={footer}>
-          <QrCodeCard customer={customer} upiId={upiId} />
-        </ScreenLayout>
+        <QrCodePage
+          customer={customer}
+          upiId={upiId}
+          initialDue={isBilledOnly ? 'billedDue' : 'fullDue'}
+        />
       )}
     </CustomerDetailsLoader>
   );

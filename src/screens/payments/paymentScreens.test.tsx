@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { getCustomerCode } from '@domain/customerCode';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { renderStackScreen } from '../../../test/support/render';
 import { buildCustomer, buildPayment, TODAY } from '../../../test/support/rowFactories';
-import { recordDepositEntry, recordPayment } from '../../services/ledger';
+import { recordClaim, recordDepositEntry, recordPayment } from '../../services/ledger';
 import { CashCollectedScreen } from './CashCollectedScreen';
 import { PaymentEditorScreen } from './PaymentEditorScreen';
 import { UpiQrScreen } from './UpiQrScreen';
@@ -67,6 +68,97 @@ describe('PaymentEditorScreen', () => {
   });
 });
 
+describe('a payment that is a little short', () => {
+  async function typeAmount(amountText: string) {
+    const app = await renderStackScreen(PaymentEditorScreen, { customerId }, { rows });
+    await userEvent.paste(await screen.findByLabelText('Amount'), amountText);
+    return app;
+  }
+
+  it('waives paise by default, and names them on the receipt', async () => {
+    const { device } = await typeAmount('1999.50');
+    await pressButton('Save');
+    await screen.findByLabelText('Balance now: No dues');
+
+    await pressButton('Send receipt');
+
+    expect(device.openUrl).toHaveBeenCalledWith(
+      expect.stringContaining(encodeURIComponent('Round-off: ₹0.50')),
+    );
+  });
+
+  it('only offers to waive rupees', async () => {
+    await typeAmount('1990');
+
+    expect(screen.getByText('Round off the remaining ₹10')).toBeOnTheScreen();
+    expect(screen.getByLabelText('After this: ₹10 due')).toBeOnTheScreen();
+  });
+
+  it('gets no offer past the limit', async () => {
+    await typeAmount('1989');
+
+    expect(screen.queryByText(/Round off/)).toBeNull();
+  });
+});
+
+describe('a possible duplicate', () => {
+  const payment = buildPayment({ customerId });
+  const params = { customerId, amountPaise: payment.amountPaise };
+
+  it.each([
+    ['Same payment, do not save', 'Save', []],
+    ['Different payment, save it', 'Done', [{ payload: { distinctFromIds: [payment.id] } }]],
+  ])('follows the answer %j', async (answer, nextButton, expectedItems) => {
+    const app = await renderStackScreen(PaymentEditorScreen, params, {
+      rows: { ...rows, payments: [payment] },
+    });
+    app.server.isReachable = false;
+
+    await pressButton('Save');
+    await pressButton(answer);
+
+    await screen.findByRole('button', { name: nextButton, busy: false });
+    expect(await app.listQueuedItems()).toMatchObject(expectedItems);
+  });
+
+  it("is found by its reference in the server's history", async () => {
+    const items = [{ ...payment, date: '2026-09-01', referenceKey: '412345678901' }];
+    const listMatches = jest.fn(() => ({ items }));
+    await renderStackScreen(PaymentEditorScreen, params, {
+      rows,
+      responses: { 'GET /payments/matches': listMatches },
+    });
+    await userEvent.paste(await screen.findByLabelText(/Reference/), 'UPI 4123 4567 8901');
+    await waitFor(() => expect(JSON.stringify(listMatches.mock.lastCall)).toContain('4123'));
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/1 Sep 2026/)).toBeOnTheScreen();
+  });
+
+  it('is not waited for when the server does not answer', async () => {
+    const responses = { 'GET /payments/matches': () => new Promise(() => {}) };
+    await renderStackScreen(PaymentEditorScreen, params, { rows, responses });
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Payment saved')).toBeOnTheScreen();
+  });
+});
+
+it("accepts a customer's claim with a typed UPI payment of its amount", async () => {
+  const values = { customerId, amountPaise: 200_000 };
+  const app = await renderStackScreen(PaymentEditorScreen, { ...values, mode: 'upi' }, { rows });
+  app.server.isReachable = false;
+  await act(() => app.run(recordClaim, { ...values, reference: null }));
+
+  await pressButton('Save');
+
+  await screen.findByText('Payment saved');
+  const [claim, payment] = await app.listQueuedItems();
+  expect(payment.payload.claimId).toBe(claim.payload.id);
+});
+
 describe('CashCollectedScreen', () => {
   it('counts unsynced cash, and not reversed, UPI or earlier payments', async () => {
     const payments = [
@@ -120,11 +212,13 @@ describe('CashCollectedScreen', () => {
 });
 
 describe('UpiQrScreen', () => {
+  const note = `${getCustomerCode(customerId)}%20Asha%20Patil`;
+
   it.each([
-    [200_000, 'upi://pay?pa=gokul@okbank&pn=Gokul%20Dairy&am=2000.00&cu=INR&tn=Asha%20Patil'],
-    [-5000, 'upi://pay?pa=gokul@okbank&pn=Gokul%20Dairy&cu=INR&tn=Asha%20Patil'],
-    [null, 'upi://pay?pa=gokul@okbank&pn=Gokul%20Dairy&cu=INR&tn=Asha%20Patil'],
-  ])('encodes balancePaise %j as %s', async (balancePaise, expectedUri) => {
+    [200_000, `upi://pay?pa=gokul@okbank&pn=Gokul%20Dairy&am=2000.00&cu=INR&tn=${note}`],
+    [-5000, `upi://pay?pa=gokul@okbank&pn=Gokul%20Dairy&cu=INR&tn=${note}`],
+    [null, `upi://pay?pa=gokul@okbank&pn=Gokul%20Dairy&cu=INR&tn=${note}`],
+  ])('encodes balancePaise %j', async (balancePaise, expectedUri) => {
     await renderStackScreen(
       UpiQrScreen,
       { customerId },

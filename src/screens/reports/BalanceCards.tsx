@@ -27,8 +27,17 @@ export function LedgerCard({
         value={formatRupees(ledger.openingPaise)}
       />
       <LabelValueRow label={t('reports.billsIssued')} value={formatRupees(ledger.invoicedPaise)} />
-      <LabelValueRow label={t('reports.adjustments')} value={formatRupees(ledger.adjustedPaise)} />
+      <LabelValueRow
+        label={t('reports.adjustments')}
+        value={formatRupees(ledger.adjustedPaise + ledger.roundOffPaise)}
+      />
       <LabelValueRow label={t('reports.collected')} value={formatRupees(-ledger.collectedPaise)} />
+      {ledger.roundOffPaise > 0 && (
+        <LabelValueRow
+          label={t('ledger.reasons.round_off')}
+          value={formatRupees(-ledger.roundOffPaise)}
+        />
+      )}
       <Divider />
       <LabelValueRow
         isEmphasized

@@ -3,6 +3,7 @@ import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'r
 import { useTranslation } from 'react-i18next';
 
 import {
+  Column,
   ConfirmationSheet,
   DoubleTapGuard,
   EmptyListMessage,
@@ -17,17 +18,28 @@ import {
   type DoubleTapGuardHandle,
 } from '../../components';
 import { useAsyncAction, useServerRefresh } from '../../hooks';
+import { usePendingClaims, type NamedClaim } from '../../hooks/queries/dues';
+import { useDuplicatePairs, type DuplicatePair } from '../../hooks/queries/payments';
 import { useDecideReview, useReviewItems, type ReviewItem } from '../../hooks/queries/reviews';
 import { AcceptAllSheet } from './AcceptAllSheet';
+import { ClaimCard, DuplicatePairCard } from './paymentCards';
 import { ReviewCard, type CardAction } from './ReviewCard';
 import {
   buildReviewRows,
   isConflict,
   isMoneyEntry,
   isSection,
+  type ReviewRow,
   type ReviewSection,
 } from './reviewRows';
 import { ReviewSectionHeader } from './ReviewSectionHeader';
+import { usePaymentDecisions } from './usePaymentDecisions';
+
+type ListItem = { id: string } & (
+  | { type: 'pair'; pair: DuplicatePair }
+  | { type: 'claim'; claim: NamedClaim }
+  | { type: 'section' | 'card'; row: ReviewRow }
+);
 
 export function NeedsReviewScreen(): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +56,21 @@ export function NeedsReviewScreen(): ReactElement {
   const guardRef = useRef<DoubleTapGuardHandle>(null);
   const query = useReviewItems();
   const rows = useMemo(() => buildReviewRows(query.data ?? []), [query.data]);
+
+  const { data: pairs = [] } = useDuplicatePairs();
+  const { data: claims = [] } = usePendingClaims();
+  const { decisions, sheets } = usePaymentDecisions(
+    (decide) => void run(() => decide().then(() => guardRef.current?.blockSecondTap())),
+  );
+  const listItems = [
+    ...pairs.map((pair): ListItem => ({ id: pair.later.id, type: 'pair', pair })),
+    ...claims.map((claim): ListItem => ({ id: claim.id, type: 'claim', claim })),
+    ...rows.map((row): ListItem => ({
+      id: row.id,
+      type: isSection(row) ? 'section' : 'card',
+      row,
+    })),
+  ];
 
   // When a decision ends, the next card's button is where the pressed one was.
   useLayoutEffect(() => {
@@ -69,6 +96,32 @@ export function NeedsReviewScreen(): ReactElement {
   async function reopenItem({ id }: ReviewItem): Promise<void> {
     await sendDecision({ id, action: 'reopen' });
     setDismissedItem(null);
+  }
+
+  function renderListItem(item: ListItem): ReactElement {
+    if (item.type === 'pair')
+      return <DuplicatePairCard pair={item.pair} isDisabled={isRunning} decisions={decisions} />;
+    if (item.type === 'claim')
+      return <ClaimCard claim={item.claim} isDisabled={isRunning} decisions={decisions} />;
+    const { row } = item;
+    if (isSection(row)) {
+      return (
+        <Column>
+          {row === rows[0] && (
+            <Typography color="textSecondary">{t('reviews.explanation')}</Typography>
+          )}
+          <ReviewSectionHeader section={row} isDisabled={isRunning} onAcceptAll={setOpenSection} />
+        </Column>
+      );
+    }
+    return (
+      <ReviewCard
+        item={row}
+        isDisabled={isRunning}
+        pendingAction={isRunning && lastDecision?.item.id === row.id ? lastDecision.action : null}
+        onDecide={decideItem}
+      />
+    );
   }
 
   const footer = (
@@ -97,33 +150,12 @@ export function NeedsReviewScreen(): ReactElement {
     >
       <Fill>
         <VirtualList
-          data={rows}
-          keyExtractor={(row) => row.id}
-          getItemType={(row) => (isSection(row) ? 'section' : 'card')}
+          data={listItems}
+          keyExtractor={(item) => item.id}
+          getItemType={(item) => item.type}
           onRefresh={refresh}
-          header={
-            rows.length > 0 && (
-              <Typography color="textSecondary">{t('reviews.explanation')}</Typography>
-            )
-          }
-          renderItem={({ item: row }) =>
-            isSection(row) ? (
-              <ReviewSectionHeader
-                section={row}
-                isDisabled={isRunning}
-                onAcceptAll={setOpenSection}
-              />
-            ) : (
-              <ReviewCard
-                item={row}
-                isDisabled={isRunning}
-                pendingAction={
-                  isRunning && lastDecision?.item.id === row.id ? lastDecision.action : null
-                }
-                onDecide={decideItem}
-              />
-            )
-          }
+          renderItem={({ item }) => renderListItem(item)}
+          footer={listItems.length > 0 && !query.data && <ErrorNotice error={query.error} />}
           empty={
             <QueryContent query={query}>
               {() => (
@@ -138,6 +170,7 @@ export function NeedsReviewScreen(): ReactElement {
         />
         <DoubleTapGuard ref={guardRef} />
       </Fill>
+      {sheets}
       {openSection && <AcceptAllSheet section={openSection} onClose={() => setOpenSection(null)} />}
       {moneyItem && (
         <ConfirmationSheet

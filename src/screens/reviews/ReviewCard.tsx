@@ -41,7 +41,7 @@ function getAmountLabel(
   { entity, paymentMode, amountPaise, isLocked }: ReviewItem,
 ): string {
   if (paymentMode) return t('reviews.collected', { mode: t(`common.paymentModes.${paymentMode}`) });
-  if (entity === 'depositEntry') return t('common.amount');
+  if (entity === 'depositEntry' || entity === 'paymentClaim') return t('common.amount');
   const direction = amountPaise < 0 ? 'decrease' : 'increase';
   const isOnNextBill = entity === 'delivery' && !isLocked;
   return t(isOnNextBill ? `reviews.billChange.${direction}` : `reviews.duesChange.${direction}`);

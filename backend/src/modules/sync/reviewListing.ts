@@ -45,6 +45,7 @@ async function loadHeldNames(
 
 function getItemDate({ change: { payload }, createdAt }: ReviewItemRecord): string {
   if ('date' in payload) return payload.date;
+  if ('paidDate' in payload) return payload.paidDate;
   return ('actionDate' in payload && payload.actionDate) || getBusinessDate(createdAt);
 }
 

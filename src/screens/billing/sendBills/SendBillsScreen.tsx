@@ -6,15 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  CardContainer,
   DoubleTapGuard,
   EmptyListMessage,
-  Fill,
   InlineNotice,
   ListRow,
-  ProgressBar,
   QueryContent,
-  Row,
   ScreenLayout,
   SharingErrorNotice,
   StaleDataNotice,
@@ -26,6 +22,7 @@ import {
 import type { Tone } from '../../../constants/theme';
 import { useAsyncAction, useFormatters, useServerRefresh } from '../../../hooks';
 import type { Invoice } from '../../../hooks/queries/invoices';
+import { NextRecipient, QueueProgress } from '../../shared/messageQueue';
 import type { StackScreenProps } from '../../shared/params';
 import { useSendQueue, type QueueItem, type SendStatus } from './useSendQueue';
 
@@ -54,34 +51,6 @@ function QueueRow({
       }
       onPress={onPress}
     />
-  );
-}
-
-interface NextCustomerProps {
-  invoice: Invoice;
-  onOpen: () => void;
-  onSkip: () => void;
-}
-
-function NextCustomer({ invoice, onOpen, onSkip }: NextCustomerProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Row>
-        <Fill>
-          <Typography variant="subheading" numberOfLines={1}>
-            {t('billing.send.next', { name: invoice.customerName })}
-          </Typography>
-        </Fill>
-        <Typography variant="subheading">{formatRupees(getAmountToPayPaise(invoice))}</Typography>
-      </Row>
-      <Row align="stretch">
-        <Button label={t('billing.send.skip')} variant="outline" onPress={onSkip} />
-        <Fill>
-          <Button label={t('billing.send.open')} icon="logo-whatsapp" onPress={onOpen} />
-        </Fill>
-      </Row>
-    </>
   );
 }
 
@@ -116,14 +85,11 @@ export function SendBillsScreen({
     <>
       <StaleDataNotice query={queue.query} />
       {sendableCount > 0 && (
-        <CardContainer title={progressLabel}>
-          <ProgressBar value={openedCount / sendableCount} label={progressLabel} />
-          {!queue.isFinished && (
-            <Typography variant="caption" color="textSecondary">
-              {t('billing.send.instructions')}
-            </Typography>
-          )}
-        </CardContainer>
+        <QueueProgress
+          label={progressLabel}
+          value={openedCount / sendableCount}
+          isFinished={queue.isFinished}
+        />
       )}
     </>
   );
@@ -139,8 +105,9 @@ export function SendBillsScreen({
         />
       )}
       {nextItem ? (
-        <NextCustomer
-          invoice={nextItem.invoice}
+        <NextRecipient
+          name={nextItem.invoice.customerName}
+          amountPaise={getAmountToPayPaise(nextItem.invoice)}
           onOpen={() => openItem(nextItem)}
           onSkip={() => void run(() => queue.skipItem(nextItem))}
         />

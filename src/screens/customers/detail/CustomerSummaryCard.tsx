@@ -51,6 +51,7 @@ export function CustomerSummaryCard({ customer }: { customer: Customer }): React
   const canViewBilling = usePermission('view_billing');
   const heldContainers = useFormatters().formatContainerCounts(customer);
   const contactText = [customer.landmark, customer.phone].filter(Boolean).join('\n');
+  const balancePaise = customer.balancePaise ?? 0;
   const depositPaise = customer.depositPaise ?? 0;
   const hasUnbilledAmount = Boolean(customer.unbilledPaise);
   const hasTags = !customer.active || depositPaise > 0 || heldContainers !== '';
@@ -73,8 +74,8 @@ export function CustomerSummaryCard({ customer }: { customer: Customer }): React
             </Typography>
           )}
         </Fill>
-        {canViewBilling && !hasUnbilledAmount && (
-          <BalanceText balancePaise={customer.balancePaise ?? 0} variant="heading" />
+        {(canViewBilling || balancePaise > 0) && !hasUnbilledAmount && (
+          <BalanceText balancePaise={balancePaise} variant="heading" />
         )}
       </Row>
       {canViewBilling && hasUnbilledAmount && <RunningAmounts customer={customer} />}

@@ -1,0 +1,205 @@
+import { sumBy } from '@domain/collections';
+import { formatRupees } from '@domain/money';
+import { formatNumber } from '@domain/quantities';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Column,
+  DoubleTapGuard,
+  EmptyListMessage,
+  ErrorNotice,
+  ProgressBar,
+  QueryContent,
+  QueryScreen,
+  Row,
+  ScreenLayout,
+  SearchField,
+  Typography,
+  VirtualList,
+  type DoubleTapGuardHandle,
+} from '../../components';
+import {
+  useAsyncAction,
+  useSearchFilter,
+  useService,
+  useSyncNow,
+  useSyncOnMount,
+  useToday,
+} from '../../hooks';
+import {
+  getDebtorSearchTexts,
+  useCollectionStops,
+  useDueRoutes,
+  type CollectionStop,
+  type DueRoute,
+} from '../../hooks/queries/dues';
+import { dismissClaim, recordFollowUp } from '../../services/ledger';
+import { ClaimSheet } from '../payments/ClaimSheet';
+import { PaymentFormSheet } from '../payments/PaymentForm';
+import { usePaymentSaver } from '../payments/usePaymentSaver';
+import type { StackScreenProps } from '../shared/params';
+import { CollectionCard, isStopVisited, type CollectionActions } from './CollectionCard';
+import { RouteChips } from './RouteChips';
+
+const NO_STOPS: CollectionStop[] = [];
+const MIN_SEARCHABLE_STOP_COUNT = 8;
+
+function CollectionProgress({ stops }: { stops: readonly CollectionStop[] }): ReactElement {
+  const { t } = useTranslation();
+  const payments = stops.flatMap((stop) => stop.payments);
+  const paidPaise = sumBy(payments, (payment) => payment.amountPaise);
+  const duePaise = sumBy(stops, ({ customer }) => Math.max(0, customer.balancePaise ?? 0));
+  const paidLabel = t('dues.collect.paidToday', { amount: formatRupees(paidPaise) });
+  return (
+    <Column gap="xs">
+      <Row wrap justify="space-between">
+        <Typography variant="bodyStrong" color="success">
+          {paidLabel}
+        </Typography>
+        <Typography variant="bodyStrong">
+          {t('ledger.dueAmount', { amount: formatRupees(duePaise) })}
+        </Typography>
+      </Row>
+      <ProgressBar value={paidPaise / (paidPaise + duePaise)} label={paidLabel} />
+    </Column>
+  );
+}
+
+interface CollectionRoundProps {
+  routes: readonly DueRoute[];
+  initialRouteId?: string | null;
+}
+
+function CollectionRound({
+  routes,
+  initialRouteId = routes[0]?.id ?? null,
+}: CollectionRoundProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const syncNow = useSyncNow();
+  const saveFollowUp = useService(recordFollowUp);
+  const saveDismissal = useService(dismissClaim);
+  const { savePayment, questionSheet } = usePaymentSaver();
+  const { run, error } = useAsyncAction();
+  const guardRef = useRef<DoubleTapGuardHandle>(null);
+  const [routeId, setRouteId] = useState(initialRouteId);
+  const [searchText, setSearchText] = useState('');
+  const [reopenedId, setReopenedId] = useState<string | null>(null);
+  const [sheet, setSheet] = useState<{ type: 'part' | 'claim'; customerId: string } | null>(null);
+  const query = useCollectionStops(routeId);
+  const stops = query.data ?? NO_STOPS;
+  const matchingStops = useSearchFilter<CollectionStop>(stops, searchText, getDebtorSearchTexts);
+  const sheetCustomer = stops.find(({ customer }) => customer.id === sheet?.customerId)?.customer;
+
+  /** The card changes its buttons, so another one is now under the thumb. */
+  function finishStop(): void {
+    guardRef.current?.blockSecondTap();
+    setReopenedId(null);
+  }
+
+  function runStopAction(action: () => Promise<unknown>): void {
+    void run(() => action().then(finishStop));
+  }
+
+  const actions: CollectionActions = {
+    collectInFull: ({ id: customerId, balancePaise }) =>
+      runStopAction(() =>
+        savePayment({ customerId, amountPaise: balancePaise ?? 0, mode: 'cash', date: today }),
+      ),
+    collectPart: ({ id: customerId }) => setSheet({ type: 'part', customerId }),
+    showQrCode: ({ id: customerId }) =>
+      navigation.navigate('UpiQr', { customerId, isBilledOnly: true }),
+    openClaimSheet: ({ id: customerId }) => setSheet({ type: 'claim', customerId }),
+    deferStop: ({ id: customerId }) =>
+      runStopAction(() => saveFollowUp({ customerId, type: 'deferral' })),
+    withdrawClaim: (claim) => runStopAction(() => saveDismissal(claim)),
+    reopenStop({ id }) {
+      guardRef.current?.blockSecondTap();
+      setReopenedId(id);
+    },
+  };
+
+  const header = (
+    <>
+      <RouteChips routes={routes} value={routeId} onChange={(id) => setRouteId(id ?? null)} />
+      {stops.length > 0 && <CollectionProgress stops={stops} />}
+      {(stops.length >= MIN_SEARCHABLE_STOP_COUNT || searchText !== '') && (
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('billing.search')}
+        />
+      )}
+    </>
+  );
+  const emptyMessage =
+    stops.length > 0 ? (
+      <EmptyListMessage icon="search-outline" title={t('common.noResults')} />
+    ) : (
+      <EmptyListMessage
+        icon="checkmark-circle-outline"
+        title={t('dues.collect.emptyTitle')}
+        message={t('dues.emptyMessage')}
+      />
+    );
+  const progressText = t('dues.collect.progress', {
+    visitedCount: formatNumber(stops.filter((stop) => isStopVisited(stop, today)).length),
+    stopCount: formatNumber(stops.length),
+  });
+
+  return (
+    <ScreenLayout
+      title={t('dues.collect.title')}
+      subtitle={stops.length > 0 ? progressText : undefined}
+      footer={error ? <ErrorNotice error={error} /> : null}
+      isScrollable={false}
+    >
+      <VirtualList
+        header={header}
+        data={matchingStops}
+        keyExtractor={({ customer }) => customer.id}
+        renderItem={({ item: stop }) => (
+          <CollectionCard
+            stop={stop}
+            isOpen={stop.customer.id === reopenedId || !isStopVisited(stop, today)}
+            actions={actions}
+          />
+        )}
+        empty={<QueryContent query={query}>{() => emptyMessage}</QueryContent>}
+        onRefresh={syncNow}
+      />
+      <DoubleTapGuard ref={guardRef} />
+      {sheetCustomer && sheet?.type === 'part' && (
+        <PaymentFormSheet
+          isCashOnly
+          customer={sheetCustomer}
+          onSaved={finishStop}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheetCustomer && sheet?.type === 'claim' && (
+        <ClaimSheet
+          customer={sheetCustomer}
+          amountPaise={sheetCustomer.balancePaise}
+          onSaved={finishStop}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {questionSheet}
+    </ScreenLayout>
+  );
+}
+
+export function CollectScreen({ route }: StackScreenProps<'Collect'>): ReactElement {
+  const { t } = useTranslation();
+  const routesQuery = useDueRoutes();
+  useSyncOnMount();
+  return (
+    <QueryScreen title={t('dues.collect.title')} query={routesQuery}>
+      {(routes) => <CollectionRound routes={routes} initialRouteId={route.params?.routeId} />}
+    </QueryScreen>
+  );
+}
