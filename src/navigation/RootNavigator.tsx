@@ -13,7 +13,9 @@ import { ProductEditorScreen } from '../screens/catalogue/ProductEditorScreen';
 import { CustomerDetailScreen } from '../screens/customers/detail/CustomerDetailScreen';
 import { CustomerEditorScreen } from '../screens/customers/editor/CustomerEditorScreen';
 import { QuickAddScreen } from '../screens/customers/editor/QuickAddScreen';
+import { CollectScreen } from '../screens/dues/CollectScreen';
 import { DuesScreen } from '../screens/dues/DuesScreen';
+import { RemindersScreen } from '../screens/dues/RemindersScreen';
 import { ExportScreen } from '../screens/exports/ExportScreen';
 import { HolidayListScreen } from '../screens/holidays/HolidayListScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
@@ -83,6 +85,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Invoice" component={InvoiceScreen} />
           <Stack.Screen name="SendBills" component={SendBillsScreen} />
           <Stack.Screen name="Dues" component={DuesScreen} />
+          <Stack.Screen name="Collect" component={CollectScreen} />
+          <Stack.Screen name="Reminders" component={RemindersScreen} />
           <Stack.Screen name="Payments" component={PaymentListScreen} />
           <Stack.Screen name="PaymentEditor" component={PaymentEditorScreen} />
           <Stack.Screen name="CashCollected" component={CashCollectedScreen} />

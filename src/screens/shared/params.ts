@@ -34,10 +34,13 @@ export type RootStackParamList = {
   Invoice: { invoiceId: string };
   SendBills: { month: string };
   Dues: undefined;
+  /** A null `routeId` selects the customers without a route. */
+  Collect: { routeId?: string | null } | undefined;
+  Reminders: { routeId?: string | null } | undefined;
   Payments: undefined;
-  PaymentEditor: { customerId?: string; mode?: PaymentMode } | undefined;
+  PaymentEditor: { customerId?: string; mode?: PaymentMode; amountPaise?: number } | undefined;
   CashCollected: { date?: string } | undefined;
-  UpiQr: { customerId: string };
+  UpiQr: { customerId: string; isBilledOnly?: boolean };
   /** With `delivery`, corrects that locked delivery to `deliveredQty`. */
   Adjustment: {
     customerId: string;
