@@ -11,18 +11,19 @@ export function CollectionTiles(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canViewBilling = usePermission('view_billing');
+  const canViewDues = usePermission('view_dues');
   const canCollectCash = usePermission('collect_cash');
   const { data: totals } = useCollectionTotals();
-  if (!totals || !(canViewBilling || canCollectCash)) return null;
+  if (!totals || !(canViewDues || canCollectCash)) return null;
 
   return (
     <Row gap="md">
-      {canViewBilling && (
+      {canViewDues && (
         <MetricTile
           icon="wallet-outline"
           label={t('today.pendingCollection')}
           value={formatRupees(totals.pendingPaise)}
-          onPress={() => navigation.navigate('Dues')}
+          onPress={() => navigation.navigate(canViewBilling ? 'Dues' : 'Collect')}
         />
       )}
       {canCollectCash && (

@@ -123,6 +123,16 @@ describe('collections', () => {
     expect(await screen.findByLabelText('Pending collection: ₹1,00,000')).toBeOnTheScreen();
   });
 
+  it('opens Collect for staff who may see only the dues', async () => {
+    const rows = buildRoundRows([{ balancePaise: 50_000 }]);
+    const member = { role: 'staff', perms: ['view_dues'], routeIds: [rows.routes[0].id] };
+    const { onNavigate } = await renderToday(rows, { member });
+
+    await pressButton('Pending collection: ₹500');
+
+    expect(onNavigate.mock.lastCall[0].payload.name).toBe('Collect');
+  });
+
   it("counts the team's unreversed cash and cash deposits of today, as Cash collected does", async () => {
     const rows = buildRoundRows();
     const payments = [
