@@ -1,3 +1,5 @@
+import { addDays } from '@domain/dates';
+
 import { listAccessibilityViolations } from './support/accessibility';
 import { createMember, type TestMember } from './support/accounts';
 import type { AppDriver } from './support/appDriver';
@@ -34,6 +36,18 @@ test.describe('an office that holds 6 cans', () => {
   test('gives back the count on the stepper', async ({ app, owner }) => {
     await app.pressButton('Decrease Empties back');
     await getStopButton(app, CUSTOMER_NAME, 'Delivered').click();
+
+    await expect.poll(() => listServerRows(owner, 'customers')).toMatchObject([{ canCount: 7 }]);
+  });
+
+  test('has its empties corrected after the delivery', async ({ app, owner }) => {
+    await getStopButton(app, CUSTOMER_NAME, 'Delivered').click();
+    await expect(getStopButton(app, CUSTOMER_NAME, 'Undo')).toBeEnabled();
+    await getStopButton(app, CUSTOMER_NAME, 'More actions').click();
+    await app.pressButton('Give more or less');
+
+    await app.pressButton('Decrease Empties back');
+    await app.pressButton('Save');
 
     await expect.poll(() => listServerRows(owner, 'customers')).toMatchObject([{ canCount: 7 }]);
   });
@@ -86,6 +100,21 @@ test.describe('the owner at the door', () => {
     await expect
       .poll(() => listServerRows(owner, 'customers'))
       .toMatchObject([{ unbilledPaise: 0, balancePaise: -17_700 }]);
+  });
+
+  test('orders for a later day without delivering anything', async ({ app, owner, server }) => {
+    const date = addDays(server.getToday(), 2);
+    await fillBasket(app);
+
+    await app.pressButton('More options');
+    await app.pressButton(/^Date/);
+    await app.pickDate(date);
+    await app.pressButton('Save');
+
+    const order = { date, status: 'pending' };
+    await expect
+      .poll(() => listServerRows(owner, 'deliveries'))
+      .toMatchObject([order, order, order]);
   });
 
   test('types a quantity and a rate for a sale on account', async ({ app, owner }) => {

@@ -1,6 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import { listDeliveryLines } from '../../test/support/deliveryLines';
 import { buildRoundRows } from '../../test/support/roundRows';
-import { buildPriceVersion, buildProduct, TODAY } from '../../test/support/rowFactories';
+import {
+  buildDelivery,
+  buildPriceVersion,
+  buildProduct,
+  TODAY,
+} from '../../test/support/rowFactories';
 import { startTestApp } from '../../test/support/testApp';
 import { getBasketProducts } from '../db/queries/doorSales';
 import { calculateBasketPaise, findUndoPayment, sellBasket } from './basket';
@@ -79,6 +86,18 @@ describe("a paid sale with the stop's milk", () => {
 
     expect(await listLines()).toMatchObject([{ productId: milk.id, status: 'pending' }]);
   });
+});
+
+it("warns staff of a possible payment before they undo another member's sale", async () => {
+  const saleId = randomUUID();
+  const order = { id: randomUUID(), subscriptionId: null, markedBy: randomUUID() };
+  const line = buildDelivery(round.subscriptions[0], { ...order, saleId, markId: saleId });
+  const { app } = await startRound({
+    rows: { ...rows, deliveries: [line] },
+    member: { role: 'staff' },
+  });
+
+  expect(await app.run(findUndoPayment, { lines: [line] })).toBe('unknown');
 });
 
 it('lists a recently sold product first', async () => {

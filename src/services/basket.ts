@@ -7,12 +7,11 @@ import { positiveLineQuantityField } from '@domain/fields';
 import { getGstRatePercent } from '@domain/gst';
 import { parseInput } from '@domain/httpError';
 import { calculateLineAmountPaise } from '@domain/money';
-import type { Payment } from '@domain/payment';
 import type { Product } from '@domain/product';
 import { addQuantities, sumQuantities } from '@domain/quantities';
 import { z } from 'zod';
 
-import { listSalePayments } from '../db/queries/doorSales';
+import { listSalePayments, type SalePayment } from '../db/queries/doorSales';
 import {
   buildLineInput,
   enqueueDeliveries,
@@ -20,7 +19,7 @@ import {
   type LineInput,
 } from './deliveryChanges';
 import { enqueueWrite, type ServiceContext } from './serviceContext';
-import { listLatestUndoTargets } from './undoMarks';
+import { listLatestUndoTargets, listSoldLines } from './undoMarks';
 
 export interface BasketItem {
   productId: string;
@@ -86,14 +85,12 @@ export async function sellBasket(context: ServiceContext, sale: Sale): Promise<v
 
 /** Returns the payment of the sale that `undoStop` would withdraw, unless it is reversed. */
 export async function findUndoPayment(
-  { transaction, memberId }: ServiceContext,
+  context: ServiceContext,
   { lines }: { lines: readonly Delivery[] },
-): Promise<Payment | undefined> {
+): Promise<SalePayment | undefined> {
+  const { transaction, memberId } = context;
   const targets = listLatestUndoTargets(await readCurrentLines(transaction, lines), memberId);
-  const [payment] = await listSalePayments(
-    transaction,
-    targets.map(({ mark }) => mark.id),
-  );
+  const [payment] = await listSalePayments(transaction, listSoldLines(targets), context);
   return payment;
 }
 

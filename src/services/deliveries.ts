@@ -12,6 +12,7 @@ import {
   findLatestBulkMark,
   hasMark,
   listLatestUndoTargets,
+  listSoldLines,
 } from './undoMarks';
 
 interface MarkInput {
@@ -66,7 +67,7 @@ export async function undoStop(
   );
   const undoneLines = targets.map(({ line }) => line);
   await changeLines(context, undoneLines, (line) => changesByLineId.get(line.id) ?? null);
-  const soldLines = targets.flatMap(({ line, mark }) => (line.saleId === mark.id ? line : []));
+  const soldLines = listSoldLines(targets);
   if (soldLines.length > 0) {
     await changeLines(context, soldLines, (line) =>
       line.status === 'pending' ? { expectedQty: 0, extraQty: 0 } : null,

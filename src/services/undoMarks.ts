@@ -47,6 +47,11 @@ export function listLatestUndoTargets(lines: readonly Delivery[], memberId: stri
   );
 }
 
+/** Returns the orders that the targets' marks created, as a sale at the door. */
+export function listSoldLines(targets: readonly UndoTarget[]): Delivery[] {
+  return targets.flatMap(({ line, mark }) => (line.saleId === mark.id ? line : []));
+}
+
 function buildWithdrawal(
   line: Delivery,
   marks: readonly NamedMark[],

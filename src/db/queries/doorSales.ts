@@ -1,7 +1,10 @@
+import type { Delivery } from '@domain/delivery';
 import type { Payment } from '@domain/payment';
+import { hasPermission } from '@domain/permissions';
+import { getEarliestRetainedDate } from '@domain/syncProtocol';
 
 import type { Reader } from '../database';
-import { selectRows, selectRowsByIds } from '../rows';
+import { getRow, selectRows, selectRowsByIds } from '../rows';
 import type { PricedProducts } from './catalogue';
 import { listPriceVersions } from './masterData';
 
@@ -24,11 +27,24 @@ export async function getBasketProducts(
   };
 }
 
-/** A sale's payment has the id of the sale. Omits those that are reversed. */
+/** `unknown` stands for a payment that this phone would not hold if it existed. */
+export type SalePayment = Payment | 'unknown';
+
+/** Returns the unreversed payments of the sales among `lines`. Each has the id of its sale. */
 export async function listSalePayments(
   reader: Reader,
-  saleIds: readonly string[],
-): Promise<Payment[]> {
+  lines: readonly Pick<Delivery, 'saleId' | 'date' | 'markedBy'>[],
+  { memberId, today }: { memberId: string; today: string },
+): Promise<SalePayment[]> {
+  const saleIds = lines.flatMap((line) => line.saleId ?? []);
   const payments = await selectRowsByIds(reader, 'payments', saleIds);
-  return payments.filter((payment) => payment.reversalReason === null);
+  const seesAllPayments = hasPermission(await getRow(reader, 'members', memberId), 'view_billing');
+  const hasUnknownPayment = lines
+    .filter(({ saleId }) => saleId !== null && !payments.some(({ id }) => id === saleId))
+    .some(
+      ({ date, markedBy }) =>
+        date < getEarliestRetainedDate(today) || !(seesAllPayments || markedBy === memberId),
+    );
+  const unreversedPayments = payments.filter((payment) => payment.reversalReason === null);
+  return hasUnknownPayment ? [...unreversedPayments, 'unknown'] : unreversedPayments;
 }

@@ -1,12 +1,13 @@
 import type { Delivery } from '@domain/delivery';
-import type { Payment } from '@domain/payment';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { PricedProducts } from '../../db/queries/catalogue';
-import { getBasketProducts, listSalePayments } from '../../db/queries/doorSales';
+import { getBasketProducts, listSalePayments, type SalePayment } from '../../db/queries/doorSales';
 import { useLocalQuery } from '../useLocalQuery';
+import { useMember } from '../useSession';
+import { useToday } from '../useToday';
 
-export type { PricedProducts };
+export type { PricedProducts, SalePayment };
 
 export function useBasketProducts(customerId: string): UseQueryResult<PricedProducts> {
   return useLocalQuery(['basketProducts', customerId], (reader) =>
@@ -14,9 +15,16 @@ export function useBasketProducts(customerId: string): UseQueryResult<PricedProd
   );
 }
 
-export function useSalePayments(lines: readonly Delivery[]): UseQueryResult<Payment[]> {
-  const saleIds = lines.flatMap((line) => line.saleId ?? []);
-  return useLocalQuery(['salePayments', saleIds], (reader) => listSalePayments(reader, saleIds), {
-    enabled: saleIds.length > 0,
-  });
+export function useSalePayments(lines: readonly Delivery[]): UseQueryResult<SalePayment[]> {
+  const viewer = { memberId: useMember().id, today: useToday() };
+  const sales = lines.flatMap(({ saleId, date, markedBy }) =>
+    saleId ? { saleId, date, markedBy } : [],
+  );
+  return useLocalQuery(
+    ['salePayments', sales, viewer],
+    (reader) => listSalePayments(reader, sales, viewer),
+    {
+      enabled: sales.length > 0,
+    },
+  );
 }

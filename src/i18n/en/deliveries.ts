@@ -25,9 +25,11 @@ export const deliveries = {
   },
   paidSale: {
     title: 'This sale was paid for',
+    unknownTitle: 'This sale may have been paid for',
     payment: '{{amount}} received: {{mode}}',
     message:
       'The payment stays in the customer’s account when the items change. If the money was given back, have it reversed in Payments.',
+    keep: 'Keep the sale',
     confirm: 'Undo the sale, keep the payment',
   },
 };

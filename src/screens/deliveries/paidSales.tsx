@@ -1,23 +1,23 @@
 import type { Delivery } from '@domain/delivery';
 import { formatRupees } from '@domain/money';
-import type { Payment } from '@domain/payment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '../../components';
 import { usePermission } from '../../hooks';
-import { useSalePayments } from '../../hooks/queries/doorSales';
+import { useSalePayments, type SalePayment } from '../../hooks/queries/doorSales';
 
-export function usePaidSaleTitle(): (payment: Payment) => string {
+export function usePaidSaleTitle(): (payment: SalePayment) => string {
   const { t } = useTranslation();
   const showsAmounts = usePermission('view_billing');
-  return ({ amountPaise, mode }) =>
-    showsAmounts
-      ? t('deliveries.paidSale.payment', {
-          amount: formatRupees(amountPaise),
-          mode: t(`common.paymentModes.${mode}`),
-        })
-      : t('deliveries.paidSale.title');
+  return (payment) => {
+    if (payment === 'unknown') return t('deliveries.paidSale.unknownTitle');
+    if (!showsAmounts) return t('deliveries.paidSale.title');
+    return t('deliveries.paidSale.payment', {
+      amount: formatRupees(payment.amountPaise),
+      mode: t(`common.paymentModes.${payment.mode}`),
+    });
+  };
 }
 
 /** Warns that editing `lines` does not change the payments of their sales. */
@@ -27,7 +27,7 @@ export function PaidSaleNotices({ lines }: { lines: readonly Delivery[] }): Reac
   const { data: payments = [] } = useSalePayments(lines);
   return payments.map((payment) => (
     <InlineNotice
-      key={payment.id}
+      key={payment === 'unknown' ? payment : payment.id}
       tone="warning"
       title={getTitle(payment)}
       message={t('deliveries.paidSale.message')}

@@ -1,10 +1,10 @@
 import type { Delivery } from '@domain/delivery';
-import type { Payment } from '@domain/payment';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '../../components';
 import { useService } from '../../hooks';
+import type { SalePayment } from '../../hooks/queries/doorSales';
 import { findUndoPayment } from '../../services/basket';
 import { undoStop } from '../../services/deliveries';
 import { usePaidSaleTitle } from './paidSales';
@@ -25,7 +25,7 @@ export function useStopUndo(): StopUndo {
   const getTitle = usePaidSaleTitle();
   const findPayment = useService(findUndoPayment);
   const saveUndo = useService(undoStop);
-  const [paidSale, setPaidSale] = useState<(UndoInput & { payment: Payment }) | null>(null);
+  const [paidSale, setPaidSale] = useState<(UndoInput & { payment: SalePayment }) | null>(null);
 
   const undoLatestMark = useCallback(
     async ({ lines }: UndoInput) => {
@@ -42,6 +42,7 @@ export function useStopUndo(): StopUndo {
       title={getTitle(paidSale.payment)}
       message={t('deliveries.paidSale.message')}
       confirmLabel={t('deliveries.paidSale.confirm')}
+      cancelLabel={t('deliveries.paidSale.keep')}
       onConfirm={() => saveUndo(paidSale)}
       onClose={() => setPaidSale(null)}
     />
