@@ -11,6 +11,7 @@ import { createBackgroundTask } from './standIns/backgroundTask';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { pickContact } from './standIns/contacts';
 import { pickDocument } from './standIns/documentPicker';
+import { openDocument, takeIncomingShare } from './standIns/incomingShares';
 import { notifications } from './standIns/notifications';
 import { secureStore } from './standIns/secureStore';
 import { shareFile, shareText } from './standIns/sharing';
@@ -41,6 +42,8 @@ export function createPreviewDevice(): Device {
     notifications,
     DatePicker: BrowserDatePicker,
     pickDocument,
+    takeIncomingShare,
+    openDocument,
     pickContact,
     reportError: (error, context) => console.warn('Crash report:', error, context),
   };

@@ -52,6 +52,9 @@ function checkAndroidProject(sourceDirectory: string): void {
   assertFileContains(manifestPath, 'SYSTEM_ALERT_WINDOW" tools:node="remove"');
   assertFileContains(manifestPath, 'WRITE_CONTACTS" tools:node="remove"');
   assertFilesLack([manifestPath], ['usesCleartextTraffic="true"']);
+  assertFileContains(manifestPath, 'android.intent.action.SEND"');
+  assertFileContains(manifestPath, 'android:mimeType="application/vnd.ms-excel"');
+  assertFilesLack([manifestPath], ['READ_SMS', 'RECEIVE_SMS']);
   // WorkManager declares this permission, and reschedules the background task with it on boot.
   assertFilesLack([manifestPath], ['RECEIVE_BOOT_COMPLETED" tools:node="remove"']);
 
@@ -85,6 +88,8 @@ function checkNativeProjects(projectDirectory: string): void {
 
   checkAndroidProject(getPath('android/app/src/main'));
   checkIosProject(getPath('ios/Pheri'));
+  assertFileContains(getPath('ios/expo-sharing-extension/Info.plist'), 'SupportsFileWithMaxCount');
+  assertFileContains(getPath('ios/Pheri/Pheri.entitlements'), 'group.app.pheri.vendor');
 }
 
 function checkDatePickerPatch(): void {

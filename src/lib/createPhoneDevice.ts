@@ -8,8 +8,9 @@ import { defineBackgroundTask } from './backgroundTask';
 import { pickContact } from './contacts';
 import { startCrashReporter } from './crashReporter';
 import type { Device } from './device';
-import { pickDocument } from './documentPicker';
+import { openDocument, pickDocument } from './documentPicker';
 import { triggerHaptic } from './haptics';
+import { takeIncomingShare } from './incomingShares';
 import { openAppSettings, openUrl } from './links';
 import { getLanguageCodes } from './locale';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -45,6 +46,8 @@ export function createPhoneDevice(): Device {
     notifications,
     DatePicker: NativeDatePicker,
     pickDocument,
+    takeIncomingShare,
+    openDocument,
     pickContact,
     reportError,
   };

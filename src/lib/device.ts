@@ -34,6 +34,14 @@ export interface PickedDocument {
   readBytes(): Promise<Uint8Array>;
 }
 
+export interface SharedDocument {
+  uri: string;
+  fileName: string;
+}
+
+/** What another app shared to this one. It is serializable, so it can be a navigation parameter. */
+export type IncomingShare = SharedDocument | { text: string };
+
 export interface PickedContact {
   name: string;
   /** As the address book holds them. */
@@ -111,6 +119,9 @@ export interface Device {
   DatePicker: ComponentType<DatePickerProps>;
   /** Resolves with `null` when the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<PickedDocument | null>;
+  /** Resolves once with each share, and otherwise with `null`. */
+  takeIncomingShare(): Promise<IncomingShare | null>;
+  openDocument(document: SharedDocument): Promise<PickedDocument>;
   /** Asks for permission first. Resolves with `null` when the user cancels. */
   pickContact(): Promise<PickedContact | 'denied' | null>;
   /** Never throws. Does nothing when crash reporting is not configured. */

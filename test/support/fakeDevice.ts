@@ -89,6 +89,8 @@ export function createFakeDevice(): FakeDevice {
     },
     DatePicker: jest.fn((_props) => null),
     pickDocument: jest.fn().mockResolvedValue(null),
+    takeIncomingShare: jest.fn().mockResolvedValue(null),
+    openDocument: jest.fn(),
     pickContact: jest.fn().mockResolvedValue(null),
     reportError: jest.fn(),
   };

@@ -2,6 +2,7 @@
 
 /** `details.reason` of a FILE_UNREADABLE error. */
 export const UNREADABLE_FILE_REASONS = [
+  'PDF',
   'NOT_UTF8',
   'UNBALANCED_QUOTE',
   'LEGACY_OR_ENCRYPTED_WORKBOOK',

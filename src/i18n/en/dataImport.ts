@@ -130,6 +130,7 @@ export const dataImport = {
   tooManyRows:
     'The file goes past {{rows}} rows. Split it, or delete anything far below your list.',
   unreadable: {
+    PDF: 'Pheri cannot read a PDF. Download the same file again, and choose Excel (XLS, XLSX) or CSV.',
     NOT_UTF8:
       'The file is not an Excel workbook or UTF-8 text, so its letters cannot be read. In Excel, use Save As and choose “Excel Workbook (.xlsx)” or “CSV UTF-8”.',
     UNBALANCED_QUOTE:

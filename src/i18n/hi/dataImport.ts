@@ -127,6 +127,7 @@ export const dataImport: typeof source = {
   fileTooLarge: 'फ़ाइल {{megabytes}} MB से बड़ी है। इसे छोटी फ़ाइलों में बाँटें।',
   tooManyRows: 'फ़ाइल में {{rows}} से ज़्यादा पंक्तियाँ हैं। इसे बाँटें, या सूची से बहुत नीचे लिखा हुआ हटाएँ।',
   unreadable: {
+    PDF: 'फेरी PDF नहीं पढ़ सकता। यही फ़ाइल फिर से डाउनलोड करें और Excel (XLS, XLSX) या CSV चुनें।',
     NOT_UTF8:
       'फ़ाइल Excel वर्कबुक या UTF-8 टेक्स्ट नहीं है, इसलिए इसके अक्षर पढ़े नहीं जा सकते। Excel में Save As से “Excel Workbook (.xlsx)” या “CSV UTF-8” चुनें।',
     UNBALANCED_QUOTE: 'पंक्ति {{row}} में एक " चिह्न बिना जोड़े के है। उसे हटाएँ, या फ़ाइल .xlsx में सेव करें।',

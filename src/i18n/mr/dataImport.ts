@@ -127,6 +127,7 @@ export const dataImport: typeof source = {
   fileTooLarge: 'फाइल {{megabytes}} MB पेक्षा मोठी आहे. तिचे लहान भाग करा.',
   tooManyRows: 'फाइलमध्ये {{rows}} पेक्षा जास्त ओळी आहेत. तिचे भाग करा, किंवा यादीच्या खूप खाली लिहिलेले काढा.',
   unreadable: {
+    PDF: 'फेरीला PDF वाचता येत नाही. हीच फाइल पुन्हा डाउनलोड करा आणि Excel (XLS, XLSX) किंवा CSV निवडा.',
     NOT_UTF8:
       'फाइल Excel वर्कबुक किंवा UTF-8 मजकूर नाही, म्हणून तिची अक्षरे वाचता येत नाहीत. Excel मध्ये Save As करून “Excel Workbook (.xlsx)” किंवा “CSV UTF-8” निवडा.',
     UNBALANCED_QUOTE:

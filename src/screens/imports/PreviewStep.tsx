@@ -13,7 +13,7 @@ import {
   Typography,
   useToast,
 } from '../../components';
-import { getErrorCode, useAsyncAction, type AppErrorCode, type QueryState } from '../../hooks';
+import { getErrorCode, useAsyncAction, type QueryState } from '../../hooks';
 import {
   useConfirmImport,
   useImportPreview,
@@ -25,6 +25,7 @@ import {
   describeFileError,
   formatAnswers,
   getChangeKind,
+  isFileError,
   type ImportAnswers,
   type ImportFile,
 } from './importFile';
@@ -91,9 +92,6 @@ function PreviewFooter({ upload, preview, onPickFile }: PreviewFooterProps): Rea
   );
 }
 
-/** Sending the same file again cannot fix these. */
-const FILE_ERROR_CODES: AppErrorCode[] = ['FILE_UNREADABLE', 'TOO_MANY_ROWS', 'PAYLOAD_TOO_LARGE'];
-
 interface PreviewStepProps {
   kind: ImportKind;
   file: ImportFile;
@@ -139,7 +137,7 @@ export function PreviewStep({ kind, file, onPickFile }: PreviewStepProps): React
         )
       }
     >
-      {FILE_ERROR_CODES.includes(getErrorCode(preview.error)) ? (
+      {isFileError(preview.error) ? (
         <EmptyListMessage
           icon="alert-circle-outline"
           title={t('dataImport.fileRefused')}

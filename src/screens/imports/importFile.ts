@@ -7,10 +7,10 @@ import {
 import { formatNumber } from '@domain/quantities';
 import type { TFunction } from 'i18next';
 
-import { AppError } from '../../hooks';
+import { AppError, getErrorCode, type AppErrorCode } from '../../hooks';
 import type { ImportSummary } from '../../hooks/queries/spreadsheets';
 import { translateError } from '../../i18n/translateError';
-import type { Device } from '../../lib/device';
+import type { Device, PickedDocument } from '../../lib/device';
 
 export interface ImportFile {
   /** New for each pick, because a corrected file keeps its name. */
@@ -29,12 +29,21 @@ const MIME_TYPES = [
   'application/csv',
   'application/vnd.ms-excel',
   'application/octet-stream',
+  // Selectable, so that the user is told what to download instead.
+  'application/pdf',
 ];
 
-/** Resolves with null when the user cancels. An oversized file is refused before it is loaded. */
+/** Resolves with null when the user cancels. */
 export async function pickImportFile(device: Device): Promise<ImportFile | null> {
   const pickedDocument = await device.pickDocument(MIME_TYPES);
-  if (!pickedDocument) return null;
+  return pickedDocument && loadImportFile(device, pickedDocument);
+}
+
+/** An oversized file is refused before it is loaded. */
+export async function loadImportFile(
+  device: Device,
+  pickedDocument: PickedDocument,
+): Promise<ImportFile> {
   if (pickedDocument.sizeBytes > MAX_IMPORT_FILE_BYTES) {
     throw new AppError(
       'PAYLOAD_TOO_LARGE',
@@ -52,6 +61,13 @@ export const LIMIT_VALUES = {
   megabytes: MAX_IMPORT_FILE_BYTES / 2 ** 20,
   rows: formatNumber(MAX_IMPORT_ROW_COUNT),
 };
+
+const FILE_ERROR_CODES: AppErrorCode[] = ['FILE_UNREADABLE', 'TOO_MANY_ROWS', 'PAYLOAD_TOO_LARGE'];
+
+/** Sending the same file again cannot fix such an error. */
+export function isFileError(error: unknown): boolean {
+  return FILE_ERROR_CODES.includes(getErrorCode(error));
+}
 
 /** Names the cause and the fix when a whole file is refused. */
 export function describeFileError(t: TFunction, error: unknown): string {

@@ -2,7 +2,11 @@ import { readCsv, type HeaderFinder } from './readCsv.ts';
 import { isWorkbook, readHtmlTables, readWorkbook } from './readWorkbook.ts';
 import { createUnreadableFileError, type SheetContent } from './sheet.ts';
 
-function decodeUtf8(bytes: Buffer): string {
+const PDF_SIGNATURE = '%PDF-';
+
+export function decodeText(bytes: Buffer): string {
+  if (bytes.toString('latin1', 0, PDF_SIGNATURE.length) === PDF_SIGNATURE)
+    throw createUnreadableFileError('PDF');
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
@@ -10,9 +14,12 @@ function decodeUtf8(bytes: Buffer): string {
   }
 }
 
+export function isHtml(text: string): boolean {
+  return text.trimStart().startsWith('<') && /<table\b/i.test(text);
+}
+
 function readText(text: string, findHeaderIndex: HeaderFinder): SheetContent[] {
-  const isHtml = text.trimStart().startsWith('<') && /<table\b/i.test(text);
-  return isHtml ? readHtmlTables(text) : [readCsv(text, findHeaderIndex)];
+  return isHtml(text) ? readHtmlTables(text) : [readCsv(text, findHeaderIndex)];
 }
 
 /**
@@ -25,6 +32,6 @@ export async function readSheets(
 ): Promise<SheetContent[]> {
   const sheets = isWorkbook(bytes)
     ? await readWorkbook(bytes)
-    : readText(decodeUtf8(bytes), findHeaderIndex);
+    : readText(decodeText(bytes), findHeaderIndex);
   return sheets.filter((sheet) => sheet.rows.length > 0);
 }

@@ -27,7 +27,8 @@ export function createUnreadableFileError(
   reason: UnreadableFileReason,
   details: Record<string, number> = {},
 ): HttpError {
-  return new HttpError(422, 'FILE_UNREADABLE', `file cannot be imported: ${reason}`, {
+  const advice = reason === 'PDF' ? '; download it as CSV or Excel (XLSX, XLS) instead' : '';
+  return new HttpError(422, 'FILE_UNREADABLE', `file cannot be imported: ${reason}${advice}`, {
     reason,
     ...details,
   });
