@@ -29,7 +29,11 @@ import {
   deliveryEndpoints,
   priceCorrectionEndpoints,
 } from './modules/rounds/index.ts';
-import { exportEndpoints, importEndpoints } from './modules/spreadsheets/index.ts';
+import {
+  exportEndpoints,
+  importEndpoints,
+  paymentImportEndpoints,
+} from './modules/spreadsheets/index.ts';
 import { reviewEndpoints, syncEndpoints } from './modules/sync/index.ts';
 import { fontEndpoints } from './pages/fonts.ts';
 
@@ -55,6 +59,7 @@ export const endpoints: Endpoint[] = [
   ...memberEndpoints,
   ...operatorEndpoints,
   ...paymentEndpoints,
+  ...paymentImportEndpoints,
   ...priceCorrectionEndpoints,
   ...reportEndpoints,
   ...reviewEndpoints,

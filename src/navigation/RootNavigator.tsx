@@ -38,6 +38,8 @@ import { ChangeNumberScreen } from '../screens/settings/ChangeNumberScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SignedInPhonesScreen } from '../screens/settings/SignedInPhones';
 import type { RootStackParamList } from '../screens/shared/params';
+import { IncomingShareListener } from '../screens/statements/IncomingShareListener';
+import { StatementScreen } from '../screens/statements/StatementScreen';
 import { StockHistoryScreen } from '../screens/stock/StockHistoryScreen';
 import { SubscriptionEditorScreen } from '../screens/subscriptions/editor/SubscriptionEditorScreen';
 import { SyncIssuesScreen } from '../screens/syncIssues/SyncIssuesScreen';
@@ -114,6 +116,7 @@ export function RootNavigator(): ReactElement {
 
           <Stack.Screen name="Reports" component={ReportsScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Statement" component={StatementScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
 
           <Stack.Screen name="SyncIssues" component={SyncIssuesScreen} />
@@ -121,6 +124,7 @@ export function RootNavigator(): ReactElement {
       ) : (
         <AuthFlow />
       )}
+      {isSessionActive && <IncomingShareListener />}
     </NavigationContainer>
   );
 }

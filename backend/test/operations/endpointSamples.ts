@@ -26,6 +26,10 @@ const buildCustomerFile = () => ({
   query: { sheetIndex: 0, columns: undefined },
   file: 'Name,Phone\nMeera Iyer,9822000001',
 });
+const STATEMENT_FLAGS: Permission[] = ['manage_payments', 'view_billing', 'view_all_routes'];
+
+const buildStatementFile = () => ({ file: 'Date,Narration,Credit\n03/10/26,Milk,500' });
+
 const buildProductFile = () => ({
   query: { sheetIndex: 0, columns: undefined },
   file: 'Product,Unit,List price\nGhee,kg,700',
@@ -120,6 +124,9 @@ export const ENDPOINT_SAMPLES: SampleRequest[] = [
   { title: 'confirmCustomerImport', access: CUSTOMER_IMPORT_FLAGS, build: buildCustomerFile },
   { title: 'previewProductImport', access: ['manage_catalogue'], build: buildProductFile },
   { title: 'confirmProductImport', access: ['manage_catalogue'], build: buildProductFile },
+  { title: 'previewPaymentImport', access: STATEMENT_FLAGS, build: buildStatementFile },
+  { title: 'confirmPaymentImport', access: STATEMENT_FLAGS, build: buildStatementFile },
+  { title: 'forgetPayer', access: STATEMENT_FLAGS, build: () => ({ body: { memoryIds: ['a'.repeat(43)] } }) },
   { title: 'getLatestImport', access: CUSTOMER_IMPORT_FLAGS, build: () => ({ params: { kind: 'customers' } }) },
   { title: 'undoImport', access: CUSTOMER_IMPORT_FLAGS, build: () => ({ params: { kind: 'customers' }, body: { importId: randomUUID() } }) },
   { title: 'getMonthReport', access: REPORT_FLAGS, build: () => ({ query: { month: BILLED_MONTH } }) },

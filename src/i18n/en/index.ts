@@ -22,6 +22,7 @@ export { reviews } from './reviews';
 export { routeRun } from './routeRun';
 export { routes } from './routes';
 export { settings } from './settings';
+export { statements } from './statements';
 export { stock } from './stock';
 export { subscriptions } from './subscriptions';
 export { sync } from './sync';

@@ -3,6 +3,8 @@ import type { ImportKind } from '@domain/importFields';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { IncomingShare } from '../../lib/device';
+
 export type TabParamList = {
   Today: undefined;
   Customers: undefined;
@@ -73,6 +75,7 @@ export type RootStackParamList = {
   ChangeNumber: undefined;
 
   Reports: undefined;
+  Statement: { share: IncomingShare } | undefined;
   Import: { kind?: ImportKind } | undefined;
   Export: undefined;
 };

@@ -9,4 +9,5 @@ export * from './invoiceMessages.ts';
 export * from './invoices.ts';
 export * from './ledger.ts';
 export * from './schedules.ts';
+export * from './statements.ts';
 export * from './sync.ts';
