@@ -14,6 +14,12 @@ import { RUNNING_AMOUNTS } from './migrations/008-runningAmounts';
 import { PRODUCT_OPTIONS } from './migrations/009-productOptions';
 import { DOOR_SALES } from './migrations/010-doorSales';
 import { COLLECTIONS } from './migrations/011-collections';
+import { MONTHLY_RATES } from './migrations/012-monthlyRates';
+import { LONGER_PATTERNS } from './migrations/013-longerPatterns';
+import { BILLING_CYCLES } from './migrations/014-billingCycles';
+import { CUSTOMER_REQUESTS } from './migrations/015-customerRequests';
+import { SUPPLIERS } from './migrations/016-suppliers';
+import { SETTLEMENTS } from './migrations/017-settlements';
 import type { Migration, StoredItem } from './migrations/migration';
 import { applyNewEffects } from './serverRows';
 
@@ -30,6 +36,12 @@ export const MIGRATIONS: readonly Migration[] = [
   PRODUCT_OPTIONS,
   DOOR_SALES,
   COLLECTIONS,
+  MONTHLY_RATES,
+  LONGER_PATTERNS,
+  BILLING_CYCLES,
+  CUSTOMER_REQUESTS,
+  SUPPLIERS,
+  SETTLEMENTS,
 ];
 
 /** Uses the columns that `table` has now, which can differ from those of its row schema. */
