@@ -1,9 +1,9 @@
 import type { Customer } from '@domain/customer';
 import { formatRupees } from '@domain/money';
 import { getCustomerSearchTexts } from '@domain/search/searchIndex';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import {
   BalanceText,
@@ -14,7 +14,6 @@ import {
   ScreenLayout,
   SearchField,
   Typography,
-  VirtualList,
 } from '../../components';
 import { theme } from '../../constants/theme';
 import { useFormatters, useSearchResults } from '../../hooks';
@@ -33,6 +32,9 @@ import {
 } from './paymentSearch';
 import { ReceiptButton } from './ReceiptButton';
 import type { SavedPayment } from './usePaymentForm';
+
+/** A field cannot take the focus until the sheet's modal window is gone. */
+const SHEET_DISMISSAL_DELAY_MS = 150;
 
 function PayerCard({
   customer,
@@ -99,7 +101,8 @@ export function PayerSearch({ customers }: { customers: readonly Customer[] }): 
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<PayerResult | null>(null);
-  const [savedPayments, setSavedPayments] = useState<SavedPayment[]>([]);
+  const [lastPayment, setLastPayment] = useState<SavedPayment | null>(null);
+  const [focusCount, setFocusCount] = useState(0);
   const sortedCustomers = useMemo(() => sortDebtorsFirst(customers), [customers]);
   const textMatches = useSearchResults(
     sortedCustomers,
@@ -111,9 +114,14 @@ export function PayerSearch({ customers }: { customers: readonly Customer[] }): 
     () => listPayerResults(sortedCustomers, textMatches, deferredText),
     [sortedCustomers, textMatches, deferredText],
   );
-  const lastPayment = savedPayments.at(-1);
   const lastPayer = customers.find(({ id }) => id === lastPayment?.customerId);
   const selectedCustomer = customers.find(({ id }) => id === selection?.customer.id);
+
+  useEffect(() => {
+    if (!lastPayment) return undefined;
+    const timer = setTimeout(() => setFocusCount((count) => count + 1), SHEET_DISMISSAL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [lastPayment]);
 
   function selectPayer(result: PayerResult): void {
     Keyboard.dismiss();
@@ -121,7 +129,7 @@ export function PayerSearch({ customers }: { customers: readonly Customer[] }): 
   }
 
   function startNextPayment(payment: SavedPayment): void {
-    setSavedPayments([...savedPayments, payment]);
+    setLastPayment(payment);
     setSearchText('');
   }
 
@@ -130,7 +138,7 @@ export function PayerSearch({ customers }: { customers: readonly Customer[] }): 
       <Column gap="sm" style={styles.header}>
         {/* The key remounts the field, which focuses it again after each payment. */}
         <SearchField
-          key={savedPayments.length}
+          key={focusCount}
           autoFocus
           value={searchText}
           onChangeText={setSearchText}
@@ -140,14 +148,19 @@ export function PayerSearch({ customers }: { customers: readonly Customer[] }): 
           <SavedPaymentCard customer={lastPayer} payment={lastPayment} />
         )}
       </Column>
-      <VirtualList
+      {/* Not VirtualList: FlashList throws on the layout event of a row that typing has removed. */}
+      <FlatList
+        tabIndex={0}
+        contentContainerStyle={styles.list}
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
         data={results}
         keyExtractor={({ customer }) => customer.id}
         keyboardDismissMode="on-drag"
         renderItem={({ item }) => (
           <PayerCard customer={item.customer} onPress={() => selectPayer(item)} />
         )}
-        empty={
+        ListEmptyComponent={
           <EmptyListMessage
             icon="search-outline"
             title={t('common.noResults')}
@@ -169,6 +182,7 @@ export function PayerSearch({ customers }: { customers: readonly Customer[] }): 
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.sm },
+  list: { gap: theme.spacing.sm, padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
   card: { paddingVertical: theme.spacing.sm },
   savedCard: { gap: theme.spacing.sm, padding: theme.spacing.md },
   amounts: { gap: 0, maxWidth: '50%' },
