@@ -3,6 +3,7 @@ import { countDaysBetween } from '@domain/dates';
 import { formatRupees } from '@domain/money';
 import { buildCallUrl } from '@domain/phoneLinks';
 import { formatNumber } from '@domain/quantities';
+import { canImportStatement } from '@domain/statements';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -86,6 +87,7 @@ function DueActionsSheet({
 export function DuesScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const member = useMember();
   const refresh = useServerRefresh();
   const navigation = useNavigation();
   const { formatRelativeDate } = useFormatters();
@@ -114,6 +116,15 @@ export function DuesScreen(): ReactElement {
     return remindedDate && t('dues.remindedOn', { date: formatRelativeDate(remindedDate) });
   }
 
+  const actions = canImportStatement(member) && (
+    <Button
+      label={t('statements.title')}
+      icon="document-text-outline"
+      variant="ghost"
+      size="compact"
+      onPress={() => navigation.navigate('Statement')}
+    />
+  );
   const footer = customerCount > 0 && (
     <>
       <SharingErrorNotice error={error} />
@@ -166,7 +177,7 @@ export function DuesScreen(): ReactElement {
     );
 
   return (
-    <ScreenLayout title={t('dues.title')} footer={footer} isScrollable={false}>
+    <ScreenLayout title={t('dues.title')} actions={actions} footer={footer} isScrollable={false}>
       <VirtualList
         header={header}
         data={items}

@@ -1,4 +1,5 @@
 import { groupBy } from '@domain/collections';
+import { canImportStatement } from '@domain/statements';
 import { getEarliestRetainedDate } from '@domain/syncProtocol';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,8 @@ import { listAllowedModes } from './PaymentForm';
 export function PaymentListScreen({ navigation }: StackScreenProps<'Payments'>): ReactElement {
   const { t } = useTranslation();
   const { formatFullDate, formatRelativeDate } = useFormatters();
-  const canRecordPayment = listAllowedModes(useMember()).length > 0;
+  const member = useMember();
+  const canRecordPayment = listAllowedModes(member).length > 0;
   const retainedFromDate = getEarliestRetainedDate(useToday());
   const { query, items: payments, loadMore } = usePayments(retainedFromDate);
   const emptyMessage = (
@@ -48,6 +50,17 @@ export function PaymentListScreen({ navigation }: StackScreenProps<'Payments'>):
       isScrollable={false}
     >
       <GroupedPaymentList
+        header={
+          canImportStatement(member) && (
+            <Button
+              label={t('statements.title')}
+              icon="document-text-outline"
+              variant="secondary"
+              size="compact"
+              onPress={() => navigation.navigate('Statement')}
+            />
+          )
+        }
         groups={groupBy(payments, (payment) => payment.date)}
         renderGroupHeader={({ date }) => (
           <Typography
