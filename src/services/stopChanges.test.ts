@@ -111,6 +111,12 @@ it('reports a one-off order', () => {
   ]);
 });
 
+it('reports no change for a sale at the door', () => {
+  const line = { subscriptionId: null, saleId: 'sale', status: 'delivered' };
+
+  expect(describeChanges([buildSchedule()], { line })).toEqual([]);
+});
+
 it("reports no new stop on a route's first round", () => {
   const schedule = buildSchedule({ subscription: { startDate: DATE } });
 

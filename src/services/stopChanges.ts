@@ -64,6 +64,8 @@ function findLineChange(
   schedule: Schedule | undefined,
   isFirstRound: boolean,
 ): StopChange | null {
+  // A sale at the door leaves nothing to deliver.
+  if (!schedule && line.saleId && line.status !== 'pending') return null;
   const quantity = getPlannedQuantity(line);
   const fields = { productId: line.productId, lineId: line.id, quantity };
   if (!schedule) return { ...fields, kind: 'order', previousQty: line.expectedQty };
