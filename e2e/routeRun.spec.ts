@@ -19,7 +19,8 @@ import {
 import { listServerRows } from './support/serverData';
 
 async function swipeStop(app: AppDriver, customerName: string, direction: 'left' | 'right') {
-  const [startX, endX] = direction === 'right' ? [80, 260] : [260, 80];
+  // Starts clear of the card's buttons: unlike a touch, a mouse drag ends in a click.
+  const [startX, endX] = direction === 'right' ? [50, 230] : [230, 50];
   const top = await getStopCard(app, customerName).evaluate(
     (card) => card.getBoundingClientRect().top,
   );
@@ -182,7 +183,7 @@ test('the next stop stays in view as a round is marked', async ({ app, owner }) 
 
   for (let stopNumber = 1; stopNumber <= 10; stopNumber += 1) {
     await getStopButton(app, `Customer ${stopNumber}`, 'Delivered').click();
-    await expect(getStopButton(app, `Customer ${stopNumber + 1}`, 'Skipped')).toBeInViewport({
+    await expect(getStopButton(app, `Customer ${stopNumber + 1}`, '+Extra')).toBeInViewport({
       ratio: 1,
     });
   }

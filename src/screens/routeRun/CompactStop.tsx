@@ -8,7 +8,7 @@ import { theme } from '../../constants/theme';
 import { isChangedStop } from '../../services/stopChanges';
 import { InlineList, OmittedProducts, ProductQuantity } from './lineParts';
 import type { StopRowViewProps } from './stopActions';
-import { DeliveryInstruction, HeldContainers, StopMenuButton, StopRow } from './stopParts';
+import { DeliveryInstruction, StopMenuButton, StopRow } from './stopParts';
 import { StopReceipts } from './StopReceipts';
 
 /** A pending stop that is not the open one. Pressing it opens it. */
@@ -28,13 +28,21 @@ export function CompactStop({
       onPress={() => actions.openStop(stop)}
       trailing={
         access.canMark && (
-          <IconButton
-            icon="checkmark"
-            variant="tinted"
-            label={t('common.deliveryStatuses.delivered')}
-            onPress={() => actions.markDelivered(stop)}
-            style={styles.deliveredButton}
-          />
+          <>
+            <IconButton
+              icon="close"
+              color="textSecondary"
+              label={t('common.deliveryStatuses.skipped')}
+              onPress={() => actions.openSheet(stop, 'skip')}
+            />
+            <IconButton
+              icon="checkmark"
+              variant="tinted"
+              label={t('common.deliveryStatuses.delivered')}
+              onPress={() => actions.markDelivered(stop)}
+              style={styles.deliveredButton}
+            />
+          </>
         )
       }
     >
@@ -50,7 +58,6 @@ export function CompactStop({
             />
           ))}
         <OmittedProducts stop={stop} />
-        <HeldContainers customer={customer} />
       </InlineList>
       <DeliveryInstruction customer={customer} />
     </StopRow>
@@ -81,7 +88,6 @@ export function NoDeliveryStop({ stop, actions, showsAddress }: StopRowViewProps
 
 const styles = StyleSheet.create({
   deliveredButton: {
-    width: 56,
     height: 'auto',
     alignSelf: 'stretch',
     borderRadius: theme.radii.lg,

@@ -33,7 +33,7 @@ export function StopNumber({ stop }: { stop: RoundStop }): ReactElement {
       {flat}
     </Typography>
   ) : (
-    <Typography variant="label" color="textSecondary" align="center" style={styles.index}>
+    <Typography variant="label" color="neutral" align="center" style={styles.index}>
       {stop.stopNumber ?? '–'}
     </Typography>
   );
@@ -106,7 +106,7 @@ export function StopRow({
             </Typography>
             {showsAddress && (
               <Fill>
-                <Typography variant="caption" color="textSecondary" numberOfLines={1}>
+                <Typography variant="caption" color="neutral" numberOfLines={1}>
                   {formatStopAddress(stop.customer)}
                 </Typography>
               </Fill>
@@ -131,7 +131,6 @@ const styles = StyleSheet.create({
     gap: theme.spacing.sm,
     minHeight: theme.touchTargetSize,
     paddingLeft: theme.spacing.sm,
-    paddingRight: theme.spacing.xs,
   },
   name: { flexShrink: 1 },
 });
