@@ -1,5 +1,5 @@
 import type { Customer } from '@domain/customer';
-import { buildIdentity, compareIdentities, type Contact } from '@domain/customerIdentity';
+import { buildIdentity, compareIdentities, type Contact } from '@domain/search/customerIdentity';
 
 import type { Reader } from '../database';
 import { selectColumns, selectRows } from '../rows';

@@ -1,5 +1,5 @@
 import type { Customer } from '@domain/customer';
-import type { Contact } from '@domain/customerIdentity';
+import type { Contact } from '@domain/search/customerIdentity';
 
 import { findSimilarCustomer, hasBuildings } from '../../db/queries/customerEditor';
 import { useLocalQuery } from '../useLocalQuery';

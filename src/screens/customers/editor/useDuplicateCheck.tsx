@@ -1,4 +1,4 @@
-import { describeContact, type Contact } from '@domain/customerIdentity';
+import { describeContact, type Contact } from '@domain/search/customerIdentity';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -14,7 +14,7 @@ import {
   pickContactChanges,
   type Contact,
   type Identity,
-} from '../../../../domain/customerIdentity.ts';
+} from '../../../../domain/search/customerIdentity.ts';
 
 type CustomerRow = ParsedRow<CustomerValues>;
 

@@ -1,6 +1,6 @@
-import type { Customer } from './customer.ts';
-import { createWordSet, splitWords, toMatchKey } from './matchKey.ts';
-import { isDevanagari } from './search/phoneticKeys.ts';
+import type { Customer } from '../customer.ts';
+import { createWordSet, splitWords, toMatchKey } from '../matchKey.ts';
+import { isDevanagari } from './phoneticKeys.ts';
 
 export type Contact = Pick<Customer, 'name' | 'phone' | 'addressLine' | 'building' | 'flat'>;
 
