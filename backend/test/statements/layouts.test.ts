@@ -102,6 +102,16 @@ describe('columns', () => {
     expect(credits).toMatchObject([{ amountPaise: 70_000 }]);
   });
 
+  it("tells the amount's Dr/Cr column from the balance's", async () => {
+    const { credits } = await readFile([
+      'Dr/Cr,Balance,Dr/Cr,Amount,Date',
+      'CR,500,DR,500,03/04/26',
+      'CR,1200,CR,700,03/04/26',
+    ]);
+
+    expect(credits).toMatchObject([{ amountPaise: 70_000 }]);
+  });
+
   it('joins a wrapped narration, whose digits are no amount', async () => {
     const { credits } = await readFile([
       'Date,Narration,Debit,Credit',

@@ -23,7 +23,8 @@ export const statements = {
     uncertain: 'Who paid?',
     likely: 'Likely matches',
   },
-  acceptAll: 'Accept all {{total}}',
+  acceptAll_one: 'Accept {{count}} match',
+  acceptAll_other: 'Accept all {{count}}',
   unnamedPayer: 'No name given',
   owes: 'Owes {{amount}}',
   reasons: {

@@ -25,7 +25,8 @@ export const statements: typeof source = {
     uncertain: 'किसके पैसे हैं?',
     likely: 'शायद ये ग्राहक',
   },
-  acceptAll: 'सभी {{total}} सही',
+  acceptAll_one: '{{count}} सही है',
+  acceptAll_other: 'सभी {{count}} सही',
   unnamedPayer: 'नाम नहीं दिया',
   owes: 'बाकी {{amount}}',
   reasons: {

@@ -25,7 +25,8 @@ export const statements: typeof source = {
     uncertain: 'पैसे कोणाचे?',
     likely: 'बहुधा हे ग्राहक',
   },
-  acceptAll: 'सर्व {{total}} बरोबर',
+  acceptAll_one: '{{count}} बरोबर आहे',
+  acceptAll_other: 'सर्व {{count}} बरोबर',
   unnamedPayer: 'नाव दिलेले नाही',
   owes: 'बाकी {{amount}}',
   reasons: {
@@ -59,7 +60,7 @@ export const statements: typeof source = {
   recorded_one: '{{count}} जमा नोंदली',
   recorded_other: '{{count}} जमा नोंदल्या',
   nothingRecorded: 'सेव्ह झाले. नवीन जमा नव्हती',
-  checkRest: 'उरलेल्या {{total}} तपासा',
+  checkRest: 'बाकी {{total}} तपासा',
   unreadableTitle: '{{rows}} ओळी वाचता आल्या नाहीत. त्या हाताने नोंदवा',
   unreadable: {
     date: 'क्र. {{row}}: तारीख “{{value}}”',

@@ -99,7 +99,7 @@ export function CreditCard({
       <Row gap="xs">
         <Fill>
           <Typography variant="bodyStrong">{name}</Typography>
-          <Typography variant="caption" color="textSecondary" numberOfLines={isOpen ? 3 : 1}>
+          <Typography variant="caption" color="textSecondary" numberOfLines={3}>
             {details.filter(Boolean).join(' · ')}
           </Typography>
         </Fill>

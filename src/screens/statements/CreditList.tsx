@@ -80,7 +80,7 @@ export function CreditList({
         size="compact"
         variant="secondary"
         icon="checkmark-done"
-        label={t('statements.acceptAll', { total: likelyChoices.length })}
+        label={t('statements.acceptAll', { count: likelyChoices.length })}
         onPress={() => onChoose(likelyChoices)}
       />
     );

@@ -72,7 +72,7 @@ function listRequests({ server }: TestApp, route: string) {
 it('records a likely credit once it is accepted', async () => {
   const app = await renderSharedText();
 
-  await pressButton('Accept all 1');
+  await pressButton('Accept 1 match');
   await pressButton('Record 1 payment · ₹500');
 
   expect(await screen.findByText('1 payment recorded')).toBeVisible();
@@ -111,7 +111,7 @@ it('forgets a payer and matches again', async () => {
   await pressButton('Forget this payer');
   await pressButton('Forget this payer');
 
-  expect(await screen.findByText('Accept all 1')).toBeVisible();
+  expect(await screen.findByText('Accept 1 match')).toBeVisible();
   expect(listRequests(app, FORGET_ROUTE)).toMatchObject([{ body: { memoryIds: ['hash'] } }]);
 });
 

@@ -12,15 +12,21 @@ const MIN_WHOLE_WORD_SIMILARITY = 0.89;
 const MAX_WORD_COUNT = 6;
 const MAX_WORD_LENGTH = 30;
 
-/** Customers who share two words with a payer's name, and those who share one whole word. */
 export interface NameMatches {
+  /** For each word of the payer's name, the customers who have it. Credits share these sets. */
+  idsByWord: ReadonlySet<string>[];
+  /** The customers who have two of the words. */
   fullMatchIds: Set<string>;
-  partialMatchIds: Set<string>;
 }
 
 interface IndexedWord {
   word: Word;
   customerIds: string[];
+}
+
+export function listCommonIds(first: ReadonlySet<string>, second: ReadonlySet<string>): string[] {
+  if (first.size > second.size) return listCommonIds(second, first);
+  return [...first].filter((id) => second.has(id));
 }
 
 function listInitialSounds(word: Word): string[] {
@@ -40,38 +46,36 @@ export function createNameMatcher(
     return listInitialSounds(indexedWord.word).map((sound) => ({ sound, indexedWord }));
   });
   const entriesBySound = groupBy(entries, ({ sound }) => sound);
-  const similarWordsByKey = new Map<string, IndexedWord[]>();
+  const customerIdsByKey = new Map<string, Set<string>>();
 
-  function listSimilarWords(text: string, minSimilarity: number): IndexedWord[] {
+  function findCustomerIds(text: string, minSimilarity: number): Set<string> {
     const key = `${text}:${minSimilarity}`;
-    let similarWords = similarWordsByKey.get(key);
-    if (!similarWords) {
+    let customerIds = customerIdsByKey.get(key);
+    if (!customerIds) {
       const term = parseWord(text.slice(0, MAX_WORD_LENGTH));
-      similarWords = listInitialSounds(term)
-        .flatMap((sound) => entriesBySound.get(sound) ?? [])
-        .map(({ indexedWord }) => indexedWord)
-        .filter(({ word }) => getWordSimilarity(term, word) >= minSimilarity);
-      similarWordsByKey.set(key, similarWords);
+      customerIds = new Set(
+        listInitialSounds(term)
+          .flatMap((sound) => entriesBySound.get(sound) ?? [])
+          .filter(({ indexedWord }) => getWordSimilarity(term, indexedWord.word) >= minSimilarity)
+          .flatMap(({ indexedWord }) => indexedWord.customerIds),
+      );
+      customerIdsByKey.set(key, customerIds);
     }
-    return similarWords;
-  }
-
-  function listCustomerIds(text: string, minSimilarity: number): string[] {
-    return listSimilarWords(text, minSimilarity).flatMap(({ customerIds }) => customerIds);
+    return customerIds;
   }
 
   return (payerName) => {
     const texts = [...new Set(listNameWords(payerName))].slice(0, MAX_WORD_COUNT);
-    const matches: NameMatches = { fullMatchIds: new Set(), partialMatchIds: new Set() };
-    for (const text of texts) {
-      // Only the last word can be cut short.
-      const isLast = text === texts.at(-1);
-      const minSimilarity = isLast ? MIN_STRONG_SIMILARITY : MIN_WHOLE_WORD_SIMILARITY;
-      for (const id of listCustomerIds(text, minSimilarity))
-        if (matches.partialMatchIds.has(id)) matches.fullMatchIds.add(id);
-      for (const id of listCustomerIds(text, MIN_WHOLE_WORD_SIMILARITY))
-        matches.partialMatchIds.add(id);
-    }
-    return matches;
+    // Only the last word can be cut short.
+    const idsByWord = texts.map((text) =>
+      findCustomerIds(
+        text,
+        text === texts.at(-1) ? MIN_STRONG_SIMILARITY : MIN_WHOLE_WORD_SIMILARITY,
+      ),
+    );
+    const fullMatchIds = idsByWord.flatMap((ids, index) =>
+      idsByWord.slice(0, index).flatMap((earlierIds) => listCommonIds(ids, earlierIds)),
+    );
+    return { idsByWord, fullMatchIds: new Set(fullMatchIds) };
   };
 }

@@ -5,7 +5,7 @@ import { MATCH_REASONS, type MatchReason } from '../../../../domain/statements.t
 import type { Credit } from '../reading/credit.ts';
 import { getTransferKey } from '../reading/selectCredits.ts';
 import { getReferenceKey, type StoredRows } from './storedRows.ts';
-import { createNameMatcher } from './nameMatcher.ts';
+import { createNameMatcher, listCommonIds } from './nameMatcher.ts';
 import { extractMobile, getPayerKey } from './payers.ts';
 
 const SCORES: Record<MatchReason, number> = {
@@ -31,7 +31,8 @@ export interface Candidate {
 export interface Evidence {
   payerHash: string | null;
   isPayerUnique: boolean;
-  customerIds: Record<MatchReason, Set<string>>;
+  customerIds: Record<Exclude<MatchReason, 'name_part'>, ReadonlySet<string>>;
+  idsByWord: ReadonlySet<string>[];
 }
 
 export type ComputeHash = (text: string) => string;
@@ -65,16 +66,20 @@ export function createEvidenceCollector(
   const customersByRupees = groupBy(customers, ({ balancePaise }) =>
     Math.floor(balancePaise / 100),
   );
+  const idsByRupees = new Map(
+    [...customersByRupees].map(([rupees, rows]) => [rupees, toIdSet(rows)]),
+  );
   const claimsByKey = groupBy(
     pendingClaims.filter((claim) => normalizeReference(claim.reference) !== null),
     (claim) => getTransferKey(normalizeReference(claim.reference), claim.amountPaise),
   );
 
   return (credit) => {
-    const { fullMatchIds, partialMatchIds } = matchName(credit.payerName ?? '');
+    const { fullMatchIds, idsByWord } = matchName(credit.payerName ?? '');
     const payerKey = getPayerKey(credit);
     const isPayerUnique = payerKey?.isUnique ?? false;
-    const isNameShared = !isPayerUnique && fullMatchIds.size > 1;
+    // A middle name tells namesakes apart.
+    const isNameShared = !isPayerUnique && fullMatchIds.size > 1 && idsByWord.length <= 2;
     const payerHash = payerKey && !isNameShared ? computeHash(`payer:${payerKey.text}`) : null;
     const confirmedIds = confirmedIdsByHash.get(payerHash);
     const codes = extractCustomerCodes(`${credit.text} ${credit.note ?? ''}`);
@@ -82,6 +87,7 @@ export function createEvidenceCollector(
     return {
       payerHash,
       isPayerUnique,
+      idsByWord,
       customerIds: {
         code: toIdSet(codes.flatMap((code) => customersByCode.get(code) ?? [])),
         mobile: toIdSet(customersByPhone.get(extractMobile(credit.payerUpiId) ?? '')),
@@ -90,8 +96,7 @@ export function createEvidenceCollector(
         confirmed_name: new Set(isPayerUnique ? [] : confirmedIds),
         name: fullMatchIds,
         similar_payment: new Set(),
-        amount: toIdSet(customersByRupees.get(Math.floor(credit.amountPaise / 100))),
-        name_part: partialMatchIds,
+        amount: idsByRupees.get(Math.floor(credit.amountPaise / 100)) ?? new Set(),
       },
     };
   };
@@ -123,18 +128,28 @@ export function isConfirmedByCode({ customerIds }: Evidence, customerId: string)
   return code.has(customerId) && (name.size === 0 || name.has(customerId));
 }
 
+function listReasons({ customerIds, idsByWord }: Evidence, customerId: string): MatchReason[] {
+  return MATCH_REASONS.filter((reason) =>
+    reason === 'name_part'
+      ? !customerIds.name.has(customerId) && idsByWord.some((ids) => ids.has(customerId))
+      : customerIds[reason].has(customerId),
+  );
+}
+
 /** Returns the best few. An amount or a surname that many customers share suggests none of them. */
-export function rankCustomers({ customerIds }: Evidence): Candidate[] {
-  const { name_part: partialMatchIds, ...otherIds } = customerIds;
-  const candidateIds = new Set(Object.values(otherIds).flatMap((ids) => [...ids]));
-  if (partialMatchIds.size <= MAX_SUGGESTION_COUNT)
-    for (const id of partialMatchIds) candidateIds.add(id);
+export function rankCustomers(evidence: Evidence): Candidate[] {
+  const { amount: amountIds, ...otherIds } = evidence.customerIds;
+  const selectiveIds = [amountIds, ...evidence.idsByWord].filter(
+    (ids) => ids.size <= MAX_SUGGESTION_COUNT,
+  );
+  const candidateIds = new Set([
+    ...[...Object.values(otherIds), ...selectiveIds].flatMap((ids) => [...ids]),
+    ...evidence.idsByWord.flatMap((ids) => listCommonIds(ids, amountIds)),
+  ]);
 
   const candidates = [...candidateIds]
     .map((customerId) => {
-      const reasons = MATCH_REASONS.filter((reason) => customerIds[reason].has(customerId)).filter(
-        (reason) => reason !== 'name_part' || !customerIds.name.has(customerId),
-      );
+      const reasons = listReasons(evidence, customerId);
       return { customerId, reasons, score: sumBy(reasons, (reason) => SCORES[reason]) };
     })
     .sort((first, second) => second.score - first.score);

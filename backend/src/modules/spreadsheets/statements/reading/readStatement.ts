@@ -44,12 +44,20 @@ const DIRECTION_CELL = /^(cr?|dr?|credit|debit)\.?$/i;
 
 /** An unrecognized "Dr/Cr" title must not turn debits into credits, so its cells identify it. */
 function addDirectionField(fields: ColumnFields, rows: SheetContent['rows']): ColumnFields {
-  const columnIndex = fields.findIndex(
-    (field, index) =>
-      (field === null || field === 'direction') &&
-      rows.filter(({ cells }) => DIRECTION_CELL.test(cells[index] ?? '')).length > rows.length / 2,
-  );
-  if (columnIndex < 0) return fields;
+  const columns = fields.flatMap((field, index) => {
+    if (field !== null && field !== 'direction') return [];
+    const texts = rows
+      .map(({ cells }) => cells[index] ?? '')
+      .filter((text) => DIRECTION_CELL.test(text));
+    return texts.length > rows.length / 2 ? { index, isMixed: new Set(texts).size > 1 } : [];
+  });
+  // A second such column describes the balance.
+  const columnIndex = (
+    columns.find(({ index }) => fields[index - 1] === 'amount') ??
+    columns.find(({ isMixed }) => isMixed) ??
+    columns[0]
+  )?.index;
+  if (columnIndex === undefined) return fields;
   return fields
     .map((field): ColumnFields[number] => (field === 'direction' ? null : field))
     .with(columnIndex, 'direction');
