@@ -12,8 +12,9 @@ import {
 } from '@domain/schedule';
 import { getTermsInForce, type TermsInForce } from '@domain/terms';
 
-/** A subscription with no scheduled date in this many days counts as new. */
-const LOOKBACK_DAY_COUNT = 31;
+const MAX_MONTH_LENGTH = 31;
+/** More than one, because a holiday can cover a cycle's only date. */
+const LOOKBACK_CYCLE_COUNT = 3;
 
 /** One way in which a stop differs from its previous scheduled date. */
 export interface StopChange {
@@ -38,13 +39,38 @@ interface ScheduledDay extends TermsInForce {
   date: string;
 }
 
+/** A subscription with no scheduled date in this many days counts as new. */
+function getLookbackDayCount({ pattern, intervalDays }: TermsInForce): number {
+  const cycleLength = pattern === 'monthly' ? MAX_MONTH_LENGTH : (intervalDays ?? 1);
+  return Math.max(MAX_MONTH_LENGTH, cycleLength * LOOKBACK_CYCLE_COUNT);
+}
+
+/** Yields the dates before `date` on which `schedule` may have been due, latest first. */
+function* iterateEarlierDates(schedule: Schedule, date: string): Generator<string> {
+  const terms = getTermsInForce(schedule, date);
+  let endDate = date;
+  if (terms.pattern === 'issue') {
+    yield* schedule.issues
+      .map((issue) => issue.deliveryDate)
+      .filter((issueDate) => issueDate >= terms.patternStartDate && issueDate < date)
+      .sort()
+      .reverse();
+    endDate = terms.patternStartDate;
+  }
+  const lookbackDayCount = getLookbackDayCount(terms);
+  for (let dayCount = 1; dayCount <= lookbackDayCount; dayCount += 1)
+    yield addDays(endDate, -dayCount);
+}
+
 /** Skips holidays and the pattern's off days, so that neither makes the next date a change. */
 function findPreviousDay(schedule: Schedule, date: string): ScheduledDay | undefined {
-  for (let dayCount = 1; dayCount <= LOOKBACK_DAY_COUNT; dayCount += 1) {
-    const previousDate = addDays(date, -dayCount);
+  for (const previousDate of iterateEarlierDates(schedule, date)) {
     if (previousDate < schedule.subscription.startDate) break;
     const terms = getTermsInForce(schedule, previousDate);
-    if (matchesPattern(terms, previousDate) && !findHolidayOn(schedule, previousDate))
+    if (
+      matchesPattern(terms, previousDate, schedule.issues) &&
+      !findHolidayOn(schedule, previousDate)
+    )
       return { ...terms, date: previousDate };
   }
   return undefined;
@@ -83,7 +109,7 @@ function findLineChange(
 function findOmission(schedule: Schedule, { date, shift }: ChangeScope): StopChange | null {
   if (findHolidayOn(schedule, date)) return null;
   const isInRound = (terms: TermsInForce): boolean =>
-    matchesPattern(terms, date) && (!shift || terms.shift === shift);
+    matchesPattern(terms, date, schedule.issues) && (!shift || terms.shift === shift);
   const createOmission = (kind: StopChange['kind'], terms: TermsInForce): StopChange => ({
     kind,
     productId: terms.productId,

@@ -114,6 +114,14 @@ export function changeTerms(
   return enqueueWrite(context, 'subscriptionVersion', input);
 }
 
+/** Adds, moves or deletes the issue of one date. */
+export function saveProductIssue(
+  context: ServiceContext,
+  input: PayloadInput<'productIssue'>,
+): Promise<void> {
+  return enqueueWrite(context, 'productIssue', input);
+}
+
 /** Everything that one save of the subscription editor changes. */
 export interface SubscriptionEdit {
   subscription: PayloadInput<'subscription'>;

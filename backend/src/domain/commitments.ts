@@ -36,7 +36,7 @@ async function loadCustomerSubscriptions(
 }
 
 /** Includes the subscriptions that name the product only in a version. */
-async function loadProductSubscriptions(
+export async function loadProductSubscriptions(
   source: RowSource,
   productId: string,
 ): Promise<Omit<Commitments, 'orders'>> {

@@ -39,6 +39,11 @@ export function getWeekday(date: string): number {
   return dayjs.utc(date).day();
 }
 
+/** Returns 1 through 31. */
+export function getMonthDay(date: string): number {
+  return Number(date.slice('YYYY-MM-'.length));
+}
+
 /** Both bounds are inclusive. The list is empty when `toDate` precedes `fromDate`. */
 export function listDates(fromDate: string, toDate: string): string[] {
   const length = Math.max(0, countDaysBetween(fromDate, toDate) + 1);

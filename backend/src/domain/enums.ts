@@ -16,7 +16,16 @@ export type ContainerType = (typeof CONTAINER_TYPES)[number];
 export const RETURNABLE_TYPES = ['none', ...CONTAINER_TYPES] as const;
 export type ReturnableType = (typeof RETURNABLE_TYPES)[number];
 
-export const PATTERNS = ['daily', 'alternate', 'weekdays', 'custom'] as const;
+/** `issue` is due on the dates of its product's issues. */
+export const PATTERNS = [
+  'daily',
+  'alternate',
+  'weekdays',
+  'custom',
+  'interval',
+  'monthly',
+  'issue',
+] as const;
 export type Pattern = (typeof PATTERNS)[number];
 
 export const SHIFTS = ['morning', 'evening'] as const;

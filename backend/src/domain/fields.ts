@@ -60,6 +60,15 @@ export const customDatesField = z
   .array(dateField)
   .min(1, 'DATES_REQUIRED')
   .max(366, 'TOO_MANY_DATES');
+export const intervalDaysField = z
+  .number('NUMBER_INVALID')
+  .int('NUMBER_NOT_WHOLE')
+  .min(1, 'NUMBER_NOT_POSITIVE')
+  .max(366, 'NUMBER_TOO_LARGE');
+export const monthDaysField = z
+  .array(z.int('DATE_INVALID').min(1, 'DATE_INVALID').max(31, 'DATE_INVALID'))
+  .min(1, 'DATES_REQUIRED')
+  .max(31, 'TOO_MANY_DATES');
 
 export const signedAmountPaiseField = z
   .int('AMOUNT_INVALID')

@@ -14,7 +14,7 @@ import { requirePermission, requireRouteAccess } from './permissions.ts';
 import type { Product } from './product.ts';
 import type { LineFilter } from './schedule.ts';
 import type { SubscriptionVersion } from './subscriptionVersion.ts';
-import { checkPatternDays, listTermsPeriods, termsSchema } from './terms.ts';
+import { checkPatternDays, listTermsPeriods, NO_PATTERN_DAYS, termsSchema } from './terms.ts';
 import {
   createRowLookup,
   hasFields,
@@ -48,8 +48,7 @@ export const subscriptionSchema = z
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
 export const SUBSCRIPTION_DEFAULTS = {
-  weekdays: null,
-  customDates: null,
+  ...NO_PATTERN_DAYS,
   shift: 'morning',
   endDate: null,
   trackedFromDate: null,

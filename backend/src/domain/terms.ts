@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { addDays, getLaterDate, isDateInRange, sortVersions, type OpenDateRange } from './dates.ts';
 import { PATTERNS, SHIFTS, type Pattern } from './enums.ts';
-import { customDatesField, idField, positiveLineQuantityField, weekdaysField } from './fields.ts';
+import {
+  customDatesField,
+  idField,
+  intervalDaysField,
+  monthDaysField,
+  positiveLineQuantityField,
+  weekdaysField,
+} from './fields.ts';
 
 export const termsSchema = z.object({
   productId: idField,
@@ -9,11 +16,39 @@ export const termsSchema = z.object({
   pattern: z.enum(PATTERNS),
   weekdays: weekdaysField.nullable(),
   customDates: customDatesField.nullable(),
+  intervalDays: intervalDaysField
+    .nullable()
+    .describe('For `interval`: due every this many days, from the date on which it was set.'),
+  monthDays: monthDaysField
+    .nullable()
+    .describe("For `monthly`. A day that a month lacks means that month's last day."),
   shift: z.enum(SHIFTS),
 });
 export type Terms = z.infer<typeof termsSchema>;
 
-/** Null leaves a term as it was. `weekdays` and `customDates` change only with `pattern`. */
+export const NO_PATTERN_DAYS = {
+  weekdays: null,
+  customDates: null,
+  intervalDays: null,
+  monthDays: null,
+};
+/** The parameters of `pattern`. */
+export type PatternDays = Pick<Terms, keyof typeof NO_PATTERN_DAYS>;
+
+function pickPatternDays({
+  weekdays,
+  customDates,
+  intervalDays,
+  monthDays,
+}: PatternDays): PatternDays {
+  return { weekdays, customDates, intervalDays, monthDays };
+}
+
+export function isIssuePattern({ pattern }: { pattern: Pattern | null }): boolean {
+  return pattern === 'issue';
+}
+
+/** Null leaves a term as it was. `PatternDays` change only with `pattern`. */
 export const changedTermsSchema = termsSchema.extend({
   productId: termsSchema.shape.productId.nullable(),
   quantity: termsSchema.shape.quantity.nullable(),
@@ -26,8 +61,7 @@ export const UNCHANGED_TERMS: ChangedTerms = {
   productId: null,
   quantity: null,
   pattern: null,
-  weekdays: null,
-  customDates: null,
+  ...NO_PATTERN_DAYS,
   shift: null,
 };
 
@@ -38,12 +72,12 @@ export interface TermsHistory {
 }
 
 export interface TermsInForce extends Terms {
-  /** The date on which `pattern` was set. Alternate days count from it. */
+  /** The date on which `pattern` was set. Alternate days and intervals count from it. */
   patternStartDate: string;
 }
 
 export function checkPatternDays(
-  terms: { pattern?: Pattern | null; weekdays?: number[] | null; customDates?: string[] | null },
+  terms: Partial<PatternDays> & { pattern?: Pattern | null },
   context: z.RefinementCtx,
 ): void {
   if (terms.pattern === 'weekdays' && !terms.weekdays?.length) {
@@ -52,7 +86,16 @@ export function checkPatternDays(
   if (terms.pattern === 'custom' && !terms.customDates?.length) {
     context.addIssue({ code: 'custom', path: ['customDates'], message: 'DATES_REQUIRED' });
   }
-  if (!terms.pattern && (terms.weekdays || terms.customDates)) {
+  if (terms.pattern === 'interval' && typeof terms.intervalDays !== 'number') {
+    context.addIssue({ code: 'custom', path: ['intervalDays'], message: 'REQUIRED' });
+  }
+  if (terms.pattern === 'monthly' && !terms.monthDays?.length) {
+    context.addIssue({ code: 'custom', path: ['monthDays'], message: 'DATES_REQUIRED' });
+  }
+  if (
+    !terms.pattern &&
+    (terms.weekdays || terms.customDates || terms.intervalDays || terms.monthDays)
+  ) {
     context.addIssue({ code: 'custom', path: ['pattern'], message: 'REQUIRED' });
   }
 }
@@ -63,8 +106,8 @@ export function hasChangedTerms({ productId, quantity, pattern, shift }: Changed
 
 /** A `pattern` in `changes` also replaces the days of the earlier pattern. */
 export function mergeTerms(terms: ChangedTerms, changes: Partial<ChangedTerms>): ChangedTerms {
-  const clearedDays = changes.pattern === undefined ? {} : { weekdays: null, customDates: null };
-  return { ...terms, ...clearedDays, ...changes };
+  const days = changes.pattern === undefined ? terms : { ...NO_PATTERN_DAYS, ...changes };
+  return { ...terms, ...changes, ...pickPatternDays(days) };
 }
 
 /** The terms on `date`, whether or not a delivery is due. */
@@ -76,15 +119,13 @@ export function getTermsInForce(
     versions.filter(({ effectiveFrom }) => effectiveFrom <= date),
   ).reverse();
   const patternVersion = latestFirst.find((version) => version.pattern);
-  const { weekdays, customDates } = patternVersion ?? subscription;
   return {
     productId:
       latestFirst.find((version) => version.productId)?.productId ?? subscription.productId,
     quantity: latestFirst.find((version) => version.quantity)?.quantity ?? subscription.quantity,
     shift: latestFirst.find((version) => version.shift)?.shift ?? subscription.shift,
     pattern: patternVersion?.pattern ?? subscription.pattern,
-    weekdays,
-    customDates,
+    ...pickPatternDays(patternVersion ?? subscription),
     patternStartDate: patternVersion?.effectiveFrom ?? subscription.startDate,
   };
 }

@@ -38,6 +38,8 @@ const alternate = { pattern: 'alternate' } as const;
 // prettier-ignore
 const PLANS: [string, [day: number, VersionFields][], number[]][] = [
   ['counts alternate days from their version', [[2, alternate]], [1, 1, 0, 1, 0, 1, 0]],
+  ['counts an interval from its version, through a later quantity', [[2, { pattern: 'interval', intervalDays: 3 }], [4, { quantity: 2 }]], [1, 1, 0, 0, 2, 0, 0]],
+  ['moves a version with its month days', [[2, { pattern: 'monthly', monthDays: [6] }], [3, { previousEffectiveFrom: toDate(2) }]], [1, 1, 0, 0, 0, 1, 0]],
   ['keeps alternate days through a later quantity', [[2, alternate], [5, { quantity: 2 }]], [1, 1, 0, 1, 0, 2, 0]],
   ['keeps a planned quantity through an earlier pattern', [[5, { quantity: 2 }], [2, alternate]], [1, 1, 0, 1, 0, 2, 0]],
   ['keeps both of two terms set for one date', [[2, alternate], [2, { quantity: 2 }]], [1, 2, 0, 2, 0, 2, 0]],

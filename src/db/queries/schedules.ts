@@ -30,6 +30,7 @@ export async function listCustomerSchedules(
     versions: await selectRows(reader, 'subscriptionVersions', bySubscription, params),
     pauses: await selectRows(reader, 'pauses', bySubscription, params),
     holidays: await listHolidays(reader),
+    productIssues: await selectRows(reader, 'productIssues'),
   });
 }
 

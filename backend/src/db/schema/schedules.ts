@@ -27,6 +27,8 @@ export const subscriptions = pgTable(
     pattern: text().$type<Pattern>().notNull(),
     weekdays: integer().array(),
     customDates: date().array(),
+    intervalDays: integer(),
+    monthDays: integer().array(),
     shift: text().$type<Shift>().notNull(),
     startDate: date().notNull(),
     endDate: date(),
@@ -61,6 +63,8 @@ export const subscriptionVersions = pgTable(
     pattern: text().$type<Pattern>(),
     weekdays: integer().array(),
     customDates: date().array(),
+    intervalDays: integer(),
+    monthDays: integer().array(),
     shift: text().$type<Shift>(),
   },
   (table) => [
@@ -117,5 +121,19 @@ export const holidays = pgTable(
     referenceWithinBusiness('holidays_product_fk', [table.businessId, table.productId], products),
     index('holidays_sync_index').on(table.businessId, table.syncVersion, table.id),
     check('holidays_dates_ordered', sql`${table.fromDate} <= ${table.toDate}`),
+  ],
+);
+
+export const productIssues = pgTable(
+  'product_issues',
+  { ...syncedColumns, productId: uuid().notNull(), deliveryDate: date().notNull() },
+  (table) => [
+    referenceWithinBusiness(
+      'product_issues_product_fk',
+      [table.businessId, table.productId],
+      products,
+    ),
+    unique('product_issues_date_unique').on(table.productId, table.deliveryDate),
+    index('product_issues_sync_index').on(table.businessId, table.syncVersion, table.id),
   ],
 );

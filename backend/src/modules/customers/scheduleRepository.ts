@@ -7,11 +7,13 @@ import {
   customers,
   holidays,
   pauses,
+  productIssues,
   subscriptions,
   subscriptionVersions,
 } from '../../db/schema/index.ts';
 import { holidaySchema } from '../../domain/holiday.ts';
 import { pauseSchema } from '../../domain/pause.ts';
+import { productIssueSchema, type ProductIssue } from '../../domain/productIssue.ts';
 import {
   buildSchedules,
   type LineFilter,
@@ -20,6 +22,7 @@ import {
 } from '../../domain/schedule.ts';
 import { subscriptionSchema } from '../../domain/subscription.ts';
 import { subscriptionVersionSchema } from '../../domain/subscriptionVersion.ts';
+import { isIssuePattern } from '../../domain/terms.ts';
 import { ROUTE_HISTORY_COLUMNS } from './customerRepository.ts';
 
 export function matchesLineFilter(
@@ -61,6 +64,18 @@ function listRunningSubscribers(
     .where(isRunning(businessId, filter, fromDate));
 }
 
+function listProductIssues(
+  { transaction, businessId }: ReadContext,
+  fromDate: string,
+): Promise<ProductIssue[]> {
+  return transaction
+    .select(selectRowColumns(productIssues, productIssueSchema))
+    .from(productIssues)
+    .where(
+      and(eq(productIssues.businessId, businessId), gte(productIssues.deliveryDate, fromDate)),
+    );
+}
+
 /** The schedules are complete for `fromDate` and later. Nothing else is due on those dates. */
 export async function loadSchedules(
   context: ReadContext,
@@ -73,17 +88,23 @@ export async function loadSchedules(
     .select({ id: subscriptions.id })
     .from(subscriptions)
     .where(isRunning(businessId, filter, fromDate));
-  return buildSchedules({
-    subscribers: await listRunningSubscribers(context, filter, fromDate),
-    versions: await transaction
-      .select(selectRowColumns(subscriptionVersions, subscriptionVersionSchema))
-      .from(subscriptionVersions)
-      .where(
-        and(
-          eq(subscriptionVersions.businessId, businessId),
-          inArray(subscriptionVersions.subscriptionId, subscriptionIds),
-        ),
+  const subscribers = await listRunningSubscribers(context, filter, fromDate);
+  const versions = await transaction
+    .select(selectRowColumns(subscriptionVersions, subscriptionVersionSchema))
+    .from(subscriptionVersions)
+    .where(
+      and(
+        eq(subscriptionVersions.businessId, businessId),
+        inArray(subscriptionVersions.subscriptionId, subscriptionIds),
       ),
+    );
+  const needsIssues =
+    subscribers.some(({ subscription }) => isIssuePattern(subscription)) ||
+    versions.some(isIssuePattern);
+  return buildSchedules({
+    subscribers,
+    versions,
+    productIssues: needsIssues ? await listProductIssues(context, fromDate) : [],
     pauses: await transaction
       .select(selectRowColumns(pauses, pauseSchema))
       .from(pauses)

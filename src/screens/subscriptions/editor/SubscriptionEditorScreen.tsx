@@ -101,6 +101,7 @@ function NewSubscriptionForm({
       versions: [],
       pauses: [],
       holidays: [],
+      issues: [],
     };
   }
 

@@ -1,4 +1,3 @@
-import { PATTERNS } from '@domain/enums';
 import type { Schedule } from '@domain/schedule';
 import { getTermsInForce } from '@domain/terms';
 import { pickChangedFields } from '@domain/writes';
@@ -21,6 +20,8 @@ import { SchedulePreview } from '../SchedulePreview';
 import { CustomDatesField, WeekdaysField } from './patternFields';
 import { getValuesOn, type EditBaseline } from './subscriptionEditPlan';
 import type { SubscriptionFormValues } from './subscriptionForm';
+
+const BASIC_PATTERNS = ['daily', 'alternate', 'weekdays', 'custom'] as const;
 
 interface SubscriptionFormFieldsProps {
   form: UseFormReturn<SubscriptionFormValues>;
@@ -59,7 +60,7 @@ export function SubscriptionFormFields({
   const { control } = form;
   const values = useWatch({ control, compute: (allValues: SubscriptionFormValues) => allValues });
   const product = details.products.find(({ id }) => id === values.productId);
-  const patternOptions = PATTERNS.map((pattern) => ({
+  const patternOptions = BASIC_PATTERNS.map((pattern) => ({
     value: pattern,
     label: t(`subscriptions.patterns.${pattern}`),
   }));

@@ -1,7 +1,7 @@
 import { isDateInRange } from '@domain/dates';
 import { dateField } from '@domain/fields';
 import { checkSubscriptionDates, type Subscription } from '@domain/subscription';
-import { checkPatternDays, termsSchema, type Terms } from '@domain/terms';
+import { checkPatternDays, NO_PATTERN_DAYS, termsSchema, type Terms } from '@domain/terms';
 import { z } from 'zod';
 
 export const subscriptionFieldsSchema = termsSchema.extend({
@@ -20,8 +20,8 @@ export function createDefaultValues(productId: string, today: string): Subscript
     productId,
     quantity: 1,
     pattern: 'daily',
+    ...NO_PATTERN_DAYS,
     weekdays: [],
-    customDates: null,
     shift: 'morning',
     startDate: today,
     endDate: null,
@@ -44,6 +44,8 @@ export function toSubscriptionFields(values: SubscriptionFormValues): Subscripti
     endDate,
     weekdays: pattern === 'weekdays' ? values.weekdays : null,
     customDates: pattern === 'custom' ? datesInRange : null,
+    intervalDays: pattern === 'interval' ? values.intervalDays : null,
+    monthDays: pattern === 'monthly' ? values.monthDays : null,
   };
 }
 

@@ -1,14 +1,13 @@
 import type { Language, Pattern } from '../../../../domain/enums.ts';
 import type { Pause } from '../../../../domain/pause.ts';
-import { parseDecimal } from '../../../../domain/typedInput.ts';
+import type { PatternDays } from '../../../../domain/terms.ts';
+import { parseDecimal, toLatinDigits } from '../../../../domain/typedInput.ts';
 import { formatDateCell, parseDateCell } from './dates.ts';
-import { PATTERN_WORDS, WEEKDAY_WORDS } from './vocabulary.ts';
+import { INTERVAL_TEMPLATES, INTERVAL_WORDS, PATTERN_WORDS, WEEKDAY_WORDS } from './vocabulary.ts';
 
-export interface Recurrence {
+export interface Recurrence extends Partial<PatternDays> {
   /** `onCall` is a product that the customer orders when needed, with no subscription. */
   pattern: Pattern | 'onCall';
-  weekdays?: number[] | null;
-  customDates?: string[] | null;
 }
 
 export type PauseDates = Pick<Pause, 'fromDate' | 'toDate'>;
@@ -40,10 +39,34 @@ function parseWeekdayGroup(text: string): number[] | null {
   return Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, offset) => (first + offset) % 7);
 }
 
-/** Parses a pattern word, weekdays ("Mon, Wed" or "Mon to Sat") or a list of dates. */
+/** Parses "Weekly", "Fortnightly" or "Every 3 days". */
+function parseIntervalDays(text: string): number | null {
+  const [, prefix, digits, suffix] = /^(\D*\s)?(\d+)(\D*)$/.exec(toLatinDigits(text)) ?? [];
+  if (!digits) return INTERVAL_WORDS.parse(text);
+  const unitDayCount = INTERVAL_TEMPLATES.parse(`${prefix ?? ''}N${suffix ?? ''}`);
+  return unitDayCount && unitDayCount * Number(digits);
+}
+
+/** Parses "Monthly: 1, 15" or "Monthly 1st, 15th". */
+function parseMonthDays(text: string): number[] | null {
+  const [, word = '', dayList = ''] = /^(\D+)(\d.*)$/.exec(toLatinDigits(text)) ?? [];
+  if (PATTERN_WORDS.parse(word) !== 'monthly') return null;
+  const days = parseList(dayList, /[\s,;&]/, (dayText) =>
+    /^\d+(st|nd|rd|th)?$/i.test(dayText) ? parseInt(dayText, 10) : null,
+  );
+  return days && [...new Set(days)].sort((first, second) => first - second);
+}
+
+/** Parses a pattern word, an interval, month days, weekdays ("Mon to Sat") or a list of dates. */
 export function parseRecurrenceCell(text: string): Recurrence | null {
   const pattern = PATTERN_WORDS.parse(text);
   if (pattern) return { pattern };
+
+  const intervalDays = parseIntervalDays(text);
+  if (intervalDays !== null) return { pattern: 'interval', intervalDays };
+
+  const monthDays = parseMonthDays(text);
+  if (monthDays) return { pattern: 'monthly', monthDays };
 
   const weekdayText = text.replace(/ ?[-–] ?| (to|से|ते) /gi, '-');
   const weekdays = parseList(weekdayText, /[\s,;/&+]/, parseWeekdayGroup);
@@ -54,13 +77,16 @@ export function parseRecurrenceCell(text: string): Recurrence | null {
 }
 
 export function formatRecurrenceCell(
-  { pattern, weekdays, customDates }: Recurrence,
+  { pattern, weekdays, customDates, intervalDays, monthDays }: Recurrence,
   language: Language,
 ): string {
   if (pattern === 'custom') return (customDates ?? []).map(formatDateCell).join(', ');
   if (pattern === 'weekdays')
     return (weekdays ?? []).map((weekday) => WEEKDAY_WORDS.format(weekday, language)).join(', ');
-  return PATTERN_WORDS.format(pattern, language);
+  if (pattern === 'interval')
+    return INTERVAL_TEMPLATES.format(1, language).replace('N', String(intervalDays));
+  const word = PATTERN_WORDS.format(pattern, language);
+  return pattern === 'monthly' && monthDays ? `${word}: ${monthDays.join(', ')}` : word;
 }
 
 /** Parses "10/11/2026 - 12/11/2026; 01/12/2026 -". The second pause has no end date. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy } from '../../../../domain/collections.ts';
-import { getMonth, getMonthStartDate } from '../../../../domain/dates.ts';
+import { getMonth, getMonthDay, getMonthStartDate } from '../../../../domain/dates.ts';
 import type { Unit } from '../../../../domain/enums.ts';
 import type { ImportField } from '../../../../domain/importFields.ts';
 import type { Pause } from '../../../../domain/pause.ts';
@@ -121,6 +121,8 @@ function buildSubscription(
     customerId,
     productId: product.id,
     quantity: packCount,
+    // "Monthly" without days repeats the start date's day.
+    monthDays: pattern?.pattern === 'monthly' ? [getMonthDay(startDate)] : null,
     ...(pattern ?? { pattern: 'daily' }),
     shift: findColumn(row, 'quantity')?.shift ?? shift,
     startDate,
