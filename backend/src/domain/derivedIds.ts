@@ -19,6 +19,10 @@ export function getPriceVersionId(key: {
   return createUuidV5(`${key.customerId ?? 'list'}:${key.effectiveFrom}`, key.productId);
 }
 
+export function getProductIssueId(productId: string, deliveryDate: string): string {
+  return createUuidV5(`issue:${deliveryDate}`, productId);
+}
+
 export function getOpeningDepositId(customerId: string): string {
   return createUuidV5('openingDeposit', customerId);
 }

@@ -13,6 +13,7 @@ import { paymentClaimWrite } from './paymentClaim.ts';
 import type { MemberAccess } from './permissions.ts';
 import { priceVersionWrite } from './priceVersion.ts';
 import { productWrite } from './product.ts';
+import { productIssueWrite } from './productIssue.ts';
 import { returnableTxnWrite } from './returnableTxn.ts';
 import { routeWrite } from './route.ts';
 import { stockMovementWrite } from './stockMovement.ts';
@@ -32,6 +33,7 @@ export const ENTITIES = {
   subscriptionVersion: subscriptionVersionWrite,
   pause: pauseWrite,
   holiday: holidayWrite,
+  productIssue: productIssueWrite,
   payment: paymentWrite,
   paymentClaim: paymentClaimWrite,
   dueFollowUp: dueFollowUpWrite,

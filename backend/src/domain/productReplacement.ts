@@ -2,6 +2,7 @@ import { v5 as createUuidV5 } from 'uuid';
 import { createPatchEffect, createPutEffect, type Change } from './changes.ts';
 import { loadCommitments, planProductMove, type Commitments } from './commitments.ts';
 import { findVersionInForce, getLaterDate } from './dates.ts';
+import { getProductIssueId } from './derivedIds.ts';
 import type { Holiday } from './holiday.ts';
 import { HttpError } from './httpError.ts';
 import { MAX_AMOUNT_PAISE } from './money.ts';
@@ -9,6 +10,7 @@ import { createPriceVersion } from './priceEdits.ts';
 import { buildPriceIndex, findListVersion } from './prices.ts';
 import { loadPriceRows, type PriceRows, type PriceVersion } from './priceVersion.ts';
 import type { Product } from './product.ts';
+import type { ProductIssue } from './productIssue.ts';
 import { changesPackaging } from './productUse.ts';
 import type { RowSource } from './writes.ts';
 
@@ -17,6 +19,7 @@ import type { RowSource } from './writes.ts';
 export interface ReplacedRows extends PriceRows {
   commitments: Commitments;
   holidays: Holiday[];
+  issues: ProductIssue[];
   /** Every product of the business. */
   products: Product[];
 }
@@ -29,6 +32,7 @@ export async function loadReplacedRows(
     ...(await loadPriceRows(source, { productId, customerId: null })),
     commitments: await loadCommitments(source, { productId }),
     holidays: await source.listRows('holidays', { productId }),
+    issues: await source.listRows('productIssues', { productId }),
     products: await source.listRows('products', {}),
   };
 }
@@ -93,9 +97,17 @@ export function planReplacement(
   const holidays = replaced.holidays
     .filter((holiday) => holiday.toDate >= fromDate)
     .map((holiday) => ({ ...holiday, id: createUuidV5(holiday.id, productId), productId }));
+  const issues = replaced.issues
+    .filter((issue) => issue.deliveryDate >= fromDate)
+    .map((issue) => ({
+      ...issue,
+      id: getProductIssueId(productId, issue.deliveryDate),
+      productId,
+    }));
   return [
     ...scalePrices(replaced, replacement).map((row) => createPutEffect('priceVersions', row)),
     ...holidays.map((row) => createPutEffect('holidays', row)),
+    ...issues.map((row) => createPutEffect('productIssues', row)),
     ...planProductMove(replaced.commitments, { toProductId: productId, fromDate }),
     ...(fromDate <= today ? [createPatchEffect('products', fromProductId, { active: false })] : []),
   ];

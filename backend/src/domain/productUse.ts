@@ -51,7 +51,7 @@ export interface DeletionRows {
 
 export async function loadDeletionRows(source: RowSource, product: Product): Promise<DeletionRows> {
   const dependents: DeletionRows['dependents'] = [];
-  for (const table of ['priceVersions', 'holidays', 'alerts'] as const) {
+  for (const table of ['priceVersions', 'holidays', 'productIssues', 'alerts'] as const) {
     const rows = await source.listRows(table, { productId: product.id });
     dependents.push(...rows.map(({ id }) => ({ table, id })));
   }

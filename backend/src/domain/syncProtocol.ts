@@ -13,6 +13,7 @@ import { paymentSchema } from './payment.ts';
 import { paymentClaimSchema } from './paymentClaim.ts';
 import { priceVersionSchema } from './priceVersion.ts';
 import { productSchema } from './product.ts';
+import { productIssueSchema } from './productIssue.ts';
 import { returnableTxnSchema } from './returnableTxn.ts';
 import { routeSchema } from './route.ts';
 import { stockMovementSchema } from './stockMovement.ts';
@@ -38,6 +39,7 @@ export const SYNCED_ROW_SCHEMAS = {
   subscriptionVersions: subscriptionVersionSchema,
   pauses: pauseSchema,
   holidays: holidaySchema,
+  productIssues: productIssueSchema,
   deliveries: deliverySchema,
   payments: paymentSchema,
   returnableTxns: returnableTxnSchema,

@@ -46,6 +46,7 @@ export function createSchedule({
       buildVersion(subscriptionId, effectiveFrom, { quantity }),
     ),
     holidays: holidays.map((holiday) => ({ ...holiday, id: holiday.fromDate, note: null })),
+    productIssues: [],
   })[0] as Schedule;
 }
 

@@ -99,6 +99,7 @@ export const ITEM_SAMPLES: ItemSample[] = [
   { entity: 'subscriptionVersion', access: ['manage_subscriptions'], build: ({ subscriptionId, productId }) => ({ subscriptionId, productId, quantity: 2, pattern: 'weekdays', weekdays: [1], shift: 'evening', effectiveFrom: NEXT_WEEK }) },
   { entity: 'pause', variant: 'new', access: ['manage_subscriptions'], build: ({ subscriptionId }) => ({ id: randomUUID(), subscriptionId, ...DATE_RANGE }) },
   { entity: 'pause', variant: 'deleted', access: ['manage_subscriptions'], ignoresUnknownIds: true, build: (ids) => ({ id: ids.pauseId, isDeleted: true }) },
+  { entity: 'productIssue', access: ['manage_subscriptions', 'view_all_routes'], build: ({ productId }) => ({ productId, deliveryDate: NEXT_WEEK }) },
   { entity: 'holiday', variant: 'new', access: ['manage_subscriptions'], build: ({ routeId, productId }) => ({ id: randomUUID(), routeId, productId, note: 'Diwali', ...DATE_RANGE }) },
   { entity: 'holiday', variant: 'moved', access: ['manage_subscriptions'], build: (ids) => ({ id: ids.holidayId, routeId: ids.otherRouteId, ...DATE_RANGE }) },
   { entity: 'holiday', variant: 'for every route', access: ['manage_subscriptions', 'view_all_routes'], build: () => ({ id: randomUUID(), ...DATE_RANGE }) },

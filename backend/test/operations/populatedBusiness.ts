@@ -41,6 +41,7 @@ async function createDependentRows(
   const lines = [{ id: ids.orderId, productId, expectedQty: 1 }];
   await applyItems(owner, [
     { entity: 'pause', payload: { id: ids.pauseId, subscriptionId, ...dateRange } },
+    { entity: 'productIssue', payload: { productId, deliveryDate: dateRange.fromDate } },
     { entity: 'holiday', payload: { id: ids.holidayId, routeId, ...dateRange } },
     {
       entity: 'delivery',

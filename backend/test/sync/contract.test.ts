@@ -80,6 +80,10 @@ const CASES: {
     buildPayload: ({ id, subscriptionId }) => ({ id, subscriptionId, fromDate: date }),
     expectedChanges: { pauses: [{ fromDate: date, toDate: null }], deliveries: [] },
   },
+  productIssue: {
+    buildPayload: ({ productId }) => ({ productId, deliveryDate: date }),
+    expectedChanges: { productIssues: [{ deliveryDate: date }] },
+  },
   holiday: {
     buildPayload: ({ id }) => ({ id, fromDate: date, toDate: date, note: 'Diwali' }),
     expectedChanges: { holidays: [{ note: 'Diwali' }], deliveries: [] },

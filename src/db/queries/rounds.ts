@@ -5,8 +5,10 @@ import type { Holiday } from '@domain/holiday';
 import type { Pause } from '@domain/pause';
 import type { Payment } from '@domain/payment';
 import type { Product } from '@domain/product';
+import type { ProductIssue } from '@domain/productIssue';
 import type { ReturnableTxn } from '@domain/returnableTxn';
 import { getPositionOn } from '@domain/routeHistory';
+import { filterSubscribedIssues } from '@domain/schedule';
 import type { Subscription } from '@domain/subscription';
 import type { SubscriptionVersion } from '@domain/subscriptionVersion';
 
@@ -102,6 +104,7 @@ export interface SubscriptionRows {
   subscription: Subscription;
   versions: SubscriptionVersion[];
   pauses: Pause[];
+  issues: ProductIssue[];
 }
 
 export interface RoundSchedules {
@@ -114,6 +117,7 @@ export const SCHEDULE_TABLES = [
   'subscriptionVersions',
   'pauses',
   'holidays',
+  'productIssues',
 ] as const;
 
 /** Reads only `SCHEDULE_TABLES`, which no mark changes, so one cached result serves every round. */
@@ -123,11 +127,15 @@ export async function getRoundSchedules(reader: Reader): Promise<RoundSchedules>
     (row) => row.subscriptionId,
   );
   const pauses = groupBy(await selectRows(reader, 'pauses'), (row) => row.subscriptionId);
-  const subscriptionRows = (await selectRows(reader, 'subscriptions')).map((subscription) => ({
-    subscription,
-    versions: versions.get(subscription.id) ?? [],
-    pauses: pauses.get(subscription.id) ?? [],
-  }));
+  const issues = await selectRows(reader, 'productIssues');
+  const subscriptionRows = (await selectRows(reader, 'subscriptions')).map((subscription) => {
+    const history = { subscription, versions: versions.get(subscription.id) ?? [] };
+    return {
+      ...history,
+      pauses: pauses.get(subscription.id) ?? [],
+      issues: filterSubscribedIssues(history, issues),
+    };
+  });
   return {
     rowsByCustomerId: Object.fromEntries(
       groupBy(subscriptionRows, (rows) => rows.subscription.customerId),

@@ -63,6 +63,7 @@ export async function findSubjectName(
       );
     case 'product':
       return payload.name ?? findName(reader, 'products', payload.id);
+    case 'productIssue':
     case 'priceVersion':
     case 'stockMovement':
       return findName(reader, 'products', payload.productId);

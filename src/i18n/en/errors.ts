@@ -48,6 +48,8 @@ export const errors = {
     PRODUCT_INACTIVE: 'This product is inactive. Choose another.',
     PRODUCT_IN_USE:
       'This product is already in use. Open it in the catalogue to change its pack or turn it off.',
+    ISSUE_DELIVERED:
+      'Some customers already got this issue, so its date cannot change. Mark the others on that date too.',
     PRICE_REQUIRED: 'This product needs a price.',
     RETURN_EXCEEDS_HELD: 'That is more than this customer has.',
     AMOUNT_EXCEEDS_DEPOSIT: 'That is more than the deposit.',

@@ -51,6 +51,7 @@ export const sync = {
     subscription: 'Subscription',
     subscriptionVersion: 'Quantity change',
     pause: 'Pause',
+    productIssue: 'Magazine issue',
     holiday: 'Holiday',
     delivery: 'Delivery',
     payment: 'Payment',

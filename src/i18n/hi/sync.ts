@@ -50,6 +50,7 @@ export const sync: typeof source = {
     subscription: 'बंधी',
     subscriptionVersion: 'मात्रा में बदलाव',
     pause: 'ग्राहक की छुट्टी',
+    productIssue: 'पत्रिका का अंक',
     holiday: 'छुट्टी का दिन',
     delivery: 'डिलीवरी',
     payment: 'जमा',

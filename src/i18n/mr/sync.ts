@@ -50,6 +50,7 @@ export const sync: typeof source = {
     subscription: 'रतीब',
     subscriptionVersion: 'प्रमाणात बदल',
     pause: 'ग्राहकाची सुट्टी',
+    productIssue: 'मासिकाचा अंक',
     holiday: 'सुट्टीचा दिवस',
     delivery: 'डिलिव्हरी',
     payment: 'जमा',

@@ -36,6 +36,8 @@ async function pickTerms(context: ActionContext, fromDate: string): Promise<Term
     weekdays: pattern === 'weekdays' ? [0, ...random.pickSubset([1, 2, 3, 4, 5, 6])] : null,
     customDates:
       pattern === 'custom' ? [fromDate, addDays(fromDate, random.getInteger(1, 5))] : null,
+    intervalDays: null,
+    monthDays: null,
     shift: random.pickItem(SHIFTS),
   };
 }

@@ -12,6 +12,7 @@ import { saveLineUpdates } from './lineUpdateService.ts';
 const STOP_PERMISSIONS = new Map<string, Permission>([
   ['pause', 'manage_subscriptions'],
   ['holiday', 'manage_subscriptions'],
+  ['productIssue', 'manage_subscriptions'],
   ['subscription', 'manage_subscriptions'],
   ['subscriptionVersion', 'manage_subscriptions'],
   ['customer', 'manage_customers'],

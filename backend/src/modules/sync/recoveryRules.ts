@@ -24,6 +24,8 @@ export function getEditKey({ entity, payload }: ValidItem): string | null {
       return payload.id;
     case 'priceVersion':
       return payload.productId;
+    case 'productIssue':
+      return `${payload.productId}:issues`;
     case 'subscriptionVersion':
       return payload.subscriptionId;
     case 'stopOrder':

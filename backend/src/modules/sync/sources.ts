@@ -68,6 +68,7 @@ function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL |
       canViewDues ? ALL_ROWS : eq(paymentClaims.recordedBy, member.id),
     ),
     dueFollowUps: canViewDues ? isCustomerInScope(member, dueFollowUps.customerId) : NO_ROWS,
+    productIssues: ALL_ROWS,
   };
 }
 

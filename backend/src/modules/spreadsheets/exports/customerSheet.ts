@@ -13,7 +13,11 @@ import {
 } from '../../../domain/prices.ts';
 import type { PriceVersion } from '../../../domain/priceVersion.ts';
 import type { Product } from '../../../domain/product.ts';
-import { getSubscriptionStatus, matchesPattern, type Schedule } from '../../../domain/schedule.ts';
+import {
+  getNextCycleDate,
+  getSubscriptionStatus,
+  type Schedule,
+} from '../../../domain/schedule.ts';
 import { getTermsInForce, listTermsPeriods, type TermsPeriod } from '../../../domain/terms.ts';
 import { loadSchedules } from '../../customers/index.ts';
 import { formatPriceCell, toPrice } from '../imports/cells/amounts.ts';
@@ -114,11 +118,9 @@ function buildProductCells(
   };
 }
 
-/** An import counts alternate days from a row's start date, which must therefore be a due one. */
+/** An import counts alternate days and intervals from a row's start date. */
 function getRowStartDate(period: TermsPeriod): string {
-  const isBetweenDueDates =
-    period.pattern === 'alternate' && !matchesPattern(period, period.fromDate);
-  return isBetweenDueDates ? addDays(period.fromDate, 1) : period.fromDate;
+  return getNextCycleDate(period, period.fromDate);
 }
 
 /** Keeps the pauses and quantity changes that affect the deliveries an import would create. */

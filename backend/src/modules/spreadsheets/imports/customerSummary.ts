@@ -98,8 +98,22 @@ function toUpdate(
   };
 }
 
-function getAverageDailyQuantity({ quantity, pattern, weekdays }: Subscription): number {
-  const shares = { daily: 1, alternate: 1 / 2, weekdays: (weekdays?.length ?? 0) / 7, custom: 0 };
+function getAverageDailyQuantity({
+  quantity,
+  pattern,
+  weekdays,
+  intervalDays,
+  monthDays,
+}: Subscription): number {
+  const shares = {
+    daily: 1,
+    alternate: 1 / 2,
+    weekdays: (weekdays?.length ?? 0) / 7,
+    custom: 0,
+    interval: 1 / (intervalDays ?? 1),
+    monthly: (monthDays?.length ?? 0) / 30,
+    issue: 0,
+  };
   return quantity * shares[pattern];
 }
 

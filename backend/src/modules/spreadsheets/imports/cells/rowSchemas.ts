@@ -82,6 +82,8 @@ const recurrenceCell = defineCell(parseRecurrenceCell, 'PATTERN_INVALID').pipe(
     pattern: z.enum([...PATTERNS, 'onCall']),
     weekdays: fields.weekdaysField.nullish(),
     customDates: fields.customDatesField.nullish(),
+    intervalDays: fields.intervalDaysField.nullish(),
+    monthDays: fields.monthDaysField.nullish(),
   }),
 );
 

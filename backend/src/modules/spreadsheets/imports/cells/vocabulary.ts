@@ -23,7 +23,9 @@ function defineVocabulary<Value>(entries: VocabularyEntry<Value>[]): Vocabulary<
   };
 }
 
-export const PATTERN_WORDS = defineVocabulary<'daily' | 'alternate' | 'onCall'>([
+export const PATTERN_WORDS = defineVocabulary<
+  'daily' | 'alternate' | 'monthly' | 'issue' | 'onCall'
+>([
   [
     'daily',
     { en: 'Daily', hi: 'रोज़', mr: 'दररोज' },
@@ -34,7 +36,60 @@ export const PATTERN_WORDS = defineVocabulary<'daily' | 'alternate' | 'onCall'>(
     { en: 'Alternate days', hi: 'एक दिन छोड़कर', mr: 'एक दिवसाआड' },
     ['alternate', 'alternate day', 'alt', 'every other day', 'दिवसाआड'],
   ],
+  [
+    'monthly',
+    { en: 'Monthly', hi: 'हर महीने', mr: 'दरमहा' },
+    [
+      'monthly on',
+      'every month',
+      'once a month',
+      'मासिक',
+      'हर माह',
+      'महीने में एक बार',
+      'दर महिन्याला',
+      'महिन्यातून एकदा',
+    ],
+  ],
+  [
+    'issue',
+    { en: 'With each issue', hi: 'हर अंक के साथ', mr: 'प्रत्येक अंक आल्यावर' },
+    ['each issue', 'every issue', 'per issue', 'हर अंक', 'प्रत्येक अंक', 'अंक आने पर', 'अंक आल्यावर'],
+  ],
   ['onCall', { en: 'On call', hi: 'माँगने पर', mr: 'मागणीनुसार' }, ['on demand']],
+]);
+
+/** The value is a number of days. */
+export const INTERVAL_WORDS = defineVocabulary<number>([
+  [
+    7,
+    { en: 'Weekly', hi: 'साप्ताहिक', mr: 'साप्ताहिक' },
+    ['every week', 'once a week', 'हर हफ़्ते', 'हफ़्ते में एक बार', 'दर आठवड्याला', 'आठवड्यातून एकदा'],
+  ],
+  [
+    14,
+    { en: 'Fortnightly', hi: 'पाक्षिक', mr: 'पाक्षिक' },
+    ['every fortnight', 'हर पखवाड़े', 'दर पंधरवड्याला', 'पंधरवड्यातून एकदा'],
+  ],
+]);
+
+/** `N` stands for a number, and the value is the number of days in its unit. */
+export const INTERVAL_TEMPLATES = defineVocabulary<number>([
+  [
+    1,
+    { en: 'Every N days', hi: 'हर N दिन में', mr: 'दर N दिवसांनी' },
+    [
+      'every N day',
+      'every Nnd day',
+      'every Nrd day',
+      'every Nth day',
+      'once in N days',
+      'हर N दिन',
+      'N दिन में एक बार',
+      'N दिवसांनी',
+      'N दिवसांतून एकदा',
+    ],
+  ],
+  [7, { en: 'Every N weeks', hi: 'हर N हफ़्ते में', mr: 'दर N आठवड्यांनी' }, ['हर N हफ़्ते']],
 ]);
 
 export const SHIFT_WORDS = defineVocabulary<Shift>([

@@ -57,7 +57,7 @@ export async function hasDependentRows(
 ): Promise<boolean> {
   const { customers, subscriptions, subscriptionVersions, pauses, deliveries, priceVersions } =
     tables;
-  const { products, holidays, stockMovements, reviewItems } = tables;
+  const { products, productIssues, holidays, stockMovements, reviewItems } = tables;
   const newSubscriptionIds = effects
     .filter(({ table }) => table === 'subscriptions')
     .map(({ id }) => id);
@@ -101,6 +101,7 @@ export async function hasDependentRows(
     [pauses, isLater(pauses, isOfCustomers(pauses.subscriptionId))],
     [priceVersions, isLater(priceVersions, refersToImport(priceVersions))],
     [products, isLater(products, isAnyOf(products.id, productIds))],
+    [productIssues, isLater(productIssues, isAnyOf(productIssues.productId, productIds))],
     [stockMovements, isLater(stockMovements, isAnyOf(stockMovements.productId, productIds))],
     [
       holidays,
