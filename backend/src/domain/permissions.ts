@@ -14,6 +14,7 @@ export const PERMISSIONS = [
   'manage_catalogue',
   'manage_routes',
   'manage_billing',
+  'manage_accounts',
 ] as const;
 export type Permission = (typeof PERMISSIONS)[number];
 
@@ -38,6 +39,7 @@ const PREREQUISITES: Partial<Record<Permission, readonly Permission[]>> = {
   manage_catalogue: ['view_billing', 'view_all_routes'],
   manage_routes: ['view_all_routes'],
   manage_billing: ['view_billing', 'view_all_routes'],
+  manage_accounts: ['view_billing', 'view_all_routes', 'manage_stock'],
 };
 
 export interface MemberAccess {

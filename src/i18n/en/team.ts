@@ -55,6 +55,7 @@ export const team = {
     view_billing: 'See prices, bills and dues',
     manage_catalogue: 'Change products and prices',
     manage_routes: 'Change routes',
+    manage_accounts: 'Costs, expenses, supplier dues and profit',
     manage_billing: 'Make and cancel bills',
   },
 };

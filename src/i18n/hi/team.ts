@@ -54,6 +54,7 @@ export const team: typeof source = {
     view_billing: 'भाव, बिल और बाकी देखना',
     manage_catalogue: 'सामान और भाव बदलना',
     manage_routes: 'लाइनें बदलना',
+    manage_accounts: 'खरीद भाव, खर्च, सप्लायर का बाकी और मुनाफ़ा',
     manage_billing: 'बिल बनाना और रद्द करना',
   },
 };

@@ -55,6 +55,7 @@ export const team: typeof source = {
     view_billing: 'दर, बिले आणि बाकी पाहणे',
     manage_catalogue: 'माल आणि दर बदलणे',
     manage_routes: 'लाइन बदलणे',
+    manage_accounts: 'खरेदी दर, खर्च, सप्लायरची बाकी आणि नफा',
     manage_billing: 'बिले बनवणे आणि रद्द करणे',
   },
 };
