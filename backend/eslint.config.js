@@ -15,6 +15,7 @@ const MODULES = [
   'ledger',
   'rounds',
   'billing',
+  'customerPage',
   'spreadsheets',
   'sync',
 ];
