@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BILLING_CYCLES } from './billingCycles.ts';
 import {
   createPatchEffect,
   createPutEffect,
@@ -60,6 +61,7 @@ const editableFields = z.strictObject({
   language: z.enum(LANGUAGES).nullable(),
   gstin: gstinField.nullable(),
   monthlyChargePaise: amountPaiseField.nullable().describe("Null uses the business's default."),
+  billingCycle: z.enum(BILLING_CYCLES),
   active: z.boolean(),
 });
 
@@ -103,6 +105,7 @@ export const CUSTOMER_DEFAULTS = {
   language: null,
   gstin: null,
   monthlyChargePaise: null,
+  billingCycle: 'monthly',
   active: true,
   balancePaise: 0,
   unbilledPaise: 0,

@@ -3,6 +3,8 @@ import type { Customer } from '../../src/domain/customer.ts';
 import { getDeliveryId } from '../../src/domain/derivedIds.ts';
 import type { Product } from '../../src/domain/product.ts';
 import type {
+  CycleResult,
+  DueCycle,
   FinalizeResult,
   Invoice,
   InvoiceDetail,
@@ -75,6 +77,17 @@ export async function billMonth(client: RequestClient, month = NOVEMBER): Promis
   if (!draft) throw new Error(`month ${month} has nothing to bill`);
   await finalizeDrafts(client, month);
   return getInvoice(client, draft.id);
+}
+
+export async function listDueCycles(client: RequestClient): Promise<DueCycle[]> {
+  return (await client.get('/cycle-invoices/due').expect(200)).body.items;
+}
+
+export async function finalizeDueCycles(
+  client: RequestClient,
+  customerIds?: string[],
+): Promise<CycleResult> {
+  return (await client.post('/cycle-invoices/finalize', { customerIds }).expect(200)).body;
 }
 
 export async function voidInvoice(

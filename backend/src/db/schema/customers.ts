@@ -12,6 +12,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { BillingCycle } from '../../domain/billingCycles.ts';
 import type { Language } from '../../domain/enums.ts';
 import type { Route } from '../../domain/route.ts';
 import type { FormerRoute } from '../../domain/routeHistory.ts';
@@ -65,6 +66,7 @@ export const customers = pgTable(
     language: text().$type<Language>(),
     gstin: text(),
     monthlyChargePaise: integer(),
+    billingCycle: text().$type<BillingCycle>().notNull().default('monthly'),
     active: boolean().notNull().default(true),
     // Stored sums of the ledger, deposit and returnable entries, updated in the same transaction.
     balancePaise: bigint({ mode: 'number' }).notNull().default(0),

@@ -17,6 +17,7 @@ export type DeliverySortKey = z.infer<typeof deliverySortKeySchema>;
 
 export const markRestSchema = z.object({
   month: monthField,
+  toDate: dateField.optional().describe('Later dates stay unmarked.'),
   customerIds: z.array(idField).optional(),
 });
 export type MarkRestInput = z.infer<typeof markRestSchema>;

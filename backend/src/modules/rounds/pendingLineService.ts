@@ -83,7 +83,7 @@ async function markDateDelivered(
 /** Fills the month's unlocked pending lines. Today's stay pending: that round may still be out. */
 export async function markRestDelivered(
   context: MemberWriteContext,
-  { month, customerIds }: MarkRestInput,
+  { month, toDate = context.today, customerIds }: MarkRestInput,
 ): Promise<MarkRestResult> {
   if (customerIds) {
     const getCustomer = await loadRowLookup(context, customers, customerIds);
@@ -92,7 +92,7 @@ export async function markRestDelivered(
   await catchUpDeliveries(context);
   const lastDate = getEarlierDate(getMonthEndDate(month), addDays(context.today, -1));
   let markedStopCount = 0;
-  for (const date of listDates(getMonthStartDate(month), lastDate)) {
+  for (const date of listDates(getMonthStartDate(month), getEarlierDate(lastDate, toDate))) {
     markedStopCount += await markDateDelivered(context, { customerIds }, date);
   }
   return { markedStopCount };

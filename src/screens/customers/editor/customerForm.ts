@@ -1,3 +1,4 @@
+import { BILLING_CYCLES } from '@domain/billingCycles';
 import { CUSTOMER_DEFAULTS, type Customer } from '@domain/customer';
 import { LANGUAGES } from '@domain/enums';
 import {
@@ -40,6 +41,7 @@ export const customerFormSchema = basicCustomerSchema.extend({
   language: z.enum(LANGUAGES).nullable(),
   gstin: gstinField.nullable(),
   monthlyChargePaise: amountPaiseField.nullable(),
+  billingCycle: z.enum(BILLING_CYCLES),
   openingDepositPaise: amountPaiseField.nullable(),
   openingContainers: z.object({
     bottle: containerCountField.nullable(),

@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { BILLING_CYCLES, getLastCycleEndDate } from '../../../domain/billingCycles.ts';
 import {
   addDays,
   getEarlierDate,
@@ -15,6 +16,8 @@ export const STOP_ORDER = sql`routes.name, routes.id, customers.sequence, custom
 
 export const CUSTOMER_ADDRESS = sql`concat_ws(', ',
   nullif(customers.flat, ''), nullif(customers.building, ''), nullif(customers.address_line, ''))`;
+
+export const isBilledMonthly = sql`(customers.billing_cycle = 'monthly')`;
 
 /** The first date of `month` that no final invoice of the customer covers. */
 export function buildPeriodStartDate(month: string): SQL {
@@ -42,12 +45,53 @@ export function isBillable(startDate: SQL, endDate: SQL): SQL {
     and deliveries.delivered_qty > 0)`;
 }
 
+/** Whether an invoice for this period would have a line. */
+export function hasBillableDays(startDate: SQL, endDate: SQL): SQL {
+  return sql`(exists (select from deliveries where ${isBillable(startDate, endDate)}))`;
+}
+
+function buildLastCycleEndDate(date: string): SQL {
+  const branches = BILLING_CYCLES.map(
+    (cycle) => sql`when ${cycle} then ${getLastCycleEndDate(cycle, date)}::date`,
+  );
+  return sql`case customers.billing_cycle ${sql.join(branches, sql` `)} end`;
+}
+
+/** The last cycle end on or before `buildPeriodEndDate`. It precedes `month` until a cycle ends in it. */
+export function buildCycleEndDate(month: string, today: string): SQL {
+  if (month < getMonth(today)) return buildPeriodEndDate(month, today);
+  return sql`(case when ${buildPeriodEndDate(month, today)} = ${today}
+    then ${buildLastCycleEndDate(today)} else ${buildLastCycleEndDate(addDays(today, -1))} end)`;
+}
+
+/** `buildCycleEndDate` for a customer with a due cycle, and otherwise `buildPeriodEndDate`. */
+export function buildNewDraftEndDate(month: string, today: string): SQL {
+  if (month < getMonth(today)) return buildPeriodEndDate(month, today);
+  const cycleEndDate = buildCycleEndDate(month, today);
+  return sql`(case when not ${isBilledMonthly} and ${hasBillableDays(buildPeriodStartDate(month), cycleEndDate)}
+    then ${cycleEndDate} else ${buildPeriodEndDate(month, today)} end)`;
+}
+
+/** A monthly customer's draft grows to `periodEndDate`. Any other draft keeps its stored end. */
+function limitDraftEndDate(periodEndDate: SQL, storedEndDate: SQL): SQL {
+  return sql`least(${periodEndDate}, case when not ${isBilledMonthly} then ${storedEndDate} end)`;
+}
+
+/** The end of the customer's existing draft, as Finalize would write it now. */
+export function buildDraftEndDate(month: string, today: string): SQL {
+  const storedEndDate = sql`(
+    select draft.period_end_date from invoices as draft
+    where draft.customer_id = customers.id and draft.status = 'draft'
+      and draft.period_start_date = ${buildPeriodStartDate(month)})`;
+  return limitDraftEndDate(buildPeriodEndDate(month, today), storedEndDate);
+}
+
 /** False for a draft whose deliveries were all undone: it is hidden until Generate or Finalize deletes it. */
 export function hasInvoiceContent(today: string): SQL {
   const currentMonth = getMonth(today);
-  const endDate = sql`case when invoices.month = ${currentMonth}
+  const periodEndDate = sql`case when invoices.month = ${currentMonth}
     then ${buildPeriodEndDate(currentMonth, today)}
     else (to_date(invoices.month, 'YYYY-MM') + interval '1 month')::date - 1 end`;
-  return sql`(invoices.status <> 'draft'
-    or exists (select from deliveries where ${isBillable(sql`invoices.period_start_date`, endDate)}))`;
+  const endDate = limitDraftEndDate(periodEndDate, sql`invoices.period_end_date`);
+  return sql`(invoices.status <> 'draft' or ${hasBillableDays(sql`invoices.period_start_date`, endDate)})`;
 }

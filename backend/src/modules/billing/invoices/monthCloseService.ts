@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm';
 import type { WriteContext } from '../../../db/contexts.ts';
 import { getMonthStartDate } from '../../../domain/dates.ts';
 import { requireDateNotInFuture } from '../../../domain/writes.ts';
@@ -13,14 +14,18 @@ async function prepareMonth(context: WriteContext, month: string): Promise<void>
   await convertAdjustmentsToMarks(context, month);
 }
 
-/** Replaces the selected drafts. A customer with nothing left to bill loses theirs. */
+/**
+ * Replaces the selected drafts. A customer with nothing left to bill loses theirs. Without
+ * `periodEndDate`, a draft covers every unbilled day, whatever the customer's cycle.
+ */
 export async function generateInvoices(
   context: WriteContext,
   selection: BillingSelection,
+  periodEndDate?: SQL,
 ): Promise<GenerateResult> {
   await prepareMonth(context, selection.month);
   const ledgerCutoffNo = await reserveEntryNo(context);
-  const draftCount = await upsertDrafts(context, selection, ledgerCutoffNo);
+  const draftCount = await upsertDrafts(context, selection, ledgerCutoffNo, periodEndDate);
   await deleteDrafts(context, selection, ledgerCutoffNo);
   return { draftCount };
 }

@@ -12,7 +12,7 @@ import {
   type CustomerFilter,
 } from '../../customers/index.ts';
 import { buildInvoiceCalculation } from './calculationQuery.ts';
-import { hasInvoiceContent, STOP_ORDER } from './expressions.ts';
+import { buildDraftEndDate, hasInvoiceContent, STOP_ORDER } from './expressions.ts';
 import type { Invoice } from './schemas.ts';
 import { LATER_INVOICE_PAISE, SETTLEMENT, type Settlement } from './settlement.ts';
 
@@ -99,13 +99,14 @@ async function recalculateDrafts(
   drafts: readonly InvoiceRecord[],
 ): Promise<InvoiceRecord[]> {
   const customerIds = drafts.map((draft) => draft.customerId);
+  const periodEndDate = buildDraftEndDate(month, context.today);
   const { rows } = await context.transaction.execute<Partial<InvoiceRecord>>(sql`
     select customer_id as "customerId", period_end_date as "periodEndDate", seller, buyer, lines,
       delivery_charge_paise as "deliveryChargePaise", subtotal_paise as "subtotalPaise",
       previous_due_paise as "previousDuePaise", subtotal_paise + previous_due_paise as "totalPaise",
       deposit_paise as "depositPaise", bottle_count as "bottleCount", can_count as "canCount",
       crate_count as "crateCount"
-    from (${buildInvoiceCalculation(context, { month, customerIds })}) as calculated`);
+    from (${buildInvoiceCalculation(context, { month, customerIds }, { periodEndDate })}) as calculated`);
   const figuresByCustomerId = new Map(rows.map((row) => [row.customerId, row]));
   return drafts.flatMap((draft) => {
     const figures = figuresByCustomerId.get(draft.customerId);

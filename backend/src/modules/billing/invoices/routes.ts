@@ -3,10 +3,14 @@ import { defineEndpoint } from '../../../http/defineEndpoint.ts';
 import { createPageSchema } from '../../../http/pagination.ts';
 import { idParamsSchema } from '../../../http/schemas.ts';
 import { ensureDeliveriesGenerated } from '../../rounds/index.ts';
-import { finalizeInvoices, generateInvoices } from './monthCloseService.ts';
+import { finalizeDueCycles, generateInvoicesByCycle, listDueCycles } from './cycleService.ts';
+import { finalizeInvoices } from './monthCloseService.ts';
 import { getInvoiceDetail, listInvoices } from './readService.ts';
 import {
   billingSelectionSchema,
+  cycleResultSchema,
+  cycleSelectionSchema,
+  dueCyclesSchema,
   finalizeResultSchema,
   generateResultSchema,
   invoiceDetailSchema,
@@ -30,7 +34,7 @@ export const invoiceEndpoints = [
     body: billingSelectionSchema,
     response: generateResultSchema,
     handle: ({ body }, request) =>
-      runMemberTransaction(request, (context) => generateInvoices(context, body)),
+      runMemberTransaction(request, (context) => generateInvoicesByCycle(context, body)),
   }),
   defineEndpoint({
     method: 'post',
@@ -42,6 +46,29 @@ export const invoiceEndpoints = [
     response: finalizeResultSchema,
     handle: ({ body }, request) =>
       runMemberTransaction(request, (context) => finalizeInvoices(context, body)),
+  }),
+  defineEndpoint({
+    method: 'get',
+    path: '/cycle-invoices/due',
+    operationId: 'listDueCycles',
+    summary: 'List the ended, unbilled cycles of the customers who are not billed monthly',
+    permission: 'manage_billing',
+    response: dueCyclesSchema,
+    handle: async (_input, request) => {
+      await ensureDeliveriesGenerated(request);
+      return { items: await runMemberRead(request, (context) => listDueCycles(context)) };
+    },
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/cycle-invoices/finalize',
+    operationId: 'finalizeDueCycles',
+    summary: 'Issue a final invoice for each due cycle, through its last day',
+    permission: 'manage_billing',
+    body: cycleSelectionSchema,
+    response: cycleResultSchema,
+    handle: ({ body }, request) =>
+      runMemberTransaction(request, (context) => finalizeDueCycles(context, body)),
   }),
   defineEndpoint({
     method: 'post',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BILLING_CYCLES } from '../../../domain/billingCycles.ts';
 import { INVOICE_STATUSES, LANGUAGES } from '../../../domain/enums.ts';
 import { idField, monthField, reasonField, shortTextField } from '../../../domain/fields.ts';
 import { invoiceAmountsSchema } from '../../../domain/invoiceAmounts.ts';
@@ -121,6 +122,25 @@ export const finalizeResultSchema = z
   })
   .meta({ id: 'FinalizeResult' });
 export type FinalizeResult = z.infer<typeof finalizeResultSchema>;
+
+const dueCycleSchema = invoiceSchema
+  .pick({ customerId: true, month: true, periodStartDate: true, periodEndDate: true })
+  .extend({
+    customerName: z.string(),
+    billingCycle: z.enum(BILLING_CYCLES),
+    subtotalPaise: z.int().nullable().describe('Null if the period has only unmarked stops.'),
+    unmarkedDates: z.array(z.iso.date()).describe("The period's dates with a pending line."),
+  })
+  .meta({ id: 'DueCycle' });
+export type DueCycle = z.infer<typeof dueCycleSchema>;
+
+export const dueCyclesSchema = z.object({ items: z.array(dueCycleSchema) });
+
+export const cycleSelectionSchema = billingSelectionSchema.pick({ customerIds: true });
+export type CycleSelection = z.infer<typeof cycleSelectionSchema>;
+
+export const cycleResultSchema = finalizeResultSchema.omit({ changedTotals: true });
+export type CycleResult = z.infer<typeof cycleResultSchema>;
 
 export const monthSummaryQuerySchema = z.object({
   month: monthField,

@@ -14,7 +14,12 @@ import { matchesCustomerFilter } from '../../customers/index.ts';
 import { buildSettledCharges } from '../../ledger/index.ts';
 import { isDeliveryLocked, isPendingLine } from '../../rounds/index.ts';
 import { buildInvoiceCalculation } from './calculationQuery.ts';
-import { buildPeriodEndDate, buildPeriodStartDate, isBillable } from './expressions.ts';
+import {
+  buildDraftEndDate,
+  buildPeriodEndDate,
+  buildPeriodStartDate,
+  isBillable,
+} from './expressions.ts';
 import type { MonthSummary, MonthSummaryQuery } from './schemas.ts';
 
 type FinalTotals = Pick<
@@ -50,11 +55,12 @@ export async function sumDrafts(
   { month, customerId }: MonthSummaryQuery,
 ): Promise<DraftTotals> {
   const selection = { month, customerIds: customerId ? [customerId] : undefined };
+  const options = { requiresDraft: true, periodEndDate: buildDraftEndDate(month, context.today) };
   const { rows } = await context.transaction.execute<DraftTotals>(sql`
     with drafts as (
       select subtotal_paise,
         case when customers.gstin is not null and seller ->> 'gstin' is not null then lines end as gst_lines
-      from (${buildInvoiceCalculation(context, selection, { requiresDraft: true })}) as calculated
+      from (${buildInvoiceCalculation(context, selection, options)}) as calculated
       join customers on customers.id = calculated.customer_id
       where ${matchesCustomerFilter(context, { customerId })})
     select count(*) as "draftCount", coalesce(sum(subtotal_paise), 0) as "draftSubtotalPaise",

@@ -5,6 +5,7 @@ import type { WriteContext } from '../../../db/contexts.ts';
 import { customers, invoices } from '../../../db/schema/index.ts';
 import { getBusiness, updateBusiness } from '../../identity/index.ts';
 import { buildInvoiceCalculation } from './calculationQuery.ts';
+import { buildDraftEndDate } from './expressions.ts';
 import type {
   BillingSelection,
   ChangedTotal,
@@ -59,9 +60,10 @@ export async function upsertDrafts(
   context: WriteContext,
   selection: BillingSelection,
   ledgerCutoffNo: number,
+  periodEndDate?: SQL,
 ): Promise<number> {
   const values = { status: 'draft', ledger_cutoff_no: ledgerCutoffNo };
-  const calculation = buildInvoiceCalculation(context, selection);
+  const calculation = buildInvoiceCalculation(context, selection, { periodEndDate });
   const { rowCount } = await context.transaction.execute(
     buildInvoiceUpsert(context, selection.month, calculation, values),
   );
@@ -80,7 +82,10 @@ export async function markDraftsFinal(
   const { transaction, businessId, syncVersion, today, now } = context;
   const { invoicePrefix, nextInvoiceNo } = await getBusiness(context);
   const sequenceNo = sql`${nextInvoiceNo} + invoice_index`;
-  const calculation = buildInvoiceCalculation(context, selection, { requiresDraft: true });
+  const calculation = buildInvoiceCalculation(context, selection, {
+    requiresDraft: true,
+    periodEndDate: buildDraftEndDate(selection.month, today),
+  });
   const upsert = buildInvoiceUpsert(context, selection.month, calculation, {
     status: 'final',
     ledger_cutoff_no: ledgerCutoffNo,

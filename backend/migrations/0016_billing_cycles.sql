@@ -1,0 +1,1 @@
+ALTER TABLE "customers" ADD COLUMN "billing_cycle" text DEFAULT 'monthly' NOT NULL;
