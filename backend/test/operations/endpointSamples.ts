@@ -77,6 +77,8 @@ export const ENDPOINT_SAMPLES: SampleRequest[] = [
   { title: 'generateInvoices', access: ['manage_billing'], ignoresUnknownIds: true, build: buildSelection },
   { title: 'finalizeInvoices', access: ['manage_billing'], ignoresUnknownIds: true, build: buildSelection },
   { title: 'finalizeInvoices unfiltered', access: ['manage_billing'], build: () => ({ body: { month: DRAFT_MONTH } }) },
+  { title: 'listDueCycles', access: ['manage_billing'] },
+  { title: 'finalizeDueCycles', access: ['manage_billing'], ignoresUnknownIds: true, build: ({ customerId }) => ({ body: { customerIds: [customerId] } }) },
   { title: 'voidInvoice', access: ['manage_billing'], build: ({ invoiceId }) => ({ body: { invoiceId, reason: 'Wrong rate' } }) },
   { title: 'previewAccountClosure', access: ['manage_billing'], build: (ids) => ({ params: { id: ids.customerId } }) },
   { title: 'closeAccount', access: ['manage_billing'], build: (ids) => ({ params: { id: ids.customerId }, body: { id: randomUUID(), containers: [{ type: 'bottle', returned: 4, lost: 1, chargePaise: 2000 }], depositAction: 'apply', ignoresUnmarkedStops: true } }) },
