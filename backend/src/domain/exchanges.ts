@@ -1,5 +1,6 @@
 import { indexById } from './collections.ts';
 import type { Delivery } from './delivery.ts';
+import { SHIFTS } from './enums.ts';
 import type { Product } from './product.ts';
 import { countIssuedContainers, getHeldCount, type HeldCounts } from './returnableTxn.ts';
 import type { RowLookup } from './writes.ts';
@@ -118,4 +119,11 @@ export function createExchangeTracker(rows: ExchangeRows): ExchangeTracker {
   }
 
   return { countEmpties, deliverLine, recordLine };
+}
+
+/** Oldest visit first, so that an evening's full ones are never counted as that morning's empties. */
+export function compareVisits(first: Delivery, second: Delivery): number {
+  const getKey = ({ date, shift, subscriptionId, id }: Delivery): string =>
+    `${date}:${SHIFTS.indexOf(shift)}:${subscriptionId ?? id}`;
+  return getKey(first) < getKey(second) ? -1 : 1;
 }

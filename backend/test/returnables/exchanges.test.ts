@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createMember } from '../support/accounts.ts';
 import { adjustDelivery, billMonth, voidInvoice } from '../support/billing.ts';
-import { buildMark, createCustomer, markDelivery } from '../support/factories.ts';
+import {
+  buildMark,
+  createCustomer,
+  createSubscription,
+  markDelivery,
+} from '../support/factories.ts';
 import { applyItem, pushItem } from '../support/outbox.ts';
 import {
   acceptAllItems,
@@ -156,6 +161,25 @@ describe("the server's marks", () => {
     expect(await getCanCount(office)).toBe(6);
     expect(await listReturnedCounts(office)).toEqual([2, 6, 6]);
   });
+
+  it.each([{ assumeDelivered: true }, { assumeDelivered: false }])(
+    'count the morning before the evening (assumeDelivered: $assumeDelivered)',
+    async ({ assumeDelivered }) => {
+      const office = await createOffice({ heldCount: 0, assumeDelivered });
+      const { owner, customerId, productId, subscriptionId } = office;
+      await applyItem(owner, 'subscription', { id: subscriptionId, shift: 'evening' });
+      await createSubscription(owner, { customerId, productId, quantity: 2, shift: 'morning' });
+      server.clock.setDate('2026-11-29');
+
+      await owner.post('/deliveries/mark-rest', { month: '2026-11' }).expect(200);
+
+      expect(await getCanCount(office)).toBe(6);
+      const { body } = await owner.get('/deliveries', { fromDate: FIRST_DATE, toDate: FIRST_DATE });
+      expect(body.items).toContainEqual(
+        expect.objectContaining({ shift: 'morning', returnedCount: 0 }),
+      );
+    },
+  );
 
   it('take back the count that a person planned for an assumed day', async () => {
     const office = await createOffice({ assumeDelivered: true });

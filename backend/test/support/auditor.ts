@@ -20,6 +20,9 @@ function sumEntries(expression: string, table: string, condition: string): strin
 }
 
 /** Each `condition` must hold for every row of `table`, which it calls `subject`. */
+const INVOICE_LINES =
+  'json_to_recordset(subject.lines) as line("productId" uuid, "pricePaise" bigint, qty numeric)';
+
 const INVARIANTS = [
   {
     name: 'balance equals the ledger',
@@ -98,13 +101,20 @@ const INVARIANTS = [
   {
     name: 'final invoice equals the deliveries of its period',
     table: 'invoices',
-    condition: `status <> 'final' or subtotal_paise - delivery_charge_paise = (
-      select sum(amount_paise) from (
-        select round(sum(delivered_qty) * unit_price_paise) as amount_paise from deliveries
+    condition: `status <> 'final' or not exists (
+      select from (
+        select product_id, unit_price_paise, delivered_qty from deliveries
         where business_id = subject.business_id and customer_id = subject.customer_id
           and date between subject.period_start_date and subject.period_end_date
-        group by product_id, unit_price_paise
-      ) as lines)`,
+        union all select "productId", "pricePaise", -qty from ${INVOICE_LINES}
+      ) as quantities
+      group by product_id, unit_price_paise having sum(delivered_qty) <> 0)`,
+  },
+  {
+    name: 'final invoice equals the sum of its lines',
+    table: 'invoices',
+    condition: `status <> 'final' or subtotal_paise - delivery_charge_paise =
+      (select sum(round(qty * "pricePaise")) from ${INVOICE_LINES})`,
   },
   {
     name: 'invoice numbers have no gap',

@@ -6,6 +6,7 @@ import { getEarlierDate, getLaterDate } from '../../domain/dates.ts';
 import type { Delivery } from '../../domain/delivery.ts';
 import { createPendingLine } from '../../domain/deliveryLines.ts';
 import {
+  compareVisits,
   createExchangeTracker,
   isExchangedOn,
   type ExchangeTracker,
@@ -60,7 +61,7 @@ export async function addAssumedExchanges<
     else if (!isAssumed(stored)) tracker.recordLine(createPendingLine(line));
   }
   const countsByLineId = new Map<string, number | null>();
-  for (const line of assumedLines.sort((first, second) => first.date.localeCompare(second.date))) {
+  for (const line of assumedLines.sort(compareVisits)) {
     const returnedCount = getPlannedReturnedCount(line);
     countsByLineId.set(line.id, tracker.deliverLine({ ...line, returnedCount }));
   }

@@ -11,6 +11,7 @@ import {
   type OpenDateRange,
 } from '../../domain/dates.ts';
 import type { Delivery } from '../../domain/delivery.ts';
+import { compareVisits } from '../../domain/exchanges.ts';
 import {
   applyLineChange,
   getPlannedQuantity,
@@ -68,7 +69,7 @@ async function markDateDelivered(
   const rules = createMarkRules(await loadPriceHistory(context, customerIds, listMarkTimes(lines)));
   const origin = createBulkOrigin(context);
   const tracker = await loadExchangeTracker(context, lines);
-  const updates = lines.map((stored) => {
+  const updates = lines.sort(compareVisits).map((stored) => {
     const returnedCount =
       tracker?.deliverLine({ ...stored, deliveredQty: getPlannedQuantity(stored) }) ?? null;
     return {
