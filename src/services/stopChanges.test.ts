@@ -8,7 +8,14 @@ import { listStopChanges } from './stopChanges';
 const DATE = '2026-11-10';
 
 /** By default, 3 of "milk" every morning since 2 November. */
-function buildSchedule({ subscription = {}, version, pause, holiday, customer = {} } = {}) {
+function buildSchedule({
+  subscription = {},
+  version,
+  pause,
+  holiday,
+  issueDates = [],
+  customer = {},
+} = {}) {
   return {
     subscription: buildSubscription({
       customerId: 'asha',
@@ -20,6 +27,7 @@ function buildSchedule({ subscription = {}, version, pause, holiday, customer = 
     versions: version ? [{ ...UNCHANGED_TERMS, effectiveFrom: DATE, ...version }] : [],
     pauses: pause ? [pause] : [],
     holidays: holiday ? [{ routeId: null, productId: null, ...holiday }] : [],
+    issues: issueDates.map((deliveryDate) => ({ productId: 'milk', deliveryDate })),
     customer: buildCustomer({ routeId: 'routeA', ...customer }),
   };
 }
@@ -40,6 +48,9 @@ function describeChanges(schedules, { line = {}, ...scope } = {}) {
 }
 
 const alternate = { pattern: 'alternate' };
+const fortnightly = { pattern: 'interval', intervalDays: 14, startDate: '2026-10-27' };
+const monthly = { pattern: 'monthly', monthDays: [10], startDate: '2026-08-01' };
+const byIssue = { pattern: 'issue', startDate: '2026-08-01' };
 const today = { fromDate: DATE, toDate: DATE };
 const yesterday = { fromDate: '2026-11-09', toDate: '2026-11-09' };
 
@@ -51,6 +62,18 @@ it.each([
     { subscription: { ...alternate, startDate: '2026-11-01' } },
   ],
   ['a weekly home', { subscription: { pattern: 'weekdays', weekdays: [2] } }],
+  ['a fortnightly home', { subscription: fortnightly }],
+  [
+    'a home with a 45-day interval',
+    { subscription: { pattern: 'interval', intervalDays: 45, startDate: '2026-09-26' } },
+  ],
+  ['a monthly home', { subscription: monthly }],
+  [
+    'a monthly home whose previous date was a holiday',
+    { subscription: monthly, holiday: { fromDate: '2026-10-10', toDate: '2026-10-10' } },
+  ],
+  ['a quarterly issue', { subscription: byIssue, issueDates: ['2026-08-10', DATE] }],
+  ['the day after an issue', { subscription: byIssue, issueDates: ['2026-11-09'] }],
   ['a pause that covers only an off day', { subscription: alternate, pause: yesterday }],
   ['a quantity that changed yesterday', { version: { quantity: 5, effectiveFrom: '2026-11-09' } }],
   ['a holiday', { holiday: today }],
@@ -62,6 +85,16 @@ it.each([
 });
 
 it.each([
+  [
+    'a quantity that changed between two fortnightly dates',
+    { subscription: fortnightly, version: { quantity: 5, effectiveFrom: '2026-11-01' } },
+    ['quantity milk 3>5'],
+  ],
+  [
+    'a pause on the date of an issue',
+    { subscription: byIssue, issueDates: ['2026-08-10', DATE], pause: today },
+    ['stopped milk 3>0'],
+  ],
   ['a new quantity', { version: { quantity: 5 } }, ['quantity milk 3>5']],
   [
     'a quantity that changed on an off day',

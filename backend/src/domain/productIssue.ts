@@ -25,6 +25,10 @@ export const productIssueSchema = z
   .meta({ id: 'ProductIssue' });
 export type ProductIssue = z.infer<typeof productIssueSchema>;
 
+export function buildProductIssue(productId: string, deliveryDate: string): ProductIssue {
+  return { id: getProductIssueId(productId, deliveryDate), productId, deliveryDate };
+}
+
 const productIssuePayloadSchema = z
   .strictObject({
     ...keyFields,
@@ -98,7 +102,7 @@ function planIssue(
     const message = `the issue of ${moved.deliveryDate} has deliveries, which a move would repeat`;
     throw new HttpError(409, 'ISSUE_DELIVERED', message);
   }
-  const issue = { id: getProductIssueId(productId, deliveryDate), productId, deliveryDate };
+  const issue = buildProductIssue(productId, deliveryDate);
   const movedIssues = moved ? [moved] : [];
   return [
     ...movedIssues.map(({ id }) => createDeleteEffect('productIssues', id)),

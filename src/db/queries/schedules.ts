@@ -38,6 +38,34 @@ export function listSchedules(reader: Reader, customer: Customer): Promise<Sched
   return listCustomerSchedules(reader, [customer]);
 }
 
+/** Each product that a subscription with the `issue` pattern names, at its start or in a version. */
+const ISSUE_SUBSCRIBERS = `(
+  WITH terms AS (
+    SELECT id, productId, pattern FROM subscriptions
+    UNION ALL SELECT subscriptionId, productId, pattern FROM subscriptionVersions)
+  SELECT terms.productId, customerId FROM terms JOIN subscriptions USING (id)
+  WHERE terms.productId IS NOT NULL AND id IN (SELECT id FROM terms WHERE pattern = 'issue'))`;
+
+/** Has a key for each product that is subscribed by issue. Dates are latest first. */
+export async function getIssueDatesByProductId(reader: Reader): Promise<Record<string, string[]>> {
+  const rows = await reader.getAll<{ productId: string }>(
+    `SELECT DISTINCT productId FROM ${ISSUE_SUBSCRIBERS}`,
+  );
+  const issues = await selectRows(reader, 'productIssues', 'ORDER BY deliveryDate DESC');
+  return Object.fromEntries(
+    rows.map(({ productId }) => [
+      productId,
+      issues.filter((issue) => issue.productId === productId).map((issue) => issue.deliveryDate),
+    ]),
+  );
+}
+
+/** Lists every schedule of the customers who subscribe to `productId` by issue. */
+export async function listIssueSchedules(reader: Reader, productId: string): Promise<Schedule[]> {
+  const clause = `WHERE id IN (SELECT customerId FROM ${ISSUE_SUBSCRIBERS} WHERE productId = ?)`;
+  return listCustomerSchedules(reader, await selectRows(reader, 'customers', clause, [productId]));
+}
+
 export function listPauses(reader: Reader, subscriptionIds: readonly string[]): Promise<Pause[]> {
   return selectRows(reader, 'pauses', `WHERE subscriptionId IN ${JSON_LIST}`, [
     JSON.stringify(subscriptionIds),

@@ -3,13 +3,14 @@ import { buildDeliveryLines } from '@domain/deliveryLines';
 import { getPlannedQuantity } from '@domain/marks';
 import { formatNumber } from '@domain/quantities';
 import type { Schedule } from '@domain/schedule';
+import { getTermsInForce, isIssuePattern } from '@domain/terms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CalendarGrid, type CalendarDay } from '../../components';
+import { CalendarGrid, Column, Typography, type CalendarDay } from '../../components';
 import { useFormatters } from '../../hooks';
 import type { CustomerDetails } from '../../hooks/queries/customers';
-import { findSuspension } from './scheduleState';
+import { findNextDueDate, findSuspension, LONGER_PATTERNS } from './scheduleState';
 
 const SUSPENSION_ICONS = { paused: 'pause', holiday: 'calendar-clear-outline' } as const;
 
@@ -17,6 +18,29 @@ interface SchedulePreviewProps {
   schedule: Schedule;
   details: CustomerDetails;
   fromDate: string;
+}
+
+/** Names the first delivery after `toDate`, for a pattern that one week cannot show. */
+function NextDeliveryText({
+  schedule,
+  toDate,
+}: {
+  schedule: Schedule;
+  toDate: string;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const terms = getTermsInForce(schedule, toDate);
+  if (!LONGER_PATTERNS.includes(terms.pattern)) return null;
+  const nextDate = findNextDueDate(schedule, addDays(toDate, 1));
+  if (!nextDate && !isIssuePattern(terms)) return null;
+  return (
+    <Typography variant="caption" color="textSecondary">
+      {nextDate
+        ? t('subscriptions.nextDelivery', { date: formatDay(nextDate) })
+        : t('subscriptions.issues.hint')}
+    </Typography>
+  );
 }
 
 /** Shows the seven days from `fromDate` as the round does, with marks and one-day quantities. */
@@ -56,12 +80,16 @@ export function SchedulePreview({
     };
   }
 
+  const toDate = addDays(fromDate, 6);
   return (
-    <CalendarGrid
-      fromDate={fromDate}
-      toDate={addDays(fromDate, 6)}
-      firstWeekday={getWeekday(fromDate)}
-      getDay={getDay}
-    />
+    <Column gap="xs">
+      <CalendarGrid
+        fromDate={fromDate}
+        toDate={toDate}
+        firstWeekday={getWeekday(fromDate)}
+        getDay={getDay}
+      />
+      <NextDeliveryText schedule={schedule} toDate={toDate} />
+    </Column>
   );
 }

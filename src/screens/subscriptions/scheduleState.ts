@@ -1,7 +1,14 @@
 import { getEarliestChangeDate } from '@domain/backdating';
 import { addDays, isDateInRange } from '@domain/dates';
+import type { Pattern } from '@domain/enums';
 import type { Product } from '@domain/product';
-import { findHolidayOn, isPausedOn, isRunningOn, type Schedule } from '@domain/schedule';
+import {
+  findHolidayOn,
+  getExpectedQuantity,
+  isPausedOn,
+  isRunningOn,
+  type Schedule,
+} from '@domain/schedule';
 import { getTermsInForce, listTermsPeriods } from '@domain/terms';
 
 import type { CustomerDetails, ProductSchedule } from '../../hooks/queries/customers';
@@ -75,4 +82,22 @@ export function canReopen(
 
 export function formatProductNames(schedules: readonly ProductSchedule[]): string {
   return [...new Set(schedules.map(({ product }) => product.name))].join(', ');
+}
+
+/** The patterns whose deliveries can be more than a week apart. */
+export const LONGER_PATTERNS: readonly Pattern[] = ['interval', 'monthly', 'issue'];
+
+/** True if `pattern` counts its due dates from the date on which it was set. */
+export function isCyclicPattern(pattern: Pattern): boolean {
+  return pattern === 'alternate' || pattern === 'interval';
+}
+
+const MAX_LOOKAHEAD_DAY_COUNT = 366;
+
+export function findNextDueDate(schedule: Schedule, fromDate: string): string | null {
+  for (let dayCount = 0; dayCount <= MAX_LOOKAHEAD_DAY_COUNT; dayCount += 1) {
+    const date = addDays(fromDate, dayCount);
+    if (getExpectedQuantity(schedule, date) > 0) return date;
+  }
+  return null;
 }

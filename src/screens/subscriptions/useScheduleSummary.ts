@@ -1,5 +1,5 @@
 import type { Pause } from '@domain/pause';
-import type { ChangedTerms, Terms } from '@domain/terms';
+import type { ChangedTerms, PatternDays, Terms } from '@domain/terms';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks';
@@ -8,15 +8,21 @@ import { useFormatters } from '../../hooks';
 export function usePatternText({
   pattern,
   weekdays,
-}: Pick<ChangedTerms, 'pattern' | 'weekdays'>): string | null {
+  intervalDays,
+  monthDays,
+}: PatternDays & Pick<ChangedTerms, 'pattern'>): string | null {
   const { t } = useTranslation();
   const { formatWeekday } = useFormatters();
   if (pattern === 'weekdays' && weekdays) return weekdays.map(formatWeekday).join(', ');
+  if (pattern === 'interval' && intervalDays)
+    return t('subscriptions.intervalSummary', { count: intervalDays });
+  if (pattern === 'monthly' && monthDays)
+    return t('subscriptions.monthlySummary', { days: monthDays.join(', ') });
   return pattern && t(`subscriptions.patterns.${pattern}`);
 }
 
 /** Returns text such as "Daily" or "Mon, Thu · Evening". The default morning shift is omitted. */
-export function useScheduleSummary(terms: Pick<Terms, 'pattern' | 'weekdays' | 'shift'>): string {
+export function useScheduleSummary(terms: PatternDays & Pick<Terms, 'pattern' | 'shift'>): string {
   const { t } = useTranslation();
   const days = usePatternText(terms) ?? '';
   return terms.shift === 'morning' ? days : `${days} · ${t(`common.shifts.${terms.shift}`)}`;

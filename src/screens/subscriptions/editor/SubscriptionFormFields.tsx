@@ -5,19 +5,15 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  FieldFrame,
-  FormChoiceField,
-  FormDateField,
-  FormSwitchField,
-  MoreOptions,
-} from '../../../components';
+import { FieldFrame, FormDateField, FormSwitchField, MoreOptions } from '../../../components';
 import { useFormatters } from '../../../hooks';
 import type { CustomerDetails } from '../../../hooks/queries/customers';
 import { EffectiveDateField } from '../EffectiveDateField';
 import { ProductField, ProductQuantityField, ShiftField } from '../productFields';
 import { SchedulePreview } from '../SchedulePreview';
-import { CustomDatesField, WeekdaysField } from './patternFields';
+import { isCyclicPattern, LONGER_PATTERNS } from '../scheduleState';
+import { usePatternText } from '../useScheduleSummary';
+import { PatternFields } from './patternFields';
 import { getValuesOn, type EditBaseline } from './subscriptionEditPlan';
 import type { SubscriptionFormValues } from './subscriptionForm';
 
@@ -60,16 +56,15 @@ export function SubscriptionFormFields({
   const { control } = form;
   const values = useWatch({ control, compute: (allValues: SubscriptionFormValues) => allValues });
   const product = details.products.find(({ id }) => id === values.productId);
-  const patternOptions = BASIC_PATTERNS.map((pattern) => ({
-    value: pattern,
-    label: t(`subscriptions.patterns.${pattern}`),
-  }));
+  const hasLongerPattern = LONGER_PATTERNS.includes(values.pattern);
+  const patternText = usePatternText(values) ?? undefined;
   const isVersion = baseline !== undefined && baseline.target !== 'start';
   const currentTerms = baseline && getTermsInForce(baseline.schedule, values.startDate);
   const canRestartDays =
     baseline?.target === 'newVersion' &&
-    currentTerms?.pattern === 'alternate' &&
-    values.pattern === 'alternate';
+    isCyclicPattern(values.pattern) &&
+    currentTerms?.pattern === values.pattern &&
+    currentTerms.intervalDays === values.intervalDays;
 
   useTermsInForce(
     form,
@@ -94,19 +89,20 @@ export function SubscriptionFormFields({
         onValueChange={() => form.setValue('quantity', Math.ceil(values.quantity))}
       />
       {product && <ProductQuantityField control={control} name="quantity" product={product} />}
-      <FormChoiceField
-        control={control}
-        name="pattern"
+      <PatternFields
+        form={form}
+        patterns={BASIC_PATTERNS}
         label={t('subscriptions.pattern')}
-        options={patternOptions}
+        hint={hasLongerPattern ? patternText : undefined}
       />
-      {values.pattern === 'weekdays' && <WeekdaysField control={control} />}
-      {values.pattern === 'custom' && <CustomDatesField control={control} />}
       {canRestartDays && (
         <FormSwitchField
           control={control}
-          name="restartsAlternateDays"
-          label={t('subscriptions.restartDays', { date: formatDay(values.startDate) })}
+          name="restartsCycle"
+          label={t(
+            hasLongerPattern ? 'subscriptions.restartInterval' : 'subscriptions.restartDays',
+            { date: formatDay(values.startDate) },
+          )}
         />
       )}
       {!isVersion && (
@@ -126,7 +122,14 @@ export function SubscriptionFormFields({
           />
         </FieldFrame>
       )}
-      <MoreOptions isInitiallyOpen={values.endDate !== null || values.shift === 'evening'}>
+      <MoreOptions
+        isInitiallyOpen={hasLongerPattern || values.endDate !== null || values.shift === 'evening'}
+      >
+        <PatternFields
+          form={form}
+          patterns={LONGER_PATTERNS}
+          label={t('subscriptions.longerPattern')}
+        />
         <ShiftField control={control} name="shift" />
         <FormDateField
           control={control}

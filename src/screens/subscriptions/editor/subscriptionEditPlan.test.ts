@@ -69,7 +69,7 @@ it.each([
   [
     'swaps alternate days on request',
     { pattern: 'alternate', startDate: '2026-11-02' },
-    { restartsAlternateDays: true },
+    { restartsCycle: true },
     [0, 1, 1, 0, 1, 0],
   ],
   [

@@ -8,6 +8,7 @@ import { hasFields, pickChangedFields } from '@domain/writes';
 import type { z } from 'zod';
 
 import type { SubscriptionEdit } from '../../../services/subscriptions';
+import { isCyclicPattern } from '../scheduleState';
 import {
   checkSubscriptionFields,
   toSubscriptionFields,
@@ -32,7 +33,7 @@ export function getValuesOn(schedule: Schedule, date: string): SubscriptionFormV
     weekdays: weekdays ?? [],
     startDate: date,
     endDate: schedule.subscription.endDate,
-    restartsAlternateDays: false,
+    restartsCycle: false,
   };
 }
 
@@ -61,7 +62,7 @@ export function createEditBaseline(
   };
 }
 
-/** Returns the terms that differ from `original`. A `stored` restart of alternate days stays one. */
+/** Returns the terms that differ from `original`. A `stored` restart of a cycle stays one. */
 function pickChangedTerms(
   values: SubscriptionFormValues,
   original: SubscriptionFormValues,
@@ -71,8 +72,7 @@ function pickChangedTerms(
     toSubscriptionFields(values);
   const originalFields = toSubscriptionFields({ ...original, startDate, endDate });
   const restartsPattern =
-    values.pattern === 'alternate' &&
-    (values.restartsAlternateDays || stored.pattern === 'alternate');
+    isCyclicPattern(values.pattern) && (values.restartsCycle || stored.pattern === values.pattern);
   const hasNewPattern = restartsPattern || hasFields(pickChangedFields(recurrence, originalFields));
   return {
     ...pickChangedFields({ productId, quantity, shift }, originalFields),

@@ -9,7 +9,7 @@ export const subscriptionFieldsSchema = termsSchema.extend({
   /** For a running subscription, the date from which the changes apply. */
   startDate: dateField,
   endDate: dateField.nullable(),
-  restartsAlternateDays: z.boolean(),
+  restartsCycle: z.boolean(),
 });
 
 export type SubscriptionFormValues = z.infer<typeof subscriptionFieldsSchema>;
@@ -25,7 +25,7 @@ export function createDefaultValues(productId: string, today: string): Subscript
     shift: 'morning',
     startDate: today,
     endDate: null,
-    restartsAlternateDays: false,
+    restartsCycle: false,
   };
 }
 
