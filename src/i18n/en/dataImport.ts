@@ -156,7 +156,8 @@ export const dataImport = {
     PERCENT_AMBIGUOUS:
       'Write the rate as a plain number, such as 5, in a cell that is not formatted as a percentage.',
     QUANTITY_MISSING: 'Give a quantity, or write “On call” as the pattern.',
-    PATTERN_INVALID: 'Write Daily, Alternate days, On call, days such as “Mon, Thu”, or dates.',
+    PATTERN_INVALID:
+      'Write Daily, Alternate days, Every 3 days, Monthly, With each issue, On call, days such as “Mon, Thu”, or dates.',
     SHIFT_INVALID: 'Write Morning or Evening. For both, use two rows.',
     UNIT_MISMATCH: 'The product is not sold in this unit. Write only the number of packs.',
     CONTAINER_TYPE_INVALID: 'Write Bottle, Can or Crate, or leave it blank.',
