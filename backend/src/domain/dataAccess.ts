@@ -4,6 +4,13 @@ import { hasPermission, type MemberAccess, type Permission } from './permissions
 /** Reports and exports show the amounts of the whole business, so they need both flags. */
 export const REPORT_PERMISSIONS: readonly Permission[] = ['view_billing', 'view_all_routes'];
 
+/** These exports also need `manage_accounts`. */
+export const ACCOUNT_EXPORT_KINDS = ['profit', 'suppliers', 'costs'] as const;
+
+export function isAccountExport(kind: string): boolean {
+  return ACCOUNT_EXPORT_KINDS.some((accountKind) => accountKind === kind);
+}
+
 /** An import needs every flag that entering the same rows by hand needs. */
 export const IMPORT_PERMISSIONS: Record<ImportKind, readonly Permission[]> = {
   customers: ['manage_customers', 'manage_subscriptions', 'manage_payments', 'view_all_routes'],

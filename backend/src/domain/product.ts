@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { createPatchEffect, createPutEffect, type Change } from './changes.ts';
 import { loadCommitments, planCancellation, type Commitments } from './commitments.ts';
+import { planCost } from './costVersion.ts';
 import { getEarlierDate } from './dates.ts';
 import { RETURNABLE_TYPES, UNITS } from './enums.ts';
 import {
   actionDateField,
   amountPaiseField,
+  containerCountField,
   dateField,
   gstRatePercentField,
   hsnCodeField,
@@ -17,7 +19,7 @@ import {
   stockQuantityField,
 } from './fields.ts';
 import { changeGstRate } from './gst.ts';
-import { HttpError, parseInput } from './httpError.ts';
+import { parseInput } from './httpError.ts';
 import { requirePermission } from './permissions.ts';
 import {
   planPriceChange,
@@ -40,7 +42,13 @@ import {
   planDeletion,
   type DeletionRows,
 } from './productUse.ts';
-import type { Author, RowSource, WriteDefinition, WritePlan } from './writes.ts';
+import {
+  loadRow,
+  type Author,
+  type RowSource,
+  type WriteDefinition,
+  type WritePlan,
+} from './writes.ts';
 
 /** The colours in which dairies print their pouches. */
 export const PRODUCT_COLORS = [
@@ -68,6 +76,10 @@ export const productFieldsSchema = z.object({
   color: z.enum(PRODUCT_COLORS).nullable(),
   lowStockThreshold: stockQuantityField.nullable().describe('Null raises no alert.'),
   tracksStock: z.boolean(),
+  supplierId: idField
+    .nullable()
+    .describe('Who gets the next order. Earlier purchases keep their own.'),
+  packsPerCrate: containerCountField.min(1, 'NUMBER_NOT_POSITIVE').nullable(),
   hsnCode: hsnCodeField.nullable(),
   gstRatePercent: gstRatePercentField,
   active: z.boolean(),
@@ -101,6 +113,8 @@ export const PRODUCT_DEFAULTS = {
   color: null,
   lowStockThreshold: null,
   tracksStock: true,
+  supplierId: null,
+  packsPerCrate: null,
   stockBalance: 0,
   hsnCode: null,
   gstRatePercent: 0,
@@ -116,6 +130,8 @@ export const productPayloadSchema = productFieldsSchema
     pricePaise: amountPaiseField.optional().describe('Sets the list price.'),
     priceEffectiveFrom: dateField.optional().describe('Defaults to `actionDate`.'),
     ...repricingFields,
+    costPaise: amountPaiseField.optional().describe('Sets the cost. Needs `manage_accounts`.'),
+    costEffectiveFrom: dateField.optional().describe('Defaults to `actionDate`.'),
     gstEffectiveFrom: dateField
       .optional()
       .describe('The first delivery date of a changed `gstRatePercent`. Defaults to `actionDate`.'),
@@ -177,6 +193,7 @@ type ProductRows =
 
 async function loadProductRows(source: RowSource, payload: ProductPayload): Promise<ProductRows> {
   const { id: productId, replaces, isDeleted, pricePaise } = payload;
+  if (payload.supplierId) await loadRow(source, 'suppliers', payload.supplierId);
   const stored = await source.findRow('products', productId);
   if (!stored) {
     if (isDeleted || (await source.wasDeleted('products', productId))) return { action: 'none' };
@@ -247,14 +264,21 @@ function planUpdate(
 }
 
 function planProduct(rows: ProductRows, payload: ProductPayload, author: Author): WritePlan {
-  if (rows.action === 'create') return planCreation(rows.replaced, payload, author);
-  if (rows.action === 'update') return planUpdate(rows, payload, author);
-  return rows.action === 'delete' ? planDeletion(payload.id, rows) : 'superseded';
+  const { id: productId, costPaise, actionDate = author.today } = payload;
+  if (rows.action === 'none') return 'superseded';
+  if (rows.action === 'delete') return planDeletion(productId, rows);
+  const effectiveFrom = payload.costEffectiveFrom ?? actionDate;
+  const cost = costPaise === undefined ? [] : [planCost({ productId, effectiveFrom, costPaise })];
+  if (rows.action === 'create') return [...planCreation(rows.replaced, payload, author), ...cost];
+  return [...planUpdate(rows, payload, author), ...cost];
 }
 
 export const productWrite = {
   payloadSchema: productPayloadSchema,
-  authorize: (member) => requirePermission(member, 'manage_catalogue'),
+  authorize(member, { costPaise }) {
+    requirePermission(member, 'manage_catalogue');
+    if (costPaise !== undefined) requirePermission(member, 'manage_accounts');
+  },
   loadRows: loadProductRows,
   planChanges: planProduct,
 } satisfies WriteDefinition<ProductPayload, ProductRows>;

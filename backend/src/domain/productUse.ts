@@ -40,7 +40,10 @@ export async function isProductUnused(source: RowSource, product: Product): Prom
     product.stockBalance === 0 &&
     (await loadCommitments(source, filter)).subscriptions.length === 0 &&
     (await source.listRows('deliveries', filter)).length === 0 &&
-    (await source.listRows('stockMovements', filter)).length === 0
+    (await source.listRows('stockMovements', filter)).length === 0 &&
+    !(await source.listRows('purchases', {})).some(({ lines }) =>
+      lines.some((line) => line.productId === product.id),
+    )
   );
 }
 
@@ -51,7 +54,13 @@ export interface DeletionRows {
 
 export async function loadDeletionRows(source: RowSource, product: Product): Promise<DeletionRows> {
   const dependents: DeletionRows['dependents'] = [];
-  for (const table of ['priceVersions', 'holidays', 'productIssues', 'alerts'] as const) {
+  for (const table of [
+    'priceVersions',
+    'costVersions',
+    'holidays',
+    'productIssues',
+    'alerts',
+  ] as const) {
     const rows = await source.listRows(table, { productId: product.id });
     dependents.push(...rows.map(({ id }) => ({ table, id })));
   }

@@ -21,10 +21,10 @@ export function listLocalStockHistory(
   productId: string | null,
 ): Promise<StockHistoryEntry[]> {
   return reader.getAll<StockHistoryEntry>(
-    `SELECT id, productId, type, qty, date, note FROM (
-      SELECT id, productId, type, qty, date, note, createdAt FROM stockMovements
+    `SELECT id, productId, type, qty, date, note, sourceId FROM (
+      SELECT id, productId, type, qty, date, note, sourceId, createdAt FROM stockMovements
       UNION ALL
-      SELECT min(id), productId, 'delivered', -round(sum(deliveredQty), 3), date, NULL, max(markedAt)
+      SELECT min(id), productId, 'delivered', -round(sum(deliveredQty), 3), date, NULL, NULL, max(markedAt)
       FROM deliveries
       WHERE deliveredQty > 0 AND productId IN (SELECT id FROM products WHERE tracksStock)
       GROUP BY productId, date

@@ -11,6 +11,9 @@ export const dataExport = {
     lastFinancialYear: 'Last financial year',
   },
   kinds: {
+    profit: 'Profit',
+    suppliers: 'Suppliers',
+    costs: 'Costs',
     invoices: 'Bills',
     payments: 'Payments',
     ledger: 'Ledger',
@@ -18,6 +21,9 @@ export const dataExport = {
     customers: 'Customers',
   },
   descriptions: {
+    profit: 'Each whole month, with margins',
+    suppliers: 'Goods received and returned, and what you paid and owe',
+    costs: 'What each product cost you, and since when',
     invoices: 'Final bills for this period, with GST',
     payments: 'With mode and who collected',
     ledger: 'Each customer’s entries and balance',

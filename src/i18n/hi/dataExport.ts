@@ -13,6 +13,9 @@ export const dataExport: typeof source = {
     lastFinancialYear: 'पिछला वित्त वर्ष',
   },
   kinds: {
+    profit: 'मुनाफ़ा',
+    suppliers: 'सप्लायर',
+    costs: 'खरीद भाव',
     invoices: 'बिल',
     payments: 'जमा',
     ledger: 'खाता',
@@ -20,6 +23,9 @@ export const dataExport: typeof source = {
     customers: 'ग्राहक',
   },
   descriptions: {
+    profit: 'हर पूरा महीना, मार्जिन के साथ',
+    suppliers: 'आया और लौटाया माल, दिए पैसे और बाकी',
+    costs: 'हर सामान का खरीद भाव, तारीख के साथ',
     invoices: 'इन तारीखों के पक्के बिल, GST के साथ',
     payments: 'कैसे आए और किसने लिए',
     ledger: 'हर ग्राहक की एंट्री और बाकी',

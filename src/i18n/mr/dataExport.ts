@@ -13,6 +13,9 @@ export const dataExport: typeof source = {
     lastFinancialYear: 'मागचे आर्थिक वर्ष',
   },
   kinds: {
+    profit: 'नफा',
+    suppliers: 'सप्लायर',
+    costs: 'खरेदी दर',
     invoices: 'बिले',
     payments: 'जमा',
     ledger: 'खाते',
@@ -20,6 +23,9 @@ export const dataExport: typeof source = {
     customers: 'ग्राहक',
   },
   descriptions: {
+    profit: 'प्रत्येक पूर्ण महिना, मार्जिनसह',
+    suppliers: 'आलेला व परत केलेला माल, दिलेले पैसे आणि बाकी',
+    costs: 'प्रत्येक मालाचा खरेदी दर, तारखेसह',
     invoices: 'या काळाची पक्की बिले, GST सह',
     payments: 'कसे आले आणि कोणी घेतले',
     ledger: 'प्रत्येक ग्राहकाच्या नोंदी आणि बाकी',

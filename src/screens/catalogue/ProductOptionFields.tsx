@@ -14,7 +14,8 @@ import {
   MoreOptions,
   Typography,
 } from '../../components';
-import { useBusiness, useFormatters } from '../../hooks';
+import { useBusiness, useFormatters, usePermission } from '../../hooks';
+import { SupplyTermsRow } from '../suppliers/SupplyTermsRow';
 
 export const productFormSchema = productFieldsSchema.extend({
   pricePaise: amountPaiseField,
@@ -34,6 +35,7 @@ export function ProductOptionFields({
 }): ReactElement {
   const { t } = useTranslation();
   const business = useBusiness();
+  const canEditCost = usePermission('manage_accounts');
   const { formatFullDate } = useFormatters();
   const [tracksStock, gstRatePercent] = useWatch({
     control,
@@ -49,6 +51,12 @@ export function ProductOptionFields({
         hint={t(tracksStock ? 'catalogue.lowStockThresholdHint' : 'catalogue.stockNotTracked')}
       />
       <MoreOptions>
+        {product && (
+          <SupplyTermsRow
+            product={product}
+            title={t(canEditCost ? 'suppliers.costs.title' : 'suppliers.supplier')}
+          />
+        )}
         <FormSwitchField
           control={control}
           name="tracksStock"

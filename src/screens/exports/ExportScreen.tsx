@@ -1,3 +1,4 @@
+import { isAccountExport } from '@domain/dataAccess';
 import { getLaterDate } from '@domain/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import {
   SwitchRow,
   type IconName,
 } from '../../components';
-import { useBusiness, useToday } from '../../hooks';
+import { useBusiness, usePermission, useToday } from '../../hooks';
 import { useDownloadExport, type ExportKind } from '../../hooks/queries/spreadsheets';
 import { findMatchingPeriod, getPeriodDates, PERIODS, type PeriodDates } from './periods';
 import { WorkbookRow } from './WorkbookRow';
@@ -65,6 +66,9 @@ const EXPORTS: { kind: ExportKind; icon: IconName }[] = [
   { kind: 'ledger', icon: 'book-outline' },
   { kind: 'deliveries', icon: 'bicycle-outline' },
   { kind: 'customers', icon: 'people-outline' },
+  { kind: 'profit', icon: 'trending-up-outline' },
+  { kind: 'suppliers', icon: 'storefront-outline' },
+  { kind: 'costs', icon: 'pricetags-outline' },
 ];
 
 export function ExportScreen(): ReactElement {
@@ -72,6 +76,8 @@ export function ExportScreen(): ReactElement {
   const today = useToday();
   const [dates, setDates] = useState(() => getPeriodDates('thisMonth', today));
   const hasGstin = useBusiness().gstin !== null;
+  const canViewAccounts = usePermission('manage_accounts');
+  const allowedExports = EXPORTS.filter(({ kind }) => canViewAccounts || !isAccountExport(kind));
   const [usesIssueDate, setUsesIssueDate] = useState(false);
   const downloadWorkbook = useDownloadExport({
     ...dates,
@@ -79,7 +85,8 @@ export function ExportScreen(): ReactElement {
   });
 
   function getFileName(kind: ExportKind): string {
-    const period = kind === 'customers' ? today : `${dates.fromDate}_${dates.toDate}`;
+    const period =
+      kind === 'customers' || kind === 'costs' ? today : `${dates.fromDate}_${dates.toDate}`;
     return `${t(`dataExport.kinds.${kind}`)}_${period}`;
   }
 
@@ -94,7 +101,7 @@ export function ExportScreen(): ReactElement {
         />
       )}
       <CardContainer>
-        {EXPORTS.map(({ kind, icon }) => (
+        {allowedExports.map(({ kind, icon }) => (
           <WorkbookRow
             key={kind}
             icon={icon}

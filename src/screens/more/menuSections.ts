@@ -8,6 +8,7 @@ interface MenuEntry {
   screen:
     | 'Routes'
     | 'Catalogue'
+    | 'Suppliers'
     | 'Holidays'
     | 'Payments'
     | 'Dues'
@@ -47,6 +48,12 @@ export function listMenuSections(member: MemberAccess): MenuSection[] {
           labelKey: 'catalogue.title',
           icon: 'pricetags-outline',
           isVisible: canViewBilling,
+        },
+        {
+          screen: 'Suppliers',
+          labelKey: 'suppliers.title',
+          icon: 'storefront-outline',
+          isVisible: hasPermission(member, 'manage_stock'),
         },
         {
           screen: 'Holidays',

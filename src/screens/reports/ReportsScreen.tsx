@@ -4,13 +4,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, MetricTile, MonthSwitch, QueryContent, Row, ScreenLayout } from '../../components';
-import { useToday } from '../../hooks';
+import {
+  Column,
+  MetricTile,
+  MonthSwitch,
+  QueryContent,
+  Row,
+  ScreenLayout,
+  SegmentedControl,
+} from '../../components';
+import { usePermission, useToday } from '../../hooks';
 import { useMonthReport, type MonthReport } from '../../hooks/queries/reports';
 import { getMemberName } from '../shared/displayText';
 import { ContainersCard, DuesCard, LedgerCard } from './BalanceCards';
 import { BreakdownCard } from './BreakdownCard';
+import { ProfitCards } from './ProfitCards';
 import { SalesCards } from './SalesCards';
+
+const VIEWS = ['sales', 'profit'] as const;
 
 function ReportTiles({
   report,
@@ -85,23 +96,37 @@ export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const currentMonth = getMonth(useToday());
   const [month, setMonth] = useState(currentMonth);
+  const canViewProfit = usePermission('manage_accounts');
+  const [view, setView] = useState<(typeof VIEWS)[number]>('sales');
   const query = useMonthReport(month);
   const isCurrentMonth = month === currentMonth;
 
   return (
     <ScreenLayout title={t('reports.title')} onRefresh={() => query.refetch()}>
       <MonthSwitch month={month} onChange={setMonth} maxMonth={currentMonth} />
+      {canViewProfit && (
+        <SegmentedControl
+          label={t('reports.title')}
+          options={VIEWS.map((value) => ({ value, label: t(`reports.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      )}
       <QueryContent query={query}>
-        {(report) => (
-          <>
-            <ReportTiles report={report} isCurrentMonth={isCurrentMonth} />
-            <SalesCards sales={report.sales} />
-            <CollectionCards collections={report.collections} />
-            <LedgerCard ledger={report.ledger} isCurrentMonth={isCurrentMonth} />
-            <DuesCard dues={report.dues} isCurrentMonth={isCurrentMonth} />
-            <ContainersCard containers={report.containers} isCurrentMonth={isCurrentMonth} />
-          </>
-        )}
+        {(report) =>
+          view === 'profit' && report.profit ? (
+            <ProfitCards month={month} profit={report.profit} />
+          ) : (
+            <>
+              <ReportTiles report={report} isCurrentMonth={isCurrentMonth} />
+              <SalesCards sales={report.sales} />
+              <CollectionCards collections={report.collections} />
+              <LedgerCard ledger={report.ledger} isCurrentMonth={isCurrentMonth} />
+              <DuesCard dues={report.dues} isCurrentMonth={isCurrentMonth} />
+              <ContainersCard containers={report.containers} isCurrentMonth={isCurrentMonth} />
+            </>
+          )
+        }
       </QueryContent>
     </ScreenLayout>
   );

@@ -1,10 +1,12 @@
 import { indexById } from '@domain/collections';
 import type { StockMovementType } from '@domain/enums';
-import type { ReactElement } from 'react';
+import { isManualMovement } from '@domain/stockMovement';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   CardContainer,
+  ConfirmationSheet,
   EmptyListMessage,
   InlineNotice,
   ListRow,
@@ -15,15 +17,19 @@ import {
   type IconName,
 } from '../../components';
 import type { Tone } from '../../constants/theme';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useService } from '../../hooks';
 import { useProducts } from '../../hooks/queries/catalogue';
 import { useStockHistory, type StockHistoryEntry } from '../../hooks/queries/stock';
+import { reverseStockMovement } from '../../services/suppliers';
 import type { StackScreenProps } from '../shared/params';
 
 const APPEARANCE_BY_TYPE: Record<StockMovementType, { icon: IconName; tone: Tone }> = {
   inward: { icon: 'enter-outline', tone: 'success' },
   delivered: { icon: 'bicycle-outline', tone: 'info' },
   adjust: { icon: 'construct-outline', tone: 'warning' },
+  returned: { icon: 'arrow-undo-outline', tone: 'neutral' },
+  damaged: { icon: 'trash-outline', tone: 'danger' },
+  short: { icon: 'help-circle-outline', tone: 'danger' },
 };
 
 export function StockHistoryScreen({ route }: StackScreenProps<'StockHistory'>): ReactElement {
@@ -32,10 +38,18 @@ export function StockHistoryScreen({ route }: StackScreenProps<'StockHistory'>):
   const { formatQuantity, formatRelativeDate } = useFormatters();
   const productsById = indexById(useProducts().data ?? []);
   const { query, items, loadMore, isOffline } = useStockHistory(productId);
+  const reverseMovement = useService(reverseStockMovement);
+  const [selection, setSelection] = useState<{ id: string; description: string } | null>(null);
+  const entryIds = new Set<string | null>(items.map((entry) => entry.id));
+  const sourceIds = new Set(items.map((entry) => entry.sourceId));
 
   function renderEntry(entry: StockHistoryEntry): ReactElement | null {
     const product = productsById.get(entry.productId);
     if (!product) return null;
+    const quantityText = `${entry.qty > 0 ? '+' : ''}${formatQuantity(entry.qty, product)}`;
+    const isReversed = sourceIds.has(entry.id);
+    const selectEntry = (): void =>
+      setSelection({ id: entry.id, description: `${product.name}: ${quantityText}` });
     return (
       <CardContainer>
         <ListRow
@@ -45,12 +59,15 @@ export function StockHistoryScreen({ route }: StackScreenProps<'StockHistory'>):
             t(`stock.movementTypes.${entry.type}`),
             formatRelativeDate(entry.date),
             entry.note,
+            isReversed && t('stock.reversed'),
+            entryIds.has(entry.sourceId) && t('stock.reversal'),
           ]
             .filter(Boolean)
             .join(' · ')}
+          onPress={isManualMovement(entry) && !isReversed ? selectEntry : undefined}
           trailing={
             <Typography variant="bodyStrong" color={entry.qty > 0 ? 'success' : 'text'}>
-              {`${entry.qty > 0 ? '+' : ''}${formatQuantity(entry.qty, product)}`}
+              {quantityText}
             </Typography>
           }
         />
@@ -91,6 +108,17 @@ export function StockHistoryScreen({ route }: StackScreenProps<'StockHistory'>):
           )
         }
       />
+      {selection && (
+        <ConfirmationSheet
+          isDestructive
+          title={t('stock.reverseTitle')}
+          message={selection.description}
+          confirmLabel={t('stock.reverse')}
+          cancelLabel={t('common.back')}
+          onConfirm={() => reverseMovement(selection.id)}
+          onClose={() => setSelection(null)}
+        />
+      )}
     </ScreenLayout>
   );
 }

@@ -1,6 +1,8 @@
 import { dateField, noteField, positiveStockQuantityField } from '@domain/fields';
 import type { Product } from '@domain/product';
+import { listReceivedLines, type PurchaseType } from '@domain/purchase';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -10,18 +12,33 @@ import {
   FormDecimalField,
   FormSheet,
   FormTextField,
+  InlineNotice,
   useToast,
   useZodForm,
 } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
+import type { SupplyRows } from '../../hooks/queries/suppliers';
 import { recordStockMovement } from '../../services/catalogue';
+import { recordPurchase } from '../../services/suppliers';
+import { sumProductQuantity } from '../suppliers/orderLines';
+import { formatPackSuffix } from '../suppliers/supplyText';
+
+const REASONS_BY_TYPE = {
+  inward: ['receipt', 'otherInward'],
+  adjust: ['wastage', 'surplus', 'return'],
+} as const;
 
 const movementFormSchema = z.object({
-  sign: z.literal([1, -1]),
+  reason: z.enum([...REASONS_BY_TYPE.inward, ...REASONS_BY_TYPE.adjust]),
   quantity: positiveStockQuantityField,
   date: dateField,
   note: noteField.nullable(),
 });
+type MovementFormValues = z.infer<typeof movementFormSchema>;
+
+function isPurchaseType(reason: MovementFormValues['reason']): reason is PurchaseType {
+  return reason === 'receipt' || reason === 'return';
+}
 
 export interface MovementTarget {
   product: Product;
@@ -31,27 +48,38 @@ export interface MovementTarget {
 export function StockMovementSheet({
   product,
   type,
+  rows,
   onClose,
-}: MovementTarget & { onClose: () => void }): ReactElement {
+}: MovementTarget & { rows: SupplyRows; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { formatPackSize } = useFormatters();
+  const formatters = useFormatters();
   const today = useToday();
   const showToast = useToast();
   const recordMovement = useService(recordStockMovement);
-  const form = useZodForm(movementFormSchema, {
-    sign: type === 'inward' ? 1 : -1,
-    date: today,
-    note: null,
-  });
+  const savePurchase = useService(recordPurchase);
+  const supplier = rows.suppliers.find(({ id, active }) => active && id === product.supplierId);
+  const reasons = REASONS_BY_TYPE[type].filter((value) => supplier || !isPurchaseType(value));
+  const form = useZodForm(movementFormSchema, { reason: reasons[0], date: today, note: null });
   const { control } = form;
+  const [reason, date] = useWatch({ control, name: ['reason', 'date'] });
+  const receivedLines = supplier
+    ? listReceivedLines(rows.purchases, { supplierId: supplier.id, date })
+    : [];
+  const receivedQty = sumProductQuantity(receivedLines, product.id);
 
-  async function submitMovement({
-    sign,
-    quantity,
-    date,
-    note,
-  }: z.infer<typeof movementFormSchema>): Promise<void> {
-    await recordMovement({ productId: product.id, type, qty: sign * quantity, date, note });
+  async function submitMovement({ quantity, note }: MovementFormValues): Promise<void> {
+    const productId = product.id;
+    if (supplier && isPurchaseType(reason)) {
+      await savePurchase({
+        supplierId: supplier.id,
+        type: reason,
+        date,
+        lines: [{ productId, qty: quantity }],
+      });
+    } else {
+      const qty = reason === 'wastage' || reason === 'return' ? -quantity : quantity;
+      await recordMovement({ productId, type, qty, date, note });
+    }
     showToast(t('common.saved'));
   }
 
@@ -63,29 +91,34 @@ export function StockMovementSheet({
       onSubmit={submitMovement}
       onClose={onClose}
     >
-      {type === 'adjust' && (
+      {reasons.length > 1 && (
         <FormChoiceField
           control={control}
-          name="sign"
-          label={t('common.reason')}
-          options={[
-            { value: -1, label: t('stock.wastage') },
-            { value: 1, label: t('stock.surplus') },
-          ]}
+          name="reason"
+          label={t(type === 'inward' ? 'stock.source' : 'common.reason')}
+          options={reasons.map((value) => ({
+            value,
+            label: t(`stock.reasons.${value}`, { name: supplier?.name }),
+          }))}
+        />
+      )}
+      {receivedQty > 0 && reason === 'receipt' && (
+        <InlineNotice
+          tone="warning"
+          title={t('suppliers.alreadyReceived')}
+          message={formatters.formatQuantity(receivedQty, product)}
         />
       )}
       <FormDecimalField
         control={control}
         name="quantity"
         label={t('common.quantity')}
-        suffix={
-          product.packSize === 1
-            ? t(`common.units.${product.unit}`)
-            : `× ${formatPackSize(product)}`
-        }
+        suffix={formatPackSuffix({ t, formatters }, product)}
       />
       <FormDateField control={control} name="date" label={t('common.date')} maxDate={today} />
-      <FormTextField isOptional control={control} name="note" label={t('common.note')} />
+      {!isPurchaseType(reason) && (
+        <FormTextField isOptional control={control} name="note" label={t('common.note')} />
+      )}
     </FormSheet>
   );
 }

@@ -13,8 +13,10 @@ import {
 } from '../../components';
 import { usePermission, useSyncNow } from '../../hooks';
 import { useStockedProducts } from '../../hooks/queries/stock';
+import { useSupplyRows } from '../../hooks/queries/suppliers';
 import { CategoryFilter, filterByCategory } from '../catalogue/CategoryFilter';
 import { ContainerHoldersCard } from '../returnables/ContainerHoldersScreen';
+import { SupplyOverview } from '../suppliers/SupplyOverview';
 import { StockCard } from './StockCard';
 import { StockMovementSheet, type MovementTarget } from './StockMovementSheet';
 
@@ -24,6 +26,7 @@ export function StockScreen(): ReactElement {
   const syncNow = useSyncNow();
   const canAddProduct = usePermission('manage_catalogue');
   const query = useStockedProducts();
+  const { data: supplyRows } = useSupplyRows();
   const [category, setCategory] = useState<string | null>(null);
   const [movementTarget, setMovementTarget] = useState<MovementTarget | null>(null);
 
@@ -68,7 +71,12 @@ export function StockScreen(): ReactElement {
       query={query}
       data={filterByCategory(products, category)}
       renderItem={({ item }) => <StockCard product={item} onRecord={setMovementTarget} />}
-      header={products.length > 0 ? header : <ContainerHoldersCard />}
+      header={
+        <>
+          {supplyRows && <SupplyOverview rows={supplyRows} />}
+          {products.length > 0 ? header : <ContainerHoldersCard />}
+        </>
+      }
       empty={
         <EmptyListMessage
           icon="cube-outline"
@@ -79,8 +87,12 @@ export function StockScreen(): ReactElement {
       }
       onRefresh={syncNow}
     >
-      {movementTarget && (
-        <StockMovementSheet {...movementTarget} onClose={() => setMovementTarget(null)} />
+      {movementTarget && supplyRows && (
+        <StockMovementSheet
+          {...movementTarget}
+          rows={supplyRows}
+          onClose={() => setMovementTarget(null)}
+        />
       )}
     </ListScreen>
   );

@@ -41,6 +41,7 @@ export const stockMovements = pgTable(
     type: text().$type<StockMovementType>().notNull(),
     qty: numeric(QUANTITY_COLUMN).notNull(),
     note: text(),
+    sourceId: uuid(),
   },
   (table) => [
     referenceWithinBusiness(
@@ -52,6 +53,25 @@ export const stockMovements = pgTable(
     index('stock_movements_sync_index')
       .on(table.businessId, table.syncVersion, table.id)
       .where(sql`${table.syncVersion} is not null`),
+  ],
+);
+
+export const costVersions = pgTable(
+  'cost_versions',
+  {
+    ...syncedColumns,
+    productId: uuid().notNull(),
+    effectiveFrom: date().notNull(),
+    costPaise: integer().notNull(),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'cost_versions_product_fk',
+      [table.businessId, table.productId],
+      products,
+    ),
+    index('cost_versions_product_index').on(table.productId, table.effectiveFrom),
+    index('cost_versions_sync_index').on(table.businessId, table.syncVersion, table.id),
   ],
 );
 

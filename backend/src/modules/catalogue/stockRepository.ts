@@ -29,6 +29,7 @@ export function selectMovementSummaries(
       qty,
       date,
       note: min(stockMovements.note),
+      sourceId: stockMovements.sourceId,
       createdAt: min(stockMovements.createdAt).mapWith(stockMovements.createdAt),
       entryNo,
     })
@@ -40,7 +41,7 @@ export function selectMovementSummaries(
         before && lte(date, before.date),
       ),
     )
-    .groupBy(date, stockMovements.productId, type, id)
+    .groupBy(date, stockMovements.productId, type, id, stockMovements.sourceId)
     .having(
       and(
         sql`${qty} <> 0`,

@@ -3,6 +3,7 @@ import { CONTAINER_TYPES, PAYMENT_MODES } from '../../../domain/enums.ts';
 import { monthField } from '../../../domain/fields.ts';
 import { memberSchema } from '../../../domain/member.ts';
 import { productSchema } from '../../../domain/product.ts';
+import { profitSchema } from './profitSchemas.ts';
 
 export const reportQuerySchema = z.object({ month: monthField });
 
@@ -78,6 +79,7 @@ export const monthReportSchema = z
     collections: collectionsSchema,
     ledger: ledgerSchema,
     dues: duesSchema,
+    profit: profitSchema.nullable().describe('Null without `manage_accounts`.'),
     containers: z.array(containerTotalsSchema).describe('Without the types that are not in use.'),
   })
   .meta({ id: 'MonthReport' });

@@ -8,7 +8,7 @@ import {
   listDates,
 } from '../../../domain/dates.ts';
 import { CONTAINER_TYPES } from '../../../domain/enums.ts';
-import { requirePermission } from '../../../domain/permissions.ts';
+import { hasPermission, requirePermission } from '../../../domain/permissions.ts';
 import { getHeldCount } from '../../../domain/returnableTxn.ts';
 import {
   sumContainerMovements,
@@ -19,6 +19,7 @@ import {
   sumBalances,
   type BalanceTotals,
 } from './balancesRepository.ts';
+import { calculateProfit } from './profitService.ts';
 import { sumSales, sumUnroundedSalesByDate } from './salesRepository.ts';
 import type { MonthReport } from './schemas.ts';
 
@@ -114,9 +115,12 @@ export async function getMonthReport(
   for (const flag of REPORT_PERMISSIONS) requirePermission(context.member, flag);
   const asOfDate = getEarlierDate(getMonthEndDate(month), context.today);
   const totals = await sumBalances(context, asOfDate);
+  const sales = await loadSales(context, month);
+  const canViewProfit = hasPermission(context.member, 'manage_accounts');
   return {
     month,
-    sales: await loadSales(context, month),
+    sales,
+    profit: canViewProfit ? await calculateProfit(context, month, sales) : null,
     collections: await loadCollections(context, month),
     ledger: await loadLedgerMovement(context, month, totals),
     dues: await loadDues(context, asOfDate, totals),

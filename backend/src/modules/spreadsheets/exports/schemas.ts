@@ -1,9 +1,17 @@
 import { z } from 'zod';
+import { ACCOUNT_EXPORT_KINDS } from '../../../domain/dataAccess.ts';
 import { checkDateRange, dateField } from '../../../domain/fields.ts';
 import { languageQuerySchema } from '../shared/schemas.ts';
 
 export const exportParamsSchema = z.object({
-  kind: z.enum(['customers', 'deliveries', 'invoices', 'payments', 'ledger']),
+  kind: z.enum([
+    'customers',
+    'deliveries',
+    'invoices',
+    'payments',
+    'ledger',
+    ...ACCOUNT_EXPORT_KINDS,
+  ]),
 });
 export type ExportKind = z.output<typeof exportParamsSchema>['kind'];
 
@@ -11,7 +19,7 @@ export const exportQuerySchema = languageQuerySchema
   .extend({
     fromDate: dateField
       .default('2000-01-01')
-      .describe('Inclusive. The customers export ignores the range.'),
+      .describe('Inclusive. Customers and costs ignore the range, and profit covers whole months.'),
     toDate: dateField.default('2099-12-31').describe('Inclusive.'),
     invoiceDate: z
       .enum(['period', 'issue'])

@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 import createLimit from 'p-limit';
 import type { ReadContext } from '../../../db/contexts.ts';
 import { runMemberRead } from '../../../db/transactions.ts';
-import { REPORT_PERMISSIONS } from '../../../domain/dataAccess.ts';
+import { isAccountExport, REPORT_PERMISSIONS } from '../../../domain/dataAccess.ts';
 import { HttpError } from '../../../domain/httpError.ts';
 import { XLSX_CONTENT_TYPE } from '../../../domain/importFields.ts';
 import { requirePermission } from '../../../domain/permissions.ts';
@@ -15,6 +15,8 @@ import { defineDeliveriesSheet } from './deliverySheet.ts';
 import { defineInvoicesSheet } from './invoiceSheet.ts';
 import { defineLedgerSheet } from './ledgerSheet.ts';
 import { definePaymentsSheet } from './paymentSheet.ts';
+import { defineProfitSheet } from './profitSheet.ts';
+import { defineCostsSheet, defineSuppliersSheet } from './supplierSheets.ts';
 import { writeWorkbook } from './workbookWriter.ts';
 
 /** Excel's 1,048,576 rows, less the header. */
@@ -41,6 +43,12 @@ export function writeExport(
       return writeWorkbook(definePaymentsSheet(context, options), language);
     case 'ledger':
       return writeWorkbook(defineLedgerSheet(context, options), language);
+    case 'profit':
+      return writeWorkbook(defineProfitSheet(context, options), language);
+    case 'suppliers':
+      return writeWorkbook(defineSuppliersSheet(context, options), language);
+    case 'costs':
+      return writeWorkbook(defineCostsSheet(context, options), language);
   }
 }
 
@@ -50,6 +58,7 @@ export async function createExport(
   query: ExportQuery,
 ): Promise<FileResult> {
   for (const flag of REPORT_PERMISSIONS) requirePermission(request.member, flag);
+  if (isAccountExport(kind)) requirePermission(request.member, 'manage_accounts');
   await ensureDeliveriesGenerated(request);
   if (limitConcurrentExports.pendingCount >= MAX_QUEUED_EXPORT_COUNT) {
     throw new HttpError(

@@ -1,0 +1,50 @@
+import type { Delivery } from '@domain/delivery';
+import { getPlannedQuantity } from '@domain/marks';
+import type { Product } from '@domain/product';
+import { sumQuantities } from '@domain/quantities';
+import { calculateOrderQuantity, type SupplyLine } from '@domain/supplierOrder';
+
+export interface OrderLine {
+  product: Product;
+  neededQty: number;
+  /** The stock that is expected when the rounds start. Never negative. */
+  availableQty: number;
+  suggestedQty: number;
+}
+
+export interface Demand {
+  /** The lines of the order's date. */
+  deliveries: readonly Delivery[];
+  /** The lines from today until the order's date, which take stock first. */
+  earlierDeliveries: readonly Delivery[];
+  /** Ordered for those earlier dates, and not received yet. */
+  incomingLines: readonly SupplyLine[];
+}
+
+export function sumProductQuantity(lines: readonly SupplyLine[], productId: string): number {
+  return sumQuantities(lines.flatMap((line) => (line.productId === productId ? line.qty : [])));
+}
+
+function sumPendingQuantity(deliveries: readonly Delivery[], productId: string): number {
+  return sumQuantities(
+    deliveries
+      .filter((line) => line.productId === productId && line.status === 'pending')
+      .map(getPlannedQuantity),
+  );
+}
+
+export function calculateOrderLine(product: Product, demand: Demand): OrderLine {
+  const neededQty = sumPendingQuantity(demand.deliveries, product.id);
+  const expectedBalance = sumQuantities([
+    product.stockBalance,
+    sumProductQuantity(demand.incomingLines, product.id),
+    -sumPendingQuantity(demand.earlierDeliveries, product.id),
+  ]);
+  const availableQty = product.tracksStock ? Math.max(expectedBalance, 0) : 0;
+  const suggestedQty = calculateOrderQuantity(neededQty, availableQty, product.packsPerCrate);
+  return { product, neededQty, availableQty, suggestedQty };
+}
+
+export function listSuppliedProducts(products: readonly Product[], supplierId: string): Product[] {
+  return products.filter((product) => product.active && product.supplierId === supplierId);
+}
