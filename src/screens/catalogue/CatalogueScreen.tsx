@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   CardContainer,
+  Column,
   EmptyListMessage,
   ListRow,
   ListScreen,
@@ -16,6 +17,7 @@ import { useCatalogue } from '../../hooks/queries/catalogue';
 import { formatPriceRange } from '../shared/displayText';
 import type { StackScreenProps } from '../shared/params';
 import { ProductSwatch } from '../shared/ProductSwatch';
+import { ProductIssueNotice } from '../subscriptions/issues/ProductIssueNotice';
 import { CategoryFilter, filterByCategory } from './CategoryFilter';
 
 export function CatalogueScreen({ navigation }: StackScreenProps<'Catalogue'>): ReactElement {
@@ -32,24 +34,27 @@ export function CatalogueScreen({ navigation }: StackScreenProps<'Catalogue'>): 
     const productId = product.id;
     const price = findPriceVersion(priceIndex, { productId, customerId: null, date: today });
     return (
-      <CardContainer
-        onPress={canEdit ? () => navigation.navigate('ProductEditor', { productId }) : undefined}
-      >
-        <ListRow
-          icon={product.color ? undefined : 'pricetag-outline'}
-          leading={<ProductSwatch color={product.color} size={40} />}
-          tone={product.active ? 'primary' : 'neutral'}
-          title={product.name}
-          subtitle={[formatPackSize(product), product.category].filter(Boolean).join(' · ')}
-          trailing={
-            product.active ? (
-              <Typography variant="subheading">{formatPriceRange(price)}</Typography>
-            ) : (
-              <StatusTag tone="neutral" label={t('common.inactive')} />
-            )
-          }
-        />
-      </CardContainer>
+      <Column gap="xs">
+        <CardContainer
+          onPress={canEdit ? () => navigation.navigate('ProductEditor', { productId }) : undefined}
+        >
+          <ListRow
+            icon={product.color ? undefined : 'pricetag-outline'}
+            leading={<ProductSwatch color={product.color} size={40} />}
+            tone={product.active ? 'primary' : 'neutral'}
+            title={product.name}
+            subtitle={[formatPackSize(product), product.category].filter(Boolean).join(' · ')}
+            trailing={
+              product.active ? (
+                <Typography variant="subheading">{formatPriceRange(price)}</Typography>
+              ) : (
+                <StatusTag tone="neutral" label={t('common.inactive')} />
+              )
+            }
+          />
+        </CardContainer>
+        <ProductIssueNotice product={product} />
+      </Column>
     );
   }
 
