@@ -5,4 +5,6 @@ export { CUSTOMER_ADDRESS, STOP_ORDER } from './invoices/expressions.ts';
 export { invoiceEndpoints } from './invoices/routes.ts';
 export { addUnbilledPaise, selectUnbilledMonths } from './invoices/unbilledQuery.ts';
 export { invoiceLinkEndpoints } from './links/routes.ts';
+export type { Profit } from './reports/profitSchemas.ts';
+export { calculateMonthlyProfits } from './reports/profitService.ts';
 export { reportEndpoints } from './reports/routes.ts';

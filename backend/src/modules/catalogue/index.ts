@@ -1,3 +1,5 @@
 export { insertPriceChange, loadPriceHistory, loadPriceIndex } from './priceRepository.ts';
 export { stockEndpoints } from './stockRoutes.ts';
 export { raiseLowStockAlerts } from './stockService.ts';
+export { buildCostPaise, buildSupplierLedger } from './supplierRepository.ts';
+export { supplierEndpoints } from './supplierRoutes.ts';
