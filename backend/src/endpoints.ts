@@ -7,7 +7,7 @@ import {
   invoiceLinkEndpoints,
   reportEndpoints,
 } from './modules/billing/index.ts';
-import { stockEndpoints } from './modules/catalogue/index.ts';
+import { stockEndpoints, supplierEndpoints } from './modules/catalogue/index.ts';
 import {
   accountEndpoints,
   accountPageEndpoints,
@@ -65,5 +65,6 @@ export const endpoints: Endpoint[] = [
   ...reviewEndpoints,
   ...sessionEndpoints,
   ...stockEndpoints,
+  ...supplierEndpoints,
   ...syncEndpoints,
 ];

@@ -42,6 +42,10 @@ import { IncomingShareListener } from '../screens/statements/IncomingShareListen
 import { StatementScreen } from '../screens/statements/StatementScreen';
 import { StockHistoryScreen } from '../screens/stock/StockHistoryScreen';
 import { SubscriptionEditorScreen } from '../screens/subscriptions/editor/SubscriptionEditorScreen';
+import { SupplierDetailScreen } from '../screens/suppliers/SupplierDetailScreen';
+import { SupplierOrderScreen } from '../screens/suppliers/SupplierOrderScreen';
+import { SuppliersScreen } from '../screens/suppliers/SuppliersScreen';
+import { SupplyTermsScreen } from '../screens/suppliers/SupplyTermsScreen';
 import { SyncIssuesScreen } from '../screens/syncIssues/SyncIssuesScreen';
 import { MemberDetailScreen } from '../screens/team/MemberDetailScreen';
 import { TeamScreen } from '../screens/team/TeamScreen';
@@ -102,6 +106,10 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ProductPrices" component={ProductPricesScreen} />
           <Stack.Screen name="CustomerPrices" component={CustomerPricesScreen} />
           <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
+          <Stack.Screen name="SupplierDetail" component={SupplierDetailScreen} />
+          <Stack.Screen name="SupplierOrder" component={SupplierOrderScreen} />
+          <Stack.Screen name="Suppliers" component={SuppliersScreen} />
+          <Stack.Screen name="SupplyTerms" component={SupplyTermsScreen} />
           <Stack.Screen name="ContainerHolders" component={ContainerHoldersScreen} />
           <Stack.Screen name="Routes" component={RouteListScreen} />
           <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />

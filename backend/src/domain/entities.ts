@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { alertWrite } from './alert.ts';
 import { getEarliestEnteredDate, requireWithinBackdatingLimit } from './backdating.ts';
+import { costVersionWrite } from './costVersion.ts';
 import { customerWrite } from './customer.ts';
 import { deliveryPayloadSchema } from './delivery.ts';
 import { depositEntryWrite } from './depositEntry.ts';
@@ -14,12 +15,16 @@ import type { MemberAccess } from './permissions.ts';
 import { priceVersionWrite } from './priceVersion.ts';
 import { productWrite } from './product.ts';
 import { productIssueWrite } from './productIssue.ts';
+import { purchaseWrite } from './purchase.ts';
 import { returnableTxnWrite } from './returnableTxn.ts';
 import { routeWrite } from './route.ts';
-import { stockMovementWrite } from './stockMovement.ts';
+import { stockMovementWrite, stockReversalWrite } from './stockMovement.ts';
 import { stopOrderWrite } from './stopOrder.ts';
 import { subscriptionWrite } from './subscription.ts';
 import { subscriptionVersionWrite } from './subscriptionVersion.ts';
+import { supplierWrite } from './supplier.ts';
+import { supplierEntryWrite } from './supplierEntry.ts';
+import { supplierOrderWrite } from './supplierOrder.ts';
 import type { Author, RowSource, WriteDefinition, WritePlan } from './writes.ts';
 
 /** Every entity that an outbox item can name. */
@@ -40,6 +45,12 @@ export const ENTITIES = {
   returnableTxn: returnableTxnWrite,
   depositEntry: depositEntryWrite,
   stockMovement: stockMovementWrite,
+  stockReversal: stockReversalWrite,
+  supplier: supplierWrite,
+  costVersion: costVersionWrite,
+  supplierOrder: supplierOrderWrite,
+  purchase: purchaseWrite,
+  supplierEntry: supplierEntryWrite,
   alert: alertWrite,
   // Marks arrive by the hundred, so each side loads their rows in bulk for `planLineChanges`.
   delivery: { payloadSchema: deliveryPayloadSchema },

@@ -43,7 +43,14 @@ export type MarkSource = (typeof MARK_SOURCES)[number];
 export const PAYMENT_MODES = ['cash', 'upi', 'bank', 'other'] as const;
 export type PaymentMode = (typeof PAYMENT_MODES)[number];
 
-export const STOCK_MOVEMENT_TYPES = ['inward', 'delivered', 'adjust'] as const;
+export const STOCK_MOVEMENT_TYPES = [
+  'inward',
+  'delivered',
+  'adjust',
+  'returned',
+  'damaged',
+  'short',
+] as const;
 export type StockMovementType = (typeof STOCK_MOVEMENT_TYPES)[number];
 
 export const DEPOSIT_ENTRY_KINDS = ['received', 'refunded', 'applied'] as const;

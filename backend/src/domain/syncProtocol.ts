@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { alertSchema } from './alert.ts';
 import { businessSchema } from './business.ts';
+import { costVersionSchema } from './costVersion.ts';
 import { customerSchema } from './customer.ts';
 import { addDays } from './dates.ts';
 import { deliverySchema } from './delivery.ts';
@@ -14,11 +15,15 @@ import { paymentClaimSchema } from './paymentClaim.ts';
 import { priceVersionSchema } from './priceVersion.ts';
 import { productSchema } from './product.ts';
 import { productIssueSchema } from './productIssue.ts';
+import { purchaseSchema } from './purchase.ts';
 import { returnableTxnSchema } from './returnableTxn.ts';
 import { routeSchema } from './route.ts';
 import { stockMovementSchema } from './stockMovement.ts';
 import { subscriptionSchema } from './subscription.ts';
 import { subscriptionVersionSchema } from './subscriptionVersion.ts';
+import { supplierSchema } from './supplier.ts';
+import { supplierEntrySchema } from './supplierEntry.ts';
+import { supplierOrderSchema } from './supplierOrder.ts';
 
 /** The shape of rows and payloads. A release that changes either increments it. */
 export const FORMAT_VERSION = 2;
@@ -32,6 +37,7 @@ export const SYNCED_ROW_SCHEMAS = {
   businesses: businessSchema,
   members: memberSchema,
   routes: routeSchema,
+  suppliers: supplierSchema,
   products: productSchema,
   customers: customerSchema,
   priceVersions: priceVersionSchema,
@@ -44,6 +50,10 @@ export const SYNCED_ROW_SCHEMAS = {
   payments: paymentSchema,
   returnableTxns: returnableTxnSchema,
   stockMovements: stockMovementSchema,
+  costVersions: costVersionSchema,
+  supplierOrders: supplierOrderSchema,
+  purchases: purchaseSchema,
+  supplierEntries: supplierEntrySchema,
   alerts: alertSchema,
   depositEntries: depositReceiptSchema,
   paymentClaims: paymentClaimSchema,
@@ -60,6 +70,9 @@ export const DATED_TABLES = [
   'payments',
   'returnableTxns',
   'stockMovements',
+  'supplierOrders',
+  'purchases',
+  'supplierEntries',
   'alerts',
   'depositEntries',
 ] as const satisfies SyncedTable[];

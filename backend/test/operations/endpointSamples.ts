@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ACCOUNT_EXPORT_KINDS } from '../../src/domain/dataAccess.ts';
 import type { Permission } from '../../src/domain/permissions.ts';
 import { IDENTITY_SAMPLES } from './identitySamples.ts';
 import { BILLED_DATE, BILLED_MONTH, DRAFT_MONTH, TODAY, type RowIds } from './populatedBusiness.ts';
@@ -131,6 +132,12 @@ export const ENDPOINT_SAMPLES: SampleRequest[] = [
   { title: 'forgetPayer', access: STATEMENT_FLAGS, build: () => ({ body: { memoryIds: ['a'.repeat(43)] } }) },
   { title: 'getLatestImport', access: CUSTOMER_IMPORT_FLAGS, build: () => ({ params: { kind: 'customers' } }) },
   { title: 'undoImport', access: CUSTOMER_IMPORT_FLAGS, build: () => ({ params: { kind: 'customers' }, body: { importId: randomUUID() } }) },
+  { title: 'listSupplierBalances', access: ['manage_accounts'], build: () => ({}) },
+  { title: 'getSupplierStatement', access: ['manage_accounts'], build: (ids) => ({ params: { id: ids.supplierId }, query: { month: DRAFT_MONTH } }) },
+  { title: 'getProfitTrend', access: ['manage_accounts'], build: () => ({ query: { month: DRAFT_MONTH } }) },
+  ...ACCOUNT_EXPORT_KINDS.map((kind): SampleRequest => (
+    { title: `downloadExport of ${kind}`, access: [...REPORT_FLAGS, 'manage_accounts'], build: () => ({ params: { kind }, query: DATE_RANGE }) }
+  )),
   { title: 'getMonthReport', access: REPORT_FLAGS, build: () => ({ query: { month: BILLED_MONTH } }) },
   ...['customers', 'deliveries', 'invoices', 'payments', 'ledger'].map((kind) => (
     { title: `downloadExport of ${kind}`, access: REPORT_FLAGS, build: () => ({ params: { kind }, query: { ...DATE_RANGE, language: 'en' } }) }

@@ -124,6 +124,13 @@ export const ITEM_SAMPLES: ItemSample[] = [
 
   { entity: 'stockMovement', access: ['manage_stock'], build: ({ productId }) => ({ id: randomUUID(), productId, type: 'adjust', qty: -1, date: TODAY, note: 'Spilled' }) },
   { entity: 'stockMovement', variant: 'repeated', access: ['manage_stock'], build: (ids) => ({ id: ids.stockMovementId, productId: ids.productId, type: 'inward', qty: 1, date: TODAY }) },
+  { entity: 'stockReversal', access: ['manage_stock'], build: (ids) => ({ movementId: ids.stockMovementId }) },
+  { entity: 'supplier', access: ['manage_stock'], build: (ids) => ({ id: ids.supplierId, name: 'Gokul', phone: '9822000002', active: true }) },
+  { entity: 'product', variant: 'with a cost', access: ['manage_catalogue', 'manage_accounts'], build: ({ supplierId }) => ({ id: randomUUID(), ...PRODUCT, supplierId, packsPerCrate: 24, costPaise: 5200, costEffectiveFrom: TODAY }) },
+  { entity: 'costVersion', access: ['manage_accounts'], build: ({ productId }) => ({ productId, effectiveFrom: TODAY, costPaise: 5300, isDeleted: false }) },
+  { entity: 'supplierOrder', access: ['manage_stock'], build: ({ supplierId, productId }) => ({ supplierId, date: NEXT_WEEK, lines: [{ productId, qty: 24 }] }) },
+  { entity: 'purchase', access: ['manage_stock'], build: ({ supplierId, productId }) => ({ id: randomUUID(), supplierId, type: 'receipt', date: TODAY, orderDate: TODAY, lines: [{ productId, qty: 24 }], isReversed: false }) },
+  { entity: 'supplierEntry', access: ['manage_accounts'], build: ({ supplierId }) => ({ id: randomUUID(), supplierId, type: 'payment', amountPaise: 500, date: TODAY, note: 'Cheque', isReversed: false }) },
   { entity: 'alert', access: [], build: (ids) => ({ id: ids.alertId }) },
 ];
 

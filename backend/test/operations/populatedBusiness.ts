@@ -33,12 +33,15 @@ async function createDependentRows(
     returnableTxnId: randomUUID(),
     depositEntryId: randomUUID(),
     stockMovementId: randomUUID(),
+    supplierId: randomUUID(),
     adjustmentId: randomUUID(),
     claimId: randomUUID(),
     repeatedPaymentId: randomUUID(),
   };
   const dateRange = { fromDate: '2026-11-20', toDate: '2026-11-21' };
   const lines = [{ id: ids.orderId, productId, expectedQty: 1 }];
+  const { supplierId } = ids;
+  const supply = { supplierId, date: TODAY, lines: [{ productId, qty: 1 }] };
   await applyItems(owner, [
     { entity: 'pause', payload: { id: ids.pauseId, subscriptionId, ...dateRange } },
     { entity: 'productIssue', payload: { productId, deliveryDate: dateRange.fromDate } },
@@ -76,6 +79,14 @@ async function createDependentRows(
       payload: { id: ids.claimId, customerId, amountPaise: 500, paidDate: TODAY },
     },
     { entity: 'dueFollowUp', payload: { customerId, type: 'reminder' } },
+    { entity: 'supplier', payload: { id: supplierId, name: 'Katraj Dairy' } },
+    { entity: 'costVersion', payload: { productId, effectiveFrom: TODAY, costPaise: 5200 } },
+    { entity: 'supplierOrder', payload: supply },
+    { entity: 'purchase', payload: { id: randomUUID(), type: 'return', ...supply } },
+    {
+      entity: 'supplierEntry',
+      payload: { id: randomUUID(), supplierId, type: 'payment', amountPaise: 500, date: TODAY },
+    },
     {
       entity: 'stockMovement',
       payload: { id: ids.stockMovementId, productId, type: 'inward', qty: 1, date: TODAY },

@@ -25,8 +25,10 @@ async function createFixture() {
   });
   const { customerId, productId, id: subscriptionId } = subscription;
   const neighbour = await createCustomer(owner, { routeId });
+  const [supplierId, movementId] = [randomUUID(), randomUUID()];
+  await applyItem(owner, 'supplier', { id: supplierId, name: 'Katraj Dairy' });
   await applyItem(owner, 'stockMovement', {
-    id: randomUUID(),
+    id: movementId,
     productId,
     type: 'adjust',
     qty: -1,
@@ -34,7 +36,15 @@ async function createFixture() {
   });
   const [alert] = await pullRows(owner, 'alerts');
   const ids = { routeId, customerId, productId, subscriptionId, neighbourId: neighbour.id };
-  return { owner, subscription, ...ids, alertId: alert?.id ?? '', id: randomUUID() };
+  return {
+    owner,
+    subscription,
+    ...ids,
+    supplierId,
+    movementId,
+    alertId: alert?.id ?? '',
+    id: randomUUID(),
+  };
 }
 
 type Fixture = Awaited<ReturnType<typeof createFixture>>;
@@ -121,6 +131,46 @@ const CASES: {
   stockMovement: {
     buildPayload: ({ id, productId }) => ({ id, productId, type: 'inward', qty: 10, date }),
     expectedChanges: { stockMovements: [{ qty: 10 }], products: [{ stockBalance: 9 }] },
+  },
+  stockReversal: {
+    buildPayload: ({ movementId }) => ({ movementId }),
+    expectedChanges: { stockMovements: [{ qty: 1 }], products: [{ stockBalance: 0 }] },
+  },
+  supplier: {
+    buildPayload: ({ id }) => ({ id, name: 'Gokul' }),
+    expectedChanges: { suppliers: [{ name: 'Gokul', active: true }] },
+  },
+  costVersion: {
+    buildPayload: ({ productId }) => ({ productId, effectiveFrom: date, costPaise: 5200 }),
+    expectedChanges: { costVersions: [{ costPaise: 5200 }] },
+  },
+  supplierOrder: {
+    buildPayload: ({ supplierId, productId }) => ({
+      supplierId,
+      date,
+      lines: [{ productId, qty: 24 }],
+    }),
+    expectedChanges: { supplierOrders: [{ lines: [{ qty: 24 }] }], products: [] },
+  },
+  purchase: {
+    buildPayload: ({ id, supplierId, productId }) => ({
+      id,
+      supplierId,
+      type: 'receipt',
+      date,
+      lines: [{ productId, qty: 24 }],
+    }),
+    expectedChanges: { purchases: [{ lines: [{ qty: 24 }] }], products: [{ stockBalance: 23 }] },
+  },
+  supplierEntry: {
+    buildPayload: ({ id, supplierId }) => ({
+      id,
+      supplierId,
+      type: 'payment',
+      amountPaise: 500,
+      date,
+    }),
+    expectedChanges: { supplierEntries: [{ amountPaise: 500 }] },
   },
   alert: {
     buildPayload: ({ alertId }) => ({ id: alertId }),

@@ -18,7 +18,7 @@ export interface SyncIssueList {
 
 async function findName(
   reader: Reader,
-  table: 'customers' | 'products' | 'routes',
+  table: 'customers' | 'products' | 'routes' | 'suppliers',
   id: string | null | undefined,
 ): Promise<string | null> {
   const row = id ? await findRow(reader, table, id) : null;
@@ -65,8 +65,21 @@ export async function findSubjectName(
       return payload.name ?? findName(reader, 'products', payload.id);
     case 'productIssue':
     case 'priceVersion':
+    case 'costVersion':
     case 'stockMovement':
       return findName(reader, 'products', payload.productId);
+    case 'stockReversal':
+      return findName(
+        reader,
+        'products',
+        (await findRow(reader, 'stockMovements', payload.movementId))?.productId,
+      );
+    case 'supplier':
+      return payload.name ?? findName(reader, 'suppliers', payload.id);
+    case 'supplierOrder':
+    case 'purchase':
+    case 'supplierEntry':
+      return findName(reader, 'suppliers', payload.supplierId);
     case 'alert':
       return findName(reader, 'products', (await findRow(reader, 'alerts', payload.id))?.productId);
     case 'route':

@@ -46,6 +46,8 @@ export const errors = {
     CUSTOMER_IN_USE:
       'This customer has deliveries or money on record, so cannot be deleted. Close the account instead.',
     PRODUCT_INACTIVE: 'This product is inactive. Choose another.',
+    ALREADY_RECEIVED:
+      'Another phone already recorded this supplier’s goods for that day. Open the supplier, and add only what is missing.',
     PRODUCT_IN_USE:
       'This product is already in use. Open it in the catalogue to change its pack or turn it off.',
     ISSUE_DELIVERED:

@@ -26,6 +26,7 @@ export const reviews = {
     received: 'Received',
     refunded: 'Refunded',
     applied: 'Used for dues',
+    costPaise: 'Cost {{amount}}',
     pricePaise: 'Price {{amount}}',
     openingBalancePaise: 'Old dues {{amount}}',
     depositPaise: 'Deposit {{amount}}',

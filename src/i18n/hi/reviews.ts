@@ -26,6 +26,7 @@ export const reviews: typeof source = {
     received: 'जमा',
     refunded: 'लौटाया',
     applied: 'बाकी में काटा',
+    costPaise: 'खरीद भाव {{amount}}',
     pricePaise: 'भाव {{amount}}',
     openingBalancePaise: 'पुराना बाकी {{amount}}',
     depositPaise: 'डिपॉज़िट {{amount}}',

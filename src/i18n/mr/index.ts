@@ -25,6 +25,7 @@ export { settings } from './settings';
 export { statements } from './statements';
 export { stock } from './stock';
 export { subscriptions } from './subscriptions';
+export { suppliers } from './suppliers';
 export { sync } from './sync';
 export { team } from './team';
 export { today } from './today';

@@ -27,6 +27,7 @@ export const reviews: typeof source = {
     received: 'जमा',
     refunded: 'परत केले',
     applied: 'बाकीत वळते केले',
+    costPaise: 'खरेदी दर {{amount}}',
     pricePaise: 'दर {{amount}}',
     openingBalancePaise: 'जुनी बाकी {{amount}}',
     depositPaise: 'डिपॉझिट {{amount}}',

@@ -16,7 +16,7 @@ interface ReviewTexts {
   bookedText: string;
 }
 
-const AMOUNT_KEYS = ['pricePaise', 'openingBalancePaise', 'depositPaise'] as const;
+const AMOUNT_KEYS = ['pricePaise', 'costPaise', 'openingBalancePaise', 'depositPaise'] as const;
 const CONTAINER_KEYS = ['issued', 'returned', 'lost'] as const;
 
 export function useReviewTexts({ entity, lines, subject, customerName }: ReviewItem): ReviewTexts {
@@ -68,6 +68,9 @@ export function useReviewTexts({ entity, lines, subject, customerName }: ReviewI
       subject.name === customerName ? '' : (subject.name ?? ''),
       subject.kind ? t(`reviews.facts.${subject.kind}`) : '',
       describeProduct(subject.productId, subject.quantity ?? subject.qty),
+      ...(subject.supplyLines ?? []).map((line) =>
+        describeProduct(line.productId, subject.type === 'return' ? -line.qty : line.qty),
+      ),
       ...AMOUNT_KEYS.map((key) =>
         subject[key] ? t(`reviews.facts.${key}`, { amount: formatRupees(subject[key]) }) : '',
       ),

@@ -62,6 +62,10 @@ export type RootStackParamList = {
   ProductPrices: { productId: string };
   CustomerPrices: { customerId: string };
   StockHistory: { productId?: string } | undefined;
+  Suppliers: undefined;
+  SupplierDetail: { supplierId: string };
+  SupplierOrder: undefined;
+  SupplyTerms: undefined;
   ContainerHolders: undefined;
   Routes: undefined;
   RouteEditor: { routeId?: string } | undefined;

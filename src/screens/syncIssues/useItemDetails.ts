@@ -38,6 +38,7 @@ export function useItemDetails(
       case 'payment':
         return [formatRupees(payload.amountPaise), t(`common.paymentModes.${payload.mode}`)];
       case 'paymentClaim':
+      case 'supplierEntry':
       case 'depositEntry':
         return [formatRupees(payload.amountPaise)];
       case 'priceVersion':
@@ -48,6 +49,11 @@ export function useItemDetails(
             count: payload.returned + payload.lost || payload.issued,
           }),
         ];
+      case 'costVersion':
+        return [formatRupees(payload.costPaise)];
+      case 'supplierOrder':
+      case 'purchase':
+        return payload.lines.map((line) => describeQuantity(line.productId, line.qty));
       case 'stockMovement':
         return [describeQuantity(payload.productId, payload.qty)];
       default:

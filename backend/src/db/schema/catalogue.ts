@@ -27,6 +27,7 @@ import {
   syncedColumns,
 } from './columns.ts';
 import { customers } from './customers.ts';
+import { suppliers } from './suppliers.ts';
 
 export const products = pgTable(
   'products',
@@ -46,6 +47,8 @@ export const products = pgTable(
     color: text().$type<ProductColor>(),
     lowStockThreshold: numeric(QUANTITY_COLUMN),
     tracksStock: boolean().notNull(),
+    supplierId: uuid(),
+    packsPerCrate: integer(),
     /** The stored sum of the product's stock movements. */
     stockBalance: numeric(QUANTITY_COLUMN).notNull().default(0),
     hsnCode: text(),
@@ -55,7 +58,14 @@ export const products = pgTable(
     firstDeliveryDate: date(),
     active: boolean().notNull(),
   },
-  (table) => [unique('products_business_id_unique').on(table.businessId, table.id)],
+  (table) => [
+    unique('products_business_id_unique').on(table.businessId, table.id),
+    referenceWithinBusiness(
+      'products_supplier_fk',
+      [table.businessId, table.supplierId],
+      suppliers,
+    ),
+  ],
 );
 
 export const priceVersions = pgTable(

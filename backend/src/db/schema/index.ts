@@ -10,4 +10,5 @@ export * from './invoices.ts';
 export * from './ledger.ts';
 export * from './schedules.ts';
 export * from './statements.ts';
+export * from './suppliers.ts';
 export * from './sync.ts';

@@ -24,6 +24,7 @@ export const ENTRY_ENTITIES: readonly OutboxEntity[] = [
   'returnableTxn',
   'depositEntry',
   'stockMovement',
+  'purchase',
 ];
 
 /**

@@ -16,6 +16,7 @@ export function parseItem(item: OutboxItem): ValidItem | null {
 export function getEditKey({ entity, payload }: ValidItem): string | null {
   switch (entity) {
     case 'product':
+    case 'supplier':
     case 'route':
     case 'customer':
     case 'subscription':
@@ -28,6 +29,10 @@ export function getEditKey({ entity, payload }: ValidItem): string | null {
       return `${payload.productId}:issues`;
     case 'subscriptionVersion':
       return payload.subscriptionId;
+    case 'costVersion':
+      return `${payload.productId}:${payload.effectiveFrom}`;
+    case 'supplierOrder':
+      return `${payload.supplierId}:${payload.date}`;
     case 'stopOrder':
       return payload.routeId;
     case 'delivery':

@@ -85,9 +85,13 @@ function toReviewItem(
       recordedReturnedCount: recorded.returnedCount ?? undefined,
       previousReturnedCount: current.returnedCount ?? undefined,
     })),
-    subject: reviewSubjectSchema.parse(
-      change.payload satisfies ReviewItem['subject'] & Record<string, unknown>,
-    ),
+    subject: reviewSubjectSchema.parse({
+      ...(change.payload satisfies ReviewItem['subject'] & Record<string, unknown>),
+      supplyLines:
+        change.entity === 'purchase' || change.entity === 'supplierOrder'
+          ? change.payload.lines
+          : undefined,
+    }),
     isLocked: isLockedMark(record),
   };
 }

@@ -13,6 +13,7 @@ import { listUnacceptedWrites, type ReviewItemRecord } from './reviewRepository.
 /** The tables whose rows other payloads refer to, by the entity that creates them. */
 const PARENT_TABLES: Partial<Record<OutboxEntity, SyncedTable>> = {
   route: 'routes',
+  supplier: 'suppliers',
   product: 'products',
   customer: 'customers',
   subscription: 'subscriptions',

@@ -9,6 +9,7 @@ import {
 } from '../../domain/enums.ts';
 import { ERROR_CODES } from '../../domain/errorCodes.ts';
 import { idField } from '../../domain/fields.ts';
+import { supplyLinesField } from '../../domain/supplierOrder.ts';
 import { createPageSchema, MAX_PAGE_SIZE } from '../../http/pagination.ts';
 
 const reviewLineSchema = z
@@ -39,6 +40,8 @@ export const reviewSubjectSchema = z
     quantity: z.number().nullable(),
     qty: z.number(),
     pricePaise: z.int().nullable(),
+    costPaise: z.int(),
+    supplyLines: supplyLinesField,
     openingBalancePaise: z.int(),
     depositPaise: z.int(),
     kind: z.enum(DEPOSIT_ENTRY_KINDS),

@@ -44,6 +44,8 @@ function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL |
   const { holidays, priceVersions, paymentClaims, dueFollowUps } = tables;
   const canViewDues = hasPermission(member, 'view_dues');
   const canViewBilling = hasPermission(member, 'view_billing');
+  const stockRows = hasPermission(member, 'manage_stock') ? ALL_ROWS : NO_ROWS;
+  const accountRows = hasPermission(member, 'manage_accounts') ? ALL_ROWS : NO_ROWS;
   const canViewTeam = member.role !== 'staff' || hasPermission(member, 'manage_routes');
   return {
     members: canViewTeam ? ALL_ROWS : eq(tables.members.id, member.id),
@@ -60,7 +62,12 @@ function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL |
     deliveries: isCustomerInScope(member, tables.deliveries.customerId),
     payments: isReceiptVisible(member, tables.payments),
     returnableTxns: isCustomerInScope(member, tables.returnableTxns.customerId),
-    stockMovements: hasPermission(member, 'manage_stock') ? ALL_ROWS : NO_ROWS,
+    stockMovements: stockRows,
+    suppliers: stockRows,
+    supplierOrders: stockRows,
+    purchases: stockRows,
+    costVersions: accountRows,
+    supplierEntries: accountRows,
     alerts: ALL_ROWS,
     depositEntries: isReceiptVisible(member, tables.depositEntries),
     paymentClaims: and(
