@@ -80,6 +80,28 @@ test('bills one customer before the month ends', async ({ app, owner }) => {
   await expect(app.getField('Unpaid: ₹60. 1 Nov to 10 Nov 2026')).toBeVisible();
 });
 
+test('marks and bills a due week, and offers to send it although the response is lost', async ({
+  app,
+  owner,
+}) => {
+  const { customer, subscription } = await createStop(owner, {
+    customer: { billingCycle: 'weekly', phone: '9876543210' },
+    subscription: { startDate: '2026-11-02' },
+  });
+  await markDeliveries(owner, subscription, { fromDate: '2026-11-02', toDate: '2026-11-07' });
+  await openBilling(app, owner);
+  await app.pressButton('Make bills');
+  await app.getSheet().getByRole('button', { name: 'Mark the rest delivered' }).click();
+  await app.pressButton('Mark delivered');
+  await loseNextResponse(app, '**/cycle-invoices/finalize');
+
+  await app.pressButton('Finalize 1 bill');
+  await app.pressButton('Send bills');
+
+  await expect(app.getText('Next: Asha Patil')).toBeVisible();
+  expect(await getBalancePaise(owner, customer.id)).toBe(42_000);
+});
+
 test('voids a bill with a reason, which takes it off the dues', async ({ app, owner }) => {
   const { customer } = await createDeliveredMonth(owner);
   await billMonth(owner);

@@ -1,8 +1,12 @@
+import { groupBy } from '@domain/collections';
+import { getMonth } from '@domain/dates';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { HttpClient } from '../../api/client';
 import type { RequestBody, RequestQuery, ResponseBody } from '../../api/operations';
+import { hasBillingCycles } from '../../db/queries/billingCycles';
 import type { ScreenQueryOptions } from '../useFocusedQueryOptions';
+import { useLocalQuery } from '../useLocalQuery';
 import { useServerMutation, type ServerMutation } from '../useServerMutation';
 import { usePagedServerQuery, useServerQuery, type PagedItems } from '../useServerQuery';
 
@@ -11,6 +15,8 @@ export type InvoiceDetail = ResponseBody<'/invoices/{id}'>;
 export type MonthSummary = ResponseBody<'/invoices/summary'>;
 export type BillingSelection = RequestBody<'/invoices/generate'>;
 export type ChangedTotal = FinalizeResult['changedTotals'][number];
+export type DueCycle = ResponseBody<'/cycle-invoices/due'>['items'][number];
+type CycleResult = ResponseBody<'/cycle-invoices/finalize', 'post'>;
 type GenerateResult = ResponseBody<'/invoices/generate', 'post'>;
 type FinalizeResult = ResponseBody<'/invoices/finalize', 'post'>;
 type CustomerMonth = Pick<Invoice, 'customerId' | 'month'>;
@@ -86,6 +92,38 @@ export function useFinalizeInvoices(): ServerMutation<BillingSelection, Finalize
   return useServerMutation((api, body) =>
     api.post('/invoices/finalize', { body, timeoutMs: MONTH_CLOSE_TIMEOUT_MS }),
   );
+}
+
+/** Whether any customer is billed more often than monthly. */
+export function useHasBillingCycles(): boolean {
+  return (
+    useLocalQuery(['hasBillingCycles'], hasBillingCycles, { tables: ['customers'] }).data ?? false
+  );
+}
+
+export function useDueCycles(enabled: boolean): DueCycle[] {
+  const { data } = useServerQuery(['dueCycles'], (api) => api.get('/cycle-invoices/due'), {
+    enabled,
+  });
+  return enabled && data ? data.items : [];
+}
+
+/** Marks the unmarked stops of `cycles` delivered, and none after a cycle's end. */
+export function useMarkRestOfCycles(): ServerMutation<readonly DueCycle[]> {
+  return useServerMutation(async (api, cycles) => {
+    for (const [toDate, endedCycles] of groupBy(cycles, (cycle) => cycle.periodEndDate)) {
+      const customerIds = endedCycles.map((cycle) => cycle.customerId);
+      const body = { month: getMonth(toDate), toDate, customerIds };
+      await api.post('/deliveries/mark-rest', { body, timeoutMs: MONTH_CLOSE_TIMEOUT_MS });
+    }
+  });
+}
+
+export function useFinalizeDueCycles(): ServerMutation<readonly DueCycle[], CycleResult> {
+  return useServerMutation((api, cycles) => {
+    const body = { customerIds: [...new Set(cycles.map((cycle) => cycle.customerId))] };
+    return api.post('/cycle-invoices/finalize', { body, timeoutMs: MONTH_CLOSE_TIMEOUT_MS });
+  });
 }
 
 export function useVoidInvoice(): ServerMutation<RequestBody<'/invoices/void'>> {

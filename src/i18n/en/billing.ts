@@ -100,9 +100,34 @@ export const billing = {
       'Its amount is taken off the dues and its link stops working. You can then correct the deliveries and bill again.',
     done: 'Bill voided',
   },
+  cycles: {
+    label: 'Billing cycle',
+    names: {
+      monthly: 'Monthly',
+      half_monthly: 'Twice a month',
+      ten_day: 'Every ten days',
+      weekly: 'Weekly',
+    },
+    endDates: {
+      monthly: 'Up to the month’s end',
+      half_monthly: 'Up to the 15th and the month’s end',
+      ten_day: 'Up to the 10th, 20th and the month’s end',
+      weekly: 'Up to each Sunday and the month’s end',
+    },
+    title: 'Bills due now',
+    due_one: '{{count}} customer’s billing cycle is over.',
+    due_other: '{{count}} customers’ billing cycles are over.',
+    open: 'Make bills',
+    readyToSend: 'New bills for {{month}} are ready.',
+  },
   routePdf: {
     title: 'Print a route’s bills',
-    message: 'One PDF with every bill of the route, in stop order.',
+    layout: 'Print as',
+    layouts: { pages: 'Full page', slips: 'Slips, 6 on a page' },
+    messages: {
+      pages: 'One PDF with every bill of the route, in stop order.',
+      slips: 'Slips to cut apart, in stop order. Anyone with dues but no bill gets one too.',
+    },
     empty: 'That route has no bills for this month.',
   },
   send: {

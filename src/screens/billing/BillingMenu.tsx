@@ -18,7 +18,7 @@ export function BillingMenu({
   const { formatMonth } = useFormatters();
   const navigation = useNavigation();
   const [isSharingPdf, setIsSharingPdf] = useState(false);
-  const { finalCount = 0, draftCount = 0 } = summary ?? {};
+  const { finalCount = 0 } = summary ?? {};
 
   const actions: (MenuAction | false)[] = [
     finalCount > 0 && {
@@ -26,7 +26,7 @@ export function BillingMenu({
       label: t('billing.send.title'),
       onPress: () => navigation.navigate('SendBills', { month }),
     },
-    finalCount + draftCount > 0 && {
+    {
       icon: 'print-outline',
       label: t('billing.routePdf.title'),
       onPress: () => setIsSharingPdf(true),

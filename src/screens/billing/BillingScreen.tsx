@@ -13,6 +13,7 @@ import {
 } from '../../hooks/queries/invoices';
 import { BillingMenu } from './BillingMenu';
 import { ChangedTotalsNotice } from './ChangedTotalsNotice';
+import { useCycleBilling } from './cycles/useCycleBilling';
 import { FinalizeSheet } from './FinalizeSheet';
 import { MarkRestSheet } from './MarkRestSheet';
 import { MonthInvoiceList } from './MonthInvoiceList';
@@ -51,6 +52,7 @@ export function BillingScreen(): ReactElement {
   const canManageBilling = usePermission('manage_billing');
   const { month, currentMonth, selectMonth } = useBillingMonth();
   const summaryQuery = useMonthSummary({ month });
+  const { cycleNotices, cycleSheet } = useCycleBilling(selectMonth);
   const [changedTotalsByMonth, setChangedTotalsByMonth] = useState<Record<string, ChangedTotal[]>>(
     {},
   );
@@ -75,6 +77,7 @@ export function BillingScreen(): ReactElement {
     const sheetProps = { selection: { month }, summary, onClose: (): void => setOpenSheet(null) };
     const notices = canManageBilling && (
       <>
+        {cycleNotices}
         <ChangedTotalsNotice changedTotals={changedTotalsByMonth[month] ?? []} />
         <MonthWarnings summary={summary} onMarkRest={openMarkRestSheet} onOpenMonth={selectMonth} />
       </>
@@ -105,6 +108,7 @@ export function BillingScreen(): ReactElement {
         <MonthSwitch month={month} maxMonth={currentMonth} onChange={selectMonth} />
       </View>
       <QueryContent query={summaryQuery}>{renderMonth}</QueryContent>
+      {cycleSheet}
     </ScreenLayout>
   );
 }

@@ -10,7 +10,13 @@ import { theme } from '../../constants/theme';
 import type { Invoice } from '../../hooks/queries/invoices';
 import { getInvoiceState, INVOICE_STATE_STYLES } from './invoiceStates';
 
-export function InvoiceCard({ invoice, title }: { invoice: Invoice; title: string }): ReactElement {
+interface InvoiceCardProps {
+  invoice: Invoice;
+  title: string;
+  subtitle?: string;
+}
+
+export function InvoiceCard({ invoice, title, subtitle }: InvoiceCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const state = getInvoiceState(invoice);
@@ -25,6 +31,11 @@ export function InvoiceCard({ invoice, title }: { invoice: Invoice; title: strin
           <Typography variant="subheading" numberOfLines={2}>
             {title}
           </Typography>
+          {subtitle !== undefined && (
+            <Typography variant="caption" color="textSecondary">
+              {subtitle}
+            </Typography>
+          )}
         </Fill>
         <View style={styles.amount}>
           {kind !== 'total' && (

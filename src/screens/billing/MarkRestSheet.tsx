@@ -15,20 +15,29 @@ interface MarkRestSheetProps {
   onClose: () => void;
 }
 
-export function MarkRestSheet({ selection, summary, onClose }: MarkRestSheetProps): ReactElement {
+interface UnmarkedDatesSheetProps {
+  unmarkedDates: MonthSummary['unmarkedDates'];
+  onConfirm: () => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function UnmarkedDatesSheet({
+  unmarkedDates,
+  onConfirm,
+  onClose,
+}: UnmarkedDatesSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeekdayDate } = useFormatters();
-  const markRest = useMarkRestOfMonth();
   return (
     <ConfirmationSheet
       title={t('billing.markRest.title')}
       message={t('billing.markRest.message')}
       confirmLabel={t('billing.markRest.confirm')}
-      onConfirm={() => markRest(selection)}
+      onConfirm={onConfirm}
       onClose={onClose}
     >
       <Column gap="xs">
-        {summary.unmarkedDates.map(({ date, stopCount }) => (
+        {unmarkedDates.map(({ date, stopCount }) => (
           <LabelValueRow
             key={date}
             label={formatWeekdayDate(date)}
@@ -37,5 +46,16 @@ export function MarkRestSheet({ selection, summary, onClose }: MarkRestSheetProp
         ))}
       </Column>
     </ConfirmationSheet>
+  );
+}
+
+export function MarkRestSheet({ selection, summary, onClose }: MarkRestSheetProps): ReactElement {
+  const markRest = useMarkRestOfMonth();
+  return (
+    <UnmarkedDatesSheet
+      unmarkedDates={summary.unmarkedDates}
+      onConfirm={() => markRest(selection)}
+      onClose={onClose}
+    />
   );
 }

@@ -14,8 +14,9 @@ import {
   SearchField,
   StaleDataNotice,
 } from '../../components';
-import { useServerSearchText } from '../../hooks';
-import { useInvoices, type MonthSummary } from '../../hooks/queries/invoices';
+import { useFormatters, useServerSearchText } from '../../hooks';
+import { useHasBillingCycles, useInvoices, type MonthSummary } from '../../hooks/queries/invoices';
+import { formatBilledDates } from '../../i18n/customerMessages';
 import { InvoiceCard } from './InvoiceCard';
 
 function MonthTotals({ summary }: { summary: MonthSummary }): ReactElement {
@@ -105,6 +106,8 @@ function NoInvoicesMessage({ summary }: { summary: MonthSummary }): ReactElement
 
 export function MonthInvoiceList({ month, summary, notices }: MonthInvoiceListProps): ReactElement {
   const { t } = useTranslation();
+  const formatters = useFormatters();
+  const hasBillingCycles = useHasBillingCycles();
   const [searchText, setSearchText] = useState('');
   const search = useServerSearchText(searchText);
   const invoices = useInvoices({ month, search }, { keepsPreviousData: true });
@@ -132,7 +135,13 @@ export function MonthInvoiceList({ month, summary, notices }: MonthInvoiceListPr
           )}
         </>
       }
-      renderItem={({ item }) => <InvoiceCard invoice={item} title={item.customerName} />}
+      renderItem={({ item }) => (
+        <InvoiceCard
+          invoice={item}
+          title={item.customerName}
+          subtitle={hasBillingCycles ? formatBilledDates(t, formatters, item) : undefined}
+        />
+      )}
       empty={emptyMessage}
     />
   );

@@ -15,6 +15,28 @@ interface MonthWarningsProps {
   onNavigate?: () => void;
 }
 
+export function ReviewWarning({
+  onNavigate,
+}: Pick<MonthWarningsProps, 'onNavigate'>): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reviewCount = usePendingReviewCount();
+
+  function openReviews(): void {
+    onNavigate?.();
+    navigation.navigate('NeedsReview');
+  }
+
+  if (reviewCount === 0) return null;
+  return (
+    <InlineNotice
+      tone="warning"
+      message={t('reviews.billingWarning', { count: reviewCount })}
+      action={{ label: t('reviews.open'), onPress: openReviews }}
+    />
+  );
+}
+
 /** What would be missing if the drafts were finalized now. */
 export function MonthWarnings({
   summary,
@@ -25,7 +47,6 @@ export function MonthWarnings({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMonth } = useFormatters();
-  const reviewCount = usePendingReviewCount();
   const [earlierMonth] = summary.earlierUnbilledMonths;
   const missingDraftCount = summary.unbilledCustomerCount - summary.draftCount;
   const [productWithoutHsnCode] = summary.productsWithoutHsnCode;
@@ -35,20 +56,9 @@ export function MonthWarnings({
     navigation.navigate('ProductEditor', { productId });
   }
 
-  function openReviews(): void {
-    onNavigate?.();
-    navigation.navigate('NeedsReview');
-  }
-
   return (
     <>
-      {reviewCount > 0 && (
-        <InlineNotice
-          tone="warning"
-          message={t('reviews.billingWarning', { count: reviewCount })}
-          action={{ label: t('reviews.open'), onPress: openReviews }}
-        />
-      )}
+      <ReviewWarning onNavigate={onNavigate} />
       {summary.unmarkedStopCount > 0 && (
         <InlineNotice
           tone="warning"

@@ -13,6 +13,8 @@ import { getErrorCode, useAsyncAction, useFormatters } from '../../hooks';
 import { useInvoiceSharing } from '../../hooks/queries/invoiceSharing';
 import { useRoutes } from '../../hooks/queries/routes';
 
+const LAYOUTS = ['pages', 'slips'] as const;
+
 export function RoutePdfSheet({
   month,
   onClose,
@@ -26,12 +28,14 @@ export function RoutePdfSheet({
   const { run, isRunning, error } = useAsyncAction();
   const { data: routes = [] } = useRoutes();
   const [routeIndex, setRouteIndex] = useState(0);
+  const [layout, setLayout] = useState<(typeof LAYOUTS)[number]>('pages');
   // The last option has no route, so its `routeId` is undefined.
   const routeNames = [...routes.map((route) => route.name), t('common.noRoute')];
   const routeId = routes[routeIndex]?.id;
 
   function sharePdf(): Promise<void> {
-    return shareRoutePdf(`bills-${month}-${routeIndex + 1}`, { month, routeId });
+    const prefix = layout === 'slips' ? 'slips' : 'bills';
+    return shareRoutePdf(`${prefix}-${month}-${routeIndex + 1}`, { month, routeId, layout });
   }
 
   const footer = (
@@ -56,7 +60,13 @@ export function RoutePdfSheet({
       footer={footer}
       onClose={onClose}
     >
-      <Typography>{t('billing.routePdf.message')}</Typography>
+      <ChipGroup
+        label={t('billing.routePdf.layout')}
+        options={LAYOUTS.map((value) => ({ value, label: t(`billing.routePdf.layouts.${value}`) }))}
+        value={layout}
+        onChange={setLayout}
+      />
+      <Typography>{t(`billing.routePdf.messages.${layout}`)}</Typography>
       <ChipGroup
         label={t('common.route')}
         options={routeNames.map((label, index) => ({ label, value: index }))}

@@ -1,3 +1,4 @@
+import { BILLING_CYCLES } from '@domain/billingCycles';
 import type { ContainerType } from '@domain/enums';
 import { formatRupees } from '@domain/money';
 import type { ReactElement } from 'react';
@@ -75,6 +76,16 @@ export function AdditionalCustomerFields({
         label={t('customers.billLanguage')}
         options={LANGUAGE_OPTIONS}
         emptyLabel={t('customers.businessDefault')}
+      />
+      <FormSelectField
+        control={control}
+        name="billingCycle"
+        label={t('billing.cycles.label')}
+        options={BILLING_CYCLES.map((value) => ({
+          value,
+          label: t(`billing.cycles.names.${value}`),
+          description: t(`billing.cycles.endDates.${value}`),
+        }))}
       />
       {(canManagePayments || canManageBilling) && (
         <FormAmountField

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idField, monthField } from '../../../domain/fields.ts';
 import { defineEndpoint } from '../../../http/defineEndpoint.ts';
 import { idParamsSchema } from '../../../http/schemas.ts';
-import { getInvoicePdf, getRoutePdf, PDF_CONTENT_TYPE } from './service.ts';
+import { getInvoicePdf, getRoutePdf, getRouteSlipsPdf, PDF_CONTENT_TYPE } from './service.ts';
 
 export const invoiceDocumentEndpoints = [
   defineEndpoint({
@@ -24,8 +24,19 @@ export const invoiceDocumentEndpoints = [
     query: z.object({
       month: monthField,
       routeId: idField.optional().describe('Omit it to select the customers without a route.'),
+      layout: z
+        .enum(['pages', 'slips'])
+        .optional()
+        .describe(
+          '`slips` prints six customers to a page, and adds those who have dues but no invoice.',
+        ),
     }),
     response: { contentTypes: [PDF_CONTENT_TYPE] },
-    handle: ({ query }, request) => getRoutePdf(request, query.month, query.routeId ?? null),
+    handle: ({ query }, request) => {
+      const { month, routeId = null, layout } = query;
+      return layout === 'slips'
+        ? getRouteSlipsPdf(request, month, routeId)
+        : getRoutePdf(request, month, routeId);
+    },
   }),
 ];

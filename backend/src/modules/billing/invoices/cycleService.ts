@@ -3,7 +3,7 @@ import { groupBy } from '../../../domain/collections.ts';
 import { getMonth } from '../../../domain/dates.ts';
 import { catchUpDeliveries } from '../../rounds/index.ts';
 import { findCycleSubtotals, findDuePeriods } from './cycleRepository.ts';
-import { buildNewDraftEndDate } from './expressions.ts';
+import { buildCycleEndDate, buildNewDraftEndDate } from './expressions.ts';
 import { finalizeInvoices, generateInvoices } from './monthCloseService.ts';
 import type {
   BillingSelection,
@@ -59,7 +59,11 @@ export async function finalizeDueCycles(
   const totals = { finalizedCount: 0, billedPaise: 0 };
   for (const [month, cycles] of groupBy(billableCycles, (cycle) => cycle.month)) {
     const customerIds = cycles.map((cycle) => cycle.customerId);
-    await generateInvoicesByCycle(context, { month, customerIds });
+    await generateInvoices(
+      context,
+      { month, customerIds },
+      buildCycleEndDate(month, context.today),
+    );
     const result = await finalizeInvoices(context, { month, customerIds });
     totals.finalizedCount += result.finalizedCount;
     totals.billedPaise += result.billedPaise;

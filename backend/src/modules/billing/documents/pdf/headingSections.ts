@@ -67,7 +67,18 @@ export function buildStatusSections({ status, language }: InvoiceDetail): Sectio
   ];
 }
 
-function createPrimaryAmount(invoice: InvoiceDetail, period: string): Element {
+export function formatInvoicePeriod({
+  language,
+  periodStartDate,
+  periodEndDate,
+}: InvoiceDetail): string {
+  return LABELS[language].formatPeriod(
+    formatLocalDate(periodStartDate, language, 'day'),
+    formatLocalDate(periodEndDate, language, 'full'),
+  );
+}
+
+function createPrimaryAmount(invoice: InvoiceDetail): Element {
   const { status, paidState, language } = invoice;
   const labels = LABELS[language];
   const { kind, amountPaise } = getPrimaryAmount(invoice);
@@ -76,7 +87,7 @@ function createPrimaryAmount(invoice: InvoiceDetail, period: string): Element {
   return createStack([
     createText(isTotalDue ? labels.totalDue : labels[kind], TEXT_STYLES.label, 'right'),
     createFigure(formatRupeesWithPaise(amountPaise), TEXT_STYLES.display),
-    createText(period, TEXT_STYLES.body, 'right'),
+    createText(formatInvoicePeriod(invoice), TEXT_STYLES.body, 'right'),
     isSettled ? createText(labels[paidState], TEXT_STYLES.strong, 'right') : null,
   ]);
 }
@@ -84,10 +95,7 @@ function createPrimaryAmount(invoice: InvoiceDetail, period: string): Element {
 export function buildBuyerSection(invoice: InvoiceDetail): Section {
   const { seller, buyer, language } = invoice;
   const labels = LABELS[language];
-  const period = labels.formatPeriod(
-    formatLocalDate(invoice.periodStartDate, language, 'day'),
-    formatLocalDate(invoice.periodEndDate, language, 'full'),
-  );
+
   const buyerDetails = createStack([
     createText(labels.billTo, TEXT_STYLES.label),
     createText(buyer.name, TEXT_STYLES.subtitle),
@@ -103,7 +111,7 @@ export function buildBuyerSection(invoice: InvoiceDetail): Section {
       TEXT_STYLES.caption,
     ),
   ]);
-  const totalPanel = createPanel(createPrimaryAmount(invoice, period), {
+  const totalPanel = createPanel(createPrimaryAmount(invoice), {
     paddingX: 12,
     paddingY: 8,
     fillColor: COLORS.primaryTint,

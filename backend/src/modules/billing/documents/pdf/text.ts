@@ -5,7 +5,7 @@ import { removeUnprintable, splitScriptRuns } from './scriptRuns.ts';
 import type { FontWeight, TextAlignment, TextStyle } from './theme.ts';
 
 // Multiples of the font size, with room for Devanagari vowel signs above and below.
-const LINE_HEIGHT = 1.36;
+export const LINE_HEIGHT = 1.36;
 const BASELINE_OFFSET = 1;
 
 const ALIGNMENT_FACTORS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
@@ -40,6 +40,13 @@ export function wrapText(text: string, fitsLine: (line: string) => boolean): str
   return [...lines, line.trimEnd()];
 }
 
+function truncateLines(lines: string[], maxLineCount = lines.length): string[] {
+  if (lines.length <= maxLineCount) return lines;
+  return lines
+    .slice(0, maxLineCount)
+    .map((line, index) => (index === maxLineCount - 1 ? `${line}…` : line));
+}
+
 function drawLine(
   pdf: PDFKit.PDFDocument,
   line: string,
@@ -71,7 +78,10 @@ export function createText(
       : style.size;
     const lines = style.shrinksToFit
       ? [text]
-      : wrapText(text, (line) => measureWidth(pdf, line, weight) <= width);
+      : truncateLines(
+          wrapText(text, (line) => measureWidth(pdf, line, weight) <= width),
+          style.maxLineCount,
+        );
     const lineHeight = style.size * LINE_HEIGHT;
     return {
       height: lines.length * lineHeight,

@@ -27,6 +27,8 @@ export interface TextStyle {
   color: string;
   /** For figures, which would be misread if they wrapped. */
   shrinksToFit?: boolean;
+  /** Longer text ends in an ellipsis. */
+  maxLineCount?: number;
 }
 
 export const TEXT_STYLES = {

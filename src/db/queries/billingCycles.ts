@@ -1,0 +1,12 @@
+import type { Reader } from '../database';
+import { selectColumns, selectRows } from '../rows';
+
+export async function hasBillingCycles(reader: Reader): Promise<boolean> {
+  const rows = await selectColumns(
+    reader,
+    'customers',
+    ['id'],
+    "WHERE billingCycle <> 'monthly' LIMIT 1",
+  );
+  return rows.length > 0;
+}
