@@ -74,6 +74,7 @@ export function useReviewTexts({ entity, lines, subject, customerName }: ReviewI
       ...AMOUNT_KEYS.map((key) =>
         subject[key] ? t(`reviews.facts.${key}`, { amount: formatRupees(subject[key]) }) : '',
       ),
+      subject.deliveryDate ? formatDay(subject.deliveryDate) : '',
       fromDate ? t('reviews.facts.fromDate', { date: formatDay(fromDate) }) : '',
       toDate ? t('reviews.facts.toDate', { date: formatDay(toDate) }) : '',
       subject.active === false ? t('reviews.facts.deactivated') : '',

@@ -52,6 +52,7 @@ export const reviewSubjectSchema = z
     startDate: z.iso.date(),
     endDate: z.iso.date().nullable(),
     effectiveFrom: z.iso.date(),
+    deliveryDate: z.iso.date(),
     fromDate: z.iso.date(),
     toDate: z.iso.date().nullable(),
     active: z.boolean(),
