@@ -5,7 +5,7 @@ import type { components } from '../../src/api/schema';
 import { listRecordedMarks } from './intents';
 import { closeAccount, finalizeDraft, generateDraft, voidBill } from './model/bills';
 import { getDate, getMonth } from './model/calendar';
-import { markPendingLines, overruleMarks } from './model/markEdits';
+import { adjustLine, markPendingLines, overruleMarks } from './model/markEdits';
 import { correctPrices } from './model/priceEdits';
 import { updateLines } from './model/rounds';
 import type { Model } from './model/state';
@@ -134,7 +134,7 @@ const OBSERVERS: Record<string, (exchange: Exchange) => unknown> = {
   },
   '/adjustments'({ simulation, model, request: { customerId, delivery } }) {
     const { productId, shift, expectedQty, deliveredQty: quantity } = delivery;
-    overruleMarks(
+    adjustLine(
       model,
       { ...delivery, customerId },
       {

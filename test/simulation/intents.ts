@@ -41,6 +41,8 @@ export function listRecordedMarks(
         status,
         quantity: line.expectedQty + line.extraQty,
         scheduledQuantity: line.expectedQty,
+        returnedCount: line.returnedCount,
+        salePricePaise: line.salePricePaise,
         isBulk: markSource === 'bulk',
         seenTime: line.seenMarkId ? getMarkTime(line.seenMarkId) : undefined,
       },
@@ -90,7 +92,7 @@ export async function runUserAction(
       );
 
     async function recordIntent(...newIntents: Intent[]): Promise<void> {
-      const items = await listNewItems();
+      const items = (await listNewItems()).filter(({ entity }) => entity !== 'delivery');
       newIntents.forEach((intent, index) => {
         const item = items[index];
         if (item) intents.set(item.clientId, intent);
@@ -99,7 +101,14 @@ export async function runUserAction(
     }
 
     await recordServerMarkTimes(simulation, context);
-    await action({ ...context, random, time, date: getBusinessDate(time), recordIntent });
+    await action({
+      ...context,
+      random,
+      time,
+      date: getBusinessDate(time),
+      listNewItems,
+      recordIntent,
+    });
     for (const { clientId, entity, payload } of await listNewItems()) {
       if (entity !== 'delivery') continue;
       markTimes.set(payload.markId ?? clientId, time);

@@ -32,18 +32,19 @@ function compareDescriptions(
 
 function describeLine(
   { date, customerId, subscriptionId }: Pick<Line, 'date' | 'customerId' | 'subscriptionId'>,
-  { status, shift, quantity, productId }: Outcome,
+  { status, shift, quantity, productId, returnedCount = 0 }: Outcome,
   pricePaise: number | null | undefined,
 ): string {
   const stop = `${date} customer ${customerId} ${subscriptionId ?? 'order'}`;
   // A correction to 0 and a skip are the same to the books.
   if (status === 'skipped' || (status === 'delivered' && quantity === 0)) return `${stop} nothing`;
-  return `${stop} ${status} ${quantity} of ${productId} ${status === 'pending' ? shift : `at ${pricePaise}`}`;
+  return `${stop} ${status} ${quantity} of ${productId} ${status === 'pending' ? shift : `at ${pricePaise}, ${returnedCount} back`}`;
 }
 
 function describeDelivery(line: Delivery): string {
   const quantity = line.status === 'pending' ? line.expectedQty + line.extraQty : line.deliveredQty;
-  return describeLine(line, { ...line, quantity }, line.unitPricePaise);
+  const returnedCount = line.returnedCount ?? undefined;
+  return describeLine(line, { ...line, quantity, returnedCount }, line.unitPricePaise);
 }
 
 /** A billed line is listed as it was billed, and `checkBooks` covers its corrections. */
@@ -61,7 +62,7 @@ export async function checkRounds(simulation: Simulation): Promise<void> {
     actual: readonly Delivery[],
   ): void {
     const descriptions = expected.map((line) =>
-      describeLine(line, line.outcome, line.price?.pricePaise),
+      describeLine(line, line.counted ?? line.outcome, line.price?.pricePaise),
     );
     compareDescriptions(
       simulation,

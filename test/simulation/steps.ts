@@ -6,6 +6,7 @@ import { signOut } from '../../src/services/session/signOut';
 import { discardRejectedItems, retryRejectedItem } from '../../src/services/sync/rejectedItems';
 import { CATALOGUE_ACTIONS } from './actions/catalogueActions';
 import { CUSTOMER_ACTIONS } from './actions/customerActions';
+import { DOOR_ACTIONS } from './actions/doorActions';
 import type { UserAction } from './actions/picks';
 import { ROUND_ACTIONS } from './actions/roundActions';
 import { ROUTE_ACTIONS } from './actions/routeActions';
@@ -35,6 +36,7 @@ const DAY_MS = 24 * HOUR_MS;
 const CLOCK_SKEWS_MS = [0, 10 * MINUTE_MS, HOUR_MS, -HOUR_MS, 3 * DAY_MS, -5 * DAY_MS];
 const USER_ACTIONS = [
   ROUND_ACTIONS,
+  DOOR_ACTIONS,
   CUSTOMER_ACTIONS,
   SUBSCRIPTION_ACTIONS,
   ROUTE_ACTIONS,

@@ -48,12 +48,14 @@ function createPriceIntent({ time }: ActionContext, input: services.PriceInput):
 
 export async function addProduct(context: ActionContext): Promise<void> {
   const { random, date } = context;
+  const hasBottle = random.getBoolean(0.6);
   const fields = {
     name: pickName(context),
     unit: 'L',
     packSize: random.pickItem(PACK_SIZES),
     gstRatePercent: random.pickItem(GST_RATES_PERCENT),
-    returnableType: random.pickItem(['bottle', 'none'] as const),
+    returnableType: hasBottle ? 'bottle' : 'none',
+    exchangesContainers: hasBottle && random.getBoolean(0.6),
     tracksStock: random.getBoolean(0.8),
   } as const;
   const pricePaise = pickAmountPaise(context);
@@ -69,6 +71,14 @@ async function toggleProduct(context: ActionContext): Promise<void> {
   const { id, active } = await pickRow(context, 'products');
   await services.saveProduct(context, { id, active: !active, name: pickName(context) });
   if (active) await context.recordIntent((model) => deactivateProduct(model, id, context.date));
+}
+
+async function toggleExchange(context: ActionContext): Promise<void> {
+  const { id, exchangesContainers: wasOn } = context.random.pickItem(
+    await selectRows(context.transaction, 'products', "WHERE returnableType = 'bottle'"),
+  );
+  await services.saveProduct(context, { id, exchangesContainers: !wasOn });
+  await context.recordIntent((model) => products.setExchange(model, id, !wasOn, context.date));
 }
 
 async function removeProduct(context: ActionContext): Promise<void> {
@@ -104,9 +114,10 @@ async function replaceProduct(context: ActionContext): Promise<void> {
     unit,
     gstRatePercent,
     returnableType,
+    exchangesContainers,
   } = await pickRow(context, 'products');
   const packSize = context.random.pickItem(PACK_SIZES);
-  const fields = { name, unit, gstRatePercent, returnableType, packSize };
+  const fields = { name, unit, gstRatePercent, returnableType, exchangesContainers, packSize };
   const pricePaise = pickAmountPaise(context);
   const date = pickDate(context, 0, 2);
   const replaces = { productId: oldId, fromDate: date };
@@ -225,6 +236,7 @@ async function restoreListPrice(context: ActionContext): Promise<void> {
 export const CATALOGUE_ACTIONS: UserAction[] = [
   { run: addProduct, permission: 'manage_catalogue', weight: 1 },
   { run: toggleProduct, permission: 'manage_catalogue', weight: 1 },
+  { run: toggleExchange, permission: 'manage_catalogue', weight: 1 },
   { run: removeProduct, permission: 'manage_catalogue', weight: 1 },
   { run: changeGstRate, permission: 'manage_catalogue', weight: 3 },
   { run: changePackSize, permission: 'manage_catalogue', weight: 2 },

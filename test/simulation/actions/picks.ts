@@ -5,6 +5,7 @@ import type { Permission } from '@domain/permissions';
 import type { SyncedRow, SyncedTable } from '@domain/syncProtocol';
 import { version as getUuidVersion } from 'uuid';
 
+import type { OutboxItem } from '../../../src/db/outbox';
 import { selectRows } from '../../../src/db/rows';
 import type { ServiceContext } from '../../../src/services/serviceContext';
 import { NoCandidateError, type Random } from '../random';
@@ -16,7 +17,9 @@ export interface ActionContext extends ServiceContext {
   time: number;
   /** The true date. */
   date: string;
-  /** States what the person meant by each item queued since the previous `recordIntent`. */
+  /** The queued items of this action that have no intent yet. */
+  listNewItems(): Promise<OutboxItem[]>;
+  /** States what the person meant by each item, other than a mark, that has no intent yet. */
   recordIntent(...intents: Intent[]): Promise<void>;
 }
 

@@ -26,12 +26,12 @@ import {
 // These actions record no intent for a mark: `createMarkIntent` reads it from the queued item.
 
 /** Mostly today's, so that phones often mark the same line. */
-function listRoundLines(context: ActionContext): Promise<Delivery[]> {
+export function listRoundLines(context: ActionContext): Promise<Delivery[]> {
   const date = context.random.getBoolean(0.7) ? context.today : pickDate(context, -5, 1);
   return listDeliveryLines(context.transaction, date);
 }
 
-async function pickStopLines(context: ActionContext): Promise<Delivery[]> {
+export async function pickStopLines(context: ActionContext): Promise<Delivery[]> {
   const lines = await listRoundLines(context);
   const { customerId } = context.random.pickItem(lines);
   return lines.filter((line) => line.customerId === customerId);

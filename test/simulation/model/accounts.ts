@@ -1,13 +1,9 @@
-import { getEntry, isBilled, type Account, type Line, type Model } from './state';
+import { countHeldBottles } from './bottles';
+import { isBilled, listLines, sumValues, type Account, type Line, type Model } from './state';
 
 // What each customer owes, has deposited and holds. All three are sums, and none is stored.
 
-export function sumValues<Item>(
-  items: readonly Item[],
-  getValue: (item: Item) => number | undefined,
-): number {
-  return items.reduce((sum, item) => sum + (getValue(item) ?? 0), 0);
-}
+export const ROUND_OFF_LIMIT_PAISE = 1000;
 
 /** The simulation's quantities are multiples of 0.25, so the product is exact. */
 export function calculateAmountPaise(quantity: number, pricePaise: number): number {
@@ -22,21 +18,20 @@ export function getLineAmountPaise(line: Line): number {
   return calculateAmountPaise(getDeliveredQuantity(line), line.price?.pricePaise ?? 0);
 }
 
-/** The bottles that a line issued, and its correction since it was billed. */
-function getLineEntry(model: Model, line: Line): Partial<Account> {
-  const { hasBottle } = getEntry(model.products, line.outcome.productId);
-  const correctionPaise = getLineAmountPaise(line) - line.billedPaise;
-  return {
-    bottleCount: hasBottle ? Math.ceil(getDeliveredQuantity(line)) : 0,
-    balancePaise: isBilled(model, line.customerId, line.date) ? correctionPaise : 0,
-  };
+/** What a line has changed by since it was billed. */
+function getCorrectionPaise(model: Model, line: Line): number {
+  return isBilled(model, line.customerId, line.date)
+    ? getLineAmountPaise(line) - line.billedPaise
+    : 0;
 }
 
 export function predictAccount(model: Model, customerId: string): Account {
   const isOwn = (item: { customerId: string }): boolean => item.customerId === customerId;
   const entries: Partial<Account>[] = [
     ...[...model.entries.values()].filter(isOwn),
-    ...[...model.lines.values()].filter(isOwn).map((line) => getLineEntry(model, line)),
+    ...listLines(model, customerId).map((line) => ({
+      balancePaise: getCorrectionPaise(model, line),
+    })),
     ...model.bills
       .filter((bill) => isOwn(bill) && !bill.isVoid)
       .map((bill) => ({ balancePaise: bill.subtotalPaise })),
@@ -44,6 +39,22 @@ export function predictAccount(model: Model, customerId: string): Account {
   return {
     balancePaise: sumValues(entries, (entry) => entry.balancePaise),
     depositPaise: sumValues(entries, (entry) => entry.depositPaise),
-    bottleCount: sumValues(entries, (entry) => entry.bottleCount),
+    bottleCount: countHeldBottles(model, customerId),
   };
+}
+
+/** Waives no more than the payment leaves of the dues on arrival, and nothing beyond the limit. */
+export function addPayment(
+  model: Model,
+  id: string,
+  {
+    customerId,
+    amountPaise,
+    roundOffPaise = 0,
+  }: { customerId: string; amountPaise: number; roundOffPaise?: number },
+): void {
+  const remainingPaise = predictAccount(model, customerId).balancePaise - amountPaise;
+  const isWaivable = remainingPaise > 0 && remainingPaise <= ROUND_OFF_LIMIT_PAISE;
+  const waivedPaise = isWaivable ? Math.min(roundOffPaise, remainingPaise) : 0;
+  model.entries.set(id, { customerId, balancePaise: -amountPaise - waivedPaise });
 }

@@ -3,7 +3,6 @@ import {
   getDeliveredQuantity,
   getLineAmountPaise,
   predictAccount,
-  sumValues,
 } from './accounts';
 import {
   addDays,
@@ -16,9 +15,17 @@ import {
   isInRange,
 } from './calendar';
 import { markPendingLines } from './markEdits';
-import { isPending, listLines, updateLines } from './rounds';
+import { isPending, updateLines } from './rounds';
 import { deactivateCustomer } from './scheduleEdits';
-import { getEntry, type Bill, type BillLine, type Line, type Model } from './state';
+import {
+  getEntry,
+  listLines,
+  sumValues,
+  type Bill,
+  type BillLine,
+  type Line,
+  type Model,
+} from './state';
 
 type Period = Pick<Bill, 'fromDate' | 'toDate'>;
 

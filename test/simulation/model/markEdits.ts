@@ -1,7 +1,9 @@
+import { getDeliveredQuantity } from './accounts';
+import { countExchanged, countReturned, sortByVisit } from './bottles';
 import { describeGoods, findWinningMark, getOutcome, listMarks } from './marks';
-import { getLine, isPending, listLines, type LineKey } from './rounds';
+import { getLine, isPending, type LineKey } from './rounds';
 import { getScheduledGoods } from './schedule';
-import { isBilled, type Line, type Mark, type Model, type Outcome } from './state';
+import { isBilled, listLines, type Line, type Mark, type Model, type Outcome } from './state';
 
 // What people record on a line.
 
@@ -24,12 +26,14 @@ function openLine(model: Model, key: LineKey, { productId, shift, scheduledQuant
 /** A billed line keeps the mark that it was billed with, if `fields` would hand over the same goods. */
 function changeMarks(model: Model, line: Line, fields: Partial<Line>): void {
   const changed = { ...line, ...fields };
+  const outcome = getOutcome(changed);
   const describeDelivery = (outcome: Outcome): string =>
     outcome.status === 'pending' ? 'nothing' : describeGoods(outcome);
   const agreesWithBill =
     isBilled(model, line.customerId, line.date) &&
     findWinningMark(changed) !== findWinningMark(line) &&
-    describeDelivery(getOutcome(changed)) === describeDelivery(line.outcome);
+    describeDelivery(outcome) === describeDelivery(line.outcome) &&
+    countReturned(outcome) === countReturned(line.counted);
   if (!agreesWithBill || model.arrival.isAccepted) Object.assign(line, fields);
 }
 
@@ -38,6 +42,7 @@ export function addMark(model: Model, key: LineKey, mark: Mark): void {
   const lineCount = model.lines.size;
   const line = openLine(model, key, mark);
   const isNewOrder = key.subscriptionId === null && model.lines.size > lineCount;
+  if (isNewOrder) line.salePricePaise = mark.salePricePaise;
   if (!isNewOrder || mark.status !== 'pending')
     changeMarks(model, line, { marks: [...line.marks, mark] });
 }
@@ -54,6 +59,16 @@ export function overruleMarks(model: Model, key: LineKey, mark: Mark): void {
   line.marks.push({ ...mark, time, isBulk: false, seenTime: findWinningMark(line)?.time });
 }
 
+/** The owner corrects a billed line. A correction that changes nothing is no mark. */
+export function adjustLine(model: Model, key: LineKey, mark: Mark): void {
+  const line = getLine(model, key, { ...mark, quantity: 0 });
+  const returnedCount = mark.quantity > 0 ? countExchanged(model, line, mark) : undefined;
+  const isUnchanged =
+    mark.quantity === getDeliveredQuantity(line) &&
+    (returnedCount ?? 0) === countReturned(line.counted);
+  if (!isUnchanged) overruleMarks(model, key, { ...mark, returnedCount });
+}
+
 /** The owner's Mark the rest of a month, or the skips of Close account. */
 export function markPendingLines(
   model: Model,
@@ -61,17 +76,14 @@ export function markPendingLines(
   isDateIncluded: (date: string) => boolean,
   fields: Pick<Mark, 'status' | 'memberId'>,
 ): void {
-  for (const line of listLines(model, customerId)) {
+  for (const line of sortByVisit(listLines(model, customerId))) {
     if (!isPending(line) || !isDateIncluded(line.date) || isBilled(model, customerId, line.date))
       continue;
     const scheduledQuantity = line.scheduled.quantity;
-    line.marks.push({
-      ...line.outcome,
-      ...fields,
-      scheduledQuantity,
-      time: model.now,
-      isBulk: true,
-    });
+    const returnedCount = countExchanged(model, line, line.outcome);
+    const outcome = { ...line.outcome, ...fields, returnedCount };
+    line.counted = { ...outcome, isAssumed: false };
+    line.marks.push({ ...outcome, scheduledQuantity, time: model.now, isBulk: true });
     line.version = model.arrival.version;
   }
 }

@@ -53,19 +53,39 @@ export function hasUnseenMarkRest(line: Line, { memberId, seenVersion }: Arrival
   );
 }
 
+/** A door quantity without a count takes back what Mark the rest did, up to what it gives. */
+function getReturnedCount(line: Line, mark: Mark): number | undefined {
+  if (mark.status === 'skipped') return undefined;
+  if (mark.status === 'delivered' || mark.returnedCount !== undefined) return mark.returnedCount;
+  const counts = listMarks(line)
+    .filter(isMarkRest)
+    .flatMap((other) => other.returnedCount ?? []);
+  return counts.length > 0 ? Math.min(Math.ceil(mark.quantity), Math.max(...counts)) : undefined;
+}
+
 export function getOutcome(line: Line): Outcome {
   const winner = findWinningMark(line);
-  if (winner) return { ...winner, status: winner.status === 'skipped' ? 'skipped' : 'delivered' };
+  if (winner) {
+    const status = winner.status === 'skipped' ? 'skipped' : 'delivered';
+    return { ...winner, status, returnedCount: getReturnedCount(line, winner) };
+  }
   // A quantity set for one day is a total, and stays while that day is due.
   const request = listMarks(line).findLast(({ status }) => status === 'pending');
   const isRequested =
-    request && request.quantity !== request.scheduledQuantity && line.scheduled.quantity > 0;
+    request &&
+    (line.subscriptionId === null || request.quantity !== request.scheduledQuantity) &&
+    line.scheduled.quantity > 0;
   const { quantity } = isRequested ? request : line.scheduled;
-  return { ...line.scheduled, quantity, status: line.isAssumed ? 'delivered' : 'pending' };
+  const status = line.isAssumed ? 'delivered' : 'pending';
+  return { ...line.scheduled, quantity, status, returnedCount: request?.returnedCount };
 }
 
 export function describeGoods({ status, quantity, productId }: Outcome): string {
   return status === 'skipped' || quantity === 0 ? 'nothing' : `${quantity} ${productId}`;
+}
+
+function differInEmpties(line: Line, first: Mark, second: Mark): boolean {
+  return new Set([first, second].flatMap((mark) => getReturnedCount(line, mark) ?? [])).size > 1;
 }
 
 /** True if someone who knew of the mark, having seen or made it, recorded another. */
@@ -85,7 +105,8 @@ export function listDisputedMarks(line: Line): Mark[] {
   const tap = findLastTap(line);
   if (!tap) return line.outcome.status === 'delivered' ? [] : restMarks.slice(0, 1);
   const isConflicting = (mark: Mark): boolean =>
-    mark.memberId !== tap.memberId && describeGoods(mark) !== describeGoods(tap);
+    mark.memberId !== tap.memberId &&
+    (describeGoods(mark) !== describeGoods(tap) || differInEmpties(line, mark, tap));
   const isUnconfirmed = tap.status === 'pending' && restMarks.every(isConflicting);
   return marks
     .filter((mark) => isTap(mark) || isDoorQuantity(mark, line))

@@ -47,7 +47,7 @@ function recordChange(model: Model, change: PriceChange): void {
   model.priceChanges.push(change);
   for (const line of model.lines.values()) {
     const { customerId, date, price } = line;
-    if (!price || isBilled(model, customerId, date)) continue;
+    if (!price || line.salePricePaise !== undefined || isBilled(model, customerId, date)) continue;
     const purchase = { customerId, date, productId: price.productId };
     const pricePaise = findChangedPricePaise(change, purchase, price.time) ?? price.pricePaise;
     if (pricePaise !== price.pricePaise) line.version = model.arrival.version;

@@ -6,12 +6,14 @@ interface ProductFields {
   packSize: number;
   returnableType: string;
   gstRatePercent: number;
+  exchangesContainers: boolean;
 }
 
 export function addProduct(model: Model, id: string, fields: ProductFields): void {
   model.products.set(id, {
     packSize: fields.packSize,
     hasBottle: fields.returnableType === 'bottle',
+    exchangeFromDate: fields.exchangesContainers ? MIN_DATE : null,
     gstRates: new Map([[MIN_DATE, fields.gstRatePercent]]),
   });
 }
@@ -39,4 +41,9 @@ export function changePackSize(
     (line) => line.outcome.productId === id && getDeliveredQuantity(line) > 0,
   );
   if (isMistake || !wasDelivered) getEntry(model.products, id).packSize = packSize;
+}
+
+export function setExchange(model: Model, id: string, isOn: boolean, date: string): void {
+  const product = getEntry(model.products, id);
+  product.exchangeFromDate = isOn ? (product.exchangeFromDate ?? date) : null;
 }

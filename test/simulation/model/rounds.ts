@@ -1,8 +1,9 @@
+import { countBottles } from './bottles';
 import { addDays, getDate, listDates } from './calendar';
 import { ASSUMED_MARK_TIME, findWinningMark, getOutcome, hasUnseenMarkRest } from './marks';
 import { getMarkPricePaise } from './prices';
 import { getScheduledGoods, isOnAssumedRoute } from './schedule';
-import { getEntry, isBilled, type Goods, type Line, type Model } from './state';
+import { getEntry, isBilled, listLines, type Goods, type Line, type Model } from './state';
 
 // Each day's lines, as the schedule and the marks leave them.
 
@@ -16,11 +17,12 @@ export interface LineKey extends Pick<Line, 'customerId' | 'subscriptionId' | 'd
 /** Creates a missing line with `scheduled`. */
 export function getLine(
   model: Model,
-  { id, customerId, subscriptionId, date }: LineKey,
+  { id = '', customerId, subscriptionId, date }: LineKey,
   scheduled: Goods,
 ): Line {
   const key = `${subscriptionId ?? id} ${date}`;
   const line: Line = model.lines.get(key) ?? {
+    id: subscriptionId ?? id,
     customerId,
     subscriptionId,
     date,
@@ -36,10 +38,6 @@ export function getLine(
   };
   model.lines.set(key, line);
   return line;
-}
-
-export function listLines(model: Model, customerId: string): Line[] {
-  return [...model.lines.values()].filter((line) => line.customerId === customerId);
 }
 
 export function isPending({ outcome, scheduled }: Line): boolean {
@@ -82,7 +80,7 @@ function updateLine(model: Model, line: Line): void {
   line.price = {
     productId,
     time,
-    pricePaise: getMarkPricePaise(model, { ...line, productId }, time),
+    pricePaise: line.salePricePaise ?? getMarkPricePaise(model, { ...line, productId }, time),
   };
 }
 
@@ -101,6 +99,7 @@ export function updateLines(model: Model): void {
     }
   }
   for (const line of model.lines.values()) updateLine(model, line);
+  countBottles(model);
 }
 
 export function removeCustomer(model: Model, customerId: string): void {

@@ -7,9 +7,16 @@ import {
   type DateRange,
 } from './calendar';
 import { hasUnseenMarkRest } from './marks';
-import { listLines } from './rounds';
 import { getRouteIdOn, getTermsOn } from './schedule';
-import { getEntry, isBilled, type Line, type Model, type Subscription, type Terms } from './state';
+import {
+  getEntry,
+  isBilled,
+  listLines,
+  type Line,
+  type Model,
+  type Subscription,
+  type Terms,
+} from './state';
 
 // What people do to routes and subscriptions. Pauses and holidays are stored as they are entered.
 
@@ -136,8 +143,10 @@ export function transferSchedules(
   for (const { subscription, fromDate } of listProductPeriods(model, oldId, date)) {
     changeTerms(model, subscription.id, fromDate, { productId });
   }
-  for (const { scheduled, isAssumed } of listOpenOrders(model, date)) {
-    if (scheduled.productId === oldId && !isAssumed) scheduled.productId = productId;
+  for (const order of listOpenOrders(model, date)) {
+    if (order.scheduled.productId !== oldId || order.isAssumed) continue;
+    order.scheduled.productId = productId;
+    order.salePricePaise = undefined;
   }
   for (const [id, holiday] of [...model.holidays]) {
     if (holiday.productId !== oldId || holiday.toDate < date) continue;

@@ -10,6 +10,14 @@ export interface Goods {
   quantity: number;
 }
 
+export interface Product {
+  packSize: number;
+  hasBottle: boolean;
+  /** Null while empties are not exchanged. */
+  exchangeFromDate: string | null;
+  gstRates: Timeline<number>;
+}
+
 export interface Terms extends Goods {
   pattern: (typeof PATTERNS)[number];
   weekdays: number[] | null;
@@ -54,6 +62,8 @@ export interface PriceChange extends PriceOwner, DateRange {
 
 export interface Outcome extends Goods {
   status: 'pending' | 'delivered' | 'skipped';
+  /** The empties taken back. Undefined without an exchange. */
+  returnedCount?: number;
 }
 
 /** A `pending` mark sets only a quantity. No two marks of a line share a `time`. */
@@ -65,10 +75,14 @@ export interface Mark extends Outcome {
   scheduledQuantity: number;
   /** The `time` of the mark that their phone showed. */
   seenTime?: number;
+  /** The rate of a new one-off order. */
+  salePricePaise?: number;
 }
 
 /** A subscription on one date, or a one-off order. */
 export interface Line {
+  /** The id of the subscription or the order. */
+  id: string;
   customerId: string;
   subscriptionId: string | null;
   date: string;
@@ -83,6 +97,9 @@ export interface Line {
   isDecided?: boolean;
   isAssumed: boolean;
   outcome: Outcome;
+  /** What the customer's bottle count includes of this line. */
+  counted?: Outcome & { isAssumed: boolean };
+  salePricePaise?: number;
   /** Copied at `time` by the first delivered mark. */
   price: { productId: string; pricePaise: number; time: number } | null;
   /** What the line was worth when it was billed. A later difference is a correction. */
@@ -128,7 +145,7 @@ export interface Model {
   arrival: Arrival;
   routes: Map<string, { isAssumed: Timeline<boolean>; deletedDate: string | null }>;
   customers: Map<string, { routeIds: Timeline<string | null>; monthlyChargePaise: number }>;
-  products: Map<string, { packSize: number; hasBottle: boolean; gstRates: Timeline<number> }>;
+  products: Map<string, Product>;
   subscriptions: Map<string, Subscription>;
   pauses: Map<string, DateRange & { subscriptionId: string }>;
   holidays: Map<
@@ -174,4 +191,15 @@ export function isBilled({ bills }: Model, customerId: string, date: string): bo
   return bills.some(
     (bill) => bill.customerId === customerId && !bill.isVoid && isInRange(date, bill),
   );
+}
+
+export function sumValues<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number | undefined,
+): number {
+  return items.reduce((sum, item) => sum + (getValue(item) ?? 0), 0);
+}
+
+export function listLines(model: Model, customerId: string): Line[] {
+  return [...model.lines.values()].filter((line) => line.customerId === customerId);
 }
