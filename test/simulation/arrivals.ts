@@ -1,11 +1,12 @@
 // Tells the model of each action when the server takes it, even if its response is then lost.
 import type { AxiosResponse } from 'axios';
 
+import type { StoredReviewItem } from '../../backend/test/support/simulationDatabase';
 import type { components } from '../../src/api/schema';
 import { listRecordedMarks } from './intents';
 import { closeAccount, finalizeDraft, generateDraft, voidBill } from './model/bills';
 import { getDate, getMonth } from './model/calendar';
-import { adjustLine, markPendingLines, overruleMarks } from './model/markEdits';
+import { adjustLine, markPendingLines, overruleMarks, recordCorrections } from './model/markEdits';
 import { correctPrices } from './model/priceEdits';
 import { updateLines } from './model/rounds';
 import type { Model } from './model/state';
@@ -59,16 +60,12 @@ function applyItemIntent({ model, intents, recordEvent }: Simulation, clientId: 
   applyIntent(model, intent);
 }
 
-/** Accepting a card also accepts the items that it needs, and a delivery can release a return. */
-async function applyAcceptedReviews({ simulation, model }: Exchange): Promise<void> {
-  const { backend, businessId, acceptedDisputeIds } = simulation;
-  model.arrival = { ...model.arrival, isAccepted: true };
-  for (const item of await backend.database.listReviewItems(businessId)) {
-    const { id, clientId, deliveryId, memberId, change } = item;
-    if (item.status !== 'accepted' || acceptedDisputeIds.has(id)) continue;
+function applyAcceptedItems(simulation: Simulation, items: readonly StoredReviewItem[]): void {
+  const { model, acceptedDisputeIds } = simulation;
+  for (const { id, clientId, deliveryId, memberId, reason, change } of items) {
     if (deliveryId && change.entity === 'delivery') {
       acceptedDisputeIds.add(id);
-      simulation.recordEvent(`dispute accepted ${item.reason}`, JSON.stringify(change.payload));
+      simulation.recordEvent(`dispute accepted ${reason}`, JSON.stringify(change.payload));
       for (const { key, mark } of listRecordedMarks(simulation, change.payload, {
         memberId,
         time: 0,
@@ -78,6 +75,19 @@ async function applyAcceptedReviews({ simulation, model }: Exchange): Promise<vo
       applyItemIntent(simulation, clientId);
     }
   }
+}
+
+/** Accepting a card also accepts the items that it needs, and a delivery can release a return. */
+async function applyAcceptedReviews({ simulation, model }: Exchange): Promise<void> {
+  const { backend, businessId, acceptedDisputeIds, intents } = simulation;
+  const items = (await backend.database.listReviewItems(businessId)).filter(
+    ({ id, clientId, deliveryId, status }) =>
+      status === 'accepted' &&
+      (deliveryId ? !acceptedDisputeIds.has(id) : intents.has(clientId ?? id)),
+  );
+  if (items.length === 0) return;
+  model.arrival = { ...model.arrival, isAccepted: true };
+  recordCorrections(model, simulation.ownerMemberId, () => applyAcceptedItems(simulation, items));
 }
 
 async function applyOutboxResults(exchange: Exchange): Promise<void> {

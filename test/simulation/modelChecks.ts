@@ -167,7 +167,7 @@ export async function checkDisputes(simulation: Simulation): Promise<void> {
     .filter(({ status }) => status !== 'pending')
     .map((item) => item.description);
   const decidedLines = [...model.lines.values()]
-    .filter((line) => line.isDecided)
+    .filter((line) => line.acceptedTime !== undefined)
     .map((line) => `${line.date} ${line.subscriptionId ?? 'order'}`);
   const isUndecided = (description: string): boolean =>
     ![...decided, ...decidedLines].some((prefix) => description.startsWith(prefix));

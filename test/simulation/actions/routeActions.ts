@@ -1,10 +1,14 @@
+import { addDays } from '@domain/dates';
+
 import { listMembers, listRouteCustomers } from '../../../src/db/queries/masterData';
 import { selectRows } from '../../../src/db/rows';
 import * as services from '../../../src/services/routes';
+import { saveProductIssue } from '../../../src/services/subscriptions';
 import * as scheduleEdits from '../model/scheduleEdits';
 import { getEntry } from '../model/state';
 import {
   hasRandomId,
+  pickDate,
   pickDateRange,
   pickId,
   pickName,
@@ -72,12 +76,46 @@ async function removeHoliday(context: ActionContext): Promise<void> {
   await context.recordIntent((model) => model.holidays.delete(id));
 }
 
+/** Prefers a product that somebody takes with each issue. */
+async function addIssue(context: ActionContext): Promise<void> {
+  const subscriptions = await selectRows(context.transaction, 'subscriptions');
+  const { productId } = context.random.pickWeighted(
+    subscriptions.map((row) => [row, row.pattern === 'issue' ? 20 : 1]),
+  );
+  const deliveryDate = pickDate(context, -2, 2);
+  await saveProductIssue(context, { productId, deliveryDate });
+  await context.recordIntent((model) =>
+    getEntry(model.products, productId).issueDates.add(deliveryDate),
+  );
+}
+
+async function moveIssue(context: ActionContext): Promise<void> {
+  const { productId, deliveryDate: previousDeliveryDate } = await pickRow(context, 'productIssues');
+  const deliveryDate = addDays(previousDeliveryDate, context.random.pickItem([-1, 1, 2]));
+  await saveProductIssue(context, { productId, deliveryDate, previousDeliveryDate });
+  await context.recordIntent((model) => {
+    const { issueDates } = getEntry(model.products, productId);
+    if (issueDates.delete(previousDeliveryDate)) issueDates.add(deliveryDate);
+  });
+}
+
+async function removeIssue(context: ActionContext): Promise<void> {
+  const { productId, deliveryDate } = await pickRow(context, 'productIssues');
+  await saveProductIssue(context, { productId, deliveryDate, isDeleted: true });
+  await context.recordIntent((model) =>
+    getEntry(model.products, productId).issueDates.delete(deliveryDate),
+  );
+}
+
 export const ROUTE_ACTIONS: UserAction[] = [
   { run: addRoute, permission: 'manage_routes', weight: 1 },
   { run: toggleAssumedMarks, permission: 'manage_routes', weight: 2 },
   { run: assignRoute, permission: 'manage_routes', weight: 1 },
   { run: removeRoute, permission: 'manage_routes', weight: 1 },
   { run: reverseStops, permission: 'manage_routes', weight: 2 },
+  { run: addIssue, permission: 'manage_subscriptions', weight: 3 },
+  { run: moveIssue, permission: 'manage_subscriptions', weight: 2 },
+  { run: removeIssue, permission: 'manage_subscriptions', weight: 1 },
   { run: addHoliday, permission: 'manage_subscriptions', weight: 3 },
   { run: removeHoliday, permission: 'manage_subscriptions', weight: 2 },
 ];

@@ -36,8 +36,8 @@ async function pickTerms(context: ActionContext, fromDate: string): Promise<Term
     weekdays: pattern === 'weekdays' ? [0, ...random.pickSubset([1, 2, 3, 4, 5, 6])] : null,
     customDates:
       pattern === 'custom' ? [fromDate, addDays(fromDate, random.getInteger(1, 5))] : null,
-    intervalDays: null,
-    monthDays: null,
+    intervalDays: pattern === 'interval' ? random.getInteger(2, 4) : null,
+    monthDays: pattern === 'monthly' ? [...random.pickSubset([1, 2, 5, 28, 30]), 31] : null,
     shift: random.pickItem(SHIFTS),
   };
 }
@@ -115,6 +115,7 @@ async function changeTerms(context: ActionContext): Promise<void> {
       ...shown,
       ...terms,
       weekdays: terms.weekdays ?? shown.weekdays,
+      monthDays: terms.monthDays ?? shown.monthDays,
     }),
   );
   await context.recordIntent((model) => scheduleEdits.changeTerms(model, id, date, terms));

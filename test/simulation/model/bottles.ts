@@ -1,4 +1,12 @@
-import { getEntry, listLines, sumValues, type Line, type Model, type Outcome } from './state';
+import {
+  getEntry,
+  isBilled,
+  listLines,
+  sumValues,
+  type Line,
+  type Model,
+  type Outcome,
+} from './state';
 
 // The bottles that a customer holds, and the empties that the server's own marks take back.
 
@@ -57,6 +65,13 @@ export function sortByVisit(lines: readonly Line[]): Line[] {
   return [...lines].sort((first, second) => (getKey(first) < getKey(second) ? -1 : 1));
 }
 
+/** A late quantity keeps the empties of the bill, up to the number that it gives. */
+function countBilledEmpties({ outcome, counted }: Line): number | undefined {
+  if (outcome.returnedCount !== undefined || counted?.returnedCount === undefined)
+    return outcome.returnedCount;
+  return Math.min(counted.returnedCount, Math.ceil(outcome.quantity));
+}
+
 function isCounted({ counted, outcome }: Line): boolean {
   return (
     counted?.productId === outcome.productId &&
@@ -73,7 +88,9 @@ export function countBottles(model: Model): void {
     else if (!line.counted?.isAssumed) line.counted = undefined;
   }
   for (const line of sortByVisit(lines.filter((other) => !isCounted(other)))) {
-    const returnedCount = countExchanged(model, line, line.outcome);
+    const returnedCount = isBilled(model, line.customerId, line.date)
+      ? countBilledEmpties(line)
+      : countExchanged(model, line, line.outcome);
     line.counted = { ...line.outcome, returnedCount, isAssumed: true };
   }
 }

@@ -35,6 +35,10 @@ export function getWeekday(date: string): number {
   return new Date(date).getUTCDay();
 }
 
+export function getDay(date: string): number {
+  return Number(date.slice(8));
+}
+
 export function getMonth(date: string): string {
   return date.slice(0, 7);
 }

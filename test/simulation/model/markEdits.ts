@@ -1,13 +1,17 @@
 import { getDeliveredQuantity } from './accounts';
 import { countExchanged, countReturned, sortByVisit } from './bottles';
 import { describeGoods, findWinningMark, getOutcome, listMarks } from './marks';
-import { getLine, isPending, type LineKey } from './rounds';
+import { followSchedule, getLine, isPending, type LineKey } from './rounds';
 import { getScheduledGoods } from './schedule';
 import { isBilled, listLines, type Line, type Mark, type Model, type Outcome } from './state';
 
 // What people record on a line.
 
-function openLine(model: Model, key: LineKey, { productId, shift, scheduledQuantity }: Mark): Line {
+function openLine(
+  model: Model,
+  key: LineKey,
+  { productId, shift, scheduledQuantity, time }: Mark,
+): Line {
   const isOrder = key.subscriptionId === null;
   const line = getLine(model, key, { productId, shift, quantity: isOrder ? scheduledQuantity : 0 });
   if (isOrder && scheduledQuantity === 0) line.scheduled.quantity = 0;
@@ -19,22 +23,30 @@ function openLine(model: Model, key: LineKey, { productId, shift, scheduledQuant
     (model.arrival.isAccepted || line.outcome.status === 'delivered');
   line.isStopped = quantity === 0 && !isConfirmed;
   line.version = model.arrival.version;
-  if (model.arrival.isAccepted && isBilled(model, key.customerId, key.date)) line.isDecided = true;
+  if (model.arrival.isAccepted && isBilled(model, key.customerId, key.date))
+    line.acceptedTime = time;
   return line;
 }
 
-/** A billed line keeps the mark that it was billed with, if `fields` would hand over the same goods. */
-function changeMarks(model: Model, line: Line, fields: Partial<Line>): void {
-  const changed = { ...line, ...fields };
+/** True if another mark, or an assumed one, would hand over what `line` was billed with. */
+function agreesWithBill(model: Model, line: Line, changed: Line): boolean {
+  if (findWinningMark(changed) === findWinningMark(line)) return false;
+  if (!findWinningMark(changed)) followSchedule(model, changed);
   const outcome = getOutcome(changed);
-  const describeDelivery = (outcome: Outcome): string =>
-    outcome.status === 'pending' ? 'nothing' : describeGoods(outcome);
-  const agreesWithBill =
-    isBilled(model, line.customerId, line.date) &&
-    findWinningMark(changed) !== findWinningMark(line) &&
+  const describeDelivery = (other: Outcome): string =>
+    other.status === 'pending' ? 'nothing' : describeGoods(other);
+  return (
     describeDelivery(outcome) === describeDelivery(line.outcome) &&
-    countReturned(outcome) === countReturned(line.counted);
-  if (!agreesWithBill || model.arrival.isAccepted) Object.assign(line, fields);
+    (!findWinningMark(changed) || countReturned(outcome) === countReturned(line.counted))
+  );
+}
+
+function changeMarks(model: Model, line: Line, fields: Partial<Line>): void {
+  const keepsBilledMark =
+    isBilled(model, line.customerId, line.date) &&
+    !model.arrival.isAccepted &&
+    agreesWithBill(model, line, { ...line, ...fields });
+  if (!keepsBilledMark) Object.assign(line, fields);
 }
 
 /** Also places an order, or cancels one with a `scheduledQuantity` of 0. */
@@ -57,6 +69,30 @@ export function overruleMarks(model: Model, key: LineKey, mark: Mark): void {
   const line = openLine(model, key, mark);
   const time = Math.max(mark.time, ...listMarks(line).map((other) => other.time + 1));
   line.marks.push({ ...mark, time, isBulk: false, seenTime: findWinningMark(line)?.time });
+}
+
+/** What `acceptMarks` changes on a billed line becomes a correction, which is the member's tap. */
+export function recordCorrections(model: Model, memberId: string, acceptMarks: () => void): void {
+  const previousLines = new Map([...model.lines].map(([key, line]) => [key, { ...line }]));
+  acceptMarks();
+  for (const [key, line] of model.lines) {
+    const previous = previousLines.get(key);
+    const quantity = getDeliveredQuantity(line);
+    const isChanged =
+      quantity !== (previous ? getDeliveredQuantity(previous) : 0) ||
+      countReturned(line.counted) !== countReturned(previous?.counted);
+    if (!isChanged || !isBilled(model, line.customerId, line.date)) continue;
+    line.price ??= previous?.price ?? null;
+    overruleMarks(model, line, {
+      ...line.outcome,
+      returnedCount: line.counted?.returnedCount,
+      status: line.outcome.status === 'delivered' ? 'delivered' : 'skipped',
+      scheduledQuantity: line.scheduled.quantity,
+      time: line.acceptedTime ?? model.now,
+      memberId,
+      isBulk: false,
+    });
+  }
 }
 
 /** The owner corrects a billed line. A correction that changes nothing is no mark. */

@@ -14,6 +14,7 @@ export function addProduct(model: Model, id: string, fields: ProductFields): voi
     packSize: fields.packSize,
     hasBottle: fields.returnableType === 'bottle',
     exchangeFromDate: fields.exchangesContainers ? MIN_DATE : null,
+    issueDates: new Set(),
     gstRates: new Map([[MIN_DATE, fields.gstRatePercent]]),
   });
 }

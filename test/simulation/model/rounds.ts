@@ -51,7 +51,7 @@ export function predictRounds(model: Model): Line[] {
   );
 }
 
-function followSchedule(model: Model, line: Line): void {
+export function followSchedule(model: Model, line: Line): void {
   const { customerId, subscriptionId, date } = line;
   if (subscriptionId) {
     // Close account settled the days before it as they were.

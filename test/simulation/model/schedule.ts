@@ -1,4 +1,13 @@
-import { countDays, findValueOn, getWeekday, isInRange, listEntries } from './calendar';
+import {
+  countDays,
+  findValueOn,
+  getDay,
+  getMonth,
+  getMonthEndDate,
+  getWeekday,
+  isInRange,
+  listEntries,
+} from './calendar';
 import { getEntry, type Goods, type Model, type Subscription, type Terms } from './state';
 
 // What is due on a date, and on which route.
@@ -8,11 +17,20 @@ interface TermsOnDate extends Terms {
   patternDate: string;
 }
 
-const PATTERN_RULES: Record<Terms['pattern'], (terms: TermsOnDate, date: string) => boolean> = {
+type PatternRule = (terms: TermsOnDate, date: string, model: Model) => boolean;
+
+const PATTERN_RULES: Record<Terms['pattern'], PatternRule> = {
   daily: () => true,
   alternate: ({ patternDate }, date) => countDays(patternDate, date) % 2 === 0,
   weekdays: ({ weekdays }, date) => weekdays?.includes(getWeekday(date)) ?? false,
   custom: ({ customDates }, date) => customDates?.includes(date) ?? false,
+  interval: ({ patternDate, intervalDays }, date) =>
+    countDays(patternDate, date) % (intervalDays ?? 1) === 0,
+  monthly({ monthDays }, date) {
+    const lastDay = getDay(getMonthEndDate(getMonth(date)));
+    return monthDays?.some((day) => Math.min(day, lastDay) === getDay(date)) ?? false;
+  },
+  issue: ({ productId }, date, model) => getEntry(model.products, productId).issueDates.has(date),
 };
 
 export function getTermsOn(subscription: Subscription, date: string): TermsOnDate {
@@ -58,7 +76,7 @@ export function getScheduledGoods(model: Model, subscriptionId: string, date: st
   const terms = getTermsOn(subscription, date);
   const isDue =
     isInRange(date, { fromDate: closedDate ?? startDate, toDate: endDate }) &&
-    PATTERN_RULES[terms.pattern](terms, date) &&
+    PATTERN_RULES[terms.pattern](terms, date, model) &&
     !isPaused(model, subscriptionId, date) &&
     !isHoliday(model, customerId, terms.productId, date);
   return { productId: terms.productId, shift: terms.shift, quantity: isDue ? terms.quantity : 0 };

@@ -133,7 +133,7 @@ export function deactivateProduct(model: Model, productId: string, date: string)
   }
 }
 
-/** `productId` takes over the subscriptions, pending orders and holidays of `oldId` from `date`. */
+/** `productId` takes over the subscriptions, pending orders, holidays and issues of `oldId` from `date`. */
 export function transferSchedules(
   model: Model,
   oldId: string,
@@ -151,5 +151,8 @@ export function transferSchedules(
   for (const [id, holiday] of [...model.holidays]) {
     if (holiday.productId !== oldId || holiday.toDate < date) continue;
     model.holidays.set(`${id} ${productId}`, { ...holiday, productId });
+  }
+  for (const issueDate of getEntry(model.products, oldId).issueDates) {
+    if (issueDate >= date) getEntry(model.products, productId).issueDates.add(issueDate);
   }
 }

@@ -2,7 +2,15 @@
 // which the server heard of it. It follows docs/business-rules.md and imports nothing from the app.
 import { isInRange, type DateRange, type Timeline } from './calendar';
 
-export const PATTERNS = ['daily', 'alternate', 'weekdays', 'custom'] as const;
+export const PATTERNS = [
+  'daily',
+  'alternate',
+  'weekdays',
+  'custom',
+  'interval',
+  'monthly',
+  'issue',
+] as const;
 
 export interface Goods {
   productId: string;
@@ -16,12 +24,15 @@ export interface Product {
   /** Null while empties are not exchanged. */
   exchangeFromDate: string | null;
   gstRates: Timeline<number>;
+  issueDates: Set<string>;
 }
 
 export interface Terms extends Goods {
   pattern: (typeof PATTERNS)[number];
   weekdays: number[] | null;
   customDates: string[] | null;
+  intervalDays: number | null;
+  monthDays: number[] | null;
 }
 
 export interface Subscription extends Terms {
@@ -93,8 +104,8 @@ export interface Line {
   version: number;
   /** Mark the rest does not count, because the line was stopped by someone who had not seen it. */
   isStopped: boolean;
-  /** The owner accepted a late mark after the bill, which settles the line's disputes. */
-  isDecided?: boolean;
+  /** The time of the last mark accepted after the bill, which settles the line's disputes. */
+  acceptedTime?: number;
   isAssumed: boolean;
   outcome: Outcome;
   /** What the customer's bottle count includes of this line. */
