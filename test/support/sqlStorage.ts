@@ -1,4 +1,4 @@
-import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
+import initSqlJs, { type Database as SqlJsDatabase, type Statement } from 'sql.js';
 
 import type { Device, SqlConnection, SqlValue } from '../../src/lib/device';
 
@@ -16,14 +16,25 @@ export interface SqlStorage extends Pick<Device, 'openDatabase' | 'deleteDatabas
 
 const sqlJs = initSqlJs();
 
+/** Preparing a statement costs more than running it. SQLite prepares it again after a schema change. */
+const statementsByDatabase = new WeakMap<SqlJsDatabase, Map<string, Statement>>();
+
+function getStatement(database: SqlJsDatabase, sql: string): Statement {
+  const statements = statementsByDatabase.get(database) ?? new Map<string, Statement>();
+  const statement = statements.get(sql) ?? database.prepare(sql);
+  statementsByDatabase.set(database, statements.set(sql, statement));
+  return statement;
+}
+
 function readAllRows<Row>(database: SqlJsDatabase, sql: string, params: SqlValue[]): Row[] {
-  const statement = database.prepare(sql, params);
+  const statement = getStatement(database, sql);
   try {
+    statement.bind(params);
     const rows: Row[] = [];
     while (statement.step()) rows.push(statement.getAsObject() as Row);
     return rows;
   } finally {
-    statement.free();
+    statement.reset();
   }
 }
 
@@ -40,7 +51,7 @@ function createConnection(
   }
   return {
     execAsync: (sql) => runStatement(sql, () => void database.exec(sql)),
-    runAsync: (sql, params) => runStatement(sql, () => void database.run(sql, params)),
+    runAsync: (sql, params) => runStatement(sql, () => void readAllRows(database, sql, params)),
     getAllAsync: (sql, params) => runStatement(sql, () => readAllRows(database, sql, params)),
     async closeAsync() {
       if (!isOpen) throw new Error('The connection is closed');
@@ -66,6 +77,8 @@ export function createSqlStorage(): SqlStorage {
       if (!database) throw new Error(`Database ${name} does not exist`);
       // Each table and index takes at least one page, so small pages make a small file.
       database.exec('PRAGMA journal_mode = DELETE; PRAGMA page_size = 512; VACUUM');
+      // `export` frees the prepared statements.
+      statementsByDatabase.delete(database);
       return database.export();
     },
     async openDatabase(name) {

@@ -244,6 +244,19 @@ describe('after the bill', () => {
     },
   );
 
+  it.each([
+    { extraQty: 2, canCount: 8 },
+    { extraQty: -2, canCount: 6 },
+  ])("a late extra of $extraQty keeps an assumed day's empties", async ({ extraQty, canCount }) => {
+    const office = await createBilledOffice();
+    const extra = { date: FIRST_DATE, status: undefined, extraQty };
+    await pushItem(office.staff, 'delivery', buildMark(office.staff, office.subscription, extra));
+
+    await acceptAllItems(office.owner);
+
+    expect(await getCanCount(office)).toBe(canCount);
+  });
+
   it('a late count of empties is reviewed, and counts once through a void', async () => {
     const office = await createBilledOffice();
     const { owner, staff, subscription } = office;

@@ -9,6 +9,7 @@ import {
 import { createPendingLine } from '../../domain/deliveryLines.ts';
 import { getSubstituteLineId } from '../../domain/derivedIds.ts';
 import { applyLineChange, getLineId, listMarks, showsSameMark } from '../../domain/marks.ts';
+import { countIssuedContainers } from '../../domain/returnableTxn.ts';
 import {
   previewCorrection,
   type AdjustedLine,
@@ -101,6 +102,16 @@ function applySteps(line: Delivery, steps: readonly LineStep[]): Delivery {
   );
 }
 
+/** A new quantity for an assumed line keeps its empties, up to the number that it now gives. */
+function keepAssumedEmpties({ returnedCount }: Delivery, marked: Delivery): Delivery {
+  if (marked.markSource !== 'assumed' || marked.returnedCount !== null || returnedCount === null)
+    return marked;
+  return {
+    ...marked,
+    returnedCount: Math.min(returnedCount, countIssuedContainers(marked.deliveredQty)),
+  };
+}
+
 /** Applies the same rules as to marks that arrive in time. */
 export function planReviewedLines(
   group: ReviewGroup,
@@ -118,7 +129,7 @@ export function planReviewedLines(
     const { key } = steps[0];
     const current = getAdjustedLine(key);
     const recorded = applySteps(createPendingLine(current), steps);
-    const marked = applySteps(current, steps);
+    const marked = keepAssumedEmpties(current, applySteps(current, steps));
     const markedAt = new Date(
       Math.max(...steps.map(({ sent }) => Date.parse(sent.payload.markedAt))),
     );
