@@ -1,4 +1,5 @@
 import { findCostVersion } from '@domain/costVersion';
+import { getEarlierDate } from '@domain/dates';
 import type { PayloadInput } from '@domain/entities';
 import type { Product } from '@domain/product';
 import { getNextReceiptId, listOutstandingLines } from '@domain/purchase';
@@ -52,14 +53,17 @@ export function saveSupplierOrder(
   return enqueueWrite(context, 'supplierOrder', input);
 }
 
+/** An order can be received on the day before its date, so the phone must hold that day too. */
+export function areReceiptsRetained(orderDate: string, today: string): boolean {
+  return orderDate > getEarliestRetainedDate(today);
+}
+
 export async function recordPurchase(
   context: ServiceContext,
   input: Omit<PayloadInput<'purchase'>, 'id' | 'isReversed'>,
 ): Promise<void> {
   const order = { supplierId: input.supplierId, date: input.orderDate ?? input.date };
-  // The phone cannot count an order's receipts unless it also holds those of the day before.
-  const canDeriveId =
-    input.type === 'receipt' && order.date > getEarliestRetainedDate(context.today);
+  const canDeriveId = input.type === 'receipt' && areReceiptsRetained(order.date, context.today);
   const id = canDeriveId
     ? getNextReceiptId(await listPurchases(context.transaction), order)
     : context.createUuid();
@@ -75,7 +79,7 @@ export async function receiveAsOrdered(context: ServiceContext, orderId: string)
   await recordPurchase(context, {
     supplierId,
     type: 'receipt',
-    date: context.today,
+    date: getEarlierDate(orderDate, context.today),
     orderDate,
     lines,
   });

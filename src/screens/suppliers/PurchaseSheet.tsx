@@ -1,3 +1,4 @@
+import { getEarlierDate } from '@domain/dates';
 import { dateField, stockQuantityField } from '@domain/fields';
 import { listReceivedLines, type PurchaseType } from '@domain/purchase';
 import type { Supplier } from '@domain/supplier';
@@ -61,7 +62,7 @@ export function PurchaseSheet({
       : listSuppliedProducts(rows.products, supplier.id),
   );
   const form = useZodForm(order ? purchaseFormSchema : nonEmptyFormSchema, {
-    date: today,
+    date: getEarlierDate(order?.date ?? today, today),
     lines: products.map(({ id }) => ({
       productId: id,
       qty: order ? sumProductQuantity(order.lines, id) : null,

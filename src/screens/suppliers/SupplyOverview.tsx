@@ -20,7 +20,7 @@ import {
 } from '../../components';
 import { useFormatters, useService, useToday } from '../../hooks';
 import type { SupplyRows } from '../../hooks/queries/suppliers';
-import { receiveAsOrdered } from '../../services/suppliers';
+import { areReceiptsRetained, receiveAsOrdered } from '../../services/suppliers';
 import { PurchaseSheet } from './PurchaseSheet';
 import { describeLines } from './supplyText';
 
@@ -80,7 +80,9 @@ export function SupplyOverview({ rows }: { rows: SupplyRows }): ReactElement | n
 
   const openOrders = rows.orders.flatMap((order) => {
     const supplier = rows.suppliers.find(({ id }) => id === order.supplierId);
-    const lines = order.date >= today ? listOutstandingLines(rows.purchases, order) : [];
+    const lines = areReceiptsRetained(order.date, today)
+      ? listOutstandingLines(rows.purchases, order)
+      : [];
     return supplier && lines.length > 0 ? { supplier, order: { ...order, lines } } : [];
   });
 
