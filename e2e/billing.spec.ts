@@ -96,7 +96,7 @@ test('marks and bills a due week, and offers to send it although the response is
   await loseNextResponse(app, '**/cycle-invoices/finalize');
 
   await app.pressButton('Finalize 1 bill');
-  await app.pressButton('Send bills');
+  await app.page.getByRole('status').getByRole('button', { name: 'Send bills' }).click();
 
   await expect(app.getText('Next: Asha Patil')).toBeVisible();
   expect(await getBalancePaise(owner, customer.id)).toBe(42_000);

@@ -34,6 +34,12 @@ it.each([
   },
 );
 
+it("offers to send a cycle's bills while the rest of the month is unbilled", () => {
+  const summary = buildMonthSummary({ finalCount: 1, unbilledCustomerCount: 2 });
+
+  expect(getNextStep(summary, true, true)).toBe('generateOrSend');
+});
+
 it('opens on this month when last month has no deliveries', async () => {
   await renderBilling({});
 

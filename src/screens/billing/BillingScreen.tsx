@@ -7,6 +7,7 @@ import { MonthSwitch, QueryContent, ScreenLayout } from '../../components';
 import { theme } from '../../constants/theme';
 import { usePermission, useToday } from '../../hooks';
 import {
+  useHasBillingCycles,
   useMonthSummary,
   type ChangedTotal,
   type MonthSummary,
@@ -50,6 +51,7 @@ function useBillingMonth(): BillingMonth {
 export function BillingScreen(): ReactElement {
   const { t } = useTranslation();
   const canManageBilling = usePermission('manage_billing');
+  const hasBillingCycles = useHasBillingCycles();
   const { month, currentMonth, selectMonth } = useBillingMonth();
   const summaryQuery = useMonthSummary({ month });
   const { cycleNotices, cycleSheet } = useCycleBilling(selectMonth);
@@ -60,7 +62,7 @@ export function BillingScreen(): ReactElement {
   const openMarkRestSheet = (): void => setOpenSheet('markRest');
 
   function renderFooter(summary: MonthSummary): ReactElement | null {
-    const step = getNextStep(summary, canManageBilling);
+    const step = getNextStep(summary, canManageBilling, hasBillingCycles && month === currentMonth);
     return (
       step && (
         <NextStepButtons

@@ -6,7 +6,7 @@ import { Button, ErrorNotice, Fill, IconButton, Row, useToast } from '../../comp
 import { useAsyncAction } from '../../hooks';
 import { useGenerateInvoices, type MonthSummary } from '../../hooks/queries/invoices';
 
-type MonthCloseStep = 'generate' | 'finalize' | 'send';
+type MonthCloseStep = 'generate' | 'finalize' | 'send' | 'generateOrSend';
 
 interface NextStepButtonsProps {
   step: MonthCloseStep;
@@ -15,14 +15,18 @@ interface NextStepButtonsProps {
   onFinalize: () => void;
 }
 
+/** `hasOpenCycles` is true for the current month of a business that has billing cycles. */
 export function getNextStep(
   summary: MonthSummary,
   canManageBilling: boolean,
+  hasOpenCycles = false,
 ): MonthCloseStep | null {
   const hasFinalInvoices = summary.finalCount > 0;
   if (!canManageBilling) return hasFinalInvoices ? 'send' : null;
   if (summary.draftCount > 0) return 'finalize';
-  return hasFinalInvoices && summary.unbilledCustomerCount === 0 ? 'send' : 'generate';
+  if (!hasFinalInvoices) return 'generate';
+  if (summary.unbilledCustomerCount === 0) return 'send';
+  return hasOpenCycles ? 'generateOrSend' : 'generate';
 }
 
 export function NextStepButtons({
@@ -45,8 +49,9 @@ export function NextStepButtons({
   return (
     <>
       <ErrorNotice error={error} />
-      {step === 'generate' && (
+      {(step === 'generate' || step === 'generateOrSend') && (
         <Button
+          variant={step === 'generate' ? 'primary' : 'ghost'}
           label={t('billing.generate')}
           icon="receipt-outline"
           isLoading={isRunning}
@@ -72,7 +77,7 @@ export function NextStepButtons({
           </Fill>
         </Row>
       )}
-      {step === 'send' && (
+      {(step === 'send' || step === 'generateOrSend') && (
         <Button
           label={t('billing.send.title')}
           icon="logo-whatsapp"
