@@ -26,4 +26,9 @@ export {
   type ItemOutcome,
 } from './reviewIntake.ts';
 export { getRequestFilter, roundChangePushJob, trackRoundChanges } from './roundChangeService.ts';
+export {
+  buildDailyCash,
+  buildSettlementLines,
+  selectDailyBalances,
+} from './settlementRepository.ts';
 export { applyChanges, applyWrite, closeSubscriptions } from './writeService.ts';
