@@ -79,6 +79,8 @@ function listTourSteps(labels: typeof en): TourStep[] {
         { button: payments.title, next: [{ button: payments.record }] },
         { button: labels.dues.title },
         { button: labels.more.cashCollected },
+        { button: labels.settlements.title, next: [{ button: labels.settlements.count }] },
+        { button: labels.expenses.title },
         { button: labels.reviews.title },
         { button: labels.reports.title },
         { button: labels.team.title, next: [{ button: NAMES.member }] },

@@ -16,6 +16,7 @@ import { QuickAddScreen } from '../screens/customers/editor/QuickAddScreen';
 import { CollectScreen } from '../screens/dues/CollectScreen';
 import { DuesScreen } from '../screens/dues/DuesScreen';
 import { RemindersScreen } from '../screens/dues/RemindersScreen';
+import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
 import { ExportScreen } from '../screens/exports/ExportScreen';
 import { HolidayListScreen } from '../screens/holidays/HolidayListScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
@@ -39,6 +40,8 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SignedInPhonesScreen } from '../screens/settings/SignedInPhones';
 import type { RootStackParamList } from '../screens/shared/params';
 import { IncomingShareListener } from '../screens/statements/IncomingShareListener';
+import { SettlementListScreen } from '../screens/settlements/SettlementListScreen';
+import { SettlementScreen } from '../screens/settlements/SettlementScreen';
 import { StatementScreen } from '../screens/statements/StatementScreen';
 import { StockHistoryScreen } from '../screens/stock/StockHistoryScreen';
 import { SubscriptionEditorScreen } from '../screens/subscriptions/editor/SubscriptionEditorScreen';
@@ -95,6 +98,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Reminders" component={RemindersScreen} />
           <Stack.Screen name="Payments" component={PaymentListScreen} />
           <Stack.Screen name="PaymentEditor" component={PaymentEditorScreen} />
+          <Stack.Screen name="Expenses" component={ExpensesScreen} />
+          <Stack.Screen name="Settlements" component={SettlementListScreen} />
+          <Stack.Screen name="Settlement" component={SettlementScreen} />
           <Stack.Screen name="CashCollected" component={CashCollectedScreen} />
           <Stack.Screen name="UpiQr" component={UpiQrScreen} />
           <Stack.Screen name="Adjustment" component={AdjustmentScreen} />

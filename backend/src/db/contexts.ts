@@ -15,6 +15,8 @@ export interface ReadContext {
 export interface WriteContext extends ReadContext {
   /** Stamp this on every synced row that the transaction changes. */
   syncVersion: number;
+  /** The business's `lastSettlementDate`, if loaded. Copies of the context share its updates. */
+  lastSettlement?: { date: string | null };
 }
 
 export interface MemberReadContext extends ReadContext {

@@ -6,6 +6,7 @@ import { LEDGER_KIND_BY_REASON } from '../domain/ledgerEntry.ts';
 import { SYNCED_ROW_SCHEMAS, SYNCED_TABLES, type SyncedTable } from '../domain/syncProtocol.ts';
 import { insertRows, isAnyOf, toIdentifier, updateRows, upsertRows } from './bulk.ts';
 import { DERIVED_FIELDS } from './businessRows.ts';
+import { resyncCashBalances } from './cashResync.ts';
 import type { WriteContext } from './contexts.ts';
 import { resyncCustomers } from './customerResync.ts';
 import { getVersionedTable } from './rowSource.ts';
@@ -155,6 +156,7 @@ export async function saveChanges(
     await putRows(context, tableName, effects);
     await patchRows(context, tableName, effects);
     await incrementRows(context, tableName, effects);
+    await resyncCashBalances(context, tableName, effects);
   }
   await appendEntries(context, changes);
   if (changes.some(changesGstRate)) await resyncCustomers(context);

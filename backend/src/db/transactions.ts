@@ -64,11 +64,21 @@ export function runBusinessTransaction<Result>(
         .update(businesses)
         .set({ syncVersion: sql`${businesses.syncVersion} + 1` })
         .where(eq(businesses.id, businessId))
-        .returning({ syncVersion: businesses.syncVersion });
+        .returning({
+          syncVersion: businesses.syncVersion,
+          lastSettlementDate: businesses.lastSettlementDate,
+        });
       if (!business) throw new HttpError(404, 'NOT_FOUND', `business ${businessId} does not exist`);
       const now = clock.getNow();
       const { syncVersion } = business;
-      return callback({ transaction, businessId, syncVersion, now, today: getBusinessDate(now) });
+      return callback({
+        transaction,
+        businessId,
+        syncVersion,
+        lastSettlement: { date: business.lastSettlementDate },
+        now,
+        today: getBusinessDate(now),
+      });
     }),
   );
 }

@@ -6,6 +6,7 @@ import { customerWrite } from './customer.ts';
 import { deliveryPayloadSchema } from './delivery.ts';
 import { depositEntryWrite } from './depositEntry.ts';
 import { dueFollowUpWrite } from './dueFollowUp.ts';
+import { expenseWrite } from './expense.ts';
 import { holidayWrite } from './holiday.ts';
 import { HttpError, parseInput } from './httpError.ts';
 import { pauseWrite } from './pause.ts';
@@ -18,6 +19,7 @@ import { productIssueWrite } from './productIssue.ts';
 import { purchaseWrite } from './purchase.ts';
 import { returnableTxnWrite } from './returnableTxn.ts';
 import { routeWrite } from './route.ts';
+import { settlementWrite } from './settlement.ts';
 import { stockMovementWrite, stockReversalWrite } from './stockMovement.ts';
 import { stopOrderWrite } from './stopOrder.ts';
 import { subscriptionWrite } from './subscription.ts';
@@ -42,6 +44,8 @@ export const ENTITIES = {
   payment: paymentWrite,
   paymentClaim: paymentClaimWrite,
   dueFollowUp: dueFollowUpWrite,
+  expense: expenseWrite,
+  settlement: settlementWrite,
   returnableTxn: returnableTxnWrite,
   depositEntry: depositEntryWrite,
   stockMovement: stockMovementWrite,

@@ -2,11 +2,13 @@ import type { z } from 'zod';
 import { alertSchema } from './alert.ts';
 import { businessSchema } from './business.ts';
 import { costVersionSchema } from './costVersion.ts';
+import { cashBalanceSchema } from './cashBalance.ts';
 import { customerSchema } from './customer.ts';
 import { addDays } from './dates.ts';
 import { deliverySchema } from './delivery.ts';
 import { depositReceiptSchema } from './depositEntry.ts';
 import { dueFollowUpSchema } from './dueFollowUp.ts';
+import { expenseSchema } from './expense.ts';
 import { holidaySchema } from './holiday.ts';
 import { memberSchema } from './member.ts';
 import { pauseSchema } from './pause.ts';
@@ -18,6 +20,7 @@ import { productIssueSchema } from './productIssue.ts';
 import { purchaseSchema } from './purchase.ts';
 import { returnableTxnSchema } from './returnableTxn.ts';
 import { routeSchema } from './route.ts';
+import { settlementSchema } from './settlement.ts';
 import { stockMovementSchema } from './stockMovement.ts';
 import { subscriptionSchema } from './subscription.ts';
 import { subscriptionVersionSchema } from './subscriptionVersion.ts';
@@ -30,7 +33,7 @@ export const FORMAT_VERSION = 2;
 export const FORMAT_VERSION_HEADER = 'X-Format-Version';
 
 export const MAX_OUTBOX_BATCH_SIZE = 50;
-const RETAINED_DAY_COUNT = 7;
+export const RETAINED_DAY_COUNT = 7;
 
 /** The keys of `changes` in a pull, and the phone's tables. Each follows those it refers to. */
 export const SYNCED_ROW_SCHEMAS = {
@@ -58,6 +61,9 @@ export const SYNCED_ROW_SCHEMAS = {
   depositEntries: depositReceiptSchema,
   paymentClaims: paymentClaimSchema,
   dueFollowUps: dueFollowUpSchema,
+  expenses: expenseSchema,
+  settlements: settlementSchema,
+  cashBalances: cashBalanceSchema,
 };
 
 export type SyncedTable = keyof typeof SYNCED_ROW_SCHEMAS;
@@ -69,6 +75,7 @@ export const DATED_TABLES = [
   'deliveries',
   'payments',
   'returnableTxns',
+  'settlements',
   'stockMovements',
   'supplierOrders',
   'purchases',

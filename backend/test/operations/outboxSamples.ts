@@ -119,6 +119,8 @@ export const ITEM_SAMPLES: ItemSample[] = [
   { entity: 'paymentClaim', access: ['collect_cash'], alternativeFlags: ['manage_payments'], build: ({ customerId }) => ({ id: randomUUID(), customerId, amountPaise: 500, paidDate: TODAY, reference: '412345678901' }) },
   { entity: 'paymentClaim', variant: 'dismissed', access: ['manage_payments'], build: ({ claimId, customerId }) => ({ id: claimId, customerId, amountPaise: 500, paidDate: TODAY, isDismissed: true }) },
   { entity: 'dueFollowUp', access: ['view_dues'], alternativeFlags: ['view_billing'], build: ({ customerId }) => ({ customerId, type: 'deferral', actionDate: TODAY }) },
+  { entity: 'expense', access: ['manage_accounts'], build: ({ memberId }) => ({ id: randomUUID(), category: 'fuel', amountPaise: 500, date: TODAY, note: 'Scooter', memberId, isReversed: false }) },
+  { entity: 'settlement', access: ['manage_accounts'], build: ({ memberId, routeId, productId }) => ({ memberId, date: TODAY, shift: 'morning', routeIds: [routeId], lines: [{ productId, loadedQty: 4, returnedQty: 1, damagedQty: 1, seenDeliveredQty: 1 }], handedOverPaise: 500, seenCarriedPaise: 0, savedAt: `${TODAY}T06:00:00+05:30`, isReversed: false }) },
   { entity: 'depositEntry', access: ['manage_payments'], build: (ids) => ({ ...buildEntry(ids), kind: 'applied', amountPaise: 500 }) },
   { entity: 'depositEntry', variant: 'repeated', access: ['manage_payments'], build: (ids) => ({ ...buildEntry(ids, ids.depositEntryId), kind: 'received', amountPaise: 10_000 }) },
 

@@ -114,6 +114,26 @@ const CASES: {
     buildPayload: ({ customerId }) => ({ customerId, type: 'reminder' }),
     expectedChanges: { dueFollowUps: [{ type: 'reminder', lastDate: date }] },
   },
+  expense: {
+    buildPayload: ({ id }) => ({ id, category: 'fuel', amountPaise: 500, date }),
+    expectedChanges: { expenses: [{ amountPaise: 500, paidDate: date }] },
+  },
+  settlement: {
+    buildPayload: ({ owner, routeId, productId }) => ({
+      memberId: owner.memberId,
+      date,
+      routeIds: [routeId],
+      lines: [{ productId, loadedQty: 4, returnedQty: 1, damagedQty: 1, seenDeliveredQty: 1 }],
+      handedOverPaise: 500,
+      seenCarriedPaise: 0,
+      savedAt: `${date}T06:00:00+05:30`,
+    }),
+    expectedChanges: {
+      settlements: [{ handedOverPaise: 500 }],
+      products: [{ stockBalance: -4 }],
+      cashBalances: [{ dailyBalances: [{ date, carriedPaise: -500 }] }],
+    },
+  },
   returnableTxn: {
     buildPayload: ({ id, customerId }) => ({ id, customerId, type: 'can', issued: 2, date }),
     expectedChanges: { returnableTxns: [{ issued: 2 }], customers: [{ canCount: 2 }] },

@@ -88,6 +88,9 @@ it('sends staff their route, every product and alert, and their own member row',
     depositEntries: 0,
     paymentClaims: 0,
     dueFollowUps: 0,
+    expenses: 0,
+    settlements: 0,
+    cashBalances: 0,
     alerts: 2,
   });
 });

@@ -18,7 +18,7 @@ export interface SyncIssueList {
 
 async function findName(
   reader: Reader,
-  table: 'customers' | 'products' | 'routes' | 'suppliers',
+  table: 'customers' | 'members' | 'products' | 'routes' | 'suppliers',
   id: string | null | undefined,
 ): Promise<string | null> {
   const row = id ? await findRow(reader, table, id) : null;
@@ -82,6 +82,9 @@ export async function findSubjectName(
       return findName(reader, 'suppliers', payload.supplierId);
     case 'alert':
       return findName(reader, 'products', (await findRow(reader, 'alerts', payload.id))?.productId);
+    case 'expense':
+    case 'settlement':
+      return findName(reader, 'members', payload.memberId);
     case 'route':
       return payload.name ?? findName(reader, 'routes', payload.id);
     case 'stopOrder':

@@ -57,6 +57,8 @@ export const sync = {
     payment: 'Payment',
     paymentClaim: 'Says paid by UPI',
     dueFollowUp: 'Reminder or Come later',
+    expense: 'Expense',
+    settlement: 'Round closing',
     returnableTxn: 'Containers',
     depositEntry: 'Deposit',
     stockReversal: 'Stock entry reversed',

@@ -56,6 +56,8 @@ export const sync: typeof source = {
     payment: 'जमा',
     paymentClaim: 'कहा, UPI से दिया',
     dueFollowUp: 'याद दिलाना या बाद में आना',
+    expense: 'खर्च',
+    settlement: 'फेरी का हिसाब',
     returnableTxn: 'खाली बर्तन',
     depositEntry: 'डिपॉज़िट',
     stockReversal: 'स्टॉक की एंट्री रद्द',

@@ -56,6 +56,8 @@ export const sync: typeof source = {
     payment: 'जमा',
     paymentClaim: 'UPI केले म्हणतात',
     dueFollowUp: 'आठवण किंवा नंतर या',
+    expense: 'खर्च',
+    settlement: 'फेरीचा हिशोब',
     returnableTxn: 'रिकामी भांडी',
     depositEntry: 'डिपॉझिट',
     stockReversal: 'स्टॉकची नोंद रद्द',

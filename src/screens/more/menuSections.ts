@@ -13,6 +13,8 @@ interface MenuEntry {
     | 'Payments'
     | 'Dues'
     | 'CashCollected'
+    | 'Settlements'
+    | 'Expenses'
     | 'NeedsReview'
     | 'Reports'
     | 'Team'
@@ -83,6 +85,18 @@ export function listMenuSections(member: MemberAccess): MenuSection[] {
           labelKey: 'more.cashCollected',
           icon: 'cash-outline',
           isVisible: canViewBilling,
+        },
+        {
+          screen: 'Settlements',
+          labelKey: 'settlements.title',
+          icon: 'clipboard-outline',
+          isVisible: hasPermission(member, 'manage_accounts'),
+        },
+        {
+          screen: 'Expenses',
+          labelKey: 'expenses.title',
+          icon: 'receipt-outline',
+          isVisible: hasPermission(member, 'manage_accounts'),
         },
         {
           screen: 'NeedsReview',

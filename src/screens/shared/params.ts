@@ -61,6 +61,9 @@ export type RootStackParamList = {
   ProductEditor: { productId?: string } | undefined;
   ProductPrices: { productId: string };
   CustomerPrices: { customerId: string };
+  Expenses: undefined;
+  Settlements: undefined;
+  Settlement: { memberId: string; date: string; shift: Shift };
   StockHistory: { productId?: string } | undefined;
   Suppliers: undefined;
   SupplierDetail: { supplierId: string };

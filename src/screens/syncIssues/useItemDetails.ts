@@ -41,6 +41,10 @@ export function useItemDetails(
       case 'supplierEntry':
       case 'depositEntry':
         return [formatRupees(payload.amountPaise)];
+      case 'expense':
+        return [formatRupees(payload.amountPaise), t(`expenses.categories.${payload.category}`)];
+      case 'settlement':
+        return [`${t('settlements.handedOver')} ${formatRupees(payload.handedOverPaise)}`];
       case 'priceVersion':
         return payload.pricePaise === null ? [] : [formatRupees(payload.pricePaise)];
       case 'returnableTxn':

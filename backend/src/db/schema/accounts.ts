@@ -107,6 +107,8 @@ export const businesses = pgTable(
     isTeamConfirmed: boolean().notNull().default(true),
     /** The last date whose pending deliveries exist. */
     generatedThroughDate: date().notNull(),
+    /** The latest date of any settlement. A mark of a later date recalculates none. */
+    lastSettlementDate: date(),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
   (table) => [

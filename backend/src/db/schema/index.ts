@@ -9,6 +9,7 @@ export * from './invoiceMessages.ts';
 export * from './invoices.ts';
 export * from './ledger.ts';
 export * from './schedules.ts';
+export * from './settlements.ts';
 export * from './statements.ts';
 export * from './suppliers.ts';
 export * from './sync.ts';

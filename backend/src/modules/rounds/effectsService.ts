@@ -11,6 +11,7 @@ import {
 import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
 import { raiseLowStockAlerts } from '../catalogue/index.ts';
 import { findActiveAdjustments, markAdjustmentsReversed } from './adjustmentRepository.ts';
+import { refreshSettlements } from './settlementService.ts';
 
 export async function postDeliveryEffects(
   context: WriteContext,
@@ -23,6 +24,10 @@ export async function postDeliveryEffects(
   );
   await saveChanges(context, changes);
   await raiseLowStockAlerts(context, changes);
+  await refreshSettlements(
+    context,
+    quantityChanges.map((change) => change.date),
+  );
   // An unchanged quantity can have a new price.
   const billableChanges = quantityChanges.filter(
     (change) => change.deliveredQty > 0 || change.previousQty > 0,

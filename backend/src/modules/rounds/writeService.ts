@@ -17,6 +17,7 @@ import { repriceDeliveries } from './priceCorrectionService.ts';
 import { reconcileDeliveries } from './reconciliationService.ts';
 import type { ItemOutcome } from './reviewIntake.ts';
 import { trackRoundChanges } from './roundChangeService.ts';
+import { refreshChangedSettlements } from './settlementService.ts';
 
 async function updateRouteAccess(context: WriteContext, change: Change): Promise<void> {
   if (change.kind === 'assignRoute') {
@@ -40,6 +41,7 @@ async function writeChanges(context: WriteContext, changes: readonly Change[]): 
     if (change.kind === 'reconcile')
       await reconcileDeliveries(context, change.filter, change.range, change);
   }
+  await refreshChangedSettlements(context, changes);
 }
 
 /** Selects the lines of `today` that `changes` can alter. Returns null if there is none. */

@@ -9,7 +9,7 @@ import { hasPermission } from '../../domain/permissions.ts';
 import { SYNCED_ROW_SCHEMAS, type SyncedTable } from '../../domain/syncProtocol.ts';
 import { addUnbilledPaise, selectUnbilledMonths } from '../billing/index.ts';
 import { isReceiptVisible } from '../ledger/index.ts';
-import { selectCorrections } from '../rounds/index.ts';
+import { selectCorrections, selectDailyBalances } from '../rounds/index.ts';
 
 /** The business row is not paged: its version changes with every write, so every page carries it. */
 type PagedTable = Exclude<SyncedTable, 'businesses'>;
@@ -76,6 +76,9 @@ function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL |
     ),
     dueFollowUps: canViewDues ? isCustomerInScope(member, dueFollowUps.customerId) : NO_ROWS,
     productIssues: ALL_ROWS,
+    expenses: accountRows,
+    settlements: accountRows,
+    cashBalances: accountRows,
   };
 }
 
@@ -101,6 +104,7 @@ function getAmountColumns(member: MemberRecord): Partial<Record<PagedTable, Sele
       corrections: selectCorrections(member),
     },
     paymentClaims: { reference: hideAmount(member, paymentClaims.reference) },
+    cashBalances: { dailyBalances: selectDailyBalances() },
   };
 }
 
