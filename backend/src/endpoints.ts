@@ -8,6 +8,7 @@ import {
   reportEndpoints,
 } from './modules/billing/index.ts';
 import { stockEndpoints, supplierEndpoints } from './modules/catalogue/index.ts';
+import { customerPageEndpoints } from './modules/customerPage/index.ts';
 import {
   accountEndpoints,
   accountPageEndpoints,
@@ -44,6 +45,7 @@ export const endpoints: Endpoint[] = [
   ...adjustmentEndpoints,
   ...authEndpoints,
   ...businessEndpoints,
+  ...customerPageEndpoints,
   ...deliveryEndpoints,
   ...deviceEndpoints,
   ...duesEndpoints,

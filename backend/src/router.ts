@@ -35,7 +35,11 @@ export function createEndpointRouter(
     endpoint: Endpoint,
     request: Request,
   ): Promise<PublicRequestContext> {
-    const context = { ...dependencies, clientNetwork: getClientNetwork(request.ip) };
+    const context = {
+      ...dependencies,
+      clientNetwork: getClientNetwork(request.ip),
+      userAgent: request.get('user-agent'),
+    };
     if (endpoint.access === 'public') {
       await consumeRateLimit(requestLimiter, context.clientNetwork);
       return context;

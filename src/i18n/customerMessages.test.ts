@@ -27,6 +27,7 @@ describe('buildBillMessage', () => {
       'Namaste Asha Patil,',
       'Your bill for October 2026 (GD-2610-0001)\nCow milk, 30 L at ₹60: ₹1,800\nPrevious due: ₹200\n*Total: ₹2,000*',
       'Pay by UPI: gokul@okbank',
+      'Your deliveries, bills and payments:\nhttps://pheri.example/c/token',
       'See the full bill, day by day:\nhttps://pheri.example/bills/token',
       'Gokul Dairy',
     ]);
@@ -95,6 +96,16 @@ describe('buildBillMessage', () => {
       buildBillMessage(createContext(), buildInvoiceLink({ lines, subtotalPaise: 1_080_000 })),
     ).toContain('(GD-2610-0001)\nThis bill: ₹10,800\n');
   });
+});
+
+it.each([
+  ['reminder', buildReminderMessage],
+  ['receipt', buildReceiptMessage],
+])("links a %s to the customer's page", (_name, buildMessage) => {
+  const customer = { name: 'Asha', balancePaise: 100, pageUrl: 'https://pheri.example/c/token' };
+  const payment = { amountPaise: 100, mode: 'cash', date: '2026-11-10' };
+
+  expect(buildMessage(createContext(), customer, payment)).toContain(customer.pageUrl);
 });
 
 describe('buildReminderMessage', () => {

@@ -27,7 +27,7 @@ export interface MessageContext {
   business: Pick<Business, 'name' | 'upiId'>;
 }
 
-type CustomerAccount = Pick<Customer, 'name' | 'balancePaise'>;
+type CustomerAccount = Pick<Customer, 'name' | 'balancePaise' | 'pageUrl'>;
 type Paragraph = (string | false | null)[];
 
 /** A longer bill is summed in the message, and itemized in its PDF. */
@@ -50,6 +50,11 @@ function formatAmountLine(label: string, amountPaise: number): string {
 
 function formatUpiLine({ t, business }: MessageContext): string | null {
   return business.upiId && t('billing.messages.payByUpi', { upiId: business.upiId });
+}
+
+/** `pageUrl` is null without `view_billing`, and for a customer who has not synced yet. */
+function describePage({ t }: MessageContext, pageUrl: string | null): Paragraph {
+  return pageUrl ? [t('customerPage.messages.link'), pageUrl] : [];
 }
 
 export function formatQuantityAtPrice(
@@ -209,16 +214,39 @@ export function buildBillMessage(context: MessageContext, link: InvoiceLink): st
       : [describeInvoice(context, invoice)]),
     [laterDuePaise > 0 && formatAmountLine(t('billing.laterDue'), laterDuePaise)],
     [isAnythingDue ? formatUpiLine(context) : t('billing.messages.nothingToPay')],
+    describePage(context, link.pageUrl),
     [t('billing.messages.fullBill'), ...link.earlierInvoices.map((earlier) => earlier.url), url],
+  ]);
+}
+
+/** For a WhatsApp broadcast list, so it has no name, amount or link. */
+export function buildBroadcastMessage(
+  { t, formatters, business }: MessageContext,
+  month: string,
+): string {
+  return `${t('customerPage.messages.broadcast', { month: formatters.formatMonth(month) })}\n\n${business.name}`;
+}
+
+export function buildPageLinkMessage(
+  context: MessageContext,
+  { name, pageUrl }: CustomerAccount,
+): string {
+  return composeMessage(context, name, [
+    describePage(context, pageUrl),
+    [context.t('customerPage.messages.keepLink')],
   ]);
 }
 
 export function buildReminderMessage(
   context: MessageContext,
-  { name, balancePaise }: CustomerAccount,
+  { name, balancePaise, pageUrl }: CustomerAccount,
 ): string {
   const reminder = context.t('dues.reminderMessage', { amount: formatRupees(balancePaise ?? 0) });
-  return composeMessage(context, name, [[reminder], [formatUpiLine(context)]]);
+  return composeMessage(context, name, [
+    [reminder],
+    [formatUpiLine(context)],
+    describePage(context, pageUrl),
+  ]);
 }
 
 export function buildReceiptMessage(
@@ -241,5 +269,8 @@ export function buildReceiptMessage(
   const roundOff =
     payment.roundOffPaise > 0 &&
     formatAmountLine(t('ledger.reasons.round_off'), payment.roundOffPaise);
-  return composeMessage(context, name, [[receipt, roundOff, balance]]);
+  return composeMessage(context, name, [
+    [receipt, roundOff, balance],
+    describePage(context, customer.pageUrl),
+  ]);
 }

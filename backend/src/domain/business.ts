@@ -12,6 +12,9 @@ import {
   upiIdField,
 } from './fields.ts';
 
+export const REQUEST_MODES = ['off', 'ask', 'automatic'] as const;
+export type RequestMode = (typeof REQUEST_MODES)[number];
+
 export const businessSchema = z
   .object({
     id: idField,
@@ -27,6 +30,12 @@ export const businessSchema = z
       .int()
       .nullable()
       .describe('The most that one payment can waive. Null without `view_dues`.'),
+    requestMode: z.enum(REQUEST_MODES).describe("How requests from customers' pages are accepted."),
+    requestCutoffTime: z
+      .string()
+      .describe(
+        '`HH:mm`. From then, a request for the next day is not accepted automatically, and an accepted one cannot be withdrawn.',
+      ),
   })
   .meta({ id: 'Business' });
 export type Business = z.infer<typeof businessSchema>;
@@ -44,6 +53,8 @@ export const businessInputSchema = z.object({
   address: addressField.nullish(),
   phone: phoneField.nullish(),
   upiId: upiIdField.nullish(),
+  requestMode: z.enum(REQUEST_MODES).optional(),
+  requestCutoffTime: z.iso.time({ precision: -1, error: 'DATE_INVALID' }).optional(),
   monthlyChargePaise: amountPaiseField.optional(),
   roundOffLimitPaise: amountPaiseField
     .max(MAX_ROUND_OFF_LIMIT_PAISE, 'NUMBER_TOO_LARGE')

@@ -12,13 +12,17 @@ export type DayWrite =
   | { entity: 'pause'; payload: PayloadInput<'pause'> }
   | { entity: 'delivery'; payload: PayloadInput<'delivery'> };
 
-interface PlanContext {
+export interface PlanContext {
   /** An ISO 8601 timestamp. */
   now: string;
   createUuid(): string;
 }
 
-function createQuantityWrite(line: Delivery, quantity: number, { now }: PlanContext): DayWrite {
+export function createQuantityWrite(
+  line: Delivery,
+  quantity: number,
+  { now }: PlanContext,
+): DayWrite {
   const { id, customerId, date, subscriptionId, productId, shift } = line;
   const expectedQty = subscriptionId === null ? quantity : line.expectedQty;
   const extraQty = subtractQuantities(quantity, expectedQty);

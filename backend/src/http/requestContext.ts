@@ -26,6 +26,7 @@ export interface BusinessSyncState {
 export interface PublicRequestContext extends Dependencies {
   /** The caller's IPv4 address or IPv6 /64. */
   clientNetwork: string;
+  userAgent?: string;
 }
 
 export interface UserRequestContext extends PublicRequestContext {

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { idField } from '../domain/fields.ts';
 import { FORMAT_VERSION } from '../domain/syncProtocol.ts';
+import type { FileBody } from './defineEndpoint.ts';
+
+/** What an HTML form submits. */
+export const FORM_BODY: FileBody = {
+  contentTypes: ['application/x-www-form-urlencoded'],
+  maxBytes: 4096,
+};
 
 export const idParamsSchema = z.object({ id: idField });
 

@@ -26,6 +26,7 @@ const SHARED_ID_KEYS = [
   'otherCustomerId',
   'productId',
   'stockMovementId',
+  'supplierId',
   'alertId',
 ];
 /** A refused outbox item still leaves its result, and a mark or payment goes to Needs review. */
@@ -165,6 +166,15 @@ describe('a member with every other flag', () => {
       ),
     );
   });
+
+  it.each(FLAG_SAMPLES)(
+    "receives no customer's link from $title without view_billing",
+    async (sample) => {
+      const member = await configureMember({ perms: FLAGS_WITHOUT_BILLING });
+
+      expect((await sendSample(member, sample)).content).not.toMatch(/\/c\/[\w-]{44}/);
+    },
+  );
 
   it.each(FLAG_SAMPLES)('receives only dues from $title without view_billing', async (sample) => {
     const member = await configureMember({ perms: FLAGS_WITHOUT_BILLING });

@@ -60,5 +60,12 @@ export const IDENTITY_SAMPLES: SampleRequest[] = [
   { title: 'transferOwnership', access: 'owner', prepare: (user, ids) => user.post(`/members/${ids.memberId}/accept`), build: (ids) => ({ params: { id: ids.memberId } }) },
   { title: 'removeMember', access: 'owner', build: (ids) => ({ params: { id: ids.memberId } }) },
 
+  { title: 'getCustomerLink', access: ['view_billing'], build: (ids) => ({ params: { id: ids.customerId } }) },
+  { title: 'revokeCustomerLink', access: ['view_billing', 'manage_customers'], build: (ids) => ({ params: { id: ids.customerId } }) },
+  { title: 'openCustomerPage', access: 'public', build: () => ({ params: { token: 'token' }, query: { lang: 'mr', month: '2026-10' } }) },
+  { title: 'submitCustomerForm', access: 'public', build: () => ({ params: { token: 'token' }, file: 'form=claim&amount=1' }) },
+  { title: 'openCustomerBill', access: 'public', build: (ids) => ({ params: { token: 'token', id: ids.invoiceId } }) },
+  { title: 'getCopyScript', access: 'public' },
+
   { title: 'registerDevice', access: [], build: () => ({ body: { token: 'token', platform: 'ios' } }) },
 ];

@@ -20,6 +20,20 @@ export const TODAY = '2026-11-01';
 export type PopulatedBusiness = Awaited<ReturnType<typeof createPopulatedBusiness>>;
 export type RowIds = PopulatedBusiness['ids'];
 
+export function buildOrderRequest(ids: Record<'requestId' | 'customerId' | 'productId', string>) {
+  const { requestId: id, customerId, productId } = ids;
+  const dates = { fromDate: '2026-11-09', date: '2026-11-09', createdAt: `${TODAY}T00:00:00Z` };
+  return {
+    id,
+    customerId,
+    productId,
+    action: 'order',
+    shift: 'morning',
+    quantity: 1,
+    ...dates,
+  } as const;
+}
+
 /** Returns the ids of the rows that belong to the customer and product, one of each kind. */
 async function createDependentRows(
   owner: MemberClient,
@@ -36,6 +50,7 @@ async function createDependentRows(
     supplierId: randomUUID(),
     adjustmentId: randomUUID(),
     claimId: randomUUID(),
+    requestId: randomUUID(),
     repeatedPaymentId: randomUUID(),
   };
   const dateRange = { fromDate: '2026-11-20', toDate: '2026-11-21' };
@@ -77,6 +92,10 @@ async function createDependentRows(
     {
       entity: 'paymentClaim',
       payload: { id: ids.claimId, customerId, amountPaise: 500, paidDate: TODAY },
+    },
+    {
+      entity: 'requestDecision',
+      payload: { ...buildOrderRequest({ ...ids, customerId, productId }), status: 'declined' },
     },
     { entity: 'dueFollowUp', payload: { customerId, type: 'reminder' } },
     { entity: 'supplier', payload: { id: supplierId, name: 'Katraj Dairy' } },

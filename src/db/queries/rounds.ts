@@ -1,5 +1,6 @@
 import { groupBy } from '@domain/collections';
 import type { Customer } from '@domain/customer';
+import type { CustomerRequest } from '@domain/customerRequest';
 import type { Delivery } from '@domain/delivery';
 import type { Holiday } from '@domain/holiday';
 import type { Pause } from '@domain/pause';
@@ -40,6 +41,8 @@ export interface StopRows {
   storedLines: Delivery[];
   payments: Payment[];
   returnableTxns: ReturnableTxn[];
+  /** The requests for the date that nobody has answered. */
+  requests: CustomerRequest[];
 }
 
 export interface RoundRows {
@@ -85,6 +88,14 @@ export async function getRoundRows(
   const lines = groupByCustomerId(await selectRows(reader, 'deliveries', clause, params));
   const payments = groupByCustomerId(await selectRows(reader, 'payments', clause, params));
   const txns = groupByCustomerId(await selectRows(reader, 'returnableTxns', clause, params));
+  const requests = groupByCustomerId(
+    await selectRows(
+      reader,
+      'customerRequests',
+      `WHERE status = 'pending' AND ? BETWEEN fromDate AND date`,
+      [date],
+    ),
+  );
   const stopNumbersById = new Map(
     customers.filter(({ active }) => active).map(({ id }, index) => [id, index + 1]),
   );
@@ -96,6 +107,7 @@ export async function getRoundRows(
       storedLines: lines.get(customer.id) ?? [],
       payments: payments.get(customer.id) ?? [],
       returnableTxns: txns.get(customer.id) ?? [],
+      requests: requests.get(customer.id) ?? [],
     })),
   };
 }

@@ -8,7 +8,7 @@ import { theme } from '../../constants/theme';
 import { isChangedStop } from '../../services/stopChanges';
 import { InlineList, OmittedProducts, ProductQuantity } from './lineParts';
 import type { StopRowViewProps } from './stopActions';
-import { DeliveryInstruction, StopMenuButton, StopRow } from './stopParts';
+import { DeliveryInstruction, StopMenuButton, StopRow, UnansweredRequests } from './stopParts';
 import { StopReceipts } from './StopReceipts';
 
 /** A pending stop that is not the open one. Pressing it opens it. */
@@ -23,7 +23,7 @@ export function CompactStop({
   return (
     <StopRow
       stop={stop}
-      tone={isChangedStop(stop) ? 'warning' : undefined}
+      tone={isChangedStop(stop) || stop.requests.length > 0 ? 'warning' : undefined}
       showsAddress={showsAddress}
       onPress={() => actions.openStop(stop)}
       trailing={
@@ -59,6 +59,7 @@ export function CompactStop({
           ))}
         <OmittedProducts stop={stop} />
       </InlineList>
+      <UnansweredRequests stop={stop} />
       <DeliveryInstruction customer={customer} />
     </StopRow>
   );
@@ -81,6 +82,7 @@ export function NoDeliveryStop({ stop, actions, showsAddress }: StopRowViewProps
           {t('routeRun.noDelivery')}
         </Typography>
       </Row>
+      <UnansweredRequests stop={stop} />
       <StopReceipts stop={stop} />
     </StopRow>
   );

@@ -23,6 +23,7 @@ import {
   HeldContainers,
   StopMenuButton,
   StopNumber,
+  UnansweredRequests,
 } from './stopParts';
 
 function StopHeading({ stop, access, actions }: StopViewProps): ReactElement {
@@ -77,6 +78,7 @@ export function PendingStop({ stop, access, actions }: StopViewProps): ReactElem
   return (
     <CardContainer style={[styles.card, { borderColor }]}>
       <StopHeading stop={stop} access={access} actions={actions} />
+      <UnansweredRequests stop={stop} />
       <DeliveryInstruction customer={stop.customer} />
       <OmittedProducts stop={stop} />
       {stop.lines.map((line) => (

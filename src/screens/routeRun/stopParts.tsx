@@ -17,6 +17,7 @@ import {
 import { theme, type Tone } from '../../constants/theme';
 import { useFormatters } from '../../hooks';
 import type { RoundStop } from '../../services/roundStops';
+import { useRequestText } from '../customerPage/useRequestText';
 import { formatAddress } from '../shared/displayText';
 import type { StopViewProps } from './stopActions';
 
@@ -63,6 +64,21 @@ export function DeliveryInstruction({ customer }: { customer: Customer }): React
       </Fill>
     </Row>
   );
+}
+
+export function UnansweredRequests({ stop }: { stop: RoundStop }): ReactElement[] {
+  const { t } = useTranslation();
+  const formatRequest = useRequestText();
+  return stop.requests.map((request) => (
+    <Row key={request.id} gap="xs">
+      <Icon name="hand-left-outline" size={16} color="warning" />
+      <Fill>
+        <Typography variant="bodyStrong" color="warning">
+          {t('customerPage.requests.unanswered', { request: formatRequest(request) })}
+        </Typography>
+      </Fill>
+    </Row>
+  ));
 }
 
 export function StopMenuButton({ stop, actions }: Omit<StopViewProps, 'access'>): ReactElement {

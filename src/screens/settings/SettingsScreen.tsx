@@ -10,6 +10,7 @@ import {
   ScreenLayout,
 } from '../../components';
 import { useBusiness, useLanguage, useMember } from '../../hooks';
+import { RequestSettingsRow } from '../customerPage/RequestSettingsRow';
 import { AboutCard } from './AboutCard';
 import { AccountActions } from './AccountActions';
 import { InvitationNotice } from './InvitationNotice';
@@ -43,6 +44,7 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigation.navigate('BusinessDetails')}
           />
         )}
+        {member.role === 'owner' && <RequestSettingsRow />}
         <ListRow
           icon="sync-outline"
           title={t('settings.syncIssues')}

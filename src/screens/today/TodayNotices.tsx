@@ -10,6 +10,7 @@ import { useUnbilledCustomerCount, useUnmarkedDates } from '../../hooks/queries/
 import { useDevice } from '../../lib/DeviceContext';
 import { LowStockNotice } from './LowStockNotice';
 import { NoticeLine } from './NoticeLine';
+import { RequestsNotice } from './RequestsNotice';
 
 const MAX_NAMED_DATE_COUNT = 3;
 const NO_BREAK_SPACE = '\u00a0';
@@ -126,6 +127,7 @@ export function TodayNotices({ showsBacklog, onOpenDate }: TodayNoticesProps): R
   const receivesStockAlerts = member.role !== 'staff';
   return (
     <>
+      <RequestsNotice />
       {(receivesStockAlerts || hasPermission(member, 'manage_stock')) && <LowStockNotice />}
       <NeedsReviewNotice />
       {showsBacklog && hasPermission(member, 'mark_deliveries') && (

@@ -20,6 +20,8 @@ import {
 import { theme } from '../../constants/theme';
 import { useSyncNow } from '../../hooks';
 import { useChangedCustomerDays, type CustomerDaySearch } from '../../hooks/queries/customerDays';
+import { usePendingRequests } from '../../hooks/queries/customerPage';
+import { AcceptAllButton, RequestList } from '../customerPage/RequestList';
 import { formatAddress } from '../shared/displayText';
 import { CustomerDayCard, type DayChangeHandler } from './CustomerDayCard';
 import { DayItemStatus, DayItemTitle, type DayItemProps } from './dayItemLabels';
@@ -97,6 +99,7 @@ export function ChangeList({ date, onChange, onSearch }: ChangeListProps): React
   const syncNow = useSyncNow();
   const guardRef = useRef<DoubleTapGuardHandle>(null);
   const query = useChangedCustomerDays(date);
+  const requests = usePendingRequests();
   if (!query.data) return <QueryFallback query={query} />;
   const rows = query.data.flatMap((day) =>
     day.items.filter(hasDayChange).map((item) => ({ day, item })),
@@ -110,9 +113,16 @@ export function ChangeList({ date, onChange, onSearch }: ChangeListProps): React
         keyboardDismissMode="on-drag"
         onRefresh={syncNow}
         header={
-          rows.length > 0 && (
-            <SectionTitle title={t('tomorrow.changeCount', { count: rows.length })} />
-          )
+          <>
+            {requests.length > 0 && (
+              <SectionTitle title={t('customerPage.requests.count', { count: requests.length })} />
+            )}
+            <AcceptAllButton requests={requests} />
+            <RequestList requests={requests} />
+            {rows.length > 0 && (
+              <SectionTitle title={t('tomorrow.changeCount', { count: rows.length })} />
+            )}
+          </>
         }
         renderItem={({ item: row }) => (
           <ChangeRow

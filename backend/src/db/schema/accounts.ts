@@ -15,6 +15,7 @@ import {
   uuid,
   varchar,
 } from 'drizzle-orm/pg-core';
+import type { RequestMode } from '../../domain/business.ts';
 import type { Language, MemberRole, MemberStatus } from '../../domain/enums.ts';
 import type { Permission } from '../../domain/permissions.ts';
 
@@ -94,6 +95,8 @@ export const businesses = pgTable(
     currency: text().$type<'INR'>().notNull().default('INR'),
     monthlyChargePaise: integer().notNull().default(0),
     roundOffLimitPaise: integer().notNull().default(1000),
+    requestMode: text().$type<RequestMode>().notNull().default('ask'),
+    requestCutoffTime: text().notNull().default('21:00'),
     /** Incremented first by every write transaction, which also serializes those transactions. */
     syncVersion: bigint({ mode: 'number' }).notNull().default(0),
     /** Part of every sync cursor. Replaced after a database restore to force a full sync. */

@@ -8,3 +8,17 @@ export { invoiceLinkEndpoints } from './links/routes.ts';
 export type { Profit } from './reports/profitSchemas.ts';
 export { calculateMonthlyProfits } from './reports/profitService.ts';
 export { reportEndpoints } from './reports/routes.ts';
+export { UPI_LABELS } from './documents/pdf/upiLabels.ts';
+export { PDF_CONTENT_TYPE } from './documents/service.ts';
+export {
+  addPageUrl,
+  buildPageUrl,
+  decodeCustomerId,
+  getPagePath,
+  isCurrentToken,
+  LINK_VERSION,
+  PAGE_OPENED_DATE,
+  selectLinkColumns,
+  type VersionedCustomer,
+} from './links/customerTokens.ts';
+export { findInlineInvoicePdf } from './links/service.ts';

@@ -27,5 +27,7 @@ export function toBusiness(business: BusinessRecord, viewer: MemberAccess): Busi
     invoicePrefix,
     monthlyChargePaise,
     roundOffLimitPaise,
+    requestMode: business.requestMode,
+    requestCutoffTime: business.requestCutoffTime,
   };
 }

@@ -1,10 +1,9 @@
 import { defineEndpoint } from '../../http/defineEndpoint.ts';
+import { FORM_BODY } from '../../http/schemas.ts';
 import { PAGE_RESPONSE, pageLanguageSchema, renderPage } from '../../pages/layout.tsx';
 import { DeletionPage } from './DeletionPage.tsx';
 import { submitDeletionForm } from './deletionService.ts';
 import { PrivacyPage } from './PrivacyPage.tsx';
-
-const MAX_FORM_BYTES = 4096;
 
 export const accountPageEndpoints = [
   defineEndpoint({
@@ -38,7 +37,7 @@ export const accountPageEndpoints = [
     summary: "Submit one of the deletion page's forms, and get the next",
     access: 'public',
     query: pageLanguageSchema,
-    body: { contentTypes: ['application/x-www-form-urlencoded'], maxBytes: MAX_FORM_BYTES },
+    body: FORM_BODY,
     response: PAGE_RESPONSE,
     async handle({ query, body }, request) {
       const state = await submitDeletionForm(request, new URLSearchParams(body.toString()));

@@ -4,11 +4,16 @@ import { buildInvoiceLink } from '../../../../test/support/invoiceFactories';
 import { renderStackScreen } from '../../../../test/support/render';
 import { SendBillsScreen } from './SendBillsScreen';
 
+const pageUserLink = { ...buildInvoiceLink(), pageOpenedDate: '2026-10-20' };
 const secondLink = buildInvoiceLink({ id: 'invoice-2', customerName: 'Vijay More' });
 
 /** The server has two pages, with one link each. */
 function renderQueue(firstLink = buildInvoiceLink()) {
-  const counts = { sendableCount: 2, openedCount: 0 };
+  const counts = {
+    sendableCount: 2,
+    openedCount: 0,
+    pageUserCount: firstLink.pageOpenedDate ? 1 : 0,
+  };
   return renderStackScreen(
     SendBillsScreen,
     { month: '2026-10' },
@@ -30,6 +35,7 @@ async function pressButton(name: string): Promise<void> {
 
 it.each([
   ['was opened earlier', { ...buildInvoiceLink(), openedAt: '2026-11-01T05:00:00.000Z' }],
+  ['uses their own page', pageUserLink],
   ['has no phone number', buildInvoiceLink({ customerPhone: null })],
 ])('starts on the next page when the first customer %s', async (_condition, firstLink) => {
   await renderQueue(firstLink);
@@ -45,6 +51,16 @@ it("writes the message in the customer's language", async () => {
   await screen.findByText('Next: Vijay More');
   expect(device.openUrl).toHaveBeenCalledWith(
     expect.stringContaining(encodeURIComponent('नमस्कार')),
+  );
+});
+
+it('offers one broadcast message for those who use their own page', async () => {
+  const { device } = await renderQueue(pageUserLink);
+
+  await pressButton('Message for a broadcast list');
+
+  expect(device.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('Your bill for October 2026 is ready'),
   );
 });
 

@@ -31,6 +31,7 @@ const SEND_STATUS_STYLES: Record<SendStatus, { tone: Tone; icon: IconName }> = {
   opened: { tone: 'success', icon: 'checkmark-outline' },
   skipped: { tone: 'warning', icon: 'play-skip-forward-outline' },
   noPhone: { tone: 'warning', icon: 'print-outline' },
+  usesPage: { tone: 'info', icon: 'link-outline' },
 };
 
 function QueueRow({
@@ -45,7 +46,9 @@ function QueueRow({
     <ListRow
       {...SEND_STATUS_STYLES[status]}
       title={invoice.customerName}
-      subtitle={t(`billing.send.statuses.${status}`)}
+      subtitle={t(
+        status === 'usesPage' ? 'customerPage.queue.status' : `billing.send.statuses.${status}`,
+      )}
       trailing={
         <Typography variant="bodyStrong">{formatRupees(getAmountToPayPaise(invoice))}</Typography>
       }
@@ -89,6 +92,17 @@ export function SendBillsScreen({
           label={progressLabel}
           value={openedCount / sendableCount}
           isFinished={queue.isFinished}
+        />
+      )}
+      {queue.pageUserCount > 0 && (
+        <InlineNotice
+          tone="info"
+          icon="link-outline"
+          message={t('customerPage.queue.omitted', { count: queue.pageUserCount })}
+          action={{
+            label: t('customerPage.queue.broadcast'),
+            onPress: () => void run(queue.shareBroadcast),
+          }}
         />
       )}
     </>

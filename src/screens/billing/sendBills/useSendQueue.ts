@@ -7,9 +7,9 @@ import {
   useInvoiceLinks,
   type InvoiceLink,
 } from '../../../hooks/queries/invoiceSharing';
-import { buildBillMessage } from '../../../i18n/customerMessages';
+import { buildBillMessage, buildBroadcastMessage } from '../../../i18n/customerMessages';
 
-export type SendStatus = 'pending' | 'opened' | 'skipped' | 'noPhone';
+export type SendStatus = 'pending' | 'opened' | 'skipped' | 'noPhone' | 'usesPage';
 
 export interface QueueItem extends InvoiceLink {
   status: SendStatus;
@@ -23,11 +23,14 @@ interface SendQueue {
   isFinished: boolean;
   openedCount: number;
   sendableCount: number;
+  /** The customers who are left out of the queue, because they have opened their own page. */
+  pageUserCount: number;
   /** Opened on this phone, but the request that records it failed. */
   hasRecordingFailed: boolean;
   loadMore: () => void;
   openItem: (item: QueueItem) => Promise<void>;
   skipItem: (item: QueueItem) => Promise<void>;
+  shareBroadcast: () => Promise<void>;
   recordOpened: () => void;
 }
 
@@ -41,10 +44,11 @@ export function useSendQueue(month: string): SendQueue {
   const { data: messages } = useBillMessages(month);
   const localStatuses = new Map(messages?.map(({ invoiceId, status }) => [invoiceId, status]));
 
-  function getStatus({ invoice, openedAt }: InvoiceLink): SendStatus {
+  function getStatus({ invoice, openedAt, pageOpenedDate }: InvoiceLink): SendStatus {
     if (invoice.customerPhone === null) return 'noPhone';
     const status = localStatuses.get(invoice.id) ?? 'pending';
-    return openedAt || status === 'recorded' ? 'opened' : status;
+    if (openedAt || status === 'opened' || status === 'recorded') return 'opened';
+    return pageOpenedDate ? 'usesPage' : status;
   }
 
   async function openItem(item: QueueItem): Promise<void> {
@@ -55,8 +59,10 @@ export function useSendQueue(month: string): SendQueue {
 
   const items = messages ? links.map((link) => ({ ...link, status: getStatus(link) })) : [];
   const nextItem = items.find((item) => item.status === 'pending');
-  const { openedCount = 0, sendableCount = 0 } = query.data?.pages[0] ?? {};
+  const { openedCount = 0, sendableCount = 0, pageUserCount = 0 } = query.data?.pages[0] ?? {};
   const newlyOpenedItems = items.filter((item) => item.status === 'opened' && !item.openedAt);
+  const omittedCount =
+    pageUserCount - newlyOpenedItems.filter((item) => item.pageOpenedDate).length;
 
   // A fetch that succeeds shows that the server is reachable again.
   useEffect(() => recordOpened(), [recordOpened, query.dataUpdatedAt]);
@@ -71,11 +77,16 @@ export function useSendQueue(month: string): SendQueue {
     nextItem,
     isFinished: query.data !== undefined && !nextItem && !query.hasNextPage,
     openedCount: openedCount + newlyOpenedItems.length,
-    sendableCount,
+    sendableCount: sendableCount - omittedCount,
+    pageUserCount: omittedCount,
     hasRecordingFailed,
     loadMore,
     openItem,
     skipItem: (item) => saveSkipped(item.invoice.id),
+    shareBroadcast: () =>
+      openMessage({ phone: null, language: null }, (context) =>
+        buildBroadcastMessage(context, month),
+      ),
     recordOpened,
   };
 }

@@ -13,6 +13,7 @@ import {
 import type { CustomerDetails } from '../../../hooks/queries/customers';
 import { useMember, useService, useToday } from '../../../hooks';
 import { deleteCustomer, saveCustomer } from '../../../services/customers';
+import { CustomerLinkSheet } from '../../customerPage/CustomerLinkSheet';
 import { BasketSheet } from '../../deliveries/BasketSheet';
 
 /** The header buttons of the customer screen, limited to what the member may do. */
@@ -27,7 +28,9 @@ export function CustomerActions({
   const today = useToday();
   const save = useService(saveCustomer);
   const removeCustomer = useService(deleteCustomer);
-  const [openSheet, setOpenSheet] = useState<'order' | 'activation' | 'deletion' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'order' | 'link' | 'activation' | 'deletion' | null>(
+    null,
+  );
   const closeSheet = (): void => setOpenSheet(null);
   const isAllowed = (permission: Permission): boolean => hasPermission(member, permission);
   const { id: customerId, active } = customer;
@@ -45,6 +48,11 @@ export function CustomerActions({
         label: t('customers.oneOffOrder'),
         onPress: () => setOpenSheet('order'),
       },
+    isAllowed('view_billing') && {
+      icon: 'link-outline',
+      label: t('customerPage.link.title'),
+      onPress: () => setOpenSheet('link'),
+    },
     isAllowed('view_billing') && {
       icon: 'pricetag-outline',
       label: t('customers.ownPrices'),
@@ -89,6 +97,7 @@ export function CustomerActions({
       {openSheet === 'order' && (
         <BasketSheet mode="order" customer={customer} date={today} onClose={closeSheet} />
       )}
+      {openSheet === 'link' && <CustomerLinkSheet customer={customer} onClose={closeSheet} />}
       {openSheet === 'activation' && (
         <ConfirmationSheet
           title={t(`${activationKey}.title`, { name: customer.name })}

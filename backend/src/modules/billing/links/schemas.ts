@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { monthField } from '../../../domain/fields.ts';
+import { dateField, monthField } from '../../../domain/fields.ts';
 import { createPageSchema, pageQuerySchema } from '../../../http/pagination.ts';
 import { invoiceSchema } from '../invoices/schemas.ts';
 import { LINK_LIFETIME_DAYS } from './linkTokens.ts';
@@ -26,6 +26,8 @@ export const invoiceLinkSchema = linkedInvoiceSchema
       .datetime()
       .nullable()
       .describe('When a member last opened its message in WhatsApp.'),
+    pageUrl: z.url().describe("The permanent link to the customer's page."),
+    pageOpenedDate: dateField.nullable().describe('The last date on which `pageUrl` was opened.'),
   })
   .meta({ id: 'InvoiceLink' });
 export type InvoiceLink = z.infer<typeof invoiceLinkSchema>;
@@ -35,5 +37,6 @@ export const invoiceLinkPageSchema = createPageSchema(invoiceLinkSchema).extend(
     .int()
     .describe('The customers with a final invoice for the month and a phone number.'),
   openedCount: z.int().describe('How many of those were opened in WhatsApp.'),
+  pageUserCount: z.int().describe('How many of the others have opened their own page.'),
 });
 export type InvoiceLinkPage = z.infer<typeof invoiceLinkPageSchema>;

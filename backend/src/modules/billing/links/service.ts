@@ -5,17 +5,20 @@ import { runBusinessRead } from '../../../db/transactions.ts';
 import type { Dependencies } from '../../../runtime/dependencies.ts';
 import type { FileResult } from '../../../http/defineEndpoint.ts';
 import { HttpError } from '../../../domain/httpError.ts';
+import { createRowLookup } from '../../../domain/writes.ts';
 import { loadOffsetPage } from '../../../http/pagination.ts';
 import { createInvoicePdf } from '../documents/service.ts';
 import { selectInvoiceIds } from '../invoices/readRepository.ts';
 import { getInvoiceDetail, loadInvoiceDetails, loadInvoices } from '../invoices/readService.ts';
 import { invoiceSchema, type Invoice } from '../invoices/schemas.ts';
+import { buildPageUrl } from './customerTokens.ts';
 import { signLinkToken, verifyLinkToken } from './linkTokens.ts';
 import {
   countMessages,
   findEarlierInvoiceIds,
   findOpenedTimes,
   isLastInvoiceOfMonth,
+  listCustomerLinks,
   upsertMessage,
 } from './repository.ts';
 import type { InvoiceLink, InvoiceLinkPage, InvoiceLinkQuery, LinkedInvoice } from './schemas.ts';
@@ -34,6 +37,8 @@ async function createLinks(
     context,
     await findEarlierInvoiceIds(context, invoiceIds),
   );
+  const customerIds = invoices.map(({ customerId }) => customerId);
+  const getCustomer = createRowLookup('customers', await listCustomerLinks(context, customerIds));
 
   function linkInvoice(invoice: Invoice): LinkedInvoice {
     const token = signLinkToken(config, { businessId, invoiceId: invoice.id }, now);
@@ -46,6 +51,8 @@ async function createLinks(
       .filter(({ customerId }) => customerId === invoice.customerId)
       .map(linkInvoice),
     openedAt: openedTimes.get(invoice.id)?.toISOString() ?? null,
+    pageUrl: buildPageUrl(config, getCustomer(invoice.customerId)),
+    pageOpenedDate: getCustomer(invoice.customerId).openedDate,
   }));
 }
 
@@ -92,20 +99,29 @@ export async function recordMessageOpened(
   await upsertMessage(context, invoiceId);
 }
 
+/** Returns null unless the invoice is final, and belongs to `customerId` if that is given. */
+export async function findInlineInvoicePdf(
+  context: ReadContext,
+  invoiceId: string,
+  customerId?: string,
+): Promise<FileResult | null> {
+  const [invoice] = await loadInvoiceDetails(context, [invoiceId]);
+  if (invoice?.status !== 'final' || (customerId && invoice.customerId !== customerId)) return null;
+  const { fileName, ...pdf } = createInvoicePdf(invoice);
+  return {
+    ...pdf,
+    headers: { 'Content-Disposition': `inline; filename="${fileName}"`, 'X-Robots-Tag': 'noindex' },
+  };
+}
+
 export async function openInvoiceLink(
   dependencies: Dependencies,
   token: string,
 ): Promise<FileResult> {
   const target = verifyLinkToken(dependencies.config, token, dependencies.clock.getNow());
   if (!target) return UNAVAILABLE_PAGE;
-  const [invoice] = await runBusinessRead(dependencies, target.businessId, (context) =>
-    loadInvoiceDetails(context, [target.invoiceId]),
+  const pdf = await runBusinessRead(dependencies, target.businessId, (context) =>
+    findInlineInvoicePdf(context, target.invoiceId),
   );
-  if (invoice?.status !== 'final') return UNAVAILABLE_PAGE;
-
-  const { fileName, ...pdf } = createInvoicePdf(invoice);
-  return {
-    ...pdf,
-    headers: { 'Content-Disposition': `inline; filename="${fileName}"`, 'X-Robots-Tag': 'noindex' },
-  };
+  return pdf ?? UNAVAILABLE_PAGE;
 }

@@ -1,4 +1,5 @@
 import { sumBy } from '../../../../domain/collections.ts';
+import { getCustomerCode } from '../../../../domain/customerCode.ts';
 import { CONTAINER_TYPES, type Language } from '../../../../domain/enums.ts';
 import {
   getAmountToPayPaise,
@@ -18,6 +19,7 @@ import type { Section } from './pagination.ts';
 import { createQrCode } from './qrCode.ts';
 import { createFigure, createText } from './text.ts';
 import { COLORS, TEXT_STYLES, type TextStyle } from './theme.ts';
+import { UPI_LABELS } from './upiLabels.ts';
 
 const TOTALS_WIDTH = 262;
 const QR_CODE_WIDTH = 96;
@@ -130,7 +132,7 @@ function createTotals(invoice: InvoiceDetail): Element {
 function createUpiId(upiId: string, language: Language): Element {
   const lines = upiId.length > MAX_UPI_ID_LINE_LENGTH ? upiId.split(/(?=@)/) : [upiId];
   return createStack([
-    createText(LABELS[language].upiId, TEXT_STYLES.caption),
+    createText(UPI_LABELS[language].payToId, TEXT_STYLES.caption),
     ...lines.map((line) => createFigure(line, TEXT_STYLES.strong, 'left')),
   ]);
 }
@@ -153,15 +155,29 @@ function createPaymentRequest(invoice: InvoiceDetail): Element | null {
     customerId,
     note,
   });
-  const instructions = createStack(
-    [createText(labels.scanToPay, TEXT_STYLES.body), createUpiId(seller.upiId, language)],
-    6,
+  const upiLabels = UPI_LABELS[language];
+  const createDetail = (label: string, value: string): Element =>
+    createStack([
+      createText(label, TEXT_STYLES.caption),
+      createFigure(value, TEXT_STYLES.strong, 'left'),
+    ]);
+  // The UPI ID comes first, because a phone cannot scan the QR code on its own screen.
+  const details = createStack(
+    [
+      createUpiId(seller.upiId, language),
+      createDetail(upiLabels.amount, formatRupeesWithPaise(amountPaise)),
+      createDetail(upiLabels.note, getCustomerCode(customerId)),
+    ],
+    2,
   );
-  const cells = [
-    { element: createQrCode(upiUri), width: QR_CODE_WIDTH },
-    { element: instructions },
-  ];
-  const content = createRow(cells, { gap: 12, isCentered: true });
+  const cells = [{ element: details }, { element: createQrCode(upiUri), width: QR_CODE_WIDTH }];
+  const captions = [labels.scanToPay, upiLabels.galleryLimit].map((text) =>
+    createText(text, TEXT_STYLES.caption),
+  );
+  const content = createStack(
+    [createRow(cells, { gap: 12, isCentered: true }), createStack(captions)],
+    8,
+  );
   return createPanel(content, { paddingX: 11, paddingY: 11, borderColor: COLORS.border });
 }
 

@@ -1,0 +1,2 @@
+export { fulfillRequest } from './data/requestService.ts';
+export { customerPageEndpoints } from './routes.ts';
