@@ -1,3 +1,4 @@
+import type { CustomerRequest } from '@domain/customerRequest';
 import type { DeliveryLineStatus } from '@domain/enums';
 
 import type { ProductSummary, StopRows, SubscriptionRows } from '../db/queries/rounds';
@@ -21,9 +22,10 @@ export interface RoundStop
   extends Omit<Stop, 'status'>, Pick<StopRows, 'payments' | 'returnableTxns'> {
   status: DeliveryLineStatus | 'noDelivery';
   changes: ProductChange[];
+  requests: (CustomerRequest & { product: ProductSummary | undefined })[];
 }
 
-/** Returns null when the customer has no line, and would not usually have one. */
+/** Returns null when the customer has no line or request, and would not usually have a line. */
 export function buildRoundStop(
   rows: StopRows,
   subscriptionRows: readonly SubscriptionRows[],
@@ -35,9 +37,12 @@ export function buildRoundStop(
   const lines = stop?.lines ?? [];
   const schedules = buildCustomerSchedules(customer, subscriptionRows, holidays);
   const changes = attachProducts(listStopChanges(schedules, lines, options), productsById);
-  if (!stop && changes.length === 0) return null;
+  const requests = rows.requests
+    .filter(({ shift }) => !shift || !options.shift || shift === options.shift)
+    .map((request) => ({ ...request, product: productsById.get(request.productId ?? '') }));
+  if (!stop && changes.length === 0 && requests.length === 0) return null;
   const status = stop?.status ?? 'noDelivery';
-  return { customer, stopNumber, date, status, lines, changes, payments, returnableTxns };
+  return { customer, stopNumber, date, status, lines, changes, requests, payments, returnableTxns };
 }
 
 export function countRoundStops(stops: readonly RoundStop[]): StopCounts {

@@ -14,7 +14,7 @@ import { compareRows } from './invariants';
 import { readPhone, syncPhone } from './phone';
 import type { Phone, Simulation } from './types';
 
-/** Omits dated rows, which a pull may prune, and stop numbers, which the server may space apart. */
+/** Omits dated rows, which a pull may prune, and the stop numbers and links that the server sets. */
 async function readAffectedRows(
   reader: Reader,
   effects: readonly Effect[],
@@ -23,7 +23,7 @@ async function readAffectedRows(
     (effect) => !DATED_TABLES.some((table) => table === effect.table),
   );
   const rows = await Promise.all(masterEffects.map(({ table, id }) => findRow(reader, table, id)));
-  return rows.flatMap((row) => (row ? { ...row, sequence: null } : []));
+  return rows.flatMap((row) => (row ? { ...row, sequence: null, pageUrl: null } : []));
 }
 
 function isBackdatedSubscription({ entity, payload }: OutboxItem, today: string): boolean {

@@ -54,6 +54,8 @@ export function buildInvoiceLink(overrides: Partial<InvoiceDetail> = {}): Invoic
     url: 'https://pheri.example/bills/token',
     earlierInvoices: [],
     openedAt: null,
+    pageUrl: 'https://pheri.example/c/token',
+    pageOpenedDate: null,
   };
 }
 

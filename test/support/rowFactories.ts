@@ -35,6 +35,8 @@ export function buildBusiness(overrides: Overrides<Business> = {}): Business {
     invoicePrefix: 'GD',
     monthlyChargePaise: 0,
     roundOffLimitPaise: 1000,
+    requestMode: 'ask',
+    requestCutoffTime: '21:00',
     ...contact,
     ...overrides,
   };

@@ -14,7 +14,14 @@ export type VersionedTable = IdentifiedTable & { syncVersion: PgColumn };
 export type RowColumns<Row> = { [Key in keyof Row]: SQL<Row[Key]> };
 
 /** The fields of synced rows that are calculated as they are read, and have no column. */
-export const DERIVED_FIELDS = ['unbilledPaise', 'unbilledMonths', 'corrections', 'dailyBalances'];
+export const DERIVED_FIELDS = [
+  'unbilledPaise',
+  'unbilledMonths',
+  'pageUrl',
+  'pageOpenedDate',
+  'corrections',
+  'dailyBalances',
+];
 
 /**
  * Selects the columns that `rowSchema` names and no others. Timestamps become ISO 8601 strings.

@@ -73,6 +73,11 @@ export const customerSchema = z
       .array(formerRouteSchema)
       .describe('Earliest first. `routeId` applies after the last one.'),
     sequence: z.int(),
+    pageUrl: z
+      .url()
+      .nullable()
+      .describe("The link to the customer's page. Null without `view_billing`."),
+    pageOpenedDate: dateField.nullable().describe('The last date on which `pageUrl` was opened.'),
     balancePaise: restrictedAmountField.describe(
       'Null without `view_dues`. Without `view_billing`, an advance is 0.',
     ),
@@ -101,6 +106,8 @@ export const CUSTOMER_DEFAULTS = {
   deliveryInstruction: null,
   routeId: null,
   formerRoutes: [],
+  pageUrl: null,
+  pageOpenedDate: null,
   notes: null,
   language: null,
   gstin: null,

@@ -3,6 +3,7 @@ import { alertWrite } from './alert.ts';
 import { getEarliestEnteredDate, requireWithinBackdatingLimit } from './backdating.ts';
 import { costVersionWrite } from './costVersion.ts';
 import { customerWrite } from './customer.ts';
+import { requestDecisionWrite } from './customerRequest.ts';
 import { deliveryPayloadSchema } from './delivery.ts';
 import { depositEntryWrite } from './depositEntry.ts';
 import { dueFollowUpWrite } from './dueFollowUp.ts';
@@ -40,6 +41,7 @@ export const ENTITIES = {
   subscriptionVersion: subscriptionVersionWrite,
   pause: pauseWrite,
   holiday: holidayWrite,
+  requestDecision: requestDecisionWrite,
   productIssue: productIssueWrite,
   payment: paymentWrite,
   paymentClaim: paymentClaimWrite,

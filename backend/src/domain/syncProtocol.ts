@@ -4,6 +4,7 @@ import { businessSchema } from './business.ts';
 import { costVersionSchema } from './costVersion.ts';
 import { cashBalanceSchema } from './cashBalance.ts';
 import { customerSchema } from './customer.ts';
+import { customerRequestSchema } from './customerRequest.ts';
 import { addDays } from './dates.ts';
 import { deliverySchema } from './delivery.ts';
 import { depositReceiptSchema } from './depositEntry.ts';
@@ -48,6 +49,7 @@ export const SYNCED_ROW_SCHEMAS = {
   subscriptionVersions: subscriptionVersionSchema,
   pauses: pauseSchema,
   holidays: holidaySchema,
+  customerRequests: customerRequestSchema,
   productIssues: productIssueSchema,
   deliveries: deliverySchema,
   payments: paymentSchema,
@@ -72,6 +74,7 @@ export const SYNCED_TABLES = Object.keys(SYNCED_ROW_SCHEMAS) as SyncedTable[];
 
 /** The phone holds the rows of these tables from `getEarliestRetainedDate` onward. */
 export const DATED_TABLES = [
+  'customerRequests',
   'deliveries',
   'payments',
   'returnableTxns',

@@ -36,11 +36,13 @@ function Logo(): VNode {
 interface PageLayoutProps {
   language: Language;
   title: string;
+  /** Follows the shared styles. */
+  head?: ComponentChildren;
   children: ComponentChildren;
 }
 
 /** A whole document that needs no JavaScript. Its language links set `?lang=` on the same path. */
-export function PageLayout({ language, title, children }: PageLayoutProps): VNode {
+export function PageLayout({ language, title, head, children }: PageLayoutProps): VNode {
   return (
     <html lang={language}>
       <head>
@@ -48,6 +50,7 @@ export function PageLayout({ language, title, children }: PageLayoutProps): VNod
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{`${title} · ${BRAND_NAMES[language]}`}</title>
         <style dangerouslySetInnerHTML={{ __html: PAGE_STYLES }} />
+        {head}
       </head>
       <body>
         <header>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { OutboxEntity, PayloadInput } from '../../src/domain/entities.ts';
-import { TODAY, type RowIds } from './populatedBusiness.ts';
+import { buildOrderRequest, TODAY, type RowIds } from './populatedBusiness.ts';
 import type { SampleRequest } from './sampleRequest.ts';
 
 type ItemSample = {
@@ -118,6 +118,8 @@ export const ITEM_SAMPLES: ItemSample[] = [
   { entity: 'payment', variant: 'for a claim', access: ['manage_payments'], build: (ids) => ({ ...buildEntry(ids), amountPaise: 500, mode: 'cash', claimId: ids.claimId }) },
   { entity: 'paymentClaim', access: ['collect_cash'], alternativeFlags: ['manage_payments'], build: ({ customerId }) => ({ id: randomUUID(), customerId, amountPaise: 500, paidDate: TODAY, reference: '412345678901' }) },
   { entity: 'paymentClaim', variant: 'dismissed', access: ['manage_payments'], build: ({ claimId, customerId }) => ({ id: claimId, customerId, amountPaise: 500, paidDate: TODAY, isDismissed: true }) },
+  { entity: 'requestDecision', access: ['manage_subscriptions', 'mark_deliveries'], build: (ids) => ({ ...buildOrderRequest({ ...ids, requestId: randomUUID() }), status: 'accepted' }) },
+  { entity: 'requestDecision', variant: 'repeated', access: ['manage_subscriptions', 'mark_deliveries'], build: (ids) => ({ ...buildOrderRequest(ids), status: 'declined' }) },
   { entity: 'dueFollowUp', access: ['view_dues'], alternativeFlags: ['view_billing'], build: ({ customerId }) => ({ customerId, type: 'deferral', actionDate: TODAY }) },
   { entity: 'expense', access: ['manage_accounts'], build: ({ memberId }) => ({ id: randomUUID(), category: 'fuel', amountPaise: 500, date: TODAY, note: 'Scooter', memberId, isReversed: false }) },
   { entity: 'settlement', access: ['manage_accounts'], build: ({ memberId, routeId, productId }) => ({ memberId, date: TODAY, shift: 'morning', routeIds: [routeId], lines: [{ productId, loadedQty: 4, returnedQty: 1, damagedQty: 1, seenDeliveredQty: 1 }], handedOverPaise: 500, seenCarriedPaise: 0, savedAt: `${TODAY}T06:00:00+05:30`, isReversed: false }) },

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import type { OutboxEntity, PayloadInput } from '../../src/domain/entities.ts';
 import type { Changes } from '../../src/modules/sync/pullSchemas.ts';
+import { buildOrderRequest } from '../operations/populatedBusiness.ts';
 import { createOwner } from '../support/accounts.ts';
 import {
   buildMark,
@@ -109,6 +110,13 @@ const CASES: {
   paymentClaim: {
     buildPayload: ({ id, customerId }) => ({ id, customerId, amountPaise: 500, paidDate: date }),
     expectedChanges: { paymentClaims: [{ amountPaise: 500, status: 'pending' }], customers: [] },
+  },
+  requestDecision: {
+    buildPayload: ({ id, customerId, productId }) => ({
+      ...buildOrderRequest({ requestId: id, customerId, productId }),
+      status: 'accepted',
+    }),
+    expectedChanges: { customerRequests: [{ status: 'accepted' }], deliveries: [{ extraQty: 1 }] },
   },
   dueFollowUp: {
     buildPayload: ({ customerId }) => ({ customerId, type: 'reminder' }),

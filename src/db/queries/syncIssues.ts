@@ -44,6 +44,7 @@ export async function findSubjectName(
     case 'payment':
     case 'paymentClaim':
     case 'dueFollowUp':
+    case 'requestDecision':
     case 'returnableTxn':
     case 'depositEntry':
       return findName(reader, 'customers', payload.customerId);

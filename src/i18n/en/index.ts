@@ -4,6 +4,7 @@ export { catalogue } from './catalogue';
 export { common } from './common';
 export { crash } from './crash';
 export { customerEditor } from './customerEditor';
+export { customerPage } from './customerPage';
 export { customers } from './customers';
 export { dataExport } from './dataExport';
 export { dataImport } from './dataImport';

@@ -56,6 +56,7 @@ export const sync = {
     delivery: 'Delivery',
     payment: 'Payment',
     paymentClaim: 'Says paid by UPI',
+    requestDecision: 'Answer to a request',
     dueFollowUp: 'Reminder or Come later',
     expense: 'Expense',
     settlement: 'Round closing',

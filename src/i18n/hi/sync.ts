@@ -55,6 +55,7 @@ export const sync: typeof source = {
     delivery: 'डिलीवरी',
     payment: 'जमा',
     paymentClaim: 'कहा, UPI से दिया',
+    requestDecision: 'अनुरोध का जवाब',
     dueFollowUp: 'याद दिलाना या बाद में आना',
     expense: 'खर्च',
     settlement: 'फेरी का हिसाब',

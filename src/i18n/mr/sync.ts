@@ -55,6 +55,7 @@ export const sync: typeof source = {
     delivery: 'डिलिव्हरी',
     payment: 'जमा',
     paymentClaim: 'UPI केले म्हणतात',
+    requestDecision: 'विनंतीचे उत्तर',
     dueFollowUp: 'आठवण किंवा नंतर या',
     expense: 'खर्च',
     settlement: 'फेरीचा हिशोब',

@@ -1,6 +1,7 @@
 export * from './accounts.ts';
 export * from './catalogue.ts';
 export * from './corrections.ts';
+export * from './customerPage.ts';
 export * from './customers.ts';
 export * from './deliveries.ts';
 export * from './imports.ts';

@@ -5,6 +5,7 @@ import { deliveryPayloadSchema } from '../../domain/delivery.ts';
 import { authorizeWrite, type SingleEntity } from '../../domain/entities.ts';
 import { HttpError, parseInput } from '../../domain/httpError.ts';
 import type { WritePlan } from '../../domain/writes.ts';
+import { fulfillRequest } from '../customerPage/index.ts';
 import {
   applyChanges,
   applyDeliveryItems,
@@ -22,8 +23,8 @@ import { holdRefusedItem } from './reviewTriage.ts';
 /** One item of any entity, or consecutive `delivery` items. */
 export type ItemGroup = [OutboxItem, ...OutboxItem[]];
 
-/** These change nothing in the books, so a refused one needs no decision. */
-const UNREVIEWED_ENTITIES: readonly SingleEntity[] = ['alert', 'dueFollowUp'];
+/** Refusing one of these loses nothing from the books, so it needs no review. */
+const UNREVIEWED_ENTITIES: readonly SingleEntity[] = ['alert', 'dueFollowUp', 'requestDecision'];
 
 function createRemovalError({ member }: MemberWriteContext): HttpError {
   return new HttpError(403, 'MEMBER_REMOVED', `member ${member.id} was removed`);
@@ -48,6 +49,12 @@ async function runSingleHandler(
   if (plan === 'superseded') return plan;
   await applyChanges(context, plan);
   await repriceDeliveries(context, plan);
+  if (
+    change.entity === 'requestDecision' &&
+    change.payload.status === 'accepted' &&
+    plan.length > 0
+  )
+    return fulfillRequest(context, change.payload.id);
   if (change.entity === 'returnableTxn' && change.payload.issued > 0) {
     await acceptCoveredReturns(context, [change.payload.customerId]);
   }

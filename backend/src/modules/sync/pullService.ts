@@ -2,6 +2,7 @@ import type { MemberReadContext } from '../../db/contexts.ts';
 import { runMemberRead } from '../../db/transactions.ts';
 import { SYNCED_TABLES, type SyncedTable } from '../../domain/syncProtocol.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
+import type { ServerConfig } from '../../platform/config.ts';
 import { getBusiness, recordMemberSync, toBusiness } from '../identity/index.ts';
 import { ensureDeliveriesGenerated } from '../rounds/index.ts';
 import {
@@ -24,12 +25,13 @@ interface PageContent {
 /** A null `cursorPosition` starts a full sync. */
 async function readPage(
   context: MemberReadContext,
+  config: ServerConfig,
   cursorPosition: SyncPosition | null,
   limit: number,
 ): Promise<PageContent> {
   const business = await getBusiness(context);
   const { syncVersion } = business;
-  const sources = listSyncSources(context.member);
+  const sources = listSyncSources(context.member, config);
   const position = cursorPosition ?? {
     ...getVersionStartPosition(0),
     minVersions: await findMinVersions(context, sources, syncVersion),
@@ -63,7 +65,9 @@ export async function pullChanges(
   const isUpToDate = position !== null && position.nextKey.version > syncVersion && !wasBehind;
   const page: PageContent = isUpToDate
     ? { rowsByName: {}, nextPosition: position, hasMore: false, syncVersion }
-    : await runMemberRead(context, (readContext) => readPage(readContext, position, limit));
+    : await runMemberRead(context, (readContext) =>
+        readPage(readContext, context.config, position, limit),
+      );
   await recordMemberSync(context);
 
   const tableEntries = SYNCED_TABLES.map((table) => [table, page.rowsByName[table] ?? []]);

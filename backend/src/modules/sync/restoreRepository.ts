@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, max, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.ts';
 import { businesses, members } from '../../db/schema/accounts.ts';
+import { customerLinks } from '../../db/schema/customerPage.ts';
 import { customers } from '../../db/schema/customers.ts';
 
 /** Covers a month close, and every invoice of it being voided and issued again twice. */
@@ -33,6 +34,8 @@ export async function prepareRestoredBusinesses(
     isTeamConfirmed: false,
     nextInvoiceNo: sql`${businesses.nextInvoiceNo} + ${extraSkippedNumbers} + ${SKIPPED_NUMBERS_PER_CUSTOMER} * ${customerCount}`,
   });
+  // The new `restoreVersion` replaces every customer's link, and nobody has opened the new ones.
+  await database.delete(customerLinks);
   return rowCount ?? 0;
 }
 

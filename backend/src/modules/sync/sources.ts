@@ -5,9 +5,16 @@ import { hideAmount, selectRowColumns, type VersionedTable } from '../../db/busi
 import * as tables from '../../db/schema/index.ts';
 import { isCustomerInScope, isRouteInScope } from '../../db/scope.ts';
 import { applyCorrections } from '../../domain/corrections.ts';
+import type { Customer } from '../../domain/customer.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { SYNCED_ROW_SCHEMAS, type SyncedTable } from '../../domain/syncProtocol.ts';
-import { addUnbilledPaise, selectUnbilledMonths } from '../billing/index.ts';
+import type { ServerConfig } from '../../platform/config.ts';
+import {
+  addPageUrl,
+  addUnbilledPaise,
+  selectLinkColumns,
+  selectUnbilledMonths,
+} from '../billing/index.ts';
 import { isReceiptVisible } from '../ledger/index.ts';
 import { selectCorrections, selectDailyBalances } from '../rounds/index.ts';
 
@@ -25,10 +32,14 @@ export interface SyncSource {
   completeRow?(row: object): object;
 }
 
-const ROW_COMPLETERS: Partial<Record<PagedTable, SyncSource['completeRow']>> = {
-  customers: addUnbilledPaise,
-  deliveries: applyCorrections,
-};
+function getRowCompleters(
+  config: ServerConfig,
+): Partial<Record<PagedTable, SyncSource['completeRow']>> {
+  return {
+    customers: (row: Customer) => addPageUrl(config, addUnbilledPaise(row)),
+    deliveries: applyCorrections,
+  };
+}
 
 const ALL_ROWS = undefined;
 const NO_ROWS = sql`false`;
@@ -59,6 +70,7 @@ function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL |
     subscriptionVersions: isSubscriptionInScope(member, tables.subscriptionVersions.subscriptionId),
     pauses: isSubscriptionInScope(member, tables.pauses.subscriptionId),
     holidays: or(isNull(holidays.routeId), isRouteInScope(member, holidays.routeId)),
+    customerRequests: isCustomerInScope(member, tables.customerRequests.customerId),
     deliveries: isCustomerInScope(member, tables.deliveries.customerId),
     payments: isReceiptVisible(member, tables.payments),
     returnableTxns: isCustomerInScope(member, tables.returnableTxns.customerId),
@@ -93,6 +105,7 @@ function getAmountColumns(member: MemberRecord): Partial<Record<PagedTable, Sele
   const { customers, deliveries, paymentClaims } = tables;
   return {
     customers: {
+      ...selectLinkColumns(member),
       balancePaise: selectBalance(member),
       unbilledMonths: selectUnbilledMonths(member),
       depositPaise: hideAmount(member, customers.depositPaise),
@@ -112,9 +125,10 @@ function getAmountColumns(member: MemberRecord): Partial<Record<PagedTable, Sele
  * Cursors hold an index into this list. Tombstones come first, so a row that one transaction
  * deleted and created again is never followed by its own tombstone.
  */
-export function listSyncSources(member: MemberRecord): SyncSource[] {
+export function listSyncSources(member: MemberRecord, config: ServerConfig): SyncSource[] {
   const conditions = getVisibilityConditions(member);
   const amountColumns = getAmountColumns(member);
+  const rowCompleters = getRowCompleters(config);
   const { tombstones } = tables;
   return [
     {
@@ -131,7 +145,7 @@ export function listSyncSources(member: MemberRecord): SyncSource[] {
         ...amountColumns[name],
       },
       isVisible: conditions[name],
-      completeRow: ROW_COMPLETERS[name],
+      completeRow: rowCompleters[name],
     })),
   ];
 }
