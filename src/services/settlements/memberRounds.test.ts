@@ -7,6 +7,7 @@ import {
   buildMember,
   buildProduct,
   buildRoute,
+  buildSubscription,
   NOW,
   TODAY,
 } from '../../../test/support/rowFactories';
@@ -20,18 +21,9 @@ const route = buildRoute({ assigneeMemberId: ramesh.id });
 const milk = buildProduct();
 
 function buildLine(quantity: number, overrides: Partial<Delivery> = {}) {
-  const { status = 'delivered' } = overrides;
-  const line = buildDelivery({
-    customerId: 'customer',
-    productId: milk.id,
-    status,
-    expectedQty: quantity,
-    deliveredQty: status === 'delivered' ? quantity : 0,
-    markSource: 'manual',
-    markedBy: status === 'pending' ? null : ramesh.id,
-    ...overrides,
-  });
-  return { ...line, routeId: route.id };
+  const subscription = buildSubscription({ customerId: 'customer', productId: milk.id, quantity });
+  const markedBy = overrides.status === 'pending' ? null : ramesh.id;
+  return { ...buildDelivery(subscription, { markedBy, ...overrides }), routeId: route.id };
 }
 
 function buildSettlement(overrides: Partial<Settlement>): Settlement {

@@ -50,6 +50,7 @@ export function calculateRoundCash(
 
   function calculateBalancePaise(toDate: string): number {
     return (
+      (earlierBalance?.carriedPaise ?? 0) +
       sumEntries(rows.receipts, startDate, toDate) -
       sumEntries([...expenses, ...handovers], startDate, toDate)
     );
