@@ -5,7 +5,9 @@ import { listRepricedGroups, type MispricedGroup, type Repricing } from '@domain
 
 import type { Reader } from '../db/database';
 import { listPricedDeliveries } from '../db/queries/catalogue';
-import { selectColumns } from '../db/rows';
+import { getRateRows } from '../db/queries/monthlyRates';
+import { selectRowsByIds } from '../db/rows';
+import { buildRateIndex, getLineChargedQuantity } from './monthlyRates';
 
 /** Returns one group for each delivery on this phone that `repricing` covers at another price. */
 export async function listRepricedDeliveries(
@@ -14,18 +16,27 @@ export async function listRepricedDeliveries(
 ): Promise<(MispricedGroup & { id: string })[]> {
   const deliveries = await listPricedDeliveries(reader, repricing);
   if (deliveries.length === 0) return [];
-  const customersById = indexById(
-    await selectColumns(reader, 'customers', ['id', 'lockedThroughDates']),
-  );
-  const groups = deliveries.map(({ id, customerId, date, unitPricePaise, deliveredQty }) => ({
-    id,
-    customerId,
-    date,
-    unitPricePaise: unitPricePaise ?? 0,
-    isLocked: isDateLocked(customersById.get(customerId)?.lockedThroughDates ?? [], date),
-    deliveryCount: deliveredQty > 0 ? 1 : 0,
-    qty: deliveredQty,
-  }));
+  const customers = await selectRowsByIds(reader, 'customers', [
+    ...new Set(deliveries.map((line) => line.customerId)),
+  ]);
+  const customersById = indexById(customers);
+  const rates = {
+    ...buildRateIndex(await getRateRows(reader, customers)),
+    prices: repricing.prices,
+  };
+  const groups = deliveries.map((line) => {
+    const { id, customerId, date, unitPricePaise } = line;
+    const qty = getLineChargedQuantity(rates, line);
+    return {
+      id,
+      customerId,
+      date,
+      unitPricePaise: unitPricePaise ?? 0,
+      isLocked: isDateLocked(customersById.get(customerId)?.lockedThroughDates ?? [], date),
+      deliveryCount: qty > 0 ? 1 : 0,
+      qty,
+    };
+  });
   return listRepricedGroups(groups, repricing);
 }
 

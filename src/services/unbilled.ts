@@ -1,12 +1,26 @@
 import { applyEffect, type Effect } from '@domain/changes';
 import { groupBy, indexById } from '@domain/collections';
+import type { Customer } from '@domain/customer';
 import type { Delivery } from '@domain/delivery';
 import { getGstRatePercent } from '@domain/gst';
 import type { Product } from '@domain/product';
-import type { UnbilledChange } from '@domain/unbilled';
+import { subtractQuantities } from '@domain/quantities';
+import { affectsMonthlyAmounts, setsMonthlyRate, type UnbilledChange } from '@domain/unbilled';
 
 import type { Reader } from '../db/database';
+import {
+  getRateRows,
+  hasMonthlyRates,
+  listDeliveredSubscriptionLines,
+} from '../db/queries/monthlyRates';
 import { selectRows, selectRowsByIds } from '../db/rows';
+import {
+  buildRateIndex,
+  getLineChargedQuantity,
+  listMonthlyChanges,
+  listReratedCustomerIds,
+  type RateIndex,
+} from './monthlyRates';
 
 interface CustomerChanges {
   customerId: string;
@@ -20,63 +34,124 @@ function affectsUnbilledAmount(effect: Effect): boolean {
   );
 }
 
-/** `sign` is 1 to add the line to its customer's unbilled amount, and -1 to remove it. */
-function listLineChanges(
-  line: Delivery | null,
-  sign: 1 | -1,
+/** The monthly rates of the customers that some effects touch, before and after those effects. */
+interface RateChange {
+  previous: RateIndex;
+  current: RateIndex;
+  customersById: ReadonlyMap<string, Customer>;
+  /** The customers whose subscriptions or prices change, and their stored deliveries. */
+  reratedIds: string[];
+  reratedLines: Delivery[];
+}
+
+/** `qty` is what to add to the customer's unbilled quantity at the line's price. */
+function buildLineChanges(
+  line: Delivery,
+  qty: number,
   productsById: ReadonlyMap<string, Product>,
-): CustomerChanges[] {
-  const product = line && productsById.get(line.productId);
-  if (!product || line.deliveredQty === 0 || line.unitPricePaise === null) return [];
+): CustomerChanges {
   const { customerId, date, productId, unitPricePaise: pricePaise } = line;
+  const product = productsById.get(productId);
+  if (!product || qty === 0 || pricePaise === null) return { customerId, changes: [] };
   const gstRatePercent = getGstRatePercent(product, date);
-  const qty = sign * line.deliveredQty;
-  return [{ customerId, changes: [{ date, productId, pricePaise, gstRatePercent, qty }] }];
+  return { customerId, changes: [{ date, productId, pricePaise, gstRatePercent, qty }] };
+}
+
+async function loadRateChange(
+  reader: Reader,
+  effects: readonly Effect[],
+  storedLines: readonly Delivery[],
+): Promise<RateChange> {
+  const newLines = effects.flatMap((effect) =>
+    effect.kind === 'put' && effect.table === 'deliveries' ? (effect.row as Delivery) : [],
+  );
+  const reratedIds = await listReratedCustomerIds(reader, effects);
+  const customers = await selectRowsByIds(reader, 'customers', [
+    ...reratedIds,
+    ...[...storedLines, ...newLines].map((line) => line.customerId),
+  ]);
+  const rows = await getRateRows(reader, customers);
+  return {
+    previous: buildRateIndex(rows),
+    current: buildRateIndex(rows, effects),
+    customersById: indexById(customers),
+    reratedIds,
+    reratedLines: await listDeliveredSubscriptionLines(reader, reratedIds),
+  };
 }
 
 /**
- * Adds to each item, in order, what its effects do to its customers' unbilled amounts.
- * `previousLines` supplies the edited deliveries that are too old for the phone to store.
+ * Adds to each item, in order, what its effects do to its customers' unbilled amounts. An item that
+ * changes a subscription or a price comes alone. `previousLines` supplies the edited deliveries
+ * that are too old for the phone to store.
  */
 export async function addUnbilledEffects<Item extends { effects: Effect[] }>(
   reader: Reader,
   items: readonly Item[],
   previousLines: readonly Delivery[],
+  today: string,
 ): Promise<readonly Item[]> {
-  const ids = items
-    .flatMap((item) => item.effects.filter(affectsUnbilledAmount))
-    .map(({ id }) => id);
-  if (ids.length === 0) return items;
+  const effects = items.flatMap((item) => item.effects);
+  const ids = effects.filter(affectsUnbilledAmount).map(({ id }) => id);
+  if (ids.length === 0 && !effects.some(affectsMonthlyAmounts)) return items;
   const [business] = await selectRows(reader, 'businesses');
   // Null for a member without `view_billing`.
   const defaultChargePaise = business?.monthlyChargePaise ?? null;
   if (defaultChargePaise === null) return items;
 
   const productsById = indexById(await selectRows(reader, 'products'));
-  const linesById = indexById([
-    ...previousLines,
-    ...(await selectRowsByIds(reader, 'deliveries', ids)),
-  ]);
+  const storedLines = [...previousLines, ...(await selectRowsByIds(reader, 'deliveries', ids))];
+  const linesById = indexById(storedLines);
+  const isRated = effects.some(setsMonthlyRate) || (await hasMonthlyRates(reader));
+  const rates = isRated ? await loadRateChange(reader, effects, storedLines) : null;
+  const getChargedQty = (line: Delivery): number =>
+    getLineChargedQuantity(rates?.current ?? null, line);
 
-  function listChanges(effect: Effect): CustomerChanges[] {
+  function listCoverageChanges(): CustomerChanges[] {
+    if (!rates) return [];
+    return [
+      ...rates.reratedIds.map((customerId) => ({ customerId, changes: [] })),
+      ...rates.reratedLines.map((line) =>
+        buildLineChanges(
+          line,
+          subtractQuantities(getChargedQty(line), getLineChargedQuantity(rates.previous, line)),
+          productsById,
+        ),
+      ),
+    ];
+  }
+
+  function listEffectChanges(effect: Effect): CustomerChanges[] {
     if (effect.table === 'customers') return [{ customerId: effect.id, changes: [] }];
     const previous = linesById.get(effect.id) ?? null;
     const line = applyEffect(previous, effect) as Delivery | null;
     if (line) linesById.set(line.id, line);
-    return [
-      ...listLineChanges(previous, -1, productsById),
-      ...listLineChanges(line, 1, productsById),
-    ];
+    const lineChanges = [
+      previous && buildLineChanges(previous, -getChargedQty(previous), productsById),
+      line && buildLineChanges(line, getChargedQty(line), productsById),
+    ].filter((entry) => entry !== null);
+    // Any mark brings a monthly amount up to today.
+    return rates ? lineChanges : lineChanges.filter(({ changes }) => changes.length > 0);
+  }
+
+  function listAmountChanges(customerId: string): UnbilledChange[] {
+    const customer = rates?.customersById.get(customerId);
+    return rates && customer
+      ? listMonthlyChanges(customer, { ...rates.current, productsById }, today)
+      : [];
   }
 
   return items.map((item) => {
-    const itemChanges = item.effects.filter(affectsUnbilledAmount).flatMap(listChanges);
+    const itemChanges = [
+      ...listCoverageChanges(),
+      ...item.effects.filter(affectsUnbilledAmount).flatMap(listEffectChanges),
+    ];
     const unbilledEffects = [...groupBy(itemChanges, (change) => change.customerId)].map(
       ([id, group]): Effect => ({
         kind: 'unbilled',
         table: 'customers',
         id,
-        changes: group.flatMap(({ changes }) => changes),
+        changes: [...group.flatMap(({ changes }) => changes), ...listAmountChanges(id)],
         defaultChargePaise,
       }),
     );

@@ -17,6 +17,7 @@ import { recordPayment } from '../../src/services/ledger';
 import {
   calculateBalancePaise,
   calculateUnbilledPaise,
+  getCoveredQuantity,
   getQuantity,
   isBilled,
   listLines,
@@ -31,10 +32,12 @@ import {
   END_DATE,
   getPriceDate,
   readCalendar,
+  readCustomer,
   START_DATE,
   type ModelProduct,
   type Scenario,
 } from './scenario';
+import { enqueueWrite } from '../../src/services/serviceContext';
 
 // Each action changes the real business and the model. One that works offline also checks the
 // customer's amounts before the phone syncs.
@@ -71,7 +74,9 @@ async function findDelivery(
 }
 
 function listUnbilledLines({ today }: Scenario, account: Account): ModelLine[] {
-  return listLines(account, START_DATE, today).filter(({ date }) => !isBilled(account, date));
+  return listLines(account, START_DATE, today).filter(
+    ({ date, isPaused }) => !isPaused && !isBilled(account, date),
+  );
 }
 
 function setMarkedQuantity(line: ModelLine, qty: number, pricePaise: number): void {
@@ -83,6 +88,7 @@ const advanceDays: Action = async (scenario) => {
   const dayCount = scenario.random.getInteger(1, 4);
   if (addDays(scenario.today, dayCount) > END_DATE) return;
   scenario.today = addDays(scenario.today, dayCount);
+  for (const account of scenario.accounts) account.today = scenario.today;
   scenario.now += dayCount * DAY_MS;
   await scenario.backend.freezeClock(scenario.now);
 };
@@ -123,6 +129,7 @@ const changePrice: Action = async (scenario) => {
     productId: product.id,
     effectiveFrom: getPriceDate(month),
     pricePaise,
+    monthlyPricePaise: product.ratesByMonth.get(month),
     updatesDeliveries: true,
   });
   product.pricesByMonth.set(month, pricePaise);
@@ -132,6 +139,65 @@ const changePrice: Action = async (scenario) => {
         line.pricePaise &&= pricePaise;
     }
   }
+};
+
+function applyRates(scenario: Scenario): void {
+  for (const { lines, ownRates } of scenario.accounts) {
+    for (const line of lines) {
+      const listRatePaise =
+        getProduct(scenario, line).ratesByMonth.get(getMonth(line.date)) ?? null;
+      const getOwnRate = ownRates.get(line.productName);
+      line.ratePaise = getOwnRate ? getOwnRate(listRatePaise) : listRatePaise;
+    }
+  }
+}
+
+const changeListRate: Action = async (scenario) => {
+  const { phone, random } = scenario;
+  const product = random.pickItem(scenario.products);
+  const month = random.pickItem(MONTHS);
+  const monthlyPricePaise = random.pickItem([null, 19_900, 150_001]);
+  await phone.run(savePrice, {
+    productId: product.id,
+    effectiveFrom: getPriceDate(month),
+    pricePaise: product.pricesByMonth.get(month),
+    monthlyPricePaise,
+  });
+  product.ratesByMonth.set(month, monthlyPricePaise);
+  applyRates(scenario);
+};
+
+const OWN_RATES = [
+  { fields: { discountPaise: 0 }, getRate: () => null },
+  { fields: { monthlyPricePaise: 18_050 }, getRate: () => 18_050 },
+  {
+    fields: { monthlyDiscountPaise: 25_000 },
+    getRate: (listRatePaise: number | null) => listRatePaise && Math.max(0, listRatePaise - 25_000),
+  },
+];
+
+const changeOwnRate: Action = async (scenario, { customerId, ownRates }) => {
+  const { phone, random } = scenario;
+  const { id: productId, name } = random.pickItem(scenario.products);
+  const { fields, getRate } = random.pickItem(OWN_RATES);
+  await phone.run(savePrice, { ...fields, productId, customerId, effectiveFrom: START_DATE });
+  ownRates.set(name, getRate);
+  applyRates(scenario);
+};
+
+/** Also over marked and billed days, as far back as the phone holds deliveries. */
+const addPause: Action = async (scenario, account) => {
+  const { phone, random, today } = scenario;
+  const product = random.pickItem(scenario.products);
+  const fromDate = addDays(today, random.getInteger(-5, 2));
+  const toDate = addDays(fromDate, random.getInteger(0, 3));
+  const { schedules } = await readCustomer(scenario, account);
+  const subscriptionId = schedules.find((row) => row.product.id === product.id)?.subscription.id;
+  const pause = { id: random.createUuid(), subscriptionId, fromDate, toDate };
+  await phone.run((context) => enqueueWrite(context, 'pause', pause), undefined);
+  for (const line of listLines(account, fromDate, toDate))
+    line.isPaused ||= line.productName === product.name;
+  await checkCustomer(scenario, account);
 };
 
 const changeMonthlyCharge: Action = async (scenario, account) => {
@@ -152,7 +218,9 @@ const billMonth: Action = async (scenario, account) => {
   } = await phone.runtime.api.get('/invoices', { query: { month, customerId, status: 'draft' } });
   await phone.runtime.api.post('/invoices/finalize', { body });
 
-  const isTodayPending = listLines(account, today, today).some((line) => line.markedQty === null);
+  const isTodayPending = listLines(account, today, today).some(
+    (line) => line.markedQty === null && !line.isPaused,
+  );
   const toDate = getEarlierDate(getMonthEndDate(month), addDays(today, isTodayPending ? -1 : 0));
   const subtotalPaise = calculateUnbilledPaise(account, month, toDate);
   assert.equal(draft?.subtotalPaise ?? 0, subtotalPaise);
@@ -160,12 +228,16 @@ const billMonth: Action = async (scenario, account) => {
   const previous = listMonthInvoices(account, month).at(-1);
   const fromDate = previous ? addDays(previous.toDate, 1) : getMonthStartDate(month);
   account.invoices.push({ id: draft.id, fromDate, toDate, issueDate: today, subtotalPaise });
+  for (const line of listLines(account, fromDate, toDate))
+    line.billedCoveredQty = getCoveredQuantity(line);
   assert.equal(draft.totalPaise, calculateBalancePaise(account));
 };
 
 const correctLine: Action = async (scenario, account) => {
   const { phone, random, today } = scenario;
-  const line = random.pickItem(account.lines.filter(({ date }) => isBilled(account, date)));
+  const line = random.pickItem(
+    account.lines.filter(({ date, isPaused }) => !isPaused && isBilled(account, date)),
+  );
   const previousQty = getQuantity(line);
   const qty = random.pickItem(QUANTITIES.filter((candidate) => candidate !== previousQty));
   const { id, subscriptionId, productId, date } = await findDelivery(scenario, account, line);
@@ -176,7 +248,9 @@ const correctLine: Action = async (scenario, account) => {
 
   const pricePaise =
     line.corrections[0]?.pricePaise ?? line.pricePaise ?? getListPricePaise(scenario, line);
-  const amountPaise = Math.round(qty * pricePaise) - Math.round(previousQty * pricePaise);
+  const getChargePaise = (quantity: number): number =>
+    Math.round(Math.max(0, quantity - line.billedCoveredQty) * pricePaise);
+  const amountPaise = getChargePaise(qty) - getChargePaise(previousQty);
   line.corrections.push({ postedDate: today, qty, pricePaise, amountPaise });
 };
 
@@ -250,6 +324,9 @@ export const ACTIONS: [Action, number][] = [
   [markLine, 7],
   [markRest, 3],
   [changePrice, 1],
+  [changeListRate, 2],
+  [changeOwnRate, 1],
+  [addPause, 2],
   [changeMonthlyCharge, 1],
   [billMonth, 4],
   [correctLine, 5],

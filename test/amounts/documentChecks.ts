@@ -191,7 +191,7 @@ export async function checkReportAndExports(scenario: Scenario, month: string): 
       deliveryRows.map((row) => [
         (row.Date as Date).toISOString().slice(0, 10),
         row.Product,
-        row['Delivered quantity'],
+        row['Delivered quantity'] ?? 0,
       ]),
     ),
     tabulateModelLines(lines),

@@ -8,6 +8,11 @@ export interface ModelLine {
   markedQty: number | null;
   /** The price that the line copied when it was first delivered. */
   pricePaise: number | null;
+  isPaused: boolean;
+  /** The monthly rate now in force on the line's date. */
+  ratePaise: number | null;
+  /** What a monthly rate covered of the line when it was last billed. */
+  billedCoveredQty: number;
   corrections: { postedDate: string; qty: number; pricePaise: number; amountPaise: number }[];
 }
 
@@ -28,6 +33,10 @@ export interface Account {
   customerId: string;
   name: string;
   monthlyChargePaise: number;
+  /** Monthly rates count the days through this date. */
+  today: string;
+  /** By product name: the customer's monthly rate for a given list rate. */
+  ownRates: Map<string, (listRatePaise: number | null) => number | null>;
   /** Negative for an advance. */
   opening: DatedAmount;
   lines: ModelLine[];
@@ -68,6 +77,22 @@ export function isBilled(account: Account, date: string): boolean {
   return account.invoices.some(({ fromDate, toDate }) => fromDate <= date && date <= toDate);
 }
 
+/** Every subscription is for a quantity of 1. */
+export function getCoveredQuantity({ ratePaise, isPaused }: ModelLine): number {
+  return ratePaise === null || isPaused ? 0 : 1;
+}
+
+/** One rounding for each product and rate. */
+function sumMonthlyRates(lines: readonly ModelLine[], month: string): number {
+  const sumsByKey = new Map<string, number>();
+  for (const { productName, ratePaise } of lines) {
+    const key = `${productName} ${ratePaise}`;
+    sumsByKey.set(key, (sumsByKey.get(key) ?? 0) + (ratePaise ?? 0));
+  }
+  const dayCount = month === '2026-11' ? 30 : 31;
+  return sumValues([...sumsByKey.values()].map((sum) => Math.round(sum / dayCount)));
+}
+
 /** The next invoice's subtotal: one rounding for each product and price, and the monthly charge. */
 export function calculateUnbilledPaise(
   account: Account,
@@ -75,17 +100,23 @@ export function calculateUnbilledPaise(
   toDate = `${month}-31`,
 ): number {
   const amountsByKey = new Map<string, number>();
-  for (const { productName, date, markedQty, pricePaise } of listLines(
-    account,
-    `${month}-01`,
-    toDate,
-  )) {
-    if (!markedQty || !pricePaise || isBilled(account, date)) continue;
+  const lines = listLines(account, `${month}-01`, toDate).filter(
+    ({ date }) => date <= account.today,
+  );
+  for (const line of lines) {
+    const { productName, date, markedQty, pricePaise } = line;
+    const qty = (markedQty ?? 0) - getCoveredQuantity(line);
+    if (qty <= 0 || !pricePaise || isBilled(account, date)) continue;
     const key = `${productName} ${pricePaise}`;
-    amountsByKey.set(key, (amountsByKey.get(key) ?? 0) + markedQty * pricePaise);
+    amountsByKey.set(key, (amountsByKey.get(key) ?? 0) + qty * pricePaise);
   }
-  const isCharged = amountsByKey.size > 0 && listMonthInvoices(account, month).length === 0;
+  const ratedLines = lines.filter(getCoveredQuantity);
+  const billedLines = ratedLines.filter(({ date }) => isBilled(account, date));
+  const hasContent = amountsByKey.size > 0 || ratedLines.length > billedLines.length;
+  const isCharged = hasContent && listMonthInvoices(account, month).length === 0;
   return (
+    sumMonthlyRates(ratedLines, month) -
+    sumMonthlyRates(billedLines, month) +
     sumValues([...amountsByKey.values()].map(Math.round)) +
     (isCharged ? account.monthlyChargePaise : 0)
   );

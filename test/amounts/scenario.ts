@@ -25,6 +25,8 @@ export interface ModelProduct {
   id: string;
   name: string;
   pricesByMonth: Map<string, number>;
+  /** The list's monthly rates. */
+  ratesByMonth: Map<string, number | null>;
 }
 
 /** The owner's phone on the real server, beside the model of the same business. */
@@ -48,7 +50,12 @@ async function addProduct(
   for (const month of MONTHS) {
     await phone.run(savePrice, { productId: id, effectiveFrom: getPriceDate(month), pricePaise });
   }
-  products.push({ id, name, pricesByMonth: new Map(MONTHS.map((month) => [month, pricePaise])) });
+  products.push({
+    id,
+    name,
+    ratesByMonth: new Map(),
+    pricesByMonth: new Map(MONTHS.map((month) => [month, pricePaise])),
+  });
 }
 
 /** Each month has one price, from this date. */
@@ -69,6 +76,8 @@ async function addAccount(
     customerId: await phone.getId('customers', customer.name),
     name: customer.name,
     monthlyChargePaise: customer.monthlyChargePaise,
+    today: START_DATE,
+    ownRates: new Map(),
     opening: { date: START_DATE, amountPaise: customer.openingBalancePaise },
     lines: listDates(START_DATE, END_DATE).flatMap((date) =>
       products.map(({ name }) => ({
@@ -76,6 +85,9 @@ async function addAccount(
         date,
         markedQty: null,
         pricePaise: null,
+        isPaused: false,
+        ratePaise: null,
+        billedCoveredQty: 0,
         corrections: [],
       })),
     ),

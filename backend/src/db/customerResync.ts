@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import { isAnyOf } from './bulk.ts';
 import type { WriteContext } from './contexts.ts';
 import { customers } from './schema/index.ts';
@@ -10,6 +10,7 @@ import { customers } from './schema/index.ts';
 export async function resyncCustomers(
   { transaction, businessId, syncVersion }: WriteContext,
   customerIds?: readonly string[],
+  condition?: SQL,
 ): Promise<void> {
   if (customerIds?.length === 0) return;
   await transaction
@@ -20,6 +21,7 @@ export async function resyncCustomers(
         eq(customers.businessId, businessId),
         customerIds && isAnyOf(customers.id, [...new Set(customerIds)]),
         ne(customers.syncVersion, syncVersion),
+        condition,
       ),
     );
 }

@@ -63,6 +63,7 @@ export const IMPORT_FIELD_TITLES = {
   tracksStock: { en: 'Track stock', hi: 'स्टॉक गिनें', mr: 'स्टॉक मोजा' },
   hsnCode: { en: 'HSN code', hi: 'HSN कोड', mr: 'HSN कोड' },
   gstRate: { en: 'GST rate (%)', hi: 'GST दर (%)', mr: 'GST दर (%)' },
+  monthlyPrice: { en: 'Monthly rate', hi: 'मासिक भाव', mr: 'मासिक दर' },
 } satisfies Record<string, Translations>;
 
 export type ImportField = keyof typeof IMPORT_FIELD_TITLES;
@@ -81,6 +82,7 @@ export const IMPORT_FIELDS: Record<ImportKind, readonly ImportField[]> = {
     'tracksStock',
     'hsnCode',
     'gstRate',
+    'monthlyPrice',
   ],
 };
 

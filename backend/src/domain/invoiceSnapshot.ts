@@ -26,6 +26,24 @@ export const invoiceBuyerSchema = z
   .meta({ id: 'InvoiceBuyer' });
 export type InvoiceBuyer = z.infer<typeof invoiceBuyerSchema>;
 
+const monthlyDaysSchema = z
+  .object({
+    dayCount: z.int().describe('The days subscribed and not paused.'),
+    monthDayCount: z.int(),
+    periods: z
+      .array(
+        z.object({
+          subscriptionId: z.uuid(),
+          fromDate: z.iso.date(),
+          toDate: z.iso.date(),
+          qty: z.number(),
+        }),
+      )
+      .describe('Those days, with the quantity that the rate covers on each.'),
+  })
+  .meta({ id: 'MonthlyDays' });
+export type MonthlyDays = z.infer<typeof monthlyDaysSchema>;
+
 export const invoiceLineSchema = z
   .object({
     productId: z.uuid(),
@@ -37,6 +55,9 @@ export const invoiceLineSchema = z
     qty: z.number(),
     pricePaise: z.int(),
     amountPaise: z.int(),
+    monthly: monthlyDaysSchema
+      .optional()
+      .describe('With it, `pricePaise` is a monthly rate and `qty` the quantity subscribed.'),
   })
   .meta({ id: 'InvoiceLine' });
 export type InvoiceLine = z.infer<typeof invoiceLineSchema>;

@@ -15,7 +15,27 @@ import type { PriceKey, PriceVersion } from './priceVersion.ts';
 
 // The versions that a price write creates or changes.
 
-export function createPriceVersion(fields: PriceKey & Partial<PriceVersion>): PriceVersion {
+const AVERAGE_MONTH_DAY_COUNT = 30;
+
+/** The daily price of a list price that states only a monthly rate. */
+export function getDefaultDailyPricePaise(monthlyPricePaise: number): number {
+  return Math.round(monthlyPricePaise / AVERAGE_MONTH_DAY_COUNT);
+}
+
+type PriceFields = PriceKey & Partial<PriceVersion>;
+
+/** A monthly rate always has a daily price, for extras. An own one defaults to the list's. */
+function addDailyPrice(fields: PriceFields): PriceFields {
+  const monthlyPaise = fields.monthlyPricePaise ?? fields.monthlyDiscountPaise ?? null;
+  const dailyPaise = fields.pricePaise ?? fields.discountPaise ?? null;
+  if (monthlyPaise === null || dailyPaise !== null) return fields;
+  return fields.customerId === null
+    ? { ...fields, pricePaise: getDefaultDailyPricePaise(monthlyPaise) }
+    : { ...fields, discountPaise: 0 };
+}
+
+export function createPriceVersion(statedFields: PriceFields): PriceVersion {
+  const fields = addDailyPrice(statedFields);
   return {
     id: getPriceVersionId(fields),
     productId: fields.productId,
@@ -25,6 +45,8 @@ export function createPriceVersion(fields: PriceKey & Partial<PriceVersion>): Pr
     weekdayPricesPaise: fields.weekdayPricesPaise ?? null,
     discountPaise: fields.discountPaise ?? null,
     weekdayDiscountsPaise: fields.weekdayDiscountsPaise ?? null,
+    monthlyPricePaise: fields.monthlyPricePaise ?? null,
+    monthlyDiscountPaise: fields.monthlyDiscountPaise ?? null,
   };
 }
 
@@ -39,31 +61,45 @@ export function listLaterVersions(
     .sort((first, second) => first.effectiveFrom.localeCompare(second.effectiveFrom));
 }
 
+function toDailyDiscount(own: PriceVersion, list: PriceVersion): Partial<PriceVersion> | null {
+  if (!isFixedPrice(own) || !isFixedPrice(list)) return null;
+  const discountPaise = list.pricePaise - own.pricePaise;
+  const weekdayDiscounts = WEEKDAYS.map(
+    (weekday) => getWeekdayPricePaise(list, weekday) - getWeekdayPricePaise(own, weekday),
+  );
+  const weekdayDiscountsPaise = buildWeekdayAmounts(discountPaise, weekdayDiscounts);
+  return { pricePaise: null, weekdayPricesPaise: null, discountPaise, weekdayDiscountsPaise };
+}
+
+function toMonthlyDiscount(own: PriceVersion, list: PriceVersion): Partial<PriceVersion> | null {
+  if (own.monthlyPricePaise === null || list.monthlyPricePaise === null) return null;
+  const monthlyDiscountPaise = list.monthlyPricePaise - own.monthlyPricePaise;
+  return { monthlyPricePaise: null, monthlyDiscountPaise };
+}
+
 /**
  * Each fixed own price keeps its distance from the list price before `effectiveFrom`. A discount starts
  * by `enteredDate`, so that an own price entered afterwards supersedes it.
  */
 export function convertOwnPrices(
   prices: PriceIndex,
-  { productId, effectiveFrom }: PriceKey,
+  { productId, effectiveFrom, monthlyPricePaise = null }: PriceFields,
   enteredDate: string,
 ): PriceVersion[] {
-  const ownVersions = listOwnPricesInForce(prices, productId, effectiveFrom).filter(isFixedPrice);
-  return ownVersions.flatMap((own) => {
+  return listOwnPricesInForce(prices, productId, effectiveFrom).flatMap((own) => {
     const clampDate = (date: string): string =>
       getLaterDate(own.effectiveFrom, getEarlierDate(enteredDate, date));
     const list = findListVersion(prices, productId, clampDate(addDays(effectiveFrom, -1)));
-    if (!isFixedPrice(list)) return [];
-    const discountPaise = list.pricePaise - own.pricePaise;
-    const weekdayDiscounts = WEEKDAYS.map(
-      (weekday) => getWeekdayPricePaise(list, weekday) - getWeekdayPricePaise(own, weekday),
-    );
+    if (!list) return [];
+    const daily = toDailyDiscount(own, list);
+    // A list price without a monthly rate would end a rate that follows it.
+    const monthly = monthlyPricePaise === null ? null : toMonthlyDiscount(own, list);
+    if (!daily && !monthly) return [];
     return createPriceVersion({
-      productId,
-      customerId: own.customerId,
+      ...own,
+      ...daily,
+      ...monthly,
       effectiveFrom: clampDate(effectiveFrom),
-      discountPaise,
-      weekdayDiscountsPaise: buildWeekdayAmounts(discountPaise, weekdayDiscounts),
     });
   });
 }

@@ -45,6 +45,16 @@ export const priceVersionSchema = z
       .nullable()
       .describe('An own price as an amount below the list price. Negative is above it.'),
     weekdayDiscountsPaise: z.array(z.int()).nullable().describe('Seven discounts, Sunday first.'),
+    monthlyPricePaise: z
+      .int()
+      .nullable()
+      .describe(
+        'The rate for a month, per unit subscribed. Extras and orders cost the daily price.',
+      ),
+    monthlyDiscountPaise: z
+      .int()
+      .nullable()
+      .describe("An own monthly rate as an amount below the list's. Negative is above it."),
   })
   .meta({ id: 'PriceVersion' });
 export type PriceVersion = z.infer<typeof priceVersionSchema>;
@@ -80,6 +90,16 @@ export const priceVersionPayloadSchema = z
       .default(null)
       .describe('With `customerId`, in place of `pricePaise`.'),
     weekdayDiscountsPaise: z.array(signedAmountPaiseField).length(7).nullable().default(null),
+    monthlyPricePaise: amountPaiseField
+      .nullable()
+      .default(null)
+      .describe(
+        "Without a daily price, a list price takes a 30th of it, and an own price the list's.",
+      ),
+    monthlyDiscountPaise: signedAmountPaiseField
+      .nullable()
+      .default(null)
+      .describe('With `customerId`, in place of `monthlyPricePaise`.'),
     movesCustomerPrices: z
       .boolean()
       .default(false)
@@ -91,14 +111,32 @@ export const priceVersionPayloadSchema = z
     isDeleted: z.boolean().default(false),
     ...repricingFields,
   })
-  .refine((price) => price.isDeleted || price.customerId !== null || price.pricePaise !== null, {
-    path: ['pricePaise'],
-    error: 'REQUIRED',
-  })
+  .refine(
+    (price) =>
+      price.isDeleted ||
+      price.customerId !== null ||
+      (price.pricePaise ?? price.monthlyPricePaise) !== null,
+    {
+      path: ['pricePaise'],
+      error: 'REQUIRED',
+    },
+  )
   .refine((price) => price.pricePaise === null || price.discountPaise === null, {
     path: ['discountPaise'],
     error: 'AMOUNT_INVALID',
   })
+  .refine((price) => price.monthlyPricePaise === null || price.monthlyDiscountPaise === null, {
+    path: ['monthlyDiscountPaise'],
+    error: 'AMOUNT_INVALID',
+  })
+  .refine(
+    (price) =>
+      price.customerId !== null || (price.discountPaise ?? price.monthlyDiscountPaise) === null,
+    {
+      path: ['customerId'],
+      error: 'REQUIRED',
+    },
+  )
   .refine((price) => price.weekdayDiscountsPaise === null || price.discountPaise !== null, {
     path: ['discountPaise'],
     error: 'REQUIRED',

@@ -38,6 +38,14 @@ export function isFixedPrice<Version extends PriceVersion>(
   return version !== undefined && version.pricePaise !== null && version.discountPaise === null;
 }
 
+/** Whether an own version leaves the daily price as the list has it. */
+export function followsDailyListPrice({
+  discountPaise,
+  weekdayDiscountsPaise,
+}: Partial<PriceVersion>): boolean {
+  return discountPaise === 0 && !weekdayDiscountsPaise;
+}
+
 type OwnPrice = PriceVersion & { customerId: string };
 
 function isOwnPrice(version: PriceVersion): version is OwnPrice {
@@ -76,15 +84,8 @@ export function buildWeekdayAmounts(
   return amounts.every((amountPaise) => amountPaise === basePaise) ? null : amounts;
 }
 
-/**
- * The customer's own version wins, and a discount is returned with the prices that it gives. A date
- * before the first list version uses that version.
- */
-export function findPriceVersion(index: PriceIndex, query: PriceQuery): PriceVersion | undefined {
-  const own = findOwnVersion(index, query);
-  const list = findListVersion(index, query.productId, query.date);
-  if (!own || own.discountPaise === null || !isFixedPrice(list)) return own ?? list;
-
+function applyDailyDiscount(own: PriceVersion, list: PriceVersion): PriceVersion {
+  if (own.discountPaise === null || !isFixedPrice(list)) return own;
   const { discountPaise, weekdayDiscountsPaise } = own;
   const pricePaise = Math.max(0, list.pricePaise - discountPaise);
   const weekdayPrices = WEEKDAYS.map((weekday) => {
@@ -92,6 +93,29 @@ export function findPriceVersion(index: PriceIndex, query: PriceQuery): PriceVer
     return Math.max(0, getWeekdayPricePaise(list, weekday) - weekdayDiscountPaise);
   });
   return { ...own, pricePaise, weekdayPricesPaise: buildWeekdayAmounts(pricePaise, weekdayPrices) };
+}
+
+function applyMonthlyDiscount(own: PriceVersion, list: PriceVersion): PriceVersion {
+  if (own.monthlyDiscountPaise === null || list.monthlyPricePaise === null) return own;
+  return {
+    ...own,
+    monthlyPricePaise: Math.max(0, list.monthlyPricePaise - own.monthlyDiscountPaise),
+  };
+}
+
+/**
+ * The customer's own version wins, and a discount is returned with the prices that it gives. A date
+ * before the first list version uses that version.
+ */
+export function findPriceVersion(index: PriceIndex, query: PriceQuery): PriceVersion | undefined {
+  const own = findOwnVersion(index, query);
+  const list = findListVersion(index, query.productId, query.date);
+  return own && list ? applyMonthlyDiscount(applyDailyDiscount(own, list), list) : (own ?? list);
+}
+
+/** Returns null where each delivery costs the daily price. */
+export function resolveMonthlyPricePaise(index: PriceIndex, query: PriceQuery): number | null {
+  return findPriceVersion(index, query)?.monthlyPricePaise ?? null;
 }
 
 /** Returns null when `index` has no price for the product, as without `view_billing`. */

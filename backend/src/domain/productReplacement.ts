@@ -82,6 +82,8 @@ function scalePrices(
         weekdayPricesPaise: row.weekdayPricesPaise?.map(scaleAmount),
         discountPaise: row.discountPaise && scaleAmount(row.discountPaise),
         weekdayDiscountsPaise: row.weekdayDiscountsPaise?.map(scaleAmount),
+        monthlyPricePaise: row.monthlyPricePaise && scaleAmount(row.monthlyPricePaise),
+        monthlyDiscountPaise: row.monthlyDiscountPaise && scaleAmount(row.monthlyDiscountPaise),
       }),
     );
 }

@@ -4,6 +4,7 @@ import { isDateInRange, type OpenDateRange } from './dates.ts';
 import {
   findOwnVersion,
   isFixedPrice,
+  resolveMonthlyPricePaise,
   resolveUnitPricePaise,
   type PriceIndex,
   type PriceQuery,
@@ -40,6 +41,8 @@ export type PriceGroup = {
   isLocked: boolean;
   deliveryCount: number;
   qty: number;
+  /** The part above the quantities subscribed, which is all that a monthly rate leaves to charge. */
+  extras?: { deliveryCount: number; qty: number };
 };
 
 export type MispricedGroup = PriceGroup & { priceInForcePaise: number };
@@ -62,10 +65,11 @@ export function listMispricedGroups<Group extends PriceGroup>(
   { productId, prices }: Pick<Repricing, 'productId' | 'prices'>,
 ): (Group & MispricedGroup)[] {
   return groups.flatMap((group) => {
-    const priceInForcePaise = resolveUnitPricePaise(prices, { ...group, productId });
-    return priceInForcePaise === null || priceInForcePaise === group.unitPricePaise
-      ? []
-      : [{ ...group, priceInForcePaise }];
+    const query = { ...group, productId };
+    const priceInForcePaise = resolveUnitPricePaise(prices, query);
+    if (priceInForcePaise === null || priceInForcePaise === group.unitPricePaise) return [];
+    const isMonthly = resolveMonthlyPricePaise(prices, query) !== null;
+    return [{ ...group, ...(isMonthly && group.extras), priceInForcePaise }];
   });
 }
 

@@ -5,6 +5,7 @@ import { getMonth } from './dates.ts';
 import { idField, monthField } from './fields.ts';
 import { calculateLineAmountPaise } from './money.ts';
 import { sumQuantities } from './quantities.ts';
+import type { Effect } from './changes.ts';
 
 const unbilledLineSchema = z.object({
   productId: idField,
@@ -16,18 +17,36 @@ type UnbilledLine = z.infer<typeof unbilledLineSchema>;
 
 /** The lines and the monthly charge that the customer's next invoice for `month` would have. */
 export const unbilledMonthSchema = z
-  .object({ month: monthField, chargePaise: z.int(), lines: z.array(unbilledLineSchema) })
+  .object({
+    month: monthField,
+    chargePaise: z.int(),
+    lines: z.array(unbilledLineSchema),
+    monthlyPaise: z
+      .int()
+      .optional()
+      .describe('What monthly rates add through today. Absent without a day at such a rate.'),
+  })
   .meta({ id: 'UnbilledMonth' });
 export type UnbilledMonth = z.infer<typeof unbilledMonthSchema>;
 
-/** `qty` is the signed difference on `date`. */
-export type UnbilledChange = UnbilledLine & { date: string };
+/** `qty` is the signed difference on `date`. `monthlyPaise` replaces the month's amount through `date`. */
+export type UnbilledChange = (UnbilledLine | { monthlyPaise: number | null }) & { date: string };
+
+export function affectsMonthlyAmounts({ table }: Effect): boolean {
+  return ['subscriptions', 'subscriptionVersions', 'pauses', 'priceVersions'].includes(table);
+}
+
+export function setsMonthlyRate(effect: Effect): boolean {
+  return effect.kind === 'put' && typeof effect.row.monthlyPricePaise === 'number';
+}
 
 export function sumUnbilledMonths(months: readonly UnbilledMonth[]): number {
   return sumBy(
     months,
-    ({ chargePaise, lines }) =>
-      chargePaise + sumBy(lines, (line) => calculateLineAmountPaise(line.qty, line.pricePaise)),
+    ({ chargePaise, lines, monthlyPaise = 0 }) =>
+      chargePaise +
+      monthlyPaise +
+      sumBy(lines, (line) => calculateLineAmountPaise(line.qty, line.pricePaise)),
   );
 }
 
@@ -80,15 +99,20 @@ export function applyUnbilledChanges(
     ...previousMonths.map(({ month }) => month),
     ...changes.map(({ date }) => getMonth(date)),
   ]);
-  const unbilledMonths = [...months].sort().flatMap((month) => {
+  const unbilledMonths = [...months].sort().flatMap<UnbilledMonth>((month) => {
     const endDates = lockedThroughDates.filter((endDate) => getMonth(endDate) === month);
+    const previous = previousMonths.find((candidate) => candidate.month === month);
+    const monthChanges = changes.filter(
+      ({ date }) => getMonth(date) === month && endDates.every((endDate) => date > endDate),
+    );
     const lines = mergeLines([
-      ...(previousMonths.find((previous) => previous.month === month)?.lines ?? []),
-      ...changes.filter(
-        ({ date }) => getMonth(date) === month && endDates.every((endDate) => date > endDate),
-      ),
+      ...(previous?.lines ?? []),
+      ...monthChanges.filter((change) => 'qty' in change),
     ]);
+    const latest = monthChanges.filter((change) => 'monthlyPaise' in change).at(-1) ?? previous;
+    const monthlyPaise = latest?.monthlyPaise ?? null;
     const chargePaise = endDates.length > 0 ? 0 : (monthlyChargePaise ?? defaultChargePaise);
+    if (monthlyPaise !== null) return { month, chargePaise, lines, monthlyPaise };
     return lines.length > 0 ? { month, chargePaise, lines } : [];
   });
   return { ...customer, unbilledMonths, unbilledPaise: sumUnbilledMonths(unbilledMonths) };

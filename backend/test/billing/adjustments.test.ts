@@ -78,6 +78,7 @@ describe('POST /adjustments/preview', () => {
 
     expect(body).toEqual({
       billedQty: 1,
+      coveredQty: 0,
       previousQty: 1,
       deliveredQty: 0.25,
       unitPricePaise: 6000,

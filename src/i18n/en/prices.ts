@@ -35,6 +35,23 @@ export const prices = {
   discountsFollow_one: "{{count}} customer's own price moves with this price.",
   discountsFollow_other: "{{count}} customers' own prices move with this price.",
   deleteMessage: 'The price before this one applies instead.',
+  monthly: {
+    rate: '{{amount}}/month',
+    discount: 'Monthly, {{amount}}',
+    days: '{{dayCount}} of {{monthDayCount}} days',
+    extras: 'Extras {{price}}',
+    labels: {
+      fixed: 'Monthly rate',
+      below: 'Less than the monthly list rate by',
+      above: 'More than the monthly list rate by',
+    },
+    hint: 'Only pauses reduce it, not holidays, skips or fewer days a week. Leave empty to charge for each delivery.',
+    extrasHint: 'For one extra. If empty, the monthly rate ÷ 30.',
+    ownExtrasHint: 'For one extra. If empty, the list price.',
+    appliesFrom: 'The monthly rate applies to every unbilled day from {{date}}.',
+    correctionNotice:
+      'This day was billed at a monthly rate, so only extras change the amount. For another amount, open More options.',
+  },
   repricing: {
     title: 'Update marked deliveries?',
     message:

@@ -19,6 +19,7 @@ import {
   QueryContent,
   useZodForm,
 } from '../../components';
+import { InlineNotice } from '../../components/content/InlineNotice';
 import { LabelValueRow } from '../../components/content/LabelValueRow';
 import { useFormatters } from '../../hooks';
 import { useAdjustmentPreview, type DeliveryCorrection } from '../../hooks/queries/ledger';
@@ -133,6 +134,9 @@ export function DeliveryAdjustmentForm({
             />
           )}
         </QueryContent>
+      )}
+      {Boolean(previewQuery.data?.coveredQty) && (
+        <InlineNotice tone="info" message={t('prices.monthly.correctionNotice')} />
       )}
       <MoreOptions>
         <FormAmountField

@@ -65,7 +65,7 @@ export function CustomerPriceCard({
         subtitle={`${formatPackSize(product)} · ${t(hasOwnPrice ? 'prices.ownPrice' : 'prices.listPrice')}`}
         trailing={
           <Typography variant="heading" color={hasOwnPrice ? 'primary' : 'text'}>
-            {formatPriceRange(price)}
+            {formatPriceRange(t, price)}
           </Typography>
         }
       />

@@ -1,9 +1,14 @@
 import { WEEKDAYS } from '@domain/dates';
 import { carryWeekdayPrices, createPriceVersion, listLaterVersions } from '@domain/priceEdits';
-import { buildPriceIndex, isFixedPrice, listOwnPricesInForce } from '@domain/prices';
+import {
+  buildPriceIndex,
+  isFixedPrice,
+  listOwnPricesInForce,
+  resolveMonthlyPricePaise,
+} from '@domain/prices';
 import type { PriceVersion } from '@domain/priceVersion';
 import type { Product } from '@domain/product';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -33,6 +38,7 @@ import { useRepricingQuestion } from './RepricingSheet';
 const AMOUNT_FIELD_NAMES = [
   'kind',
   'amountPaise',
+  'monthlyPaise',
   ...WEEKDAYS.map((weekday) => `weekdayOverrides.${weekday}` as const),
 ] as const;
 
@@ -70,13 +76,20 @@ export function PriceSheet({
     carriesWeekdayPrices: true,
   });
   const { control } = form;
-  const [kind, amountPaise, weekdayOverrides, effectiveFrom] = useWatch({
+  const [kind, amountPaise, monthlyPaise, weekdayOverrides, effectiveFrom] = useWatch({
     control,
-    name: ['kind', 'amountPaise', 'weekdayOverrides', 'effectiveFrom'],
+    name: ['kind', 'amountPaise', 'monthlyPaise', 'weekdayOverrides', 'effectiveFrom'],
+  });
+  const [opensAsMonthly] = useState(monthlyPaise !== null);
+  const isMonthly = monthlyPaise !== null;
+  const listRatePaise = resolveMonthlyPricePaise(prices, {
+    ...key,
+    customerId: null,
+    date: effectiveFrom,
   });
 
   const draft = createPriceVersion({
-    ...toPriceFields({ kind, amountPaise, weekdayOverrides }),
+    ...toPriceFields({ kind, amountPaise, monthlyPaise, weekdayOverrides }),
     ...key,
     effectiveFrom,
   });
@@ -84,7 +97,9 @@ export function PriceSheet({
   const nextVersion = listLaterVersions(priceVersions, draft).find(isOtherVersion);
   const carriedVersion = carryWeekdayPrices(priceVersions, draft).find(isOtherVersion);
   const ownPrices = customerId ? [] : listOwnPricesInForce(prices, product.id, effectiveFrom);
-  const fixedPriceCount = ownPrices.filter(isFixedPrice).length;
+  const fixedPriceCount = ownPrices.filter(
+    (own) => own.monthlyPricePaise !== null || isFixedPrice(own),
+  ).length;
   const discountCount = ownPrices.length - fixedPriceCount;
 
   /** A new price starts from the one in force on `date`, apart from the amounts already typed. */
@@ -94,8 +109,8 @@ export function PriceSheet({
     const isEdited = AMOUNT_FIELD_NAMES.some((name) => form.getFieldState(name).isDirty);
     const values = getAmountValues(prices, { ...key, date }, isEdited ? kind : undefined);
     if (!isEdited) form.resetField('kind', { defaultValue: values.kind });
-    if (!form.getFieldState('amountPaise').isDirty) {
-      form.resetField('amountPaise', { defaultValue: values.amountPaise });
+    for (const name of ['amountPaise', 'monthlyPaise'] as const) {
+      if (!form.getFieldState(name).isDirty) form.resetField(name, { defaultValue: values[name] });
     }
     for (const [weekday, defaultValue] of values.weekdayOverrides.entries()) {
       const name = `weekdayOverrides.${weekday}` as const;
@@ -106,6 +121,7 @@ export function PriceSheet({
   function convertAmounts(newKind: PriceKind): void {
     const values = getAmountValues(prices, { ...key, date: effectiveFrom }, newKind);
     form.setValue('amountPaise', values.amountPaise);
+    form.setValue('monthlyPaise', values.monthlyPaise);
     form.setValue('weekdayOverrides', values.weekdayOverrides);
   }
 
@@ -124,6 +140,19 @@ export function PriceSheet({
     return true;
   }
 
+  const monthlyField = (kind === 'fixed' || isMonthly || listRatePaise !== null) && (
+    <FormAmountField
+      control={control}
+      name="monthlyPaise"
+      label={t(`prices.monthly.labels.${kind}`)}
+      hint={t('prices.monthly.hint')}
+    />
+  );
+  const amountHints = [
+    isMonthly &&
+      t(customerId === null ? 'prices.monthly.extrasHint' : 'prices.monthly.ownExtrasHint'),
+    discountCount > 0 && t('prices.discountsFollow', { count: discountCount }),
+  ];
   const newPriceTitle = t(customerId === null ? 'prices.changePrice' : 'prices.setOwnPrice');
   return (
     <FormSheet
@@ -142,11 +171,12 @@ export function PriceSheet({
           onValueChange={convertAmounts}
         />
       )}
+      {opensAsMonthly && monthlyField}
       <FormAmountField
         control={control}
         name="amountPaise"
         label={t(`prices.amountLabels.${kind}`)}
-        hint={discountCount > 0 ? t('prices.discountsFollow', { count: discountCount }) : undefined}
+        hint={amountHints.filter(Boolean).join(' ') || undefined}
       />
       <DateField
         label={t('common.fromDate')}
@@ -166,6 +196,7 @@ export function PriceSheet({
         />
       )}
       <MoreOptions isInitiallyOpen={weekdayOverrides.some((override) => override !== null)}>
+        {!opensAsMonthly && monthlyField}
         <Typography color="textSecondary">{t('prices.weekdayPricesHint')}</Typography>
         {WEEKDAYS.map((weekday) => (
           <FormAmountField

@@ -1,5 +1,5 @@
 import { formatRupees } from '@domain/money';
-import { listWeekdayOverrides } from '@domain/prices';
+import { followsDailyListPrice, listWeekdayOverrides } from '@domain/prices';
 import type { PriceVersion } from '@domain/priceVersion';
 import type { Product } from '@domain/product';
 import { useState, type ReactElement } from 'react';
@@ -39,8 +39,8 @@ export function PriceVersionRow({
   const closeSheet = (): void => setOpenSheet(null);
   const { productId, customerId, effectiveFrom, discountPaise } = version;
 
-  function formatAmount(amountPaise: number): string {
-    const kind = getPriceKind(discountPaise === null ? null : amountPaise);
+  function formatAmount(amountPaise: number, isDiscount = discountPaise !== null): string {
+    const kind = getPriceKind(isDiscount ? amountPaise : null);
     const amount = formatRupees(Math.abs(amountPaise));
     return kind === 'fixed' ? amount : t(`prices.discounts.${kind}`, { amount });
   }
@@ -59,10 +59,24 @@ export function PriceVersionRow({
   ).flatMap((amountPaise, weekday) =>
     amountPaise === null ? [] : `${formatWeekday(weekday)} ${formatAmount(amountPaise)}`,
   );
-  const title =
+  const dailyText =
     basePaise === null
       ? t('prices.listPrice')
       : [formatAmount(basePaise), ...weekdayTexts].join(' · ');
+  const monthlyPaise = version.monthlyDiscountPaise ?? version.monthlyPricePaise;
+  const title =
+    monthlyPaise === null
+      ? dailyText
+      : t(
+          version.monthlyDiscountPaise === null ? 'prices.monthly.rate' : 'prices.monthly.discount',
+          { amount: formatAmount(monthlyPaise, version.monthlyDiscountPaise !== null) },
+        );
+  const subtitles = [
+    monthlyPaise !== null &&
+      !followsDailyListPrice(version) &&
+      t('prices.monthly.extras', { price: dailyText }),
+    t(isCurrent ? 'prices.currentFromDate' : 'prices.fromDate', { date }),
+  ];
 
   return (
     <>
@@ -70,7 +84,7 @@ export function PriceVersionRow({
         <Fill>
           <ListRow
             title={title}
-            subtitle={t(isCurrent ? 'prices.currentFromDate' : 'prices.fromDate', { date })}
+            subtitle={subtitles.filter(Boolean).join(' · ')}
             onPress={canEdit ? () => setOpenSheet('edit') : undefined}
           />
         </Fill>

@@ -85,7 +85,10 @@ export function ProductPricesScreen({
                     title={customersById.get(item.customerId)?.name ?? ''}
                     trailing={
                       <Typography variant="subheading">
-                        {formatPriceRange(findPriceVersion(priceIndex, { ...item, date: today }))}
+                        {formatPriceRange(
+                          t,
+                          findPriceVersion(priceIndex, { ...item, date: today }),
+                        )}
                       </Typography>
                     }
                   />

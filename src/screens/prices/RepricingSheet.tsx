@@ -31,6 +31,9 @@ function RepricingSheet({
   const { deliveryCount, differencePaise, lockedDeliveryCount } = serverPreview ?? localPreview;
   const isPartial = !isComplete && !serverPreview;
   const canUpdate = isPartial || deliveryCount > 0;
+  const isMonthly = (price.monthlyPricePaise ?? price.monthlyDiscountPaise ?? null) !== null;
+  const monthlyNotice = t('prices.monthly.appliesFrom', { date: formatFullDate(fromDate) });
+  const unchangedMessage = isMonthly ? monthlyNotice : t('prices.repricing.nothingToUpdate');
   const isUndated = oldPricePaise !== undefined;
   const title = isUndated
     ? t('catalogue.wrongPrice', { price: formatRupees(oldPricePaise) })
@@ -45,7 +48,7 @@ function RepricingSheet({
       message={
         canUpdate
           ? t('prices.repricing.message', { date: formatFullDate(fromDate) })
-          : t('prices.repricing.nothingToUpdate')
+          : unchangedMessage
       }
       options={
         isUndated && canUpdate
@@ -64,6 +67,7 @@ function RepricingSheet({
           />
         </Column>
       )}
+      {isMonthly && canUpdate && <InlineNotice tone="info" message={monthlyNotice} />}
       {isPartial && <InlineNotice tone="info" message={t('prices.repricing.partialCount')} />}
       {lockedDeliveryCount > 0 && (
         <InlineNotice

@@ -1,8 +1,10 @@
 import { amountPaiseField, dateField, signedAmountPaiseField } from '@domain/fields';
+import { getDefaultDailyPricePaise } from '@domain/priceEdits';
 import {
   buildWeekdayAmounts,
   findListVersion,
   findPriceVersion,
+  followsDailyListPrice,
   listWeekdayOverrides,
   type PriceIndex,
   type PriceQuery,
@@ -17,14 +19,22 @@ export type PriceKind = (typeof PRICE_KINDS)[number];
 export const priceFormSchema = z
   .object({
     kind: z.enum(PRICE_KINDS),
-    /** The price, or its distance from the list price. */
-    amountPaise: amountPaiseField,
+    /** The daily price, or its distance from the list price. Optional beside a monthly rate. */
+    amountPaise: amountPaiseField.nullable(),
+    /** The monthly rate, or its distance from the list's. */
+    monthlyPaise: amountPaiseField.nullable(),
     /** A null weekday takes `amountPaise`. */
     weekdayOverrides: z.array(signedAmountPaiseField.nullable()),
     effectiveFrom: dateField,
     movesCustomerPrices: z.boolean(),
     carriesWeekdayPrices: z.boolean(),
   })
+  .refine(
+    ({ amountPaise, monthlyPaise, weekdayOverrides }) =>
+      amountPaise !== null ||
+      (monthlyPaise !== null && weekdayOverrides.every((override) => override === null)),
+    { path: ['amountPaise'], error: 'REQUIRED' },
+  )
   .superRefine(({ kind, weekdayOverrides }, context) => {
     const weekday = weekdayOverrides.findIndex((override) => override !== null && override < 0);
     if (kind !== 'fixed' || weekday < 0) return;
@@ -33,11 +43,32 @@ export const priceFormSchema = z
   });
 export type PriceFormValues = z.infer<typeof priceFormSchema>;
 
-type AmountValues = Pick<PriceFormValues, 'kind' | 'amountPaise' | 'weekdayOverrides'>;
+type AmountValues = Pick<
+  PriceFormValues,
+  'kind' | 'amountPaise' | 'monthlyPaise' | 'weekdayOverrides'
+>;
 
 export function getPriceKind(discountPaise: number | null): PriceKind {
   if (discountPaise === null) return 'fixed';
   return discountPaise < 0 ? 'above' : 'below';
+}
+
+/** Whether the daily price is the one that a blank field gives beside a monthly rate. */
+function hasDefaultDailyPrice(price: PriceVersion): boolean {
+  if (price.monthlyPricePaise === null) return false;
+  if (price.customerId !== null) return followsDailyListPrice(price);
+  return (
+    !price.weekdayPricesPaise &&
+    price.pricePaise === getDefaultDailyPricePaise(price.monthlyPricePaise)
+  );
+}
+
+/** Null unless the customer's price and the list price are both monthly. */
+function getMonthlyDiscountPaise(price?: PriceVersion, list?: PriceVersion): number | null {
+  if (!price || !list) return null;
+  if (price.monthlyDiscountPaise !== null) return price.monthlyDiscountPaise;
+  if (price.monthlyPricePaise === null || list.monthlyPricePaise === null) return null;
+  return list.monthlyPricePaise - price.monthlyPricePaise;
 }
 
 /** Describes the price in force, as it is stored or as `requestedKind`. */
@@ -48,17 +79,27 @@ export function getAmountValues(
 ): AmountValues {
   const price = findPriceVersion(prices, query);
   const pricePaise = price?.pricePaise ?? 0;
-  const kind = requestedKind ?? getPriceKind(price?.discountPaise ?? null);
+  const monthlyPaise = price?.monthlyPricePaise ?? null;
+  const hasFixedRate = monthlyPaise !== null && price?.monthlyDiscountPaise === null;
+  const kind =
+    requestedKind ??
+    getPriceKind(
+      hasFixedRate ? null : price?.monthlyDiscountPaise || (price?.discountPaise ?? null),
+    );
   if (kind === 'fixed') {
     const weekdayOverrides = listWeekdayOverrides(pricePaise, price?.weekdayPricesPaise);
-    return { kind, amountPaise: pricePaise, weekdayOverrides };
+    const amountPaise = price && hasDefaultDailyPrice(price) ? null : pricePaise;
+    return { kind, amountPaise, monthlyPaise, weekdayOverrides };
   }
   const sign = kind === 'below' ? 1 : -1;
-  const listPricePaise = findListVersion(prices, query.productId, query.date)?.pricePaise ?? 0;
+  const list = findListVersion(prices, query.productId, query.date);
+  const monthlyDiscountPaise = getMonthlyDiscountPaise(price, list);
+  const listPricePaise = list?.pricePaise ?? 0;
   const discountPaise = price?.discountPaise ?? listPricePaise - pricePaise;
   return {
     kind,
     amountPaise: Math.max(0, sign * discountPaise),
+    monthlyPaise: monthlyDiscountPaise && Math.max(0, sign * monthlyDiscountPaise),
     weekdayOverrides: listWeekdayOverrides(discountPaise, price?.weekdayDiscountsPaise).map(
       (override) => override && sign * override,
     ),
@@ -68,13 +109,21 @@ export function getAmountValues(
 export function toPriceFields({
   kind,
   amountPaise,
+  monthlyPaise,
   weekdayOverrides,
 }: AmountValues): Partial<PriceVersion> {
-  const weekdayAmounts = buildWeekdayAmounts(amountPaise, weekdayOverrides);
-  if (kind === 'fixed') return { pricePaise: amountPaise, weekdayPricesPaise: weekdayAmounts };
+  const weekdayAmounts =
+    amountPaise === null ? null : buildWeekdayAmounts(amountPaise, weekdayOverrides);
+  if (kind === 'fixed')
+    return {
+      pricePaise: amountPaise,
+      weekdayPricesPaise: weekdayAmounts,
+      monthlyPricePaise: monthlyPaise,
+    };
   const sign = kind === 'below' ? 1 : -1;
   return {
-    discountPaise: sign * amountPaise,
+    discountPaise: amountPaise && sign * amountPaise,
     weekdayDiscountsPaise: weekdayAmounts?.map((amount) => sign * amount),
+    monthlyDiscountPaise: monthlyPaise && sign * monthlyPaise,
   };
 }

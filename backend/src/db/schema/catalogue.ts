@@ -79,6 +79,8 @@ export const priceVersions = pgTable(
     weekdayPricesPaise: integer().array(),
     discountPaise: integer(),
     weekdayDiscountsPaise: integer().array(),
+    monthlyPricePaise: integer(),
+    monthlyDiscountPaise: integer(),
   },
   (table) => [
     referenceWithinBusiness(
@@ -92,6 +94,14 @@ export const priceVersions = pgTable(
       customers,
     ),
     index('price_versions_customer_index').on(table.businessId, table.customerId),
+    index('price_versions_product_index').on(
+      table.productId,
+      table.customerId,
+      table.effectiveFrom,
+    ),
+    index('price_versions_monthly_index')
+      .on(table.businessId)
+      .where(sql`${table.monthlyPricePaise} is not null`),
     index('price_versions_sync_index').on(table.businessId, table.syncVersion, table.id),
     check(
       'price_versions_list_price_required',
@@ -100,6 +110,10 @@ export const priceVersions = pgTable(
     check(
       'price_versions_fixed_or_discount',
       sql`${table.pricePaise} is null or ${table.discountPaise} is null`,
+    ),
+    check(
+      'price_versions_monthly_fixed_or_discount',
+      sql`${table.monthlyPricePaise} is null or ${table.monthlyDiscountPaise} is null`,
     ),
   ],
 );

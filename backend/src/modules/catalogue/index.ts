@@ -1,3 +1,10 @@
+export {
+  buildMonthlyPeriods,
+  FIRST_TRACKED_DATE,
+  isSubscribedOn,
+  selectMonthlyRateMonths,
+  selectTermOn,
+} from './monthlyRateQuery.ts';
 export { insertPriceChange, loadPriceHistory, loadPriceIndex } from './priceRepository.ts';
 export { stockEndpoints } from './stockRoutes.ts';
 export { raiseLowStockAlerts } from './stockService.ts';

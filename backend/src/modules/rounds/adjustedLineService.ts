@@ -6,10 +6,12 @@ import { createPendingLine } from '../../domain/deliveryLines.ts';
 import { getReturnedCount } from '../../domain/exchanges.ts';
 import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
 import { calculateLineAmountPaise } from '../../domain/money.ts';
+import { getChargedQuantity } from '../../domain/monthlyRates.ts';
 import { resolveMarkPricePaise } from '../../domain/repricing.ts';
 import { loadPriceHistory } from '../catalogue/index.ts';
 import {
   findActiveAdjustments,
+  findCoveredQuantities,
   insertAdjustment,
   insertDeliveryAdjustment,
   resyncAdjustedLine,
@@ -30,7 +32,7 @@ export type LineKey = Pick<
 };
 
 /** A delivery as its adjustments have left it, with the price that a further one would use. */
-export type AdjustedLine = Delivery & { unitPricePaise: number };
+export type AdjustedLine = Delivery & Pick<AdjustmentPreview, 'unitPricePaise' | 'coveredQty'>;
 
 function applyAdjustment(line: Delivery, adjustment: DeliveryAdjustment): Delivery {
   const { customerId, productId, date, deliveredQty, unitPricePaise, markedAt } = adjustment;
@@ -51,7 +53,7 @@ function applyAdjustment(line: Delivery, adjustment: DeliveryAdjustment): Delive
   };
 }
 
-/** Loads what `keys` need in three queries, and returns a lookup for any one of them. */
+/** Loads what `keys` need in four queries, and returns a lookup for any one of them. */
 export async function loadAdjustedLines(
   context: ReadContext,
   keys: readonly LineKey[],
@@ -60,6 +62,7 @@ export async function loadAdjustedLines(
   const storedById = indexById(await findDeliveries(context, ids));
   const adjustments = await findActiveAdjustments(context, ids);
   const latestByDeliveryId = new Map(adjustments.map((row) => [row.deliveryId, row]));
+  const coveredQuantities = await findCoveredQuantities(context, keys);
   const history = await loadPriceHistory(
     context,
     keys.map((key) => key.customerId),
@@ -75,6 +78,7 @@ export async function loadAdjustedLines(
     return {
       ...line,
       salePricePaise,
+      coveredQty: coveredQuantities.get(key.id) ?? 0,
       unitPricePaise:
         line.unitPricePaise ??
         salePricePaise ??
@@ -88,11 +92,12 @@ export async function loadAdjustedLines(
 export function calculateCorrectionPaise({
   previousQty,
   deliveredQty,
+  coveredQty,
   unitPricePaise,
 }: Omit<AdjustmentPreview, 'amountPaise'>): number {
   return (
-    calculateLineAmountPaise(deliveredQty, unitPricePaise) -
-    calculateLineAmountPaise(previousQty, unitPricePaise)
+    calculateLineAmountPaise(getChargedQuantity(deliveredQty, coveredQty), unitPricePaise) -
+    calculateLineAmountPaise(getChargedQuantity(previousQty, coveredQty), unitPricePaise)
   );
 }
 
@@ -100,6 +105,7 @@ export function previewCorrection(line: AdjustedLine, deliveredQty: number): Adj
   const change = {
     previousQty: line.deliveredQty,
     deliveredQty,
+    coveredQty: line.coveredQty,
     unitPricePaise: line.unitPricePaise,
   };
   return { ...change, amountPaise: calculateCorrectionPaise(change) };

@@ -1,4 +1,14 @@
-import { and, between, eq, getTableColumns, isNull, not, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  getTableColumns,
+  isNull,
+  not,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/bulk.ts';
 import type { MemberWriteContext, ReadContext, WriteContext } from '../../db/contexts.ts';
@@ -14,7 +24,10 @@ import { HttpError } from '../../domain/httpError.ts';
 import type { Adjustment } from './adjustmentSchemas.ts';
 
 export type DeliveryAdjustment = typeof deliveryAdjustments.$inferSelect &
-  Pick<Adjustment, 'customerId' | 'amountPaise' | 'note'> & { createdBy: string };
+  Pick<Adjustment, 'customerId' | 'amountPaise' | 'note'> & {
+    createdBy: string;
+    coveredQty: number;
+  };
 
 /** Not filtered by business, so that the caller can refuse an id that another business uses. */
 export async function findAdjustment(
@@ -59,6 +72,37 @@ export async function resyncAdjustedLine(
     throw new HttpError(409, 'ID_CONFLICT', `delivery id ${id} is already in use`);
 }
 
+/** What a monthly rate covered of a line, on the latest final or void invoice for its date. */
+function selectCoveredQty(
+  line: Record<'customerId' | 'subscriptionId' | 'date', SQLWrapper>,
+): SQL<number> {
+  return sql`coalesce((
+    select jsonb_path_query_first(lines::jsonb,
+      '$[*].monthly.periods[*] ? (@.subscriptionId == $id && @.fromDate <= $date && $date <= @.toDate).qty',
+      jsonb_build_object('id', ${line.subscriptionId}, 'date', ${line.date}))::numeric
+    from invoices
+    where invoices.customer_id = ${line.customerId} and invoices.status <> 'draft'
+      and ${line.date} between period_start_date and period_end_date
+    order by sequence_no desc limit 1), 0)`;
+}
+
+/** By delivery id, the quantity that a billed monthly rate covers. */
+export async function findCoveredQuantities(
+  { transaction }: ReadContext,
+  lines: readonly Pick<Delivery, 'id' | 'customerId' | 'subscriptionId' | 'date'>[],
+): Promise<Map<string, number>> {
+  const columns = {
+    customerId: sql`line."customerId"`,
+    subscriptionId: sql`line."subscriptionId"`,
+    date: sql`line.date`,
+  };
+  const { rows } = await transaction.execute<{ id: string; qty: number }>(sql`
+    select id, ${selectCoveredQty(columns)} as qty
+    from json_to_recordset(${JSON.stringify(lines, ['id', ...Object.keys(columns)])}::json)
+      as line (id uuid, "customerId" uuid, "subscriptionId" uuid, date date)`);
+  return new Map(rows.map(({ id, qty }) => [id, qty]));
+}
+
 function selectActiveAdjustments(
   { transaction, businessId }: ReadContext,
   condition: SQL | undefined,
@@ -70,6 +114,11 @@ function selectActiveAdjustments(
       amountPaise: adjustments.amountPaise,
       note: adjustments.note,
       createdBy: adjustments.createdBy,
+      coveredQty: selectCoveredQty({
+        customerId: adjustments.customerId,
+        subscriptionId: sql`(select subscription_id from deliveries where id = ${deliveryAdjustments.deliveryId})`,
+        date: deliveryAdjustments.date,
+      }),
     })
     .from(deliveryAdjustments)
     .innerJoin(adjustments, eq(adjustments.id, deliveryAdjustments.id))

@@ -30,6 +30,7 @@ export const adjustmentPreviewSchema = z
     billedQty: z.number(),
     previousQty: z.number().describe('The billed quantity, with earlier adjustments.'),
     deliveredQty: z.number(),
+    coveredQty: z.number().describe("The quantity that the bill's monthly rate covers."),
     unitPricePaise: z.int(),
     amountPaise: z.int().describe("Positive raises the customer's dues."),
   })

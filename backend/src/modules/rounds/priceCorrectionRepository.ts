@@ -5,6 +5,7 @@ import type { OpenDateRange } from '../../domain/dates.ts';
 import type { MispricedGroup, PriceGroup } from '../../domain/repricing.ts';
 import { matchesCustomerFilter } from '../customers/index.ts';
 import { isDeliveryLocked } from './deliveryRepository.ts';
+import { isSubscribedOn, selectTermOn } from '../catalogue/index.ts';
 
 interface DeliverySelection extends OpenDateRange {
   productId: string;
@@ -40,17 +41,26 @@ function buildGroupCustomerId(
     then deliveries.customer_id end`;
 }
 
+const EXTRA_QTY = sql`greatest(0, deliveries.delivered_qty - coalesce((
+  select ${selectTermOn('quantity', sql`deliveries.date`)} from subscriptions
+  where id = deliveries.subscription_id and ${isSubscribedOn(sql`deliveries.date`)}), 0))`;
+
+/** `extras` costs lookups for each delivery, so it is 0 without `countsExtras`. */
 export async function selectPriceGroups(
   context: MemberReadContext,
   selection: DeliverySelection,
+  countsExtras = false,
 ): Promise<PriceGroup[]> {
   const { rows } = await context.transaction.execute<PriceGroup>(sql`
     select ${buildGroupCustomerId(context.businessId, selection)} as "customerId",
       deliveries.date, deliveries.unit_price_paise as "unitPricePaise",
       ${isDeliveryLocked} as "isLocked",
       count(*) filter (where deliveries.delivered_qty > 0) as "deliveryCount",
-      sum(deliveries.delivered_qty) as qty
-    from deliveries, customers
+      sum(deliveries.delivered_qty) as qty,
+      json_build_object('deliveryCount', count(*) filter (where extra.qty > 0), 'qty', sum(extra.qty))
+        as extras
+    from deliveries, customers,
+      lateral (select case when ${countsExtras} then ${EXTRA_QTY} else 0 end as qty) as extra
     where ${isSelected(context, selection)}
     group by "customerId", date, "unitPricePaise", "isLocked"`);
   return rows;

@@ -27,7 +27,9 @@ async function findMispricedGroups(
   await requireRow(context, products, productId);
   if (customerId) await requireCustomerInScope(context, customerId);
 
-  const groups = await selectPriceGroups(context, request);
+  const versions = await createRowSource(context).listRows('priceVersions', { productId });
+  const countsExtras = [...versions, price].some((row) => row && row.monthlyPricePaise !== null);
+  const groups = await selectPriceGroups(context, request, countsExtras);
   if (price) {
     requireUnchangedFields({ productId, customerId }, price, ['productId', 'customerId']);
     const rows = await loadPriceRows(createRowSource(context), price);

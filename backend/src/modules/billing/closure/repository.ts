@@ -1,7 +1,9 @@
-import { and, desc, eq } from 'drizzle-orm';
-
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { ReadContext, WriteContext } from '../../../db/contexts.ts';
 import { accountClosures } from '../../../db/schema/index.ts';
+import { addDays, getEarlierDate, getMonthEndDate } from '../../../domain/dates.ts';
+import { buildMonthlyPeriods } from '../../catalogue/index.ts';
+import { buildInvoiceCalculation } from '../invoices/calculationQuery.ts';
 import type { ClosureResult } from './schemas.ts';
 
 export type ClosureRecord = typeof accountClosures.$inferSelect;
@@ -38,4 +40,52 @@ export async function insertClosure(
   closure: ClosureResult & { id: string; customerId: string },
 ): Promise<void> {
   await transaction.insert(accountClosures).values({ ...closure, businessId, createdAt: now });
+}
+
+/** Closing ends a row of `subscriptions` yesterday, or today if today's delivery was made. */
+function buildClosingDate(today: string): SQL {
+  return sql`coalesce(
+    (select date from deliveries
+      where customer_id = subscriptions.customer_id and date = ${today}
+        and subscription_id = subscriptions.id and delivered_qty > 0),
+    ${addDays(today, -1)})`;
+}
+
+/** The subtotal of the invoice for `month` that closing the account now would issue. */
+export async function sumClosingPaise(
+  context: ReadContext,
+  customerId: string,
+  month: string,
+): Promise<number> {
+  const { transaction, today } = context;
+  const calculation = buildInvoiceCalculation(
+    context,
+    { month, customerIds: [customerId] },
+    {
+      periodEndDate: sql`${getEarlierDate(getMonthEndDate(month), today)}::date`,
+      lastMonthlyDate: buildClosingDate(today),
+    },
+  );
+  const { rows } = await transaction.execute<{ subtotalPaise: number }>(
+    sql`select subtotal_paise as "subtotalPaise" from (${calculation}) as calculated`,
+  );
+  return rows[0]?.subtotalPaise ?? 0;
+}
+
+/** By subscription id, the last day at a monthly rate that closing the account now leaves. */
+export async function findLastMonthlyDates(
+  { transaction, businessId, today }: ReadContext,
+  customerId: string,
+): Promise<Map<string, string>> {
+  const periods = buildMonthlyPeriods({
+    fromDate: sql`'-infinity'::date`,
+    toDate: sql`${today}::date`,
+    lastDate: buildClosingDate(today),
+  });
+  const { rows } = await transaction.execute<{ id: string; date: string }>(sql`
+    select subscription_id as id, max(to_date) as date
+    from customers, lateral (${periods}) as periods
+    where customers.business_id = ${businessId} and customers.id = ${customerId}
+    group by subscription_id`);
+  return new Map(rows.map(({ id, date }) => [id, date]));
 }

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { isRepeatedWrite } from '../../../db/businessRows.ts';
 import type { MemberReadContext, MemberWriteContext } from '../../../db/contexts.ts';
+import { saveChanges } from '../../../db/saveChanges.ts';
+import { createPatchEffect } from '../../../domain/changes.ts';
 import { sumBy } from '../../../domain/collections.ts';
 import { isDateLocked } from '../../../domain/customer.ts';
 import { getMonth, getMonthEndDate } from '../../../domain/dates.ts';
@@ -18,12 +20,14 @@ import {
 } from '../../rounds/index.ts';
 import { finalizeInvoices, generateInvoices } from '../invoices/monthCloseService.ts';
 import { selectInvoiceIds } from '../invoices/readRepository.ts';
+import { countUnmarkedStopsByDate, listDeliveryMonths } from '../invoices/summaryRepository.ts';
 import {
-  countUnmarkedStopsByDate,
-  listDeliveryMonths,
-  sumUnbilledPaise,
-} from '../invoices/summaryRepository.ts';
-import { findClosure, findLastClosure, insertClosure } from './repository.ts';
+  findClosure,
+  findLastClosure,
+  findLastMonthlyDates,
+  insertClosure,
+  sumClosingPaise,
+} from './repository.ts';
 import {
   closureResultSchema,
   type ClosurePreview,
@@ -39,7 +43,7 @@ export async function previewClosure(
     await requireCustomerInScope(context, customerId);
   let unbilledPaise = 0;
   for (const month of await listOpenMonths(context, customerId)) {
-    unbilledPaise += await sumUnbilledPaise(context, customerId, month);
+    unbilledPaise += await sumClosingPaise(context, customerId, month);
   }
   const unmarkedDates = await countUnmarkedStopsByDate(context, { customerId }, context.today);
   const unmarkedStopCount = sumBy(unmarkedDates, (day) => day.stopCount);
@@ -105,6 +109,20 @@ async function skipUnmarkedStops(context: MemberWriteContext, customerId: string
   await skipPendingLines(context, await requireCustomerInScope(context, customerId), firstDay.date);
 }
 
+/** A monthly rate follows its subscription's dates, so those keep every day that it bills. */
+async function stopDeliveries(context: MemberWriteContext, customerId: string): Promise<void> {
+  const lastMonthlyDates = await findLastMonthlyDates(context, customerId);
+  await applyWrite(context, 'customer', { id: customerId, active: false });
+  await saveChanges(
+    context,
+    [...lastMonthlyDates]
+      .filter(([, date]) => date === context.today)
+      .map(([id, endDate]) => createPatchEffect('subscriptions', id, { endDate })),
+  );
+  await skipUnmarkedStops(context, customerId);
+  await closeSubscriptions(context, customerId, [...lastMonthlyDates.keys()]);
+}
+
 async function recordSettlement(
   context: MemberWriteContext,
   customerId: string,
@@ -152,9 +170,7 @@ export async function closeAccount(
   const containerChargePaise = sumBy(request.containers, (counts) => counts.chargePaise);
   const duePaise = balancePaise + unbilledPaise + containerChargePaise;
   const settlement = settleDeposit(duePaise, depositPaise, request.depositAction);
-  await applyWrite(context, 'customer', { id: customerId, active: false });
-  await skipUnmarkedStops(context, customerId);
-  await closeSubscriptions(context, customerId);
+  await stopDeliveries(context, customerId);
   await settleContainers(context, customerId, request.containers);
   await recordSettlement(context, customerId, settlement);
   // Billing comes last, so that the final invoice's total is what is left to collect.

@@ -10,9 +10,13 @@ import {
   STOP_ORDER,
 } from './expressions.ts';
 import type { BillingSelection } from './schemas.ts';
+import { hasMonthlyRates } from '../../../db/monthlyRates.ts';
+import { buildMonthlyPeriods } from '../../catalogue/index.ts';
 
 export interface CalculationOptions {
   periodEndDate?: SQL;
+  /** The last date on which a row of `subscriptions` pays a monthly rate, if before the period's end. */
+  lastMonthlyDate?: SQL;
   /** Selects only the customers who have a draft for the month. */
   requiresDraft?: boolean;
 }
@@ -27,16 +31,30 @@ export function buildGstRatePercent(productId: SQL, date: SQL): SQL {
     from products where id = ${productId})`;
 }
 
+/** The `with` clause that the line amounts read. It starts on the 1st, for the rounding. */
+export function defineMonthlyPeriods(businessId: string, lastDate?: SQL): SQL {
+  const periods = buildMonthlyPeriods({
+    fromDate: sql`date_trunc('month', period_start_date::timestamp)::date`,
+    toDate: sql`period_end_date`,
+    splitDate: sql`period_start_date`,
+    lastDate,
+  });
+  return sql`with monthly_periods as materialized (
+    select * from (${periods}) as periods where ${hasMonthlyRates(businessId)})`;
+}
+
 /**
- * One row per product, price and GST rate. Deliveries are first summed between the dates on which
- * any rate changed, so a rate is not looked up for each of them. `dated_rate` is null if no rate has
- * changed since `fromDate`. `round` on numeric equals `calculateLineAmountPaise`.
+ * One row per product, daily price and GST rate, without what monthly rates cover. Deliveries are
+ * first summed between the dates on which any GST rate changed, so a rate is not looked up for each
+ * of them. `dated_rate` is null if no rate has changed since `fromDate`. `round` on numeric equals
+ * `calculateLineAmountPaise`.
  */
 export function buildLineAmounts(businessId: string, fromDate = '-infinity'): SQL {
   const rateChangeDates = sql`array(
     select distinct "beforeDate"
     from products, jsonb_to_recordset(earlier_gst_rates) as rate ("beforeDate" date)
     where business_id = ${businessId} and "beforeDate" > ${fromDate} order by 1)`;
+  // Subtracting the covered quantities leaves the first branch an index-only scan.
   return sql`
     select product_id, unit_price_paise, min(first_date) as first_date, sum(qty) as qty,
       case when cardinality(${rateChangeDates}) > 0
@@ -46,20 +64,65 @@ export function buildLineAmounts(businessId: string, fromDate = '-infinity'): SQ
       select product_id, unit_price_paise, min(date) as first_date, sum(delivered_qty) as qty
       from deliveries
       where ${isBillable(sql`period_start_date`, sql`period_end_date`)}
-      group by unit_price_paise, product_id, width_bucket(date, ${rateChangeDates})) as period
-    group by unit_price_paise, product_id, dated_rate`;
+      group by unit_price_paise, product_id, width_bucket(date, ${rateChangeDates})
+      union all
+      select covered.*
+      from monthly_periods as rated, lateral (
+        select product_id, unit_price_paise, min(date), -sum(least(delivered_qty, rated.quantity))
+        from deliveries
+        where ${isBillable(sql`rated.from_date`, sql`rated.to_date`)}
+          and subscription_id = rated.subscription_id
+        group by unit_price_paise, product_id) as covered
+      where rated.from_date >= period_start_date) as period
+    group by unit_price_paise, product_id, dated_rate
+    having sum(qty) > 0`;
 }
 
 /**
- * One row, or none for a customer without deliveries, who therefore gets no invoice. `limit 1`
+ * One row per product, monthly rate, quantity and GST rate, with the columns of `buildLineAmounts`
+ * and `monthly`. It rounds as `calculateUnbilledMonthlyPaise` does.
+ */
+export function buildMonthlyLineAmounts(): SQL {
+  const isUnbilled = sql`from_date >= period_start_date`;
+  const monthDayCount = sql`extract(day from
+    date_trunc('month', period_start_date::timestamp) + interval '1 month - 1 day')::integer`;
+  const roundAmount = (condition: SQL): SQL =>
+    sql`round(monthly_price_paise * coalesce(sum(unit_days) filter (where ${condition}), 0) / ${monthDayCount})`;
+  return sql`
+    select product_id, monthly_price_paise, min(from_date) filter (where ${isUnbilled}), day_qty, dated_rate,
+      (${roundAmount(sql`true`)} - ${roundAmount(sql`not ${isUnbilled}`)})::bigint as amount_paise,
+      json_build_object('monthDayCount', ${monthDayCount},
+        'dayCount', (sum(unit_days) filter (where ${isUnbilled}) / day_qty)::integer,
+        'periods', json_agg(
+          json_build_object('subscriptionId', subscription_id, 'fromDate', from_date, 'toDate', to_date,
+            'qty', quantity)
+          order by from_date, subscription_id) filter (where ${isUnbilled})) as monthly
+    from (
+      select *, quantity * (to_date - from_date + 1) as unit_days,
+        sum(quantity) over (partition by product_id, from_date) as day_qty,
+        ${buildGstRatePercent(sql`rated.product_id`, sql`rated.from_date`)} as dated_rate
+      from monthly_periods as rated) as period
+    group by product_id, monthly_price_paise, day_qty, dated_rate
+    having bool_or(${isUnbilled})`;
+}
+
+/**
+ * One row, or none for a customer without a line, who therefore gets no invoice. `limit 1`
  * makes the product a key lookup; a plain join builds a hash table for every customer.
  */
-function buildCustomerLines(businessId: string, month: string): SQL {
+function buildCustomerLines(businessId: string, month: string, lastMonthlyDate?: SQL): SQL {
   return sql`
+    ${defineMonthlyPeriods(businessId, lastMonthlyDate)}
     select sum(line.amount_paise) as amount_paise,
-      json_agg(printed order by printed.name, line.product_id, line.first_date, line.unit_price_paise)
+      json_agg(
+        case when monthly is null then to_json(printed)
+          else (to_jsonb(printed) || jsonb_build_object('monthly', monthly))::json end
+        order by printed.name, line.product_id, monthly is null, line.first_date, line.unit_price_paise)
         as lines
-    from (${buildLineAmounts(businessId, getMonthStartDate(month))}) as line
+    from (
+      select *, null as monthly from (${buildLineAmounts(businessId, getMonthStartDate(month))}) as daily
+      union all
+      select * from (${buildMonthlyLineAmounts()}) as rated where ${hasMonthlyRates(businessId)}) as line
     cross join lateral (
       select id as "productId", name, unit, pack_size as "packSize", hsn_code as "hsnCode",
         coalesce(line.dated_rate, gst_rate_percent) as "gstRatePercent", line.qty,
@@ -83,7 +146,7 @@ function hasDraft(businessId: string, month: string): SQL {
 }
 
 /**
- * Selects the next invoice of each customer who has unbilled deliveries in the month. It stays in
+ * Selects the next invoice of each customer who has something to bill in the month. It stays in
  * SQL so that a month close neither moves its rows through Node nor blocks the event loop. Each
  * customer's deliveries are one index range, so the plan does not depend on fresh statistics.
  */
@@ -92,6 +155,7 @@ export function buildInvoiceCalculation(
   { month, customerIds }: BillingSelection,
   {
     periodEndDate = buildPeriodEndDate(month, today),
+    lastMonthlyDate,
     requiresDraft = false,
   }: CalculationOptions = {},
 ): SQL {
@@ -119,5 +183,5 @@ export function buildInvoiceCalculation(
       billed.amount_paise + ${deliveryChargePaise} as subtotal_paise,
       balance_paise as previous_due_paise, deposit_paise, bottle_count, can_count, crate_count
     from (${selectedCustomers}) as customers
-    cross join lateral (${buildCustomerLines(businessId, month)}) as billed`;
+    cross join lateral (${buildCustomerLines(businessId, month, lastMonthlyDate)}) as billed`;
 }

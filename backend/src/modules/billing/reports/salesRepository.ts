@@ -4,6 +4,7 @@ import type { ReadContext } from '../../../db/contexts.ts';
 import { getEarlierDate, getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
 import { selectRouteIdOn } from '../../customers/index.ts';
 import { buildInvoiceCalculation } from '../invoices/calculationQuery.ts';
+import { buildMonthlyDays } from '../invoices/monthlyLineQuery.ts';
 import type { MonthReport } from './schemas.ts';
 
 type Sales = MonthReport['sales'];
@@ -37,6 +38,8 @@ function buildRouteTransfers(context: ReadContext, month: string, lastRouteId: S
         where customer_id = customers.id and delivered_qty > 0 and ${isDateInMonth(sql`date`, month)}
         union all
         select date, product_id, null, amount_paise from corrections where customer_id = customers.id
+        union all
+        select date, product_id, null, difference_paise from monthly_days where customer_id = customers.id
       ) as dated,
       lateral (values (${selectRouteIdOn(sql`dated.date`)}, 1), (${lastRouteId}, -1)) as transfer (route_id, sign)
     where customers.business_id = ${context.businessId}
@@ -58,9 +61,15 @@ export async function sumSales(context: ReadContext, month: string): Promise<Sal
       from (${buildInvoiceCalculation(context, { month }, { periodEndDate })}) as unbilled
     ), corrections as (
       ${buildCorrections(context, month)}
+    ), monthly_days as (
+      ${buildMonthlyDays(context, month)}
     ), sales as (
-      select customer_id, "productId" as product_id, qty, "amountPaise" as amount_paise
-      from bills, json_to_recordset(lines) as line ("productId" uuid, qty numeric, "amountPaise" bigint)
+      select customer_id, "productId" as product_id, case when monthly is null then qty else 0 end as qty,
+        "amountPaise" as amount_paise
+      from bills,
+        json_to_recordset(lines) as line ("productId" uuid, qty numeric, "amountPaise" bigint, monthly json)
+      union all
+      select customer_id, product_id, sum(covered_qty), 0 from monthly_days group by customer_id, product_id
       union all
       select customer_id, product_id, qty, amount_paise from corrections
     ), by_product as (
@@ -104,6 +113,8 @@ export async function sumUnroundedSalesByDate(
         and ${isDateInMonth(sql`date`, month)}
       union all
       select date, amount_paise from (${buildCorrections(context, month)}) as corrections
+      union all
+      select date, difference_paise from (${buildMonthlyDays(context, month)}) as monthly_days
     ) as sales
     group by date`);
   return new Map(rows.map((row) => [row.date, row.amountPaise]));

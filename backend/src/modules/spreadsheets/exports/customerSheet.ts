@@ -52,8 +52,8 @@ interface CellContext {
   pricesByCustomerId: ReadonlyMap<string | null, readonly PriceVersion[]>;
 }
 
-/** Other columns hold these: one for each container type, the building and the opening due. */
-const OMITTED_FIELDS: readonly ImportField[] = ['containers', 'wing', 'advance'];
+/** Other columns hold these: one for each container type, the building, the opening due and the prices. */
+const OMITTED_FIELDS: readonly ImportField[] = ['containers', 'wing', 'advance', 'monthlyPrice'];
 const FIELDS = IMPORT_FIELDS.customers.filter((field) => !OMITTED_FIELDS.includes(field));
 
 function buildIdentityCells(customer: CustomerRecord, customerIndex: number): ImportableRow {

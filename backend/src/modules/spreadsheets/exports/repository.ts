@@ -1,12 +1,19 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { ReadContext } from '../../../db/contexts.ts';
 import { customers, routes } from '../../../db/schema/index.ts';
+import { getEarlierDate, getMonth } from '../../../domain/dates.ts';
 import type { Delivery } from '../../../domain/delivery.ts';
 import type { InvoiceBuyer, InvoiceLine, InvoiceSeller } from '../../../domain/invoiceSnapshot.ts';
 import type { LedgerReason } from '../../../domain/ledgerEntry.ts';
 import type { Payment } from '../../../domain/payment.ts';
 import type { Packaging } from '../../../domain/quantities.ts';
-import { buildGstRatePercent, CUSTOMER_ADDRESS, STOP_ORDER } from '../../billing/index.ts';
+import {
+  buildGstRatePercent,
+  buildMonthlyLines,
+  CUSTOMER_ADDRESS,
+  STOP_ORDER,
+} from '../../billing/index.ts';
+import { selectMonthlyRateMonths } from '../../catalogue/index.ts';
 import { selectRouteIdOn } from '../../customers/index.ts';
 import { REVERSAL_DATE_QUERY } from '../../ledger/index.ts';
 import { isCorrected, isPendingLine, selectCorrections } from '../../rounds/index.ts';
@@ -25,13 +32,27 @@ export type DeliveryRecord = CustomerContact &
   Packaging &
   Pick<
     Delivery,
-    'date' | 'shift' | 'status' | 'expectedQty' | 'deliveredQty' | 'unitPricePaise' | 'corrections'
+    | 'subscriptionId'
+    | 'date'
+    | 'shift'
+    | 'status'
+    | 'expectedQty'
+    | 'deliveredQty'
+    | 'unitPricePaise'
+    | 'corrections'
   > & {
     routeName: string | null;
     productName: string;
     /** Shared by the deliveries that an invoice rounds together. Null if the amount is whole paise. */
     invoiceLineKey: string | null;
   };
+
+export type MonthlyLineRecord = CustomerContact & {
+  /** The line's last day. */
+  date: string;
+  routeName: string | null;
+  line: Required<InvoiceLine>;
+};
 
 export interface InvoiceRecord {
   number: string;
@@ -70,10 +91,10 @@ export interface LedgerRecord extends CustomerContact {
 
 const CONTACT_COLUMNS = sql`customers.name as "customerName", customers.phone, ${CUSTOMER_ADDRESS} as "addressLine"`;
 
-const INVOICE_LINE_KEY = sql`case when delivered_qty * unit_price_paise % 1 <> 0 then concat_ws(':',
+const INVOICE_LINE_KEY = sql`concat_ws(':',
   customer_id, product_id, unit_price_paise, to_char(date, 'YYYY-MM'),
   (select count(*) from unnest(locked_through_dates) as end_date where end_date < date),
-  ${buildGstRatePercent(sql`deliveries.product_id`, sql`deliveries.date`)}) end`;
+  ${buildGstRatePercent(sql`deliveries.product_id`, sql`deliveries.date`)})`;
 
 export function listCustomersInStopOrder({
   transaction,
@@ -87,15 +108,20 @@ export function listCustomersInStopOrder({
     .orderBy(STOP_ORDER);
 }
 
+/** With `hasMonthlyLines`, the part of a whole amount that is left to charge can be fractional. */
 export function streamDeliveries(
   context: ReadContext,
   { fromDate, toDate, maxRowCount }: ExportOptions,
+  hasMonthlyLines: boolean,
 ): AsyncGenerator<DeliveryRecord> {
   const selection = sql`
     select date, ${CONTACT_COLUMNS}, routes.name as "routeName", products.name as "productName",
+      subscription_id as "subscriptionId",
       unit, pack_size as "packSize", shift, status, expected_qty as "expectedQty",
       delivered_qty as "deliveredQty", unit_price_paise as "unitPricePaise",
-      ${selectCorrections()} as corrections, ${INVOICE_LINE_KEY} as "invoiceLineKey"
+      ${selectCorrections()} as corrections,
+      case when ${hasMonthlyLines} or delivered_qty * unit_price_paise % 1 <> 0
+        then ${INVOICE_LINE_KEY} end as "invoiceLineKey"
     from deliveries
     join customers on customers.id = deliveries.customer_id
     join products on products.id = deliveries.product_id
@@ -108,6 +134,39 @@ export function streamDeliveries(
     sql`date, ${STOP_ORDER}, shift desc, products.name`,
     maxRowCount,
   );
+}
+
+export async function listMonthlyLines(
+  context: ReadContext,
+  month: string,
+): Promise<MonthlyLineRecord[]> {
+  const { rows } = await context.transaction.execute<
+    MonthlyLineRecord & Record<string, unknown>
+  >(sql`
+    select last_day.date, ${CONTACT_COLUMNS}, routes.name as "routeName", line
+    from (${buildMonthlyLines(context, month)}) as billed
+    cross join lateral (select (line #>> '{monthly,periods,-1,toDate}')::date as date) as last_day
+    join customers on customers.id = billed.customer_id
+    left join routes on routes.id = ${selectRouteIdOn(sql`last_day.date`)}
+    order by last_day.date, ${STOP_ORDER}, line ->> 'name'`);
+  return rows;
+}
+
+/** The months of the range that can have a line at a monthly rate, oldest first. */
+export async function listRatedMonths(
+  { transaction, businessId, today }: ReadContext,
+  { fromDate, toDate }: ExportOptions,
+): Promise<string[]> {
+  const lastMonth = getMonth(getEarlierDate(toDate, today));
+  const { rows } = await transaction.execute<{ month: string }>(sql`
+    select month
+    from (
+      ${selectMonthlyRateMonths(businessId, lastMonth)}
+      union
+      select month from invoices where business_id = ${businessId}) as months
+    where month between ${getMonth(fromDate)} and ${lastMonth}
+    order by month`);
+  return rows.map((row) => row.month);
 }
 
 /** Omits drafts. */

@@ -3,10 +3,13 @@ import type { Customer } from '../../../domain/customer.ts';
 import { getEarlierDate, getLaterDate, isDateInRange } from '../../../domain/dates.ts';
 import type { ImportField } from '../../../domain/importFields.ts';
 import { formatRupees } from '../../../domain/money.ts';
+import { createPriceVersion } from '../../../domain/priceEdits.ts';
+import { buildPriceIndex, findPriceVersion } from '../../../domain/prices.ts';
 import type { Product } from '../../../domain/product.ts';
 import { toThousandths } from '../../../domain/quantities.ts';
 import type { Subscription } from '../../../domain/subscription.ts';
 import type { CustomerImport, TableSummary } from '../shared/schemas.ts';
+import { toPrice } from './cells/amounts.ts';
 import { LANGUAGE_WORDS } from './cells/vocabulary.ts';
 import type { PlannedCustomer } from './plans/planCustomer.ts';
 import type { CustomerPlan } from './plans/planCustomerFile.ts';
@@ -159,15 +162,26 @@ function listOwnPrices({
 }: CustomerPlan): CustomerSummary['ownPrices'] {
   const productsById = indexById(products);
   return [...customers, ...repairs].flatMap((planned) =>
-    planned.ownPrices.flatMap(({ productId, effectiveFrom, pricePaise, discountPaise }) => {
+    planned.ownPrices.flatMap((own) => {
+      const { productId, effectiveFrom } = own;
       const product = productsById.get(productId);
       if (!product || effectiveFrom > today) return [];
-      const listPricePaise = product.listPrice.pricePaise;
+      const list = createPriceVersion({
+        ...product.listPrice,
+        productId,
+        customerId: null,
+        effectiveFrom,
+      });
+      const price = toPrice(
+        findPriceVersion(buildPriceIndex([list, own]), { ...own, date: today }),
+      );
       return {
         customerName: 'stored' in planned ? planned.stored.name : planned.customer.name,
         product: toProductSummary(product),
-        pricePaise: pricePaise ?? Math.max(0, listPricePaise - (discountPaise ?? 0)),
-        listPricePaise,
+        pricePaise: price.pricePaise,
+        monthlyPricePaise: price.monthlyPricePaise,
+        listPricePaise: product.listPrice.pricePaise,
+        listMonthlyPricePaise: product.listPrice.monthlyPricePaise,
       };
     }),
   );

@@ -25,6 +25,8 @@ function summarizePlan({ changes, unchangedCount }: PriceListPlan): PriceListSum
       pricePaise: listPrice.pricePaise,
       weekdayPricesPaise: listPrice.weekdayPricesPaise,
       previousWeekdayPricesPaise: product.isNew ? null : product.listPrice.weekdayPricesPaise,
+      monthlyPricePaise: listPrice.monthlyPricePaise,
+      previousMonthlyPricePaise: product.isNew ? undefined : product.listPrice.monthlyPricePaise,
       previousPricePaise: product.isNew ? null : product.listPrice.pricePaise,
     })),
   };

@@ -3,6 +3,7 @@ import {
   listTaxableLines,
   type TaxBreakdown,
 } from '../../../../domain/gst.ts';
+import type { InvoiceLine } from '../../../../domain/invoiceSnapshot.ts';
 import { formatRupeesWithPaise } from '../../../../domain/money.ts';
 import { formatNumber, formatPackQuantity } from '../../../../domain/quantities.ts';
 import type { InvoiceDetail } from '../../invoices/schemas.ts';
@@ -25,6 +26,19 @@ function formatGstRate(gstRatePercent: number, labels: Labels): string {
   return gstRatePercent === 0 ? labels.exempt : `GST ${formatNumber(gstRatePercent)}%`;
 }
 
+/** At a monthly rate, "24 of 30 days", after the quantity if that is not 1. */
+export function formatLineQuantity(line: InvoiceLine, labels: Labels): string {
+  const quantity = formatPackQuantity(line.qty, line, (unit) => labels.units[unit]);
+  if (!line.monthly) return quantity;
+  const days = labels.formatDayCount(line.monthly.dayCount, line.monthly.monthDayCount);
+  return line.qty === 1 ? days : `${quantity}, ${days}`;
+}
+
+export function formatLineRate({ pricePaise, monthly }: InvoiceLine, labels: Labels): string {
+  const amount = formatRupeesWithPaise(pricePaise);
+  return monthly ? labels.formatMonthlyRate(amount) : amount;
+}
+
 function listItemRows(
   { lines, seller, deliveryChargePaise }: InvoiceDetail,
   labels: Labels,
@@ -37,8 +51,8 @@ function listItemRows(
     return {
       name: line.name,
       taxDetails: seller.gstin ? taxDetails.filter(Boolean).join(' · ') : null,
-      quantity: formatPackQuantity(line.qty, line, (unit) => labels.units[unit]),
-      rate: formatRupeesWithPaise(line.pricePaise),
+      quantity: formatLineQuantity(line, labels),
+      rate: formatLineRate(line, labels),
       amountPaise: line.amountPaise,
     };
   });
@@ -57,6 +71,7 @@ function listItemRows(
 
 export function buildItemSection(invoice: InvoiceDetail): Section {
   const labels = LABELS[invoice.language];
+  const hasMonthlyLine = invoice.lines.some((line) => line.monthly);
   const columns: TableColumn<ItemRow>[] = [
     {
       header: createText(labels.item, TEXT_STYLES.label),
@@ -66,8 +81,8 @@ export function buildItemSection(invoice: InvoiceDetail): Section {
           createOptionalText(row.taxDetails, TEXT_STYLES.caption),
         ]),
     },
-    createFigureColumn(labels.quantity, 90, (row) => row.quantity),
-    createFigureColumn(labels.rate, 66, (row) => row.rate),
+    createFigureColumn(labels.quantity, hasMonthlyLine ? 130 : 90, (row) => row.quantity),
+    createFigureColumn(labels.rate, hasMonthlyLine ? 90 : 66, (row) => row.rate),
     createFigureColumn(
       labels.amount,
       80,

@@ -5,8 +5,9 @@ import {
   type ImportField,
   type ImportKind,
 } from '../../../../domain/importFields.ts';
-import { BALANCE_QUALIFIERS, FILLER_WORDS, HEADER_SYNONYMS } from './headerSynonyms.ts';
 import { createLookup, createWordSet, splitWords } from '../../../../domain/matchKey.ts';
+import { isMonthWord } from './amounts.ts';
+import { BALANCE_QUALIFIERS, FILLER_WORDS, HEADER_SYNONYMS } from './headerSynonyms.ts';
 import { isMeasuredUnit } from './measures.ts';
 import { SHIFT_WORDS, UNIT_WORDS } from './vocabulary.ts';
 
@@ -63,12 +64,22 @@ function findKeywordField(keywords: readonly string[], kind: ImportKind): Import
     : findTitleField(keywords.join(' '), kind);
 }
 
+/** As in "Monthly price" or "Rate (per month)". */
+function namesMonthlyPrice(keywords: readonly string[]): boolean {
+  const otherWords = keywords.filter((word) => !isMonthWord(word));
+  return (
+    otherWords.length < keywords.length &&
+    findTitleField(otherWords.join(' '), 'customers') === 'ownPrice'
+  );
+}
+
 export function parseTitle(title: string, kind: ImportKind): ParsedTitle {
   const words = splitWords(title.slice(0, MAX_TITLE_LENGTH));
   // In "Toned 500 ml", the unit belongs to the pack and the column counts packs.
   const unit = /\d/.test(title) ? null : (words.map(UNIT_WORDS.parse).find(isMeasuredUnit) ?? null);
   const shift = words.map(SHIFT_WORDS.parse).find(Boolean) ?? null;
   const keywords = listKeywords(title);
+  if (namesMonthlyPrice(keywords)) return { field: 'monthlyPrice', unit, shift };
   const isQuantity = kind === 'customers' && keywords.length === 0 && Boolean(unit ?? shift);
   const field =
     findTitleField(title, kind) ?? (isQuantity ? 'quantity' : findKeywordField(keywords, kind));

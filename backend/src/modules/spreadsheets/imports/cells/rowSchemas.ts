@@ -5,7 +5,13 @@ import { checkDateRange } from '../../../../domain/fields.ts';
 import type { ImportField } from '../../../../domain/importFields.ts';
 import { parseDecimal } from '../../../../domain/typedInput.ts';
 import type { RowErrorCode } from '../../shared/schemas.ts';
-import { parseAmountCell, parseBalanceCell, parsePriceCell } from './amounts.ts';
+import {
+  addMonthlyPrice,
+  parseAmountCell,
+  parseBalanceCell,
+  parseMonthlyPriceCell,
+  parsePriceCell,
+} from './amounts.ts';
 import { parseDateCell } from './dates.ts';
 import { parsePackCell, parseQuantityCell } from './measures.ts';
 import {
@@ -59,6 +65,8 @@ const priceTermsSchema = z.object({
   weekdayPricesPaise: z.array(fields.amountPaiseField).nullish(),
   discountPaise: fields.signedAmountPaiseField.nullish(),
   weekdayDiscountsPaise: z.array(fields.signedAmountPaiseField).nullish(),
+  monthlyPricePaise: fields.amountPaiseField.nullish(),
+  monthlyDiscountPaise: fields.signedAmountPaiseField.nullish(),
 });
 
 function definePriceChangesCell(
@@ -74,6 +82,7 @@ const priceCell = defineCell(parsePriceCell, 'AMOUNT_INVALID').pipe(
   z.object({
     pricePaise: fields.amountPaiseField,
     weekdayPricesPaise: z.array(fields.amountPaiseField).nullable(),
+    monthlyPricePaise: fields.amountPaiseField.optional(),
   }),
 );
 
@@ -102,6 +111,7 @@ const productCells = {
   unit: packCell,
   listPrice: priceCell,
   listPriceChanges: definePriceChangesCell(parsePriceCell),
+  monthlyPrice: defineCell(parseMonthlyPriceCell, 'AMOUNT_INVALID').pipe(fields.amountPaiseField),
   containerType: defineCell(CONTAINER_WORDS.parse, 'CONTAINER_TYPE_INVALID'),
   quantityStep: decimalCell.pipe(fields.positiveLineQuantityField),
   tracksStock: booleanCell,
@@ -156,7 +166,26 @@ const allCells = { ...customerCells, ...subscriptionCells, ...productCells } sat
 const rowSchema = z.object(allCells).partial();
 export type RowValues = z.output<typeof rowSchema>;
 
-export const customerRowSchema = rowSchema.extend({ name: nameCell });
+/** A Monthly rate column belongs to the own price here, and to the list price in a price list. */
+export const customerRowSchema = rowSchema
+  .extend({ name: nameCell })
+  .overwrite((row) =>
+    row.monthlyPrice === undefined
+      ? row
+      : { ...row, ownPrice: { ...row.ownPrice, monthlyPricePaise: row.monthlyPrice } },
+  );
 export type CustomerValues = z.output<typeof customerRowSchema>;
 
-export const productRowSchema = rowSchema.extend({ product: nameCell, listPrice: priceCell });
+export const productRowSchema = rowSchema
+  .extend({ product: nameCell })
+  .overwrite((row) =>
+    row.monthlyPrice === undefined
+      ? row
+      : { ...row, listPrice: addMonthlyPrice(row.listPrice, row.monthlyPrice) },
+  )
+  // `when` reports this together with the errors of other cells.
+  .refine((row) => row.listPrice ?? row.monthlyPrice, {
+    path: ['listPrice'],
+    error: 'REQUIRED',
+    when: () => true,
+  });

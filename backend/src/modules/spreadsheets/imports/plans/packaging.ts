@@ -68,6 +68,8 @@ export function toPackPrice<Terms extends PriceTerms>(
     ...value,
     pricePaise: value.pricePaise && convertAmount(value.pricePaise),
     weekdayPricesPaise: value.weekdayPricesPaise && value.weekdayPricesPaise.map(convertAmount),
+    monthlyPricePaise: value.monthlyPricePaise && convertAmount(value.monthlyPricePaise),
+    monthlyDiscountPaise: value.monthlyDiscountPaise && convertAmount(value.monthlyDiscountPaise),
     discountPaise: value.discountPaise && convertAmount(value.discountPaise),
     weekdayDiscountsPaise:
       value.weekdayDiscountsPaise && value.weekdayDiscountsPaise.map(convertAmount),

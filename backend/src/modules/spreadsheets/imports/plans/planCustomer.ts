@@ -125,13 +125,15 @@ function buildCustomer(
 }
 
 /** A register has a rate on every row. Where it repeats the list price, the list price applies. */
-function isListPrice(
-  { pricePaise = null, weekdayPricesPaise, discountPaise = null }: PriceTerms,
-  { listPrice }: ResolvedProduct,
-): boolean {
-  if (pricePaise === null) return discountPaise === null;
+function isListPrice(terms: PriceTerms, { listPrice }: ResolvedProduct): boolean {
+  const { pricePaise = null, weekdayPricesPaise, discountPaise = null } = terms;
+  const { monthlyPricePaise = null, monthlyDiscountPaise = null } = terms;
+  if (discountPaise !== null || monthlyDiscountPaise !== null) return false;
+  const hasListRate = monthlyPricePaise === (listPrice.monthlyPricePaise ?? null);
+  if (pricePaise === null) return hasListRate || monthlyPricePaise === null;
+  if (!hasListRate) return false;
   return weekdayPricesPaise
-    ? isSamePrice({ pricePaise, weekdayPricesPaise }, listPrice)
+    ? isSamePrice({ ...listPrice, pricePaise, weekdayPricesPaise }, listPrice)
     : pricePaise === listPrice.pricePaise;
 }
 

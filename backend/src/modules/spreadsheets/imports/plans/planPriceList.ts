@@ -2,7 +2,7 @@ import { createPutEffect, type Change } from '../../../../domain/changes.ts';
 import { groupBy } from '../../../../domain/collections.ts';
 import { createPriceVersion } from '../../../../domain/priceEdits.ts';
 import { buildWeekdayAmounts, listWeekdayOverrides } from '../../../../domain/prices.ts';
-import { isSamePrice, type Price } from '../cells/amounts.ts';
+import { isSamePrice, splitPriceCell, type Price } from '../cells/amounts.ts';
 import { combinePriceChanges } from '../cells/ownPrices.ts';
 import type { ParsedRow } from '../tables/parseRows.ts';
 import type { PlanContext } from './context.ts';
@@ -21,7 +21,7 @@ export interface PriceListPlan {
   unchangedCount: number;
 }
 
-/** A cell that names no weekday leaves the stored weekday prices as they are. */
+/** The daily price, weekday prices and monthly rate each stay as stored unless the row names them. */
 function mergeListPrice(
   { diagnostics }: PlanContext,
   rows: readonly [ParsedRow, ...ParsedRow[]],
@@ -29,8 +29,13 @@ function mergeListPrice(
 ): Price | undefined {
   const [row] = rows;
   const value = mergeField(diagnostics, rows, 'listPrice');
-  const price = value && toPackPrice(diagnostics, { row, field: 'listPrice', value }, product);
-  if (!price || row.texts.listPrice?.includes(';')) return price;
+  const stated = value && toPackPrice(diagnostics, { row, field: 'listPrice', value }, product);
+  if (!stated) return undefined;
+  const { monthlyPricePaise = product.listPrice.monthlyPricePaise } = stated;
+  const { dailyText } = splitPriceCell(row.texts.listPrice ?? '');
+  if (!dailyText) return { ...product.listPrice, monthlyPricePaise };
+  const price = { ...stated, monthlyPricePaise };
+  if (dailyText.includes(';')) return price;
   const overrides = listWeekdayOverrides(
     product.listPrice.pricePaise,
     product.listPrice.weekdayPricesPaise,

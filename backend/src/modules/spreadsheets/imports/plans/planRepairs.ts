@@ -1,4 +1,5 @@
 import type { Customer, NewCustomer } from '../../../../domain/customer.ts';
+import { followsDailyListPrice } from '../../../../domain/prices.ts';
 import type { PriceVersion } from '../../../../domain/priceVersion.ts';
 import { getTermsInForce, type Terms, type TermsHistory } from '../../../../domain/terms.ts';
 import { hasFields } from '../../../../domain/writes.ts';
@@ -124,11 +125,18 @@ function listMissingPrices(
       );
     const ownVersions = listVersions(stored.id);
     // An old file's rate may be a former list price, which must not become an own price.
-    const isKnown = [...ownVersions, ...listVersions(null)].some(
-      (version) =>
-        isSamePrice(toPrice(version), toPrice(price)) &&
-        version.discountPaise === price.discountPaise,
-    );
+    const isFormerListRate =
+      followsDailyListPrice(price) &&
+      price.monthlyPricePaise !== null &&
+      listVersions(null).some((version) => version.monthlyPricePaise === price.monthlyPricePaise);
+    const isKnown =
+      isFormerListRate ||
+      [...ownVersions, ...listVersions(null)].some(
+        (version) =>
+          isSamePrice(toPrice(version), toPrice(price)) &&
+          version.discountPaise === price.discountPaise &&
+          version.monthlyDiscountPaise === price.monthlyDiscountPaise,
+      );
     if (!isKnown && ownVersions.length > 0)
       reportWarning(diagnostics, 'SUBSCRIPTION_DIFFERS', planned.rows[0]);
     return !isKnown && ownVersions.length === 0;

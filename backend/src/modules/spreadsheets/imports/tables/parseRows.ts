@@ -106,6 +106,8 @@ function splitRow(diagnostics: Diagnostics, row: SheetRow): TextRow[] {
     countProducts(sharedPriceRows.map((textRow) => findColumn(textRow, 'quantity'))) > 1
   )
     reportError(diagnostics, 'PRICE_AMBIGUOUS', sharedPriceRows[0], 'ownPrice');
+  if (textRows[0]?.texts.monthlyPrice && countProducts(filledColumns) > 1)
+    reportError(diagnostics, 'PRICE_AMBIGUOUS', textRows[0], 'monthlyPrice');
   return textRows;
 }
 

@@ -186,6 +186,7 @@ export function resolveColumns(diagnostics: Diagnostics, options: ColumnOptions)
     if (field && !MULTI_COLUMN_FIELDS.includes(field)) askSourceColumn(diagnostics, field, columns);
   }
   for (const field of requiredFields) {
+    if (field === 'listPrice' && hasField(diagnostics.table, 'monthlyPrice')) continue;
     if (!hasField(table, field))
       reportError(
         diagnostics,

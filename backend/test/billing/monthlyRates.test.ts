@@ -1,0 +1,378 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { readText } from '../invoiceDocuments/pdfReader.ts';
+import {
+  adjustDelivery,
+  billMonth,
+  createAccount,
+  downloadInvoicePdf,
+  generateDrafts,
+  getBalancePaise,
+  getMonthSummary,
+  pullAccountRows,
+  voidInvoice,
+} from '../support/billing.ts';
+import { createSubscription, markDeliveries, markDelivery } from '../support/factories.ts';
+import { applyItem, pushItem } from '../support/outbox.ts';
+import { pullPage } from '../support/sync.ts';
+import { setUpTestServer } from '../support/testServer.ts';
+import { deliverOrder } from './factories.ts';
+
+const server = setUpTestServer();
+
+/** One paper from 1 November, at ₹199 a month and ₹7 a copy. The clock is on 1 January. */
+async function createReader(overrides = {}, today = '2027-01-01') {
+  const account = await createAccount(server, {
+    product: { name: 'Sakal', unit: 'piece', pricePaise: 700 },
+    ...overrides,
+  });
+  const { owner, product, customer, subscription } = account;
+  const savePrice = (fields) =>
+    applyItem(owner, 'priceVersion', {
+      productId: product.id,
+      effectiveFrom: '2026-11-01',
+      ...fields,
+    });
+  await savePrice({ pricePaise: 700, monthlyPricePaise: 19_900 });
+  server.clock.setDate(today);
+  return {
+    ...account,
+    savePrice,
+    saveOwnPrice: (fields) => savePrice({ customerId: customer.id, ...fields }),
+    addPause: (fromDate, toDate) =>
+      applyItem(owner, 'pause', {
+        id: randomUUID(),
+        subscriptionId: subscription.id,
+        fromDate,
+        toDate,
+      }),
+  };
+}
+
+async function billLines(owner, month?) {
+  return (await billMonth(owner, month)).lines.map((line) => [
+    line.monthly?.dayCount,
+    line.amountPaise,
+  ]);
+}
+
+describe('the amount', () => {
+  it.each([
+    ['2026-11', 30],
+    ['2026-12', 31],
+  ])('is ₹199 for all of %s, though no day is marked', async (month, dayCount) => {
+    const { owner } = await createReader();
+
+    expect(await billLines(owner, month)).toEqual([[dayCount, 19_900]]);
+  });
+
+  it('is ₹159.20 with 6 days of November paused, which the PDF explains', async () => {
+    const { owner, addPause } = await createReader();
+    await addPause('2026-11-10', '2026-11-15');
+
+    const { id } = await billMonth(owner);
+
+    expect(await readText(await downloadInvoicePdf(owner, id))).toContain(
+      '24 of 30 days ₹199.00/month ₹159.20',
+    );
+  });
+
+  it('is ₹102.71 from 16 December', async () => {
+    const { owner } = await createReader({ subscription: { startDate: '2026-12-16' } });
+
+    expect(await billLines(owner, '2026-12')).toEqual([[16, 10_271]]);
+  });
+
+  it('is ₹219 with the delivery charge in a month of only holidays', async () => {
+    const { owner } = await createReader(
+      { business: { monthlyChargePaise: 2000 }, subscription: { startDate: '2026-12-01' } },
+      '2026-11-01',
+    );
+    await applyItem(owner, 'holiday', {
+      id: randomUUID(),
+      fromDate: '2026-12-01',
+      toDate: '2026-12-31',
+    });
+    server.clock.setDate('2027-01-01');
+
+    expect((await getMonthSummary(owner, '2027-01')).earlierUnbilledMonths).toEqual(['2026-12']);
+    expect((await billMonth(owner, '2026-12')).subtotalPaise).toBe(21_900);
+  });
+
+  it('gives no bill for a month that is all paused', async () => {
+    const { owner, addPause } = await createReader();
+    await addPause('2026-11-01', null);
+
+    expect(await generateDrafts(owner)).toEqual([]);
+  });
+
+  it('ignores a skip, and adds an extra, an order and a paused delivery at ₹7', async () => {
+    const { owner, subscription, addPause } = await createReader();
+    await markDelivery(owner, subscription, { date: '2026-11-02', status: 'skipped' });
+    await markDelivery(owner, subscription, { date: '2026-11-03', extraQty: 1 });
+    await deliverOrder(owner, { ...subscription, date: '2026-11-04', quantity: 1 });
+    await markDeliveries(owner, subscription, '2026-11-05', '2026-11-10');
+    await addPause('2026-11-10', '2026-11-15');
+
+    expect(await billLines(owner)).toEqual([
+      [24, 15_920],
+      [undefined, 2100],
+    ]);
+  });
+
+  it('splits at a new rate', async () => {
+    const { owner, savePrice } = await createReader();
+    await savePrice({ effectiveFrom: '2026-11-11', monthlyPricePaise: 21_000 });
+
+    expect(await billLines(owner)).toEqual([
+      [10, 6633],
+      [20, 14_000],
+    ]);
+  });
+
+  it('splits at a new quantity', async () => {
+    const { owner, subscription } = await createReader();
+    await applyItem(owner, 'subscriptionVersion', {
+      subscriptionId: subscription.id,
+      effectiveFrom: '2026-11-21',
+      quantity: 2,
+    });
+
+    expect(await billLines(owner)).toEqual([
+      [20, 13_267],
+      [10, 13_267],
+    ]);
+  });
+
+  it('splits at a new GST rate', async () => {
+    const { owner, product } = await createReader();
+    await applyItem(owner, 'product', {
+      id: product.id,
+      gstRatePercent: 5,
+      gstEffectiveFrom: '2026-11-16',
+    });
+
+    expect((await billMonth(owner)).lines).toMatchObject([
+      { gstRatePercent: 0, amountPaise: 9950 },
+      { gstRatePercent: 5, amountPaise: 9950 },
+    ]);
+  });
+
+  it('rounds a subscription and its restart together', async () => {
+    const { owner, customer, product } = await createReader({
+      subscription: { endDate: '2026-11-10' },
+    });
+    await createSubscription(owner, {
+      customerId: customer.id,
+      productId: product.id,
+      startDate: '2026-11-21',
+    });
+
+    expect(await billLines(owner)).toEqual([[20, 13_267]]);
+  });
+});
+
+describe('prices', () => {
+  it.each([
+    ['a daily price', { pricePaise: 600 }, 31 * 600],
+    ['a daily amount below the list', { discountPaise: 50 }, 31 * 650],
+    ['a monthly rate', { monthlyPricePaise: 18_000 }, 18_700],
+    ['a monthly amount below the list', { monthlyDiscountPaise: 2000 }, 18_600],
+    ['a monthly discount above the rate', { monthlyDiscountPaise: 20_000 }, 700],
+  ])('bills 30 copies and an extra at %s of their own', async (_name, fields, expectedPaise) => {
+    const { owner, subscription, saveOwnPrice } = await createReader();
+    await saveOwnPrice(fields);
+    await markDeliveries(owner, subscription, '2026-11-01', '2026-11-29');
+    await markDelivery(owner, subscription, { date: '2026-11-30', extraQty: 1 });
+
+    expect((await billMonth(owner)).subtotalPaise).toBe(expectedPaise);
+  });
+
+  it('bills an own monthly rate over a daily list price', async () => {
+    const { owner, subscription, savePrice, saveOwnPrice } = await createReader();
+    await savePrice({ pricePaise: 700 });
+    await markDeliveries(owner, subscription, '2026-11-01', '2026-11-30');
+    await saveOwnPrice({ monthlyPricePaise: 18_000 });
+
+    expect(await billLines(owner)).toEqual([[30, 18_000]]);
+  });
+
+  it('charges ₹6.63 for an extra when no daily price is given', async () => {
+    const { owner, subscription, savePrice } = await createReader();
+    await savePrice({ monthlyPricePaise: 19_900 });
+    await markDelivery(owner, subscription, { date: '2026-11-03', extraQty: 1 });
+
+    expect((await billMonth(owner)).subtotalPaise).toBe(19_900 + 663);
+  });
+
+  it("keeps the rate when the product's daily price is edited", async () => {
+    const { owner, product } = await createReader();
+    await applyItem(owner, 'product', {
+      id: product.id,
+      pricePaise: 800,
+      priceEffectiveFrom: '2026-11-10',
+    });
+
+    expect(await billLines(owner)).toEqual([[30, 19_900]]);
+  });
+
+  it('moves an own rate with the list rate', async () => {
+    const { owner, savePrice, saveOwnPrice } = await createReader();
+    await saveOwnPrice({ monthlyPricePaise: 18_000 });
+    await savePrice({
+      effectiveFrom: '2026-12-01',
+      monthlyPricePaise: 21_000,
+      movesCustomerPrices: true,
+    });
+
+    expect(await billLines(owner, '2026-12')).toEqual([[31, 19_100]]);
+  });
+
+  it('counts only the extras when a daily price is corrected', async () => {
+    const { owner, product, subscription } = await createReader();
+    await markDeliveries(owner, subscription, '2026-11-01', '2026-11-05');
+    await markDelivery(owner, subscription, { date: '2026-11-06', extraQty: 2 });
+    const price = {
+      productId: product.id,
+      effectiveFrom: '2026-11-01',
+      pricePaise: 800,
+      monthlyPricePaise: 19_900,
+    };
+
+    const { body } = await owner.post('/price-corrections/preview', {
+      productId: product.id,
+      fromDate: '2026-11-01',
+      toDate: '2026-11-30',
+      price,
+    });
+
+    expect(body).toMatchObject({ deliveryCount: 1, differencePaise: 200 });
+  });
+
+  it('refuses a monthly discount on a list price', async () => {
+    const { owner, product } = await createReader();
+
+    const result = await pushItem(owner, 'priceVersion', {
+      productId: product.id,
+      effectiveFrom: '2026-11-01',
+      pricePaise: 700,
+      monthlyDiscountPaise: 100,
+    });
+
+    expect(result.error?.code).toBe('VALIDATION_FAILED');
+  });
+});
+
+describe('several bills in a month', () => {
+  async function billThrough({ owner, subscription }, date) {
+    server.clock.setDate(date);
+    await markDelivery(owner, subscription, { date });
+    return (await billMonth(owner)).subtotalPaise;
+  }
+
+  it('add up to ₹199 where rounding each would give ₹198.99', async () => {
+    const reader = await createReader({}, '2026-11-01');
+    const subtotals: number[] = [];
+
+    for (const day of ['07', '14', '21', '28', '30'])
+      subtotals.push(await billThrough(reader, `2026-11-${day}`));
+
+    expect(subtotals).toEqual([4643, 4644, 4643, 4643, 1327]);
+  });
+
+  it('take a late pause off the unbilled days only', async () => {
+    const reader = await createReader({}, '2026-11-01');
+    await billThrough(reader, '2026-11-15');
+
+    await reader.addPause('2026-11-13', '2026-11-18');
+
+    expect(await billThrough(reader, '2026-11-30')).toBe(7960);
+  });
+});
+
+describe('a correction', () => {
+  async function createBilledReader() {
+    const reader = await createReader();
+    await markDeliveries(reader.owner, reader.subscription, '2026-11-01', '2026-11-05');
+    return { ...reader, invoice: await billMonth(reader.owner) };
+  }
+
+  it.each([
+    [0, 19_900],
+    [3, 21_300],
+  ])('to %i follows the bill, though the price is daily by now', async (qty, expectedPaise) => {
+    const { owner, customer, subscription, savePrice } = await createBilledReader();
+    await savePrice({ pricePaise: 700 });
+
+    await adjustDelivery(owner, subscription, '2026-11-05', qty);
+
+    expect(await getBalancePaise(owner, customer.id)).toBe(expectedPaise);
+  });
+
+  it('leaves nothing in the ledger after a void', async () => {
+    const { owner, customer, subscription, invoice } = await createBilledReader();
+    await adjustDelivery(owner, subscription, '2026-11-05', 0);
+
+    await voidInvoice(owner, invoice.id);
+
+    expect(await getBalancePaise(owner, customer.id)).toBe(0);
+  });
+});
+
+describe('Close account on the 16th', () => {
+  async function closeAccount({ owner, customer }) {
+    const { body } = await owner
+      .post(`/customers/${customer.id}/close`, { id: randomUUID(), ignoresUnmarkedStops: true })
+      .expect(200);
+    return body;
+  }
+
+  it.each([
+    ['2026-11-15', 9950],
+    ['2026-11-16', 10_613],
+  ])('bills through the last delivery, on %s', async (date, expectedPaise) => {
+    const reader = await createReader({}, '2026-11-16');
+    await markDelivery(reader.owner, reader.subscription, { date });
+
+    expect((await closeAccount(reader)).billedPaise).toBe(expectedPaise);
+    expect(await getBalancePaise(reader.owner, reader.customer.id)).toBe(expectedPaise);
+  });
+
+  it('bills the same days again after a void', async () => {
+    const reader = await createReader({}, '2026-11-16');
+    await voidInvoice(reader.owner, (await closeAccount(reader)).invoiceIds[0]);
+
+    expect(await billLines(reader.owner)).toEqual([[15, 9950]]);
+  });
+});
+
+describe('the running amount', () => {
+  it('reaches phones on a new day without a write', async () => {
+    const { owner } = await createReader({}, '2026-11-14');
+    const { cursor } = await pullPage(owner);
+
+    server.clock.setDate('2026-11-15');
+
+    expect((await pullPage(owner, { since: cursor })).changes.customers).toMatchObject([
+      { unbilledPaise: 9950 },
+    ]);
+  });
+
+  it('leaves out a billed month between two others', async () => {
+    const { owner } = await createReader();
+    await billMonth(owner, '2026-12');
+
+    expect((await pullAccountRows(owner)).customer.unbilledPaise).toBe(19_900 + 642);
+  });
+});
+
+it('reports the copies delivered, and spreads the rate over its days', async () => {
+  const { owner, subscription, addPause } = await createReader();
+  await markDeliveries(owner, subscription, '2026-11-01', '2026-11-02');
+  await addPause('2026-11-04', null);
+
+  const { sales } = (await owner.get('/reports/month', { month: '2026-11' }).expect(200)).body;
+
+  expect(sales.byProduct).toMatchObject([{ quantity: 2, amountPaise: 1990 }]);
+  expect(sales.byDay.slice(0, 4).map((day) => day.amountPaise)).toEqual([663, 664, 663, 0]);
+});
