@@ -57,15 +57,21 @@ function describePage({ t }: MessageContext, pageUrl: string | null): Paragraph 
   return pageUrl ? [t('customerPage.messages.link'), pageUrl] : [];
 }
 
+export function formatMonthlyRate(t: TFunction, monthlyPricePaise: number): string {
+  return t('prices.monthly.rate', { amount: formatRupees(monthlyPricePaise) });
+}
+
 export function formatQuantityAtPrice(
   t: TFunction,
   { formatQuantity }: Formatters,
   line: Invoice['lines'][number],
 ): string {
-  return t('billing.quantityAtPrice', {
-    quantity: formatQuantity(line.qty, line),
-    price: formatRupees(line.pricePaise),
-  });
+  const { qty, pricePaise, monthly } = line;
+  const price = monthly ? formatMonthlyRate(t, pricePaise) : formatRupees(pricePaise);
+  const text = t('billing.quantityAtPrice', { quantity: formatQuantity(qty, line), price });
+  if (!monthly) return text;
+  const { dayCount, monthDayCount } = monthly;
+  return `${qty === 1 ? price : text}, ${t('prices.monthly.days', { dayCount, monthDayCount })}`;
 }
 
 export function formatPeriod(

@@ -71,12 +71,12 @@ export async function runService<Input, Result>(
 
 /** Queues one outbox item for each change, and applies its effects to the local rows. */
 export async function enqueueChanges<Entity extends OutboxEntity>(
-  { transaction, now, createUuid }: ServiceContext,
+  { transaction, now, today, createUuid }: ServiceContext,
   entity: Entity,
   changes: readonly PlannedItem<Entity>[],
   previousLines: readonly Delivery[] = [],
 ): Promise<void> {
-  const items = await addUnbilledEffects(transaction, changes, previousLines);
+  const items = await addUnbilledEffects(transaction, changes, previousLines, today);
   return insertOutboxItems(
     transaction,
     items.map((change) => ({ ...change, entity, clientId: createUuid(), createdAt: now })),

@@ -9,6 +9,7 @@ import { DERIVED_FIELDS } from './businessRows.ts';
 import { resyncCashBalances } from './cashResync.ts';
 import type { WriteContext } from './contexts.ts';
 import { resyncCustomers } from './customerResync.ts';
+import { resyncChangedMonthlyAmounts } from './monthlyRates.ts';
 import { getVersionedTable } from './rowSource.ts';
 import { depositEntries, ledgerEntries, returnableTxns, stockMovements } from './schema/index.ts';
 
@@ -152,6 +153,7 @@ export async function saveChanges(
   const groups = [...groupBy(changes.filter(isEffect), (effect) => effect.table)].sort(
     ([first], [second]) => SYNCED_TABLES.indexOf(first) - SYNCED_TABLES.indexOf(second),
   );
+  await resyncChangedMonthlyAmounts(context, changes);
   for (const [tableName, effects] of groups) {
     await putRows(context, tableName, effects);
     await patchRows(context, tableName, effects);

@@ -21,6 +21,7 @@ import {
 import { changeGstRate } from './gst.ts';
 import { parseInput } from './httpError.ts';
 import { requirePermission } from './permissions.ts';
+import { buildPriceIndex, findListVersion } from './prices.ts';
 import {
   planPriceChange,
   priceVersionPayloadSchema,
@@ -214,7 +215,16 @@ function planListPrice(rows: PriceRows, payload: ProductPayload, author: Author)
   const { id: productId, pricePaise, enteredAt, updatesDeliveries } = payload;
   if (pricePaise === undefined) return [];
   const effectiveFrom = payload.priceEffectiveFrom ?? payload.actionDate ?? author.today;
-  const price = { productId, effectiveFrom, pricePaise, enteredAt, updatesDeliveries };
+  const { monthlyPricePaise } =
+    findListVersion(buildPriceIndex(rows.versions), productId, effectiveFrom) ?? {};
+  const price = {
+    productId,
+    effectiveFrom,
+    pricePaise,
+    monthlyPricePaise,
+    enteredAt,
+    updatesDeliveries,
+  };
   return planPriceChange(rows, parseInput(priceVersionPayloadSchema, price), author).changes;
 }
 

@@ -83,7 +83,14 @@ export async function getCustomerPrices(
   };
 }
 
-const PRICED_COLUMNS = ['id', 'customerId', 'date', 'unitPricePaise', 'deliveredQty'] as const;
+const PRICED_COLUMNS = [
+  'id',
+  'customerId',
+  'subscriptionId',
+  'date',
+  'unitPricePaise',
+  'deliveredQty',
+] as const;
 
 export function listPricedDeliveries(
   reader: Reader,

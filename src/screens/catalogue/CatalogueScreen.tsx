@@ -46,7 +46,7 @@ export function CatalogueScreen({ navigation }: StackScreenProps<'Catalogue'>): 
             subtitle={[formatPackSize(product), product.category].filter(Boolean).join(' · ')}
             trailing={
               product.active ? (
-                <Typography variant="subheading">{formatPriceRange(price)}</Typography>
+                <Typography variant="subheading">{formatPriceRange(t, price)}</Typography>
               ) : (
                 <StatusTag tone="neutral" label={t('common.inactive')} />
               )

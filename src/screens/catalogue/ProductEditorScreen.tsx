@@ -101,9 +101,11 @@ function ProductForm({ title, ...data }: ProductEditorData & { title: string }):
     name: ['category', 'unit', 'returnableType'],
   });
   const categories = listCategories(products).filter(Boolean);
-  // Weekday prices and customers' own prices need the choices that the price screen offers.
+  // Weekday prices, monthly rates and own prices need the choices that the price screen offers.
   const hasSinglePrice =
-    !listPrice?.weekdayPricesPaise && priceVersions.every((version) => version.customerId === null);
+    !listPrice?.weekdayPricesPaise &&
+    (listPrice?.monthlyPricePaise ?? null) === null &&
+    priceVersions.every((version) => version.customerId === null);
 
   // The price screen opens above this form and can change the price in force.
   useEffect(() => form.resetField('pricePaise', { defaultValue: pricePaise }), [form, pricePaise]);
@@ -159,7 +161,7 @@ function ProductForm({ title, ...data }: ProductEditorData & { title: string }):
           <ListRow
             icon="pricetags-outline"
             title={t('prices.title')}
-            subtitle={hasSinglePrice ? t('catalogue.pricesHint') : formatPriceRange(listPrice)}
+            subtitle={hasSinglePrice ? t('catalogue.pricesHint') : formatPriceRange(t, listPrice)}
             onPress={() => navigation.navigate('ProductPrices', { productId: product.id })}
           />
         </CardContainer>

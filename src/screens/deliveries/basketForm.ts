@@ -3,7 +3,8 @@ import type { Delivery } from '@domain/delivery';
 import { SHIFTS } from '@domain/enums';
 import { amountPaiseField, dateField, idField, positiveLineQuantityField } from '@domain/fields';
 import { getPlannedQuantity } from '@domain/marks';
-import { resolveUnitPricePaise, type PriceIndex } from '@domain/prices';
+import { getChargedQuantity } from '@domain/monthlyRates';
+import { resolveMonthlyPricePaise, resolveUnitPricePaise, type PriceIndex } from '@domain/prices';
 import type { Product } from '@domain/product';
 import type { RowLookup } from '@domain/writes';
 import { z } from 'zod';
@@ -58,6 +59,12 @@ export function getUsualPricePaise(
   return resolveUnitPricePaise(prices, { productId, customerId: customer.id, date });
 }
 
+/** A monthly rate already pays for what its subscription has due. */
+function getPayableQuantity(line: Delivery, { prices }: BasketSources): number {
+  const isCovered = line.subscriptionId !== null && resolveMonthlyPricePaise(prices, line) !== null;
+  return getChargedQuantity(getPlannedQuantity(line), isCovered ? line.expectedQty : 0);
+}
+
 /** Null while a quantity or rate is invalid, or a price is unknown. */
 export function getTotalPaise(values: BasketValues, sources: BasketSources): number | null {
   if (!basketFormSchema.safeParse(values).success) return null;
@@ -65,7 +72,7 @@ export function getTotalPaise(values: BasketValues, sources: BasketSources): num
     ...values.items,
     ...listIncludedLines(values, sources).map((line) => ({
       ...line,
-      quantity: getPlannedQuantity(line),
+      quantity: getPayableQuantity(line, sources),
     })),
   ];
   const pricedItems = items.flatMap(({ productId, quantity, salePricePaise }) => {

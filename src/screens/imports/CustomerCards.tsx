@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { BalanceText, CardContainer, ListRow, Typography } from '../../components';
 import { useFormatters, useLanguage } from '../../hooks';
 import type { CustomerImport } from '../../hooks/queries/spreadsheets';
+import { formatMonthlyRate } from '../../i18n/customerMessages';
 import { useScheduleSummary } from '../subscriptions/useScheduleSummary';
 import { CollapsedList } from './CollapsedList';
 
@@ -71,12 +72,20 @@ function UpdateRow({ update }: { update: CustomerImport['updates'][number] }): R
 function OwnPriceRow({ price }: { price: CustomerImport['ownPrices'][number] }): ReactElement {
   const { t } = useTranslation();
   const { formatPackSize } = useFormatters();
-  const listPrice = t('dataImport.listPrice', { amount: formatRupees(price.listPricePaise) });
+  const formatPrice = (dailyPaise: number, monthlyPaise?: number): string =>
+    monthlyPaise === undefined ? formatRupees(dailyPaise) : formatMonthlyRate(t, monthlyPaise);
+  const listPrice = t('dataImport.listPrice', {
+    amount: formatPrice(price.listPricePaise, price.listMonthlyPricePaise),
+  });
   return (
     <ListRow
       title={price.customerName}
       subtitle={[price.product.name, formatPackSize(price.product), listPrice].join(' · ')}
-      trailing={<Typography variant="subheading">{formatRupees(price.pricePaise)}</Typography>}
+      trailing={
+        <Typography variant="subheading">
+          {formatPrice(price.pricePaise, price.monthlyPricePaise)}
+        </Typography>
+      }
     />
   );
 }

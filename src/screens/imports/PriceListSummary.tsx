@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { CardContainer, ListRow, MetricTile, Row, Typography } from '../../components';
 import { useFormatters } from '../../hooks';
 import type { ProductImport } from '../../hooks/queries/spreadsheets';
+import { formatMonthlyRate } from '../../i18n/customerMessages';
 
 export function PriceListSummary({ summary }: { summary: ProductImport }): ReactElement {
   const { t } = useTranslation();
@@ -16,6 +17,10 @@ export function PriceListSummary({ summary }: { summary: ProductImport }): React
     return listWeekdayOverrides(pricePaise, weekdayPricesPaise).flatMap((amountPaise, weekday) =>
       amountPaise === null ? [] : `${formatWeekday(weekday)} ${formatRupees(amountPaise)}`,
     );
+  }
+
+  function listMonthlyRate(monthlyPricePaise?: number): string[] {
+    return monthlyPricePaise === undefined ? [] : [formatMonthlyRate(t, monthlyPricePaise)];
   }
 
   function describeChange(change: ProductImport['sampleChanges'][number]): string {
@@ -28,11 +33,13 @@ export function PriceListSummary({ summary }: { summary: ProductImport }): React
             amount: [
               formatRupees(previousPricePaise),
               ...listWeekdayPrices(previousPricePaise, previousWeekdayPricesPaise),
+              ...listMonthlyRate(change.previousMonthlyPricePaise),
             ].join(', '),
           });
     return [
       formatPackSize(change),
       ...listWeekdayPrices(pricePaise, weekdayPricesPaise),
+      ...listMonthlyRate(change.monthlyPricePaise),
       history,
     ].join(' · ');
   }

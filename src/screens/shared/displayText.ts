@@ -5,6 +5,7 @@ import type { PriceVersion } from '@domain/priceVersion';
 import type { TFunction } from 'i18next';
 
 import type { LedgerEntry } from '../../hooks/queries/ledger';
+import { formatMonthlyRate } from '../../i18n/customerMessages';
 
 /** Returns text such as "402, Shanti Heights B, MG Road · Near the temple". */
 export function formatAddress({
@@ -22,8 +23,9 @@ export function getMemberName(member: Pick<Member, 'name' | 'phone'>): string {
 }
 
 /** Returns "₹60", or "₹4.50–₹5" for weekday prices. */
-export function formatPriceRange(version: PriceVersion | undefined): string {
+export function formatPriceRange(t: TFunction, version: PriceVersion | undefined): string {
   if (!version || version.pricePaise === null) return '';
+  if (version.monthlyPricePaise !== null) return formatMonthlyRate(t, version.monthlyPricePaise);
   const prices = version.weekdayPricesPaise ?? [version.pricePaise];
   return [...new Set([Math.min(...prices), Math.max(...prices)])].map(formatRupees).join('–');
 }

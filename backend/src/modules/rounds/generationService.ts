@@ -1,4 +1,5 @@
 import type { WriteContext } from '../../db/contexts.ts';
+import { resyncMonthlyAmounts } from '../../db/monthlyRates.ts';
 import { runMemberTransaction } from '../../db/transactions.ts';
 import { addDays, getBusinessDate } from '../../domain/dates.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
@@ -17,6 +18,7 @@ export async function catchUpDeliveries(context: WriteContext): Promise<void> {
     await applySchedules(context, { customerIds }, { fromDate: lastDate, toDate: lastDate });
   }
   await applySchedules(context, {}, { fromDate: addDays(lastDate, 1), toDate: today });
+  await resyncMonthlyAmounts(context);
   await updateBusiness(context, { generatedThroughDate: today });
 }
 

@@ -77,11 +77,13 @@ export async function applyWrite<Entity extends SingleEntity>(
   return 'applied';
 }
 
-/** Call after the customer's unmarked stops have been skipped. */
+/** Call after the customer's unmarked stops have been skipped. `keptIds` stay as they are. */
 export async function closeSubscriptions(
   context: MemberWriteContext,
   customerId: string,
+  keptIds: readonly string[],
 ): Promise<void> {
   const subscriptions = await createRowSource(context).listRows('subscriptions', { customerId });
-  await saveChanges(context, planSubscriptionClosure(subscriptions, context.today));
+  const closed = subscriptions.filter(({ id }) => !keptIds.includes(id));
+  await saveChanges(context, planSubscriptionClosure(closed, context.today));
 }

@@ -131,7 +131,9 @@ export const customerImportSchema = tableSummarySchema
           customerName: z.string(),
           product: productSummarySchema,
           pricePaise: z.int(),
+          monthlyPricePaise: z.int().optional(),
           listPricePaise: z.int(),
+          listMonthlyPricePaise: z.int().optional(),
         }),
       )
       .describe('The first 50.'),
@@ -177,6 +179,8 @@ export const productImportSchema = tableSummarySchema
         productSummarySchema.extend({
           pricePaise: z.int(),
           weekdayPricesPaise: z.array(z.int()).nullable(),
+          monthlyPricePaise: z.int().optional(),
+          previousMonthlyPricePaise: z.int().optional(),
           previousPricePaise: z.int().nullable(),
           previousWeekdayPricesPaise: z.array(z.int()).nullable(),
         }),
