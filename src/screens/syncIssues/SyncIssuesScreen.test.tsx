@@ -114,6 +114,22 @@ describe('SyncStatusIndicator', () => {
     expect(screen.getByText('Synced')).toBeOnTheScreen();
   });
 
+  it('stops counting an accepted entry, but not a dismissed or pending one', async () => {
+    const app = await renderWithPayment(<SyncStatusIndicator />);
+    await act(() => app.run(recordPayment, payment));
+    await act(() => app.run(recordPayment, payment));
+    const statuses = ['accepted', 'dismissed', 'pending'];
+    const items = (await app.listQueuedItems()).map(({ clientId }, index) => ({
+      clientId,
+      status: statuses[index],
+    }));
+    app.server.responses['GET /reviews/outcomes'] = { items };
+
+    await rejectQueuedItems(app, new ErrorResponse(403, 'FORBIDDEN', { isSentForReview: true }));
+
+    expect(await screen.findByText('2 issues')).toBeOnTheScreen();
+  });
+
   it('opens Sync issues from the count of rejected entries', async () => {
     const app = await renderWithPayment(<SyncStatusIndicator />);
     await rejectQueuedItems(app);

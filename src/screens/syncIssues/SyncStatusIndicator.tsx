@@ -8,6 +8,7 @@ import { ScalePressable, StatusTag, type IconName } from '../../components';
 import { theme, type Tone } from '../../constants/theme';
 import { useSyncStatus, useUpdateRequiredCode } from '../../hooks';
 import type { SyncStatus } from '../../store/syncSlice';
+import { IssueCountTag } from './IssueCountTag';
 import { useIsDataStale } from './useSyncTimes';
 
 interface QueueDescription {
@@ -50,13 +51,7 @@ export function SyncStatusIndicator(): ReactElement {
         <StatusTag label={t('sync.updateNeeded')} tone="warning" icon="download-outline" />
       )}
       {showsQueue && <StatusTag {...describeQueue(t, status, isStale)} />}
-      {hasIssues && (
-        <StatusTag
-          label={t('sync.issueCount', { count: status.rejectedCount })}
-          tone="danger"
-          icon="alert-circle-outline"
-        />
-      )}
+      {hasIssues && <IssueCountTag count={status.rejectedCount} />}
     </ScalePressable>
   );
 }
