@@ -4,6 +4,7 @@ import type { HeldCounts } from '@domain/returnableTxn';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   CardContainer,
@@ -14,6 +15,7 @@ import {
   StatusTag,
   Typography,
 } from '../../components';
+import { theme } from '../../constants/theme';
 import { useFormatters, useSyncNow, useToday } from '../../hooks';
 import {
   useContainerHolders,
@@ -71,13 +73,14 @@ function HolderCard({ holder }: { holder: ContainerHolder }): ReactElement {
   const navigation = useNavigation();
   return (
     <CardContainer
+      style={styles.card}
       onPress={() =>
         navigation.navigate('CustomerDetail', { customerId: holder.id, tab: 'returnables' })
       }
     >
       <ListRow title={holder.name} subtitle={formatAddress(holder)} />
       <Row wrap justify="space-between">
-        <Typography variant="heading">{formatContainerCounts(holder)}</Typography>
+        <Typography variant="subheading">{formatContainerCounts(holder)}</Typography>
         <IdleTag lastDate={holder.lastDate} />
       </Row>
     </CardContainer>
@@ -106,3 +109,7 @@ export function ContainerHoldersScreen(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: theme.spacing.sm },
+});
