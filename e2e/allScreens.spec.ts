@@ -15,6 +15,7 @@ const UNTRANSLATED_WORDS = [
   'MB',
   'PDF',
   'QR',
+  'SMS',
   'UPI',
   'WhatsApp',
   'XLSX',

@@ -30,10 +30,15 @@ export async function createTourBusiness(server: TestServer): Promise<TestMember
 }
 
 /** The control that opens a screen, and the screens that are reached from that one. */
-type TourStep = ({ tab: string } | { button: string }) & { menu?: string; next?: TourStep[] };
+type TourStep = ({ tab: string } | { button: string }) & {
+  menu?: string;
+  /** For a name that is also part of an earlier control's name. */
+  isExact?: boolean;
+  next?: TourStep[];
+};
 
 function listTourSteps(labels: typeof en): TourStep[] {
-  const { billing, catalogue, common, customers, payments, settings, stock } = labels;
+  const { billing, catalogue, common, customers, dues, payments, settings, stock } = labels;
   const customerMenuSteps = [customers.ownPrices, customers.closeAccount].map((button) => ({
     menu: common.moreActions,
     button,
@@ -41,7 +46,10 @@ function listTourSteps(labels: typeof en): TourStep[] {
   return [
     {
       tab: labels.today.title,
-      next: [{ button: NAMES.route, next: [{ button: labels.pickList.title }] }],
+      next: [
+        { button: NAMES.route, next: [{ button: labels.pickList.title }] },
+        { button: labels.today.openTomorrow },
+      ],
     },
     {
       tab: customers.title,
@@ -61,7 +69,10 @@ function listTourSteps(labels: typeof en): TourStep[] {
       ],
     },
     { tab: billing.title, next: [{ button: NAMES.customer }, { button: billing.send.title }] },
-    { tab: stock.title, next: [{ button: stock.history }] },
+    {
+      tab: stock.title,
+      next: [{ button: stock.history }, { button: labels.returnables.holders.title }],
+    },
     {
       tab: labels.more.title,
       next: [
@@ -76,8 +87,14 @@ function listTourSteps(labels: typeof en): TourStep[] {
           ],
         },
         { button: labels.holidays.title },
-        { button: payments.title, next: [{ button: payments.record }] },
-        { button: labels.dues.title },
+        {
+          button: payments.title,
+          next: [{ button: payments.record }, { button: labels.statements.title }],
+        },
+        {
+          button: dues.title,
+          next: [{ button: dues.collect.title }, { button: dues.reminders.open, isExact: true }],
+        },
         { button: labels.more.cashCollected },
         { button: labels.settlements.title, next: [{ button: labels.settlements.count }] },
         { button: labels.expenses.title },
@@ -111,7 +128,7 @@ export async function visitOwnerScreens(
       const [role, name] =
         'tab' in step ? (['tab', step.tab] as const) : (['button', step.button] as const);
       if (step.menu) await app.pressButton(step.menu);
-      await app.page.getByRole(role, { name }).first().click();
+      await app.page.getByRole(role, { name, exact: step.isExact }).first().click();
       await expect(app.page.getByRole('progressbar', { name: labels.common.loading })).toHaveCount(
         0,
       );
