@@ -158,6 +158,29 @@ describe('finalizing due cycles', () => {
     ]);
   });
 
+  it('splits a monthly rate of ₹199 over three cycles without a delivery', async () => {
+    const { owner, product } = await createAccount(server, {
+      customer: { billingCycle: 'ten_day' },
+    });
+    await applyItem(owner, 'priceVersion', {
+      productId: product.id,
+      effectiveFrom: '2026-11-01',
+      pricePaise: 700,
+      monthlyPricePaise: 19_900,
+    });
+
+    for (const date of ['2026-11-09', '2026-11-12', '2026-11-21', '2026-12-03']) {
+      server.clock.setDate(date);
+      await finalizeDueCycles(owner);
+    }
+
+    expect(await listPeriods(owner)).toEqual([
+      ['2026-11-01', '2026-11-10', 6633],
+      ['2026-11-11', '2026-11-20', 6634],
+      ['2026-11-21', '2026-11-30', 6633],
+    ]);
+  });
+
   it('bills a voided cycle again', async () => {
     const { owner } = await createCycleAccount('weekly', '2026-11-11');
     await voidInvoice(owner, (await billMonth(owner)).id);

@@ -11,6 +11,7 @@ import {
   createAccount,
   createBilledAccount,
   downloadInvoicePdf,
+  generateDrafts,
   NOVEMBER,
   voidInvoice,
 } from '../support/billing.ts';
@@ -21,6 +22,7 @@ import {
   markDelivery,
   recordPayment,
 } from '../support/factories.ts';
+import { applyItem } from '../support/outbox.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 import { buildInvoice, buildLine } from './invoiceFactory.ts';
 import { readPageTexts, readText, scanQrCode, scanSlipQrCodes } from './pdfReader.ts';
@@ -87,6 +89,24 @@ describe("a route's slips", () => {
 
     expect(text).toContain('This bill ₹120.00 Previous due ₹60.00 Total to pay ₹180.00');
     expect(text).not.toContain('GD-2611-0001');
+  });
+
+  it("print the days of a draft's monthly rate", async () => {
+    const { owner, product } = await createAccount(server, {
+      subscription: { startDate: '2026-11-07' },
+    });
+    await applyItem(owner, 'priceVersion', {
+      productId: product.id,
+      effectiveFrom: '2026-11-01',
+      pricePaise: 700,
+      monthlyPricePaise: 19_900,
+    });
+    server.clock.setDate('2026-12-01');
+    await generateDrafts(owner);
+
+    expect(await readText(await downloadSlips(owner))).toMatch(
+      /DRAFT Cow milk 24 of 30 days · ₹199.00\D+₹159.20/,
+    );
   });
 
   it('print a dues slip for a customer whose invoice is void', async () => {

@@ -1,6 +1,7 @@
 export {
   buildMonthlyPeriods,
   FIRST_TRACKED_DATE,
+  hasMonthlyDays,
   isSubscribedOn,
   selectMonthlyRateMonths,
   selectTermOn,

@@ -7,6 +7,7 @@ import {
   getMonthEndDate,
   getMonthStartDate,
 } from '../../../domain/dates.ts';
+import { hasMonthlyDays } from '../../catalogue/index.ts';
 import { isPendingLine } from '../../rounds/index.ts';
 
 // SQL expressions over the tables `customers`, `deliveries`, `invoices` and `routes`, unaliased.
@@ -47,7 +48,8 @@ export function isBillable(startDate: SQL, endDate: SQL): SQL {
 
 /** Whether an invoice for this period would have a line. */
 export function hasBillableDays(startDate: SQL, endDate: SQL): SQL {
-  return sql`(exists (select from deliveries where ${isBillable(startDate, endDate)}))`;
+  return sql`(exists (select from deliveries where ${isBillable(startDate, endDate)})
+    or ${hasMonthlyDays(startDate, endDate)})`;
 }
 
 function buildLastCycleEndDate(date: string): SQL {

@@ -4,12 +4,12 @@ import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
 import {
   addDays,
   addMonths,
-  getEarlierDate,
   getMonth,
   getMonthEndDate,
   getMonthStartDate,
   listDates,
 } from '../../../domain/dates.ts';
+import { selectMonthlyRateMonths } from '../../catalogue/index.ts';
 import { matchesCustomerFilter } from '../../customers/index.ts';
 import { buildSettledCharges } from '../../ledger/index.ts';
 import { isDeliveryLocked, isPendingLine } from '../../rounds/index.ts';
@@ -18,7 +18,7 @@ import {
   buildDraftEndDate,
   buildPeriodEndDate,
   buildPeriodStartDate,
-  isBillable,
+  hasBillableDays,
 } from './expressions.ts';
 import type { MonthSummary, MonthSummaryQuery } from './schemas.ts';
 
@@ -77,17 +77,16 @@ export async function countUnbilledCustomers(
   context: MemberReadContext,
   { month, customerId }: MonthSummaryQuery,
 ): Promise<number> {
-  const isUnbilled = isBillable(
+  const isUnbilled = hasBillableDays(
     buildPeriodStartDate(month),
     buildPeriodEndDate(month, context.today),
   );
   const { rows } = await context.transaction.execute<{ customerCount: number }>(sql`
     select count(*) as "customerCount"
     from customers
-    cross join lateral (select from deliveries where ${isUnbilled} limit 1) as unbilled
     where customers.business_id = ${context.businessId}
       and ${matchesCustomerFilter(context, { customerId })}
-      and ${getMonthEndDate(month)} <> all(customers.locked_through_dates)`);
+      and ${getMonthEndDate(month)} <> all(customers.locked_through_dates) and ${isUnbilled}`);
   return getOnlyRow(rows).customerCount;
 }
 
@@ -129,7 +128,7 @@ export async function listUnmarkedDates(context: MemberReadContext): Promise<str
   return rows.map((row) => row.date);
 }
 
-/** The months up to `lastMonth` in which the business has any delivery row, oldest first. */
+/** The months up to `lastMonth` with a delivery row or a possible monthly rate, oldest first. */
 export async function listDeliveryMonths(
   { transaction, businessId }: ReadContext,
   lastMonth: string,
@@ -145,24 +144,8 @@ export async function listDeliveryMonths(
           and date >= (date_trunc('month', first_dates.date::timestamp) + interval '1 month')::date)
       from first_dates where date is not null)
     select to_char(date, 'YYYY-MM') as month
-    from first_dates where date <= ${getMonthEndDate(lastMonth)} order by date`);
+    from first_dates where date <= ${getMonthEndDate(lastMonth)}
+    union ${selectMonthlyRateMonths(businessId, lastMonth)}
+    order by month`);
   return rows.map((row) => row.month);
-}
-
-/** The subtotal of the customer's next invoice for `month`, if it included today. */
-export async function sumUnbilledPaise(
-  context: ReadContext,
-  customerId: string,
-  month: string,
-): Promise<number> {
-  const periodEndDate = sql`${getEarlierDate(getMonthEndDate(month), context.today)}::date`;
-  const calculation = buildInvoiceCalculation(
-    context,
-    { month, customerIds: [customerId] },
-    { periodEndDate },
-  );
-  const { rows } = await context.transaction.execute<{ subtotalPaise: number }>(
-    sql`select subtotal_paise as "subtotalPaise" from (${calculation}) as calculated`,
-  );
-  return rows[0]?.subtotalPaise ?? 0;
 }

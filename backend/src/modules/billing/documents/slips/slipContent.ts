@@ -6,12 +6,11 @@ import {
   listTotalChanges,
 } from '../../../../domain/invoiceAmounts.ts';
 import type { InvoiceBuyer, InvoiceSeller } from '../../../../domain/invoiceSnapshot.ts';
-import { formatRupeesWithPaise } from '../../../../domain/money.ts';
-import { formatPackQuantity } from '../../../../domain/quantities.ts';
 import type { InvoiceDetail } from '../../invoices/schemas.ts';
 import { formatLocalDate } from '../pdf/dateFormats.ts';
 import { formatInvoicePeriod } from '../pdf/headingSections.ts';
 import { LABELS } from '../pdf/labels.ts';
+import { formatLineQuantity, formatLineRate } from '../pdf/lineSections.ts';
 import type { SlipRecipient } from './repository.ts';
 
 export interface SlipRow {
@@ -45,7 +44,7 @@ function listItemRows({ lines, deliveryChargePaise, language }: InvoiceDetail): 
   const labels = LABELS[language];
   const productRows = lines.map((line) => ({
     label: line.name,
-    detail: `${formatPackQuantity(line.qty, line, (unit) => labels.units[unit])} · ${formatRupeesWithPaise(line.pricePaise)}`,
+    detail: `${formatLineQuantity(line, labels)} · ${formatLineRate(line, labels)}`,
     amountPaise: line.amountPaise,
   }));
   if (deliveryChargePaise === 0) return productRows;
