@@ -94,12 +94,16 @@ test("shows a month's profit, and what the supplier is owed after a payment", as
   await applyPayloads(owner, 'stockMovement', [
     { id: randomUUID(), productId, type: 'adjust', qty: -20, date },
   ]);
+  await applyPayloads(owner, 'expense', [
+    { id: randomUUID(), category: 'salary', amountPaise: 900_000, date },
+    { id: randomUUID(), category: 'fuel', amountPaise: 150_000, date },
+  ]);
   await app.open(owner);
   await app.openTab('More');
 
   await app.pressButton('Reports');
   await app.getText('Profit').click();
-  await expect(app.getText('₹22,960').first()).toBeVisible();
+  await expect(app.getText('₹12,460').first()).toBeVisible();
 
   await app.pressButton('Back');
   await app.pressButton('Suppliers');

@@ -5,7 +5,14 @@ import { hasPermission, type MemberAccess, type Permission } from './permissions
 export const REPORT_PERMISSIONS: readonly Permission[] = ['view_billing', 'view_all_routes'];
 
 /** These exports also need `manage_accounts`. */
-export const ACCOUNT_EXPORT_KINDS = ['profit', 'suppliers', 'costs'] as const;
+export const ACCOUNT_EXPORT_KINDS = [
+  'profit',
+  'suppliers',
+  'costs',
+  'expenses',
+  'round-goods',
+  'round-cash',
+] as const;
 
 export function isAccountExport(kind: string): boolean {
   return ACCOUNT_EXPORT_KINDS.some((accountKind) => accountKind === kind);

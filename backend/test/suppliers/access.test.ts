@@ -5,7 +5,14 @@ import { createMember } from '../support/accounts.ts';
 import { applyItem, pushItem } from '../support/outbox.ts';
 import { createReplica, pullPage } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
-import { buildPayment, buildPurchase, createDairy, deliverDaily, FIRST_DATE } from './dairy.ts';
+import {
+  buildPayment,
+  buildPurchase,
+  createDairy,
+  deliverDaily,
+  FIRST_DATE,
+  recordExpense,
+} from './dairy.ts';
 
 const server = setUpTestServer();
 
@@ -13,13 +20,14 @@ const OTHER_FLAGS = revokePermission(PERMISSIONS, 'manage_accounts');
 const SECRET_PAISE = 5237;
 const SECRET_PATTERN = /":5237\b/;
 
-/** The secret is a cost and a payment, both in the books and in Needs review. */
+/** The secret is a cost, a payment and a salary in the books, and the first two in Needs review. */
 async function createSecrets() {
   const dairy = await createDairy(server, { product: { costPaise: SECRET_PAISE } });
   const { owner, productId } = dairy;
   await deliverDaily(dairy);
   await applyItem(owner, 'purchase', buildPurchase(dairy, 1));
   await applyItem(owner, 'supplierEntry', buildPayment(dairy, SECRET_PAISE));
+  await recordExpense(dairy, 'salary', SECRET_PAISE);
   const accountant = await createMember(owner, { perms: PERMISSIONS });
   await owner.patch(`/members/${accountant.memberId}`, { perms: OTHER_FLAGS }).expect(200);
   await pushItem(accountant, 'supplierEntry', buildPayment(dairy, SECRET_PAISE));
@@ -50,6 +58,14 @@ describe('a member with every flag but manage_accounts', () => {
 
     for (const path of paths) expect((await manager.get(path)).status, path).toBe(403);
   });
+});
+
+it('gives every account export to a member with the flag', async () => {
+  const { owner } = await createSecrets();
+  const accountant = await createMember(owner, { perms: ['manage_accounts'] });
+
+  for (const kind of ACCOUNT_EXPORT_KINDS)
+    expect((await accountant.get(`/exports/${kind}`)).status, kind).toBe(200);
 });
 
 it('takes the costs off a phone when the flag is revoked', async () => {

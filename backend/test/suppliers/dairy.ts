@@ -47,6 +47,14 @@ export function buildPayment(
   return { id: randomUUID(), supplierId, type: 'payment', amountPaise, date: FIRST_DATE };
 }
 
+export function recordExpense(
+  { owner }: Dairy,
+  category: PayloadInput<'expense'>['category'],
+  amountPaise: number,
+): Promise<void> {
+  return applyItem(owner, 'expense', { id: randomUUID(), category, amountPaise, date: FIRST_DATE });
+}
+
 export async function adjustStock({ owner, productId }: Dairy, qty: number): Promise<string> {
   const id = randomUUID();
   await applyItem(owner, 'stockMovement', { id, productId, type: 'adjust', qty, date: FIRST_DATE });
@@ -67,7 +75,7 @@ export async function deliverDaily(
   return subscription;
 }
 
-/** In November 3,030 L are received, 3,000 L sold and 20 L wasted, and ₹1,50,000 is paid. */
+/** In November 3,030 L are received, 3,000 L sold and 20 L wasted, and ₹1,50,000 is paid. Expenses are ₹10,500. */
 export async function createWorkedMonth(server: TestServer): Promise<Dairy> {
   const dairy = await createDairy(server);
   const toDate = '2026-11-30';
@@ -79,6 +87,8 @@ export async function createWorkedMonth(server: TestServer): Promise<Dairy> {
     ...buildPayment(dairy, 15_000_000),
     date: toDate,
   });
+  await recordExpense(dairy, 'salary', 900_000);
+  await recordExpense(dairy, 'fuel', 150_000);
   return dairy;
 }
 

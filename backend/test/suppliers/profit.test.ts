@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { getReport } from '../reports/readers.ts';
+import { closeRound, createRound } from '../settlements/rounds.ts';
 import { adjustBalance, adjustDelivery, billMonth } from '../support/billing.ts';
-import { createProduct, createSubscription, markDelivery } from '../support/factories.ts';
+import {
+  createProduct,
+  createRoute,
+  createSubscription,
+  markDelivery,
+} from '../support/factories.ts';
 import { applyItem } from '../support/outbox.ts';
 import { downloadRows } from '../support/spreadsheets.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -21,12 +27,13 @@ async function getProfit({ owner }: Dairy) {
 }
 
 describe('the worked month', () => {
-  it('makes ₹22,960', async () => {
+  it('makes ₹12,460', async () => {
     expect(await getProfit(await createWorkedMonth(server))).toMatchObject({
-      profitPaise: 2_296_000,
+      profitPaise: 1_246_000,
       salesPaise: 18_000_000,
       costPaise: 15_600_000,
       wastedPaise: 104_000,
+      expensesPaise: 1_050_000,
       byProduct: [{ name: 'Cow milk', marginPaise: 2_400_000 }],
       byRoute: [
         { name: 'Route A', marginPaise: 1_440_000 },
@@ -46,7 +53,9 @@ describe('the worked month', () => {
       ['Sales', 180_000],
       ['Cost of goods', -156_000],
       ['Wasted', -1040],
-      ['Profit', 22_960],
+      ['Salary', -9000],
+      ['Fuel', -1500],
+      ['Profit', 12_460],
     ]);
   });
 
@@ -60,7 +69,7 @@ describe('the worked month', () => {
     expect(body.items).toHaveLength(12);
     expect(body.items.slice(-3)).toEqual([
       { month: '2026-10', profitPaise: 0 },
-      { month: '2026-11', profitPaise: 2_296_000 },
+      { month: '2026-11', profitPaise: 1_246_000 },
       { month: '2026-12', profitPaise: 0 },
     ]);
   });
@@ -136,6 +145,36 @@ it('subtracts an amount waived', async () => {
 
   expect(await getProfit(dairy)).toMatchObject({ waivedPaise: 300, profitPaise: 500 });
 });
+
+it("gives each route the margin of a customer's days on it", async () => {
+  const dairy = await createDairy(server);
+  const { owner } = dairy;
+  const subscription = await deliverDaily(dairy, { toDate: '2026-11-02' });
+  const route = await createRoute(owner, { name: 'Route B' });
+  server.clock.setDate('2026-11-03');
+  await applyItem(owner, 'customer', { id: subscription.customerId, routeId: route.id });
+  await markDelivery(owner, subscription);
+
+  expect((await getProfit(dairy))?.byRoute).toMatchObject([
+    { name: 'Route A', marginPaise: 1600 },
+    { name: 'Route B', marginPaise: 800 },
+  ]);
+});
+
+it.each([true, false])(
+  "counts a round's 2 damaged and 1 short once, with tracksStock %s",
+  async (tracksStock) => {
+    const round = await createRound(server, { product: { costPaise: 5200, tracksStock } });
+    await markDelivery(round.staff, round.subscription);
+
+    await closeRound(round, { line: { returnedQty: 2, damagedQty: 2 } });
+
+    expect((await getReport(round.owner)).profit).toMatchObject({
+      wastedPaise: 10_400,
+      shortPaise: 5200,
+    });
+  },
+);
 
 describe('waste', () => {
   it('does not include a return to the supplier', async () => {

@@ -1,6 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ResponseBody } from '../../api/operations';
+import { useApi } from '../useRuntime';
 import { useServerQuery } from '../useServerQuery';
 
 export type MonthReport = ResponseBody<'/reports/month'>;
@@ -12,10 +14,14 @@ export function useMonthReport(month: string): UseQueryResult<MonthReport> {
   );
 }
 
+/** Loads whenever its screen gains focus. `useServerQuery` would read a year again after every pull. */
 export function useProfitTrend(
   month: string,
 ): UseQueryResult<ResponseBody<'/reports/profit-trend'>> {
-  return useServerQuery(['profitTrend', month], (api) =>
-    api.get('/reports/profit-trend', { query: { month } }),
-  );
+  const api = useApi();
+  return useQuery({
+    queryKey: ['profitTrend', month],
+    queryFn: () => api.get('/reports/profit-trend', { query: { month } }),
+    enabled: useIsFocused(),
+  });
 }

@@ -11,6 +11,9 @@ export const dataExport = {
     lastFinancialYear: 'Last financial year',
   },
   kinds: {
+    expenses: 'Expenses',
+    'round-goods': 'Round goods',
+    'round-cash': 'Round cash',
     profit: 'Profit',
     suppliers: 'Suppliers',
     costs: 'Costs',
@@ -21,6 +24,9 @@ export const dataExport = {
     customers: 'Customers',
   },
   descriptions: {
+    expenses: 'Fuel, salaries, rent and the rest',
+    'round-goods': 'Loaded, delivered, returned, damaged and short',
+    'round-cash': 'What each person collected, spent and handed over',
     profit: 'Each whole month, with margins',
     suppliers: 'Goods received and returned, and what you paid and owe',
     costs: 'What each product cost you, and since when',

@@ -13,6 +13,9 @@ export const dataExport: typeof source = {
     lastFinancialYear: 'पिछला वित्त वर्ष',
   },
   kinds: {
+    expenses: 'खर्च',
+    'round-goods': 'फेरी का माल',
+    'round-cash': 'फेरी का नकद',
     profit: 'मुनाफ़ा',
     suppliers: 'सप्लायर',
     costs: 'खरीद भाव',
@@ -23,6 +26,9 @@ export const dataExport: typeof source = {
     customers: 'ग्राहक',
   },
   descriptions: {
+    expenses: 'पेट्रोल, पगार, किराया और बाकी खर्च',
+    'round-goods': 'लिया, पहुँचाया, लौटाया, ख़राब और कम माल',
+    'round-cash': 'किसने कितना लिया, खर्च किया और जमा किया',
     profit: 'हर पूरा महीना, मार्जिन के साथ',
     suppliers: 'आया और लौटाया माल, दिए पैसे और बाकी',
     costs: 'हर सामान का खरीद भाव, तारीख के साथ',

@@ -13,6 +13,9 @@ export const dataExport: typeof source = {
     lastFinancialYear: 'मागचे आर्थिक वर्ष',
   },
   kinds: {
+    expenses: 'खर्च',
+    'round-goods': 'फेरीचा माल',
+    'round-cash': 'फेरीची रोख',
     profit: 'नफा',
     suppliers: 'सप्लायर',
     costs: 'खरेदी दर',
@@ -23,6 +26,9 @@ export const dataExport: typeof source = {
     customers: 'ग्राहक',
   },
   descriptions: {
+    expenses: 'पेट्रोल, पगार, भाडे आणि इतर खर्च',
+    'round-goods': 'नेलेला, वाटलेला, परत, खराब आणि कमी माल',
+    'round-cash': 'कोणी किती घेतले, खर्च केले आणि जमा केले',
     profit: 'प्रत्येक पूर्ण महिना, मार्जिनसह',
     suppliers: 'आलेला व परत केलेला माल, दिलेले पैसे आणि बाकी',
     costs: 'प्रत्येक मालाचा खरेदी दर, तारखेसह',

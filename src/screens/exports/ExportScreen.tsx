@@ -69,6 +69,9 @@ const EXPORTS: { kind: ExportKind; icon: IconName }[] = [
   { kind: 'profit', icon: 'trending-up-outline' },
   { kind: 'suppliers', icon: 'storefront-outline' },
   { kind: 'costs', icon: 'pricetags-outline' },
+  { kind: 'expenses', icon: 'card-outline' },
+  { kind: 'round-goods', icon: 'cube-outline' },
+  { kind: 'round-cash', icon: 'cash-outline' },
 ];
 
 export function ExportScreen(): ReactElement {

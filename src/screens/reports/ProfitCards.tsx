@@ -19,6 +19,7 @@ import {
 import { useFormatters } from '../../hooks';
 import { useProfitTrend, type Profit } from '../../hooks/queries/reports';
 import { BarChart } from './BarChart';
+import { BreakdownCard } from './BreakdownCard';
 
 const INCOME_KEYS = ['salesPaise', 'chargesPaise'] as const;
 const DEDUCTION_KEYS = [
@@ -88,7 +89,7 @@ function MarginCard({
 }
 
 /** Has its own request, so that the month's figures do not wait for eleven other months. */
-function TrendCard({ month }: { month: string }): ReactElement {
+function TrendCard({ month, profitPaise }: { month: string; profitPaise: number }): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const monthNames = t('common.shortMonths', { returnObjects: true });
@@ -99,7 +100,7 @@ function TrendCard({ month }: { month: string }): ReactElement {
           <BarChart
             bars={items.map((item) => ({
               label: formatMonth(item.month),
-              amountPaise: item.profitPaise,
+              amountPaise: item.month === month ? profitPaise : item.profitPaise,
             }))}
             initialIndex={items.length - 1}
             axisLabels={items
@@ -158,7 +159,16 @@ export function ProfitCards({ month, profit }: { month: string; profit: Profit }
       <CalculationCard profit={profit} />
       <MarginCard title={t('reports.profit.byProduct')} rows={profit.byProduct} />
       <MarginCard title={t('reports.profit.byRoute')} rows={profit.byRoute} />
-      <TrendCard key={month} month={month} />
+      {profit.expensesByCategory.length > 0 && (
+        <BreakdownCard
+          title={t('expenses.title')}
+          parts={profit.expensesByCategory.map(({ category, amountPaise }) => ({
+            label: t(`expenses.categories.${category}`),
+            amountPaise,
+          }))}
+        />
+      )}
+      <TrendCard key={month} month={month} profitPaise={profit.profitPaise} />
       {!hasUncostedProducts && <Button variant="outline" {...editCosts} />}
     </>
   );

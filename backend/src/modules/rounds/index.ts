@@ -28,7 +28,9 @@ export {
 export { getRequestFilter, roundChangePushJob, trackRoundChanges } from './roundChangeService.ts';
 export {
   buildDailyCash,
+  buildRoundLosses,
   buildSettlementLines,
   selectDailyBalances,
+  sumExpensesByCategory,
 } from './settlementRepository.ts';
 export { applyChanges, applyWrite, closeSubscriptions } from './writeService.ts';

@@ -1,10 +1,16 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow } from '../../../db/businessRows.ts';
 import type { ReadContext } from '../../../db/contexts.ts';
-import { getEarlierDate, getMonthEndDate } from '../../../domain/dates.ts';
+import {
+  getEarlierDate,
+  getMonthEndDate,
+  getMonthStartDate,
+  type DateRange,
+} from '../../../domain/dates.ts';
 import { buildCostPaise } from '../../catalogue/index.ts';
 import { selectRouteIdOn } from '../../customers/index.ts';
 import { isEntryInForce } from '../../ledger/index.ts';
+import { buildRoundLosses } from '../../rounds/index.ts';
 import { buildGstRatePercent, buildInvoiceCalculation } from '../invoices/calculationQuery.ts';
 import { isDateInMonth } from './salesRepository.ts';
 
@@ -40,20 +46,42 @@ function joinCostAndTax(businessId: string): SQL {
       from businesses where id = ${businessId} limit 1) as tax`;
 }
 
+/**
+ * Sums each customer's deliveries from the index alone, between the dates on which a cost or GST
+ * rate changed. The first date of such a period stands for all of it.
+ */
+function buildDeliveryPeriods(businessId: string, month: string): SQL {
+  const changeDates = sql`array(
+    select effective_from from cost_versions where business_id = ${businessId}
+    union
+    select "beforeDate" from products, jsonb_to_recordset(earlier_gst_rates) as rate ("beforeDate" date)
+    where business_id = ${businessId} order by 1)`;
+  return sql`
+    select customers.id as customer_id, period.*
+    from (
+      select id, former_routes -> -1 ->> 'toDate' >= ${getMonthStartDate(month)} as has_moved
+      from customers where business_id = ${businessId}
+    ) as customers, lateral (
+      select product_id, min(date) as date, sum(delivered_qty) as qty,
+        sum(delivered_qty) * unit_price_paise as amount_paise
+      from deliveries
+      where customer_id = customers.id and delivered_qty > 0 and ${isDateInMonth(sql`date`, month)}
+      group by unit_price_paise, product_id, width_bucket(date, ${changeDates}),
+        case when has_moved then date end
+    ) as period`;
+}
+
 export async function sumDeliveredGoods(
   { transaction, businessId }: ReadContext,
   month: string,
 ): Promise<DeliveredGoods[]> {
-  const isInMonth = sql`business_id = ${businessId} and ${isDateInMonth(sql`date`, month)}`;
   const { rows } = await transaction.execute<DeliveredGoods>(sql`
     with delivered as (
-      select customer_id, product_id, date, delivered_qty as qty,
-        delivered_qty * unit_price_paise as amount_paise
-      from deliveries where ${isInMonth} and delivered_qty > 0
+      ${buildDeliveryPeriods(businessId, month)}
       union all
       select customer_id, product_id, date, delivered_qty - previous_qty, amount_paise
       from delivery_adjustments join adjustments using (id, business_id)
-      where ${isInMonth} and reversed_at is null
+      where business_id = ${businessId} and ${isDateInMonth(sql`date`, month)} and reversed_at is null
     ), daily as (
       select ${selectRouteIdOn(sql`delivered.date`)} as route_id, product_id, date, sum(qty) as qty,
         case when sum(sum(amount_paise)) over (partition by product_id) = 0
@@ -71,19 +99,19 @@ export async function sumDeliveredGoods(
   return rows;
 }
 
-export async function sumLostGoods(
-  { transaction, businessId }: ReadContext,
-  month: string,
-): Promise<LostGoods[]> {
+export async function sumLostGoods(context: ReadContext, range: DateRange): Promise<LostGoods[]> {
+  const { transaction, businessId } = context;
   // An adjustment with a `source_id` reverses one of the opposite sign.
-  const isWasted = sql`(type = 'damaged' or type = 'adjust' and (qty < 0) = (source_id is null))`;
+  const isWasted = sql`type = 'adjust' and (qty < 0) = (source_id is null)`;
   const { rows } = await transaction.execute<LostGoods>(sql`
     with daily as (
-      select product_id, date, coalesce(sum(-qty) filter (where ${isWasted}), 0) as wasted_qty,
-        coalesce(sum(-qty) filter (where type = 'short'), 0) as short_qty
+      select product_id, date, sum(-qty) as wasted_qty, 0 as short_qty
       from stock_movements
-      where business_id = ${businessId} and ${isDateInMonth(sql`date`, month)} and sync_version is not null
+      where business_id = ${businessId} and date between ${range.fromDate} and ${range.toDate}
+        and sync_version is not null and ${isWasted}
       group by product_id, date
+      union all
+      ${buildRoundLosses(context, range)}
     )
     select products.id, name, count(cost_paise) > 0 as "hasCost",
       coalesce(round(sum(wasted_qty * cost_paise / divisor)), 0) as "wastedPaise",
@@ -137,6 +165,7 @@ export async function getFirstActivityDate({
     select least(${today}::date,
       (select min(date) from deliveries where business_id = ${businessId}),
       (select min(date) from stock_movements where business_id = ${businessId}),
+      (select min(paid_date) from expenses where business_id = ${businessId}),
       (select min(date) from ledger_entries where business_id = ${businessId})) as date`);
   return getOnlyRow(rows).date;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EXPENSE_CATEGORIES } from '../../../domain/expense.ts';
 
 const amountPaise = z.int();
 
@@ -22,7 +23,7 @@ export const profitSchema = z
     byRoute: z.array(
       z.object({ id: z.uuid().nullable(), name: z.string().nullable(), ...marginFields }),
     ),
-    expensesByCategory: z.array(z.object({ category: z.string(), amountPaise })),
+    expensesByCategory: z.array(z.object({ category: z.enum(EXPENSE_CATEGORIES), amountPaise })),
     uncostedProducts: z
       .array(z.object({ ...productFields, salesPaise: amountPaise }))
       .describe('Sold, wasted or short without a cost, and therefore left out of the profit.'),

@@ -11,6 +11,7 @@ import {
   getMonthStartDate,
   type DateRange,
 } from '../../../domain/dates.ts';
+import { sumExpensesByCategory } from '../../rounds/index.ts';
 import { calculateMargins } from './margins.ts';
 import {
   getFirstActivityDate,
@@ -33,11 +34,12 @@ export async function calculateProfit(
 ): Promise<Profit> {
   const excludesTax = getOnlyRow(await listSyncedRows(context, 'businesses')).gstin !== null;
   const margins = calculateMargins(sales, await sumDeliveredGoods(context, month));
-  const lostGoods = await sumLostGoods(context, month);
+  const range = { fromDate: getMonthStartDate(month), toDate: getMonthEndDate(month) };
+  const lostGoods = await sumLostGoods(context, range);
   const { chargedPaise, waivedPaise } = await sumAdjustments(context, month);
   const chargeTaxPaise =
     excludesTax && sales.deliveryChargePaise > 0 ? await sumDeliveryChargeTax(context, month) : 0;
-  const expensesByCategory: Profit['expensesByCategory'] = [];
+  const expensesByCategory = await sumExpensesByCategory(context, range);
 
   const income = {
     salesPaise: sumBy(margins.byProduct, (row) => row.salesPaise),

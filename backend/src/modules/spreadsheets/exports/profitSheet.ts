@@ -1,6 +1,7 @@
 import type { ReadContext } from '../../../db/contexts.ts';
 import type { Translations } from '../../../domain/importFields.ts';
 import { calculateMonthlyProfits, type Profit } from '../../billing/index.ts';
+import { EXPENSE_CATEGORY_LABELS } from './expenseSheet.ts';
 import type { ExportOptions } from './schemas.ts';
 import { SHARED_TITLES } from './sharedColumns.ts';
 import type { SheetColumn, SheetDefinition } from './workbookWriter.ts';
@@ -71,7 +72,7 @@ function listProfitLines(profit: Profit): ProfitLine[] {
     { label: 'waived', amountPaise: -profit.waivedPaise },
     ...profit.expensesByCategory.map(({ category, amountPaise }): ProfitLine => ({
       label: 'expense',
-      name: category,
+      name: EXPENSE_CATEGORY_LABELS[category],
       amountPaise: -amountPaise,
     })),
     { label: 'profit', amountPaise: profit.profitPaise },

@@ -12,10 +12,12 @@ import { ensureDeliveriesGenerated } from '../../rounds/index.ts';
 import type { ExportKind, ExportOptions, ExportQuery } from './schemas.ts';
 import { defineCustomersSheet } from './customerSheet.ts';
 import { defineDeliveriesSheet } from './deliverySheet.ts';
+import { defineExpensesSheet } from './expenseSheet.ts';
 import { defineInvoicesSheet } from './invoiceSheet.ts';
 import { defineLedgerSheet } from './ledgerSheet.ts';
 import { definePaymentsSheet } from './paymentSheet.ts';
 import { defineProfitSheet } from './profitSheet.ts';
+import { defineRoundCashSheet, defineRoundGoodsSheet } from './settlementSheet.ts';
 import { defineCostsSheet, defineSuppliersSheet } from './supplierSheets.ts';
 import { writeWorkbook } from './workbookWriter.ts';
 
@@ -49,6 +51,12 @@ export function writeExport(
       return writeWorkbook(defineSuppliersSheet(context, options), language);
     case 'costs':
       return writeWorkbook(defineCostsSheet(context, options), language);
+    case 'expenses':
+      return writeWorkbook(defineExpensesSheet(context, options), language);
+    case 'round-goods':
+      return writeWorkbook(defineRoundGoodsSheet(context, options), language);
+    case 'round-cash':
+      return writeWorkbook(defineRoundCashSheet(context, options), language);
   }
 }
 
