@@ -150,6 +150,20 @@ it('reports no change for a sale at the door', () => {
   expect(describeChanges([buildSchedule()], { line })).toEqual([]);
 });
 
+it.each([
+  ['ravi', '2026-11-10T06:00:00+05:30', []],
+  ['ravi', '2026-11-09T21:00:00+05:30', ['quantity milk 3>5']],
+  ['owner', '2026-11-10T05:00:00+05:30', ['quantity milk 3>5']],
+])(
+  'reports an extra that %s set at %s, once ravi delivers it, as %j',
+  (markedBy, markedAt, expectedChanges) => {
+    const marks = [{ status: 'pending', markedBy, markedAt }];
+    const line = { status: 'delivered', markedBy: 'ravi', extraQty: 2, marks };
+
+    expect(describeChanges([buildSchedule()], { line })).toEqual(expectedChanges);
+  },
+);
+
 it("reports no new stop on a route's first round", () => {
   const schedule = buildSchedule({ subscription: { startDate: DATE } });
 

@@ -1,7 +1,8 @@
-import { addDays } from '@domain/dates';
+import { addDays, getBusinessDate } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
 import type { Shift } from '@domain/enums';
-import { getPlannedQuantity } from '@domain/marks';
+import { isQuantityOnly } from '@domain/markRanking';
+import { getPlannedQuantity, listMarks } from '@domain/marks';
 import { getRouteIdOn } from '@domain/routeHistory';
 import {
   findHolidayOn,
@@ -84,6 +85,19 @@ function isSameRoundAndProduct({ customer }: Schedule, day: ScheduledDay, line: 
   );
 }
 
+/** Leaves out a quantity that the member who marked `line` set that day, as +Extra at the door does. */
+function getOrderedQuantity(line: Delivery): number {
+  const wasOrdered =
+    line.status === 'pending' ||
+    listMarks(line)
+      .filter(isQuantityOnly)
+      .some(
+        ({ markedBy, markedAt }) =>
+          markedBy !== line.markedBy || getBusinessDate(markedAt) < line.date,
+      );
+  return wasOrdered ? getPlannedQuantity(line) : line.expectedQty;
+}
+
 /** `schedule` is undefined for a one-off order. */
 function findLineChange(
   line: Delivery,
@@ -102,7 +116,8 @@ function findLineChange(
   if (!isRecurring && !isFirstRound) return { ...fields, kind: 'new', previousQty };
   if (isRecurring && isPausedOn(schedule, previous.date))
     return { ...fields, kind: 'resumed', previousQty };
-  return previousQty === quantity ? null : { ...fields, kind: 'quantity', previousQty };
+  const isUnchanged = [quantity, getOrderedQuantity(line)].includes(previousQty);
+  return isUnchanged ? null : { ...fields, kind: 'quantity', previousQty };
 }
 
 /** Returns what `schedule` would usually deliver, as a change for a stop that lacks that product. */

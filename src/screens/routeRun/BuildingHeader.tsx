@@ -22,7 +22,10 @@ interface BuildingHeaderProps {
 }
 
 function PendingTotals({ stops }: { stops: readonly RoundStop[] }): ReactNode {
-  const lines = listLines(stops).filter(({ status }) => status === 'pending');
+  // Sorted, so that the products keep their positions while the flats are marked.
+  const lines = listLines(stops)
+    .filter(({ status }) => status === 'pending')
+    .sort((first, second) => first.product.name.localeCompare(second.product.name));
   return [...groupBy(lines, (line) => line.productId)].map(([productId, productLines]) => (
     <ProductQuantity
       key={productId}
@@ -39,7 +42,11 @@ export function BuildingHeader({
   onChangeCollapsed,
 }: BuildingHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { pendingStops, undoableStops } = getBulkTargets(stops, useMember(), useToday());
+  const { markableStops, pendingStops, undoableStops } = getBulkTargets(
+    stops,
+    useMember(),
+    useToday(),
+  );
   const counts = countRoundStops(stops);
   const summary = (['delivered', 'skipped'] as const)
     .filter((status) => counts[status] > 0)
@@ -52,7 +59,7 @@ export function BuildingHeader({
   );
 
   function markAll(): void {
-    actions.markBuilding(pendingStops);
+    actions.markBuilding(markableStops);
     onChangeCollapsed(true);
   }
 

@@ -9,7 +9,7 @@ import { markRestDelivered, undoMarkRest } from '../../services/deliveries';
 import type { RoundStop } from '../../services/roundStops';
 import { BasketSheet } from '../deliveries/BasketSheet';
 import { formatAddress } from '../shared/displayText';
-import { getBulkTargets, listLines } from './stopActions';
+import { getBulkTargets, listBulkLines, listLines } from './stopActions';
 
 interface SearchToggleProps {
   isSearchOpen: boolean;
@@ -88,7 +88,11 @@ export function RoundFooter({
   const [openSheet, setOpenSheet] = useState<FooterSheetName | null>(null);
   const [orderCustomerId, setOrderCustomerId] = useState<string | null>(null);
 
-  const { pendingStops, undoableStops } = getBulkTargets(stops, useMember(), useToday());
+  const { markableStops, pendingStops, undoableStops } = getBulkTargets(
+    stops,
+    useMember(),
+    useToday(),
+  );
   const markAction = isSearching ? 'markMatches' : 'markRest';
   const undoAction = undoableStops.length > 0 ? 'undoMarkRest' : null;
   const orderCustomer = customers.find(({ id }) => id === orderCustomerId);
@@ -106,7 +110,7 @@ export function RoundFooter({
           title={t(`routeRun.${markAction}`)}
           message={t('routeRun.markRestMessage', { count: pendingStops.length })}
           confirmLabel={t('routeRun.markRestConfirm')}
-          onConfirm={() => markRest({ lines: listLines(pendingStops) })}
+          onConfirm={() => markRest({ lines: listBulkLines(markableStops) })}
           onClose={closeSheet}
         />
       )}

@@ -54,6 +54,17 @@ describe('changes', () => {
     ]);
   });
 
+  it('does not count +Extra at the door', async () => {
+    await renderRouteRun(buildRoundRows([{}]));
+    await pressButton(/Extra/);
+    await screen.findByText('1 change today');
+
+    await pressButton('Delivered');
+
+    await screen.findByText('1 of 1 marked');
+    expect(screen.queryByText(/\d change/)).not.toBeOnTheScreen();
+  });
+
   it('counts neither on the next day', async () => {
     await renderRouteRun(buildChangedRows(), { params: { date: '2026-11-11' } });
 

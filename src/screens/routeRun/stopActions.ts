@@ -49,6 +49,7 @@ export function getStopAccess(
 }
 
 export interface BulkTargets {
+  markableStops: RoundStop[];
   pendingStops: RoundStop[];
   /** The stops that the member's latest bulk mark reached. Empty while any stop is pending. */
   undoableStops: RoundStop[];
@@ -61,9 +62,10 @@ export function getBulkTargets(
 ): BulkTargets {
   const markableStops = stops.filter((stop) => getStopAccess(stop, member, today).canMark);
   const pendingStops = markableStops.filter(({ status }) => status === 'pending');
-  if (pendingStops.length > 0) return { pendingStops, undoableStops: [] };
+  if (pendingStops.length > 0) return { markableStops, pendingStops, undoableStops: [] };
   const mark = findLatestBulkMark(listLines(markableStops), member.id);
   return {
+    markableStops,
     pendingStops,
     undoableStops: markableStops.filter(
       ({ lines }) => mark && lines.some((line) => hasMark(line, mark.id)),
@@ -73,6 +75,14 @@ export function getBulkTargets(
 
 export function listLines(stops: readonly RoundStop[]): StopLine[] {
   return stops.flatMap((stop) => stop.lines);
+}
+
+/**
+ * Includes marked lines, because the screen can be one Undo behind the stored status, which
+ * `markRestDelivered` reads. An Undo cancels sold items, so those are left out.
+ */
+export function listBulkLines(stops: readonly RoundStop[]): StopLine[] {
+  return listLines(stops).filter(({ status, saleId }) => status === 'pending' || !saleId);
 }
 
 export interface StopViewProps {

@@ -9,7 +9,7 @@ import type { HapticKind } from '../../lib/device';
 import { useDevice } from '../../lib/DeviceContext';
 import { addExtra, markRestDelivered, markStop, undoMarkRest } from '../../services/deliveries';
 import type { RoundStop } from '../../services/roundStops';
-import { listLines, type StopActions } from './stopActions';
+import { listBulkLines, listLines, type StopActions } from './stopActions';
 import type { SavingStops } from './useSavingStops';
 
 /** Every callback must be stable. */
@@ -93,7 +93,7 @@ export function useStopActions({
         startUndo(undoLatestMark(stop));
       },
       markBuilding: (stops) =>
-        startMark(stops, saveBulkMark({ lines: listLines(stops) }), 'success'),
+        startMark(stops, saveBulkMark({ lines: listBulkLines(stops) }), 'success'),
       undoBuildingMark: (stops) => startUndo(saveBulkUndo({ lines: listLines(stops) })),
       stepQuantity: (line, direction) => {
         const quantity = Math.max(direction * line.product.quantityStep, -getPlannedQuantity(line));
