@@ -39,7 +39,7 @@ interface Sale extends Basket {
   /** The stop's own lines, which are handed over with the items. */
   pendingLines?: readonly Delivery[];
   /** Omitted for a sale on account. */
-  payment?: { mode: PaymentMode; amountPaise: number };
+  payment?: { mode: PaymentMode; amountPaise: number; distinctFromIds?: string[] };
 }
 
 const itemSchema = z.object({ quantity: positiveLineQuantityField });

@@ -22,6 +22,7 @@ import {
 import { useFormatters, useService, useToday } from '../../hooks';
 import { useBasketProducts, type PricedProducts } from '../../hooks/queries/doorSales';
 import { orderBasket, sellBasket } from '../../services/basket';
+import { usePaymentSaver } from '../payments/usePaymentSaver';
 import { ShiftField } from '../subscriptions/productFields';
 import { BasketActions } from './BasketActions';
 import {
@@ -76,6 +77,7 @@ function BasketForm({
   const today = useToday();
   const saveOrder = useService(orderBasket);
   const saveSale = useService(sellBasket);
+  const { confirmDistinct, questionSheet } = usePaymentSaver();
   const activeProducts = products.filter((product) => product.active);
   const initialProducts = activeProducts.length === 1 ? activeProducts : [];
   const form = useZodForm(basketFormSchema, {
@@ -108,21 +110,33 @@ function BasketForm({
     return amountPaise === null ? goods : `${goods} · ${formatRupees(amountPaise)}`;
   }
 
-  async function submitBasket(submitted: BasketValues, paymentMode?: PaymentMode): Promise<void> {
+  /** Resolves to false if nothing was saved, which keeps the sheet open. */
+  async function submitBasket(
+    submitted: BasketValues,
+    paymentMode?: PaymentMode,
+  ): Promise<boolean> {
     const basket = toBasket(submitted, customer.id);
     if (!isSale(submitted, sources)) {
       await saveOrder(basket);
       showToast(t('deliveries.orderAdded'));
-      return;
+      return true;
     }
-    const amountPaise = getTotalPaise(submitted, sources) ?? 0;
-    const payment = paymentMode && { mode: paymentMode, amountPaise };
-    await saveSale({ ...basket, pendingLines: listIncludedLines(submitted, sources), payment });
-    showToast(
-      payment
-        ? t('deliveries.basket.paid', { amount: formatRupees(amountPaise) })
-        : t('deliveries.basket.sold'),
-    );
+    const sale = { ...basket, pendingLines: listIncludedLines(submitted, sources) };
+    if (!paymentMode) {
+      await saveSale(sale);
+      showToast(t('deliveries.basket.sold'));
+      return true;
+    }
+    const payment = { mode: paymentMode, amountPaise: getTotalPaise(submitted, sources) ?? 0 };
+    const distinctFromIds = await confirmDistinct({
+      ...payment,
+      customerId: customer.id,
+      date: today,
+    });
+    if (!distinctFromIds) return false;
+    await saveSale({ ...sale, payment: { ...payment, distinctFromIds } });
+    showToast(t('deliveries.basket.paid', { amount: formatRupees(payment.amountPaise) }));
+    return true;
   }
 
   const timeFields = (
@@ -173,6 +187,7 @@ function BasketForm({
         {mode === 'sale' && timeFields}
         <ShiftField control={control} name="shift" />
       </MoreOptions>
+      {questionSheet}
     </FormSheet>
   );
 }

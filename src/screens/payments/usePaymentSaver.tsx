@@ -10,6 +10,8 @@ import { QuestionSheet, useQuestion } from '../shared/QuestionSheet';
 import { ComparedPaymentRow } from './ComparedPaymentRow';
 
 interface PaymentSaver {
+  /** Resolves to the payment's `distinctFromIds`, or to null if it is already recorded. */
+  confirmDistinct: (input: PaymentInput) => Promise<string[] | null>;
   /** Resolves to false if the user answers that the payment is already recorded. */
   savePayment: (input: PaymentInput, serverMatches?: readonly NamedPayment[]) => Promise<boolean>;
   questionSheet: ReactNode;
@@ -41,16 +43,25 @@ export function usePaymentSaver(): PaymentSaver {
     ));
   }
 
-  async function savePayment(
+  async function confirmDistinct(
     input: PaymentInput,
     serverMatches: readonly NamedPayment[] = [],
-  ): Promise<boolean> {
+  ): Promise<string[] | null> {
     const matches = (await findMatches(input, serverMatches)).slice(0, MAX_DISTINCT_PAYMENT_COUNT);
-    if (matches.length > 0 && !(await askIfDistinct(matches))) return false;
-    await enqueuePayment({ ...input, distinctFromIds: matches.map(({ id }) => id) });
+    if (matches.length > 0 && !(await askIfDistinct(matches))) return null;
+    return matches.map(({ id }) => id);
+  }
+
+  async function savePayment(
+    input: PaymentInput,
+    serverMatches?: readonly NamedPayment[],
+  ): Promise<boolean> {
+    const distinctFromIds = await confirmDistinct(input, serverMatches);
+    if (!distinctFromIds) return false;
+    await enqueuePayment({ ...input, distinctFromIds });
     device.triggerHaptic('success');
     return true;
   }
 
-  return { savePayment, questionSheet };
+  return { confirmDistinct, savePayment, questionSheet };
 }
