@@ -29,6 +29,13 @@ export async function recordPayment(context: ServiceContext, input: PaymentInput
   return id;
 }
 
+export function undoPayment(
+  context: ServiceContext,
+  input: PayloadInput<'paymentReversal'>,
+): Promise<void> {
+  return enqueueWrite(context, 'paymentReversal', input);
+}
+
 export function recordClaim(
   context: ServiceContext,
   input: Pick<PaymentClaim, 'customerId' | 'amountPaise' | 'reference'>,

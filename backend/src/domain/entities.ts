@@ -13,6 +13,7 @@ import { HttpError, parseInput } from './httpError.ts';
 import { pauseWrite } from './pause.ts';
 import { paymentWrite } from './payment.ts';
 import { paymentClaimWrite } from './paymentClaim.ts';
+import { paymentReversalWrite } from './paymentReversal.ts';
 import type { MemberAccess } from './permissions.ts';
 import { priceVersionWrite } from './priceVersion.ts';
 import { productWrite } from './product.ts';
@@ -44,6 +45,7 @@ export const ENTITIES = {
   requestDecision: requestDecisionWrite,
   productIssue: productIssueWrite,
   payment: paymentWrite,
+  paymentReversal: paymentReversalWrite,
   paymentClaim: paymentClaimWrite,
   dueFollowUp: dueFollowUpWrite,
   expense: expenseWrite,

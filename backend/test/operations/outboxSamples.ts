@@ -116,6 +116,7 @@ export const ITEM_SAMPLES: ItemSample[] = [
   { entity: 'payment', variant: 'by UPI', access: ['manage_payments'], build: (ids) => ({ ...buildEntry(ids), amountPaise: 500, mode: 'upi' }) },
   { entity: 'payment', variant: 'with a round-off', access: ['collect_cash', 'view_dues'], alternativeFlags: ['manage_payments', 'view_billing'], build: (ids) => ({ ...buildEntry(ids), amountPaise: 500, mode: 'cash', roundOffPaise: 50, distinctFromIds: [randomUUID()] }) },
   { entity: 'payment', variant: 'for a claim', access: ['manage_payments'], build: (ids) => ({ ...buildEntry(ids), amountPaise: 500, mode: 'cash', claimId: ids.claimId }) },
+  { entity: 'paymentReversal', access: ['manage_payments'], build: (ids) => ({ paymentId: ids.paymentId, customerId: ids.customerId, reason: 'Mistake' }) },
   { entity: 'paymentClaim', access: ['collect_cash'], alternativeFlags: ['manage_payments'], build: ({ customerId }) => ({ id: randomUUID(), customerId, amountPaise: 500, paidDate: TODAY, reference: '412345678901' }) },
   { entity: 'paymentClaim', variant: 'dismissed', access: ['manage_payments'], build: ({ claimId, customerId }) => ({ id: claimId, customerId, amountPaise: 500, paidDate: TODAY, isDismissed: true }) },
   { entity: 'requestDecision', access: ['manage_subscriptions', 'mark_deliveries'], build: (ids) => ({ ...buildOrderRequest({ ...ids, requestId: randomUUID() }), status: 'accepted' }) },

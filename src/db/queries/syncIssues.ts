@@ -42,6 +42,7 @@ export async function findSubjectName(
   switch (entity) {
     case 'delivery':
     case 'payment':
+    case 'paymentReversal':
     case 'paymentClaim':
     case 'dueFollowUp':
     case 'requestDecision':

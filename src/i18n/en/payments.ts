@@ -20,6 +20,7 @@ export const payments = {
     label: 'Reverse payment',
     title: 'Reverse this payment?',
     message: '{{amount}} goes back into the customer’s dues. Both entries stay in the ledger.',
+    undoReason: 'Entered by mistake',
   },
   cash: {
     title: 'Cash collected',

@@ -55,6 +55,7 @@ export const sync = {
     holiday: 'Holiday',
     delivery: 'Delivery',
     payment: 'Payment',
+    paymentReversal: 'Payment reversed',
     paymentClaim: 'Says paid by UPI',
     requestDecision: 'Answer to a request',
     dueFollowUp: 'Reminder or Come later',

@@ -22,6 +22,7 @@ export const payments: typeof source = {
     label: 'जमा रद्द करें',
     title: 'यह जमा रद्द करें?',
     message: '{{amount}} फिर से ग्राहक के बाकी में जुड़ेंगे। दोनों एंट्री खाते में रहेंगी।',
+    undoReason: 'गलती से दर्ज हुई',
   },
   cash: {
     title: 'नकद वसूली',

@@ -54,6 +54,7 @@ export const sync: typeof source = {
     holiday: 'छुट्टी का दिन',
     delivery: 'डिलीवरी',
     payment: 'जमा',
+    paymentReversal: 'जमा रद्द',
     paymentClaim: 'कहा, UPI से दिया',
     requestDecision: 'अनुरोध का जवाब',
     dueFollowUp: 'याद दिलाना या बाद में आना',

@@ -22,6 +22,7 @@ export const payments: typeof source = {
     label: 'जमा रद्द करा',
     title: 'ही जमा रद्द करायची?',
     message: '{{amount}} पुन्हा ग्राहकाच्या बाकीत धरले जातील. दोन्ही नोंदी खात्यात राहतील.',
+    undoReason: 'चुकून नोंद झाली',
   },
   cash: {
     title: 'रोख वसुली',

@@ -54,6 +54,7 @@ export const sync: typeof source = {
     holiday: 'सुट्टीचा दिवस',
     delivery: 'डिलिव्हरी',
     payment: 'जमा',
+    paymentReversal: 'जमा रद्द',
     paymentClaim: 'UPI केले म्हणतात',
     requestDecision: 'विनंतीचे उत्तर',
     dueFollowUp: 'आठवण किंवा नंतर या',

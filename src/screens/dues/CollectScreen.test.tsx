@@ -48,6 +48,21 @@ it('takes the full amount in one tap, and then offers the receipt', async () => 
   ]);
 });
 
+it('takes back a mis-tapped Full', async () => {
+  const app = await renderOfflineRound();
+  await pressStopButton('Full ₹2,295');
+
+  await pressStopButton('Reverse payment');
+  await screen.findByText('Reverse this payment?');
+  await userEvent.press(screen.getByText('Reverse payment'));
+
+  expect(await screen.findByText('Full ₹2,295')).toBeOnTheScreen();
+  expect(await app.listQueuedItems()).toMatchObject([
+    { entity: 'payment' },
+    { entity: 'paymentReversal' },
+  ]);
+});
+
 it('shows what is left after a part payment', async () => {
   await renderOfflineRound();
 

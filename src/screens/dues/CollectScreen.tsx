@@ -1,5 +1,6 @@
 import { sumBy } from '@domain/collections';
 import { formatRupees } from '@domain/money';
+import type { Payment } from '@domain/payment';
 import { formatNumber } from '@domain/quantities';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
@@ -35,11 +36,13 @@ import {
   type CollectionStop,
   type DueRoute,
 } from '../../hooks/queries/dues';
-import { dismissClaim, recordFollowUp } from '../../services/ledger';
+import { dismissClaim, recordFollowUp, undoPayment } from '../../services/ledger';
 import { ClaimSheet } from '../payments/ClaimSheet';
 import { PaymentFormSheet } from '../payments/PaymentForm';
 import { usePaymentSaver } from '../payments/usePaymentSaver';
+import { useReversalQuestion } from '../payments/useReversalQuestion';
 import type { StackScreenProps } from '../shared/params';
+import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
 import { CollectionCard, isStopVisited, type CollectionActions } from './CollectionCard';
 import { RouteChips } from './RouteChips';
 
@@ -82,6 +85,8 @@ function CollectionRound({
   const syncNow = useSyncNow();
   const saveFollowUp = useService(recordFollowUp);
   const saveDismissal = useService(dismissClaim);
+  const saveUndo = useService(undoPayment);
+  const { askToReverse, reversalSheet } = useReversalQuestion();
   const { savePayment, questionSheet } = usePaymentSaver();
   const { run, error } = useAsyncAction();
   const guardRef = useRef<DoubleTapGuardHandle>(null);
@@ -104,6 +109,12 @@ function CollectionRound({
     void run(() => action().then(finishStop));
   }
 
+  async function confirmUndo(payment: Payment): Promise<void> {
+    const { id: paymentId, customerId } = payment;
+    if (await askToReverse(payment))
+      await saveUndo({ paymentId, customerId, reason: t('payments.reverse.undoReason') });
+  }
+
   const actions: CollectionActions = {
     collectInFull: ({ id: customerId, balancePaise }) =>
       runStopAction(() =>
@@ -115,6 +126,7 @@ function CollectionRound({
     openClaimSheet: ({ id: customerId }) => setSheet({ type: 'claim', customerId }),
     deferStop: ({ id: customerId }) =>
       runStopAction(() => saveFollowUp({ customerId, type: 'deferral' })),
+    undoPayment: (payment) => runStopAction(() => confirmUndo(payment)),
     withdrawClaim: (claim) => runStopAction(() => saveDismissal(claim)),
     reopenStop({ id }) {
       guardRef.current?.blockSecondTap();
@@ -154,6 +166,7 @@ function CollectionRound({
     <ScreenLayout
       title={t('dues.collect.title')}
       subtitle={stops.length > 0 ? progressText : undefined}
+      actions={<SyncStatusIndicator />}
       footer={error ? <ErrorNotice error={error} /> : null}
       isScrollable={false}
     >
@@ -189,6 +202,7 @@ function CollectionRound({
         />
       )}
       {questionSheet}
+      {reversalSheet}
     </ScreenLayout>
   );
 }

@@ -1,6 +1,8 @@
 import { sumBy } from '@domain/collections';
 import type { Customer } from '@domain/customer';
 import { formatRupees } from '@domain/money';
+import type { Payment } from '@domain/payment';
+import { canUndoPayment } from '@domain/paymentReversal';
 import { hasPermission } from '@domain/permissions';
 import { getEarliestRetainedDate } from '@domain/syncProtocol';
 import type { ReactElement } from 'react';
@@ -18,7 +20,7 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { useFormatters, useMember, useToday } from '../../hooks';
+import { useClockValue, useFormatters, useMember, useToday } from '../../hooks';
 import type { CollectionStop, NamedClaim } from '../../hooks/queries/dues';
 import { listAllowedModes } from '../payments/PaymentForm';
 import { ReceiptButton } from '../payments/ReceiptButton';
@@ -31,6 +33,7 @@ export interface CollectionActions {
   openClaimSheet: (customer: Customer) => void;
   deferStop: (customer: Customer) => void;
   reopenStop: (customer: Customer) => void;
+  undoPayment: (payment: Payment) => void;
   withdrawClaim: (claim: NamedClaim) => void;
 }
 
@@ -142,9 +145,19 @@ function VisitedStopButtons({ stop, actions }: StopProps): ReactElement {
   const member = useMember();
   const { customer, claim } = stop;
   const [lastPayment] = stop.payments;
+  const canUndo = useClockValue(
+    (now) => lastPayment !== undefined && canUndoPayment(lastPayment, member.id, now),
+  );
   const canWithdraw = claim?.recordedBy === member.id || hasPermission(member, 'manage_payments');
   return (
     <Row>
+      {lastPayment && canUndo && (
+        <IconButton
+          icon="arrow-undo-outline"
+          label={t('payments.reverse.label')}
+          onPress={() => actions.undoPayment(lastPayment)}
+        />
+      )}
       {lastPayment && (
         <Fill>
           <ReceiptButton size="compact" customer={customer} payment={lastPayment} />

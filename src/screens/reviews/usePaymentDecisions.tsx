@@ -12,6 +12,7 @@ import {
 } from '../../hooks/queries/payments';
 import { dismissClaim } from '../../services/ledger';
 import { usePaymentSaver } from '../payments/usePaymentSaver';
+import { useReversalQuestion } from '../payments/useReversalQuestion';
 import { useQuestion } from '../shared/QuestionSheet';
 import type { PaymentDecisions } from './paymentCards';
 
@@ -27,6 +28,7 @@ export function usePaymentDecisions(runDecision: (decide: () => Promise<unknown>
   const sendReversal = useReversePayment();
   const { savePayment, questionSheet: duplicateSheet } = usePaymentSaver();
   const { askConfirmation, questionSheet } = useQuestion();
+  const { askToReverse, reversalSheet } = useReversalQuestion();
 
   async function acceptClaim({
     id: claimId,
@@ -49,15 +51,9 @@ export function usePaymentDecisions(runDecision: (decide: () => Promise<unknown>
     if (isConfirmed) await saveDismissal(claim);
   }
 
-  async function confirmReversal({ id, amountPaise, roundOffPaise }: NamedPayment): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('payments.reverse.title'),
-      message: t('payments.reverse.message', { amount: formatRupees(amountPaise + roundOffPaise) }),
-      confirmLabel: t('payments.reverse.label'),
-      variant: 'danger',
-    });
-    if (!isConfirmed) return;
-    await sendReversal({ id, reason: t('payments.duplicate.reason') });
+  async function confirmReversal(payment: NamedPayment): Promise<void> {
+    if (!(await askToReverse(payment))) return;
+    await sendReversal({ id: payment.id, reason: t('payments.duplicate.reason') });
     showToast(t('payments.reversed'));
   }
 
@@ -72,6 +68,7 @@ export function usePaymentDecisions(runDecision: (decide: () => Promise<unknown>
       <>
         {duplicateSheet}
         {questionSheet}
+        {reversalSheet}
       </>
     ),
   };
