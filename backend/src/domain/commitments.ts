@@ -8,10 +8,13 @@ import { groupBy } from './collections.ts';
 import { addDays, type OpenDateRange } from './dates.ts';
 import type { Delivery } from './delivery.ts';
 import { getInactiveProductPauseId } from './derivedIds.ts';
+import { lineQuantityField } from './fields.ts';
+import { parseInput } from './httpError.ts';
+import { toThousandths } from './quantities.ts';
 import { buildLineFilter, type Subscription } from './subscription.ts';
 import { buildVersion, type SubscriptionVersion } from './subscriptionVersion.ts';
-import { listTermsPeriods } from './terms.ts';
-import type { RowSource } from './writes.ts';
+import { listTermsPeriods, type ChangedTerms } from './terms.ts';
+import { hasFields, type RowSource } from './writes.ts';
 
 /** What is still to be delivered to a customer, or of a product. */
 export interface Commitments {
@@ -122,24 +125,60 @@ export function planCancellation(commitments: Commitments, stopDate: string): Ch
   ];
 }
 
+interface ProductMove {
+  toProductId: string;
+  fromDate: string;
+  /** The number of new packs that replace one old pack. */
+  packRatio: number;
+}
+
+function scaleQuantity(quantity: number, { packRatio }: ProductMove): number {
+  return parseInput(lineQuantityField, toThousandths(quantity * packRatio) / 1000);
+}
+
+/** A later change to a third product would inherit the scaled quantity, so it gets the original. */
+function listMovedVersions(
+  history: { subscription: Subscription; versions: readonly SubscriptionVersion[] },
+  fromProductId: string | null,
+  move: ProductMove,
+): SubscriptionVersion[] {
+  const isScaled = move.packRatio !== 1;
+  const periods = listTermsPeriods(history, ['productId', 'quantity'], move.fromDate);
+  return periods.flatMap(({ fromDate, productId, quantity }, index) => {
+    const version = history.versions.find(({ effectiveFrom }) => effectiveFrom === fromDate);
+    const isMoved = productId === fromProductId;
+    const wasMoved = periods[index - 1]?.productId === fromProductId;
+    const terms: Partial<ChangedTerms> = {};
+    if (isMoved && (!wasMoved || version?.productId)) terms.productId = move.toProductId;
+    if (isScaled && isMoved) terms.quantity = scaleQuantity(quantity, move);
+    else if (isScaled && wasMoved) terms.quantity = quantity;
+    return hasFields(terms)
+      ? buildVersion(history.subscription.id, fromDate, { ...version, ...terms })
+      : [];
+  });
+}
+
 /** Delivers `toProductId` in place of the product of `commitments`, from `fromDate` on. */
-export function planProductMove(
-  commitments: Commitments,
-  { toProductId: productId, fromDate }: { toProductId: string; fromDate: string },
-): Change[] {
+export function planProductMove(commitments: Commitments, move: ProductMove): Change[] {
+  const { toProductId: productId, fromDate } = move;
   const periods = listCommittedPeriods(commitments, fromDate);
+  const subscriptions = [...new Set(periods.map((period) => period.subscription))];
+  const versionsBySubscriptionId = groupBy(commitments.versions, (row) => row.subscriptionId);
+  const movedVersions = subscriptions.flatMap((subscription) => {
+    const versions = versionsBySubscriptionId.get(subscription.id) ?? [];
+    return listMovedVersions({ subscription, versions }, commitments.productId, move);
+  });
   return [
-    ...periods.map(({ subscription, version, fromDate: effectiveFrom }) =>
-      createPutEffect(
-        'subscriptionVersions',
-        buildVersion(subscription.id, effectiveFrom, { ...version, productId }),
-      ),
-    ),
+    ...movedVersions.map((version) => createPutEffect('subscriptionVersions', version)),
     ...commitments.orders
       .filter((order) => order.date >= fromDate && order.status === 'pending')
-      .map((order) =>
-        createPatchEffect('deliveries', order.id, { productId, salePricePaise: null }),
+      .map(({ id, expectedQty }) =>
+        createPatchEffect('deliveries', id, {
+          productId,
+          expectedQty: scaleQuantity(expectedQty, move),
+          salePricePaise: null,
+        }),
       ),
-    createReconciliation(buildLineFilter(periods.map((period) => period.subscription)), fromDate),
+    createReconciliation(buildLineFilter(subscriptions), fromDate),
   ];
 }

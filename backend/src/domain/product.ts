@@ -43,6 +43,7 @@ import {
   planDeletion,
   type DeletionRows,
 } from './productUse.ts';
+import { getPackRatio } from './quantities.ts';
 import {
   loadRow,
   type Author,
@@ -143,7 +144,14 @@ export const productPayloadSchema = productFieldsSchema
         "Lets a used product's `unit`, `packSize` or `returnableType` change, for past dates too.",
       ),
     replaces: z
-      .strictObject({ productId: idField, fromDate: dateField })
+      .strictObject({
+        productId: idField,
+        fromDate: dateField,
+        scalesQuantities: z
+          .boolean()
+          .optional()
+          .describe('Turns 1 L into 2 × 500 ml. Ignored unless one pack size divides the other.'),
+      })
       .optional()
       .describe(
         "On a new product: takes over this one's subscriptions, orders, holidays and prices. Prices are scaled to `pricePaise`.",
@@ -237,10 +245,16 @@ function planCreation(
   const fields = productFieldsSchema.parse({ ...PRODUCT_DEFAULTS, ...payload });
   const product = { ...PRODUCT_DEFAULTS, ...fields, id };
   if (replaced) requireReplaceable(replaced, product);
+  const packRatio =
+    (replaced && replaces?.scalesQuantities && getPackRatio(replaced.product, product)) || 1;
   return [
     createPutEffect('products', product),
     ...(replaced && replaces
-      ? planReplacement(replaced, { ...replaces, productId: id, pricePaise }, author.today)
+      ? planReplacement(
+          replaced,
+          { ...replaces, productId: id, pricePaise, packRatio },
+          author.today,
+        )
       : planListPrice({ product, versions: [] }, payload, author)),
   ];
 }

@@ -58,6 +58,8 @@ interface Replacement {
   productId: string;
   pricePaise: number;
   fromDate: string;
+  /** The number of new packs that replace one old pack. */
+  packRatio: number;
 }
 
 /** A price is per pack, so every price changes in the proportion of the two list prices. */
@@ -94,7 +96,7 @@ export function planReplacement(
   replacement: Replacement,
   today: string,
 ): Change[] {
-  const { productId, fromDate } = replacement;
+  const { productId, fromDate, packRatio } = replacement;
   const fromProductId = replaced.product.id;
   const holidays = replaced.holidays
     .filter((holiday) => holiday.toDate >= fromDate)
@@ -110,7 +112,7 @@ export function planReplacement(
     ...scalePrices(replaced, replacement).map((row) => createPutEffect('priceVersions', row)),
     ...holidays.map((row) => createPutEffect('holidays', row)),
     ...issues.map((row) => createPutEffect('productIssues', row)),
-    ...planProductMove(replaced.commitments, { toProductId: productId, fromDate }),
+    ...planProductMove(replaced.commitments, { toProductId: productId, fromDate, packRatio }),
     ...(fromDate <= today ? [createPatchEffect('products', fromProductId, { active: false })] : []),
   ];
 }

@@ -31,6 +31,23 @@ export interface Packaging {
   packSize: number;
 }
 
+export const SMALLER_UNITS: Partial<Record<Unit, Unit>> = { L: 'ml', kg: 'g' };
+
+function toSmallestUnit({ unit, packSize }: Packaging): Packaging {
+  const smallerUnit = SMALLER_UNITS[unit];
+  return smallerUnit
+    ? { unit: smallerUnit, packSize: toThousandths(packSize) }
+    : { unit, packSize };
+}
+
+/** Returns how many `target` packs hold one `source` pack, or null unless one size divides the other. */
+export function getPackRatio(source: Packaging, target: Packaging): number | null {
+  const { unit, packSize: sourceSize } = toSmallestUnit(source);
+  const { unit: targetUnit, packSize: targetSize } = toSmallestUnit(target);
+  const isDivisible = sourceSize % targetSize === 0 || targetSize % sourceSize === 0;
+  return unit === targetUnit && isDivisible ? sourceSize / targetSize : null;
+}
+
 /** Returns "1.5 L" for a pack size of 1 and "2 × 500 ml" otherwise. */
 export function formatPackQuantity(
   quantity: number,

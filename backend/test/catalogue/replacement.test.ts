@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { billMonth } from '../support/billing.ts';
-import { markDelivery } from '../support/factories.ts';
+import { createProduct, markDelivery } from '../support/factories.ts';
 import { applyItem, pushItem } from '../support/outbox.ts';
 import { buildOrder, createStop, type TestStop } from '../support/stops.ts';
-import { fetchDeliveries } from '../support/sync.ts';
+import { fetchDeliveries, pullRows } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
 
 /** A 500 ml pouch at ₹30, which replaces the stop's 1 L at ₹60 from 11 November. */
-function buildPouch({ productId }: TestStop) {
-  const replaces = { productId, fromDate: '2026-11-11' };
+function buildPouch({ productId }: TestStop, scalesQuantities?: boolean) {
+  const replaces = { productId, fromDate: '2026-11-11', scalesQuantities };
   return {
     id: randomUUID(),
     name: 'Cow milk',
@@ -22,9 +22,9 @@ function buildPouch({ productId }: TestStop) {
   } as const;
 }
 
-async function replaceAndBillNovember(stop: TestStop) {
+async function replaceAndBillNovember(stop: TestStop, scalesQuantities?: boolean) {
   server.clock.setDate('2026-11-11');
-  await applyItem(stop.owner, 'product', buildPouch(stop));
+  await applyItem(stop.owner, 'product', buildPouch(stop, scalesQuantities));
   server.clock.setDate('2026-12-01');
   const { lines } = await billMonth(stop.owner);
   return lines
@@ -114,4 +114,64 @@ it.each([
   const result = await pushItem(stop.owner, 'product', buildPouch(stop));
 
   expect(result.error?.code).toBe(expectedCode);
+});
+
+describe('with scalesQuantities', () => {
+  it('bills the same litres, after a planned change of quantity too', async () => {
+    const stop = await createAssumedStop();
+    await applyItem(stop.owner, 'subscriptionVersion', {
+      subscriptionId: stop.subscription.id,
+      effectiveFrom: '2026-11-21',
+      quantity: 1.5,
+    });
+
+    // 10 days of 2 pouches, and 10 days of 3.
+    expect(await replaceAndBillNovember(stop, true)).toEqual([
+      '10 × 1 L at 6000',
+      '50 × 500 ml at 3000',
+    ]);
+  });
+
+  it('keeps the quantity of a planned change to another product', async () => {
+    const stop = await createAssumedStop();
+    const { id: productId } = await createProduct(stop.owner, {
+      name: 'Buffalo milk',
+      pricePaise: 7000,
+    });
+    await applyItem(stop.owner, 'subscriptionVersion', {
+      subscriptionId: stop.subscription.id,
+      effectiveFrom: '2026-11-21',
+      productId,
+    });
+
+    expect(await replaceAndBillNovember(stop, true)).toEqual([
+      '10 × 1 L at 6000',
+      '10 × 1 L at 7000',
+      '20 × 500 ml at 3000',
+    ]);
+  });
+
+  it('scales a pending order', async () => {
+    const stop = await createStop(server);
+    const { owner, subscription } = stop;
+    await applyItem(
+      owner,
+      'delivery',
+      buildOrder(owner, subscription, { date: '2026-11-15', expectedQty: 3 }),
+    );
+
+    await applyItem(owner, 'product', buildPouch(stop, true));
+
+    expect(await fetchDeliveries(owner, '2026-11-15')).toContainEqual(
+      expect.objectContaining({ subscriptionId: null, expectedQty: 6, extraQty: 0 }),
+    );
+  });
+
+  it('keeps the number of packs if neither size divides the other', async () => {
+    const stop = await createStop(server);
+
+    await applyItem(stop.owner, 'product', { ...buildPouch(stop, true), packSize: 900 });
+
+    expect(await pullRows(stop.owner, 'subscriptionVersions')).toMatchObject([{ quantity: null }]);
+  });
 });

@@ -82,7 +82,9 @@ export const catalogue = {
     title: 'New product',
     priceHint: 'For one new pack. Own prices change in proportion.',
     message:
-      'Subscriptions and pending orders move to it with the same number of packs: {{oldQuantity}} becomes {{newQuantity}}. Its stock starts at 0.',
+      'Subscriptions and pending orders move to it: {{oldQuantity}} becomes {{newQuantity}}. Its stock starts at 0.',
+    keepAmount: 'Give every home the same amount',
+    keepAmountHint: 'Check any one-day changes that you have already entered.',
     turnsOff: 'The old product is turned off.',
     staysActive: 'The old product stays on until you turn it off.',
   },

@@ -1,5 +1,6 @@
 import { amountPaiseField, dateField } from '@domain/fields';
 import type { Product } from '@domain/product';
+import { getPackRatio } from '@domain/quantities';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import {
   FormAmountField,
   FormDateField,
   FormSheet,
+  FormSwitchField,
   InlineNotice,
   useZodForm,
 } from '../../components';
@@ -16,7 +18,11 @@ import { useFormatters, useToday } from '../../hooks';
 import type { AnswerHandler } from '../shared/QuestionSheet';
 import type { ProductFormValues } from './ProductOptionFields';
 
-const replacementFormSchema = z.object({ pricePaise: amountPaiseField, fromDate: dateField });
+const replacementFormSchema = z.object({
+  pricePaise: amountPaiseField,
+  fromDate: dateField,
+  scalesQuantities: z.boolean(),
+});
 export type ReplacementValues = z.infer<typeof replacementFormSchema>;
 
 interface ReplacementSheetProps {
@@ -36,9 +42,17 @@ export function ReplacementSheet({
   const { t } = useTranslation();
   const { formatPackSize, formatQuantity } = useFormatters();
   const today = useToday();
-  const form = useZodForm(replacementFormSchema, { pricePaise, fromDate: today });
+  const form = useZodForm(replacementFormSchema, {
+    pricePaise,
+    fromDate: today,
+    scalesQuantities: true,
+  });
   const { control } = form;
-  const fromDate = useWatch({ control, name: 'fromDate' });
+  const [fromDate, scalesQuantities] = useWatch({
+    control,
+    name: ['fromDate', 'scalesQuantities'],
+  });
+  const packRatio = getPackRatio(product, values) ?? 1;
 
   return (
     <FormSheet
@@ -61,11 +75,19 @@ export function ReplacementSheet({
         hint={t(`catalogue.replacement.${fromDate > today ? 'staysActive' : 'turnsOff'}`)}
         minDate={today}
       />
+      {packRatio !== 1 && (
+        <FormSwitchField
+          control={control}
+          name="scalesQuantities"
+          label={t('catalogue.replacement.keepAmount')}
+          hint={t('catalogue.replacement.keepAmountHint')}
+        />
+      )}
       <InlineNotice
         tone="warning"
         message={t('catalogue.replacement.message', {
           oldQuantity: formatQuantity(1, product),
-          newQuantity: formatQuantity(1, values),
+          newQuantity: formatQuantity(scalesQuantities ? packRatio : 1, values),
         })}
       />
     </FormSheet>

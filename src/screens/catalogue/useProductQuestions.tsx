@@ -3,6 +3,7 @@ import type { Unit } from '@domain/enums';
 import type { PriceVersion } from '@domain/priceVersion';
 import type { Product } from '@domain/product';
 import { changesPackaging, hasHistory } from '@domain/productUse';
+import { SMALLER_UNITS } from '@domain/quantities';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters, useToday } from '../../hooks';
@@ -15,7 +16,6 @@ import { ReplacementSheet, type ReplacementValues } from './ReplacementSheet';
 
 type ChangedValues = Partial<ProductFormValues>;
 
-const SMALLER_UNITS: Partial<Record<Unit, Unit>> = { L: 'ml', kg: 'g' };
 /** A 20 L can is common. From this size on, the smaller unit is the likelier meaning. */
 const PACK_SIZE_WARNING_THRESHOLD = 50;
 
@@ -119,8 +119,8 @@ export function useProductQuestions(
       />
     ));
     if (!answer) return null;
-    const { pricePaise, fromDate } = answer;
-    return { ...values, pricePaise, replaces: { productId: stored.id, fromDate } };
+    const { pricePaise, ...replacement } = answer;
+    return { ...values, pricePaise, replaces: { productId: stored.id, ...replacement } };
   }
 
   async function askUpdate(
