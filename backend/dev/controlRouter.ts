@@ -1,6 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'drizzle-orm';
 import express, { Router } from 'express';
 import { z } from 'zod';
+import type { Database } from '../src/db/database.ts';
 import { jobDefinitions, runQueuedJobs } from '../src/jobRunner.ts';
+import { startBusinessDayJob } from '../src/modules/rounds/index.ts';
 import { prepareRestoredBusinesses } from '../src/modules/sync/restoreRepository.ts';
 import { dumpDatabase, replaceWithDump } from './databaseDump.ts';
 import type { DevDependencies } from './dependencies.ts';
@@ -10,6 +14,17 @@ const clockSettingSchema = z.object({
   now: z.iso.datetime({ offset: true }),
   isFrozen: z.boolean().default(false),
 });
+
+const JOB_POLL_INTERVAL_MS = 5;
+
+/** Any server's workers may have claimed some. A killed server's job loses its key to a new run. */
+async function waitForBusinessDayJobs(database: Database): Promise<void> {
+  const isRunning = sql`task_identifier = ${startBusinessDayJob.name}
+    and locked_at is not null and key is not null`;
+  while ((await database.$count(sql`graphile_worker.jobs`, isRunning)) > 0) {
+    await sleep(JOB_POLL_INTERVAL_MS);
+  }
+}
 
 /** Lets a test in another process read the stand-ins, set the clock and trigger scheduled jobs. */
 export function createControlRouter(dependencies: DevDependencies): Router {
@@ -56,6 +71,9 @@ export function createControlRouter(dependencies: DevDependencies): Router {
   for (const job of jobDefinitions.filter(({ schedule }) => schedule)) {
     router.post(`/dev/jobs/${job.name}`, async (_request, response) => {
       await job.run(dependencies, {});
+      await runQueuedJobs(dependencies);
+      await waitForBusinessDayJobs(database);
+      // The jobs that other workers ran may have queued pushes.
       await runQueuedJobs(dependencies);
       response.sendStatus(204);
     });

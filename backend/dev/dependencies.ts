@@ -1,7 +1,7 @@
 import { pino, stdSerializers, type Logger } from 'pino';
 import createPrettyStream from 'pino-pretty';
 import { parseConfig, serverConfigSchema } from '../src/platform/config.ts';
-import { openDatabase } from '../src/db/database.ts';
+import { openDatabase, SERVER_TIMEOUTS } from '../src/db/database.ts';
 import { createWriteQueue } from '../src/db/writeQueue.ts';
 import type { Dependencies } from '../src/runtime/dependencies.ts';
 import { createFakeCodeSender, type FakeCodeSender } from './fakeCodeSender.ts';
@@ -46,7 +46,12 @@ export function createDevDependencies(environment: Environment, logger: Logger):
     OPERATOR_NAME: environment.OPERATOR_NAME || 'Pheri Development',
     OPERATOR_EMAIL: environment.OPERATOR_EMAIL || 'help@pheri.example',
   });
-  const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  const database = openDatabase(
+    config.DATABASE_URL,
+    config.DATABASE_POOL_SIZE,
+    logger,
+    SERVER_TIMEOUTS,
+  );
 
   return {
     config,

@@ -8,6 +8,7 @@ import type { Environment } from './dependencies.ts';
 export interface ServerProcess {
   url: string;
   outputLines: string[];
+  sendSignal: (signal: NodeJS.Signals) => void;
   /** Resolves with the exit code. */
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
@@ -56,6 +57,7 @@ export async function spawnServer(
   return {
     url: await waitForUrl(child, outputLines),
     outputLines,
+    sendSignal: (signal) => child.kill(signal),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exit;

@@ -10,12 +10,13 @@ import {
   type Task,
 } from 'graphile-worker';
 import { deleteExpiredCredentialsJob, sendPushJob } from './modules/identity/index.ts';
-import { midnightJob, roundChangePushJob } from './modules/rounds/index.ts';
+import { midnightJob, roundChangePushJob, startBusinessDayJob } from './modules/rounds/index.ts';
 import type { Dependencies } from './runtime/dependencies.ts';
 import type { JobDefinition } from './runtime/jobs.ts';
 
 export const jobDefinitions: readonly JobDefinition[] = [
   midnightJob,
+  startBusinessDayJob,
   sendPushJob,
   roundChangePushJob,
   deleteExpiredCredentialsJob,

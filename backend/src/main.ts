@@ -1,6 +1,6 @@
 import { createApp } from './app.ts';
 import { runCommand } from './cli/runCommand.ts';
-import { openDatabase } from './db/database.ts';
+import { openDatabase, SERVER_TIMEOUTS } from './db/database.ts';
 import { isSchemaCurrent } from './db/migrate.ts';
 import { createWriteQueue } from './db/writeQueue.ts';
 import { createSmtpCodeSender } from './gateways/smtpCodeSender.ts';
@@ -13,7 +13,12 @@ import { startServer, waitForShutdownSignal } from './server.ts';
 await runCommand(async () => {
   const config = parseConfig(productionConfigSchema, process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  const database = openDatabase(
+    config.DATABASE_URL,
+    config.DATABASE_POOL_SIZE,
+    logger,
+    SERVER_TIMEOUTS,
+  );
   if (!(await isSchemaCurrent(database))) {
     throw new Error('The database has pending migrations. Run `npm run migrate`.');
   }

@@ -17,14 +17,43 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // The default parser returns local midnight, which serializes as the previous day in India.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
-export function openDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
+/** PostgreSQL settings in milliseconds. They are sent when connecting, so they cost no statement. */
+type SessionTimeouts = Record<string, number>;
+
+/** Below the 180 s for which a proxy waits. */
+const STATEMENT_TIMEOUT_MS = 170_000;
+/** How long a frozen or unreachable server keeps its locks. */
+const UNRESPONSIVE_CLIENT_TIMEOUT_MS = 10_000;
+
+export const SERVER_TIMEOUTS: SessionTimeouts = {
+  statement_timeout: STATEMENT_TIMEOUT_MS,
+  // A waiter holds a pooled connection. The write queue retries a business's write.
+  lock_timeout: 1000,
+  idle_in_transaction_session_timeout: UNRESPONSIVE_CLIENT_TIMEOUT_MS,
+  // A session that is blocked sending a large result is not idle.
+  tcp_user_timeout: UNRESPONSIVE_CLIENT_TIMEOUT_MS,
+};
+
+/** A worker thread's snapshot locks no row, and is idle while the thread parses or renders. */
+export const WORKER_TIMEOUTS: SessionTimeouts = {
+  statement_timeout: STATEMENT_TIMEOUT_MS,
+  idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+};
+
+export function openDatabase(
+  databaseUrl: string,
+  poolSize: number,
+  logger: Logger,
+  timeouts: SessionTimeouts = {},
+): Database {
+  // The month-close queries of a large business trigger JIT, which costs more than it saves.
+  const settings = Object.entries({ jit: 'off', ...timeouts });
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    // The month-close queries of a large business trigger JIT, which costs more than it saves.
-    options: '-c jit=off',
+    options: settings.map(([name, value]) => `-c ${name}=${value}`).join(' '),
   });
   // An 'error' event without a listener ends the process. The pool emits it for idle connections,
   // and a checked-out client emits it itself.

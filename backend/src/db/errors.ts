@@ -6,6 +6,12 @@ export function findDatabaseError(error: unknown): pg.DatabaseError | undefined 
   return error instanceof Error ? findDatabaseError(error.cause) : undefined;
 }
 
+const LOCK_NOT_AVAILABLE = '55P03';
+
+export function isLockTimeout(error: unknown): boolean {
+  return findDatabaseError(error)?.code === LOCK_NOT_AVAILABLE;
+}
+
 /** SQLSTATE classes: connection exception, rollback, insufficient resources, operator intervention. */
 const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
 /** pg reports a lost connection and a pool timeout without a code. */
@@ -18,7 +24,11 @@ export function isTransientDatabaseError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   if (error instanceof pg.DatabaseError) {
     // FATAL concerns the connection, never the statement.
-    return error.severity === 'FATAL' || TRANSIENT_SQLSTATE.test(error.code ?? '');
+    return (
+      error.severity === 'FATAL' ||
+      isLockTimeout(error) ||
+      TRANSIENT_SQLSTATE.test(error.code ?? '')
+    );
   }
   return (
     ('code' in error && SOCKET_ERROR_CODES.includes(error.code)) ||

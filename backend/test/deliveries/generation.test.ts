@@ -1,12 +1,14 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { deliveries } from '../../src/db/schema/index.ts';
 import { createWriteQueue } from '../../src/db/writeQueue.ts';
 import type { PayloadInput } from '../../src/domain/entities.ts';
+import { runQueuedJobs } from '../../src/jobRunner.ts';
 import { midnightJob } from '../../src/modules/rounds/midnightJob.ts';
 import type { MemberClient } from '../support/accounts.ts';
 import { markDelivery } from '../support/factories.ts';
 import { failInserts } from '../support/failingTrigger.ts';
+import { runMidnightJob } from '../support/jobs.ts';
 import { applyItem } from '../support/outbox.ts';
 import { createStop, getBalances } from '../support/stops.ts';
 import { fetchDeliveries, fetchDeliveryDays, pullPage, pullRows } from '../support/sync.ts';
@@ -29,7 +31,7 @@ describe('the midnight job', () => {
     const { owner } = await createStop(server);
     server.clock.setNow(new Date(now));
 
-    await midnightJob.run(server.dependencies, undefined);
+    await runMidnightJob(server.dependencies);
 
     expect(await countStoredLines(owner)).toBe(count);
   });
@@ -39,24 +41,39 @@ describe('the midnight job', () => {
     server.clock.setDate('2026-11-02', '00:00');
 
     await Promise.all([
-      midnightJob.run(server.dependencies, undefined),
-      midnightJob.run({ ...server.dependencies, writeQueue: createWriteQueue() }, undefined),
+      runMidnightJob(server.dependencies),
+      runMidnightJob({ ...server.dependencies, writeQueue: createWriteQueue() }),
     ]);
 
     expect(await countStoredLines(owner)).toBe(2);
     expect(await getBalances(owner)).toEqual({ stockBalance: -1, bottleCount: 1 });
   });
 
-  it('generates the other businesses when one fails, then fails so that it is retried', async () => {
+  it('generates the other businesses when one fails, and keeps only that one for a retry', async () => {
     const failing = await createStop(server);
     const { owner } = await createStop(server);
     await failInserts(failing.owner, 'deliveries', 'XX000');
     server.clock.setDate('2026-11-02', '00:00');
 
-    await expect(midnightJob.run(server.dependencies, undefined)).rejects.toThrow(
-      'failed for 1 of',
-    );
+    await runMidnightJob(server.dependencies);
 
+    const { rows } = await server.database.execute(
+      sql`select key, attempts from graphile_worker.jobs where task_identifier = 'startBusinessDay'`,
+    );
+    expect(rows).toEqual([
+      { key: `startBusinessDay:${failing.owner.businessId}:2026-11-02`, attempts: 1 },
+    ]);
+    expect(await countStoredLines(owner)).toBe(2);
+  });
+
+  it("leaves each business to whichever server's worker claims it", async () => {
+    const { owner } = await createStop(server);
+    server.clock.setDate('2026-11-02', '00:00');
+
+    await midnightJob.run(server.dependencies, undefined);
+    expect(await countStoredLines(owner)).toBe(1);
+
+    await runQueuedJobs({ ...server.dependencies, writeQueue: createWriteQueue() });
     expect(await countStoredLines(owner)).toBe(2);
   });
 });

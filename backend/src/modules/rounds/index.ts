@@ -14,7 +14,7 @@ export { deliveryEndpoints } from './deliveryRoutes.ts';
 export { catchUpDeliveries, ensureDeliveriesGenerated } from './generationService.ts';
 export { applyAcceptedMarks, applyDeliveryItems, clampMarkedAt } from './markService.ts';
 export { runWithUnseenMarkReview } from './markStopService.ts';
-export { midnightJob } from './midnightJob.ts';
+export { midnightJob, startBusinessDayJob } from './midnightJob.ts';
 export { priceCorrectionEndpoints } from './priceCorrectionRoutes.ts';
 export { repriceDeliveries } from './priceCorrectionService.ts';
 export { reconcileDeliveries } from './reconciliationService.ts';

@@ -1,35 +1,35 @@
 import { z } from 'zod';
 import { runBusinessTransaction } from '../../db/transactions.ts';
 import { getBusinessDate } from '../../domain/dates.ts';
+import { enqueueJobs, type JobDefinition } from '../../runtime/jobs.ts';
 import { listUngeneratedBusinessIds } from './generationRepository.ts';
 import { catchUpDeliveries } from './generationService.ts';
-import type { JobDefinition } from '../../runtime/jobs.ts';
 
-/**
- * Each business has its own transaction, which reads `generatedThroughDate` under the business's
- * lock. A second server, or a retry, therefore repeats nothing.
- */
+const businessDaySchema = z.object({ businessId: z.uuid(), date: z.iso.date() });
+
+/** Reads `generatedThroughDate` under the business's lock, so a second run repeats nothing. */
+export const startBusinessDayJob: JobDefinition<z.infer<typeof businessDaySchema>> = {
+  name: 'startBusinessDay',
+  payloadSchema: businessDaySchema,
+  // Ten attempts span about three and a half hours. The first sync of the day does the same work.
+  maxAttempts: 10,
+  // A push does not wait behind thousands of these.
+  priority: 1,
+  coalescing: { delaySeconds: 0, getKey: ({ businessId, date }) => `${businessId}:${date}` },
+  run: (dependencies, { businessId }) =>
+    runBusinessTransaction(dependencies, businessId, catchUpDeliveries),
+};
+
+/** Queues one job for each business, so that the workers of all servers share the work. */
 export const midnightJob: JobDefinition = {
   name: 'midnight',
   payloadSchema: z.unknown(),
   // 00:00 in Asia/Kolkata.
   schedule: '30 18 * * *',
-  async run(dependencies) {
-    const { database, clock, logger } = dependencies;
-    const businessIds = await listUngeneratedBusinessIds(database, getBusinessDate(clock.getNow()));
-    let failureCount = 0;
-    for (const businessId of businessIds) {
-      try {
-        await runBusinessTransaction(dependencies, businessId, catchUpDeliveries);
-      } catch (error) {
-        failureCount += 1;
-        logger.error({ error, businessId }, 'delivery generation failed');
-      }
-    }
-    if (failureCount > 0) {
-      throw new Error(
-        `delivery generation failed for ${failureCount} of ${businessIds.length} businesses`,
-      );
-    }
+  async run({ database, clock }) {
+    const date = getBusinessDate(clock.getNow());
+    const businessIds = await listUngeneratedBusinessIds(database, date);
+    const payloads = businessIds.map((businessId) => ({ businessId, date }));
+    await enqueueJobs(database, startBusinessDayJob, payloads);
   },
 };
