@@ -3,6 +3,7 @@ import { getReport } from '../reports/readers.ts';
 import { closeRound, createRound } from '../settlements/rounds.ts';
 import { adjustBalance, adjustDelivery, billMonth } from '../support/billing.ts';
 import {
+  createCustomer,
   createProduct,
   createRoute,
   createSubscription,
@@ -134,6 +135,25 @@ it('follows a delivery that is corrected after its bill', async () => {
     costPaise: 5200,
     waivedPaise: 0,
     profitPaise: 800,
+  });
+});
+
+it('counts a monthly rate on days without a delivery, at no cost', async () => {
+  const dairy = await createDairy(server);
+  const { owner, productId } = dairy;
+  await applyItem(owner, 'priceVersion', {
+    productId,
+    effectiveFrom: '2026-11-01',
+    pricePaise: 700,
+    monthlyPricePaise: 19_900,
+  });
+  await createSubscription(owner, { customerId: (await createCustomer(owner)).id, productId });
+  server.clock.setDate('2026-12-01');
+
+  expect(await getProfit(dairy)).toMatchObject({
+    profitPaise: 19_900,
+    byRoute: [{ marginPaise: 19_900 }],
+    uncostedProducts: [],
   });
 });
 

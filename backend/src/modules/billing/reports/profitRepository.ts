@@ -12,6 +12,7 @@ import { selectRouteIdOn } from '../../customers/index.ts';
 import { isEntryInForce } from '../../ledger/index.ts';
 import { buildRoundLosses } from '../../rounds/index.ts';
 import { buildGstRatePercent, buildInvoiceCalculation } from '../invoices/calculationQuery.ts';
+import { buildMonthlyDays } from '../invoices/monthlyLineQuery.ts';
 import { isDateInMonth } from './salesRepository.ts';
 
 /** One product on one route. The amounts are not rounded. */
@@ -19,7 +20,7 @@ export type DeliveredGoods = {
   productId: string;
   routeId: string | null;
   routeName: string | null;
-  /** The row's share of the product's sales: its value, or its quantity if no line has a price. */
+  /** The row's value, which gives its share of the product's invoiced sales. */
   weight: number;
   /** `weight` without tax. */
   netWeight: number;
@@ -72,9 +73,10 @@ function buildDeliveryPeriods(businessId: string, month: string): SQL {
 }
 
 export async function sumDeliveredGoods(
-  { transaction, businessId }: ReadContext,
+  context: ReadContext,
   month: string,
 ): Promise<DeliveredGoods[]> {
+  const { transaction, businessId } = context;
   const { rows } = await transaction.execute<DeliveredGoods>(sql`
     with delivered as (
       ${buildDeliveryPeriods(businessId, month)}
@@ -82,10 +84,12 @@ export async function sumDeliveredGoods(
       select customer_id, product_id, date, delivered_qty - previous_qty, amount_paise
       from delivery_adjustments join adjustments using (id, business_id)
       where business_id = ${businessId} and ${isDateInMonth(sql`date`, month)} and reversed_at is null
+      union all
+      select customer_id, product_id, date, 0, difference_paise
+      from (${buildMonthlyDays(context, month)}) as monthly_days
     ), daily as (
       select ${selectRouteIdOn(sql`delivered.date`)} as route_id, product_id, date, sum(qty) as qty,
-        case when sum(sum(amount_paise)) over (partition by product_id) = 0
-          then sum(qty) else sum(amount_paise) end as weight
+        sum(amount_paise) as weight
       from delivered join customers on customers.id = delivered.customer_id
       where customers.business_id = ${businessId}
       group by 1, product_id, date
