@@ -45,6 +45,16 @@ it("does not reach another customer's bill", async () => {
   await otherPage.openBill(invoice.id).expect(404);
 });
 
+it('keeps the token out of the log', async () => {
+  const { page } = await createLinkedAccount();
+
+  await page.openPage().expect(200);
+  await page.submitForm({ form: 'claim', amount: '1' }).expect(303);
+
+  await expect.poll(() => server.logLines.join()).toContain('submitCustomerForm');
+  expect(server.logLines.join()).not.toContain(page.path.slice(-22));
+});
+
 describe("WhatsApp's preview", () => {
   const fetchPreview = (page) =>
     page.openPage().set('User-Agent', 'WhatsApp/2.23.20.0 A').expect(200);

@@ -23,7 +23,7 @@ async function createPageAccount(customer = {}) {
 }
 
 it.each([
-  [50, 'To pay now ₹1,799.50 Not yet billed ₹60 To pay so far ₹1,859.50'],
+  [50, 'To pay now ₹1,799.50 Not yet billed ₹60 Total so far ₹1,859.50'],
   [180_000, 'To pay so far ₹60 Not yet billed ₹60'],
   [186_000, 'Nothing to pay ₹0 Advance ₹60 Not yet billed ₹60'],
   [200_000, 'Advance left ₹140 Advance ₹200 Not yet billed ₹60'],

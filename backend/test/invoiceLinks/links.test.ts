@@ -163,6 +163,17 @@ describe('GET /invoice-links', () => {
     });
   });
 
+  it('leaves out an earlier bill that a message has carried', async () => {
+    const { owner, subscription } = await createAccount(server);
+    await markDelivery(owner, subscription);
+    await owner.post(`/invoices/${(await billMonth(owner)).id}/opened`).expect(204);
+    server.clock.setDate('2026-11-30');
+    await markDelivery(owner, subscription);
+    await billMonth(owner);
+
+    expect(await getQueue(owner)).toMatchObject({ items: [{ earlierInvoices: [] }] });
+  });
+
   it('queues the invoice that replaces a void one as not opened', async () => {
     const { owner, invoice } = await createLinkedAccount();
     await owner.post(`/invoices/${invoice.id}/opened`).expect(204);

@@ -8,6 +8,7 @@ export const en = {
   amounts: {
     dueNow: 'To pay now',
     soFar: 'To pay so far',
+    total: 'Total so far',
     advanceLeft: 'Advance left',
     nothing: 'Nothing to pay',
     advance: 'Advance',
@@ -17,6 +18,7 @@ export const en = {
     title: 'Next 7 days',
     none: 'No delivery',
     changed: 'Changed',
+    pending: 'Request waiting',
     noneTomorrow: 'None tomorrow',
   },
   change: {

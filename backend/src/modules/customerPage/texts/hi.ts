@@ -10,6 +10,7 @@ export const hi: PageTexts = {
   amounts: {
     dueNow: 'अभी देना है',
     soFar: 'अब तक का देना',
+    total: 'अब तक कुल',
     advanceLeft: 'बचा एडवांस',
     nothing: 'कुछ बाकी नहीं',
     advance: 'एडवांस',
@@ -19,6 +20,7 @@ export const hi: PageTexts = {
     title: 'अगले 7 दिन',
     none: 'डिलीवरी नहीं',
     changed: 'बदला है',
+    pending: 'अनुरोध भेजा है',
     noneTomorrow: 'कल नहीं चाहिए',
   },
   change: {

@@ -10,12 +10,19 @@ export const mr: PageTexts = {
   amounts: {
     dueNow: 'आता भरायचे',
     soFar: 'आतापर्यंतचे देणे',
+    total: 'आतापर्यंत एकूण',
     advanceLeft: 'आगाऊ शिल्लक',
     nothing: 'काहीही बाकी नाही',
     advance: 'आगाऊ',
     unbilled: 'बिल व्हायचे बाकी',
   },
-  week: { title: 'पुढचे 7 दिवस', none: 'डिलिव्हरी नाही', changed: 'बदल', noneTomorrow: 'उद्या नको' },
+  week: {
+    title: 'पुढचे 7 दिवस',
+    none: 'डिलिव्हरी नाही',
+    changed: 'बदल',
+    pending: 'विनंती पाठवली आहे',
+    noneTomorrow: 'उद्या नको',
+  },
   change: {
     title: 'रतिबात बदल',
     none: 'एक दिवस नको',

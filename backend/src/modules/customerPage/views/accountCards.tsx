@@ -27,7 +27,7 @@ function listAmounts({
   ];
   if (balancePaise > 0) {
     const due: LabeledAmount = [amounts.dueNow, balancePaise];
-    return unbilledPaise ? [due, unbilled, running] : [due];
+    return unbilledPaise ? [due, unbilled, [amounts.total, runningPaise]] : [due];
   }
   if (!unbilledPaise) return [running];
   return balancePaise ? [running, [amounts.advance, -balancePaise], unbilled] : [running, unbilled];

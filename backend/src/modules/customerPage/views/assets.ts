@@ -41,6 +41,7 @@ main, .card, form { grid-template-columns: minmax(0, 1fr); }
 .hero nav a { padding: 0 6px; font-size: 0.875rem; }
 main { margin-top: -56px; padding-bottom: 80px; }
 #sent { scroll-margin-top: 56px; }
+#refusal { scroll-margin-top: 40vh; }
 
 .total { font-size: 2.25rem; font-weight: 800; line-height: 1.15; }
 .buttons { display: flex; flex-wrap: wrap; gap: 8px; }

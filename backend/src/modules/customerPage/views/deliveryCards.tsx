@@ -17,7 +17,7 @@ import type { CalendarDay, ProductCalendar } from '../data/calendar.ts';
 import { getRequestableDates } from '../data/forms.ts';
 import type { ComingDay } from '../data/pageData.ts';
 import { buildPageHref, type ViewProps } from './pageView.ts';
-import { Card, Icon, StatusTag } from './parts.tsx';
+import { Card, Icon } from './parts.tsx';
 
 /** Shown in place of a quantity. */
 const STATE_SYMBOLS: Partial<Record<CalendarDay['state'], string>> = { unmarked: '?', none: '–' };
@@ -42,7 +42,7 @@ function ComingDayRow({ view, day: { date, items } }: ViewProps & { day: ComingD
         {dueItems.length > 0 && items.some(hasDayChange) && (
           <span class="tag accepted">{view.texts.week.changed}</span>
         )}{' '}
-        {hasPendingRequest && <StatusTag view={view} status="pending" />}
+        {hasPendingRequest && <span class="tag pending">{view.texts.week.pending}</span>}
       </div>
     </li>
   );
