@@ -14,12 +14,12 @@ import {
 } from '../../hooks/queries/invoices';
 import { BillingMenu } from './BillingMenu';
 import { ChangedTotalsNotice } from './ChangedTotalsNotice';
-import { useCycleBilling } from './cycles/useCycleBilling';
 import { FinalizeSheet } from './FinalizeSheet';
 import { MarkRestSheet } from './MarkRestSheet';
 import { MonthInvoiceList } from './MonthInvoiceList';
 import { MonthWarnings } from './MonthWarnings';
 import { getNextStep, NextStepButtons } from './NextStepButtons';
+import { useCycleBilling } from './useCycleBilling';
 
 interface BillingMonth {
   month: string;

@@ -12,10 +12,10 @@ import {
   ListRow,
   Typography,
   VirtualList,
-} from '../../../components';
-import { useAsyncAction, useFormatters } from '../../../hooks';
-import type { DueCycle } from '../../../hooks/queries/invoices';
-import { ReviewWarning } from '../MonthWarnings';
+} from '../../components';
+import { useAsyncAction, useFormatters } from '../../hooks';
+import type { DueCycle } from '../../hooks/queries/invoices';
+import { ReviewWarning } from './MonthWarnings';
 
 interface DueCyclesSheetProps {
   cycles: DueCycle[];

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InlineNotice, useToast } from '../../../components';
-import { useFormatters, usePermission } from '../../../hooks';
+import { InlineNotice, useToast } from '../../components';
+import { useFormatters, usePermission } from '../../hooks';
 import {
   useDueCycles,
   useFinalizeDueCycles,
@@ -12,8 +12,8 @@ import {
   useMarkRestOfCycles,
   type DueCycle,
   type MonthSummary,
-} from '../../../hooks/queries/invoices';
-import { UnmarkedDatesSheet } from '../MarkRestSheet';
+} from '../../hooks/queries/invoices';
+import { UnmarkedDatesSheet } from './MarkRestSheet';
 import { DueCyclesSheet } from './DueCyclesSheet';
 
 interface CycleBilling {
