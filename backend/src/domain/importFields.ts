@@ -51,6 +51,7 @@ export const IMPORT_FIELD_TITLES = {
     hi: 'मासिक डिलीवरी चार्ज',
     mr: 'मासिक डिलिव्हरी चार्ज',
   },
+  billingCycle: { en: 'Billing cycle', hi: 'बिल कब बने', mr: 'बिल कधी करायचे' },
   active: { en: 'Active', hi: 'चालू', mr: 'चालू' },
   customerCode: { en: 'Customer code', hi: 'ग्राहक कोड', mr: 'ग्राहक कोड' },
   category: { en: 'Category', hi: 'श्रेणी', mr: 'प्रकार' },

@@ -79,6 +79,7 @@ async function createVariedBusiness(): Promise<MemberClient> {
     routeId,
     gstin: '27AAPFU0939F1ZV',
     monthlyChargePaise: 0,
+    billingCycle: 'ten_day',
     openingBalancePaise: -5000,
   });
   await createSubscription(owner, {

@@ -28,6 +28,7 @@ import {
   formatRecurrenceCell,
 } from '../imports/cells/schedules.ts';
 import {
+  BILLING_CYCLE_WORDS,
   BOOLEAN_WORDS,
   CONTAINER_WORDS,
   LANGUAGE_WORDS,
@@ -83,6 +84,7 @@ function buildAccountCells(customer: CustomerRecord, { language }: CellContext):
     language: customer.language && LANGUAGE_WORDS.format(customer.language, language),
     gstin: customer.gstin,
     monthlyCharge: customer.monthlyChargePaise,
+    billingCycle: BILLING_CYCLE_WORDS.format(customer.billingCycle, language),
     active: BOOLEAN_WORDS.format(customer.active, language),
   };
 }

@@ -10,7 +10,7 @@ import { toThousandths } from '../../../domain/quantities.ts';
 import type { Subscription } from '../../../domain/subscription.ts';
 import type { CustomerImport, TableSummary } from '../shared/schemas.ts';
 import { toPrice } from './cells/amounts.ts';
-import { LANGUAGE_WORDS } from './cells/vocabulary.ts';
+import { BILLING_CYCLE_WORDS, LANGUAGE_WORDS } from './cells/vocabulary.ts';
 import type { PlannedCustomer } from './plans/planCustomer.ts';
 import type { CustomerPlan } from './plans/planCustomerFile.ts';
 import type { CustomerRepair } from './plans/planRepairs.ts';
@@ -60,7 +60,7 @@ function formatFields(
   fields: Partial<Customer>,
   { routes }: CustomerPlan,
 ): [ImportField, string | null | undefined][] {
-  const { routeId, language, monthlyChargePaise = null } = fields;
+  const { routeId, language, billingCycle, monthlyChargePaise = null } = fields;
   return [
     ['name', fields.name],
     ['phone', fields.phone],
@@ -73,6 +73,7 @@ function formatFields(
     ['notes', fields.notes],
     ['language', language && LANGUAGE_WORDS.format(language, language)],
     ['gstin', fields.gstin],
+    ['billingCycle', billingCycle && BILLING_CYCLE_WORDS.format(billingCycle, 'en')],
     ['monthlyCharge', monthlyChargePaise === null ? null : formatRupees(monthlyChargePaise)],
   ];
 }

@@ -51,6 +51,7 @@ export const HEADER_SYNONYMS: Record<ImportKind, Synonyms> = {
     endDate: 'end, until, to date',
     notes: 'note, remark, remarks, comment, comments, टिप्पणी, शेरा',
     language: 'language, भाषा',
+    billingCycle: 'bill cycle, billing frequency, payment cycle',
     gstin: 'gst no, gst number',
     monthlyCharge: 'delivery charge, monthly charge, service charge',
   },

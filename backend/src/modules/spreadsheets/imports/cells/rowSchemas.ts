@@ -22,7 +22,13 @@ import {
 } from './ownPrices.ts';
 import { parsePhoneCell } from './phones.ts';
 import { parsePausesCell, parseQuantityChangesCell, parseRecurrenceCell } from './schedules.ts';
-import { BOOLEAN_WORDS, CONTAINER_WORDS, LANGUAGE_WORDS, SHIFT_WORDS } from './vocabulary.ts';
+import {
+  BILLING_CYCLE_WORDS,
+  BOOLEAN_WORDS,
+  CONTAINER_WORDS,
+  LANGUAGE_WORDS,
+  SHIFT_WORDS,
+} from './vocabulary.ts';
 
 // Each cell's text is parsed, then checked by the same rule as the form field that it replaces.
 
@@ -141,6 +147,7 @@ const customerCells = {
   crates: countCell,
   notes: fields.noteField,
   language: defineCell(LANGUAGE_WORDS.parse, 'LANGUAGE_INVALID'),
+  billingCycle: defineCell(BILLING_CYCLE_WORDS.parse, 'BILLING_CYCLE_INVALID'),
   gstin: fields.gstinField,
   monthlyCharge: amountCell.pipe(fields.amountPaiseField),
   active: booleanCell,

@@ -1,3 +1,4 @@
+import type { BillingCycle } from '../../../../domain/billingCycles.ts';
 import type { Language, ReturnableType, Shift, Unit } from '../../../../domain/enums.ts';
 import type { Translations } from '../../../../domain/importFields.ts';
 import { createLookup } from '../../../../domain/matchKey.ts';
@@ -143,6 +144,21 @@ export const LANGUAGE_WORDS = defineVocabulary<Language>([
   ['en', { en: 'English', hi: 'अंग्रेज़ी', mr: 'इंग्रजी' }, ['en']],
   ['hi', { en: 'Hindi', hi: 'हिन्दी', mr: 'हिंदी' }, ['hi']],
   ['mr', { en: 'Marathi', hi: 'मराठी', mr: 'मराठी' }, ['mr']],
+]);
+
+export const BILLING_CYCLE_WORDS = defineVocabulary<BillingCycle>([
+  ['monthly', { en: 'Monthly', hi: 'हर महीने', mr: 'दरमहा' }, ['month', 'मासिक']],
+  [
+    'half_monthly',
+    { en: 'Twice a month', hi: 'महीने में दो बार', mr: 'महिन्यातून दोनदा' },
+    ['half monthly', 'fortnightly', '15 days', 'every 15 days', 'पाक्षिक', '15 दिन', '15 दिवस'],
+  ],
+  [
+    'ten_day',
+    { en: 'Every ten days', hi: 'हर दस दिन', mr: 'दर दहा दिवसांनी' },
+    ['10 days', 'every 10 days', '10 दिन', '10 दिवस'],
+  ],
+  ['weekly', { en: 'Weekly', hi: 'हर हफ़्ते', mr: 'दर आठवड्याला' }, ['week', 'साप्ताहिक']],
 ]);
 
 export const BOOLEAN_WORDS = defineVocabulary<boolean>([

@@ -110,7 +110,7 @@ function buildCustomer(
     landmark: mergeField(diagnostics, rows, 'landmark') ?? CUSTOMER_DEFAULTS.landmark,
     routeId: mergeCells(diagnostics, routeCells) ?? CUSTOMER_DEFAULTS.routeId,
     notes: mergeNotes(context, rows),
-    billingCycle: CUSTOMER_DEFAULTS.billingCycle,
+    billingCycle: mergeField(diagnostics, rows, 'billingCycle') ?? CUSTOMER_DEFAULTS.billingCycle,
     language: mergeField(diagnostics, rows, 'language') ?? CUSTOMER_DEFAULTS.language,
     gstin: mergeField(diagnostics, rows, 'gstin') ?? CUSTOMER_DEFAULTS.gstin,
     monthlyChargePaise:

@@ -1,4 +1,4 @@
-import type { Customer, NewCustomer } from '../../../../domain/customer.ts';
+import { CUSTOMER_DEFAULTS, type Customer, type NewCustomer } from '../../../../domain/customer.ts';
 import { followsDailyListPrice } from '../../../../domain/prices.ts';
 import type { PriceVersion } from '../../../../domain/priceVersion.ts';
 import { getTermsInForce, type Terms, type TermsHistory } from '../../../../domain/terms.ts';
@@ -40,10 +40,13 @@ const OPTIONAL_KEYS = [
   'language',
   'gstin',
   'monthlyChargePaise',
+  'billingCycle',
 ] as const;
 
 function pickMissingFields({ stored, planned: { customer } }: MatchedCustomer): Partial<Customer> {
-  const keys = OPTIONAL_KEYS.filter((key) => stored[key] === null && customer[key] !== null);
+  const keys = OPTIONAL_KEYS.filter(
+    (key) => stored[key] === CUSTOMER_DEFAULTS[key] && customer[key] !== stored[key],
+  );
   return Object.fromEntries(keys.map((key) => [key, customer[key]]));
 }
 
