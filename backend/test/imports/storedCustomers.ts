@@ -39,7 +39,7 @@ export async function loadStoredCustomers(client: UserClient) {
   }
 
   return sortByContent(
-    changes.customers.map(({ id, routeId, ...customer }) => ({
+    changes.customers.map(({ id, routeId, pageUrl, ...customer }) => ({
       ...customer,
       routeName: changes.routes.find((route) => route.id === routeId)?.name,
       subscriptions: sortByContent(listSubscriptions(id)),
