@@ -162,6 +162,7 @@ export const dataImport = {
     UNIT_MISMATCH: 'The product is not sold in this unit. Write only the number of packs.',
     CONTAINER_TYPE_INVALID: 'Write Bottle, Can or Crate, or leave it blank.',
     CONTAINER_TYPE_AMBIGUOUS: 'Are these bottles, cans or crates? Choose which under Columns.',
+    BILLING_CYCLE_INVALID: 'Write Monthly, Twice a month, Every ten days or Weekly.',
     LANGUAGE_INVALID: 'Write English, Hindi or Marathi.',
     BOOLEAN_INVALID: 'Write Yes or No.',
     PAUSES_INVALID: 'Write a pause as 10/11/2026 - 12/11/2026.',

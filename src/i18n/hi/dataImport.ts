@@ -152,6 +152,7 @@ export const dataImport: typeof source = {
     UNIT_MISMATCH: 'यह सामान इस इकाई में नहीं बिकता। सिर्फ़ पैक की संख्या लिखें।',
     CONTAINER_TYPE_INVALID: 'बोतल, कैन या क्रेट लिखें, या खाली छोड़ें।',
     CONTAINER_TYPE_AMBIGUOUS: 'ये बोतलें हैं, कैन या क्रेट? नीचे “कॉलम” में चुनें।',
+    BILLING_CYCLE_INVALID: 'हर महीने, महीने में दो बार, हर दस दिन या हर हफ़्ते लिखें।',
     LANGUAGE_INVALID: 'अंग्रेज़ी, हिन्दी या मराठी लिखें।',
     BOOLEAN_INVALID: 'हाँ या नहीं लिखें।',
     PAUSES_INVALID: 'छुट्टी ऐसे लिखें: 10/11/2026 - 12/11/2026।',

@@ -154,6 +154,7 @@ export const dataImport: typeof source = {
     UNIT_MISMATCH: 'हा माल या एककात विकला जात नाही. फक्त पॅकची संख्या लिहा.',
     CONTAINER_TYPE_INVALID: 'बाटली, कॅन किंवा क्रेट लिहा, किंवा रिकामे ठेवा.',
     CONTAINER_TYPE_AMBIGUOUS: 'या बाटल्या आहेत, कॅन की क्रेट? खाली “कॉलम” मध्ये निवडा.',
+    BILLING_CYCLE_INVALID: 'दरमहा, महिन्यातून दोनदा, दर दहा दिवसांनी किंवा दर आठवड्याला लिहा.',
     LANGUAGE_INVALID: 'इंग्रजी, हिंदी किंवा मराठी लिहा.',
     BOOLEAN_INVALID: 'होय किंवा नाही लिहा.',
     PAUSES_INVALID: 'सुट्टी अशी लिहा: 10/11/2026 - 12/11/2026.',
