@@ -4,7 +4,13 @@ import type { AxiosResponse } from 'axios';
 import type { StoredReviewItem } from '../../backend/test/support/simulationDatabase';
 import type { components } from '../../src/api/schema';
 import { listRecordedMarks } from './intents';
-import { closeAccount, finalizeDraft, generateDraft, voidBill } from './model/bills';
+import {
+  closeAccount,
+  finalizeCycles,
+  finalizeDraft,
+  generateDraft,
+  voidBill,
+} from './model/bills';
 import { getDate, getMonth } from './model/calendar';
 import { adjustLine, markPendingLines, overruleMarks, recordCorrections } from './model/markEdits';
 import { correctPrices } from './model/priceEdits';
@@ -136,6 +142,9 @@ const OBSERVERS: Record<string, (exchange: Exchange) => unknown> = {
   '/invoices/finalize'(exchange) {
     for (const id of listCustomerIds(exchange))
       finalizeDraft(exchange.model, id, exchange.request.month);
+  },
+  '/cycle-invoices/finalize'(exchange) {
+    for (const id of listCustomerIds(exchange)) finalizeCycles(exchange.model, id);
   },
   '/invoices/void'({ simulation, model, response }) {
     if (simulation.voidedInvoiceIds.has(response.id)) return;

@@ -46,6 +46,13 @@ export async function finalizeMonth(simulation: Simulation): Promise<void> {
   if (finalizedCount > 0) simulation.recordEvent('invoices finalized', JSON.stringify(body));
 }
 
+export async function finalizeCycles(simulation: Simulation): Promise<void> {
+  const { finalizedCount } = await getOwnerApi(simulation).post('/cycle-invoices/finalize', {
+    body: {},
+  });
+  if (finalizedCount > 0) simulation.recordEvent('cycles finalized');
+}
+
 export async function voidInvoice(simulation: Simulation): Promise<void> {
   const api = getOwnerApi(simulation);
   const { items } = await api.get('/invoices', {

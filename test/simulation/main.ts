@@ -12,6 +12,11 @@ import { runSeed, type SeedResult } from './runSeed';
 /** Starting a worker's server costs as much as several seeds. */
 const MIN_SEEDS_PER_WORKER = 10;
 
+/** A larger young generation, in a worker and its server, needs fewer garbage collections. */
+const WORKER_ENVIRONMENT = {
+  NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
+};
+
 const { values: options } = parseArgs({
   options: {
     seeds: { type: 'string', default: '5' },
@@ -67,7 +72,9 @@ async function runPrimary(): Promise<void> {
     if (result.violations.length === 0) passedCount += 1;
     for (const { event } of result.events) eventCounts[event] = (eventCounts[event] ?? 0) + 1;
   });
-  await Promise.all(Array.from({ length: workerCount }, () => once(cluster.fork(), 'disconnect')));
+  await Promise.all(
+    Array.from({ length: workerCount }, () => once(cluster.fork(WORKER_ENVIRONMENT), 'disconnect')),
+  );
 
   console.table(Object.fromEntries(Object.entries(eventCounts).sort()));
   console.log(`${passedCount} of ${seedCount} seeds passed in ${Math.round(process.uptime())} s`);

@@ -108,7 +108,7 @@ function describeBill({
 }: Bill): string {
   const lineTexts = lines.map(
     (line) =>
-      `${line.qty} x ${line.packSize} of ${line.productId} at ${line.pricePaise} with ${line.gstRatePercent}% = ${line.amountPaise}`,
+      `${line.qty} x ${line.packSize} of ${line.productId} at ${line.pricePaise} for ${line.monthly?.dayCount ?? 'each'} with ${line.gstRatePercent}% = ${line.amountPaise}`,
   );
   return `customer ${customerId} ${fromDate} to ${toDate} ${isVoid ? 'void' : 'final'} subtotal ${subtotalPaise} total ${totalPaise}: ${lineTexts.sort().join('; ')}`;
 }

@@ -1,6 +1,6 @@
 import type { Effect } from '@domain/changes';
 import { getBusinessDate } from '@domain/dates';
-import { DATED_TABLES } from '@domain/syncProtocol';
+import { DATED_TABLES, getEarliestRetainedDate } from '@domain/syncProtocol';
 
 import type { Reader } from '../../src/db/database';
 import {
@@ -11,19 +11,42 @@ import {
 } from '../../src/db/outbox';
 import { findRow } from '../../src/db/rows';
 import { compareRows } from './invariants';
+import { isBilled } from './model/state';
 import { readPhone, syncPhone } from './phone';
 import type { Phone, Simulation } from './types';
 
-/** Omits dated rows, which a pull may prune, and the stop numbers and links that the server sets. */
+/** The fields that the server sets, or derives from more than a phone holds. */
+function listUnpredictableFields(
+  { model, now }: Simulation,
+  items: readonly OutboxItem[],
+): string[] {
+  const firstDate = getEarliestRetainedDate(getBusinessDate(now));
+  const repricesOlderLines =
+    items.some(({ payload }) => 'updatesDeliveries' in payload) &&
+    [...model.lines.values()].some(
+      ({ customerId, date, price }) =>
+        price && date < firstDate && !isBilled(model, customerId, date),
+    );
+  return [
+    ['sequence', 'createdAt', 'pageUrl'],
+    repricesOlderLines ? ['unbilledPaise', 'unbilledMonths'] : [],
+    // The server posts what a mark changes in a closed round's short goods.
+    model.closings.size > 0 ? 'stockBalance' : [],
+  ].flat();
+}
+
+/** Omits dated rows, which a pull may prune. */
 async function readAffectedRows(
   reader: Reader,
   effects: readonly Effect[],
+  omittedFields: readonly string[],
 ): Promise<{ id: string }[]> {
   const masterEffects = effects.filter(
     (effect) => !DATED_TABLES.some((table) => table === effect.table),
   );
   const rows = await Promise.all(masterEffects.map(({ table, id }) => findRow(reader, table, id)));
-  return rows.flatMap((row) => (row ? { ...row, sequence: null, pageUrl: null } : []));
+  const blankFields = Object.fromEntries(omittedFields.map((name) => [name, null]));
+  return rows.flatMap((row) => (row ? { ...row, ...blankFields } : []));
 }
 
 function isBackdatedSubscription({ entity, payload }: OutboxItem, today: string): boolean {
@@ -40,13 +63,18 @@ export async function checkPrediction(simulation: Simulation, phone: Phone): Pro
   if (items.some((item) => isBackdatedSubscription(item, getBusinessDate(simulation.now)))) return;
   const clientIds = items.map((item) => item.clientId);
   const effects = await readPhone(phone, (reader) => listEffects(reader, clientIds));
-  const predictedRows = await readPhone(phone, (reader) => readAffectedRows(reader, effects));
+  const omittedFields = listUnpredictableFields(simulation, items);
+  const predictedRows = await readPhone(phone, (reader) =>
+    readAffectedRows(reader, effects, omittedFields),
+  );
   const { rejectedCount } = await readPhone(phone, countOutboxItems);
 
   await syncPhone(phone);
 
   if ((await readPhone(phone, countOutboxItems)).rejectedCount > rejectedCount) return;
-  const serverRows = await readPhone(phone, (reader) => readAffectedRows(reader, effects));
+  const serverRows = await readPhone(phone, (reader) =>
+    readAffectedRows(reader, effects, omittedFields),
+  );
   const label = `rows predicted for ${JSON.stringify(items.map((item) => item.payload))}`;
   simulation.violations.push(...compareRows(label, predictedRows, serverRows));
 }

@@ -10,6 +10,7 @@ import { createPhone, syncPhone } from './phone';
 import { createRandom } from './random';
 import { runRestore } from './restore';
 import { drainQueues, runConcurrentStep, runRandomStep } from './steps';
+import { checkCarriedCash, checkProfit, checkStock } from './stockChecks';
 import { setUpBusiness } from './team';
 import type { Simulation } from './types';
 
@@ -35,6 +36,9 @@ async function checkFinalState(simulation: Simulation): Promise<void> {
   await checkRounds(simulation);
   await billAllMonths(simulation);
   await checkBooks(simulation);
+  await checkStock(simulation);
+  await checkCarriedCash(simulation);
+  await checkProfit(simulation);
 }
 
 export async function runSeed(

@@ -5,12 +5,15 @@ import { listOutboxItems } from '../../src/db/outbox';
 import { signOut } from '../../src/services/session/signOut';
 import { discardRejectedItems, retryRejectedItem } from '../../src/services/sync/rejectedItems';
 import { CATALOGUE_ACTIONS } from './actions/catalogueActions';
+import { CLOSING_ACTIONS } from './actions/closingActions';
 import { CUSTOMER_ACTIONS } from './actions/customerActions';
 import { DOOR_ACTIONS } from './actions/doorActions';
 import type { UserAction } from './actions/picks';
+import { PRICE_ACTIONS } from './actions/priceActions';
 import { ROUND_ACTIONS } from './actions/roundActions';
 import { ROUTE_ACTIONS } from './actions/routeActions';
 import { SUBSCRIPTION_ACTIONS } from './actions/subscriptionActions';
+import { SUPPLIER_ACTIONS } from './actions/supplierActions';
 import { runMidnightJob } from './arrivals';
 import * as billing from './billingSteps';
 import { runUserAction, TICK_MS } from './intents';
@@ -40,7 +43,10 @@ const USER_ACTIONS = [
   CUSTOMER_ACTIONS,
   SUBSCRIPTION_ACTIONS,
   ROUTE_ACTIONS,
+  SUPPLIER_ACTIONS,
+  CLOSING_ACTIONS,
   CATALOGUE_ACTIONS,
+  PRICE_ACTIONS,
 ].flat();
 
 export async function performUserAction(
@@ -148,6 +154,7 @@ const STEPS: [Step, number][] = [
   [changeScope, 4],
   [removeAndInviteMember, 1],
   [billing.finalizeMonth, 6],
+  [billing.finalizeCycles, 3],
   [billing.voidInvoice, 5],
   [billing.reversePayment, 1],
   [billing.adjustDelivery, 3],

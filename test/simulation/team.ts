@@ -4,6 +4,7 @@ import { joinBusiness, startBusiness } from '../../src/services/session/signIn';
 import { addProduct } from './actions/catalogueActions';
 import { addCustomer } from './actions/customerActions';
 import { addRoute } from './actions/routeActions';
+import { addSupplier, changeCost } from './actions/supplierActions';
 import { runUserAction } from './intents';
 import { getPhoneMember, listPhoneRows, runWithoutFaults, signInPhone, syncPhone } from './phone';
 import type { Phone, Simulation } from './types';
@@ -13,6 +14,8 @@ const INITIAL_ACTIONS = [
   addProduct,
   addRoute,
   addRoute,
+  addSupplier,
+  changeCost,
   ...Array.from({ length: 5 }, () => addCustomer),
 ];
 
@@ -33,6 +36,7 @@ async function addMember(simulation: Simulation, phone: Phone): Promise<void> {
   const { id } = await getOwnerPhone(simulation).runtime.api.post('/members', {
     body: { phone: phone.number, role, routeIds: await pickRouteIds(simulation) },
   });
+  if (role === 'staff') simulation.model.staffIds.add(id);
   await joinBusiness(phone.runtime, id);
   await syncPhone(phone);
 }

@@ -1,7 +1,7 @@
 import { deleteCustomer, saveCustomer } from '../../../src/services/customers';
 import { removeCustomer as removeModelCustomer } from '../model/rounds';
 import * as scheduleEdits from '../model/scheduleEdits';
-import { getEntry } from '../model/state';
+import { BILLING_CYCLES, getEntry } from '../model/state';
 import {
   pickAmountPaise,
   pickEditedValues,
@@ -21,8 +21,10 @@ export async function addCustomer(context: ActionContext): Promise<void> {
   const depositPaise = hasHistory ? pickAmountPaise(context) : 0;
   const bottleCount = hasHistory ? context.random.getInteger(0, 3) : 0;
   const routeId = await pickOptionalId(context, 'routes');
+  const billingCycle = context.random.pickItem(BILLING_CYCLES);
   const customerId = await saveCustomer(context, {
     name: pickName(context),
+    billingCycle,
     routeId,
     openingBalancePaise: balancePaise,
     depositPaise,
@@ -30,6 +32,7 @@ export async function addCustomer(context: ActionContext): Promise<void> {
   });
   await context.recordIntent((model) => {
     scheduleEdits.addCustomer(model, customerId, routeId);
+    getEntry(model.customers, customerId).billingCycle = billingCycle;
     model.entries.set(customerId, { customerId, balancePaise, depositPaise, bottleCount });
   });
   await subscribeCustomer(context, customerId);
@@ -46,9 +49,12 @@ async function editCustomer(context: ActionContext): Promise<void> {
   });
 }
 
-async function changeMonthlyCharge(context: ActionContext): Promise<void> {
+async function changeBillingTerms(context: ActionContext): Promise<void> {
   const { id, ...shown } = await pickRow(context, 'customers');
-  const edited = pickEditedValues({ monthlyChargePaise: pickAmountPaise(context) }, shown);
+  const { random } = context;
+  const edited = random.getBoolean()
+    ? pickEditedValues({ monthlyChargePaise: pickAmountPaise(context) }, shown)
+    : pickEditedValues({ billingCycle: random.pickItem(BILLING_CYCLES) }, shown);
   await saveCustomer(context, { ...edited, id });
   await context.recordIntent((model) => Object.assign(getEntry(model.customers, id), edited));
 }
@@ -83,7 +89,7 @@ async function removeCustomer(context: ActionContext): Promise<void> {
 export const CUSTOMER_ACTIONS: UserAction[] = [
   { run: addCustomer, permission: 'manage_customers', weight: 3 },
   { run: editCustomer, permission: 'manage_customers', weight: 2 },
-  { run: changeMonthlyCharge, permission: 'manage_customers', weight: 1 },
+  { run: changeBillingTerms, permission: 'manage_customers', weight: 3 },
   { run: moveCustomer, permission: 'manage_customers', weight: 4 },
   { run: toggleCustomer, permission: 'manage_customers', weight: 1 },
   { run: removeCustomer, permission: 'manage_customers', weight: 1 },

@@ -8,7 +8,7 @@ import { changeDayItem } from '../../../src/services/dayChanges';
 import { editLines, planEmpties } from '../../../src/services/deliveries';
 import { recordPayment } from '../../../src/services/ledger';
 import { listDeliveryLines } from '../../support/deliveryLines';
-import { addPayment, ROUND_OFF_LIMIT_PAISE } from '../model/accounts';
+import { ROUND_OFF_LIMIT_PAISE } from '../model/accounts';
 import { sumValues } from '../model/state';
 import {
   pickAmountPaise,
@@ -19,7 +19,7 @@ import {
   type ActionContext,
   type UserAction,
 } from './picks';
-import { listRoundLines, pickStopLines } from './roundActions';
+import { listRoundLines, pickStopLines, recordPaymentIntent } from './roundActions';
 
 async function pickBasket(context: ActionContext, stopLines: readonly Delivery[]): Promise<Basket> {
   const { random, transaction, memberId } = context;
@@ -49,8 +49,7 @@ async function sellAtDoor(context: ActionContext): Promise<void> {
     : undefined;
   const id = context.createUuid();
   await sellBasket(reserveNextUuid(context, id), { ...basket, pendingLines, payment });
-  if (payment)
-    await context.recordIntent((model) => addPayment(model, id, { ...basket, ...payment }));
+  if (payment) await recordPaymentIntent(context, id, { ...basket, ...payment });
 }
 
 async function orderAtDoor(context: ActionContext): Promise<void> {
@@ -118,7 +117,7 @@ async function payWithRoundOff(context: ActionContext): Promise<void> {
   const roundOffPaise = random.getInteger(1, ROUND_OFF_LIMIT_PAISE);
   const payment = { customerId, roundOffPaise, amountPaise: (balancePaise ?? 0) - roundOffPaise };
   const id = await recordPayment(context, { ...payment, mode: 'cash', date: today });
-  await context.recordIntent((model) => addPayment(model, id, payment));
+  await recordPaymentIntent(context, id, payment);
 }
 
 export const DOOR_ACTIONS: UserAction[] = [

@@ -13,12 +13,14 @@ import {
 } from '../../../src/services/deliveries';
 import { recordDepositEntry, recordPayment, recordReturnables } from '../../../src/services/ledger';
 import { listDeliveryLines } from '../../support/deliveryLines';
-import type { Account } from '../model/state';
+import { addPayment } from '../model/accounts';
+import type { AccountEntry } from '../model/state';
 import {
   pickAmountPaise,
   pickDate,
   pickId,
   pickQuantity,
+  reserveNextUuid,
   type ActionContext,
   type UserAction,
 } from './picks';
@@ -88,13 +90,17 @@ async function withdrawOrder(context: ActionContext): Promise<void> {
   await editLines(context, [{ line, status, expectedQty: 0, extraQty: 0 }]);
 }
 
-/** `id` defaults to a new one, for an entry that no later action names. */
-function recordEntry(
-  context: ActionContext,
-  entry: Partial<Account> & { customerId: string },
-  id = context.createUuid(),
-): Promise<void> {
+function recordEntry(context: ActionContext, entry: AccountEntry): Promise<void> {
+  const id = context.createUuid();
   return context.recordIntent((model) => model.entries.set(id, entry));
+}
+
+export function recordPaymentIntent(
+  { recordIntent, memberId, date }: ActionContext,
+  id: string,
+  payment: { customerId: string; amountPaise: number; roundOffPaise?: number },
+): Promise<void> {
+  return recordIntent((model) => addPayment(model, id, { ...payment, memberId, date }));
 }
 
 async function returnBottles(context: ActionContext): Promise<void> {
@@ -115,7 +121,7 @@ async function collectCash(context: ActionContext): Promise<void> {
   const entry = await pickEntry(context);
   const amountPaise = pickAmountPaise(context);
   const id = await recordPayment(context, { ...entry, mode: 'cash', amountPaise });
-  await recordEntry(context, { ...entry, balancePaise: -amountPaise }, id);
+  await recordPaymentIntent(context, id, { ...entry, amountPaise });
 }
 
 async function changeDeposit(context: ActionContext): Promise<void> {
@@ -123,9 +129,12 @@ async function changeDeposit(context: ActionContext): Promise<void> {
   const kind = context.random.pickItem(DEPOSIT_ENTRY_KINDS);
   const amountPaise = pickAmountPaise(context);
   await recordDepositEntry(context, { ...entry, kind, amountPaise });
+  const depositPaise = kind === 'received' ? amountPaise : -amountPaise;
+  const cash = { memberId: context.memberId, date: context.date, amountPaise: depositPaise };
   await recordEntry(context, {
     ...entry,
-    depositPaise: kind === 'received' ? amountPaise : -amountPaise,
+    depositPaise,
+    cash: kind === 'applied' ? undefined : cash,
     balancePaise: kind === 'applied' ? -amountPaise : 0,
   });
 }
@@ -133,12 +142,13 @@ async function changeDeposit(context: ActionContext): Promise<void> {
 async function moveStock(context: ActionContext): Promise<void> {
   const qty = context.random.getInteger(-5, 10);
   const { id: productId } = context.random.pickItem(await listStockedProducts(context.transaction));
-  await recordStockMovement(context, {
-    productId,
-    qty,
+  const entry = { productId, qty, date: pickDate(context, -9, 0) };
+  const id = context.createUuid();
+  await recordStockMovement(reserveNextUuid(context, id), {
+    ...entry,
     type: qty > 0 ? 'inward' : 'adjust',
-    date: pickDate(context, -9, 0),
   });
+  await context.recordIntent((model) => model.stockEntries.set(id, entry));
 }
 
 async function readAlert(context: ActionContext): Promise<void> {

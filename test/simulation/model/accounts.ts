@@ -1,5 +1,13 @@
 import { countHeldBottles } from './bottles';
-import { isBilled, listLines, sumValues, type Account, type Line, type Model } from './state';
+import {
+  isBilled,
+  listLines,
+  sumValues,
+  type Account,
+  type CashEntry,
+  type Line,
+  type Model,
+} from './state';
 
 // What each customer owes, has deposited and holds. All three are sums, and none is stored.
 
@@ -14,8 +22,13 @@ export function getDeliveredQuantity({ outcome }: Line): number {
   return outcome.status === 'delivered' ? outcome.quantity : 0;
 }
 
+/** The quantity that costs the daily price. */
+export function getChargedQuantity(line: Line): number {
+  return Math.max(0, getDeliveredQuantity(line) - line.coveredQuantity);
+}
+
 export function getLineAmountPaise(line: Line): number {
-  return calculateAmountPaise(getDeliveredQuantity(line), line.price?.pricePaise ?? 0);
+  return calculateAmountPaise(getChargedQuantity(line), line.price?.pricePaise ?? 0);
 }
 
 /** What a line has changed by since it was billed. */
@@ -43,18 +56,18 @@ export function predictAccount(model: Model, customerId: string): Account {
   };
 }
 
-/** Waives no more than the payment leaves of the dues on arrival, and nothing beyond the limit. */
+/** Waives no more than the cash leaves of the dues on arrival, and nothing beyond the limit. */
 export function addPayment(
   model: Model,
   id: string,
   {
     customerId,
-    amountPaise,
     roundOffPaise = 0,
-  }: { customerId: string; amountPaise: number; roundOffPaise?: number },
+    ...cash
+  }: CashEntry & { customerId: string; roundOffPaise?: number },
 ): void {
-  const remainingPaise = predictAccount(model, customerId).balancePaise - amountPaise;
+  const remainingPaise = predictAccount(model, customerId).balancePaise - cash.amountPaise;
   const isWaivable = remainingPaise > 0 && remainingPaise <= ROUND_OFF_LIMIT_PAISE;
   const waivedPaise = isWaivable ? Math.min(roundOffPaise, remainingPaise) : 0;
-  model.entries.set(id, { customerId, balancePaise: -amountPaise - waivedPaise });
+  model.entries.set(id, { customerId, cash, balancePaise: -cash.amountPaise - waivedPaise });
 }

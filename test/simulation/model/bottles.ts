@@ -76,7 +76,8 @@ function isCounted({ counted, outcome }: Line): boolean {
   return (
     counted?.productId === outcome.productId &&
     counted.shift === outcome.shift &&
-    counted.quantity === outcome.quantity
+    counted.quantity === outcome.quantity &&
+    counted.plannedCount === outcome.returnedCount
   );
 }
 
@@ -87,10 +88,15 @@ export function countBottles(model: Model): void {
     if (!line.isAssumed) line.counted = { ...line.outcome, isAssumed: false };
     else if (!line.counted?.isAssumed) line.counted = undefined;
   }
-  for (const line of sortByVisit(lines.filter((other) => !isCounted(other)))) {
+  for (const line of sortByVisit(lines.filter((other) => other.isAssumed && !isCounted(other)))) {
     const returnedCount = isBilled(model, line.customerId, line.date)
       ? countBilledEmpties(line)
       : countExchanged(model, line, line.outcome);
-    line.counted = { ...line.outcome, returnedCount, isAssumed: true };
+    line.counted = {
+      ...line.outcome,
+      returnedCount,
+      isAssumed: true,
+      plannedCount: line.outcome.returnedCount,
+    };
   }
 }

@@ -9,6 +9,7 @@ import {
 import {
   findAmounts,
   findChangedPricePaise,
+  findListPrice,
   findPriceOn,
   hasOwner,
   listPrices,
@@ -36,6 +37,8 @@ interface SaveOptions extends PriceAnswer {
   previousDate?: string;
   movesCustomerPrices?: boolean;
   carriesWeekdayPrices?: boolean;
+  /** True for Edit product, which has no field for it. */
+  keepsMonthlyRate?: boolean;
 }
 
 export function createAmounts(basePaise: number, weekdayPaise?: number[] | null): Amounts {
@@ -105,21 +108,25 @@ function carryWeekdays(prices: readonly Price[], saved: Price): Price[] {
 /** Each fixed own price becomes its distance from the list price that it had before the change. */
 function convertOwnPrices(
   prices: readonly Price[],
-  { productId, fromDate }: PriceKey,
+  { productId, fromDate, monthlyRate }: Price,
   enteredDate: string,
 ): Price[] {
   return prices
-    .filter((own) => own.productId === productId && own.customerId && own.kind === 'fixed')
+    .filter((own) => own.productId === productId && own.customerId)
     .filter((own) => own === findPriceOn(prices, { ...own, date: fromDate }))
     .flatMap((own): Price[] => {
       const clampDate = (date: string): string =>
         getLatestDate(own.fromDate, getEarliestDate(enteredDate, date));
-      const date = clampDate(addDays(fromDate, -1));
-      const list = findAmounts(prices, { productId, customerId: null, date });
+      const list = findListPrice(prices, { ...own, date: clampDate(addDays(fromDate, -1)) });
       if (!list) return [];
-      return [
-        { ...own, ...subtractAmounts(list, own), kind: 'discount', fromDate: clampDate(fromDate) },
-      ];
+      let converted = own;
+      if (own.kind === 'fixed')
+        converted = { ...own, ...subtractAmounts(list, own), kind: 'discount' };
+      if (own.monthlyRate?.kind === 'fixed' && list.monthlyRate && monthlyRate) {
+        const amountPaise = list.monthlyRate.amountPaise - own.monthlyRate.amountPaise;
+        converted = { ...converted, monthlyRate: { kind: 'discount', amountPaise } };
+      }
+      return converted === own ? [] : [{ ...converted, fromDate: clampDate(fromDate) }];
     });
 }
 
@@ -128,9 +135,11 @@ export function savePrice(model: Model, price: Price, options: SaveOptions): voi
     previousDate = price.fromDate,
     movesCustomerPrices,
     carriesWeekdayPrices,
+    keepsMonthlyRate,
     ...answer
   } = options;
-  const saved = [price];
+  const { monthlyRate } = findListPrice(model.prices, { ...price, date: price.fromDate }) ?? {};
+  const saved = [keepsMonthlyRate ? { ...price, monthlyRate } : price];
   if (carriesWeekdayPrices && price.kind === 'fixed') {
     const carried = carryWeekdays(model.prices, price);
     saved.push(...carried.filter(({ fromDate }) => fromDate !== previousDate));
@@ -177,6 +186,10 @@ export function transferPrices(
     .map((price) => ({
       ...price,
       ...mapAmounts(price, (amountPaise) => Math.round(amountPaise * ratio)),
+      monthlyRate: price.monthlyRate && {
+        ...price.monthlyRate,
+        amountPaise: Math.round(price.monthlyRate.amountPaise * ratio),
+      },
       productId,
       fromDate: getLatestDate(price.fromDate, date),
     }));

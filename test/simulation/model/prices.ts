@@ -38,10 +38,15 @@ export function findPriceOn(prices: readonly Price[], purchase: Purchase): Price
   return listPrices(prices, purchase).findLast(({ fromDate }) => fromDate <= purchase.date);
 }
 
-/** An own price wins over the list price, whose first entry also covers the dates before it. */
-export function findAmounts(prices: readonly Price[], purchase: Purchase): Amounts | undefined {
+/** The first list price also covers the dates before it. */
+export function findListPrice(prices: readonly Price[], purchase: Purchase): Price | undefined {
   const listPurchase = { ...purchase, customerId: null };
-  const list = findPriceOn(prices, listPurchase) ?? listPrices(prices, listPurchase)[0];
+  return findPriceOn(prices, listPurchase) ?? listPrices(prices, listPurchase)[0];
+}
+
+/** An own price wins over the list price. */
+export function findAmounts(prices: readonly Price[], purchase: Purchase): Amounts | undefined {
+  const list = findListPrice(prices, purchase);
   const own = findPriceOn(prices, purchase);
   if (own?.kind === 'fixed') return own;
   if (own?.kind !== 'discount' || !list) return list;
@@ -81,4 +86,16 @@ export function getMarkPricePaise(model: Model, purchase: Purchase, markTime: nu
   }
   if (pricePaise === undefined) throw new Error(`productId ${purchase.productId} has no price`);
   return pricePaise;
+}
+
+/** Undefined for a customer who pays by the day. */
+export function findMonthlyRatePaise(
+  prices: readonly Price[],
+  purchase: Purchase,
+): number | undefined {
+  const listPaise = findListPrice(prices, purchase)?.monthlyRate?.amountPaise;
+  const own = findPriceOn(prices, purchase);
+  if (!own || own.kind === 'list') return listPaise;
+  if (own.monthlyRate?.kind !== 'discount') return own.monthlyRate?.amountPaise;
+  return listPaise === undefined ? undefined : Math.max(0, listPaise - own.monthlyRate.amountPaise);
 }

@@ -7,6 +7,7 @@ interface ProductFields {
   returnableType: string;
   gstRatePercent: number;
   exchangesContainers: boolean;
+  tracksStock: boolean;
 }
 
 export function addProduct(model: Model, id: string, fields: ProductFields): void {
@@ -15,6 +16,8 @@ export function addProduct(model: Model, id: string, fields: ProductFields): voi
     hasBottle: fields.returnableType === 'bottle',
     exchangeFromDate: fields.exchangesContainers ? MIN_DATE : null,
     issueDates: new Set(),
+    tracksStock: fields.tracksStock,
+    costs: new Map(),
     gstRates: new Map([[MIN_DATE, fields.gstRatePercent]]),
   });
 }

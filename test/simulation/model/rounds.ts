@@ -1,8 +1,9 @@
 import { countBottles } from './bottles';
 import { addDays, getDate, listDates } from './calendar';
 import { ASSUMED_MARK_TIME, findWinningMark, getOutcome, hasUnseenMarkRest } from './marks';
+import { getCoveredQuantity } from './monthlyRates';
 import { getMarkPricePaise } from './prices';
-import { getScheduledGoods, isOnAssumedRoute } from './schedule';
+import { getRouteIdOn, getScheduledGoods, isAssumedRoute } from './schedule';
 import { getEntry, isBilled, listLines, type Goods, type Line, type Model } from './state';
 
 // Each day's lines, as the schedule and the marks leave them.
@@ -34,6 +35,7 @@ export function getLine(
     isAssumed: false,
     outcome: { ...scheduled, status: 'pending' },
     price: null,
+    coveredQuantity: 0,
     billedPaise: 0,
   };
   model.lines.set(key, line);
@@ -54,8 +56,10 @@ export function predictRounds(model: Model): Line[] {
 export function followSchedule(model: Model, line: Line): void {
   const { customerId, subscriptionId, date } = line;
   if (subscriptionId) {
+    const subscription = getEntry(model.subscriptions, subscriptionId);
+    line.coveredQuantity = getCoveredQuantity(model, subscription, date);
     // Close account settled the days before it as they were.
-    const { closedDate } = getEntry(model.subscriptions, subscriptionId);
+    const { closedDate } = subscription;
     if (line.isAssumed && closedDate && date < closedDate) return;
     const wasDue = line.scheduled.quantity > 0;
     line.scheduled = getScheduledGoods(model, subscriptionId, date);
@@ -63,13 +67,18 @@ export function followSchedule(model: Model, line: Line): void {
   }
   const isDue = line.scheduled.quantity > 0;
   line.isStopped &&= !isDue;
-  line.isAssumed = isDue && date < getDate(model.now) && isOnAssumedRoute(model, customerId, date);
+  line.isAssumed =
+    isDue &&
+    date < getDate(model.now) &&
+    isAssumedRoute(model, getRouteIdOn(model, customerId, date), date);
 }
 
 /** A billed line no longer follows the schedule. */
 function updateLine(model: Model, line: Line): void {
-  if (!isBilled(model, line.customerId, line.date)) followSchedule(model, line);
+  const isUnbilled = !isBilled(model, line.customerId, line.date);
+  if (isUnbilled) followSchedule(model, line);
   const winner = findWinningMark(line);
+  if (isUnbilled) line.markerId = winner?.memberId;
   if (winner || line.withdrawnTimes.includes(ASSUMED_MARK_TIME)) line.isAssumed = false;
   line.outcome = getOutcome(line);
 

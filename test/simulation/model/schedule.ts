@@ -49,12 +49,11 @@ export function getRouteIdOn(model: Model, customerId: string, date: string): st
   return deletedDate !== null && deletedDate <= date ? null : routeId;
 }
 
-export function isOnAssumedRoute(model: Model, customerId: string, date: string): boolean {
-  const routeId = getRouteIdOn(model, customerId, date);
+export function isAssumedRoute(model: Model, routeId: string | null, date: string): boolean {
   return routeId !== null && findValueOn(getEntry(model.routes, routeId).isAssumed, date) === true;
 }
 
-function isPaused(model: Model, subscriptionId: string, date: string): boolean {
+export function isPaused(model: Model, subscriptionId: string, date: string): boolean {
   return [...model.pauses.values()].some(
     (pause) => pause.subscriptionId === subscriptionId && isInRange(date, pause),
   );

@@ -34,7 +34,7 @@ export function setRouteAssumed(model: Model, id: string, isAssumed: boolean, da
 export function addCustomer(model: Model, id: string, routeId: string | null): void {
   const hasRoute = routeId !== null && getEntry(model.routes, routeId).deletedDate === null;
   const routeIds = new Map([[MIN_DATE, hasRoute ? routeId : null]]);
-  model.customers.set(id, { routeIds, monthlyChargePaise: 0 });
+  model.customers.set(id, { routeIds, monthlyChargePaise: 0, billingCycle: 'monthly' });
 }
 
 export function moveCustomer(model: Model, id: string, routeId: string | null, date: string): void {

@@ -12,10 +12,18 @@ export const PATTERNS = [
   'issue',
 ] as const;
 
+export const BILLING_CYCLES = ['monthly', 'half_monthly', 'ten_day', 'weekly'] as const;
+
 export interface Goods {
   productId: string;
   shift: 'morning' | 'evening';
   quantity: number;
+}
+
+export interface Customer {
+  routeIds: Timeline<string | null>;
+  monthlyChargePaise: number;
+  billingCycle: (typeof BILLING_CYCLES)[number];
 }
 
 export interface Product {
@@ -25,6 +33,8 @@ export interface Product {
   exchangeFromDate: string | null;
   gstRates: Timeline<number>;
   issueDates: Set<string>;
+  tracksStock: boolean;
+  costs: Timeline<number>;
 }
 
 export interface Terms extends Goods {
@@ -61,6 +71,8 @@ export interface Price extends PriceOwner, Amounts {
   fromDate: string;
   /** `list` puts a customer back on the list price. */
   kind: 'fixed' | 'discount' | 'list';
+  /** With it, the amounts are the daily price of extras and orders. */
+  monthlyRate?: { kind: 'fixed' | 'discount'; amountPaise: number };
 }
 
 export interface PriceChange extends PriceOwner, DateRange {
@@ -108,11 +120,15 @@ export interface Line {
   acceptedTime?: number;
   isAssumed: boolean;
   outcome: Outcome;
+  /** Whose mark counts. It stays as it was billed. */
+  markerId?: string;
   /** What the customer's bottle count includes of this line. */
-  counted?: Outcome & { isAssumed: boolean };
+  counted?: Outcome & { isAssumed: boolean; plannedCount?: number };
   salePricePaise?: number;
   /** Copied at `time` by the first delivered mark. */
   price: { productId: string; pricePaise: number; time: number } | null;
+  /** The quantity that a monthly rate pays for. It stays as it was billed. */
+  coveredQuantity: number;
   /** What the line was worth when it was billed. A later difference is a correction. */
   billedPaise: number;
 }
@@ -124,6 +140,8 @@ export interface BillLine {
   qty: number;
   pricePaise: number;
   amountPaise: number;
+  /** Set when `pricePaise` is a monthly rate. */
+  monthly?: { dayCount: number };
 }
 
 export interface Bill {
@@ -142,6 +160,37 @@ export interface Account {
   bottleCount: number;
 }
 
+/** Cash that a member took, or paid out if it is negative. */
+export interface CashEntry {
+  memberId: string;
+  date: string;
+  amountPaise: number;
+}
+
+export interface AccountEntry extends Partial<Account> {
+  customerId: string;
+  cash?: CashEntry;
+}
+
+/** What was counted at the end of one member's round. */
+export interface Closing {
+  memberId: string;
+  date: string;
+  shift: Goods['shift'];
+  routeIds: (string | null)[];
+  counts: { productId: string; loadedQty: number; returnedQty: number; damagedQty: number }[];
+  handedOverPaise: number;
+  isReversed: boolean;
+  time: number;
+}
+
+/** `qty` is negative for goods that leave. */
+export interface StockEntry {
+  productId: string;
+  date: string;
+  qty: number;
+}
+
 /** Places an action in the server's order, and says how much of that order its sender had seen. */
 export interface Arrival {
   version: number;
@@ -155,7 +204,7 @@ export interface Model {
   now: number;
   arrival: Arrival;
   routes: Map<string, { isAssumed: Timeline<boolean>; deletedDate: string | null }>;
-  customers: Map<string, { routeIds: Timeline<string | null>; monthlyChargePaise: number }>;
+  customers: Map<string, Customer>;
   products: Map<string, Product>;
   subscriptions: Map<string, Subscription>;
   pauses: Map<string, DateRange & { subscriptionId: string }>;
@@ -167,10 +216,21 @@ export interface Model {
   priceChanges: PriceChange[];
   lines: Map<string, Line>;
   /** Opening values, payments, deposits and returned bottles, as changes to an account. */
-  entries: Map<string, Partial<Account> & { customerId: string }>;
-  /** Each is a customer's id and a month. */
-  drafts: Set<string>;
+  entries: Map<string, AccountEntry>;
+  /** The last date of each draft, by its customer's id and its month. */
+  drafts: Map<string, string>;
   bills: Bill[];
+  /** Inward and adjusted stock that was typed by hand. */
+  stockEntries: Map<string, StockEntry>;
+  /** Goods received or returned, or else an amount that is added to the supplier's due. */
+  supplierEntries: Map<string, { supplierId: string; goods: StockEntry[]; duePaise: number }>;
+  staffIds: Set<string>;
+  /** `firstTime` is when the round was closed, before any recount. */
+  closings: Map<string, Closing & { firstTime: number }>;
+  /** `payerId` is the member who paid it from the cash that they collected. */
+  expenses: Map<string, { payerId: string | null; date: string; amountPaise: number }>;
+  /** A reversal can arrive before its entry. */
+  reversedIds: Set<string>;
 }
 
 export function createModel(now: number): Model {
@@ -187,8 +247,14 @@ export function createModel(now: number): Model {
     priceChanges: [],
     lines: new Map(),
     entries: new Map(),
-    drafts: new Set(),
+    drafts: new Map(),
     bills: [],
+    stockEntries: new Map(),
+    supplierEntries: new Map(),
+    staffIds: new Set(),
+    closings: new Map(),
+    expenses: new Map(),
+    reversedIds: new Set(),
   };
 }
 
@@ -213,4 +279,8 @@ export function sumValues<Item>(
 
 export function listLines(model: Model, customerId: string): Line[] {
   return [...model.lines.values()].filter((line) => line.customerId === customerId);
+}
+
+export function listUnreversed<Entry>(model: Model, entries: ReadonlyMap<string, Entry>): Entry[] {
+  return [...entries].filter(([id]) => !model.reversedIds.has(id)).map(([, entry]) => entry);
 }
