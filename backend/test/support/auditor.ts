@@ -19,9 +19,14 @@ function sumEntries(expression: string, table: string, condition: string): strin
     where business_id = subject.business_id and ${condition})`;
 }
 
-/** Each `condition` must hold for every row of `table`, which it calls `subject`. */
-const INVOICE_LINES =
-  'json_to_recordset(subject.lines) as line("productId" uuid, "pricePaise" bigint, qty numeric)';
+const INVOICE_LINES = `json_to_recordset(subject.lines)
+  as line("productId" uuid, "pricePaise" bigint, qty numeric, "amountPaise" bigint, monthly json)`;
+
+/** The part of a delivery that a monthly rate pays for. */
+const COVERED_QTY = `(
+  select coalesce(sum(period.qty), 0) from ${INVOICE_LINES}, json_to_recordset(monthly -> 'periods')
+    as period("subscriptionId" uuid, "fromDate" date, "toDate" date, qty numeric)
+  where "subscriptionId" = subscription_id and date between "fromDate" and "toDate")`;
 
 const INVARIANTS = [
   {
@@ -103,18 +108,20 @@ const INVARIANTS = [
     table: 'invoices',
     condition: `status <> 'final' or not exists (
       select from (
-        select product_id, unit_price_paise, delivered_qty from deliveries
+        select product_id, unit_price_paise, greatest(0, delivered_qty - ${COVERED_QTY}) as qty
+        from deliveries
         where business_id = subject.business_id and customer_id = subject.customer_id
           and date between subject.period_start_date and subject.period_end_date
-        union all select "productId", "pricePaise", -qty from ${INVOICE_LINES}
+        union all select "productId", "pricePaise", -qty from ${INVOICE_LINES} where monthly is null
       ) as quantities
-      group by product_id, unit_price_paise having sum(delivered_qty) <> 0)`,
+      group by product_id, unit_price_paise having sum(qty) <> 0)`,
   },
   {
     name: 'final invoice equals the sum of its lines',
     table: 'invoices',
     condition: `status <> 'final' or subtotal_paise - delivery_charge_paise =
-      (select sum(round(qty * "pricePaise")) from ${INVOICE_LINES})`,
+      (select sum(case when monthly is null then round(qty * "pricePaise") else "amountPaise" end)
+        from ${INVOICE_LINES})`,
   },
   {
     name: 'invoice numbers have no gap',
