@@ -1,11 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import type { MemberWriteContext } from '../../src/db/contexts.ts';
+import { v5 as createUuidV5 } from 'uuid';
+import type { MemberWriteContext, ReadContext } from '../../src/db/contexts.ts';
 import type { OutboxEntity, PayloadInput } from '../../src/domain/entities.ts';
 import type { OutboxItem } from '../../src/modules/sync/outboxSchemas.ts';
 import { applyOutboxItems } from '../../src/modules/sync/outboxService.ts';
 import { createDevLogger } from '../dependencies.ts';
+import type { ProductKey } from './sampleCatalogue.ts';
+import type { CustomerName } from './sampleData.ts';
 
 const logger = createDevLogger('error');
+
+/** Derives a row's id from its key in the sample data, so that no lookup is needed. */
+export function getSampleId({ businessId }: ReadContext, key: string): string {
+  return createUuidV5(key, businessId);
+}
+
+export function getSubscriptionId(
+  context: ReadContext,
+  name: CustomerName,
+  productKey: ProductKey,
+): string {
+  return getSampleId(context, `${name}:${productKey}`);
+}
 
 export function buildItem<Entity extends OutboxEntity>(
   entity: Entity,

@@ -1,5 +1,6 @@
 import type { PayloadInput } from '../../src/domain/entities.ts';
 import type { BusinessDetails } from '../../src/modules/identity/businessSchemas.ts';
+import type { ProductKey } from './sampleCatalogue.ts';
 
 // Every name, number and address here is invented.
 
@@ -11,55 +12,9 @@ export const SAMPLE_BUSINESS: BusinessDetails = {
   upiId: 'gokuldairy@example',
 };
 
-const LOOSE_MILK = {
-  category: 'Milk',
-  unit: 'L',
-  quantityStep: 0.5,
-  lowStockThreshold: 5,
-} as const;
-
-export const SAMPLE_PRODUCTS = {
-  cowMilk: { ...LOOSE_MILK, name: 'Cow milk', pricePaise: 6000 },
-  buffaloMilk: { ...LOOSE_MILK, name: 'Buffalo milk', pricePaise: 7600 },
-  tonedMilk: {
-    name: 'Toned milk',
-    category: 'Milk',
-    unit: 'ml',
-    packSize: 500,
-    pricePaise: 2900,
-    lowStockThreshold: 5,
-  },
-  bottledMilk: {
-    name: 'A2 milk',
-    category: 'Milk',
-    unit: 'L',
-    pricePaise: 11_000,
-    returnableType: 'bottle',
-    lowStockThreshold: 2,
-  },
-  curd: {
-    name: 'Dahi',
-    category: 'Dairy products',
-    unit: 'g',
-    packSize: 400,
-    pricePaise: 3500,
-    lowStockThreshold: 4,
-  },
-  paneer: {
-    name: 'Paneer',
-    category: 'Dairy products',
-    unit: 'g',
-    packSize: 200,
-    pricePaise: 9000,
-    lowStockThreshold: 4,
-  },
-} satisfies Record<string, Omit<PayloadInput<'product'>, 'id'>>;
-
-export type ProductKey = keyof typeof SAMPLE_PRODUCTS;
-
-type SampleSubscription = Pick<
+export type SampleSubscription = Pick<
   PayloadInput<'subscription'>,
-  'quantity' | 'pattern' | 'weekdays' | 'shift'
+  'quantity' | 'pattern' | 'weekdays' | 'intervalDays' | 'monthDays'
 > & { productKey: ProductKey };
 
 /** Customers take these in turn. */
@@ -145,3 +100,25 @@ export const SAMPLE_ROUTES = [
     ],
   },
 ] as const;
+
+export const OFFICE_NAME = 'Kelkar Associates';
+
+export type CustomerName =
+  (typeof SAMPLE_ROUTES)[number]['buildings'][number]['residents'][number] | typeof OFFICE_NAME;
+
+/** In addition to the customer's entry of `SAMPLE_ORDERS`. */
+export const ADDITIONAL_ORDERS: Partial<Record<CustomerName, SampleSubscription[]>> = {
+  'Meera Iyer': [
+    { productKey: 'newspaper', quantity: 1 },
+    { productKey: 'magazine', quantity: 1, pattern: 'issue' },
+  ],
+  'Nitin Agarwal': [{ productKey: 'paneer', quantity: 2, pattern: 'interval', intervalDays: 14 }],
+  'Smita Apte': [{ productKey: 'newspaper', quantity: 1 }],
+  'Rekha Yadav': [{ productKey: 'ghee', quantity: 1, pattern: 'monthly', monthDays: [5] }],
+};
+
+export const DELIVERY_INSTRUCTIONS: Partial<Record<CustomerName, string>> = {
+  'Asha Patil': 'Leave it in the bag on the door',
+  'Deepa Nair': 'Do not ring, baby asleep',
+  'Sanjay Gaikwad': 'Give it to the watchman',
+};

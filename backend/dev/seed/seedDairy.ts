@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { MemberRecord, MemberWriteContext, WriteContext } from '../../src/db/contexts.ts';
 import { users } from '../../src/db/schema/accounts.ts';
@@ -17,10 +16,12 @@ import { insertBusiness } from '../../src/modules/identity/businessRepository.ts
 import { activateMember, addOwner } from '../../src/modules/identity/activationService.ts';
 import { changeMember } from '../../src/modules/identity/scopeService.ts';
 import { inviteMember } from '../../src/modules/identity/memberService.ts';
+import { seedClosedRound, seedOutgoings } from './accounts.ts';
+import { seedAdvance, seedCollections, seedOfficeBill } from './billing.ts';
 import { seedMorning, seedRounds } from './dailyActivity.ts';
 import { SEED_LOGINS } from './logins.ts';
-import { getSampleId, seedMasterData, type Team } from './masterData.ts';
-import { applySeedItems, buildItem } from './outbox.ts';
+import { seedMasterData, type Team } from './masterData.ts';
+import { seedDisputedMark, seedUpcomingChanges, seedWastage } from './recentActivity.ts';
 import { SAMPLE_BUSINESS } from './sampleData.ts';
 
 async function seedMember(context: WriteContext, role: 'manager' | 'staff'): Promise<MemberRecord> {
@@ -34,25 +35,12 @@ async function seedTeam(context: WriteContext): Promise<Team> {
     id: await findOrCreateUser(context.transaction, phone),
     phone,
   });
+  const staff = await seedMember(context, 'staff');
   return {
     owner: await changeMember(context, owner, { name }),
     manager: await seedMember(context, 'manager'),
-    staff: await seedMember(context, 'staff'),
+    staff: await changeMember(context, staff, { perms: [...staff.perms, 'view_dues'] }),
   };
-}
-
-/** Takes one product below its threshold, so that Today shows a low-stock banner. */
-async function seedWastage(context: MemberWriteContext): Promise<void> {
-  await applySeedItems(context, [
-    buildItem('stockMovement', {
-      id: randomUUID(),
-      productId: getSampleId(context, 'paneer'),
-      type: 'adjust',
-      qty: -7,
-      date: context.today,
-      note: 'Past its date',
-    }),
-  ]);
 }
 
 /**
@@ -63,6 +51,7 @@ export async function seedDairyIfMissing({ database, clock }: Dependencies): Pro
   if (await database.$count(users, eq(users.phone, SEED_LOGINS.owner.phone))) return;
   const now = clock.getNow();
   const today = getBusinessDate(now);
+  const yesterday = addDays(today, -1);
   const startDate = getMonthStartDate(addMonths(getMonth(today), -1));
 
   await runTransaction(database, async (transaction) => {
@@ -80,12 +69,25 @@ export async function seedDairyIfMissing({ database, clock }: Dependencies): Pro
     });
 
     const team = await seedTeam(getPastContext(startDate));
-    await seedMasterData({ ...getPastContext(startDate), member: team.owner }, team);
-    for (const date of listDates(startDate, addDays(today, -1))) {
+    const getOwnerContext = (date: string): MemberWriteContext => ({
+      ...(date === today ? todayContext : getPastContext(date)),
+      member: team.owner,
+    });
+
+    await seedMasterData(getOwnerContext(startDate), team);
+    for (const date of listDates(startDate, yesterday)) {
       await seedMorning(getPastContext(date), team);
       await seedRounds(getPastContext(date), team);
+      await seedOutgoings(getOwnerContext(date), team, startDate);
+      await seedOfficeBill(getOwnerContext(date), today);
     }
-    await seedWastage({ ...todayContext, member: team.owner });
+    await seedDisputedMark(getPastContext(yesterday), team);
+    await seedCollections(getPastContext(yesterday), team);
+    await seedClosedRound(getOwnerContext(yesterday), team);
+
+    await seedAdvance(getOwnerContext(today), startDate);
+    await seedWastage(getOwnerContext(today));
+    await seedUpcomingChanges(getOwnerContext(today));
     await seedMorning(todayContext, team);
   });
 }
