@@ -32,7 +32,7 @@ export function buildGstRatePercent(productId: SQL, date: SQL): SQL {
 }
 
 /** The `with` clause that the line amounts read. It starts on the 1st, for the rounding. */
-export function defineMonthlyPeriods(businessId: string, lastDate?: SQL): SQL {
+export function defineMonthlyPeriods(businessId: string | SQL, lastDate?: SQL): SQL {
   const periods = buildMonthlyPeriods({
     fromDate: sql`date_trunc('month', period_start_date::timestamp)::date`,
     toDate: sql`period_end_date`,
@@ -49,7 +49,7 @@ export function defineMonthlyPeriods(businessId: string, lastDate?: SQL): SQL {
  * of them. `dated_rate` is null if no rate has changed since `fromDate`. `round` on numeric equals
  * `calculateLineAmountPaise`.
  */
-export function buildLineAmounts(businessId: string, fromDate = '-infinity'): SQL {
+export function buildLineAmounts(businessId: string | SQL, fromDate = '-infinity'): SQL {
   const rateChangeDates = sql`array(
     select distinct "beforeDate"
     from products, jsonb_to_recordset(earlier_gst_rates) as rate ("beforeDate" date)
@@ -132,7 +132,7 @@ function buildCustomerLines(businessId: string, month: string, lastMonthlyDate?:
 }
 
 /** The monthly charge is on the month's first invoice. */
-export function buildDeliveryCharge(businessId: string): SQL {
+export function buildDeliveryCharge(businessId: string | SQL): SQL {
   return sql`(case when extract(day from period_start_date) > 1 then 0
     else coalesce(customers.monthly_charge_paise,
       (select monthly_charge_paise from businesses where id = ${businessId})) end)`;
