@@ -1,4 +1,5 @@
 // Tells the model of each action when the server takes it, even if its response is then lost.
+import { getDeliveryId, getSubstituteLineId } from '@domain/derivedIds';
 import type { AxiosResponse } from 'axios';
 
 import type { StoredReviewItem } from '../../backend/test/support/simulationDatabase';
@@ -12,10 +13,11 @@ import {
   voidBill,
 } from './model/bills';
 import { getDate, getMonth } from './model/calendar';
-import { adjustLine, markPendingLines, overruleMarks, recordCorrections } from './model/markEdits';
+import { adjustLine, recordCorrections } from './model/corrections';
+import { markPendingLines, overruleMarks } from './model/markEdits';
 import { correctPrices } from './model/priceEdits';
 import { updateLines } from './model/rounds';
-import type { Model } from './model/state';
+import type { Line, Model } from './model/state';
 import type { Intent, Simulation } from './types';
 
 type OutboxResult = components['schemas']['OutboxResult'];
@@ -83,6 +85,10 @@ function applyAcceptedItems(simulation: Simulation, items: readonly StoredReview
   }
 }
 
+function getSubstituteId({ id, subscriptionId, date, outcome }: Line): string {
+  return getSubstituteLineId(subscriptionId ? getDeliveryId(id, date) : id, outcome.productId);
+}
+
 /** Accepting a card also accepts the items that it needs, and a delivery can release a return. */
 async function applyAcceptedReviews({ simulation, model }: Exchange): Promise<void> {
   const { backend, businessId, acceptedDisputeIds, intents } = simulation;
@@ -93,7 +99,9 @@ async function applyAcceptedReviews({ simulation, model }: Exchange): Promise<vo
   );
   if (items.length === 0) return;
   model.arrival = { ...model.arrival, isAccepted: true };
-  recordCorrections(model, simulation.ownerMemberId, () => applyAcceptedItems(simulation, items));
+  recordCorrections(model, { memberId: simulation.ownerMemberId, getSubstituteId }, () =>
+    applyAcceptedItems(simulation, items),
+  );
 }
 
 async function applyOutboxResults(exchange: Exchange): Promise<void> {

@@ -130,11 +130,11 @@ async function changeDeposit(context: ActionContext): Promise<void> {
   const amountPaise = pickAmountPaise(context);
   await recordDepositEntry(context, { ...entry, kind, amountPaise });
   const depositPaise = kind === 'received' ? amountPaise : -amountPaise;
-  const cash = { memberId: context.memberId, date: context.date, amountPaise: depositPaise };
+  const cash = { memberId: context.memberId, date: context.date, amountPaise };
   await recordEntry(context, {
     ...entry,
     depositPaise,
-    cash: kind === 'applied' ? undefined : cash,
+    cash: kind === 'received' ? cash : undefined,
     balancePaise: kind === 'applied' ? -amountPaise : 0,
   });
 }

@@ -185,7 +185,7 @@ export function closeAccount(
   const appliedPaise = Math.min(depositPaise, Math.max(0, balancePaise + unbilledPaise));
   model.entries.set(closureId, {
     customerId,
-    cash: { memberId, date: today, amountPaise: appliedPaise - depositPaise },
+
     balancePaise: -appliedPaise,
     depositPaise: -depositPaise,
     bottleCount: -Math.max(0, bottleCount),

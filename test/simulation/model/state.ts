@@ -160,7 +160,7 @@ export interface Account {
   bottleCount: number;
 }
 
-/** Cash that a member took, or paid out if it is negative. */
+/** Cash that a member took. A refund does not count. */
 export interface CashEntry {
   memberId: string;
   date: string;
