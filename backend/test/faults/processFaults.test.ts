@@ -78,7 +78,7 @@ async function getTotals({ businessId }) {
   const { rows } = await server.database.execute(sql`select
     (select count(*) from deliveries where ${isOwn} and status = 'pending') as "pendingCount",
     (select count(*) from deliveries where ${isOwn} and status = 'delivered') as "deliveredCount",
-    (select count(*) from stock_movements where ${isOwn}) as "movementCount",
+    (select sum(qty) from stock_movements where ${isOwn}) as "movedQty",
     (select sum(stock_balance) from products where ${isOwn}) as "stockBalance",
     (select array_agg(sequence_no order by sequence_no) from invoices where ${isOwn}) as "invoiceNumbers",
     (select sum(debit_paise) from ledger_entries where ${isOwn}) as "debitPaise",
@@ -99,7 +99,7 @@ describe.each([
 
     expect(await getTotals(owner)).toMatchObject({
       deliveredCount: 5,
-      movementCount: 5,
+      movedQty: -5,
       stockBalance: -5,
     });
   });
