@@ -55,6 +55,6 @@ export function buildOpenApiDocument(
   ]);
   return generator.generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Pheri API', version: '1.0.0' },
+    info: { title: 'Pheri API', version: '1.1.0' },
   });
 }
