@@ -107,10 +107,24 @@ function checkPhoneBundles(outputDirectory: string): void {
   assertNoDevelopmentCode(outputDirectory, '.hbc');
 }
 
+/** Runs in plain Node, where a worker thread has no TypeScript loader. It must exit by itself. */
+const WORKER_CHECK_SCRIPT = `Promise.all([
+  import('./dist/runtime/workerPool.js'),
+  import('./dist/modules/spreadsheets/statements/service.js'),
+]).then(async ([{ createWorkerPool }, { readUpload }]) => {
+  const moduleUrl = url.pathToFileURL('dist/modules/spreadsheets/statements/service.js').href;
+  const file = Buffer.from('Date,Narration,Credit\\n01/11/2026,UPI/ASHA PATIL,100');
+  const task = { moduleUrl, run: readUpload };
+  const { credits } = await createWorkerPool().runTask(task, [file, '2026-11-02', {}]);
+  console.log(credits[0].amountPaise);
+})`;
+
 function checkServerBuild(): void {
   rmSync('backend/dist', { recursive: true, force: true });
   runCommand('npm', ['run', 'build'], 'backend');
   assertNoDevelopmentCode('backend/dist', '.js');
+  const options = { cwd: 'backend', encoding: 'utf8', timeout: 60_000 } as const;
+  assert.match(execFileSync(process.execPath, ['--eval', WORKER_CHECK_SCRIPT], options), /10000/);
 }
 
 const { values: flags } = parseArgs({ options: { 'native-only': { type: 'boolean' } } });

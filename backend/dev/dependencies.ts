@@ -3,7 +3,9 @@ import createPrettyStream from 'pino-pretty';
 import { parseConfig, serverConfigSchema } from '../src/platform/config.ts';
 import { openDatabase, SERVER_TIMEOUTS } from '../src/db/database.ts';
 import { createWriteQueue } from '../src/db/writeQueue.ts';
+import { createAdmissionQueues } from '../src/runtime/admission.ts';
 import type { Dependencies } from '../src/runtime/dependencies.ts';
+import { createWorkerPool } from '../src/runtime/workerPool.ts';
 import { createFakeCodeSender, type FakeCodeSender } from './fakeCodeSender.ts';
 import { createFakePushGateway, type FakePushGateway } from './fakePushGateway.ts';
 import { createSettableClock, type SettableClock } from './settableClock.ts';
@@ -28,6 +30,9 @@ export const TEST_ENVIRONMENT: Environment = {
   CODE_REQUESTS_PER_IP_PER_HOUR: '1000000',
   CODE_REQUESTS_PER_DAY: '1000000',
 };
+
+/** The test servers of one process share it, because a thread takes seconds to load TypeScript. */
+export const workerPool = createWorkerPool(new URL('workerMain.js', import.meta.url).href);
 
 /** Unlike the production logger, this one prints error messages in full. */
 export function createDevLogger(level: string): Logger {
@@ -58,6 +63,8 @@ export function createDevDependencies(environment: Environment, logger: Logger):
     logger,
     database,
     writeQueue: createWriteQueue(),
+    admissionQueues: createAdmissionQueues(),
+    workerPool,
     clock: createSettableClock(),
     codeSender: createFakeCodeSender(logger),
     pushGateway: createFakePushGateway(database, logger),

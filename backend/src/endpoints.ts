@@ -28,6 +28,7 @@ import {
 import {
   adjustmentEndpoints,
   deliveryEndpoints,
+  dormancyEndpoints,
   priceCorrectionEndpoints,
 } from './modules/rounds/index.ts';
 import {
@@ -38,7 +39,20 @@ import {
 import { reviewEndpoints, syncEndpoints } from './modules/sync/index.ts';
 import { fontEndpoints } from './pages/fonts.ts';
 
-export const endpoints: Endpoint[] = [
+/** The reads that aggregate over a whole business. */
+export const REPORT_OPERATION_IDS = new Set([
+  'getMonthReport',
+  'getMonthSummary',
+  'getProfitTrend',
+  'listContainerHolders',
+  'listDueCycles',
+  'listDues',
+  'listDuplicatePayments',
+  'listInvoiceLinks',
+  'listInvoices',
+]);
+
+const moduleEndpoints: Endpoint[] = [
   ...accountClosureEndpoints,
   ...accountEndpoints,
   ...accountPageEndpoints,
@@ -47,6 +61,7 @@ export const endpoints: Endpoint[] = [
   ...businessEndpoints,
   ...customerPageEndpoints,
   ...deliveryEndpoints,
+  ...dormancyEndpoints,
   ...deviceEndpoints,
   ...duesEndpoints,
   ...exportEndpoints,
@@ -70,3 +85,7 @@ export const endpoints: Endpoint[] = [
   ...supplierEndpoints,
   ...syncEndpoints,
 ];
+
+export const endpoints: Endpoint[] = moduleEndpoints.map((endpoint) =>
+  REPORT_OPERATION_IDS.has(endpoint.operationId) ? { ...endpoint, workload: 'report' } : endpoint,
+);

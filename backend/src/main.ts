@@ -7,7 +7,9 @@ import { createSmtpCodeSender } from './gateways/smtpCodeSender.ts';
 import { createRelayPushGateway } from './modules/identity/index.ts';
 import { parseConfig, productionConfigSchema } from './platform/config.ts';
 import { createLogger } from './platform/logger.ts';
+import { createAdmissionQueues } from './runtime/admission.ts';
 import { systemClock, type Dependencies } from './runtime/dependencies.ts';
+import { createWorkerPool } from './runtime/workerPool.ts';
 import { startServer, waitForShutdownSignal } from './server.ts';
 
 await runCommand(async () => {
@@ -29,6 +31,8 @@ await runCommand(async () => {
     logger,
     database,
     writeQueue: createWriteQueue(),
+    admissionQueues: createAdmissionQueues(),
+    workerPool: createWorkerPool(),
     clock: systemClock,
     codeSender: createSmtpCodeSender(config),
     pushGateway: createRelayPushGateway(database, config),

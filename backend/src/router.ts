@@ -1,5 +1,6 @@
-import { Router, type Request } from 'express';
+import { Router, type Request, type Response } from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { MemberRecord } from './db/contexts.ts';
 import { HttpError, parseInput } from './domain/httpError.ts';
 import { FORMAT_VERSION, FORMAT_VERSION_HEADER } from './domain/syncProtocol.ts';
 import { authorizeMember } from './http/authorization.ts';
@@ -11,6 +12,8 @@ import { formatHeadersSchema, memberHeadersSchema } from './http/schemas.ts';
 import { createIdentityLoader, verifyAccessToken } from './modules/identity/index.ts';
 import type { Dependencies } from './runtime/dependencies.ts';
 
+type RequestContext = PublicRequestContext & { member?: MemberRecord | null };
+
 function requireFormatVersion(request: Request): void {
   const version = parseInput(formatHeadersSchema, request.headers)['x-format-version'];
   if (version === undefined || version === FORMAT_VERSION) return;
@@ -18,6 +21,24 @@ function requireFormatVersion(request: Request): void {
   throw version < FORMAT_VERSION
     ? new HttpError(426, 'APP_UPDATE_REQUIRED', message)
     : new HttpError(503, 'SERVER_UPDATE_REQUIRED', message);
+}
+
+function createDisconnectSignal(response: Response): AbortSignal {
+  const controller = new AbortController();
+  response.on('close', () => {
+    if (!response.writableFinished) controller.abort();
+  });
+  return controller.signal;
+}
+
+function admitRequest(
+  { workload }: Endpoint,
+  { admissionQueues, member, disconnectSignal }: RequestContext,
+  handleRequest: () => unknown,
+): unknown {
+  return workload && member
+    ? admissionQueues[workload].runTask(member.businessId, disconnectSignal, handleRequest)
+    : handleRequest();
 }
 
 export function createEndpointRouter(
@@ -34,11 +55,13 @@ export function createEndpointRouter(
   async function createRequestContext(
     endpoint: Endpoint,
     request: Request,
-  ): Promise<PublicRequestContext> {
+    response: Response,
+  ): Promise<RequestContext> {
     const context = {
       ...dependencies,
       clientNetwork: getClientNetwork(request.ip),
       userAgent: request.get('user-agent'),
+      disconnectSignal: createDisconnectSignal(response),
     };
     if (endpoint.access === 'public') {
       await consumeRateLimit(requestLimiter, context.clientNetwork);
@@ -61,13 +84,14 @@ export function createEndpointRouter(
       response.locals.operationId = endpoint.operationId;
       requireFormatVersion(request);
       // Access is checked first, so an anonymous caller cannot make the server buffer an upload.
-      const context = await createRequestContext(endpoint, request);
+      const context = await createRequestContext(endpoint, request, response);
       const input = {
         params: endpoint.params && parseInput(endpoint.params, request.params),
         query: endpoint.query && parseInput(endpoint.query, request.query),
         body: await readBody(endpoint, request, response),
       };
-      await sendResult(endpoint, await endpoint.handle(input, context), response);
+      const result = await admitRequest(endpoint, context, () => endpoint.handle(input, context));
+      await sendResult(endpoint, result, response);
     });
   }
   return router;

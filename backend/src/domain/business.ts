@@ -3,6 +3,7 @@ import { LANGUAGES } from './enums.ts';
 import {
   addressField,
   amountPaiseField,
+  dateField,
   gstinField,
   idField,
   invoicePrefixField,
@@ -14,6 +15,9 @@ import {
 
 export const REQUEST_MODES = ['off', 'ask', 'automatic'] as const;
 export type RequestMode = (typeof REQUEST_MODES)[number];
+
+/** After more days than this without a sync, the midnight job makes a business dormant. */
+export const MAX_UNSYNCED_DAY_COUNT = 45;
 
 export const businessSchema = z
   .object({
@@ -36,9 +40,21 @@ export const businessSchema = z
       .describe(
         '`HH:mm`. From then, a request for the next day is not accepted automatically, and an accepted one cannot be withdrawn.',
       ),
+    dormantSinceDate: dateField
+      .nullable()
+      .describe(
+        `The last sync before a gap of over ${MAX_UNSYNCED_DAY_COUNT} days. Nothing is billed until \`resumeBusiness\` clears it.`,
+      ),
   })
   .meta({ id: 'Business' });
 export type Business = z.infer<typeof businessSchema>;
+
+export const resumptionSchema = z.strictObject({
+  stoppedFromDate: dateField
+    .nullable()
+    .describe('Nothing was delivered from this date through yesterday. Null: delivered as usual.'),
+});
+export type Resumption = z.infer<typeof resumptionSchema>;
 
 /** GST limits an invoice number to 16 characters, and "-YYMM-" with a counter takes up to 12. */
 const MAX_GST_PREFIX_LENGTH = 4;

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { Permission } from '../domain/permissions.ts';
+import type { Workload } from '../runtime/admission.ts';
 import type { Access, PublicRequestContext, RequestContextByAccess } from './requestContext.ts';
 
 /** A raw request body. The handler receives a Buffer. */
@@ -43,6 +44,8 @@ interface EndpointMetadata {
   summary: string;
   /** The flag that the member needs. With a list, any one of them is enough. */
   permission?: Permission | readonly Permission[];
+  /** The admission queue in which a member's request waits before `handle` runs. */
+  workload?: Workload;
   /** Replaces `body` in OpenAPI, where the handler validates its parts one by one. */
   documentedBody?: z.ZodType;
   /** Defaults to 200, or to 204 without `response`. */

@@ -21,12 +21,15 @@ export interface BusinessSyncState {
   restoredAt: Date | null;
   isTeamConfirmed: boolean;
   generatedThroughDate: string;
+  dormantSinceDate: string | null;
 }
 
 export interface PublicRequestContext extends Dependencies {
   /** The caller's IPv4 address or IPv6 /64. */
   clientNetwork: string;
   userAgent?: string;
+  /** Aborts if the connection closes before the response is complete. */
+  disconnectSignal: AbortSignal;
 }
 
 export interface UserRequestContext extends PublicRequestContext {

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { runBusinessRead } from '../../src/db/transactions.ts';
 import { exportQuerySchema } from '../../src/modules/spreadsheets/exports/schemas.ts';
 import { writeExport } from '../../src/modules/spreadsheets/exports/service.ts';
+import { createTemporaryFile } from '../../src/runtime/temporaryFile.ts';
 import { createMember, createOwner, type MemberClient } from '../support/accounts.ts';
 import { billMonth, reversePayment, voidInvoice } from '../support/billing.ts';
 import {
@@ -165,7 +166,7 @@ describe('the deliveries export', () => {
     const options = { ...exportQuerySchema.parse({}), maxRowCount: 2 };
 
     const result = runBusinessRead(server.dependencies, owner.businessId, (context) =>
-      writeExport(context, 'deliveries', options),
+      createTemporaryFile((path) => writeExport(context, 'deliveries', options, path)),
     );
 
     await expect(result).rejects.toMatchObject({ status: 422, code: 'TOO_MANY_ROWS' });

@@ -8,6 +8,7 @@ import { useSetupProgress } from '../../hooks/queries/today';
 import { InvitationNotice } from '../settings/InvitationNotice';
 import { SyncNotices } from '../syncIssues/syncNotices';
 import { CollectionTiles } from './CollectionTiles';
+import { DormancyNotice } from './DormancyNotice';
 import { OtherDateNotice } from './OtherDateNotice';
 import { QuickActions } from './QuickActions';
 import { RouteProgressCard } from './RouteProgressCard';
@@ -65,6 +66,7 @@ export function TodayScreen(): ReactElement {
       <Column gap="sm">
         {/* These precede the routes, because they say that the routes' counts may mislead. */}
         <SyncNotices />
+        <DormancyNotice />
         <OtherDateNotice date={date} onChangeDate={selectDate} />
         {setup && !isSetUp && <InvitationNotice />}
         {setup && !isSetUp && canViewAllRoutes && <SetupPrompts progress={setup} />}

@@ -110,6 +110,8 @@ export const businesses = pgTable(
     isTeamConfirmed: boolean().notNull().default(true),
     /** The last date whose pending deliveries exist. */
     generatedThroughDate: date().notNull(),
+    /** The date of the last sync before a long gap. Nothing is generated or billed while it is set. */
+    dormantSinceDate: date(),
     /** The latest date of any settlement. A mark of a later date recalculates none. */
     lastSettlementDate: date(),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),

@@ -20,7 +20,7 @@ export {
   type VersionedCustomer,
 } from './links/customerTokens.ts';
 export { invoiceLinkEndpoints } from './links/routes.ts';
-export { findInlineInvoicePdf } from './links/service.ts';
+export { findFinalInvoice, findInlineInvoicePdf } from './links/service.ts';
 export type { Profit } from './reports/profitSchemas.ts';
 export { calculateMonthlyProfits } from './reports/profitService.ts';
 export { reportEndpoints } from './reports/routes.ts';

@@ -29,5 +29,6 @@ export function toBusiness(business: BusinessRecord, viewer: MemberAccess): Busi
     roundOffLimitPaise,
     requestMode: business.requestMode,
     requestCutoffTime: business.requestCutoffTime,
+    dormantSinceDate: business.dormantSinceDate,
   };
 }

@@ -48,6 +48,7 @@ export function prepareIdentityQuery(database: Queryable): IdentityQuery {
         restoredAt: businesses.restoredAt,
         isTeamConfirmed: businesses.isTeamConfirmed,
         generatedThroughDate: businesses.generatedThroughDate,
+        dormantSinceDate: businesses.dormantSinceDate,
       },
     })
     .from(sessions)

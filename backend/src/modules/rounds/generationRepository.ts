@@ -1,4 +1,4 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
 import type { ReadContext } from '../../db/contexts.ts';
 import type { Queryable } from '../../db/database.ts';
@@ -7,7 +7,7 @@ import { businesses, customers } from '../../db/schema/index.ts';
 import { isAssumedOn, type Route } from '../../domain/route.ts';
 import { selectRouteIdOn } from '../customers/index.ts';
 
-/** Lists the businesses whose deliveries for `date` do not exist yet. */
+/** Lists the businesses whose deliveries for `date` do not exist yet, except dormant ones. */
 export async function listUngeneratedBusinessIds(
   database: Queryable,
   date: string,
@@ -15,7 +15,7 @@ export async function listUngeneratedBusinessIds(
   const rows = await database
     .select({ id: businesses.id })
     .from(businesses)
-    .where(lt(businesses.generatedThroughDate, date))
+    .where(and(lt(businesses.generatedThroughDate, date), isNull(businesses.dormantSinceDate)))
     .orderBy(businesses.createdAt);
   return rows.map((row) => row.id);
 }

@@ -2,15 +2,22 @@ import type { WriteContext } from '../../db/contexts.ts';
 import { resyncMonthlyAmounts } from '../../db/monthlyRates.ts';
 import { runMemberTransaction } from '../../db/transactions.ts';
 import { addDays, getBusinessDate } from '../../domain/dates.ts';
+import { HttpError } from '../../domain/httpError.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
 import { getBusiness, updateBusiness } from '../identity/index.ts';
 import { listAssumedCustomerIds } from './generationRepository.ts';
 import { applySchedules } from './reconciliationService.ts';
 
-/** Creates the lines of every date through today, with assumed marks on the days that have ended. */
+/**
+ * Creates the lines of every date through today, with assumed marks on the days that have ended.
+ * Every billing write calls this first, so its 409 BUSINESS_DORMANT refuses them all.
+ */
 export async function catchUpDeliveries(context: WriteContext): Promise<void> {
   const { today } = context;
-  const { generatedThroughDate: lastDate } = await getBusiness(context);
+  const { generatedThroughDate: lastDate, dormantSinceDate } = await getBusiness(context);
+  if (dormantSinceDate !== null) {
+    throw new HttpError(409, 'BUSINESS_DORMANT', `business is dormant since ${dormantSinceDate}`);
+  }
   if (lastDate >= today) return;
 
   const customerIds = await listAssumedCustomerIds(context, lastDate);
@@ -24,6 +31,7 @@ export async function catchUpDeliveries(context: WriteContext): Promise<void> {
 
 /** Runs no query unless the business is behind. Returns true if it was. */
 export async function ensureDeliveriesGenerated(request: MemberRequestContext): Promise<boolean> {
+  if (request.business.dormantSinceDate !== null) return false;
   const isBehind = request.business.generatedThroughDate < getBusinessDate(request.clock.getNow());
   if (isBehind) await runMemberTransaction(request, catchUpDeliveries);
   return isBehind;

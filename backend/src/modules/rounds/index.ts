@@ -11,6 +11,7 @@ export type { AdjustmentPreview } from './adjustmentSchemas.ts';
 export { convertAdjustmentsToMarks, skipPendingLines } from './billingMarkService.ts';
 export { isDeliveryLocked, isPendingLine } from './deliveryRepository.ts';
 export { deliveryEndpoints } from './deliveryRoutes.ts';
+export { dormancyEndpoints } from './dormancyRoutes.ts';
 export { catchUpDeliveries, ensureDeliveriesGenerated } from './generationService.ts';
 export { applyAcceptedMarks, applyDeliveryItems, clampMarkedAt } from './markService.ts';
 export { runWithUnseenMarkReview } from './markStopService.ts';

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { runBusinessTransaction } from '../../db/transactions.ts';
 import { getBusinessDate } from '../../domain/dates.ts';
 import { enqueueJobs, type JobDefinition } from '../../runtime/jobs.ts';
+import { startBusinessDay } from './dormancyService.ts';
 import { listUngeneratedBusinessIds } from './generationRepository.ts';
-import { catchUpDeliveries } from './generationService.ts';
 
 const businessDaySchema = z.object({ businessId: z.uuid(), date: z.iso.date() });
 
@@ -17,7 +17,7 @@ export const startBusinessDayJob: JobDefinition<z.infer<typeof businessDaySchema
   priority: 1,
   coalescing: { delaySeconds: 0, getKey: ({ businessId, date }) => `${businessId}:${date}` },
   run: (dependencies, { businessId }) =>
-    runBusinessTransaction(dependencies, businessId, catchUpDeliveries),
+    runBusinessTransaction(dependencies, businessId, startBusinessDay),
 };
 
 /** Queues one job for each business, so that the workers of all servers share the work. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idField, monthField } from '../../../domain/fields.ts';
 import { defineEndpoint } from '../../../http/defineEndpoint.ts';
 import { idParamsSchema } from '../../../http/schemas.ts';
-import { getInvoicePdf, getRoutePdf, getRouteSlipsPdf, PDF_CONTENT_TYPE } from './service.ts';
+import { getInvoicePdf, getRoutePdf, PDF_CONTENT_TYPE } from './service.ts';
 
 export const invoiceDocumentEndpoints = [
   defineEndpoint({
@@ -11,6 +11,7 @@ export const invoiceDocumentEndpoints = [
     operationId: 'getInvoicePdf',
     summary: "Get an invoice as a PDF in the customer's language",
     permission: 'view_billing',
+    workload: 'invoice',
     params: idParamsSchema,
     response: { contentTypes: [PDF_CONTENT_TYPE] },
     handle: ({ params }, request) => getInvoicePdf(request, params.id),
@@ -21,6 +22,7 @@ export const invoiceDocumentEndpoints = [
     operationId: 'getRouteInvoicesPdf',
     summary: "Get one PDF of a route's draft and final invoices for a month, in stop order",
     permission: 'view_billing',
+    workload: 'file',
     query: z.object({
       month: monthField,
       routeId: idField.optional().describe('Omit it to select the customers without a route.'),
@@ -32,11 +34,7 @@ export const invoiceDocumentEndpoints = [
         ),
     }),
     response: { contentTypes: [PDF_CONTENT_TYPE] },
-    handle: ({ query }, request) => {
-      const { month, routeId = null, layout } = query;
-      return layout === 'slips'
-        ? getRouteSlipsPdf(request, month, routeId)
-        : getRoutePdf(request, month, routeId);
-    },
+    handle: ({ query: { month, routeId = null, layout = 'pages' } }, request) =>
+      getRoutePdf(request, { month, routeId, layout }),
   }),
 ];

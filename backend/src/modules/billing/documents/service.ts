@@ -1,8 +1,12 @@
-import type { ReadContext } from '../../../db/contexts.ts';
+import { buffer } from 'node:stream/consumers';
+import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
 import { runMemberRead } from '../../../db/transactions.ts';
 import type { FileResult } from '../../../http/defineEndpoint.ts';
 import { HttpError } from '../../../domain/httpError.ts';
 import type { MemberRequestContext } from '../../../http/requestContext.ts';
+import { runWorkerRead } from '../../../http/workerReads.ts';
+import type { Dependencies } from '../../../runtime/dependencies.ts';
+import { createTemporaryFile, fillTemporaryFile } from '../../../runtime/temporaryFile.ts';
 import { getBusiness } from '../../identity/index.ts';
 import { ensureDeliveriesGenerated } from '../../rounds/index.ts';
 import { selectInvoiceIds } from '../invoices/readRepository.ts';
@@ -17,12 +21,29 @@ export const PDF_CONTENT_TYPE = 'application/pdf';
 const MAX_INVOICES_PER_PDF = 2000;
 const INVOICES_PER_QUERY = 50;
 
-export function createInvoicePdf(invoice: InvoiceDetail): FileResult {
+/** A null `routeId` selects the customers without a route. */
+interface RouteSelection {
+  month: string;
+  routeId: string | null;
+  layout: 'pages' | 'slips';
+}
+
+/** Runs in a worker thread. */
+export function renderInvoice(title: string, invoice: InvoiceDetail): Promise<Uint8Array> {
+  return buffer(renderInvoices(title, [invoice]));
+}
+
+/** Is not cancelled once it runs, because restarting a thread costs more than one invoice. */
+export async function createInvoicePdf(
+  { workerPool }: Dependencies,
+  invoice: InvoiceDetail,
+): Promise<FileResult> {
+  const task = { moduleUrl: import.meta.url, run: renderInvoice };
   const title = invoice.number ?? `draft-${invoice.month}`;
   return {
     contentType: PDF_CONTENT_TYPE,
     fileName: `${title}.pdf`,
-    content: renderInvoices(title, [invoice]),
+    content: await workerPool.runTask(task, [title, invoice]),
   };
 }
 
@@ -32,19 +53,18 @@ export async function getInvoicePdf(
 ): Promise<FileResult> {
   await ensureDeliveriesGenerated(request);
   return createInvoicePdf(
+    request,
     await runMemberRead(request, (context) => getInvoiceDetail(context, invoiceId)),
   );
 }
 
-/** Each batch has its own transaction, so a slow download holds no database connection. */
 async function* loadInBatches<Key, Item>(
-  request: MemberRequestContext,
+  context: ReadContext,
   keys: readonly Key[],
   loadBatch: (context: ReadContext, keys: readonly Key[]) => Promise<Item[]>,
 ): AsyncGenerator<Item> {
   for (let offset = 0; offset < keys.length; offset += INVOICES_PER_QUERY) {
-    const batchKeys = keys.slice(offset, offset + INVOICES_PER_QUERY);
-    yield* await runMemberRead(request, (context) => loadBatch(context, batchKeys));
+    yield* await loadBatch(context, keys.slice(offset, offset + INVOICES_PER_QUERY));
   }
 }
 
@@ -62,27 +82,18 @@ function requirePrintableCount(invoiceCount: number, month: string, routeId: str
   }
 }
 
-/** The month's draft and final invoices in stop order. A null `routeId` selects customers without a route. */
-export async function getRoutePdf(
-  request: MemberRequestContext,
-  month: string,
-  routeId: string | null,
-): Promise<FileResult> {
-  await ensureDeliveriesGenerated(request);
-  const invoiceIds = await runMemberRead(request, (context) =>
-    selectInvoiceIds(
-      context,
-      { month, routeId, statuses: ['draft', 'final'] },
-      { offset: 0, limit: MAX_INVOICES_PER_PDF + 1 },
-    ),
+/** The month's draft and final invoices in stop order. */
+async function* streamInvoices(
+  context: MemberReadContext,
+  { month, routeId }: RouteSelection,
+): AsyncGenerator<InvoiceDetail> {
+  const invoiceIds = await selectInvoiceIds(
+    context,
+    { month, routeId, statuses: ['draft', 'final'] },
+    { offset: 0, limit: MAX_INVOICES_PER_PDF + 1 },
   );
   requirePrintableCount(invoiceIds.length, month, routeId);
-  const title = `bills-${month}`;
-  return {
-    contentType: PDF_CONTENT_TYPE,
-    fileName: `${title}.pdf`,
-    content: renderInvoices(title, loadInBatches(request, invoiceIds, loadInvoiceDetails)),
-  };
+  yield* loadInBatches(context, invoiceIds, loadInvoiceDetails);
 }
 
 /** Omits a recipient whose invoice was voided or deleted after `recipients` was read. */
@@ -100,21 +111,45 @@ async function loadSlips(
   });
 }
 
-/** Like `getRoutePdf`, with one slip for each customer who has an invoice or dues. */
-export async function getRouteSlipsPdf(
+/** One slip for each customer who has an invoice or dues. */
+async function* streamSlips(
+  context: MemberReadContext,
+  { month, routeId }: RouteSelection,
+): AsyncGenerator<Slip> {
+  const limit = MAX_INVOICES_PER_PDF + 1;
+  const recipients = await findSlipRecipients(context, { month, routeId, limit });
+  requirePrintableCount(recipients.length, month, routeId);
+  yield* loadInBatches(context, recipients, loadSlips);
+}
+
+function getRouteTitle({ month, layout }: RouteSelection): string {
+  return `${layout === 'slips' ? 'slips' : 'bills'}-${month}`;
+}
+
+/** Runs in a worker thread. */
+export function writeRoutePdf(
+  context: MemberReadContext,
+  selection: RouteSelection,
+  path: string,
+): Promise<void> {
+  const title = getRouteTitle(selection);
+  return fillTemporaryFile(
+    path,
+    selection.layout === 'slips'
+      ? renderSlips(title, streamSlips(context, selection))
+      : renderInvoices(title, streamInvoices(context, selection)),
+  );
+}
+
+export async function getRoutePdf(
   request: MemberRequestContext,
-  month: string,
-  routeId: string | null,
+  selection: RouteSelection,
 ): Promise<FileResult> {
   await ensureDeliveriesGenerated(request);
-  const recipients = await runMemberRead(request, (context) =>
-    findSlipRecipients(context, { month, routeId, limit: MAX_INVOICES_PER_PDF + 1 }),
-  );
-  requirePrintableCount(recipients.length, month, routeId);
-  const title = `slips-${month}`;
+  const task = { moduleUrl: import.meta.url, run: writeRoutePdf };
   return {
     contentType: PDF_CONTENT_TYPE,
-    fileName: `${title}.pdf`,
-    content: renderSlips(title, loadInBatches(request, recipients, loadSlips)),
+    fileName: `${getRouteTitle(selection)}.pdf`,
+    content: await createTemporaryFile((path) => runWorkerRead(request, task, selection, path)),
   };
 }

@@ -2,7 +2,7 @@ import type { ServerConfig } from '../../../platform/config.ts';
 import type { MemberReadContext, MemberWriteContext, ReadContext } from '../../../db/contexts.ts';
 import { getOnlyRow } from '../../../db/businessRows.ts';
 import { runBusinessRead } from '../../../db/transactions.ts';
-import type { Dependencies } from '../../../runtime/dependencies.ts';
+import type { PublicRequestContext } from '../../../http/requestContext.ts';
 import type { FileResult } from '../../../http/defineEndpoint.ts';
 import { HttpError } from '../../../domain/httpError.ts';
 import { createRowLookup } from '../../../domain/writes.ts';
@@ -10,7 +10,7 @@ import { loadOffsetPage } from '../../../http/pagination.ts';
 import { createInvoicePdf } from '../documents/service.ts';
 import { selectInvoiceIds } from '../invoices/readRepository.ts';
 import { getInvoiceDetail, loadInvoiceDetails, loadInvoices } from '../invoices/readService.ts';
-import { invoiceSchema, type Invoice } from '../invoices/schemas.ts';
+import { invoiceSchema, type Invoice, type InvoiceDetail } from '../invoices/schemas.ts';
 import { buildPageUrl } from './customerTokens.ts';
 import { signLinkToken, verifyLinkToken } from './linkTokens.ts';
 import {
@@ -22,7 +22,7 @@ import {
   upsertMessage,
 } from './repository.ts';
 import type { InvoiceLink, InvoiceLinkPage, InvoiceLinkQuery, LinkedInvoice } from './schemas.ts';
-import { UNAVAILABLE_PAGE } from './unavailablePage.ts';
+import { createBusyPage, UNAVAILABLE_PAGE } from './unavailablePage.ts';
 
 /** `invoices` has at most one for each customer. */
 async function createLinks(
@@ -100,28 +100,45 @@ export async function recordMessageOpened(
 }
 
 /** Returns null unless the invoice is final, and belongs to `customerId` if that is given. */
-export async function findInlineInvoicePdf(
+export async function findFinalInvoice(
   context: ReadContext,
   invoiceId: string,
   customerId?: string,
-): Promise<FileResult | null> {
+): Promise<InvoiceDetail | null> {
   const [invoice] = await loadInvoiceDetails(context, [invoiceId]);
   if (invoice?.status !== 'final' || (customerId && invoice.customerId !== customerId)) return null;
-  const { fileName, ...pdf } = createInvoicePdf(invoice);
-  return {
-    ...pdf,
-    headers: { 'Content-Disposition': `inline; filename="${fileName}"`, 'X-Robots-Tag': 'noindex' },
-  };
+  return invoice;
+}
+
+/** A customer's request has no member, so it joins its business's admission queue here. */
+export function findInlineInvoicePdf(
+  request: PublicRequestContext,
+  businessId: string,
+  findInvoice: () => Promise<InvoiceDetail | null>,
+): Promise<FileResult | null> {
+  return request.admissionQueues.invoice.runTask(businessId, request.disconnectSignal, async () => {
+    const invoice = await findInvoice();
+    if (!invoice) return null;
+    const { fileName, ...pdf } = await createInvoicePdf(request, invoice);
+    const disposition = `inline; filename="${fileName}"`;
+    return { ...pdf, headers: { 'Content-Disposition': disposition, 'X-Robots-Tag': 'noindex' } };
+  });
 }
 
 export async function openInvoiceLink(
-  dependencies: Dependencies,
+  request: PublicRequestContext,
   token: string,
 ): Promise<FileResult> {
-  const target = verifyLinkToken(dependencies.config, token, dependencies.clock.getNow());
+  const target = verifyLinkToken(request.config, token, request.clock.getNow());
   if (!target) return UNAVAILABLE_PAGE;
-  const pdf = await runBusinessRead(dependencies, target.businessId, (context) =>
-    findInlineInvoicePdf(context, target.invoiceId),
-  );
-  return pdf ?? UNAVAILABLE_PAGE;
+  const { businessId, invoiceId } = target;
+  try {
+    const pdf = await findInlineInvoicePdf(request, businessId, () =>
+      runBusinessRead(request, businessId, (context) => findFinalInvoice(context, invoiceId)),
+    );
+    return pdf ?? UNAVAILABLE_PAGE;
+  } catch (error) {
+    if (!(error instanceof HttpError && error.details?.retryAfterSeconds)) throw error;
+    return createBusyPage(error);
+  }
 }

@@ -12,6 +12,7 @@ export const exportEndpoints = [
     path: '/exports/:kind',
     operationId: 'downloadExport',
     summary: "Export the business's records as an XLSX workbook",
+    workload: 'file',
     params: exportParamsSchema,
     query: exportQuerySchema,
     response: { contentTypes: [XLSX_CONTENT_TYPE] },

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import type { Language } from '../../../domain/enums.ts';
 import {
   IMPORT_FIELDS,
@@ -7,7 +8,7 @@ import {
 } from '../../../domain/importFields.ts';
 import type { FileResult } from '../../../http/defineEndpoint.ts';
 import { defineImportColumns, IMPORT_SHEET_TITLES, type ImportableRow } from './importColumns.ts';
-import { writeWorkbook } from './workbookWriter.ts';
+import { streamWorkbook } from './workbookWriter.ts';
 import { formatPriceCell } from '../imports/cells/amounts.ts';
 import { formatRecurrenceCell } from '../imports/cells/schedules.ts';
 import {
@@ -113,9 +114,7 @@ export async function createTemplate(
   const rows =
     kind === 'customers' ? buildCustomerExamples(language, today) : buildProductExamples(language);
   const columns = defineImportColumns(TEMPLATE_FIELDS[kind]);
-  const content = await writeWorkbook(
-    { title: IMPORT_SHEET_TITLES[kind], columns, rows },
-    language,
-  );
+  const sheet = { title: IMPORT_SHEET_TITLES[kind], columns, rows };
+  const content = await buffer(streamWorkbook(sheet, language));
   return { contentType: XLSX_CONTENT_TYPE, fileName: `${kind}-template.xlsx`, content };
 }

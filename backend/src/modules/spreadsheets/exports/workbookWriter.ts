@@ -1,13 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
-import { rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import type { Readable } from 'node:stream';
-import { once } from 'node:events';
-import { pipeline } from 'node:stream/promises';
-import { setImmediate } from 'node:timers/promises';
-
 import { writeXlsxStream, type Cell, type CellValue } from 'hucre';
 
 import type { Language } from '../../../domain/enums.ts';
@@ -23,9 +13,6 @@ const COLUMN_FORMATS = {
 };
 
 const HEADER_STYLE = { font: { name: 'Calibri', size: 11, bold: true } };
-
-/** Other requests, and the ZIP compression, run between slices of this many rows. */
-const ROWS_PER_EVENT_LOOP_TURN = 20;
 
 export interface SheetColumn<Row> {
   title: Translations;
@@ -57,15 +44,10 @@ async function* streamCells<Row>(
   language: Language,
 ): AsyncGenerator<(CellValue | Pick<Cell, 'value' | 'style'>)[]> {
   yield columns.map(({ title }) => ({ value: title[language], style: HEADER_STYLE }));
-  let rowCount = 0;
-  for await (const row of rows) {
-    yield columns.map((column) => toCellValue(column, row, language));
-    rowCount += 1;
-    if (rowCount % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
-  }
+  for await (const row of rows) yield columns.map((column) => toCellValue(column, row, language));
 }
 
-function streamWorkbook<Row>(
+export function streamWorkbook<Row>(
   sheet: SheetDefinition<Row>,
   language: Language,
 ): ReadableStream<Uint8Array> {
@@ -77,26 +59,4 @@ function streamWorkbook<Row>(
       return { width: Math.max(width, title[language].length + 2), style: { numFmt } };
     }),
   });
-}
-
-/**
- * Writes an XLSX workbook to a temporary file and returns its content. Memory stays flat at any
- * size, and a slow download holds no database connection.
- */
-export async function writeWorkbook<Row>(
-  sheet: SheetDefinition<Row>,
-  language: Language,
-): Promise<Readable> {
-  const path = join(tmpdir(), `pheri-${randomUUID()}.xlsx`);
-  const output = createWriteStream(path, { flags: 'wx', mode: 0o600 });
-  try {
-    await pipeline(streamWorkbook(sheet, language), output);
-    const content = createReadStream(path);
-    await once(content, 'open');
-    return content;
-  } finally {
-    output.destroy();
-    // An open file stays readable after its name is removed.
-    await rm(path, { force: true });
-  }
 }

@@ -24,7 +24,7 @@ import { planCustomerFile, type CustomerPlan } from './plans/planCustomerFile.ts
 import { planCatalogueChange } from './plans/planPriceList.ts';
 import type { PlannedSubscription } from './plans/planSubscriptions.ts';
 import { loadCustomerPlanContext } from './repository.ts';
-import type { Importer } from './service.ts';
+import type { Importer } from './importer.ts';
 import { invertChanges } from './undo/invertChanges.ts';
 import { deleteBusinessRows } from './undo/repository.ts';
 

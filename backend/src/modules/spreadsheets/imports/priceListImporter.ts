@@ -5,7 +5,7 @@ import { productRowSchema, type RowValues } from './cells/rowSchemas.ts';
 import { planCatalogueChange, planPriceList, type PriceListPlan } from './plans/planPriceList.ts';
 import { loadPlanContext } from './repository.ts';
 import type { ProductImport, TableSummary } from '../shared/schemas.ts';
-import type { Importer } from './service.ts';
+import type { Importer } from './importer.ts';
 import { invertChanges } from './undo/invertChanges.ts';
 
 type PriceListSummary = Omit<ProductImport, keyof TableSummary>;

@@ -15,6 +15,7 @@ import { getLatestImport, undoImport } from './undo/service.ts';
 
 const fileUpload = {
   method: 'post',
+  workload: 'file',
   query: importQuerySchema,
   body: { contentTypes: ['application/octet-stream'], maxBytes: MAX_IMPORT_FILE_BYTES },
 } as const;

@@ -1,64 +1,25 @@
 import { createHash, randomUUID } from 'node:crypto';
-import type { z } from 'zod';
 import { findRow, isRepeatedWrite } from '../../../db/businessRows.ts';
-import type { MemberReadContext, MemberWriteContext } from '../../../db/contexts.ts';
-import { listSyncedRows } from '../../../db/rowSource.ts';
-import { imports, type UndoPlan } from '../../../db/schema/index.ts';
-import { runMemberRead, runMemberTransaction } from '../../../db/transactions.ts';
+import { imports } from '../../../db/schema/index.ts';
+import { runMemberTransaction } from '../../../db/transactions.ts';
 import { IMPORT_PERMISSIONS } from '../../../domain/dataAccess.ts';
 import { HttpError } from '../../../domain/httpError.ts';
-import type { ImportField, ImportKind } from '../../../domain/importFields.ts';
+import type { ImportKind } from '../../../domain/importFields.ts';
 import { requirePermission } from '../../../domain/permissions.ts';
 import type { MemberRequestContext } from '../../../http/requestContext.ts';
-import type { ImportQuery, TableSummary } from '../shared/schemas.ts';
-import { createDiagnostics, summarizeTable, type Diagnostics } from './tables/diagnostics.ts';
-import { parseRows, type ParsedRow } from './tables/parseRows.ts';
-import { readTable } from './tables/readTable.ts';
-import { resolveColumns } from './tables/resolveColumns.ts';
+import { runWorkerRead } from '../../../http/workerReads.ts';
+import type { TableSummary } from '../shared/schemas.ts';
+import type { Importer, ParsedFile } from './importer.ts';
+import { summarizeTable } from './tables/diagnostics.ts';
 import { insertImport } from './undo/repository.ts';
+import { parseFileTask, previewFileTask, type Upload } from './workerTasks.ts';
 
 // An import reads the file (files/), splits it at its header (tables/), parses each cell (cells/)
 // and compares the rows with the stored ones (plans/). The server keeps nothing after a preview:
 // confirming sends the file again, with the answers to the preview's questions.
 
-export interface ParsedFile<Values> {
-  rows: ParsedRow<Values>[];
-  diagnostics: Diagnostics;
-}
-
-export interface Importer<Values, Plan, Summary> {
-  kind: ImportKind;
-  rowSchema: z.ZodType<Values>;
-  requiredFields: readonly ImportField[];
-  createPlan: (context: MemberReadContext, file: ParsedFile<Values>) => Promise<Plan>;
-  summarizePlan: (plan: Plan) => Summary;
-  countChanges: (plan: Plan) => number;
-  applyPlan: (context: MemberWriteContext, plan: Plan) => Promise<UndoPlan>;
-}
-
-interface Upload {
-  body: Buffer;
-  query: ImportQuery;
-}
-
-/** Runs before the transaction, so that parsing holds neither a connection nor the business's lock. */
-async function parseFile<Values, Plan, Summary>(
-  request: MemberRequestContext,
-  { kind, rowSchema, requiredFields }: Importer<Values, Plan, Summary>,
-  { body, query }: Upload,
-): Promise<ParsedFile<Values>> {
-  for (const flag of IMPORT_PERMISSIONS[kind]) requirePermission(request.member, flag);
-  const diagnostics = createDiagnostics(await readTable(body, kind, query), query.answers);
-  const activeProducts = await runMemberRead(request, (context) =>
-    listSyncedRows(context, 'products', { active: true }),
-  );
-  resolveColumns(diagnostics, {
-    kind,
-    requiredFields,
-    requestedFields: query.columns,
-    activeProducts,
-  });
-  return { rows: await parseRows(diagnostics, rowSchema), diagnostics };
+function requireImportPermissions({ member }: MemberRequestContext, kind: ImportKind): void {
+  for (const flag of IMPORT_PERMISSIONS[kind]) requirePermission(member, flag);
 }
 
 function calculateFingerprint(kind: ImportKind, { body, query }: Upload): string {
@@ -71,9 +32,9 @@ export async function previewImport<Values, Plan, Summary>(
   importer: Importer<Values, Plan, Summary>,
   upload: Upload,
 ): Promise<TableSummary & Summary> {
-  const file = await parseFile(request, importer, upload);
-  const plan = await runMemberRead(request, (context) => importer.createPlan(context, file));
-  return { ...summarizeTable(file.diagnostics), ...importer.summarizePlan(plan) };
+  requireImportPermissions(request, importer.kind);
+  const preview = await runWorkerRead(request, previewFileTask, importer.kind, upload);
+  return preview as TableSummary & Summary;
 }
 
 /**
@@ -85,8 +46,10 @@ export async function confirmImport<Values, Plan, Summary>(
   importer: Importer<Values, Plan, Summary>,
   upload: Upload,
 ): Promise<TableSummary & Summary> {
-  const file = await parseFile(request, importer, upload);
   const { kind } = importer;
+  requireImportPermissions(request, kind);
+  // Parsing precedes the transaction, so that it does not hold the business's lock.
+  const file = (await runWorkerRead(request, parseFileTask, kind, upload)) as ParsedFile<Values>;
   const id = upload.query.importId ?? randomUUID();
   const fingerprint = calculateFingerprint(kind, upload);
   return runMemberTransaction(request, async (context) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ReadContext } from '../../../db/contexts.ts';
 import { saveChanges } from '../../../db/saveChanges.ts';
-import { runMemberRead, runMemberTransaction } from '../../../db/transactions.ts';
+import { runMemberTransaction } from '../../../db/transactions.ts';
 import { sumBy } from '../../../domain/collections.ts';
 import { getBusinessDate } from '../../../domain/dates.ts';
 import { HttpError } from '../../../domain/httpError.ts';
@@ -9,6 +9,8 @@ import { planPayment } from '../../../domain/payment.ts';
 import { requirePermission } from '../../../domain/permissions.ts';
 import { STATEMENT_PERMISSIONS } from '../../../domain/statements.ts';
 import type { MemberRequestContext } from '../../../http/requestContext.ts';
+import { runWorkerRead } from '../../../http/workerReads.ts';
+import type { ServerConfig } from '../../../platform/config.ts';
 import { computeHmac } from '../../identity/index.ts';
 import { matchCredits } from './matching/matchCredits.ts';
 import { createPaymentPool } from './matching/paymentPool.ts';
@@ -32,14 +34,13 @@ import { needsColumns, summarizeStatement, summarizeTotals } from './summary.ts'
 // An import turns a file or SMS text into credits (reading/), and finds each one's customer or its
 // stored payment (matching/). It keeps only payments and keyed hashes, so confirming sends the file again.
 
-/** Runs before the transaction, so that parsing holds neither a connection nor the business's lock. */
-function readUpload(
-  request: MemberRequestContext,
-  body: Buffer,
+/** Runs in a worker thread. */
+export function readUpload(
+  body: Uint8Array,
+  today: string,
   { columns }: StatementQuery,
 ): Promise<Statement> {
-  requireStatementPermissions(request);
-  return readStatement(body, getBusinessDate(request.clock.getNow()), columns);
+  return readStatement(Buffer.from(body), today, columns);
 }
 
 function requireStatementPermissions({ member }: MemberRequestContext): void {
@@ -47,7 +48,7 @@ function requireStatementPermissions({ member }: MemberRequestContext): void {
 }
 
 async function matchStatement(
-  { config }: MemberRequestContext,
+  config: ServerConfig,
   context: ReadContext,
   statement: Statement,
 ): Promise<MatchedStatement> {
@@ -59,16 +60,25 @@ async function matchStatement(
   return { storedRows, pool, matches };
 }
 
-export async function previewStatement(
+/** Runs in a worker thread. */
+export async function previewUpload(
+  context: ReadContext,
+  config: ServerConfig,
+  body: Uint8Array,
+  query: StatementQuery,
+): Promise<StatementPreview> {
+  const statement = await readUpload(body, context.today, query);
+  return summarizeStatement(statement, await matchStatement(config, context, statement));
+}
+
+export function previewStatement(
   request: MemberRequestContext,
   body: Buffer,
   query: StatementQuery,
 ): Promise<StatementPreview> {
-  const statement = await readUpload(request, body, query);
-  const matched = await runMemberRead(request, (context) =>
-    matchStatement(request, context, statement),
-  );
-  return summarizeStatement(statement, matched);
+  requireStatementPermissions(request);
+  const task = { moduleUrl: import.meta.url, run: previewUpload };
+  return runWorkerRead(request, task, request.config, body, query);
 }
 
 /** Matches again under the business's lock, so concurrent imports record a credit once. */
@@ -77,7 +87,13 @@ export async function importPayments(
   body: Buffer,
   query: PaymentImportQuery,
 ): Promise<PaymentImport> {
-  const statement = await readUpload(request, body, query);
+  requireStatementPermissions(request);
+  // Parsing precedes the transaction, so that it does not hold the business's lock.
+  const statement = await request.workerPool.runTask(
+    { moduleUrl: import.meta.url, run: readUpload },
+    [body, getBusinessDate(request.clock.getNow()), query],
+    request.disconnectSignal,
+  );
   if (needsColumns(statement))
     throw new HttpError(
       422,
@@ -87,7 +103,8 @@ export async function importPayments(
   const { choices = [], importId = randomUUID() } = query;
 
   return runMemberTransaction(request, async (context) => {
-    const plan = planImport(await matchStatement(request, context, statement), choices, importId);
+    const matched = await matchStatement(request.config, context, statement);
+    const plan = planImport(matched, choices, importId);
     const confirmedHashes = plan.links
       .filter((link) => link.isConfirmed)
       .flatMap((link) => [link.creditHash, link.payerHash ?? []].flat());

@@ -1,4 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { PAGE } from './theme.ts';
 
@@ -22,8 +21,6 @@ export async function* renderDocument<Item>(
     drawItem(pdf, item, itemIndex);
     itemIndex += 1;
     for (let chunk = pdf.read(); chunk !== null; chunk = pdf.read()) yield chunk;
-    // Drawing is synchronous, so other requests get their turn between items.
-    await yieldToEventLoop();
   }
   pdf.end();
   yield* pdf;

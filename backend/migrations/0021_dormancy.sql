@@ -1,0 +1,1 @@
+ALTER TABLE "businesses" ADD COLUMN "dormant_since_date" date;
