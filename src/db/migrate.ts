@@ -20,6 +20,7 @@ import { BILLING_CYCLES } from './migrations/014-billingCycles';
 import { CUSTOMER_REQUESTS } from './migrations/015-customerRequests';
 import { SUPPLIERS } from './migrations/016-suppliers';
 import { SETTLEMENTS } from './migrations/017-settlements';
+import { DORMANCY } from './migrations/018-dormancy';
 import type { Migration, StoredItem } from './migrations/migration';
 import { applyNewEffects } from './serverRows';
 
@@ -42,6 +43,7 @@ export const MIGRATIONS: readonly Migration[] = [
   CUSTOMER_REQUESTS,
   SUPPLIERS,
   SETTLEMENTS,
+  DORMANCY,
 ];
 
 /** Uses the columns that `table` has now, which can differ from those of its row schema. */

@@ -37,6 +37,7 @@ export function buildBusiness(overrides: Overrides<Business> = {}): Business {
     roundOffLimitPaise: 1000,
     requestMode: 'ask',
     requestCutoffTime: '21:00',
+    dormantSinceDate: null,
     ...contact,
     ...overrides,
   };

@@ -18,7 +18,15 @@ const BUSINESS = {
 };
 
 function issueCode({ server }: UserClient, phone: string): Promise<void> {
-  return storeCode({ ...server.dependencies, clientNetwork: '127.0.0.1' }, phone, CODE);
+  return storeCode(
+    {
+      ...server.dependencies,
+      disconnectSignal: new AbortController().signal,
+      clientNetwork: '127.0.0.1',
+    },
+    phone,
+    CODE,
+  );
 }
 
 // prettier-ignore
@@ -50,6 +58,7 @@ export const IDENTITY_SAMPLES: SampleRequest[] = [
 
   { title: 'getRestoreReport', access: 'owner' },
   { title: 'confirmTeam', access: 'owner' },
+  { title: 'resumeBusiness', access: 'owner', build: () => ({ body: { stoppedFromDate: null } }) },
   { title: 'updateBusiness', access: 'owner', build: (ids) => ({ params: { id: ids.businessId }, body: BUSINESS }) },
   { title: 'deleteBusiness', access: 'owner', build: (ids) => ({ params: { id: ids.businessId } }) },
   { title: 'listMembers', access: 'owner' },

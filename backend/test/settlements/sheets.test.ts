@@ -12,7 +12,7 @@ import {
   defineRoundGoodsSheet,
 } from '../../src/modules/spreadsheets/exports/settlementSheet.ts';
 import {
-  writeWorkbook,
+  streamWorkbook,
   type SheetDefinition,
 } from '../../src/modules/spreadsheets/exports/workbookWriter.ts';
 import { markDelivery, recordPayment } from '../support/factories.ts';
@@ -29,9 +29,9 @@ async function exportCells<Row>(
 ) {
   const options = { ...exportQuerySchema.parse({}), maxRowCount: 100 };
   const content = await runBusinessRead(server.dependencies, owner.businessId, (context) =>
-    writeWorkbook(defineSheet(context, options), 'en'),
+    buffer(streamWorkbook(defineSheet(context, options), 'en')),
   );
-  return (await readSheet(await buffer(content))).slice(1).map((cells) => cells.slice(1));
+  return (await readSheet(content)).slice(1).map((cells) => cells.slice(1));
 }
 
 it('exports 40 − 35 − 4 − 0 as 1 short', async () => {

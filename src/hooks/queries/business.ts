@@ -10,6 +10,10 @@ export function useUpdateBusiness(): ServerMutation<RequestBody<'/businesses/{id
   return useServerMutation((api, body) => api.patch('/businesses/{id}', { path: { id }, body }));
 }
 
+export function useResumeBusiness(): ServerMutation<RequestBody<'/dormancy/resume', 'post'>> {
+  return useServerMutation((api, body) => api.post('/dormancy/resume', { body }));
+}
+
 export function useDeleteBusiness(): ServerMutation<void> {
   const { id } = useBusiness();
   return useServerMutation((api) => deleteBusiness(api, id));

@@ -56,6 +56,8 @@ export const errors = {
     RETURN_EXCEEDS_HELD: 'That is more than this customer has.',
     AMOUNT_EXCEEDS_DEPOSIT: 'That is more than the deposit.',
     PERIOD_NOT_LOCKED: 'The bill for this date is not final. Edit the delivery itself.',
+    BUSINESS_DORMANT:
+      'The owner must first say, on Today, what was delivered while Pheri was not in use.',
     INVOICE_NOT_FINAL: 'This needs a final bill.',
     LATER_INVOICE_EXISTS: 'Void this customer’s later bill first.',
     UNMARKED_DELIVERIES: 'Some deliveries are not marked yet. Mark them first.',

@@ -7,6 +7,24 @@ export const today = {
   cashCollected: 'Your cash today',
   teamCashCollected: 'Cash today',
   holiday: 'Holiday',
+  dormancy: {
+    notice: 'Billing is on hold. What was delivered after {{date}}?',
+    open: 'Answer',
+    memberNotice:
+      'Pheri was not used for a long time. Billing is on hold until the owner says what was delivered.',
+    title: 'While you were away',
+    explanation:
+      'Nobody used Pheri online for over {{dayCount}} days after {{date}}, so it stopped counting deliveries.',
+    question: 'What happened on your rounds?',
+    answers: { delivered: 'Delivered as usual', stopped: 'Deliveries stopped' },
+    stoppedFromDate: 'Nothing delivered from',
+    results: {
+      delivered:
+        'These days count like any others. On routes that you mark by hand, use “Mark the rest delivered” before billing.',
+      stopped:
+        'From this date to yesterday becomes a holiday, and only what was marked by hand is billed. Deliveries start again today.',
+    },
+  },
   billsReady: {
     message_one: '{{count}} bill for {{month}} is ready to check.',
     message_other: '{{count}} bills for {{month}} are ready to check.',

@@ -52,6 +52,7 @@ export const errors: typeof source = {
     RETURN_EXCEEDS_HELD: 'ग्राहक के पास इतने नहीं हैं।',
     AMOUNT_EXCEEDS_DEPOSIT: 'यह रकम डिपॉज़िट से ज़्यादा है।',
     PERIOD_NOT_LOCKED: 'इस तारीख का बिल पक्का नहीं है। सीधे डिलीवरी बदलें।',
+    BUSINESS_DORMANT: 'पहले मालिक “आज” में बताएँ कि फेरी बंद रहने के दिनों में क्या दिया गया।',
     INVOICE_NOT_FINAL: 'इसके लिए पक्का बिल चाहिए।',
     LATER_INVOICE_EXISTS: 'पहले इस ग्राहक का बाद वाला बिल रद्द करें।',
     UNMARKED_DELIVERIES: 'कुछ डिलीवरी अभी दर्ज नहीं हैं। पहले उन्हें दर्ज करें।',

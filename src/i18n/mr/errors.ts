@@ -54,6 +54,7 @@ export const errors: typeof source = {
     RETURN_EXCEEDS_HELD: 'ग्राहकाकडे इतके नाहीत.',
     AMOUNT_EXCEEDS_DEPOSIT: 'ही रक्कम डिपॉझिटपेक्षा जास्त आहे.',
     PERIOD_NOT_LOCKED: 'या तारखेचे बिल पक्के नाही. थेट डिलिव्हरी बदला.',
+    BUSINESS_DORMANT: 'फेरी बंद असतानाच्या दिवसांत काय दिले ते आधी मालकांनी “आज” मध्ये सांगावे.',
     INVOICE_NOT_FINAL: 'यासाठी पक्के बिल हवे.',
     LATER_INVOICE_EXISTS: 'आधी या ग्राहकाचे नंतरचे बिल रद्द करा.',
     UNMARKED_DELIVERIES: 'काही डिलिव्हरींची नोंद बाकी आहे. आधी ती करा.',

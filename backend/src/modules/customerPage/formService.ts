@@ -136,6 +136,7 @@ const submitClaim: FormHandler = async (context, { customer }, values) => {
 
 /** Applies one of the page's forms as the owner in `context`, or throws a `FormError`. */
 export const submitForm: FormHandler = async (context, account, values) => {
+  if (account.business.dormantSinceDate !== null) throw new FormError('requestsOff');
   const formName = values.get('form');
   if (formName === 'claim') return submitClaim(context, account, values);
   await catchUpDeliveries(context);

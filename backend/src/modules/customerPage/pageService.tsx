@@ -6,7 +6,7 @@ import type { FileResult } from '../../http/defineEndpoint.ts';
 import { consumeRateLimit } from '../../http/rateLimit.ts';
 import type { PublicRequestContext } from '../../http/requestContext.ts';
 import { renderPage } from '../../pages/layout.tsx';
-import { findInlineInvoicePdf, getPagePath } from '../billing/index.ts';
+import { findFinalInvoice, findInlineInvoicePdf, getPagePath } from '../billing/index.ts';
 import { FormError } from './data/forms.ts';
 import { saveOpenedDate, type LinkRecord } from './data/linkRepository.ts';
 import { loadAccount, verifyCustomerToken } from './data/linkService.ts';
@@ -134,9 +134,11 @@ export function submitCustomerForm(
 
 export function openCustomerBill(request: PageRequest, invoiceId: string): Promise<FileResult> {
   return serveLink(request, (link) =>
-    runMemberRead({ ...request, member: link.owner }, async (context) => {
-      const account = await loadAccount(context, link);
-      return account && findInlineInvoicePdf(context, invoiceId, account.customer.id);
-    }),
+    findInlineInvoicePdf(request, link.business.id, () =>
+      runMemberRead({ ...request, member: link.owner }, async (context) => {
+        const account = await loadAccount(context, link);
+        return account && findFinalInvoice(context, invoiceId, account.customer.id);
+      }),
+    ),
   );
 }
