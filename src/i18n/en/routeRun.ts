@@ -47,6 +47,8 @@ export const routeRun = {
   markRestMessage_other:
     '{{count}} pending stops will be marked delivered. Skipped stops stay as they are.',
   markRestConfirm: 'Mark delivered',
+  excluded_one: '{{count}} stop asked for no delivery. Mark it separately.',
+  excluded_other: '{{count}} stops asked for no delivery. Mark them separately.',
   undoMarkRest: 'Undo "Mark the rest"',
   undoMarkRestMessage_one:
     'That mark will be taken off {{count}} stop. Stops marked one by one stay as they are.',

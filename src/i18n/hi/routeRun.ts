@@ -47,6 +47,8 @@ export const routeRun: typeof source = {
   markRestMessage_one: 'बचे हुए {{count}} घर पर "दिया" लिखा जाएगा। नागा वैसे ही रहेंगे।',
   markRestMessage_other: 'बचे हुए {{count}} घरों पर "दिया" लिखा जाएगा। नागा वैसे ही रहेंगे।',
   markRestConfirm: 'हाँ, दे दिया',
+  excluded_one: '{{count}} घर ने नागा माँगा है। उसे अलग से लिखें।',
+  excluded_other: '{{count}} घरों ने नागा माँगा है। उन्हें अलग से लिखें।',
   undoMarkRest: '"सबको दिया" वापस लें',
   undoMarkRestMessage_one: '{{count}} घर से यह एंट्री हटेगी। एक-एक करके लिखे घर वैसे ही रहेंगे।',
   undoMarkRestMessage_other: '{{count}} घरों से यह एंट्री हटेगी। एक-एक करके लिखे घर वैसे ही रहेंगे।',

@@ -47,6 +47,8 @@ export const routeRun: typeof source = {
   markRestMessage_one: 'उरलेल्या {{count}} घरी "दिले" अशी नोंद होईल. खाडे तसेच राहतील.',
   markRestMessage_other: 'उरलेल्या {{count}} घरी "दिले" अशी नोंद होईल. खाडे तसेच राहतील.',
   markRestConfirm: 'हो, दिले',
+  excluded_one: '{{count}} घराने खाडा मागितला आहे. त्याची नोंद वेगळी करा.',
+  excluded_other: '{{count}} घरांनी खाडा मागितला आहे. त्यांची नोंद वेगळी करा.',
   undoMarkRest: '"सर्वांना दिले" मागे घ्या',
   undoMarkRestMessage_one: '{{count}} घराची ही नोंद काढली जाईल. एकेक करून नोंदवलेली घरे तशीच राहतील.',
   undoMarkRestMessage_other: '{{count}} घरांची ही नोंद काढली जाईल. एकेक करून नोंदवलेली घरे तशीच राहतील.',

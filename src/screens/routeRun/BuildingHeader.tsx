@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Fill, Icon, Row, ScalePressable, Typography } from '../../components';
+import { Button, Fill, Icon, Row, ScalePressable, Typography, useToast } from '../../components';
 import { theme } from '../../constants/theme';
 import { useMember, useToday } from '../../hooks';
 import { countRoundStops, type RoundStop } from '../../services/roundStops';
@@ -42,7 +42,8 @@ export function BuildingHeader({
   onChangeCollapsed,
 }: BuildingHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { markableStops, pendingStops, undoableStops } = getBulkTargets(
+  const showToast = useToast();
+  const { markableStops, pendingStops, excludedStops, undoableStops } = getBulkTargets(
     stops,
     useMember(),
     useToday(),
@@ -61,12 +62,25 @@ export function BuildingHeader({
   function markAll(): void {
     actions.markBuilding(markableStops);
     onChangeCollapsed(true);
+    if (excludedStops.length > 0)
+      showToast(t('routeRun.excluded', { count: excludedStops.length }), 'warning');
   }
 
   function undoAll(): void {
     actions.undoBuildingMark(undoableStops);
     onChangeCollapsed(false);
   }
+
+  const undoButton = undoableStops.length > 0 && (
+    <Button
+      label={t('common.undo')}
+      icon="arrow-undo-outline"
+      variant="outline"
+      size="compact"
+      onPress={undoAll}
+      style={styles.button}
+    />
+  );
 
   if (counts.pending > 0 && !isSaving) {
     return (
@@ -89,6 +103,7 @@ export function BuildingHeader({
             style={styles.button}
           />
         )}
+        {undoButton}
       </Row>
     );
   }
@@ -107,16 +122,7 @@ export function BuildingHeader({
           </Typography>
         </Fill>
       </ScalePressable>
-      {undoableStops.length > 0 && (
-        <Button
-          label={t('common.undo')}
-          icon="arrow-undo-outline"
-          variant="outline"
-          size="compact"
-          onPress={undoAll}
-          style={styles.button}
-        />
-      )}
+      {undoButton}
     </Row>
   );
 }

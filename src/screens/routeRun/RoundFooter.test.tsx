@@ -13,6 +13,7 @@ it('marks a stop whose Undo is stored but not yet on screen', async () => {
     customer: rows.customers[index],
     date: TODAY,
     status,
+    requests: [],
     lines: [{ ...deliveries[index], status }],
   }));
   const app = await renderScreen(

@@ -3,7 +3,15 @@ import type { Shift } from '@domain/enums';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmationSheet, Fill, IconButton, Row, SelectSheet } from '../../components';
+import {
+  Button,
+  ConfirmationSheet,
+  Fill,
+  IconButton,
+  InlineNotice,
+  Row,
+  SelectSheet,
+} from '../../components';
 import { useMember, usePermission, useService, useToday } from '../../hooks';
 import { markRestDelivered, undoMarkRest } from '../../services/deliveries';
 import type { RoundStop } from '../../services/roundStops';
@@ -88,7 +96,7 @@ export function RoundFooter({
   const [openSheet, setOpenSheet] = useState<FooterSheetName | null>(null);
   const [orderCustomerId, setOrderCustomerId] = useState<string | null>(null);
 
-  const { markableStops, pendingStops, undoableStops } = getBulkTargets(
+  const { markableStops, pendingStops, excludedStops, undoableStops } = getBulkTargets(
     stops,
     useMember(),
     useToday(),
@@ -112,7 +120,15 @@ export function RoundFooter({
           confirmLabel={t('routeRun.markRestConfirm')}
           onConfirm={() => markRest({ lines: listBulkLines(markableStops) })}
           onClose={closeSheet}
-        />
+        >
+          {excludedStops.length > 0 && (
+            <InlineNotice
+              tone="warning"
+              title={t('routeRun.excluded', { count: excludedStops.length })}
+              message={excludedStops.map(({ customer }) => customer.name).join(', ')}
+            />
+          )}
+        </ConfirmationSheet>
       )}
       {openSheet === 'undoMarkRest' && (
         <ConfirmationSheet

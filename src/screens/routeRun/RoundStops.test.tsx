@@ -126,6 +126,54 @@ describe('a building header', () => {
   });
 });
 
+describe('a stop with an unanswered request for no delivery', () => {
+  function renderWithRequest() {
+    const rows = buildWingRows();
+    const request = {
+      id: crypto.randomUUID(),
+      customerId: rows.customers[1].id,
+      action: 'pause',
+      fromDate: TODAY,
+      date: TODAY,
+      productId: null,
+      shift: null,
+      quantity: null,
+      createdAt: '2026-11-09T15:00:00.000Z',
+      status: 'pending',
+    };
+    const overlappingRequest = { ...request, id: crypto.randomUUID(), date: '2026-11-12' };
+    return renderRouteRun({ ...rows, customerRequests: [request, overlappingRequest] });
+  }
+
+  it('shows overlapping requests once', async () => {
+    await renderWithRequest();
+
+    expect(screen.getAllByText(/^Asked, not answered/)).toHaveLength(1);
+  });
+
+  it('stays pending after Mark the rest', async () => {
+    await renderWithRequest();
+    await pressButton('Mark the rest delivered');
+    expect(screen.getByText(/^1 stop asked for no delivery/)).toBeOnTheScreen();
+
+    await pressButton('Mark delivered');
+
+    expect(await screen.findByText('3 of 4 marked')).toBeOnTheScreen();
+    expect(getGroup('Customer 2')).toHaveTextContent(/Asked, not answered/);
+  });
+
+  it("stays pending after its building's mark, which can be undone", async () => {
+    await renderWithRequest();
+    await pressButton('All delivered');
+    await screen.findByText('2 of 4 marked');
+    expect(screen.getByText(/^1 stop asked for no delivery/)).toBeOnTheScreen();
+
+    await fireEventAsync.press(within(getGroup('Om A')).getByRole('button', { name: 'Undo' }));
+
+    expect(await screen.findByText('0 of 4 marked')).toBeOnTheScreen();
+  });
+});
+
 it('marks only the stops that match the search', async () => {
   const rows = buildWingRows();
   const app = await renderRouteRun(rows);

@@ -51,8 +51,17 @@ export function getStopAccess(
 export interface BulkTargets {
   markableStops: RoundStop[];
   pendingStops: RoundStop[];
-  /** The stops that the member's latest bulk mark reached. Empty while any stop is pending. */
+  /** Pending stops that a bulk mark omits, because of an unanswered pause request. */
+  excludedStops: RoundStop[];
+  /** The stops that the member's latest bulk mark reached. Empty unless `pendingStops` is. */
   undoableStops: RoundStop[];
+}
+
+function hasPauseRequest({ requests, lines }: RoundStop): boolean {
+  return requests.some(
+    ({ action, productId }) =>
+      action === 'pause' && (!productId || lines.some((line) => line.productId === productId)),
+  );
 }
 
 export function getBulkTargets(
@@ -60,14 +69,18 @@ export function getBulkTargets(
   member: MemberAccess & { id: string },
   today: string,
 ): BulkTargets {
-  const markableStops = stops.filter((stop) => getStopAccess(stop, member, today).canMark);
+  const accessibleStops = stops.filter((stop) => getStopAccess(stop, member, today).canMark);
+  const markableStops = accessibleStops.filter((stop) => !hasPauseRequest(stop));
   const pendingStops = markableStops.filter(({ status }) => status === 'pending');
-  if (pendingStops.length > 0) return { markableStops, pendingStops, undoableStops: [] };
-  const mark = findLatestBulkMark(listLines(markableStops), member.id);
+  const mark =
+    pendingStops.length === 0 && findLatestBulkMark(listLines(accessibleStops), member.id);
   return {
     markableStops,
     pendingStops,
-    undoableStops: markableStops.filter(
+    excludedStops: accessibleStops.filter(
+      (stop) => stop.status === 'pending' && hasPauseRequest(stop),
+    ),
+    undoableStops: accessibleStops.filter(
       ({ lines }) => mark && lines.some((line) => hasMark(line, mark.id)),
     ),
   };

@@ -69,12 +69,19 @@ export function DeliveryInstruction({ customer }: { customer: Customer }): React
 export function UnansweredRequests({ stop }: { stop: RoundStop }): ReactElement[] {
   const { t } = useTranslation();
   const formatRequest = useRequestText();
-  return stop.requests.map((request) => (
-    <Row key={request.id} gap="xs">
+  // Overlapping pause requests have one text, which is shown once. Repeated orders add up.
+  const textsByKey = new Map(
+    stop.requests.map((request) => {
+      const text = formatRequest(request);
+      return [request.action === 'pause' ? text : request.id, text];
+    }),
+  );
+  return [...textsByKey].map(([key, text]) => (
+    <Row key={key} gap="xs">
       <Icon name="hand-left-outline" size={16} color="warning" />
       <Fill>
         <Typography variant="bodyStrong" color="warning">
-          {t('customerPage.requests.unanswered', { request: formatRequest(request) })}
+          {t('customerPage.requests.unanswered', { request: text })}
         </Typography>
       </Fill>
     </Row>
