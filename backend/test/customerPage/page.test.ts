@@ -47,6 +47,15 @@ it("shows corrected quantities in an earlier month's calendar", async () => {
   );
 });
 
+it('lists later bills and payments while the calendar shows an earlier month', async () => {
+  const { owner, customer, page } = await createPageAccount();
+
+  await recordPayment(owner, { customerId: customer.id, amountPaise: 50_000 });
+
+  expect(await page.readSection('bills', { month: '2026-10' })).toContain('₹1,800');
+  expect(await page.readSection('payments', { month: '2026-11' })).toContain('₹500');
+});
+
 it('leads from the UPI ID, the amount and the code to the QR', async () => {
   const { customer, page } = await createPageAccount();
 

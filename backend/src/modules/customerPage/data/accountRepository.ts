@@ -1,4 +1,4 @@
-import { and, between, desc, eq, gte, isNull, lte, or } from 'drizzle-orm';
+import { and, between, desc, eq, gte, inArray, isNull, or } from 'drizzle-orm';
 import { getOnlyRow, selectRowColumns } from '../../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
 import {
@@ -20,8 +20,8 @@ import { selectCorrections } from '../../rounds/index.ts';
 
 // No query here reads the ledger, and each is bounded by dates or a row count.
 
-const MAX_BILL_COUNT = 12;
-const MAX_PAYMENT_COUNT = 40;
+const LATEST_BILL_COUNT = 12;
+const LATEST_PAYMENT_COUNT = 40;
 
 export type BillSummary = Pick<
   typeof invoices.$inferSelect,
@@ -57,42 +57,47 @@ export async function listCustomerLines(
   return rows.map(applyCorrections);
 }
 
-/** The latest final invoices whose period starts by `toDate`, newest first. */
+/** The latest final invoices, and all whose period starts on `fromDate` or later, newest first. */
 export function listBills(
   { transaction }: ReadContext,
   customerId: string,
-  toDate: string,
+  fromDate: string,
 ): Promise<BillSummary[]> {
   const { id, number, periodStartDate, periodEndDate, subtotalPaise } = invoices;
+  const condition = and(eq(invoices.customerId, customerId), eq(invoices.status, 'final'));
+  const latestIds = transaction
+    .select({ id })
+    .from(invoices)
+    .where(condition)
+    .orderBy(desc(periodStartDate))
+    .limit(LATEST_BILL_COUNT);
   return transaction
     .select({ id, number, periodStartDate, periodEndDate, subtotalPaise })
     .from(invoices)
-    .where(
-      and(
-        eq(invoices.customerId, customerId),
-        eq(invoices.status, 'final'),
-        lte(periodStartDate, toDate),
-      ),
-    )
-    .orderBy(desc(periodStartDate))
-    .limit(MAX_BILL_COUNT);
+    .where(and(condition, or(gte(periodStartDate, fromDate), inArray(id, latestIds))))
+    .orderBy(desc(periodStartDate));
 }
 
-/** The latest payments up to `toDate` that are not reversed, newest first. */
+/** The latest payments, and all from `fromDate` onward, newest first. Omits reversed ones. */
 export function listPayments(
   { transaction }: ReadContext,
   customerId: string,
-  toDate: string,
+  fromDate: string,
 ): Promise<PaymentSummary[]> {
-  const { date, amountPaise, mode } = payments;
+  const { id, date, amountPaise, mode } = payments;
+  const condition = and(eq(payments.customerId, customerId), isNull(payments.reversalReason));
+  const ordering = [desc(date), desc(payments.entryNo)];
+  const latestIds = transaction
+    .select({ id })
+    .from(payments)
+    .where(condition)
+    .orderBy(...ordering)
+    .limit(LATEST_PAYMENT_COUNT);
   return transaction
     .select({ date, amountPaise, mode })
     .from(payments)
-    .where(
-      and(eq(payments.customerId, customerId), lte(date, toDate), isNull(payments.reversalReason)),
-    )
-    .orderBy(desc(date), desc(payments.entryNo))
-    .limit(MAX_PAYMENT_COUNT);
+    .where(and(condition, or(gte(date, fromDate), inArray(id, latestIds))))
+    .orderBy(...ordering);
 }
 
 /** The claims made on the page that are pending or recent, newest first. */

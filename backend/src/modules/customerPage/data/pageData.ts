@@ -45,7 +45,7 @@ export interface ComingDay {
 }
 
 export interface PageData extends PageAccount, Pick<ReadContext, 'now' | 'today'> {
-  /** The month of `calendars`. `bills` and `payments` end with it. */
+  /** The month of `calendars`. `bills` and `payments` reach back to it. */
   month: string;
   amountToPayPaise: number;
   /** An SVG data URL. Null without a UPI ID. */
@@ -141,7 +141,7 @@ export async function loadPageData(
     calendars: buildCalendars(monthLines, monthItems, today),
     requests: await listRecentRequests(context, customerId),
     claims: await listOwnClaims(context, customerId),
-    bills: await listBills(context, customerId, monthRange.toDate),
-    payments: await listPayments(context, customerId, monthRange.toDate),
+    bills: await listBills(context, customerId, monthRange.fromDate),
+    payments: await listPayments(context, customerId, monthRange.fromDate),
   };
 }
