@@ -1,4 +1,5 @@
-import { IMPORT_FIELD_TITLES } from '@domain/importFields';
+import { BILLING_CYCLES } from '@domain/billingCycles';
+import { IMPORT_FIELD_TITLES, type ImportField } from '@domain/importFields';
 import { formatRupees } from '@domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,12 @@ function SampleCustomerRow({ customer }: { customer: SampleCustomer }): ReactEle
 function UpdateRow({ update }: { update: CustomerImport['updates'][number] }): ReactElement {
   const { t } = useTranslation();
   const { language } = useLanguage();
+
+  function formatValue(field: ImportField, value: string | null): string | null {
+    const cycle = field === 'billingCycle' && BILLING_CYCLES.find((code) => code === value);
+    return cycle ? t(`billing.cycles.names.${cycle}`) : value;
+  }
+
   return (
     <View accessible>
       <Typography variant="bodyStrong">{update.name}</Typography>
@@ -57,8 +64,8 @@ function UpdateRow({ update }: { update: CustomerImport['updates'][number] }): R
         <Typography key={field} variant="caption">
           {t(previousValue ? 'dataImport.changedValue' : 'dataImport.addedValue', {
             field: IMPORT_FIELD_TITLES[field][language],
-            value,
-            previousValue,
+            value: formatValue(field, value),
+            previousValue: formatValue(field, previousValue),
           })}
         </Typography>
       ))}

@@ -78,6 +78,15 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('translates the codes of a changed billing cycle', async () => {
+  const changes = [{ field: 'billingCycle', previousValue: 'half_monthly', value: 'ten_day' }];
+  const updates = [{ name: 'Asha', changes, subscriptions: [] }];
+
+  await pickFile(await renderImport(buildPreview({ updatedCustomerCount: 1, updates })));
+
+  expect(await screen.findByText(/Every ten days/)).toHaveTextContent(/Twice a month/);
+});
+
 it('names the skipped rows, and offers no confirmation when nothing is new', async () => {
   const preview = buildPreview({
     customerCount: 0,
