@@ -15,6 +15,15 @@ function renderExport(): Promise<TestApp> {
   return renderScreen(<ExportScreen />, { responses: { [EXPORT_ROUTE]: new Uint8Array(4) } });
 }
 
+it('keeps the profit workbooks under More options', async () => {
+  await renderExport();
+  expect(screen.queryByRole('button', { name: /Profit/ })).not.toBeOnTheScreen();
+
+  await pressButton('More options');
+
+  expect(screen.getByRole('button', { name: /Profit/ })).toBeOnTheScreen();
+});
+
 it('sends unsynced work before it downloads', async () => {
   const app = await renderExport();
   await app.run(saveCustomer, { name: 'Asha Patil' });

@@ -7,6 +7,7 @@ import {
   CardContainer,
   DateField,
   Fill,
+  MoreOptions,
   Row,
   ScreenLayout,
   SelectField,
@@ -80,7 +81,6 @@ export function ExportScreen(): ReactElement {
   const [dates, setDates] = useState(() => getPeriodDates('thisMonth', today));
   const hasGstin = useBusiness().gstin !== null;
   const canViewAccounts = usePermission('manage_accounts');
-  const allowedExports = EXPORTS.filter(({ kind }) => canViewAccounts || !isAccountExport(kind));
   const [usesIssueDate, setUsesIssueDate] = useState(false);
   const downloadWorkbook = useDownloadExport({
     ...dates,
@@ -93,18 +93,10 @@ export function ExportScreen(): ReactElement {
     return `${t(`dataExport.kinds.${kind}`)}_${period}`;
   }
 
-  return (
-    <ScreenLayout title={t('dataExport.title')} subtitle={t('dataExport.subtitle')}>
-      <PeriodFields dates={dates} onChange={setDates} />
-      {hasGstin && (
-        <SwitchRow
-          label={t('dataExport.byIssueDate')}
-          value={usesIssueDate}
-          onChange={setUsesIssueDate}
-        />
-      )}
+  function renderWorkbooks(workbooks: typeof EXPORTS): ReactElement {
+    return (
       <CardContainer>
-        {allowedExports.map(({ kind, icon }) => (
+        {workbooks.map(({ kind, icon }) => (
           <WorkbookRow
             key={kind}
             icon={icon}
@@ -115,6 +107,25 @@ export function ExportScreen(): ReactElement {
           />
         ))}
       </CardContainer>
+    );
+  }
+
+  return (
+    <ScreenLayout title={t('dataExport.title')} subtitle={t('dataExport.subtitle')}>
+      <PeriodFields dates={dates} onChange={setDates} />
+      {hasGstin && (
+        <SwitchRow
+          label={t('dataExport.byIssueDate')}
+          value={usesIssueDate}
+          onChange={setUsesIssueDate}
+        />
+      )}
+      {renderWorkbooks(EXPORTS.filter(({ kind }) => !isAccountExport(kind)))}
+      {canViewAccounts && (
+        <MoreOptions>
+          {renderWorkbooks(EXPORTS.filter(({ kind }) => isAccountExport(kind)))}
+        </MoreOptions>
+      )}
     </ScreenLayout>
   );
 }

@@ -31,7 +31,7 @@ interface MenuSection {
   entries: MenuEntry[];
 }
 
-export function listMenuSections(member: MemberAccess): MenuSection[] {
+export function listMenuSections(member: MemberAccess, { hasTeam = true } = {}): MenuSection[] {
   const isOwner = member.role === 'owner';
   const canViewBilling = hasPermission(member, 'view_billing');
   const canViewAllRoutes = hasPermission(member, 'view_all_routes');
@@ -50,12 +50,6 @@ export function listMenuSections(member: MemberAccess): MenuSection[] {
           labelKey: 'catalogue.title',
           icon: 'pricetags-outline',
           isVisible: canViewBilling,
-        },
-        {
-          screen: 'Suppliers',
-          labelKey: 'suppliers.title',
-          icon: 'storefront-outline',
-          isVisible: hasPermission(member, 'manage_stock'),
         },
         {
           screen: 'Holidays',
@@ -87,18 +81,6 @@ export function listMenuSections(member: MemberAccess): MenuSection[] {
           isVisible: canViewBilling,
         },
         {
-          screen: 'Settlements',
-          labelKey: 'settlements.title',
-          icon: 'clipboard-outline',
-          isVisible: hasPermission(member, 'manage_accounts'),
-        },
-        {
-          screen: 'Expenses',
-          labelKey: 'expenses.title',
-          icon: 'receipt-outline',
-          isVisible: hasPermission(member, 'manage_accounts'),
-        },
-        {
           screen: 'NeedsReview',
           labelKey: 'reviews.title',
           icon: 'file-tray-full-outline',
@@ -109,6 +91,29 @@ export function listMenuSections(member: MemberAccess): MenuSection[] {
           labelKey: 'reports.title',
           icon: 'bar-chart-outline',
           isVisible: canViewReports(member),
+        },
+      ],
+    },
+    {
+      titleKey: 'more.costSection',
+      entries: [
+        {
+          screen: 'Suppliers',
+          labelKey: 'suppliers.title',
+          icon: 'storefront-outline',
+          isVisible: hasPermission(member, 'manage_stock'),
+        },
+        {
+          screen: 'Expenses',
+          labelKey: 'expenses.title',
+          icon: 'receipt-outline',
+          isVisible: hasPermission(member, 'manage_accounts'),
+        },
+        {
+          screen: 'Settlements',
+          labelKey: 'settlements.title',
+          icon: 'clipboard-outline',
+          isVisible: hasTeam && hasPermission(member, 'manage_accounts'),
         },
       ],
     },
