@@ -58,6 +58,7 @@ export function BarChart({
         <IconButton
           icon="chevron-back"
           label={previousLabel}
+          disabled={selectedIndex <= 0}
           onPress={() => selectBar(selectedIndex - 1)}
         />
         <Fill aria-live="polite">
@@ -71,6 +72,7 @@ export function BarChart({
         <IconButton
           icon="chevron-forward"
           label={nextLabel}
+          disabled={selectedIndex >= bars.length - 1}
           onPress={() => selectBar(selectedIndex + 1)}
         />
       </Row>
