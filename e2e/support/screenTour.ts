@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect } from '@playwright/test';
 
 import type * as en from '../../src/i18n/en';
@@ -5,16 +7,32 @@ import { createMember, createOwner, type TestMember } from './accounts';
 import type { AppDriver } from './appDriver';
 import { billMonth, createDeliveredMonth } from './billing';
 import { recordPayment } from './factories';
+import { applyPayloads } from './serverData';
 import type { TestServer } from './testServer';
 
 // Every name is in Devanagari, so any Latin word on a Hindi or Marathi screen comes from the app.
-const NAMES = { product: 'गायीचे दूध', route: 'कोथरूड', customer: 'आशा पाटील', member: 'रवी पवार' };
+const NAMES = {
+  product: 'गायीचे दूध',
+  route: 'कोथरूड',
+  customer: 'आशा पाटील',
+  member: 'रवी पवार',
+  supplier: 'कात्रज डेअरी',
+};
 
-/** A business with one row of everything: a billed month, a payment, a stop today and a member. */
+/** A business with one row of everything: a billed month, a payment, a stop, an order and a member. */
 export async function createTourBusiness(server: TestServer): Promise<TestMember> {
   const owner = await createOwner(server, { name: 'गोकुळ डेअरी', upiId: '9000000001@upi' });
-  const { customer, route } = await createDeliveredMonth(owner, {
-    product: { name: NAMES.product, category: 'दूध', returnableType: 'bottle' },
+  const supplierId = randomUUID();
+  await applyPayloads(owner, 'supplier', [{ id: supplierId, name: NAMES.supplier }]);
+  const { customer, product, route } = await createDeliveredMonth(owner, {
+    product: {
+      name: NAMES.product,
+      category: 'दूध',
+      returnableType: 'bottle',
+      supplierId,
+      costPaise: 5200,
+      packsPerCrate: 24,
+    },
     route: { name: NAMES.route },
     customer: {
       name: NAMES.customer,
@@ -26,6 +44,9 @@ export async function createTourBusiness(server: TestServer): Promise<TestMember
   await billMonth(owner);
   await recordPayment(owner, { customerId: customer.id, amountPaise: 50_000 });
   await createMember(owner, { name: NAMES.member, routeIds: [route.id] });
+  await applyPayloads(owner, 'supplierOrder', [
+    { supplierId, date: server.getToday(), lines: [{ productId: product.id, qty: 24 }] },
+  ]);
   return owner;
 }
 
@@ -38,7 +59,8 @@ type TourStep = ({ tab: string } | { button: string }) & {
 };
 
 function listTourSteps(labels: typeof en): TourStep[] {
-  const { billing, catalogue, common, customers, dues, payments, settings, stock } = labels;
+  const { billing, catalogue, common, customers, dues, payments, settings, stock, suppliers } =
+    labels;
   const customerMenuSteps = [customers.ownPrices, customers.closeAccount].map((button) => ({
     menu: common.moreActions,
     button,
@@ -71,7 +93,11 @@ function listTourSteps(labels: typeof en): TourStep[] {
     { tab: billing.title, next: [{ button: NAMES.customer }, { button: billing.send.title }] },
     {
       tab: stock.title,
-      next: [{ button: stock.history }, { button: labels.returnables.holders.title }],
+      next: [
+        { button: stock.history },
+        { button: labels.returnables.holders.title },
+        { button: suppliers.order.open },
+      ],
     },
     {
       tab: labels.more.title,
@@ -86,6 +112,7 @@ function listTourSteps(labels: typeof en): TourStep[] {
             },
           ],
         },
+        { button: suppliers.title, next: [{ button: NAMES.supplier }] },
         { button: labels.holidays.title },
         {
           button: payments.title,
