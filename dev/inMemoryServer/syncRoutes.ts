@@ -20,6 +20,8 @@ export interface InMemorySync {
   routes: Record<string, RouteHandler>;
   pageSize: number;
   isTeamConfirmed: boolean;
+  /** A server may omit `page`. By default this one does, so that a test can fail the pull alone. */
+  answersPushWithPage: boolean;
   /** Forgets every outcome, as a restore of an empty backup would. The rows stay. */
   restore(): void;
   /** Runs once for each `clientId`. Throwing `ErrorResponse` rejects the item. */
@@ -68,7 +70,8 @@ export function createInMemorySync(getNow: () => Date): InMemorySync {
     const isCurrent = clockErrorMs <= MAX_CLOCK_ERROR_MS && body.restoreVersion === restoreVersion;
     const items = isCurrent ? (body.items as OutboxItem[]) : [];
     const results = items.map((item) => receiveItem(item, body.failsOnServerError === true));
-    return { results, serverTime: getNow().toISOString(), restoreVersion };
+    const page = sync.answersPushWithPage && body.since ? readPage(body.since) : undefined;
+    return { results, page, serverTime: getNow().toISOString(), restoreVersion };
   }
 
   function readPage(cursor: unknown): SyncPage {
@@ -102,6 +105,7 @@ export function createInMemorySync(getNow: () => Date): InMemorySync {
     },
     pageSize: Infinity,
     isTeamConfirmed: true,
+    answersPushWithPage: false,
     restore() {
       resultsByClientId.clear();
       sync.appliedItems = [];

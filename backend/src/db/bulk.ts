@@ -1,16 +1,18 @@
-import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, getTableName, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { HttpError } from '../domain/httpError.ts';
 import type { ReadContext } from './contexts.ts';
 import type { Queryable } from './database.ts';
+import { executeStatement, type CachedStatement } from './cachedStatements.ts';
 
 type BusinessTable = PgTable & { businessId: PgColumn };
+type IdentifiedTable = BusinessTable & { id: PgColumn };
 type ColumnKey<Table extends PgTable> = keyof Table['_']['columns'] & string;
 
 /** Like Drizzle's `inArray`, but binds one array parameter, so `values` may be any length. */
-export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {
-  return sql`${column} = any(${sql.param(values)})`;
+export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[] | SQL): SQL {
+  return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
 }
 
 export function toIdentifier(key: string): SQLWrapper {
@@ -27,18 +29,129 @@ function buildAssignments(keys: readonly string[], source: SQL): SQL {
 }
 
 /**
- * Selects the columns `keys` of `rows`, and ignores their other properties. The rows are one JSON
- * parameter, which avoids PostgreSQL's limit of 65,535 parameters. An undefined value is NULL.
+ * Selects the columns `keys` of the rows in `json`, and ignores their other properties. One JSON
+ * parameter avoids PostgreSQL's limit of 65,535 parameters. An undefined value is NULL.
  */
-function buildRecordset(table: PgTable, keys: readonly string[], rows: readonly object[]): SQL {
+function buildRecordset(table: PgTable, keys: readonly string[], json: SQL): SQL {
   const columns = getTableColumns(table);
   const definitions = keys.map((key) => {
     const column = columns[key];
     if (!column) throw new Error(`${getTableName(table)} has no column ${key}`);
     return sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`;
   });
-  return sql`select * from json_to_recordset(${JSON.stringify(rows)}::json)
-    as input (${sql.join(definitions, sql`, `)})`;
+  return sql`select * from json_to_recordset(${json}) as input (${sql.join(definitions, sql`, `)})`;
+}
+
+function bindRows(rows: readonly object[]): SQL {
+  return sql`${JSON.stringify(rows)}::json`;
+}
+
+/** A set-based write that has not run yet. `keys` are the columns that it reads from `rows`. */
+export interface BulkWrite {
+  kind: 'insert' | 'update' | 'increment';
+  table: PgTable;
+  keys: readonly string[];
+  rows: readonly object[];
+}
+
+type WriteBuilder = (write: BulkWrite, recordset: SQL, businessId: SQL | string) => SQL;
+
+function buildInsert({ table, keys }: BulkWrite, recordset: SQL): SQL {
+  return sql`insert into ${table} (${joinIdentifiers(keys)}) ${recordset}`;
+}
+
+const buildUpdate: WriteBuilder = ({ table, keys }, recordset, businessId) => {
+  const changedKeys = keys.filter((key) => key !== 'id');
+  return sql`
+    update ${table} set ${buildAssignments(changedKeys, sql`changes`)}
+    from (${recordset}) as changes (${joinIdentifiers(keys)})
+    where ${table}.business_id = ${businessId} and ${table}.id = changes.id`;
+};
+
+const INCREMENT_KEYS = ['id', 'syncVersion'];
+
+const buildIncrement: WriteBuilder = ({ table, keys }, recordset, businessId) => {
+  const columns = keys.filter((key) => !INCREMENT_KEYS.includes(key)).map(toIdentifier);
+  const sums = columns.map((column) => sql`, sum(${column}) as ${column}`);
+  const assignments = columns.map(
+    (column) => sql`, ${column} = ${table}.${column} + coalesce(totals.${column}, 0)`,
+  );
+  const changesRow = or(
+    sql`${table}.sync_version <> totals.sync_version`,
+    ...columns.map((column) => sql`totals.${column} is not null`),
+  );
+  return sql`
+    update ${table} set sync_version = totals.sync_version ${sql.join(assignments)}
+    from (select id, sync_version ${sql.join(sums)}
+      from (${recordset}) as amounts (${joinIdentifiers(keys)}) group by id, sync_version) as totals
+    where ${table}.business_id = ${businessId} and ${table}.id = totals.id and ${changesRow}`;
+};
+
+const WRITE_BUILDERS: Record<BulkWrite['kind'], WriteBuilder> = {
+  insert: buildInsert,
+  update: buildUpdate,
+  increment: buildIncrement,
+};
+
+export function planInsert<Table extends PgTable>(
+  table: Table,
+  keys: readonly ColumnKey<Table>[],
+  rows: readonly Table['$inferInsert'][],
+): BulkWrite {
+  return { kind: 'insert', table, keys, rows };
+}
+
+/** Sets the columns `keys` of the business's rows by `id`. */
+export function planUpdate<Table extends IdentifiedTable>(
+  table: Table,
+  keys: readonly ColumnKey<Table>[],
+  rows: readonly (Partial<Table['$inferInsert']> & { id: string })[],
+): BulkWrite {
+  const missingKey = keys.find((key) => rows.some((row) => row[key] === undefined));
+  if (missingKey) {
+    throw new Error(`updateRows(${getTableName(table)}): only some rows define ${missingKey}`);
+  }
+  return { kind: 'update', table, keys: ['id', ...keys], rows };
+}
+
+/** Sets each row's `syncVersion`, and adds its other properties to their columns. `id` may repeat. */
+export function planIncrement(
+  table: IdentifiedTable,
+  rows: readonly { id: string; syncVersion: number }[],
+): BulkWrite {
+  const keys = [...new Set(rows.flatMap((row) => Object.keys(row)))].sort();
+  return { kind: 'increment', table, keys, rows };
+}
+
+/** Above what one outbox batch writes. A plan that was kept for a few rows can be slow for more. */
+const MAX_PREPARED_ROW_COUNT = 500;
+
+/** Runs `plannedWrites` as one statement, so no two of them may change the same row. */
+export async function runWrites(
+  { transaction, businessId }: ReadContext,
+  plannedWrites: readonly BulkWrite[],
+): Promise<void> {
+  const writes = plannedWrites.filter(({ rows }) => rows.length > 0);
+  if (writes.length === 0) return;
+  const statement: CachedStatement = {
+    key: writes.map(({ kind, table, keys }) => `${kind} ${getTableName(table)} ${keys}`).join(';'),
+    needsCustomPlan: writes.some(({ rows }) => rows.length > MAX_PREPARED_ROW_COUNT),
+    build(bind) {
+      const definitions = writes.map((write, index) => {
+        // Without LIMIT, PostgreSQL expects 100 rows and scans all of the business's to match them.
+        const recordset = sql`${buildRecordset(write.table, write.keys, bind(`rows${index}`, 'json'))}
+          limit ${bind(`rowCount${index}`, 'bigint')}`;
+        const query = WRITE_BUILDERS[write.kind](write, recordset, bind('businessId', 'uuid'));
+        return sql`${sql.identifier(`write_${index}`)} as (${query})`;
+      });
+      return sql`with ${sql.join(definitions, sql`, `)} select`;
+    },
+  };
+  const values = writes.flatMap(({ rows }, index) => [
+    [`rows${index}`, JSON.stringify(rows)],
+    [`rowCount${index}`, rows.length],
+  ]);
+  await executeStatement(transaction, statement, { businessId, ...Object.fromEntries(values) });
 }
 
 /** Inserts the columns `keys` of any number of rows in one statement. */
@@ -50,7 +163,7 @@ export async function insertRows<Table extends PgTable>(
 ): Promise<void> {
   if (rows.length === 0) return;
   await transaction.execute(
-    sql`insert into ${table} (${joinIdentifiers(keys)}) ${buildRecordset(table, keys, rows)}`,
+    buildInsert(planInsert(table, keys, rows), buildRecordset(table, keys, bindRows(rows))),
   );
 }
 
@@ -67,7 +180,7 @@ export async function upsertRows<Table extends BusinessTable>(
 ): Promise<void> {
   if (rows.length === 0) return;
   const { rowCount } = await transaction.execute(sql`
-    insert into ${table} (${joinIdentifiers(keys)}) ${buildRecordset(table, keys, rows)}
+    insert into ${table} (${joinIdentifiers(keys)}) ${buildRecordset(table, keys, bindRows(rows))}
     on conflict (${joinIdentifiers(conflictKeys)})
     do update set ${buildAssignments(keys, sql`excluded`)}
     where ${table.businessId} = excluded.business_id`);
@@ -77,20 +190,14 @@ export async function upsertRows<Table extends BusinessTable>(
 }
 
 /** Updates the columns `keys` of the business's rows by `id`, in one statement. */
-export async function updateRows<Table extends BusinessTable & { id: PgColumn }>(
+export async function updateRows<Table extends IdentifiedTable>(
   { transaction, businessId }: ReadContext,
   table: Table,
   keys: readonly ColumnKey<Table>[],
   rows: readonly (Partial<Table['$inferInsert']> & { id: string })[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const missingKey = keys.find((key) => rows.some((row) => row[key] === undefined));
-  if (missingKey) {
-    throw new Error(`updateRows(${getTableName(table)}): only some rows define ${missingKey}`);
-  }
-  const inputKeys = ['id', ...keys];
-  await transaction.execute(sql`
-    update ${table} set ${buildAssignments(keys, sql`changes`)}
-    from (${buildRecordset(table, inputKeys, rows)}) as changes (${joinIdentifiers(inputKeys)})
-    where ${table.businessId} = ${businessId} and ${table.id} = changes.id`);
+  const write = planUpdate(table, keys, rows);
+  const recordset = sql`${buildRecordset(table, write.keys, bindRows(rows))} limit ${rows.length}`;
+  await transaction.execute(buildUpdate(write, recordset, businessId));
 }

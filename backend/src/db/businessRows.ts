@@ -1,11 +1,19 @@
-import { and, eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  getTableName,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import { HttpError } from '../domain/httpError.ts';
 import { hasPermission } from '../domain/permissions.ts';
 import { createRowLookup, type RowLookup } from '../domain/writes.ts';
 import { isAnyOf } from './bulk.ts';
-import type { MemberRecord, ReadContext } from './contexts.ts';
+import type { ReadContext, Viewer } from './contexts.ts';
 
 export type IdentifiedTable = PgTable & { id: PgColumn; businessId: PgColumn };
 export type VersionedTable = IdentifiedTable & { syncVersion: PgColumn };
@@ -23,6 +31,24 @@ export const DERIVED_FIELDS = [
   'dailyBalances',
 ];
 
+/** Formats the timestamp as `Date.toISOString` does. */
+export function selectIsoTimestamp(timestamp: SQLWrapper): SQL<string | null> {
+  return sql`to_char(${timestamp} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** Selects the matching rows as one JSON array, so that a statement can read several tables. */
+export function selectJsonRows(
+  columns: Record<string, SQLWrapper>,
+  table: PgTable,
+  condition: SQL | undefined,
+): SQL {
+  const fields = Object.entries(columns).map(
+    ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
+  );
+  return sql`to_json(array(
+    select selected from (select ${sql.join(fields, sql`, `)} from ${table} where ${condition}) as selected))`;
+}
+
 /**
  * Selects the columns that `rowSchema` names and no others. Timestamps become ISO 8601 strings.
  * `DERIVED_FIELDS` are null, unless the caller selects an expression for them.
@@ -31,22 +57,18 @@ export function selectRowColumns<Schema extends z.ZodObject>(
   table: PgTable,
   rowSchema: Schema,
 ): RowColumns<z.output<Schema>> {
-  const toIsoString = (timestamp: string): string => new Date(timestamp).toISOString();
   const columns = getTableColumns(table);
   const entries = Object.keys(rowSchema.shape).map((key) => {
     if (DERIVED_FIELDS.includes(key)) return [key, sql`null`];
     const column = columns[key];
     if (!column) throw new Error(`${getTableName(table)} has no column ${key}`);
-    return [
-      key,
-      column.columnType === 'PgTimestamp' ? sql`${column}`.mapWith(toIsoString) : column,
-    ];
+    return [key, column.columnType === 'PgTimestamp' ? selectIsoTimestamp(column) : column];
   });
   return Object.fromEntries(entries);
 }
 
 /** Selects NULL in place of `column` for a member without `view_billing`. */
-export function hideAmount(member: MemberRecord, column: PgColumn): SQL<number | null> {
+export function hideAmount(member: Viewer, column: PgColumn): SQL<number | null> {
   return hasPermission(member, 'view_billing') ? sql`${column}` : sql`null`;
 }
 

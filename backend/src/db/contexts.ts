@@ -1,7 +1,15 @@
+import type { SQL } from 'drizzle-orm';
 import type { Transaction } from './database.ts';
 import type { members } from './schema/accounts.ts';
 
 export type MemberRecord = typeof members.$inferSelect;
+
+/** The member whose access limits a query. In a `CachedStatement`, the ids are parameters. */
+export interface Viewer extends Pick<MemberRecord, 'role' | 'perms'> {
+  id: string | SQL;
+  businessId: string | SQL;
+  routeIds: readonly string[] | SQL;
+}
 
 export interface ReadContext {
   transaction: Transaction;

@@ -4,7 +4,15 @@ import { isEffect, type Change, type Effect } from '../domain/changes.ts';
 import { groupBy } from '../domain/collections.ts';
 import { LEDGER_KIND_BY_REASON } from '../domain/ledgerEntry.ts';
 import { SYNCED_ROW_SCHEMAS, SYNCED_TABLES, type SyncedTable } from '../domain/syncProtocol.ts';
-import { insertRows, isAnyOf, toIdentifier, updateRows, upsertRows } from './bulk.ts';
+import {
+  isAnyOf,
+  planIncrement,
+  planInsert,
+  runWrites,
+  updateRows,
+  upsertRows,
+  type BulkWrite,
+} from './bulk.ts';
 import { DERIVED_FIELDS } from './businessRows.ts';
 import { resyncCashBalances } from './cashResync.ts';
 import type { WriteContext } from './contexts.ts';
@@ -18,6 +26,15 @@ type TableWriter = (
   tableName: SyncedTable,
   effects: readonly Effect[],
 ) => Promise<void>;
+
+/** In foreign key order. */
+function groupByTable<Item extends { table: SyncedTable }>(
+  items: readonly Item[],
+): [SyncedTable, Item[]][] {
+  return [...groupBy(items, (item) => item.table)].sort(
+    ([first], [second]) => SYNCED_TABLES.indexOf(first) - SYNCED_TABLES.indexOf(second),
+  );
+}
 
 const putRows: TableWriter = ({ transaction, businessId, syncVersion }, tableName, effects) => {
   const fields = Object.keys(SYNCED_ROW_SCHEMAS[tableName].shape);
@@ -45,24 +62,27 @@ const patchRows: TableWriter = async (context, tableName, effects) => {
   }
 };
 
-const incrementRows: TableWriter = async (
-  { transaction, businessId, syncVersion },
-  tableName,
-  effects,
-) => {
-  const table = getVersionedTable(tableName);
-  const increments = effects.filter((effect) => effect.kind === 'increment');
-  for (const [field, group] of groupBy(increments, (effect) => effect.field)) {
-    const column = toIdentifier(field);
-    const ids = sql.param(group.map((effect) => effect.id));
-    const amounts = sql.param(group.map((effect) => effect.amount));
-    await transaction.execute(sql`
-      update ${table} set ${column} = ${column} + totals.amount, sync_version = ${syncVersion}
-      from (select id, sum(amount) as amount
-        from unnest(${ids}::uuid[], ${amounts}::numeric[]) as input (id, amount) group by id) as totals
-      where ${table.businessId} = ${businessId} and ${table.id} = totals.id`);
-  }
-};
+function planIncrements(
+  { syncVersion }: WriteContext,
+  changes: readonly Change[],
+  resyncedCustomerIds: readonly string[],
+): BulkWrite[] {
+  const increments: { table: SyncedTable; row: { id: string; syncVersion: number } }[] = [
+    ...changes
+      .filter((change) => change.kind === 'increment')
+      .map(({ table, id, field, amount }) => ({
+        table,
+        row: { [field]: amount, id, syncVersion },
+      })),
+    ...resyncedCustomerIds.map((id) => ({ table: 'customers' as const, row: { id, syncVersion } })),
+  ];
+  return groupByTable(increments).map(([tableName, group]) =>
+    planIncrement(
+      getVersionedTable(tableName),
+      group.map(({ row }) => row),
+    ),
+  );
+}
 
 /** Leaves a tombstone for each deleted row, which tells phones to delete their copy. */
 const deleteRows: TableWriter = async (
@@ -83,10 +103,10 @@ const deleteRows: TableWriter = async (
 
 const ENTRY_KEYS = ['id', 'businessId', 'createdAt', 'date'] as const;
 
-async function appendEntries(
-  { transaction, businessId, syncVersion, now: createdAt }: WriteContext,
+function planEntries(
+  { businessId, syncVersion, now: createdAt }: WriteContext,
   changes: readonly Change[],
-): Promise<void> {
+): BulkWrite[] {
   const stampEntry = <Entry>(
     entry: Entry,
   ): Entry & { id: string; businessId: string; createdAt: Date } => ({
@@ -96,8 +116,7 @@ async function appendEntries(
     ...entry,
   });
 
-  await insertRows(
-    transaction,
+  const ledgerInsert = planInsert(
     ledgerEntries,
     [...ENTRY_KEYS, 'customerId', 'kind', 'reason', 'debitPaise', 'creditPaise', 'refId', 'note'],
     changes
@@ -109,8 +128,7 @@ async function appendEntries(
         creditPaise: Math.max(-entry.amountPaise, 0),
       })),
   );
-  await insertRows(
-    transaction,
+  const depositInsert = planInsert(
     depositEntries,
     [...ENTRY_KEYS, 'customerId', 'kind', 'amountPaise', 'recordedBy'],
     changes
@@ -118,16 +136,14 @@ async function appendEntries(
       .map(({ entry }) => stampEntry(entry)),
   );
   // An entry that a delivery posted has no `syncVersion`: phones hold the delivery itself.
-  await insertRows(
-    transaction,
+  const stockInsert = planInsert(
     stockMovements,
     [...ENTRY_KEYS, 'deliveryId', 'productId', 'type', 'qty'],
     changes
       .filter((change) => change.kind === 'stockEntry')
       .map(({ entry }) => ({ ...stampEntry(entry), type: 'delivered' as const })),
   );
-  await insertRows(
-    transaction,
+  const containerInsert = planInsert(
     returnableTxns,
     [...ENTRY_KEYS, 'deliveryId', 'customerId', 'type', 'issued', 'returned', 'syncVersion'],
     changes
@@ -138,6 +154,7 @@ async function appendEntries(
         syncVersion: entry.deliveryId ? null : syncVersion,
       })),
   );
+  return [ledgerInsert, depositInsert, stockInsert, containerInsert];
 }
 
 /** Unbilled deliveries are grouped by GST rate before they are rounded. */
@@ -145,22 +162,31 @@ function changesGstRate(change: Change): boolean {
   return change.kind === 'patch' && 'gstRatePercent' in change.fields;
 }
 
+/** These share the statement that stores a plan's increments and entries. */
+interface SharedWrites {
+  writes?: readonly BulkWrite[];
+  /** As for `resyncCustomers`. */
+  resyncedCustomerIds?: readonly string[];
+}
+
 /** Stores the rows and entries of a plan, with set-based statements in foreign key order. */
 export async function saveChanges(
   context: WriteContext,
   changes: readonly Change[],
+  { writes = [], resyncedCustomerIds = [] }: SharedWrites = {},
 ): Promise<void> {
-  const groups = [...groupBy(changes.filter(isEffect), (effect) => effect.table)].sort(
-    ([first], [second]) => SYNCED_TABLES.indexOf(first) - SYNCED_TABLES.indexOf(second),
-  );
+  const groups = groupByTable(changes.filter(isEffect));
   await resyncChangedMonthlyAmounts(context, changes);
   for (const [tableName, effects] of groups) {
     await putRows(context, tableName, effects);
     await patchRows(context, tableName, effects);
-    await incrementRows(context, tableName, effects);
     await resyncCashBalances(context, tableName, effects);
   }
-  await appendEntries(context, changes);
+  await runWrites(context, [
+    ...writes,
+    ...planIncrements(context, changes, resyncedCustomerIds),
+    ...planEntries(context, changes),
+  ]);
   if (changes.some(changesGstRate)) await resyncCustomers(context);
   for (const [tableName, effects] of groups.reverse())
     await deleteRows(context, tableName, effects);

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import type { PoolClient } from 'pg';
@@ -12,7 +12,7 @@ import type {
   WriteContext,
 } from './contexts.ts';
 import { DRIZZLE_OPTIONS, type Database, type Transaction } from './database.ts';
-import { businesses } from './schema/accounts.ts';
+import { executeStatement, type CachedStatement } from './cachedStatements.ts';
 import type { WriteQueue } from './writeQueue.ts';
 
 interface TransactionDependencies {
@@ -49,6 +49,18 @@ export async function runTransaction<Result>(
   }
 }
 
+interface LockedBusiness {
+  syncVersion: number;
+  lastSettlementDate: string | null;
+}
+
+const LOCK_STATEMENT: CachedStatement = {
+  key: 'lock business',
+  build: (bind) => sql`
+    update businesses set sync_version = sync_version + 1 where id = ${bind('businessId', 'uuid')}
+    returning sync_version as "syncVersion", last_settlement_date as "lastSettlementDate"`,
+};
+
 /**
  * Increments the business's `syncVersion` first. That row lock serializes the business's writes,
  * so versions commit in order and a sync cursor never passes an uncommitted row. Not reentrant.
@@ -60,14 +72,9 @@ export function runBusinessTransaction<Result>(
 ): Promise<Result> {
   return writeQueue.enqueueWrite(businessId, () =>
     runTransaction(database, async (transaction) => {
-      const [business] = await transaction
-        .update(businesses)
-        .set({ syncVersion: sql`${businesses.syncVersion} + 1` })
-        .where(eq(businesses.id, businessId))
-        .returning({
-          syncVersion: businesses.syncVersion,
-          lastSettlementDate: businesses.lastSettlementDate,
-        });
+      const [business] = await executeStatement<LockedBusiness>(transaction, LOCK_STATEMENT, {
+        businessId,
+      });
       if (!business) throw new HttpError(404, 'NOT_FOUND', `business ${businessId} does not exist`);
       const now = clock.getNow();
       const { syncVersion } = business;

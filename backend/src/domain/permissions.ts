@@ -53,7 +53,10 @@ export function isPermissionImplied(perms: readonly Permission[], permission: Pe
   return permission === 'view_dues' && perms.includes('view_billing');
 }
 
-export function hasPermission({ role, perms }: MemberAccess, permission: Permission): boolean {
+export function hasPermission(
+  { role, perms }: Omit<MemberAccess, 'routeIds'>,
+  permission: Permission,
+): boolean {
   return role === 'owner' || perms.includes(permission) || isPermissionImplied(perms, permission);
 }
 

@@ -20,7 +20,8 @@ import {
 import type { SyncStatus } from '../../store/syncSlice';
 import { reportFailure } from '../reportFailure';
 import { isClockSkewed } from './clock';
-import { adoptServerState, pushOutbox, type PushDependencies } from './push';
+import { correctClock } from './clockCorrection';
+import { adoptServerState, pushOutbox, type PushDependencies, type ReceivedPage } from './push';
 
 export interface PullDependencies extends PushDependencies {
   onStatusChange(change: Partial<SyncStatus>): void;
@@ -69,10 +70,15 @@ async function fetchPage(dependencies: PullDependencies): Promise<SyncPage> {
   return fetchPage(dependencies);
 }
 
-async function pullPage(dependencies: PullDependencies): Promise<SyncPage> {
+/** Stores the page that a push has `received`, or else fetches the next one. */
+async function pullPage(
+  dependencies: PullDependencies,
+  received?: ReceivedPage,
+): Promise<SyncPage> {
   const { clock, database, device, onStatusChange } = dependencies;
   try {
-    const page = await fetchPage(dependencies);
+    if (received) await correctClock(dependencies, received.sentAt, received.page.serverTime);
+    const page = received?.page ?? (await fetchPage(dependencies));
     onStatusChange({ isClockSkewed: isClockSkewed(clock.offsetMs) });
     await database.write((transaction) => storePage(transaction, page));
     return page;
@@ -82,10 +88,14 @@ async function pullPage(dependencies: PullDependencies): Promise<SyncPage> {
   }
 }
 
-/** Call only when no sent item has an unknown outcome, or its effects could count twice. */
-export async function pullChanges(dependencies: PullDependencies): Promise<void> {
+/** Pushes first: while a sent item has an unknown outcome, a page could count its effects twice. */
+export async function exchangeChanges(dependencies: PullDependencies): Promise<void> {
+  let page: SyncPage | undefined;
+  await pushOutbox(dependencies, async (received) => {
+    page = received && (await pullPage(dependencies, received));
+  });
   let receivedRowCount = 0;
-  let page = await pullPage(dependencies);
+  page ??= await pullPage(dependencies);
   while (page.hasMore) {
     receivedRowCount += sumBy(Object.values(page.changes), (rows) => rows.length);
     dependencies.onStatusChange({ receivedRowCount });

@@ -2,7 +2,7 @@ import { MAX_OUTBOX_BATCH_SIZE } from '@domain/syncProtocol';
 
 import { AppError, getErrorCode } from '../../api/appError';
 import type { HttpClient } from '../../api/client';
-import { sendOutboxItems, type OutboxResult } from '../../api/sync';
+import { sendOutboxItems, type OutboxResult, type SyncPage } from '../../api/sync';
 import type { Database, Transaction } from '../../db/database';
 import {
   acknowledgeOutboxItems,
@@ -30,6 +30,20 @@ export interface PushDependencies {
   device: Pick<Device, 'createUuid' | 'reportError'>;
   /** Carried from one push to the next. Without it, a failing item is rejected at once. */
   pushState?: { serverErrorCount: number };
+}
+
+/** A page, with the time at which its request was sent. */
+export interface ReceivedPage {
+  page: SyncPage;
+  sentAt: Date;
+}
+
+/** Called once a batch's outcomes are stored. `received` is undefined if it brought no page. */
+type PageHandler = (received: ReceivedPage | undefined) => Promise<void>;
+
+interface BatchOutcome {
+  results: OutboxResult[];
+  receivedPage?: ReceivedPage;
 }
 
 /** After these statuses, sending the same request again cannot succeed. */
@@ -102,9 +116,10 @@ export async function sendBatch(
   dependencies: PushDependencies,
   items: readonly OutboxItem[],
   failsOnServerError: boolean,
-): Promise<OutboxResult[]> {
+  requestsPage = false,
+): Promise<BatchOutcome> {
   const { api, clock, database } = dependencies;
-  const { pulledVersion, restoreVersion } = await database.read(readSyncState);
+  const { cursor, pulledVersion, restoreVersion } = await database.read(readSyncState);
   const sentAt = clock.getNow();
   // A version from before a restore says nothing about the rows that were replayed since.
   const hasPulledSinceRestore = pulledVersion !== null && pulledVersion >= restoreVersion;
@@ -113,15 +128,17 @@ export async function sendBatch(
     pulledVersion: hasPulledSinceRestore ? pulledVersion : undefined,
     restoreVersion,
     failsOnServerError,
+    since: requestsPage && cursor !== null ? cursor : undefined,
   };
   const response = await sendOutboxItems(api, items, options).catch(async (error: unknown) => {
     await recordFailure(dependencies, items, error);
     throw error;
   });
 
-  if (response.results.length > 0) return response.results;
+  const { results, page } = response;
+  if (results.length > 0) return { results, receivedPage: page && { page, sentAt } };
   const hasChanged = await adoptServerState(dependencies, { sentAt, restoreVersion }, response);
-  if (hasChanged || items.length === 0) return [];
+  if (hasChanged || items.length === 0) return { results };
   throw new AppError('OFFLINE', 'The request arrived too long after sentAt');
 }
 
@@ -129,17 +146,18 @@ export async function sendBatch(
 async function fetchResults(
   dependencies: PushDependencies,
   items: readonly OutboxItem[],
-): Promise<OutboxResult[]> {
+  requestsPage: boolean,
+): Promise<BatchOutcome> {
   const { database, pushState } = dependencies;
   const failsOnServerError = (pushState?.serverErrorCount ?? Infinity) < MAX_SERVER_ERROR_COUNT;
   try {
-    return await sendBatch(dependencies, items, failsOnServerError);
+    return await sendBatch(dependencies, items, failsOnServerError, requestsPage);
   } catch (error) {
     if (!isRequestRefused(error)) throw error;
     const results: OutboxResult[] = [];
     for (const item of items) {
       try {
-        const [result] = await sendBatch(dependencies, [item], false);
+        const [result] = (await sendBatch(dependencies, [item], false)).results;
         if (!result) break;
         results.push(result);
       } catch (itemError) {
@@ -149,12 +167,15 @@ async function fetchResults(
         );
       }
     }
-    return results;
+    return { results };
   }
 }
 
 /** On a full disk, still sends every item before it rejects. */
-async function pushQueuedItems(dependencies: PushDependencies): Promise<void> {
+async function pushQueuedItems(
+  dependencies: PushDependencies,
+  onPage?: PageHandler,
+): Promise<void> {
   const { database } = dependencies;
   let unstoredCount = 0;
   let storageError: unknown;
@@ -164,7 +185,9 @@ async function pushQueuedItems(dependencies: PushDependencies): Promise<void> {
     );
 
   for (let items = await readNextBatch(); items.length > 0; items = await readNextBatch()) {
-    const results = await fetchResults(dependencies, items);
+    // A page must not hold the effects of a queued item, and a later one may have been sent before.
+    const requestsPage = onPage !== undefined && items.length < MAX_OUTBOX_BATCH_SIZE;
+    const { results, receivedPage } = await fetchResults(dependencies, items, requestsPage);
     try {
       await database.write((transaction) => storeResults(transaction, items, results));
     } catch (error) {
@@ -172,12 +195,19 @@ async function pushQueuedItems(dependencies: PushDependencies): Promise<void> {
       storageError = error;
       unstoredCount += results.length;
     }
+    if (!storageError) await onPage?.(receivedPage);
   }
   if (storageError) throw storageError;
 }
 
-/** Resolves once every queued item has a stored outcome. If it fails, the rest stay queued. */
-export async function pushOutbox(dependencies: PushDependencies): Promise<void> {
+/**
+ * Resolves once every queued item has a stored outcome. If it fails, the rest stay queued. With
+ * `onPage`, a batch that empties the queue also requests the server's changes.
+ */
+export async function pushOutbox(
+  dependencies: PushDependencies,
+  onPage?: PageHandler,
+): Promise<void> {
   const { clock, database } = dependencies;
   if (await database.read((reader) => hasMisdatedItems(reader, clock.getNow()))) {
     // An empty push verifies the clock first.
@@ -188,12 +218,12 @@ export async function pushOutbox(dependencies: PushDependencies): Promise<void> 
   const retryableItems = rejectedItems.filter(isRetryable);
   while (retryableItems.length > 0) {
     const items = retryableItems.splice(0, MAX_OUTBOX_BATCH_SIZE);
-    const results = await sendBatch(dependencies, items, false);
+    const { results } = await sendBatch(dependencies, items, false);
     // They stay retryable if this fails, and the queue must still be sent.
     await database
       .write((transaction) => storeResults(transaction, items, results))
       .catch((error) => reportFailure(dependencies.device, error, { operation: 'write' }));
   }
-  await pushQueuedItems(dependencies);
+  await pushQueuedItems(dependencies, onPage);
   if (dependencies.pushState) dependencies.pushState.serverErrorCount = 0;
 }

@@ -1,7 +1,7 @@
 import { getErrorCode } from '../../api/appError';
 import { createMutex } from '../../db/database';
 import { isMembershipEnded, pushFinalItems, type FinalPushOutcome } from './finalPush';
-import { pullChanges, type PullDependencies } from './pull';
+import { exchangeChanges, type PullDependencies } from './pull';
 import { pushOutbox, sendBatch } from './push';
 
 interface SyncDependencies extends PullDependencies {
@@ -18,8 +18,7 @@ export interface SyncEngine {
 
 async function pushAndPull(dependencies: SyncDependencies): Promise<void> {
   try {
-    await pushOutbox(dependencies);
-    await pullChanges(dependencies);
+    await exchangeChanges(dependencies);
   } catch (error) {
     if (getErrorCode(error) === 'TEAM_UNCONFIRMED') {
       // The pull is refused, so an empty push fetches the `restoreVersion` that starts the replay.

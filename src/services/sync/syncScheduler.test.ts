@@ -69,6 +69,18 @@ it.each([
   expect(attemptSeconds).toEqual(expectedSeconds);
 });
 
+it('gathers writes that are a second apart into one sync every three seconds', async () => {
+  const { sync, requestSync } = await startScheduler();
+  sync.mockClear();
+
+  for (let tapIndex = 0; tapIndex < 7; tapIndex += 1) {
+    requestSync();
+    await jest.advanceTimersByTimeAsync(1000);
+  }
+
+  expect(sync).toHaveBeenCalledTimes(3);
+});
+
 it('ignores a reconnect in the background', async () => {
   const { sync, device } = await startScheduler();
   device.emitAppStateChange(false);

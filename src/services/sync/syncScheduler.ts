@@ -5,11 +5,13 @@ const POLL_INTERVAL_MS = 30_000;
 const FIRST_RETRY_DELAY_MS = 2_000;
 /** Lets the screen repaint first, and lets quick taps share one request. */
 const WRITE_DELAY_MS = 500;
+/** The taps of a building's doors come a second or two apart, and share a request too. */
+const MIN_WRITE_INTERVAL_MS = 3_000;
 
 export interface SyncScheduler {
   /** Syncs now, on reconnect, on foreground, after a failure and at an interval, until stopped. */
   start(device: Pick<Device, 'addNetworkListener' | 'addAppStateListener'>): Unsubscribe;
-  /** Syncs after `WRITE_DELAY_MS`. Does nothing while the scheduler is stopped. */
+  /** Syncs after `WRITE_DELAY_MS`, at most once per `MIN_WRITE_INTERVAL_MS`, unless stopped. */
   requestSync(): void;
 }
 
@@ -25,6 +27,7 @@ export function createSyncScheduler(syncEngine: Pick<SyncEngine, 'sync'>): SyncS
   let isStarted = false;
   let isPolling = false;
   let failureCount = 0;
+  let lastWriteSyncMs = -Infinity;
 
   async function syncAndReschedule(): Promise<void> {
     try {
@@ -43,6 +46,11 @@ export function createSyncScheduler(syncEngine: Pick<SyncEngine, 'sync'>): SyncS
     clearTimeout(writeTimer);
     writeTimer = undefined;
     void syncAndReschedule();
+  }
+
+  function startWriteSync(): void {
+    lastWriteSyncMs = performance.now();
+    startSync();
   }
 
   return {
@@ -72,7 +80,8 @@ export function createSyncScheduler(syncEngine: Pick<SyncEngine, 'sync'>): SyncS
     },
     requestSync() {
       clearTimeout(writeTimer);
-      if (isStarted) writeTimer = setTimeout(startSync, WRITE_DELAY_MS);
+      const remainingMs = lastWriteSyncMs + MIN_WRITE_INTERVAL_MS - performance.now();
+      if (isStarted) writeTimer = setTimeout(startWriteSync, Math.max(WRITE_DELAY_MS, remainingMs));
     },
   };
 }

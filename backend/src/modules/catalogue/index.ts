@@ -6,7 +6,15 @@ export {
   selectMonthlyRateMonths,
   selectTermOn,
 } from './monthlyRateQuery.ts';
-export { insertPriceChange, loadPriceHistory, loadPriceIndex } from './priceRepository.ts';
+export {
+  completePriceHistory,
+  getPriceParameters,
+  insertPriceChange,
+  loadPriceHistory,
+  loadPriceIndex,
+  selectPriceRows,
+  type PriceRows,
+} from './priceRepository.ts';
 export { stockEndpoints } from './stockRoutes.ts';
 export { raiseLowStockAlerts } from './stockService.ts';
 export { buildCostPaise, buildSupplierLedger } from './supplierRepository.ts';

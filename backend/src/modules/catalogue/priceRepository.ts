@@ -1,16 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, gt, gte, isNull, min, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
-import { selectRowColumns } from '../../db/businessRows.ts';
+import { getOnlyRow, selectJsonRows, selectRowColumns } from '../../db/businessRows.ts';
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
 import { priceChanges, priceVersions } from '../../db/schema/index.ts';
+import { executeStatement, type BindParameter, type CachedStatement } from '../../db/cachedStatements.ts';
 import { buildPriceIndex, type PriceIndex } from '../../domain/prices.ts';
 import { priceVersionSchema, type PriceVersion } from '../../domain/priceVersion.ts';
 import type { PriceHistory, Repricing } from '../../domain/repricing.ts';
 
 const VERSION_COLUMNS = selectRowColumns(priceVersions, priceVersionSchema);
 
-function isListOrOwnPrice(businessId: string, customerIds: readonly string[]): SQL | undefined {
+function isListOrOwnPrice(
+  businessId: string | SQL,
+  customerIds: readonly string[] | SQL,
+): SQL | undefined {
   const { customerId } = priceVersions;
   return and(
     eq(priceVersions.businessId, businessId),
@@ -75,29 +79,55 @@ async function loadRepricings(
   return repricings;
 }
 
-/**
- * `loadPriceIndex`, with the writes that marks made at the ISO 8601 `markTimes` need. It runs a
- * second statement only if a price was entered after one of them.
- */
+export interface PriceRows {
+  priceVersions: PriceVersion[];
+  /** The first price write that was entered after `earliestMarkTime`. */
+  firstEntryNo: number | null;
+}
+
+/** Selects `PriceRows`, for the values that `getPriceParameters` returns. */
+export function selectPriceRows(bind: BindParameter): SQL {
+  const businessId = bind('businessId', 'uuid');
+  const isSelected = isListOrOwnPrice(businessId, bind('customerIds', 'uuid[]'));
+  return sql`${selectJsonRows(VERSION_COLUMNS, priceVersions, isSelected)} as "priceVersions",
+    (select min(entry_no) from price_changes
+      where business_id = ${businessId} and entered_at > ${bind('earliestMarkTime', 'timestamptz')}) as "firstEntryNo"`;
+}
+
+export function getPriceParameters(
+  { businessId, now }: ReadContext,
+  customerIds: readonly string[],
+  markTimes: readonly string[],
+): Record<string, unknown> {
+  const earliestMarkTime = new Date(Math.min(now.getTime(), ...markTimes.map(Date.parse)));
+  return { businessId, customerIds, earliestMarkTime: earliestMarkTime.toISOString() };
+}
+
+/** Runs a statement only if `firstEntryNo` is set. */
+export async function completePriceHistory(
+  context: ReadContext,
+  { priceVersions: versions, firstEntryNo }: PriceRows,
+): Promise<PriceHistory> {
+  const prices = buildPriceIndex(versions);
+  return {
+    prices,
+    repricings: firstEntryNo ? await loadRepricings(context, prices, firstEntryNo) : [],
+  };
+}
+
+const PRICE_ROWS_STATEMENT: CachedStatement = {
+  key: 'read price rows',
+  needsCustomPlan: true,
+  build: (bind) => sql`select ${selectPriceRows(bind)}`,
+};
+
+/** `loadPriceIndex`, with the writes that marks made at the ISO 8601 `markTimes` need. */
 export async function loadPriceHistory(
   context: ReadContext,
   customerIds: readonly string[],
   markTimes: readonly string[],
 ): Promise<PriceHistory> {
-  const { transaction, businessId, now } = context;
-  const earliestTime = new Date(Math.min(now.getTime(), ...markTimes.map(Date.parse)));
-  const firstEntry = transaction
-    .select({ entryNo: min(priceChanges.entryNo) })
-    .from(priceChanges)
-    .where(and(eq(priceChanges.businessId, businessId), gt(priceChanges.enteredAt, earliestTime)));
-  const rows = await transaction
-    .select({ ...VERSION_COLUMNS, firstEntryNo: sql<number | null>`${firstEntry}` })
-    .from(priceVersions)
-    .where(isListOrOwnPrice(businessId, customerIds));
-  const prices = buildPriceIndex(rows);
-  const firstEntryNo = rows[0]?.firstEntryNo;
-  return {
-    prices,
-    repricings: firstEntryNo ? await loadRepricings(context, prices, firstEntryNo) : [],
-  };
+  const values = getPriceParameters(context, customerIds, markTimes);
+  const rows = await executeStatement<PriceRows>(context.transaction, PRICE_ROWS_STATEMENT, values);
+  return completePriceHistory(context, getOnlyRow(rows));
 }

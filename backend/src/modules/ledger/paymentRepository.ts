@@ -1,6 +1,6 @@
 import { and, desc, eq, gte, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { selectRowColumns } from '../../db/businessRows.ts';
-import type { MemberReadContext, MemberRecord } from '../../db/contexts.ts';
+import type { MemberReadContext, Viewer } from '../../db/contexts.ts';
 import { customers, depositEntries, members, payments } from '../../db/schema/index.ts';
 import { isCustomerInScope, isRouteInScope } from '../../db/scope.ts';
 import { MAX_DISTINCT_PAYMENT_COUNT, paymentSchema } from '../../domain/payment.ts';
@@ -14,7 +14,7 @@ export const memberDisplayName = sql<string>`coalesce(${members.name}, ${members
 type ReceiptTable = typeof payments | typeof depositEntries;
 
 /** Without `view_billing`, a member sees only the money that they recorded. */
-export function isReceiptVisible(member: MemberRecord, table: ReceiptTable): SQL | undefined {
+export function isReceiptVisible(member: Viewer, table: ReceiptTable): SQL | undefined {
   const isInScope = hasPermission(member, 'view_billing')
     ? isCustomerInScope(member, table.customerId)
     : undefined;

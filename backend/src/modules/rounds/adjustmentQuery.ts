@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { MemberRecord } from '../../db/contexts.ts';
+import { selectIsoTimestamp } from '../../db/businessRows.ts';
+import type { Viewer } from '../../db/contexts.ts';
 import type { Delivery } from '../../domain/delivery.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 
@@ -10,8 +11,15 @@ const IS_IN_FORCE = sql`corrected.business_id = deliveries.business_id
 
 export const isCorrected = sql`exists (select from delivery_adjustments as corrected where ${IS_IN_FORCE})`;
 
+/** Also true for an adjusted line that has no row. */
+export function isAnyCorrected(businessId: SQL, deliveryIds: SQL): SQL {
+  return sql`exists (
+    select from (select ${businessId} as business_id, unnest(${deliveryIds}) as id) as deliveries
+    where ${isCorrected})`;
+}
+
 /** A delivery's `corrections`. With `viewer`, their amounts need `view_billing`. */
-export function selectCorrections(viewer?: MemberRecord): SQL<Delivery['corrections']> {
+export function selectCorrections(viewer?: Viewer): SQL<Delivery['corrections']> {
   const hidesAmounts = viewer && !hasPermission(viewer, 'view_billing');
   const selectAmount = (column: SQL): SQL => (hidesAmounts ? sql`null` : column);
   return sql`(
@@ -21,7 +29,7 @@ export function selectCorrections(viewer?: MemberRecord): SQL<Delivery['correcti
         'unitPricePaise', ${selectAmount(sql`corrected.unit_price_paise`)},
         'amountPaise', ${selectAmount(sql`adjustments.amount_paise`)},
         'createdBy', adjustments.created_by,
-        'createdAt', to_char(adjustments.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+        'createdAt', ${selectIsoTimestamp(sql`adjustments.created_at`)})
       order by adjustments.entry_no)
     from delivery_adjustments as corrected
     join adjustments on adjustments.id = corrected.id

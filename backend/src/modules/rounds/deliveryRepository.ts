@@ -1,6 +1,6 @@
 import { and, eq, gt, gte, isNull, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
-import { hideAmount, selectRowColumns } from '../../db/businessRows.ts';
+import { hideAmount, selectIsoTimestamp, selectRowColumns } from '../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../db/contexts.ts';
 import { customers, deliveries, reviewItems } from '../../db/schema/index.ts';
 import { isCustomerInScope } from '../../db/scope.ts';
@@ -14,7 +14,7 @@ import { isCorrected, selectCorrections } from './adjustmentQuery.ts';
 import type { DeliverySortKey } from './deliverySchemas.ts';
 
 export type StoredDelivery = Delivery & {
-  firstMarkedAt: Date | null;
+  firstMarkedAt: string | null;
   clientId: string | null;
   syncVersion: number | null;
 };
@@ -41,13 +41,27 @@ const HAS_WAITING_RETURN = sql<boolean>`exists (
 
 const DELIVERY_COLUMNS = selectRowColumns(deliveries, deliverySchema);
 
+export const STORED_DELIVERY_COLUMNS = {
+  ...DELIVERY_COLUMNS,
+  firstMarkedAt: selectIsoTimestamp(deliveries.firstMarkedAt),
+  clientId: deliveries.clientId,
+  syncVersion: deliveries.syncVersion,
+};
+
+export const STOP_POLICY_COLUMNS = {
+  ...ROUTE_HISTORY_COLUMNS,
+  id: customers.id,
+  active: customers.active,
+  lockedThroughDates: customers.lockedThroughDates,
+  hasWaitingReturn: HAS_WAITING_RETURN,
+};
+
 function selectStoredDeliveries(
   { transaction, businessId }: ReadContext,
   condition: SQL | undefined,
 ): Promise<StoredDelivery[]> {
-  const { firstMarkedAt, clientId, syncVersion } = deliveries;
   return transaction
-    .select({ ...DELIVERY_COLUMNS, firstMarkedAt, clientId, syncVersion })
+    .select(STORED_DELIVERY_COLUMNS)
     .from(deliveries)
     .where(and(eq(deliveries.businessId, businessId), condition));
 }
@@ -103,17 +117,12 @@ export function listStopPolicies(
   { transaction, businessId }: ReadContext,
   { customerIds }: LineFilter,
 ): Promise<StopPolicy[]> {
-  const { id, active, lockedThroughDates } = customers;
   return transaction
-    .select({
-      ...ROUTE_HISTORY_COLUMNS,
-      id,
-      active,
-      lockedThroughDates,
-      hasWaitingReturn: HAS_WAITING_RETURN,
-    })
+    .select(STOP_POLICY_COLUMNS)
     .from(customers)
-    .where(and(eq(customers.businessId, businessId), customerIds && isAnyOf(id, customerIds)));
+    .where(
+      and(eq(customers.businessId, businessId), customerIds && isAnyOf(customers.id, customerIds)),
+    );
 }
 
 /** Lists every date on which a customer of `stops` has had a delivery sent to Needs review. */

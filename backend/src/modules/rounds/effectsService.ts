@@ -1,6 +1,6 @@
-import { loadRowLookup } from '../../db/businessRows.ts';
+import type { BulkWrite } from '../../db/bulk.ts';
+import { findRows } from '../../db/businessRows.ts';
 import type { WriteContext } from '../../db/contexts.ts';
-import { resyncCustomers } from '../../db/customerResync.ts';
 import { saveChanges } from '../../db/saveChanges.ts';
 import { products } from '../../db/schema/index.ts';
 import {
@@ -9,32 +9,42 @@ import {
   type QuantityChange,
 } from '../../domain/deliveryEffects.ts';
 import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
+import type { Product } from '../../domain/product.ts';
+import { createRowLookup } from '../../domain/writes.ts';
 import { raiseLowStockAlerts } from '../catalogue/index.ts';
 import { findActiveAdjustments, markAdjustmentsReversed } from './adjustmentRepository.ts';
 import { refreshSettlements } from './settlementService.ts';
 
+interface EffectOptions {
+  /** The changes of the delivery rows, which share a statement with their effects. */
+  writes?: readonly BulkWrite[];
+  /** These are not read again. */
+  currentProducts?: readonly Product[];
+}
+
 export async function postDeliveryEffects(
   context: WriteContext,
   quantityChanges: readonly QuantityChange[],
+  { writes, currentProducts = [] }: EffectOptions = {},
 ): Promise<void> {
-  const productIds = quantityChanges.filter(movesGoods).map((change) => change.productId);
-  const changes = planQuantityChanges(
-    quantityChanges,
-    await loadRowLookup(context, products, productIds),
-  );
-  await saveChanges(context, changes);
+  const missingIds = quantityChanges
+    .filter(movesGoods)
+    .map((change) => change.productId)
+    .filter((id) => !currentProducts.some((product) => product.id === id));
+  const getProduct = createRowLookup<Product>('products', [
+    ...currentProducts,
+    ...(await findRows(context, products, missingIds)),
+  ]);
+  const changes = planQuantityChanges(quantityChanges, getProduct);
+  // An unchanged quantity can have a new price.
+  const resyncedCustomerIds = quantityChanges
+    .filter((change) => change.deliveredQty > 0 || change.previousQty > 0)
+    .map((change) => change.customerId);
+  await saveChanges(context, changes, { writes, resyncedCustomerIds });
   await raiseLowStockAlerts(context, changes);
   await refreshSettlements(
     context,
     quantityChanges.map((change) => change.date),
-  );
-  // An unchanged quantity can have a new price.
-  const billableChanges = quantityChanges.filter(
-    (change) => change.deliveredQty > 0 || change.previousQty > 0,
-  );
-  await resyncCustomers(
-    context,
-    billableChanges.map((change) => change.customerId),
   );
 }
 

@@ -1,4 +1,4 @@
-import { insertRows, updateRows } from '../../db/bulk.ts';
+import { planInsert, planUpdate } from '../../db/bulk.ts';
 import type { WriteContext } from '../../db/contexts.ts';
 import { deliveries } from '../../db/schema/index.ts';
 import type { Delivery } from '../../domain/delivery.ts';
@@ -7,6 +7,7 @@ import type { StoredDelivery } from './deliveryRepository.ts';
 import { postDeliveryEffects, reverseDeliveryAdjustments } from './effectsService.ts';
 import { addAssumedExchanges } from './exchangeService.ts';
 import { saveDisputes } from './markDisputes.ts';
+import type { MarkRows } from './markRepository.ts';
 
 export interface LineUpdate {
   /** Undefined for a line that has no row yet. */
@@ -62,7 +63,7 @@ const FIXED_KEYS = ['id', 'businessId', 'customerId', 'subscriptionId', 'date'] 
 function getFirstMarkedAt({ stored, line }: LineUpdate): Date | null {
   if (!stored?.markedAt || stored.unitPricePaise === null || line.unitPricePaise === null)
     return null;
-  return stored.firstMarkedAt ?? new Date(stored.markedAt);
+  return new Date(stored.firstMarkedAt ?? stored.markedAt);
 }
 
 function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedColumns {
@@ -100,17 +101,22 @@ function toNewRow(context: WriteContext, update: LineUpdate): DeliveryRow {
   return { businessId, customerId, subscriptionId, date, ...changedColumns };
 }
 
-/** Writes delivery rows together with their stock and container differences, and their disputes. */
+/**
+ * Writes delivery rows together with their stock and container differences, and their disputes.
+ * `loadedRows`, if the caller has read them for these lines, spare two statements.
+ */
 export async function saveLineUpdates(
   context: WriteContext,
   plannedUpdates: readonly LineUpdate[],
+  loadedRows?: Pick<MarkRows, 'products' | 'hasAdjustments'>,
 ): Promise<void> {
   if (plannedUpdates.length === 0) return;
   const updates = await addAssumedExchanges(context, plannedUpdates);
   const editedIds = updates
     .filter((update) => !update.keepsAdjustments && (update.stored ?? isSyncedLine(update)))
     .map(({ line }) => line.id);
-  await reverseDeliveryAdjustments(context, editedIds);
+  const mayHaveAdjustments = loadedRows?.hasAdjustments ?? true;
+  if (mayHaveAdjustments) await reverseDeliveryAdjustments(context, editedIds);
 
   const newRows = updates
     .filter(({ stored }) => !stored)
@@ -118,11 +124,14 @@ export async function saveLineUpdates(
   const changedRows = updates
     .filter(({ stored }) => stored)
     .map((update) => toChangedColumns(context, update));
-  await insertRows(context.transaction, deliveries, [...FIXED_KEYS, ...CHANGED_KEYS], newRows);
-  await updateRows(context, deliveries, CHANGED_KEYS, changedRows);
-  await postDeliveryEffects(
-    context,
-    updates.flatMap(({ stored, line }) => listQuantityChanges(stored, line)),
-  );
+  const quantityChanges = updates.flatMap(({ stored, line }) => listQuantityChanges(stored, line));
+  await postDeliveryEffects(context, quantityChanges, {
+    writes: [
+      planInsert(deliveries, [...FIXED_KEYS, ...CHANGED_KEYS], newRows),
+      planUpdate(deliveries, CHANGED_KEYS, changedRows),
+    ],
+    // Reversing an adjustment changes the stock balance.
+    currentProducts: mayHaveAdjustments ? [] : loadedRows?.products,
+  });
   await saveDisputes(context, updates);
 }

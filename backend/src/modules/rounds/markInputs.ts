@@ -1,6 +1,6 @@
 import { loadRowLookup } from '../../db/businessRows.ts';
 import type { ReadContext } from '../../db/contexts.ts';
-import { products, subscriptions } from '../../db/schema/index.ts';
+import { subscriptions } from '../../db/schema/index.ts';
 import { indexById } from '../../domain/collections.ts';
 import { getEarlierDate } from '../../domain/dates.ts';
 import {
@@ -13,14 +13,16 @@ import { createSubscriptionLine, isCancelledLine } from '../../domain/deliveryLi
 import { isBulkDelivery } from '../../domain/markRanking.ts';
 import { getLineId } from '../../domain/marks.ts';
 import { createRowLookup } from '../../domain/writes.ts';
-import { loadPriceHistory } from '../catalogue/index.ts';
+import { completePriceHistory } from '../catalogue/index.ts';
 import { loadSchedules } from '../customers/index.ts';
-import { findDeliveries, listStopPolicies, type StoredDelivery } from './deliveryRepository.ts';
+import type { StoredDelivery } from './deliveryRepository.ts';
 import { listAssumedRoutes } from './generationRepository.ts';
 import { indexSchedules, isUnscheduled, type LineRules } from './lineRules.ts';
+import { readMarkRows, type MarkRows } from './markRepository.ts';
 
 /** Every row that a list of delivery payloads refers to. */
 export interface MarkInputs extends LineRules, Omit<DeliveryRows, 'getStop'> {
+  rows: MarkRows;
   storedLinesById: ReadonlyMap<string, StoredDelivery>;
   /** The caller keeps these current as it applies the payloads. */
   linesById: Map<string, Delivery>;
@@ -32,13 +34,13 @@ export async function loadMarkInputs(
   payloads: readonly DeliveryPayload[],
 ): Promise<MarkInputs> {
   const { now, today } = context;
-  const customerIds = payloads.map((payload) => payload.customerId);
   const fromDate = payloads.map((payload) => payload.date).reduce(getEarlierDate, today);
   const lines = payloads.flatMap(({ lines, date, markSource }) =>
     lines.map((line) => ({ ...line, date, markSource, id: getLineId(line, date) })),
   );
   const lineIds = lines.map((line) => line.id);
-  const storedLines = await findDeliveries(context, lineIds);
+  const rows = await readMarkRows(context, payloads, lineIds);
+  const { storedLines } = rows;
   const storedLinesById = indexById(storedLines);
 
   const newLines = lines.filter((line) => !storedLinesById.has(line.id));
@@ -52,10 +54,6 @@ export async function loadMarkInputs(
         })
       : [],
   );
-  const hasNewProduct = lines.some(
-    (line) => line.productId !== storedLinesById.get(line.id)?.productId,
-  );
-  const productIds = hasNewProduct ? lines.map((line) => line.productId) : [];
   // A mark keeps what the phone sent. Only the other lines follow the schedule, or are assumed.
   const unmarkedLines = lines.filter((line) => !isMark(line));
   // A stored line that is pending with a quantity is known to be due.
@@ -72,19 +70,16 @@ export async function loadMarkInputs(
   return {
     now,
     today,
+    rows,
     storedLinesById,
     linesById: indexById<Delivery>([...storedLines, ...scheduledLines]),
-    getStop: createRowLookup('customers', await listStopPolicies(context, { customerIds })),
-    getProduct: await loadRowLookup(context, products, productIds),
+    getStop: createRowLookup('customers', rows.stops),
+    getProduct: createRowLookup('products', rows.products),
     schedulesById,
     isLineStopped: (line) =>
       subscriptionIds.some((id) => id === line.subscriptionId) &&
       isUnscheduled(line, schedulesById),
     assumedRoutesById: indexById(canBeAssumed ? await listAssumedRoutes(context) : []),
-    ...(await loadPriceHistory(
-      context,
-      customerIds,
-      payloads.map(({ markedAt }) => markedAt),
-    )),
+    ...(await completePriceHistory(context, rows)),
   };
 }

@@ -123,10 +123,13 @@ function stageLines(
   });
 }
 
-function saveLastUpdates(context: WriteContext, updates: readonly LineUpdate[]): Promise<void> {
-  return saveLineUpdates(context, [
-    ...new Map(updates.map((update) => [update.line.id, update])).values(),
-  ]);
+function saveLastUpdates(
+  context: WriteContext,
+  { rows }: MarkInputs,
+  updates: readonly LineUpdate[],
+): Promise<void> {
+  const updatesByLineId = new Map(updates.map((update) => [update.line.id, update]));
+  return saveLineUpdates(context, [...updatesByLineId.values()], rows);
 }
 
 export interface DeliveryOutcomes {
@@ -166,7 +169,7 @@ export async function applyDeliveryItems(
   }
 
   await holdItems(context, heldItems);
-  await saveLastUpdates(context, updates);
+  await saveLastUpdates(context, inputs, updates);
   const customerIds = payloads.map((payload) => payload.customerId);
   return {
     outcomesByClientId,
@@ -187,5 +190,5 @@ export async function applyAcceptedMarks(
     const lines = planLineChanges(inputs, sent, context.today);
     return isStopLocked(inputs.getStop, sent.payload) ? [] : stageLines(inputs, lines);
   });
-  await saveLastUpdates(context, updates);
+  await saveLastUpdates(context, inputs, updates);
 }

@@ -29,6 +29,19 @@ function toResult(clientId: string, outcome: ItemOutcome, syncVersion: number): 
     : { clientId, status: 'rejected', syncVersion, error: describeReview(outcome) };
 }
 
+/** Uses no savepoint, so the caller rolls the transaction back if this throws. */
+export async function applyGroupsOrThrow(
+  context: MemberWriteContext,
+  groups: readonly ItemGroup[],
+): Promise<OutboxResult[]> {
+  const results: OutboxResult[] = [];
+  for (const group of groups) {
+    for (const [clientId, outcome] of await runGroupHandler(context, group))
+      results.push(toResult(clientId, outcome, context.syncVersion));
+  }
+  return results;
+}
+
 /** Applies the group in a savepoint. If that fails, applies each item alone to find the bad ones. */
 export async function applyGroup(
   context: MemberWriteContext,

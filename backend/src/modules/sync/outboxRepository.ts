@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { insertRows, isAnyOf } from '../../db/bulk.ts';
+import { isAnyOf, planInsert, runWrites } from '../../db/bulk.ts';
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
 import { outboxResults } from '../../db/schema/index.ts';
 import type { OutboxResult } from './outboxSchemas.ts';
@@ -16,15 +16,13 @@ export async function findStoredResults(
   return rows.map((row) => ({ ...row, error: row.error ?? undefined }));
 }
 
-export async function insertResults(
-  { transaction, businessId, now }: WriteContext,
+/** Throws a unique violation if a `clientId` already has a result. */
+export function insertResults(
+  context: WriteContext,
   results: readonly OutboxResult[],
 ): Promise<void> {
+  const { businessId, now } = context;
   const rows = results.map((result) => ({ ...result, businessId, createdAt: now }));
-  await insertRows(
-    transaction,
-    outboxResults,
-    ['businessId', 'clientId', 'status', 'error', 'syncVersion', 'createdAt'],
-    rows,
-  );
+  const keys = ['businessId', 'clientId', 'status', 'error', 'syncVersion', 'createdAt'] as const;
+  return runWrites(context, [planInsert(outboxResults, keys, rows)]);
 }

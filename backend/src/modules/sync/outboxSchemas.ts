@@ -3,6 +3,7 @@ import { ENTITIES, OUTBOX_ENTITIES } from '../../domain/entities.ts';
 import { idField, nameField } from '../../domain/fields.ts';
 import { MAX_OUTBOX_BATCH_SIZE } from '../../domain/syncProtocol.ts';
 import { errorResponseSchema } from '../../http/errorHandler.ts';
+import { syncPageSchema, syncQuerySchema } from './pullSchemas.ts';
 
 export const outboxEntitySchema = z.enum(OUTBOX_ENTITIES);
 
@@ -48,6 +49,7 @@ export const outboxBatchSchema = z.object({
     .min(0)
     .optional()
     .describe("The `syncVersion` of the phone's last complete pull."),
+  since: syncQuerySchema.shape.since.describe('A sync `cursor`. Requests `page` in the response.'),
   failsOnServerError: z
     .boolean()
     .optional()
@@ -84,5 +86,10 @@ export const outboxResponseSchema = z.object({
   results: z.array(outboxResultSchema).describe('Empty if `sentAt` or `restoreVersion` was wrong.'),
   serverTime: z.iso.datetime(),
   restoreVersion: z.int(),
+  page: syncPageSchema
+    .optional()
+    .describe(
+      'What `GET /sync` returns for `since`, read after the items. If it is absent, call `GET /sync`.',
+    ),
 });
 export type OutboxResponse = z.infer<typeof outboxResponseSchema>;

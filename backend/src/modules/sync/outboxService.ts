@@ -1,11 +1,13 @@
 import type { Logger } from 'pino';
 import type { MemberWriteContext } from '../../db/contexts.ts';
+import { isTransientDatabaseError } from '../../db/errors.ts';
 import { runMemberTransaction } from '../../db/transactions.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
 import { ensureDeliveriesGenerated, runWithUnseenMarkReview } from '../rounds/index.ts';
-import { applyGroups, groupConsecutiveDeliveries } from './groupService.ts';
+import { applyGroups, applyGroupsOrThrow, groupConsecutiveDeliveries } from './groupService.ts';
 import { findStoredResults, insertResults } from './outboxRepository.ts';
 import type { OutboxBatch, OutboxItem, OutboxResponse, OutboxResult } from './outboxSchemas.ts';
+import { pullAfterPush } from './pullService.ts';
 import { isRecovering, recoverItems } from './recoveryService.ts';
 
 /** Longer than any upload, so that only a wrong clock exceeds it. */
@@ -58,6 +60,26 @@ export async function applyOutboxItems(
   return clientIds.flatMap((clientId) => resultsByClientId.get(clientId) ?? []);
 }
 
+/** Rolls back `applyNewItems`, after which `applyOutboxItems` decides each item. */
+class BatchRollback extends Error {}
+
+/**
+ * The usual batch has only new and valid items, so it needs no lookup and no savepoint. A repeated
+ * `clientId` violates the primary key of the results, which rolls its effects back.
+ */
+async function applyNewItems(
+  context: MemberWriteContext,
+  items: readonly OutboxItem[],
+): Promise<OutboxResult[]> {
+  try {
+    const results = await applyGroupsOrThrow(context, groupConsecutiveDeliveries(items));
+    await insertResults(context, results);
+    return results;
+  } catch (error) {
+    throw isTransientDatabaseError(error) ? error : new BatchRollback();
+  }
+}
+
 /** A phone with a wrong clock, or unaware of a restore, has to change its queue before sending it. */
 function isSenderCurrent(
   { business, clock }: MemberRequestContext,
@@ -75,22 +97,35 @@ async function applyBatch(
   const hasReplays = restoredAt !== null && items.some((item) => item.replayVersion !== undefined);
   const needsRecovery = hasReplays || isRecovering(restoredAt, request.clock.getNow());
   const options = { failsOnServerError, recovery: needsRecovery ? { isTeamConfirmed } : undefined };
+  const runBatch = (applyItems: typeof applyNewItems): Promise<OutboxResult[]> =>
+    runMemberTransaction(request, (context) =>
+      runWithUnseenMarkReview(
+        context,
+        { items, pulledVersion: hasReplays ? undefined : pulledVersion },
+        () => applyItems(context, items),
+      ),
+    );
+
   await ensureDeliveriesGenerated(request);
-  return runMemberTransaction(request, (context) =>
-    runWithUnseenMarkReview(
-      context,
-      { items, pulledVersion: hasReplays ? undefined : pulledVersion },
-      () => applyOutboxItems(context, items, request.logger, options),
-    ),
-  );
+  const hasDistinctIds = new Set(items.map((item) => item.clientId)).size === items.length;
+  if (hasDistinctIds && !needsRecovery) {
+    try {
+      return await runBatch(applyNewItems);
+    } catch (error) {
+      if (!(error instanceof BatchRollback)) throw error;
+    }
+  }
+  return runBatch((context) => applyOutboxItems(context, items, request.logger, options));
 }
 
 export async function receiveBatch(
   request: MemberRequestContext,
   batch: OutboxBatch,
 ): Promise<OutboxResponse> {
+  const isCurrent = isSenderCurrent(request, batch);
   return {
-    results: isSenderCurrent(request, batch) ? await applyBatch(request, batch) : [],
+    results: isCurrent ? await applyBatch(request, batch) : [],
+    page: isCurrent && batch.since ? await pullAfterPush(request, batch.since) : undefined,
     serverTime: request.clock.getNow().toISOString(),
     restoreVersion: request.business.restoreVersion,
   };

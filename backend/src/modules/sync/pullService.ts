@@ -1,9 +1,8 @@
-import type { MemberReadContext } from '../../db/contexts.ts';
-import { runMemberRead } from '../../db/transactions.ts';
-import { SYNCED_TABLES, type SyncedTable } from '../../domain/syncProtocol.ts';
+import { groupBy } from '../../domain/collections.ts';
+import { getBusinessDate } from '../../domain/dates.ts';
+import { SYNCED_TABLES } from '../../domain/syncProtocol.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
-import type { ServerConfig } from '../../platform/config.ts';
-import { getBusiness, recordMemberSync, toBusiness } from '../identity/index.ts';
+import { recordMemberSync, toBusiness } from '../identity/index.ts';
 import { ensureDeliveriesGenerated } from '../rounds/index.ts';
 import {
   decodeSyncCursor,
@@ -11,75 +10,131 @@ import {
   getVersionStartPosition,
   type SyncPosition,
 } from './cursor.ts';
-import { findMinVersions, listChangeKeys, loadSourceRows } from './pullRepository.ts';
+import {
+  findMinVersions,
+  readChangeSnapshot,
+  type ChangedRow,
+  type ChangeSnapshot,
+  type PullContext,
+} from './pullRepository.ts';
 import type { Changes, SyncPage, SyncQuery, Tombstone } from './pullSchemas.ts';
-import { listSyncSources, type SourceName } from './sources.ts';
+import { completeRow, type SourceName } from './sources.ts';
+
+/** Keeps the response to a push small, so that a slow network still acknowledges the items. */
+const PUSH_PAGE_SIZE = 250;
 
 interface PageContent {
-  rowsByName: Partial<Record<SourceName | SyncedTable, unknown[]>>;
+  rowsByName: Partial<Record<SourceName | 'businesses', unknown[]>>;
   nextPosition: SyncPosition;
   hasMore: boolean;
   syncVersion: number;
 }
 
-/** A null `cursorPosition` starts a full sync. */
-async function readPage(
-  context: MemberReadContext,
-  config: ServerConfig,
-  cursorPosition: SyncPosition | null,
-  limit: number,
-): Promise<PageContent> {
-  const business = await getBusiness(context);
-  const { syncVersion } = business;
-  const sources = listSyncSources(context.member, config);
-  const position = cursorPosition ?? {
-    ...getVersionStartPosition(0),
-    minVersions: await findMinVersions(context, sources, syncVersion),
-  };
-  const keys = await listChangeKeys(context, sources, position, limit + 1);
-  const pageKeys = keys.slice(0, limit);
-  const nextKey = keys[limit];
-
-  const rowsByName: PageContent['rowsByName'] = {
-    businesses: [toBusiness(business, context.member)],
-  };
-  for (const [sourceIndex, source] of sources.entries()) {
-    const ids = pageKeys.filter((key) => key.sourceIndex === sourceIndex).map((key) => key.id);
-    rowsByName[source.name] = await loadSourceRows(context, source, ids);
-  }
-  return {
-    rowsByName,
-    nextPosition: nextKey ? { ...position, nextKey } : getVersionStartPosition(syncVersion + 1),
-    hasMore: nextKey !== undefined,
-    syncVersion,
-  };
+function toPullContext({ database, member, clock }: MemberRequestContext): PullContext {
+  return { database, member, today: getBusinessDate(clock.getNow()) };
 }
 
-export async function pullChanges(
-  context: MemberRequestContext,
-  { since, limit }: SyncQuery,
-): Promise<SyncPage> {
-  const position = since ? decodeSyncCursor(context, since) : null;
-  const wasBehind = await ensureDeliveriesGenerated(context);
-  const { syncVersion, restoreVersion, isTeamConfirmed } = context.business;
-  const isUpToDate = position !== null && position.nextKey.version > syncVersion && !wasBehind;
-  const page: PageContent = isUpToDate
-    ? { rowsByName: {}, nextPosition: position, hasMore: false, syncVersion }
-    : await runMemberRead(context, (readContext) =>
-        readPage(readContext, context.config, position, limit),
-      );
-  await recordMemberSync(context);
+/** Adjacent rows of one customer repeat the same UUIDs, which gzip then stores once. */
+function sortByCustomer(rows: ChangedRow['rows']): ChangedRow['rows'] {
+  return rows.sort((first, second) => {
+    const [firstId, secondId] = [first.customerId ?? first.id, second.customerId ?? second.id];
+    return Number(firstId > secondId) - Number(firstId < secondId);
+  });
+}
 
-  const tableEntries = SYNCED_TABLES.map((table) => [table, page.rowsByName[table] ?? []]);
+/** `snapshot` was read with `limit + 1`: the extra change starts the next page. */
+function toPageContent(
+  { config, member }: MemberRequestContext,
+  { businesses: [business], changes }: ChangeSnapshot,
+  position: SyncPosition,
+  limit: number,
+): PageContent {
+  const { syncVersion } = business;
+  const rowsByName: PageContent['rowsByName'] = { businesses: [toBusiness(business, member)] };
+  for (const [name, group] of groupBy(changes.slice(0, limit), (change) => change.sourceName)) {
+    const rows = sortByCustomer(group.flatMap((change) => change.rows));
+    rowsByName[name] = rows.map((row) => completeRow(config, name, row));
+  }
+  const next = changes[limit];
+  const nextPosition = next
+    ? {
+        ...position,
+        nextKey: { version: next.version, sourceIndex: next.sourceIndex, id: next.id },
+      }
+    : getVersionStartPosition(syncVersion + 1);
+  return { rowsByName, nextPosition, hasMore: next !== undefined, syncVersion };
+}
+
+function toSyncPage(
+  request: MemberRequestContext,
+  { rowsByName, nextPosition, hasMore, syncVersion }: PageContent,
+  requiresFullSync: boolean,
+): SyncPage {
+  const { restoreVersion, isTeamConfirmed } = request.business;
+  const tableEntries = SYNCED_TABLES.map((table) => [table, rowsByName[table] ?? []]);
   return {
     changes: Object.fromEntries(tableEntries) as Changes,
-    tombstones: (page.rowsByName.tombstones ?? []) as Tombstone[],
-    cursor: encodeSyncCursor(context, page.nextPosition),
-    hasMore: page.hasMore,
-    requiresFullSync: position === null,
-    syncVersion: page.syncVersion,
-    serverTime: context.clock.getNow().toISOString(),
+    tombstones: (rowsByName.tombstones ?? []) as Tombstone[],
+    cursor: encodeSyncCursor(request, nextPosition),
+    hasMore,
+    requiresFullSync,
+    syncVersion,
+    serverTime: request.clock.getNow().toISOString(),
     restoreVersion,
     isTeamConfirmed,
   };
+}
+
+/** A null `cursorPosition` starts a full sync. */
+async function readPageContent(
+  request: MemberRequestContext,
+  cursorPosition: SyncPosition | null,
+  limit: number,
+): Promise<PageContent> {
+  const context = toPullContext(request);
+  const position = cursorPosition ?? {
+    ...getVersionStartPosition(0),
+    minVersions: await findMinVersions(context, request.business.syncVersion),
+  };
+  const snapshot = await readChangeSnapshot(context, position, limit + 1);
+  return toPageContent(request, snapshot, position, limit);
+}
+
+export async function pullChanges(
+  request: MemberRequestContext,
+  { since, limit }: SyncQuery,
+): Promise<SyncPage> {
+  const position = since ? decodeSyncCursor(request, since) : null;
+  const wasBehind = await ensureDeliveriesGenerated(request);
+  const { syncVersion } = request.business;
+  const isUpToDate = position !== null && position.nextKey.version > syncVersion && !wasBehind;
+  const content: PageContent = isUpToDate
+    ? { rowsByName: {}, nextPosition: position, hasMore: false, syncVersion }
+    : await readPageContent(request, position, limit);
+  await recordMemberSync(request);
+  return toSyncPage(request, content, position === null);
+}
+
+/**
+ * Call after the push has committed. Returns undefined where a pull would be refused, would start
+ * a full sync or fails. The phone then pulls, and its items are acknowledged either way.
+ */
+export async function pullAfterPush(
+  request: MemberRequestContext,
+  since: string,
+): Promise<SyncPage | undefined> {
+  if (request.member.status !== 'active' || !request.business.isTeamConfirmed) return undefined;
+  try {
+    const position = decodeSyncCursor(request, since);
+    if (!position) return undefined;
+    const snapshot = await readChangeSnapshot(toPullContext(request), position, PUSH_PAGE_SIZE + 1);
+    // The push itself, or a write that it waited for, can have changed the member's access.
+    const { status, scopeVersion } = snapshot.member;
+    if (status !== 'active' || scopeVersion !== request.member.scopeVersion) return undefined;
+    await recordMemberSync(request);
+    return toSyncPage(request, toPageContent(request, snapshot, position, PUSH_PAGE_SIZE), false);
+  } catch (error) {
+    request.logger.warn({ error }, 'push is answered without its page');
+    return undefined;
+  }
 }

@@ -1,12 +1,13 @@
 import { and, eq, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { PgColumn, SelectedFieldsFlat } from 'drizzle-orm/pg-core';
-import type { MemberRecord } from '../../db/contexts.ts';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Viewer } from '../../db/contexts.ts';
 import { hideAmount, selectRowColumns, type VersionedTable } from '../../db/businessRows.ts';
 import * as tables from '../../db/schema/index.ts';
 import { isCustomerInScope, isRouteInScope } from '../../db/scope.ts';
 import { applyCorrections } from '../../domain/corrections.ts';
 import type { Customer } from '../../domain/customer.ts';
-import { hasPermission } from '../../domain/permissions.ts';
+import type { Delivery } from '../../domain/delivery.ts';
+import { hasPermission, type Permission } from '../../domain/permissions.ts';
 import { SYNCED_ROW_SCHEMAS, type SyncedTable } from '../../domain/syncProtocol.ts';
 import type { ServerConfig } from '../../platform/config.ts';
 import {
@@ -22,36 +23,43 @@ import { selectCorrections, selectDailyBalances } from '../rounds/index.ts';
 type PagedTable = Exclude<SyncedTable, 'businesses'>;
 export type SourceName = PagedTable | 'tombstones';
 
+type Columns = Record<string, SQLWrapper>;
+
 /** The rows and columns of one table that a member may read. */
 export interface SyncSource {
   name: SourceName;
   table: VersionedTable & { date?: PgColumn; customerId?: PgColumn };
-  columns: SelectedFieldsFlat;
+  columns: Columns;
   isVisible: SQL | undefined;
-  /** Calculates the fields that `columns` alone do not give. */
-  completeRow?(row: object): object;
 }
 
-function getRowCompleters(
-  config: ServerConfig,
-): Partial<Record<PagedTable, SyncSource['completeRow']>> {
-  return {
-    customers: (row: Customer) => addPageUrl(config, addUnbilledPaise(row)),
-    deliveries: applyCorrections,
-  };
+/** The flags that `listSyncSources` is given. Members who agree in these share a statement. */
+export const READ_PERMISSIONS: readonly Permission[] = [
+  'view_dues',
+  'view_all_routes',
+  'view_billing',
+  'manage_stock',
+  'manage_routes',
+  'manage_accounts',
+];
+
+/** Calculates the fields that a source's `columns` alone do not give. */
+export function completeRow(config: ServerConfig, name: SourceName, row: object): object {
+  if (name === 'customers') return addPageUrl(config, addUnbilledPaise(row as Customer));
+  return name === 'deliveries' ? applyCorrections(row as Delivery) : row;
 }
 
 const ALL_ROWS = undefined;
-const NO_ROWS = sql`false`;
+export const NO_ROWS = sql`false`;
 
-function isSubscriptionInScope(member: MemberRecord, idColumn: SQLWrapper): SQL | undefined {
+function isSubscriptionInScope(member: Viewer, idColumn: SQLWrapper): SQL | undefined {
   if (hasPermission(member, 'view_all_routes')) return ALL_ROWS;
   return sql`${idColumn} = any(array(
     select parent.id from ${tables.subscriptions} as parent
     where ${isCustomerInScope(member, sql`parent.customer_id`)}))`;
 }
 
-function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL | undefined> {
+function getVisibilityConditions(member: Viewer): Record<PagedTable, SQL | undefined> {
   const { holidays, priceVersions, paymentClaims, dueFollowUps } = tables;
   const canViewDues = hasPermission(member, 'view_dues');
   const canViewBilling = hasPermission(member, 'view_billing');
@@ -95,17 +103,17 @@ function getVisibilityConditions(member: MemberRecord): Record<PagedTable, SQL |
 }
 
 /** `view_dues` alone shows what a customer owes, and not an advance. */
-function selectBalance(member: MemberRecord): SQL {
+function selectBalance(member: Viewer): SQL {
   const { balancePaise } = tables.customers;
   if (hasPermission(member, 'view_billing')) return sql`${balancePaise}`;
   return hasPermission(member, 'view_dues') ? sql`greatest(${balancePaise}, 0)` : sql`null`;
 }
 
-function getAmountColumns(member: MemberRecord): Partial<Record<PagedTable, SelectedFieldsFlat>> {
+function getAmountColumns(member: Viewer): Partial<Record<PagedTable, Columns>> {
   const { customers, deliveries, paymentClaims } = tables;
   return {
     customers: {
-      ...selectLinkColumns(member),
+      ...selectLinkColumns({ ...member, routeIds: [] }),
       balancePaise: selectBalance(member),
       unbilledMonths: selectUnbilledMonths(member),
       depositPaise: hideAmount(member, customers.depositPaise),
@@ -125,10 +133,9 @@ function getAmountColumns(member: MemberRecord): Partial<Record<PagedTable, Sele
  * Cursors hold an index into this list. Tombstones come first, so a row that one transaction
  * deleted and created again is never followed by its own tombstone.
  */
-export function listSyncSources(member: MemberRecord, config: ServerConfig): SyncSource[] {
+export function listSyncSources(member: Viewer): SyncSource[] {
   const conditions = getVisibilityConditions(member);
   const amountColumns = getAmountColumns(member);
-  const rowCompleters = getRowCompleters(config);
   const { tombstones } = tables;
   return [
     {
@@ -145,7 +152,6 @@ export function listSyncSources(member: MemberRecord, config: ServerConfig): Syn
         ...amountColumns[name],
       },
       isVisible: conditions[name],
-      completeRow: rowCompleters[name],
     })),
   ];
 }

@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { MemberRecord } from '../../../db/contexts.ts';
+import type { Viewer } from '../../../db/contexts.ts';
 import { hasMonthlyRates } from '../../../db/monthlyRates.ts';
 import type { Customer } from '../../../domain/customer.ts';
 import { hasPermission } from '../../../domain/permissions.ts';
@@ -21,7 +21,7 @@ const UNLOCKED_RANGES = sql`
   from unnest(customers.locked_through_dates || '-infinity'::date) as locked_date`;
 
 /** One period for each month that can have something to bill. No billed delivery is read. */
-function buildUnbilledPeriods(businessId: string, today: SQL): SQL {
+function buildUnbilledPeriods(businessId: string | SQL, today: SQL): SQL {
   return sql`
     select greatest(month_start::date, start_date) as period_start_date,
       (month_start + interval '1 month')::date - 1 as period_end_date
@@ -41,7 +41,7 @@ function buildUnbilledPeriods(businessId: string, today: SQL): SQL {
 }
 
 /** `unbilledMonths` for a row of the unaliased `customers` table. */
-export function selectUnbilledMonths(member: MemberRecord): SQL<Customer['unbilledMonths']> {
+export function selectUnbilledMonths(member: Viewer): SQL<Customer['unbilledMonths']> {
   if (!hasPermission(member, 'view_billing')) return sql`null`;
   const { businessId } = member;
   // A pull first moves this date to today, which also resyncs the monthly amounts.
