@@ -48,7 +48,9 @@ function bindRows(rows: readonly object[]): SQL {
 
 /** A set-based write that has not run yet. `keys` are the columns that it reads from `rows`. */
 export interface BulkWrite {
-  kind: 'insert' | 'update' | 'increment';
+  /** With `table` and `keys`, this must determine what `build` returns. */
+  kind: string;
+  build: WriteBuilder;
   table: PgTable;
   keys: readonly string[];
   rows: readonly object[];
@@ -87,18 +89,12 @@ const buildIncrement: WriteBuilder = ({ table, keys }, recordset, businessId) =>
     where ${table}.business_id = ${businessId} and ${table}.id = totals.id and ${changesRow}`;
 };
 
-const WRITE_BUILDERS: Record<BulkWrite['kind'], WriteBuilder> = {
-  insert: buildInsert,
-  update: buildUpdate,
-  increment: buildIncrement,
-};
-
 export function planInsert<Table extends PgTable>(
   table: Table,
   keys: readonly ColumnKey<Table>[],
   rows: readonly Table['$inferInsert'][],
 ): BulkWrite {
-  return { kind: 'insert', table, keys, rows };
+  return { kind: 'insert', build: buildInsert, table, keys, rows };
 }
 
 /** Sets the columns `keys` of the business's rows by `id`. */
@@ -111,7 +107,7 @@ export function planUpdate<Table extends IdentifiedTable>(
   if (missingKey) {
     throw new Error(`updateRows(${getTableName(table)}): only some rows define ${missingKey}`);
   }
-  return { kind: 'update', table, keys: ['id', ...keys], rows };
+  return { kind: 'update', build: buildUpdate, table, keys: ['id', ...keys], rows };
 }
 
 /** Sets each row's `syncVersion`, and adds its other properties to their columns. `id` may repeat. */
@@ -120,7 +116,7 @@ export function planIncrement(
   rows: readonly { id: string; syncVersion: number }[],
 ): BulkWrite {
   const keys = [...new Set(rows.flatMap((row) => Object.keys(row)))].sort();
-  return { kind: 'increment', table, keys, rows };
+  return { kind: 'increment', build: buildIncrement, table, keys, rows };
 }
 
 /** Above what one outbox batch writes. A plan that was kept for a few rows can be slow for more. */
@@ -141,7 +137,7 @@ export async function runWrites(
         // Without LIMIT, PostgreSQL expects 100 rows and scans all of the business's to match them.
         const recordset = sql`${buildRecordset(write.table, write.keys, bind(`rows${index}`, 'json'))}
           limit ${bind(`rowCount${index}`, 'bigint')}`;
-        const query = WRITE_BUILDERS[write.kind](write, recordset, bind('businessId', 'uuid'));
+        const query = write.build(write, recordset, bind('businessId', 'uuid'));
         return sql`${sql.identifier(`write_${index}`)} as (${query})`;
       });
       return sql`with ${sql.join(definitions, sql`, `)} select`;

@@ -35,7 +35,11 @@ const bindVisibleParameter: BindParameter = (name, sqlType) =>
 const bindHiddenParameter: BindParameter = (name, sqlType) =>
   sql`(select ${bindVisibleParameter(name, sqlType)})::${sql.raw(sqlType)}`;
 
-function compileStatement({ key, build, needsCustomPlan = false }: CachedStatement): CompiledStatement {
+function compileStatement({
+  key,
+  build,
+  needsCustomPlan = false,
+}: CachedStatement): CompiledStatement {
   const cacheKey = `${needsCustomPlan}:${key}`;
   const cached = compiledStatements.get(cacheKey);
   if (cached) return cached;

@@ -19,7 +19,13 @@ import type { WriteContext } from './contexts.ts';
 import { resyncCustomers } from './customerResync.ts';
 import { resyncChangedMonthlyAmounts } from './monthlyRates.ts';
 import { getVersionedTable } from './rowSource.ts';
-import { depositEntries, ledgerEntries, returnableTxns, stockMovements } from './schema/index.ts';
+import {
+  depositEntries,
+  IS_DAILY_STOCK_TOTAL,
+  ledgerEntries,
+  returnableTxns,
+  stockMovements,
+} from './schema/index.ts';
 
 type TableWriter = (
   context: WriteContext,
@@ -136,13 +142,6 @@ function planEntries(
       .map(({ entry }) => stampEntry(entry)),
   );
   // An entry that a delivery posted has no `syncVersion`: phones hold the delivery itself.
-  const stockInsert = planInsert(
-    stockMovements,
-    [...ENTRY_KEYS, 'deliveryId', 'productId', 'type', 'qty'],
-    changes
-      .filter((change) => change.kind === 'stockEntry')
-      .map(({ entry }) => ({ ...stampEntry(entry), type: 'delivered' as const })),
-  );
   const containerInsert = planInsert(
     returnableTxns,
     [...ENTRY_KEYS, 'deliveryId', 'customerId', 'type', 'issued', 'returned', 'syncVersion'],
@@ -154,7 +153,25 @@ function planEntries(
         syncVersion: entry.deliveryId ? null : syncVersion,
       })),
   );
-  return [ledgerInsert, depositInsert, stockInsert, containerInsert];
+  return [ledgerInsert, depositInsert, containerInsert];
+}
+
+/** Stock is read by product and date, so their deliveries share one movement. */
+function planDailyStockTotals({ now }: WriteContext, changes: readonly Change[]): BulkWrite {
+  const createdAt = now.toISOString();
+  return {
+    kind: 'add to daily totals',
+    table: stockMovements,
+    keys: ['createdAt', 'date', 'productId', 'qty'],
+    rows: changes
+      .filter((change) => change.kind === 'stockEntry')
+      .map(({ entry }) => ({ ...entry, createdAt })),
+    build: (_write, recordset, businessId) => sql`
+      insert into stock_movements (id, business_id, type, created_at, date, product_id, qty)
+      select gen_random_uuid(), ${businessId}, 'delivered', * from (${recordset}) as totals
+      on conflict (product_id, date) where ${IS_DAILY_STOCK_TOTAL}
+      do update set qty = stock_movements.qty + excluded.qty`,
+  };
 }
 
 /** Unbilled deliveries are grouped by GST rate before they are rounded. */
@@ -186,6 +203,7 @@ export async function saveChanges(
     ...writes,
     ...planIncrements(context, changes, resyncedCustomerIds),
     ...planEntries(context, changes),
+    planDailyStockTotals(context, changes),
   ]);
   if (changes.some(changesGstRate)) await resyncCustomers(context);
   for (const [tableName, effects] of groups.reverse())

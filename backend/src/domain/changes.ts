@@ -40,10 +40,8 @@ export interface Reconciliation {
 type ServerChange =
   | { kind: 'ledgerEntry'; entry: LedgerPosting }
   | { kind: 'depositEntry'; entry: DepositEntry }
-  | {
-      kind: 'stockEntry';
-      entry: Pick<StockMovement, 'productId' | 'qty' | 'date'> & { deliveryId: string };
-    }
+  /** At most one for each product and date. */
+  | { kind: 'stockEntry'; entry: Pick<StockMovement, 'productId' | 'qty' | 'date'> }
   | { kind: 'containerEntry'; entry: ContainerIssue }
   | { kind: 'lowStock'; product: Product }
   | { kind: 'reprice'; repricing: Repricing }

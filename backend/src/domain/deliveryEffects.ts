@@ -45,11 +45,12 @@ export function listQuantityChanges(
 
 function planStockEntries(product: Product, changes: readonly QuantityChange[]): Change[] {
   if (!product.tracksStock) return [];
-  const entries = changes.map(({ id, date, previousQty, deliveredQty }) => ({
-    deliveryId: id,
+  const entries = [...groupBy(changes, (change) => change.date)].map(([date, group]) => ({
     productId: product.id,
     date,
-    qty: subtractQuantities(previousQty, deliveredQty),
+    qty: sumQuantities(
+      group.map(({ previousQty, deliveredQty }) => subtractQuantities(previousQty, deliveredQty)),
+    ),
   }));
   return [
     ...entries.map((entry): Change => ({ kind: 'stockEntry', entry })),

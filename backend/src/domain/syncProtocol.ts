@@ -34,6 +34,7 @@ export const FORMAT_VERSION = 2;
 export const FORMAT_VERSION_HEADER = 'X-Format-Version';
 
 export const MAX_OUTBOX_BATCH_SIZE = 50;
+export const MAX_CONFIRMED_ID_COUNT = 500;
 export const RETAINED_DAY_COUNT = 7;
 
 /** The keys of `changes` in a pull, and the phone's tables. Each follows those it refers to. */

@@ -66,11 +66,18 @@ const INVARIANTS = [
     condition: `stock_balance = ${sumEntries('qty', 'stock_movements', 'product_id = subject.id')}`,
   },
   {
-    name: 'delivery lowered stock once',
-    table: 'deliveries',
-    condition: `${sumEntries('-qty', 'stock_movements', 'delivery_id = subject.id')} = (
-      select case when tracks_stock then ${EFFECTIVE_QUANTITY} else 0 end
-      from products where id = subject.product_id)`,
+    name: 'deliveries of each date lowered stock once',
+    table: 'products',
+    condition: `not exists (
+      select from (
+        select business_id, product_id, date, qty from stock_movements where type = 'delivered'
+        union all
+        select * from (
+          select business_id, product_id, date, ${EFFECTIVE_QUANTITY} from deliveries subject
+        ) delivered where subject.tracks_stock
+      ) entries
+      where business_id = subject.business_id and product_id = subject.id
+      group by date having sum(qty) <> 0)`,
   },
   {
     name: 'delivery issued containers once',

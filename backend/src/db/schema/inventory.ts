@@ -9,6 +9,7 @@ import {
   text,
   timestamp,
   unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -27,11 +28,14 @@ const movementColumns = {
   ...identityColumns,
   ...entryOrderColumns,
   date: date().notNull(),
-  /** Set on a row that a delivery posted. */
+  /** Set on a row that belongs to one delivery. */
   deliveryId: uuid(),
   /** Null on a row that a delivery posted: phones hold the delivery itself. */
   syncVersion: bigint({ mode: 'number' }),
 };
+
+/** Selects the movements that each sum a product's deliveries of one date. */
+export const IS_DAILY_STOCK_TOTAL = sql`type = 'delivered' and delivery_id is null`;
 
 export const stockMovements = pgTable(
   'stock_movements',
@@ -50,6 +54,9 @@ export const stockMovements = pgTable(
       products,
     ),
     index('stock_movements_date_index').on(table.businessId, table.date, table.productId),
+    uniqueIndex('stock_movements_daily_total_unique')
+      .on(table.productId, table.date)
+      .where(IS_DAILY_STOCK_TOTAL),
     index('stock_movements_sync_index')
       .on(table.businessId, table.syncVersion, table.id)
       .where(sql`${table.syncVersion} is not null`),

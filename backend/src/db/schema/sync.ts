@@ -20,7 +20,7 @@ interface StoredError {
   details?: Record<string, unknown>;
 }
 
-/** The outcome of each outbox item, which a repeated `clientId` gets back. */
+/** The outcome of each outbox item, which a repeated `clientId` gets back, until it is confirmed. */
 export const outboxResults = pgTable(
   'outbox_results',
   {
@@ -34,7 +34,10 @@ export const outboxResults = pgTable(
     createdAt: timestamp({ withTimezone: true }).notNull(),
   },
   // With `businessId` first, stale statistics make a lookup scan all of that business's results.
-  (table) => [primaryKey({ columns: [table.clientId, table.businessId] })],
+  (table) => [
+    primaryKey({ columns: [table.clientId, table.businessId] }),
+    index('outbox_results_business_index').on(table.businessId),
+  ],
 );
 
 /** Tells phones that the row `id` of `tableName` was deleted. */
@@ -75,5 +78,8 @@ export const recoveryItems = pgTable(
     /** Why the item is held. Null once it has applied. */
     errorCode: text().$type<ErrorCode>(),
   },
-  (table) => [index('recovery_items_edit_index').on(table.businessId, table.editKey)],
+  (table) => [
+    index('recovery_items_edit_index').on(table.businessId, table.editKey),
+    index('recovery_items_member_index').on(table.memberId),
+  ],
 );

@@ -4,7 +4,11 @@ import { isAnyOf } from '../../db/bulk.ts';
 import { getOnlyRow, selectJsonRows, selectRowColumns } from '../../db/businessRows.ts';
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
 import { priceChanges, priceVersions } from '../../db/schema/index.ts';
-import { executeStatement, type BindParameter, type CachedStatement } from '../../db/cachedStatements.ts';
+import {
+  executeStatement,
+  type BindParameter,
+  type CachedStatement,
+} from '../../db/cachedStatements.ts';
 import { buildPriceIndex, type PriceIndex } from '../../domain/prices.ts';
 import { priceVersionSchema, type PriceVersion } from '../../domain/priceVersion.ts';
 import type { PriceHistory, Repricing } from '../../domain/repricing.ts';

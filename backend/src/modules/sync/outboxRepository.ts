@@ -1,8 +1,15 @@
-import { and, eq } from 'drizzle-orm';
+import { and, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, planInsert, runWrites } from '../../db/bulk.ts';
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
+import type { Queryable } from '../../db/database.ts';
 import { outboxResults } from '../../db/schema/index.ts';
 import type { OutboxResult } from './outboxSchemas.ts';
+
+/** IS TRUE keeps the lookup on the primary key. The index on `businessId` is for the cascade. */
+function isResultOf(businessId: string, clientIds: readonly string[]): SQL {
+  return sql`(${outboxResults.businessId} = ${businessId}) is true
+    and ${isAnyOf(outboxResults.clientId, clientIds)}`;
+}
 
 export async function findStoredResults(
   { transaction, businessId }: ReadContext,
@@ -12,7 +19,7 @@ export async function findStoredResults(
   const rows = await transaction
     .select({ clientId, status, syncVersion, error })
     .from(outboxResults)
-    .where(and(eq(outboxResults.businessId, businessId), isAnyOf(clientId, clientIds)));
+    .where(isResultOf(businessId, clientIds));
   return rows.map((row) => ({ ...row, error: row.error ?? undefined }));
 }
 
@@ -25,4 +32,19 @@ export function insertResults(
   const rows = results.map((result) => ({ ...result, businessId, createdAt: now }));
   const keys = ['businessId', 'clientId', 'status', 'error', 'syncVersion', 'createdAt'] as const;
   return runWrites(context, [planInsert(outboxResults, keys, rows)]);
+}
+
+/** Keeps a `held` result, whose item is still to be decided. */
+export async function deleteResults(
+  database: Queryable,
+  businessId: string,
+  clientIds: readonly string[],
+  createdBefore: Date,
+): Promise<void> {
+  const { createdAt, status } = outboxResults;
+  await database
+    .delete(outboxResults)
+    .where(
+      and(isResultOf(businessId, clientIds), lt(createdAt, createdBefore), ne(status, 'held')),
+    );
 }

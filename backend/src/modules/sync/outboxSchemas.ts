@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ENTITIES, OUTBOX_ENTITIES } from '../../domain/entities.ts';
 import { idField, nameField } from '../../domain/fields.ts';
-import { MAX_OUTBOX_BATCH_SIZE } from '../../domain/syncProtocol.ts';
+import { MAX_CONFIRMED_ID_COUNT, MAX_OUTBOX_BATCH_SIZE } from '../../domain/syncProtocol.ts';
 import { errorResponseSchema } from '../../http/errorHandler.ts';
 import { syncPageSchema, syncQuerySchema } from './pullSchemas.ts';
 
@@ -50,6 +50,13 @@ export const outboxBatchSchema = z.object({
     .optional()
     .describe("The `syncVersion` of the phone's last complete pull."),
   since: syncQuerySchema.shape.since.describe('A sync `cursor`. Requests `page` in the response.'),
+  confirmedClientIds: z
+    .array(idField)
+    .max(MAX_CONFIRMED_ID_COUNT)
+    .optional()
+    .describe(
+      'Items that the sender will never send again. Their results are deleted if over 7 days old.',
+    ),
   failsOnServerError: z
     .boolean()
     .optional()

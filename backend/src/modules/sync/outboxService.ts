@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type { Logger } from 'pino';
 import type { MemberWriteContext } from '../../db/contexts.ts';
 import { isTransientDatabaseError } from '../../db/errors.ts';
@@ -5,13 +6,15 @@ import { runMemberTransaction } from '../../db/transactions.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
 import { ensureDeliveriesGenerated, runWithUnseenMarkReview } from '../rounds/index.ts';
 import { applyGroups, applyGroupsOrThrow, groupConsecutiveDeliveries } from './groupService.ts';
-import { findStoredResults, insertResults } from './outboxRepository.ts';
+import { deleteResults, findStoredResults, insertResults } from './outboxRepository.ts';
 import type { OutboxBatch, OutboxItem, OutboxResponse, OutboxResult } from './outboxSchemas.ts';
 import { pullAfterPush } from './pullService.ts';
 import { isRecovering, recoverItems } from './recoveryService.ts';
 
 /** Longer than any upload, so that only a wrong clock exceeds it. */
 const MAX_CLOCK_ERROR_MS = 2 * 60_000;
+/** A result stays this long even if confirmed, so that a delayed duplicate request still finds it. */
+const MIN_RESULT_AGE_DAYS = 7;
 
 interface BatchOptions {
   failsOnServerError?: boolean;
@@ -118,13 +121,24 @@ async function applyBatch(
   return runBatch((context) => applyOutboxItems(context, items, request.logger, options));
 }
 
+async function deleteConfirmedResults(
+  { database, clock, member }: MemberRequestContext,
+  { confirmedClientIds = [] }: OutboxBatch,
+): Promise<void> {
+  if (confirmedClientIds.length === 0 || member.status !== 'active') return;
+  const createdBefore = dayjs(clock.getNow()).subtract(MIN_RESULT_AGE_DAYS, 'day').toDate();
+  await deleteResults(database, member.businessId, confirmedClientIds, createdBefore);
+}
+
 export async function receiveBatch(
   request: MemberRequestContext,
   batch: OutboxBatch,
 ): Promise<OutboxResponse> {
   const isCurrent = isSenderCurrent(request, batch);
+  const results = isCurrent ? await applyBatch(request, batch) : [];
+  await deleteConfirmedResults(request, batch);
   return {
-    results: isCurrent ? await applyBatch(request, batch) : [],
+    results,
     page: isCurrent && batch.since ? await pullAfterPush(request, batch.since) : undefined,
     serverTime: request.clock.getNow().toISOString(),
     restoreVersion: request.business.restoreVersion,

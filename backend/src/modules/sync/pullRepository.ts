@@ -4,7 +4,11 @@ import { selectJsonRows, selectRowColumns } from '../../db/businessRows.ts';
 import type { MemberRecord, Viewer } from '../../db/contexts.ts';
 import type { Queryable } from '../../db/database.ts';
 import { businesses } from '../../db/schema/index.ts';
-import { executeStatement, type BindParameter, type CachedStatement } from '../../db/cachedStatements.ts';
+import {
+  executeStatement,
+  type BindParameter,
+  type CachedStatement,
+} from '../../db/cachedStatements.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { getEarliestRetainedDate, SYNCED_ROW_SCHEMAS } from '../../domain/syncProtocol.ts';
