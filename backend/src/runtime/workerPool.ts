@@ -5,8 +5,6 @@ import type { WorkerCall, WorkerReply } from './workerMain.ts';
 
 const MAX_HEAP_MEGABYTES = 256;
 const IDLE_THREAD_TIMEOUT_MS = 5 * 60_000;
-/** On Linux, the main thread gets the CPU before a worker thread does. */
-const NICE_INCREMENT = 5;
 
 /** A function that the module at `moduleUrl` exports under its own name. */
 export interface WorkerTask<Args extends unknown[], Result> {
@@ -39,7 +37,6 @@ export function createWorkerPool(entryUrl = import.meta.resolve('./workerMain.js
     minThreads: 0,
     maxThreads: WORKLOAD_LIMITS.file.concurrency + WORKLOAD_LIMITS.invoice.concurrency,
     idleTimeout: IDLE_THREAD_TIMEOUT_MS,
-    niceIncrement: NICE_INCREMENT,
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES, maxYoungGenerationSizeMb: 16 },
     // The default blocks an idle thread's event loop, so its database socket would not close.
     atomics: 'disabled',
