@@ -43,6 +43,14 @@ export function defineMonthlyPeriods(businessId: string | SQL, lastDate?: SQL): 
     select * from (${periods}) as periods where ${hasMonthlyRates(businessId)})`;
 }
 
+/** The quantity that a monthly rate covers of a row of `deliveries`: one row or none. */
+const COVERED_QUANTITY = sql`
+  select quantity from monthly_periods
+  where subscription_id = deliveries.subscription_id and deliveries.date between from_date and to_date`;
+const EXCESS_QUANTITY = sql`delivered_qty - coalesce((${COVERED_QUANTITY}), 0)`;
+const hasExcessQuantity = sql`not exists (${COVERED_QUANTITY} and quantity >= delivered_qty)`;
+const hasMonthlyPeriods = sql`exists (select from monthly_periods)`;
+
 /**
  * One row per product, daily price and GST rate, without what monthly rates cover. Deliveries are
  * first summed between the dates on which any GST rate changed, so a rate is not looked up for each
@@ -54,28 +62,22 @@ export function buildLineAmounts(businessId: string | SQL, fromDate = '-infinity
     select distinct "beforeDate"
     from products, jsonb_to_recordset(earlier_gst_rates) as rate ("beforeDate" date)
     where business_id = ${businessId} and "beforeDate" > ${fromDate} order by 1)`;
-  // Subtracting the covered quantities leaves the first branch an index-only scan.
+  const sumDeliveries = (qty: SQL, condition: SQL): SQL => sql`
+    select product_id, unit_price_paise, min(date) as first_date, sum(${qty}) as qty
+    from deliveries
+    where ${isBillable(sql`period_start_date`, sql`period_end_date`)} and ${condition}
+    group by unit_price_paise, product_id, width_bucket(date, ${rateChangeDates})`;
+  // One branch runs for a customer. The first reads no `subscription_id`, so it is an index-only scan.
   return sql`
     select product_id, unit_price_paise, min(first_date) as first_date, sum(qty) as qty,
       case when cardinality(${rateChangeDates}) > 0
         then ${buildGstRatePercent(sql`period.product_id`, sql`period.first_date`)} end as dated_rate,
       round(sum(qty) * unit_price_paise)::bigint as amount_paise
     from (
-      select product_id, unit_price_paise, min(date) as first_date, sum(delivered_qty) as qty
-      from deliveries
-      where ${isBillable(sql`period_start_date`, sql`period_end_date`)}
-      group by unit_price_paise, product_id, width_bucket(date, ${rateChangeDates})
+      ${sumDeliveries(sql`delivered_qty`, sql`not ${hasMonthlyPeriods}`)}
       union all
-      select covered.*
-      from monthly_periods as rated, lateral (
-        select product_id, unit_price_paise, min(date), -sum(least(delivered_qty, rated.quantity))
-        from deliveries
-        where ${isBillable(sql`rated.from_date`, sql`rated.to_date`)}
-          and subscription_id = rated.subscription_id
-        group by unit_price_paise, product_id) as covered
-      where rated.from_date >= period_start_date) as period
-    group by unit_price_paise, product_id, dated_rate
-    having sum(qty) > 0`;
+      ${sumDeliveries(EXCESS_QUANTITY, sql`${hasMonthlyPeriods} and ${hasExcessQuantity}`)}) as period
+    group by unit_price_paise, product_id, dated_rate`;
 }
 
 /**
@@ -115,9 +117,8 @@ function buildCustomerLines(businessId: string, month: string, lastMonthlyDate?:
     ${defineMonthlyPeriods(businessId, lastMonthlyDate)}
     select sum(line.amount_paise) as amount_paise,
       json_agg(
-        case when monthly is null then to_json(printed)
-          else (to_jsonb(printed) || jsonb_build_object('monthly', monthly))::json end
-        order by printed.name, line.product_id, monthly is null, line.first_date, line.unit_price_paise)
+        case when line.monthly is null then to_json(printed) else to_json(printed_monthly) end
+        order by printed.name, line.product_id, line.monthly is null, line.first_date, line.unit_price_paise)
         as lines
     from (
       select *, null as monthly from (${buildLineAmounts(businessId, getMonthStartDate(month))}) as daily
@@ -128,6 +129,7 @@ function buildCustomerLines(businessId: string, month: string, lastMonthlyDate?:
         coalesce(line.dated_rate, gst_rate_percent) as "gstRatePercent", line.qty,
         line.unit_price_paise as "pricePaise", line.amount_paise as "amountPaise"
       from products where id = line.product_id limit 1) as printed
+    cross join lateral (select printed.*, line.monthly) as printed_monthly
     having count(*) > 0`;
 }
 
@@ -183,5 +185,6 @@ export function buildInvoiceCalculation(
       billed.amount_paise + ${deliveryChargePaise} as subtotal_paise,
       balance_paise as previous_due_paise, deposit_paise, bottle_count, can_count, crate_count
     from (${selectedCustomers}) as customers
-    cross join lateral (${buildCustomerLines(businessId, month, lastMonthlyDate)}) as billed`;
+    cross join lateral (${buildCustomerLines(businessId, month, lastMonthlyDate)}) as billed
+    where period_start_date <= period_end_date`;
 }

@@ -4,7 +4,7 @@ import type { ReadContext } from '../../../db/contexts.ts';
 import { members, payments } from '../../../db/schema/index.ts';
 import type { HeldCounts } from '../../../domain/returnableTxn.ts';
 import { buildSettledCharges, isEntryInForce } from '../../ledger/index.ts';
-import { isDateInMonth } from './salesRepository.ts';
+import { isDateInMonth } from './expressions.ts';
 import type { MonthReport } from './schemas.ts';
 
 export type BalanceTotals = HeldCounts & {

@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from '../../../domain/collections.ts';
-import type { DeliveredGoods } from './profitRepository.ts';
+import type { DeliveredGoods } from './profitQuery.ts';
 import type { Profit } from './profitSchemas.ts';
 import type { MonthReport } from './schemas.ts';
 

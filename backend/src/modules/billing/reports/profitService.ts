@@ -13,16 +13,9 @@ import {
 } from '../../../domain/dates.ts';
 import { sumExpensesByCategory } from '../../rounds/index.ts';
 import { calculateMargins } from './margins.ts';
-import {
-  getFirstActivityDate,
-  sumAdjustments,
-  sumDeliveredGoods,
-  sumDeliveryChargeTax,
-  sumLostGoods,
-} from './profitRepository.ts';
+import { getFirstActivityDate, sumAdjustments, sumLostGoods } from './profitRepository.ts';
 import type { Profit, ProfitTrend } from './profitSchemas.ts';
-import { sumSales } from './salesRepository.ts';
-import type { MonthReport } from './schemas.ts';
+import { sumSales, type MonthSales } from './salesRepository.ts';
 
 const TREND_MONTH_COUNT = 12;
 
@@ -30,20 +23,19 @@ const TREND_MONTH_COUNT = 12;
 export async function calculateProfit(
   context: ReadContext,
   month: string,
-  sales: Pick<MonthReport['sales'], 'byProduct' | 'byRoute' | 'deliveryChargePaise'>,
+  { totals, deliveredGoods, deliveryChargeTaxPaise }: MonthSales,
 ): Promise<Profit> {
   const excludesTax = getOnlyRow(await listSyncedRows(context, 'businesses')).gstin !== null;
-  const margins = calculateMargins(sales, await sumDeliveredGoods(context, month));
+  const margins = calculateMargins(totals, deliveredGoods);
   const range = { fromDate: getMonthStartDate(month), toDate: getMonthEndDate(month) };
   const lostGoods = await sumLostGoods(context, range);
   const { chargedPaise, waivedPaise } = await sumAdjustments(context, month);
-  const chargeTaxPaise =
-    excludesTax && sales.deliveryChargePaise > 0 ? await sumDeliveryChargeTax(context, month) : 0;
+  const chargeTaxPaise = excludesTax ? deliveryChargeTaxPaise : 0;
   const expensesByCategory = await sumExpensesByCategory(context, range);
 
   const income = {
     salesPaise: sumBy(margins.byProduct, (row) => row.salesPaise),
-    chargesPaise: sales.deliveryChargePaise - chargeTaxPaise + chargedPaise,
+    chargesPaise: totals.deliveryChargePaise - chargeTaxPaise + chargedPaise,
   };
   const deductions = {
     costPaise: sumBy(margins.byProduct, (row) => row.costPaise),

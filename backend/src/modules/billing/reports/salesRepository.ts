@@ -3,16 +3,19 @@ import { getOnlyRow } from '../../../db/businessRows.ts';
 import type { ReadContext } from '../../../db/contexts.ts';
 import { getEarlierDate, getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
 import { selectRouteIdOn } from '../../customers/index.ts';
-import { buildInvoiceCalculation } from '../invoices/calculationQuery.ts';
-import { buildMonthlyDays } from '../invoices/monthlyLineQuery.ts';
+import { buildMonthBills, buildMonthlyDays } from '../invoices/monthlyLineQuery.ts';
+import { isDateInMonth } from './expressions.ts';
+import { buildDeliveredGoods, DELIVERY_CHARGE_TAX, type DeliveredGoods } from './profitQuery.ts';
 import type { MonthReport } from './schemas.ts';
 
-type Sales = MonthReport['sales'];
-type SalesTotals = Omit<Sales, 'byDay'>;
-
-export function isDateInMonth(dateColumn: SQL, month: string): SQL {
-  return sql`${dateColumn} between ${getMonthStartDate(month)} and ${getMonthEndDate(month)}`;
-}
+export type MonthSales = {
+  totals: Omit<MonthReport['sales'], 'byDay'>;
+  /** May hold fractions of a paisa. Empty without the option `includesDays`. */
+  unroundedByDay: MonthReport['sales']['byDay'];
+  deliveredGoods: DeliveredGoods[];
+  /** The tax within `totals.deliveryChargePaise`, if the business has a GSTIN. */
+  deliveryChargeTaxPaise: number;
+};
 
 function buildCorrections({ businessId }: ReadContext, month: string): SQL {
   return sql`
@@ -28,41 +31,63 @@ function buildCorrections({ businessId }: ReadContext, month: string): SQL {
  * These rows move the amounts of the days before a move from that route to the one of their date.
  */
 function buildRouteTransfers(context: ReadContext, month: string, lastRouteId: SQL): SQL {
-  const firstDate = getMonthStartDate(month);
+  const movedCustomers = sql`
+    select id from customers
+    where business_id = ${context.businessId}
+      and former_routes -> -1 ->> 'toDate' >= ${getMonthStartDate(month)}`;
+  // `is true` keeps this a hashed subquery, so `monthly_days` is scanned once, not once per customer.
+  const hasMoved = sql`(customer_id in (${movedCustomers})) is true`;
   return sql`
     select transfer.route_id, round(sum(transfer.sign * dated.amount_paise))::bigint as amount_paise
-    from customers,
-      lateral (
-        select date, product_id, unit_price_paise, delivered_qty * unit_price_paise as amount_paise
-        from deliveries
-        where customer_id = customers.id and delivered_qty > 0 and ${isDateInMonth(sql`date`, month)}
-        union all
-        select date, product_id, null, amount_paise from corrections where customer_id = customers.id
-        union all
-        select date, product_id, null, difference_paise from monthly_days where customer_id = customers.id
-      ) as dated,
-      lateral (values (${selectRouteIdOn(sql`dated.date`)}, 1), (${lastRouteId}, -1)) as transfer (route_id, sign)
-    where customers.business_id = ${context.businessId}
-      and customers.former_routes -> -1 ->> 'toDate' >= ${firstDate}
+    from (
+      select customer_id, date, product_id, unit_price_paise, delivered_qty * unit_price_paise as amount_paise
+      from deliveries
+      where customer_id = any(array(${movedCustomers}))
+        and delivered_qty > 0 and ${isDateInMonth(sql`date`, month)}
+      union all
+      select customer_id, date, product_id, null, amount_paise from corrections where ${hasMoved}
+      union all
+      select customer_id, date, product_id, null, difference_paise from monthly_days where ${hasMoved}
+    ) as dated
+    join customers on customers.id = dated.customer_id
+    cross join lateral (values (${selectRouteIdOn(sql`dated.date`)}, 1), (${lastRouteId}, -1))
+      as transfer (route_id, sign)
     group by customers.id, dated.product_id, dated.unit_price_paise, transfer.route_id`;
 }
 
-/** Adds up invoice lines, stored or as Finalize would write them, so it rounds as the ledger does. */
-export async function sumSales(context: ReadContext, month: string): Promise<SalesTotals> {
+function buildUnroundedSalesByDay({ businessId }: ReadContext, month: string): SQL {
+  return sql`
+    select date, sum(amount_paise) as "amountPaise"
+    from (
+      select date, delivered_qty * unit_price_paise as amount_paise
+      from deliveries
+      where business_id = ${businessId} and delivered_qty > 0 and ${isDateInMonth(sql`date`, month)}
+      union all
+      select date, amount_paise from corrections
+      union all
+      select date, difference_paise from monthly_days
+    ) as dated
+    group by date`;
+}
+
+/**
+ * Adds up invoice lines, stored or as Finalize would write them, so it rounds as the ledger does.
+ * Every sum that reads `bills` is in this one statement, which calculates the invoices once.
+ */
+export async function sumSales(
+  context: ReadContext,
+  month: string,
+  { includesDays = false } = {},
+): Promise<MonthSales> {
   const periodEndDate = sql`${getEarlierDate(getMonthEndDate(month), context.today)}::date`;
   const lastRouteId = selectRouteIdOn(periodEndDate);
-  const { rows } = await context.transaction.execute<SalesTotals>(sql`
+  const { rows } = await context.transaction.execute<MonthSales>(sql`
     with bills as (
-      select true as is_final, customer_id, lines, delivery_charge_paise, subtotal_paise
-      from invoices
-      where business_id = ${context.businessId} and month = ${month} and status = 'final'
-      union all
-      select false, customer_id, lines, delivery_charge_paise, subtotal_paise
-      from (${buildInvoiceCalculation(context, { month }, { periodEndDate })}) as unbilled
+      ${buildMonthBills(context, month)}
     ), corrections as (
       ${buildCorrections(context, month)}
     ), monthly_days as (
-      ${buildMonthlyDays(context, month)}
+      ${buildMonthlyDays(sql`bills`)}
     ), sales as (
       select customer_id, "productId" as product_id, case when monthly is null then qty else 0 end as qty,
         "amountPaise" as amount_paise
@@ -87,35 +112,24 @@ export async function sumSales(context: ReadContext, month: string): Promise<Sal
       ) as routed
       left join routes on routes.id = routed.route_id
       group by routes.id having sum(amount_paise) <> 0
+    ), totals as (
+      select coalesce(sum(delivery_charge_paise), 0) as "deliveryChargePaise",
+        coalesce(sum(subtotal_paise) filter (where is_final), 0) as "billedPaise",
+        coalesce(sum(subtotal_paise) filter (where not is_final), 0) as "unbilledPaise",
+        (select coalesce(sum(amount_paise), 0) from corrections) as "correctionPaise",
+        (select coalesce(sum(amount_paise), 0) from sales) as "totalPaise",
+        array(select to_json(by_product) from by_product order by "amountPaise" desc, name) as "byProduct",
+        array(select to_json(by_route) from by_route order by "amountPaise" desc, name) as "byRoute"
+      from bills
+    ), by_day as (
+      ${buildUnroundedSalesByDay(context, month)}
+    ), goods as (
+      ${buildDeliveredGoods(context.businessId, month)}
     )
-    select coalesce(sum(delivery_charge_paise), 0) as "deliveryChargePaise",
-      coalesce(sum(subtotal_paise) filter (where is_final), 0) as "billedPaise",
-      coalesce(sum(subtotal_paise) filter (where not is_final), 0) as "unbilledPaise",
-      (select coalesce(sum(amount_paise), 0) from corrections) as "correctionPaise",
-      (select coalesce(sum(amount_paise), 0) from sales) as "totalPaise",
-      array(select to_json(by_product) from by_product order by "amountPaise" desc, name) as "byProduct",
-      array(select to_json(by_route) from by_route order by "amountPaise" desc, name) as "byRoute"
-    from bills`);
+    select to_json(totals) as totals,
+      array(select to_json(by_day) from by_day where ${includesDays} order by date) as "unroundedByDay",
+      array(select to_json(goods) from goods order by "productId", "routeId") as "deliveredGoods",
+      (${DELIVERY_CHARGE_TAX}) as "deliveryChargeTaxPaise"
+    from totals`);
   return getOnlyRow(rows);
-}
-
-/** The amounts are not rounded, so they may hold fractions of a paisa. */
-export async function sumUnroundedSalesByDate(
-  context: ReadContext,
-  month: string,
-): Promise<Map<string, number>> {
-  const { rows } = await context.transaction.execute<Sales['byDay'][number]>(sql`
-    select date, sum(amount_paise) as "amountPaise"
-    from (
-      select date, delivered_qty * unit_price_paise as amount_paise
-      from deliveries
-      where business_id = ${context.businessId} and delivered_qty > 0
-        and ${isDateInMonth(sql`date`, month)}
-      union all
-      select date, amount_paise from (${buildCorrections(context, month)}) as corrections
-      union all
-      select date, difference_paise from (${buildMonthlyDays(context, month)}) as monthly_days
-    ) as sales
-    group by date`);
-  return new Map(rows.map((row) => [row.date, row.amountPaise]));
 }

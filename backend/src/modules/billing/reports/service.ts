@@ -20,7 +20,7 @@ import {
   type BalanceTotals,
 } from './balancesRepository.ts';
 import { calculateProfit } from './profitService.ts';
-import { sumSales, sumUnroundedSalesByDate } from './salesRepository.ts';
+import { sumSales, type MonthSales } from './salesRepository.ts';
 import type { MonthReport } from './schemas.ts';
 
 const AGE_RANGES = [
@@ -32,27 +32,21 @@ const AGE_RANGES = [
 
 /**
  * Invoices round per line, not per day. Scaling the running total spreads those few paise over the
- * days, so that they add up to `totalPaise`.
+ * days, so that they add up to `totals.totalPaise`.
  */
 function roundDailySales(
   month: string,
-  unroundedByDate: ReadonlyMap<string, number>,
-  totalPaise: number,
+  { totals, unroundedByDay }: MonthSales,
 ): MonthReport['sales']['byDay'] {
-  const unroundedTotalPaise = sumBy([...unroundedByDate.values()], (amountPaise) => amountPaise);
-  const scale = unroundedTotalPaise === 0 ? 1 : totalPaise / unroundedTotalPaise;
+  const unroundedByDate = new Map(unroundedByDay.map((day) => [day.date, day.amountPaise]));
+  const unroundedTotalPaise = sumBy(unroundedByDay, (day) => day.amountPaise);
+  const scale = unroundedTotalPaise === 0 ? 1 : totals.totalPaise / unroundedTotalPaise;
   let runningPaise = 0;
   return listDates(getMonthStartDate(month), getMonthEndDate(month)).map((date) => {
     const previousPaise = Math.round(runningPaise);
     runningPaise += (unroundedByDate.get(date) ?? 0) * scale;
     return { date, amountPaise: Math.round(runningPaise) - previousPaise };
   });
-}
-
-async function loadSales(context: ReadContext, month: string): Promise<MonthReport['sales']> {
-  const totals = await sumSales(context, month);
-  const unroundedByDate = await sumUnroundedSalesByDate(context, month);
-  return { ...totals, byDay: roundDailySales(month, unroundedByDate, totals.totalPaise) };
 }
 
 async function loadCollections(
@@ -115,11 +109,11 @@ export async function getMonthReport(
   for (const flag of REPORT_PERMISSIONS) requirePermission(context.member, flag);
   const asOfDate = getEarlierDate(getMonthEndDate(month), context.today);
   const totals = await sumBalances(context, asOfDate);
-  const sales = await loadSales(context, month);
+  const sales = await sumSales(context, month, { includesDays: true });
   const canViewProfit = hasPermission(context.member, 'manage_accounts');
   return {
     month,
-    sales,
+    sales: { ...sales.totals, byDay: roundDailySales(month, sales) },
     profit: canViewProfit ? await calculateProfit(context, month, sales) : null,
     collections: await loadCollections(context, month),
     ledger: await loadLedgerMovement(context, month, totals),

@@ -1,0 +1,19 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
+import { buildCostPaise } from '../../catalogue/index.ts';
+import { buildGstRatePercent } from '../invoices/calculationQuery.ts';
+
+export function isDateInMonth(dateColumn: SQL, month: string): SQL {
+  return sql`${dateColumn} between ${getMonthStartDate(month)} and ${getMonthEndDate(month)}`;
+}
+
+/** Joins `cost.cost_paise` and `tax.divisor` to rows named `daily`, with `product_id` and `date`. */
+export function joinCostAndTax(businessId: string): SQL {
+  const [productId, date] = [sql`daily.product_id`, sql`daily.date`];
+  return sql`
+    left join lateral ${buildCostPaise(productId, date)} as cost on true
+    cross join lateral (
+      select case when gstin is null then 1 else 1 + ${buildGstRatePercent(productId, date)} / 100 end
+        as divisor
+      from businesses where id = ${businessId} limit 1) as tax`;
+}
