@@ -12,6 +12,7 @@ import {
   generateDraft,
   voidBill,
 } from './model/bills';
+import { countBottles } from './model/bottles';
 import { getDate, getMonth } from './model/calendar';
 import { adjustLine, recordCorrections } from './model/corrections';
 import { markPendingLines, overruleMarks } from './model/markEdits';
@@ -59,6 +60,11 @@ function applyIntent(model: Model, intent: Intent): void {
   updateLines(model);
 }
 
+/** The server saves consecutive marks together, and only then counts assumed empties. */
+function endsBatch(changes: readonly { entity: string }[], index: number): boolean {
+  return changes[index]?.entity !== 'delivery' || changes[index + 1]?.entity !== 'delivery';
+}
+
 /** Does nothing for an item that was applied before. */
 function applyItemIntent({ model, intents, recordEvent }: Simulation, clientId: string): void {
   const intent = intents.get(clientId);
@@ -70,7 +76,8 @@ function applyItemIntent({ model, intents, recordEvent }: Simulation, clientId: 
 
 function applyAcceptedItems(simulation: Simulation, items: readonly StoredReviewItem[]): void {
   const { model, acceptedDisputeIds } = simulation;
-  for (const { id, clientId, deliveryId, memberId, reason, change } of items) {
+  const changes = items.map((item) => item.change);
+  for (const [index, { id, clientId, deliveryId, memberId, reason, change }] of items.entries()) {
     if (deliveryId && change.entity === 'delivery') {
       acceptedDisputeIds.add(id);
       simulation.recordEvent(`dispute accepted ${reason}`, JSON.stringify(change.payload));
@@ -82,6 +89,7 @@ function applyAcceptedItems(simulation: Simulation, items: readonly StoredReview
     } else if (clientId) {
       applyItemIntent(simulation, clientId);
     }
+    if (endsBatch(changes, index)) countBottles(model);
   }
 }
 
@@ -107,6 +115,8 @@ async function applyAcceptedReviews({ simulation, model }: Exchange): Promise<vo
 async function applyOutboxResults(exchange: Exchange): Promise<void> {
   const { simulation, model, memberId, request, response } = exchange;
   const results: OutboxResult[] = response.results;
+  for (const clientId of request.confirmedClientIds ?? [])
+    simulation.confirmedClientIds.add(clientId);
   results.forEach(({ clientId, status, error, syncVersion }, index) => {
     const { entity, payload } = request.items[index];
     simulation.recordEvent(`result ${error?.code ?? status}`, clientId);
@@ -121,6 +131,7 @@ async function applyOutboxResults(exchange: Exchange): Promise<void> {
     if (status === 'applied' || isKept) applyItemIntent(simulation, clientId);
     else if (error && !error.details?.isSentForReview)
       checkRefusal(simulation, entity, error.code, payload);
+    if (endsBatch(request.items, index)) countBottles(model);
   });
   if (results.length > 0) await applyAcceptedReviews(exchange);
 }
@@ -209,6 +220,7 @@ export async function observeResponse(
     response: JSON.parse(data),
   });
   updateLines(model);
+  countBottles(model);
 }
 
 /** After a missed midnight, call this once the first request has had the chance to catch up. */
@@ -217,6 +229,7 @@ export async function runMidnightJob(simulation: Simulation): Promise<void> {
   if (!simulation.isMidnightJobDue) return;
   simulation.isMidnightJobDue = false;
   applyIntent(model, () => (model.now = now));
+  countBottles(model);
   await backend.freezeClock(now);
   await backend.server.runJob('midnight');
 }

@@ -97,7 +97,8 @@ async function checkWrites(
 
   function findProblem(item: OutboxItem): string | null {
     const outcome = outcomes.find(({ clientId }) => clientId === item.clientId);
-    if (!outcome) return 'never reached the server';
+    if (!outcome)
+      return simulation.confirmedClientIds.has(item.clientId) ? null : 'never reached the server';
     const { status, errorCode } = outcome;
     simulation.recordEvent(
       `outcome ${status} ${errorCode ?? ''}`.trim(),

@@ -56,6 +56,7 @@ export async function runSeed(
     model: createModel(START_TIME),
     intents: new Map(),
     markTimes: new Map(),
+    confirmedClientIds: new Set(),
     acceptedDisputeIds: new Set(),
     voidedInvoiceIds: new Set(),
     businessId: '',

@@ -36,6 +36,8 @@ export interface Simulation {
   intents: Map<string, Intent>;
   /** The true time of each mark, by its id. The model names a mark by its time. */
   markTimes: Map<string, number>;
+  /** The items that a phone no longer retains, whose results the server has deleted. */
+  confirmedClientIds: Set<string>;
   acceptedDisputeIds: Set<string>;
   voidedInvoiceIds: Set<string>;
   businessId: string;

@@ -4,6 +4,7 @@ import {
   getLineAmountPaise,
   predictAccount,
 } from './accounts';
+import { countBottles } from './bottles';
 import {
   addDays,
   findValueOn,
@@ -175,6 +176,7 @@ export function closeAccount(
       subscription.closedDate = today;
   }
   updateLines(model);
+  countBottles(model);
 
   const months = listMonths(model, customerId);
   const { balancePaise, depositPaise, bottleCount } = predictAccount(model, customerId);

@@ -1,4 +1,3 @@
-import { countBottles } from './bottles';
 import { addDays, getDate, listDates } from './calendar';
 import { ASSUMED_MARK_TIME, findWinningMark, getOutcome, hasUnseenMarkRest } from './marks';
 import { getCoveredQuantity } from './monthlyRates';
@@ -108,7 +107,6 @@ export function updateLines(model: Model): void {
     }
   }
   for (const line of model.lines.values()) updateLine(model, line);
-  countBottles(model);
 }
 
 export function removeCustomer(model: Model, customerId: string): void {
