@@ -66,10 +66,12 @@ function endsBatch(changes: readonly { entity: string }[], index: number): boole
 }
 
 /** Does nothing for an item that was applied before. */
-function applyItemIntent({ model, intents, recordEvent }: Simulation, clientId: string): void {
+function applyItemIntent(simulation: Simulation, clientId: string): void {
+  const { model, intents, appliedIntents, recordEvent } = simulation;
   const intent = intents.get(clientId);
   if (!intent) return;
   intents.delete(clientId);
+  appliedIntents.set(clientId, intent);
   recordEvent('intent applied', clientId);
   applyIntent(model, intent);
 }
@@ -112,6 +114,27 @@ async function applyAcceptedReviews({ simulation, model }: Exchange): Promise<vo
   );
 }
 
+/** A line keeps a mark that does not count. */
+function isStored(entity: string, status?: string, errorCode?: string | null): boolean {
+  const isKeptMark =
+    entity === 'delivery' && (status === 'superseded' || errorCode === 'DELIVERY_STOPPED');
+  return status === 'applied' || isKeptMark;
+}
+
+async function applyReleasedItems({ simulation, model }: Exchange): Promise<void> {
+  const { backend, businessId, heldItems, intents } = simulation;
+  const items = heldItems.filter(({ clientId }) => intents.has(clientId));
+  if (items.length === 0) return;
+  const outcomes = await backend.auditor.listOutcomes(businessId);
+  items.sort((first, second) => first.replayVersion - second.replayVersion);
+  for (const { clientId, entity } of items) {
+    const outcome = outcomes.find((other) => other.clientId === clientId);
+    if (isStored(entity, outcome?.status, outcome?.errorCode))
+      applyItemIntent(simulation, clientId);
+    countBottles(model);
+  }
+}
+
 async function applyOutboxResults(exchange: Exchange): Promise<void> {
   const { simulation, model, memberId, request, response } = exchange;
   const results: OutboxResult[] = response.results;
@@ -125,14 +148,13 @@ async function applyOutboxResults(exchange: Exchange): Promise<void> {
       version: syncVersion,
       seenVersion: request.pulledVersion ?? Infinity,
     };
-    // A line keeps a mark that does not count.
-    const isKept =
-      entity === 'delivery' && (status === 'superseded' || error?.code === 'DELIVERY_STOPPED');
-    if (status === 'applied' || isKept) applyItemIntent(simulation, clientId);
+    if (status === 'held') simulation.heldItems.push(request.items[index]);
+    if (isStored(entity, status, error?.code)) applyItemIntent(simulation, clientId);
     else if (error && !error.details?.isSentForReview)
       checkRefusal(simulation, entity, error.code, payload);
     if (endsBatch(request.items, index)) countBottles(model);
   });
+  await applyReleasedItems(exchange);
   if (results.length > 0) await applyAcceptedReviews(exchange);
 }
 
@@ -142,6 +164,7 @@ function listCustomerIds({ model, request }: Exchange): string[] {
 
 const OBSERVERS: Record<string, (exchange: Exchange) => unknown> = {
   '/outbox': applyOutboxResults,
+  '/restore/confirm-team': applyReleasedItems,
   '/reviews/{id}/accept': applyAcceptedReviews,
   '/reviews/accept': applyAcceptedReviews,
   '/deliveries/mark-rest'(exchange) {
@@ -217,7 +240,7 @@ export async function observeResponse(
     memberId,
     id,
     request: JSON.parse(config.data ?? '{}'),
-    response: JSON.parse(data),
+    response: JSON.parse(data || '{}'),
   });
   updateLines(model);
   countBottles(model);

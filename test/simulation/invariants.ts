@@ -110,7 +110,11 @@ async function checkWrites(
     const isStored = entryId !== null && entryIds.includes(entryId);
     const issue = issues.find(({ clientId }) => clientId === item.clientId);
     const isOpenRejection = status === 'rejected' && !phone.resolvedClientIds.has(item.clientId);
-    if (isOpenRejection && !issue) return 'is rejected but not listed';
+    // A phone is not told what becomes of a held item, so it only has to reach the books.
+    const isRecovered =
+      simulation.heldItems.some(({ clientId }) => clientId === item.clientId) &&
+      !simulation.intents.has(item.clientId);
+    if (isOpenRejection && !issue && !isRecovered) return 'is rejected but not listed';
     // A restore sends a reviewed item again, which lists it again.
     const isListedAgain = simulation.wasRestored && issue?.lastError?.details?.isSentForReview;
     if (issue && !isOpenRejection && !isListedAgain) return `is listed but ${status}`;

@@ -29,19 +29,23 @@ async function replayItems(simulation: Simulation, phone: Phone): Promise<void> 
 }
 
 /**
- * Backs the database up, works a round, and restores the backup. The model is not told, because the
- * phones must put everything back.
+ * Backs the database up, works a round, and restores the backup. The phones must put every item
+ * back. The model follows their new order, which can change the empties of an assumed day.
  */
 export function runRestore(simulation: Simulation): Promise<void> {
-  const { backend, phones, random } = simulation;
+  const { backend, phones, random, model, intents, appliedIntents } = simulation;
   return runWithoutFaults(simulation, async () => {
     await drainQueues(simulation);
     await backend.backUpDatabase();
+    const modelBackup = structuredClone(model);
+    appliedIntents.clear();
     for (let index = 0; index < LOST_ACTION_COUNT; index += 1)
       await runStep(simulation, performLostAction, random.pickItem(phones));
     for (const phone of phones) await syncPhone(phone);
 
     await backend.restoreDatabase();
+    Object.assign(model, modelBackup, { now: simulation.now });
+    for (const [clientId, intent] of appliedIntents) intents.set(clientId, intent);
     simulation.wasRestored = true;
     simulation.recordEvent('database restored');
     const firstPhones = random.pickSubset(phones).reverse();
@@ -49,5 +53,8 @@ export function runRestore(simulation: Simulation): Promise<void> {
     await getOwnerPhone(simulation).runtime.api.post('/restore/confirm-team');
     await drainQueues(simulation);
     await acceptAllReviews(simulation);
+    for (const clientId of appliedIntents.keys()) {
+      if (intents.has(clientId)) simulation.violations.push(`the restore lost item ${clientId}`);
+    }
   });
 }

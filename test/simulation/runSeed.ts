@@ -55,6 +55,8 @@ export async function runSeed(
     wasRestored: false,
     model: createModel(START_TIME),
     intents: new Map(),
+    appliedIntents: new Map(),
+    heldItems: [],
     markTimes: new Map(),
     confirmedClientIds: new Set(),
     acceptedDisputeIds: new Set(),

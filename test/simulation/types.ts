@@ -34,6 +34,10 @@ export interface Simulation {
   model: Model;
   /** The intent of each outbox item that is not in the books yet, by `clientId`. */
   intents: Map<string, Intent>;
+  /** The intents that were applied since the last backup, by `clientId`. */
+  appliedIntents: Map<string, Intent>;
+  /** The replayed items that the server held back, and may apply without another request. */
+  heldItems: { clientId: string; entity: string; replayVersion: number }[];
   /** The true time of each mark, by its id. The model names a mark by its time. */
   markTimes: Map<string, number>;
   /** The items that a phone no longer retains, whose results the server has deleted. */
