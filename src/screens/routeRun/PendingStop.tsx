@@ -130,7 +130,7 @@ export function PendingStop({ stop, access, actions }: StopViewProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: theme.spacing.sm, paddingTop: theme.spacing.xs, borderWidth: 2 },
+  card: { gap: 0, padding: theme.spacing.sm, paddingVertical: theme.spacing.xs, borderWidth: 2 },
   headingButtons: { gap: 0, alignSelf: 'flex-start', marginRight: -theme.spacing.sm },
   buttons: { paddingTop: theme.spacing.xs },
   deliveredButton: { flexGrow: 4 },
