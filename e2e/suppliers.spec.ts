@@ -69,6 +69,29 @@ test('receives an order of eight products in two taps, offline', async ({ app, o
     .toMatchObject(Array(8).fill({ stockBalance: 24 }));
 });
 
+test("does not add tomorrow's goods again after they were entered by hand", async ({
+  app,
+  owner,
+}) => {
+  const supplierId = await createSupplier(owner);
+  const lines = [{ productId: (await createProduct(owner, { supplierId })).id, qty: 120 }];
+  await applyPayloads(owner, 'supplierOrder', [{ supplierId, date: addDays(TODAY, 1), lines }]);
+  await applyPayloads(owner, 'purchase', [
+    { id: randomUUID(), supplierId, type: 'receipt', date: TODAY, lines },
+  ]);
+  await app.open(owner);
+  await app.openTab('Stock');
+
+  await app.pressButton('Received as ordered');
+  await app.pressButton('Same goods, do not add again');
+
+  await expect.poll(() => listServerRows(owner, 'purchases')).toHaveLength(2);
+  expect(await listServerRows(owner, 'products')).toMatchObject([{ stockBalance: 120 }]);
+  await app.pressButton('Suppliers');
+  await app.pressButton(/Katraj Dairy/);
+  await expect(app.getText('Order closed')).toBeVisible();
+});
+
 test("shows a month's profit, and what the supplier is owed after a payment", async ({
   app,
   owner,

@@ -70,8 +70,17 @@ export async function recordPurchase(
   await enqueueWrite(context, 'purchase', { ...input, id });
 }
 
+interface OrderReceipt {
+  orderId: string;
+  /** Products that another receipt has already put into stock. Their lines are closed with 0. */
+  recordedProductIds?: readonly string[];
+}
+
 /** Receives the lines that are still outstanding, so a second call does nothing. */
-export async function receiveAsOrdered(context: ServiceContext, orderId: string): Promise<void> {
+export async function receiveAsOrdered(
+  context: ServiceContext,
+  { orderId, recordedProductIds = [] }: OrderReceipt,
+): Promise<void> {
   const order = await getRow(context.transaction, 'supplierOrders', orderId);
   const lines = listOutstandingLines(await listPurchases(context.transaction), order);
   if (lines.length === 0) return;
@@ -81,7 +90,9 @@ export async function receiveAsOrdered(context: ServiceContext, orderId: string)
     type: 'receipt',
     date: getEarlierDate(orderDate, context.today),
     orderDate,
-    lines,
+    lines: lines.map((line) =>
+      recordedProductIds.includes(line.productId) ? { ...line, qty: 0 } : line,
+    ),
   });
 }
 

@@ -27,6 +27,13 @@ export const suppliers = {
   receiveOther: 'Came more or less',
   received: 'Goods recorded',
   alreadyReceived: 'Already recorded for this day. Enter only what came on top.',
+  emptyReceipt: 'Order closed',
+  duplicate: {
+    title: 'Are these the same goods?',
+    message: 'You already entered these by hand:',
+    same: 'Same goods, do not add again',
+    different: 'No, the order came as well',
+  },
   entryTypes: {
     receipt: 'Goods received',
     return: 'Goods returned',

@@ -29,6 +29,13 @@ export const suppliers: typeof source = {
   receiveOther: 'कम या ज़्यादा आया',
   received: 'माल दर्ज हो गया',
   alreadyReceived: 'इस दिन का इतना माल दर्ज है। इसके अलावा आया माल ही लिखें।',
+  emptyReceipt: 'ऑर्डर बंद किया',
+  duplicate: {
+    title: 'क्या यह वही माल है?',
+    message: 'यह माल आप पहले ही लिख चुके हैं:',
+    same: 'वही माल है, दोबारा न जोड़ें',
+    different: 'नहीं, ऑर्डर अलग से आया',
+  },
   entryTypes: {
     receipt: 'माल आया',
     return: 'माल वापस किया',

@@ -29,6 +29,13 @@ export const suppliers: typeof source = {
   receiveOther: 'कमी-जास्त आला',
   received: 'मालाची नोंद झाली',
   alreadyReceived: 'या दिवसाचा इतका माल नोंदलेला आहे. याशिवाय आलेलाच माल लिहा.',
+  emptyReceipt: 'ऑर्डर बंद केली',
+  duplicate: {
+    title: 'हा तोच माल आहे का?',
+    message: 'हा माल तुम्ही आधीच लिहिला आहे:',
+    same: 'तोच माल, पुन्हा जोडू नका',
+    different: 'नाही, ऑर्डर वेगळी आली',
+  },
   entryTypes: {
     receipt: 'माल आला',
     return: 'माल परत केला',

@@ -19,7 +19,7 @@ import {
 import { useFormatters, useService, useToday } from '../../hooks';
 import type { SupplyRows } from '../../hooks/queries/suppliers';
 import { recordPurchase } from '../../services/suppliers';
-import { listSuppliedProducts, sumProductQuantity } from './orderLines';
+import { listSuppliedProducts, listUnmatchedLines, sumProductQuantity } from './orderLines';
 import { describeLines, formatPackSuffix } from './supplyText';
 
 const purchaseFormSchema = z.object({
@@ -73,6 +73,7 @@ export function PurchaseSheet({
   const orderKey = { supplierId: supplier.id, date: order?.date ?? selectedDate };
   const receivedLines = type === 'receipt' ? listReceivedLines(rows.purchases, orderKey) : [];
   const receivedTexts = describeLines({ t, formatters }, receivedLines, rows.products);
+  const unmatchedLines = order ? listUnmatchedLines(rows, order) : [];
 
   async function submitPurchase(values: PurchaseFormValues): Promise<void> {
     const lines = values.lines
@@ -96,6 +97,13 @@ export function PurchaseSheet({
           tone="warning"
           title={t('suppliers.alreadyReceived')}
           message={receivedTexts.join('\n')}
+        />
+      )}
+      {unmatchedLines.length > 0 && (
+        <InlineNotice
+          tone="warning"
+          title={t('suppliers.duplicate.message')}
+          message={describeLines({ t, formatters }, unmatchedLines, rows.products).join('\n')}
         />
       )}
       {products.map((product, index) => (

@@ -51,6 +51,10 @@ export function SupplierStatement({ rows, supplierId }: SupplierStatementProps):
 
   const describeEntry = ({ lines, note }: SupplierStatementEntry): string =>
     note ?? describeLines({ t, formatters }, lines, rows.products).join('\n');
+  const formatTitle = ({ type, lines }: SupplierStatementEntry): string =>
+    type === 'receipt' && lines.every(({ qty }) => qty === 0)
+      ? t('suppliers.emptyReceipt')
+      : t(`suppliers.entryTypes.${type}`);
   const formatAmount = ({ amountPaise }: SupplierStatementEntry): string =>
     amountPaise === null ? '' : formatRupees(amountPaise);
 
@@ -69,7 +73,7 @@ export function SupplierStatement({ rows, supplierId }: SupplierStatementProps):
       >
         <ListRow
           {...APPEARANCE_BY_TYPE[entry.type]}
-          title={t(`suppliers.entryTypes.${entry.type}`)}
+          title={formatTitle(entry)}
           subtitle={formatters.formatRelativeDate(entry.date)}
           trailing={
             entry.isReversed ? (
@@ -109,7 +113,7 @@ export function SupplierStatement({ rows, supplierId }: SupplierStatementProps):
           isDestructive
           title={t('stock.reverseTitle')}
           message={[
-            `${t(`suppliers.entryTypes.${selectedEntry.type}`)} · ${formatters.formatDay(selectedEntry.date)}`,
+            `${formatTitle(selectedEntry)} · ${formatters.formatDay(selectedEntry.date)}`,
             formatAmount(selectedEntry),
             describeEntry(selectedEntry),
           ]

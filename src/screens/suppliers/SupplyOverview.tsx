@@ -21,6 +21,8 @@ import {
 import { useFormatters, useService, useToday } from '../../hooks';
 import type { SupplyRows } from '../../hooks/queries/suppliers';
 import { areReceiptsRetained, receiveAsOrdered } from '../../services/suppliers';
+import { useQuestion } from '../shared/QuestionSheet';
+import { listUnmatchedLines } from './orderLines';
 import { PurchaseSheet } from './PurchaseSheet';
 import { describeLines } from './supplyText';
 
@@ -29,7 +31,7 @@ interface OpenOrderCardProps {
   supplier: Supplier;
   /** Holds only the outstanding lines. */
   order: SupplierOrder;
-  onReceive: () => Promise<void>;
+  onReceive: (recordedProductIds: string[]) => Promise<void>;
 }
 
 function OpenOrderCard({ onReceive, ...sheetProps }: OpenOrderCardProps): ReactElement {
@@ -38,6 +40,26 @@ function OpenOrderCard({ onReceive, ...sheetProps }: OpenOrderCardProps): ReactE
   const formatters = useFormatters();
   const isDue = order.date <= useToday();
   const [isEditing, setIsEditing] = useState(false);
+  const { askChoice, questionSheet } = useQuestion();
+
+  async function confirmAndReceive(): Promise<void> {
+    const unmatchedLines = listUnmatchedLines(rows, order);
+    if (unmatchedLines.length === 0) return onReceive([]);
+    const lineTexts = describeLines({ t, formatters }, unmatchedLines, rows.products);
+    const recordedProductIds = await askChoice({
+      title: t('suppliers.duplicate.title'),
+      message: [t('suppliers.duplicate.message'), ...lineTexts].join('\n'),
+      options: [
+        {
+          label: t('suppliers.duplicate.same'),
+          value: unmatchedLines.map((line) => line.productId),
+        },
+        { label: t('suppliers.duplicate.different'), value: [] },
+      ],
+    });
+    if (recordedProductIds) await onReceive(recordedProductIds);
+  }
+
   return (
     <CardContainer role="group" aria-label={supplier.name}>
       <ListRow
@@ -53,7 +75,7 @@ function OpenOrderCard({ onReceive, ...sheetProps }: OpenOrderCardProps): ReactE
         icon="checkmark-done"
         variant={isDue ? 'primary' : 'secondary'}
         label={t('suppliers.receiveAsOrdered')}
-        onPress={onReceive}
+        onPress={confirmAndReceive}
       />
       <Button
         variant="ghost"
@@ -64,6 +86,7 @@ function OpenOrderCard({ onReceive, ...sheetProps }: OpenOrderCardProps): ReactE
       {isEditing && (
         <PurchaseSheet {...sheetProps} type="receipt" onClose={() => setIsEditing(false)} />
       )}
+      {questionSheet}
     </CardContainer>
   );
 }
@@ -86,9 +109,9 @@ export function SupplyOverview({ rows }: { rows: SupplyRows }): ReactElement | n
     return supplier && lines.length > 0 ? { supplier, order: { ...order, lines } } : [];
   });
 
-  async function receiveOrder(orderId: string): Promise<void> {
+  async function receiveOrder(orderId: string, recordedProductIds: string[]): Promise<void> {
     guardRef.current?.blockSecondTap();
-    await saveReceipt(orderId);
+    await saveReceipt({ orderId, recordedProductIds });
     showToast(t('suppliers.received'));
   }
 
@@ -117,7 +140,7 @@ export function SupplyOverview({ rows }: { rows: SupplyRows }): ReactElement | n
           rows={rows}
           supplier={supplier}
           order={order}
-          onReceive={() => receiveOrder(order.id)}
+          onReceive={(recordedProductIds) => receiveOrder(order.id, recordedProductIds)}
         />
       ))}
       <DoubleTapGuard ref={guardRef} />

@@ -1,8 +1,10 @@
+import { addDays } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
 import { getPlannedQuantity } from '@domain/marks';
 import type { Product } from '@domain/product';
+import { listReceivedLines, type Purchase } from '@domain/purchase';
 import { sumQuantities } from '@domain/quantities';
-import { calculateOrderQuantity, type SupplyLine } from '@domain/supplierOrder';
+import { calculateOrderQuantity, type SupplierOrder, type SupplyLine } from '@domain/supplierOrder';
 
 export interface OrderLine {
   product: Product;
@@ -47,4 +49,32 @@ export function calculateOrderLine(product: Product, demand: Demand): OrderLine 
 
 export function listSuppliedProducts(products: readonly Product[], supplierId: string): Product[] {
   return products.filter((product) => product.active && product.supplierId === supplierId);
+}
+
+/**
+ * Lists goods that may be `order`'s but were recorded for another date: its products, received
+ * from the day before it onward, apart from the one receipt that closes each other order's line.
+ */
+export function listUnmatchedLines(
+  { orders, purchases }: { orders: readonly SupplierOrder[]; purchases: readonly Purchase[] },
+  order: SupplierOrder,
+): SupplyLine[] {
+  const { supplierId } = order;
+  const sortedPurchases = [...purchases].sort((first, second) =>
+    first.createdAt.localeCompare(second.createdAt),
+  );
+  const dates = [...new Set(purchases.map(({ orderDate }) => orderDate))].filter(
+    (date) => date !== order.date && date >= addDays(order.date, -1),
+  );
+  return order.lines.flatMap(({ productId }) => {
+    const unmatchedLines = dates.flatMap((date) => {
+      const otherOrder = orders.find((row) => row.supplierId === supplierId && row.date === date);
+      const wasOrdered = sumProductQuantity(otherOrder?.lines ?? [], productId) > 0;
+      return listReceivedLines(sortedPurchases, { supplierId, date })
+        .filter((line) => line.productId === productId)
+        .slice(wasOrdered ? 1 : 0);
+    });
+    const qty = sumProductQuantity(unmatchedLines, productId);
+    return qty > 0 ? { productId, qty } : [];
+  });
 }
