@@ -18,6 +18,17 @@ beforeEach(async () => {
   await createProduct(owner, { name: 'Cow milk', pricePaise: 6000 });
 });
 
+it('previews a changed billing cycle as codes', async () => {
+  const file = 'Name,Phone,Billing cycle\nLata More,9876543210,Monthly';
+  await importCustomers(owner, file);
+
+  const { updates } = await previewCustomers(owner, file.replace('Monthly', 'Every ten days'));
+
+  expect(updates).toMatchObject([
+    { changes: [{ field: 'billingCycle', previousValue: 'monthly', value: 'ten_day' }] },
+  ]);
+});
+
 describe('a corrected contact', () => {
   const FILE = 'Name,Phone,Address,Due\nLata More,9876543210,4 Tilak Road,700';
 

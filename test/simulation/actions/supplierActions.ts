@@ -74,7 +74,7 @@ async function orderGoods(context: ActionContext): Promise<void> {
 }
 
 async function receiveOrder(context: ActionContext): Promise<void> {
-  await services.receiveAsOrdered(context, await pickId(context, 'supplierOrders'));
+  await services.receiveAsOrdered(context, { orderId: await pickId(context, 'supplierOrders') });
   await recordPurchaseIntent(context);
 }
 

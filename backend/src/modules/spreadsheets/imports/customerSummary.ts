@@ -10,7 +10,7 @@ import { toThousandths } from '../../../domain/quantities.ts';
 import type { Subscription } from '../../../domain/subscription.ts';
 import type { CustomerImport, TableSummary } from '../shared/schemas.ts';
 import { toPrice } from './cells/amounts.ts';
-import { BILLING_CYCLE_WORDS, LANGUAGE_WORDS } from './cells/vocabulary.ts';
+import { LANGUAGE_WORDS } from './cells/vocabulary.ts';
 import type { PlannedCustomer } from './plans/planCustomer.ts';
 import type { CustomerPlan } from './plans/planCustomerFile.ts';
 import type { CustomerRepair } from './plans/planRepairs.ts';
@@ -73,7 +73,8 @@ function formatFields(
     ['notes', fields.notes],
     ['language', language && LANGUAGE_WORDS.format(language, language)],
     ['gstin', fields.gstin],
-    ['billingCycle', billingCycle && BILLING_CYCLE_WORDS.format(billingCycle, 'en')],
+    // The app translates this code, because the server does not know the phone's language.
+    ['billingCycle', billingCycle],
     ['monthlyCharge', monthlyChargePaise === null ? null : formatRupees(monthlyChargePaise)],
   ];
 }
