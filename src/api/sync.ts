@@ -1,3 +1,5 @@
+import { MAX_CONFIRMED_ID_COUNT } from '@domain/syncProtocol';
+
 import type { HttpClient } from './client';
 import type { RequestBody, ResponseBody } from './operations';
 
@@ -29,6 +31,17 @@ export function sendOutboxItems(
     }),
   ) as SentItem[];
   return api.post('/outbox', { body: { ...options, items } });
+}
+
+/** Lets the server delete the results of items that this phone will never send again. */
+export async function confirmOutboxItems(
+  api: HttpClient,
+  clientIds: readonly string[],
+): Promise<void> {
+  for (let offset = 0; offset < clientIds.length; offset += MAX_CONFIRMED_ID_COUNT) {
+    const confirmedClientIds = clientIds.slice(offset, offset + MAX_CONFIRMED_ID_COUNT);
+    await api.post('/outbox', { body: { items: [], confirmedClientIds } });
+  }
 }
 
 export async function wasBusinessRestored(api: HttpClient, id: string): Promise<boolean> {

@@ -43,20 +43,28 @@ export async function retainOutboxItems(
   transaction.changedTables.add('outbox');
 }
 
-/** An item may have waited offline for weeks, so its period starts when the server has it. */
+/**
+ * An item may have waited offline for weeks, so its period starts when the server has it. Deletes
+ * the items whose period has ended, and returns their `clientId`s.
+ */
 export async function retainAcknowledgedItems(
   transaction: Transaction,
   serverTime: string,
-): Promise<void> {
+): Promise<string[]> {
   await retainOutboxItems(transaction, await listOutboxItems(transaction, 'acknowledged'));
   const today = getBusinessDate(serverTime);
   await transaction.run(
     "UPDATE outbox SET retainedDate = ? WHERE state = 'retained' AND retainedDate IS NULL",
     [today],
   );
-  await transaction.run("DELETE FROM outbox WHERE state = 'retained' AND retainedDate < ?", [
-    addDays(today, -RETENTION_DAYS),
-  ]);
+  const expiredRows = "outbox WHERE state = 'retained' AND retainedDate < ?";
+  const parameters = [addDays(today, -RETENTION_DAYS)];
+  const expiredItems = await transaction.getAll<{ clientId: string }>(
+    `SELECT clientId FROM ${expiredRows}`,
+    parameters,
+  );
+  if (expiredItems.length > 0) await transaction.run(`DELETE FROM ${expiredRows}`, parameters);
+  return expiredItems.map((item) => item.clientId);
 }
 
 /** Queues everything that the server once had. It answers what it still has with the stored outcome. */

@@ -161,3 +161,22 @@ describe('a full sync', () => {
     expect(await app.listQueuedItems()).toHaveLength(1);
   });
 });
+
+it.each([
+  ['2026-10-27', 0],
+  ['2026-10-26', 1],
+])('confirms an item retained since %s %i times', async (retainedDate, expectedCount) => {
+  const app = await startTestApp();
+  await app.run(saveCustomer, { name: 'Chitra' });
+  await app.sync();
+  const [{ clientId }] = app.server.sync.appliedItems;
+  await app.database.write((transaction) =>
+    transaction.run('UPDATE outbox SET retainedDate = ?', [retainedDate]),
+  );
+
+  await app.sync();
+  await app.sync();
+
+  const confirmedIds = app.server.requests.flatMap(({ body }) => body.confirmedClientIds ?? []);
+  expect(confirmedIds).toEqual(Array(expectedCount).fill(clientId));
+});

@@ -2,7 +2,7 @@ import { sumBy } from '@domain/collections';
 import { getBusinessDate } from '@domain/dates';
 import { getEarliestRetainedDate, SYNCED_TABLES } from '@domain/syncProtocol';
 
-import { getSyncPage, type SyncPage } from '../../api/sync';
+import { confirmOutboxItems, getSyncPage, type SyncPage } from '../../api/sync';
 import type { Transaction } from '../../db/database';
 import { saveSubjectNames } from '../../db/queries/syncIssues';
 import { retainAcknowledgedItems } from '../../db/retainedItems';
@@ -31,15 +31,19 @@ export interface PullDependencies extends PushDependencies {
 async function completePull(
   transaction: Transaction,
   { serverTime, syncVersion }: SyncPage,
-): Promise<void> {
-  await retainAcknowledgedItems(transaction, serverTime);
+): Promise<string[]> {
+  const expiredClientIds = await retainAcknowledgedItems(transaction, serverTime);
   await deleteStaleRows(transaction);
   await deleteRowsBefore(transaction, getEarliestRetainedDate(getBusinessDate(serverTime)));
   await saveCompletedPull(transaction, serverTime, syncVersion);
+  return expiredClientIds;
 }
 
-/** Ignores the tables that this app does not know. A table that `page` omits has no changes. */
-async function storePage(transaction: Transaction, page: SyncPage): Promise<void> {
+/**
+ * Ignores the tables that this app does not know. A table that `page` omits has no changes.
+ * Returns the `clientId`s of the outbox items that it deleted.
+ */
+async function storePage(transaction: Transaction, page: SyncPage): Promise<string[]> {
   if (page.requiresFullSync || page.tombstones.length > 0) await saveSubjectNames(transaction);
   if (page.requiresFullSync) await markAllRowsStale(transaction);
   for (const table of SYNCED_TABLES) {
@@ -55,7 +59,7 @@ async function storePage(transaction: Transaction, page: SyncPage): Promise<void
     );
   }
   await saveCursor(transaction, page.cursor);
-  if (!page.hasMore) await completePull(transaction, page);
+  return page.hasMore ? [] : completePull(transaction, page);
 }
 
 /** After a restore, replays the outbox first: the page would erase the rows that it puts back. */
@@ -75,12 +79,16 @@ async function pullPage(
   dependencies: PullDependencies,
   received?: ReceivedPage,
 ): Promise<SyncPage> {
-  const { clock, database, device, onStatusChange } = dependencies;
+  const { api, clock, database, device, onStatusChange } = dependencies;
   try {
     if (received) await correctClock(dependencies, received.sentAt, received.page.serverTime);
     const page = received?.page ?? (await fetchPage(dependencies));
     onStatusChange({ isClockSkewed: isClockSkewed(clock.offsetMs) });
-    await database.write((transaction) => storePage(transaction, page));
+    const expiredClientIds = await database.write((transaction) => storePage(transaction, page));
+    // Only a deleted item can never be replayed. If this fails, the server just keeps the results.
+    await confirmOutboxItems(api, expiredClientIds).catch((error) =>
+      reportFailure(device, error, { operation: 'push' }),
+    );
     return page;
   } catch (error) {
     reportFailure(device, error, { operation: 'pull' });
