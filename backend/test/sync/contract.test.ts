@@ -159,7 +159,7 @@ const CASES: {
     expectedChanges: {
       settlements: [{ handedOverPaise: 500 }],
       products: [{ stockBalance: -4 }],
-      cashBalances: [{ dailyBalances: [{ date, carriedPaise: -500 }] }],
+      cashBalances: [{ dailyBalances: [{ date, carriedPaise: 700 - 500 }] }],
     },
   },
   returnableTxn: {
