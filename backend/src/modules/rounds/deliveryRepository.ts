@@ -1,6 +1,12 @@
 import { and, eq, gt, gte, isNull, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
-import { hideAmount, selectIsoTimestamp, selectRowColumns } from '../../db/businessRows.ts';
+import {
+  getOnlyRow,
+  hideAmount,
+  selectIsoTimestamp,
+  selectJsonRows,
+  selectRowColumns,
+} from '../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../db/contexts.ts';
 import { customers, deliveries, reviewItems } from '../../db/schema/index.ts';
 import { isCustomerInScope } from '../../db/scope.ts';
@@ -89,12 +95,18 @@ export function listStoredLines(
   return selectStoredDeliveries(context, isSelected(filter, range));
 }
 
-export function listPendingLines(
-  context: ReadContext,
+/** Reads JSON, which parses faster than Drizzle maps the same rows. */
+export async function listPendingLines(
+  { transaction, businessId }: ReadContext,
   filter: LineFilter,
   range: OpenDateRange,
 ): Promise<StoredDelivery[]> {
-  return selectStoredDeliveries(context, and(isSelected(filter, range), isPendingLine));
+  const isMatch = and(eq(deliveries.businessId, businessId), isSelected(filter, range));
+  const lines = selectJsonRows(STORED_DELIVERY_COLUMNS, deliveries, and(isMatch, isPendingLine));
+  const { rows } = await transaction.execute<{ lines: StoredDelivery[] }>(
+    sql`select ${lines} as lines`,
+  );
+  return getOnlyRow(rows).lines;
 }
 
 /** The lines that other members delivered in bulk after `syncVersion`. */

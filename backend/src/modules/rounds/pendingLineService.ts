@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { loadRowLookup } from '../../db/businessRows.ts';
-import type { MemberWriteContext, ReadContext } from '../../db/contexts.ts';
+import type { MemberWriteContext } from '../../db/contexts.ts';
 import { customers } from '../../db/schema/index.ts';
 import {
   addDays,
@@ -8,7 +8,6 @@ import {
   getMonthEndDate,
   getMonthStartDate,
   listDates,
-  type OpenDateRange,
 } from '../../domain/dates.ts';
 import type { Delivery } from '../../domain/delivery.ts';
 import { compareVisits } from '../../domain/exchanges.ts';
@@ -20,9 +19,9 @@ import {
 } from '../../domain/marks.ts';
 import { requireRouteAccess } from '../../domain/permissions.ts';
 import type { LineFilter } from '../../domain/schedule.ts';
-import { createRowLookup } from '../../domain/writes.ts';
+import { createRowLookup, type RowLookup } from '../../domain/writes.ts';
 import { loadPriceHistory } from '../catalogue/index.ts';
-import { listPendingLines, listStopPolicies, type StoredDelivery } from './deliveryRepository.ts';
+import { listPendingLines, listStopPolicies, type StopPolicy } from './deliveryRepository.ts';
 import type { MarkRestInput, MarkRestResult } from './deliverySchemas.ts';
 import { loadExchangeTracker } from './exchangeService.ts';
 import { catchUpDeliveries } from './generationService.ts';
@@ -45,25 +44,15 @@ export function markAsPlanned(
   return applyLineChange(line, change, origin, rules);
 }
 
-async function listUnlockedPendingLines(
-  context: ReadContext,
-  filter: LineFilter,
-  range: OpenDateRange,
-): Promise<StoredDelivery[]> {
-  const lines = await listPendingLines(context, filter, range);
-  if (lines.length === 0) return [];
-  const customerIds = lines.map((line) => line.customerId);
-  const getStop = createRowLookup('customers', await listStopPolicies(context, { customerIds }));
-  return lines.filter((line) => !isStopLocked(getStop, line));
-}
-
 /** Returns the number of stops that it marked. */
 async function markDateDelivered(
   context: MemberWriteContext,
   filter: LineFilter,
   date: string,
+  getStop: RowLookup<StopPolicy>,
 ): Promise<number> {
-  const lines = await listUnlockedPendingLines(context, filter, { fromDate: date, toDate: date });
+  const pendingLines = await listPendingLines(context, filter, { fromDate: date, toDate: date });
+  const lines = pendingLines.filter((line) => !isStopLocked(getStop, line));
   if (lines.length === 0) return 0;
   const customerIds = [...new Set(lines.map((line) => line.customerId))];
   const rules = createMarkRules(await loadPriceHistory(context, customerIds, listMarkTimes(lines)));
@@ -92,9 +81,10 @@ export async function markRestDelivered(
   }
   await catchUpDeliveries(context);
   const lastDate = getEarlierDate(getMonthEndDate(month), addDays(context.today, -1));
+  const getStop = createRowLookup('customers', await listStopPolicies(context, { customerIds }));
   let markedStopCount = 0;
   for (const date of listDates(getMonthStartDate(month), getEarlierDate(lastDate, toDate))) {
-    markedStopCount += await markDateDelivered(context, { customerIds }, date);
+    markedStopCount += await markDateDelivered(context, { customerIds }, date, getStop);
   }
   return { markedStopCount };
 }
