@@ -161,7 +161,8 @@ test.describe('Send bills', () => {
     await expect
       .poll(() => app.openedUrls)
       .toEqual([expect.stringContaining('https://wa.me/919876543210?')]);
-    const [pdfUrl = ''] = /http:\S+/.exec(decodeURIComponent(app.openedUrls.join())) ?? [];
+    const [pdfUrl = ''] =
+      /http:\S+\/bills\/\S+/.exec(decodeURIComponent(app.openedUrls.join())) ?? [];
     expect((await request.get(pdfUrl)).headers()['content-type']).toBe('application/pdf');
   });
 
