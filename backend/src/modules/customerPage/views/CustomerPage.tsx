@@ -6,7 +6,7 @@ import { CalendarCard, WeekCard } from './deliveryCards.tsx';
 import { REFUSAL_ID } from './formParts.tsx';
 import { PageFrame } from './frames.tsx';
 import { createPageView, type PageInput, type ViewProps } from './pageView.ts';
-import { Card, Icon } from './parts.tsx';
+import { PageCard, Icon } from './parts.tsx';
 import { PayCard } from './PayCard.tsx';
 import { ChangeCard, RequestsCard } from './requestCards.tsx';
 
@@ -31,7 +31,7 @@ function ContactCard({ view: { business, texts } }: ViewProps): VNode | null {
   const { name, address, phone } = business;
   if (!address && !phone) return null;
   return (
-    <Card id="contact" title={name}>
+    <PageCard id="contact" title={name}>
       {address && <p class="secondary">{address}</p>}
       {phone && (
         <div class="buttons">
@@ -45,7 +45,7 @@ function ContactCard({ view: { business, texts } }: ViewProps): VNode | null {
           </a>
         </div>
       )}
-    </Card>
+    </PageCard>
   );
 }
 

@@ -6,7 +6,7 @@ import { UPI_LABELS } from '../../billing/index.ts';
 import { COPY_SCRIPT_PATH } from './assets.ts';
 import { CollapsedForm, Field } from './formParts.tsx';
 import type { ViewProps } from './pageView.ts';
-import { Card, SentNotice, StatusTag, ValueRow } from './parts.tsx';
+import { PageCard, SentNotice, StatusTag, ValueRow } from './parts.tsx';
 
 /** Returns "1800" or "60.50", as a UPI app accepts it. */
 function formatPlainAmount(amountPaise: number): string {
@@ -95,7 +95,7 @@ export function PayCard({ view }: ViewProps): VNode {
   // An accepted claim is listed as its payment.
   const claims = view.claims.filter(({ status }) => status !== 'accepted');
   return (
-    <Card id="pay" title={texts.title}>
+    <PageCard id="pay" title={texts.title}>
       <UpiSteps view={view} />
       <CollapsedForm {...form} icon="check" title={texts.claim} submitLabel={texts.send}>
         <small>{texts.claimHint}</small>
@@ -126,6 +126,6 @@ export function PayCard({ view }: ViewProps): VNode {
           ))}
         </ul>
       )}
-    </Card>
+    </PageCard>
   );
 }

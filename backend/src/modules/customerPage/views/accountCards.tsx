@@ -7,7 +7,7 @@ import { getHeldCount } from '../../../domain/returnableTxn.ts';
 import { getRunningBalancePaise } from '../../../domain/unbilled.ts';
 import { Form } from './formParts.tsx';
 import type { PageView, ViewProps } from './pageView.ts';
-import { Card, CollapsedList, IconTile, StatusTag, ValueRow } from './parts.tsx';
+import { PageCard, CollapsedList, IconTile, StatusTag, ValueRow } from './parts.tsx';
 
 type LabeledAmount = [label: string, amountPaise: number];
 
@@ -57,7 +57,7 @@ export function SummaryCard({ view }: ViewProps): VNode {
     claim.status === 'pending' ? claim.amountPaise : 0,
   );
   return (
-    <Card id="summary" title={texts.formatGreeting(customer.name)}>
+    <PageCard id="summary" title={texts.formatGreeting(customer.name)}>
       <div>
         <p class="secondary">{headline}</p>
         <p class="total">{formatRupees(headlinePaise)}</p>
@@ -83,7 +83,7 @@ export function SummaryCard({ view }: ViewProps): VNode {
         )}
         <NoneTomorrowButton view={view} />
       </div>
-    </Card>
+    </PageCard>
   );
 }
 
@@ -105,13 +105,13 @@ export function BillsCard({ view }: ViewProps): VNode {
     </li>
   ));
   return (
-    <Card id="bills" title={texts.title}>
+    <PageCard id="bills" title={texts.title}>
       {rows.length > 0 ? (
         <CollapsedList view={view} rows={rows} />
       ) : (
         <p class="secondary">{texts.empty}</p>
       )}
-    </Card>
+    </PageCard>
   );
 }
 
@@ -123,13 +123,13 @@ export function PaymentsCard({ view }: ViewProps): VNode {
     </ValueRow>
   ));
   return (
-    <Card id="payments" title={texts.title}>
+    <PageCard id="payments" title={texts.title}>
       {rows.length > 0 ? (
         <CollapsedList view={view} rows={rows} />
       ) : (
         <p class="secondary">{texts.empty}</p>
       )}
-    </Card>
+    </PageCard>
   );
 }
 
@@ -138,7 +138,7 @@ export function HoldingsCard({ view: { customer, texts } }: ViewProps): VNode | 
   const depositPaise = customer.depositPaise ?? 0;
   if (heldTypes.length === 0 && depositPaise === 0) return null;
   return (
-    <Card id="holdings" title={texts.holdings.title}>
+    <PageCard id="holdings" title={texts.holdings.title}>
       <ul class="rows">
         {heldTypes.map((type) => (
           <ValueRow label={texts.holdings[type]}>{getHeldCount(customer, type)}</ValueRow>
@@ -147,6 +147,6 @@ export function HoldingsCard({ view: { customer, texts } }: ViewProps): VNode | 
           <ValueRow label={texts.holdings.deposit}>{formatRupees(depositPaise)}</ValueRow>
         )}
       </ul>
-    </Card>
+    </PageCard>
   );
 }

@@ -17,7 +17,7 @@ import type { CalendarDay, ProductCalendar } from '../data/calendar.ts';
 import { getRequestableDates } from '../data/forms.ts';
 import type { ComingDay } from '../data/pageData.ts';
 import { buildPageHref, type ViewProps } from './pageView.ts';
-import { Card, Icon } from './parts.tsx';
+import { PageCard, Icon } from './parts.tsx';
 
 /** Shown in place of a quantity. */
 const STATE_SYMBOLS: Partial<Record<CalendarDay['state'], string>> = { unmarked: '?', none: '–' };
@@ -50,13 +50,13 @@ function ComingDayRow({ view, day: { date, items } }: ViewProps & { day: ComingD
 
 export function WeekCard({ view }: ViewProps): VNode {
   return (
-    <Card id="week" title={view.texts.week.title}>
+    <PageCard id="week" title={view.texts.week.title}>
       <ul class="rows">
         {view.comingDays.map((day) => (
           <ComingDayRow view={view} day={day} />
         ))}
       </ul>
-    </Card>
+    </PageCard>
   );
 }
 

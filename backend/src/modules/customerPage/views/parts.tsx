@@ -50,7 +50,7 @@ interface CardProps {
   children: ComponentChildren;
 }
 
-export function Card({ id, title, children }: CardProps): VNode {
+export function PageCard({ id, title, children }: CardProps): VNode {
   return (
     <section id={id} class="card" aria-label={title}>
       <h2>{title}</h2>

@@ -7,7 +7,7 @@ import { getRequestableDates, type FormName } from '../data/forms.ts';
 import type { RequestRecord } from '../data/requestRepository.ts';
 import { CollapsedForm, Field, Form } from './formParts.tsx';
 import type { PageView, ViewProps } from './pageView.ts';
-import { Card, CollapsedList, SentNotice, StatusTag, type IconName } from './parts.tsx';
+import { PageCard, CollapsedList, SentNotice, StatusTag, type IconName } from './parts.tsx';
 
 type RequestFormName = Exclude<FormName, 'withdraw' | 'claim'>;
 
@@ -85,7 +85,7 @@ export function ChangeCard({ view }: ViewProps): VNode {
   if (view.subscribedItems.length > 0) formNames.push('none', 'away', 'quantity');
   if (view.catalogue.length > 0) formNames.push('order');
   return (
-    <Card id="change" title={texts.title}>
+    <PageCard id="change" title={texts.title}>
       {view.canRequest && formNames.length > 0 ? (
         <>
           <div class="rows">
@@ -102,7 +102,7 @@ export function ChangeCard({ view }: ViewProps): VNode {
       ) : (
         <p class="secondary">{texts.off}</p>
       )}
-    </Card>
+    </PageCard>
   );
 }
 
@@ -145,9 +145,9 @@ export function RequestsCard({ view }: ViewProps): VNode | null {
   if (view.requests.length === 0) return null;
   const rows = view.requests.map((request) => <RequestRow view={view} request={request} />);
   return (
-    <Card id="requests" title={view.texts.requests.title}>
+    <PageCard id="requests" title={view.texts.requests.title}>
       <SentNotice view={view} forms={['request', 'withdraw']} />
       <CollapsedList view={view} rows={rows} />
-    </Card>
+    </PageCard>
   );
 }
