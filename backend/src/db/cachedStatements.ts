@@ -35,6 +35,20 @@ const bindVisibleParameter: BindParameter = (name, sqlType) =>
 const bindHiddenParameter: BindParameter = (name, sqlType) =>
   sql`(select ${bindVisibleParameter(name, sqlType)})::${sql.raw(sqlType)}`;
 
+/** Selects `buildColumns` with each parameter sent once, however often they refer to it. */
+export function selectWithSharedParameters(
+  bind: BindParameter,
+  buildColumns: (bind: BindParameter) => SQL,
+): SQL {
+  const definitions = new Map<string, SQL>();
+  const columns = buildColumns((name, sqlType) => {
+    definitions.set(name, sql`${bind(name, sqlType)} as ${sql.identifier(name)}`);
+    return sql`parameters.${sql.identifier(name)}`;
+  });
+  return sql`select ${columns}
+    from (select ${sql.join([...definitions.values()], sql`, `)} offset 0) as parameters`;
+}
+
 function compileStatement({
   key,
   build,

@@ -6,6 +6,7 @@ import type { Queryable } from '../../db/database.ts';
 import { businesses } from '../../db/schema/index.ts';
 import {
   executeStatement,
+  selectWithSharedParameters,
   type BindParameter,
   type CachedStatement,
 } from '../../db/cachedStatements.ts';
@@ -120,24 +121,28 @@ function selectChanges(viewer: Viewer, bind: BindParameter, isFullSync: boolean)
 function createSnapshotStatement(member: MemberRecord, isFullSync: boolean): CachedStatement {
   const { role } = member;
   const perms = READ_PERMISSIONS.filter((permission) => hasPermission(member, permission));
+
+  function buildColumns(bind: BindParameter): SQL {
+    const businessId = bind('businessId', 'uuid');
+    const id = bind('memberId', 'uuid');
+    const viewer = { role, perms, id, businessId, routeIds: bind('routeIds', 'uuid[]') };
+    const businessColumns = {
+      ...selectRowColumns(businesses, SYNCED_ROW_SCHEMAS.businesses),
+      syncVersion: businesses.syncVersion,
+    };
+    return sql`
+      ${selectJsonRows(businessColumns, businesses, eq(businesses.id, businessId))} as businesses,
+      (select json_build_object('scopeVersion', scope_version, 'status', status)
+        from members where id = ${id}) as member,
+      ${selectChanges(viewer, bind, isFullSync)} as changes`;
+  }
+
   return {
     key: `read changes ${role} ${perms}`,
     needsCustomPlan: isFullSync,
-    build(bind) {
-      const businessId = bind('businessId', 'uuid');
-      const id = bind('memberId', 'uuid');
-      const viewer = { role, perms, id, businessId, routeIds: bind('routeIds', 'uuid[]') };
-      const businessColumns = {
-        ...selectRowColumns(businesses, SYNCED_ROW_SCHEMAS.businesses),
-        syncVersion: businesses.syncVersion,
-      };
-      return sql`
-        select ${selectJsonRows(businessColumns, businesses, eq(businesses.id, businessId))} as businesses,
-          (select json_build_object('scopeVersion', scope_version, 'status', status)
-            from members where id = ${id}) as member,
-          ${selectChanges(viewer, bind, isFullSync)} as changes
-        where exists (select from businesses where id = ${businessId})`;
-    },
+    build: (bind) => sql`
+      ${isFullSync ? sql`select ${buildColumns(bind)}` : selectWithSharedParameters(bind, buildColumns)}
+      where exists (select from businesses where id = ${bind('businessId', 'uuid')})`,
   };
 }
 
