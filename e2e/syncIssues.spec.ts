@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { listAccessibilityViolations } from './support/accessibility';
 import { createMember } from './support/accounts';
 import { createCustomer, createProduct, createRoute, createStop } from './support/factories';
-import { expect, test, TODAY } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { openRouteRun } from './support/rounds';
 import { applyPayloads, listServerRows } from './support/serverData';
 

@@ -4,7 +4,7 @@ import express, { Router } from 'express';
 import { z } from 'zod';
 import type { Database } from '../src/db/database.ts';
 import { jobDefinitions, runQueuedJobs } from '../src/jobRunner.ts';
-import { startBusinessDayJob } from '../src/modules/rounds/index.ts';
+import { startBusinessDayJob } from '../src/modules/rounds/midnightJob.ts';
 import { prepareRestoredBusinesses } from '../src/modules/sync/restoreRepository.ts';
 import { dumpDatabase, replaceWithDump } from './databaseDump.ts';
 import type { DevDependencies } from './dependencies.ts';

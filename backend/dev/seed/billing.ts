@@ -3,7 +3,7 @@ import type { MemberWriteContext, WriteContext } from '../../src/db/contexts.ts'
 import { addDays, countDaysBetween, getWeekday } from '../../src/domain/dates.ts';
 import { getDeliveryId } from '../../src/domain/derivedIds.ts';
 import { finalizeDueCycles } from '../../src/modules/billing/invoices/cycleService.ts';
-import { requireCustomer } from '../../src/modules/customers/index.ts';
+import { requireCustomer } from '../../src/modules/customers/access.ts';
 import { getCurrentMember } from '../../src/modules/identity/scopeService.ts';
 import { createAdjustment } from '../../src/modules/rounds/adjustmentService.ts';
 import { buildDuePaymentItem } from './dailyActivity.ts';

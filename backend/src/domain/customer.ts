@@ -13,8 +13,6 @@ import {
   type CustomerContents,
 } from './customerDeletion.ts';
 import { getEarlierDate, getMonth } from './dates.ts';
-import { planDepositEntry } from './depositEntry.ts';
-import { getOpeningDepositId } from './derivedIds.ts';
 import { CONTAINER_TYPES, LANGUAGES } from './enums.ts';
 import {
   actionDateField,
@@ -32,9 +30,8 @@ import {
   signedAmountPaiseField,
 } from './fields.ts';
 import { parseInput } from './httpError.ts';
-import { planLedgerEntry } from './ledgerEntry.ts';
+import { planOpeningEntries } from './openingEntries.ts';
 import { requirePermission, requireRouteAccess, type Permission } from './permissions.ts';
-import { planContainerIssue } from './returnableTxn.ts';
 import type { Route } from './route.ts';
 import { formerRouteSchema, getRouteIdOn, moveToRoute, removeFromRoute } from './routeHistory.ts';
 import { loadStops, moveStopAfter, planSequences } from './stopOrder.ts';
@@ -142,7 +139,7 @@ export const customerPayloadSchema = editableFields
   .describe(
     'The changed fields. A new customer needs `name`, and only a new one takes the opening values and `depositPaise`.',
   );
-type CustomerPayload = z.output<typeof customerPayloadSchema>;
+export type CustomerPayload = z.output<typeof customerPayloadSchema>;
 
 const newCustomerSchema = customerPayloadSchema.required({ name: true });
 export type NewCustomer = z.output<typeof newCustomerSchema>;
@@ -168,36 +165,6 @@ function pickRowFields(payload: CustomerPayload): Partial<Customer> {
     ...fields
   } = payload;
   return fields;
-}
-
-/** The opening values are entries like any others, so each stored balance stays a sum of entries. */
-export function planOpeningEntries(
-  { id: customerId, openingBalancePaise, depositPaise, openingContainers }: CustomerPayload,
-  date: string,
-): Change[] {
-  const changes = CONTAINER_TYPES.flatMap((type) =>
-    planContainerIssue({
-      customerId,
-      date,
-      type,
-      issued: openingContainers?.[type] ?? 0,
-      deliveryId: null,
-    }),
-  );
-  if (openingBalancePaise) {
-    const entry = { customerId, date, amountPaise: openingBalancePaise, refId: customerId };
-    changes.push(...planLedgerEntry({ ...entry, reason: 'opening_balance' }));
-  }
-  if (depositPaise) {
-    const entry = {
-      id: getOpeningDepositId(customerId),
-      customerId,
-      date,
-      amountPaise: depositPaise,
-    };
-    changes.push(...planDepositEntry(0, { ...entry, kind: 'received' }));
-  }
-  return changes;
 }
 
 export function planNewCustomer(

@@ -4,7 +4,6 @@ import { readText } from '../invoiceDocuments/pdfReader.ts';
 import {
   adjustDelivery,
   billMonth,
-  createAccount,
   downloadInvoicePdf,
   generateDrafts,
   getBalancePaise,
@@ -17,37 +16,9 @@ import { applyItem, pushItem } from '../support/outbox.ts';
 import { pullPage } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 import { deliverOrder } from './factories.ts';
+import { createReader } from './monthlyReader.ts';
 
 const server = setUpTestServer();
-
-/** One paper from 1 November, at ₹199 a month and ₹7 a copy. The clock is on 1 January. */
-async function createReader(overrides = {}, today = '2027-01-01') {
-  const account = await createAccount(server, {
-    product: { name: 'Sakal', unit: 'piece', pricePaise: 700 },
-    ...overrides,
-  });
-  const { owner, product, customer, subscription } = account;
-  const savePrice = (fields) =>
-    applyItem(owner, 'priceVersion', {
-      productId: product.id,
-      effectiveFrom: '2026-11-01',
-      ...fields,
-    });
-  await savePrice({ pricePaise: 700, monthlyPricePaise: 19_900 });
-  server.clock.setDate(today);
-  return {
-    ...account,
-    savePrice,
-    saveOwnPrice: (fields) => savePrice({ customerId: customer.id, ...fields }),
-    addPause: (fromDate, toDate) =>
-      applyItem(owner, 'pause', {
-        id: randomUUID(),
-        subscriptionId: subscription.id,
-        fromDate,
-        toDate,
-      }),
-  };
-}
 
 async function billLines(owner, month?) {
   return (await billMonth(owner, month)).lines.map((line) => [
@@ -61,13 +32,13 @@ describe('the amount', () => {
     ['2026-11', 30],
     ['2026-12', 31],
   ])('is ₹199 for all of %s, though no day is marked', async (month, dayCount) => {
-    const { owner } = await createReader();
+    const { owner } = await createReader(server);
 
     expect(await billLines(owner, month)).toEqual([[dayCount, 19_900]]);
   });
 
   it('is ₹159.20 with 6 days of November paused, which the PDF explains', async () => {
-    const { owner, addPause } = await createReader();
+    const { owner, addPause } = await createReader(server);
     await addPause('2026-11-10', '2026-11-15');
 
     const { id } = await billMonth(owner);
@@ -78,13 +49,14 @@ describe('the amount', () => {
   });
 
   it('is ₹102.71 from 16 December', async () => {
-    const { owner } = await createReader({ subscription: { startDate: '2026-12-16' } });
+    const { owner } = await createReader(server, { subscription: { startDate: '2026-12-16' } });
 
     expect(await billLines(owner, '2026-12')).toEqual([[16, 10_271]]);
   });
 
   it('is ₹219 with the delivery charge in a month of only holidays', async () => {
     const { owner } = await createReader(
+      server,
       { business: { monthlyChargePaise: 2000 }, subscription: { startDate: '2026-12-01' } },
       '2026-11-01',
     );
@@ -100,14 +72,14 @@ describe('the amount', () => {
   });
 
   it('gives no bill for a month that is all paused', async () => {
-    const { owner, addPause } = await createReader();
+    const { owner, addPause } = await createReader(server);
     await addPause('2026-11-01', null);
 
     expect(await generateDrafts(owner)).toEqual([]);
   });
 
   it('ignores a skip, and adds an extra, an order and a paused delivery at ₹7', async () => {
-    const { owner, subscription, addPause } = await createReader();
+    const { owner, subscription, addPause } = await createReader(server);
     await markDelivery(owner, subscription, { date: '2026-11-02', status: 'skipped' });
     await markDelivery(owner, subscription, { date: '2026-11-03', extraQty: 1 });
     await deliverOrder(owner, { ...subscription, date: '2026-11-04', quantity: 1 });
@@ -121,7 +93,7 @@ describe('the amount', () => {
   });
 
   it('splits at a new rate', async () => {
-    const { owner, savePrice } = await createReader();
+    const { owner, savePrice } = await createReader(server);
     await savePrice({ effectiveFrom: '2026-11-11', monthlyPricePaise: 21_000 });
 
     expect(await billLines(owner)).toEqual([
@@ -131,7 +103,7 @@ describe('the amount', () => {
   });
 
   it('splits at a new quantity', async () => {
-    const { owner, subscription } = await createReader();
+    const { owner, subscription } = await createReader(server);
     await applyItem(owner, 'subscriptionVersion', {
       subscriptionId: subscription.id,
       effectiveFrom: '2026-11-21',
@@ -145,7 +117,7 @@ describe('the amount', () => {
   });
 
   it('splits at a new GST rate', async () => {
-    const { owner, product } = await createReader();
+    const { owner, product } = await createReader(server);
     await applyItem(owner, 'product', {
       id: product.id,
       gstRatePercent: 5,
@@ -159,7 +131,7 @@ describe('the amount', () => {
   });
 
   it('rounds a subscription and its restart together', async () => {
-    const { owner, customer, product } = await createReader({
+    const { owner, customer, product } = await createReader(server, {
       subscription: { endDate: '2026-11-10' },
     });
     await createSubscription(owner, {
@@ -180,7 +152,7 @@ describe('prices', () => {
     ['a monthly amount below the list', { monthlyDiscountPaise: 2000 }, 18_600],
     ['a monthly discount above the rate', { monthlyDiscountPaise: 20_000 }, 700],
   ])('bills 30 copies and an extra at %s of their own', async (_name, fields, expectedPaise) => {
-    const { owner, subscription, saveOwnPrice } = await createReader();
+    const { owner, subscription, saveOwnPrice } = await createReader(server);
     await saveOwnPrice(fields);
     await markDeliveries(owner, subscription, '2026-11-01', '2026-11-29');
     await markDelivery(owner, subscription, { date: '2026-11-30', extraQty: 1 });
@@ -189,7 +161,7 @@ describe('prices', () => {
   });
 
   it('bills an own monthly rate over a daily list price', async () => {
-    const { owner, subscription, savePrice, saveOwnPrice } = await createReader();
+    const { owner, subscription, savePrice, saveOwnPrice } = await createReader(server);
     await savePrice({ pricePaise: 700 });
     await markDeliveries(owner, subscription, '2026-11-01', '2026-11-30');
     await saveOwnPrice({ monthlyPricePaise: 18_000 });
@@ -198,7 +170,7 @@ describe('prices', () => {
   });
 
   it('charges ₹6.63 for an extra when no daily price is given', async () => {
-    const { owner, subscription, savePrice } = await createReader();
+    const { owner, subscription, savePrice } = await createReader(server);
     await savePrice({ monthlyPricePaise: 19_900 });
     await markDelivery(owner, subscription, { date: '2026-11-03', extraQty: 1 });
 
@@ -206,7 +178,7 @@ describe('prices', () => {
   });
 
   it("keeps the rate when the product's daily price is edited", async () => {
-    const { owner, product } = await createReader();
+    const { owner, product } = await createReader(server);
     await applyItem(owner, 'product', {
       id: product.id,
       pricePaise: 800,
@@ -217,7 +189,7 @@ describe('prices', () => {
   });
 
   it('moves an own rate with the list rate', async () => {
-    const { owner, savePrice, saveOwnPrice } = await createReader();
+    const { owner, savePrice, saveOwnPrice } = await createReader(server);
     await saveOwnPrice({ monthlyPricePaise: 18_000 });
     await savePrice({
       effectiveFrom: '2026-12-01',
@@ -229,7 +201,7 @@ describe('prices', () => {
   });
 
   it('counts only the extras when a daily price is corrected', async () => {
-    const { owner, product, subscription } = await createReader();
+    const { owner, product, subscription } = await createReader(server);
     await markDeliveries(owner, subscription, '2026-11-01', '2026-11-05');
     await markDelivery(owner, subscription, { date: '2026-11-06', extraQty: 2 });
     const price = {
@@ -250,7 +222,7 @@ describe('prices', () => {
   });
 
   it('refuses a monthly discount on a list price', async () => {
-    const { owner, product } = await createReader();
+    const { owner, product } = await createReader(server);
 
     const result = await pushItem(owner, 'priceVersion', {
       productId: product.id,
@@ -271,7 +243,7 @@ describe('several bills in a month', () => {
   }
 
   it('add up to ₹199 where rounding each would give ₹198.99', async () => {
-    const reader = await createReader({}, '2026-11-01');
+    const reader = await createReader(server, {}, '2026-11-01');
     const subtotals: number[] = [];
 
     for (const day of ['07', '14', '21', '28', '30'])
@@ -281,7 +253,7 @@ describe('several bills in a month', () => {
   });
 
   it('take a late pause off the unbilled days only', async () => {
-    const reader = await createReader({}, '2026-11-01');
+    const reader = await createReader(server, {}, '2026-11-01');
     await billThrough(reader, '2026-11-15');
 
     await reader.addPause('2026-11-13', '2026-11-18');
@@ -292,7 +264,7 @@ describe('several bills in a month', () => {
 
 describe('a correction', () => {
   async function createBilledReader() {
-    const reader = await createReader();
+    const reader = await createReader(server);
     await markDeliveries(reader.owner, reader.subscription, '2026-11-01', '2026-11-05');
     return { ...reader, invoice: await billMonth(reader.owner) };
   }
@@ -331,7 +303,7 @@ describe('Close account on the 16th', () => {
     ['2026-11-15', 9950],
     ['2026-11-16', 10_613],
   ])('bills through the last delivery, on %s', async (date, expectedPaise) => {
-    const reader = await createReader({}, '2026-11-16');
+    const reader = await createReader(server, {}, '2026-11-16');
     await markDelivery(reader.owner, reader.subscription, { date });
 
     expect((await closeAccount(reader)).billedPaise).toBe(expectedPaise);
@@ -339,7 +311,7 @@ describe('Close account on the 16th', () => {
   });
 
   it('bills the same days again after a void', async () => {
-    const reader = await createReader({}, '2026-11-16');
+    const reader = await createReader(server, {}, '2026-11-16');
     await voidInvoice(reader.owner, (await closeAccount(reader)).invoiceIds[0]);
 
     expect(await billLines(reader.owner)).toEqual([[15, 9950]]);
@@ -348,7 +320,7 @@ describe('Close account on the 16th', () => {
 
 describe('the running amount', () => {
   it('reaches phones on a new day without a write', async () => {
-    const { owner } = await createReader({}, '2026-11-14');
+    const { owner } = await createReader(server, {}, '2026-11-14');
     const { cursor } = await pullPage(owner);
 
     server.clock.setDate('2026-11-15');
@@ -359,7 +331,7 @@ describe('the running amount', () => {
   });
 
   it('leaves out a billed month between two others', async () => {
-    const { owner } = await createReader();
+    const { owner } = await createReader(server);
     await billMonth(owner, '2026-12');
 
     expect((await pullAccountRows(owner)).customer.unbilledPaise).toBe(19_900 + 642);
@@ -367,7 +339,7 @@ describe('the running amount', () => {
 });
 
 it('reports the copies delivered, and spreads the rate over its days', async () => {
-  const { owner, subscription, addPause } = await createReader();
+  const { owner, subscription, addPause } = await createReader(server);
   await markDeliveries(owner, subscription, '2026-11-01', '2026-11-02');
   await addPause('2026-11-04', null);
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { prepareRestoredBusinesses } from '../../src/modules/sync/index.ts';
+import { prepareRestoredBusinesses } from '../../src/modules/sync/restoreRepository.ts';
 import { takeSnapshot } from '../operations/databaseSnapshot.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { createBilledAccount, NOVEMBER, pullAccountRows } from '../support/billing.ts';

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { MemberClient } from '../support/accounts.ts';
 import { buildMark } from '../support/factories.ts';
 import { pushItem } from '../support/outbox.ts';

@@ -1,5 +1,5 @@
 import type { Reader } from '../database';
-import { selectColumns, selectRows } from '../rows';
+import { selectColumns } from '../rows';
 
 export async function hasBillingCycles(reader: Reader): Promise<boolean> {
   const rows = await selectColumns(

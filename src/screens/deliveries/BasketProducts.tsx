@@ -20,8 +20,7 @@ import {
 } from '../../components';
 import { Button } from '../../components/basics/Button';
 import { theme } from '../../constants/theme';
-import { useColors, useFormatters, usePermission } from '../../hooks';
-import { useSearchFilter } from '../../hooks/useSearchResults';
+import { useColors, useFormatters, usePermission, useSearchFilter } from '../../hooks';
 import type { BasketValues } from './basketForm';
 
 /** The rest of a longer catalogue is reached by searching. */

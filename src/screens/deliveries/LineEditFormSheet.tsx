@@ -14,8 +14,7 @@ import {
 } from '../../components';
 import { Button } from '../../components/basics/Button';
 import { ErrorNotice } from '../../components/content/ErrorNotice';
-import { useFormatters, useService, useToday } from '../../hooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncAction, useFormatters, useService, useToday } from '../../hooks';
 import { editLines } from '../../services/deliveries';
 import type { StopLine } from '../../services/stops';
 import { createStopTracker, EmptiesRow } from '../returnables/EmptiesStepper';

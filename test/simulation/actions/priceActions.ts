@@ -5,7 +5,6 @@ import { selectRows } from '../../../src/db/rows';
 import { getAmountValues, toPriceFields } from '../../../src/screens/prices/priceForm';
 import * as services from '../../../src/services/catalogue';
 import * as priceEdits from '../model/priceEdits';
-import * as products from '../model/products';
 import type { Price } from '../model/state';
 import type { Intent } from '../types';
 import {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { runMemberRead } from '../../db/transactions.ts';
 import { dateField, idField } from '../../domain/fields.ts';
 import { defineEndpoint } from '../../http/defineEndpoint.ts';
-import { selectContainerActivity } from './holdingsRepository.ts';
+import { listContainerHolders } from './statementService.ts';
 
 const containerHolderSchema = z
   .object({
@@ -18,8 +18,6 @@ export const holdingsEndpoints = [
     operationId: 'listContainerHolders',
     summary: 'List the customers who hold containers, with the date of their last movement',
     response: z.object({ items: z.array(containerHolderSchema) }),
-    handle: async (_input, request) => ({
-      items: await runMemberRead(request, selectContainerActivity),
-    }),
+    handle: (_input, request) => runMemberRead(request, listContainerHolders),
   }),
 ];

@@ -8,7 +8,11 @@ import {
   type PageQuery,
 } from '../../http/pagination.ts';
 import { requireCustomerInScope } from '../customers/index.ts';
-import { selectDepositEntries, selectReturnableTxns } from './holdingsRepository.ts';
+import {
+  selectContainerActivity,
+  selectDepositEntries,
+  selectReturnableTxns,
+} from './holdingsRepository.ts';
 import { selectLedgerEntries } from './statementRepository.ts';
 import type { LedgerPage } from './statementSchemas.ts';
 
@@ -48,4 +52,10 @@ export async function listReturnableTxns(
 ): Promise<Page<ReturnableTxn>> {
   await requireCustomerInScope(context, customerId);
   return loadEntryPage(query, (bounds) => selectReturnableTxns(context, customerId, bounds));
+}
+
+export async function listContainerHolders(
+  context: MemberReadContext,
+): Promise<{ items: { customerId: string; lastDate: string | null }[] }> {
+  return { items: await selectContainerActivity(context) };
 }

@@ -21,7 +21,6 @@ import {
 } from '../../../components';
 import type { Tone } from '../../../constants/theme';
 import { useAsyncAction, useFormatters, useServerRefresh } from '../../../hooks';
-import type { Invoice } from '../../../hooks/queries/invoices';
 import { NextRecipient, QueueProgress } from '../../shared/messageQueue';
 import type { StackScreenProps } from '../../shared/params';
 import { useSendQueue, type QueueItem, type SendStatus } from './useSendQueue';

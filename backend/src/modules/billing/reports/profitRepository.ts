@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { getOnlyRow } from '../../../db/businessRows.ts';
 import type { ReadContext } from '../../../db/contexts.ts';
 import type { DateRange } from '../../../domain/dates.ts';

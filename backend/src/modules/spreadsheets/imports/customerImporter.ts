@@ -1,5 +1,4 @@
 import { eq } from 'drizzle-orm';
-
 import { isAnyOf } from '../../../db/bulk.ts';
 import type { MemberWriteContext } from '../../../db/contexts.ts';
 import { getLastSequence } from '../../../db/rowSource.ts';
@@ -11,8 +10,9 @@ import {
   createRouteReconciliation,
   type Change,
 } from '../../../domain/changes.ts';
-import { planNewCustomer, planOpeningEntries } from '../../../domain/customer.ts';
+import { planNewCustomer } from '../../../domain/customer.ts';
 import { getEarlierDate } from '../../../domain/dates.ts';
+import { planOpeningEntries } from '../../../domain/openingEntries.ts';
 import { ROUTE_DEFAULTS } from '../../../domain/route.ts';
 import { moveToRoute } from '../../../domain/routeHistory.ts';
 import { buildLineFilter, getFirstTrackedDate } from '../../../domain/subscription.ts';
@@ -20,11 +20,11 @@ import { hasFields } from '../../../domain/writes.ts';
 import { applyChanges } from '../../rounds/index.ts';
 import { customerRowSchema, type CustomerValues } from './cells/rowSchemas.ts';
 import { summarizeCustomerPlan, type CustomerSummary } from './customerSummary.ts';
+import type { Importer } from './importer.ts';
 import { planCustomerFile, type CustomerPlan } from './plans/planCustomerFile.ts';
 import { planCatalogueChange } from './plans/planPriceList.ts';
 import type { PlannedSubscription } from './plans/planSubscriptions.ts';
 import { loadCustomerPlanContext } from './repository.ts';
-import type { Importer } from './importer.ts';
 import { invertChanges } from './undo/invertChanges.ts';
 import { deleteBusinessRows } from './undo/repository.ts';
 

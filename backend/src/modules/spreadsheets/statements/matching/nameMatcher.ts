@@ -19,11 +19,6 @@ export interface NameMatches {
   fullMatchIds: Set<string>;
 }
 
-interface IndexedWord {
-  word: Word;
-  customerIds: string[];
-}
-
 export function listCommonIds(first: ReadonlySet<string>, second: ReadonlySet<string>): string[] {
   if (first.size > second.size) return listCommonIds(second, first);
   return [...first].filter((id) => second.has(id));
