@@ -257,6 +257,16 @@ describe('after the bill', () => {
     expect(await getCanCount(office)).toBe(canCount);
   });
 
+  it('reviews empties that were set for an assumed day without a tap', async () => {
+    const office = await createBilledOffice();
+    const count = { date: FIRST_DATE, status: undefined, returnedCount: 4 };
+    await pushItem(office.staff, 'delivery', buildMark(office.staff, office.subscription, count));
+
+    await acceptAllItems(office.owner);
+
+    expect(await getCanCount(office)).toBe(8);
+  });
+
   it('a late count of empties is reviewed, and counts once through a void', async () => {
     const office = await createBilledOffice();
     const { owner, staff, subscription } = office;

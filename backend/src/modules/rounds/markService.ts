@@ -9,7 +9,7 @@ import {
 import { changesQuantity, listQuantityChanges, movesGoods } from '../../domain/deliveryEffects.ts';
 import type { ReviewReason } from '../../domain/enums.ts';
 import { listDisputes } from '../../domain/markRanking.ts';
-import { getLineId, showsSameMark } from '../../domain/marks.ts';
+import { getLineId, getPlannedReturnedCount, showsSameMark } from '../../domain/marks.ts';
 import {
   canAccessRoute,
   hasPermission,
@@ -54,8 +54,10 @@ function findAccessLoss(
 function changesDeliveredGoods(inputs: MarkInputs, line: Delivery): boolean {
   const reconciledLine = reconcileLine(line, inputs);
   const changes = listQuantityChanges(inputs.storedLinesById.get(line.id), reconciledLine);
-  // The empties of an assumed mark are only calculated as it is saved.
-  return changes.some(reconciledLine.markSource === 'assumed' ? changesQuantity : movesGoods);
+  // Unless a person set them, the empties of an assumed mark are only calculated as it is saved.
+  const isUncounted =
+    reconciledLine.markSource === 'assumed' && getPlannedReturnedCount(reconciledLine) === null;
+  return changes.some(isUncounted ? changesQuantity : movesGoods);
 }
 
 function findLockViolation(
