@@ -48,11 +48,12 @@ function correctLine(model: Model, billed: Line, marked: Line, corrector: Correc
   }
 
   const hadProduct = billed.scheduled.quantity > 0 || billed.marks.length > 0;
-  if (!hadProduct || billed.outcome.productId === outcome.productId)
-    return postCorrection(billed, {});
+  if (!hadProduct) return postCorrection(billed, {});
+  const { productId, shift } = billed.outcome;
+  if (productId === outcome.productId) return postCorrection(billed, { shift });
   const key = { ...billed, id: corrector.getSubstituteId(marked), subscriptionId: null };
   postCorrection(billed, { ...billed.outcome, status: 'skipped' });
-  postCorrection(getLine(model, key, { ...outcome, quantity: 0 }), { shift: 'morning' });
+  postCorrection(getLine(model, key, { ...outcome, quantity: 0 }), {});
 }
 
 function removeMarks(line: Line): Line {
