@@ -267,6 +267,40 @@ describe('after the bill', () => {
     expect(await getCanCount(office)).toBe(8);
   });
 
+  async function acceptLateSale(
+    { owner, staff, subscription, productId }: StaffedStop,
+    shift: 'morning' | 'evening',
+  ) {
+    await pushItem(staff, 'delivery', {
+      ...buildMark(staff, subscription, { date: FIRST_DATE }),
+      lines: [{ id: randomUUID(), productId, shift, status: 'delivered', expectedQty: 2 }],
+    });
+    await acceptAllItems(owner);
+  }
+
+  it("a correction does not take a late sale's full cans for empties", async () => {
+    const office = await createBilledOffice();
+    await acceptLateSale(office, 'morning');
+
+    await adjustDelivery(office.owner, office.subscription, FIRST_DATE, 8);
+
+    expect(await getCanCount(office)).toBe(10);
+  });
+
+  it('a late sale keeps its shift', async () => {
+    const office = await createBilledOffice();
+
+    await acceptLateSale(office, 'evening');
+
+    const { body } = await office.owner.get('/deliveries', {
+      fromDate: FIRST_DATE,
+      toDate: FIRST_DATE,
+    });
+    expect(body.items).toContainEqual(
+      expect.objectContaining({ shift: 'evening', deliveredQty: 2 }),
+    );
+  });
+
   it('a late count of empties is reviewed, and counts once through a void', async () => {
     const office = await createBilledOffice();
     const { owner, staff, subscription } = office;

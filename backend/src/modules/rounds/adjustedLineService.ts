@@ -18,7 +18,7 @@ import {
   type DeliveryAdjustment,
 } from './adjustmentRepository.ts';
 import type { Adjustment, AdjustmentPreview } from './adjustmentSchemas.ts';
-import { findDeliveries } from './deliveryRepository.ts';
+import { findDeliveries, listStoredLines, type DatedStop } from './deliveryRepository.ts';
 import { postDeliveryEffects } from './effectsService.ts';
 
 export type LineKey = Pick<
@@ -27,6 +27,8 @@ export type LineKey = Pick<
 > & {
   /** The time of a late mark, which decides its price. */
   markedAt?: string;
+  /** Read only for a line that has no row. Morning by default. */
+  shift?: Delivery['shift'];
   /** The rate that a late order came with. */
   salePricePaise?: number;
 };
@@ -71,7 +73,8 @@ export async function loadAdjustedLines(
 
   return (key) => {
     const stored =
-      storedById.get(key.id) ?? createPendingLine({ ...key, shift: 'morning', expectedQty: 0 });
+      storedById.get(key.id) ??
+      createPendingLine({ ...key, shift: key.shift ?? 'morning', expectedQty: 0 });
     const adjustment = latestByDeliveryId.get(key.id);
     const line = adjustment ? applyAdjustment(stored, adjustment) : stored;
     const salePricePaise = line.salePricePaise ?? key.salePricePaise ?? null;
@@ -86,6 +89,26 @@ export async function loadAdjustedLines(
         0,
     };
   };
+}
+
+/** The stored lines of a stop, as their adjustments have left them. */
+export async function listAdjustedStopLines(
+  context: ReadContext,
+  { customerId, date }: DatedStop,
+): Promise<Delivery[]> {
+  const lines = await listStoredLines(
+    context,
+    { customerIds: [customerId] },
+    { fromDate: date, toDate: date },
+  );
+  const adjustments = await findActiveAdjustments(
+    context,
+    lines.map((line) => line.id),
+  );
+  return lines.map((line) => {
+    const adjustment = adjustments.findLast(({ deliveryId }) => deliveryId === line.id);
+    return adjustment ? applyAdjustment(line, adjustment) : line;
+  });
 }
 
 /** A difference of two rounded amounts, so a correction back to the billed quantity nets to 0. */

@@ -9,6 +9,7 @@ import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
 import { getLineId } from '../../domain/marks.ts';
 import { requireCustomerInScope } from '../customers/index.ts';
 import {
+  listAdjustedStopLines,
   loadAdjustedLines,
   postCorrection,
   previewCorrection,
@@ -105,7 +106,10 @@ async function resolveReturnedCount(
   deliveredQty: number,
 ): Promise<number | null> {
   if (deliveredQty === 0) return null;
-  const tracker = await loadExchangeTracker(context, [line]);
+  const tracker = await loadExchangeTracker(context, [
+    ...(await listAdjustedStopLines(context, line)),
+    line,
+  ]);
   return tracker?.deliverLine({ ...line, deliveredQty, returnedCount: null }) ?? null;
 }
 

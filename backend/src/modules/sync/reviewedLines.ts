@@ -34,13 +34,14 @@ function toLineKey(
   { customerId, date, markedAt }: DeliveryPayload,
   line: DeliveryLinePayload,
 ): LineKey {
-  const { productId, subscriptionId, salePricePaise } = line;
+  const { productId, subscriptionId, shift, salePricePaise } = line;
   return {
     id: getLineId(line, date),
     customerId,
     productId,
     subscriptionId,
     date,
+    shift,
     markedAt,
     salePricePaise,
   };
