@@ -148,6 +148,9 @@ export function voidBill(model: Model, customerId: string, toDate: string): void
   );
   if (!bill) throw new Error(`customerId ${customerId} has no bill with toDate ${toDate}`);
   bill.isVoid = true;
+  for (const { date, marks } of listLines(model, customerId)) {
+    if (isInRange(date, bill)) for (const mark of marks) mark.isCorrection = false;
+  }
   model.drafts.delete(`${customerId} ${getMonth(toDate)}`);
 }
 

@@ -13,7 +13,7 @@ export function adjustLine(model: Model, key: LineKey, mark: Mark): void {
   const isUnchanged =
     mark.quantity === getDeliveredQuantity(line) &&
     (returnedCount ?? 0) === countReturned(line.counted);
-  if (!isUnchanged) overruleMarks(model, key, { ...mark, returnedCount });
+  if (!isUnchanged) overruleMarks(model, key, { ...mark, returnedCount, isCorrection: true });
 }
 
 interface Corrector {

@@ -1,5 +1,5 @@
 import { countExchanged, countReturned, sortByVisit } from './bottles';
-import { describeGoods, findWinningMark, getOutcome, listMarks } from './marks';
+import { describeGoods, findShownMark, findWinningMark, getOutcome, listMarks } from './marks';
 import { followSchedule, getLine, isPending, type LineKey } from './rounds';
 import { getScheduledGoods } from './schedule';
 import { isBilled, listLines, type Line, type Mark, type Model, type Outcome } from './state';
@@ -13,23 +13,22 @@ function openLine(
 ): Line {
   const isOrder = key.subscriptionId === null;
   const line = getLine(model, key, { productId, shift, quantity: isOrder ? scheduledQuantity : 0 });
-  if (isOrder && scheduledQuantity === 0) line.scheduled.quantity = 0;
+  const isLate = isBilled(model, key.customerId, key.date);
+  const { isAccepted } = model.arrival;
+  if (isOrder && scheduledQuantity === 0 && (!isLate || isAccepted)) line.scheduled.quantity = 0;
   const { quantity } = key.subscriptionId
     ? getScheduledGoods(model, key.subscriptionId, key.date)
     : line.scheduled;
-  const isConfirmed =
-    isBilled(model, key.customerId, key.date) &&
-    (model.arrival.isAccepted || line.outcome.status === 'delivered');
+  const isConfirmed = isLate && (isAccepted || line.outcome.status === 'delivered');
   line.isStopped = quantity === 0 && !isConfirmed;
   line.version = model.arrival.version;
-  if (model.arrival.isAccepted && isBilled(model, key.customerId, key.date))
-    line.acceptedTime = time;
+  if (isLate && isAccepted) line.acceptedTime = time;
   return line;
 }
 
 /** True if another mark, or an assumed one, would hand over what `line` was billed with. */
 function agreesWithBill(model: Model, line: Line, changed: Line): boolean {
-  if (findWinningMark(changed) === findWinningMark(line)) return false;
+  if (findShownMark(changed) === findShownMark(line)) return false;
   if (!findWinningMark(changed)) followSchedule(model, changed);
   const outcome = getOutcome(changed);
   const describeDelivery = (other: Outcome): string =>
@@ -68,7 +67,7 @@ export function withdrawMarks(model: Model, key: LineKey, undo: Mark, times: num
 export function overruleMarks(model: Model, key: LineKey, mark: Mark): void {
   const line = openLine(model, key, mark);
   const time = Math.max(mark.time, ...listMarks(line).map((other) => other.time + 1));
-  line.marks.push({ ...mark, time, isBulk: false, seenTime: findWinningMark(line)?.time });
+  line.marks.push({ ...mark, time, isBulk: false, seenTime: findShownMark(line)?.time });
 }
 
 /** The owner's Mark the rest of a month, or the skips of Close account. */

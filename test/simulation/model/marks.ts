@@ -42,6 +42,14 @@ export function findWinningMark(line: Line): Mark | undefined {
   );
 }
 
+function findRequest(line: Line): Mark | undefined {
+  return listMarks(line).findLast(({ status }) => status === 'pending');
+}
+
+export function findShownMark(line: Line): Mark | undefined {
+  return findWinningMark(line) ?? findRequest(line);
+}
+
 /** True if Mark the rest delivered the line, and the sender of `arrival` had not seen it as it is. */
 export function hasUnseenMarkRest(line: Line, { memberId, seenVersion }: Arrival): boolean {
   const mark = findWinningMark(line);
@@ -70,7 +78,7 @@ export function getOutcome(line: Line): Outcome {
     return { ...winner, status, returnedCount: getReturnedCount(line, winner) };
   }
   // A quantity set for one day is a total, and stays while that day is due.
-  const request = listMarks(line).findLast(({ status }) => status === 'pending');
+  const request = findRequest(line);
   const isRequested =
     request &&
     (line.subscriptionId === null || request.quantity !== request.scheduledQuantity) &&
@@ -99,11 +107,15 @@ function isOverruled(mark: Mark, marks: readonly Mark[]): boolean {
 }
 
 /** The marks that are not in the books although nobody overruled them knowingly. */
-export function listDisputedMarks(line: Line): Mark[] {
+export function listDisputedMarks(correctedLine: Line): Mark[] {
+  const line = {
+    ...correctedLine,
+    marks: correctedLine.marks.filter((mark) => !mark.isCorrection),
+  };
   const marks = listMarks(line);
   const restMarks = marks.filter(isMarkRest);
   const tap = findLastTap(line);
-  if (!tap) return line.outcome.status === 'delivered' ? [] : restMarks.slice(0, 1);
+  if (!tap) return getOutcome(line).status === 'delivered' ? [] : restMarks.slice(0, 1);
   const isConflicting = (mark: Mark): boolean =>
     mark.memberId !== tap.memberId &&
     (describeGoods(mark) !== describeGoods(tap) || differInEmpties(line, mark, tap));

@@ -32,6 +32,7 @@ export function getLine(
     version: 0,
     isStopped: false,
     isAssumed: false,
+    isOnAssumedRoute: false,
     outcome: { ...scheduled, status: 'pending' },
     price: null,
     coveredQuantity: 0,
@@ -52,8 +53,12 @@ export function predictRounds(model: Model): Line[] {
   );
 }
 
+function isOnAssumedRoute(model: Model, { customerId, date }: Line): boolean {
+  return isAssumedRoute(model, getRouteIdOn(model, customerId, date), date);
+}
+
 export function followSchedule(model: Model, line: Line): void {
-  const { customerId, subscriptionId, date } = line;
+  const { subscriptionId, date } = line;
   if (subscriptionId) {
     const subscription = getEntry(model.subscriptions, subscriptionId);
     line.coveredQuantity = getCoveredQuantity(model, subscription, date);
@@ -66,16 +71,17 @@ export function followSchedule(model: Model, line: Line): void {
   }
   const isDue = line.scheduled.quantity > 0;
   line.isStopped &&= !isDue;
+  // A change of route that arrived while the day was billed does not undo its delivery.
+  const staysAssumed = line.isAssumed && !line.isOnAssumedRoute;
   line.isAssumed =
-    isDue &&
-    date < getDate(model.now) &&
-    isAssumedRoute(model, getRouteIdOn(model, customerId, date), date);
+    isDue && date < getDate(model.now) && (staysAssumed || isOnAssumedRoute(model, line));
 }
 
 /** A billed line no longer follows the schedule. */
 function updateLine(model: Model, line: Line): void {
   const isUnbilled = !isBilled(model, line.customerId, line.date);
   if (isUnbilled) followSchedule(model, line);
+  line.isOnAssumedRoute = line.isAssumed && isOnAssumedRoute(model, line);
   const winner = findWinningMark(line);
   if (isUnbilled) line.markerId = winner?.memberId;
   if (winner || line.withdrawnTimes.includes(ASSUMED_MARK_TIME)) line.isAssumed = false;

@@ -94,6 +94,8 @@ export interface Mark extends Outcome {
   time: number;
   memberId: string;
   isBulk: boolean;
+  /** Until its bill is void, a correction neither raises nor settles a dispute. */
+  isCorrection?: boolean;
   /** The quantity that the schedule had on the member's phone. */
   scheduledQuantity: number;
   /** The `time` of the mark that their phone showed. */
@@ -119,6 +121,7 @@ export interface Line {
   /** The time of the last mark accepted after the bill, which settles the line's disputes. */
   acceptedTime?: number;
   isAssumed: boolean;
+  isOnAssumedRoute: boolean;
   outcome: Outcome;
   /** Whose mark counts. It stays as it was billed. */
   markerId?: string;
