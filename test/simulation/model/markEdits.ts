@@ -28,7 +28,10 @@ function openLine(
 
 /** True if another mark, or an assumed one, would hand over what `line` was billed with. */
 function agreesWithBill(model: Model, line: Line, changed: Line): boolean {
-  if (findShownMark(changed) === findShownMark(line)) return false;
+  const keepsMark = [findShownMark, findWinningMark].every(
+    (findMark) => findMark(changed) === findMark(line),
+  );
+  if (keepsMark) return false;
   if (!findWinningMark(changed)) followSchedule(model, changed);
   const outcome = getOutcome(changed);
   const describeDelivery = (other: Outcome): string =>
@@ -82,9 +85,15 @@ export function markPendingLines(
       continue;
     const scheduledQuantity = line.scheduled.quantity;
     const returnedCount = countExchanged(model, line, line.outcome);
-    const outcome = { ...line.outcome, ...fields, returnedCount };
-    line.counted = { ...outcome, isAssumed: false };
-    line.marks.push({ ...outcome, scheduledQuantity, time: model.now, isBulk: true });
+    line.marks.push({
+      ...line.outcome,
+      ...fields,
+      returnedCount,
+      scheduledQuantity,
+      time: model.now,
+      isBulk: true,
+    });
+    line.counted = { ...getOutcome(line), isAssumed: false };
     line.version = model.arrival.version;
   }
 }

@@ -62,9 +62,9 @@ export function followSchedule(model: Model, line: Line): void {
   if (subscriptionId) {
     const subscription = getEntry(model.subscriptions, subscriptionId);
     line.coveredQuantity = getCoveredQuantity(model, subscription, date);
-    // Close account settled the days before it as they were.
-    const { closedDate } = subscription;
-    if (line.isAssumed && closedDate && date < closedDate) return;
+    // Close account settled the days before it as they were, unless the end is then moved back.
+    const { closedDate, endDate } = subscription;
+    if (line.isAssumed && closedDate && date < closedDate && date <= (endDate ?? date)) return;
     const wasDue = line.scheduled.quantity > 0;
     line.scheduled = getScheduledGoods(model, subscriptionId, date);
     if (wasDue) line.isStopped = hasUnseenMarkRest(line, model.arrival);
