@@ -118,6 +118,7 @@ export async function setUpBusiness(scenario: Scenario): Promise<void> {
     gstin: '27AAPFU0939F1ZV',
     upiId: 'gokul@example',
   });
+  await owner.sync();
   await addProducts(owner);
   await addCustomers(owner);
   await owner.sync();
