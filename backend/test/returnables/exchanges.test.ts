@@ -270,9 +270,11 @@ describe('after the bill', () => {
   async function acceptLateSale(
     { owner, staff, subscription, productId }: StaffedStop,
     shift: 'morning' | 'evening',
+    markSource: 'manual' | 'bulk' = 'manual',
   ) {
     await pushItem(staff, 'delivery', {
       ...buildMark(staff, subscription, { date: FIRST_DATE }),
+      markSource,
       lines: [{ id: randomUUID(), productId, shift, status: 'delivered', expectedQty: 2 }],
     });
     await acceptAllItems(owner);
@@ -285,6 +287,14 @@ describe('after the bill', () => {
     await adjustDelivery(office.owner, office.subscription, FIRST_DATE, 8);
 
     expect(await getCanCount(office)).toBe(10);
+  });
+
+  it('a late order that Mark the rest delivered counts once it is accepted', async () => {
+    const office = await createBilledOffice();
+
+    await acceptLateSale(office, 'morning', 'bulk');
+
+    expect(await getCanCount(office)).toBe(8);
   });
 
   it('a late sale keeps its shift', async () => {

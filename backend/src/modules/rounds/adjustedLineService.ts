@@ -29,6 +29,8 @@ export type LineKey = Pick<
   markedAt?: string;
   /** Read only for a line that has no row. Morning by default. */
   shift?: Delivery['shift'];
+  /** Without it, an order that has no row would count as cancelled. */
+  orderedQty?: number;
   /** The rate that a late order came with. */
   salePricePaise?: number;
 };
@@ -74,7 +76,11 @@ export async function loadAdjustedLines(
   return (key) => {
     const stored =
       storedById.get(key.id) ??
-      createPendingLine({ ...key, shift: key.shift ?? 'morning', expectedQty: 0 });
+      createPendingLine({
+        ...key,
+        shift: key.shift ?? 'morning',
+        expectedQty: key.orderedQty ?? 0,
+      });
     const adjustment = latestByDeliveryId.get(key.id);
     const line = adjustment ? applyAdjustment(stored, adjustment) : stored;
     const salePricePaise = line.salePricePaise ?? key.salePricePaise ?? null;

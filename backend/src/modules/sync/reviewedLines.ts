@@ -43,6 +43,7 @@ function toLineKey(
     date,
     shift,
     markedAt,
+    orderedQty: subscriptionId === null ? line.expectedQty : undefined,
     salePricePaise,
   };
 }
