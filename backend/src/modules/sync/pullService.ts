@@ -37,7 +37,7 @@ function toPullContext({ database, member, clock }: MemberRequestContext): PullC
 /** Adjacent rows of one customer repeat the same UUIDs, which gzip then stores once. */
 function sortByCustomer(rows: ChangedRow['rows']): ChangedRow['rows'] {
   return rows.sort((first, second) => {
-    const [firstId, secondId] = [first.customerId ?? first.id, second.customerId ?? second.id];
+    const [firstId, secondId] = [first.customerId ?? '', second.customerId ?? ''];
     return Number(firstId > secondId) - Number(firstId < secondId);
   });
 }
