@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { billMonth, createDeliveredAccount, generateDrafts } from '../support/billing.ts';
 import { buildMark, markDelivery } from '../support/factories.ts';
-import { applyItem, pushItem } from '../support/outbox.ts';
+import { applyItem, applyItems, pushItem } from '../support/outbox.ts';
 import { createStop, type TestStop } from '../support/stops.ts';
 import { fetchDeliveries } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -40,6 +40,22 @@ describe('a price of ₹66 from 2 November that syncs late', () => {
     await syncPrice(stop, enteredAt);
 
     expect(await getCopiedPrice(stop)).toBe(expected);
+  });
+
+  it('leaves an earlier mark that synced together with its edit', async () => {
+    const stop = await createStop(server);
+    server.clock.setDate(DATE, '06:00');
+    const mark = buildMark(stop.owner, stop.subscription);
+    server.clock.setDate(DATE, '08:30');
+    const edit = buildMark(stop.owner, stop.subscription, { extraQty: 1 });
+    await applyItems(
+      stop.owner,
+      [mark, edit].map((payload) => ({ clientId: randomUUID(), entity: 'delivery', payload })),
+    );
+
+    await syncPrice(stop, AFTER_THE_ROUND);
+
+    expect(await getCopiedPrice(stop)).toBe(6000);
   });
 
   it('applies to a later mark when it comes in a product payload', async () => {

@@ -13,6 +13,8 @@ export interface LineUpdate {
   /** Undefined for a line that has no row yet. */
   stored: StoredDelivery | undefined;
   line: Delivery;
+  /** The update of the same line that this one follows in a batch. */
+  previous?: LineUpdate;
   /** The outbox item that made the change. */
   clientId?: string;
   /** True for a locked line that only stores another mark, so its adjustments still apply. */
@@ -60,10 +62,13 @@ const CHANGED_KEYS = [
 ] as const;
 const FIXED_KEYS = ['id', 'businessId', 'customerId', 'subscriptionId', 'date'] as const;
 
-function getFirstMarkedAt({ stored, line }: LineUpdate): Date | null {
-  if (!stored?.markedAt || stored.unitPricePaise === null || line.unitPricePaise === null)
-    return null;
-  return new Date(stored.firstMarkedAt ?? stored.markedAt);
+/** The time of the earlier mark that copied the line's price, if there is one. */
+function getFirstMarkedAt({ stored, previous, line }: LineUpdate): Date | null {
+  const before = previous?.line ?? stored;
+  if (!before?.markedAt || before.productId !== line.productId) return null;
+  if (before.unitPricePaise === null || line.unitPricePaise === null) return null;
+  const firstMarkedAt = previous ? getFirstMarkedAt(previous) : stored?.firstMarkedAt;
+  return new Date(firstMarkedAt ?? before.markedAt);
 }
 
 function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedColumns {

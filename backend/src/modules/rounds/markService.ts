@@ -130,7 +130,11 @@ function saveLastUpdates(
   { rows }: MarkInputs,
   updates: readonly LineUpdate[],
 ): Promise<void> {
-  const updatesByLineId = new Map(updates.map((update) => [update.line.id, update]));
+  const updatesByLineId = new Map<string, LineUpdate>();
+  for (const update of updates) {
+    const { id } = update.line;
+    updatesByLineId.set(id, { ...update, previous: updatesByLineId.get(id) });
+  }
   return saveLineUpdates(context, [...updatesByLineId.values()], rows);
 }
 
