@@ -49,8 +49,10 @@ async function readAffectedRows(
   return rows.flatMap((row) => (row ? { ...row, ...blankFields } : []));
 }
 
-function isBackdatedSubscription({ entity, payload }: OutboxItem, today: string): boolean {
-  return entity === 'subscription' && (payload.startDate ?? today) < today;
+function describeAssumedLines({ model }: Simulation): string {
+  return JSON.stringify(
+    [...model.lines].flatMap(([key, line]) => (line.isAssumed ? [key, line.outcome] : [])),
+  );
 }
 
 /**
@@ -59,8 +61,7 @@ function isBackdatedSubscription({ entity, payload }: OutboxItem, today: string)
  */
 export async function checkPrediction(simulation: Simulation, phone: Phone): Promise<void> {
   const items = await readPhone(phone, (reader) => listOutboxItems(reader, 'queued'));
-  // A backdated subscription can make the server assume deliveries, which no phone predicts.
-  if (items.some((item) => isBackdatedSubscription(item, getBusinessDate(simulation.now)))) return;
+  const assumedLines = describeAssumedLines(simulation);
   const clientIds = items.map((item) => item.clientId);
   const effects = await readPhone(phone, (reader) => listEffects(reader, clientIds));
   const omittedFields = listUnpredictableFields(simulation, items);
@@ -72,6 +73,9 @@ export async function checkPrediction(simulation: Simulation, phone: Phone): Pro
   await syncPhone(phone);
 
   if ((await readPhone(phone, countOutboxItems)).rejectedCount > rejectedCount) return;
+  // A backdated schedule can change the deliveries that the server assumes, which no phone predicts.
+  const changesSchedule = items.some(({ entity }) => entity !== 'delivery');
+  if (changesSchedule && describeAssumedLines(simulation) !== assumedLines) return;
   const serverRows = await readPhone(phone, (reader) =>
     readAffectedRows(reader, effects, omittedFields),
   );

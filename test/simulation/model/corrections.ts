@@ -53,7 +53,9 @@ function correctLine(model: Model, billed: Line, marked: Line, corrector: Correc
   if (productId === outcome.productId) return postCorrection(billed, { shift });
   const key = { ...billed, id: corrector.getSubstituteId(marked), subscriptionId: null };
   postCorrection(billed, { ...billed.outcome, status: 'skipped' });
-  postCorrection(getLine(model, key, { ...outcome, quantity: 0 }), {});
+  const substitute = getLine(model, key, { ...outcome, quantity: 0 });
+  substitute.coveredQuantity = billed.coveredQuantity;
+  postCorrection(substitute, {});
 }
 
 function removeMarks(line: Line): Line {
