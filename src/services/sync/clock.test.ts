@@ -1,7 +1,8 @@
+import { listDeliveryLines } from '../../../test/support/deliveryLines';
 import { buildCustomer, buildProduct, NOW, TODAY } from '../../../test/support/rowFactories';
 import { startTestApp } from '../../../test/support/testApp';
 import { saveCustomer } from '../customers';
-import { addOrder } from '../deliveries';
+import { addOrder, markStop } from '../deliveries';
 import { recordPayment } from '../ledger';
 import { createClock } from './clock';
 
@@ -102,6 +103,22 @@ describe.each([
 
     expect(clock.getNow()).toEqual(new Date(NOW));
   });
+});
+
+it('sends the true time of a correction that a slow clock dated with the earlier mark', async () => {
+  const app = await startApp();
+  app.setClockError(-HOUR_MS / 6);
+  await deliverToday(app);
+  app.setClockError(-HOUR_MS);
+
+  await app.run(async (context) =>
+    markStop(context, {
+      lines: await listDeliveryLines(context.transaction, TODAY),
+      status: 'skipped',
+    }),
+  );
+
+  expect((await listSentPayloads(app))[1].markedAt).toBe(new Date(NOW).toISOString());
 });
 
 it.each([-5, 3])(

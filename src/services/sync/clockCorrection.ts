@@ -29,6 +29,9 @@ function shiftPayload({ payload, createdAt }: OutboxItem, correctedAt: string): 
   const wrongDate = getBusinessDate(createdAt);
   const dayCount = countDaysBetween(wrongDate, getBusinessDate(correctedAt));
   const replacements = new Map<unknown, string>([[createdAt, correctedAt]]);
+  // A slow clock gives a correction the time of the mark that it corrects.
+  if ('markedAt' in payload && createdAt < payload.markedAt && payload.markedAt < correctedAt)
+    replacements.set(payload.markedAt, correctedAt);
   for (const dayOffset of Math.abs(dayCount) > 1 ? [-1, 0, 1] : [0]) {
     replacements.set(addDays(wrongDate, dayOffset), addDays(wrongDate, dayOffset + dayCount));
   }
