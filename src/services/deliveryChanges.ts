@@ -122,10 +122,15 @@ export async function enqueueDeliveries(
   if (payloads.some(setsSalePrice)) {
     requirePermission(await getRow(transaction, 'members', context.memberId), 'manage_catalogue');
   }
-  const items = (await addExchanges(transaction, rows, payloads)).map((payload) => {
-    const sent = { markId: payload.markId ?? markId, memberId: context.memberId, payload };
-    return { payload, effects: planStopEffects(rows, sent, context.today) };
-  });
+  const sentMarks = payloads.map((payload) => ({
+    markId: payload.markId ?? markId,
+    memberId: context.memberId,
+    payload,
+  }));
+  const items = (await addExchanges(transaction, rows, sentMarks)).map((sent) => ({
+    payload: sent.payload,
+    effects: planStopEffects(rows, sent, context.today),
+  }));
   await enqueueChanges(context, 'delivery', items, currentLines);
 }
 

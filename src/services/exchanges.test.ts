@@ -26,6 +26,7 @@ async function startOffice({ canCount = 6, product = {}, isDelivered = false, da
   return {
     app,
     subscription,
+    listLines,
     async runOnStop(service, input = {}) {
       const lines = await listLines();
       return app.run(service, { ...input, lines, line: lines[0] });
@@ -120,6 +121,18 @@ it('does not take back the full cans of the same visit', async () => {
   await app.run(addOrder, { ...subscription, date: TODAY, quantity: 2, isDelivered: true });
 
   expect(await getCanCount()).toBe(8);
+});
+
+it('does not take back the full cans of a door quantity after its shift changed', async () => {
+  const { app, subscription, listLines, getCanCount } = await startOffice();
+  const [line] = await listLines();
+  await app.run(editLines, [{ line: { ...line, shift: 'evening' }, returnedCount: 6 }]);
+  await app.run(addOrder, { ...subscription, date: TODAY, quantity: 2, shift: 'evening' });
+  const orders = (await listLines()).filter(({ subscriptionId }) => subscriptionId === null);
+
+  await app.run(markRestDelivered, { lines: [line, ...orders] });
+
+  expect(await getCanCount()).toBe(8); // 6 held + 8 given in the evening - 6 returned
 });
 
 it('refuses more empties than were held', async () => {

@@ -1,8 +1,13 @@
 import type { Customer } from '@domain/customer';
-import type { Delivery, DeliveryLinePayload, DeliveryPayload } from '@domain/delivery';
+import {
+  getMarkOrigin,
+  type Delivery,
+  type DeliveryLinePayload,
+  type SentMark,
+} from '@domain/delivery';
 import { createPendingLine } from '@domain/deliveryLines';
 import { createExchangeTracker, type ExchangeTracker } from '@domain/exchanges';
-import { getPlannedQuantity } from '@domain/marks';
+import { applyLineChange, getPlannedQuantity } from '@domain/marks';
 import type { Product } from '@domain/product';
 import type { RowLookup } from '@domain/writes';
 
@@ -19,9 +24,10 @@ interface StopRows {
 function addReturnedCount(
   tracker: ExchangeTracker,
   rows: StopRows,
-  { customerId, date }: DeliveryPayload,
+  sent: SentMark,
   change: DeliveryLinePayload,
 ): DeliveryLinePayload {
+  const { customerId, date, markSource } = sent.payload;
   const line =
     rows.linesById.get(change.id) ??
     createPendingLine({ ...change, customerId, date, shift: change.shift ?? 'morning' });
@@ -41,7 +47,13 @@ function addReturnedCount(
   const returnedCount = change.status
     ? tracker.deliverLine({ ...line, deliveredQty, returnedCount: chosenCount })
     : chosenCount;
-  return returnedCount === null ? change : { ...change, returnedCount };
+  const countedChange = returnedCount === null ? change : { ...change, returnedCount };
+  // A completed door quantity can have another product, shift or quantity than `line`.
+  if (markSource === 'bulk' && line.marks) {
+    const rules = { getPricePaise: (): null => null };
+    tracker.recordLine(applyLineChange(line, countedChange, getMarkOrigin(sent), rules));
+  }
+  return countedChange;
 }
 
 /**
@@ -51,15 +63,16 @@ function addReturnedCount(
 export async function addExchanges(
   reader: Reader,
   rows: StopRows,
-  payloads: readonly DeliveryPayload[],
-): Promise<readonly DeliveryPayload[]> {
+  sentMarks: readonly SentMark[],
+): Promise<readonly SentMark[]> {
+  const payloads = sentMarks.map((sent) => sent.payload);
   const currentLines = [...rows.linesById.values()];
   const hasExchange =
     currentLines.some((line) => line.returnedCount !== null) ||
     payloads.some(({ lines }) =>
       lines.some((line) => rows.getProduct(line.productId).exchangesContainers),
     );
-  if (!hasExchange) return payloads;
+  if (!hasExchange) return sentMarks;
 
   const storedLines = await selectRows(
     reader,
@@ -75,8 +88,8 @@ export async function addExchanges(
     getCustomer: rows.getStop,
     lines: [...storedLines, ...currentLines],
   });
-  return payloads.map((payload) => ({
-    ...payload,
-    lines: payload.lines.map((change) => addReturnedCount(tracker, rows, payload, change)),
-  }));
+  return sentMarks.map((sent) => {
+    const lines = sent.payload.lines.map((change) => addReturnedCount(tracker, rows, sent, change));
+    return { ...sent, payload: { ...sent.payload, lines } };
+  });
 }

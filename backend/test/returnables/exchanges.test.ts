@@ -190,6 +190,22 @@ describe("the server's marks", () => {
     expect(await getCanCount(office)).toBe(8);
   });
 
+  it('do not take the full cans of a door quantity for empties after its shift changed', async () => {
+    const office = await createOffice();
+    const { owner, staff, subscription, customerId, productId } = office;
+    await createSubscription(owner, { customerId, productId, quantity: 2, shift: 'evening' });
+    const mark = buildMark(staff, subscription, { status: undefined, returnedCount: 6 });
+    const lines = mark.lines.map((line) => ({ ...line, shift: 'evening' as const }));
+    await applyItem(owner, 'subscription', { id: subscription.id, shift: 'evening' });
+    await applyItem(staff, 'delivery', { ...mark, lines });
+    await applyItem(owner, 'subscription', { id: subscription.id, shift: 'morning' });
+    server.clock.setDate('2026-11-29');
+
+    await owner.post('/deliveries/mark-rest', { month: '2026-11' }).expect(200);
+
+    expect(await getCanCount(office)).toBe(8); // 6 held + 8 given in the evening - 6 returned
+  });
+
   it('lose their exchange when an assumed day is paused afterwards', async () => {
     const office = await createOffice({ heldCount: 2, assumeDelivered: true });
     server.clock.setDate('2026-11-29');

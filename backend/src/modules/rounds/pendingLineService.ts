@@ -61,10 +61,10 @@ async function markDateDelivered(
   const updates = lines.sort(compareVisits).map((stored) => {
     const returnedCount =
       tracker?.deliverLine({ ...stored, deliveredQty: getPlannedQuantity(stored) }) ?? null;
-    return {
-      stored,
-      line: markAsPlanned({ ...stored, returnedCount }, 'delivered', origin, rules),
-    };
+    const line = markAsPlanned({ ...stored, returnedCount }, 'delivered', origin, rules);
+    // A completed door quantity can have another product, shift or quantity than `stored`.
+    tracker?.recordLine(line);
+    return { stored, line };
   });
   await saveLineUpdates(context, updates);
   return customerIds.length;
