@@ -15,6 +15,9 @@ import { isBilled } from './model/state';
 import { readPhone, syncPhone } from './phone';
 import type { Phone, Simulation } from './types';
 
+/** The totals that an assumed mark changes. Only the server creates one. */
+const ASSUMED_MARK_FIELDS = ['unbilledPaise', 'unbilledMonths', 'bottleCount', 'stockBalance'];
+
 /** The fields that the server sets, or derives from more than a phone holds. */
 function listUnpredictableFields(
   { model, now }: Simulation,
@@ -39,14 +42,21 @@ function listUnpredictableFields(
 async function readAffectedRows(
   reader: Reader,
   effects: readonly Effect[],
-  omittedFields: readonly string[],
 ): Promise<{ id: string }[]> {
   const masterEffects = effects.filter(
     (effect) => !DATED_TABLES.some((table) => table === effect.table),
   );
   const rows = await Promise.all(masterEffects.map(({ table, id }) => findRow(reader, table, id)));
-  const blankFields = Object.fromEntries(omittedFields.map((name) => [name, null]));
-  return rows.flatMap((row) => (row ? { ...row, ...blankFields } : []));
+  return rows.flatMap((row) => row ?? []);
+}
+
+function clearFields(rows: readonly { id: string }[], fields: readonly string[]): { id: string }[] {
+  const blankFields = Object.fromEntries(fields.map((name) => [name, null]));
+  return rows.map((row) => ({ ...row, ...blankFields }));
+}
+
+function countAssumedLines({ model }: Simulation): number {
+  return [...model.lines.values()].filter((line) => line.isAssumed).length;
 }
 
 function describeAssumedLines({ model }: Simulation): string {
@@ -62,12 +72,11 @@ function describeAssumedLines({ model }: Simulation): string {
 export async function checkPrediction(simulation: Simulation, phone: Phone): Promise<void> {
   const items = await readPhone(phone, (reader) => listOutboxItems(reader, 'queued'));
   const assumedLines = describeAssumedLines(simulation);
+  const assumedLineCount = countAssumedLines(simulation);
   const clientIds = items.map((item) => item.clientId);
   const effects = await readPhone(phone, (reader) => listEffects(reader, clientIds));
   const omittedFields = listUnpredictableFields(simulation, items);
-  const predictedRows = await readPhone(phone, (reader) =>
-    readAffectedRows(reader, effects, omittedFields),
-  );
+  const predictedRows = await readPhone(phone, (reader) => readAffectedRows(reader, effects));
   const { rejectedCount } = await readPhone(phone, countOutboxItems);
 
   await syncPhone(phone);
@@ -76,9 +85,15 @@ export async function checkPrediction(simulation: Simulation, phone: Phone): Pro
   // A backdated schedule can change the deliveries that the server assumes, which no phone predicts.
   const changesSchedule = items.some(({ entity }) => entity !== 'delivery');
   if (changesSchedule && describeAssumedLines(simulation) !== assumedLines) return;
-  const serverRows = await readPhone(phone, (reader) =>
-    readAffectedRows(reader, effects, omittedFields),
-  );
+  // An order or an Undo can leave a past line pending on an assumed route.
+  if (countAssumedLines(simulation) > assumedLineCount) omittedFields.push(...ASSUMED_MARK_FIELDS);
+  const serverRows = await readPhone(phone, (reader) => readAffectedRows(reader, effects));
   const label = `rows predicted for ${JSON.stringify(items.map((item) => item.payload))}`;
-  simulation.violations.push(...compareRows(label, predictedRows, serverRows));
+  simulation.violations.push(
+    ...compareRows(
+      label,
+      clearFields(predictedRows, omittedFields),
+      clearFields(serverRows, omittedFields),
+    ),
+  );
 }
