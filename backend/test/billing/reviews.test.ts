@@ -88,6 +88,21 @@ describe('a mark that arrives after its period was locked', () => {
     expect(await billMonth(owner)).toMatchObject({ subtotalPaise: 192_000, previousDuePaise: 0 });
   });
 
+  it('is corrected back to the billed quantity by a mark with the same markedAt', async () => {
+    const { owner, customer, subscription } = await createBilledAccount(server);
+
+    for (const extraQty of [2, 0]) {
+      await pushItem(
+        owner,
+        'delivery',
+        buildMark(owner, subscription, { date: '2026-11-10', extraQty }),
+      );
+      await acceptAllItems(owner);
+    }
+
+    expect(await getBalancePaise(owner, customer.id)).toBe(180_000);
+  });
+
   it('loses to a later mark that was accepted first', async () => {
     const { owner, customer, subscription } = await createLateMark();
     await pushItem(

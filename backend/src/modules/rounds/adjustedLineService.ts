@@ -7,6 +7,7 @@ import { getReturnedCount } from '../../domain/exchanges.ts';
 import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
 import { calculateLineAmountPaise } from '../../domain/money.ts';
 import { getChargedQuantity } from '../../domain/monthlyRates.ts';
+import { addQuantities } from '../../domain/quantities.ts';
 import { resolveMarkPricePaise } from '../../domain/repricing.ts';
 import { loadPriceHistory } from '../catalogue/index.ts';
 import {
@@ -46,6 +47,7 @@ function applyAdjustment(line: Delivery, adjustment: DeliveryAdjustment): Delive
     productId,
     date,
     status: deliveredQty > 0 ? 'delivered' : 'skipped',
+    extraQty: deliveredQty > 0 ? addQuantities(deliveredQty, -line.expectedQty) : line.extraQty,
     deliveredQty,
     returnedCount: adjustment.returnedCount,
     unitPricePaise,
