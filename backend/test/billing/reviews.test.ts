@@ -90,6 +90,7 @@ describe('a mark that arrives after its period was locked', () => {
 
   it('is corrected back to the billed quantity by a mark with the same markedAt', async () => {
     const { owner, customer, subscription } = await createBilledAccount(server);
+    server.clock.setDate('2026-12-02');
 
     for (const extraQty of [2, 0]) {
       await pushItem(
