@@ -3,29 +3,35 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { create as createAxios } from 'axios';
+
 import { dumpDatabase } from '../../backend/dev/databaseDump';
 import { spawnTestServer, type TestServerProcess } from '../../backend/dev/serverProcess';
 import { withTemporaryDatabase } from '../../backend/dev/temporaryDatabase';
+import { listCoverageGaps } from './coverage';
 import { createPhone } from './phone';
 import type { Scenario } from './scenario/actions';
 import { setUpBusiness } from './scenario/business';
 import { recordHistory } from './scenario/history';
+import { addOtherAccounts } from './scenario/otherAccounts';
 import { fillOutboxes } from './scenario/outboxes';
 
-const CLOCK_STEP_MS = 1000;
-
 function createScenario(server: TestServerProcess): Scenario {
-  // Each reading advances the phones' clock, so no two actions have the same time.
+  let offsetMs = 0;
   let nowMs = 0;
-  const getNow = (): Date => new Date((nowMs += CLOCK_STEP_MS));
+  // Each reading advances the phones' clock, so no two actions have the same time.
+  const getNow = (): Date => new Date((nowMs = Math.max(nowMs + 1, Date.now() + offsetMs)));
   return {
     owner: createPhone(server.url, getNow),
     staff: createPhone(server.url, getNow),
+    createPhone: () => createPhone(server.url, getNow),
+    postControl: createAxios({ baseURL: server.url, proxy: false }).post,
     getSignInCode: server.getLastCode,
     async setDate(date) {
-      // The server is ahead of the phones, so it clamps no `markedAt`.
+      // A minute ahead of the phones, the server clamps no `markedAt` and corrects no clock.
       nowMs = Date.parse(`${date}T06:00:00+05:30`);
-      await server.setDate(date, '06:04');
+      offsetMs = nowMs - Date.now();
+      await server.setDate(date, '06:01');
     },
   };
 }
@@ -39,6 +45,7 @@ async function captureRelease(release = ''): Promise<void> {
     const server = await spawnTestServer(database.url);
     const scenario = createScenario(server);
     try {
+      await addOtherAccounts(scenario);
       await setUpBusiness(scenario);
       await recordHistory(scenario);
       await fillOutboxes(scenario);
@@ -46,6 +53,8 @@ async function captureRelease(release = ''): Promise<void> {
       await server.stop();
     }
     const dump = dumpDatabase(database.url);
+    const gaps = await listCoverageGaps(dump, scenario.owner, scenario.staff);
+    if (gaps.length > 0) throw new Error(`scenario/ creates no data for: ${gaps.join(', ')}`);
     mkdirSync(outputDirectory);
     writeFileSync(path.join(outputDirectory, 'server.sql'), dump);
     scenario.owner.saveFiles(path.join(outputDirectory, 'owner'));

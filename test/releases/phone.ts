@@ -5,6 +5,7 @@ import type { Delivery } from '@domain/delivery';
 import type { SyncedRow, SyncedTable } from '@domain/syncProtocol';
 import { getAdapter, type AxiosAdapter } from 'axios';
 
+import { listOutboxItems, type OutboxItem } from '../../src/db/outbox';
 import { selectRows } from '../../src/db/rows';
 import type { Service } from '../../src/services/serviceContext';
 import { createRuntime } from '../../src/services/session/createRuntime';
@@ -14,6 +15,8 @@ import { getWorkspace } from '../../src/services/session/workspace';
 import { listDeliveryLines } from '../support/deliveryLines';
 import { createMemorySecureStore } from '../support/memorySecureStore';
 import { createSqlStorage } from '../support/sqlStorage';
+
+export const OUTBOX_STATES = ['queued', 'acknowledged', 'retained', 'rejected'] as const;
 
 /** The app's runtime on in-memory storage, talking to a real server. */
 export interface Phone {
@@ -26,6 +29,7 @@ export interface Phone {
   sync(): Promise<void>;
   listRows<Table extends SyncedTable>(table: Table): Promise<SyncedRow<Table>[]>;
   listLines(date: string): Promise<Delivery[]>;
+  listItems(state: (typeof OUTBOX_STATES)[number]): Promise<OutboxItem[]>;
   getId(table: 'customers' | 'products' | 'routes', name: string): Promise<string>;
   /** Writes the SQLite file to `<basePath>.db` and the secure store to `<basePath>.json`. */
   saveFiles(basePath: string): void;
@@ -65,6 +69,7 @@ export function createPhone(apiUrl: string, getNow: () => Date): Phone {
     sync: () => phone.workspace.syncEngine.sync(),
     listRows: (table) => phone.workspace.database.read((reader) => selectRows(reader, table)),
     listLines: (date) => phone.workspace.database.read((reader) => listDeliveryLines(reader, date)),
+    listItems: (state) => phone.workspace.database.read((reader) => listOutboxItems(reader, state)),
     async getId(table, name) {
       const row = (await phone.listRows(table)).find((candidate) => candidate.name === name);
       if (!row) throw new Error(`${table} has no row with name ${name}`);

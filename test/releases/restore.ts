@@ -4,16 +4,12 @@ import path from 'node:path';
 import { createDatabase, type Database } from '../../src/db/database';
 import { createSqlStorage } from '../support/sqlStorage';
 import { createPhone, type Phone } from './phone';
+import { TODAY, type Scenario } from './scenario/actions';
 import { startServer } from './server';
 
-/** The last day of the scenario. */
-const CAPTURE_DATE = '2026-12-04';
-
 /** A release's captured data, migrated and running on this checkout's app and server. */
-export interface RestoredRelease {
-  owner: Phone;
-  staff: Phone;
-  setDate(date: string): Promise<void>;
+export interface RestoredRelease extends Scenario {
+  apiUrl: string;
   /** Drains both outboxes, the owner's first, and brings both phones up to date. */
   syncPhones(): Promise<void>;
   /** Checks the stored balances and bills in PostgreSQL against their entries. */
@@ -33,7 +29,7 @@ export async function openReleaseDatabase(release: string, name: string): Promis
 }
 
 export async function restoreOfflinePhone(release: string, name: string): Promise<Phone> {
-  const phone = createPhone('https://pheri.test', () => getNoon(CAPTURE_DATE));
+  const phone = createPhone('https://pheri.test', () => getNoon(TODAY));
   phone.adapter = () => Promise.reject(new Error('The phone is offline'));
   await phone.loadFiles(path.join(__dirname, release, name));
   return phone;
@@ -44,13 +40,18 @@ export async function restoreRelease(release: string): Promise<RestoredRelease> 
   const { apiUrl, control, listViolations, stop } = await startServer(
     path.join(directory, 'server.sql'),
   );
-  let now = getNoon(CAPTURE_DATE);
+  let now = getNoon(TODAY);
   const owner = createPhone(apiUrl, () => now);
   const staff = createPhone(apiUrl, () => now);
 
   const restored: RestoredRelease = {
+    apiUrl,
     owner,
     staff,
+    createPhone: () => createPhone(apiUrl, () => now),
+    postControl: control.post,
+    getSignInCode: async (phoneNumber) =>
+      (await control.get<{ code: string }>(`/dev/codes/${phoneNumber}`)).data.code,
     async setDate(date) {
       now = getNoon(date);
       await control.put('/dev/clock', { now });
@@ -65,7 +66,7 @@ export async function restoreRelease(release: string): Promise<RestoredRelease> 
     stop,
   };
   try {
-    await restored.setDate(CAPTURE_DATE);
+    await restored.setDate(TODAY);
     await owner.loadFiles(path.join(directory, 'owner'));
     await staff.loadFiles(path.join(directory, 'staff'));
     return restored;

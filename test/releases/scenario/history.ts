@@ -8,6 +8,9 @@ import { saveHoliday } from '../../../src/services/routes';
 import { changeTerms, pauseSubscriptions } from '../../../src/services/subscriptions';
 import type { Phone } from '../phone';
 import { collectCash, getLine, getSubscriptionId, updateStaff, type Scenario } from './actions';
+import { recordReversals } from './reversals';
+import { buyCurd, closeStaffRound } from './supplies';
+import { recordYerwadaHistory } from './yerwada';
 
 // 27 November to 3 December 2026. The server receives everything in this file.
 
@@ -106,6 +109,7 @@ async function planNextWeek(owner: Phone): Promise<void> {
 
 export async function recordHistory(scenario: Scenario): Promise<void> {
   const { owner } = scenario;
+  await buyCurd(owner);
   for (const day of [27, 28, 29, 30]) await deliverRound(scenario, `2026-11-${day}`);
   await planDecember(owner);
 
@@ -121,8 +125,11 @@ export async function recordHistory(scenario: Scenario): Promise<void> {
   await owner.run(recordReturnables, [
     { customerId, type: 'can', returned: 4, lost: 1, chargePaise: 15_000, date: '2026-12-02' },
   ]);
+  await recordYerwadaHistory(owner, '2026-12-02');
 
   await deliverRound(scenario, '2026-12-03');
+  await closeStaffRound(scenario, '2026-12-03');
+  await recordReversals(scenario, '2026-12-03');
   await planNextWeek(owner);
   await owner.sync();
 }

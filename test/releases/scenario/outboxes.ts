@@ -2,25 +2,23 @@ import { DEFAULT_PERMISSIONS, PERMISSIONS } from '@domain/permissions';
 import type { AxiosAdapter } from 'axios';
 
 import { getErrorCode } from '../../../src/api/appError';
-import {
-  markAlertRead,
-  recordStockMovement,
-  savePrice,
-  saveProduct,
-} from '../../../src/services/catalogue';
+import { savePrice } from '../../../src/services/catalogue';
 import { saveCustomer } from '../../../src/services/customers';
-import { addExtra, markStop, undoStop } from '../../../src/services/deliveries';
-import { recordDepositEntry, recordReturnables } from '../../../src/services/ledger';
-import { deleteRoute, reorderStops, saveHoliday, saveRoute } from '../../../src/services/routes';
-import {
-  changeTerms,
-  createSubscription,
-  pauseSubscriptions,
-} from '../../../src/services/subscriptions';
+import { addExtra, undoStop } from '../../../src/services/deliveries';
+import { deleteRoute } from '../../../src/services/routes';
+import { changeTerms } from '../../../src/services/subscriptions';
 import { sendOverHttp, type Phone } from '../phone';
-import { collectCash, getLine, getSubscriptionId, updateStaff, type Scenario } from './actions';
-
-const TODAY = '2026-12-04';
+import {
+  collectCash,
+  getLine,
+  getSubscriptionId,
+  markToday,
+  TODAY,
+  updateStaff,
+  type Scenario,
+} from './actions';
+import { prepareEntitySets, writeEntities } from './entities';
+import { queueYerwadaItems } from './yerwada';
 
 const refuseInProxy: AxiosAdapter = (config) =>
   Promise.resolve({ config, status: 400, statusText: '', headers: {}, data: 'Bad Request' });
@@ -39,66 +37,18 @@ async function pushThrough(phone: Phone, adapter: AxiosAdapter): Promise<void> {
   phone.adapter = sendOverHttp;
 }
 
-async function markToday(
-  phone: Phone,
-  customerName: string,
-  status: 'delivered' | 'skipped',
-): Promise<void> {
-  await phone.run(markStop, { lines: [await getLine(phone, customerName, TODAY)], status });
-}
-
 async function undoToday(phone: Phone, customerName: string): Promise<void> {
   await phone.run(undoStop, { lines: [await getLine(phone, customerName, TODAY)] });
 }
 
-async function readAlert(phone: Phone): Promise<void> {
-  const alert = (await phone.listRows('alerts')).find(({ readBy }) => readBy.length === 0);
-  if (!alert) throw new Error('The phone has no unread alert');
-  await phone.run(markAlertRead, alert.id);
-}
-
-/** Queues every entity but `alert`, on a new product, route and customer that are called `name`. */
-async function writeEntities(phone: Phone, name: string): Promise<void> {
-  const productId = await phone.run(saveProduct, { name, unit: 'piece', pricePaise: 2000 });
-  await phone.run(savePrice, { productId, effectiveFrom: '2026-12-14', pricePaise: 2200 });
-  await phone.run(recordStockMovement, { productId, type: 'inward', qty: 50, date: TODAY });
-
-  const routeId = await phone.run(saveRoute, { name });
-  const customerId = await phone.run(saveCustomer, { name, routeId });
-  const neighbourId = await phone.run(saveCustomer, { name: `${name} neighbour`, routeId });
-  await phone.run(reorderStops, { routeId, customerIds: [neighbourId, customerId] });
-
-  const subscriptionId = await phone.run(createSubscription, {
-    customerId,
-    productId,
-    quantity: 1,
-    pattern: 'daily',
-    startDate: TODAY,
-  });
-  await phone.run(changeTerms, { subscriptionId, quantity: 2, effectiveFrom: '2026-12-07' });
-  await phone.run(pauseSubscriptions, {
-    subscriptionIds: [subscriptionId],
-    fromDate: '2026-12-09',
-    toDate: '2026-12-10',
-  });
-  await phone.run(saveHoliday, { routeId, fromDate: '2026-12-12', toDate: '2026-12-12' });
-
-  await markToday(phone, name, 'delivered');
-  await collectCash(phone, name, 1500, TODAY);
-  const entry = { customerId, date: TODAY };
-  await phone.run(recordReturnables, [{ ...entry, type: 'crate', issued: 2 }]);
-  await phone.run(recordDepositEntry, { ...entry, kind: 'received', amountPaise: 10_000 });
-}
-
-/** The staff work offline with every flag, and have none when they sync. */
+/** A proxy refuses the staff's first set. They have lost every flag when the second syncs. */
 async function addRejectedItems(scenario: Scenario): Promise<void> {
   const { staff } = scenario;
   await updateStaff(scenario, { perms: [...PERMISSIONS] });
   await staff.sync();
-  // Reading an alert needs no flag, so only a refused request rejects it.
-  await readAlert(staff);
-  await pushThrough(staff, refuseInProxy);
   await writeEntities(staff, 'Rejected');
+  await pushThrough(staff, refuseInProxy);
+  await writeEntities(staff, 'Reviewed');
   await updateStaff(scenario, { perms: [] });
   await staff.sync();
   await updateStaff(scenario, { perms: [...DEFAULT_PERMISSIONS.staff] });
@@ -117,7 +67,7 @@ async function queueOwnerItems(owner: Phone): Promise<void> {
   await pushThrough(owner, loseResponse);
 
   await writeEntities(owner, 'Queued');
-  await readAlert(owner);
+  await queueYerwadaItems(owner);
   const productId = await owner.getId('products', 'Milk');
   await owner.run(savePrice, {
     productId,
@@ -154,13 +104,16 @@ async function queueStaffItems(staff: Phone): Promise<void> {
 export async function fillOutboxes(scenario: Scenario): Promise<void> {
   const { owner, staff } = scenario;
   await scenario.setDate(TODAY);
+  await owner.sync();
+  await prepareEntitySets(owner);
   await addRejectedItems(scenario);
   await markToday(staff, 'Gita', 'delivered');
   await staff.sync();
   await owner.sync();
 
+  await writeEntities(owner, 'Retained');
+  await owner.sync();
   await writeEntities(owner, 'Acknowledged');
-  await readAlert(owner);
   await pushThrough(owner, sendOverHttp);
   await collectCash(staff, 'Gita', 1000, TODAY);
   await pushThrough(staff, sendOverHttp);

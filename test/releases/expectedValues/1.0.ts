@@ -1,4 +1,4 @@
-// Summed by hand from scenario/. Amounts are in rupees.
+// Summed by hand from release 1.0's scenario/. Amounts are in rupees.
 
 /** Packs by customer, product and shift, from Friday 4 to Thursday 17 December 2026. */
 // prettier-ignore
@@ -73,3 +73,23 @@ export const DECEMBER_SUBTOTALS = {
   Acknowledged: 396, // 11 x 20 + 8 x 22
   Queued: 396,
 };
+
+export const STOCK = {
+  Milk: 1, // 30 received - 16 in November + 1 adjusted - 11 on 1 to 3 December - 3 today
+  Water: 0,
+  Paper: 0,
+  Acknowledged: 49,
+  Queued: 49,
+};
+
+/** The amount and error code of each payment in the staff's Sync issues. */
+export const REJECTED_PAYMENTS = [
+  [20, 'ROUTE_NOT_ASSIGNED'],
+  [15, 'FORBIDDEN'],
+];
+
+/** This release refused an item whose sender had lost its flag. */
+export const REVIEW_COUNTS = { PERIOD_LOCKED: 1, ROUTE_NOT_ASSIGNED: 1 };
+
+/** Once every rejected item is retried and every review accepted. */
+export const RESOLVED_ROUNDS = { ...ALL_ROUNDS, 'Rejected Rejected morning': NEW_CUSTOMER_ROUND };
