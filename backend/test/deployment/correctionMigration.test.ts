@@ -13,7 +13,7 @@ const DELIVERY_ID = getDeliveryId(ID, '2026-11-05');
 
 const RELEASE_1_0_ROWS = `
   insert into businesses (id, name, language, invoice_prefix, generated_through_date, sync_version)
-    values ('${ID}', 'Gokul Dairy', 'en', 'GD', '2026-12-01', 7);
+    values ('${ID}', 'Gokul Dairy', 'en', 'GD', '2026-11-08', 7);
   insert into members (id, business_id, sync_version, phone, role, perms, status)
     values ('${ID}', '${ID}', 1, '9000000001', 'owner', '{}', 'active');
   insert into products (id, business_id, sync_version, name, category, unit, pack_size, quantity_step,

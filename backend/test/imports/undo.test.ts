@@ -4,6 +4,7 @@ import { createOwner, type MemberClient } from '../support/accounts.ts';
 import {
   createCustomer,
   createProduct,
+  createSubscribedCustomer,
   createSubscription,
   markDelivery,
   recordPayment,
@@ -119,6 +120,37 @@ it.each([
 
   expect((await undoLatest()).body).toMatchObject({ status: 409, code: 'IMPORT_IN_USE' });
   expect(await fetchLatest()).toMatchObject({ canUndo: false });
+});
+
+it.each([
+  ['a skip', { status: 'skipped' }],
+  ['a backdated skip', { status: 'skipped', date: '2026-11-01' }],
+  ['an extra', { status: undefined, extraQty: 1 }],
+  ['an order', { status: undefined, id: randomUUID(), subscriptionId: null }],
+])('is still refused once phones no longer retain %s', async (_write, overrides) => {
+  const customer = { name: 'Lata', phone: '9876543210' };
+  const { subscription } = await createSubscribedCustomer(owner, { customer });
+  server.clock.setDate('2026-11-02');
+  await importCustomers(owner, 'Name,Phone,Due\nLata,9876543210,700');
+  server.clock.setDate('2026-11-03');
+  await markDelivery(owner, subscription, overrides);
+
+  server.clock.setDate('2026-11-20');
+  await pullRows(owner, 'deliveries');
+
+  expect(await fetchLatest()).toMatchObject({ canUndo: false });
+});
+
+it('is still offered once phones no longer retain a mark that preceded the import', async () => {
+  const customer = { name: 'Lata', phone: '9876543210' };
+  await markDelivery(owner, (await createSubscribedCustomer(owner, { customer })).subscription);
+  server.clock.setDate('2026-11-02');
+  await importCustomers(owner, 'Name,Phone,Due\nLata,9876543210,700');
+
+  server.clock.setDate('2026-11-20');
+  await pullRows(owner, 'deliveries');
+
+  expect(await fetchLatest()).toMatchObject({ canUndo: true });
 });
 
 it.each(['2026-11-01', '2026-11-05'])(

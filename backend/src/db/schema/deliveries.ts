@@ -49,9 +49,20 @@ export const deliveries = pgTable(
     withdrawnMarkIds: uuid().array(),
     /** The `markedAt` that copied `unitPricePaise`. Null until the row is changed again. */
     firstMarkedAt: timestamp({ withTimezone: true }),
-    clientId: uuid(),
-    /** Null while only the schedule has written the row: phones compute those lines themselves. */
+    /**
+     * Null on a row that no phone pulls: one that only the schedule has written, which phones
+     * compute themselves, or one that is older than they retain.
+     */
     syncVersion: bigint({ mode: 'number' }),
+    /** Set while a bulk mark delivers the line: the version that last changed its marks. */
+    bulkMarkVersion: bigint({ mode: 'number' }),
+    monthStartDate: date()
+      .notNull()
+      .generatedAlwaysAs(sql`date_trunc('month', date::timestamp)::date`),
+    /** PostgreSQL cannot deduplicate an index that has a numeric column. */
+    deliveredThousandths: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`(delivered_qty * 1000)::integer`),
   },
   (table) => [
     referenceWithinBusiness(
@@ -66,13 +77,15 @@ export const deliveries = pgTable(
       columns: [table.customerId, table.subscriptionId],
       foreignColumns: [subscriptions.customerId, subscriptions.id],
     }).onDelete('cascade'),
-    // The last three columns let an invoice be calculated from the index alone.
+    // A month's invoice is calculated from this index alone. It has no `date`, so that the equal
+    // lines of a month share one deduplicated entry.
     index('deliveries_customer_index').on(
       table.customerId,
-      table.date,
+      table.monthStartDate,
       table.productId,
       table.unitPricePaise,
-      table.deliveredQty,
+      table.subscriptionId,
+      table.deliveredThousandths,
     ),
     index('deliveries_date_index').on(table.businessId, table.date),
     index('deliveries_pending_index')

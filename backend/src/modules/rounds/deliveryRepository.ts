@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, isNull, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
 import {
   getOnlyRow,
@@ -8,6 +8,7 @@ import {
   selectRowColumns,
 } from '../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../db/contexts.ts';
+import { isDeliveryBetween } from '../../db/deliveryRange.ts';
 import { customers, deliveries, reviewItems } from '../../db/schema/index.ts';
 import { isCustomerInScope } from '../../db/scope.ts';
 import type { Customer } from '../../domain/customer.ts';
@@ -21,7 +22,6 @@ import type { DeliverySortKey } from './deliverySchemas.ts';
 
 export type StoredDelivery = Delivery & {
   firstMarkedAt: string | null;
-  clientId: string | null;
   syncVersion: number | null;
 };
 
@@ -50,7 +50,6 @@ const DELIVERY_COLUMNS = selectRowColumns(deliveries, deliverySchema);
 export const STORED_DELIVERY_COLUMNS = {
   ...DELIVERY_COLUMNS,
   firstMarkedAt: selectIsoTimestamp(deliveries.firstMarkedAt),
-  clientId: deliveries.clientId,
   syncVersion: deliveries.syncVersion,
 };
 
@@ -74,8 +73,7 @@ function selectStoredDeliveries(
 
 function isSelected(filter: LineFilter, { fromDate, toDate }: OpenDateRange): SQL | undefined {
   return and(
-    gte(deliveries.date, fromDate),
-    toDate ? lte(deliveries.date, toDate) : undefined,
+    isDeliveryBetween(fromDate, toDate ?? 'infinity'),
     matchesLineFilter(deliveries, filter),
   );
 }
@@ -116,12 +114,7 @@ export function listBulkLinesAfter(
 ): Promise<StoredDelivery[]> {
   return selectStoredDeliveries(
     context,
-    and(
-      gt(deliveries.syncVersion, syncVersion),
-      eq(deliveries.markSource, 'bulk'),
-      eq(deliveries.status, 'delivered'),
-      ne(deliveries.markedBy, context.member.id),
-    ),
+    and(gt(deliveries.bulkMarkVersion, syncVersion), ne(deliveries.markedBy, context.member.id)),
   );
 }
 

@@ -1,10 +1,11 @@
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
-import type { ReadContext } from '../../db/contexts.ts';
+import type { ReadContext, WriteContext } from '../../db/contexts.ts';
 import type { Queryable } from '../../db/database.ts';
 import { listSyncedRows } from '../../db/rowSource.ts';
 import { businesses, customers } from '../../db/schema/index.ts';
 import { isAssumedOn, type Route } from '../../domain/route.ts';
+import { getEarliestRetainedDate } from '../../domain/syncProtocol.ts';
 import { selectRouteIdOn } from '../customers/index.ts';
 
 /** Lists the businesses whose deliveries for `date` do not exist yet, except dormant ones. */
@@ -43,4 +44,17 @@ export async function listAssumedCustomerIds(
       ),
     );
   return rows.map((row) => row.id);
+}
+
+/** Removes the lines that phones no longer retain from the sync index. */
+export async function clearExpiredSyncVersions({
+  transaction,
+  businessId,
+  today,
+}: WriteContext): Promise<void> {
+  // IS TRUE rules out the date index, which holds the business's whole history.
+  await transaction.execute(sql`
+    update deliveries set sync_version = null
+    where business_id = ${businessId} and sync_version is not null
+      and (date < ${getEarliestRetainedDate(today)}) is true`);
 }

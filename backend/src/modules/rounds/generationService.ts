@@ -5,7 +5,7 @@ import { addDays, getBusinessDate } from '../../domain/dates.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
 import { getBusiness, updateBusiness } from '../identity/index.ts';
-import { listAssumedCustomerIds } from './generationRepository.ts';
+import { clearExpiredSyncVersions, listAssumedCustomerIds } from './generationRepository.ts';
 import { applySchedules } from './reconciliationService.ts';
 
 /**
@@ -26,6 +26,7 @@ export async function catchUpDeliveries(context: WriteContext): Promise<void> {
   }
   await applySchedules(context, {}, { fromDate: addDays(lastDate, 1), toDate: today });
   await resyncMonthlyAmounts(context);
+  await clearExpiredSyncVersions(context);
   await updateBusiness(context, { generatedThroughDate: today });
 }
 

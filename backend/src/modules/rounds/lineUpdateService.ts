@@ -3,6 +3,8 @@ import type { WriteContext } from '../../db/contexts.ts';
 import { deliveries } from '../../db/schema/index.ts';
 import type { Delivery } from '../../domain/delivery.ts';
 import { listQuantityChanges } from '../../domain/deliveryEffects.ts';
+import { isBulkDelivery } from '../../domain/markRanking.ts';
+import { getEarliestRetainedDate } from '../../domain/syncProtocol.ts';
 import type { StoredDelivery } from './deliveryRepository.ts';
 import { postDeliveryEffects, reverseDeliveryAdjustments } from './effectsService.ts';
 import { addAssumedExchanges } from './exchangeService.ts';
@@ -57,8 +59,8 @@ const CHANGED_KEYS = [
   'marks',
   'withdrawnMarkIds',
   'firstMarkedAt',
-  'clientId',
   'syncVersion',
+  'bulkMarkVersion',
 ] as const;
 const FIXED_KEYS = ['id', 'businessId', 'customerId', 'subscriptionId', 'date'] as const;
 
@@ -71,8 +73,11 @@ function getFirstMarkedAt({ stored, previous, line }: LineUpdate): Date | null {
   return new Date(firstMarkedAt ?? before.markedAt);
 }
 
-function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedColumns {
+type RowContext = WriteContext & { earliestRetainedDate: string };
+
+function toChangedColumns(context: RowContext, update: LineUpdate): ChangedColumns {
   const { line } = update;
+  const isRetained = line.date >= context.earliestRetainedDate;
   return {
     id: line.id,
     productId: line.productId,
@@ -94,12 +99,12 @@ function toChangedColumns(context: WriteContext, update: LineUpdate): ChangedCol
     marks: line.marks,
     withdrawnMarkIds: line.withdrawnMarkIds,
     firstMarkedAt: getFirstMarkedAt(update),
-    clientId: update.clientId ?? update.stored?.clientId ?? null,
-    syncVersion: isSyncedLine(update) ? context.syncVersion : null,
+    syncVersion: isRetained && isSyncedLine(update) ? context.syncVersion : null,
+    bulkMarkVersion: isBulkDelivery(line) ? context.syncVersion : null,
   };
 }
 
-function toNewRow(context: WriteContext, update: LineUpdate): DeliveryRow {
+function toNewRow(context: RowContext, update: LineUpdate): DeliveryRow {
   const { businessId } = context;
   const { customerId, subscriptionId, date } = update.line;
   const changedColumns = toChangedColumns(context, update);
@@ -123,12 +128,13 @@ export async function saveLineUpdates(
   const mayHaveAdjustments = loadedRows?.hasAdjustments ?? true;
   if (mayHaveAdjustments) await reverseDeliveryAdjustments(context, editedIds);
 
+  const rowContext = { ...context, earliestRetainedDate: getEarliestRetainedDate(context.today) };
   const newRows = updates
     .filter(({ stored }) => !stored)
-    .map((update) => toNewRow(context, update));
+    .map((update) => toNewRow(rowContext, update));
   const changedRows = updates
     .filter(({ stored }) => stored)
-    .map((update) => toChangedColumns(context, update));
+    .map((update) => toChangedColumns(rowContext, update));
   const quantityChanges = updates.flatMap(({ stored, line }) => listQuantityChanges(stored, line));
   await postDeliveryEffects(context, quantityChanges, {
     writes: [

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { MemberReadContext, MemberWriteContext } from '../../db/contexts.ts';
 import { resyncCustomers } from '../../db/customerResync.ts';
+import { isDeliveryBetween } from '../../db/deliveryRange.ts';
 import type { OpenDateRange } from '../../domain/dates.ts';
 import type { MispricedGroup, PriceGroup } from '../../domain/repricing.ts';
 import { matchesCustomerFilter } from '../customers/index.ts';
@@ -23,7 +24,7 @@ function isSelected(
     ? sql`coalesce(deliveries.first_marked_at, deliveries.marked_at) > ${markedAfter}`
     : matchesCustomerFilter(context, {});
   return sql`deliveries.business_id = ${context.businessId} and deliveries.product_id = ${productId}
-    and deliveries.date between ${fromDate} and ${toDate ?? context.today}
+    and ${isDeliveryBetween(fromDate, toDate ?? context.today)}
     and deliveries.unit_price_paise is not null and deliveries.sale_price_paise is null
     and customers.id = deliveries.customer_id
     and ${customerId ? sql`customers.id = ${customerId}` : sql`true`} and ${isEligible}`;

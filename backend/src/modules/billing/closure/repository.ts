@@ -1,5 +1,6 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { ReadContext, WriteContext } from '../../../db/contexts.ts';
+import { isDeliveryBetween } from '../../../db/deliveryRange.ts';
 import { accountClosures } from '../../../db/schema/index.ts';
 import { addDays, getEarlierDate, getMonthEndDate } from '../../../domain/dates.ts';
 import { buildMonthlyPeriods } from '../../catalogue/index.ts';
@@ -46,7 +47,7 @@ export async function insertClosure(
 function buildClosingDate(today: string): SQL {
   return sql`coalesce(
     (select date from deliveries
-      where customer_id = subscriptions.customer_id and date = ${today}
+      where customer_id = subscriptions.customer_id and ${isDeliveryBetween(today, today)}
         and subscription_id = subscriptions.id and delivered_qty > 0),
     ${addDays(today, -1)})`;
 }

@@ -43,41 +43,72 @@ export function defineMonthlyPeriods(businessId: string | SQL, lastDate?: SQL): 
     select * from (${periods}) as periods where ${hasMonthlyRates(businessId)})`;
 }
 
-/** The quantity that a monthly rate covers of a row of `deliveries`: one row or none. */
-const COVERED_QUANTITY = sql`
-  select quantity from monthly_periods
-  where subscription_id = deliveries.subscription_id and deliveries.date between from_date and to_date`;
-const EXCESS_QUANTITY = sql`delivered_qty - coalesce((${COVERED_QUANTITY}), 0)`;
-const hasExcessQuantity = sql`not exists (${COVERED_QUANTITY} and quantity >= delivered_qty)`;
-const hasMonthlyPeriods = sql`exists (select from monthly_periods)`;
-
-/**
- * One row per product, daily price and GST rate, without what monthly rates cover. Deliveries are
- * first summed between the dates on which any GST rate changed, so a rate is not looked up for each
- * of them. `dated_rate` is null if no rate has changed since `fromDate`. `round` on numeric equals
- * `calculateLineAmountPaise`.
- */
-export function buildLineAmounts(businessId: string | SQL, fromDate = '-infinity'): SQL {
-  const rateChangeDates = sql`array(
+/** The sorted dates after `fromDate` on which a GST rate of the business changed. */
+function buildRateChangeDates(businessId: string | SQL, fromDate: string): SQL {
+  return sql`array(
     select distinct "beforeDate"
     from products, jsonb_to_recordset(earlier_gst_rates) as rate ("beforeDate" date)
     where business_id = ${businessId} and "beforeDate" > ${fromDate} order by 1)`;
-  const sumDeliveries = (qty: SQL, condition: SQL): SQL => sql`
-    select product_id, unit_price_paise, min(date) as first_date, sum(${qty}) as qty
-    from deliveries
-    where ${isBillable(sql`period_start_date`, sql`period_end_date`)} and ${condition}
-    group by unit_price_paise, product_id, width_bucket(date, ${rateChangeDates})`;
-  // One branch runs for a customer. The first reads no `subscription_id`, so it is an index-only scan.
+}
+
+const DELIVERY_KEY = sql`product_id, unit_price_paise, subscription_id, delivered_thousandths`;
+
+/**
+ * Counts the period's equal deliveries between the dates on which a GST rate or a monthly period
+ * changes, so any `date` of a row stands for all of them. One branch runs for a customer. The
+ * first is an index-only scan, for a whole month without such a change.
+ */
+function buildDeliveryCounts(rateChangeDates: SQL): SQL {
+  const isUniformMonth = sql`(change_dates = '{}'
+    and extract(day from period_start_date) = 1 and extract(day from period_end_date + 1) = 1)`;
   return sql`
-    select product_id, unit_price_paise, min(first_date) as first_date, sum(qty) as qty,
-      case when cardinality(${rateChangeDates}) > 0
-        then ${buildGstRatePercent(sql`period.product_id`, sql`period.first_date`)} end as dated_rate,
-      round(sum(qty) * unit_price_paise)::bigint as amount_paise
+    select counts.*
     from (
-      ${sumDeliveries(sql`delivered_qty`, sql`not ${hasMonthlyPeriods}`)}
-      union all
-      ${sumDeliveries(EXCESS_QUANTITY, sql`${hasMonthlyPeriods} and ${hasExcessQuantity}`)}) as period
-    group by unit_price_paise, product_id, dated_rate`;
+      select array(
+        select change_date
+        from unnest(${rateChangeDates} || array(select unnest(array[from_date, to_date + 1]) from monthly_periods))
+          as change_date
+        where change_date > period_start_date and change_date <= period_end_date order by 1) as change_dates
+      offset 0) as changes,
+      lateral (
+        select ${DELIVERY_KEY}, count(*) as delivery_count, period_start_date as date,
+          min(unit_price_paise) over product < max(unit_price_paise) over product as needs_first_date
+        from deliveries
+        where ${isUniformMonth} and customer_id = customers.id and month_start_date = period_start_date
+          and delivered_thousandths > 0
+        group by ${DELIVERY_KEY} window product as (partition by product_id)
+        union all
+        select ${DELIVERY_KEY}, count(*), min(date), false
+        from deliveries
+        where not ${isUniformMonth} and ${isBillable(sql`period_start_date`, sql`period_end_date`)}
+        group by ${DELIVERY_KEY}, width_bucket(date, change_dates)) as counts`;
+}
+
+/** Orders the lines of a product with several prices. Only then are its rows read for their dates. */
+const FIRST_DATE = sql`case when not needs_first_date then counts.date else (
+  select min(date) from deliveries
+  where customer_id = customers.id and month_start_date = period_start_date
+    and (product_id, unit_price_paise, delivered_thousandths)
+      = (counts.product_id, counts.unit_price_paise, counts.delivered_thousandths)
+    and subscription_id is not distinct from counts.subscription_id) end`;
+
+/**
+ * One row per product, daily price and GST rate, without what monthly rates cover. `dated_rate` is
+ * null if no rate has changed since `fromDate`. `round` on numeric equals `calculateLineAmountPaise`.
+ */
+export function buildLineAmounts(businessId: string | SQL, fromDate = '-infinity'): SQL {
+  const rateChangeDates = buildRateChangeDates(businessId, fromDate);
+  const qty = sql`sum(delivery_count * (delivered_thousandths * 0.001 - coalesce(covered.quantity, 0)))`;
+  return sql`
+    select counts.product_id, unit_price_paise, min(${FIRST_DATE}) as first_date, ${qty} as qty,
+      case when cardinality(${rateChangeDates}) > 0
+        then ${buildGstRatePercent(sql`counts.product_id`, sql`counts.date`)} end as dated_rate,
+      round(${qty} * unit_price_paise)::bigint as amount_paise
+    from (${buildDeliveryCounts(rateChangeDates)}) as counts
+    left join monthly_periods as covered
+      on covered.subscription_id = counts.subscription_id and counts.date between from_date and to_date
+    where delivered_thousandths > coalesce(covered.quantity, 0) * 1000
+    group by unit_price_paise, counts.product_id, dated_rate`;
 }
 
 /**

@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm';
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
 import { matchesCustomerFilter } from '../../customers/index.ts';
-import { isPendingLine } from '../../rounds/index.ts';
 import { buildInvoiceCalculation } from './calculationQuery.ts';
 import {
   buildCycleEndDate,
   buildPeriodStartDate,
   hasBillableDays,
+  isUnmarked,
   isBilledMonthly,
   STOP_ORDER,
 } from './expressions.ts';
@@ -34,8 +34,7 @@ export async function findDuePeriods(
     cross join lateral (
       select json_agg(distinct date order by date) as dates
       from deliveries
-      where deliveries.customer_id = customers.id and ${isPendingLine}
-        and date between period_start_date and period_end_date) as unmarked
+      where ${isUnmarked(sql`period_start_date`, sql`period_end_date`)}) as unmarked
     where period_start_date <= period_end_date and (unmarked.dates is not null
       or ${hasBillableDays(sql`customers.period_start_date`, sql`customers.period_end_date`)})
     order by ${STOP_ORDER}`);

@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { isDeliveryBetween } from '../../../db/deliveryRange.ts';
 import { BILLING_CYCLES, getLastCycleEndDate } from '../../../domain/billingCycles.ts';
 import {
   addDays,
@@ -29,21 +30,25 @@ export function buildPeriodStartDate(month: string): SQL {
     where end_date between ${startDate} and ${getMonthEndDate(month)})`;
 }
 
+/** The customer's pending lines. The quantity rules out the delivered ones within the index. */
+export function isUnmarked(startDate: string | SQL, endDate: string | SQL): SQL {
+  return sql`(deliveries.customer_id = customers.id and ${isDeliveryBetween(startDate, endDate)}
+    and deliveries.delivered_thousandths = 0 and ${isPendingLine})`;
+}
+
 /** The month's end or today, but yesterday while the customer has a pending line today. */
 export function buildPeriodEndDate(month: string, today: string): SQL {
   const endDate = getEarlierDate(getMonthEndDate(month), today);
   if (endDate !== today) return sql`${endDate}::date`;
   return sql`(
     select case when count(*) > 0 then ${addDays(today, -1)}::date else ${today}::date end
-    from deliveries
-    where deliveries.customer_id = customers.id and deliveries.date = ${today} and ${isPendingLine})`;
+    from deliveries where ${isUnmarked(today, today)})`;
 }
 
 /** The customer's deliveries that an invoice for this period bills. */
 export function isBillable(startDate: SQL, endDate: SQL): SQL {
-  return sql`(deliveries.customer_id = customers.id
-    and deliveries.date between ${startDate} and ${endDate}
-    and deliveries.delivered_qty > 0)`;
+  return sql`(deliveries.customer_id = customers.id and ${isDeliveryBetween(startDate, endDate)}
+    and deliveries.delivered_thousandths > 0)`;
 }
 
 /** Whether an invoice for this period would have a line. */

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { ReadContext } from '../../../db/contexts.ts';
+import { isDeliveryBetween } from '../../../db/deliveryRange.ts';
 import { hasMonthlyRates } from '../../../db/monthlyRates.ts';
 import { getEarlierDate, getMonthEndDate } from '../../../domain/dates.ts';
 import { buildInvoiceCalculation } from './calculationQuery.ts';
@@ -52,7 +53,8 @@ export function buildMonthlyDays(bills: SQL): SQL {
       left join lateral (
         select product_id, unit_price_paise, least(delivered_qty, period.qty) as qty
         from deliveries
-        where customer_id = billed.customer_id and date = day.date and subscription_id = "subscriptionId"
+        where customer_id = billed.customer_id and ${isDeliveryBetween(sql`day.date`, sql`day.date`)}
+          and subscription_id = "subscriptionId"
         limit 1) as covered on true
     where monthly is not null`;
 }

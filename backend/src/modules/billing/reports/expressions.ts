@@ -1,10 +1,15 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { isDeliveryBetween } from '../../../db/deliveryRange.ts';
 import { getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
 import { buildCostPaise } from '../../catalogue/index.ts';
 import { buildGstRatePercent } from '../invoices/calculationQuery.ts';
 
 export function isDateInMonth(dateColumn: SQL, month: string): SQL {
   return sql`${dateColumn} between ${getMonthStartDate(month)} and ${getMonthEndDate(month)}`;
+}
+
+export function isDeliveryInMonth(month: string): SQL {
+  return isDeliveryBetween(getMonthStartDate(month), getMonthEndDate(month));
 }
 
 /** Joins `cost.cost_paise` and `tax.divisor` to rows named `daily`, with `product_id` and `date`. */

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { getMonthStartDate } from '../../../domain/dates.ts';
 import { selectRouteIdOn } from '../../customers/index.ts';
-import { isDateInMonth, joinCostAndTax } from './expressions.ts';
+import { isDeliveryInMonth, joinCostAndTax } from './expressions.ts';
 
 // Subqueries of `sumSales`. They read its `bills`, `corrections` and `monthly_days`.
 
@@ -19,8 +19,8 @@ export type DeliveredGoods = {
 };
 
 /**
- * Sums each customer's deliveries from the index alone, between the dates on which a cost or GST
- * rate changed. The first date of such a period stands for all of it.
+ * Sums each customer's deliveries between the dates on which a cost or GST rate changed.
+ * The first date of such a period stands for all of it.
  */
 function buildDeliveryPeriods(businessId: string, month: string): SQL {
   const changeDates = sql`array(
@@ -37,7 +37,7 @@ function buildDeliveryPeriods(businessId: string, month: string): SQL {
       select product_id, min(date) as date, sum(delivered_qty) as qty,
         sum(delivered_qty) * unit_price_paise as amount_paise
       from deliveries
-      where customer_id = customers.id and delivered_qty > 0 and ${isDateInMonth(sql`date`, month)}
+      where customer_id = customers.id and delivered_qty > 0 and ${isDeliveryInMonth(month)}
       group by unit_price_paise, product_id, width_bucket(date, ${changeDates}),
         case when has_moved then date end
     ) as period`;

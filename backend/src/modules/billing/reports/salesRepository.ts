@@ -4,7 +4,7 @@ import type { ReadContext } from '../../../db/contexts.ts';
 import { getEarlierDate, getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
 import { selectRouteIdOn } from '../../customers/index.ts';
 import { buildMonthBills, buildMonthlyDays } from '../invoices/monthlyLineQuery.ts';
-import { isDateInMonth } from './expressions.ts';
+import { isDateInMonth, isDeliveryInMonth } from './expressions.ts';
 import { buildDeliveredGoods, DELIVERY_CHARGE_TAX, type DeliveredGoods } from './profitQuery.ts';
 import type { MonthReport } from './schemas.ts';
 
@@ -43,7 +43,7 @@ function buildRouteTransfers(context: ReadContext, month: string, lastRouteId: S
       select customer_id, date, product_id, unit_price_paise, delivered_qty * unit_price_paise as amount_paise
       from deliveries
       where customer_id = any(array(${movedCustomers}))
-        and delivered_qty > 0 and ${isDateInMonth(sql`date`, month)}
+        and delivered_qty > 0 and ${isDeliveryInMonth(month)}
       union all
       select customer_id, date, product_id, null, amount_paise from corrections where ${hasMoved}
       union all

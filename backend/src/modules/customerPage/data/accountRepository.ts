@@ -1,6 +1,7 @@
-import { and, between, desc, eq, gte, inArray, isNull, or } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNull, or } from 'drizzle-orm';
 import { getOnlyRow, selectRowColumns } from '../../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
+import { isDeliveryBetween } from '../../../db/deliveryRange.ts';
 import {
   customers,
   deliveries,
@@ -53,7 +54,7 @@ export async function listCustomerLines(
   const rows = await transaction
     .select({ ...selectRowColumns(deliveries, deliverySchema), corrections: selectCorrections() })
     .from(deliveries)
-    .where(and(eq(deliveries.customerId, customerId), between(deliveries.date, fromDate, toDate)));
+    .where(and(eq(deliveries.customerId, customerId), isDeliveryBetween(fromDate, toDate)));
   return rows.map(applyCorrections);
 }
 

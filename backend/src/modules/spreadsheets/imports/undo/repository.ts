@@ -4,6 +4,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { isAnyOf } from '../../../../db/bulk.ts';
 import type { ReadContext, WriteContext } from '../../../../db/contexts.ts';
 import * as tables from '../../../../db/schema/index.ts';
+import { getBusinessDate } from '../../../../domain/dates.ts';
 import type { ImportKind } from '../../../../domain/importFields.ts';
 
 const { imports } = tables;
@@ -49,10 +50,17 @@ export async function deleteBusinessRows(
   await transaction.delete(table).where(and(eq(table.businessId, businessId), ...conditions));
 }
 
+/** A line loses its `syncVersion` once phones no longer retain it, so its dates stand in for that. */
+function isExpiredLineAfter(time: Date): SQL {
+  return sql`(sync_version is null
+    and (subscription_id is null or mark_source is not null or marks is not null)
+    and (date >= ${getBusinessDate(time)} or marked_at > ${time}))`;
+}
+
 /** Whether a row of the import's customers, products or routes was written after it. */
 export async function hasDependentRows(
   { transaction, businessId }: ReadContext,
-  syncVersion: number,
+  { syncVersion, createdAt }: ImportRecord,
   { customerIds, productIds, newRouteIds, effects }: tables.UndoPlan,
 ): Promise<boolean> {
   const { customers, subscriptions, subscriptionVersions, pauses, deliveries, priceVersions } =
@@ -81,6 +89,7 @@ export async function hasDependentRows(
       ),
     ],
     [deliveries, isLater(deliveries, refersToImport(deliveries))],
+    [deliveries, and(isExpiredLineAfter(createdAt), refersToImport(deliveries))],
     [
       deliveries,
       and(

@@ -35,8 +35,8 @@ export function getLatestImport(
   return runMemberRead(request, async (context) => {
     const record = await findLatestImport(context, kind);
     if (!record?.undoPlan) return { latest: null };
-    const { id, createdAt, changeCount, syncVersion, undoPlan } = record;
-    const canUndo = !(await hasDependentRows(context, syncVersion, undoPlan));
+    const { id, createdAt, changeCount, undoPlan } = record;
+    const canUndo = !(await hasDependentRows(context, record, undoPlan));
     return { latest: { id, createdAt: createdAt.toISOString(), changeCount, canUndo } };
   });
 }
@@ -71,7 +71,7 @@ export function undoImport(
     const record = await findRow(context, imports, importId);
     if (record?.kind !== kind) return;
     const { syncVersion, undoPlan } = record;
-    if (!undoPlan || (await hasDependentRows(context, syncVersion, undoPlan)))
+    if (!undoPlan || (await hasDependentRows(context, record, undoPlan)))
       throw new HttpError(
         409,
         'IMPORT_IN_USE',
