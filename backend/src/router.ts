@@ -68,7 +68,7 @@ export function createEndpointRouter(
       return context;
     }
     const accessToken = request.get('authorization')?.match(/^Bearer (.+)$/i)?.[1] ?? '';
-    const sessionId = await verifyAccessToken(dependencies, accessToken);
+    const sessionId = verifyAccessToken(dependencies, accessToken);
     await consumeRateLimit(requestLimiter, sessionId);
     const memberId = parseInput(memberHeadersSchema, request.headers)['x-member-id'];
     const identity = await loadIdentity(sessionId, memberId);

@@ -1,7 +1,7 @@
-import { decodeJwt, UnsecuredJWT } from 'jose';
+import jwt from 'jsonwebtoken';
 import { describe, expect, it } from 'vitest';
 import { sessions } from '../../src/db/schema/accounts.ts';
-import { signAccessToken } from '../../src/modules/identity/tokens.ts';
+import { signAccessToken, verifyAccessToken } from '../../src/modules/identity/tokens.ts';
 import { generatePhone, requestTokens } from '../support/accounts.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -33,18 +33,32 @@ describe('access token', () => {
   });
 
   it('is refused when signed with another secret', async () => {
-    const { sid } = decodeJwt((await requestTokens(server)).accessToken);
+    const { sid } = jwt.decode((await requestTokens(server)).accessToken);
     const config = { AUTH_SECRET: 'x'.repeat(32) };
 
-    const accessToken = await signAccessToken({ config, clock: server.clock }, sid);
+    const accessToken = signAccessToken({ config, clock: server.clock }, sid);
+
+    await getAccount({ accessToken }).expect(401);
+  });
+
+  it('is accepted as release 1.0 signed it', () => {
+    const accessToken =
+      'eyJhbGciOiJIUzI1NiJ9.eyJzaWQiOiJzZXNzaW9uLTEiLCJleHAiOjE3OTM0OTQ4MDB9.IH6ZQwEiGxoPwNl5F9vKH9-aKUQraRvM0e9ywn81yxo';
+    const config = { AUTH_SECRET: 'x'.repeat(32) };
+
+    expect(verifyAccessToken({ config, clock: server.clock }, accessToken)).toBe('session-1');
+  });
+
+  it('is refused when its payload is not JSON', async () => {
+    const accessToken = jwt.sign('{', 'secret', { header: { typ: 'JWT' } });
 
     await getAccount({ accessToken }).expect(401);
   });
 
   it('is refused without a signature', async () => {
-    const claims = decodeJwt((await requestTokens(server)).accessToken);
+    const claims = jwt.decode((await requestTokens(server)).accessToken);
 
-    await getAccount({ accessToken: new UnsecuredJWT(claims).encode() }).expect(401);
+    await getAccount({ accessToken: jwt.sign(claims, null, { algorithm: 'none' }) }).expect(401);
   });
 });
 

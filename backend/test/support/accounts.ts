@@ -1,4 +1,4 @@
-import { decodeJwt } from 'jose';
+import jwt from 'jsonwebtoken';
 import type { Permission } from '../../src/domain/permissions.ts';
 import type { TokenPair } from '../../src/modules/identity/authSchemas.ts';
 import { signAccessToken } from '../../src/modules/identity/tokens.ts';
@@ -43,8 +43,8 @@ export async function requestTokens(
 /** The client's access token is reissued with a distant expiry, so tests can move the clock. */
 export async function signIn(server: TestServer, phone = generatePhone()): Promise<UserClient> {
   const tokens = await requestTokens(server, phone);
-  const sessionId = decodeJwt<{ sid: string }>(tokens.accessToken).sid;
-  const accessToken = await signAccessToken(
+  const sessionId = jwt.decode(tokens.accessToken, { json: true })?.sid;
+  const accessToken = signAccessToken(
     { config: server.dependencies.config, clock: { getNow: () => new Date('2100-01-01') } },
     sessionId,
   );

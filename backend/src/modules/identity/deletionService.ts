@@ -41,7 +41,7 @@ async function submitCode(
   if (!userId) return { step: 'noAccount' };
   const membership = await findActiveMembership(request, userId);
   const ownedBusinessId = membership?.member.role === 'owner' ? membership.business.id : null;
-  const token = await signDeletionToken(request, { userId, ownedBusinessId });
+  const token = signDeletionToken(request, { userId, ownedBusinessId });
   return { step: 'confirmation', phone, token, membership };
 }
 
@@ -50,7 +50,7 @@ async function submitConfirmation(
   request: PublicRequestContext,
   token: string,
 ): Promise<DeletionState> {
-  const { userId, ownedBusinessId } = await verifyDeletionToken(request, token);
+  const { userId, ownedBusinessId } = verifyDeletionToken(request, token);
   const member = (await findActiveMembership(request, userId))?.member;
   if (member?.role === 'owner' && member.businessId === ownedBusinessId) {
     await runMemberTransaction({ ...request, member }, eraseBusiness);

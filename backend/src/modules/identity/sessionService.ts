@@ -53,7 +53,7 @@ export async function signIn(
     signedInAt: now,
     codeEnteredAt: now,
   });
-  return { accessToken: await signAccessToken(request, id), refreshToken };
+  return { accessToken: signAccessToken(request, id), refreshToken };
 }
 
 export async function confirmCode(request: UserRequestContext, code: string): Promise<void> {
@@ -131,7 +131,7 @@ export async function refreshSession(
   const sessionId = await rotateRefreshToken(database, rotation, now);
   if (!sessionId)
     throw new HttpError(401, 'UNAUTHENTICATED', 'refresh token is invalid or expired');
-  return { accessToken: await signAccessToken(dependencies, sessionId), refreshToken };
+  return { accessToken: signAccessToken(dependencies, sessionId), refreshToken };
 }
 
 export async function endSession({ database }: Dependencies, refreshToken: string): Promise<void> {

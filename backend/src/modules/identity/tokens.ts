@@ -1,5 +1,5 @@
-import { createHmac } from 'node:crypto';
-import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { createHmac, createSecretKey } from 'node:crypto';
+import jwt from 'jsonwebtoken';
 import type { ServerConfig } from '../../platform/config.ts';
 import type { Dependencies } from '../../runtime/dependencies.ts';
 import { HttpError } from '../../domain/httpError.ts';
@@ -16,41 +16,39 @@ export function computeHmac(config: ServerConfig, purpose: string, value: string
   return createHmac('sha256', config.AUTH_SECRET).update(`${purpose}:${value}`).digest('base64url');
 }
 
-function signToken(secret: string, claims: JWTPayload, expiryMs: number): Promise<string> {
-  return new SignJWT(claims)
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setExpirationTime(new Date(expiryMs))
-    .sign(Buffer.from(secret));
+function toEpochSeconds(epochMs: number): number {
+  return Math.floor(epochMs / 1000);
 }
 
-async function verifyToken<Claims>(
-  secret: string,
-  token: string,
-  currentDate: Date,
-): Promise<Claims> {
+function signToken(secret: string, claims: object, expiryMs: number): string {
+  const payload = { ...claims, exp: toEpochSeconds(expiryMs) };
+  const options = { algorithm: ALGORITHM, noTimestamp: true } as const;
+  return jwt.sign(payload, createSecretKey(secret, 'utf8'), options);
+}
+
+function verifyToken<Claims>(secret: string, token: string, now: Date): Claims {
   try {
-    const options = { algorithms: [ALGORITHM], currentDate };
-    return (await jwtVerify<Claims>(token, Buffer.from(secret), options)).payload;
-  } catch (error) {
-    if (!(error instanceof errors.JOSEError)) throw error;
+    return jwt.verify(token, createSecretKey(secret, 'utf8'), {
+      algorithms: [ALGORITHM],
+      clockTimestamp: toEpochSeconds(now.getTime()),
+    }) as Claims;
+  } catch {
+    // A payload that is not JSON throws SyntaxError instead of JsonWebTokenError.
     throw new HttpError(401, 'UNAUTHENTICATED', 'token is missing, invalid or expired');
   }
 }
 
-export function signAccessToken(
-  { config, clock }: TokenDependencies,
-  sessionId: string,
-): Promise<string> {
+export function signAccessToken({ config, clock }: TokenDependencies, sessionId: string): string {
   const expiryMs = clock.getNow().getTime() + ACCESS_TOKEN_LIFETIME_MS;
   return signToken(config.AUTH_SECRET, { sid: sessionId }, expiryMs);
 }
 
 /** Returns the token's session id. */
-export async function verifyAccessToken(
+export function verifyAccessToken(
   { config, clock }: TokenDependencies,
   accessToken: string,
-): Promise<string> {
-  return (await verifyToken<{ sid: string }>(config.AUTH_SECRET, accessToken, clock.getNow())).sid;
+): string {
+  return verifyToken<{ sid: string }>(config.AUTH_SECRET, accessToken, clock.getNow()).sid;
 }
 
 /** What the deletion page's confirmation named, after a code was entered there. */
@@ -63,7 +61,7 @@ function getDeletionSecret(config: ServerConfig): string {
 export function signDeletionToken(
   { config, clock }: TokenDependencies,
   claims: DeletionClaims,
-): Promise<string> {
+): string {
   const expiryMs = clock.getNow().getTime() + RECENT_CODE_PERIOD_MS;
   return signToken(getDeletionSecret(config), claims, expiryMs);
 }
@@ -71,6 +69,6 @@ export function signDeletionToken(
 export function verifyDeletionToken(
   { config, clock }: TokenDependencies,
   token: string,
-): Promise<DeletionClaims> {
+): DeletionClaims {
   return verifyToken(getDeletionSecret(config), token, clock.getNow());
 }
