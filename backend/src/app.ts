@@ -8,12 +8,19 @@ import { HttpError } from './domain/httpError.ts';
 import { createRequestLogger } from './http/requestLogger.ts';
 import { createEndpointRouter } from './router.ts';
 
+/** A smaller body, such as the answer to a mark, arrives in one TCP round trip either way. */
+const MIN_COMPRESSED_BYTES = 8192;
+
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.set('trust proxy', dependencies.config.TRUSTED_PROXY_COUNT);
   // Responses are sent with `no-store`, so hashing them for an ETag would be wasted work.
   app.set('etag', false);
-  app.use(createRequestLogger(dependencies.logger), helmet(), compression());
+  app.use(
+    createRequestLogger(dependencies.logger),
+    helmet(),
+    compression({ threshold: MIN_COMPRESSED_BYTES }),
+  );
   app.use(createEndpointRouter(endpoints, dependencies));
   app.use(() => {
     throw new HttpError(404, 'NOT_FOUND', 'no endpoint matches the method and path');

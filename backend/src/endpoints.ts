@@ -53,6 +53,8 @@ export const REPORT_OPERATION_IDS = new Set([
 ]);
 
 const moduleEndpoints: Endpoint[] = [
+  // Express tries routes in order, and these get most requests.
+  ...syncEndpoints,
   ...accountClosureEndpoints,
   ...accountEndpoints,
   ...accountPageEndpoints,
@@ -83,7 +85,6 @@ const moduleEndpoints: Endpoint[] = [
   ...sessionEndpoints,
   ...stockEndpoints,
   ...supplierEndpoints,
-  ...syncEndpoints,
 ];
 
 export const endpoints: Endpoint[] = moduleEndpoints.map((endpoint) =>

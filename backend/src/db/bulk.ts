@@ -2,7 +2,7 @@ import { getTableColumns, getTableName, or, sql, type SQL, type SQLWrapper } fro
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { HttpError } from '../domain/httpError.ts';
-import type { ReadContext } from './contexts.ts';
+import type { ReadContext, WriteContext } from './contexts.ts';
 import type { Queryable } from './database.ts';
 import { executeStatement, type CachedStatement } from './cachedStatements.ts';
 
@@ -124,7 +124,7 @@ const MAX_PREPARED_ROW_COUNT = 500;
 
 /** Runs `plannedWrites` as one statement, so no two of them may change the same row. */
 export async function runWrites(
-  { transaction, businessId }: ReadContext,
+  { transaction, businessId, pipeline, pipelinesWrites }: WriteContext,
   plannedWrites: readonly BulkWrite[],
 ): Promise<void> {
   const writes = plannedWrites.filter(({ rows }) => rows.length > 0);
@@ -147,7 +147,12 @@ export async function runWrites(
     [`rows${index}`, JSON.stringify(rows)],
     [`rowCount${index}`, rows.length],
   ]);
-  await executeStatement(transaction, statement, { businessId, ...Object.fromEntries(values) });
+  const result = executeStatement(transaction, statement, {
+    businessId,
+    ...Object.fromEntries(values),
+  });
+  if (pipeline && pipelinesWrites) pipeline.addStatement(result);
+  else await result;
 }
 
 /** Inserts the columns `keys` of any number of rows in one statement. */

@@ -1,4 +1,4 @@
-import { sql, type Query, type SQL } from 'drizzle-orm';
+import { fillPlaceholders, sql, type Query, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import { DRIZZLE_OPTIONS, type Queryable } from './database.ts';
 
@@ -35,6 +35,14 @@ const bindVisibleParameter: BindParameter = (name, sqlType) =>
 const bindHiddenParameter: BindParameter = (name, sqlType) =>
   sql`(select ${bindVisibleParameter(name, sqlType)})::${sql.raw(sqlType)}`;
 
+/**
+ * PostgreSQL also plans again while the generic plan costs more than the earlier custom plans did,
+ * which lasts for thousands of runs of a large statement after a table grows. This condition is true
+ * without running its count, but a custom plan sees the parameter and so always costs more.
+ */
+const PREFERS_GENERIC_PLAN = sql`coalesce((select true),
+  (select count(*) > 0 from generate_series(1, ${Number.MAX_SAFE_INTEGER}::bigint)))`;
+
 /** Selects `buildColumns` with each parameter sent once, however often they refer to it. */
 export function selectWithSharedParameters(
   bind: BindParameter,
@@ -46,7 +54,8 @@ export function selectWithSharedParameters(
     return sql`parameters.${sql.identifier(name)}`;
   });
   return sql`select ${columns}
-    from (select ${sql.join([...definitions.values()], sql`, `)} offset 0) as parameters`;
+    from (select ${sql.join([...definitions.values()], sql`, `)} offset 0) as parameters
+    where ${PREFERS_GENERIC_PLAN}`;
 }
 
 function compileStatement({
@@ -66,15 +75,17 @@ function compileStatement({
   return { query, name };
 }
 
-/** For the statements of a mark, which take longer to build and plan than to run. */
-export async function executeStatement<Row>(
+/**
+ * For the statements of a mark, which take longer to build and plan than to run. Not `async`: an
+ * error before the statement is sent must reach a caller that does not await the result.
+ */
+export function executeStatement<Row>(
   database: Queryable,
   statement: CachedStatement,
   values: Record<string, unknown>,
 ): Promise<Row[]> {
   const { query, name } = compileStatement(statement);
-  const result = await database._.session
-    .prepareQuery(query, undefined, name, false)
-    .execute(values);
-  return (result as { rows: Row[] }).rows;
+  return database.$client
+    .query({ name, text: query.sql, values: fillPlaceholders(query.params, values) })
+    .then((result) => result.rows);
 }

@@ -1,5 +1,6 @@
 import type { SQL } from 'drizzle-orm';
 import type { Transaction } from './database.ts';
+import type { Pipeline } from './pipeline.ts';
 import type { members } from './schema/accounts.ts';
 
 export type MemberRecord = typeof members.$inferSelect;
@@ -9,6 +10,8 @@ export interface Viewer extends Pick<MemberRecord, 'role' | 'perms'> {
   id: string | SQL;
   businessId: string | SQL;
   routeIds: readonly string[] | SQL;
+  /** If true, a row's customer is looked up, instead of listing all the customers in scope. */
+  readsFewRows?: boolean;
 }
 
 export interface ReadContext {
@@ -25,6 +28,9 @@ export interface WriteContext extends ReadContext {
   syncVersion: number;
   /** The business's `lastSettlementDate`, if loaded. Copies of the context share its updates. */
   lastSettlement?: { date: string | null };
+  pipeline?: Pipeline;
+  /** If true, `runWrites` does not wait, and its error fails the whole transaction. */
+  pipelinesWrites?: boolean;
 }
 
 export interface MemberReadContext extends ReadContext {

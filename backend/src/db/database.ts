@@ -1,12 +1,12 @@
-import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+/** A connection on which `runTransaction` has begun a transaction. */
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 /** The pool or an open transaction. */
-export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+export type Queryable = Database | Transaction;
 
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -51,6 +51,9 @@ export function openDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    // An idle connection stays open, because a new one has to plan every statement again.
+    min: poolSize,
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     options: settings.map(([name, value]) => `-c ${name}=${value}`).join(' '),

@@ -12,6 +12,12 @@ export function isRouteInScope(member: Viewer, routeIdColumn: SQLWrapper): SQL {
 /** True for rows of customers on the member's routes. The caller still filters by business. */
 export function isCustomerInScope(member: Viewer, customerIdColumn: SQLWrapper): SQL {
   if (hasPermission(member, 'view_all_routes')) return sql`true`;
+  if (member.readsFewRows) {
+    return isRouteInScope(
+      member,
+      sql`(select scoped.route_id from customers as scoped where scoped.id = ${customerIdColumn})`,
+    );
+  }
   // ARRAY evaluates the subquery once. With IN, PostgreSQL picks a nested loop for a business that
   // its statistics do not cover yet.
   return sql`${customerIdColumn} = any(array(

@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
+import { drizzle } from 'drizzle-orm/node-postgres';
 import type { PoolClient } from 'pg';
 import { getBusinessDate } from '../domain/dates.ts';
 import { HttpError } from '../domain/httpError.ts';
@@ -13,6 +12,7 @@ import type {
 } from './contexts.ts';
 import { DRIZZLE_OPTIONS, type Database, type Transaction } from './database.ts';
 import { executeStatement, type CachedStatement } from './cachedStatements.ts';
+import { createPipeline, type Pipeline } from './pipeline.ts';
 import type { WriteQueue } from './writeQueue.ts';
 
 interface TransactionDependencies {
@@ -24,28 +24,71 @@ interface TransactionDependencies {
 type MemberDependencies = TransactionDependencies & { member: MemberRecord };
 
 /** A Drizzle instance caches column names, so each pooled connection keeps its own. */
-const databasesByClient = new WeakMap<PoolClient, NodePgDatabase>();
+const transactionsByClient = new WeakMap<PoolClient, Transaction>();
 
-function getClientDatabase(client: PoolClient): NodePgDatabase {
-  const database = databasesByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
-  databasesByClient.set(client, database);
-  return database;
+function getClientTransaction(client: PoolClient): Transaction {
+  const transaction = transactionsByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+  transactionsByClient.set(client, transaction);
+  return transaction;
+}
+
+async function commitTransaction(client: PoolClient): Promise<void> {
+  // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK and no error.
+  const { command } = await client.query('commit');
+  if (command !== 'COMMIT') throw new Error(`COMMIT ended with ${command}`);
+}
+
+/** `callback` sends BEGIN. COMMIT is sent directly behind the statements in the pipeline. */
+async function runAndCommit<Result>(
+  database: Database,
+  callback: (transaction: Transaction, pipeline: Pipeline) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  const pipeline = createPipeline();
+  try {
+    const result = await callback(getClientTransaction(client), pipeline);
+    pipeline.addStatement(commitTransaction(client));
+    await pipeline.waitForResults();
+    return result;
+  } catch (error) {
+    await client.query('rollback');
+    // A failure in the pipeline is the cause of every later error.
+    await pipeline.waitForResults();
+    throw error;
+  } finally {
+    client.release();
+  }
 }
 
 /**
  * Use this, not `database.transaction`: Drizzle never returns the connection to the pool when
  * BEGIN fails, so a database restart would shrink the pool for good.
  */
-export async function runTransaction<Result>(
+export function runTransaction<Result>(
   database: Database,
   callback: (transaction: Transaction) => Promise<Result>,
-  config?: PgTransactionConfig,
+  beginStatement = 'begin',
 ): Promise<Result> {
-  const client = await database.$client.connect();
+  return runAndCommit(database, async (transaction) => {
+    await transaction.$client.query(beginStatement);
+    return callback(transaction);
+  });
+}
+
+/** If `callback` throws, rolls back only its statements. */
+export async function runInSavepoint<Context extends WriteContext, Result>(
+  context: Context,
+  callback: (context: Context) => Promise<Result>,
+): Promise<Result> {
+  const client = context.transaction.$client;
+  await client.query('savepoint attempt');
   try {
-    return await getClientDatabase(client).transaction(callback, config);
-  } finally {
-    client.release();
+    const result = await callback({ ...context, pipelinesWrites: false });
+    await client.query('release savepoint attempt');
+    return result;
+  } catch (error) {
+    await client.query('rollback to savepoint attempt; release savepoint attempt');
+    throw error;
   }
 }
 
@@ -71,15 +114,17 @@ export function runBusinessTransaction<Result>(
   callback: (context: WriteContext) => Promise<Result>,
 ): Promise<Result> {
   return writeQueue.enqueueWrite(businessId, () =>
-    runTransaction(database, async (transaction) => {
-      const [business] = await executeStatement<LockedBusiness>(transaction, LOCK_STATEMENT, {
-        businessId,
-      });
+    runAndCommit(database, async (transaction, pipeline) => {
+      const [, [business]] = await Promise.all([
+        transaction.$client.query('begin'),
+        executeStatement<LockedBusiness>(transaction, LOCK_STATEMENT, { businessId }),
+      ]);
       if (!business) throw new HttpError(404, 'NOT_FOUND', `business ${businessId} does not exist`);
       const now = clock.getNow();
       const { syncVersion } = business;
       return callback({
         transaction,
+        pipeline,
         businessId,
         syncVersion,
         lastSettlement: { date: business.lastSettlementDate },
@@ -110,7 +155,7 @@ export function runBusinessRead<Result>(
   return runTransaction(
     database,
     (transaction) => callback({ transaction, businessId, now, today: getBusinessDate(now) }),
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    'begin isolation level repeatable read read only',
   );
 }
 

@@ -18,7 +18,9 @@ export const WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
 export type Instant = Date | string | number;
 
 export function getBusinessDate(instant: Instant): string {
-  return dayjs.utc(instant).add(INDIA_OFFSET_MINUTES, 'minute').format(DATE_FORMAT);
+  // Several times faster than `format`, and every mark calls this.
+  const indiaTime = dayjs.utc(instant).add(INDIA_OFFSET_MINUTES, 'minute').toISOString();
+  return indiaTime.slice(0, DATE_FORMAT.length);
 }
 
 /** Returns the 24-hour `HH:mm` time in Asia/Kolkata. */

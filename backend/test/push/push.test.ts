@@ -13,7 +13,7 @@ function pushToManagement({ businessId }, finishTransaction = () => {}) {
       title: language,
       body: 'Low stock',
     }));
-    finishTransaction(context.transaction);
+    finishTransaction();
   });
 }
 
@@ -46,9 +46,11 @@ it('skips other roles and removed members', async () => {
 it('sends nothing when the transaction rolls back', async () => {
   const owner = await createOwner(server);
 
-  await expect(pushToManagement(owner, (transaction) => transaction.rollback())).rejects.toThrow(
-    'Rollback',
-  );
+  const push = pushToManagement(owner, () => {
+    throw new Error('Rollback');
+  });
+
+  await expect(push).rejects.toThrow('Rollback');
   await server.runJobs();
 
   expect(server.pushGateway.messages).toEqual([]);

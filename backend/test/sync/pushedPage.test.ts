@@ -10,7 +10,7 @@ import {
   createSubscription,
   markDelivery,
 } from '../support/factories.ts';
-import { createStop, getBalances } from '../support/stops.ts';
+import { buildOrder, createStop, getBalances } from '../support/stops.ts';
 import { pullPage } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
@@ -33,7 +33,7 @@ async function createRound(role = 'staff') {
   const sender = role === 'owner' ? owner : await createMember(owner, { routeIds: [routeId] });
   const { cursor } = await pullPage(sender);
   const item = buildItem('delivery', buildMark(sender, nextSubscription));
-  return { owner, sender, cursor, item };
+  return { owner, sender, cursor, item, subscription };
 }
 
 it.each(['owner', 'staff'])('takes 8 statements for one mark by the %s', async (role) => {
@@ -59,6 +59,33 @@ it.each(['owner', 'staff'])('answers the %s with the page that a pull returns', 
 
   expect(page).toEqual(await pullPage(sender, { since: cursor }));
   expect(page.changes.customers).toHaveLength(role === 'owner' ? 2 : 1);
+});
+
+it.each([47, 48, 60])('answers %i marks with all their lines', async (markCount) => {
+  const { sender, cursor, subscription } = await createRound();
+  const items = Array.from({ length: markCount }, () =>
+    buildItem('delivery', buildOrder(sender, subscription, { status: 'delivered' })),
+  );
+  await pushBatch(sender, undefined, items.slice(0, 30));
+
+  const { page } = await pushBatch(sender, cursor, items.slice(30));
+
+  expect([page.changes.deliveries.length, page.hasMore]).toEqual([markCount, false]);
+});
+
+it("leaves another route's mark out of a staff member's page", async () => {
+  const { owner, sender, item, subscription } = await createRound();
+  const { id: customerId } = await createCustomer(owner, { name: 'On no route' });
+  const other = await createSubscription(owner, { customerId, productId: subscription.productId });
+  const { cursor } = await pullPage(sender);
+  await markDelivery(owner, other);
+
+  const { page } = await pushBatch(sender, cursor, [item]);
+
+  expect(page.changes).toMatchObject({
+    customers: [{ id: item.payload.customerId }],
+    deliveries: [{ customerId: item.payload.customerId }],
+  });
 });
 
 it('answers a repeated batch with the same results and rows', async () => {

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { and, desc, eq, lte, min, sql, sum } from 'drizzle-orm';
+import { executeStatement, type CachedStatement } from '../../db/cachedStatements.ts';
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
-import { alerts, stockMovements } from '../../db/schema/index.ts';
+import { stockMovements } from '../../db/schema/index.ts';
 import type { StockMovement } from '../../domain/stockMovement.ts';
 import type { EntryPageBounds } from '../../http/pagination.ts';
 
@@ -52,23 +52,27 @@ export function selectMovementSummaries(
     .limit(limit);
 }
 
+const INSERT_ALERTS_STATEMENT: CachedStatement = {
+  key: 'insert low-stock alerts',
+  build: (bind) => sql`
+    insert into alerts (id, business_id, product_id, kind, date, created_at, sync_version)
+    select gen_random_uuid(), ${bind('businessId', 'uuid')}, product_id, 'low_stock',
+      ${bind('today', 'date')}, ${bind('now', 'timestamptz')}, ${bind('syncVersion', 'bigint')}
+    from unnest(${bind('productIds', 'uuid[]')}) as product_id
+    on conflict (product_id, date) do nothing
+    returning product_id as "productId"`,
+};
+
 /** Returns the ids of the products that had no alert today. */
 export async function insertLowStockAlerts(
-  { transaction, businessId, syncVersion, now, today }: WriteContext,
+  context: WriteContext,
   productIds: readonly string[],
 ): Promise<string[]> {
   if (productIds.length === 0) return [];
-  const fields = {
-    businessId,
-    kind: 'low_stock',
-    date: today,
-    createdAt: now,
-    syncVersion,
-  } as const;
-  const insertedRows = await transaction
-    .insert(alerts)
-    .values(productIds.map((productId) => ({ ...fields, id: randomUUID(), productId })))
-    .onConflictDoNothing({ target: [alerts.productId, alerts.date] })
-    .returning({ productId: alerts.productId });
+  const insertedRows = await executeStatement<{ productId: string }>(
+    context.transaction,
+    INSERT_ALERTS_STATEMENT,
+    { ...context, productIds },
+  );
   return insertedRows.map((row) => row.productId);
 }

@@ -33,6 +33,11 @@ export function getVersionStartPosition(version: number): SyncPosition {
   return { nextKey: { version, sourceIndex: 0, id: NIL_UUID }, minVersions: [] };
 }
 
+/** True for the position after a last page. */
+export function isVersionStart({ nextKey, minVersions }: SyncPosition): boolean {
+  return nextKey.sourceIndex === 0 && nextKey.id === NIL_UUID && minVersions.length === 0;
+}
+
 export function encodeSyncCursor(
   { member, business }: CursorOwner,
   position: SyncPosition,

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { MemberWriteContext } from '../../db/contexts.ts';
 import { isTransientDatabaseError } from '../../db/errors.ts';
+import { runInSavepoint } from '../../db/transactions.ts';
 import type { ItemOutcome } from '../rounds/index.ts';
 import { runGroupHandler, type ItemGroup } from './handlers.ts';
 import type { OutboxItem, OutboxResult } from './outboxSchemas.ts';
@@ -51,9 +52,7 @@ export async function applyGroup(
   const { syncVersion } = context;
   const { logger, failsOnServerError, runHandler = runGroupHandler } = options;
   try {
-    const outcomes = await context.transaction.transaction((transaction) =>
-      runHandler({ ...context, transaction }, group),
-    );
+    const outcomes = await runInSavepoint(context, (savepoint) => runHandler(savepoint, group));
     return [...outcomes].map(([clientId, outcome]) => toResult(clientId, outcome, syncVersion));
   } catch (error) {
     const failure = describeFailure(error);

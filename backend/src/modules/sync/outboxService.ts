@@ -8,7 +8,8 @@ import { ensureDeliveriesGenerated, runWithUnseenMarkReview } from '../rounds/in
 import { applyGroups, applyGroupsOrThrow, groupConsecutiveDeliveries } from './groupService.ts';
 import { deleteResults, findStoredResults, insertResults } from './outboxRepository.ts';
 import type { OutboxBatch, OutboxItem, OutboxResponse, OutboxResult } from './outboxSchemas.ts';
-import { pullAfterPush } from './pullService.ts';
+import type { SyncPage } from './pullSchemas.ts';
+import { pullAfterPush, pullMarksInPush } from './pullService.ts';
 import { isRecovering, recoverItems } from './recoveryService.ts';
 
 /** Longer than any upload, so that only a wrong clock exceeds it. */
@@ -63,9 +64,6 @@ export async function applyOutboxItems(
   return clientIds.flatMap((clientId) => resultsByClientId.get(clientId) ?? []);
 }
 
-/** Rolls back `applyNewItems`, after which `applyOutboxItems` decides each item. */
-class BatchRollback extends Error {}
-
 /**
  * The usual batch has only new and valid items, so it needs no lookup and no savepoint. A repeated
  * `clientId` violates the primary key of the results, which rolls its effects back.
@@ -74,13 +72,10 @@ async function applyNewItems(
   context: MemberWriteContext,
   items: readonly OutboxItem[],
 ): Promise<OutboxResult[]> {
-  try {
-    const results = await applyGroupsOrThrow(context, groupConsecutiveDeliveries(items));
-    await insertResults(context, results);
-    return results;
-  } catch (error) {
-    throw isTransientDatabaseError(error) ? error : new BatchRollback();
-  }
+  const pipelinedContext = { ...context, pipelinesWrites: true };
+  const results = await applyGroupsOrThrow(pipelinedContext, groupConsecutiveDeliveries(items));
+  await insertResults(pipelinedContext, results);
+  return results;
 }
 
 /** A phone with a wrong clock, or unaware of a restore, has to change its queue before sending it. */
@@ -92,22 +87,41 @@ function isSenderCurrent(
   return clockErrorMs <= MAX_CLOCK_ERROR_MS && restoreVersion === business.restoreVersion;
 }
 
+interface AppliedBatch {
+  results: OutboxResult[];
+  markPage?: Promise<SyncPage | undefined>;
+}
+
+/** A batch of marks reads its page ahead of COMMIT, so the page is built while the disk writes. */
+function startMarkPull(
+  request: MemberRequestContext,
+  { transaction, pipeline }: MemberWriteContext,
+  { items, since }: OutboxBatch,
+): AppliedBatch['markPage'] {
+  if (!pipeline || !since || items.some((item) => item.entity !== 'delivery')) return undefined;
+  const markPage = pullMarksInPush(request, since, transaction);
+  pipeline.addStatement(markPage);
+  return markPage;
+}
+
 async function applyBatch(
   request: MemberRequestContext,
-  { items, failsOnServerError, pulledVersion }: OutboxBatch,
-): Promise<OutboxResult[]> {
+  batch: OutboxBatch,
+): Promise<AppliedBatch> {
+  const { items, failsOnServerError, pulledVersion } = batch;
   const { restoredAt, isTeamConfirmed } = request.business;
   const hasReplays = restoredAt !== null && items.some((item) => item.replayVersion !== undefined);
   const needsRecovery = hasReplays || isRecovering(restoredAt, request.clock.getNow());
   const options = { failsOnServerError, recovery: needsRecovery ? { isTeamConfirmed } : undefined };
-  const runBatch = (applyItems: typeof applyNewItems): Promise<OutboxResult[]> =>
-    runMemberTransaction(request, (context) =>
-      runWithUnseenMarkReview(
+  const runBatch = (applyItems: typeof applyNewItems, isRetry = false): Promise<AppliedBatch> =>
+    runMemberTransaction(request, async (context) => ({
+      results: await runWithUnseenMarkReview(
         context,
         { items, pulledVersion: hasReplays ? undefined : pulledVersion },
         () => applyItems(context, items),
       ),
-    );
+      markPage: isRetry ? undefined : startMarkPull(request, context, batch),
+    }));
 
   await ensureDeliveriesGenerated(request);
   const hasDistinctIds = new Set(items.map((item) => item.clientId)).size === items.length;
@@ -115,10 +129,10 @@ async function applyBatch(
     try {
       return await runBatch(applyNewItems);
     } catch (error) {
-      if (!(error instanceof BatchRollback)) throw error;
+      if (isTransientDatabaseError(error)) throw error;
     }
   }
-  return runBatch((context) => applyOutboxItems(context, items, request.logger, options));
+  return runBatch((context) => applyOutboxItems(context, items, request.logger, options), true);
 }
 
 async function deleteConfirmedResults(
@@ -135,11 +149,16 @@ export async function receiveBatch(
   batch: OutboxBatch,
 ): Promise<OutboxResponse> {
   const isCurrent = isSenderCurrent(request, batch);
-  const results = isCurrent ? await applyBatch(request, batch) : [];
+  const { results, markPage }: AppliedBatch = isCurrent
+    ? await applyBatch(request, batch)
+    : { results: [] };
   await deleteConfirmedResults(request, batch);
   return {
     results,
-    page: isCurrent && batch.since ? await pullAfterPush(request, batch.since) : undefined,
+    page:
+      isCurrent && batch.since
+        ? await pullAfterPush(request, batch.since, await markPage)
+        : undefined,
     serverTime: request.clock.getNow().toISOString(),
     restoreVersion: request.business.restoreVersion,
   };

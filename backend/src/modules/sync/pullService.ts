@@ -1,3 +1,4 @@
+import type { Transaction } from '../../db/database.ts';
 import { groupBy } from '../../domain/collections.ts';
 import { getBusinessDate } from '../../domain/dates.ts';
 import { SYNCED_TABLES } from '../../domain/syncProtocol.ts';
@@ -13,9 +14,10 @@ import {
 import {
   findMinVersions,
   readChangeSnapshot,
-  type ChangedRow,
+  readMarkSnapshot,
   type ChangeSnapshot,
   type PullContext,
+  type RowGroup,
 } from './pullRepository.ts';
 import type { Changes, SyncPage, SyncQuery, Tombstone } from './pullSchemas.ts';
 import { completeRow, type SourceName } from './sources.ts';
@@ -35,34 +37,28 @@ function toPullContext({ database, member, clock }: MemberRequestContext): PullC
 }
 
 /** Adjacent rows of one customer repeat the same UUIDs, which gzip then stores once. */
-function sortByCustomer(rows: ChangedRow['rows']): ChangedRow['rows'] {
+function sortByCustomer(rows: RowGroup['rows']): RowGroup['rows'] {
   return rows.sort((first, second) => {
     const [firstId, secondId] = [first.customerId ?? '', second.customerId ?? ''];
     return Number(firstId > secondId) - Number(firstId < secondId);
   });
 }
 
-/** `snapshot` was read with `limit + 1`: the extra change starts the next page. */
 function toPageContent(
   { config, member }: MemberRequestContext,
-  { businesses: [business], changes }: ChangeSnapshot,
+  { businesses: [business], changes, nextKey }: ChangeSnapshot,
   position: SyncPosition,
-  limit: number,
 ): PageContent {
   const { syncVersion } = business;
   const rowsByName: PageContent['rowsByName'] = { businesses: [toBusiness(business, member)] };
-  for (const [name, group] of groupBy(changes.slice(0, limit), (change) => change.sourceName)) {
+  for (const [name, group] of groupBy(changes, (change) => change.sourceName)) {
     const rows = sortByCustomer(group.flatMap((change) => change.rows));
     rowsByName[name] = rows.map((row) => completeRow(config, name, row));
   }
-  const next = changes[limit];
-  const nextPosition = next
-    ? {
-        ...position,
-        nextKey: { version: next.version, sourceIndex: next.sourceIndex, id: next.id },
-      }
+  const nextPosition = nextKey
+    ? { ...position, nextKey }
     : getVersionStartPosition(syncVersion + 1);
-  return { rowsByName, nextPosition, hasMore: next !== undefined, syncVersion };
+  return { rowsByName, nextPosition, hasMore: nextKey !== undefined, syncVersion };
 }
 
 function toSyncPage(
@@ -96,8 +92,10 @@ async function readPageContent(
     ...getVersionStartPosition(0),
     minVersions: await findMinVersions(context, request.business.syncVersion),
   };
-  const snapshot = await readChangeSnapshot(context, position, limit + 1);
-  return toPageContent(request, snapshot, position, limit);
+  const snapshot =
+    (await readMarkSnapshot(context, position, limit)) ??
+    (await readChangeSnapshot(context, position, limit));
+  return toPageContent(request, snapshot, position);
 }
 
 export async function pullChanges(
@@ -115,24 +113,51 @@ export async function pullChanges(
   return toSyncPage(request, content, position === null);
 }
 
+/** Returns undefined where a pull would be refused or would start a full sync. */
+async function readPushPage(
+  request: MemberRequestContext,
+  since: string,
+  readSnapshot: (position: SyncPosition) => Promise<ChangeSnapshot | null>,
+): Promise<SyncPage | undefined> {
+  if (request.member.status !== 'active' || !request.business.isTeamConfirmed) return undefined;
+  const position = decodeSyncCursor(request, since);
+  const snapshot = position && (await readSnapshot(position));
+  if (!snapshot) return undefined;
+  // The push itself, or a write that it waited for, can have changed the member's access.
+  const { status, scopeVersion } = snapshot.member;
+  if (status !== 'active' || scopeVersion !== request.member.scopeVersion) return undefined;
+  return toSyncPage(request, toPageContent(request, snapshot, position), false);
+}
+
+/** Call as the last statement of a push. Returns undefined if more than a few marks have changed. */
+export function pullMarksInPush(
+  request: MemberRequestContext,
+  since: string,
+  transaction: Transaction,
+): Promise<SyncPage | undefined> {
+  const context = { ...toPullContext(request), database: transaction };
+  return readPushPage(request, since, (position) =>
+    readMarkSnapshot(context, position, PUSH_PAGE_SIZE),
+  );
+}
+
 /**
- * Call after the push has committed. Returns undefined where a pull would be refused, would start
- * a full sync or fails. The phone then pulls, and its items are acknowledged either way.
+ * Call after the push has committed, with the page of `pullMarksInPush` if there is one. If this
+ * returns undefined the phone pulls, and its items are acknowledged either way.
  */
 export async function pullAfterPush(
   request: MemberRequestContext,
   since: string,
+  markPage?: SyncPage,
 ): Promise<SyncPage | undefined> {
-  if (request.member.status !== 'active' || !request.business.isTeamConfirmed) return undefined;
   try {
-    const position = decodeSyncCursor(request, since);
-    if (!position) return undefined;
-    const snapshot = await readChangeSnapshot(toPullContext(request), position, PUSH_PAGE_SIZE + 1);
-    // The push itself, or a write that it waited for, can have changed the member's access.
-    const { status, scopeVersion } = snapshot.member;
-    if (status !== 'active' || scopeVersion !== request.member.scopeVersion) return undefined;
-    await recordMemberSync(request);
-    return toSyncPage(request, toPageContent(request, snapshot, position, PUSH_PAGE_SIZE), false);
+    const page =
+      markPage ??
+      (await readPushPage(request, since, (position) =>
+        readChangeSnapshot(toPullContext(request), position, PUSH_PAGE_SIZE),
+      ));
+    if (page) await recordMemberSync(request);
+    return page;
   } catch (error) {
     request.logger.warn({ error }, 'push is answered without its page');
     return undefined;

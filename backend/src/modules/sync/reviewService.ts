@@ -1,4 +1,5 @@
 import type { MemberWriteContext } from '../../db/contexts.ts';
+import { runInSavepoint } from '../../db/transactions.ts';
 import type { ReviewStatus } from '../../domain/enums.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import { catchUpDeliveries, ENTRY_ENTITIES } from '../rounds/index.ts';
@@ -69,7 +70,7 @@ async function findRefusal(
   write: (context: MemberWriteContext) => Promise<void>,
 ): Promise<HttpError | null> {
   try {
-    await context.transaction.transaction((transaction) => write({ ...context, transaction }));
+    await runInSavepoint(context, write);
     return null;
   } catch (error) {
     if (error instanceof HttpError) return error;

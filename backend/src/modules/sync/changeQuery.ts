@@ -1,0 +1,88 @@
+import { and, eq, gte, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { NIL as NIL_UUID } from 'uuid';
+import { selectJsonRows } from '../../db/businessRows.ts';
+import type { BindParameter } from '../../db/cachedStatements.ts';
+import type { Viewer } from '../../db/contexts.ts';
+import { listSyncSources, NO_ROWS, type SourceName, type SyncSource } from './sources.ts';
+
+/** The tables that a mark changes. */
+const MARK_SOURCE_NAMES: readonly SourceName[] = ['products', 'customers', 'deliveries'];
+export const MAX_MARK_ROW_COUNT = 50;
+
+export function isVersioned({ table }: SyncSource, businessId: string | SQL): SQL | undefined {
+  return and(eq(table.businessId, businessId), isNotNull(table.syncVersion));
+}
+
+export function isKeptOnPhone({ table, isVisible }: SyncSource, earliestDate: string | SQL): SQL {
+  return and(table.date && gte(table.date, earliestDate), isVisible) ?? sql`true`;
+}
+
+/** A source before the position's has been read through its version, and a later one not at all. */
+function isAtOrAfterPosition(bind: BindParameter, sourceIndex: SQL, isFullSync: boolean): SQL {
+  const nextIndex = bind('sourceIndex', 'int');
+  const version = sql`${bind('version', 'bigint')} + (${sourceIndex} < ${nextIndex})::int`;
+  const id = sql`case ${nextIndex} when ${sourceIndex} then ${bind('id', 'uuid')} else ${sql.raw(`'${NIL_UUID}'`)} end`;
+  const isAtOrAfterKey = sql`(sync_version, id) >= (${version}, ${id})`;
+  if (!isFullSync) return isAtOrAfterKey;
+  const minVersion = sql`coalesce((${bind('minVersions', 'bigint[]')})[${sourceIndex} + 1], 0)`;
+  return sql`case when ${minVersion} > ${bind('version', 'bigint')}
+    then sync_version >= ${minVersion} else ${isAtOrAfterKey} end`;
+}
+
+/** Finds the keys in each sync index, then reads only those rows, by their address (`ctid`). */
+export function selectChanges(viewer: Viewer, bind: BindParameter, isFullSync: boolean): SQL {
+  const limit = bind('limit', 'bigint');
+  const keyQueries: SQL[] = [];
+  const rowCases: SQL[] = [];
+  for (const [index, source] of listSyncSources(viewer).entries()) {
+    if (source.isVisible === NO_ROWS) continue;
+    const { name, table, columns } = source;
+    const sourceIndex = sql.raw(String(index));
+    const isKept = isKeptOnPhone(source, bind('earliestDate', 'date'));
+    // IS TRUE rules out the other indexes, which serve only a full sync better than the sync index.
+    keyQueries.push(sql`(
+      select sync_version as key_version, ${sourceIndex} as source_index, id as key_id,
+        ${sql.raw(`'${name}'`)} as source_name, ctid as row_address
+      from ${table}
+      where ${isVersioned(source, viewer.businessId)}
+        and ${isAtOrAfterPosition(bind, sourceIndex, isFullSync)}
+        and ${isFullSync ? isKept : sql`(${isKept}) is true`}
+      order by sync_version, id limit ${limit})`);
+    rowCases.push(
+      sql`when ${sourceIndex} then ${selectJsonRows(columns, table, sql`ctid = row_address`)}`,
+    );
+  }
+  return sql`to_json(array(
+    select json_build_object('version', key_version, 'sourceIndex', source_index, 'id', key_id,
+      'sourceName', source_name, 'rows', case source_index ${sql.join(rowCases, sql` `)} end)
+    from (${sql.join(keyQueries, sql` union all `)}
+      order by key_version, source_index, key_id limit ${limit}) as change_keys
+    order by key_version, source_index, key_id))`;
+}
+
+/**
+ * Selects up to `MAX_MARK_ROW_COUNT` changed rows of each table that a mark changes, or null if any
+ * other table has changed. PostgreSQL initializes a whole plan on each run, so this smaller one
+ * takes half the time of `selectChanges`.
+ */
+export function selectMarkChanges(viewer: Viewer, bind: BindParameter): SQL {
+  const isChanged = sql`business_id = ${viewer.businessId} and sync_version >= ${bind('version', 'bigint')}`;
+  const otherTables: SQL[] = [];
+  const groups: SQL[] = [];
+  for (const source of listSyncSources(viewer)) {
+    const { name, table, columns, isVisible } = source;
+    if (MARK_SOURCE_NAMES.includes(name)) {
+      const clauses = sql`${isChanged} and (${isKeptOnPhone(source, bind('earliestDate', 'date'))}) is true
+        order by ${table.syncVersion}, ${table.id} limit ${sql.raw(String(MAX_MARK_ROW_COUNT))}`;
+      groups.push(sql`json_build_object(
+        'sourceName', ${sql.raw(`'${name}'`)}, 'rows', ${selectJsonRows(columns, table, clauses)})`);
+    } else if (isVisible !== NO_ROWS) {
+      otherTables.push(sql`select business_id, sync_version from ${table}`);
+    }
+  }
+  // With EXISTS in place of ORDER BY, PostgreSQL expects an early match and scans each table.
+  const firstOtherVersion = sql`
+    select sync_version from (${sql.join(otherTables, sql` union all `)}) as others
+    where ${isChanged} order by sync_version limit 1`;
+  return sql`case when (${firstOtherVersion}) is null then json_build_array(${sql.join(groups, sql`, `)}) end`;
+}
