@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createAccount } from '../support/billing.ts';
+import type { MemberClient } from '../support/accounts.ts';
+import { billMonth, createAccount } from '../support/billing.ts';
 import { applyItem } from '../support/outbox.ts';
 import type { TestServer } from '../support/testServer.ts';
 
@@ -30,4 +31,11 @@ export async function createReader(server: TestServer, overrides = {}, today = '
         toDate,
       }),
   };
+}
+
+export async function billLines(owner: MemberClient, month?: string) {
+  return (await billMonth(owner, month)).lines.map((line) => [
+    line.monthly?.dayCount,
+    line.amountPaise,
+  ]);
 }

@@ -1,87 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createRoute, markDelivery } from '../support/factories.ts';
 import { applyItem, pushItem } from '../support/outbox.ts';
-import { billRestOfMonth, buildOrder, createStop, type TestStop } from '../support/stops.ts';
+import { billRestOfMonth, buildOrder, createStop } from '../support/stops.ts';
 import { fetchDeliveries, fetchDeliveryDays, pullRows } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
+import { createUnmarkedStop, fetchDays } from './unmarkedStop.ts';
 
 const server = setUpTestServer();
 
-/** The stop has unmarked lines from the 1st through today, the 5th. */
-async function createUnmarkedStop(overrides?: Parameters<typeof createStop>[1]) {
-  const stop = await createStop(server, overrides);
-  server.clock.setDate('2026-11-05');
-  return stop;
-}
-
-function fetchDays(owner: TestStop['owner']): Promise<number[]> {
-  return fetchDeliveryDays(owner, '2026-11-01', '2026-11-30');
-}
-
-describe('pauses', () => {
-  async function createPausedStop(fromDate: string, toDate?: string) {
-    const { owner, subscriptionId } = await createUnmarkedStop();
-    const id = randomUUID();
-    await applyItem(owner, 'pause', { id, subscriptionId, fromDate, toDate });
-    return { owner, id };
-  }
-
-  it('cancels the lines of its dates, both bounds included', async () => {
-    const { owner } = await createPausedStop('2026-11-02', '2026-11-04');
-
-    expect(await fetchDays(owner)).toEqual([1, 5]);
-  });
-
-  it("restores today's line once when a pause from today is deleted", async () => {
-    const { owner, id } = await createPausedStop('2026-11-05');
-    expect(await fetchDays(owner)).toEqual([1, 2, 3, 4]);
-
-    await applyItem(owner, 'pause', { id, isDeleted: true });
-
-    expect(await fetchDays(owner)).toEqual([1, 2, 3, 4, 5]);
-  });
-
-  it('makes the dates after a new toDate due again', async () => {
-    const { owner, id } = await createPausedStop('2026-11-02');
-
-    await applyItem(owner, 'pause', { id, toDate: '2026-11-03' });
-
-    expect(await fetchDays(owner)).toEqual([1, 4, 5]);
-  });
-
-  it('refuses a toDate before the stored fromDate', async () => {
-    const { owner, id } = await createPausedStop('2026-11-02');
-
-    const result = await pushItem(owner, 'pause', { id, toDate: '2026-11-01' });
-
-    expect(result.error?.details).toEqual({
-      issues: [{ path: 'toDate', message: 'END_BEFORE_START' }],
-    });
-  });
-
-  it('supersedes an edit of a pause that was deleted', async () => {
-    const { owner, id } = await createPausedStop('2026-11-02');
-    await applyItem(owner, 'pause', { id, isDeleted: true });
-
-    expect((await pushItem(owner, 'pause', { id, toDate: '2026-11-03' })).status).toBe(
-      'superseded',
-    );
-  });
-
-  it.each(['manual', 'bulk'] as const)('keeps a %s mark', async (markSource) => {
-    const { owner, subscription, subscriptionId } = await createUnmarkedStop();
-    await markDelivery(owner, subscription, { date: '2026-11-03', markSource });
-
-    await applyItem(owner, 'pause', { id: randomUUID(), subscriptionId, fromDate: '2026-11-01' });
-
-    expect(await fetchDays(owner)).toEqual([3]);
-  });
-});
-
 describe('subscriptions', () => {
   it('resizes pending lines from the date of a version', async () => {
-    const { owner, subscriptionId } = await createUnmarkedStop();
+    const { owner, subscriptionId } = await createUnmarkedStop(server);
 
     await applyItem(owner, 'subscriptionVersion', {
       subscriptionId,
@@ -98,7 +27,7 @@ describe('subscriptions', () => {
     ['2026-10-31', []],
     [null, [1, 2, 3, 4, 5]],
   ])('moving the endDate from the 3rd to %s leaves the days %o', async (endDate, expectedDays) => {
-    const { owner, subscriptionId } = await createUnmarkedStop({
+    const { owner, subscriptionId } = await createUnmarkedStop(server, {
       subscription: { endDate: '2026-11-03' },
     });
 
@@ -108,7 +37,7 @@ describe('subscriptions', () => {
   });
 
   it('follows changed custom dates', async () => {
-    const { owner, subscriptionId: id } = await createUnmarkedStop({
+    const { owner, subscriptionId: id } = await createUnmarkedStop(server, {
       subscription: { pattern: 'custom', customDates: ['2026-11-01', '2026-11-02'] },
     });
 
@@ -135,7 +64,7 @@ describe('subscriptions', () => {
   ] as const)(
     'correcting the starting terms by %o leaves the days %o',
     async (change, expectedDays) => {
-      const { owner, subscriptionId } = await createUnmarkedStop();
+      const { owner, subscriptionId } = await createUnmarkedStop(server);
 
       await applyItem(owner, 'subscription', { id: subscriptionId, ...change });
 
@@ -205,73 +134,12 @@ describe('backdating', () => {
   });
 });
 
-describe('holidays', () => {
-  const dates = { fromDate: '2026-11-02', toDate: '2026-11-05' };
-
-  it.each([
-    ['the business', () => ({})],
-    ['the route', ({ routeId }: TestStop) => ({ routeId })],
-    ['the product', ({ productId }: TestStop) => ({ productId })],
-  ])('cancels the lines of %s', async (_description, getScope) => {
-    const stop = await createUnmarkedStop();
-
-    await applyItem(stop.owner, 'holiday', { id: randomUUID(), ...dates, ...getScope(stop) });
-
-    expect(await fetchDays(stop.owner)).toEqual([1]);
-  });
-
-  it.each([
-    [{ isDeleted: true }, [1, 2, 3, 4, 5]],
-    [{ fromDate: '2026-11-01', toDate: '2026-11-03' }, [4, 5]],
-  ])('after the change %o leaves the days %o', async (change, expectedDays) => {
-    const { owner } = await createUnmarkedStop();
-    const id = randomUUID();
-    await applyItem(owner, 'holiday', { id, ...dates });
-
-    await applyItem(owner, 'holiday', { id, ...change });
-
-    expect(await fetchDays(owner)).toEqual(expectedDays);
-  });
-
-  it('applies to a customer only from the day on which they join its route', async () => {
-    const { owner, customerId } = await createUnmarkedStop();
-    const { id: routeId } = await createRoute(owner);
-    await applyItem(owner, 'holiday', { id: randomUUID(), routeId, ...dates });
-
-    await applyItem(owner, 'customer', { id: customerId, routeId, actionDate: '2026-11-04' });
-
-    expect(await fetchDays(owner)).toEqual([1, 2, 3]);
-  });
-
-  it.each([
-    ['customer', ({ customerId }: TestStop) => ({ id: customerId, routeId: null })],
-    ['route', ({ routeId }: TestStop) => ({ id: routeId, isDeleted: true })],
-  ] as const)(
-    'still covers past days after a %s change empties its route',
-    async (entity, getChange) => {
-      const stop = await createUnmarkedStop();
-      const { owner, routeId, subscriptionId } = stop;
-      await applyItem(owner, 'holiday', { id: randomUUID(), routeId, ...dates });
-      await applyItem(owner, entity, { ...getChange(stop), actionDate: '2026-11-04' });
-
-      // This recalculates every date from the 1st.
-      await applyItem(owner, 'subscriptionVersion', {
-        subscriptionId,
-        quantity: 2,
-        effectiveFrom: '2026-11-01',
-      });
-
-      expect(await fetchDays(owner)).toEqual([1, 4, 5]);
-    },
-  );
-});
-
 describe.each([
   { entity: 'customer', idKey: 'customerId', code: 'CUSTOMER_INACTIVE' },
   { entity: 'product', idKey: 'productId', code: 'PRODUCT_INACTIVE' },
 ] as const)('deactivating a $entity', ({ entity, idKey, code }) => {
   async function createDeactivatedStop() {
-    const stop = await createUnmarkedStop();
+    const stop = await createUnmarkedStop(server);
     const { owner, subscription } = stop;
     await applyItem(owner, 'delivery', buildOrder(owner, subscription, { date: '2026-11-20' }));
     await applyItem(owner, entity, { id: stop[idKey], active: false, actionDate: '2026-11-04' });

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createMember } from '../support/accounts.ts';
-import { adjustDelivery, billMonth, voidInvoice } from '../support/billing.ts';
 import {
   buildMark,
   createCustomer,
@@ -9,39 +8,11 @@ import {
   markDelivery,
 } from '../support/factories.ts';
 import { applyItem, pushItem } from '../support/outbox.ts';
-import {
-  acceptAllItems,
-  createStaffedStop,
-  fetchReviewItems,
-  type StaffedStop,
-} from '../support/reviews.ts';
-import { pullPage } from '../support/sync.ts';
+import { acceptAllItems, fetchReviewItems } from '../support/reviews.ts';
 import { setUpTestServer } from '../support/testServer.ts';
+import { createOffice, FIRST_DATE, getCanCount, listReturnedCounts } from './office.ts';
 
 const server = setUpTestServer();
-const FIRST_DATE = '2026-11-28';
-
-/** An office that takes 6 cans a day from `FIRST_DATE`. */
-function createOffice({ heldCount = 6, exchangesContainers = true, assumeDelivered = false } = {}) {
-  server.clock.setDate(FIRST_DATE);
-  return createStaffedStop(server, {
-    product: { returnableType: 'can', exchangesContainers },
-    route: { assumeDelivered },
-    customer: { openingContainers: { can: heldCount } },
-    subscription: { quantity: 6 },
-  });
-}
-
-async function getCanCount({ owner }: StaffedStop) {
-  return (await pullPage(owner)).changes.customers[0]?.canCount;
-}
-
-async function listReturnedCounts({ owner }: StaffedStop) {
-  const { body } = await owner
-    .get('/deliveries', { fromDate: FIRST_DATE, toDate: '2026-11-30' })
-    .expect(200);
-  return body.items.map((line: { returnedCount: number | null }) => line.returnedCount);
-}
 
 describe("a person's mark", () => {
   it.each([
@@ -51,7 +22,7 @@ describe("a person's mark", () => {
   ])(
     'leaves $expected cans when it takes back $returnedCount',
     async ({ returnedCount, expected }) => {
-      const office = await createOffice();
+      const office = await createOffice(server);
 
       await markDelivery(office.staff, office.subscription, { returnedCount });
 
@@ -60,7 +31,7 @@ describe("a person's mark", () => {
   );
 
   it('takes back its empties once when it is sent twice', async () => {
-    const office = await createOffice();
+    const office = await createOffice(server);
     const mark = buildMark(office.staff, office.subscription, { returnedCount: 4 });
 
     await pushItem(office.staff, 'delivery', mark);
@@ -70,7 +41,7 @@ describe("a person's mark", () => {
   });
 
   it('is reversed on both sides by Undo', async () => {
-    const office = await createOffice();
+    const office = await createOffice(server);
     const markId = randomUUID();
     await markDelivery(office.staff, office.subscription, { markId, returnedCount: 4 });
 
@@ -83,7 +54,7 @@ describe("a person's mark", () => {
   });
 
   it('takes back a planned count only once a bulk mark completes it', async () => {
-    const office = await createOffice();
+    const office = await createOffice(server);
     await markDelivery(office.staff, office.subscription, { status: undefined, returnedCount: 4 });
     expect(await getCanCount(office)).toBe(6);
 
@@ -99,7 +70,7 @@ describe.each(['in order', 'reversed'])('two phones that sync %s', (order) => {
   }
 
   it('show the owner both counts of one delivery, and take the accepted one', async () => {
-    const office = await createOffice();
+    const office = await createOffice(server);
     const { owner, staff, subscription } = office;
     const earlier = buildMark(staff, subscription, {
       returnedCount: 4,
@@ -120,7 +91,7 @@ describe.each(['in order', 'reversed'])('two phones that sync %s', (order) => {
   });
 
   it('keep both an exchange and a return of the cans that each saw as held', async () => {
-    const office = await createOffice();
+    const office = await createOffice(server);
     const { owner, staff, subscription, customerId } = office;
     const txn = {
       id: randomUUID(),
@@ -139,7 +110,7 @@ describe.each(['in order', 'reversed'])('two phones that sync %s', (order) => {
   });
 
   it('leave a negative count if together they took back more than was held', async () => {
-    const office = await createOffice({ heldCount: 20 });
+    const office = await createOffice(server, { heldCount: 20 });
     const { owner, staff, subscription } = office;
     server.clock.setDate('2026-11-29');
 
@@ -154,7 +125,7 @@ describe.each(['in order', 'reversed'])('two phones that sync %s', (order) => {
 
 describe("the server's marks", () => {
   it('take back what was held before each assumed day', async () => {
-    const office = await createOffice({ heldCount: 2, assumeDelivered: true });
+    const office = await createOffice(server, { heldCount: 2, assumeDelivered: true });
 
     server.clock.setDate('2026-12-01');
 
@@ -165,7 +136,7 @@ describe("the server's marks", () => {
   it.each([{ assumeDelivered: true }, { assumeDelivered: false }])(
     'count the morning before the evening (assumeDelivered: $assumeDelivered)',
     async ({ assumeDelivered }) => {
-      const office = await createOffice({ heldCount: 0, assumeDelivered });
+      const office = await createOffice(server, { heldCount: 0, assumeDelivered });
       const { owner, customerId, productId, subscriptionId } = office;
       await applyItem(owner, 'subscription', { id: subscriptionId, shift: 'evening' });
       await createSubscription(owner, { customerId, productId, quantity: 2, shift: 'morning' });
@@ -182,7 +153,7 @@ describe("the server's marks", () => {
   );
 
   it('take back the count that a person planned for an assumed day', async () => {
-    const office = await createOffice({ assumeDelivered: true });
+    const office = await createOffice(server, { assumeDelivered: true });
     await markDelivery(office.staff, office.subscription, { status: undefined, returnedCount: 4 });
 
     server.clock.setDate('2026-11-29');
@@ -191,7 +162,7 @@ describe("the server's marks", () => {
   });
 
   it('do not take the full cans of a door quantity for empties after its shift changed', async () => {
-    const office = await createOffice();
+    const office = await createOffice(server);
     const { owner, staff, subscription, customerId, productId } = office;
     await createSubscription(owner, { customerId, productId, quantity: 2, shift: 'evening' });
     const mark = buildMark(staff, subscription, { status: undefined, returnedCount: 6 });
@@ -207,7 +178,7 @@ describe("the server's marks", () => {
   });
 
   it('lose their exchange when an assumed day is paused afterwards', async () => {
-    const office = await createOffice({ heldCount: 2, assumeDelivered: true });
+    const office = await createOffice(server, { heldCount: 2, assumeDelivered: true });
     server.clock.setDate('2026-11-29');
     const { owner, subscriptionId } = office;
 
@@ -222,7 +193,7 @@ describe("the server's marks", () => {
   });
 
   it('exchange in Mark the rest only from the day that the option was turned on', async () => {
-    const office = await createOffice({ exchangesContainers: false });
+    const office = await createOffice(server, { exchangesContainers: false });
     server.clock.setDate('2026-11-30');
     await applyItem(office.owner, 'product', { id: office.productId, exchangesContainers: true });
     server.clock.setDate('2026-12-01');
@@ -233,122 +204,9 @@ describe("the server's marks", () => {
   });
 });
 
-describe('after the bill', () => {
-  async function createBilledOffice() {
-    const office = await createOffice({ assumeDelivered: true });
-    server.clock.setDate('2026-12-01');
-    return { ...office, invoice: await billMonth(office.owner) };
-  }
-
-  it('the invoice shows the cans that the customer really has', async () => {
-    expect((await createBilledOffice()).invoice.canCount).toBe(6);
-  });
-
-  it.each([
-    { deliveredQty: 0, returnedCount: null, canCount: 6 },
-    { deliveredQty: 4, returnedCount: 4, canCount: 6 },
-    { deliveredQty: 8, returnedCount: 6, canCount: 8 },
-  ])(
-    'a correction to $deliveredQty takes back $returnedCount',
-    async ({ deliveredQty, returnedCount, canCount }) => {
-      const office = await createBilledOffice();
-
-      await adjustDelivery(office.owner, office.subscription, FIRST_DATE, deliveredQty);
-
-      expect(await listReturnedCounts(office)).toEqual([returnedCount, 6, 6]);
-      expect(await getCanCount(office)).toBe(canCount);
-    },
-  );
-
-  it.each([
-    { extraQty: 2, canCount: 8 },
-    { extraQty: -2, canCount: 6 },
-  ])("a late extra of $extraQty keeps an assumed day's empties", async ({ extraQty, canCount }) => {
-    const office = await createBilledOffice();
-    const extra = { date: FIRST_DATE, status: undefined, extraQty };
-    await pushItem(office.staff, 'delivery', buildMark(office.staff, office.subscription, extra));
-
-    await acceptAllItems(office.owner);
-
-    expect(await getCanCount(office)).toBe(canCount);
-  });
-
-  it('reviews empties that were set for an assumed day without a tap', async () => {
-    const office = await createBilledOffice();
-    const count = { date: FIRST_DATE, status: undefined, returnedCount: 4 };
-    await pushItem(office.staff, 'delivery', buildMark(office.staff, office.subscription, count));
-
-    await acceptAllItems(office.owner);
-
-    expect(await getCanCount(office)).toBe(8);
-  });
-
-  async function acceptLateSale(
-    { owner, staff, subscription, productId }: StaffedStop,
-    shift: 'morning' | 'evening',
-    markSource: 'manual' | 'bulk' = 'manual',
-  ) {
-    await pushItem(staff, 'delivery', {
-      ...buildMark(staff, subscription, { date: FIRST_DATE }),
-      markSource,
-      lines: [{ id: randomUUID(), productId, shift, status: 'delivered', expectedQty: 2 }],
-    });
-    await acceptAllItems(owner);
-  }
-
-  it("a correction does not take a late sale's full cans for empties", async () => {
-    const office = await createBilledOffice();
-    await acceptLateSale(office, 'morning');
-
-    await adjustDelivery(office.owner, office.subscription, FIRST_DATE, 8);
-
-    expect(await getCanCount(office)).toBe(10);
-  });
-
-  it('a late order that Mark the rest delivered counts once it is accepted', async () => {
-    const office = await createBilledOffice();
-
-    await acceptLateSale(office, 'morning', 'bulk');
-
-    expect(await getCanCount(office)).toBe(8);
-  });
-
-  it('a late sale keeps its shift', async () => {
-    const office = await createBilledOffice();
-
-    await acceptLateSale(office, 'evening');
-
-    const { body } = await office.owner.get('/deliveries', {
-      fromDate: FIRST_DATE,
-      toDate: FIRST_DATE,
-    });
-    expect(body.items).toContainEqual(
-      expect.objectContaining({ shift: 'evening', deliveredQty: 2 }),
-    );
-  });
-
-  it('a late count of empties is reviewed, and counts once through a void', async () => {
-    const office = await createBilledOffice();
-    const { owner, staff, subscription } = office;
-    await pushItem(
-      staff,
-      'delivery',
-      buildMark(staff, subscription, { date: FIRST_DATE, returnedCount: 4 }),
-    );
-    expect(await getCanCount(office)).toBe(6);
-
-    await acceptAllItems(owner);
-    expect(await getCanCount(office)).toBe(8);
-
-    await voidInvoice(owner, office.invoice.id);
-    expect(await listReturnedCounts(office)).toEqual([4, 6, 6]);
-    expect(await getCanCount(office)).toBe(8);
-  });
-});
-
 describe('GET /container-holders', () => {
   it('gives the last movement that was not undone', async () => {
-    const { owner, subscription, customerId } = await createOffice();
+    const { owner, subscription, customerId } = await createOffice(server);
     await createCustomer(owner, { name: 'No cans' });
     server.clock.setDate('2026-11-30');
     await markDelivery(owner, subscription, { date: '2026-11-29', returnedCount: 6 });
@@ -361,7 +219,7 @@ describe('GET /container-holders', () => {
   });
 
   it("omits the customers outside the member's routes", async () => {
-    const member = await createMember((await createOffice()).owner, { routeIds: [] });
+    const member = await createMember((await createOffice(server)).owner, { routeIds: [] });
 
     expect((await member.get('/container-holders').expect(200)).body.items).toEqual([]);
   });
