@@ -50,3 +50,7 @@ it('keeps the sync version of only the lines that phones retain', async () => {
 it('keeps the version of an old bulk mark, which a late pause is compared with', async () => {
   expect(await selectMigratedLines('bulk_mark_version::integer')).toEqual([[4], [null]]);
 });
+
+it('keeps the clientId of each line', async () => {
+  expect(await selectMigratedLines('client_id')).toEqual([[ID], [ID]]);
+});

@@ -49,6 +49,8 @@ export const deliveries = pgTable(
     withdrawnMarkIds: uuid().array(),
     /** The `markedAt` that copied `unitPricePaise`. Null until the row is changed again. */
     firstMarkedAt: timestamp({ withTimezone: true }),
+    /** The outbox item that last changed the row. Null if it equals `markId`, which saves its space. */
+    clientId: uuid(),
     /**
      * Null on a row that no phone pulls: one that only the schedule has written, which phones
      * compute themselves, or one that is older than they retain.

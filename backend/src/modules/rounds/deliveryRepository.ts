@@ -22,6 +22,7 @@ import type { DeliverySortKey } from './deliverySchemas.ts';
 
 export type StoredDelivery = Delivery & {
   firstMarkedAt: string | null;
+  clientId: string | null;
   syncVersion: number | null;
 };
 
@@ -50,6 +51,7 @@ const DELIVERY_COLUMNS = selectRowColumns(deliveries, deliverySchema);
 export const STORED_DELIVERY_COLUMNS = {
   ...DELIVERY_COLUMNS,
   firstMarkedAt: selectIsoTimestamp(deliveries.firstMarkedAt),
+  clientId: deliveries.clientId,
   syncVersion: deliveries.syncVersion,
 };
 

@@ -59,6 +59,7 @@ const CHANGED_KEYS = [
   'marks',
   'withdrawnMarkIds',
   'firstMarkedAt',
+  'clientId',
   'syncVersion',
   'bulkMarkVersion',
 ] as const;
@@ -76,7 +77,7 @@ function getFirstMarkedAt({ stored, previous, line }: LineUpdate): Date | null {
 type RowContext = WriteContext & { earliestRetainedDate: string };
 
 function toChangedColumns(context: RowContext, update: LineUpdate): ChangedColumns {
-  const { line } = update;
+  const { line, stored, clientId = stored?.clientId ?? null } = update;
   const isRetained = line.date >= context.earliestRetainedDate;
   return {
     id: line.id,
@@ -99,6 +100,7 @@ function toChangedColumns(context: RowContext, update: LineUpdate): ChangedColum
     marks: line.marks,
     withdrawnMarkIds: line.withdrawnMarkIds,
     firstMarkedAt: getFirstMarkedAt(update),
+    clientId: clientId === line.markId ? null : clientId,
     syncVersion: isRetained && isSyncedLine(update) ? context.syncVersion : null,
     bulkMarkVersion: isBulkDelivery(line) ? context.syncVersion : null,
   };
