@@ -61,4 +61,5 @@ export * from './layout/VirtualList';
 export * from './sheets/ActionMenuSheet';
 export * from './sheets/BottomSheet';
 export * from './sheets/ConfirmationSheet';
+export * from './sheets/RemovalButton';
 export * from './sheets/SelectSheet';

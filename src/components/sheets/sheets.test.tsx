@@ -6,6 +6,7 @@ import { renderWithProviders } from '../../../test/support/render';
 import { ActionMenuSheet } from './ActionMenuSheet';
 import { BottomSheet } from './BottomSheet';
 import { ConfirmationSheet } from './ConfirmationSheet';
+import { RemovalButton } from './RemovalButton';
 import { SelectSheet } from './SelectSheet';
 
 describe('ConfirmationSheet', () => {
@@ -44,6 +45,27 @@ describe('ConfirmationSheet', () => {
 
     expect(screen.getByText('This is no longer available.')).toBeVisible();
     expect(onClose).not.toHaveBeenCalled();
+  });
+});
+
+describe('RemovalButton', () => {
+  it('calls onConfirm only after the confirmation', async () => {
+    const onConfirm = jest.fn();
+    await renderWithProviders(
+      <RemovalButton
+        icon="trash-outline"
+        label="Delete product"
+        message="Milk will be deleted."
+        confirmLabel="Delete"
+        onConfirm={onConfirm}
+      />,
+    );
+
+    await pressButton('Delete product');
+    expect(onConfirm).not.toHaveBeenCalled();
+    await pressButton('Delete');
+
+    expect(onConfirm).toHaveBeenCalledTimes(1);
   });
 });
 

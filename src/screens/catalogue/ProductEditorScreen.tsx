@@ -1,17 +1,15 @@
 import { RETURNABLE_TYPES, UNITS } from '@domain/enums';
 import { buildPriceIndex, findPriceVersion } from '@domain/prices';
-import { PRODUCT_DEFAULTS, type Product } from '@domain/product';
+import { PRODUCT_DEFAULTS } from '@domain/product';
 import { pickChangedFields } from '@domain/writes';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   CardContainer,
   ChipGroup,
-  ConfirmationSheet,
   FormAmountField,
   FormChoiceField,
   FormDecimalField,
@@ -20,6 +18,7 @@ import {
   FormTextField,
   ListRow,
   QueryScreen,
+  RemovalButton,
   useFormExit,
   useZodForm,
 } from '../../components';
@@ -37,37 +36,6 @@ import {
   type ProductFormValues,
 } from './ProductOptionFields';
 import { useProductQuestions } from './useProductQuestions';
-
-function DeleteProductButton({
-  product,
-  onDelete,
-}: {
-  product: Product;
-  onDelete: () => Promise<void>;
-}): ReactElement {
-  const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <Button
-        variant="dangerGhost"
-        icon="trash-outline"
-        label={t('catalogue.deleteProduct')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmationSheet
-          isDestructive
-          title={t('catalogue.deleteProduct')}
-          message={t('catalogue.deleteMessage', { name: product.name })}
-          confirmLabel={t('common.delete')}
-          onConfirm={onDelete}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
-  );
-}
 
 function ProductForm({ title, ...data }: ProductEditorData & { title: string }): ReactElement {
   const { product, products, priceVersions, canDelete } = data;
@@ -216,7 +184,13 @@ function ProductForm({ title, ...data }: ProductEditorData & { title: string }):
       )}
       <ProductOptionFields control={control} product={product} />
       {product && canDelete && (
-        <DeleteProductButton product={product} onDelete={() => deleteAndExit(product.id)} />
+        <RemovalButton
+          icon="trash-outline"
+          label={t('catalogue.deleteProduct')}
+          message={t('catalogue.deleteMessage', { name: product.name })}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => deleteAndExit(product.id)}
+        />
       )}
       {questionSheet}
     </FormScreen>

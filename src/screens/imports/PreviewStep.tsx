@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  EmptyListMessage,
   ErrorNotice,
   IconButton,
   QueryContent,
@@ -20,9 +19,9 @@ import {
   type ImportSummary,
   type ImportUpload,
 } from '../../hooks/queries/spreadsheets';
+import { FileErrorMessage } from './FileErrorMessage';
 import {
   countChanges,
-  describeFileError,
   formatAnswers,
   getChangeKind,
   isFileError,
@@ -138,11 +137,7 @@ export function PreviewStep({ kind, file, onPickFile }: PreviewStepProps): React
       }
     >
       {isFileError(preview.error) ? (
-        <EmptyListMessage
-          icon="alert-circle-outline"
-          title={t('dataImport.fileRefused')}
-          message={describeFileError(t, preview.error)}
-        />
+        <FileErrorMessage error={preview.error} />
       ) : (
         <QueryContent query={preview}>
           {(summary) => (

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyListMessage, QueryScreen, ScreenLayout } from '../../components';
+import { Button, QueryScreen, ScreenLayout } from '../../components';
 import { useCustomers } from '../../hooks/queries/customers';
 import { useStatementPreview, type PaymentImport } from '../../hooks/queries/statements';
-import { describeFileError, isFileError, type ImportFile } from '../imports/importFile';
+import { FileErrorMessage } from '../imports/FileErrorMessage';
+import { isFileError, type ImportFile } from '../imports/importFile';
 import { ColumnsStep } from './ColumnsStep';
 import { ResultStep } from './ResultStep';
 import { ReviewStep } from './ReviewStep';
@@ -46,11 +47,7 @@ export function PreviewStep({ file, onRestart }: PreviewStepProps): ReactElement
         subtitle={subtitle}
         footer={<Button label={t('statements.startAgain')} onPress={onRestart} />}
       >
-        <EmptyListMessage
-          icon="alert-circle-outline"
-          title={t('dataImport.fileRefused')}
-          message={describeFileError(t, previewQuery.error)}
-        />
+        <FileErrorMessage error={previewQuery.error} />
       </ScreenLayout>
     );
   }

@@ -1,16 +1,15 @@
 import { invitationInputSchema, memberSchema } from '@domain/member';
 import { DEFAULT_PERMISSIONS } from '@domain/permissions';
 import { pickChangedFields } from '@domain/writes';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import {
-  Button,
-  ConfirmationSheet,
   EmptyListMessage,
   FormScreen,
   QueryFallback,
+  RemovalButton,
   ScreenLayout,
   useFormExit,
   useZodForm,
@@ -38,7 +37,6 @@ function MemberForm({ member }: { member: TeamMember }): ReactElement {
   const routes = useRoutes().data ?? [];
   const sendUpdate = useUpdateMember(member.id);
   const sendRemoval = useRemoveMember(member.id);
-  const [isRemoving, setIsRemoving] = useState(false);
   const { name, perms, routeIds } = member;
   const form = useZodForm(memberFormSchema, {
     name,
@@ -82,22 +80,13 @@ function MemberForm({ member }: { member: TeamMember }): ReactElement {
       <RouteAccessField control={control} name="routeIds" routes={routes} />
       <PermissionsField control={control} name="perms" />
       {member.status === 'active' && <MemberAccountActions member={member} />}
-      <Button
-        variant="dangerGhost"
+      <RemovalButton
         icon="person-remove-outline"
         label={t('team.removeMember')}
-        onPress={() => setIsRemoving(true)}
+        message={t('team.removeMessage', { name: getMemberName(member) })}
+        confirmLabel={t('common.remove')}
+        onConfirm={removeAndLeave}
       />
-      {isRemoving && (
-        <ConfirmationSheet
-          isDestructive
-          title={t('team.removeMember')}
-          message={t('team.removeMessage', { name: getMemberName(member) })}
-          confirmLabel={t('common.remove')}
-          onConfirm={removeAndLeave}
-          onClose={() => setIsRemoving(false)}
-        />
-      )}
     </FormScreen>
   );
 }

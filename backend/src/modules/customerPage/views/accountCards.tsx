@@ -87,6 +87,24 @@ export function SummaryCard({ view }: ViewProps): VNode {
   );
 }
 
+interface ListCardProps extends ViewProps {
+  id: string;
+  texts: { title: string; empty: string };
+  rows: VNode[];
+}
+
+function ListCard({ view, id, texts, rows }: ListCardProps): VNode {
+  return (
+    <PageCard id={id} title={texts.title}>
+      {rows.length > 0 ? (
+        <CollapsedList view={view} rows={rows} />
+      ) : (
+        <p class="secondary">{texts.empty}</p>
+      )}
+    </PageCard>
+  );
+}
+
 /** Shows each bill's own amount. What is unpaid of it needs the whole ledger, so only its PDF says. */
 export function BillsCard({ view }: ViewProps): VNode {
   const texts = view.texts.bills;
@@ -104,15 +122,7 @@ export function BillsCard({ view }: ViewProps): VNode {
       </a>
     </li>
   ));
-  return (
-    <PageCard id="bills" title={texts.title}>
-      {rows.length > 0 ? (
-        <CollapsedList view={view} rows={rows} />
-      ) : (
-        <p class="secondary">{texts.empty}</p>
-      )}
-    </PageCard>
-  );
+  return <ListCard view={view} id="bills" texts={texts} rows={rows} />;
 }
 
 export function PaymentsCard({ view }: ViewProps): VNode {
@@ -122,15 +132,7 @@ export function PaymentsCard({ view }: ViewProps): VNode {
       {formatRupees(amountPaise)}
     </ValueRow>
   ));
-  return (
-    <PageCard id="payments" title={texts.title}>
-      {rows.length > 0 ? (
-        <CollapsedList view={view} rows={rows} />
-      ) : (
-        <p class="secondary">{texts.empty}</p>
-      )}
-    </PageCard>
-  );
+  return <ListCard view={view} id="payments" texts={texts} rows={rows} />;
 }
 
 export function HoldingsCard({ view: { customer, texts } }: ViewProps): VNode | null {

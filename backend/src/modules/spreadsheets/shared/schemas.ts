@@ -27,6 +27,19 @@ function isValidAnswer([id, value]: [string, string]): boolean {
   );
 }
 
+export function createColumnsField<Field extends string>(
+  fieldSchema: z.ZodType<Field, string>,
+): z.ZodOptional<z.ZodType<(Field | null)[], string>> {
+  return z
+    .string()
+    .transform((text) => text.split(',').map((field) => field || null))
+    .pipe(z.array(fieldSchema.nullable()))
+    .optional()
+    .describe(
+      'The field of each column, comma-separated; an empty entry ignores that column. Defaults to matching by title.',
+    );
+}
+
 export const importQuerySchema = z.object({
   sheetIndex: z.coerce
     .number()
@@ -34,14 +47,7 @@ export const importQuerySchema = z.object({
     .min(0)
     .optional()
     .describe('An index into `sheetNames`. Defaults to the sheet with the most recognized titles.'),
-  columns: z
-    .string()
-    .transform((text) => text.split(',').map((field) => field || null))
-    .pipe(z.array(importFieldSchema.nullable()))
-    .optional()
-    .describe(
-      'The field of each column, comma-separated; an empty entry ignores that column. Defaults to matching by title.',
-    ),
+  columns: createColumnsField(importFieldSchema),
   answers: z
     .string()
     .transform((text) => text.split(',').map((answer) => answer.split(':')))

@@ -8,6 +8,7 @@ import {
   MIN_ID_PREFIX_LENGTH,
   STATEMENT_FIELDS,
 } from '../../../domain/statements.ts';
+import { createColumnsField } from '../shared/schemas.ts';
 
 const statementFieldSchema = z.enum(STATEMENT_FIELDS);
 
@@ -25,14 +26,7 @@ const choiceSchema = z
 export type Choice = z.output<typeof choiceSchema>;
 
 export const statementQuerySchema = z.object({
-  columns: z
-    .string()
-    .transform((text) => text.split(',').map((field) => field || null))
-    .pipe(z.array(statementFieldSchema.nullable()))
-    .optional()
-    .describe(
-      'The field of each column, comma-separated; an empty entry ignores that column. Defaults to matching by title.',
-    ),
+  columns: createColumnsField(statementFieldSchema),
 });
 export type StatementQuery = z.output<typeof statementQuerySchema>;
 
