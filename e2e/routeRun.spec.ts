@@ -166,6 +166,16 @@ test('a route reopens at its first pending stop', async ({ app, owner }) => {
   await expect(getStopCard(app, 'Customer 21')).toBeInViewport({ ratio: 0.95 });
 });
 
+test('a reopened route does not move when its off-screen stops mount', async ({ app, owner }) => {
+  await markDeliveries(owner, (await createRound(owner, 40)).slice(0, 20));
+
+  await openRouteRun(app, owner);
+
+  await expect(getStopCard(app, 'Customer 18')).toBeAttached();
+  await expect(getStopCard(app, 'Customer 20')).toBeInViewport({ ratio: 0.95 });
+  await expect(getStopCard(app, 'Customer 19')).not.toBeInViewport({ ratio: 0.1 });
+});
+
 test('a reopened route keeps its earlier stops above', async ({ app, owner }) => {
   await markDeliveries(owner, (await createRound(owner, 30)).slice(0, 10));
   await openRouteRun(app, owner);

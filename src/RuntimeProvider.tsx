@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { Provider } from 'react-redux';
 
+import { FormattersProvider } from './hooks/useFormatters';
 import { useLocalQueryInvalidation } from './hooks/useLocalQuery';
 import { RuntimeContext, useAppSelector } from './hooks/useRuntime';
 import { useServerQueryInvalidation } from './hooks/useServerQuery';
@@ -55,7 +56,9 @@ export function RuntimeProvider({
       <Provider store={runtime.store}>
         <DeviceProvider device={correctedDevice}>
           <TodayProvider>
-            <SessionScope>{children}</SessionScope>
+            <FormattersProvider>
+              <SessionScope>{children}</SessionScope>
+            </FormattersProvider>
           </TodayProvider>
         </DeviceProvider>
       </Provider>

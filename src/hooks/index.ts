@@ -5,7 +5,7 @@ export * from './useAsyncAction';
 export * from './useColors';
 export * from './useCustomerMessage';
 export type { QueryState } from './useFocusedQueryOptions';
-export * from './useFormatters';
+export { useErrorMessage, useFormatters } from './useFormatters';
 export { useLanguage } from './useLanguage';
 export * from './usePushRegistration';
 export * from './useRefreshControl';

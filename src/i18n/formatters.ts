@@ -2,6 +2,7 @@ import { addDays, getBusinessDate, getWeekday } from '@domain/dates';
 import { CONTAINER_TYPES } from '@domain/enums';
 import { formatPackQuantity, type Packaging } from '@domain/quantities';
 import { getHeldCount, type HeldCounts } from '@domain/returnableTxn';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 
 export interface Formatters {
@@ -25,10 +26,21 @@ export interface Formatters {
   formatContainerCounts: (counts: HeldCounts) => string;
 }
 
-// Names come from the translations because `Intl` prints Devanagari digits for Marathi.
+type NameList = 'weekdays' | 'months' | 'shortMonths';
+
+/**
+ * `t` must be fixed to one language, because its results are cached. Names come from the
+ * translations because `Intl` prints Devanagari digits for Marathi.
+ */
 export function createFormatters(t: TFunction, getNow: () => Date): Formatters {
-  const getName = (list: 'weekdays' | 'months' | 'shortMonths', index: number): string =>
-    t(`common.${list}`, { returnObjects: true })[index] ?? '';
+  // i18next translates every element of a list on each call.
+  const listNames = weakMapMemoize((list: NameList) =>
+    t(`common.${list}`, { returnObjects: true }),
+  );
+  const getName = (list: NameList, index: number): string => listNames(list)[index] ?? '';
+  const getUnitName = weakMapMemoize((unit: Packaging['unit'], count: number) =>
+    t(`common.unitCounts.${unit}`, { count }),
+  );
   const getYear = (date: string): string => date.slice(0, 4);
   const getMonthIndex = (date: string): number => Number(date.slice(5, 7)) - 1;
   const formatWeekday = (weekday: number): string => getName('weekdays', weekday);
@@ -37,9 +49,7 @@ export function createFormatters(t: TFunction, getNow: () => Date): Formatters {
   const formatWeekdayDate = (date: string): string =>
     `${formatWeekday(getWeekday(date))}, ${formatDay(date)}`;
   const formatQuantity = (quantity: number, packaging: Packaging): string =>
-    formatPackQuantity(quantity, packaging, (unit, count) =>
-      t(`common.unitCounts.${unit}`, { count }),
-    );
+    formatPackQuantity(quantity, packaging, getUnitName);
 
   function formatRelativeDate(date: string): string {
     const today = getBusinessDate(getNow());

@@ -12,6 +12,7 @@ import {
   type Schedule,
 } from '@domain/schedule';
 import { getTermsInForce, type TermsInForce } from '@domain/terms';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 const MAX_MONTH_LENGTH = 31;
 /** More than one, because a holiday can cover a cycle's only date. */
@@ -46,6 +47,9 @@ function getLookbackDayCount({ pattern, intervalDays }: TermsInForce): number {
   return Math.max(MAX_MONTH_LENGTH, cycleLength * LOOKBACK_CYCLE_COUNT);
 }
 
+/** Every subscription of a round asks for the same few dates. */
+const addDaysCached = weakMapMemoize(addDays);
+
 /** Yields the dates before `date` on which `schedule` may have been due, latest first. */
 function* iterateEarlierDates(schedule: Schedule, date: string): Generator<string> {
   const terms = getTermsInForce(schedule, date);
@@ -60,7 +64,7 @@ function* iterateEarlierDates(schedule: Schedule, date: string): Generator<strin
   }
   const lookbackDayCount = getLookbackDayCount(terms);
   for (let dayCount = 1; dayCount <= lookbackDayCount; dayCount += 1)
-    yield addDays(endDate, -dayCount);
+    yield addDaysCached(endDate, -dayCount);
 }
 
 /** Skips holidays and the pattern's off days, so that neither makes the next date a change. */

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { theme } from '../../constants/theme';
@@ -17,6 +17,22 @@ export interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onRe
 // FlashList anchors the first visible row by default, which hides rows that a filter adds above it.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+/** FlashList's default on a phone. */
+const DRAW_DISTANCE = 250;
+/** `onLoad` precedes the scroll to `initialScrollIndex`, which FlashList repeats for 100 ms. */
+const OFFSCREEN_ROW_DELAY_MS = 200;
+
+/** Without the delay, FlashList mounts every row within `drawDistance` before its first paint. */
+function useDelayedDrawDistance(): { drawDistance: number; onLoad: () => void } {
+  const [drawDistance, setDrawDistance] = useState(0);
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timerRef.current), []);
+  function onLoad(): void {
+    timerRef.current = setTimeout(() => setDrawDistance(DRAW_DISTANCE), OFFSCREEN_ROW_DELAY_MS);
+  }
+  return { drawDistance, onLoad };
+}
+
 function RowSeparator(): ReactElement {
   return <View style={styles.separator} />;
 }
@@ -28,12 +44,15 @@ export function VirtualList<Item>({
   onRefresh,
   ...listProps
 }: VirtualListProps<Item>): ReactElement {
+  // The rows above `initialScrollIndex` have estimated heights, and would move it when measured.
+  const isAnchored = listProps.initialScrollIndex !== undefined;
   return (
     <FlashList
       tabIndex={0}
+      {...useDelayedDrawDistance()}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      maintainVisibleContentPosition={isAnchored ? undefined : NO_SCROLL_ANCHORING}
       refreshControl={useRefreshControl(onRefresh)}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}

@@ -83,10 +83,15 @@ export function useDueRoutes(): UseQueryResult<DueRoute[]> {
   return useLocalQuery(['dueRoutes', today], (reader) => listDueRoutes(reader, today));
 }
 
-export function useCollectionStops(routeId: string | null): UseQueryResult<CollectionStop[]> {
+/** Does not run while `routeId` is undefined. */
+export function useCollectionStops(
+  routeId: string | null | undefined,
+): UseQueryResult<CollectionStop[]> {
   const today = useToday();
-  return useLocalQuery(['collectionStops', routeId, today], (reader) =>
-    listCollectionStops(reader, { routeId, today }),
+  return useLocalQuery(
+    ['collectionStops', { routeId }, today],
+    (reader) => listCollectionStops(reader, { routeId: routeId ?? null, today }),
+    { enabled: routeId !== undefined, keepsPreviousData: true },
   );
 }
 

@@ -12,8 +12,7 @@ import {
   EmptyListMessage,
   ErrorNotice,
   ProgressBar,
-  QueryContent,
-  QueryScreen,
+  QueryFallback,
   Row,
   ScreenLayout,
   SearchField,
@@ -46,7 +45,6 @@ import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
 import { CollectionCard, isStopVisited, type CollectionActions } from './CollectionCard';
 import { RouteChips } from './RouteChips';
 
-const NO_STOPS: CollectionStop[] = [];
 const MIN_SEARCHABLE_STOP_COUNT = 8;
 
 function CollectionProgress({ stops }: { stops: readonly CollectionStop[] }): ReactElement {
@@ -72,12 +70,16 @@ function CollectionProgress({ stops }: { stops: readonly CollectionStop[] }): Re
 
 interface CollectionRoundProps {
   routes: readonly DueRoute[];
-  initialRouteId?: string | null;
+  routeId: string | null;
+  stops: readonly CollectionStop[];
+  onChangeRoute: (routeId: string | null) => void;
 }
 
 function CollectionRound({
   routes,
-  initialRouteId = routes[0]?.id ?? null,
+  routeId,
+  stops,
+  onChangeRoute,
 }: CollectionRoundProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -90,12 +92,9 @@ function CollectionRound({
   const { savePayment, questionSheet } = usePaymentSaver();
   const { run, error } = useAsyncAction();
   const guardRef = useRef<DoubleTapGuardHandle>(null);
-  const [routeId, setRouteId] = useState(initialRouteId);
   const [searchText, setSearchText] = useState('');
   const [reopenedId, setReopenedId] = useState<string | null>(null);
   const [sheet, setSheet] = useState<{ type: 'part' | 'claim'; customerId: string } | null>(null);
-  const query = useCollectionStops(routeId);
-  const stops = query.data ?? NO_STOPS;
   const matchingStops = useSearchFilter<CollectionStop>(stops, searchText, getDebtorSearchTexts);
   const sheetCustomer = stops.find(({ customer }) => customer.id === sheet?.customerId)?.customer;
 
@@ -136,7 +135,7 @@ function CollectionRound({
 
   const header = (
     <>
-      <RouteChips routes={routes} value={routeId} onChange={(id) => setRouteId(id ?? null)} />
+      <RouteChips routes={routes} value={routeId} onChange={(id) => onChangeRoute(id ?? null)} />
       {stops.length > 0 && <CollectionProgress stops={stops} />}
       {(stops.length >= MIN_SEARCHABLE_STOP_COUNT || searchText !== '') && (
         <SearchField
@@ -181,7 +180,7 @@ function CollectionRound({
             actions={actions}
           />
         )}
-        empty={<QueryContent query={query}>{() => emptyMessage}</QueryContent>}
+        empty={emptyMessage}
         onRefresh={syncNow}
       />
       <DoubleTapGuard ref={guardRef} />
@@ -210,10 +209,27 @@ function CollectionRound({
 export function CollectScreen({ route }: StackScreenProps<'Collect'>): ReactElement {
   const { t } = useTranslation();
   const routesQuery = useDueRoutes();
+  const routes = routesQuery.data;
+  const [routeId, setRouteId] = useState(route.params?.routeId);
+  // The default is stored, so that a sync that changes `routes` does not switch the round.
+  if (routes && routeId === undefined) setRouteId(routes[0]?.id ?? null);
+  const stopsQuery = useCollectionStops(routeId);
+  const stops = stopsQuery.data;
   useSyncOnMount();
+
+  if (!routes || !stops) {
+    return (
+      <ScreenLayout title={t('dues.collect.title')} isScrollable={false}>
+        <QueryFallback query={routes ? stopsQuery : routesQuery} />
+      </ScreenLayout>
+    );
+  }
   return (
-    <QueryScreen title={t('dues.collect.title')} query={routesQuery}>
-      {(routes) => <CollectionRound routes={routes} initialRouteId={route.params?.routeId} />}
-    </QueryScreen>
+    <CollectionRound
+      routes={routes}
+      routeId={routeId ?? null}
+      stops={stops}
+      onChangeRoute={setRouteId}
+    />
   );
 }

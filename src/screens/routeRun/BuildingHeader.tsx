@@ -1,9 +1,10 @@
 import { groupBy } from '@domain/collections';
 import { getPlannedQuantity } from '@domain/marks';
 import { sumQuantities } from '@domain/quantities';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { Button, Fill, Icon, Row, ScalePressable, Typography, useToast } from '../../components';
 import { theme } from '../../constants/theme';
@@ -18,7 +19,7 @@ interface BuildingHeaderProps {
   /** Every stop is marked, but not every mark is committed. */
   isSaving: boolean;
   actions: StopActions;
-  onChangeCollapsed: (isCollapsed: boolean) => void;
+  onChangeCollapsed: (key: string, isCollapsed: boolean) => void;
 }
 
 function PendingTotals({ stops }: { stops: readonly RoundStop[] }): ReactNode {
@@ -35,8 +36,17 @@ function PendingTotals({ stops }: { stops: readonly RoundStop[] }): ReactNode {
   ));
 }
 
-export function BuildingHeader({
-  building: { name, stops, isCollapsed },
+/** `buildRoundItems` returns a new `building` on every render of the list. */
+function arePropsEqual(previous: BuildingHeaderProps, next: BuildingHeaderProps): boolean {
+  return (
+    shallowEqual({ ...previous, building: null }, { ...next, building: null }) &&
+    previous.building.isCollapsed === next.building.isCollapsed &&
+    shallowEqual(previous.building.stops, next.building.stops)
+  );
+}
+
+export const BuildingHeader = memo(function BuildingHeader({
+  building: { key, name, stops, isCollapsed },
   isSaving,
   actions,
   onChangeCollapsed,
@@ -61,14 +71,14 @@ export function BuildingHeader({
 
   function markAll(): void {
     actions.markBuilding(markableStops);
-    onChangeCollapsed(true);
+    onChangeCollapsed(key, true);
     if (excludedStops.length > 0)
       showToast(t('routeRun.excluded', { count: excludedStops.length }), 'warning');
   }
 
   function undoAll(): void {
     actions.undoBuildingMark(undoableStops);
-    onChangeCollapsed(false);
+    onChangeCollapsed(key, false);
   }
 
   const undoButton = undoableStops.length > 0 && (
@@ -111,7 +121,7 @@ export function BuildingHeader({
     <Row role="group" aria-label={name} style={styles.header}>
       <ScalePressable
         aria-expanded={!isCollapsed}
-        onPress={() => onChangeCollapsed(!isCollapsed)}
+        onPress={() => onChangeCollapsed(key, !isCollapsed)}
         style={styles.toggle}
       >
         <Icon name={isCollapsed ? 'chevron-forward' : 'chevron-down'} />
@@ -125,7 +135,7 @@ export function BuildingHeader({
       {undoButton}
     </Row>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   header: { paddingBottom: theme.spacing.xs, paddingLeft: theme.spacing.xs },

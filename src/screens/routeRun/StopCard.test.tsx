@@ -1,41 +1,44 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
-import { measure } from 'react-native-reanimated';
 
 import { renderRouteRun } from '../../../test/support/renderRouteRun';
 import { buildRoundRows } from '../../../test/support/roundRows';
 import * as swipeAreaModule from './StopSwipeArea';
 
-// Swipeable measures its panels when a gesture starts, and Jest has no layout.
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  measure: jest.fn(),
-}));
-
-async function swipeStop(translationX: number) {
-  // The end of the left panel, the start of the row and the start of the right panel.
-  for (const pageX of [104, 0, -104]) jest.mocked(measure).mockReturnValueOnce({ pageX });
+async function swipeStop({ translationX, velocityX = 0, state = State.END }) {
   const [panDetector] = screen.UNSAFE_getAllByType(GestureDetector);
   await act(async () =>
     fireGestureHandler(panDetector.props.gesture, [
       { state: State.ACTIVE, translationX },
-      { state: State.END, translationX, velocityX: 0 },
+      { state, translationX, velocityX },
     ]),
   );
 }
 
 describe('a swipe', () => {
   it.each([
-    { translationX: 120, title: 'Record return' },
-    { translationX: -120, title: 'Collect cash' },
-  ])('of $translationX dp opens "$title"', async ({ translationX, title }) => {
+    { translationX: 120, velocityX: 0, title: 'Record return' },
+    { translationX: -120, velocityX: 0, title: 'Collect cash' },
+    { translationX: 30, velocityX: 600, title: 'Record return' },
+  ])('of $translationX dp at $velocityX dp/s opens "$title"', async ({ title, ...swipe }) => {
     await renderRouteRun(buildRoundRows([{ bottleCount: 2 }]));
 
-    await swipeStop(translationX);
+    await swipeStop(swipe);
 
-    expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  });
+
+  it.each([
+    { reason: 'is too short', bottleCount: 2, translationX: 50 },
+    { reason: 'is cancelled', bottleCount: 2, translationX: 120, state: State.CANCELLED },
+    { reason: 'finds no container to return', bottleCount: 0, translationX: 120 },
+  ])('opens nothing if it $reason', async ({ bottleCount, ...swipe }) => {
+    await renderRouteRun(buildRoundRows([{ bottleCount }]));
+
+    await swipeStop(swipe);
+
+    expect(screen.queryByRole('heading', { name: 'Record return' })).toBeNull();
   });
 });
 
@@ -55,6 +58,8 @@ describe('one tap on a 300-stop route', () => {
     // Every render of a card renders its swipe area.
     const renderSpy = jest.spyOn(swipeAreaModule, 'StopSwipeArea');
     await renderRouteRun(rows);
+    // The last off-screen row, which mounts after the visible ones.
+    await screen.findByText('Customer 15');
     renderSpy.mockClear();
 
     await markStopAt(index);

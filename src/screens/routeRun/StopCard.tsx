@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { theme } from '../../constants/theme';
@@ -7,7 +7,7 @@ import type { RoundStop } from '../../services/roundStops';
 import { CompactStop, NoDeliveryStop } from './CompactStop';
 import { MarkedStop } from './MarkedStop';
 import { PendingStop } from './PendingStop';
-import { getStopAccess, type StopActions } from './stopActions';
+import { getStopAccess, type StopActions, type StopSheetName } from './stopActions';
 import { StopSwipeArea } from './StopSwipeArea';
 
 interface StopCardProps {
@@ -31,6 +31,11 @@ export const StopCard = memo(function StopCard({
   const access = getStopAccess(stop, useMember(), today);
   const viewProps = { stop, access, actions };
   const rowProps = { ...viewProps, showsAddress: !hasHeader };
+  // Stable, because the swipe area rebuilds its gesture whenever this callback changes.
+  const openSheet = useCallback(
+    (name: StopSheetName) => actions.openSheet(stop, name),
+    [actions, stop],
+  );
 
   function renderContent(): ReactElement {
     // The key resets the card's state when the list recycles it for another stop.
@@ -42,7 +47,7 @@ export const StopCard = memo(function StopCard({
 
   return (
     <View role="group" aria-label={stop.customer.name} style={styles.container}>
-      <StopSwipeArea access={access} onSwipe={(sheetName) => actions.openSheet(stop, sheetName)}>
+      <StopSwipeArea access={access} onSwipe={openSheet}>
         {renderContent()}
       </StopSwipeArea>
     </View>

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -65,11 +65,11 @@ export function StopList({
     if (cursor !== initial.cursor && cursor?.stop.status === 'pending') showOpenStop();
   }, [cursor, initial]);
 
-  function setCollapsed(key: string, isCollapsed: boolean): void {
+  const setCollapsed = useCallback((key: string, isCollapsed: boolean) => {
     setCollapsedKeys((keys) =>
       isCollapsed ? [...keys, key] : keys.filter((other) => other !== key),
     );
-  }
+  }, []);
 
   function renderItem({ item }: { item: RoundItem }): ReactElement {
     return item.type === 'building' ? (
@@ -77,7 +77,7 @@ export function StopList({
         building={item}
         isSaving={item.stops.some(isSaving) && !item.stops.some(isPending)}
         actions={actions}
-        onChangeCollapsed={(isCollapsed) => setCollapsed(item.key, isCollapsed)}
+        onChangeCollapsed={setCollapsed}
       />
     ) : (
       <StopCard

@@ -1,10 +1,14 @@
-import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, {
-  SwipeDirection,
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon, Typography } from '../../components';
 import { theme } from '../../constants/theme';
@@ -18,8 +22,11 @@ const PANELS = {
 
 type PanelName = keyof typeof PANELS;
 
+const PANEL_WIDTH = 104;
 /** The default of 10 dp takes a slanted vertical scroll for a swipe. */
 const ACTIVATION_DISTANCE = 24;
+/** A release counts as if the finger kept its velocity for this long, so a short flick completes. */
+const PROJECTION_SECONDS = 0.05;
 
 interface StopSwipeAreaProps {
   access: StopAccess;
@@ -28,60 +35,70 @@ interface StopSwipeAreaProps {
 }
 
 /** Hidden from screen readers, which reach the same actions through the stop's menu. */
-const SwipePanel = memo(function SwipePanel({ name }: { name: PanelName }): ReactElement {
+function SwipePanel({ name }: { name: PanelName }): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = PANELS[name];
   const backgroundColor = useColors().tones[tone].background;
   return (
-    <View aria-hidden style={[styles.panel, { backgroundColor }]}>
+    <View aria-hidden style={[styles.panel, styles[name], { backgroundColor }]}>
       <Icon name={icon} size={24} color={tone} />
       <Typography variant="label" color={tone} align="center">
         {t(`routeRun.swipe.${name}`)}
       </Typography>
     </View>
   );
-});
+}
 
-const renderContainersPanel = (): ReactElement => <SwipePanel name="containers" />;
-const renderCashPanel = (): ReactElement => <SwipePanel name="cash" />;
-
-/** A swipe to the right records returned containers, and a swipe to the left records cash. */
+/**
+ * A swipe to the right records returned containers, and a swipe to the left records cash.
+ * ReanimatedSwipeable would mount two gestures, six animated views and both panels for every stop.
+ */
 export function StopSwipeArea({ access, onSwipe, children }: StopSwipeAreaProps): ReactElement {
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const onSwipeRef = useRef(onSwipe);
-  useEffect(() => {
-    onSwipeRef.current = onSwipe;
-  });
-
-  // Stable, because Swipeable rebuilds its gestures and worklets whenever this callback changes.
-  const completeSwipe = useCallback((direction: SwipeDirection) => {
-    swipeableRef.current?.close();
-    onSwipeRef.current(direction === SwipeDirection.RIGHT ? 'containers' : 'cash');
-  }, []);
+  const { canRecordReturn, canCollectCash } = access;
+  const [isSwiping, setIsSwiping] = useState(false);
+  const offset = useSharedValue(0);
+  const gesture = useMemo(() => {
+    const minOffset = canCollectCash ? -PANEL_WIDTH : 0;
+    const maxOffset = canRecordReturn ? PANEL_WIDTH : 0;
+    return Gesture.Pan()
+      .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+      .onStart(() => scheduleOnRN(setIsSwiping, true))
+      .onUpdate(({ translationX }) => offset.set(clamp(translationX, minOffset, maxOffset)))
+      .onEnd(({ translationX, velocityX }, isReleased) => {
+        const distance = clamp(translationX + velocityX * PROJECTION_SECONDS, minOffset, maxOffset);
+        if (isReleased && Math.abs(distance) > PANEL_WIDTH / 2)
+          scheduleOnRN(onSwipe, distance > 0 ? 'containers' : 'cash');
+        offset.set(
+          withTiming(0, {}, (isFinished) => {
+            if (isFinished) scheduleOnRN(setIsSwiping, false);
+          }),
+        );
+      });
+  }, [canCollectCash, canRecordReturn, onSwipe, offset]);
+  const cardStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootLeft={false}
-      overshootRight={false}
-      dragOffsetFromLeftEdge={ACTIVATION_DISTANCE}
-      dragOffsetFromRightEdge={ACTIVATION_DISTANCE}
-      renderLeftActions={access.canRecordReturn ? renderContainersPanel : undefined}
-      renderRightActions={access.canCollectCash ? renderCashPanel : undefined}
-      onSwipeableWillOpen={completeSwipe}
-      containerStyle={styles.container}
-    >
-      {children}
-    </Swipeable>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View style={styles.container}>
+        {isSwiping && canRecordReturn && <SwipePanel name="containers" />}
+        {isSwiping && canCollectCash && <SwipePanel name="cash" />}
+        <Animated.View style={cardStyle}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { borderRadius: theme.radii.lg },
+  container: { borderRadius: theme.radii.lg, overflow: 'hidden' },
   panel: {
-    width: 104,
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: PANEL_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: theme.radii.lg,
   },
+  containers: { left: 0 },
+  cash: { right: 0 },
 });

@@ -18,7 +18,9 @@ export function formatPreviousQuantity(change: StopChange | undefined): string {
     : '';
 }
 
-export function getChangeTag(change: StopChange | undefined): 'new' | 'resumed' | 'order' | null {
+type ChangeTagName = 'new' | 'resumed' | 'order';
+
+export function getChangeTag(change: StopChange | undefined): ChangeTagName | null {
   const kind = change?.kind;
   return kind === 'new' || kind === 'resumed' || kind === 'order' ? kind : null;
 }
@@ -26,6 +28,11 @@ export function getChangeTag(change: StopChange | undefined): 'new' | 'resumed' 
 /** Wraps like the words of a paragraph, with no gap between its lines. */
 export function InlineList({ children }: { children: ReactNode }): ReactElement {
   return <View style={[styles.inline, styles.list]}>{children}</View>;
+}
+
+function ChangeTag({ name }: { name: ChangeTagName }): ReactElement {
+  const { t } = useTranslation();
+  return <StatusTag label={t(`routeRun.changes.${name}`)} tone="info" />;
 }
 
 interface ProductQuantityProps {
@@ -41,7 +48,6 @@ export function ProductQuantity({
   change,
   isLarge = false,
 }: ProductQuantityProps): ReactElement {
-  const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const prefix = formatPreviousQuantity(change);
   const tag = getChangeTag(change);
@@ -58,22 +64,23 @@ export function ProductQuantity({
       <Typography variant={isLarge ? 'subheading' : 'caption'} style={styles.name}>
         {product.name}
       </Typography>
-      {tag && <StatusTag label={t(`routeRun.changes.${tag}`)} tone="info" />}
+      {tag && <ChangeTag name={tag} />}
     </View>
+  );
+}
+
+function OmittedProductTag({ product }: { product: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StatusTag label={t('routeRun.omittedProduct', { product })} tone="danger" icon="ban-outline" />
   );
 }
 
 /** Names the products that `stop` usually gets, and does not get on its date. */
 export function OmittedProducts({ stop }: { stop: RoundStop }): ReactNode {
-  const { t } = useTranslation();
   const names = stop.changes.filter(({ lineId }) => !lineId).map(({ product }) => product.name);
   return [...new Set(names)].map((product) => (
-    <StatusTag
-      key={product}
-      label={t('routeRun.omittedProduct', { product })}
-      tone="danger"
-      icon="ban-outline"
-    />
+    <OmittedProductTag key={product} product={product} />
   ));
 }
 

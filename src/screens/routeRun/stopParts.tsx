@@ -66,7 +66,7 @@ export function DeliveryInstruction({ customer }: { customer: Customer }): React
   );
 }
 
-export function UnansweredRequests({ stop }: { stop: RoundStop }): ReactElement[] {
+function RequestRows({ stop }: { stop: RoundStop }): ReactElement[] {
   const { t } = useTranslation();
   const formatRequest = useRequestText();
   // Overlapping pause requests have one text, which is shown once. Repeated orders add up.
@@ -86,6 +86,10 @@ export function UnansweredRequests({ stop }: { stop: RoundStop }): ReactElement[
       </Fill>
     </Row>
   ));
+}
+
+export function UnansweredRequests({ stop }: { stop: RoundStop }): ReactNode {
+  return stop.requests.length > 0 && <RequestRows stop={stop} />;
 }
 
 export function StopMenuButton({ stop, actions }: Omit<StopViewProps, 'access'>): ReactElement {

@@ -20,11 +20,11 @@ import {
 } from '../../components';
 import { theme } from '../../constants/theme';
 import { useFormatters, useService, useToday } from '../../hooks';
-import { useCustomerDaySearch, type ProductDayItem } from '../../hooks/queries/customerDays';
+import type { ProductDayItem } from '../../hooks/queries/customerDays';
 import { useCustomerDetails } from '../../hooks/queries/customers';
 import { changeDayItem } from '../../services/dayChanges';
 import { PauseSheet } from '../subscriptions/PauseSheet';
-import { ChangeList, SearchResultList } from './dayLists';
+import { DayList } from './dayLists';
 
 const DATE_CHIP_COUNT = 7;
 
@@ -66,7 +66,6 @@ export function TomorrowScreen(): ReactElement {
   const [isPickingDate, setIsPickingDate] = useState(false);
   const [pausedCustomerId, setPausedCustomerId] = useState<string | null>(null);
   const [resumedItem, setResumedItem] = useState<ProductDayItem | null>(null);
-  const search = useCustomerDaySearch(date, searchText);
   const isSearching = searchText.trim() !== '';
 
   // Not `useAsyncAction`, which would drop a second tap on + while the first is being saved.
@@ -119,11 +118,13 @@ export function TomorrowScreen(): ReactElement {
         />
         <ErrorNotice error={error} />
       </Column>
-      {isSearching ? (
-        <SearchResultList {...search} onChange={changeItem} onPause={setPausedCustomerId} />
-      ) : (
-        <ChangeList date={date} onChange={changeItem} onSearch={setSearchText} />
-      )}
+      <DayList
+        date={date}
+        searchText={searchText}
+        onChange={changeItem}
+        onPause={setPausedCustomerId}
+        onSearch={setSearchText}
+      />
       {isPickingDate && (
         <DatePickerDialog
           title={t('common.date')}

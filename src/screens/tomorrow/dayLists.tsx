@@ -19,7 +19,11 @@ import {
 } from '../../components';
 import { theme } from '../../constants/theme';
 import { useSyncNow } from '../../hooks';
-import { useChangedCustomerDays, type CustomerDaySearch } from '../../hooks/queries/customerDays';
+import {
+  useChangedCustomerDays,
+  useCustomerDaySearch,
+  type CustomerDaySearch,
+} from '../../hooks/queries/customerDays';
 import { usePendingRequests } from '../../hooks/queries/customerPage';
 import { AcceptAllButton, RequestList } from '../customerPage/RequestList';
 import { formatAddress } from '../shared/displayText';
@@ -31,11 +35,7 @@ interface SearchResultListProps extends CustomerDaySearch {
   onPause: (customerId: string) => void;
 }
 
-export function SearchResultList({
-  query,
-  matchCount,
-  ...handlers
-}: SearchResultListProps): ReactElement {
+function SearchResultList({ query, matchCount, ...handlers }: SearchResultListProps): ReactElement {
   const { t } = useTranslation();
   if (!query.data) return <QueryFallback query={query} />;
   const omittedCount = query.isPlaceholderData ? 0 : (matchCount ?? 0) - query.data.length;
@@ -94,7 +94,7 @@ interface ChangeListProps {
   onSearch: (searchText: string) => void;
 }
 
-export function ChangeList({ date, onChange, onSearch }: ChangeListProps): ReactElement {
+function ChangeList({ date, onChange, onSearch }: ChangeListProps): ReactElement {
   const { t } = useTranslation();
   const syncNow = useSyncNow();
   const guardRef = useRef<DoubleTapGuardHandle>(null);
@@ -145,6 +145,17 @@ export function ChangeList({ date, onChange, onSearch }: ChangeListProps): React
       <DoubleTapGuard ref={guardRef} />
     </Fill>
   );
+}
+
+interface DayListProps extends ChangeListProps, Pick<SearchResultListProps, 'onPause'> {
+  searchText: string;
+}
+
+/** Separate from the screen, so that the steps of a search do not re-render the header. */
+export function DayList({ searchText, onPause, ...props }: DayListProps): ReactElement {
+  const search = useCustomerDaySearch(props.date, searchText);
+  if (searchText.trim() === '') return <ChangeList {...props} />;
+  return <SearchResultList {...search} onChange={props.onChange} onPause={onPause} />;
 }
 
 const styles = StyleSheet.create({
