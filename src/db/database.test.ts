@@ -3,7 +3,7 @@ import { SYNCED_TABLES } from '@domain/syncProtocol';
 import { buildCustomer, buildRoute } from '../../test/support/rowFactories';
 import { createSqlStorage, failStatements } from '../../test/support/sqlStorage';
 import { prepareDatabase } from './migrate';
-import { selectRows, upsertRows } from './rows';
+import { selectRows, selectTables, upsertRows } from './rows';
 import { listColumnNames } from './tables';
 
 async function openTestDatabase() {
@@ -75,6 +75,36 @@ describe('rows', () => {
     const rows = await database.read((reader) => selectRows(reader, 'routes', 'ORDER BY name'));
 
     expect(rows.map(({ name }) => name)).toEqual(['A', 'B', 'C']);
+  });
+
+  it('gives each table of one statement its own clause and parameters', async () => {
+    const { database } = await openTestDatabase();
+    await database.write(async (transaction) => {
+      await upsertRows(
+        transaction,
+        'routes',
+        ['B', 'C', 'A'].map((name) => buildRoute({ name })),
+      );
+      await upsertRows(
+        transaction,
+        'customers',
+        ['Asha', 'Ravi'].map((name) => buildCustomer({ name })),
+      );
+    });
+
+    const rows = await database.read((reader) =>
+      selectTables(reader, {
+        routes: ['WHERE name IN (?, ?) ORDER BY name', 'C', 'A'],
+        products: [],
+        customers: ['WHERE name = ?', 'Ravi'],
+      }),
+    );
+
+    expect(rows).toMatchObject({
+      routes: [{ name: 'A' }, { name: 'C' }],
+      products: [],
+      customers: [{ name: 'Ravi' }],
+    });
   });
 
   it.each([

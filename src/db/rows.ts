@@ -9,20 +9,25 @@ import { buildJsonObject, listColumnNames } from './tables';
 /** The right side of `IN` for a list of any length. Its parameter is `JSON.stringify(list)`. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
+/**
+ * Returns a subquery whose value is a JSON array of rows. One JSON string reaches JavaScript two to
+ * three times faster than the rows value by value.
+ */
+function buildJsonArray(table: SyncedTable, columnNames: readonly string[], clause = ''): string {
+  // SQLite keeps a subquery's ORDER BY under an order-sensitive aggregate.
+  return `(SELECT json_group_array(${buildJsonObject(table, columnNames)})
+    FROM (SELECT ${table}.* FROM ${table} ${clause}))`;
+}
+
 async function selectJson<Row>(
   reader: Reader,
   table: SyncedTable,
   columnNames: readonly string[],
-  clause = '',
-  params: SqlValue[] = [],
+  clause?: string,
+  params?: SqlValue[],
 ): Promise<Row[]> {
-  // One JSON string reaches JavaScript two to three times faster than the rows value by value.
-  // SQLite keeps a subquery's ORDER BY under an order-sensitive aggregate.
-  const [result] = await reader.getAll<{ json: string }>(
-    `SELECT json_group_array(${buildJsonObject(table, columnNames)}) AS json
-     FROM (SELECT ${table}.* FROM ${table} ${clause})`,
-    params,
-  );
+  const sql = `SELECT ${buildJsonArray(table, columnNames, clause)} AS json`;
+  const [result] = await reader.getAll<{ json: string }>(sql, params);
   return JSON.parse(result?.json ?? '[]') as Row[];
 }
 
@@ -48,6 +53,26 @@ export function selectColumns<
   params?: SqlValue[],
 ): Promise<Pick<SyncedRow<Table>, Name>[]> {
   return selectJson(reader, table, columnNames, clause, params);
+}
+
+/** A `selectRows` clause, then the values of its parameters, which must not be numbered. */
+type Selection = [clause?: string, ...params: SqlValue[]];
+
+/** Like one `selectRows` for each table, in one statement: each statement costs four native calls. */
+export async function selectTables<Table extends SyncedTable>(
+  reader: Reader,
+  selections: Record<Table, Selection>,
+): Promise<{ [Name in Table]: SyncedRow<Name>[] }> {
+  const entries = Object.entries(selections) as [Table, Selection][];
+  const columns = entries.map(
+    ([table, [clause]]) => `${buildJsonArray(table, listColumnNames(table), clause)} AS ${table}`,
+  );
+  const [result] = await reader.getAll<Record<Table, string>>(
+    `SELECT ${columns.join()}`,
+    entries.flatMap(([, [, ...params]]) => params),
+  );
+  const rowEntries = entries.map(([table]) => [table, JSON.parse(result?.[table] ?? '[]')]);
+  return Object.fromEntries(rowEntries) as { [Name in Table]: SyncedRow<Name>[] };
 }
 
 export function selectRowsByIds<Table extends SyncedTable>(

@@ -1,4 +1,5 @@
 import { SYNCED_ROW_SCHEMAS, type SyncedTable } from '@domain/syncProtocol';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 export type TableName = SyncedTable | 'outbox' | 'syncState' | 'billMessages';
@@ -10,6 +11,8 @@ function getJsonExpression(name: string, schema: unknown): string {
   return schema instanceof z.ZodArray ? `json(${name})` : name;
 }
 
+const getCachedJsonExpression = weakMapMemoize(getJsonExpression);
+
 /** A synced table has one column for each field of its row schema. */
 export function listColumnNames(table: SyncedTable): string[] {
   return Object.keys(SYNCED_ROW_SCHEMAS[table].shape);
@@ -19,6 +22,6 @@ export function listColumnNames(table: SyncedTable): string[] {
 export function buildJsonObject(table: SyncedTable, columnNames: readonly string[]): string {
   const members = Object.entries(SYNCED_ROW_SCHEMAS[table].shape)
     .filter(([name]) => columnNames.includes(name))
-    .map(([name, schema]) => `'${name}', ${getJsonExpression(name, schema)}`);
+    .map(([name, schema]) => `'${name}', ${getCachedJsonExpression(name, schema)}`);
   return `json_object(${members.join()})`;
 }

@@ -13,7 +13,7 @@ import {
   hasMonthlyRates,
   listDeliveredSubscriptionLines,
 } from '../db/queries/monthlyRates';
-import { selectRows, selectRowsByIds } from '../db/rows';
+import { JSON_LIST, selectRowsByIds, selectTables } from '../db/rows';
 import {
   buildRateIndex,
   getLineChargedQuantity,
@@ -94,13 +94,17 @@ export async function addUnbilledEffects<Item extends { effects: Effect[] }>(
   const effects = items.flatMap((item) => item.effects);
   const ids = effects.filter(affectsUnbilledAmount).map(({ id }) => id);
   if (ids.length === 0 && !effects.some(affectsMonthlyAmounts)) return items;
-  const [business] = await selectRows(reader, 'businesses');
+  const { businesses, products, deliveries } = await selectTables(reader, {
+    businesses: [],
+    products: [],
+    deliveries: [`WHERE id IN ${JSON_LIST}`, JSON.stringify(ids)],
+  });
   // Null for a member without `view_billing`.
-  const defaultChargePaise = business?.monthlyChargePaise ?? null;
+  const defaultChargePaise = businesses[0]?.monthlyChargePaise ?? null;
   if (defaultChargePaise === null) return items;
 
-  const productsById = indexById(await selectRows(reader, 'products'));
-  const storedLines = [...previousLines, ...(await selectRowsByIds(reader, 'deliveries', ids))];
+  const productsById = indexById(products);
+  const storedLines = [...previousLines, ...deliveries];
   const linesById = indexById(storedLines);
   const isRated = effects.some(setsMonthlyRate) || (await hasMonthlyRates(reader));
   const rates = isRated ? await loadRateChange(reader, effects, storedLines) : null;

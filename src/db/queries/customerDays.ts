@@ -6,7 +6,7 @@ import type { Product } from '@domain/product';
 import { CUSTOMER_SEARCH_FIELDS } from '@domain/search/searchIndex';
 
 import type { Reader } from '../database';
-import { JSON_LIST, selectColumns, selectRows } from '../rows';
+import { JSON_LIST, selectColumns, selectTables } from '../rows';
 import { listProducts } from './masterData';
 import { listCustomerSchedules } from './schedules';
 
@@ -53,24 +53,17 @@ export async function listCustomerDays(
   date: string,
   customerIds: readonly string[],
 ): Promise<CustomerDay[]> {
+  if (customerIds.length === 0) return [];
   const idList = JSON.stringify(customerIds);
-  const customers = await selectRows(
-    reader,
-    'customers',
-    'JOIN json_each(?) ON value = customers.id ORDER BY key',
-    [idList],
-  );
+  const { customers, deliveries } = await selectTables(reader, {
+    customers: ['JOIN json_each(?) ON value = customers.id ORDER BY key', idList],
+    deliveries: [`WHERE date = ? AND customerId IN ${JSON_LIST}`, date, idList],
+  });
   const schedulesByCustomerId = groupBy(
     await listCustomerSchedules(reader, customers),
     ({ subscription }) => subscription.customerId,
   );
-  const linesByCustomerId = groupBy(
-    await selectRows(reader, 'deliveries', `WHERE date = ? AND customerId IN ${JSON_LIST}`, [
-      date,
-      idList,
-    ]),
-    (line) => line.customerId,
-  );
+  const linesByCustomerId = groupBy(deliveries, (line) => line.customerId);
   const products = await listProducts(reader);
   return customers.map((customer) => {
     const items = buildDayItems({

@@ -14,7 +14,7 @@ import type { Subscription } from '@domain/subscription';
 import type { SubscriptionVersion } from '@domain/subscriptionVersion';
 
 import type { Reader } from '../database';
-import { JSON_LIST, selectColumns, selectRows } from '../rows';
+import { JSON_LIST, selectColumns, selectRows, selectTables } from '../rows';
 import { listHolidays } from './masterData';
 
 /** Omits `stockBalance`, which every mark changes and which would re-render every stop. */
@@ -85,17 +85,16 @@ export async function getRoundRows(
     : listRoundCustomers(reader, routeId, date));
   const clause = `WHERE date = ? AND customerId IN ${JSON_LIST}`;
   const params = [date, JSON.stringify(customers.map(({ id }) => id))];
-  const lines = groupByCustomerId(await selectRows(reader, 'deliveries', clause, params));
-  const payments = groupByCustomerId(await selectRows(reader, 'payments', clause, params));
-  const txns = groupByCustomerId(await selectRows(reader, 'returnableTxns', clause, params));
-  const requests = groupByCustomerId(
-    await selectRows(
-      reader,
-      'customerRequests',
-      `WHERE status = 'pending' AND ? BETWEEN fromDate AND date`,
-      [date],
-    ),
-  );
+  const rows = await selectTables(reader, {
+    deliveries: [clause, ...params],
+    payments: [clause, ...params],
+    returnableTxns: [clause, ...params],
+    customerRequests: [`WHERE status = 'pending' AND ? BETWEEN fromDate AND date`, date],
+  });
+  const lines = groupByCustomerId(rows.deliveries);
+  const payments = groupByCustomerId(rows.payments);
+  const txns = groupByCustomerId(rows.returnableTxns);
+  const requests = groupByCustomerId(rows.customerRequests);
   const stopNumbersById = new Map(
     customers.filter(({ active }) => active).map(({ id }, index) => [id, index + 1]),
   );

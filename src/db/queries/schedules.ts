@@ -4,7 +4,7 @@ import { buildSchedules, type Schedule } from '@domain/schedule';
 import { createRowLookup } from '@domain/writes';
 
 import type { Reader } from '../database';
-import { JSON_LIST, selectRows } from '../rows';
+import { JSON_LIST, selectRows, selectTables } from '../rows';
 import { listHolidays } from './masterData';
 
 /** Lists the schedules of `customers`, with those that have ended. */
@@ -12,25 +12,24 @@ export async function listCustomerSchedules(
   reader: Reader,
   customers: readonly Customer[],
 ): Promise<Schedule[]> {
-  const params = [JSON.stringify(customers.map(({ id }) => id))];
+  const idList = JSON.stringify(customers.map(({ id }) => id));
   const byCustomer = `WHERE customerId IN ${JSON_LIST}`;
   const bySubscription = `JOIN subscriptions ON subscriptions.id = subscriptionId ${byCustomer}`;
-  const subscriptions = await selectRows(
-    reader,
-    'subscriptions',
-    `${byCustomer} ORDER BY startDate`,
-    params,
-  );
+  const { subscriptions, subscriptionVersions, ...rows } = await selectTables(reader, {
+    subscriptions: [`${byCustomer} ORDER BY startDate`, idList],
+    subscriptionVersions: [bySubscription, idList],
+    pauses: [bySubscription, idList],
+    productIssues: [],
+  });
   const getCustomer = createRowLookup('customers', customers);
   return buildSchedules({
+    ...rows,
     subscribers: subscriptions.map((subscription) => ({
       subscription,
       customer: getCustomer(subscription.customerId),
     })),
-    versions: await selectRows(reader, 'subscriptionVersions', bySubscription, params),
-    pauses: await selectRows(reader, 'pauses', bySubscription, params),
+    versions: subscriptionVersions,
     holidays: await listHolidays(reader),
-    productIssues: await selectRows(reader, 'productIssues'),
   });
 }
 
