@@ -1,9 +1,12 @@
 import { AppError } from '../api/appError';
 import type { SqlConnection, SqlValue, Unsubscribe } from '../lib/device';
+import { createChangeLog, type ChangeLog } from './changeLog';
 import type { TableName } from './tables';
 
 export interface Reader {
   getAll<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+  /** Has the id of each written or deleted row, and the `customerId` of each written one. */
+  changeLog: ChangeLog;
 }
 
 export interface Transaction extends Reader {
@@ -50,6 +53,7 @@ export function createDatabase(connection: SqlConnection): Database {
   const reader: Reader = {
     getAll: <Row>(sql: string, params: SqlValue[] = []) =>
       connection.getAllAsync<Row>(sql, params).catch(throwStorageError),
+    changeLog: createChangeLog(),
   };
 
   function executeScript(sql: string): Promise<void> {

@@ -106,7 +106,7 @@ export async function getRow<Table extends SyncedTable>(
 export async function upsertRows(
   transaction: Transaction,
   table: SyncedTable,
-  rows: readonly { id: string }[],
+  rows: readonly { id: string; customerId?: string | null }[],
 ): Promise<void> {
   if (rows.length === 0) return;
   const names = listColumnNames(table);
@@ -119,6 +119,9 @@ export async function upsertRows(
     [JSON.stringify(rows)],
   );
   transaction.changedTables.add(table);
+  transaction.changeLog.recordChanges(
+    rows.flatMap(({ id, customerId }) => (customerId ? [id, customerId] : id)),
+  );
 }
 
 export async function deleteRows(
@@ -129,6 +132,7 @@ export async function deleteRows(
   if (ids.length === 0) return;
   await transaction.run(`DELETE FROM ${table} WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
   transaction.changedTables.add(table);
+  transaction.changeLog.recordChanges(ids);
 }
 
 export function createRowSource(reader: Reader): RowSource {

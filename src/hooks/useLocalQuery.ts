@@ -25,6 +25,10 @@ interface LocalQueryOptions extends ScreenQueryOptions {
   structuralSharing?: boolean;
 }
 
+export function getLocalQueryKey(key: QueryKey): QueryKey {
+  return ['local', ...key];
+}
+
 /** Reads SQLite, and again after each write or pull. */
 export function useLocalQuery<Data>(
   key: QueryKey,
@@ -33,7 +37,7 @@ export function useLocalQuery<Data>(
 ): UseQueryResult<Data> {
   const { database } = useWorkspace();
   return useQuery({
-    ...useFocusedQueryOptions(['local', ...key], options),
+    ...useFocusedQueryOptions(getLocalQueryKey(key), options),
     queryFn: () => database.read(readData),
     staleTime: Infinity,
     structuralSharing,

@@ -49,40 +49,20 @@ export interface RoundRows {
   products: ProductSummary[];
   /** One entry for each customer, in stop order, whether or not anything is due. */
   stopRows: StopRows[];
-}
-
-/** Lists the customers who were on the route on `date`, in the stop order of that date. */
-async function listRoundCustomers(
-  reader: Reader,
-  routeId: string | null,
-  date: string,
-): Promise<Customer[]> {
-  const clause = `WHERE routeId IS ? OR formerRoutes ->> '$[#-1].toDate' >= ?`;
-  const candidates = await selectRows(reader, 'customers', clause, [routeId, date]);
-  return candidates
-    .map((customer) => ({ customer, position: getPositionOn(customer, date) }))
-    .filter(({ position }) => position.routeId === routeId)
-    .sort(
-      (first, second) =>
-        first.position.sequence - second.position.sequence ||
-        (first.customer.id < second.customer.id ? -1 : 1),
-    )
-    .map(({ customer }) => customer);
+  /** The version of the change log at which the rows were read. */
+  logVersion: number;
 }
 
 function groupByCustomerId<Row extends { customerId: string }>(rows: Row[]): Map<string, Row[]> {
   return groupBy(rows, (row) => row.customerId);
 }
 
-/** A null `routeId` selects the customers without a route, and an undefined one selects all. */
-export async function getRoundRows(
+/** Leaves `stopNumber` null. */
+async function listStopRows(
   reader: Reader,
   date: string,
-  routeId: string | null | undefined,
-): Promise<RoundRows> {
-  const customers = await (routeId === undefined
-    ? selectRows(reader, 'customers')
-    : listRoundCustomers(reader, routeId, date));
+  customers: readonly Customer[],
+): Promise<StopRows[]> {
   const clause = `WHERE date = ? AND customerId IN ${JSON_LIST}`;
   const params = [date, JSON.stringify(customers.map(({ id }) => id))];
   const rows = await selectTables(reader, {
@@ -95,19 +75,80 @@ export async function getRoundRows(
   const payments = groupByCustomerId(rows.payments);
   const txns = groupByCustomerId(rows.returnableTxns);
   const requests = groupByCustomerId(rows.customerRequests);
-  const stopNumbersById = new Map(
-    customers.filter(({ active }) => active).map(({ id }, index) => [id, index + 1]),
+  return customers.map((customer) => ({
+    customer,
+    stopNumber: null,
+    storedLines: lines.get(customer.id) ?? [],
+    payments: payments.get(customer.id) ?? [],
+    returnableTxns: txns.get(customer.id) ?? [],
+    requests: requests.get(customer.id) ?? [],
+  }));
+}
+
+function listUnchangedStops(
+  { changeLog }: Reader,
+  { stopRows, logVersion }: RoundRows,
+): StopRows[] {
+  return stopRows.filter(({ customer, storedLines, payments, returnableTxns, requests }) =>
+    [customer, ...storedLines, ...payments, ...returnableTxns, ...requests].every(
+      ({ id }) => !changeLog.hasChanged(id, logVersion),
+    ),
   );
+}
+
+/** Lists the customers who were on the route on `date`, in the stop order of that date. */
+async function listRouteStops(
+  reader: Reader,
+  date: string,
+  routeId: string | null,
+  previous?: RoundRows,
+): Promise<StopRows[]> {
+  const unchangedStops = previous ? listUnchangedStops(reader, previous) : [];
+  const candidates = await selectRows(
+    reader,
+    'customers',
+    `WHERE (routeId IS ? OR formerRoutes ->> '$[#-1].toDate' >= ?) AND id NOT IN ${JSON_LIST}`,
+    [routeId, date, JSON.stringify(unchangedStops.map(({ customer }) => customer.id))],
+  );
+  return [...unchangedStops, ...(await listStopRows(reader, date, candidates))]
+    .map((stop) => ({ stop, position: getPositionOn(stop.customer, date) }))
+    .filter(({ position }) => position.routeId === routeId)
+    .sort(
+      (first, second) =>
+        first.position.sequence - second.position.sequence ||
+        (first.stop.customer.id < second.stop.customer.id ? -1 : 1),
+    )
+    .map(({ stop }) => stop);
+}
+
+/** A stop that keeps its number keeps its identity. */
+function numberStops(stops: readonly StopRows[]): StopRows[] {
+  let activeCount = 0;
+  return stops.map((stop) => {
+    if (stop.customer.active) activeCount += 1;
+    const stopNumber = stop.customer.active ? activeCount : null;
+    return stop.stopNumber === stopNumber ? stop : { ...stop, stopNumber };
+  });
+}
+
+/**
+ * A null `routeId` selects the customers without a route, and an undefined one selects all. With
+ * `previous`, a result for the same `date` and `routeId`, a route reads only its changed stops.
+ */
+export async function getRoundRows(
+  reader: Reader,
+  date: string,
+  routeId: string | null | undefined,
+  previous?: RoundRows,
+): Promise<RoundRows> {
+  const stops =
+    routeId === undefined
+      ? await listStopRows(reader, date, await selectRows(reader, 'customers'))
+      : await listRouteStops(reader, date, routeId, previous);
   return {
     products: await selectColumns(reader, 'products', PRODUCT_SUMMARY_COLUMNS, 'ORDER BY id'),
-    stopRows: customers.map((customer) => ({
-      customer,
-      stopNumber: stopNumbersById.get(customer.id) ?? null,
-      storedLines: lines.get(customer.id) ?? [],
-      payments: payments.get(customer.id) ?? [],
-      returnableTxns: txns.get(customer.id) ?? [],
-      requests: requests.get(customer.id) ?? [],
-    })),
+    stopRows: numberStops(stops),
+    logVersion: reader.changeLog.getVersion(),
   };
 }
 

@@ -7,7 +7,7 @@ import { canAccessRoute } from '@domain/permissions';
 import { getRouteIdOn } from '@domain/routeHistory';
 import { getEarliestRetainedDate } from '@domain/syncProtocol';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { RequestQuery } from '../../api/operations';
@@ -32,7 +32,7 @@ import {
   type Stop,
 } from '../../services/stops';
 import type { QueryState, ScreenQueryOptions } from '../useFocusedQueryOptions';
-import { useLocalQuery } from '../useLocalQuery';
+import { getLocalQueryKey, useLocalQuery } from '../useLocalQuery';
 import { useServerQuery } from '../useServerQuery';
 import { useMember } from '../useSession';
 import { useToday } from '../useToday';
@@ -116,8 +116,10 @@ function useRoundItems<Item>(
   { date, routeId, shift }: ShiftScope,
   buildItem: (...args: Parameters<typeof buildRoundStop>) => Item | null,
 ): QueryState<Round<Item>> {
-  const rowQuery = useLocalQuery(['roundRows', date, { routeId }], (reader) =>
-    getRoundRows(reader, date, routeId),
+  const queryClient = useQueryClient();
+  const key = ['roundRows', date, { routeId }];
+  const rowQuery = useLocalQuery(key, (reader) =>
+    getRoundRows(reader, date, routeId, queryClient.getQueryData(getLocalQueryKey(key))),
   );
   const { data: sources, ...status } = useRoundSources({ date, routeId }, rowQuery);
   const products = sources?.rows.products;

@@ -9,30 +9,35 @@ export interface SavingStops {
   trackMark: (markedStops: readonly RoundStop[], write: Promise<boolean>) => Promise<void>;
 }
 
-/** A stop is the one that was on screen at the commit, which the next read replaces. */
-type MarkState = 'writing' | RoundStop | undefined;
+interface TrackedMark {
+  /** The stops that were on screen at the commit, which the next read replaces. Unset until then. */
+  staleStops?: readonly RoundStop[];
+}
 
 /** Lets the list take its final layout on the tap, so that no row moves under a later tap. */
 export function useSavingStops(stops: readonly RoundStop[]): SavingStops {
-  const [statesByCustomerId, setStates] = useState<Record<string, MarkState>>({});
+  const [marksByCustomerId, setMarks] = useState<Record<string, TrackedMark | undefined>>({});
   const stopsRef = useRef(stops);
   useLayoutEffect(() => {
     stopsRef.current = stops;
   });
 
   const trackMark = useCallback<SavingStops['trackMark']>(async (markedStops, write) => {
-    function updateStates(getState: (customerId: string) => MarkState): void {
-      const entries = markedStops.map(({ customer: { id } }) => [id, getState(id)] as const);
-      setStates((states) => ({ ...states, ...Object.fromEntries(entries) }));
+    function storeMark(mark: TrackedMark | undefined): void {
+      const entries = markedStops.map(({ customer }) => [customer.id, mark] as const);
+      setMarks((marks) => ({ ...marks, ...Object.fromEntries(entries) }));
     }
-    updateStates(() => 'writing');
-    const staleStops = (await write) ? stopsRef.current : [];
-    updateStates((id) => staleStops.find(({ customer }) => customer.id === id));
+    const mark: TrackedMark = {};
+    storeMark(mark);
+    // Not a state update: `isSaving` stays true for every stop on screen, so no render is needed.
+    if (await write) mark.staleStops = stopsRef.current;
+    else storeMark(undefined);
   }, []);
 
   function isSaving(stop: RoundStop): boolean {
-    const state = statesByCustomerId[stop.customer.id];
-    return stop.status === 'pending' && (state === 'writing' || state === stop);
+    const mark = marksByCustomerId[stop.customer.id];
+    if (!mark || stop.status !== 'pending') return false;
+    return mark.staleStops?.includes(stop) ?? true;
   }
 
   return { isSaving, trackMark };
