@@ -19,18 +19,25 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** FlashList's default on a phone. */
 const DRAW_DISTANCE = 250;
-/** `onLoad` precedes the scroll to `initialScrollIndex`, which FlashList repeats for 100 ms. */
 const OFFSCREEN_ROW_DELAY_MS = 200;
 
-/** Without the delay, FlashList mounts every row within `drawDistance` before its first paint. */
-function useDelayedDrawDistance(): { drawDistance: number; onLoad: () => void } {
-  const [drawDistance, setDrawDistance] = useState(0);
+/**
+ * FlashList mounts every row within `drawDistance` before its first paint. This keeps the distance
+ * at 0 until the layout stops changing, which takes several passes with an `initialScrollIndex`.
+ */
+function useDelayedDrawDistance(): { drawDistance: number; onCommitLayoutEffect?: () => void } {
+  const [isSettled, setIsSettled] = useState(false);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(timerRef.current), []);
-  function onLoad(): void {
-    timerRef.current = setTimeout(() => setDrawDistance(DRAW_DISTANCE), OFFSCREEN_ROW_DELAY_MS);
+
+  function restartTimer(): void {
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(() => setIsSettled(true), OFFSCREEN_ROW_DELAY_MS);
   }
-  return { drawDistance, onLoad };
+
+  return isSettled
+    ? { drawDistance: DRAW_DISTANCE }
+    : { drawDistance: 0, onCommitLayoutEffect: restartTimer };
 }
 
 function RowSeparator(): ReactElement {

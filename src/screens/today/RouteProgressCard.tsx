@@ -1,4 +1,6 @@
 import { DELIVERY_LINE_STATUSES } from '@domain/enums';
+import type { Holiday } from '@domain/holiday';
+import type { Member } from '@domain/member';
 import { listRouteHolidays } from '@domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
@@ -17,8 +19,6 @@ import {
 } from '../../components';
 import { theme } from '../../constants/theme';
 import { useMember } from '../../hooks';
-import { useStoredMembers } from '../../hooks/queries/members';
-import { useHolidays } from '../../hooks/queries/routes';
 import type { RouteSummary } from '../../services/stops';
 import { STATUS_STYLES } from '../deliveries/lineDisplay';
 import { getMemberName } from '../shared/displayText';
@@ -26,6 +26,8 @@ import { getMemberName } from '../shared/displayText';
 /** The counts are separate props, so that `memo` skips the routes whose counts are unchanged. */
 interface RouteProgressCardProps extends RouteSummary {
   date: string;
+  holidays?: readonly Holiday[];
+  members?: readonly Member[];
 }
 
 const SHIFT_ICONS = { morning: 'sunny-outline', evening: 'moon-outline' } as const;
@@ -34,21 +36,21 @@ export const RouteProgressCard = memo(function RouteProgressCard({
   route,
   shift,
   date,
+  holidays = [],
+  members = [],
   ...counts
 }: RouteProgressCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = route?.name ?? t('common.noRoute');
-  const [holiday] = listRouteHolidays(useHolidays().data ?? [], route?.id ?? null, date);
+  const [holiday] = listRouteHolidays(holidays, route?.id ?? null, date);
   const emptyText = holiday
     ? [t('today.holiday'), holiday.note].filter(Boolean).join(': ')
     : t('routeRun.noStops');
   const stopCountText =
     counts.total > 0 ? t('today.stopCount', { count: counts.total }) : emptyText;
   const memberId = useMember().id;
-  const assignee = useStoredMembers().data?.find(
-    ({ id }) => id === route?.assigneeMemberId && id !== memberId,
-  );
+  const assignee = members.find(({ id }) => id === route?.assigneeMemberId && id !== memberId);
   const details = [
     assignee && getMemberName(assignee),
     shift && t(`common.shifts.${shift}`),

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, EmptyListMessage, QueryFallback, ScreenLayout } from '../../components';
 import { usePermission, useSyncNow, useToday } from '../../hooks';
+import { useStoredMembers } from '../../hooks/queries/members';
 import { useRouteSummaries } from '../../hooks/queries/rounds';
+import { useHolidays } from '../../hooks/queries/routes';
 import { useSetupProgress } from '../../hooks/queries/today';
 import { InvitationNotice } from '../settings/InvitationNotice';
 import { SyncNotices } from '../syncIssues/syncNotices';
@@ -19,6 +21,8 @@ import { TodayNotices } from './TodayNotices';
 function RouteList({ date }: { date: string }): ReactElement | null {
   const { t } = useTranslation();
   const canViewAllRoutes = usePermission('view_all_routes');
+  const holidays = useHolidays().data;
+  const members = useStoredMembers().data;
   const query = useRouteSummaries(date);
   const summaries = query.data;
 
@@ -36,7 +40,13 @@ function RouteList({ date }: { date: string }): ReactElement | null {
   return (
     <Column gap="sm">
       {summaries.map((summary) => (
-        <RouteProgressCard key={`${summary.route?.id}:${summary.shift}`} {...summary} date={date} />
+        <RouteProgressCard
+          key={`${summary.route?.id}:${summary.shift}`}
+          {...summary}
+          date={date}
+          holidays={holidays}
+          members={members}
+        />
       ))}
     </Column>
   );
