@@ -1,5 +1,6 @@
 import { Router, type Request, type Response } from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { z } from 'zod';
 import type { MemberRecord } from './db/contexts.ts';
 import { HttpError, parseInput } from './domain/httpError.ts';
 import { FORMAT_VERSION, FORMAT_VERSION_HEADER } from './domain/syncProtocol.ts';
@@ -31,6 +32,18 @@ function createDisconnectSignal(response: Response): AbortSignal {
   return controller.signal;
 }
 
+async function readInput(
+  endpoint: Endpoint,
+  request: Request,
+  response: Response,
+): Promise<Parameters<Endpoint['handle']>[0]> {
+  return {
+    params: endpoint.params && parseInput(endpoint.params, request.params),
+    query: endpoint.query && parseInput(endpoint.query, request.query),
+    body: await readBody(endpoint, request, response),
+  };
+}
+
 function admitRequest(
   { workload }: Endpoint,
   { admissionQueues, member, disconnectSignal }: RequestContext,
@@ -52,10 +65,19 @@ export function createEndpointRouter(
     duration: 60,
   });
 
+  /** Returns the session id, or null on a public endpoint. Runs no query. */
+  async function admitCaller({ access }: Endpoint, request: Request): Promise<string | null> {
+    const accessToken = request.get('authorization')?.match(/^Bearer (.+)$/i)?.[1] ?? '';
+    const sessionId = access === 'public' ? null : verifyAccessToken(dependencies, accessToken);
+    await consumeRateLimit(requestLimiter, sessionId ?? getClientNetwork(request.ip));
+    return sessionId;
+  }
+
   async function createRequestContext(
     endpoint: Endpoint,
     request: Request,
     response: Response,
+    sessionId: string | null,
   ): Promise<RequestContext> {
     const context = {
       ...dependencies,
@@ -63,13 +85,7 @@ export function createEndpointRouter(
       userAgent: request.get('user-agent'),
       disconnectSignal: createDisconnectSignal(response),
     };
-    if (endpoint.access === 'public') {
-      await consumeRateLimit(requestLimiter, context.clientNetwork);
-      return context;
-    }
-    const accessToken = request.get('authorization')?.match(/^Bearer (.+)$/i)?.[1] ?? '';
-    const sessionId = verifyAccessToken(dependencies, accessToken);
-    await consumeRateLimit(requestLimiter, sessionId);
+    if (sessionId === null) return context;
     const memberId = parseInput(memberHeadersSchema, request.headers)['x-member-id'];
     const identity = await loadIdentity(sessionId, memberId);
     if (endpoint.access !== 'user') {
@@ -80,16 +96,19 @@ export function createEndpointRouter(
 
   const router = Router();
   for (const endpoint of endpoints) {
+    const hasJsonBody = endpoint.body instanceof z.ZodType;
     router[endpoint.method](endpoint.path, async (request, response) => {
       response.locals.operationId = endpoint.operationId;
       requireFormatVersion(request);
-      // Access is checked first, so an anonymous caller cannot make the server buffer an upload.
-      const context = await createRequestContext(endpoint, request, response);
-      const input = {
-        params: endpoint.params && parseInput(endpoint.params, request.params),
-        query: endpoint.query && parseInput(endpoint.query, request.query),
-        body: await readBody(endpoint, request, response),
-      };
+      const sessionId = await admitCaller(endpoint, request);
+      const pendingContext = createRequestContext(endpoint, request, response, sessionId);
+      // JSON is parsed during the access query. An upload is buffered only after it.
+      if (!hasJsonBody) await pendingContext;
+      const pendingInput = readInput(endpoint, request, response);
+      // A refusal of access takes precedence over invalid input.
+      await Promise.allSettled([pendingContext, pendingInput]);
+      const context = await pendingContext;
+      const input = await pendingInput;
       const result = await admitRequest(endpoint, context, () => endpoint.handle(input, context));
       await sendResult(endpoint, result, response);
     });

@@ -1,12 +1,10 @@
-import dayjs from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 
 dayjs.extend(utc);
 
 // A date is a `YYYY-MM-DD` string in Asia/Kolkata and a month is `YYYY-MM`, so both compare with
 // `<` and `>`. Arithmetic runs in UTC, which makes it independent of the host's time zone.
-
-const DATE_FORMAT = 'YYYY-MM-DD';
 
 /** India has no daylight saving. dayjs's timezone plugin returns wrong dates on Hermes. */
 const INDIA_OFFSET_MINUTES = 330;
@@ -17,10 +15,14 @@ export const WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
 /** A `Date`, an ISO 8601 timestamp or epoch milliseconds. */
 export type Instant = Date | string | number;
 
+/** Several times faster than `format`, which parses its pattern on every call. */
+function formatDate(date: Dayjs): string {
+  const parts = [date.year(), date.month() + 1, date.date()];
+  return parts.map((part, index) => String(part).padStart(index === 0 ? 4 : 2, '0')).join('-');
+}
+
 export function getBusinessDate(instant: Instant): string {
-  // Several times faster than `format`, and every mark calls this.
-  const indiaTime = dayjs.utc(instant).add(INDIA_OFFSET_MINUTES, 'minute').toISOString();
-  return indiaTime.slice(0, DATE_FORMAT.length);
+  return formatDate(dayjs.utc(instant).add(INDIA_OFFSET_MINUTES, 'minute'));
 }
 
 /** Returns the 24-hour `HH:mm` time in Asia/Kolkata. */
@@ -29,7 +31,7 @@ export function getBusinessTime(instant: Instant): string {
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+  return formatDate(dayjs.utc(date).add(dayCount, 'day'));
 }
 
 export function countDaysBetween(fromDate: string, toDate: string): number {
@@ -74,7 +76,7 @@ export function getMonthStartDate(month: string): string {
 }
 
 export function getMonthEndDate(month: string): string {
-  return dayjs.utc(getMonthStartDate(month)).endOf('month').format(DATE_FORMAT);
+  return formatDate(dayjs.utc(getMonthStartDate(month)).endOf('month'));
 }
 
 export function addMonths(month: string, monthCount: number): string {
