@@ -1,3 +1,4 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { dateField } from '../domain/fields.ts';
 import { HttpError, parseInput } from '../domain/httpError.ts';
@@ -56,6 +57,13 @@ export interface EntryPageBounds {
   /** Exclusive. Undefined on the first page. */
   before: EntrySortKey | undefined;
   limit: number;
+}
+
+export function isEntryBefore(
+  { date, entryNo }: Record<keyof EntrySortKey, SQLWrapper>,
+  before: EntryPageBounds['before'],
+): SQL | undefined {
+  return before && sql`(${date}, ${entryNo}) < (${before.date}, ${before.entryNo})`;
 }
 
 /** Pages through append-only rows, which `selectRows` orders by descending `date` and `entryNo`. */

@@ -3,7 +3,7 @@ import { executeStatement, type CachedStatement } from '../../db/cachedStatement
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
 import { stockMovements } from '../../db/schema/index.ts';
 import type { StockMovement } from '../../domain/stockMovement.ts';
-import type { EntryPageBounds } from '../../http/pagination.ts';
+import { isEntryBefore, type EntryPageBounds } from '../../http/pagination.ts';
 
 /** `id` is null for the sum of a product's `delivered` movements on one date. */
 export type MovementSummary = Omit<StockMovement, 'id' | 'createdAt'> & {
@@ -42,12 +42,7 @@ export function selectMovementSummaries(
       ),
     )
     .groupBy(date, stockMovements.productId, type, id, stockMovements.sourceId)
-    .having(
-      and(
-        sql`${qty} <> 0`,
-        before && sql`(${date}, ${entryNo}) < (${before.date}, ${before.entryNo})`,
-      ),
-    )
+    .having(and(sql`${qty} <> 0`, isEntryBefore({ date, entryNo }, before)))
     .orderBy(desc(date), desc(entryNo))
     .limit(limit);
 }

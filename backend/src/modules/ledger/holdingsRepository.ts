@@ -4,7 +4,7 @@ import type { MemberReadContext, ReadContext } from '../../db/contexts.ts';
 import { depositEntries, returnableTxns } from '../../db/schema/index.ts';
 import { isRouteInScope } from '../../db/scope.ts';
 import { returnableTxnSchema, type ReturnableTxn } from '../../domain/returnableTxn.ts';
-import type { EntryPageBounds, EntrySortKey } from '../../http/pagination.ts';
+import { isEntryBefore, type EntryPageBounds, type EntrySortKey } from '../../http/pagination.ts';
 
 /** Newest first. */
 export function selectDepositEntries(
@@ -40,7 +40,7 @@ export function selectReturnableTxns(
       and(
         eq(returnableTxns.businessId, businessId),
         eq(returnableTxns.customerId, customerId),
-        before && sql`(${date}, ${entryNo}) < (${before.date}, ${before.entryNo})`,
+        isEntryBefore({ date, entryNo }, before),
       ),
     )
     .orderBy(desc(date), desc(entryNo))

@@ -6,7 +6,7 @@ import { isCustomerInScope, isRouteInScope } from '../../db/scope.ts';
 import { MAX_DISTINCT_PAYMENT_COUNT, paymentSchema } from '../../domain/payment.ts';
 import type { PaymentIdentity } from '../../domain/paymentDuplicates.ts';
 import { hasPermission } from '../../domain/permissions.ts';
-import type { EntrySortKey } from '../../http/pagination.ts';
+import { isEntryBefore, type EntrySortKey } from '../../http/pagination.ts';
 import type { CashCollection, PaymentDetail, PaymentListQuery } from './paymentSchemas.ts';
 
 export const memberDisplayName = sql<string>`coalesce(${members.name}, ${members.phone})`;
@@ -73,7 +73,7 @@ export function selectPayments(
     mode ? eq(payments.mode, mode) : undefined,
     fromDate ? gte(payments.date, fromDate) : undefined,
     toDate ? lte(payments.date, toDate) : undefined,
-    before && sql`(${payments.date}, ${payments.entryNo}) < (${before.date}, ${before.entryNo})`,
+    isEntryBefore(payments, before),
   );
   return selectVisiblePayments(context, condition, filter.limit);
 }

@@ -2,7 +2,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/businessRows.ts';
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
 import { deliveryAdjustments, invoices, ledgerEntries, payments } from '../../db/schema/index.ts';
-import type { EntryPageBounds } from '../../http/pagination.ts';
+import { isEntryBefore, type EntryPageBounds } from '../../http/pagination.ts';
 import { isEntryReversed } from './conditions.ts';
 import type { LedgerEntry } from './statementSchemas.ts';
 
@@ -55,7 +55,7 @@ export function selectLedgerEntries(
       and(
         eq(ledgerEntries.businessId, businessId),
         eq(ledgerEntries.customerId, customerId),
-        before && sql`(${date}, ${entryNo}) < (${before.date}, ${before.entryNo})`,
+        isEntryBefore({ date, entryNo }, before),
       ),
     )
     .orderBy(desc(date), desc(entryNo))
