@@ -24,7 +24,7 @@ const order = {
   createdAt: '2026-11-09T15:00:00.000Z',
   status: 'pending',
 };
-const ACCEPTANCE = { ids: [order.id], status: 'accepted' };
+const ACCEPTANCE = { requests: [order], status: 'accepted' };
 
 function startApp(request = order, deliveries = []) {
   const rows = { products: [milk], customers: [customer], subscriptions: [subscription] };
@@ -59,7 +59,7 @@ it('queues one item for a double tap', async () => {
 it('leaves the round alone for a declined request', async () => {
   const app = await startApp();
 
-  await app.run(decideRequests, { ids: [order.id], status: 'declined' });
+  await app.run(decideRequests, { requests: [order], status: 'declined' });
 
   expect(await getRoundQuantity(app)).toBe(1);
 });

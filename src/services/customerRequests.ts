@@ -1,6 +1,10 @@
 import { createPatchEffect, createPutEffect, isEffect, type Effect } from '@domain/changes';
 import { indexById } from '@domain/collections';
-import type { CustomerRequest, RequestDecision } from '@domain/customerRequest';
+import {
+  customerRequestSchema,
+  type CustomerRequest,
+  type RequestDecision,
+} from '@domain/customerRequest';
 import { deliveryPayloadSchema, planLineChanges } from '@domain/delivery';
 import { authorizeWrite, planWrite } from '@domain/entities';
 import { parseInput } from '@domain/httpError';
@@ -9,7 +13,7 @@ import { getRequestWriteId, planAcceptance } from '@domain/requestWrites';
 import { createRowLookup, type Author } from '@domain/writes';
 
 import { getRequestRows } from '../db/queries/customerRequests';
-import { createRowSource, getRow } from '../db/rows';
+import { createRowSource, findRow, getRow } from '../db/rows';
 import { enqueueChanges, type ServiceContext } from './serviceContext';
 
 /** Predicts the rows that the server will write. Returns null if the request can no longer apply. */
@@ -45,13 +49,13 @@ async function predictAcceptance(
 }
 
 /**
- * Queues one item for each of `ids` that is still pending, in that order. The item carries the
+ * Queues one item for each of `requests` that is still pending, in that order. The item carries the
  * pauses and orders only as effects, so that the server makes them once for any number of phones.
  * Resolves with the number of requests that were accepted too late to apply.
  */
 export async function decideRequests(
   context: ServiceContext,
-  { ids, status }: { ids: readonly string[]; status: RequestDecision['status'] },
+  { requests, status }: { requests: readonly CustomerRequest[]; status: RequestDecision['status'] },
 ): Promise<number> {
   const { transaction, memberId, now, today } = context;
   const author = {
@@ -60,8 +64,12 @@ export async function decideRequests(
     today,
   };
   let expiredCount = 0;
-  for (const id of ids) {
-    const request = await getRow(transaction, 'customerRequests', id);
+  for (const shownRequest of requests) {
+    const { id } = shownRequest;
+    // Billing also shows the requests that are older than the phone's rows.
+    const request =
+      (await findRow(transaction, 'customerRequests', id)) ??
+      customerRequestSchema.parse(shownRequest);
     if (request.status !== 'pending') continue;
     const payload = authorizeWrite(author.member, 'requestDecision', { ...request, status });
     const effects = status === 'accepted' ? await predictAcceptance(context, author, request) : [];

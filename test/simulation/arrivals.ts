@@ -4,6 +4,8 @@ import type { AxiosResponse } from 'axios';
 
 import type { StoredReviewItem } from '../../backend/test/support/simulationDatabase';
 import type { components } from '../../src/api/schema';
+import type { EntityPayload } from '../../src/db/outbox';
+import { findEditedLines } from './editedLines';
 import { listRecordedMarks } from './intents';
 import {
   closeAccount,
@@ -19,6 +21,8 @@ import { markPendingLines, overruleMarks } from './model/markEdits';
 import { correctPrices } from './model/priceEdits';
 import { updateLines } from './model/rounds';
 import type { Line, Model } from './model/state';
+import { listDueLines, stopUnseenMarks } from './model/stops';
+import { removeDisplacedEntries, runWithRestoredCustomers } from './referrals';
 import type { Intent, Simulation } from './types';
 
 type OutboxResult = components['schemas']['OutboxResult'];
@@ -102,7 +106,9 @@ function getSubstituteId({ id, subscriptionId, date, outcome }: Line): string {
 /** Accepting a card also accepts the items that it needs, and a delivery can release a return. */
 async function applyAcceptedReviews({ simulation, model }: Exchange): Promise<void> {
   const { backend, businessId, acceptedDisputeIds, intents } = simulation;
-  const items = (await backend.database.listReviewItems(businessId)).filter(
+  const allItems = await backend.database.listReviewItems(businessId);
+  removeDisplacedEntries(simulation, allItems);
+  const items = allItems.filter(
     ({ id, clientId, deliveryId, status }) =>
       status === 'accepted' &&
       (deliveryId ? !acceptedDisputeIds.has(id) : intents.has(clientId ?? id)),
@@ -135,27 +141,36 @@ async function applyReleasedItems({ simulation, model }: Exchange): Promise<void
   }
 }
 
-async function applyOutboxResults(exchange: Exchange): Promise<void> {
-  const { simulation, model, memberId, request, response } = exchange;
+function applyBatch({ simulation, model, memberId, request, response }: Exchange): void {
   const results: OutboxResult[] = response.results;
-  for (const clientId of request.confirmedClientIds ?? [])
-    simulation.confirmedClientIds.add(clientId);
+  const isReplay = request.items.some((item: object) => 'replayVersion' in item);
+  const seenVersion = isReplay ? 0 : (request.pulledVersion ?? 0);
+  const dueLines = listDueLines(model);
+  const appliedItems: EntityPayload[] = [];
   results.forEach(({ clientId, status, error, syncVersion }, index) => {
     const { entity, payload } = request.items[index];
     simulation.recordEvent(`result ${error?.code ?? status}`, clientId);
-    model.arrival = {
-      memberId,
-      version: syncVersion,
-      seenVersion: request.pulledVersion ?? Infinity,
-    };
+    model.arrival = { memberId, version: syncVersion, seenVersion };
+    if (status === 'applied' && simulation.intents.has(clientId))
+      appliedItems.push({ entity, payload });
     if (status === 'held') simulation.heldItems.push(request.items[index]);
     if (isStored(entity, status, error?.code)) applyItemIntent(simulation, clientId);
     else if (error && !error.details?.isSentForReview)
       checkRefusal(simulation, entity, error.code, payload);
     if (endsBatch(request.items, index)) countBottles(model);
   });
+  const edits = appliedItems.flatMap((item) => findEditedLines(model, item) ?? []);
+  applyIntent(model, () => stopUnseenMarks(model, dueLines, edits));
+}
+
+async function applyOutboxResults(exchange: Exchange): Promise<void> {
+  const { simulation, request, response } = exchange;
+  for (const clientId of request.confirmedClientIds ?? [])
+    simulation.confirmedClientIds.add(clientId);
+  if (response.results.length === 0) return applyReleasedItems(exchange);
+  await runWithRestoredCustomers(simulation, request.items, () => applyBatch(exchange));
   await applyReleasedItems(exchange);
-  if (results.length > 0) await applyAcceptedReviews(exchange);
+  await applyAcceptedReviews(exchange);
 }
 
 function listCustomerIds({ model, request }: Exchange): string[] {

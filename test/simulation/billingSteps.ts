@@ -15,7 +15,7 @@ import type { Simulation } from './types';
 // The owner's online actions. They skip the push that the app does first, which makes late marks
 // more frequent.
 
-/** An entry for a deleted row, or beyond the deposit, stays in Needs review until it is dismissed. */
+/** An item whose row was refused, or an entry beyond the deposit, stays in Needs review until it is dismissed. */
 const UNACCEPTABLE_REASONS = ['NOT_FOUND', 'AMOUNT_EXCEEDS_DEPOSIT'];
 
 function getOwnerApi(simulation: Simulation): HttpClient {

@@ -120,7 +120,9 @@ async function checkWrites(
     if (issue && !isOpenRejection && !isListedAgain) return `is listed but ${status}`;
     if (issue && isStored && !issue.lastError?.details?.isSentForReview)
       return 'is rejected but stored';
-    return status === 'applied' && entryId !== null && !isStored
+    // A competing entry moved it to Needs review, where it was dismissed.
+    const isDisplaced = simulation.intents.has(item.clientId);
+    return status === 'applied' && entryId !== null && !isStored && !isDisplaced
       ? 'is applied but not stored'
       : null;
   }

@@ -39,4 +39,6 @@ export interface MemberReadContext extends ReadContext {
 
 export interface MemberWriteContext extends WriteContext {
   member: MemberRecord;
+  /** Set for an outbox batch: its sender had seen no row with a greater `syncVersion`. */
+  pulledVersion?: number;
 }

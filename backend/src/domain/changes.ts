@@ -36,6 +36,15 @@ export interface Reconciliation {
   rechecksAssumedMarks?: boolean;
 }
 
+/** A customer's or product's `active` is set on `date`. */
+export interface Activation {
+  kind: 'activation';
+  tableName: 'customers' | 'products';
+  id: string;
+  active: boolean;
+  date: string;
+}
+
 /** A change to data that only the server holds. The phone ignores it. */
 type ServerChange =
   | { kind: 'ledgerEntry'; entry: LedgerPosting }
@@ -46,6 +55,7 @@ type ServerChange =
   | { kind: 'lowStock'; product: Product }
   | { kind: 'reprice'; repricing: Repricing }
   | Reconciliation
+  | Activation
   | { kind: 'assignRoute'; routeId: string; fromMemberId: string | null; toMemberId: string | null }
   | { kind: 'revokeRoute'; routeId: string }
   /** A customer entered or left these routes, so their members sync in full. */
@@ -84,6 +94,14 @@ export function createIncrementEffect<Table extends SyncedTable>(
 
 export function createDeleteEffect(table: SyncedTable, id: string): Effect {
   return { kind: 'delete', table, id };
+}
+
+export function planActivation(
+  tableName: Activation['tableName'],
+  { id, active }: { id: string; active?: boolean },
+  date: string,
+): Activation[] {
+  return active === undefined ? [] : [{ kind: 'activation', tableName, id, active, date }];
 }
 
 export function createReconciliation(

@@ -4,6 +4,7 @@ import {
   createPatchEffect,
   createPutEffect,
   createRouteReconciliation,
+  planActivation,
   type Change,
 } from './changes.ts';
 import { loadCommitments, planCancellation, type Commitments } from './commitments.ts';
@@ -281,6 +282,7 @@ function planCustomer(
     afterCustomerId === undefined || hasLaterMove
       ? []
       : planSequences(stops, moveStopAfter(stopIds, id, afterCustomerId)),
+    stored ? planActivation('customers', payload, actionDate) : [],
     commitments ? planCancellation(commitments, actionDate) : [],
   ].flat();
 }

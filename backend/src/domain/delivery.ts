@@ -150,7 +150,7 @@ export interface DeliveryRows extends PriceHistory {
   linesById: ReadonlyMap<string, Delivery>;
   getStop: RowLookup<Pick<Customer, 'id' | 'active'>>;
   getProduct: RowLookup<Product>;
-  /** True if the schedule has nothing due on the line. A phone marks only lines that are due. */
+  /** True if nothing is due on the line. A phone marks only lines that are due. */
   isLineStopped?: (line: Delivery) => boolean;
 }
 
@@ -173,7 +173,8 @@ function createOrder(
 ): Delivery {
   requireOrderId(change.id);
   const product = rows.getProduct(change.productId);
-  if (!isMark(change)) requireActive(rows.getStop(customerId), product);
+  // A quantity that was set at the door is kept, even if its order was refused.
+  if (!isMark(change) && change.extraQty === 0) requireActive(rows.getStop(customerId), product);
   return createPendingLine({ ...change, customerId, date, shift: change.shift ?? 'morning' });
 }
 

@@ -70,13 +70,15 @@ export type PaidState = (typeof PAID_STATES)[number];
 /** The member could once have made the write. */
 export const ACCESS_LOSS_REASONS = ['MEMBER_REMOVED', 'FORBIDDEN', 'ROUTE_NOT_ASSIGNED'] as const;
 
+/** More was taken back than the server knows of. Another phone may still hold the difference. */
+export const BALANCE_REASONS = ['RETURN_EXCEEDS_HELD', 'AMOUNT_EXCEEDS_DEPOSIT'] as const;
+
 /** The error codes of outbox items that go to Needs review. */
 export const REVIEW_REASONS = [
   ...ACCESS_LOSS_REASONS,
   'PERIOD_LOCKED',
   'DELIVERY_STOPPED',
-  'RETURN_EXCEEDS_HELD',
-  'AMOUNT_EXCEEDS_DEPOSIT',
+  ...BALANCE_REASONS,
   'NOT_FOUND',
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];

@@ -189,8 +189,11 @@ function createMark(line: Delivery, change: LineChange, origin: MarkOrigin): Mar
       (mark) => compareMarkTimes(mark, origin) === 0,
     )?.id,
   } = change;
+  // Adding properties after a spread of `origin` is several times slower in V8.
   return {
-    ...origin,
+    id: origin.id,
+    markedAt: origin.markedAt,
+    markedBy: origin.markedBy,
     status,
     productId,
     shift,

@@ -9,7 +9,7 @@ const UNDO_PERIOD_MS = 10 * 60_000;
 
 /** True while the member who recorded `payment` can reverse it without `manage_payments`. */
 export function canUndoPayment(
-  { recordedBy, createdAt }: Payment,
+  { recordedBy, createdAt }: Pick<Payment, 'recordedBy' | 'createdAt'>,
   memberId: string,
   now: Date,
 ): boolean {

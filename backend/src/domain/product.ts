@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPatchEffect, createPutEffect, type Change } from './changes.ts';
+import { createPatchEffect, createPutEffect, planActivation, type Change } from './changes.ts';
 import { loadCommitments, planCancellation, type Commitments } from './commitments.ts';
 import { planCost } from './costVersion.ts';
 import { getEarlierDate } from './dates.ts';
@@ -283,6 +283,7 @@ function planUpdate(
   return [
     createPatchEffect('products', id, { ...fields, ...gstRates, ...exchange }),
     ...planListPrice({ product: stored, versions }, payload, author),
+    ...planActivation('products', payload, actionDate),
     ...(commitments && fields.active === false ? planCancellation(commitments, actionDate) : []),
   ];
 }

@@ -5,6 +5,7 @@ import { listDates } from './dates.ts';
 import { planDayChange, type DayWrite, type PlanContext } from './dayChanges.ts';
 import { buildDayItems, type DayItem } from './dayItems.ts';
 import type { Delivery } from './delivery.ts';
+import { isBulkDelivery } from './markRanking.ts';
 import type { Product } from './product.ts';
 import { MAX_LINE_QUANTITY, subtractQuantities } from './quantities.ts';
 import { isRunningOn, type Schedule } from './schedule.ts';
@@ -42,12 +43,17 @@ function isRequestedItem(
   return productId === null || (productId === item.productId && shift === item.shift);
 }
 
-/** An assumed mark follows a later pause or quantity, so its line counts as unmarked. */
-function listDayItems({ customerId }: RequestContent, rows: RequestRows, date: string): DayItem[] {
+/** An assumed mark follows a later pause or quantity, and a pause sends Mark the rest to review. */
+function countsAsUnmarked({ action }: RequestContent, line: Delivery): boolean {
+  return line.markSource === 'assumed' || (action === 'pause' && isBulkDelivery(line));
+}
+
+function listDayItems(request: RequestContent, rows: RequestRows, date: string): DayItem[] {
+  const { customerId } = request;
   const storedLines = rows.storedLines
     .filter((line) => line.date === date)
     .map((line): Delivery =>
-      line.markSource === 'assumed' ? { ...line, status: 'pending' } : line,
+      countsAsUnmarked(request, line) ? { ...line, status: 'pending' } : line,
     );
   return buildDayItems({ customerId, date, schedules: rows.schedules, storedLines });
 }

@@ -4,7 +4,7 @@ import { billMonth, createDeliveredAccount } from '../support/billing.ts';
 import { createCustomer, createProduct } from '../support/factories.ts';
 import { applyItem, pushItem } from '../support/outbox.ts';
 import { buildOrder, createStop } from '../support/stops.ts';
-import { pullPage } from '../support/sync.ts';
+import { pullPage, pullRows } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
@@ -115,12 +115,14 @@ describe('deleting a product', () => {
     ]);
   });
 
-  it('supersedes an edit that arrives afterwards', async () => {
+  it('is not undone by an edit that arrives afterwards', async () => {
     const owner = await createOwner(server);
     const { id } = await createProduct(owner);
     await applyItem(owner, 'product', { id, isDeleted: true });
 
-    expect((await pushItem(owner, 'product', { id, name: 'Curd' })).status).toBe('superseded');
+    await applyItem(owner, 'product', { id, name: 'Curd' });
+
+    expect(await pullRows(owner, 'products')).toEqual([]);
   });
 
   it('is refused once it has a subscription', async () => {

@@ -56,11 +56,11 @@ it.each([
   expect((await deleteCustomer(stop)).error?.code).toBe('CUSTOMER_IN_USE');
 });
 
-it('supersedes a later edit instead of creating the customer again', async () => {
+it('does not create the customer again for a later edit', async () => {
   const stop = await createStop(server);
   await deleteCustomer(stop);
 
-  const result = await pushItem(stop.owner, 'customer', { id: stop.customerId, name: 'Renamed' });
+  await applyItem(stop.owner, 'customer', { id: stop.customerId, name: 'Renamed' });
 
-  expect(result.status).toBe('superseded');
+  expect(await pullRows(stop.owner, 'customers')).toEqual([]);
 });

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
-import type { MemberClient } from '../support/accounts.ts';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { buildMark } from '../support/factories.ts';
-import { applyItem, pushItem } from '../support/outbox.ts';
+import { applyItem, pushItem, queueItem, queueItems } from '../support/outbox.ts';
 import { createStaffedStop, decideItems, fetchReviewItems } from '../support/reviews.ts';
 import { getBalances } from '../support/stops.ts';
-import { pullPage } from '../support/sync.ts';
+import { fetchDeliveries } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 import {
   buildSync,
@@ -13,27 +12,17 @@ import {
   MARK_DATE,
   runSyncs,
   SYNC_ORDERS,
+  type Sync,
 } from './markSyncs.ts';
 
 const server = setUpTestServer();
 const staffMarkId = randomUUID();
 
-/** Pulls now, and returns a sync that sends the edit without pulling again. */
-async function queueEdit(
-  client: MemberClient,
-  entity: string,
-  payload: object,
-): Promise<() => Promise<unknown>> {
-  const pulledVersion = (await pullPage(client)).syncVersion;
-  const items = [{ clientId: randomUUID(), entity, payload }];
-  return () => client.post('/outbox', { items, pulledVersion }).expect(200);
-}
-
 describe.each(SYNC_ORDERS)('when %s', (_order, arrangeSyncs) => {
   it('Mark the rest on a paused home goes to review', async () => {
     const stop = await createStaffedStop(server);
     const { owner, subscriptionId } = stop;
-    const pushPause = await queueEdit(owner, 'pause', {
+    const pushPause = await queueItem(owner, 'pause', {
       id: randomUUID(),
       subscriptionId,
       fromDate: MARK_DATE,
@@ -68,23 +57,103 @@ describe.each(SYNC_ORDERS)('when %s', (_order, arrangeSyncs) => {
     ]);
   });
 
-  it("Mark the rest on a deactivated customer's order goes to review", async () => {
-    const order = { id: randomUUID(), subscriptionId: null };
-    const stop = await runSyncs(server, [
-      buildSync('owner', ['00:10', { ...order, status: undefined }]),
-    ]);
-    const pushDeactivation = await queueEdit(stop.owner, 'customer', {
-      id: stop.customerId,
-      active: false,
-    });
+  it('Mark the rest goes to review for a pause without pulledVersion', async () => {
+    const { owner } = await runSyncs(
+      server,
+      arrangeSyncs(
+        ({ owner, subscriptionId }) =>
+          applyItem(owner, 'pause', { id: randomUUID(), subscriptionId, fromDate: MARK_DATE }),
+        buildSync('staff', ['05:20', { markSource: 'bulk' }]),
+      ),
+    );
+
+    expect(await fetchDeliveredQuantities(owner)).toEqual([]);
+    expect(await fetchReviewItems(owner)).toMatchObject([{ reason: 'DELIVERY_STOPPED' }]);
+  });
+
+  it.each([
+    ['holiday', () => ({ id: randomUUID(), fromDate: MARK_DATE, toDate: MARK_DATE })],
+    ['subscription', ({ subscriptionId }) => ({ id: subscriptionId, endDate: '2026-10-31' })],
+    [
+      'subscriptionVersion',
+      ({ subscriptionId }) => ({
+        subscriptionId,
+        effectiveFrom: MARK_DATE,
+        pattern: 'weekdays',
+        weekdays: [1],
+      }),
+    ],
+    ['product', ({ productId }) => ({ id: productId, active: false })],
+  ])('Mark the rest goes to review if a %s item stops it', async (entity, buildPayload) => {
+    const stop = await createStaffedStop(server);
+    const pushEdit = await queueItems(stop.owner, [{ entity, payload: buildPayload(stop) }]);
 
     for (const sync of arrangeSyncs(
-      pushDeactivation,
-      buildSync('staff', ['05:20', { ...order, markSource: 'bulk' }]),
+      pushEdit,
+      buildSync('staff', ['05:20', { markSource: 'bulk' }]),
     ))
       await sync(stop);
 
     expect(await fetchReviewItems(stop.owner)).toMatchObject([{ reason: 'DELIVERY_STOPPED' }]);
+  });
+
+  describe.each(['customer', 'product'] as const)("a deactivated %s's order", (entity) => {
+    const order = { id: '', subscriptionId: null };
+    beforeEach(() => void (order.id = randomUUID()));
+
+    async function deactivateAgainst(staffSync: Sync, actionDate = MARK_DATE) {
+      const stop = await runSyncs(server, [
+        buildSync('owner', ['00:10', { ...order, status: undefined }]),
+      ]);
+      const deactivation = { id: stop[`${entity}Id`], active: false, actionDate };
+      const pushDeactivation = await queueItem(stop.owner, entity, deactivation);
+      for (const sync of arrangeSyncs(pushDeactivation, staffSync)) await sync(stop);
+      return stop.owner;
+    }
+
+    it('goes to review after Mark the rest', async () => {
+      const owner = await deactivateAgainst(
+        buildSync('staff', ['05:20', { ...order, markSource: 'bulk' }]),
+      );
+
+      expect(await fetchDeliveredQuantities(owner)).toEqual([]);
+      expect(await fetchReviewItems(owner)).toMatchObject([{ reason: 'DELIVERY_STOPPED' }]);
+    });
+
+    it('goes to review if staff both placed it and marked the rest', async () => {
+      const ownOrder = { id: randomUUID(), subscriptionId: null };
+
+      const owner = await deactivateAgainst(
+        buildSync(
+          'staff',
+          ['05:10', { ...ownOrder, status: undefined }],
+          ['05:20', { ...ownOrder, markSource: 'bulk' }],
+        ),
+      );
+
+      expect(await fetchReviewItems(owner)).toMatchObject([{ reason: 'DELIVERY_STOPPED' }]);
+    });
+
+    it('stays delivered on a date before the deactivation', async () => {
+      const owner = await deactivateAgainst(
+        buildSync('staff', ['05:20', { ...order, markSource: 'bulk' }]),
+        '2026-11-02',
+      );
+
+      expect(await fetchDeliveredQuantities(owner)).toEqual([1]);
+    });
+
+    it('stays cancelled after a tap is undone', async () => {
+      const owner = await deactivateAgainst(
+        buildSync(
+          'staff',
+          ['05:20', { ...order, markId: staffMarkId }],
+          ['05:21', { ...order, status: 'pending', withdrawnMarkIds: [staffMarkId] }],
+        ),
+      );
+
+      expect(await fetchDeliveries(owner, MARK_DATE)).toEqual([]);
+    });
   });
 });
 
@@ -145,7 +214,7 @@ it('keeps a bulk mark that the owner had pulled before pausing its date', async 
   const { owner, subscriptionId } = await runSyncs(server, [
     buildSync('staff', ['05:20', { markSource: 'bulk' }]),
   ]);
-  const pushPause = await queueEdit(owner, 'pause', {
+  const pushPause = await queueItem(owner, 'pause', {
     id: randomUUID(),
     subscriptionId,
     fromDate: MARK_DATE,
@@ -159,11 +228,23 @@ it('keeps a bulk mark that the owner had pulled before pausing its date', async 
 it('keeps an unseen bulk mark that an earlier edit had stopped knowingly', async () => {
   const stop = await createStaffedStop(server);
   const { owner, customerId, subscriptionId } = stop;
-  const pushStaleEdit = await queueEdit(owner, 'customer', { id: customerId, name: 'Asha Kale' });
+  const pushStaleEdit = await queueItem(owner, 'customer', { id: customerId, name: 'Asha Kale' });
   await buildSync('staff', ['05:20', { markSource: 'bulk' }])(stop);
-  await applyItem(owner, 'pause', { id: randomUUID(), subscriptionId, fromDate: MARK_DATE });
+  const pause = { id: randomUUID(), subscriptionId, fromDate: MARK_DATE };
+  const pushPause = await queueItem(owner, 'pause', pause);
+  await pushPause();
 
   await pushStaleEdit();
+
+  expect(await fetchDeliveredQuantities(owner)).toEqual([1]);
+});
+
+it("keeps a member's own bulk mark when they then pause its date", async () => {
+  const { owner, subscriptionId } = await runSyncs(server, [
+    buildSync('owner', ['05:20', { markSource: 'bulk' }]),
+  ]);
+
+  await applyItem(owner, 'pause', { id: randomUUID(), subscriptionId, fromDate: MARK_DATE });
 
   expect(await fetchDeliveredQuantities(owner)).toEqual([1]);
 });

@@ -88,6 +88,7 @@ export const ENDPOINT_SAMPLES: SampleRequest[] = [
   { title: 'listInvoices unfiltered', access: ['view_billing'] },
   { title: 'getMonthSummary', access: ['view_billing'], ignoresUnknownIds: true, build: ({ customerId }) => ({ query: { month: BILLED_MONTH, customerId } }) },
   { title: 'getMonthSummary unfiltered', access: ['view_billing'], build: () => ({ query: { month: BILLED_MONTH } }) },
+  { title: 'listUnansweredRequests', access: ['view_billing'], ignoresUnknownIds: true, build: ({ customerId }) => ({ query: { month: BILLED_MONTH, customerId } }) },
   { title: 'getInvoice', access: ['view_billing'], build: buildInvoicePath },
   { title: 'getInvoicePdf', access: ['view_billing'], build: buildInvoicePath },
   { title: 'getRouteInvoicesPdf', access: ['view_billing'], build: ({ routeId }) => ({ query: { month: BILLED_MONTH, routeId } }) },

@@ -126,13 +126,14 @@ it('applies only the first of two items that share a clientId in one batch', asy
   expect(await pullRows(owner, 'routes')).toMatchObject([{ name: 'First' }]);
 });
 
-it('gives concurrent copies of a batch the same result', async () => {
+it('applies concurrent copies of a batch once, and gives them the same result', async () => {
   const owner = await createOwner(server);
   const items = [buildPaymentItem((await createCustomer(owner)).id)];
 
   const [first, second] = await Promise.all([pushItems(owner, items), pushItems(owner, items)]);
 
   expect(second).toEqual(first);
+  expect(await pullRows(owner, 'customers')).toMatchObject([{ balancePaise: -500 }]);
 });
 
 it('refuses a batch of more than 50 items', async () => {

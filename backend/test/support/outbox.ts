@@ -3,6 +3,7 @@ import type { OutboxEntity, PayloadInput } from '../../src/domain/entities.ts';
 import type { ErrorCode } from '../../src/domain/errorCodes.ts';
 import { MAX_OUTBOX_BATCH_SIZE } from '../../src/domain/syncProtocol.ts';
 import type { RequestClient } from './apiClient.ts';
+import { pullPage } from './sync.ts';
 
 /** Loosely typed, so that a test can send an invalid item. */
 export interface TestItem {
@@ -56,4 +57,23 @@ export function applyItem<Entity extends OutboxEntity>(
   payload: PayloadInput<Entity>,
 ): Promise<void> {
   return applyItems(client, [{ entity, payload }]);
+}
+
+/** Pulls now, and returns a function that sends the items as one batch without pulling again. */
+export async function queueItems(
+  client: RequestClient,
+  testItems: readonly TestItem[],
+): Promise<() => Promise<TestItemResult[]>> {
+  const pulledVersion = (await pullPage(client)).syncVersion;
+  const items = testItems.map((item) => ({ clientId: randomUUID(), ...item }));
+  return async () =>
+    (await client.post('/outbox', { items, pulledVersion }).expect(200)).body.results;
+}
+
+export function queueItem<Entity extends OutboxEntity>(
+  client: RequestClient,
+  entity: Entity,
+  payload: PayloadInput<Entity>,
+): Promise<() => Promise<TestItemResult[]>> {
+  return queueItems(client, [{ entity, payload }]);
 }

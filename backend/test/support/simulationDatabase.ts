@@ -10,6 +10,7 @@ export type StoredReviewItem = Pick<
 export interface SimulationDatabase {
   /** Includes the decided items. Oldest first. */
   listReviewItems: (businessId: string) => Promise<StoredReviewItem[]>;
+  hasCustomer: (id: string) => Promise<boolean>;
   getSyncVersion: (businessId: string) => Promise<number>;
   deleteAllAccounts: () => Promise<unknown>;
   close: () => Promise<void>;
@@ -27,6 +28,9 @@ export async function connectSimulationDatabase(databaseUrl: string): Promise<Si
         [businessId],
       );
       return rows;
+    },
+    async hasCustomer(id) {
+      return (await client.query('select from customers where id = $1', [id])).rowCount === 1;
     },
     async getSyncVersion(businessId) {
       const { rows } = await client.query<{ version: number }>(

@@ -49,6 +49,6 @@ export async function getBalances(owner: MemberClient) {
 export async function billRestOfMonth(owner: MemberClient, month: string): Promise<number[]> {
   await owner.post('/deliveries/mark-rest', { month }).expect(200);
   await owner.post('/invoices/generate', { month }).expect(200);
-  const { items } = (await owner.get('/invoices', { month }).expect(200)).body;
+  const { items } = (await owner.get('/invoices', { month, status: 'draft' }).expect(200)).body;
   return items.map((invoice: { subtotalPaise: number }) => invoice.subtotalPaise);
 }

@@ -14,13 +14,11 @@ export interface PendingRequest extends CustomerRequest {
   product: Product | undefined;
 }
 
-/** Oldest first. Omits a request whose customer or product was deleted, or has not been pulled yet. */
-export async function listPendingRequests(reader: Reader): Promise<PendingRequest[]> {
-  const requests = await selectRows(
-    reader,
-    'customerRequests',
-    `WHERE status = 'pending' ORDER BY createdAt`,
-  );
+/** Omits a request whose customer or product was deleted, or has not been pulled yet. */
+export async function joinRequests(
+  reader: Reader,
+  requests: readonly CustomerRequest[],
+): Promise<PendingRequest[]> {
   if (requests.length === 0) return [];
   const customerIds = requests.map(({ customerId }) => customerId);
   const customersById = indexById(await selectRowsByIds(reader, 'customers', customerIds));
@@ -30,6 +28,12 @@ export async function listPendingRequests(reader: Reader): Promise<PendingReques
     const product = productsById.get(request.productId ?? '');
     return customer && (product || !request.productId) ? { ...request, customer, product } : [];
   });
+}
+
+/** Oldest first. */
+export async function listPendingRequests(reader: Reader): Promise<PendingRequest[]> {
+  const clause = `WHERE status = 'pending' ORDER BY createdAt`;
+  return joinRequests(reader, await selectRows(reader, 'customerRequests', clause));
 }
 
 export interface LocalRequestRows extends RequestRows {

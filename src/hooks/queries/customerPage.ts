@@ -1,8 +1,14 @@
 import { canDecideRequests } from '@domain/customerRequest';
 
-import { listPendingRequests, type PendingRequest } from '../../db/queries/customerRequests';
+import {
+  joinRequests,
+  listPendingRequests,
+  type PendingRequest,
+} from '../../db/queries/customerRequests';
 import { useLocalQuery } from '../useLocalQuery';
+import { useWorkspace } from '../useRuntime';
 import { useServerMutation, type ServerMutation } from '../useServerMutation';
+import { useServerQuery } from '../useServerQuery';
 import { useMember } from '../useSession';
 
 export type { PendingRequest };
@@ -15,6 +21,21 @@ export function usePendingRequests(): PendingRequest[] {
     tables: ['customerRequests', 'customers', 'products'],
   });
   return enabled ? data : [];
+}
+
+export interface RequestFilter {
+  month?: string;
+  customerId?: string;
+}
+
+/** The requests whose answer can change a bill. They can be older than the phone's rows. */
+export function useUnansweredRequests(query: RequestFilter): PendingRequest[] {
+  const { database } = useWorkspace();
+  const { data = [] } = useServerQuery(['unansweredRequests', query], async (api) => {
+    const { items } = await api.get('/customer-requests/unanswered', { query });
+    return database.read((reader) => joinRequests(reader, items));
+  });
+  return data;
 }
 
 export function useRevokeCustomerLink(): ServerMutation<string> {

@@ -35,6 +35,10 @@ export const customerPage = {
     expired_one: '{{count}} request can no longer be applied. Nothing was changed for it.',
     expired_other: '{{count}} requests can no longer be applied. Nothing was changed for them.',
     unanswered: 'Asked, not answered: {{request}}',
+    billingWarning_one:
+      '{{count}} customer request is not answered. Your answer may change the bill.',
+    billingWarning_other:
+      '{{count}} customer requests are not answered. Your answers may change the bills.',
     actions: {
       pause: 'No {{product}}',
       quantity: '{{quantity}} {{product}} in all',

@@ -34,6 +34,7 @@ export const reviews = {
     toDate: 'Until {{date}}',
     deactivated: 'Stopped',
     deleted: 'Deleted',
+    reversed: 'Reversed',
   },
   collected: 'Collected ({{mode}})',
   duesChange: {

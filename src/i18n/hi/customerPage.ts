@@ -36,6 +36,8 @@ export const customerPage: typeof source = {
     expired_one: '{{count}} अनुरोध अब लागू नहीं हो सकता। उसके लिए कुछ नहीं बदला।',
     expired_other: '{{count}} अनुरोध अब लागू नहीं हो सकते। उनके लिए कुछ नहीं बदला।',
     unanswered: 'अनुरोध, जवाब बाकी: {{request}}',
+    billingWarning_one: 'ग्राहक के {{count}} अनुरोध का जवाब बाकी है। आपके जवाब से बिल बदल सकता है।',
+    billingWarning_other: 'ग्राहकों के {{count}} अनुरोधों का जवाब बाकी है। आपके जवाब से बिल बदल सकते हैं।',
     actions: {
       pause: '{{product}} नहीं चाहिए',
       quantity: 'कुल {{quantity}} {{product}}',

@@ -34,6 +34,7 @@ export const reviews: typeof source = {
     toDate: '{{date}} तक',
     deactivated: 'बंद किया',
     deleted: 'हटाया',
+    reversed: 'रद्द किया',
   },
   collected: 'जमा ({{mode}})',
   duesChange: {

@@ -37,6 +37,8 @@ export const customerPage: typeof source = {
     expired_one: '{{count}} विनंती आता लागू होऊ शकत नाही. तिच्यासाठी काहीही बदलले नाही.',
     expired_other: '{{count}} विनंत्या आता लागू होऊ शकत नाहीत. त्यांच्यासाठी काहीही बदलले नाही.',
     unanswered: 'विनंती, उत्तर बाकी: {{request}}',
+    billingWarning_one: 'ग्राहकाच्या {{count}} विनंतीचे उत्तर बाकी आहे. तुमच्या उत्तराने बिल बदलू शकते.',
+    billingWarning_other: 'ग्राहकांच्या {{count}} विनंत्यांचे उत्तर बाकी आहे. तुमच्या उत्तराने बिले बदलू शकतात.',
     actions: {
       pause: '{{product}} नको',
       quantity: 'एकूण {{quantity}} {{product}}',

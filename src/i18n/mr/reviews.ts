@@ -35,6 +35,7 @@ export const reviews: typeof source = {
     toDate: '{{date}} पर्यंत',
     deactivated: 'बंद केले',
     deleted: 'हटवले',
+    reversed: 'रद्द केले',
   },
   collected: 'जमा ({{mode}})',
   duesChange: {

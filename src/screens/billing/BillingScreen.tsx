@@ -19,6 +19,7 @@ import { MarkRestSheet } from './MarkRestSheet';
 import { MonthInvoiceList } from './MonthInvoiceList';
 import { MonthWarnings } from './MonthWarnings';
 import { getNextStep, NextStepButtons } from './NextStepButtons';
+import { RequestWarning } from './RequestWarning';
 import { useCycleBilling } from './useCycleBilling';
 
 interface BillingMonth {
@@ -81,6 +82,7 @@ export function BillingScreen(): ReactElement {
       <>
         {cycleNotices}
         <ChangedTotalsNotice changedTotals={changedTotalsByMonth[month] ?? []} />
+        <RequestWarning month={month} />
         <MonthWarnings summary={summary} onMarkRest={openMarkRestSheet} onOpenMonth={selectMonth} />
       </>
     );

@@ -16,6 +16,7 @@ import {
 import { useAsyncAction, useFormatters } from '../../hooks';
 import type { DueCycle } from '../../hooks/queries/invoices';
 import { ReviewWarning } from './MonthWarnings';
+import { RequestWarning } from './RequestWarning';
 
 interface DueCyclesSheetProps {
   cycles: DueCycle[];
@@ -55,6 +56,7 @@ export function DueCyclesSheet({
 
   const header = (
     <>
+      <RequestWarning />
       <ReviewWarning onNavigate={onClose} />
       {unmarkedStopCount > 0 && (
         <InlineNotice

@@ -13,6 +13,7 @@ import {
   type MonthSummary,
 } from '../../hooks/queries/invoices';
 import { MonthWarnings } from './MonthWarnings';
+import { RequestWarning } from './RequestWarning';
 
 interface FinalizeSheetProps {
   selection: BillingSelection;
@@ -65,6 +66,7 @@ export function FinalizeSheet({
       onConfirm={finalizeDrafts}
       onClose={onClose}
     >
+      <RequestWarning month={selection.month} customerId={selection.customerIds?.[0]} />
       <MonthWarnings summary={draftSummary} onMarkRest={onMarkRest} onNavigate={onClose} />
       {isEarly && <InlineNotice tone="info" message={t('billing.finalize.early')} />}
       <LabelValueRow

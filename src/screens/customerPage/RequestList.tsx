@@ -33,7 +33,7 @@ function useDecision(): (requests: readonly PendingRequest[], status: Decision) 
   const showToast = useToast();
   const saveDecisions = useService(decideRequests);
   return async (requests, status) => {
-    const count = await saveDecisions({ ids: requests.map(({ id }) => id), status });
+    const count = await saveDecisions({ requests, status });
     if (count > 0) showToast(t('customerPage.requests.expired', { count }), 'warning');
     else showToast(t(`customerPage.requests.${status}`));
   };
@@ -83,7 +83,10 @@ function RequestCard({ request, onDecide }: RequestCardProps): ReactElement {
   );
 }
 
-export function RequestList({ requests }: RequestListProps): ReactElement | null {
+export function RequestList({
+  requests,
+  onAnswered,
+}: RequestListProps & { onAnswered?: (id: string) => void }): ReactElement | null {
   const saveDecision = useDecision();
   const { run, error } = useAsyncAction();
   // The next request moves under the thumb, where the second half of a double tap would answer it.
@@ -98,7 +101,10 @@ export function RequestList({ requests }: RequestListProps): ReactElement | null
           request={request}
           onDecide={(status) => {
             guardRef.current?.blockSecondTap();
-            void run(() => saveDecision([request], status));
+            void run(async () => {
+              await saveDecision([request], status);
+              onAnswered?.(request.id);
+            });
           }}
         />
       ))}

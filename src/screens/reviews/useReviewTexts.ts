@@ -78,6 +78,7 @@ export function useReviewTexts({ entity, lines, subject, customerName }: ReviewI
       fromDate ? t('reviews.facts.fromDate', { date: formatDay(fromDate) }) : '',
       toDate ? t('reviews.facts.toDate', { date: formatDay(toDate) }) : '',
       subject.active === false ? t('reviews.facts.deactivated') : '',
+      subject.isReversed ? t('reviews.facts.reversed') : '',
       subject.isDeleted ? t('reviews.facts.deleted') : '',
     ].filter(Boolean);
   }

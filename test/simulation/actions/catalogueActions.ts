@@ -41,7 +41,9 @@ export async function addProduct(context: ActionContext): Promise<void> {
 async function toggleProduct(context: ActionContext): Promise<void> {
   const { id, active } = await pickRow(context, 'products');
   await services.saveProduct(context, { id, active: !active, name: pickName(context) });
-  if (active) await context.recordIntent((model) => deactivateProduct(model, id, context.date));
+  await context.recordIntent((model) =>
+    active ? deactivateProduct(model, id, context.date) : model.deactivatedDates.delete(id),
+  );
 }
 
 async function toggleExchange(context: ActionContext): Promise<void> {

@@ -1,5 +1,5 @@
 import { deleteCustomer, saveCustomer } from '../../../src/services/customers';
-import { removeCustomer as removeModelCustomer } from '../model/rounds';
+import { removeCustomer as removeModelCustomer } from '../model/deletions';
 import * as scheduleEdits from '../model/scheduleEdits';
 import { BILLING_CYCLES, getEntry } from '../model/state';
 import {
@@ -74,10 +74,11 @@ async function moveCustomer(context: ActionContext): Promise<void> {
 async function toggleCustomer(context: ActionContext): Promise<void> {
   const { id, active } = await pickRow(context, 'customers');
   await saveCustomer(context, { id, active: !active });
-  if (active)
-    await context.recordIntent((model) =>
-      scheduleEdits.deactivateCustomer(model, id, context.date),
-    );
+  await context.recordIntent((model) =>
+    active
+      ? scheduleEdits.deactivateCustomer(model, id, context.date)
+      : model.deactivatedDates.delete(id),
+  );
 }
 
 async function removeCustomer(context: ActionContext): Promise<void> {

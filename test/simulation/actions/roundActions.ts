@@ -90,9 +90,11 @@ async function withdrawOrder(context: ActionContext): Promise<void> {
   await editLines(context, [{ line, status, expectedQty: 0, extraQty: 0 }]);
 }
 
-function recordEntry(context: ActionContext, entry: AccountEntry): Promise<void> {
-  const id = context.createUuid();
-  return context.recordIntent((model) => model.entries.set(id, entry));
+async function recordEntry(context: ActionContext, entry: AccountEntry): Promise<void> {
+  const [item] = await context.listNewItems();
+  if (!item || !('id' in item.payload)) throw new Error('the action queued no entry');
+  const { id } = item.payload;
+  await context.recordIntent((model) => model.entries.set(id, entry));
 }
 
 export function recordPaymentIntent(

@@ -1,10 +1,16 @@
-import { countExchanged, countReturned, sortByVisit } from './bottles';
+import { countExchanged, sortByVisit } from './bottles';
 import { describeGoods, findShownMark, findWinningMark, getOutcome, listMarks } from './marks';
 import { followSchedule, getLine, isPending, type LineKey } from './rounds';
 import { getScheduledGoods } from './schedule';
-import { isBilled, listLines, type Line, type Mark, type Model, type Outcome } from './state';
+import { isBilled, listLines, type Line, type Mark, type Model } from './state';
 
 // What people record on a line.
+
+function isDeactivated({ deactivatedDates }: Model, { customerId, outcome, date }: Line): boolean {
+  return [customerId, outcome.productId]
+    .flatMap((id) => deactivatedDates.get(id) ?? [])
+    .some((deactivatedDate) => deactivatedDate <= date);
+}
 
 function openLine(
   model: Model,
@@ -15,39 +21,44 @@ function openLine(
   const line = getLine(model, key, { productId, shift, quantity: isOrder ? scheduledQuantity : 0 });
   const isLate = isBilled(model, key.customerId, key.date);
   const { isAccepted } = model.arrival;
-  if (isOrder && scheduledQuantity === 0 && (!isLate || isAccepted)) line.scheduled.quantity = 0;
+  if (isOrder && scheduledQuantity === 0) line.scheduled.quantity = 0;
   const { quantity } = key.subscriptionId
     ? getScheduledGoods(model, key.subscriptionId, key.date)
     : line.scheduled;
   const isConfirmed = isLate && (isAccepted || line.outcome.status === 'delivered');
-  line.isStopped = quantity === 0 && !isConfirmed;
+  line.isStopped = (quantity === 0 || (isOrder && isDeactivated(model, line))) && !isConfirmed;
   line.version = model.arrival.version;
   if (isLate && isAccepted) line.acceptedTime = time;
   return line;
 }
 
-/** True if another mark, or an assumed one, would hand over what `line` was billed with. */
-function agreesWithBill(model: Model, line: Line, changed: Line): boolean {
-  const keepsMark = [findShownMark, findWinningMark].every(
-    (findMark) => findMark(changed) === findMark(line),
-  );
-  if (keepsMark) return false;
-  if (!findWinningMark(changed)) followSchedule(model, changed);
-  const outcome = getOutcome(changed);
-  const describeDelivery = (other: Outcome): string =>
-    other.status === 'pending' ? 'nothing' : describeGoods(other);
-  return (
-    describeDelivery(outcome) === describeDelivery(line.outcome) &&
-    (!findWinningMark(changed) || countReturned(outcome) === countReturned(line.counted))
-  );
+/** True if `changed` has no mark that counts, and an assumed one would hand over the billed goods. */
+function isAssumedAsBilled(model: Model, line: Line, changed: Line): boolean {
+  const keepsMark = findShownMark(changed) === findShownMark(line) && !findWinningMark(line);
+  if (keepsMark || findWinningMark(changed) || line.outcome.status !== 'delivered') return false;
+  followSchedule(model, changed);
+  return changed.isAssumed && describeGoods(getOutcome(changed)) === describeGoods(line.outcome);
+}
+
+function addOverrulingMark(line: Line, mark: Mark): void {
+  const time = Math.max(mark.time, ...listMarks(line).map((other) => other.time + 1));
+  line.marks.push({ ...mark, time, isBulk: false, seenTime: findShownMark(line)?.time });
+}
+
+/** A billed line keeps a late mark that agrees with its bill, beneath the owner's corrections. */
+function changeBilledMarks(model: Model, line: Line, fields: Partial<Line>): void {
+  if (isAssumedAsBilled(model, line, { ...line, ...fields })) return;
+  const { marks } = Object.assign(line, fields);
+  line.marks = marks.filter((mark) => !mark.isCorrection);
+  if (line.acceptedTime === undefined) line.markerId = findWinningMark(line)?.memberId;
+  for (const mark of marks) if (mark.isCorrection) addOverrulingMark(line, mark);
 }
 
 function changeMarks(model: Model, line: Line, fields: Partial<Line>): void {
-  const keepsBilledMark =
-    isBilled(model, line.customerId, line.date) &&
-    !model.arrival.isAccepted &&
-    agreesWithBill(model, line, { ...line, ...fields });
-  if (!keepsBilledMark) Object.assign(line, fields);
+  const isLate = isBilled(model, line.customerId, line.date) && !model.arrival.isAccepted;
+  if (isLate) changeBilledMarks(model, line, fields);
+  else Object.assign(line, fields);
+  if (!line.subscriptionId && line.isStopped && !findWinningMark(line)) line.scheduled.quantity = 0;
 }
 
 /** Also places an order, unless its date is billed, or cancels one with a `scheduledQuantity` of 0. */
@@ -56,7 +67,7 @@ export function addMark(model: Model, key: LineKey, mark: Mark): void {
   const line = openLine(model, key, mark);
   const isNewOrder = key.subscriptionId === null && model.lines.size > lineCount;
   if (isNewOrder) line.salePricePaise = mark.salePricePaise;
-  if (!isNewOrder || mark.status !== 'pending')
+  if (!isNewOrder || mark.status !== 'pending' || mark.quantity !== mark.scheduledQuantity)
     changeMarks(model, line, { marks: [...line.marks, mark] });
   else if (isBilled(model, line.customerId, line.date)) line.scheduled.quantity = 0;
 }
@@ -68,9 +79,7 @@ export function withdrawMarks(model: Model, key: LineKey, undo: Mark, times: num
 
 /** Makes `mark` a tap over the one in the books: a correction, or a disputed mark that is accepted. */
 export function overruleMarks(model: Model, key: LineKey, mark: Mark): void {
-  const line = openLine(model, key, mark);
-  const time = Math.max(mark.time, ...listMarks(line).map((other) => other.time + 1));
-  line.marks.push({ ...mark, time, isBulk: false, seenTime: findShownMark(line)?.time });
+  addOverrulingMark(openLine(model, key, mark), mark);
 }
 
 /** The owner's Mark the rest of a month, or the skips of Close account. */

@@ -53,12 +53,9 @@ export function findShownMark(line: Line): Mark | undefined {
 /** True if Mark the rest delivered the line, and the sender of `arrival` had not seen it as it is. */
 export function hasUnseenMarkRest(line: Line, { memberId, seenVersion }: Arrival): boolean {
   const mark = findWinningMark(line);
-  return (
-    mark !== undefined &&
-    isMarkRest(mark) &&
-    mark.memberId !== memberId &&
-    line.version > seenVersion
-  );
+  const isOwnLine =
+    line.withdrawnTimes.length === 0 && line.marks.every((other) => other.memberId === memberId);
+  return mark !== undefined && isMarkRest(mark) && !isOwnLine && line.version > seenVersion;
 }
 
 /** A door quantity without a count takes back what Mark the rest did, up to what it gives. */

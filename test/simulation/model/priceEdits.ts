@@ -53,7 +53,6 @@ function recordChange(model: Model, change: PriceChange): void {
     if (!price || line.salePricePaise !== undefined || isBilled(model, customerId, date)) continue;
     const purchase = { customerId, date, productId: price.productId };
     const pricePaise = findChangedPricePaise(change, purchase, price.time) ?? price.pricePaise;
-    if (pricePaise !== price.pricePaise) line.version = model.arrival.version;
     price.pricePaise = pricePaise;
   }
 }

@@ -1,9 +1,9 @@
 import { addDays, getDate, listDates } from './calendar';
-import { ASSUMED_MARK_TIME, findWinningMark, getOutcome, hasUnseenMarkRest } from './marks';
+import { ASSUMED_MARK_TIME, findWinningMark, getOutcome } from './marks';
 import { getCoveredQuantity } from './monthlyRates';
 import { getMarkPricePaise } from './prices';
 import { getRouteIdOn, getScheduledGoods, isAssumedRoute } from './schedule';
-import { getEntry, isBilled, listLines, type Goods, type Line, type Model } from './state';
+import { getEntry, isBilled, type Goods, type Line, type Model } from './state';
 
 // Each day's lines, as the schedule and the marks leave them.
 
@@ -65,9 +65,7 @@ export function followSchedule(model: Model, line: Line): void {
     // Close account settled the days before it as they were, unless the end is then moved back.
     const { closedDate, endDate } = subscription;
     if (line.isAssumed && closedDate && date < closedDate && date <= (endDate ?? date)) return;
-    const wasDue = line.scheduled.quantity > 0;
     line.scheduled = getScheduledGoods(model, subscriptionId, date);
-    if (wasDue) line.isStopped = hasUnseenMarkRest(line, model.arrival);
   }
   const isDue = line.scheduled.quantity > 0;
   line.isStopped &&= !isDue;
@@ -113,13 +111,4 @@ export function updateLines(model: Model): void {
     }
   }
   for (const line of model.lines.values()) updateLine(model, line);
-}
-
-export function removeCustomer(model: Model, customerId: string): void {
-  if (listLines(model, customerId).some((line) => line.outcome.status !== 'pending'))
-    throw new Error(`customerId ${customerId} has a marked line, and cannot be deleted`);
-  model.customers.delete(customerId);
-  for (const map of [model.subscriptions, model.lines]) {
-    for (const [key, item] of map) if (item.customerId === customerId) map.delete(key);
-  }
 }

@@ -6,17 +6,8 @@ import {
   MIN_DATE,
   type DateRange,
 } from './calendar';
-import { hasUnseenMarkRest } from './marks';
 import { getRouteIdOn, getTermsOn } from './schedule';
-import {
-  getEntry,
-  isBilled,
-  listLines,
-  type Line,
-  type Model,
-  type Subscription,
-  type Terms,
-} from './state';
+import { getEntry, type Line, type Model, type Subscription, type Terms } from './state';
 
 // What people do to routes and subscriptions. Pauses and holidays are stored as they are entered.
 
@@ -83,7 +74,13 @@ function listOpenOrders(model: Model, fromDate: string): Line[] {
   );
 }
 
+/** Of two deactivations, the earlier counts. */
+function recordDeactivation({ deactivatedDates }: Model, id: string, date: string): void {
+  if (date <= (deactivatedDates.get(id) ?? date)) deactivatedDates.set(id, date);
+}
+
 export function deactivateCustomer(model: Model, customerId: string, date: string): void {
+  recordDeactivation(model, customerId, date);
   for (const subscription of model.subscriptions.values()) {
     const endDate = addDays(getLatestDate(date, subscription.startDate), -1);
     const endsLater = subscription.endDate === null || subscription.endDate > endDate;
@@ -91,11 +88,6 @@ export function deactivateCustomer(model: Model, customerId: string, date: strin
   }
   for (const order of listOpenOrders(model, date)) {
     if (order.customerId === customerId) order.scheduled.quantity = 0;
-  }
-  for (const line of listLines(model, customerId)) {
-    if (line.subscriptionId || isBilled(model, customerId, line.date)) continue;
-    line.isStopped ||= hasUnseenMarkRest(line, model.arrival);
-    if (line.isStopped) line.scheduled.quantity = 0;
   }
 }
 
@@ -123,6 +115,7 @@ function listProductPeriods(
 
 /** A subscription ends, or is paused until its planned change to another product. */
 export function deactivateProduct(model: Model, productId: string, date: string): void {
+  recordDeactivation(model, productId, date);
   for (const { subscription, ...range } of listProductPeriods(model, productId, date)) {
     const { id: subscriptionId, endDate } = subscription;
     if (range.toDate === endDate) subscription.endDate = addDays(range.fromDate, -1);

@@ -114,7 +114,7 @@ export interface Line {
   scheduled: Goods;
   marks: Mark[];
   withdrawnTimes: number[];
-  /** The `Arrival.version` of the last change to `marks` or `price`. */
+  /** The `Arrival.version` of the last change to `marks`. */
   version: number;
   /** Mark the rest does not count, because the line was stopped by someone who had not seen it. */
   isStopped: boolean;
@@ -123,7 +123,7 @@ export interface Line {
   isAssumed: boolean;
   isOnAssumedRoute: boolean;
   outcome: Outcome;
-  /** Whose mark counts. It stays as it was billed. */
+  /** Whose mark counts. A correction does not change it. */
   markerId?: string;
   /** What the customer's bottle count includes of this line. */
   counted?: Outcome & { isAssumed: boolean; plannedCount?: number };
@@ -208,7 +208,13 @@ export interface Model {
   arrival: Arrival;
   routes: Map<string, { isAssumed: Timeline<boolean>; deletedDate: string | null }>;
   customers: Map<string, Customer>;
+  deletedCustomers: Map<
+    string,
+    { customer: Customer; subscriptions: Subscription[]; lines: [string, Line][]; date: string }
+  >;
   products: Map<string, Product>;
+  /** By the id of each deactivated customer and product. */
+  deactivatedDates: Map<string, string>;
   subscriptions: Map<string, Subscription>;
   pauses: Map<string, DateRange & { subscriptionId: string }>;
   holidays: Map<
@@ -242,7 +248,9 @@ export function createModel(now: number): Model {
     arrival: { version: 0, seenVersion: 0 },
     routes: new Map(),
     customers: new Map(),
+    deletedCustomers: new Map(),
     products: new Map(),
+    deactivatedDates: new Map(),
     subscriptions: new Map(),
     pauses: new Map(),
     holidays: new Map(),

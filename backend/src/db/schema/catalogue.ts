@@ -57,6 +57,8 @@ export const products = pgTable(
     /** Stored because phones hold only recent deliveries. */
     firstDeliveryDate: date(),
     active: boolean().notNull(),
+    /** The first date whose orders a deactivation cancelled. Not synced. */
+    deactivatedDate: date(),
   },
   (table) => [
     unique('products_business_id_unique').on(table.businessId, table.id),

@@ -82,6 +82,36 @@ export type ReviewedChange = {
   [Entity in OutboxEntity]: { entity: Entity; payload: Payload<Entity> };
 }[OutboxEntity];
 
+/** The entities that can lower a customer's held containers or deposit. */
+export type WithdrawalChange = Extract<
+  ReviewedChange,
+  { entity: 'returnableTxn' | 'depositEntry' }
+>;
+
+/** A recent return or refund that is in the books, and that a competing entry can still displace. */
+export const provisionalWithdrawals = pgTable(
+  'provisional_withdrawals',
+  {
+    /** `id` is that of the review item that the entry had, or would have. */
+    ...identityColumns,
+    customerId: uuid().notNull(),
+    memberId: uuid().notNull(),
+    clientId: uuid(),
+    change: jsonb().$type<WithdrawalChange>().notNull(),
+    /** The version that put the entry in the books. */
+    syncVersion: bigint({ mode: 'number' }).notNull(),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [
+    referenceWithinBusiness(
+      'provisional_withdrawals_member_fk',
+      [table.businessId, table.memberId],
+      members,
+    ),
+    index('provisional_withdrawals_customer_index').on(table.businessId, table.customerId),
+  ],
+);
+
 /** A write that is not in the books, and waits for a decision in Needs review. */
 export const reviewItems = pgTable(
   'review_items',

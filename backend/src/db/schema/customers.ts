@@ -68,6 +68,8 @@ export const customers = pgTable(
     monthlyChargePaise: integer(),
     billingCycle: text().$type<BillingCycle>().notNull().default('monthly'),
     active: boolean().notNull().default(true),
+    /** The first date whose orders a deactivation cancelled. Not synced. */
+    deactivatedDate: date(),
     // Stored sums of the ledger, deposit and returnable entries, updated in the same transaction.
     balancePaise: bigint({ mode: 'number' }).notNull().default(0),
     depositPaise: bigint({ mode: 'number' }).notNull().default(0),

@@ -1,5 +1,6 @@
 import {
   bigint,
+  date,
   index,
   jsonb,
   pgTable,
@@ -9,6 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import type { StoredRow } from '../../domain/changes.ts';
 import type { ErrorCode } from '../../domain/errorCodes.ts';
 import type { SyncedTable } from '../../domain/syncProtocol.ts';
 import { businesses, members } from './accounts.ts';
@@ -55,6 +57,23 @@ export const tombstones = pgTable(
     primaryKey({ columns: [table.businessId, table.tableName, table.id] }),
     index('tombstones_sync_index').on(table.businessId, table.syncVersion, table.id),
   ],
+);
+
+/** Copies of a deleted customer's or product's rows, for a phone that still holds an entry of theirs. */
+export const deletedRows = pgTable(
+  'deleted_rows',
+  {
+    id: uuid().notNull(),
+    tableName: text().$type<SyncedTable>().notNull(),
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id, { onDelete: 'cascade' }),
+    /** The customer or product with which the row was deleted. */
+    rootId: uuid().notNull(),
+    row: jsonb().$type<StoredRow>().notNull(),
+    deletedDate: date().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.businessId, table.id, table.tableName] })],
 );
 
 /** After a restore: the outbox items that cannot apply yet, and the edits that have applied. */

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { runMemberRead, runMemberTransaction } from '../../db/transactions.ts';
-import { idField } from '../../domain/fields.ts';
+import { customerRequestSchema } from '../../domain/customerRequest.ts';
+import { idField, monthField } from '../../domain/fields.ts';
 import { defineEndpoint } from '../../http/defineEndpoint.ts';
 import { FORM_BODY, idParamsSchema } from '../../http/schemas.ts';
 import { PAGE_RESPONSE } from '../../pages/layout.tsx';
 import { PDF_CONTENT_TYPE } from '../billing/index.ts';
+import { ensureDeliveriesGenerated } from '../rounds/index.ts';
 import { CLOSED_LINK_DAY_COUNT, getCustomerLink, revokeCustomerLink } from './data/linkService.ts';
+import { getUnansweredRequests } from './data/requestService.ts';
 import { openCustomerBill, openCustomerPage, submitCustomerForm } from './pageService.tsx';
 import { COPY_SCRIPT, COPY_SCRIPT_PATH } from './views/assets.ts';
 import { customerPageQuerySchema } from './views/pageView.ts';
@@ -48,6 +51,19 @@ export const customerPageEndpoints = [
       runMemberTransaction(request, (context) =>
         revokeCustomerLink(context, request.config, params.id),
       ),
+  }),
+  defineEndpoint({
+    method: 'get',
+    path: '/customer-requests/unanswered',
+    operationId: 'listUnansweredRequests',
+    summary: 'List the unanswered requests for unbilled days up to today that nobody tapped',
+    permission: 'view_billing',
+    query: z.object({ month: monthField.optional(), customerId: idField.optional() }),
+    response: z.object({ items: z.array(customerRequestSchema) }),
+    handle: async ({ query }, request) => {
+      await ensureDeliveriesGenerated(request);
+      return runMemberRead(request, (context) => getUnansweredRequests(context, query));
+    },
   }),
   defineEndpoint({
     method: 'get',

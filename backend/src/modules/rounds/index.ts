@@ -9,18 +9,22 @@ export { isCorrected, selectCorrections } from './adjustmentQuery.ts';
 export { adjustmentEndpoints } from './adjustmentRoutes.ts';
 export type { AdjustmentPreview } from './adjustmentSchemas.ts';
 export { convertAdjustmentsToMarks, skipPendingLines } from './billingMarkService.ts';
+export { copyDeletedRows } from './deletedRowService.ts';
+export { runBeforeDeletions } from './deletionOrderService.ts';
 export { isDeliveryLocked, isPendingLine } from './deliveryRepository.ts';
 export { deliveryEndpoints } from './deliveryRoutes.ts';
 export { dormancyEndpoints } from './dormancyRoutes.ts';
 export { catchUpDeliveries, ensureDeliveriesGenerated } from './generationService.ts';
 export { applyAcceptedMarks, applyDeliveryItems, clampMarkedAt } from './markService.ts';
-export { runWithUnseenMarkReview } from './markStopService.ts';
+export { reviewStoppedMarks } from './markStopService.ts';
 export { midnightJob, startBusinessDayJob } from './midnightJob.ts';
 export { priceCorrectionEndpoints } from './priceCorrectionRoutes.ts';
 export { repriceDeliveries } from './priceCorrectionService.ts';
 export { reconcileDeliveries } from './reconciliationService.ts';
 export {
+  createReviewItems,
   ENTRY_ENTITIES,
+  getReviewItemId,
   holdItems,
   MAX_PENDING_REVIEWS_PER_MEMBER,
   restoreFormerAccess,

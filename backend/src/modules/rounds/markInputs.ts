@@ -15,6 +15,7 @@ import { getLineId } from '../../domain/marks.ts';
 import { createRowLookup } from '../../domain/writes.ts';
 import { completePriceHistory } from '../catalogue/index.ts';
 import { loadSchedules } from '../customers/index.ts';
+import { loadDeactivationCheck } from './deactivationRepository.ts';
 import type { StoredDelivery } from './deliveryRepository.ts';
 import { listAssumedRoutes } from './generationRepository.ts';
 import { indexSchedules, isUnscheduled, type LineRules } from './lineRules.ts';
@@ -65,6 +66,7 @@ export async function loadMarkInputs(
     (line) => line.subscriptionId ?? [],
   );
   const schedulesById = indexSchedules(await loadSchedules(context, { subscriptionIds }, fromDate));
+  const isDeactivated = await loadDeactivationCheck(context, rows.stops, rows.products);
   const canBeAssumed = unmarkedLines.some((line) => line.date < today);
 
   return {
@@ -77,8 +79,9 @@ export async function loadMarkInputs(
     getProduct: createRowLookup('products', rows.products),
     schedulesById,
     isLineStopped: (line) =>
-      subscriptionIds.some((id) => id === line.subscriptionId) &&
-      isUnscheduled(line, schedulesById),
+      line.subscriptionId === null
+        ? isDeactivated(line)
+        : subscriptionIds.includes(line.subscriptionId) && isUnscheduled(line, schedulesById),
     assumedRoutesById: indexById(canBeAssumed ? await listAssumedRoutes(context) : []),
     ...(await completePriceHistory(context, rows)),
   };

@@ -16,6 +16,7 @@ import {
   requirePermission,
   requireRouteAccess,
 } from '../../domain/permissions.ts';
+import { countIssuedContainers } from '../../domain/returnableTxn.ts';
 import { getRouteIdOn } from '../../domain/routeHistory.ts';
 import { listReviewedStops, type DatedStop, type StopPolicy } from './deliveryRepository.ts';
 import { isStopLocked, reconcileLine } from './lineRules.ts';
@@ -105,7 +106,20 @@ function classifyStoredMark(
   return takesEffect || wasAlreadyShown ? 'applied' : 'superseded';
 }
 
-/** Stores the lines in `inputs`. A locked line only keeps the marks that do not replace its own. */
+/** True if `line` can replace a locked line without changing its bill or its correction. */
+function keepsBilledTerms(inputs: MarkInputs, line: Delivery): boolean {
+  if (keepsShownMark(inputs, line)) return true;
+  const previous = inputs.linesById.get(line.id);
+  return (
+    previous?.salePricePaise === line.salePricePaise &&
+    (previous.productId === line.productId || !inputs.rows.hasAdjustments) &&
+    // Saving an assumed line counts its empties again.
+    line.markSource !== 'assumed' &&
+    !listQuantityChanges(previous, line).some(movesGoods)
+  );
+}
+
+/** Stores the lines in `inputs`. A locked line keeps a mark that agrees with its bill, for a void. */
 function stageLines(
   inputs: MarkInputs,
   lines: readonly Delivery[],
@@ -113,7 +127,7 @@ function stageLines(
 ): LineUpdate[] {
   return lines.flatMap((changedLine) => {
     const isLocked = isStopLocked(inputs.getStop, changedLine);
-    if (isLocked && !keepsShownMark(inputs, changedLine)) return [];
+    if (isLocked && !keepsBilledTerms(inputs, changedLine)) return [];
     const line = isLocked ? changedLine : reconcileLine(changedLine, inputs);
     inputs.linesById.set(line.id, line);
     return {
@@ -138,10 +152,21 @@ function saveLastUpdates(
   return saveLineUpdates(context, [...updatesByLineId.values()], rows);
 }
 
+function lowersHeldCount({ rows }: MarkInputs, { stored, line }: LineUpdate): boolean {
+  return listQuantityChanges(stored, line).some(
+    ({ productId, previousQty, deliveredQty, returnedDifference }) =>
+      countIssuedContainers(deliveredQty) - countIssuedContainers(previousQty) <
+        returnedDifference &&
+      !rows.products.some(
+        ({ id, returnableType }) => id === productId && returnableType === 'none',
+      ),
+  );
+}
+
 export interface DeliveryOutcomes {
   outcomesByClientId: Map<string, ItemOutcome>;
-  /** The customers of the items whose returned containers wait for review. */
-  waitingCustomerIds: string[];
+  /** The customers who have a return in review, or whose held containers the items lowered. */
+  unsettledCustomerIds: string[];
 }
 
 /** Applies the items in order in memory, then writes the result with set-based statements. */
@@ -179,7 +204,12 @@ export async function applyDeliveryItems(
   const customerIds = payloads.map((payload) => payload.customerId);
   return {
     outcomesByClientId,
-    waitingCustomerIds: customerIds.filter((id) => inputs.getStop(id).hasWaitingReturn),
+    unsettledCustomerIds: [
+      ...customerIds.filter((id) => inputs.getStop(id).hasWaitingReturn),
+      ...updates
+        .filter((update) => lowersHeldCount(inputs, update))
+        .map(({ line }) => line.customerId),
+    ],
   };
 }
 

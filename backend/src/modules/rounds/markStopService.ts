@@ -1,76 +1,59 @@
-import type { MemberRecord, MemberWriteContext, ReadContext } from '../../db/contexts.ts';
-import { getEarlierDate } from '../../domain/dates.ts';
+import type { MemberWriteContext } from '../../db/contexts.ts';
+import type { ReviewedChange } from '../../db/schema/index.ts';
+import type { Delivery } from '../../domain/delivery.ts';
 import { listMarks, resolveMarks } from '../../domain/marks.ts';
-import { hasPermission, type Permission } from '../../domain/permissions.ts';
-import { createRowLookup } from '../../domain/writes.ts';
+import { getScheduledFields, type Schedule } from '../../domain/schedule.ts';
 import { loadSchedules } from '../customers/index.ts';
-import { listBulkLinesAfter, listStopPolicies, type StoredDelivery } from './deliveryRepository.ts';
-import { indexSchedules, isStopLocked, isUnscheduled } from './lineRules.ts';
+import type { StoredDelivery } from './deliveryRepository.ts';
+import { indexSchedules } from './lineRules.ts';
 import { saveLineUpdates } from './lineUpdateService.ts';
+import { listBulkLines } from './markStopRepository.ts';
+import { findStopScope, type StopScope } from './stopScopes.ts';
 
-/** The entities that can stop deliveries, and the flag that each needs. */
-const STOP_PERMISSIONS = new Map<string, Permission>([
-  ['pause', 'manage_subscriptions'],
-  ['holiday', 'manage_subscriptions'],
-  ['productIssue', 'manage_subscriptions'],
-  ['subscription', 'manage_subscriptions'],
-  ['subscriptionVersion', 'manage_subscriptions'],
-  ['customer', 'manage_customers'],
-  ['product', 'manage_catalogue'],
-]);
+/** Loads the schedules of ended subscriptions too. */
+const MIN_DATE = '1970-01-01';
 
-function canStopDeliveries(member: MemberRecord, entity: string): boolean {
-  const permission = STOP_PERMISSIONS.get(entity);
-  return permission !== undefined && hasPermission(member, permission);
+/** The author of an Undo is not stored, so a line with one may hold another member's change. */
+function isMarkedOnlyBy(memberId: string, line: Delivery): boolean {
+  return (
+    line.withdrawnMarkIds === null && listMarks(line).every((mark) => mark.markedBy === memberId)
+  );
 }
 
-/** Returns the unlocked `lines` on which nothing is due. */
-async function filterStoppedLines(
-  context: ReadContext,
-  lines: readonly StoredDelivery[],
+async function listStoppableLines(
+  context: MemberWriteContext,
+  scope: StopScope,
 ): Promise<StoredDelivery[]> {
-  if (lines.length === 0) return [];
-  const filter = { customerIds: lines.map((line) => line.customerId) };
-  const fromDate = lines.map((line) => line.date).reduce(getEarlierDate);
-  const schedulesById = indexSchedules(await loadSchedules(context, filter, fromDate));
-  const getStop = createRowLookup('customers', await listStopPolicies(context, filter));
-  // Deactivating a customer cancels their orders too.
-  const isStopped = (line: StoredDelivery): boolean =>
-    line.subscriptionId === null
-      ? !getStop(line.customerId).active
-      : isUnscheduled(line, schedulesById);
-  return lines.filter((line) => isStopped(line) && !isStopLocked(getStop, line));
+  if (scope.coversSeenMarks) return listBulkLines(context, scope, 0);
+  const { member, pulledVersion = context.syncVersion } = context;
+  const changedLines = await listBulkLines(context, scope, pulledVersion);
+  return changedLines.filter((line) => !isMarkedOnlyBy(member.id, line));
+}
+
+/** `schedule` is undefined for a one-off order. */
+function isStoppedIn(scope: StopScope, line: Delivery, schedule: Schedule | undefined): boolean {
+  const { productId, expectedQty } = schedule ? getScheduledFields(schedule, line.date) : line;
+  if (scope.productId && scope.productId !== productId) return false;
+  return schedule ? expectedQty === 0 : scope.cancelsOrders === true;
 }
 
 /**
- * Runs `applyItems` for a phone that had pulled up to `pulledVersion`. A bulk mark that the items
- * stop, and that their sender had not seen, goes to Needs review as if it had arrived after them.
- * A batch of marks or cash costs no further statement.
+ * Call once `change` is applied. A bulk mark that it stops, and that its sender had not seen, goes
+ * to Needs review as if it had arrived after `change`.
  */
-export async function runWithUnseenMarkReview<Result>(
+export async function reviewStoppedMarks(
   context: MemberWriteContext,
-  { items, pulledVersion }: { items: readonly { entity: string }[]; pulledVersion?: number },
-  applyItems: () => Promise<Result>,
-): Promise<Result> {
-  const canStop = items.some(({ entity }) => canStopDeliveries(context.member, entity));
-  if (!canStop || pulledVersion === undefined) return applyItems();
-  const unseenLines = await listBulkLinesAfter(context, pulledVersion);
-  if (unseenLines.length === 0) return applyItems();
+  change: ReviewedChange,
+): Promise<void> {
+  const scope = await findStopScope(context, change);
+  const lines = scope ? await listStoppableLines(context, scope) : [];
+  if (!scope || lines.length === 0) return;
 
-  const alreadyStoppedIds = new Set(
-    (await filterStoppedLines(context, unseenLines)).map((line) => line.id),
-  );
-  const result = await applyItems();
-  const stoppedLines = await filterStoppedLines(
-    context,
-    await listBulkLinesAfter(context, pulledVersion),
-  );
+  const filter = { customerIds: lines.map((line) => line.customerId) };
+  const schedulesById = indexSchedules(await loadSchedules(context, filter, MIN_DATE));
   const rules = { getPricePaise: () => null, isStopped: true };
-  await saveLineUpdates(
-    context,
-    stoppedLines
-      .filter((line) => !alreadyStoppedIds.has(line.id))
-      .map((stored) => ({ stored, line: resolveMarks(stored, listMarks(stored), rules) })),
-  );
-  return result;
+  const updates = lines
+    .filter((line) => isStoppedIn(scope, line, schedulesById.get(line.subscriptionId ?? '')))
+    .map((stored) => ({ stored, line: resolveMarks(stored, listMarks(stored), rules) }));
+  await saveLineUpdates(context, updates);
 }

@@ -81,12 +81,15 @@ export interface HeldItem {
 }
 
 /** An entry or a mark that is sent again under another `clientId` is still reviewed once. */
-function getDeduplicationKey({ clientId, change }: HeldItem): string {
+export function getReviewItemId(
+  businessId: string,
+  { clientId, change }: Pick<HeldItem, 'clientId' | 'change'>,
+): string {
   const hasOwnId =
     change.entity === 'delivery'
       ? change.payload.markId !== undefined
       : ENTRY_ENTITIES.includes(change.entity);
-  return hasOwnId ? JSON.stringify(change) : clientId;
+  return createUuidV5(hasOwnId ? JSON.stringify(change) : clientId, businessId);
 }
 
 /** Stores the member's outbox items in Needs review instead of applying them. */
@@ -112,7 +115,7 @@ export async function holdItems(
     context,
     items.map((item) => ({
       ...item,
-      id: createUuidV5(getDeduplicationKey(item), businessId),
+      id: getReviewItemId(businessId, item),
       memberId: member.id,
     })),
   );

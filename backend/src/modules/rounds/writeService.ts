@@ -13,6 +13,8 @@ import {
   removeRouteFromMembers,
   transferRouteAssignment,
 } from '../identity/index.ts';
+import { saveDeactivatedDate } from './deactivationRepository.ts';
+import { copyDeletedRows } from './deletedRowService.ts';
 import { repriceDeliveries } from './priceCorrectionService.ts';
 import { reconcileDeliveries } from './reconciliationService.ts';
 import type { ItemOutcome } from './reviewIntake.ts';
@@ -29,12 +31,18 @@ async function updateRouteAccess(context: WriteContext, change: Change): Promise
   }
 }
 
-async function writeChanges(context: WriteContext, changes: readonly Change[]): Promise<void> {
+/** `applyChanges` without its push about today's round. */
+export async function writeChanges(
+  context: WriteContext,
+  changes: readonly Change[],
+): Promise<void> {
   for (const change of changes) {
     if (change.kind === 'delete' && change.table === 'customers')
       await requireNoEntries(context, change.id);
+    if (change.kind === 'activation') await saveDeactivatedDate(context, change);
     await updateRouteAccess(context, change);
   }
+  await copyDeletedRows(context, changes);
   await saveChanges(context, changes);
   await raiseLowStockAlerts(context, changes);
   for (const change of changes) {

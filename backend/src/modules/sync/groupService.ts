@@ -37,8 +37,11 @@ export async function applyGroupsOrThrow(
 ): Promise<OutboxResult[]> {
   const results: OutboxResult[] = [];
   for (const group of groups) {
-    for (const [clientId, outcome] of await runGroupHandler(context, group))
+    for (const [clientId, outcome] of await runGroupHandler(context, group)) {
+      // The caller's retry restores the deleted row first.
+      if (outcome === 'NOT_FOUND') throw new Error(`item ${clientId} refers to a deleted row`);
       results.push(toResult(clientId, outcome, context.syncVersion));
+    }
   }
   return results;
 }

@@ -17,8 +17,9 @@ import {
   type ItemOutcome,
 } from '../rounds/index.ts';
 import { outboxEntitySchema, type OutboxItem } from './outboxSchemas.ts';
-import { acceptCoveredReturns } from './reviewAcceptance.ts';
+import { cancelHeldEntry } from './reviewReversals.ts';
 import { holdRefusedItem } from './reviewTriage.ts';
+import { isWithdrawalChange, settleWithdrawals, trackBookedEntry } from './withdrawalService.ts';
 
 /** One item of any entity, or consecutive `delivery` items. */
 export type ItemGroup = [OutboxItem, ...OutboxItem[]];
@@ -44,7 +45,11 @@ async function runSingleHandler(
     plan = await planServerWrite(context, entity, authorizeWrite(member, entity, item.payload));
   } catch (error) {
     if (!(error instanceof HttpError) || UNREVIEWED_ENTITIES.includes(entity)) throw error;
-    return holdRefusedItem(context, item.clientId, change, error);
+    if (await cancelHeldEntry(context, change)) return 'applied';
+    const reason = await holdRefusedItem(context, item.clientId, change, error);
+    if (!isWithdrawalChange(change)) return reason;
+    const bookedClientIds = await settleWithdrawals(context, [change.payload.customerId]);
+    return bookedClientIds.includes(item.clientId) ? 'applied' : reason;
   }
   if (plan === 'superseded') return plan;
   await applyChanges(context, plan);
@@ -55,9 +60,8 @@ async function runSingleHandler(
     plan.length > 0
   )
     return fulfillRequest(context, change.payload.id);
-  if (change.entity === 'returnableTxn' && change.payload.issued > 0) {
-    await acceptCoveredReturns(context, [change.payload.customerId]);
-  }
+  if (isWithdrawalChange(change) && plan.length > 0)
+    await trackBookedEntry(context, item.clientId, change);
   return 'applied';
 }
 
@@ -70,12 +74,12 @@ async function runDeliveryHandler(
     payload: clampMarkedAt(parseInput(deliveryPayloadSchema, payload), context.now),
   }));
   try {
-    const { outcomesByClientId, waitingCustomerIds } = await trackRoundChanges(
+    const { outcomesByClientId, unsettledCustomerIds } = await trackRoundChanges(
       context,
       getRequestFilter(context, items),
       () => applyDeliveryItems(context, items),
     );
-    await acceptCoveredReturns(context, waitingCustomerIds);
+    await settleWithdrawals(context, unsettledCustomerIds);
     return outcomesByClientId;
   } catch (error) {
     // A missing row is found before any write. The caller repeats a failed group item by item.

@@ -4,13 +4,14 @@ import type { MemberWriteContext } from '../../db/contexts.ts';
 import { isTransientDatabaseError } from '../../db/errors.ts';
 import { runMemberTransaction } from '../../db/transactions.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
-import { ensureDeliveriesGenerated, runWithUnseenMarkReview } from '../rounds/index.ts';
+import { ensureDeliveriesGenerated } from '../rounds/index.ts';
 import { applyGroups, applyGroupsOrThrow, groupConsecutiveDeliveries } from './groupService.ts';
 import { deleteResults, findStoredResults, insertResults } from './outboxRepository.ts';
 import type { OutboxBatch, OutboxItem, OutboxResponse, OutboxResult } from './outboxSchemas.ts';
 import type { SyncPage } from './pullSchemas.ts';
 import { pullAfterPush, pullMarksInPush } from './pullService.ts';
 import { isRecovering, recoverItems } from './recoveryService.ts';
+import { runWithUnseenWrites } from './unseenWrites.ts';
 
 /** Longer than any upload, so that only a wrong clock exceeds it. */
 const MAX_CLOCK_ERROR_MS = 2 * 60_000;
@@ -115,10 +116,10 @@ async function applyBatch(
   const options = { failsOnServerError, recovery: needsRecovery ? { isTeamConfirmed } : undefined };
   const runBatch = (applyItems: typeof applyNewItems, isRetry = false): Promise<AppliedBatch> =>
     runMemberTransaction(request, async (context) => ({
-      results: await runWithUnseenMarkReview(
+      results: await runWithUnseenWrites(
         context,
-        { items, pulledVersion: hasReplays ? undefined : pulledVersion },
-        () => applyItems(context, items),
+        { items, isRetry, pulledVersion: hasReplays ? undefined : pulledVersion },
+        (senderContext) => applyItems(senderContext, items),
       ),
       markPage: isRetry ? undefined : startMarkPull(request, context, batch),
     }));

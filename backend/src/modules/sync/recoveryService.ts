@@ -20,6 +20,7 @@ import {
   type NewRecoveryItem,
 } from './recoveryRepository.ts';
 import { getEditKey, isRefused, parseItem, shouldHold } from './recoveryRules.ts';
+import { runWithUnseenWrites } from './unseenWrites.ts';
 
 const RECOVERY_PERIOD_DAYS = 30;
 const MAX_HELD_ITEM_COUNT = 5000;
@@ -91,10 +92,12 @@ export async function retryHeldItems(
   options: RecoveryOptions,
 ): Promise<void> {
   for (const held of await listHeldItems(context)) {
-    const [result] = await attemptGroup({ ...context, member: held.member }, [held.item], {
-      ...options,
-      failsOnServerError: false,
-    });
+    const [result] = await runWithUnseenWrites(
+      { ...context, member: held.member },
+      { items: [held.item], isRetry: true },
+      (senderContext) =>
+        attemptGroup(senderContext, [held.item], { ...options, failsOnServerError: false }),
+    );
     if (!result || isRefused(result)) continue;
     await releaseHeldItem(context, held.id, result);
     if (result.status === 'applied') await reapplyNewerEdits(context, held, options);

@@ -4,8 +4,7 @@ import type { MemberWriteContext } from '../../db/contexts.ts';
 import { saveChanges } from '../../db/saveChanges.ts';
 import { members } from '../../db/schema/index.ts';
 import { HttpError } from '../../domain/httpError.ts';
-import { exceedsHeldCount, getHeldCount, planContainerEntry } from '../../domain/returnableTxn.ts';
-import { requireCustomer } from '../customers/index.ts';
+import { planContainerEntry } from '../../domain/returnableTxn.ts';
 import {
   applyAcceptedMarks,
   applyWrite,
@@ -15,7 +14,7 @@ import {
 import { listAcceptedMarks, listLineKeys, planReviewedLines } from './reviewedLines.ts';
 import { canDecide, isLockedMark, type ReviewGroup } from './reviewGroups.ts';
 import { listDependencies } from './reviewReferences.ts';
-import { listWaitingReturns, setReviewStatus, type ReviewItemRecord } from './reviewRepository.ts';
+import { setReviewStatus, type ReviewItemRecord } from './reviewRepository.ts';
 import { createFormerContext } from './reviewTriage.ts';
 
 async function adjustLockedLines(context: MemberWriteContext, group: ReviewGroup): Promise<void> {
@@ -41,16 +40,20 @@ export async function acceptMarkGroups(
 }
 
 /** Runs the entity's ordinary plan as its sender. */
-async function acceptWrite(context: MemberWriteContext, record: ReviewItemRecord): Promise<void> {
+export async function acceptWrite(
+  context: MemberWriteContext,
+  record: ReviewItemRecord,
+): Promise<void> {
   const { entity, payload } = record.change;
   if (entity === 'delivery') return acceptMarkGroups(context, [[record]]);
   const sender = await requireRow(context, members, record.memberId);
+  // A collector's Undo was in time when it arrived, but only `manage_payments` allows it now.
+  const authorContext =
+    entity === 'paymentReversal'
+      ? context
+      : await createFormerContext(context, sender, record.customerId);
   try {
-    await applyWrite(
-      await createFormerContext(context, sender, record.customerId),
-      entity,
-      payload,
-    );
+    await applyWrite(authorContext, entity, payload);
   } catch (error) {
     const exceedsHeld = error instanceof HttpError && error.code === 'RETURN_EXCEEDS_HELD';
     if (entity !== 'returnableTxn' || !exceedsHeld) throw error;
@@ -83,21 +86,4 @@ async function acceptDependencies(
 export async function acceptGroup(context: MemberWriteContext, group: ReviewGroup): Promise<void> {
   for (const record of group) await acceptDependencies(context, record);
   await (group.length > 1 ? acceptMarkGroups(context, [group]) : acceptWrite(context, group[0]));
-}
-
-/** A return that reached the server before its containers were issued needs no decision. */
-export async function acceptCoveredReturns(
-  context: MemberWriteContext,
-  customerIds: readonly string[],
-): Promise<void> {
-  if (customerIds.length === 0) return;
-  for (const record of await listWaitingReturns(context, customerIds)) {
-    const { entity, payload } = record.change;
-    if (entity !== 'returnableTxn') continue;
-    const heldCount = getHeldCount(
-      await requireCustomer(context, payload.customerId),
-      payload.type,
-    );
-    if (!exceedsHeldCount(payload, heldCount)) await acceptWrite(context, record);
-  }
 }

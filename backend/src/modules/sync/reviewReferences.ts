@@ -1,5 +1,4 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { z } from 'zod';
 import { isAnyOf } from '../../db/bulk.ts';
 import { findRow } from '../../db/businessRows.ts';
 import type { ReadContext } from '../../db/contexts.ts';
@@ -7,6 +6,7 @@ import { createRowSource } from '../../db/rowSource.ts';
 import { subscriptions, tombstones, type ReviewedChange } from '../../db/schema/index.ts';
 import { groupBy } from '../../domain/collections.ts';
 import type { OutboxEntity } from '../../domain/entities.ts';
+import { listIds } from '../../domain/references.ts';
 import type { SyncedTable } from '../../domain/syncProtocol.ts';
 import { listUnacceptedWrites, type ReviewItemRecord } from './reviewRepository.ts';
 
@@ -19,16 +19,8 @@ const PARENT_TABLES: Partial<Record<OutboxEntity, SyncedTable>> = {
   subscription: 'subscriptions',
   pause: 'pauses',
   holiday: 'holidays',
+  paymentClaim: 'paymentClaims',
 };
-
-const uuidSchema = z.uuid();
-
-/** Every UUID in a payload, at any depth. */
-function listIds(value: unknown): string[] {
-  if (typeof value === 'object' && value !== null) return Object.values(value).flatMap(listIds);
-  const { data: id } = uuidSchema.safeParse(value);
-  return id ? [id] : [];
-}
 
 export async function findCustomerId(
   context: ReadContext,

@@ -3,7 +3,7 @@ import { isAnyOf } from '../../db/bulk.ts';
 import type { MemberReadContext, ReadContext, WriteContext } from '../../db/contexts.ts';
 import { customers, members, reviewItems } from '../../db/schema/index.ts';
 import { isCustomerInScope } from '../../db/scope.ts';
-import type { ReviewStatus } from '../../domain/enums.ts';
+import { BALANCE_REASONS, type ReviewStatus } from '../../domain/enums.ts';
 import { memberDisplayName } from '../ledger/index.ts';
 import { MAX_PENDING_REVIEWS_PER_MEMBER } from '../rounds/index.ts';
 import type { ReviewOutcome } from './reviewSchemas.ts';
@@ -58,7 +58,7 @@ export function listUnacceptedWrites(
   return selectReviewItems(context, ne(reviewItems.status, 'accepted'), isAnyOf(ROW_ID, rowIds));
 }
 
-export function listWaitingReturns(
+export function listWaitingWithdrawals(
   context: ReadContext,
   customerIds: readonly string[],
 ): Promise<ReviewItemRecord[]> {
@@ -66,7 +66,7 @@ export function listWaitingReturns(
     context,
     isAnyOf(reviewItems.customerId, customerIds),
     eq(reviewItems.status, 'pending'),
-    eq(reviewItems.reason, 'RETURN_EXCEEDS_HELD'),
+    isAnyOf(reviewItems.reason, BALANCE_REASONS),
   );
 }
 

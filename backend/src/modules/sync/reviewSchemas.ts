@@ -57,6 +57,7 @@ export const reviewSubjectSchema = z
     toDate: z.iso.date().nullable(),
     active: z.boolean(),
     isDeleted: z.boolean(),
+    isReversed: z.boolean(),
   })
   .partial()
   .meta({ id: 'ReviewSubject', description: 'The fields of the payload that describe the write.' });

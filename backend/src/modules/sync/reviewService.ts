@@ -2,11 +2,12 @@ import type { MemberWriteContext } from '../../db/contexts.ts';
 import { runInSavepoint } from '../../db/transactions.ts';
 import type { ReviewStatus } from '../../domain/enums.ts';
 import { HttpError } from '../../domain/httpError.ts';
-import { catchUpDeliveries, ENTRY_ENTITIES } from '../rounds/index.ts';
-import { acceptCoveredReturns, acceptGroup, acceptMarkGroups } from './reviewAcceptance.ts';
+import { catchUpDeliveries, ENTRY_ENTITIES, runBeforeDeletions } from '../rounds/index.ts';
+import { acceptGroup, acceptMarkGroups } from './reviewAcceptance.ts';
 import { canDecide, groupRecords, type ReviewGroup } from './reviewGroups.ts';
 import { listItemsInScope, setReviewStatus, type ReviewItemRecord } from './reviewRepository.ts';
 import type { ReviewDecision } from './reviewSchemas.ts';
+import { settleWithdrawals } from './withdrawalService.ts';
 
 async function listDecidableItems(
   context: MemberWriteContext,
@@ -32,8 +33,16 @@ async function getDecision(context: MemberWriteContext, id: string): Promise<Rev
   return { id, status: record.status };
 }
 
-function listCustomerIds(groups: readonly ReviewGroup[]): string[] {
-  return groups.flatMap(([record]) => record.customerId ?? []);
+/** Accepting `groups` can restore a deleted row, and cover a waiting return or refund. */
+async function runAcceptance(
+  context: MemberWriteContext,
+  groups: readonly ReviewGroup[],
+  acceptGroups: () => Promise<void>,
+): Promise<void> {
+  const payloads = groups.flat().map(({ change }) => change.payload);
+  await runBeforeDeletions(context, payloads, acceptGroups);
+  const customerIds = groups.flatMap(([record]) => record.customerId ?? []);
+  await settleWithdrawals(context, customerIds);
 }
 
 /** The first decision stands: a later one changes nothing, and returns the first. */
@@ -43,8 +52,9 @@ export async function acceptReviewItem(
 ): Promise<ReviewDecision> {
   await catchUpDeliveries(context);
   const groups = await findGroups(context, [id], 'pending');
-  for (const group of groups) await acceptGroup(context, group);
-  await acceptCoveredReturns(context, listCustomerIds(groups));
+  await runAcceptance(context, groups, async () => {
+    for (const group of groups) await acceptGroup(context, group);
+  });
   return getDecision(context, id);
 }
 
@@ -103,19 +113,20 @@ export async function acceptReviewItems(
   await catchUpDeliveries(context);
   const groups = await findGroups(context, ids, 'pending');
   const refusalsById = new Map<string, HttpError | null>();
-  for (const batch of batchGroups(groups)) {
-    const isAccepted =
-      batch.length > 1 &&
-      !(await findRefusal(context, (nested) => acceptMarkGroups(nested, batch)));
-    if (isAccepted) continue;
-    for (const group of batch) {
-      refusalsById.set(
-        group[0].id,
-        await findRefusal(context, (nested) => acceptGroup(nested, group)),
-      );
+  await runAcceptance(context, groups, async () => {
+    for (const batch of batchGroups(groups)) {
+      const isAccepted =
+        batch.length > 1 &&
+        !(await findRefusal(context, (nested) => acceptMarkGroups(nested, batch)));
+      if (isAccepted) continue;
+      for (const group of batch) {
+        refusalsById.set(
+          group[0].id,
+          await findRefusal(context, (nested) => acceptGroup(nested, group)),
+        );
+      }
     }
-  }
-  await acceptCoveredReturns(context, listCustomerIds(groups));
+  });
 
   const records = await listDecidableItems(context, { ids });
   return records.map(({ id, status }) => ({ id, status, errorCode: refusalsById.get(id)?.code }));

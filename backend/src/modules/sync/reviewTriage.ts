@@ -2,13 +2,15 @@ import { findRow } from '../../db/businessRows.ts';
 import type { MemberRecord, MemberWriteContext } from '../../db/contexts.ts';
 import { planServerWrite } from '../../db/rowSource.ts';
 import { customers, type ReviewedChange } from '../../db/schema/index.ts';
-import { ACCESS_LOSS_REASONS, REVIEW_REASONS, type ReviewReason } from '../../domain/enums.ts';
+import {
+  ACCESS_LOSS_REASONS,
+  BALANCE_REASONS,
+  REVIEW_REASONS,
+  type ReviewReason,
+} from '../../domain/enums.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import { ENTRY_ENTITIES, holdItems, restoreFormerAccess } from '../rounds/index.ts';
 import { findCustomerId, listDependencies, refersToDeletedRow } from './reviewReferences.ts';
-
-/** More was taken back than the server knows of. Another phone may still hold the difference. */
-const BALANCE_REASONS = ['RETURN_EXCEEDS_HELD', 'AMOUNT_EXCEEDS_DEPOSIT'] as const;
 
 function findReason(
   reasons: readonly ReviewReason[],

@@ -21,6 +21,7 @@ import {
   useZodForm,
 } from '../../../components';
 import type { ClosureInput, ClosurePreview } from '../../../hooks/queries/accountClosure';
+import { RequestWarning } from '../RequestWarning';
 import {
   closureFormSchema,
   DEFAULT_CLOSURE_VALUES,
@@ -122,6 +123,7 @@ export function CloseAccountForm({
       }
     >
       <Typography color="textSecondary">{t('billing.closure.explanation')}</Typography>
+      <RequestWarning customerId={customer.id} />
       {unmarkedStopCount > 0 && (
         <Column gap="xs">
           <InlineNotice

@@ -1,8 +1,13 @@
-import { and, desc, eq, gte } from 'drizzle-orm';
-import { requireRow } from '../../../db/businessRows.ts';
-import type { ReadContext, WriteContext } from '../../../db/contexts.ts';
-import { customerRequests } from '../../../db/schema/index.ts';
+import { and, between, desc, eq, exists, gte, not, or, sql } from 'drizzle-orm';
+import { requireRow, selectRowColumns } from '../../../db/businessRows.ts';
+import type { MemberReadContext, ReadContext, WriteContext } from '../../../db/contexts.ts';
+import { isDeliveryBetween } from '../../../db/deliveryRange.ts';
+import { customerRequests, customers, deliveries } from '../../../db/schema/index.ts';
+import { customerRequestSchema, type CustomerRequest } from '../../../domain/customerRequest.ts';
+import { getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
 import { getEarliestRetainedDate } from '../../../domain/syncProtocol.ts';
+import { matchesCustomerFilter } from '../../customers/index.ts';
+import { isDeliveryLocked, isPendingLine } from '../../rounds/index.ts';
 
 export type RequestRecord = typeof customerRequests.$inferSelect;
 
@@ -35,6 +40,48 @@ export function listRecentRequests(
       ),
     )
     .orderBy(desc(customerRequests.entryNo));
+}
+
+/** The unanswered requests that cover an unbilled line, up to today, that nobody tapped. Oldest first. */
+export function listUnansweredRequests(
+  context: MemberReadContext,
+  { month, customerId }: { month?: string; customerId?: string },
+): Promise<CustomerRequest[]> {
+  const { transaction, businessId, today } = context;
+  const untappedLines = transaction
+    .select({ id: deliveries.id })
+    .from(deliveries)
+    .innerJoin(customers, eq(customers.id, deliveries.customerId))
+    .where(
+      and(
+        eq(deliveries.businessId, businessId),
+        eq(deliveries.customerId, customerRequests.customerId),
+        matchesCustomerFilter(context, { customerId }),
+        isDeliveryBetween(
+          sql`${customerRequests.fromDate}`,
+          sql`least(${customerRequests.date}, ${today})`,
+        ),
+        month
+          ? between(deliveries.date, getMonthStartDate(month), getMonthEndDate(month))
+          : undefined,
+        or(
+          isPendingLine,
+          sql`${deliveries.status} = 'delivered' and ${deliveries.markSource} <> 'manual'`,
+        ),
+        not(isDeliveryLocked),
+      ),
+    );
+  return transaction
+    .select(selectRowColumns(customerRequests, customerRequestSchema))
+    .from(customerRequests)
+    .where(
+      and(
+        eq(customerRequests.businessId, businessId),
+        eq(customerRequests.status, 'pending'),
+        exists(untappedLines),
+      ),
+    )
+    .orderBy(customerRequests.entryNo);
 }
 
 export async function insertRequest(

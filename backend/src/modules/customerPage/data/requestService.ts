@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { MemberWriteContext, ReadContext } from '../../../db/contexts.ts';
+import type { MemberReadContext, MemberWriteContext, ReadContext } from '../../../db/contexts.ts';
 import { createRowSource } from '../../../db/rowSource.ts';
+import type { CustomerRequest } from '../../../domain/customerRequest.ts';
 import type { DayWrite } from '../../../domain/dayChanges.ts';
 import { deliveryPayloadSchema } from '../../../domain/delivery.ts';
 import { authorizeWrite } from '../../../domain/entities.ts';
@@ -20,7 +21,19 @@ import {
   type ItemOutcome,
 } from '../../rounds/index.ts';
 import { listCustomerLines } from './accountRepository.ts';
-import { getRequest, updateRequest, type RequestRecord } from './requestRepository.ts';
+import {
+  getRequest,
+  listUnansweredRequests,
+  updateRequest,
+  type RequestRecord,
+} from './requestRepository.ts';
+
+export async function getUnansweredRequests(
+  context: MemberReadContext,
+  filter: { month?: string; customerId?: string },
+): Promise<{ items: CustomerRequest[] }> {
+  return { items: await listUnansweredRequests(context, filter) };
+}
 
 async function loadRequestRows(
   context: ReadContext,

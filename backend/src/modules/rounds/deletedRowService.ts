@@ -1,0 +1,118 @@
+import { v5 as createUuidV5 } from 'uuid';
+import type { WriteContext } from '../../db/contexts.ts';
+import { createRowSource } from '../../db/rowSource.ts';
+import { saveChanges } from '../../db/saveChanges.ts';
+import { createPutEffect, type Change, type Effect } from '../../domain/changes.ts';
+import { groupBy, indexById } from '../../domain/collections.ts';
+import type { Customer } from '../../domain/customer.ts';
+import { addDays, isDateInRange } from '../../domain/dates.ts';
+import type { Delivery } from '../../domain/delivery.ts';
+import { listIds } from '../../domain/references.ts';
+import { removeFromRoute } from '../../domain/routeHistory.ts';
+import type { SyncedTable } from '../../domain/syncProtocol.ts';
+import {
+  deleteTombstones,
+  insertDeletedRows,
+  readSyncedRows,
+  takeDeletedRows,
+  type DeletedRow,
+} from './deletedRowRepository.ts';
+
+const ROOT_TABLES: readonly SyncedTable[] = ['customers', 'products'];
+
+/** Undoing an import deletes a customer together with the entries behind these. */
+const EMPTY_BALANCES = {
+  balancePaise: 0,
+  depositPaise: 0,
+  bottleCount: 0,
+  canCount: 0,
+  crateCount: 0,
+} satisfies Partial<Customer>;
+
+/** Call before saving `changes`. Copies the customers and products that they delete, with their rows. */
+export async function copyDeletedRows(
+  context: WriteContext,
+  changes: readonly Change[],
+): Promise<void> {
+  const deletions = changes.filter((change) => change.kind === 'delete');
+  const rootIds = new Set<unknown>(
+    deletions.filter(({ table }) => ROOT_TABLES.includes(table)).map(({ id }) => id),
+  );
+  if (rootIds.size === 0) return;
+
+  const copies: Pick<DeletedRow, 'id' | 'tableName' | 'row'>[] = [];
+  for (const [tableName, effects] of groupBy(deletions, (effect) => effect.table)) {
+    const ids = effects.map(({ id }) => id);
+    for (const row of await readSyncedRows(context, tableName, ids))
+      copies.push({ id: row.id, tableName, row });
+  }
+  const copiesById = indexById(copies);
+  await insertDeletedRows(
+    context,
+    copies.flatMap((copy) => {
+      const { row } = copiesById.get(String(copy.row.subscriptionId)) ?? copy;
+      const rootId = [row.id, row.customerId, row.productId].find((id) => rootIds.has(id));
+      return typeof rootId === 'string' ? { ...copy, rootId } : [];
+    }),
+  );
+}
+
+async function planCustomerRestoration(context: WriteContext, customer: Customer): Promise<Effect> {
+  const { routeId } = customer;
+  const route = routeId ? await createRowSource(context).findRow('routes', routeId) : null;
+  const history = route?.deletedDate ? removeFromRoute(customer, route.id, route.deletedDate) : {};
+  return createPutEffect('customers', { ...customer, ...EMPTY_BALANCES, ...history });
+}
+
+/** No round listed the row from `deletedDate` through yesterday, so nothing is due on those days. */
+async function planRestoration(
+  context: WriteContext,
+  { id, tableName, row, deletedDate: fromDate }: DeletedRow,
+): Promise<Effect[]> {
+  const toDate = addDays(context.today, -1);
+  const restoration: Effect = { kind: 'put', table: tableName, id, row };
+  if (tableName === 'customers') return [await planCustomerRestoration(context, row as Customer)];
+  if (tableName === 'subscriptions' && fromDate <= toDate) {
+    const pause = {
+      id: createUuidV5(`deleted:${fromDate}`, id),
+      subscriptionId: id,
+      fromDate,
+      toDate,
+    };
+    return [restoration, createPutEffect('pauses', pause)];
+  }
+  if (tableName === 'deliveries' && isDateInRange(String(row.date), fromDate, toDate))
+    return [createPutEffect('deliveries', { ...(row as Delivery), expectedQty: 0, extraQty: 0 })];
+  return [restoration];
+}
+
+/** Includes the deleted rows that those copies refer to, such as a subscription's product. */
+async function takeReferencedRows(context: WriteContext, value: unknown): Promise<DeletedRow[]> {
+  const copies = await takeDeletedRows(context, listIds(value));
+  if (copies.length === 0) return [];
+  const rows = copies.map((copy) => copy.row);
+  return [...copies, ...(await takeReferencedRows(context, rows))];
+}
+
+/** Restores the deleted customers and products whose rows `payloads` name, and returns them. */
+export async function restoreDeletedRows(
+  context: WriteContext,
+  payloads: readonly unknown[],
+): Promise<DeletedRow[]> {
+  const copies = await takeReferencedRows(context, payloads);
+  const source = createRowSource(context);
+  const roots: DeletedRow[] = [];
+  const effects: Effect[] = [];
+  for (const [rootId, group] of groupBy(copies, (copy) => copy.rootId)) {
+    const root = group.find(({ id }) => id === rootId);
+    // An import can have created the row again under the same id.
+    if (!root || (await source.findRow(root.tableName, rootId))) continue;
+    roots.push(root);
+    for (const copy of group) effects.push(...(await planRestoration(context, copy)));
+  }
+  if (roots.length === 0) return [];
+  const restoredIds = effects.map(({ id }) => id);
+  await deleteTombstones(context, restoredIds);
+  await saveChanges(context, effects);
+  return roots;
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { billMonth, NOVEMBER, voidInvoice } from '../support/billing.ts';
+import { buildMark, markDelivery } from '../support/factories.ts';
+import { applyItem, pushItem } from '../support/outbox.ts';
+import { createStaffedStop } from '../support/reviews.ts';
+import { billRestOfMonth } from '../support/stops.ts';
+import { setUpTestServer } from '../support/testServer.ts';
+
+const server = setUpTestServer();
+const date = '2026-11-02';
+
+/** 1 and 2 November are due and billed. Only the 1st was marked. */
+async function createBilledStop(route = {}) {
+  const stop = await createStaffedStop(server, { route, subscription: { endDate: date } });
+  await markDelivery(stop.owner, stop.subscription);
+  server.clock.setDate('2026-11-03');
+  const pushLateMark = (fields = {}) =>
+    pushItem(stop.staff, 'delivery', buildMark(stop.staff, stop.subscription, { date, ...fields }));
+  return { ...stop, pushLateMark, invoice: await billMonth(stop.owner) };
+}
+
+it.each([
+  ['skip', { status: 'skipped' }, 6000],
+  ['quantity', { status: undefined, extraQty: 1 }, 18_000],
+])('keeps a late %s of a pending line for the bill after a void', async (_kind, mark, subtotal) => {
+  const { owner, invoice, pushLateMark } = await createBilledStop();
+  await pushLateMark(mark);
+
+  await voidInvoice(owner, invoice.id);
+
+  expect(await billRestOfMonth(owner, NOVEMBER)).toEqual([subtotal]);
+});
+
+it('keeps the Undo of a late skip too', async () => {
+  const { owner, invoice, pushLateMark } = await createBilledStop();
+  const markId = randomUUID();
+  await pushLateMark({ status: 'skipped', markId });
+  await pushLateMark({ status: 'pending', withdrawnMarkIds: [markId] });
+
+  await voidInvoice(owner, invoice.id);
+
+  expect(await billRestOfMonth(owner, NOVEMBER)).toEqual([12_000]);
+});
+
+it('keeps a late tap that confirms an assumed day through a void and a pause', async () => {
+  const { owner, invoice, subscriptionId, pushLateMark } = await createBilledStop({
+    assumeDelivered: true,
+  });
+  await pushLateMark();
+  await voidInvoice(owner, invoice.id);
+
+  await applyItem(owner, 'pause', { id: randomUUID(), subscriptionId, fromDate: date });
+
+  expect(await billRestOfMonth(owner, NOVEMBER)).toEqual([12_000]);
+});

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { midnightJob } from '../../src/modules/rounds/index.ts';
+import { MARK_DATE, SYNC_ORDERS } from '../deliveries/markSyncs.ts';
+import { createMember } from '../support/accounts.ts';
+import { buildMark, createProduct } from '../support/factories.ts';
+import { applyItem, pushItem, queueItem } from '../support/outbox.ts';
+import { acceptAllItems, createStaffedStop, fetchReviewItems } from '../support/reviews.ts';
+import { buildOrder } from '../support/stops.ts';
+import { createReplica, fetchDeliveryDays, pullPage, pullRow, pullRows } from '../support/sync.ts';
+import { setUpTestServer } from '../support/testServer.ts';
+
+const server = setUpTestServer();
+
+function buildCash(customerId: string) {
+  return {
+    id: randomUUID(),
+    customerId,
+    amountPaise: 20_000,
+    mode: 'cash',
+    date: MARK_DATE,
+  } as const;
+}
+
+async function createDeletedStop(route = {}) {
+  const stop = await createStaffedStop(server, { route });
+  await applyItem(stop.owner, 'customer', { id: stop.customerId, isDeleted: true });
+  return stop;
+}
+
+describe.each(SYNC_ORDERS)('when %s', (_order, arrangeSyncs) => {
+  it.each([
+    ['payment', ({ customerId }) => buildCash(customerId), { balancePaise: -20_000 }],
+    [
+      'delivery',
+      ({ staff, subscription }) => buildMark(staff, subscription),
+      { unbilledPaise: 6000, bottleCount: 1 },
+    ],
+    [
+      'returnableTxn',
+      ({ customerId }) =>
+        ({ id: randomUUID(), customerId, type: 'can', issued: 2, date: MARK_DATE }) as const,
+      { canCount: 2 },
+    ],
+  ] as const)(
+    'a %s keeps a customer whom the owner deleted',
+    async (entity, buildPayload, account) => {
+      const stop = await createStaffedStop(server);
+      const { owner, staff, customerId } = stop;
+      const pushDeletion = await queueItem(owner, 'customer', { id: customerId, isDeleted: true });
+      const pushEntry = await queueItem(staff, entity, buildPayload(stop));
+
+      for (const sync of arrangeSyncs(pushDeletion, pushEntry)) await sync(stop);
+
+      expect(await pullRows(owner, 'customers')).toMatchObject([
+        { name: 'Asha Patil', ...account },
+      ]);
+      expect(await fetchReviewItems(owner)).toEqual([]);
+    },
+  );
+
+  it('a sale keeps a product that the owner deleted, with its price', async () => {
+    const stop = await createStaffedStop(server);
+    const { owner, staff, subscription } = stop;
+    const { id: productId } = await createProduct(owner, { name: 'Curd', pricePaise: 3500 });
+    const sale = buildOrder(staff, subscription, { productId, status: 'delivered' });
+    const pushDeletion = await queueItem(owner, 'product', { id: productId, isDeleted: true });
+
+    for (const sync of arrangeSyncs(pushDeletion, await queueItem(staff, 'delivery', sale)))
+      await sync(stop);
+
+    expect(await pullRow(owner, 'products', productId)).toMatchObject({ stockBalance: -1 });
+    expect(await pullRows(owner, 'customers')).toMatchObject([{ unbilledPaise: 3500 }]);
+  });
+});
+
+it('sends the restored rows to a phone that had pulled their deletion', async () => {
+  const { owner, staff, customerId } = await createDeletedStop();
+  const replica = createReplica(owner);
+  await replica.pullAllPages();
+
+  await applyItem(staff, 'payment', buildCash(customerId));
+
+  expect(await replica.pullAllPages()).toEqual(await createReplica(owner).pullAllPages());
+});
+
+it('assumes no delivery on the days on which the customer was deleted', async () => {
+  const { owner, staff, customerId } = await createDeletedStop({ assumeDelivered: true });
+  server.clock.setDate('2026-11-04');
+
+  await applyItem(staff, 'payment', buildCash(customerId));
+
+  expect(await fetchDeliveryDays(owner, MARK_DATE, '2026-11-04')).toEqual([4]);
+});
+
+it('restores a customer whose product and route were deleted after them', async () => {
+  const { owner, subscription, productId, routeId } = await createDeletedStop();
+  await applyItem(owner, 'product', { id: productId, isDeleted: true });
+  await applyItem(owner, 'route', { id: routeId, isDeleted: true });
+
+  await applyItem(owner, 'delivery', buildMark(owner, subscription));
+
+  expect(await pullRows(owner, 'customers')).toMatchObject([
+    { routeId: null, unbilledPaise: 6000 },
+  ]);
+});
+
+it('restores nothing for an entry that is refused', async () => {
+  const { owner, customerId } = await createDeletedStop();
+  const otherStaff = await createMember(owner);
+
+  const result = await pushItem(otherStaff, 'payment', buildCash(customerId));
+
+  expect(result.error?.code).toBe('ROUTE_NOT_ASSIGNED');
+  expect(await pullRows(owner, 'customers')).toEqual([]);
+});
+
+it("restores a product when the owner accepts a removed member's sale of it", async () => {
+  const { owner, staff, subscription } = await createStaffedStop(server);
+  const { id: productId } = await createProduct(owner, { name: 'Curd' });
+  await applyItem(owner, 'product', { id: productId, isDeleted: true });
+  await owner.delete(`/members/${staff.memberId}`).expect(204);
+  await pushItem(
+    staff,
+    'delivery',
+    buildOrder(staff, subscription, { productId, status: 'delivered' }),
+  );
+
+  await acceptAllItems(owner);
+
+  expect(await pullRow(owner, 'products', productId)).toMatchObject({ stockBalance: -1 });
+});
+
+it('erases a deleted customer after 90 days, and then shows their entry to the owner', async () => {
+  const { owner, customerId } = await createDeletedStop();
+  for (const date of ['2026-12-01', '2027-01-01', '2027-01-31']) {
+    server.clock.setDate(date);
+    await pullPage(owner);
+  }
+  await midnightJob.run(server.dependencies, undefined);
+
+  await pushItem(owner, 'payment', buildCash(customerId));
+
+  expect(await fetchReviewItems(owner)).toMatchObject([
+    { reason: 'NOT_FOUND', amountPaise: 20_000 },
+  ]);
+});
