@@ -40,6 +40,15 @@ async function startRound(rows = {}, date = TODAY) {
 }
 
 describe('markStop', () => {
+  it('gives the item and its mark one id', async () => {
+    const { app, lines } = await startRound();
+
+    await app.run(markStop, { lines, status: 'delivered' });
+
+    const [{ clientId, payload }] = await app.listQueuedItems();
+    expect(payload).toMatchObject({ markId: clientId });
+  });
+
   it('queues one item in one transaction for a stop with two lines', async () => {
     const second = buildSubscription({ customerId: customer.id, productId: milk.id });
     const { app, lines, listPayloads } = await startRound({

@@ -127,7 +127,9 @@ export async function enqueueDeliveries(
     memberId: context.memberId,
     payload,
   }));
-  const items = (await addExchanges(transaction, rows, sentMarks)).map((sent) => ({
+  const items = (await addExchanges(transaction, rows, sentMarks)).map((sent, index) => ({
+    // The server stores a line's `clientId` only if it differs from its `markId`.
+    clientId: index === 0 ? markId : undefined,
     payload: sent.payload,
     effects: planStopEffects(rows, sent, context.today),
   }));

@@ -41,6 +41,8 @@ interface ServiceDependencies {
 }
 
 interface PlannedItem<Entity extends OutboxEntity> {
+  /** By default, a new id. */
+  clientId?: string;
   payload: Payload<Entity>;
   effects: Effect[];
 }
@@ -79,7 +81,12 @@ export async function enqueueChanges<Entity extends OutboxEntity>(
   const items = await addUnbilledEffects(transaction, changes, previousLines, today);
   return insertOutboxItems(
     transaction,
-    items.map((change) => ({ ...change, entity, clientId: createUuid(), createdAt: now })),
+    items.map(({ clientId = createUuid(), ...change }) => ({
+      ...change,
+      entity,
+      clientId,
+      createdAt: now,
+    })),
   );
 }
 
