@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { isEffect, type Change } from '../domain/changes.ts';
 import { affectsMonthlyAmounts, setsMonthlyRate } from '../domain/unbilled.ts';
-import type { WriteContext } from './contexts.ts';
+import type { ReadContext, WriteContext } from './contexts.ts';
 import { resyncCustomers } from './customerResync.ts';
 
 /** One lookup in a partial index. It spares a business without monthly rates all their work. */
@@ -9,6 +9,15 @@ export function hasMonthlyRates(businessId: string | SQL): SQL {
   return sql`exists (
     select from price_versions as rated
     where rated.business_id = ${businessId} and rated.monthly_price_paise is not null)`;
+}
+
+/** Runs `hasMonthlyRates`, so that a large statement can leave their SQL out. */
+export async function checkMonthlyRates({
+  transaction,
+  businessId,
+}: ReadContext): Promise<boolean> {
+  const { rows } = await transaction.execute(sql`select where ${hasMonthlyRates(businessId)}`);
+  return rows.length > 0;
 }
 
 /** Returns undefined for every customer. */

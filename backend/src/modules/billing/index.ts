@@ -3,7 +3,7 @@ export { LABELS } from './documents/pdf/labels.ts';
 export { UPI_LABELS } from './documents/pdf/upiLabels.ts';
 export { invoiceDocumentEndpoints } from './documents/routes.ts';
 export { PDF_CONTENT_TYPE } from './documents/service.ts';
-export { buildGstRatePercent } from './invoices/calculationQuery.ts';
+export { buildGstRatePercent } from './invoices/lineQuery.ts';
 export { CUSTOMER_ADDRESS, STOP_ORDER } from './invoices/expressions.ts';
 export { buildMonthlyLines } from './invoices/monthlyLineQuery.ts';
 export { invoiceEndpoints } from './invoices/routes.ts';

@@ -1,7 +1,10 @@
 export {
   buildMonthlyPeriods,
   FIRST_TRACKED_DATE,
+  GST_CHANGE_DATES,
   hasMonthlyDays,
+  mayChangeInMonth,
+  type MonthlyRange,
   isSubscribedOn,
   selectMonthlyRateMonths,
   selectTermOn,

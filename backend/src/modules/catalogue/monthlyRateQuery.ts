@@ -1,6 +1,6 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { or, sql, type SQL } from 'drizzle-orm';
 import { hasMonthlyRates } from '../../db/monthlyRates.ts';
-import { getMonthStartDate } from '../../domain/dates.ts';
+import { getMonthEndDate, getMonthStartDate } from '../../domain/dates.ts';
 
 // The server's definition of the days at a monthly rate. The phone's is `domain/monthlyRates.ts`.
 // The expressions are over the unaliased tables `customers` and `subscriptions`.
@@ -42,6 +42,9 @@ function buildMonthlyPrice(productId: SQL, date: SQL): SQL {
       order by effective_from desc limit 1) as own on true`;
 }
 
+/** A set-returning expression over a row of `products`. */
+export const GST_CHANGE_DATES = sql`(jsonb_array_elements(earlier_gst_rates) ->> 'beforeDate')::date`;
+
 /** Each date on which the subscription's terms, pauses, prices or GST rate change. */
 const CHANGE_DATES = sql`array[${FIRST_TRACKED_DATE}, subscriptions.end_date + 1]
   || array(select unnest(array[from_date, to_date + 1]) from pauses where subscription_id = subscriptions.id)
@@ -51,13 +54,39 @@ const CHANGE_DATES = sql`array[${FIRST_TRACKED_DATE}, subscriptions.end_date + 1
         where product_id = terms.product_id and customer_id is null)
       || array(select effective_from from price_versions
         where product_id = terms.product_id and customer_id = customers.id)
-      || array(select (jsonb_array_elements(earlier_gst_rates) ->> 'beforeDate')::date
-        from products where id = terms.product_id))
+      || array(select ${GST_CHANGE_DATES} from products where id = terms.product_id))
     from (
       select subscriptions.product_id, null as effective_from
       union all
       select product_id, effective_from from subscription_versions
       where subscription_id = subscriptions.id) as terms)`;
+
+/**
+ * False only if none of the customer's `CHANGE_DATES` is in `month`, after its 1st. It reads each
+ * table once for the whole business: `or` and `is true` keep the subqueries hashed.
+ */
+export function mayChangeInMonth(businessId: string, month: string): SQL {
+  const isInMonth = (date: SQL): SQL =>
+    sql`daterange(${getMonthStartDate(month)}, ${getMonthEndDate(month)}, '(]') @> ${date}`;
+  const selectIds = (column: string, table: string, ...conditions: SQL[]): SQL =>
+    sql`select ${sql.identifier(column)} from ${sql.identifier(table)}
+      where business_id = ${businessId} and ${or(...conditions)}`;
+  const startsInMonth = isInMonth(sql`effective_from`);
+  return sql`(customers.id in (${selectIds(
+    'customer_id',
+    'subscriptions',
+    isInMonth(sql`any(array[${FIRST_TRACKED_DATE}, end_date + 1])`),
+    sql`id in (
+      ${selectIds('subscription_id', 'pauses', isInMonth(sql`any(array[from_date, to_date + 1])`))}
+      union all
+      ${selectIds('subscription_id', 'subscription_versions', startsInMonth, sql`product_id is not null`)})`,
+    sql`customer_id in (${selectIds('customer_id', 'price_versions', startsInMonth)})`,
+    sql`product_id in (
+      ${selectIds('product_id', 'price_versions', startsInMonth)} and customer_id is null
+      union all
+      ${selectIds('id', 'products', isInMonth(sql`any(array(select ${GST_CHANGE_DATES}))`))})`,
+  )})) is true`;
+}
 
 export interface MonthlyRange {
   fromDate: SQL;
@@ -66,6 +95,8 @@ export interface MonthlyRange {
   splitDate?: SQL;
   /** Each subscription's last date to count. */
   lastDate?: SQL;
+  /** If this is false, the customer's change dates are not looked up. */
+  mayChange?: SQL;
 }
 
 /**
@@ -78,15 +109,19 @@ export function buildMonthlyPeriods({
   toDate,
   splitDate = fromDate,
   lastDate = toDate,
+  mayChange = sql`true`,
 }: MonthlyRange): SQL {
   const date = sql`span.from_date`;
+  const isSplit = sql`(${mayChange} or ${splitDate} > ${fromDate})`;
   return sql`
     select subscribed.*, rate.monthly_price_paise
     from (
-      select change_date as from_date,
-        lead(change_date, 1, ${toDate} + 1) over (order by change_date) - 1 as to_date
+      select ${fromDate} as from_date, ${toDate} as to_date where not ${isSplit} and ${fromDate} <= ${toDate}
+      union all
+      select change_date, lead(change_date, 1, ${toDate} + 1) over (order by change_date) - 1
       from subscriptions, unnest(array[${fromDate}, ${splitDate}] || ${CHANGE_DATES}) as change_date
-      where subscriptions.customer_id = customers.id and change_date between ${fromDate} and ${toDate}
+      where ${isSplit} and subscriptions.customer_id = customers.id
+        and change_date between ${fromDate} and ${toDate}
       group by change_date) as span
     cross join lateral (
       select subscriptions.id as subscription_id, ${selectTermOn('product_id', date)} as product_id,

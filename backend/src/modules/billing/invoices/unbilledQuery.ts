@@ -1,17 +1,13 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../../db/contexts.ts';
+import { buildMonthStartDate } from '../../../db/deliveryRange.ts';
 import { hasMonthlyRates } from '../../../db/monthlyRates.ts';
 import type { Customer } from '../../../domain/customer.ts';
 import { hasPermission } from '../../../domain/permissions.ts';
 import { sumUnbilledMonths } from '../../../domain/unbilled.ts';
 import { FIRST_TRACKED_DATE } from '../../catalogue/index.ts';
-import {
-  buildDeliveryCharge,
-  buildLineAmounts,
-  buildMonthlyLineAmounts,
-  defineMonthlyPeriods,
-} from './calculationQuery.ts';
-import { isBillable } from './expressions.ts';
+import { buildDeliveryCharge } from './calculationQuery.ts';
+import { buildLineAmounts, buildMonthlyLineAmounts, defineMonthlyPeriods } from './lineQuery.ts';
 
 /** The date ranges before, between and after the customer's locked periods. Most are empty. */
 const UNLOCKED_RANGES = sql`
@@ -20,46 +16,63 @@ const UNLOCKED_RANGES = sql`
       as end_date
   from unnest(customers.locked_through_dates || '-infinity'::date) as locked_date`;
 
-/** One period for each month that can have something to bill. No billed delivery is read. */
-function buildUnbilledPeriods(businessId: string | SQL, today: SQL): SQL {
+/** The months of a range in `unlocked` with a delivery, from the index alone. */
+const DELIVERED_MONTHS = sql`
+  select distinct month_start_date from deliveries
+  where customer_id = customers.id and delivered_thousandths > 0
+    and month_start_date between ${buildMonthStartDate(sql`start_date`)} and end_date`;
+
+/** The months of a range in `unlocked` that can have a day at a monthly rate. */
+function buildSubscribedMonths(businessId: string | SQL, today: SQL): SQL {
   return sql`
-    select greatest(month_start::date, start_date) as period_start_date,
-      (month_start + interval '1 month')::date - 1 as period_end_date
-    from (${UNLOCKED_RANGES}) as unlocked,
-      lateral (
-        select min(date) as first_date, max(date) as last_date
-        from deliveries where ${isBillable(sql`start_date`, sql`end_date`)}) as delivered,
-      lateral (
-        select min(greatest(${FIRST_TRACKED_DATE}, unlocked.start_date)) as first_date,
-          max(least(subscriptions.end_date, unlocked.end_date, ${today})) as last_date
-        from subscriptions
-        where customer_id = customers.id and ${hasMonthlyRates(businessId)}) as subscribed,
-      generate_series(
-        date_trunc('month', least(delivered.first_date, subscribed.first_date)::timestamp),
-        greatest(delivered.last_date, subscribed.last_date)::timestamp, '1 month') as month_start
+    select generate_series(
+      date_trunc('month', min(greatest(${FIRST_TRACKED_DATE}, unlocked.start_date))::timestamp),
+      max(least(subscriptions.end_date, unlocked.end_date, ${today}))::timestamp, '1 month')::date
+    from subscriptions where customer_id = customers.id and ${hasMonthlyRates(businessId)}`;
+}
+
+/** One period for each of `months` in each unlocked range. No billed delivery is read. */
+function buildUnbilledPeriods(months: SQL): SQL {
+  return sql`
+    select greatest(month_start_date, start_date) as period_start_date,
+      (month_start_date + interval '1 month')::date - 1 as period_end_date
+    from (${UNLOCKED_RANGES}) as unlocked, lateral (${months}) as months
     where start_date <= end_date`;
 }
 
-/** `unbilledMonths` for a row of the unaliased `customers` table. */
-export function selectUnbilledMonths(member: Viewer): SQL<Customer['unbilledMonths']> {
+/**
+ * `unbilledMonths` for a row of the unaliased `customers` table. For a business without monthly
+ * rates, `includesMonthlyRates: false` gives the same result from a much smaller plan.
+ */
+export function selectUnbilledMonths(
+  member: Viewer,
+  { includesMonthlyRates = true } = {},
+): SQL<Customer['unbilledMonths']> {
   if (!hasPermission(member, 'view_billing')) return sql`null`;
   const { businessId } = member;
   // A pull first moves this date to today, which also resyncs the monthly amounts.
   const today = sql`(select generated_through_date from businesses where id = ${businessId})`;
+  const { months, withClause, monthlyPaise } = includesMonthlyRates
+    ? {
+        months: sql`${DELIVERED_MONTHS} union ${buildSubscribedMonths(businessId, today)}`,
+        withClause: defineMonthlyPeriods(businessId, { lastDate: today }),
+        monthlyPaise: sql`(select sum(amount_paise) from (${buildMonthlyLineAmounts(businessId)}) as rated)`,
+      }
+    : { months: DELIVERED_MONTHS, withClause: sql``, monthlyPaise: sql`null::bigint` };
   return sql`to_json(array(
     select json_strip_nulls(json_build_object('month', to_char(period_start_date, 'YYYY-MM'),
       'chargePaise', ${buildDeliveryCharge(businessId)}, 'lines', coalesce(lines, '[]'),
       'monthlyPaise', monthly_paise))
-    from (${buildUnbilledPeriods(businessId, today)}) as periods,
+    from (${buildUnbilledPeriods(months)} offset 0) as periods,
       lateral (
-        ${defineMonthlyPeriods(businessId, today)}
+        ${withClause}
         select json_agg(
           json_build_object('productId', product_id, 'pricePaise', unit_price_paise, 'qty', qty,
             'gstRatePercent',
             coalesce(dated_rate, (select gst_rate_percent from products where id = product_id)))
           order by product_id, unit_price_paise, dated_rate) as lines,
-          (select sum(amount_paise) from (${buildMonthlyLineAmounts()}) as rated) as monthly_paise
-        from (${buildLineAmounts(businessId)}) as line
+          ${monthlyPaise} as monthly_paise
+        from (${buildLineAmounts(businessId, includesMonthlyRates)}) as line
         offset 0) as unbilled
     where lines is not null or monthly_paise is not null
     order by period_start_date))`;

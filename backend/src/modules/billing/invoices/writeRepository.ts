@@ -2,6 +2,7 @@ import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../../db/bulk.ts';
 import { getOnlyRow } from '../../../db/businessRows.ts';
 import type { WriteContext } from '../../../db/contexts.ts';
+import { checkMonthlyRates } from '../../../db/monthlyRates.ts';
 import { customers, invoices } from '../../../db/schema/index.ts';
 import { getBusiness, updateBusiness } from '../../identity/index.ts';
 import { buildInvoiceCalculation } from './calculationQuery.ts';
@@ -63,7 +64,10 @@ export async function upsertDrafts(
   periodEndDate?: SQL,
 ): Promise<number> {
   const values = { status: 'draft', ledger_cutoff_no: ledgerCutoffNo };
-  const calculation = buildInvoiceCalculation(context, selection, { periodEndDate });
+  const calculation = buildInvoiceCalculation(context, selection, {
+    periodEndDate,
+    includesMonthlyRates: await checkMonthlyRates(context),
+  });
   const { rowCount } = await context.transaction.execute(
     buildInvoiceUpsert(context, selection.month, calculation, values),
   );
@@ -84,6 +88,7 @@ export async function markDraftsFinal(
   const sequenceNo = sql`${nextInvoiceNo} + invoice_index`;
   const calculation = buildInvoiceCalculation(context, selection, {
     requiresDraft: true,
+    includesMonthlyRates: await checkMonthlyRates(context),
     periodEndDate: buildDraftEndDate(selection.month, today),
   });
   const upsert = buildInvoiceUpsert(context, selection.month, calculation, {

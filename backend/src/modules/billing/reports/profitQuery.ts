@@ -1,7 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { getMonthStartDate } from '../../../domain/dates.ts';
 import { selectRouteIdOn } from '../../customers/index.ts';
-import { isDeliveryInMonth, joinCostAndTax } from './expressions.ts';
+import { hasMovedSince, isDeliveryInMonth, joinCostAndTax } from './expressions.ts';
 
 // Subqueries of `sumSales`. They read its `bills`, `corrections` and `monthly_days`.
 
@@ -31,7 +30,7 @@ function buildDeliveryPeriods(businessId: string, month: string): SQL {
   return sql`
     select customers.id as customer_id, period.*
     from (
-      select id, former_routes -> -1 ->> 'toDate' >= ${getMonthStartDate(month)} as has_moved
+      select id, ${hasMovedSince(month)} as has_moved
       from customers where business_id = ${businessId}
     ) as customers, lateral (
       select product_id, min(date) as date, sum(delivered_qty) as qty,
@@ -50,14 +49,15 @@ export function buildDeliveredGoods(businessId: string, month: string): SQL {
       ${buildDeliveryPeriods(businessId, month)}
       union all
       select customer_id, product_id, date, qty, amount_paise from corrections
-      union all
-      select customer_id, product_id, date, 0, difference_paise from monthly_days
     ), daily as (
       select ${selectRouteIdOn(sql`delivered.date`)} as route_id, product_id, date, sum(qty) as qty,
         sum(amount_paise) as weight
       from delivered join customers on customers.id = delivered.customer_id
       where customers.business_id = ${businessId}
       group by 1, product_id, date
+      union all
+      select route_id, product_id, date, 0, sum(difference_paise) from monthly_days
+      group by route_id, product_id, date
     )
     select product_id as "productId", routes.id as "routeId", routes.name as "routeName",
       sum(weight) as weight, sum(weight / divisor) as "netWeight",

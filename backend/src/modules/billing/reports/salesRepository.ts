@@ -1,10 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow } from '../../../db/businessRows.ts';
 import type { ReadContext } from '../../../db/contexts.ts';
-import { getEarlierDate, getMonthEndDate, getMonthStartDate } from '../../../domain/dates.ts';
+import { isDeliveryBetween } from '../../../db/deliveryRange.ts';
+import { getEarlierDate, getMonthEndDate } from '../../../domain/dates.ts';
 import { selectRouteIdOn } from '../../customers/index.ts';
-import { buildMonthBills, buildMonthlyDays } from '../invoices/monthlyLineQuery.ts';
-import { isDateInMonth, isDeliveryInMonth } from './expressions.ts';
+import { buildMonthBills } from '../invoices/monthlyLineQuery.ts';
+import { hasMovedSince, isDateInMonth, isDeliveryInMonth } from './expressions.ts';
 import { buildDeliveredGoods, DELIVERY_CHARGE_TAX, type DeliveredGoods } from './profitQuery.ts';
 import type { MonthReport } from './schemas.ts';
 
@@ -27,15 +28,52 @@ function buildCorrections({ businessId }: ReadContext, month: string): SQL {
 }
 
 /**
+ * The days at a monthly rate in `bills`, by route, product and date, and by customer for one who has
+ * moved. `covered_qty` is what was delivered under the rates. `difference_paise` is the days' share
+ * of their lines, less that quantity at the daily price.
+ */
+function buildMonthlyDays(month: string): SQL {
+  return sql`
+    with periods as (
+      select customer_id, customer.*, "productId", period.*,
+        "amountPaise" * period.qty / (rated.qty * "dayCount") as share_paise
+      from bills,
+        json_to_recordset(lines) as rated ("productId" uuid, qty numeric, "amountPaise" bigint, monthly json),
+        json_to_record(monthly) as days ("dayCount" integer, periods json),
+        json_to_recordset(periods) as period ("subscriptionId" uuid, "fromDate" date, "toDate" date, qty numeric),
+        lateral (
+          select route_id, case when ${hasMovedSince(month)} then id end as moved_customer_id
+          from customers where id = customer_id and monthly is not null limit 1) as customer
+      where monthly is not null
+    ), days as (
+      select route_id, moved_customer_id, "productId" as product_id,
+        "fromDate" + generate_series(0, "toDate" - "fromDate") as date,
+        0 as covered_qty, sum(share_paise) as difference_paise
+      from periods group by route_id, moved_customer_id, "productId", "fromDate", "toDate"
+      union all
+      select route_id, moved_customer_id, product_id, date, sum(covered_qty), -sum(covered_qty) * unit_price_paise
+      from periods, lateral (
+        select product_id, date, unit_price_paise, least(delivered_qty, qty) as covered_qty from deliveries
+        where customer_id = periods.customer_id and ${isDeliveryBetween(sql`"fromDate"`, sql`"toDate"`)}
+          and subscription_id = "subscriptionId" and delivered_thousandths > 0
+        offset 0) as covered
+      group by route_id, moved_customer_id, product_id, date, unit_price_paise
+    )
+    select moved_customer_id, product_id, date, covered_qty, difference_paise,
+      case when moved_customer_id is null then route_id
+        else (select ${selectRouteIdOn(sql`days.date`)} from customers where id = moved_customer_id)
+        end as route_id
+    from days`;
+}
+
+/**
  * An invoice line has no dates, so `sumSales` counts it on its customer's route at the month's end.
  * These rows move the amounts of the days before a move from that route to the one of their date.
  */
 function buildRouteTransfers(context: ReadContext, month: string, lastRouteId: SQL): SQL {
   const movedCustomers = sql`
-    select id from customers
-    where business_id = ${context.businessId}
-      and former_routes -> -1 ->> 'toDate' >= ${getMonthStartDate(month)}`;
-  // `is true` keeps this a hashed subquery, so `monthly_days` is scanned once, not once per customer.
+    select id from customers where business_id = ${context.businessId} and ${hasMovedSince(month)}`;
+  // `is true` keeps this a hashed subquery, so `corrections` is scanned once, not once per customer.
   const hasMoved = sql`(customer_id in (${movedCustomers})) is true`;
   return sql`
     select transfer.route_id, round(sum(transfer.sign * dated.amount_paise))::bigint as amount_paise
@@ -47,7 +85,7 @@ function buildRouteTransfers(context: ReadContext, month: string, lastRouteId: S
       union all
       select customer_id, date, product_id, null, amount_paise from corrections where ${hasMoved}
       union all
-      select customer_id, date, product_id, null, difference_paise from monthly_days where ${hasMoved}
+      select moved_customer_id, date, product_id, null, difference_paise from monthly_days
     ) as dated
     join customers on customers.id = dated.customer_id
     cross join lateral (values (${selectRouteIdOn(sql`dated.date`)}, 1), (${lastRouteId}, -1))
@@ -87,14 +125,14 @@ export async function sumSales(
     ), corrections as (
       ${buildCorrections(context, month)}
     ), monthly_days as (
-      ${buildMonthlyDays(sql`bills`)}
+      ${buildMonthlyDays(month)}
     ), sales as (
       select customer_id, "productId" as product_id, case when monthly is null then qty else 0 end as qty,
         "amountPaise" as amount_paise
       from bills,
         json_to_recordset(lines) as line ("productId" uuid, qty numeric, "amountPaise" bigint, monthly json)
       union all
-      select customer_id, product_id, sum(covered_qty), 0 from monthly_days group by customer_id, product_id
+      select null, product_id, sum(covered_qty), 0 from monthly_days group by product_id
       union all
       select customer_id, product_id, qty, amount_paise from corrections
     ), by_product as (
