@@ -1,6 +1,7 @@
 import { getTableColumns, getTableName, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { groupBy } from '../domain/collections.ts';
 import { HttpError } from '../domain/httpError.ts';
 import type { ReadContext, WriteContext } from './contexts.ts';
 import type { Queryable } from './database.ts';
@@ -9,6 +10,13 @@ import { executeStatement, type CachedStatement } from './cachedStatements.ts';
 type BusinessTable = PgTable & { businessId: PgColumn };
 type IdentifiedTable = BusinessTable & { id: PgColumn };
 type ColumnKey<Table extends PgTable> = keyof Table['_']['columns'] & string;
+/** Rows are sent as JSON, so a timestamp may also be an ISO 8601 string. */
+export type BulkRow<Table extends PgTable, Row = Table['$inferInsert']> = {
+  [Key in keyof Row]: Date extends Row[Key] ? Row[Key] | string : Row[Key];
+};
+
+/** Above what one outbox batch writes. A plan that was kept for a few rows can be slow for more. */
+const MAX_PREPARED_ROW_COUNT = 500;
 
 /** Like Drizzle's `inArray`, but binds one array parameter, so `values` may be any length. */
 export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[] | SQL): SQL {
@@ -35,6 +43,7 @@ function buildAssignments(keys: readonly string[], source: SQL): SQL {
 function buildRecordset(table: PgTable, keys: readonly string[], json: SQL): SQL {
   const columns = getTableColumns(table);
   const definitions = keys.map((key) => {
+    if (key === 'ids') return sql`ids uuid[]`;
     const column = columns[key];
     if (!column) throw new Error(`${getTableName(table)} has no column ${key}`);
     return sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`;
@@ -70,6 +79,29 @@ const buildUpdate: WriteBuilder = ({ table, keys }, recordset, businessId) => {
     where ${table}.business_id = ${businessId} and ${table}.id = changes.id`;
 };
 
+/** IS TRUE rules out the business's indexes, with which each group would scan all of its rows. */
+const buildGroupedUpdate: WriteBuilder = ({ table, keys }, recordset, businessId) => sql`
+  update ${table} set ${buildAssignments(keys.slice(1), sql`changes`)}
+  from (${recordset}) as changes (${joinIdentifiers(keys)})
+  where (${table}.business_id = ${businessId}) is true and ${table}.id = any(changes.ids)`;
+
+/** Sends the values that rows share once, with their `ids`: parsing them costs as much as storing them. */
+function planGroupedUpdate(
+  table: PgTable,
+  keys: readonly string[],
+  rows: readonly Record<string, unknown>[],
+): BulkWrite {
+  const varyingKeys = keys.filter((key) => rows.some((row) => row[key] !== rows[0]?.[key]));
+  const groups = groupBy(rows, (row) => JSON.stringify(varyingKeys.map((key) => row[key])));
+  return {
+    kind: 'grouped update',
+    build: buildGroupedUpdate,
+    table,
+    keys: ['ids', ...keys],
+    rows: [...groups.values()].map((group) => ({ ids: group.map(({ id }) => id), ...group[0] })),
+  };
+}
+
 const INCREMENT_KEYS = ['id', 'syncVersion'];
 
 const buildIncrement: WriteBuilder = ({ table, keys }, recordset, businessId) => {
@@ -92,7 +124,7 @@ const buildIncrement: WriteBuilder = ({ table, keys }, recordset, businessId) =>
 export function planInsert<Table extends PgTable>(
   table: Table,
   keys: readonly ColumnKey<Table>[],
-  rows: readonly Table['$inferInsert'][],
+  rows: readonly (Table['$inferInsert'] | BulkRow<Table>)[],
 ): BulkWrite {
   return { kind: 'insert', build: buildInsert, table, keys, rows };
 }
@@ -101,12 +133,13 @@ export function planInsert<Table extends PgTable>(
 export function planUpdate<Table extends IdentifiedTable>(
   table: Table,
   keys: readonly ColumnKey<Table>[],
-  rows: readonly (Partial<Table['$inferInsert']> & { id: string })[],
+  rows: readonly (Partial<BulkRow<Table>> & { id: string } & Record<string, unknown>)[],
 ): BulkWrite {
   const missingKey = keys.find((key) => rows.some((row) => row[key] === undefined));
   if (missingKey) {
     throw new Error(`updateRows(${getTableName(table)}): only some rows define ${missingKey}`);
   }
+  if (rows.length > MAX_PREPARED_ROW_COUNT) return planGroupedUpdate(table, keys, rows);
   return { kind: 'update', build: buildUpdate, table, keys: ['id', ...keys], rows };
 }
 
@@ -118,9 +151,6 @@ export function planIncrement(
   const keys = [...new Set(rows.flatMap((row) => Object.keys(row)))].sort();
   return { kind: 'increment', build: buildIncrement, table, keys, rows };
 }
-
-/** Above what one outbox batch writes. A plan that was kept for a few rows can be slow for more. */
-const MAX_PREPARED_ROW_COUNT = 500;
 
 /** Runs `plannedWrites` as one statement, so no two of them may change the same row. */
 export async function runWrites(
@@ -195,10 +225,10 @@ export async function updateRows<Table extends IdentifiedTable>(
   { transaction, businessId }: ReadContext,
   table: Table,
   keys: readonly ColumnKey<Table>[],
-  rows: readonly (Partial<Table['$inferInsert']> & { id: string })[],
+  rows: readonly (Partial<BulkRow<Table>> & { id: string })[],
 ): Promise<void> {
   if (rows.length === 0) return;
   const write = planUpdate(table, keys, rows);
-  const recordset = sql`${buildRecordset(table, write.keys, bindRows(rows))} limit ${rows.length}`;
-  await transaction.execute(buildUpdate(write, recordset, businessId));
+  const recordset = sql`${buildRecordset(table, write.keys, bindRows(write.rows))} limit ${write.rows.length}`;
+  await transaction.execute(write.build(write, recordset, businessId));
 }

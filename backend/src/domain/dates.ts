@@ -54,6 +54,15 @@ export function listDates(fromDate: string, toDate: string): string[] {
   return Array.from({ length }, (_, index) => addDays(fromDate, index));
 }
 
+export function splitDateRange({ fromDate, toDate }: DateRange, dayCount: number): DateRange[] {
+  return listDates(fromDate, toDate)
+    .filter((_, index) => index % dayCount === 0)
+    .map((date) => ({
+      fromDate: date,
+      toDate: getEarlierDate(addDays(date, dayCount - 1), toDate),
+    }));
+}
+
 /** Both bounds are inclusive. A null `toDate` is an open range. */
 export function isDateInRange(date: string, fromDate: string, toDate: string | null): boolean {
   return fromDate <= date && (toDate === null || date <= toDate);

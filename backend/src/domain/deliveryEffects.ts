@@ -26,6 +26,14 @@ export function movesGoods(change: QuantityChange): boolean {
   return changesQuantity(change) || change.returnedDifference !== 0;
 }
 
+function createQuantityChange(
+  { id, customerId, productId, date, deliveredQty }: Delivery,
+  previousQty: number,
+  returnedDifference: number,
+): QuantityChange {
+  return { id, customerId, productId, date, deliveredQty, previousQty, returnedDifference };
+}
+
 /** A line whose product changed returns all of the earlier product. */
 export function listQuantityChanges(
   previous: Delivery | undefined,
@@ -35,11 +43,11 @@ export function listQuantityChanges(
   const previousCount = getReturnedCount(previous);
   const returnedCount = getReturnedCount(line);
   if (!previous || previous.productId === line.productId) {
-    return [{ ...line, previousQty, returnedDifference: returnedCount - previousCount }];
+    return [createQuantityChange(line, previousQty, returnedCount - previousCount)];
   }
   return [
-    { ...previous, previousQty, deliveredQty: 0, returnedDifference: -previousCount },
-    { ...line, previousQty: 0, returnedDifference: returnedCount },
+    createQuantityChange({ ...previous, deliveredQty: 0 }, previousQty, -previousCount),
+    createQuantityChange(line, 0, returnedCount),
   ];
 }
 

@@ -123,7 +123,8 @@ export function createExchangeTracker(rows: ExchangeRows): ExchangeTracker {
 
 /** Oldest visit first, so that an evening's full ones are never counted as that morning's empties. */
 export function compareVisits(first: Delivery, second: Delivery): number {
-  const getKey = ({ date, shift, subscriptionId, id }: Delivery): string =>
-    `${date}:${SHIFTS.indexOf(shift)}:${subscriptionId ?? id}`;
-  return getKey(first) < getKey(second) ? -1 : 1;
+  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+  if (first.shift !== second.shift)
+    return SHIFTS.indexOf(first.shift) - SHIFTS.indexOf(second.shift);
+  return (first.subscriptionId ?? first.id) < (second.subscriptionId ?? second.id) ? -1 : 1;
 }

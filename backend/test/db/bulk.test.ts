@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { insertRows, updateRows, upsertRows } from '../../src/db/bulk.ts';
 import { routes } from '../../src/db/schema/customers.ts';
+import { indexById } from '../../src/domain/collections.ts';
 import { createOwner } from '../support/accounts.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
@@ -90,3 +91,41 @@ it.each(OVERWRITES)(
     expect(route.assumeDelivered).toBe(false);
   },
 );
+
+it('gives each of 900 rows its own values, shared or not', async () => {
+  const { businessId, rows } = await insertRoutes(Array(900).fill('Route'));
+  const changes = rows.map(({ id }, index) => ({
+    id,
+    name: `Route ${index % 3}`,
+    syncVersion: Math.min(index, 5),
+  }));
+
+  await updateRows(
+    { transaction: server.database, businessId },
+    routes,
+    ['name', 'syncVersion'],
+    changes,
+  );
+
+  const { id, name, syncVersion } = routes;
+  const storedRows = await server.database
+    .select({ id, name, syncVersion })
+    .from(routes)
+    .where(eq(routes.businessId, businessId));
+  expect(indexById(storedRows)).toEqual(indexById(changes));
+});
+
+it('leaves 900 rows of another business unchanged', async () => {
+  const { businessId, rows } = await insertRoutes(Array(900).fill('Route'));
+  const otherOwner = await createOwner(server);
+  const changes = rows.map(({ id }) => ({ id, name: 'Renamed' }));
+
+  await updateRows(
+    { transaction: server.database, businessId: otherOwner.businessId },
+    routes,
+    ['name'],
+    changes,
+  );
+
+  expect(await listRouteNames(businessId)).not.toContain('Renamed');
+});

@@ -1,8 +1,14 @@
 import { expect, it } from 'vitest';
-import { createSubscribedCustomer, markDelivery } from '../support/factories.ts';
+import {
+  createCustomer,
+  createSubscribedCustomer,
+  createSubscription,
+  markDelivery,
+} from '../support/factories.ts';
+import { applyItem } from '../support/outbox.ts';
 import { fetchDeliveries } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
-import { createStop, getBalances, type TestStop } from '../support/stops.ts';
+import { billRestOfMonth, createStop, getBalances, type TestStop } from '../support/stops.ts';
 
 const server = setUpTestServer();
 const month = '2026-11';
@@ -59,4 +65,15 @@ it("refuses another business's customer", async () => {
   const { body } = await owner.post('/deliveries/mark-rest', { month, customerIds: [customerId] });
 
   expect(body.code).toBe('NOT_FOUND');
+});
+
+it('gives equal lines the price of their own customer and date', async () => {
+  const { owner, customerId, productId } = await createStop(server);
+  const otherCustomer = await createCustomer(owner);
+  await createSubscription(owner, { customerId: otherCustomer.id, productId });
+  const ownPrice = { productId, customerId, effectiveFrom: '2026-11-02', pricePaise: 5500 };
+  await applyItem(owner, 'priceVersion', ownPrice);
+  server.clock.setDate('2026-11-04');
+
+  expect(await billRestOfMonth(owner, month)).toEqual([17_000, 18_000]);
 });

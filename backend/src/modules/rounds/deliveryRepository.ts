@@ -1,12 +1,6 @@
-import { and, eq, gt, isNull, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
-import {
-  getOnlyRow,
-  hideAmount,
-  selectIsoTimestamp,
-  selectJsonRows,
-  selectRowColumns,
-} from '../../db/businessRows.ts';
+import { hideAmount, selectIsoTimestamp, selectRowColumns } from '../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../db/contexts.ts';
 import { isDeliveryBetween } from '../../db/deliveryRange.ts';
 import { customers, deliveries, reviewItems } from '../../db/schema/index.ts';
@@ -95,28 +89,29 @@ export function listStoredLines(
   return selectStoredDeliveries(context, isSelected(filter, range));
 }
 
-/** Reads JSON, which parses faster than Drizzle maps the same rows. */
+/** Most pending lines differ only in their ids, so the fields that they share are read once. */
 export async function listPendingLines(
   { transaction, businessId }: ReadContext,
   filter: LineFilter,
   range: OpenDateRange,
 ): Promise<StoredDelivery[]> {
-  const isMatch = and(eq(deliveries.businessId, businessId), isSelected(filter, range));
-  const lines = selectJsonRows(STORED_DELIVERY_COLUMNS, deliveries, and(isMatch, isPendingLine));
-  const { rows } = await transaction.execute<{ lines: StoredDelivery[] }>(
-    sql`select ${lines} as lines`,
+  const { id, customerId, subscriptionId, corrections, ...sharedColumns } = STORED_DELIVERY_COLUMNS;
+  const fields = Object.entries({ ...sharedColumns, corrections }).map(
+    ([key, column]) => sql`${key}::text, ${column}`,
   );
-  return getOnlyRow(rows).lines;
-}
-
-/** The lines that other members delivered in bulk after `syncVersion`. */
-export function listBulkLinesAfter(
-  context: MemberReadContext,
-  syncVersion: number,
-): Promise<StoredDelivery[]> {
-  return selectStoredDeliveries(
-    context,
-    and(gt(deliveries.bulkMarkVersion, syncVersion), ne(deliveries.markedBy, context.member.id)),
+  const groups = await transaction
+    .select({
+      template: sql<StoredDelivery>`json_build_object(
+        'id', null, 'customerId', null, 'subscriptionId', null, ${sql.join(fields, sql`, `)})`,
+      keys: sql<
+        [string, string, string | null][]
+      >`json_agg(array[${id}, ${customerId}, ${subscriptionId}])`,
+    })
+    .from(deliveries)
+    .where(and(eq(deliveries.businessId, businessId), isSelected(filter, range), isPendingLine))
+    .groupBy(...Object.values(sharedColumns));
+  return groups.flatMap(({ template, keys }) =>
+    keys.map((key) => ({ ...template, id: key[0], customerId: key[1], subscriptionId: key[2] })),
   );
 }
 

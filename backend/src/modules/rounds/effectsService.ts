@@ -40,7 +40,10 @@ export async function postDeliveryEffects(
   const resyncedCustomerIds = quantityChanges
     .filter((change) => change.deliveredQty > 0 || change.previousQty > 0)
     .map((change) => change.customerId);
-  await saveChanges(context, changes, { writes, resyncedCustomerIds });
+  await saveChanges(context, changes, {
+    writes,
+    resyncedCustomerIds: [...new Set(resyncedCustomerIds)],
+  });
   await raiseLowStockAlerts(context, changes);
   await refreshSettlements(
     context,

@@ -1,4 +1,4 @@
-import { planInsert, planUpdate } from '../../db/bulk.ts';
+import { planInsert, planUpdate, type BulkRow } from '../../db/bulk.ts';
 import type { WriteContext } from '../../db/contexts.ts';
 import { deliveries } from '../../db/schema/index.ts';
 import type { Delivery } from '../../domain/delivery.ts';
@@ -36,7 +36,7 @@ function isSyncedLine({ stored, line }: LineUpdate): boolean {
   );
 }
 
-type DeliveryRow = typeof deliveries.$inferInsert;
+type DeliveryRow = BulkRow<typeof deliveries>;
 type ChangedColumns = Omit<DeliveryRow, 'businessId' | 'customerId' | 'date'>;
 
 const CHANGED_KEYS = [
@@ -66,12 +66,12 @@ const CHANGED_KEYS = [
 const FIXED_KEYS = ['id', 'businessId', 'customerId', 'subscriptionId', 'date'] as const;
 
 /** The time of the earlier mark that copied the line's price, if there is one. */
-function getFirstMarkedAt({ stored, previous, line }: LineUpdate): Date | null {
+function getFirstMarkedAt({ stored, previous, line }: LineUpdate): string | null {
   const before = previous?.line ?? stored;
   if (!before?.markedAt || before.productId !== line.productId) return null;
   if (before.unitPricePaise === null || line.unitPricePaise === null) return null;
   const firstMarkedAt = previous ? getFirstMarkedAt(previous) : stored?.firstMarkedAt;
-  return new Date(firstMarkedAt ?? before.markedAt);
+  return firstMarkedAt ?? before.markedAt;
 }
 
 type RowContext = WriteContext & { earliestRetainedDate: string };
@@ -95,7 +95,7 @@ function toChangedColumns(context: RowContext, update: LineUpdate): ChangedColum
     saleId: line.saleId,
     markSource: line.markSource,
     markedBy: line.markedBy,
-    markedAt: line.markedAt === null ? null : new Date(line.markedAt),
+    markedAt: line.markedAt,
     markId: line.markId,
     marks: line.marks,
     withdrawnMarkIds: line.withdrawnMarkIds,

@@ -2,15 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { loadRowLookup } from '../../db/businessRows.ts';
 import type { MemberWriteContext } from '../../db/contexts.ts';
 import { customers } from '../../db/schema/index.ts';
+import { groupBy, sumBy } from '../../domain/collections.ts';
 import {
   addDays,
   getEarlierDate,
   getMonthEndDate,
   getMonthStartDate,
-  listDates,
+  splitDateRange,
 } from '../../domain/dates.ts';
 import type { Delivery } from '../../domain/delivery.ts';
-import { compareVisits } from '../../domain/exchanges.ts';
+import { compareVisits, type ExchangeTracker } from '../../domain/exchanges.ts';
 import {
   applyLineChange,
   getPlannedQuantity,
@@ -18,15 +19,19 @@ import {
   type MarkRules,
 } from '../../domain/marks.ts';
 import { requireRouteAccess } from '../../domain/permissions.ts';
-import type { LineFilter } from '../../domain/schedule.ts';
-import { createRowLookup, type RowLookup } from '../../domain/writes.ts';
+import { createRowLookup } from '../../domain/writes.ts';
 import { loadPriceHistory } from '../catalogue/index.ts';
-import { listPendingLines, listStopPolicies, type StopPolicy } from './deliveryRepository.ts';
+import { findUnlockedAdjustments } from './adjustmentRepository.ts';
+import { listPendingLines, listStopPolicies, type StoredDelivery } from './deliveryRepository.ts';
 import type { MarkRestInput, MarkRestResult } from './deliverySchemas.ts';
 import { loadExchangeTracker } from './exchangeService.ts';
 import { catchUpDeliveries } from './generationService.ts';
 import { createMarkRules, isStopLocked, listMarkTimes } from './lineRules.ts';
-import { saveLineUpdates } from './lineUpdateService.ts';
+import { saveLineUpdates, type LineUpdate } from './lineUpdateService.ts';
+import { loadPauseRequestCheck } from './pauseRequestRepository.ts';
+
+/** Bounds the memory of a chunk of dates, and the time for which it blocks the event loop. */
+const STOPS_PER_CHUNK = 4000;
 
 export function createBulkOrigin({ member, now }: MemberWriteContext): MarkOrigin {
   return { id: randomUUID(), markSource: 'bulk', markedAt: now.toISOString(), markedBy: member.id };
@@ -44,21 +49,17 @@ export function markAsPlanned(
   return applyLineChange(line, change, origin, rules);
 }
 
-/** Returns the number of stops that it marked. */
-async function markDateDelivered(
-  context: MemberWriteContext,
-  filter: LineFilter,
-  date: string,
-  getStop: RowLookup<StopPolicy>,
-): Promise<number> {
-  const pendingLines = await listPendingLines(context, filter, { fromDate: date, toDate: date });
-  const lines = pendingLines.filter((line) => !isStopLocked(getStop, line));
-  if (lines.length === 0) return 0;
-  const customerIds = [...new Set(lines.map((line) => line.customerId))];
-  const rules = createMarkRules(await loadPriceHistory(context, customerIds, listMarkTimes(lines)));
-  const origin = createBulkOrigin(context);
-  const tracker = await loadExchangeTracker(context, lines);
-  const updates = lines.sort(compareVisits).map((stored) => {
+function listCustomerIds(lines: readonly Delivery[]): string[] {
+  return [...new Set(lines.map((line) => line.customerId))];
+}
+
+function planBulkDeliveries(
+  lines: readonly StoredDelivery[],
+  origin: MarkOrigin,
+  rules: MarkRules,
+  tracker: ExchangeTracker | null,
+): LineUpdate[] {
+  return lines.map((stored) => {
     const returnedCount =
       tracker?.deliverLine({ ...stored, deliveredQty: getPlannedQuantity(stored) }) ?? null;
     const line = markAsPlanned({ ...stored, returnedCount }, 'delivered', origin, rules);
@@ -66,8 +67,26 @@ async function markDateDelivered(
     tracker?.recordLine(line);
     return { stored, line };
   });
-  await saveLineUpdates(context, updates);
-  return customerIds.length;
+}
+
+/** Returns the number of stops that it marked. */
+async function markLinesDelivered(
+  context: MemberWriteContext,
+  lines: StoredDelivery[],
+  hasAdjustments: boolean,
+): Promise<number> {
+  if (lines.length === 0) return 0;
+  const rules = createMarkRules(
+    await loadPriceHistory(context, listCustomerIds(lines), listMarkTimes(lines)),
+  );
+  const tracker = await loadExchangeTracker(context, lines);
+  if (tracker) lines.sort(compareVisits);
+  const dateGroups = [...groupBy(lines, (line) => line.date).values()];
+  const updates = dateGroups.flatMap((group) =>
+    planBulkDeliveries(group, createBulkOrigin(context), rules, tracker),
+  );
+  await saveLineUpdates(context, updates, { hasAdjustments, products: [] });
+  return sumBy(dateGroups, (group) => listCustomerIds(group).length);
 }
 
 /** Fills the month's unlocked pending lines. Today's stay pending: that round may still be out. */
@@ -81,10 +100,21 @@ export async function markRestDelivered(
   }
   await catchUpDeliveries(context);
   const lastDate = getEarlierDate(getMonthEndDate(month), addDays(context.today, -1));
-  const getStop = createRowLookup('customers', await listStopPolicies(context, { customerIds }));
+  const range = { fromDate: getMonthStartDate(month), toDate: getEarlierDate(lastDate, toDate) };
+  const stops = await listStopPolicies(context, { customerIds });
+  const getStop = createRowLookup('customers', stops);
+  const hasPauseRequest = await loadPauseRequestCheck(context, range);
+  const hasAdjustments = (await findUnlockedAdjustments(context, month)).length > 0;
   let markedStopCount = 0;
-  for (const date of listDates(getMonthStartDate(month), getEarlierDate(lastDate, toDate))) {
-    markedStopCount += await markDateDelivered(context, { customerIds }, date, getStop);
+  for (const chunk of splitDateRange(
+    range,
+    Math.ceil(STOPS_PER_CHUNK / Math.max(1, stops.length)),
+  )) {
+    const pendingLines = await listPendingLines(context, { customerIds }, chunk);
+    const lines = pendingLines.filter(
+      (line) => !isStopLocked(getStop, line) && !hasPauseRequest(line),
+    );
+    markedStopCount += await markLinesDelivered(context, lines, hasAdjustments);
   }
   return { markedStopCount };
 }

@@ -6,6 +6,7 @@ import {
   getEarlierDate,
   getLaterDate,
   listDates,
+  splitDateRange,
   type DateRange,
   type OpenDateRange,
 } from '../../domain/dates.ts';
@@ -54,15 +55,6 @@ async function loadLineRules(
     assumedRoutesById,
     prices: await loadPriceIndex(context, assumedStopIds),
   };
-}
-
-function splitDateRange({ fromDate, toDate }: DateRange, dayCount: number): DateRange[] {
-  return listDates(fromDate, toDate)
-    .filter((_, index) => index % dayCount === 0)
-    .map((date) => ({
-      fromDate: date,
-      toDate: getEarlierDate(addDays(date, dayCount - 1), toDate),
-    }));
 }
 
 function listMissingLines(

@@ -18,7 +18,7 @@ import { HttpError } from '../../../../domain/httpError.ts';
 import type { ImportKind } from '../../../../domain/importFields.ts';
 import { requirePermission } from '../../../../domain/permissions.ts';
 import type { MemberRequestContext } from '../../../../http/requestContext.ts';
-import { applyChanges, applyWrite } from '../../../rounds/index.ts';
+import { applyChanges, applyWrite, copyDeletedRows } from '../../../rounds/index.ts';
 import type { LatestImport } from '../../shared/schemas.ts';
 import {
   deleteBusinessRows,
@@ -82,6 +82,7 @@ export function undoImport(
 
     await deleteOpeningEntries(context, undoPlan);
     const containerEntryIds = await listContainerEntryIds(context, syncVersion);
+    await copyDeletedRows(context, undoPlan.effects);
     // `applyChanges` refuses to delete a customer who has an opening entry.
     await saveChanges(context, [
       ...undoPlan.effects,
