@@ -22,6 +22,7 @@ export interface BusinessSyncState {
   isTeamConfirmed: boolean;
   generatedThroughDate: string;
   dormantSinceDate: string | null;
+  hasMonthlyRates: boolean;
 }
 
 export interface PublicRequestContext extends Dependencies {

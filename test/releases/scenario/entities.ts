@@ -113,7 +113,7 @@ async function changeSyncedRows(phone: Phone, name: SetName): Promise<void> {
     'customerRequests',
     (row) => row.date === requestDate,
   );
-  await phone.run(decideRequests, { ids: [request.id], status: 'accepted' });
+  await phone.run(decideRequests, { requests: [request], status: 'accepted' });
   const { memberId } = phone.workspace;
   const alert = await getMatchingRow(phone, 'alerts', (row) => !row.readBy.includes(memberId));
   await phone.run(markAlertRead, alert.id);

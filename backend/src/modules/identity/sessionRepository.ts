@@ -1,6 +1,7 @@
 import { and, desc, eq, gt, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { MemberRecord } from '../../db/contexts.ts';
 import type { Queryable } from '../../db/database.ts';
+import { hasMonthlyRates } from '../../db/monthlyRates.ts';
 import { businesses, members, sessions, users } from '../../db/schema/accounts.ts';
 import type {
   AuthenticatedUser,
@@ -49,6 +50,7 @@ export function prepareIdentityQuery(database: Queryable): IdentityQuery {
         isTeamConfirmed: businesses.isTeamConfirmed,
         generatedThroughDate: businesses.generatedThroughDate,
         dormantSinceDate: businesses.dormantSinceDate,
+        hasMonthlyRates: hasMonthlyRates(sql`${businesses.id}`).mapWith(Boolean),
       },
     })
     .from(sessions)

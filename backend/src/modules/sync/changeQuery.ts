@@ -2,8 +2,13 @@ import { and, eq, gte, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { NIL as NIL_UUID } from 'uuid';
 import { selectJsonRows } from '../../db/businessRows.ts';
 import type { BindParameter } from '../../db/cachedStatements.ts';
-import type { Viewer } from '../../db/contexts.ts';
-import { listSyncSources, NO_ROWS, type SourceName, type SyncSource } from './sources.ts';
+import {
+  listSyncSources,
+  NO_ROWS,
+  type SourceName,
+  type SyncSource,
+  type SyncViewer,
+} from './sources.ts';
 
 /** The tables that a mark changes. */
 const MARK_SOURCE_NAMES: readonly SourceName[] = ['products', 'customers', 'deliveries'];
@@ -30,7 +35,7 @@ function isAtOrAfterPosition(bind: BindParameter, sourceIndex: SQL, isFullSync: 
 }
 
 /** Finds the keys in each sync index, then reads only those rows, by their address (`ctid`). */
-export function selectChanges(viewer: Viewer, bind: BindParameter, isFullSync: boolean): SQL {
+export function selectChanges(viewer: SyncViewer, bind: BindParameter, isFullSync: boolean): SQL {
   const limit = bind('limit', 'bigint');
   const keyQueries: SQL[] = [];
   const rowCases: SQL[] = [];
@@ -65,7 +70,7 @@ export function selectChanges(viewer: Viewer, bind: BindParameter, isFullSync: b
  * other table has changed. PostgreSQL initializes a whole plan on each run, so this smaller one
  * takes half the time of `selectChanges`.
  */
-export function selectMarkChanges(viewer: Viewer, bind: BindParameter): SQL {
+export function selectMarkChanges(viewer: SyncViewer, bind: BindParameter): SQL {
   const isChanged = sql`business_id = ${viewer.businessId} and sync_version >= ${bind('version', 'bigint')}`;
   const otherTables: SQL[] = [];
   const groups: SQL[] = [];

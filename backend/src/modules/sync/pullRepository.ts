@@ -2,6 +2,7 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import { selectJsonRows, selectRowColumns } from '../../db/businessRows.ts';
 import type { MemberRecord } from '../../db/contexts.ts';
 import type { Queryable } from '../../db/database.ts';
+import { hasMonthlyRates } from '../../db/monthlyRates.ts';
 import { businesses } from '../../db/schema/index.ts';
 import {
   executeStatement,
@@ -27,6 +28,7 @@ export interface PullContext {
   database: Queryable;
   member: MemberRecord;
   today: string;
+  includesMonthlyRates: boolean;
 }
 
 export interface RowGroup {
@@ -39,6 +41,7 @@ interface Snapshot<Changes> {
   /** Has the synced columns and `syncVersion`. */
   businesses: [typeof businesses.$inferSelect];
   member: Pick<MemberRecord, 'scopeVersion' | 'status'>;
+  hasMonthlyRates: boolean;
   changes: Changes;
 }
 
@@ -75,7 +78,10 @@ export async function findMinVersions(
 
 type PullKind = 'full' | 'incremental' | 'marks';
 
-function createSnapshotStatement(member: MemberRecord, kind: PullKind): CachedStatement {
+function createSnapshotStatement(
+  { member, includesMonthlyRates }: PullContext,
+  kind: PullKind,
+): CachedStatement {
   const { role } = member;
   const perms = READ_PERMISSIONS.filter((permission) => hasPermission(member, permission));
   const isFullSync = kind === 'full';
@@ -84,7 +90,15 @@ function createSnapshotStatement(member: MemberRecord, kind: PullKind): CachedSt
     const businessId = bind('businessId', 'uuid');
     const id = bind('memberId', 'uuid');
     const routeIds = bind('routeIds', 'uuid[]');
-    const viewer = { role, perms, id, businessId, routeIds, readsFewRows: !isFullSync };
+    const viewer = {
+      role,
+      perms,
+      id,
+      businessId,
+      routeIds,
+      includesMonthlyRates,
+      readsFewRows: !isFullSync,
+    };
     const businessColumns = {
       ...selectRowColumns(businesses, SYNCED_ROW_SCHEMAS.businesses),
       syncVersion: businesses.syncVersion,
@@ -95,11 +109,12 @@ function createSnapshotStatement(member: MemberRecord, kind: PullKind): CachedSt
       ${selectJsonRows(businessColumns, businesses, eq(businesses.id, businessId))} as businesses,
       (select json_build_object('scopeVersion', scope_version, 'status', status)
         from members where id = ${id}) as member,
+      ${hasMonthlyRates(businessId)} as "hasMonthlyRates",
       ${changes} as changes`;
   }
 
   return {
-    key: `read ${kind} changes ${role} ${perms}`,
+    key: `read ${kind} changes ${role} ${perms} ${includesMonthlyRates}`,
     needsCustomPlan: isFullSync,
     build: (bind) =>
       isFullSync
@@ -109,15 +124,16 @@ function createSnapshotStatement(member: MemberRecord, kind: PullKind): CachedSt
 }
 
 async function readSnapshot<Changes>(
-  { database, member, today }: PullContext,
+  context: PullContext,
   kind: PullKind,
   values: Record<string, unknown>,
 ): Promise<Snapshot<Changes>> {
+  const { database, member, today } = context;
   const { id: memberId, businessId, routeIds } = member;
   const earliestDate = getEarliestRetainedDate(today);
   const [snapshot] = await executeStatement<Snapshot<Changes>>(
     database,
-    createSnapshotStatement(member, kind),
+    createSnapshotStatement(context, kind),
     { memberId, businessId, routeIds, earliestDate, ...values },
   );
   if (!snapshot?.businesses[0])
@@ -153,6 +169,13 @@ export async function readChangeSnapshot(
     minVersions.length > 0 ? 'full' : 'incremental',
     { ...nextKey, minVersions, limit: limit + 1 },
   );
+  // The business's first monthly rate was saved during this request.
+  if (snapshot.hasMonthlyRates && !context.includesMonthlyRates)
+    return readChangeSnapshot(
+      { ...context, includesMonthlyRates: true },
+      { nextKey, minVersions },
+      limit,
+    );
   const next = changes[limit];
   return {
     ...snapshot,

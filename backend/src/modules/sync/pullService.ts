@@ -32,8 +32,13 @@ interface PageContent {
   syncVersion: number;
 }
 
-function toPullContext({ database, member, clock }: MemberRequestContext): PullContext {
-  return { database, member, today: getBusinessDate(clock.getNow()) };
+function toPullContext({ database, member, business, clock }: MemberRequestContext): PullContext {
+  return {
+    database,
+    member,
+    today: getBusinessDate(clock.getNow()),
+    includesMonthlyRates: business.hasMonthlyRates,
+  };
 }
 
 /** Adjacent rows of one customer repeat the same UUIDs, which gzip then stores once. */

@@ -25,6 +25,11 @@ export type SourceName = PagedTable | 'tombstones';
 
 type Columns = Record<string, SQLWrapper>;
 
+export interface SyncViewer extends Viewer {
+  /** Defaults to true. Pass false only for a business without monthly rates. */
+  includesMonthlyRates?: boolean;
+}
+
 /** The rows and columns of one table that a member may read. */
 export interface SyncSource {
   name: SourceName;
@@ -109,13 +114,15 @@ function selectBalance(member: Viewer): SQL {
   return hasPermission(member, 'view_dues') ? sql`greatest(${balancePaise}, 0)` : sql`null`;
 }
 
-function getAmountColumns(member: Viewer): Partial<Record<PagedTable, Columns>> {
+function getAmountColumns(member: SyncViewer): Partial<Record<PagedTable, Columns>> {
   const { customers, deliveries, paymentClaims } = tables;
   return {
     customers: {
       ...selectLinkColumns({ ...member, routeIds: [] }),
       balancePaise: selectBalance(member),
-      unbilledMonths: selectUnbilledMonths(member),
+      unbilledMonths: selectUnbilledMonths(member, {
+        includesMonthlyRates: member.includesMonthlyRates,
+      }),
       depositPaise: hideAmount(member, customers.depositPaise),
       monthlyChargePaise: hideAmount(member, customers.monthlyChargePaise),
     },
@@ -133,7 +140,7 @@ function getAmountColumns(member: Viewer): Partial<Record<PagedTable, Columns>> 
  * Cursors hold an index into this list. Tombstones come first, so a row that one transaction
  * deleted and created again is never followed by its own tombstone.
  */
-export function listSyncSources(member: Viewer): SyncSource[] {
+export function listSyncSources(member: SyncViewer): SyncSource[] {
   const conditions = getVisibilityConditions(member);
   const amountColumns = getAmountColumns(member);
   const { tombstones } = tables;
