@@ -2,10 +2,11 @@ import { sumBy } from '@domain/collections';
 
 import { saveProduct } from '../../src/services/catalogue';
 import { quickAddCustomer, saveCustomer } from '../../src/services/customers';
-import { markStop } from '../../src/services/deliveries';
+import { markRestDelivered, markStop } from '../../src/services/deliveries';
 import { recordPayment } from '../../src/services/ledger';
 import { saveRoute } from '../../src/services/routes';
 import { joinBusiness, loadAccount, startBusiness } from '../../src/services/session/signIn';
+import { pauseSubscriptions } from '../../src/services/subscriptions';
 import { createPhone } from '../releases/phone';
 import { signInPhone } from '../releases/scenario/business';
 import { startServer } from '../releases/server';
@@ -189,6 +190,33 @@ it.each([
     expect(await getTotals(owner)).toEqual({ deliveredQty: 1, cashPaise: 4000, violations: [] });
   },
 );
+
+it.each([
+  ['owner', 'staff'],
+  ['staff', 'owner'],
+])('reviews Mark the rest on a paused home when the %s replays before the %s', async (...order) => {
+  const dairy = await createDairy();
+  const { owner, staff } = dairy;
+  await addHome(dairy, owner, { name: 'Asha' });
+  await syncPhones(owner, staff);
+  await backUpServer();
+  const lines = await staff.listLines(TODAY);
+  await owner.run(pauseSubscriptions, {
+    subscriptionIds: [lines[0].subscriptionId],
+    fromDate: TODAY,
+  });
+  await staff.run(markRestDelivered, { lines });
+  await syncPhones(owner, staff);
+
+  await restoreServer();
+  await syncPhones(...order.map((role) => dairy[role]));
+  await confirmTeam(owner);
+
+  expect(await getTotals(owner)).toMatchObject({ deliveredQty: 0 });
+  expect((await owner.runtime.api.get('/reviews')).items).toMatchObject([
+    { reason: 'DELIVERY_STOPPED' },
+  ]);
+});
 
 it('keeps an edit made after the restore over an older one that is replayed later', async () => {
   const dairy = await createDairy();

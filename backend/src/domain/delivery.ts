@@ -152,6 +152,8 @@ export interface DeliveryRows extends PriceHistory {
   getProduct: RowLookup<Product>;
   /** True if nothing is due on the line. A phone marks only lines that are due. */
   isLineStopped?: (line: Delivery) => boolean;
+  /** True for an item in Needs review, where refusing its order would block the stop's other marks. */
+  allowsInactiveOrders?: boolean;
 }
 
 export interface SentMark {
@@ -174,8 +176,15 @@ function createOrder(
   requireOrderId(change.id);
   const product = rows.getProduct(change.productId);
   // A quantity that was set at the door is kept, even if its order was refused.
-  if (!isMark(change) && change.extraQty === 0) requireActive(rows.getStop(customerId), product);
-  return createPendingLine({ ...change, customerId, date, shift: change.shift ?? 'morning' });
+  const isPlainOrder = !isMark(change) && change.extraQty === 0;
+  if (isPlainOrder && !rows.allowsInactiveOrders) requireActive(rows.getStop(customerId), product);
+  const order = createPendingLine({
+    ...change,
+    customerId,
+    date,
+    shift: change.shift ?? 'morning',
+  });
+  return rows.isLineStopped?.(order) ? { ...order, expectedQty: 0 } : order;
 }
 
 function resolveLine(

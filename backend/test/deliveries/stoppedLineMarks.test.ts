@@ -248,3 +248,16 @@ it("keeps a member's own bulk mark when they then pause its date", async () => {
 
   expect(await fetchDeliveredQuantities(owner)).toEqual([1]);
 });
+
+it('keeps a pulled bulk mark whose price changed before the pause arrived', async () => {
+  const { owner, subscriptionId, productId } = await runSyncs(server, [
+    buildSync('staff', ['05:20', { markSource: 'bulk' }]),
+  ]);
+  const pause = { id: randomUUID(), subscriptionId, fromDate: MARK_DATE };
+  const pushPause = await queueItem(owner, 'pause', pause);
+  await applyItem(owner, 'product', { id: productId, pricePaise: 7000, updatesDeliveries: true });
+
+  await pushPause();
+
+  expect(await fetchDeliveries(owner, MARK_DATE)).toMatchObject([{ unitPricePaise: 7000 }]);
+});

@@ -105,6 +105,15 @@ it('restores a customer whose product and route were deleted after them', async 
   ]);
 });
 
+it('ends the restored subscription of a product that was deactivated meanwhile', async () => {
+  const { owner, staff, customerId, productId } = await createDeletedStop();
+  await applyItem(owner, 'product', { id: productId, active: false });
+
+  await applyItem(staff, 'payment', buildCash(customerId));
+
+  expect(await pullRows(owner, 'subscriptions')).toMatchObject([{ endDate: '2026-10-31' }]);
+});
+
 it('restores nothing for an entry that is refused', async () => {
   const { owner, customerId } = await createDeletedStop();
   const otherStaff = await createMember(owner);

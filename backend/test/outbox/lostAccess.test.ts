@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import {
+  buildSync,
+  fetchDeliveredQuantities,
+  runSyncs,
+  SYNC_ORDERS,
+} from '../deliveries/markSyncs.ts';
 import { createMember } from '../support/accounts.ts';
 import { buildMark } from '../support/factories.ts';
 import { applyItem, pushItem, pushItems } from '../support/outbox.ts';
@@ -197,6 +203,24 @@ describe('a manager', () => {
     expect(await fetchReviewItems(manager)).toEqual([]);
   });
 });
+
+it.each(SYNC_ORDERS)(
+  "books a removed member's delivered order for a deactivated customer when %s",
+  async (_order, arrangeSyncs) => {
+    const order = { id: randomUUID(), subscriptionId: null };
+    const { owner } = await runSyncs(server, [
+      removeStaff,
+      ...arrangeSyncs(
+        ({ owner, customerId }) => applyItem(owner, 'customer', { id: customerId, active: false }),
+        buildSync('staff', ['05:10', { ...order, status: undefined }], ['05:20', order]),
+      ),
+    ]);
+
+    await acceptAllItems(owner);
+
+    expect(await fetchDeliveredQuantities(owner)).toEqual([1]);
+  },
+);
 
 it('tells the sender, and nobody else, what became of an item', async () => {
   const stop = await createStaffedStop(server);

@@ -52,6 +52,15 @@ describe.each(['owner', 'manager'])('when the %s syncs first', (firstSender) => 
     ]);
   });
 
+  it("the owner's is booked of two equal returns", async () => {
+    const account = await createAccount();
+    const { owner, buildReturn } = account;
+
+    await syncQueues(account, buildReturn({ returned: 3 }), buildReturn({ returned: 3 }));
+
+    expect(await fetchReviewItems(owner)).toMatchObject([{ memberName: 'Meena' }]);
+  });
+
   it('a loss that goes to review is not charged', async () => {
     const account = await createAccount();
     const { owner, customerId, buildReturn, fetchCustomer } = account;

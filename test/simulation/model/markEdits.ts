@@ -69,7 +69,8 @@ export function addMark(model: Model, key: LineKey, mark: Mark): void {
   if (isNewOrder) line.salePricePaise = mark.salePricePaise;
   if (!isNewOrder || mark.status !== 'pending' || mark.quantity !== mark.scheduledQuantity)
     changeMarks(model, line, { marks: [...line.marks, mark] });
-  else if (isBilled(model, line.customerId, line.date)) line.scheduled.quantity = 0;
+  else if (line.isStopped || isBilled(model, line.customerId, line.date))
+    line.scheduled.quantity = 0;
 }
 
 export function withdrawMarks(model: Model, key: LineKey, undo: Mark, times: number[]): void {

@@ -188,7 +188,8 @@ export async function applyDeliveryItems(
     const { customerId } = payload;
     const sent = { markId: payload.markId ?? clientId, memberId: member.id, payload };
     const accessLoss = findAccessLoss(member, inputs.getStop(customerId), payload);
-    const lines = planLineChanges(inputs, sent, context.today);
+    const rows = accessLoss ? { ...inputs, allowsInactiveOrders: true } : inputs;
+    const lines = planLineChanges(rows, sent, context.today);
     const reason = accessLoss ?? findLockViolation(inputs, payload, lines, reviewedStops);
     outcomesByClientId.set(clientId, reason ?? classifyStoredMark(inputs, sent, lines));
     if (reason) {
@@ -223,7 +224,7 @@ export async function applyAcceptedMarks(
     marks.map((mark) => mark.payload),
   );
   const updates = marks.flatMap((sent) => {
-    const lines = planLineChanges(inputs, sent, context.today);
+    const lines = planLineChanges({ ...inputs, allowsInactiveOrders: true }, sent, context.today);
     return isStopLocked(inputs.getStop, sent.payload) ? [] : stageLines(inputs, lines);
   });
   await saveLastUpdates(context, inputs, updates);

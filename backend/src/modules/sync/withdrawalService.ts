@@ -1,16 +1,23 @@
 // Offline phones can together take back more containers or deposit than a customer has. Which of
 // their entries are in the books depends on the entries, and not on the order of their arrival.
-import { findRows } from '../../db/businessRows.ts';
-import type { MemberWriteContext } from '../../db/contexts.ts';
-import { customers, type ReviewedChange, type WithdrawalChange } from '../../db/schema/index.ts';
+import { findRows, loadRowLookup } from '../../db/businessRows.ts';
+import type { MemberRecord, MemberWriteContext } from '../../db/contexts.ts';
+import {
+  customers,
+  members,
+  type ReviewedChange,
+  type WithdrawalChange,
+} from '../../db/schema/index.ts';
 import { createDeleteEffect, createIncrementEffect } from '../../domain/changes.ts';
 import { groupBy, indexById, sumBy } from '../../domain/collections.ts';
 import { getDepositChangePaise } from '../../domain/depositEntry.ts';
+import { ROLES } from '../../domain/enums.ts';
 import {
   getHeldCountChange,
   HELD_COUNT_FIELDS,
   type HeldCounts,
 } from '../../domain/returnableTxn.ts';
+import type { RowLookup } from '../../domain/writes.ts';
 import { applyChanges, createReviewItems, getReviewItemId } from '../rounds/index.ts';
 import { acceptWrite } from './reviewAcceptance.ts';
 import {
@@ -48,21 +55,27 @@ function getWithdrawnAmount({ change: { entity, payload } }: Pick<Withdrawal, 'c
   return entity === 'depositEntry' ? -getDepositChangePaise(payload) : -getHeldCountChange(payload);
 }
 
-/** The earlier date first, then the smaller amount, then the smaller id. */
-function compareWithdrawals(first: Withdrawal, second: Withdrawal): number {
-  return (
-    first.change.payload.date.localeCompare(second.change.payload.date) ||
-    getWithdrawnAmount(first) - getWithdrawnAmount(second) ||
-    first.change.payload.id.localeCompare(second.change.payload.id)
+/** The earlier date first, then the smaller amount, the more senior role and the smaller id. */
+function sortByPriority(
+  candidates: readonly Candidate[],
+  getMember: RowLookup<MemberRecord>,
+): Candidate[] {
+  const getRoleIndex = ({ memberId }: Candidate): number => ROLES.indexOf(getMember(memberId).role);
+  return [...candidates].sort(
+    (first, second) =>
+      first.change.payload.date.localeCompare(second.change.payload.date) ||
+      getWithdrawnAmount(first) - getWithdrawnAmount(second) ||
+      getRoleIndex(first) - getRoleIndex(second) ||
+      first.change.payload.id.localeCompare(second.change.payload.id),
   );
 }
 
-/** `balance` includes the candidates that are in the books. Returns those that belong there. */
+/** `balance` includes the sorted `candidates` that are in the books. Returns those that belong there. */
 function selectCovered(candidates: readonly Candidate[], balance: number): Candidate[] {
   const booked = candidates.filter(({ record }) => !record);
   let remaining = balance + sumBy(booked, getWithdrawnAmount);
   const covered: Candidate[] = [];
-  for (const candidate of [...candidates].sort(compareWithdrawals)) {
+  for (const candidate of candidates) {
     if (getWithdrawnAmount(candidate) > remaining) continue;
     remaining -= getWithdrawnAmount(candidate);
     covered.push(candidate);
@@ -107,8 +120,9 @@ export async function settleWithdrawals(
   ];
   const candidateCustomerIds = allCandidates.map(({ change }) => change.payload.customerId);
   const customersById = indexById(await findRows(context, customers, candidateCustomerIds));
+  const memberIds = allCandidates.map(({ memberId }) => memberId);
   const groups = groupBy(
-    allCandidates,
+    sortByPriority(allCandidates, await loadRowLookup(context, members, memberIds)),
     ({ change }) => `${change.payload.customerId}:${getBalanceField(change)}`,
   );
   const covered = [...groups.values()].flatMap((candidates) => {
