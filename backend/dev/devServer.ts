@@ -1,5 +1,5 @@
 import cors from 'cors';
-import express, { type Router } from 'express';
+import type { Router } from 'express';
 import { createApp } from '../src/app.ts';
 import type { Dependencies } from '../src/runtime/dependencies.ts';
 import { startServer, type RunningServer } from '../src/server.ts';
@@ -13,8 +13,5 @@ export function startDevServer(
     exposedHeaders: ['Content-Disposition', 'Date', 'Retry-After'],
     maxAge: 3600,
   });
-  return startServer(
-    express().use(allowPreview, ...extraRouters, createApp(dependencies)),
-    dependencies,
-  );
+  return startServer(createApp(dependencies, [allowPreview, ...extraRouters]), dependencies);
 }

@@ -5,8 +5,8 @@ import { expect, it, onTestFinished } from 'vitest';
 import { sendResult } from '../../src/http/bodies.ts';
 import { startHttpServer } from '../../src/server.ts';
 
-async function requestFrom(handler) {
-  const { port, stop } = await startHttpServer(handler, { HOST: '127.0.0.1', PORT: 0 });
+async function requestFrom(app) {
+  const { port, stop } = await startHttpServer(app, { HOST: '127.0.0.1', PORT: 0 });
   onTestFinished(stop);
   return supertest(`http://127.0.0.1:${port}`).get('/');
 }
@@ -26,9 +26,9 @@ it.each([
 });
 
 it('keeps an idle socket open for longer than the 180 s that an export may take', async () => {
-  const { text } = await requestFrom((request, response) =>
-    response.end(String(request.socket.timeout)),
-  );
+  const app = express().use((request, response) => response.end(String(request.socket.timeout)));
+
+  const { text } = await requestFrom(app);
 
   expect(Number(text)).toBeGreaterThan(180_000);
 });
