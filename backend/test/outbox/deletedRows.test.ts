@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { midnightJob } from '../../src/modules/rounds/index.ts';
 import { MARK_DATE, SYNC_ORDERS } from '../deliveries/markSyncs.ts';
-import { createMember } from '../support/accounts.ts';
+import { importCustomers } from '../imports/importRequests.ts';
+import { createMember, createOwner } from '../support/accounts.ts';
 import { buildMark, createProduct } from '../support/factories.ts';
 import { applyItem, pushItem, queueItem } from '../support/outbox.ts';
 import { acceptAllItems, createStaffedStop, fetchReviewItems } from '../support/reviews.ts';
@@ -112,6 +113,23 @@ it('ends the restored subscription of a product that was deactivated meanwhile',
   await applyItem(staff, 'payment', buildCash(customerId));
 
   expect(await pullRows(owner, 'subscriptions')).toMatchObject([{ endDate: '2026-10-31' }]);
+});
+
+it('restores only the marked customer of an undone import, without their opening dues', async () => {
+  const owner = await createOwner(server);
+  await importCustomers(
+    owner,
+    'Name,Product,Qty,List price,Due\nLata,Bread,1,40,700\nOmkar,Bread,1,40,200',
+  );
+  const [subscription] = await pullRows(owner, 'subscriptions');
+  const { latest } = (await owner.get('/imports/customers/latest')).body;
+  await owner.post('/imports/customers/undo', { importId: latest.id }).expect(204);
+
+  await applyItem(owner, 'delivery', buildMark(owner, subscription));
+
+  expect(await pullRows(owner, 'customers')).toMatchObject([
+    { id: subscription.customerId, balancePaise: 0, unbilledPaise: 4000 },
+  ]);
 });
 
 it('restores nothing for an entry that is refused', async () => {

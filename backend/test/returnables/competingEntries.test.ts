@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { midnightJob } from '../../src/modules/rounds/index.ts';
 import { createMember } from '../support/accounts.ts';
 import { billMonth, listLedgerEntries } from '../support/billing.ts';
 import { buildMark, markDelivery } from '../support/factories.ts';
@@ -143,6 +144,17 @@ it('keeps a loss whose charge is on a final bill', async () => {
   await pushItems(manager, [buildReturn({ lost: 3, chargePaise: 9000 })]);
   await markDelivery(owner, subscription);
   await billMonth(owner);
+
+  await pushItems(owner, [buildReturn({ returned: 2 })]);
+
+  expect(await fetchReviewItems(owner)).toMatchObject([{ subject: { returned: 2 } }]);
+});
+
+it('keeps a return that has been in the books for over 30 days', async () => {
+  const { owner, manager, buildReturn } = await createAccount();
+  await pushItems(manager, [buildReturn({ returned: 3 })]);
+  server.clock.setDate('2026-12-02');
+  await midnightJob.run(server.dependencies, undefined);
 
   await pushItems(owner, [buildReturn({ returned: 2 })]);
 

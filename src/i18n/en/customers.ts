@@ -70,7 +70,7 @@ export const customers = {
     label: 'Delete customer',
     title: 'Delete {{name}}?',
     message:
-      'Their details and subscriptions will be removed for good. Only a customer with no deliveries or money on record can be deleted.',
+      'Their details and subscriptions will be removed. Only a customer with no deliveries or money on record can be deleted. They come back if another phone sends an entry for them within 90 days.',
   },
   dayStates: {
     delivered: 'Delivered',

@@ -35,7 +35,10 @@ const customerEntryColumns = {
   date: date().notNull(),
 };
 
-/** Append-only. `customers.balancePaise` stores each customer's debits minus credits. */
+/**
+ * Append-only, apart from the rows of `provisionalWithdrawals`. `customers.balancePaise` stores each
+ * customer's debits minus credits.
+ */
 export const ledgerEntries = pgTable(
   'ledger_entries',
   {
@@ -145,7 +148,10 @@ export const dueFollowUps = pgTable(
   ],
 );
 
-/** Append-only. `customers.depositPaise` stores received minus refunded and applied. */
+/**
+ * Append-only, apart from the rows of `provisionalWithdrawals`. `customers.depositPaise` stores
+ * received minus refunded and applied.
+ */
 export const depositEntries = pgTable(
   'deposit_entries',
   {

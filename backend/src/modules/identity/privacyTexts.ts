@@ -38,6 +38,7 @@ export const PRIVACY_TEXTS: Record<Language, PrivacyTexts> = {
         heading: 'Keeping and deleting',
         points: [
           'A business’s records stay until its owner deletes it. The owner can export them first.',
+          'A deleted customer’s details stay on the server for 90 days, in case a phone still has to send a delivery or payment for them. Then they are erased.',
           'Deleting your account removes your number and signs out all your phones. What you recorded for someone else’s business stays there, under the name that its owner gave you.',
           'A phone erases its copy when Pheri next connects from it. The operator’s backups hold deleted data until they are replaced.',
           'If you are a vendor’s customer, ask that vendor to correct your details, or write to the contact below.',
@@ -76,6 +77,7 @@ export const PRIVACY_TEXTS: Record<Language, PrivacyTexts> = {
         heading: 'रखना और हटाना',
         points: [
           'व्यापार का रिकॉर्ड तब तक रहता है जब तक मालिक उसे न हटाए। मालिक पहले उसे एक्सपोर्ट कर सकते हैं।',
+          'मिटाए गए ग्राहक की जानकारी 90 दिन सर्वर पर रहती है, क्योंकि किसी फ़ोन से उनकी डिलीवरी या भुगतान आना बाकी हो सकता है। उसके बाद वह मिट जाती है।',
           'खाता हटाने पर आपका नंबर हट जाता है और आपके सभी फ़ोन साइन आउट हो जाते हैं। किसी और के व्यापार में आपकी की हुई एंट्री वहीं रहती है, उस नाम से जो मालिक ने आपके लिए लिखा था।',
           'फ़ोन पर फेरी अगली बार इंटरनेट से जुड़ते ही अपनी कॉपी मिटा देता है। संचालक के बैकअप में हटाई गई जानकारी बैकअप बदले जाने तक रहती है।',
           'अगर आप किसी विक्रेता के ग्राहक हैं, तो अपनी जानकारी सुधारने के लिए उनसे कहें या नीचे दिए पते पर लिखें।',
@@ -114,6 +116,7 @@ export const PRIVACY_TEXTS: Record<Language, PrivacyTexts> = {
         heading: 'ठेवणे आणि हटवणे',
         points: [
           'मालक व्यवसाय हटवेपर्यंत त्याच्या नोंदी राहतात. मालक त्या आधी एक्सपोर्ट करू शकतात.',
+          'हटवलेल्या ग्राहकाची माहिती 90 दिवस सर्व्हरवर राहते, कारण एखाद्या फोनवरून त्यांची डिलिव्हरी किंवा पैशांची नोंद येणे बाकी असू शकते. त्यानंतर ती पुसली जाते.',
           'खाते हटवल्यावर तुमचा नंबर काढला जातो आणि तुमचे सर्व फोन साइन आउट होतात. दुसऱ्याच्या व्यवसायात तुम्ही केलेल्या नोंदी, मालकांनी तुमच्यासाठी लिहिलेल्या नावाने, तिथेच राहतात.',
           'फोनवर फेरी पुढच्या वेळी इंटरनेटला जोडले की त्यातील प्रत पुसली जाते. संचालकांच्या बॅकअपमध्ये हटवलेली माहिती बॅकअप बदलेपर्यंत राहते.',
           'तुम्ही एखाद्या विक्रेत्याचे ग्राहक असाल, तर तुमची माहिती दुरुस्त करायला त्यांना सांगा किंवा खालील पत्त्यावर लिहा.',

@@ -1,19 +1,14 @@
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { z } from 'zod';
 import { isAnyOf, upsertRows } from '../../db/bulk.ts';
 import { selectRowColumns } from '../../db/businessRows.ts';
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
-import type { Database } from '../../db/database.ts';
 import { getVersionedTable } from '../../db/rowSource.ts';
 import { deletedRows, tombstones } from '../../db/schema/index.ts';
 import type { StoredRow } from '../../domain/changes.ts';
-import { addDays } from '../../domain/dates.ts';
 import { SYNCED_ROW_SCHEMAS, type SyncedTable } from '../../domain/syncProtocol.ts';
 
 export type DeletedRow = typeof deletedRows.$inferSelect;
-
-/** As long as an unused session lasts. */
-const RETAINED_DAY_COUNT = 90;
 
 export async function readSyncedRows(
   { transaction, businessId }: ReadContext,
@@ -64,11 +59,4 @@ export async function deleteTombstones(
   await transaction
     .delete(tombstones)
     .where(and(eq(tombstones.businessId, businessId), isAnyOf(tombstones.id, ids)));
-}
-
-/** For every business. */
-export async function eraseExpiredRows(database: Database, today: string): Promise<void> {
-  await database
-    .delete(deletedRows)
-    .where(lt(deletedRows.deletedDate, addDays(today, -RETAINED_DAY_COUNT)));
 }

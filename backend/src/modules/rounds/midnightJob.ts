@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { runBusinessTransaction } from '../../db/transactions.ts';
 import { getBusinessDate } from '../../domain/dates.ts';
 import { enqueueJobs, type JobDefinition } from '../../runtime/jobs.ts';
-import { eraseExpiredRows } from './deletedRowRepository.ts';
 import { startBusinessDay } from './dormancyService.ts';
+import { eraseExpiredRows } from './expiryRepository.ts';
 import { listUngeneratedBusinessIds } from './generationRepository.ts';
 
 const businessDaySchema = z.object({ businessId: z.uuid(), date: z.iso.date() });
@@ -32,6 +32,6 @@ export const midnightJob: JobDefinition = {
     const businessIds = await listUngeneratedBusinessIds(database, date);
     const payloads = businessIds.map((businessId) => ({ businessId, date }));
     await enqueueJobs(database, startBusinessDayJob, payloads);
-    await eraseExpiredRows(database, date);
+    await eraseExpiredRows(database, clock.getNow());
   },
 };

@@ -1,5 +1,4 @@
-import dayjs from 'dayjs';
-import { and, eq, gt, gte, lt, ne, notExists, or } from 'drizzle-orm';
+import { and, eq, gt, gte, ne, notExists, or } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
 import type { MemberWriteContext, WriteContext } from '../../db/contexts.ts';
 import { customers, ledgerEntries, provisionalWithdrawals } from '../../db/schema/index.ts';
@@ -10,27 +9,13 @@ export type Withdrawal = Pick<
   'id' | 'memberId' | 'clientId' | 'change'
 >;
 
-/** After this, an entry stays in the books, and a competing one goes to review. */
-const PROVISIONAL_DAY_COUNT = 30;
-
 const table = provisionalWithdrawals;
 
-/** Also deletes the customer's expired rows. */
 export async function insertProvisionalWithdrawal(
   { transaction, businessId, syncVersion, now }: WriteContext,
   { id, memberId, clientId, change }: Withdrawal,
 ): Promise<void> {
   const { customerId } = change.payload;
-  const expiryTime = dayjs(now).subtract(PROVISIONAL_DAY_COUNT, 'day').toDate();
-  await transaction
-    .delete(table)
-    .where(
-      and(
-        eq(table.businessId, businessId),
-        eq(table.customerId, customerId),
-        lt(table.createdAt, expiryTime),
-      ),
-    );
   await transaction
     .insert(table)
     .values({ id, businessId, customerId, memberId, clientId, change, syncVersion, createdAt: now })
