@@ -64,8 +64,9 @@ function useServerDeliveries(
 
 function getQueryStatus(query: UseQueryResult): Omit<QueryState<unknown>, 'data'> {
   const { data, error, isPaused, refetch } = query;
-  // Reading `isFetching` subscribes to it, which would add two renders to every mark.
-  return { error, isPaused, refetch, isFetching: !data && query.isFetching };
+  // Reading `isFetching` subscribes to it for good, which would add a render to every mark.
+  // Only a retry needs it: without an error, missing data already shows a spinner.
+  return { error, isPaused, refetch, isFetching: !data && error !== null && query.isFetching };
 }
 
 /** Adds the schedules and the server's lines to `rowQuery`. The status is that of a missing part. */
