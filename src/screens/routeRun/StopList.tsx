@@ -71,6 +71,16 @@ export function StopList({
     );
   }, []);
 
+  /**
+   * FlashList estimates heights by type. With one type for all stops, each measured row would change
+   * the estimate, and with it the offset of `initialScrollIndex`.
+   */
+  function getItemType(item: RoundItem): string {
+    if (item.type === 'building') return item.type;
+    if (item.stop === openStop) return 'open';
+    return isPending(item.stop) ? 'pending' : 'marked';
+  }
+
   function renderItem({ item }: { item: RoundItem }): ReactElement {
     return item.type === 'building' ? (
       <BuildingHeader
@@ -96,7 +106,7 @@ export function StopList({
       ref={listRef}
       data={items}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
+      getItemType={getItemType}
       renderItem={renderItem}
       initialScrollIndex={initial.index}
       ItemSeparatorComponent={null}
