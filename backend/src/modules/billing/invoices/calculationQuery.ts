@@ -51,7 +51,7 @@ function buildCustomerLines(businessId: string, monthlyPeriods: SQL | undefined)
 
 /** The monthly charge is on the month's first invoice. */
 export function buildDeliveryCharge(businessId: string | SQL): SQL {
-  return sql`(case when extract(day from period_start_date) > 1 then 0
+  return sql`(case when date_part('day', period_start_date) > 1 then 0
     else coalesce(customers.monthly_charge_paise,
       (select monthly_charge_paise from businesses where id = ${businessId})) end)`;
 }

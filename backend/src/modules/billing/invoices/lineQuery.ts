@@ -45,7 +45,7 @@ const DELIVERY_KEY = sql`product_id, unit_price_paise, subscription_id, delivere
 /**
  * Counts the period's equal deliveries between the dates of the sorted arrays `changeDates`, so a
  * row's `date` stands for all of its deliveries. One branch runs for a customer. The first is an
- * index-only scan, for a whole month without such a date.
+ * index-only scan, for a whole month without such a date. `offset 0` keeps the other from starting.
  */
 function buildDeliveryCounts(changeDates: readonly SQL[]): SQL {
   const listBuckets = (date: SQL): SQL =>
@@ -63,10 +63,11 @@ function buildDeliveryCounts(changeDates: readonly SQL[]): SQL {
       and month_start_date = case when ${isUniformMonth} then period_start_date end
     group by ${DELIVERY_KEY} window product as (partition by product_id)
     union all
-    select ${DELIVERY_KEY}, count(*), min(date), false
-    from deliveries
-    where not ${isUniformMonth} and ${isBillable(sql`period_start_date`, sql`period_end_date`)}
-    group by ${DELIVERY_KEY}, ${listBuckets(sql`date`)}`;
+    select * from (
+      select ${DELIVERY_KEY}, count(*), min(date), false
+      from deliveries where ${isBillable(sql`period_start_date`, sql`period_end_date`)}
+      group by ${DELIVERY_KEY}, ${listBuckets(sql`date`)} offset 0) as dated
+    where not ${isUniformMonth}`;
 }
 
 /** Orders the lines of a product with several prices. Only then are its rows read for their dates. */

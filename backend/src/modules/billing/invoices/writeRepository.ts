@@ -85,6 +85,7 @@ export async function markDraftsFinal(
 ): Promise<FinalizeResult> {
   const { transaction, businessId, syncVersion, today, now } = context;
   const { invoicePrefix, nextInvoiceNo } = await getBusiness(context);
+  const numberPrefix = `${invoicePrefix}-${selection.month.slice(2).replace('-', '')}-`;
   const sequenceNo = sql`${nextInvoiceNo} + invoice_index`;
   const calculation = buildInvoiceCalculation(context, selection, {
     requiresDraft: true,
@@ -96,8 +97,7 @@ export async function markDraftsFinal(
     ledger_cutoff_no: ledgerCutoffNo,
     issue_date: today,
     sequence_no: sequenceNo,
-    number: sql`concat_ws('-', ${invoicePrefix}::text,
-      to_char(period_start_date, 'YYMM'), to_char(${sequenceNo}, 'FM9999990000'))`,
+    number: sql`${numberPrefix} || to_char(${sequenceNo}, 'FM9999990000')`,
   });
   // A statement does not see its own changes, so `draft` is the row before the upsert.
   const { rows } = await transaction.execute<FinalizeResult>(sql`
