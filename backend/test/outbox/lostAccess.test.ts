@@ -222,6 +222,22 @@ it.each(SYNC_ORDERS)(
   },
 );
 
+it.each(SYNC_ORDERS)(
+  "reviews a removed manager's deletion of a marked customer when %s",
+  async (_order, arrangeSyncs) => {
+    const stop = await createStaffedStop(server);
+    const { owner, customerId } = stop;
+    const manager = await createMember(owner, { role: 'manager' });
+    await owner.delete(`/members/${manager.memberId}`).expect(204);
+    const pushDeletion = () => pushItem(manager, 'customer', { id: customerId, isDeleted: true });
+
+    for (const sync of arrangeSyncs(buildSync('owner', ['05:10', {}]), pushDeletion))
+      await sync(stop);
+
+    expect(await fetchReviewItems(owner)).toMatchObject([{ reason: 'MEMBER_REMOVED' }]);
+  },
+);
+
 it('tells the sender, and nobody else, what became of an item', async () => {
   const stop = await createStaffedStop(server);
   const { owner, staff, customerId } = stop;

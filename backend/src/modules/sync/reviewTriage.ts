@@ -8,9 +8,21 @@ import {
   REVIEW_REASONS,
   type ReviewReason,
 } from '../../domain/enums.ts';
+import type { ErrorCode } from '../../domain/errorCodes.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import { ENTRY_ENTITIES, holdItems, restoreFormerAccess } from '../rounds/index.ts';
 import { findCustomerId, listDependencies, refersToDeletedRow } from './reviewReferences.ts';
+
+/** Another phone's write can cause these, so an item that had arrived before it would be in review. */
+const CONFLICT_CODES: readonly (ErrorCode | undefined)[] = [
+  ...BALANCE_REASONS,
+  'CUSTOMER_IN_USE',
+  'PRODUCT_IN_USE',
+  'CUSTOMER_INACTIVE',
+  'PRODUCT_INACTIVE',
+  'ISSUE_DELIVERED',
+  'ALREADY_RECEIVED',
+];
 
 function findReason(
   reasons: readonly ReviewReason[],
@@ -71,10 +83,11 @@ export async function holdRefusedItem(
     remainingCode === 'NOT_FOUND' &&
     ENTRY_ENTITIES.includes(change.entity) &&
     (await refersToDeletedRow(context, change));
-  const isOtherwiseValid = !remainingRefusal || findReason(BALANCE_REASONS, remainingCode);
+  const isOtherwiseValid = !remainingRefusal || CONFLICT_CODES.includes(remainingCode);
+  const ownReason = isOtherwiseValid ? findReason(REVIEW_REASONS, refusal.code) : undefined;
   const reason = isOrphanedEntry
     ? 'NOT_FOUND'
-    : findReason(REVIEW_REASONS, isOtherwiseValid ? refusal.code : dependency?.reason);
+    : (ownReason ?? findReason(REVIEW_REASONS, dependency?.reason));
   if (!reason) throw remainingRefusal;
 
   await holdItems(context, [
