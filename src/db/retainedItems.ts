@@ -1,7 +1,7 @@
 import { addDays, getBusinessDate } from '@domain/dates';
 
 import type { Reader, Transaction } from './database';
-import { deleteEffects, isSentForReview, listOutboxItems } from './outbox';
+import { deleteEffects, isSentForReview, listOutboxItems, rejectOutboxItem } from './outbox';
 import { JSON_LIST } from './rows';
 
 const RETENTION_DAYS = 14;
@@ -65,6 +65,30 @@ export async function retainAcknowledgedItems(
   );
   if (expiredItems.length > 0) await transaction.run(`DELETE FROM ${expiredRows}`, parameters);
   return expiredItems.map((item) => item.clientId);
+}
+
+/** The server deletes a return or a refund only to move it to Needs review. */
+const DISPLACEMENT_CODES = new Map([
+  ['returnableTxns', 'RETURN_EXCEEDS_HELD'],
+  ['depositEntries', 'AMOUNT_EXCEEDS_DEPOSIT'],
+]);
+
+/** Lists in Sync issues the accepted items whose entries `tombstones` delete. */
+export async function rejectDisplacedItems(
+  transaction: Transaction,
+  tombstones: readonly { table: string; id: string }[],
+): Promise<void> {
+  for (const [table, code] of DISPLACEMENT_CODES) {
+    const ids = tombstones.filter((tombstone) => tombstone.table === table).map(({ id }) => id);
+    if (ids.length === 0) continue;
+    const items = await transaction.getAll<{ clientId: string }>(
+      `SELECT clientId FROM outbox
+       WHERE state IN ('acknowledged', 'retained') AND payload ->> 'id' IN ${JSON_LIST}`,
+      [JSON.stringify(ids)],
+    );
+    for (const { clientId } of items)
+      await rejectOutboxItem(transaction, clientId, { code, details: { isSentForReview: true } });
+  }
 }
 
 /** Queues everything that the server once had. It answers what it still has with the stored outcome. */

@@ -69,3 +69,12 @@ it('counts a request for a marked stop as expired', async () => {
 
   expect(await app.run(decideRequests, ACCEPTANCE)).toBe(1);
 });
+
+it('queues only the first answer to a request that the phone does not hold', async () => {
+  const app = await startTestApp({ rows: { products: [milk], customers: [customer] } });
+  await app.run(decideRequests, ACCEPTANCE);
+
+  await app.run(decideRequests, { requests: [order], status: 'declined' });
+
+  expect(await app.listQueuedItems()).toMatchObject([{ payload: { status: 'accepted' } }]);
+});

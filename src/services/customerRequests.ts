@@ -12,7 +12,7 @@ import { buildPriceIndex } from '@domain/prices';
 import { getRequestWriteId, planAcceptance } from '@domain/requestWrites';
 import { createRowLookup, type Author } from '@domain/writes';
 
-import { getRequestRows } from '../db/queries/customerRequests';
+import { getRequestRows, listAnsweredRequestIds } from '../db/queries/customerRequests';
 import { createRowSource, findRow, getRow } from '../db/rows';
 import { enqueueChanges, type ServiceContext } from './serviceContext';
 
@@ -67,9 +67,9 @@ export async function decideRequests(
   for (const shownRequest of requests) {
     const { id } = shownRequest;
     // Billing also shows the requests that are older than the phone's rows.
-    const request =
-      (await findRow(transaction, 'customerRequests', id)) ??
-      customerRequestSchema.parse(shownRequest);
+    const stored = await findRow(transaction, 'customerRequests', id);
+    if (!stored && (await listAnsweredRequestIds(transaction)).includes(id)) continue;
+    const request = stored ?? customerRequestSchema.parse(shownRequest);
     if (request.status !== 'pending') continue;
     const payload = authorizeWrite(author.member, 'requestDecision', { ...request, status });
     const effects = status === 'accepted' ? await predictAcceptance(context, author, request) : [];

@@ -17,12 +17,13 @@ import {
 import { countBottles } from './model/bottles';
 import { getDate, getMonth } from './model/calendar';
 import { adjustLine, recordCorrections } from './model/corrections';
+import { restoreNamedCustomers } from './model/deletions';
 import { markPendingLines, overruleMarks } from './model/markEdits';
 import { correctPrices } from './model/priceEdits';
 import { updateLines } from './model/rounds';
 import type { Line, Model } from './model/state';
 import { listDueLines, stopUnseenMarks } from './model/stops';
-import { removeDisplacedEntries, runWithRestoredCustomers } from './referrals';
+import { finishDeletions, removeDisplacedEntries } from './referrals';
 import type { Intent, Simulation } from './types';
 
 type OutboxResult = components['schemas']['OutboxResult'];
@@ -168,7 +169,8 @@ async function applyOutboxResults(exchange: Exchange): Promise<void> {
   for (const clientId of request.confirmedClientIds ?? [])
     simulation.confirmedClientIds.add(clientId);
   if (response.results.length === 0) return applyReleasedItems(exchange);
-  await runWithRestoredCustomers(simulation, request.items, () => applyBatch(exchange));
+  restoreNamedCustomers(simulation.model, JSON.stringify(request.items));
+  applyBatch(exchange);
   await applyReleasedItems(exchange);
   await applyAcceptedReviews(exchange);
 }
@@ -257,6 +259,7 @@ export async function observeResponse(
     request: JSON.parse(config.data ?? '{}'),
     response: JSON.parse(data || '{}'),
   });
+  await finishDeletions(simulation);
   updateLines(model);
   countBottles(model);
 }

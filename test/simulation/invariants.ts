@@ -4,6 +4,7 @@ import { indexById } from '@domain/collections';
 import { isDateLocked } from '@domain/customer';
 import { getBusinessDate, listDates } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
+import { BALANCE_REASONS } from '@domain/enums';
 import { canAccessRoute } from '@domain/permissions';
 import { getRouteIdOn } from '@domain/routeHistory';
 import { getEarliestRetainedDate, SYNCED_TABLES } from '@domain/syncProtocol';
@@ -117,7 +118,9 @@ async function checkWrites(
     if (isOpenRejection && !issue && !isRecovered) return 'is rejected but not listed';
     // A restore sends a reviewed item again, which lists it again.
     const isListedAgain = simulation.wasRestored && issue?.lastError?.details?.isSentForReview;
-    if (issue && !isOpenRejection && !isListedAgain) return `is listed but ${status}`;
+    const wasDisplaced = BALANCE_REASONS.some((code) => code === issue?.lastError?.code);
+    if (issue && !isOpenRejection && !isListedAgain && !wasDisplaced)
+      return `is listed but ${status}`;
     if (issue && isStored && !issue.lastError?.details?.isSentForReview)
       return 'is rejected but stored';
     // A competing entry moved it to Needs review, where it was dismissed.

@@ -1,9 +1,8 @@
-// The model takes from the server which entry goes to Needs review, and which deletion is refused.
+// The model takes from the server which entry goes to Needs review, and which deleted customer stays.
 import { BALANCE_REASONS } from '@domain/enums';
 
 import type { StoredReviewItem } from '../../backend/test/support/simulationDatabase';
-import { removeCustomer, restoreNamedCustomers } from './model/deletions';
-import { updateLines } from './model/rounds';
+import { removeCustomer } from './model/deletions';
 import type { Simulation } from './types';
 
 /** A competing entry can move a return or a refund out of the books. Accepting it puts it back. */
@@ -23,17 +22,10 @@ export function removeDisplacedEntries(
   }
 }
 
-/** Runs `applyItems` with the deleted customers whom `items` name. */
-export async function runWithRestoredCustomers(
-  { model, backend, recordEvent }: Simulation,
-  items: readonly unknown[],
-  applyItems: () => void,
-): Promise<void> {
-  const customerIds = restoreNamedCustomers(model, JSON.stringify(items));
-  if (customerIds.length > 0) updateLines(model);
-  applyItems();
-  for (const id of customerIds) {
-    if (await backend.database.hasCustomer(id)) recordEvent('customer restored', id);
-    else if (model.customers.has(id)) removeCustomer(model, id);
+export async function finishDeletions({ model, backend, recordEvent }: Simulation): Promise<void> {
+  for (const id of model.deletionRequestIds) {
+    if (await backend.database.hasCustomer(id)) recordEvent('deleted customer kept', id);
+    else removeCustomer(model, id);
   }
+  model.deletionRequestIds.clear();
 }

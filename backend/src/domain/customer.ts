@@ -134,7 +134,10 @@ export const customerPayloadSchema = editableFields
     openingBalancePaise: signedAmountPaiseField.optional(),
     depositPaise: amountPaiseField.optional(),
     openingContainers: z.partialRecord(z.enum(CONTAINER_TYPES), containerCountField).optional(),
-    isDeleted: z.boolean().optional().describe('Refused once the customer has a mark or an entry.'),
+    isDeleted: z
+      .boolean()
+      .optional()
+      .describe('A customer with a mark or an entry is deactivated instead.'),
     actionDate: actionDateField,
   })
   .describe(

@@ -152,8 +152,8 @@ export interface DeliveryRows extends PriceHistory {
   getProduct: RowLookup<Product>;
   /** True if nothing is due on the line. A phone marks only lines that are due. */
   isLineStopped?: (line: Delivery) => boolean;
-  /** True for an item in Needs review, where refusing its order would block the stop's other marks. */
-  allowsInactiveOrders?: boolean;
+  /** True if the new order may have an inactive customer or product. On a phone, none may. */
+  allowsInactive?: (order: Delivery) => boolean;
 }
 
 export interface SentMark {
@@ -175,15 +175,16 @@ function createOrder(
 ): Delivery {
   requireOrderId(change.id);
   const product = rows.getProduct(change.productId);
-  // A quantity that was set at the door is kept, even if its order was refused.
-  const isPlainOrder = !isMark(change) && change.extraQty === 0;
-  if (isPlainOrder && !rows.allowsInactiveOrders) requireActive(rows.getStop(customerId), product);
   const order = createPendingLine({
     ...change,
     customerId,
     date,
     shift: change.shift ?? 'morning',
   });
+  // A quantity that was set at the door is kept, even if its order was refused.
+  const isPlainOrder = !isMark(change) && change.extraQty === 0;
+  if (isPlainOrder && !rows.allowsInactive?.(order))
+    requireActive(rows.getStop(customerId), product);
   return rows.isLineStopped?.(order) ? { ...order, expectedQty: 0 } : order;
 }
 

@@ -1,5 +1,7 @@
 import { createDeleteEffect, type Change } from './changes.ts';
 import { loadCommitments, type Commitments } from './commitments.ts';
+import type { Delivery } from './delivery.ts';
+import { isCancelledLine } from './deliveryLines.ts';
 import { HttpError } from './httpError.ts';
 import type { Product } from './product.ts';
 import type { SyncedTable } from './syncProtocol.ts';
@@ -32,6 +34,10 @@ export function createInUseError(productId: string, advice: string): HttpError {
   return new HttpError(409, 'PRODUCT_IN_USE', `product ${productId} is in use: ${advice}`);
 }
 
+function isUnmarkedCancelledOrder(line: Delivery): boolean {
+  return line.subscriptionId === null && isCancelledLine(line) && line.marks === null;
+}
+
 export async function isProductUnused(source: RowSource, product: Product): Promise<boolean> {
   const filter = { productId: product.id };
   // In this order, no check reads the long history of a product that is in use.
@@ -39,7 +45,7 @@ export async function isProductUnused(source: RowSource, product: Product): Prom
     product.firstDeliveryDate === null &&
     product.stockBalance === 0 &&
     (await loadCommitments(source, filter)).subscriptions.length === 0 &&
-    (await source.listRows('deliveries', filter)).length === 0 &&
+    (await source.listRows('deliveries', filter)).every(isUnmarkedCancelledOrder) &&
     (await source.listRows('stockMovements', filter)).length === 0 &&
     !(await source.listRows('purchases', {})).some(({ lines }) =>
       lines.some((line) => line.productId === product.id),
@@ -53,8 +59,10 @@ export interface DeletionRows {
 }
 
 export async function loadDeletionRows(source: RowSource, product: Product): Promise<DeletionRows> {
+  if (!(await isProductUnused(source, product))) return { isUnused: false, dependents: [] };
   const dependents: DeletionRows['dependents'] = [];
   for (const table of [
+    'deliveries',
     'priceVersions',
     'costVersions',
     'holidays',
@@ -64,7 +72,7 @@ export async function loadDeletionRows(source: RowSource, product: Product): Pro
     const rows = await source.listRows(table, { productId: product.id });
     dependents.push(...rows.map(({ id }) => ({ table, id })));
   }
-  return { isUnused: await isProductUnused(source, product), dependents };
+  return { isUnused: true, dependents };
 }
 
 export function planDeletion(productId: string, { isUnused, dependents }: DeletionRows): Change[] {

@@ -49,11 +49,13 @@ it.each([
     ({ owner, subscription }: TestStop) => markDelivery(owner, subscription, { status: 'skipped' }),
   ],
   ['a refunded deposit', refundDeposit],
-])('refuses to delete a customer with %s', async (_title, addHistory) => {
+])('deactivates a customer with %s instead', async (_title, addHistory) => {
   const stop = await createStop(server);
   await addHistory(stop);
 
-  expect((await deleteCustomer(stop)).error?.code).toBe('CUSTOMER_IN_USE');
+  await deleteCustomer(stop);
+
+  expect(await pullRows(stop.owner, 'customers')).toMatchObject([{ active: false }]);
 });
 
 it('does not create the customer again for a later edit', async () => {

@@ -143,6 +143,14 @@ describe.each(SYNC_ORDERS)('when %s', (_order, arrangeSyncs) => {
       expect(await fetchDeliveredQuantities(owner)).toEqual([1]);
     });
 
+    it('can be placed for a date before the deactivation', async () => {
+      const ownOrder = { id: randomUUID(), subscriptionId: null, status: undefined };
+
+      const owner = await deactivateAgainst(buildSync('staff', ['05:10', ownOrder]), '2026-11-02');
+
+      expect((await fetchDeliveries(owner, MARK_DATE)).map(({ id }) => id)).toContain(ownOrder.id);
+    });
+
     it('stays cancelled after a tap is undone', async () => {
       const owner = await deactivateAgainst(
         buildSync(

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { midnightJob } from '../../src/modules/rounds/index.ts';
-import { MARK_DATE, SYNC_ORDERS } from '../deliveries/markSyncs.ts';
+import { buildSync, MARK_DATE, SYNC_ORDERS } from '../deliveries/markSyncs.ts';
 import { importCustomers } from '../imports/importRequests.ts';
 import { createMember, createOwner } from '../support/accounts.ts';
 import { buildMark, createProduct } from '../support/factories.ts';
-import { applyItem, pushItem, queueItem } from '../support/outbox.ts';
+import { applyItem, pushItem, queueItem, queueItems } from '../support/outbox.ts';
 import { acceptAllItems, createStaffedStop, fetchReviewItems } from '../support/reviews.ts';
 import { buildOrder } from '../support/stops.ts';
 import { createReplica, fetchDeliveryDays, pullPage, pullRow, pullRows } from '../support/sync.ts';
@@ -54,11 +54,42 @@ describe.each(SYNC_ORDERS)('when %s', (_order, arrangeSyncs) => {
       for (const sync of arrangeSyncs(pushDeletion, pushEntry)) await sync(stop);
 
       expect(await pullRows(owner, 'customers')).toMatchObject([
-        { name: 'Asha Patil', ...account },
+        { name: 'Asha Patil', active: false, ...account },
       ]);
       expect(await fetchReviewItems(owner)).toEqual([]);
     },
   );
+
+  it('Mark the rest on a deleted customer goes to review', async () => {
+    const stop = await createStaffedStop(server);
+    const { owner, customerId } = stop;
+    const pushDeletion = await queueItem(owner, 'customer', { id: customerId, isDeleted: true });
+    const pushMark = buildSync('staff', ['05:20', { markSource: 'bulk' }]);
+
+    for (const sync of arrangeSyncs(pushDeletion, pushMark)) await sync(stop);
+
+    expect(await pullRows(owner, 'customers')).toMatchObject([{ unbilledPaise: 0 }]);
+    expect(await fetchReviewItems(owner)).toMatchObject([{ reason: 'DELIVERY_STOPPED' }]);
+  });
+
+  it('an order that a deactivation cancels does not keep a deleted product', async () => {
+    const stop = await createStaffedStop(server);
+    const { owner, staff, subscription, customerId } = stop;
+    const { id: productId } = await createProduct(owner, { name: 'Curd' });
+    const pushOrder = await queueItem(
+      staff,
+      'delivery',
+      buildOrder(staff, subscription, { productId }),
+    );
+    const pushEdits = await queueItems(owner, [
+      { entity: 'customer', payload: { id: customerId, active: false } },
+      { entity: 'product', payload: { id: productId, isDeleted: true } },
+    ]);
+
+    for (const sync of arrangeSyncs(pushEdits, pushOrder)) await sync(stop);
+
+    expect(await pullRow(owner, 'products', productId)).toBeUndefined();
+  });
 
   it('a sale keeps a product that the owner deleted, with its price', async () => {
     const stop = await createStaffedStop(server);
@@ -85,13 +116,13 @@ it('sends the restored rows to a phone that had pulled their deletion', async ()
   expect(await replica.pullAllPages()).toEqual(await createReplica(owner).pullAllPages());
 });
 
-it('assumes no delivery on the days on which the customer was deleted', async () => {
+it('has nothing due for a restored customer from the day of the deletion', async () => {
   const { owner, staff, customerId } = await createDeletedStop({ assumeDelivered: true });
   server.clock.setDate('2026-11-04');
 
   await applyItem(staff, 'payment', buildCash(customerId));
 
-  expect(await fetchDeliveryDays(owner, MARK_DATE, '2026-11-04')).toEqual([4]);
+  expect(await fetchDeliveryDays(owner, MARK_DATE, '2026-11-04')).toEqual([]);
 });
 
 it('restores a customer whose product and route were deleted after them', async () => {
@@ -104,15 +135,6 @@ it('restores a customer whose product and route were deleted after them', async 
   expect(await pullRows(owner, 'customers')).toMatchObject([
     { routeId: null, unbilledPaise: 6000 },
   ]);
-});
-
-it('ends the restored subscription of a product that was deactivated meanwhile', async () => {
-  const { owner, staff, customerId, productId } = await createDeletedStop();
-  await applyItem(owner, 'product', { id: productId, active: false });
-
-  await applyItem(staff, 'payment', buildCash(customerId));
-
-  expect(await pullRows(owner, 'subscriptions')).toMatchObject([{ endDate: '2026-10-31' }]);
 });
 
 it('restores only the marked customer of an undone import, without their opening dues', async () => {

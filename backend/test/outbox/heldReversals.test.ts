@@ -67,9 +67,11 @@ it('lets the owner accept, on a later day, the Undo of cash that is in the books
   await removeStaff(stop);
   await undoCash(stop, cash.id);
   server.clock.setDate('2026-11-02');
+  const items = await fetchReviewItems(owner);
 
   await acceptAllItems(owner);
 
+  expect(items).toMatchObject([{ entity: 'paymentReversal', amountPaise: 70_000 }]);
   expect(await getBalancePaise(owner, customerId)).toBe(0);
 });
 

@@ -36,6 +36,14 @@ export async function listPendingRequests(reader: Reader): Promise<PendingReques
   return joinRequests(reader, await selectRows(reader, 'customerRequests', clause));
 }
 
+/** The requests whose answer is in the outbox, including those that have no row on the phone. */
+export async function listAnsweredRequestIds(reader: Reader): Promise<string[]> {
+  const rows = await reader.getAll<{ id: string }>(
+    `SELECT payload ->> 'id' AS id FROM outbox WHERE entity = 'requestDecision' AND state <> 'rejected'`,
+  );
+  return rows.map(({ id }) => id);
+}
+
 export interface LocalRequestRows extends RequestRows {
   customer: Customer;
   product: Product | null;

@@ -70,7 +70,7 @@ export const customers = {
     label: 'Delete customer',
     title: 'Delete {{name}}?',
     message:
-      'Their details and subscriptions will be removed. Only a customer with no deliveries or money on record can be deleted. They come back if another phone sends an entry for them within 90 days.',
+      'Their details and subscriptions will be removed. Only a customer with no deliveries or money on record can be deleted. If another phone sends an entry for them within 90 days, they are kept, with deliveries stopped.',
   },
   dayStates: {
     delivered: 'Delivered',

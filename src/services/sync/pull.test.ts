@@ -5,10 +5,13 @@ import {
   buildPayment,
   buildRoute,
   MEMBER_ID,
+  TODAY,
 } from '../../../test/support/rowFactories';
 import { failStatements } from '../../../test/support/sqlStorage';
 import { startTestApp } from '../../../test/support/testApp';
+import { listOutboxItems } from '../../db/outbox';
 import { saveCustomer } from '../customers';
+import { recordReturnables } from '../ledger';
 
 const asha = buildCustomer({ name: 'Asha' });
 const bala = buildCustomer({ name: 'Bala' });
@@ -37,6 +40,22 @@ it('pulls once for sync calls made together', async () => {
   await Promise.all([app.sync(), app.sync(), app.sync()]);
 
   expect(app.server.requests).toHaveLength(1);
+});
+
+it('lists an accepted return in Sync issues once the server moves it to review', async () => {
+  const customer = buildCustomer({ canCount: 3 });
+  const app = await startTestApp({ rows: { customers: [customer] } });
+  await app.run(recordReturnables, [
+    { customerId: customer.id, type: 'can', returned: 3, date: TODAY },
+  ]);
+  await app.sync();
+  app.server.sync.deleteRow('returnableTxns', app.server.sync.appliedItems[0].payload.id);
+
+  await app.sync();
+
+  expect(await app.database.read((reader) => listOutboxItems(reader, 'rejected'))).toMatchObject([
+    { lastError: { code: 'RETURN_EXCEEDS_HELD', details: { isSentForReview: true } } },
+  ]);
 });
 
 it('deletes the row of a tombstone', async () => {

@@ -5,7 +5,7 @@ import { getEarliestRetainedDate, SYNCED_TABLES } from '@domain/syncProtocol';
 import { confirmOutboxItems, getSyncPage, type SyncPage } from '../../api/sync';
 import type { Transaction } from '../../db/database';
 import { saveSubjectNames } from '../../db/queries/syncIssues';
-import { retainAcknowledgedItems } from '../../db/retainedItems';
+import { rejectDisplacedItems, retainAcknowledgedItems } from '../../db/retainedItems';
 import { storeServerRows } from '../../db/serverRows';
 import {
   deleteRowsBefore,
@@ -44,6 +44,7 @@ async function completePull(
  * Returns the `clientId`s of the outbox items that it deleted.
  */
 async function storePage(transaction: Transaction, page: SyncPage): Promise<string[]> {
+  await rejectDisplacedItems(transaction, page.tombstones);
   if (page.requiresFullSync || page.tombstones.length > 0) await saveSubjectNames(transaction);
   if (page.requiresFullSync) await markAllRowsStale(transaction);
   for (const table of SYNCED_TABLES) {

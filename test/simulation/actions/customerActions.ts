@@ -1,5 +1,5 @@
 import { deleteCustomer, saveCustomer } from '../../../src/services/customers';
-import { removeCustomer as removeModelCustomer } from '../model/deletions';
+import { requestDeletion } from '../model/deletions';
 import * as scheduleEdits from '../model/scheduleEdits';
 import { BILLING_CYCLES, getEntry } from '../model/state';
 import {
@@ -84,7 +84,7 @@ async function toggleCustomer(context: ActionContext): Promise<void> {
 async function removeCustomer(context: ActionContext): Promise<void> {
   const id = await pickId(context, 'customers');
   await deleteCustomer(context, id);
-  await context.recordIntent((model) => removeModelCustomer(model, id));
+  await context.recordIntent((model) => requestDeletion(model, id));
 }
 
 export const CUSTOMER_ACTIONS: UserAction[] = [

@@ -1,5 +1,5 @@
-import { addDays, getDate, isInRange } from './calendar';
-import { deactivateProduct } from './scheduleEdits';
+import { getDate } from './calendar';
+import { deactivateCustomer } from './scheduleEdits';
 import { getEntry, type Model } from './state';
 
 // A deleted customer returns for a write that names one of their rows.
@@ -19,35 +19,28 @@ export function removeCustomer(model: Model, customerId: string): void {
     date: getDate(model.now),
   });
   model.customers.delete(customerId);
+  model.deactivatedDates.delete(customerId);
   for (const { id } of subscriptions) model.subscriptions.delete(id);
   for (const [key] of lines) model.lines.delete(key);
 }
 
-/** Nothing is due on the days on which they were deleted, nor of a product deactivated meanwhile. */
-function restoreCustomer(model: Model, customerId: string): void {
-  const { customer, subscriptions, lines, date } = getEntry(model.deletedCustomers, customerId);
-  const range = { fromDate: date, toDate: addDays(getDate(model.now), -1) };
-  const ownRows = {
-    subscriptions: new Map(subscriptions.map((subscription) => [subscription.id, subscription])),
-    lines: new Map(lines),
-  };
-  for (const [id, deactivatedDate] of model.deactivatedDates) {
-    if (model.products.has(id)) deactivateProduct({ ...model, ...ownRows }, id, deactivatedDate);
-  }
-  model.deletedCustomers.delete(customerId);
-  model.customers.set(customerId, customer);
-  for (const [subscriptionId, subscription] of ownRows.subscriptions) {
-    model.subscriptions.set(subscriptionId, subscription);
-    model.pauses.set(`${subscriptionId} deleted ${date}`, { ...range, subscriptionId });
-  }
-  for (const [key, line] of lines) {
-    if (isInRange(line.date, range)) line.scheduled.quantity = 0;
-    model.lines.set(key, line);
-  }
+/** Their deliveries stop at once. `removeCustomer` follows unless they turn out to be in use. */
+export function requestDeletion(model: Model, customerId: string, date = getDate(model.now)): void {
+  deactivateCustomer(model, customerId, date);
+  model.deletionRequestIds.add(customerId);
 }
 
-/** Restores the customers who have a row whose id is in `payloadText`, and returns their ids. */
-export function restoreNamedCustomers(model: Model, payloadText: string): string[] {
+function restoreCustomer(model: Model, customerId: string): void {
+  const { customer, subscriptions, lines, date } = getEntry(model.deletedCustomers, customerId);
+  model.deletedCustomers.delete(customerId);
+  model.customers.set(customerId, customer);
+  for (const subscription of subscriptions) model.subscriptions.set(subscription.id, subscription);
+  for (const [key, line] of lines) model.lines.set(key, line);
+  requestDeletion(model, customerId, date);
+}
+
+/** Restores the customers who have a row whose id is in `payloadText`. */
+export function restoreNamedCustomers(model: Model, payloadText: string): void {
   const pausedIds = [...model.pauses]
     .filter(([id]) => payloadText.includes(id))
     .map(([, pause]) => pause.subscriptionId);
@@ -59,5 +52,4 @@ export function restoreNamedCustomers(model: Model, payloadText: string): string
     )
     .map(([customerId]) => customerId);
   for (const id of customerIds) restoreCustomer(model, id);
-  return customerIds;
 }

@@ -208,6 +208,8 @@ export interface Model {
   arrival: Arrival;
   routes: Map<string, { isAssumed: Timeline<boolean>; deletedDate: string | null }>;
   customers: Map<string, Customer>;
+  /** The customers whom the current request deletes, unless they are in use. */
+  deletionRequestIds: Set<string>;
   deletedCustomers: Map<
     string,
     { customer: Customer; subscriptions: Subscription[]; lines: [string, Line][]; date: string }
@@ -248,6 +250,7 @@ export function createModel(now: number): Model {
     arrival: { version: 0, seenVersion: 0 },
     routes: new Map(),
     customers: new Map(),
+    deletionRequestIds: new Set(),
     deletedCustomers: new Map(),
     products: new Map(),
     deactivatedDates: new Map(),

@@ -20,39 +20,33 @@ export async function saveDeactivatedDate(
     .where(and(eq(table.businessId, businessId), eq(table.id, id)));
 }
 
-export async function listDeactivatedProducts({
-  transaction,
-  businessId,
-}: ReadContext): Promise<{ productId: string; date: string }[]> {
-  const rows = await transaction
-    .select({ productId: products.id, date: products.deactivatedDate })
-    .from(products)
-    .where(and(eq(products.businessId, businessId), eq(products.active, false)));
-  return rows.flatMap(({ productId, date }) => (date ? { productId, date } : []));
-}
-
 function listInactiveIds(rows: readonly ActiveFlag[]): string[] {
   return rows.filter((row) => !row.active).map((row) => row.id);
 }
 
-/**
- * Returns a test for the orders that a deactivation of one of `stops` or `orderedProducts` covers.
- * Runs no statement if all of them are active.
- */
-export async function loadDeactivationCheck(
+interface DeactivationChecks {
+  /** True if the order's customer or product was deactivated by its date. */
+  isCancelled: (order: Delivery) => boolean;
+  /** True if both were still active on its date. A replaced product is inactive, and has no date. */
+  wasActive: (order: Delivery) => boolean;
+}
+
+/** Runs no statement if all of `stops` and `orderedProducts` are active. */
+export async function loadDeactivationChecks(
   context: ReadContext,
   stops: readonly ActiveFlag[],
   orderedProducts: readonly ActiveFlag[],
-): Promise<(order: Delivery) => boolean> {
+): Promise<DeactivationChecks> {
   const inactiveRows = [
     ...(await findRows(context, customers, listInactiveIds(stops))),
     ...(await findRows(context, products, listInactiveIds(orderedProducts))),
   ];
-  return ({ customerId, productId, date }) =>
-    inactiveRows.some(
-      ({ id, deactivatedDate }) =>
-        (id === customerId || id === productId) &&
-        deactivatedDate !== null &&
-        deactivatedDate <= date,
-    );
+  const listDeactivatedDates = ({ customerId, productId }: Delivery): (string | null)[] =>
+    inactiveRows
+      .filter(({ id }) => id === customerId || id === productId)
+      .map((row) => row.deactivatedDate);
+  return {
+    isCancelled: (order) => listDeactivatedDates(order).some((date) => date && date <= order.date),
+    wasActive: (order) => listDeactivatedDates(order).every((date) => date && date > order.date),
+  };
 }

@@ -1,12 +1,9 @@
-import { v5 as createUuidV5 } from 'uuid';
 import type { WriteContext } from '../../db/contexts.ts';
 import { createRowSource } from '../../db/rowSource.ts';
 import { saveChanges } from '../../db/saveChanges.ts';
 import { createPutEffect, type Change, type Effect } from '../../domain/changes.ts';
 import { groupBy, indexById } from '../../domain/collections.ts';
 import type { Customer } from '../../domain/customer.ts';
-import { addDays, isDateInRange } from '../../domain/dates.ts';
-import type { Delivery } from '../../domain/delivery.ts';
 import { listIds } from '../../domain/references.ts';
 import { removeFromRoute } from '../../domain/routeHistory.ts';
 import type { SyncedTable } from '../../domain/syncProtocol.ts';
@@ -57,33 +54,16 @@ export async function copyDeletedRows(
   );
 }
 
-async function planCustomerRestoration(context: WriteContext, customer: Customer): Promise<Effect> {
+async function planRestoration(
+  context: WriteContext,
+  { id, tableName, row }: DeletedRow,
+): Promise<Effect> {
+  if (tableName !== 'customers') return { kind: 'put', table: tableName, id, row };
+  const customer = row as Customer;
   const { routeId } = customer;
   const route = routeId ? await createRowSource(context).findRow('routes', routeId) : null;
   const history = route?.deletedDate ? removeFromRoute(customer, route.id, route.deletedDate) : {};
   return createPutEffect('customers', { ...customer, ...EMPTY_BALANCES, ...history });
-}
-
-/** No round listed the row from `deletedDate` through yesterday, so nothing is due on those days. */
-async function planRestoration(
-  context: WriteContext,
-  { id, tableName, row, deletedDate: fromDate }: DeletedRow,
-): Promise<Effect[]> {
-  const toDate = addDays(context.today, -1);
-  const restoration: Effect = { kind: 'put', table: tableName, id, row };
-  if (tableName === 'customers') return [await planCustomerRestoration(context, row as Customer)];
-  if (tableName === 'subscriptions' && fromDate <= toDate) {
-    const pause = {
-      id: createUuidV5(`deleted:${fromDate}`, id),
-      subscriptionId: id,
-      fromDate,
-      toDate,
-    };
-    return [restoration, createPutEffect('pauses', pause)];
-  }
-  if (tableName === 'deliveries' && isDateInRange(String(row.date), fromDate, toDate))
-    return [createPutEffect('deliveries', { ...(row as Delivery), expectedQty: 0, extraQty: 0 })];
-  return [restoration];
 }
 
 /** Includes the deleted rows that those copies refer to, such as a subscription's product. */
@@ -108,7 +88,7 @@ export async function restoreDeletedRows(
     // An import can have created the row again under the same id.
     if (!root || (await source.findRow(root.tableName, rootId))) continue;
     roots.push(root);
-    for (const copy of group) effects.push(...(await planRestoration(context, copy)));
+    for (const copy of group) effects.push(await planRestoration(context, copy));
   }
   if (roots.length === 0) return [];
   const restoredIds = effects.map(({ id }) => id);

@@ -15,7 +15,7 @@ import { getLineId } from '../../domain/marks.ts';
 import { createRowLookup } from '../../domain/writes.ts';
 import { completePriceHistory } from '../catalogue/index.ts';
 import { loadSchedules } from '../customers/index.ts';
-import { loadDeactivationCheck } from './deactivationRepository.ts';
+import { loadDeactivationChecks } from './deactivationRepository.ts';
 import type { StoredDelivery } from './deliveryRepository.ts';
 import { listAssumedRoutes } from './generationRepository.ts';
 import { indexSchedules, isUnscheduled, type LineRules } from './lineRules.ts';
@@ -66,7 +66,11 @@ export async function loadMarkInputs(
     (line) => line.subscriptionId ?? [],
   );
   const schedulesById = indexSchedules(await loadSchedules(context, { subscriptionIds }, fromDate));
-  const isDeactivated = await loadDeactivationCheck(context, rows.stops, rows.products);
+  const { isCancelled, wasActive } = await loadDeactivationChecks(
+    context,
+    rows.stops,
+    rows.products,
+  );
   const canBeAssumed = unmarkedLines.some((line) => line.date < today);
 
   return {
@@ -80,8 +84,9 @@ export async function loadMarkInputs(
     schedulesById,
     isLineStopped: (line) =>
       line.subscriptionId === null
-        ? isDeactivated(line)
+        ? isCancelled(line)
         : subscriptionIds.includes(line.subscriptionId) && isUnscheduled(line, schedulesById),
+    allowsInactive: wasActive,
     assumedRoutesById: indexById(canBeAssumed ? await listAssumedRoutes(context) : []),
     ...(await completePriceHistory(context, rows)),
   };

@@ -52,6 +52,11 @@ function findAccessLoss(
   return routeIds.some((id) => canAccessRoute(member, id)) ? null : 'ROUTE_NOT_ASSIGNED';
 }
 
+/** For an item in Needs review, where refusing its order would block the stop's other marks. */
+function allowInactiveOrders(inputs: MarkInputs): MarkInputs {
+  return { ...inputs, allowsInactive: () => true };
+}
+
 function changesDeliveredGoods(inputs: MarkInputs, line: Delivery): boolean {
   const reconciledLine = reconcileLine(line, inputs);
   const changes = listQuantityChanges(inputs.storedLinesById.get(line.id), reconciledLine);
@@ -188,7 +193,7 @@ export async function applyDeliveryItems(
     const { customerId } = payload;
     const sent = { markId: payload.markId ?? clientId, memberId: member.id, payload };
     const accessLoss = findAccessLoss(member, inputs.getStop(customerId), payload);
-    const rows = accessLoss ? { ...inputs, allowsInactiveOrders: true } : inputs;
+    const rows = accessLoss ? allowInactiveOrders(inputs) : inputs;
     const lines = planLineChanges(rows, sent, context.today);
     const reason = accessLoss ?? findLockViolation(inputs, payload, lines, reviewedStops);
     outcomesByClientId.set(clientId, reason ?? classifyStoredMark(inputs, sent, lines));
@@ -224,7 +229,7 @@ export async function applyAcceptedMarks(
     marks.map((mark) => mark.payload),
   );
   const updates = marks.flatMap((sent) => {
-    const lines = planLineChanges({ ...inputs, allowsInactiveOrders: true }, sent, context.today);
+    const lines = planLineChanges(allowInactiveOrders(inputs), sent, context.today);
     return isStopLocked(inputs.getStop, sent.payload) ? [] : stageLines(inputs, lines);
   });
   await saveLastUpdates(context, inputs, updates);

@@ -1,6 +1,7 @@
 import type { MemberWriteContext } from '../../db/contexts.ts';
 import { planServerWrite } from '../../db/rowSource.ts';
 import type { ReviewedChange } from '../../db/schema/index.ts';
+import { customerPayloadSchema } from '../../domain/customer.ts';
 import { deliveryPayloadSchema } from '../../domain/delivery.ts';
 import { authorizeWrite, type SingleEntity } from '../../domain/entities.ts';
 import { HttpError, parseInput } from '../../domain/httpError.ts';
@@ -65,6 +66,22 @@ async function runSingleHandler(
   return 'applied';
 }
 
+/** A phone deletes only a customer who is unused as far as it knows. One in use is deactivated. */
+async function runItemHandler(
+  context: MemberWriteContext,
+  entity: SingleEntity,
+  item: OutboxItem,
+): Promise<ItemOutcome> {
+  try {
+    return await runSingleHandler(context, entity, item);
+  } catch (error) {
+    // This refusal precedes any write.
+    if (!(error instanceof HttpError && error.code === 'CUSTOMER_IN_USE')) throw error;
+    const { id } = parseInput(customerPayloadSchema, item.payload);
+    return runSingleHandler(context, 'customer', { ...item, payload: { id, active: false } });
+  }
+}
+
 async function runDeliveryHandler(
   context: MemberWriteContext,
   group: ItemGroup,
@@ -101,7 +118,7 @@ export async function runGroupHandler(
   try {
     return entity === 'delivery'
       ? await runDeliveryHandler(context, group)
-      : new Map([[firstItem.clientId, await runSingleHandler(context, entity, firstItem)]]);
+      : new Map([[firstItem.clientId, await runItemHandler(context, entity, firstItem)]]);
   } catch (error) {
     const isAccessRefusal = error instanceof HttpError && error.status === 403;
     throw isAccessRefusal && context.member.status === 'removed'

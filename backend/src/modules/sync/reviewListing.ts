@@ -1,6 +1,7 @@
+import { findRows } from '../../db/businessRows.ts';
 import type { MemberReadContext } from '../../db/contexts.ts';
-import type { ReviewedChange } from '../../db/schema/index.ts';
-import { sumBy } from '../../domain/collections.ts';
+import { payments, type ReviewedChange } from '../../db/schema/index.ts';
+import { indexById, sumBy } from '../../domain/collections.ts';
 import { getBusinessDate } from '../../domain/dates.ts';
 import { getPlannedQuantity } from '../../domain/marks.ts';
 import { loadEntryNoPage, type PageQuery } from '../../http/pagination.ts';
@@ -26,6 +27,7 @@ interface ItemSources {
   memberNames: ReadonlyMap<string | null, string>;
   /** The names of the customers who exist only in Needs review, by id. */
   heldNames: ReadonlyMap<string | null, string>;
+  reversedPaymentsById: ReadonlyMap<string, typeof payments.$inferSelect>;
 }
 
 async function loadHeldNames(
@@ -49,15 +51,15 @@ function getItemDate({ change: { payload }, createdAt }: ReviewItemRecord): stri
   return ('actionDate' in payload && payload.actionDate) || getBusinessDate(createdAt);
 }
 
-function getEntryAmountPaise({ payload }: ReviewedChange): number {
+function getEntryAmountPaise({ payload }: ReviewedChange, sources: ItemSources): number {
+  const reversed = 'paymentId' in payload && sources.reversedPaymentsById.get(payload.paymentId);
+  if (reversed) return reversed.amountPaise + reversed.roundOffPaise;
   if ('amountPaise' in payload) return payload.amountPaise;
   return 'chargePaise' in payload ? payload.chargePaise : 0;
 }
 
-function toReviewItem(
-  group: ReviewGroup,
-  { getAdjustedLine, memberNames, heldNames }: ItemSources,
-): ReviewItem {
+function toReviewItem(group: ReviewGroup, sources: ItemSources): ReviewItem {
+  const { getAdjustedLine, memberNames, heldNames } = sources;
   const [record] = group;
   const { id, reason, customerId, memberId, change } = record;
   const lines = planReviewedLines(group, getAdjustedLine);
@@ -70,7 +72,8 @@ function toReviewItem(
     memberId,
     memberName: memberNames.get(memberId) ?? '',
     date: getItemDate(record),
-    amountPaise: getEntryAmountPaise(change) + sumBy(lines, (line) => line.correction.amountPaise),
+    amountPaise:
+      getEntryAmountPaise(change, sources) + sumBy(lines, (line) => line.correction.amountPaise),
     paymentMode: change.entity === 'payment' ? change.payload.mode : null,
     lines: lines.map(({ current, recorded, status, correction }) => ({
       productId: current.productId,
@@ -109,10 +112,14 @@ export async function listReviewItems(
       .slice(0, limit),
   );
   const records = page.items.flatMap(({ group }) => group);
+  const paymentIds = records.flatMap(({ change: { payload } }) =>
+    'paymentId' in payload ? payload.paymentId : [],
+  );
   const sources = {
     getAdjustedLine: await loadAdjustedLines(context, records.flatMap(listLineKeys)),
     memberNames: await loadMemberNames(context),
     heldNames: await loadHeldNames(context, records),
+    reversedPaymentsById: indexById(await findRows(context, payments, paymentIds)),
   };
   return {
     items: page.items.map(({ group }) => toReviewItem(group, sources)),
