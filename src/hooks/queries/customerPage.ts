@@ -2,6 +2,7 @@ import { canDecideRequests } from '@domain/customerRequest';
 
 import {
   joinRequests,
+  listAnsweredRequestIds,
   listPendingRequests,
   type PendingRequest,
 } from '../../db/queries/customerRequests';
@@ -25,17 +26,25 @@ export function usePendingRequests(): PendingRequest[] {
 
 export interface RequestFilter {
   month?: string;
-  customerId?: string;
+  customerIds?: readonly string[];
 }
 
 /** The requests whose answer can change a bill. They can be older than the phone's rows. */
-export function useUnansweredRequests(query: RequestFilter): PendingRequest[] {
+export function useUnansweredRequests({ month, customerIds }: RequestFilter): PendingRequest[] {
   const { database } = useWorkspace();
-  const { data = [] } = useServerQuery(['unansweredRequests', query], async (api) => {
-    const { items } = await api.get('/customer-requests/unanswered', { query });
+  const { data: requests = [] } = useServerQuery(['unansweredRequests', month], async (api) => {
+    const { items } = await api.get('/customer-requests/unanswered', { query: { month } });
     return database.read((reader) => joinRequests(reader, items));
   });
-  return data;
+  // The server lists a request until its answer has synced.
+  const { data: answeredIds = [] } = useLocalQuery(['answeredRequestIds'], listAnsweredRequestIds, {
+    enabled: requests.length > 0,
+    tables: ['outbox'],
+  });
+  return requests.filter(
+    ({ id, customerId }) =>
+      !answeredIds.includes(id) && (customerIds?.includes(customerId) ?? true),
+  );
 }
 
 export function useRevokeCustomerLink(): ServerMutation<string> {

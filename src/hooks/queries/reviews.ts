@@ -60,18 +60,26 @@ export function useDecideReview(): ServerMutation<ReviewDecision> {
   );
 }
 
-async function acceptReviews(api: HttpClient, allIds: readonly string[]): Promise<void> {
+interface AcceptResult {
+  acceptedCount: number;
+  /** The first one, or null. */
+  refusal: AppError | null;
+}
+
+async function acceptReviews(api: HttpClient, allIds: readonly string[]): Promise<AcceptResult> {
   const decisions = [];
   for (let offset = 0; offset < allIds.length; offset += MAX_PAGE_SIZE) {
     const ids = allIds.slice(offset, offset + MAX_PAGE_SIZE);
     decisions.push(...(await api.post('/reviews/accept', { body: { ids } })).decisions);
   }
-  const refusal = decisions.find((decision) => decision.errorCode);
-  if (refusal?.errorCode)
-    throw new AppError(refusal.errorCode, `review item ${refusal.id} was not accepted`);
+  const { id, errorCode } = decisions.find((decision) => decision.errorCode) ?? {};
+  return {
+    acceptedCount: decisions.filter(({ status }) => status === 'accepted').length,
+    refusal: errorCode ? new AppError(errorCode, `review item ${id} was not accepted`) : null,
+  };
 }
 
-/** Accepts every item that it can, then rejects with the first refusal. */
-export function useAcceptReviews(): ServerMutation<readonly string[]> {
+/** Accepts every item that it can. */
+export function useAcceptReviews(): ServerMutation<readonly string[], AcceptResult> {
   return useServerMutation(acceptReviews);
 }

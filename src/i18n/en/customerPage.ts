@@ -35,6 +35,8 @@ export const customerPage = {
     expired_one: '{{count}} request can no longer be applied. Nothing was changed for it.',
     expired_other: '{{count}} requests can no longer be applied. Nothing was changed for them.',
     unanswered: 'Asked, not answered: {{request}}',
+    markRestWarning:
+      'A day on which a customer asked for no delivery stays unmarked until the request is answered.',
     billingWarning_one:
       '{{count}} customer request is not answered. Your answer may change the bill.',
     billingWarning_other:

@@ -67,12 +67,15 @@ export const reviews = {
     message: '{{name}} recorded this money. It will not be counted in the customer’s account.',
     confirm: 'Yes, dismiss',
   },
+  countAfterAccept: 'Accepting makes their count {{heldCount}}.',
   acceptAll: {
     label: 'Accept all',
     title: 'Accept {{itemCount}} entries?',
     message: 'What {{name}} recorded for {{date}} goes into your books.',
     confirm: 'Yes, accept',
+    partlyAccepted: '{{acceptedCount}} accepted. The others are still waiting. {{reason}}',
     totals: {
+      paymentReversal: 'Payments reversed',
       delivery: 'Change in bills',
       payment: 'Collected',
     },

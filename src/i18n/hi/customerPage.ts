@@ -36,6 +36,7 @@ export const customerPage: typeof source = {
     expired_one: '{{count}} अनुरोध अब लागू नहीं हो सकता। उसके लिए कुछ नहीं बदला।',
     expired_other: '{{count}} अनुरोध अब लागू नहीं हो सकते। उनके लिए कुछ नहीं बदला।',
     unanswered: 'अनुरोध, जवाब बाकी: {{request}}',
+    markRestWarning: 'जिस दिन ग्राहक ने नागा माँगा है, वह जवाब देने तक दर्ज नहीं होगा।',
     billingWarning_one: 'ग्राहक के {{count}} अनुरोध का जवाब बाकी है। आपके जवाब से बिल बदल सकता है।',
     billingWarning_other: 'ग्राहकों के {{count}} अनुरोधों का जवाब बाकी है। आपके जवाब से बिल बदल सकते हैं।',
     actions: {

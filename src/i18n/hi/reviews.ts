@@ -67,12 +67,15 @@ export const reviews: typeof source = {
     message: 'यह रकम {{name}} ने लिखी है। यह ग्राहक के खाते में नहीं गिनी जाएगी।',
     confirm: 'हाँ, नामंज़ूर करें',
   },
+  countAfterAccept: 'मंज़ूर करने पर इनकी गिनती {{heldCount}} हो जाएगी।',
   acceptAll: {
     label: 'सब मंज़ूर करें',
     title: '{{itemCount}} एंट्री मंज़ूर करें?',
     message: '{{name}} की {{date}} की एंट्री आपके हिसाब में जुड़ेंगी।',
     confirm: 'हाँ, मंज़ूर करें',
+    partlyAccepted: '{{acceptedCount}} मंज़ूर। बाकी अभी रुकी हैं। {{reason}}',
     totals: {
+      paymentReversal: 'रद्द किए भुगतान',
       delivery: 'बिल में फ़र्क',
       payment: 'जमा',
     },

@@ -68,12 +68,15 @@ export const reviews: typeof source = {
     message: 'ही रक्कम {{name}} यांनी नोंदवली आहे. ती ग्राहकाच्या खात्यात धरली जाणार नाही.',
     confirm: 'हो, नामंजूर करा',
   },
+  countAfterAccept: 'मंजूर केल्यास त्यांची संख्या {{heldCount}} होईल.',
   acceptAll: {
     label: 'सर्व मंजूर करा',
     title: '{{itemCount}} नोंदी मंजूर करायच्या?',
     message: '{{name}} यांच्या {{date}} च्या नोंदी हिशोबात धरल्या जातील.',
     confirm: 'हो, मंजूर करा',
+    partlyAccepted: '{{acceptedCount}} मंजूर. बाकीच्या अजून थांबल्या आहेत. {{reason}}',
     totals: {
+      paymentReversal: 'रद्द केलेली जमा',
       delivery: 'बिलातील फरक',
       payment: 'जमा',
     },

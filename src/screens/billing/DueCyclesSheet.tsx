@@ -56,7 +56,7 @@ export function DueCyclesSheet({
 
   const header = (
     <>
-      <RequestWarning />
+      <RequestWarning customerIds={cycles.map((cycle) => cycle.customerId)} />
       <ReviewWarning onNavigate={onClose} />
       {unmarkedStopCount > 0 && (
         <InlineNotice

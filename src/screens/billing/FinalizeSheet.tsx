@@ -66,7 +66,7 @@ export function FinalizeSheet({
       onConfirm={finalizeDrafts}
       onClose={onClose}
     >
-      <RequestWarning month={selection.month} customerId={selection.customerIds?.[0]} />
+      <RequestWarning {...selection} />
       <MonthWarnings summary={draftSummary} onMarkRest={onMarkRest} onNavigate={onClose} />
       {isEarly && <InlineNotice tone="info" message={t('billing.finalize.early')} />}
       <LabelValueRow

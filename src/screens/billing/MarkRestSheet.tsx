@@ -1,13 +1,17 @@
+import { canDecideRequests } from '@domain/customerRequest';
+import { isDateInRange } from '@domain/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, ConfirmationSheet, LabelValueRow } from '../../components';
-import { useFormatters } from '../../hooks';
+import { Column, ConfirmationSheet, InlineNotice, LabelValueRow } from '../../components';
+import { useFormatters, useMember } from '../../hooks';
+import { useUnansweredRequests, type RequestFilter } from '../../hooks/queries/customerPage';
 import {
   useMarkRestOfMonth,
   type BillingSelection,
   type MonthSummary,
 } from '../../hooks/queries/invoices';
+import { RequestList } from '../customerPage/RequestList';
 
 interface MarkRestSheetProps {
   selection: BillingSelection;
@@ -17,17 +21,24 @@ interface MarkRestSheetProps {
 
 interface UnmarkedDatesSheetProps {
   unmarkedDates: MonthSummary['unmarkedDates'];
+  requestFilter: RequestFilter;
   onConfirm: () => Promise<unknown>;
   onClose: () => void;
 }
 
 export function UnmarkedDatesSheet({
   unmarkedDates,
+  requestFilter,
   onConfirm,
   onClose,
 }: UnmarkedDatesSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeekdayDate } = useFormatters();
+  const canAnswer = canDecideRequests(useMember());
+  const pauseRequests = useUnansweredRequests(requestFilter).filter(
+    ({ action, fromDate, date: toDate }) =>
+      action === 'pause' && unmarkedDates.some(({ date }) => isDateInRange(date, fromDate, toDate)),
+  );
   return (
     <ConfirmationSheet
       title={t('billing.markRest.title')}
@@ -36,6 +47,14 @@ export function UnmarkedDatesSheet({
       onConfirm={onConfirm}
       onClose={onClose}
     >
+      {pauseRequests.length > 0 && (
+        <InlineNotice
+          tone="warning"
+          icon="hand-left-outline"
+          message={t('customerPage.requests.markRestWarning')}
+        />
+      )}
+      {canAnswer && <RequestList requests={pauseRequests} />}
       <Column gap="xs">
         {unmarkedDates.map(({ date, stopCount }) => (
           <LabelValueRow
@@ -54,6 +73,7 @@ export function MarkRestSheet({ selection, summary, onClose }: MarkRestSheetProp
   return (
     <UnmarkedDatesSheet
       unmarkedDates={summary.unmarkedDates}
+      requestFilter={selection}
       onConfirm={() => markRest(selection)}
       onClose={onClose}
     />

@@ -4,6 +4,8 @@ import { buildMonthSummary } from '../../../test/support/invoiceFactories';
 import { renderScreen } from '../../../test/support/render';
 import { buildCustomer } from '../../../test/support/rowFactories';
 import { FinalizeSheet } from './FinalizeSheet';
+import { MarkRestSheet } from './MarkRestSheet';
+import { RequestWarning } from './RequestWarning';
 
 const WARNING = '1 customer request is not answered. Your answer may change the bill.';
 const customer = buildCustomer();
@@ -20,6 +22,11 @@ const oldRequest = {
   status: 'pending',
 };
 
+const APP_OPTIONS = {
+  rows: { customers: [customer] },
+  responses: { 'GET /customer-requests/unanswered': { items: [oldRequest] } },
+};
+
 function renderFinalizeSheet() {
   return renderScreen(
     <FinalizeSheet
@@ -29,10 +36,7 @@ function renderFinalizeSheet() {
       onFinalized={jest.fn()}
       onClose={jest.fn()}
     />,
-    {
-      rows: { customers: [customer] },
-      responses: { 'GET /customer-requests/unanswered': { items: [oldRequest] } },
-    },
+    APP_OPTIONS,
   );
 }
 
@@ -53,4 +57,27 @@ it('queues the answer to a request that the phone no longer holds', async () => 
   expect(await app.listQueuedItems()).toMatchObject([
     { entity: 'requestDecision', payload: { ...oldRequest, status: 'accepted' } },
   ]);
+});
+
+it('warns only where the bills include the customer', async () => {
+  await renderScreen(
+    <>
+      <RequestWarning customerIds={[customer.id]} />
+      <RequestWarning customerIds={[buildCustomer().id]} />
+    </>,
+    APP_OPTIONS,
+  );
+
+  expect(await screen.findAllByText(WARNING)).toHaveLength(1);
+});
+
+it('says that Mark the rest leaves a requested day unmarked', async () => {
+  const summary = buildMonthSummary({ unmarkedDates: [{ date: oldRequest.date, stopCount: 1 }] });
+
+  await renderScreen(
+    <MarkRestSheet selection={{ month: '2026-10' }} summary={summary} onClose={jest.fn()} />,
+    APP_OPTIONS,
+  );
+
+  expect(await screen.findByText(/stays unmarked until the request is answered/)).toBeOnTheScreen();
 });

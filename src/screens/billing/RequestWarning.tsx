@@ -8,15 +8,11 @@ import { useUnansweredRequests, type RequestFilter } from '../../hooks/queries/c
 import { RequestList } from '../customerPage/RequestList';
 
 /** Opens the requests below the notice, since it is also shown inside sheets. */
-export function RequestWarning({ month, customerId }: RequestFilter): ReactElement | null {
+export function RequestWarning(filter: RequestFilter): ReactElement | null {
   const { t } = useTranslation();
   const canAnswer = canDecideRequests(useMember());
   const [isOpen, setIsOpen] = useState(false);
-  // The server lists a request until its answer has synced.
-  const [answeredIds, setAnsweredIds] = useState<string[]>([]);
-  const requests = useUnansweredRequests({ month, customerId }).filter(
-    ({ id }) => !answeredIds.includes(id),
-  );
+  const requests = useUnansweredRequests(filter);
   if (requests.length === 0) return null;
 
   const action = { label: t('customerPage.requests.open'), onPress: (): void => setIsOpen(true) };
@@ -28,12 +24,7 @@ export function RequestWarning({ month, customerId }: RequestFilter): ReactEleme
         message={t('customerPage.requests.billingWarning', { count: requests.length })}
         action={canAnswer && !isOpen ? action : undefined}
       />
-      {isOpen && (
-        <RequestList
-          requests={requests}
-          onAnswered={(id) => setAnsweredIds((ids) => [...ids, id])}
-        />
-      )}
+      {isOpen && <RequestList requests={requests} />}
     </Column>
   );
 }

@@ -101,6 +101,7 @@ export function useCycleBilling(selectMonth: (month: string) => void): CycleBill
       {openSheet === 'markRest' && (
         <UnmarkedDatesSheet
           unmarkedDates={countStopsByDate(cycles)}
+          requestFilter={{ customerIds: cycles.map((cycle) => cycle.customerId) }}
           onConfirm={() => markRest(cycles)}
           onClose={() => setOpenSheet('list')}
         />

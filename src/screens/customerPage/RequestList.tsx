@@ -83,10 +83,7 @@ function RequestCard({ request, onDecide }: RequestCardProps): ReactElement {
   );
 }
 
-export function RequestList({
-  requests,
-  onAnswered,
-}: RequestListProps & { onAnswered?: (id: string) => void }): ReactElement | null {
+export function RequestList({ requests }: RequestListProps): ReactElement | null {
   const saveDecision = useDecision();
   const { run, error } = useAsyncAction();
   // The next request moves under the thumb, where the second half of a double tap would answer it.
@@ -101,10 +98,7 @@ export function RequestList({
           request={request}
           onDecide={(status) => {
             guardRef.current?.blockSecondTap();
-            void run(async () => {
-              await saveDecision([request], status);
-              onAnswered?.(request.id);
-            });
+            void run(() => saveDecision([request], status));
           }}
         />
       ))}

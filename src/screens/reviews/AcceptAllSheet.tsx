@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet, LabelValueRow, useToast } from '../../components';
 import { useFormatters } from '../../hooks';
 import { useAcceptReviews } from '../../hooks/queries/reviews';
+import { translateError } from '../../i18n/translateError';
 import { sumAmountsPaise, type ReviewSection } from './reviewRows';
 
 interface AcceptAllSheetProps {
@@ -22,8 +23,11 @@ export function AcceptAllSheet({
   const acceptReviews = useAcceptReviews();
 
   async function acceptItems(): Promise<void> {
-    await acceptReviews(items.map((item) => item.id));
-    showToast(t('reviews.accepted'));
+    const { acceptedCount, refusal } = await acceptReviews(items.map((item) => item.id));
+    if (!refusal) return showToast(t('reviews.accepted'));
+    if (acceptedCount === 0) throw refusal;
+    const reason = translateError(t, refusal);
+    showToast(t('reviews.acceptAll.partlyAccepted', { acceptedCount, reason }), 'warning');
   }
 
   return (
@@ -34,7 +38,7 @@ export function AcceptAllSheet({
       onConfirm={acceptItems}
       onClose={onClose}
     >
-      {(['delivery', 'payment'] as const).map((entity) => {
+      {(['delivery', 'payment', 'paymentReversal'] as const).map((entity) => {
         const amountPaise = sumAmountsPaise(items, entity);
         return amountPaise === 0 ? null : (
           <LabelValueRow

@@ -4,11 +4,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/support/interactions';
 import { renderScreen } from '../../../test/support/render';
-import { buildProduct, TODAY } from '../../../test/support/rowFactories';
+import { buildCustomer, buildProduct, TODAY } from '../../../test/support/rowFactories';
 import { MonthWarnings } from '../billing/MonthWarnings';
 import { NeedsReviewScreen } from './NeedsReviewScreen';
 
 const milk = buildProduct();
+const customer = buildCustomer({ canCount: 1 });
 
 function buildItem(overrides = {}, line = {}) {
   const skip = {
@@ -47,7 +48,7 @@ async function renderReviews(items, element = <NeedsReviewScreen />) {
     ['accept', 'dismiss', 'reopen'].map((action) => [`POST /reviews/${id}/${action}`, { id }]),
   );
   const app = await renderScreen(element, {
-    rows: { products: [milk] },
+    rows: { products: [milk], customers: [customer] },
     responses: {
       'GET /reviews': { items, nextCursor: null, pendingCount: items.length },
       'POST /reviews/accept': { decisions: [] },
@@ -92,6 +93,38 @@ it('says so when Accept all leaves an item', async () => {
   await pressButton('Yes, accept');
 
   expect(await screen.findByText('That is more than this customer has.')).toBeOnTheScreen();
+});
+
+it('says how many items Accept all booked when it leaves another', async () => {
+  const mark = buildItem();
+  const { app } = await renderReviews([mark, cash]);
+  app.server.responses['POST /reviews/accept'] = {
+    decisions: [
+      { id: mark.id, status: 'accepted' },
+      { id: cash.id, status: 'pending', errorCode: 'AMOUNT_EXCEEDS_DEPOSIT' },
+    ],
+  };
+
+  await pressButton('Accept all');
+  await pressButton('Yes, accept');
+
+  expect(await screen.findByText(/^1 accepted. The others are still waiting/)).toBeOnTheScreen();
+});
+
+it('shows the count that a return exceeds, and the count that accepting it leaves', async () => {
+  await renderReviews([
+    buildItem({
+      entity: 'returnableTxn',
+      reason: 'RETURN_EXCEEDS_HELD',
+      customerId: customer.id,
+      lines: [],
+      subject: { type: 'can', returned: 3 },
+    }),
+  ]);
+
+  expect(
+    await screen.findByText('Only 1 can is with this customer. Accepting makes their count -2.'),
+  ).toBeOnTheScreen();
 });
 
 describe('dismissing cash', () => {

@@ -1,3 +1,4 @@
+import { BALANCE_REASONS } from '@domain/enums';
 import { formatRupees } from '@domain/money';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
@@ -17,6 +18,7 @@ import {
 } from '../../components';
 import { useMember } from '../../hooks';
 import type { ReviewItem } from '../../hooks/queries/reviews';
+import { BalanceNote } from './BalanceNote';
 import { canAccept, isConflict, isMoneyEntry } from './reviewRows';
 import { useReviewTexts } from './useReviewTexts';
 
@@ -115,6 +117,9 @@ function ItemDecision(props: ReviewCardProps): ReactElement {
           <Typography>{t('reviews.booked', { marks: bookedText })}</Typography>
         )}
         <AmountRow item={item} />
+        {item.customerId && BALANCE_REASONS.some((reason) => reason === item.reason) && (
+          <BalanceNote customerId={item.customerId} reason={item.reason} subject={item.subject} />
+        )}
         <Typography variant="caption" color="textSecondary">
           {t(`reviews.reasons.${item.reason}`, { name: item.memberName })}
         </Typography>

@@ -123,7 +123,7 @@ export function CloseAccountForm({
       }
     >
       <Typography color="textSecondary">{t('billing.closure.explanation')}</Typography>
-      <RequestWarning customerId={customer.id} />
+      <RequestWarning customerIds={[customer.id]} />
       {unmarkedStopCount > 0 && (
         <Column gap="xs">
           <InlineNotice
