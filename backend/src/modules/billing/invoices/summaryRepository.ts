@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { getOnlyRow } from '../../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
+import { checkMonthlyRates } from '../../../db/monthlyRates.ts';
 import {
   addDays,
   addMonths,
@@ -55,7 +56,11 @@ export async function sumDrafts(
   { month, customerId }: MonthSummaryQuery,
 ): Promise<DraftTotals> {
   const selection = { month, customerIds: customerId ? [customerId] : undefined };
-  const options = { requiresDraft: true, periodEndDate: buildDraftEndDate(month, context.today) };
+  const options = {
+    requiresDraft: true,
+    periodEndDate: buildDraftEndDate(month, context.today),
+    includesMonthlyRates: await checkMonthlyRates(context),
+  };
   const { rows } = await context.transaction.execute<DraftTotals>(sql`
     with drafts as (
       select subtotal_paise,
