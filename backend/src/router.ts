@@ -80,10 +80,10 @@ export function createEndpointRouter(
     sessionId: string | null,
   ): Promise<RequestContext> {
     const context = {
-      ...dependencies,
       clientNetwork: getClientNetwork(request.ip),
       userAgent: request.get('user-agent'),
       disconnectSignal: createDisconnectSignal(response),
+      ...dependencies,
     };
     if (sessionId === null) return context;
     const memberId = parseInput(memberHeadersSchema, request.headers)['x-member-id'];
@@ -91,7 +91,7 @@ export function createEndpointRouter(
     if (endpoint.access !== 'user') {
       authorizeMember(endpoint, identity.member, identity.business);
     }
-    return { ...context, ...identity };
+    return Object.assign(context, identity);
   }
 
   const router = Router();

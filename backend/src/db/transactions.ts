@@ -141,7 +141,7 @@ export function runMemberTransaction<Result>(
 ): Promise<Result> {
   const { member } = dependencies;
   return runBusinessTransaction(dependencies, member.businessId, (context) =>
-    callback({ ...context, member }),
+    callback({ member, ...context }),
   );
 }
 
@@ -165,6 +165,6 @@ export function runMemberRead<Result>(
 ): Promise<Result> {
   const { member } = dependencies;
   return runBusinessRead(dependencies, member.businessId, (context) =>
-    callback({ ...context, member }),
+    callback({ member, ...context }),
   );
 }

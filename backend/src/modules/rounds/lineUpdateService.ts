@@ -130,7 +130,7 @@ export async function saveLineUpdates(
   const mayHaveAdjustments = loadedRows?.hasAdjustments ?? true;
   if (mayHaveAdjustments) await reverseDeliveryAdjustments(context, editedIds);
 
-  const rowContext = { ...context, earliestRetainedDate: getEarliestRetainedDate(context.today) };
+  const rowContext = { earliestRetainedDate: getEarliestRetainedDate(context.today), ...context };
   const newRows = updates
     .filter(({ stored }) => !stored)
     .map((update) => toNewRow(rowContext, update));

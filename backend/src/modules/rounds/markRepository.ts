@@ -53,7 +53,7 @@ export async function readMarkRows(
   const customerIds = payloads.map((payload) => payload.customerId);
   const markTimes = payloads.map((payload) => payload.markedAt);
   const productIds = payloads.flatMap(({ lines }) => lines.map((line) => line.productId));
-  const values = { ...getPriceParameters(context, customerIds, markTimes), lineIds, productIds };
+  const values = { lineIds, productIds, ...getPriceParameters(context, customerIds, markTimes) };
   return getOnlyRow(
     await executeStatement<MarkRows>(context.transaction, MARK_ROWS_STATEMENT, values),
   );

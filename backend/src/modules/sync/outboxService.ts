@@ -73,7 +73,7 @@ async function applyNewItems(
   context: MemberWriteContext,
   items: readonly OutboxItem[],
 ): Promise<OutboxResult[]> {
-  const pipelinedContext = { ...context, pipelinesWrites: true };
+  const pipelinedContext = { pipelinesWrites: true, ...context };
   const results = await applyGroupsOrThrow(pipelinedContext, groupConsecutiveDeliveries(items));
   await insertResults(pipelinedContext, results);
   return results;

@@ -50,7 +50,7 @@ export function runWithUnseenWrites(
   { items, pulledVersion = 0, isRetry }: SentBatch,
   applyItems: (senderContext: MemberWriteContext) => Promise<OutboxResult[]>,
 ): Promise<OutboxResult[]> {
-  const senderContext = { ...context, pulledVersion };
+  const senderContext = { pulledVersion, ...context };
   if (!isRetry && !items.some(isEdit)) return applyItems(senderContext);
   const payloads = items.map((item) => parseItem(item)?.payload);
   return runBeforeDeletions(senderContext, payloads, async () => {
