@@ -6,7 +6,7 @@ import type { StoredReviewItem } from '../../backend/test/support/simulationData
 import type { components } from '../../src/api/schema';
 import type { EntityPayload } from '../../src/db/outbox';
 import { findEditedLines } from './editedLines';
-import { listRecordedMarks } from './intents';
+import { followResentItem, listRecordedMarks, recordLateSkips } from './intents';
 import {
   closeAccount,
   finalizeCycles,
@@ -93,8 +93,8 @@ function applyAcceptedItems(simulation: Simulation, items: readonly StoredReview
         time: 0,
       }))
         applyIntent(model, () => overruleMarks(model, key, mark));
-    } else if (clientId) {
-      applyItemIntent(simulation, clientId);
+    } else {
+      applyItemIntent(simulation, clientId ?? id);
     }
     if (endsBatch(changes, index)) countBottles(model);
   }
@@ -109,6 +109,7 @@ async function applyAcceptedReviews({ simulation, model }: Exchange): Promise<vo
   const { backend, businessId, acceptedDisputeIds, intents } = simulation;
   const allItems = await backend.database.listReviewItems(businessId);
   removeDisplacedEntries(simulation, allItems);
+  recordLateSkips(simulation, allItems);
   const items = allItems.filter(
     ({ id, clientId, deliveryId, status }) =>
       status === 'accepted' &&
@@ -150,6 +151,7 @@ function applyBatch({ simulation, model, memberId, request, response }: Exchange
   const appliedItems: EntityPayload[] = [];
   results.forEach(({ clientId, status, error, syncVersion }, index) => {
     const { entity, payload } = request.items[index];
+    followResentItem(simulation, { clientId, payload });
     simulation.recordEvent(`result ${error?.code ?? status}`, clientId);
     model.arrival = { memberId, version: syncVersion, seenVersion };
     if (status === 'applied' && simulation.intents.has(clientId))

@@ -1,8 +1,11 @@
 // Records what a person meant by each outbox item, for the model to do when the item arrives.
+import { isDeepStrictEqual } from 'node:util';
+
 import { getBusinessDate } from '@domain/dates';
 import type { DeliveryPayload } from '@domain/delivery';
 import { ASSUMED_MARK_ID, listMarks } from '@domain/marks';
 
+import type { StoredReviewItem } from '../../backend/test/support/simulationDatabase';
 import { listOutboxItems } from '../../src/db/outbox';
 import { selectRows } from '../../src/db/rows';
 import type { ServiceContext } from '../../src/services/serviceContext';
@@ -58,6 +61,37 @@ function createMarkIntent(recordedMarks: readonly RecordedMark[]): Intent {
       else addMark(model, key, mark);
     }
   };
+}
+
+/** A removed member's phone sends its rejected items again, each under a new `clientId`. */
+export function followResentItem(
+  { phones, intents }: Simulation,
+  item: { clientId: string; payload: unknown },
+): void {
+  const writes = phones.flatMap((phone) => [...phone.writes.values()]);
+  if (intents.has(item.clientId) || writes.some(({ clientId }) => clientId === item.clientId))
+    return;
+  const original = writes.findLast(
+    ({ clientId, payload }) => intents.has(clientId) && isDeepStrictEqual(payload, item.payload),
+  );
+  if (!original) return;
+  intents.set(item.clientId, getEntry(intents, original.clientId));
+  intents.delete(original.clientId);
+}
+
+/** The server makes a skip of a stop that arrives after its bill. No outbox item holds it. */
+export function recordLateSkips(simulation: Simulation, items: readonly StoredReviewItem[]): void {
+  const { intents, markTimes, recordEvent } = simulation;
+  for (const { id, clientId, deliveryId, memberId, change } of items) {
+    if (clientId || deliveryId || change.entity !== 'delivery' || markTimes.has(id)) continue;
+    const time = Date.parse(change.payload.markedAt);
+    recordEvent('late stop reviewed', id);
+    markTimes.set(id, time);
+    intents.set(
+      id,
+      createMarkIntent(listRecordedMarks(simulation, change.payload, { memberId, time })),
+    );
+  }
 }
 
 /** The server gives its own marks ids that only the pulled rows reveal. */

@@ -1,6 +1,7 @@
 import { groupBy } from './collections.ts';
 import { addDays } from './dates.ts';
 import type { Delivery } from './delivery.ts';
+import { isCancelledLine } from './deliveryLines.ts';
 import { ASSUMED_MARK_ID, getPlannedQuantity } from './marks.ts';
 import type { Member } from './member.ts';
 import { sumQuantities } from './quantities.ts';
@@ -64,7 +65,7 @@ export function needsMark(line: CarriedLine, routes: readonly Route[]): boolean 
 export function sumDeliveredQty(lines: readonly CarriedLine[], routes: readonly Route[]): number {
   return sumQuantities(
     lines
-      .filter((line) => !needsMark(line, routes))
+      .filter((line) => !isCancelledLine(line) && !needsMark(line, routes))
       .map((line) => (line.status === 'pending' ? getPlannedQuantity(line) : line.deliveredQty)),
   );
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
-import { billMonth, NOVEMBER, voidInvoice } from '../support/billing.ts';
+import { describe, expect, it } from 'vitest';
+import { billMonth, getBalancePaise, NOVEMBER, voidInvoice } from '../support/billing.ts';
 import { buildMark, markDelivery } from '../support/factories.ts';
-import { applyItem, pushItem } from '../support/outbox.ts';
-import { createStaffedStop } from '../support/reviews.ts';
+import { applyItem, pushItem, queueItem } from '../support/outbox.ts';
+import { acceptAllItems, createStaffedStop, fetchReviewItems } from '../support/reviews.ts';
 import { billRestOfMonth } from '../support/stops.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
@@ -53,4 +53,34 @@ it('keeps a late tap that confirms an assumed day through a void and a pause', a
   await applyItem(owner, 'pause', { id: randomUUID(), subscriptionId, fromDate: date });
 
   expect(await billRestOfMonth(owner, NOVEMBER)).toEqual([12_000]);
+});
+
+describe('a pause that arrives after Mark the rest was billed', () => {
+  async function pauseBilledDay({ hasSeenBill }: { hasSeenBill: boolean }) {
+    const { owner, staff, subscription, subscriptionId, customerId } =
+      await createStaffedStop(server);
+    const pause = { id: randomUUID(), subscriptionId, fromDate: '2026-11-01' };
+    const pushStalePause = await queueItem(owner, 'pause', pause);
+    await markDelivery(staff, subscription, { markSource: 'bulk' });
+    await billMonth(owner);
+    const pushPause = hasSeenBill ? await queueItem(owner, 'pause', pause) : pushStalePause;
+    await pushPause();
+    return { owner, customerId };
+  }
+
+  it('goes to review as a skip, which credits the day', async () => {
+    const { owner, customerId } = await pauseBilledDay({ hasSeenBill: false });
+    const items = await fetchReviewItems(owner);
+
+    await acceptAllItems(owner);
+
+    expect(items).toMatchObject([{ reason: 'PERIOD_LOCKED', amountPaise: -6000 }]);
+    expect(await getBalancePaise(owner, customerId)).toBe(0);
+  });
+
+  it('needs no review if its sender had seen the mark', async () => {
+    const { owner } = await pauseBilledDay({ hasSeenBill: true });
+
+    expect(await fetchReviewItems(owner)).toEqual([]);
+  });
 });

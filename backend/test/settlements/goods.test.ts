@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { describe, expect, it, vi } from 'vitest';
 import { runBusinessRead } from '../../src/db/transactions.ts';
@@ -233,6 +234,20 @@ describe('an assumed route', () => {
     server.clock.setDate(date);
 
     expect(await getResult(round)).toEqual({ shortQty: 1, stockBalance });
+  });
+
+  it('counts nothing for a paused line that had a quantity', async () => {
+    const round = await createClosedRound();
+    const { owner, subscription } = round;
+    await markDelivery(owner, subscription, { status: undefined, extraQty: 1 });
+
+    await applyItem(owner, 'pause', {
+      id: randomUUID(),
+      subscriptionId: subscription.id,
+      fromDate: DATE,
+    });
+
+    expect(await getResult(round)).toEqual({ shortQty: 36, stockBalance: 64 });
   });
 
   it('follows a skip that syncs later', async () => {

@@ -13,9 +13,11 @@ export const billing = {
   },
   totals: {
     draftSubtotal: 'To be billed',
-    draftCount: 'Draft bills',
+    draftCount_one: 'Draft bill',
+    draftCount_other: 'Draft bills',
     billed: 'Billed',
-    finalCount: 'Final bills',
+    finalCount_one: 'Final bill',
+    finalCount_other: 'Final bills',
     corrections: 'Corrections and discounts',
     collected: 'Collected',
     outstanding: 'Outstanding',

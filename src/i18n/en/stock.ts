@@ -1,6 +1,7 @@
 export const stock = {
   title: 'Stock',
-  productCount: 'Products',
+  productCount_one: 'Product',
+  productCount_other: 'Products',
   low: 'Low stock',
   negative: 'Below zero',
   sufficient: 'In stock',

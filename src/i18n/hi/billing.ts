@@ -15,9 +15,11 @@ export const billing: typeof source = {
   },
   totals: {
     draftSubtotal: 'बिल की रकम',
-    draftCount: 'कच्चे बिल',
+    draftCount_one: 'कच्चा बिल',
+    draftCount_other: 'कच्चे बिल',
     billed: 'कुल बिल',
-    finalCount: 'पक्के बिल',
+    finalCount_one: 'पक्का बिल',
+    finalCount_other: 'पक्के बिल',
     corrections: 'सुधार और छूट',
     collected: 'जमा',
     outstanding: 'बाकी',

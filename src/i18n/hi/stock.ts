@@ -2,7 +2,8 @@ import type { stock as source } from '../en/stock';
 
 export const stock: typeof source = {
   title: 'स्टॉक',
-  productCount: 'सामान',
+  productCount_one: 'सामान',
+  productCount_other: 'सामान',
   low: 'कम स्टॉक',
   negative: 'शून्य से कम',
   sufficient: 'स्टॉक है',

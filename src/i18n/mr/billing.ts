@@ -15,9 +15,11 @@ export const billing: typeof source = {
   },
   totals: {
     draftSubtotal: 'बिलांची रक्कम',
-    draftCount: 'कच्ची बिले',
+    draftCount_one: 'कच्चे बिल',
+    draftCount_other: 'कच्ची बिले',
     billed: 'एकूण बिल',
-    finalCount: 'पक्की बिले',
+    finalCount_one: 'पक्के बिल',
+    finalCount_other: 'पक्की बिले',
     corrections: 'दुरुस्ती आणि सूट',
     collected: 'जमा',
     outstanding: 'बाकी',

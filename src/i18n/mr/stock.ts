@@ -2,7 +2,8 @@ import type { stock as source } from '../en/stock';
 
 export const stock: typeof source = {
   title: 'स्टॉक',
-  productCount: 'माल',
+  productCount_one: 'माल',
+  productCount_other: 'माल',
   low: 'कमी स्टॉक',
   negative: 'शून्याखाली',
   sufficient: 'स्टॉक आहे',

@@ -31,7 +31,7 @@ function MonthTotals({ summary }: { summary: MonthSummary }): ReactElement {
             value={formatRupees(summary.draftSubtotalPaise)}
           />
           <MetricTile
-            label={t('billing.totals.draftCount')}
+            label={t('billing.totals.draftCount', { count: summary.draftCount })}
             value={formatNumber(summary.draftCount)}
           />
         </Row>
@@ -44,7 +44,7 @@ function MonthTotals({ summary }: { summary: MonthSummary }): ReactElement {
               value={formatRupees(summary.billedPaise)}
             />
             <MetricTile
-              label={t('billing.totals.finalCount')}
+              label={t('billing.totals.finalCount', { count: summary.finalCount })}
               value={formatNumber(summary.finalCount)}
             />
           </Row>

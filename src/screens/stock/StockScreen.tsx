@@ -41,7 +41,11 @@ export function StockScreen(): ReactElement {
   const header = (
     <>
       <Row>
-        <MetricTile tone="primary" label={t('stock.productCount')} value={products.length} />
+        <MetricTile
+          tone="primary"
+          label={t('stock.productCount', { count: products.length })}
+          value={products.length}
+        />
         <MetricTile tone="warning" label={t('stock.low')} value={lowProducts.length} />
         <MetricTile tone="danger" label={t('stock.negative')} value={negativeCount} />
       </Row>

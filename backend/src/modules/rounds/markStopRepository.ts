@@ -3,6 +3,7 @@ import type { ReadContext } from '../../db/contexts.ts';
 import { isDeliveryBetween } from '../../db/deliveryRange.ts';
 import { customers, deliveries } from '../../db/schema/index.ts';
 import { selectRouteIdOn } from '../customers/index.ts';
+import { isCorrected } from './adjustmentQuery.ts';
 import {
   isDeliveryLocked,
   STORED_DELIVERY_COLUMNS,
@@ -21,21 +22,23 @@ function isLineOf(subscriptionId: string): SQL | undefined {
   );
 }
 
-/** The unlocked lines in `scope` that Mark the rest delivered, and whose marks changed after `syncVersion`. */
+export type BulkLine = StoredDelivery & { isLocked: boolean };
+
+/** The uncorrected lines in `scope` that Mark the rest delivered, and whose marks changed after `syncVersion`. */
 export function listBulkLines(
   { transaction, businessId }: ReadContext,
   { fromDate, toDate, subscriptionId, customerId, routeId }: Omit<StopScope, 'productId'>,
   syncVersion: number,
-): Promise<StoredDelivery[]> {
+): Promise<BulkLine[]> {
   return transaction
-    .select(STORED_DELIVERY_COLUMNS)
+    .select({ ...STORED_DELIVERY_COLUMNS, isLocked: sql<boolean>`${isDeliveryLocked}` })
     .from(deliveries)
     .innerJoin(customers, eq(customers.id, deliveries.customerId))
     .where(
       and(
         eq(deliveries.businessId, businessId),
         gt(deliveries.bulkMarkVersion, syncVersion),
-        not(isDeliveryLocked),
+        not(isCorrected),
         isDeliveryBetween(fromDate ?? '-infinity', toDate ?? 'infinity'),
         subscriptionId ? isLineOf(subscriptionId) : undefined,
         customerId ? eq(deliveries.customerId, customerId) : undefined,

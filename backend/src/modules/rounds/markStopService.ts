@@ -1,13 +1,14 @@
+import { v5 as createUuidV5 } from 'uuid';
 import type { MemberWriteContext } from '../../db/contexts.ts';
 import type { ReviewedChange } from '../../db/schema/index.ts';
-import type { Delivery } from '../../domain/delivery.ts';
+import { deliveryPayloadSchema, type Delivery } from '../../domain/delivery.ts';
 import { listMarks, resolveMarks } from '../../domain/marks.ts';
 import { getScheduledFields, type Schedule } from '../../domain/schedule.ts';
 import { loadSchedules } from '../customers/index.ts';
-import type { StoredDelivery } from './deliveryRepository.ts';
 import { indexSchedules } from './lineRules.ts';
 import { saveLineUpdates } from './lineUpdateService.ts';
-import { listBulkLines } from './markStopRepository.ts';
+import { listBulkLines, type BulkLine } from './markStopRepository.ts';
+import { createReviewItems, type NewReviewItem } from './reviewIntake.ts';
 import { findStopScope, type StopScope } from './stopScopes.ts';
 
 /** Loads the schedules of ended subscriptions too. */
@@ -23,11 +24,35 @@ function isMarkedOnlyBy(memberId: string, line: Delivery): boolean {
 async function listStoppableLines(
   context: MemberWriteContext,
   scope: StopScope,
-): Promise<StoredDelivery[]> {
-  if (scope.coversSeenMarks) return listBulkLines(context, scope, 0);
+): Promise<BulkLine[]> {
   const { member, pulledVersion = context.syncVersion } = context;
-  const changedLines = await listBulkLines(context, scope, pulledVersion);
-  return changedLines.filter((line) => !isMarkedOnlyBy(member.id, line));
+  const seenVersion = scope.coversSeenMarks ? 0 : pulledVersion;
+  return (
+    (await listBulkLines(context, scope, seenVersion))
+      .filter((line) => scope.coversSeenMarks || !isMarkedOnlyBy(member.id, line))
+      // Without a version, every bill of the past would count as unseen.
+      .filter((line) => !line.isLocked || seenVersion > 0)
+  );
+}
+
+/** A billed line keeps its mark, so the stop is reviewed as its sender's late skip. */
+function buildLateSkip(
+  { member, now, syncVersion }: MemberWriteContext,
+  line: Delivery,
+): NewReviewItem {
+  const { id, subscriptionId, productId, shift, expectedQty, customerId, date } = line;
+  const markId = createUuidV5(`late stop:${syncVersion}`, id);
+  const payload = deliveryPayloadSchema.parse({
+    customerId,
+    date,
+    markId,
+    markedAt: now.toISOString(),
+    lines: [
+      { id, subscriptionId, productId, shift, expectedQty, status: 'skipped', seenMarkId: null },
+    ],
+  });
+  const change = { entity: 'delivery', payload } as const;
+  return { id: markId, customerId, memberId: member.id, reason: 'PERIOD_LOCKED', change };
 }
 
 /** `schedule` is undefined for a one-off order. */
@@ -52,8 +77,15 @@ export async function reviewStoppedMarks(
   const filter = { customerIds: lines.map((line) => line.customerId) };
   const schedulesById = indexSchedules(await loadSchedules(context, filter, MIN_DATE));
   const rules = { getPricePaise: () => null, isStopped: true };
-  const updates = lines
-    .filter((line) => isStoppedIn(scope, line, schedulesById.get(line.subscriptionId ?? '')))
+  const stoppedLines = lines.filter((line) =>
+    isStoppedIn(scope, line, schedulesById.get(line.subscriptionId ?? '')),
+  );
+  const updates = stoppedLines
+    .filter((line) => !line.isLocked)
     .map((stored) => ({ stored, line: resolveMarks(stored, listMarks(stored), rules) }));
   await saveLineUpdates(context, updates);
+  const lateSkips = stoppedLines
+    .filter((line) => line.isLocked)
+    .map((line) => buildLateSkip(context, line));
+  await createReviewItems(context, lateSkips);
 }
