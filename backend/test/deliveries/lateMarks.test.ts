@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { billMonth, getBalancePaise, NOVEMBER, voidInvoice } from '../support/billing.ts';
+import {
+  adjustDelivery,
+  billMonth,
+  getBalancePaise,
+  NOVEMBER,
+  voidInvoice,
+} from '../support/billing.ts';
 import { buildMark, markDelivery } from '../support/factories.ts';
 import { applyItem, pushItem, queueItem } from '../support/outbox.ts';
 import { acceptAllItems, createStaffedStop, fetchReviewItems } from '../support/reviews.ts';
@@ -53,6 +59,20 @@ it('keeps a late tap that confirms an assumed day through a void and a pause', a
   await applyItem(owner, 'pause', { id: randomUUID(), subscriptionId, fromDate: date });
 
   expect(await billRestOfMonth(owner, NOVEMBER)).toEqual([12_000]);
+});
+
+it('books a late door quantity on a corrected line that Mark the rest had delivered', async () => {
+  const { owner, staff, subscription, customerId } = await createStaffedStop(server);
+  await markDelivery(owner, subscription, { markSource: 'bulk' });
+  await billMonth(owner);
+  await adjustDelivery(owner, subscription, '2026-11-01', 3);
+  server.clock.setDate('2026-11-02');
+  const quantity = { date: '2026-11-01', status: undefined, extraQty: 1 };
+  await pushItem(staff, 'delivery', buildMark(staff, subscription, quantity));
+
+  await acceptAllItems(owner);
+
+  expect(await getBalancePaise(owner, customerId)).toBe(12_000);
 });
 
 describe('a pause that arrives after Mark the rest was billed', () => {

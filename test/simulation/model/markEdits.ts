@@ -58,6 +58,12 @@ function changeMarks(model: Model, line: Line, fields: Partial<Line>): void {
   const isLate = isBilled(model, line.customerId, line.date) && !model.arrival.isAccepted;
   if (isLate) changeBilledMarks(model, line, fields);
   else Object.assign(line, fields);
+  // An order that a person cancelled stays cancelled, even when Mark the rest is accepted after its bill.
+  line.isStopped ||=
+    !line.subscriptionId &&
+    listMarks(line).some(
+      ({ status, scheduledQuantity }) => status === 'pending' && scheduledQuantity === 0,
+    );
   if (!line.subscriptionId && line.isStopped && !findWinningMark(line)) line.scheduled.quantity = 0;
 }
 

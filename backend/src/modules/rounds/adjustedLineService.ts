@@ -4,6 +4,8 @@ import { indexById } from '../../domain/collections.ts';
 import type { Delivery } from '../../domain/delivery.ts';
 import { createPendingLine } from '../../domain/deliveryLines.ts';
 import { getReturnedCount } from '../../domain/exchanges.ts';
+import { isBulkDelivery } from '../../domain/markRanking.ts';
+import { listMarks } from '../../domain/marks.ts';
 import { planLedgerEntry } from '../../domain/ledgerEntry.ts';
 import { calculateLineAmountPaise } from '../../domain/money.ts';
 import { getChargedQuantity } from '../../domain/monthlyRates.ts';
@@ -41,7 +43,7 @@ export type AdjustedLine = Delivery & Pick<AdjustmentPreview, 'unitPricePaise' |
 
 function applyAdjustment(line: Delivery, adjustment: DeliveryAdjustment): Delivery {
   const { customerId, productId, date, deliveredQty, unitPricePaise, markedAt } = adjustment;
-  return {
+  const corrected: Delivery = {
     ...line,
     customerId,
     productId,
@@ -57,6 +59,10 @@ function applyAdjustment(line: Delivery, adjustment: DeliveryAdjustment): Delive
     markedBy: adjustment.createdBy,
     markedAt: markedAt.toISOString(),
   };
+  // Mark the rest still completes a door quantity that arrives after the correction.
+  const bulkMarks = listMarks(line).filter(isBulkDelivery);
+  if (bulkMarks.length === 0) return corrected;
+  return { ...corrected, marks: [...bulkMarks, ...listMarks(corrected)] };
 }
 
 /** Loads what `keys` need in four queries, and returns a lookup for any one of them. */
