@@ -65,6 +65,17 @@ function describeAssumedLines({ model }: Simulation): string {
   );
 }
 
+/** Returns the customer whom `items` delete, if Needs review has an item of theirs. No phone holds those. */
+async function findReviewedDeletion(
+  { backend, businessId }: Simulation,
+  [item]: readonly OutboxItem[],
+): Promise<string | null> {
+  if (item?.entity !== 'customer' || !item.payload.isDeleted) return null;
+  const { id } = item.payload;
+  const reviews = await backend.database.listReviewItems(businessId);
+  return reviews.some(({ customerId }) => customerId === id) ? id : null;
+}
+
 /**
  * Without a concurrent change, the master rows and balances that an action shows offline must be
  * those that the server then returns. `phone` was up to date before its one queued action.
@@ -82,6 +93,13 @@ export async function checkPrediction(simulation: Simulation, phone: Phone): Pro
   await syncPhone(phone);
 
   if ((await readPhone(phone, countOutboxItems)).rejectedCount > rejectedCount) return;
+  const keptId = await findReviewedDeletion(simulation, items);
+  if (keptId) {
+    const customer = await readPhone(phone, (reader) => findRow(reader, 'customers', keptId));
+    if (customer?.active !== false)
+      simulation.violations.push(`customer ${keptId} has a review item, and was not deactivated`);
+    return;
+  }
   // A backdated schedule can change the deliveries that the server assumes, which no phone predicts.
   const changesSchedule = items.some(({ entity }) => entity !== 'delivery');
   if (changesSchedule && describeAssumedLines(simulation) !== assumedLines) return;

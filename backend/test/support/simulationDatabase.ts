@@ -3,7 +3,7 @@ import type { reviewItems } from '../../src/db/schema/index.ts';
 
 export type StoredReviewItem = Pick<
   typeof reviewItems.$inferSelect,
-  'id' | 'clientId' | 'deliveryId' | 'memberId' | 'reason' | 'status' | 'change'
+  'id' | 'clientId' | 'customerId' | 'deliveryId' | 'memberId' | 'reason' | 'status' | 'change'
 >;
 
 /** What the app's simulation needs from PostgreSQL, and no endpoint offers. */
@@ -23,7 +23,7 @@ export async function connectSimulationDatabase(databaseUrl: string): Promise<Si
     async listReviewItems(businessId) {
       const { rows } = await client.query<StoredReviewItem>(
         `select id, client_id as "clientId", delivery_id as "deliveryId", member_id as "memberId",
-           reason, status, change
+           customer_id as "customerId", reason, status, change
          from review_items where business_id = $1 order by entry_no`,
         [businessId],
       );

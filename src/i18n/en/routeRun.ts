@@ -51,9 +51,9 @@ export const routeRun = {
   excluded_other: '{{count}} stops asked for no delivery. Mark them separately.',
   undoMarkRest: 'Undo "Mark the rest"',
   undoMarkRestMessage_one:
-    'That mark will be taken off {{count}} stop. Stops marked one by one stay as they are.',
+    'That mark will be taken off {{count}} stop. Stops marked one by one stay as they are. So do those accepted in Needs review.',
   undoMarkRestMessage_other:
-    'That mark will be taken off {{count}} stops. Stops marked one by one stay as they are.',
+    'That mark will be taken off {{count}} stops. Stops marked one by one stay as they are. So do those accepted in Needs review.',
   undoMarkRestConfirm: 'Yes, undo',
   earlierMarkRestored: 'The earlier mark is back',
   assumedHint: 'Unmarked stops count as delivered when the day ends.',

@@ -50,8 +50,10 @@ export const routeRun: typeof source = {
   excluded_one: '{{count}} घर ने नागा माँगा है। उसे अलग से लिखें।',
   excluded_other: '{{count}} घरों ने नागा माँगा है। उन्हें अलग से लिखें।',
   undoMarkRest: '"सबको दिया" वापस लें',
-  undoMarkRestMessage_one: '{{count}} घर से यह एंट्री हटेगी। एक-एक करके लिखे घर वैसे ही रहेंगे।',
-  undoMarkRestMessage_other: '{{count}} घरों से यह एंट्री हटेगी। एक-एक करके लिखे घर वैसे ही रहेंगे।',
+  undoMarkRestMessage_one:
+    '{{count}} घर से यह एंट्री हटेगी। एक-एक करके लिखे घर वैसे ही रहेंगे। जाँच में मंज़ूर हुए घर भी वैसे ही रहेंगे।',
+  undoMarkRestMessage_other:
+    '{{count}} घरों से यह एंट्री हटेगी। एक-एक करके लिखे घर वैसे ही रहेंगे। जाँच में मंज़ूर हुए घर भी वैसे ही रहेंगे।',
   undoMarkRestConfirm: 'हाँ, वापस लें',
   earlierMarkRestored: 'पहले वाली एंट्री वापस आ गई',
   assumedHint: 'दिन खत्म होने पर बाकी सब "दिया" माने जाएँगे।',

@@ -50,8 +50,10 @@ export const routeRun: typeof source = {
   excluded_one: '{{count}} घराने खाडा मागितला आहे. त्याची नोंद वेगळी करा.',
   excluded_other: '{{count}} घरांनी खाडा मागितला आहे. त्यांची नोंद वेगळी करा.',
   undoMarkRest: '"सर्वांना दिले" मागे घ्या',
-  undoMarkRestMessage_one: '{{count}} घराची ही नोंद काढली जाईल. एकेक करून नोंदवलेली घरे तशीच राहतील.',
-  undoMarkRestMessage_other: '{{count}} घरांची ही नोंद काढली जाईल. एकेक करून नोंदवलेली घरे तशीच राहतील.',
+  undoMarkRestMessage_one:
+    '{{count}} घराची ही नोंद काढली जाईल. एकेक करून नोंदवलेली घरे तशीच राहतील. तपासून मंजूर केलेली घरेही तशीच राहतील.',
+  undoMarkRestMessage_other:
+    '{{count}} घरांची ही नोंद काढली जाईल. एकेक करून नोंदवलेली घरे तशीच राहतील. तपासून मंजूर केलेली घरेही तशीच राहतील.',
   undoMarkRestConfirm: 'हो, मागे घ्या',
   earlierMarkRestored: 'आधीची नोंद परत आली',
   assumedHint: 'दिवस संपल्यावर उरलेले सर्व "दिले" धरले जातील.',
