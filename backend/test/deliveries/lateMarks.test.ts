@@ -38,6 +38,15 @@ it.each([
   expect(await billRestOfMonth(owner, NOVEMBER)).toEqual([subtotal]);
 });
 
+it('keeps a late order for the bill after a void', async () => {
+  const { owner, invoice, pushLateMark } = await createBilledStop();
+  await pushLateMark({ id: randomUUID(), subscriptionId: null, status: undefined });
+
+  await voidInvoice(owner, invoice.id);
+
+  expect(await billRestOfMonth(owner, NOVEMBER)).toEqual([18_000]);
+});
+
 it('keeps the Undo of a late skip too', async () => {
   const { owner, invoice, pushLateMark } = await createBilledStop();
   const markId = randomUUID();

@@ -67,7 +67,7 @@ function changeMarks(model: Model, line: Line, fields: Partial<Line>): void {
   if (!line.subscriptionId && line.isStopped && !findWinningMark(line)) line.scheduled.quantity = 0;
 }
 
-/** Also places an order, unless its date is billed, or cancels one with a `scheduledQuantity` of 0. */
+/** Also places an order, unless it is accepted after its bill, or cancels one with a `scheduledQuantity` of 0. */
 export function addMark(model: Model, key: LineKey, mark: Mark): void {
   const lineCount = model.lines.size;
   const line = openLine(model, key, mark);
@@ -75,8 +75,8 @@ export function addMark(model: Model, key: LineKey, mark: Mark): void {
   if (isNewOrder) line.salePricePaise = mark.salePricePaise;
   if (!isNewOrder || mark.status !== 'pending' || mark.quantity !== mark.scheduledQuantity)
     changeMarks(model, line, { marks: [...line.marks, mark] });
-  else if (line.isStopped || isBilled(model, line.customerId, line.date))
-    line.scheduled.quantity = 0;
+  else if (line.acceptedTime !== undefined) model.lines.delete(`${line.id} ${line.date}`);
+  else if (line.isStopped) line.scheduled.quantity = 0;
 }
 
 export function withdrawMarks(model: Model, key: LineKey, undo: Mark, times: number[]): void {

@@ -115,8 +115,9 @@ function classifyStoredMark(
 function keepsBilledTerms(inputs: MarkInputs, line: Delivery): boolean {
   if (keepsShownMark(inputs, line)) return true;
   const previous = inputs.linesById.get(line.id);
+  if (!previous) return line.status !== 'delivered';
   return (
-    previous?.salePricePaise === line.salePricePaise &&
+    previous.salePricePaise === line.salePricePaise &&
     (previous.productId === line.productId || !inputs.rows.hasAdjustments) &&
     // Saving an assumed line counts its empties again.
     line.markSource !== 'assumed' &&
