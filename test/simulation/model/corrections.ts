@@ -80,5 +80,7 @@ export function recordCorrections(
     };
     model.lines.set(key, billed);
     correctLine(model, billed, marked, corrector);
+    // A late order exists only through its correction.
+    if (!billedLines.has(key) && billed.marks.length === 0) model.lines.delete(key);
   }
 }
