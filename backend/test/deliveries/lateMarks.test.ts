@@ -4,6 +4,7 @@ import {
   adjustDelivery,
   billMonth,
   getBalancePaise,
+  listInvoices,
   NOVEMBER,
   voidInvoice,
 } from '../support/billing.ts';
@@ -66,6 +67,26 @@ it('keeps a late tap that confirms an assumed day through a void and a pause', a
   await voidInvoice(owner, invoice.id);
 
   await applyItem(owner, 'pause', { id: randomUUID(), subscriptionId, fromDate: date });
+
+  expect(await billRestOfMonth(owner, NOVEMBER)).toEqual([12_000]);
+});
+
+it("bills a late quantity for an assumed day after a closed account's bill is void", async () => {
+  const { owner, staff, subscription, customerId } = await createStaffedStop(server, {
+    route: { assumeDelivered: true },
+    product: { returnableType: 'none' },
+  });
+  server.clock.setDate(date);
+  const closure = {
+    id: randomUUID(),
+    containers: [],
+    depositAction: 'apply',
+    ignoresUnmarkedStops: true,
+  };
+  await owner.post(`/customers/${customerId}/close`, closure).expect(200);
+  await voidInvoice(owner, (await listInvoices(owner))[0].id);
+
+  await markDelivery(staff, subscription, { date: '2026-11-01', status: undefined, extraQty: 1 });
 
   expect(await billRestOfMonth(owner, NOVEMBER)).toEqual([12_000]);
 });

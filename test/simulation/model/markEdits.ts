@@ -22,9 +22,11 @@ function openLine(
   const isLate = isBilled(model, key.customerId, key.date);
   const { isAccepted } = model.arrival;
   if (isOrder && scheduledQuantity === 0) line.scheduled.quantity = 0;
-  const { quantity } = key.subscriptionId
-    ? getScheduledGoods(model, key.subscriptionId, key.date)
-    : line.scheduled;
+  // An assumed day stays due after Close account.
+  const { quantity } =
+    key.subscriptionId && !line.isAssumed
+      ? getScheduledGoods(model, key.subscriptionId, key.date)
+      : line.scheduled;
   const isConfirmed = isLate && (isAccepted || line.outcome.status === 'delivered');
   line.isStopped = (quantity === 0 || (isOrder && isDeactivated(model, line))) && !isConfirmed;
   line.version = model.arrival.version;

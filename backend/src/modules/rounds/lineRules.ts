@@ -50,9 +50,18 @@ export function listMarkTimes(lines: readonly Delivery[]): string[] {
   return lines.flatMap((line) => line.marks ?? []).map((mark) => mark.markedAt);
 }
 
+/** Nothing is due before Close account, but the assumed days that it billed stay delivered after a void. */
+function isSettledByClosure(line: Delivery, schedule: Schedule | undefined): boolean {
+  return (
+    line.markSource === 'assumed' &&
+    line.date < (schedule?.subscription.trackedFromDate ?? line.date)
+  );
+}
+
 export function isUnscheduled(line: Delivery, schedulesById: LineRules['schedulesById']): boolean {
   if (line.subscriptionId === null) return false;
   const schedule = schedulesById.get(line.subscriptionId);
+  if (isSettledByClosure(line, schedule)) return false;
   return !schedule || getScheduledFields(schedule, line.date).expectedQty === 0;
 }
 
@@ -61,12 +70,7 @@ function followSchedule(line: Delivery, { schedulesById }: LineRules): Delivery 
   if (line.subscriptionId === null) return line;
   const { productId, shift, expectedQty } = line;
   const schedule = schedulesById.get(line.subscriptionId);
-  // Nothing is due before Close account, but the days that it billed stay delivered after a void.
-  if (
-    line.markSource === 'assumed' &&
-    line.date < (schedule?.subscription.trackedFromDate ?? line.date)
-  )
-    return line;
+  if (isSettledByClosure(line, schedule)) return line;
   const fields = schedule
     ? getScheduledFields(schedule, line.date)
     : { productId, shift, expectedQty: 0 };
