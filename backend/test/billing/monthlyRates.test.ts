@@ -154,6 +154,19 @@ describe('several bills in a month', () => {
     expect(subtotals).toEqual([4643, 4644, 4643, 4643, 1327]);
   });
 
+  it("round a new GST rate that starts on a later bill's first day by itself", async () => {
+    const reader = await createReader(server, {}, '2026-11-01');
+    const { owner, product } = reader;
+    await applyItem(owner, 'product', {
+      id: product.id,
+      gstRatePercent: 5,
+      gstEffectiveFrom: '2026-11-08',
+    });
+    await billThrough(reader, '2026-11-07');
+
+    expect(await billThrough(reader, '2026-11-14')).toBe(4643);
+  });
+
   it('take a late pause off the unbilled days only', async () => {
     const reader = await createReader(server, {}, '2026-11-01');
     await billThrough(reader, '2026-11-15');

@@ -20,9 +20,10 @@ function buildGstChangeDates(businessId: string | SQL): SQL {
   return sql`array(select ${GST_CHANGE_DATES} from products where business_id = ${businessId} order by 1)`;
 }
 
-/** Null, without a lookup, if no rate has changed since the period began. */
+/** Null, without a lookup, if no rate has changed since the 1st, from which monthly rates are rounded. */
 function buildDatedGstRate(changeDates: SQL, productId: SQL, date: SQL): SQL {
-  return sql`case when period_start_date < any(${changeDates}) then ${buildGstRatePercent(productId, date)} end`;
+  const monthStartDate = buildMonthStartDate(sql`period_start_date`);
+  return sql`case when ${monthStartDate} < any(${changeDates}) then ${buildGstRatePercent(productId, date)} end`;
 }
 
 /** The `with` clause that the line amounts read. It starts on the 1st, for the rounding. */
