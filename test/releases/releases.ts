@@ -3,7 +3,7 @@ import * as release11 from './expectedValues/1.1';
 import { restoreRelease, type RestoredRelease } from './restore';
 
 /** The captured releases, oldest first. */
-export const RELEASES = ['1.0'];
+export const RELEASES = ['1.0', '1.1'];
 
 export const EXPECTED_VALUES = { '1.0': release10, '1.1': release11 };
 

@@ -141,6 +141,6 @@ export const REJECTED_PAYMENTS = [
 export const REVIEW_COUNTS = {
   ...previous.REVIEW_COUNTS,
   MARK_CONFLICT: 1,
-  // 28 entities - 3 that are never reviewed + a second product, customer, subscription and payment
-  FORBIDDEN: 29,
+  // 28 entities - 3 that are never reviewed + a second product, customer and subscription
+  FORBIDDEN: 28,
 };

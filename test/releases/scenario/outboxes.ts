@@ -5,6 +5,7 @@ import { getErrorCode } from '../../../src/api/appError';
 import { savePrice } from '../../../src/services/catalogue';
 import { saveCustomer } from '../../../src/services/customers';
 import { addExtra, undoStop } from '../../../src/services/deliveries';
+import { undoPayment } from '../../../src/services/ledger';
 import { deleteRoute } from '../../../src/services/routes';
 import { changeTerms } from '../../../src/services/subscriptions';
 import { sendOverHttp, type Phone } from '../phone';
@@ -43,12 +44,22 @@ async function undoToday(phone: Phone, customerName: string): Promise<void> {
 
 /** A proxy refuses the staff's first set. They have lost every flag when the second syncs. */
 async function addRejectedItems(scenario: Scenario): Promise<void> {
-  const { staff } = scenario;
+  const { owner, staff } = scenario;
+  const paymentId = await collectCash(owner, 'Jaya', 900, TODAY);
+  await owner.sync();
   await updateStaff(scenario, { perms: [...PERMISSIONS] });
   await staff.sync();
   await writeEntities(staff, 'Rejected');
   await pushThrough(staff, refuseInProxy);
   await writeEntities(staff, 'Reviewed');
+  // The set's own reversal cancels its payment in review. This one waits, and changes no balance.
+  const reversal = {
+    paymentId,
+    customerId: await owner.getId('customers', 'Jaya'),
+    reason: 'Twice',
+  };
+  await staff.run(undoPayment, reversal);
+  await owner.run(undoPayment, reversal);
   await updateStaff(scenario, { perms: [] });
   await staff.sync();
   await updateStaff(scenario, { perms: [...DEFAULT_PERMISSIONS.staff] });
