@@ -58,6 +58,8 @@ export const invoices = pgTable(
     sequenceNo: integer(),
     number: text(),
     issueDate: date(),
+    /** A phone whose `pulledVersion` is lower has not seen the period locked. */
+    finalizedVersion: bigint({ mode: 'number' }),
 
     // Set by Void.
     voidReason: text(),
