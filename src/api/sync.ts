@@ -11,7 +11,8 @@ export type OutboxResult = ResponseBody<'/outbox', 'post'>['results'][number];
 
 type SentItem = RequestBody<'/outbox'>['items'][number];
 
-type StoredItem = Omit<SentItem, 'replayVersion' | 'subjectName'> & {
+type StoredItem = Omit<SentItem, 'madeAt' | 'replayVersion' | 'subjectName'> & {
+  createdAt: string;
   replayVersion: number | null;
   subjectName: string | null;
 };
@@ -22,10 +23,12 @@ export function sendOutboxItems(
   options: Omit<RequestBody<'/outbox'>, 'items'>,
 ): Promise<ResponseBody<'/outbox', 'post'>> {
   const items = storedItems.map(
-    ({ clientId, entity, payload, replayVersion, isUpdate, subjectName }) => ({
+    ({ clientId, entity, payload, createdAt, replayVersion, isUpdate, subjectName }) => ({
       clientId,
       entity,
       payload,
+      // A mark has its own `markedAt`.
+      madeAt: entity === 'delivery' ? undefined : createdAt,
       ...(replayVersion !== null && { replayVersion, subjectName: subjectName ?? undefined }),
       isUpdate: isUpdate || undefined,
     }),

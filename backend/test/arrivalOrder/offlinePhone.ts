@@ -33,6 +33,7 @@ import { pullPage } from '../support/sync.ts';
 export async function createOfflinePhone(client: MemberClient) {
   let page = await pullPage(client);
   const queue: TestItem[] = [];
+  let madeAt: string | undefined;
 
   const listRows = <Table extends SyncedTable>(table: Table, filter: object = {}) =>
     (page.changes[table] as StoredRow[]).filter((row) =>
@@ -48,7 +49,7 @@ export async function createOfflinePhone(client: MemberClient) {
   };
 
   function enqueueItem(entity: string, payload: object, changes: readonly Change[]): void {
-    queue.push({ clientId: randomUUID(), entity, payload });
+    queue.push({ clientId: randomUUID(), entity, payload, madeAt });
     for (const effect of changes.filter(isEffect)) {
       const rows: StoredRow[] = page.changes[effect.table];
       const row = applyEffect(rows.find(({ id }) => id === effect.id) ?? null, effect);
@@ -86,6 +87,10 @@ export async function createOfflinePhone(client: MemberClient) {
     listRows,
     listLines,
     pushQueue,
+    /** Sets `madeAt` for the items that are queued from now on. */
+    setTime(time: string) {
+      madeAt = time;
+    },
     async syncQueue() {
       await pushQueue();
       queue.length = 0;

@@ -8,6 +8,8 @@ import { pullPage } from './sync.ts';
 /** Loosely typed, so that a test can send an invalid item. */
 export interface TestItem {
   clientId?: string;
+  madeAt?: string;
+  replayVersion?: number;
   entity: string;
   payload: unknown;
 }

@@ -128,6 +128,8 @@ export const reviewItems = pgTable(
     deliveryId: uuid(),
     reason: text().$type<ReviewItemReason>().notNull(),
     change: jsonb().$type<ReviewedChange>().notNull(),
+    /** When the sender made `change`. Can be null for a mark, and for an item of release 1.1. */
+    madeAt: timestamp({ withTimezone: true }),
     status: text().$type<ReviewStatus>().notNull().default('pending'),
   },
   (table) => [

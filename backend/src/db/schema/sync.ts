@@ -76,6 +76,24 @@ export const deletedRows = pgTable(
   (table) => [primaryKey({ columns: [table.businessId, table.id, table.tableName] })],
 );
 
+/** The latest edit of each editable value, which an earlier edit that syncs late cannot replace. */
+export const latestEdits = pgTable(
+  'latest_edits',
+  {
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id, { onDelete: 'cascade' }),
+    /** Names the value by ids, dates and a field's name. The value itself is not stored. */
+    key: text().notNull(),
+    madeAt: timestamp({ withTimezone: true }).notNull(),
+    /** The version that first accepted the edit. */
+    syncVersion: bigint({ mode: 'number' }).notNull(),
+    /** The phone that sent it. Null for an edit that the server made. */
+    sessionId: uuid(),
+  },
+  (table) => [primaryKey({ columns: [table.businessId, table.key] })],
+);
+
 /** After a restore: the outbox items that cannot apply yet, and the edits that have applied. */
 export const recoveryItems = pgTable(
   'recovery_items',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ENTITIES, OUTBOX_ENTITIES } from '../../domain/entities.ts';
-import { idField, nameField } from '../../domain/fields.ts';
+import { idField, nameField, timestampField } from '../../domain/fields.ts';
 import { MAX_CONFIRMED_ID_COUNT, MAX_OUTBOX_BATCH_SIZE } from '../../domain/syncProtocol.ts';
 import { errorResponseSchema } from '../../http/errorHandler.ts';
 import { syncPageSchema, syncQuerySchema } from './pullSchemas.ts';
@@ -9,6 +9,9 @@ export const outboxEntitySchema = z.enum(OUTBOX_ENTITIES);
 
 const itemFields = {
   clientId: idField,
+  madeAt: timestampField
+    .optional()
+    .describe('When the user made the item. Defaults to now, and is at most now.'),
   replayVersion: z
     .int()
     .min(0)
@@ -33,6 +36,10 @@ const outboxItemSchema = z.object({
 });
 
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
+
+export function getMadeAt({ madeAt }: Pick<OutboxItem, 'madeAt'>, now: Date): Date {
+  return madeAt && Date.parse(madeAt) < now.getTime() ? new Date(madeAt) : now;
+}
 
 export const outboxBatchSchema = z.object({
   items: z.array(outboxItemSchema).max(MAX_OUTBOX_BATCH_SIZE),
