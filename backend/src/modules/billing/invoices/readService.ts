@@ -18,6 +18,7 @@ function toInvoice(record: InvoiceRecord): Invoice {
   const {
     businessId,
     sequenceNo,
+    finalizedVersion,
     ledgerCutoffNo,
     seller,
     buyer,
