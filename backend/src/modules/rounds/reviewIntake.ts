@@ -66,6 +66,7 @@ export function createReviewItems(
       'deliveryId',
       'reason',
       'change',
+      'madeAt',
       'createdAt',
     ],
     [...indexById(items).values()].map((item) => ({ ...item, businessId, createdAt: now })),
@@ -78,6 +79,7 @@ export interface HeldItem {
   customerId: string | null;
   reason: ReviewReason;
   change: ReviewedChange;
+  madeAt?: Date;
 }
 
 /** An entry or a mark that is sent again under another `clientId` is still reviewed once. */

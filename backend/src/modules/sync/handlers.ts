@@ -47,7 +47,7 @@ async function runSingleHandler(
   } catch (error) {
     if (!(error instanceof HttpError) || UNREVIEWED_ENTITIES.includes(entity)) throw error;
     if (await cancelHeldEntry(context, change)) return 'applied';
-    const reason = await holdRefusedItem(context, item.clientId, change, error);
+    const reason = await holdRefusedItem(context, item, change, error);
     if (!isWithdrawalChange(change)) return reason;
     const bookedClientIds = await settleWithdrawals(context, [change.payload.customerId]);
     return bookedClientIds.includes(item.clientId) ? 'applied' : reason;
@@ -104,7 +104,7 @@ async function runDeliveryHandler(
     if (!item || items.length > 1 || !(error instanceof HttpError) || error.code !== 'NOT_FOUND')
       throw error;
     const change = { entity: 'delivery', payload: item.payload } as const;
-    return new Map([[item.clientId, await holdRefusedItem(context, item.clientId, change, error)]]);
+    return new Map([[item.clientId, await holdRefusedItem(context, item, change, error)]]);
   }
 }
 

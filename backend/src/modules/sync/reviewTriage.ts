@@ -11,6 +11,7 @@ import {
 import type { ErrorCode } from '../../domain/errorCodes.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import { ENTRY_ENTITIES, holdItems, restoreFormerAccess } from '../rounds/index.ts';
+import { getMadeAt, type OutboxItem } from './outboxSchemas.ts';
 import { findCustomerId, listDependencies, refersToDeletedRow } from './reviewReferences.ts';
 
 /** Another phone's write can cause these, so an item that had arrived before it would be in review. */
@@ -69,7 +70,7 @@ async function findRemainingRefusal(
  */
 export async function holdRefusedItem(
   context: MemberWriteContext,
-  clientId: string,
+  item: Pick<OutboxItem, 'clientId' | 'madeAt'>,
   change: ReviewedChange,
   refusal: HttpError,
 ): Promise<ReviewReason> {
@@ -91,7 +92,13 @@ export async function holdRefusedItem(
   if (!reason) throw remainingRefusal;
 
   await holdItems(context, [
-    { clientId, customerId: customerId ?? dependency?.customerId ?? null, reason, change },
+    {
+      clientId: item.clientId,
+      customerId: customerId ?? dependency?.customerId ?? null,
+      reason,
+      change,
+      madeAt: getMadeAt(item, context.now),
+    },
   ]);
   return reason;
 }
