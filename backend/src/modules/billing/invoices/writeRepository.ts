@@ -96,6 +96,7 @@ export async function markDraftsFinal(
     status: 'final',
     ledger_cutoff_no: ledgerCutoffNo,
     issue_date: today,
+    finalized_version: syncVersion,
     sequence_no: sequenceNo,
     number: sql`${numberPrefix} || to_char(${sequenceNo}, 'FM9999990000')`,
   });
