@@ -16,6 +16,7 @@ export interface SessionState {
 /** Read with the member in the authentication query, so an idle pull needs no query of its own. */
 export interface BusinessSyncState {
   syncVersion: number;
+  nonMarkVersion: number;
   syncEpoch: string;
   restoreVersion: number;
   restoredAt: Date | null;

@@ -99,6 +99,8 @@ export const businesses = pgTable(
     requestCutoffTime: text().notNull().default('21:00'),
     /** Incremented first by every write transaction, which also serializes those transactions. */
     syncVersion: bigint({ mode: 'number' }).notNull().default(0),
+    /** The last `syncVersion` that changed a synced table outside `MARK_SOURCE_NAMES`. Set by triggers. */
+    nonMarkVersion: bigint({ mode: 'number' }).notNull().default(0),
     /** Part of every sync cursor. Replaced after a database restore to force a full sync. */
     syncEpoch: uuid().notNull().defaultRandom(),
     /** The `syncVersion` that the last restore moved to, above every lost one. 0 without a restore. */

@@ -44,6 +44,7 @@ export function prepareIdentityQuery(database: Queryable): IdentityQuery {
       member: members,
       business: {
         syncVersion: businesses.syncVersion,
+        nonMarkVersion: businesses.nonMarkVersion,
         syncEpoch: businesses.syncEpoch,
         restoreVersion: businesses.restoreVersion,
         restoredAt: businesses.restoredAt,

@@ -10,8 +10,8 @@ import {
   type SyncViewer,
 } from './sources.ts';
 
-/** The tables that a mark changes. */
-const MARK_SOURCE_NAMES: readonly SourceName[] = ['products', 'customers', 'deliveries'];
+/** The tables that a mark changes. Each other source has the trigger `record_non_mark_version`. */
+export const MARK_SOURCE_NAMES: readonly SourceName[] = ['products', 'customers', 'deliveries'];
 export const MAX_MARK_ROW_COUNT = 50;
 
 export function isVersioned({ table }: SyncSource, businessId: string | SQL): SQL | undefined {
@@ -66,28 +66,18 @@ export function selectChanges(viewer: SyncViewer, bind: BindParameter, isFullSyn
 }
 
 /**
- * Selects up to `MAX_MARK_ROW_COUNT` changed rows of each table that a mark changes, or null if any
- * other table has changed. PostgreSQL initializes a whole plan on each run, so this smaller one
- * takes half the time of `selectChanges`.
+ * Selects up to `MAX_MARK_ROW_COUNT` changed rows of each table that a mark changes. PostgreSQL
+ * initializes a whole plan on each run, so this takes a third of the time of `selectChanges`.
  */
 export function selectMarkChanges(viewer: SyncViewer, bind: BindParameter): SQL {
-  const isChanged = sql`business_id = ${viewer.businessId} and sync_version >= ${bind('version', 'bigint')}`;
-  const otherTables: SQL[] = [];
-  const groups: SQL[] = [];
-  for (const source of listSyncSources(viewer)) {
-    const { name, table, columns, isVisible } = source;
-    if (MARK_SOURCE_NAMES.includes(name)) {
-      const clauses = sql`${isChanged} and (${isKeptOnPhone(source, bind('earliestDate', 'date'))}) is true
-        order by ${table.syncVersion}, ${table.id} limit ${sql.raw(String(MAX_MARK_ROW_COUNT))}`;
-      groups.push(sql`json_build_object(
-        'sourceName', ${sql.raw(`'${name}'`)}, 'rows', ${selectJsonRows(columns, table, clauses)})`);
-    } else if (isVisible !== NO_ROWS) {
-      otherTables.push(sql`select business_id, sync_version from ${table}`);
-    }
-  }
-  // With EXISTS in place of ORDER BY, PostgreSQL expects an early match and scans each table.
-  const firstOtherVersion = sql`
-    select sync_version from (${sql.join(otherTables, sql` union all `)}) as others
-    where ${isChanged} order by sync_version limit 1`;
-  return sql`case when (${firstOtherVersion}) is null then json_build_array(${sql.join(groups, sql`, `)}) end`;
+  const sources = listSyncSources(viewer).filter(({ name }) => MARK_SOURCE_NAMES.includes(name));
+  const groups = sources.map((source) => {
+    const { name, table, columns } = source;
+    const clauses = sql`business_id = ${viewer.businessId} and sync_version >= ${bind('version', 'bigint')}
+      and (${isKeptOnPhone(source, bind('earliestDate', 'date'))}) is true
+      order by ${table.syncVersion}, ${table.id} limit ${sql.raw(String(MAX_MARK_ROW_COUNT))}`;
+    return sql`json_build_object(
+      'sourceName', ${sql.raw(`'${name}'`)}, 'rows', ${selectJsonRows(columns, table, clauses)})`;
+  });
+  return sql`json_build_array(${sql.join(groups, sql`, `)})`;
 }

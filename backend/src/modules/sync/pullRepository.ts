@@ -29,6 +29,8 @@ export interface PullContext {
   member: MemberRecord;
   today: string;
   includesMonthlyRates: boolean;
+  /** As read at the start of the request. */
+  nonMarkVersion: number;
 }
 
 export interface RowGroup {
@@ -38,10 +40,11 @@ export interface RowGroup {
 
 /** One statement reads all of this, so it is one snapshot. */
 interface Snapshot<Changes> {
-  /** Has the synced columns and `syncVersion`. */
+  /** Has the synced columns, `syncVersion` and `nonMarkVersion`. */
   businesses: [typeof businesses.$inferSelect];
   member: Pick<MemberRecord, 'scopeVersion' | 'status'>;
-  hasMonthlyRates: boolean;
+  /** Not read with marks alone, which cannot change it. */
+  hasMonthlyRates?: boolean;
   changes: Changes;
 }
 
@@ -102,15 +105,18 @@ function createSnapshotStatement(
     const businessColumns = {
       ...selectRowColumns(businesses, SYNCED_ROW_SCHEMAS.businesses),
       syncVersion: businesses.syncVersion,
+      nonMarkVersion: businesses.nonMarkVersion,
     };
-    const changes =
-      kind === 'marks' ? selectMarkChanges(viewer, bind) : selectChanges(viewer, bind, isFullSync);
+    const changeColumns =
+      kind === 'marks'
+        ? sql`${selectMarkChanges(viewer, bind)} as changes`
+        : sql`${selectChanges(viewer, bind, isFullSync)} as changes,
+          ${hasMonthlyRates(businessId)} as "hasMonthlyRates"`;
     return sql`
       ${selectJsonRows(businessColumns, businesses, eq(businesses.id, businessId))} as businesses,
       (select json_build_object('scopeVersion', scope_version, 'status', status)
         from members where id = ${id}) as member,
-      ${hasMonthlyRates(businessId)} as "hasMonthlyRates",
-      ${changes} as changes`;
+      ${changeColumns}`;
   }
 
   return {
@@ -147,15 +153,13 @@ export async function readMarkSnapshot(
   position: SyncPosition,
   limit: number,
 ): Promise<ChangeSnapshot | null> {
-  if (!isVersionStart(position)) return null;
-  const { changes, ...snapshot } = await readSnapshot<RowGroup[] | null>(
-    context,
-    'marks',
-    position.nextKey,
-  );
+  const { version } = position.nextKey;
+  if (!isVersionStart(position) || context.nonMarkVersion >= version) return null;
+  const snapshot = await readSnapshot<RowGroup[]>(context, 'marks', { version });
   const isComplete =
-    changes && sumBy(changes, ({ rows }) => rows.length) < Math.min(limit, MAX_MARK_ROW_COUNT);
-  return isComplete ? { ...snapshot, changes } : null;
+    snapshot.businesses[0].nonMarkVersion < version &&
+    sumBy(snapshot.changes, ({ rows }) => rows.length) < Math.min(limit, MAX_MARK_ROW_COUNT);
+  return isComplete ? snapshot : null;
 }
 
 /** Reads the first `limit` changes from `position` on. */

@@ -38,6 +38,7 @@ function toPullContext({ database, member, business, clock }: MemberRequestConte
     member,
     today: getBusinessDate(clock.getNow()),
     includesMonthlyRates: business.hasMonthlyRates,
+    nonMarkVersion: business.nonMarkVersion,
   };
 }
 
