@@ -27,11 +27,11 @@ export function toIdentifier(key: string): SQLWrapper {
   return sql.identifier(toSnakeCase(key));
 }
 
-function joinIdentifiers(keys: readonly string[]): SQL {
+export function joinIdentifiers(keys: readonly string[]): SQL {
   return sql.join(keys.map(toIdentifier), sql`, `);
 }
 
-function buildAssignments(keys: readonly string[], source: SQL): SQL {
+export function buildAssignments(keys: readonly string[], source: SQL): SQL {
   const assignments = keys.map(toIdentifier).map((name) => sql`${name} = ${source}.${name}`);
   return sql.join(assignments, sql`, `);
 }

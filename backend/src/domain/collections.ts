@@ -21,3 +21,10 @@ export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
+
+/** Every batch but the last has `batchSize` items. */
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

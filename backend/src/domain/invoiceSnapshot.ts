@@ -15,6 +15,16 @@ export const invoiceSellerSchema = z
   .meta({ id: 'InvoiceSeller' });
 export type InvoiceSeller = z.infer<typeof invoiceSellerSchema>;
 
+export function toInvoiceSeller({
+  name,
+  address,
+  phone,
+  gstin,
+  upiId,
+}: InvoiceSeller): InvoiceSeller {
+  return { name, address, phone, gstin, upiId };
+}
+
 export const invoiceBuyerSchema = z
   .object({
     name: z.string(),

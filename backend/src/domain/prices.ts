@@ -20,6 +20,13 @@ export function buildPriceIndex(versions: readonly PriceVersion[]): PriceIndex {
   return groupBy(versions, (version) => getIndexKey(version.productId, version.customerId));
 }
 
+/** The dates from which the product's list prices and the customer's own prices apply. */
+export function listPriceDates(index: PriceIndex, productId: string, customerId: string): string[] {
+  const listVersions = index.get(getIndexKey(productId, null)) ?? [];
+  const ownVersions = index.get(getIndexKey(productId, customerId)) ?? [];
+  return [...listVersions, ...ownVersions].map((version) => version.effectiveFrom);
+}
+
 export function findListVersion(
   index: PriceIndex,
   productId: string,

@@ -5,7 +5,7 @@ export { invoiceDocumentEndpoints } from './documents/routes.ts';
 export { PDF_CONTENT_TYPE } from './documents/service.ts';
 export { buildGstRatePercent } from './invoices/lineQuery.ts';
 export { CUSTOMER_ADDRESS, STOP_ORDER } from './invoices/expressions.ts';
-export { buildMonthlyLines } from './invoices/monthlyLineQuery.ts';
+export { prepareMonthlyLines } from './invoices/monthlyLineQuery.ts';
 export { invoiceEndpoints } from './invoices/routes.ts';
 export { addUnbilledPaise, selectUnbilledMonths } from './invoices/unbilledQuery.ts';
 export {

@@ -3,8 +3,6 @@ export {
   FIRST_TRACKED_DATE,
   GST_CHANGE_DATES,
   hasMonthlyDays,
-  mayChangeInMonth,
-  type MonthlyRange,
   isSubscribedOn,
   selectMonthlyRateMonths,
   selectTermOn,

@@ -1,8 +1,8 @@
-import { or, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { hasMonthlyRates } from '../../db/monthlyRates.ts';
-import { getMonthEndDate, getMonthStartDate } from '../../domain/dates.ts';
+import { getMonthStartDate } from '../../domain/dates.ts';
 
-// The server's definition of the days at a monthly rate. The phone's is `domain/monthlyRates.ts`.
+// The days at a monthly rate of `domain/monthlyRates.ts`, for the pull and for filters in SQL.
 // The expressions are over the unaliased tables `customers` and `subscriptions`.
 
 export const FIRST_TRACKED_DATE = sql`coalesce(subscriptions.tracked_from_date, subscriptions.start_date)`;
@@ -61,42 +61,13 @@ const CHANGE_DATES = sql`array[${FIRST_TRACKED_DATE}, subscriptions.end_date + 1
       select product_id, effective_from from subscription_versions
       where subscription_id = subscriptions.id) as terms)`;
 
-/**
- * False only if none of the customer's `CHANGE_DATES` is in `month`, after its 1st. It reads each
- * table once for the whole business: `or` and `is true` keep the subqueries hashed.
- */
-export function mayChangeInMonth(businessId: string, month: string): SQL {
-  const isInMonth = (date: SQL): SQL =>
-    sql`daterange(${getMonthStartDate(month)}, ${getMonthEndDate(month)}, '(]') @> ${date}`;
-  const selectIds = (column: string, table: string, ...conditions: SQL[]): SQL =>
-    sql`select ${sql.identifier(column)} from ${sql.identifier(table)}
-      where business_id = ${businessId} and ${or(...conditions)}`;
-  const startsInMonth = isInMonth(sql`effective_from`);
-  return sql`(customers.id in (${selectIds(
-    'customer_id',
-    'subscriptions',
-    isInMonth(sql`any(array[${FIRST_TRACKED_DATE}, end_date + 1])`),
-    sql`id in (
-      ${selectIds('subscription_id', 'pauses', isInMonth(sql`any(array[from_date, to_date + 1])`))}
-      union all
-      ${selectIds('subscription_id', 'subscription_versions', startsInMonth, sql`product_id is not null`)})`,
-    sql`customer_id in (${selectIds('customer_id', 'price_versions', startsInMonth)})`,
-    sql`product_id in (
-      ${selectIds('product_id', 'price_versions', startsInMonth)} and customer_id is null
-      union all
-      ${selectIds('id', 'products', isInMonth(sql`any(array(select ${GST_CHANGE_DATES}))`))})`,
-  )})) is true`;
-}
-
-export interface MonthlyRange {
+interface MonthlyRange {
   fromDate: SQL;
   toDate: SQL;
   /** No period runs from before this date into it. */
   splitDate?: SQL;
   /** Each subscription's last date to count. */
   lastDate?: SQL;
-  /** If this is false, the customer's change dates are not looked up. */
-  mayChange?: SQL;
 }
 
 /**
@@ -109,18 +80,15 @@ export function buildMonthlyPeriods({
   toDate,
   splitDate = fromDate,
   lastDate = toDate,
-  mayChange = sql`true`,
 }: MonthlyRange): SQL {
   const date = sql`span.from_date`;
-  const isSplit = sql`(${mayChange} or ${splitDate} > ${fromDate})`;
   return sql`
     select subscribed.*, rate.monthly_price_paise
     from (
-      select ${fromDate} as from_date, ${toDate} as to_date where not ${isSplit} and ${fromDate} <= ${toDate}
-      union all
-      select change_date, lead(change_date, 1, ${toDate} + 1) over (order by change_date) - 1
+      select change_date as from_date,
+        lead(change_date, 1, ${toDate} + 1) over (order by change_date) - 1 as to_date
       from subscriptions, unnest(array[${fromDate}, ${splitDate}] || ${CHANGE_DATES}) as change_date
-      where ${isSplit} and subscriptions.customer_id = customers.id
+      where subscriptions.customer_id = customers.id
         and change_date between ${fromDate} and ${toDate}
       group by change_date) as span
     cross join lateral (

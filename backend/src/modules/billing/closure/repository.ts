@@ -4,7 +4,7 @@ import { isDeliveryBetween } from '../../../db/deliveryRange.ts';
 import { accountClosures } from '../../../db/schema/index.ts';
 import { addDays, getEarlierDate, getMonthEndDate } from '../../../domain/dates.ts';
 import { buildMonthlyPeriods } from '../../catalogue/index.ts';
-import { buildInvoiceCalculation } from '../invoices/calculationQuery.ts';
+import { calculateInvoices } from '../invoices/calculateInvoices.ts';
 import type { ClosureResult } from './schemas.ts';
 
 export type ClosureRecord = typeof accountClosures.$inferSelect;
@@ -52,27 +52,6 @@ function buildClosingDate(today: string): SQL {
     ${addDays(today, -1)})`;
 }
 
-/** The subtotal of the invoice for `month` that closing the account now would issue. */
-export async function sumClosingPaise(
-  context: ReadContext,
-  customerId: string,
-  month: string,
-): Promise<number> {
-  const { transaction, today } = context;
-  const calculation = buildInvoiceCalculation(
-    context,
-    { month, customerIds: [customerId] },
-    {
-      periodEndDate: sql`${getEarlierDate(getMonthEndDate(month), today)}::date`,
-      lastMonthlyDate: buildClosingDate(today),
-    },
-  );
-  const { rows } = await transaction.execute<{ subtotalPaise: number }>(
-    sql`select subtotal_paise as "subtotalPaise" from (${calculation}) as calculated`,
-  );
-  return rows[0]?.subtotalPaise ?? 0;
-}
-
 /** By subscription id, the last day at a monthly rate that closing the account now leaves. */
 export async function findLastMonthlyDates(
   { transaction, businessId, today }: ReadContext,
@@ -89,4 +68,27 @@ export async function findLastMonthlyDates(
     where customers.business_id = ${businessId} and customers.id = ${customerId}
     group by subscription_id`);
   return new Map(rows.map(({ id, date }) => [id, date]));
+}
+
+/** The sum of the invoices for `months` that closing the account now would issue. */
+export async function sumClosingPaise(
+  context: ReadContext,
+  customerId: string,
+  months: readonly string[],
+): Promise<number> {
+  const { today } = context;
+  const lastMonthlyDates = await findLastMonthlyDates(context, customerId);
+  let totalPaise = 0;
+  for (const month of months) {
+    const [invoice] = await calculateInvoices(
+      context,
+      { month, customerIds: [customerId] },
+      {
+        periodEndDate: sql`${getEarlierDate(getMonthEndDate(month), today)}::date`,
+        getLastMonthlyDate: (id) => lastMonthlyDates.get(id) ?? addDays(today, -1),
+      },
+    );
+    totalPaise += invoice?.subtotalPaise ?? 0;
+  }
+  return totalPaise;
 }

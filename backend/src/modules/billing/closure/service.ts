@@ -41,10 +41,8 @@ export async function previewClosure(
 ): Promise<ClosurePreview> {
   const { balancePaise, depositPaise, bottleCount, canCount, crateCount } =
     await requireCustomerInScope(context, customerId);
-  let unbilledPaise = 0;
-  for (const month of await listOpenMonths(context, customerId)) {
-    unbilledPaise += await sumClosingPaise(context, customerId, month);
-  }
+  const openMonths = await listOpenMonths(context, customerId);
+  const unbilledPaise = await sumClosingPaise(context, customerId, openMonths);
   const unmarkedDates = await countUnmarkedStopsByDate(context, { customerId }, context.today);
   const unmarkedStopCount = sumBy(unmarkedDates, (day) => day.stopCount);
   const closure = await findLastClosure(context, customerId);

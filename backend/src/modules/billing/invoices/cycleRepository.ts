@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
 import { matchesCustomerFilter } from '../../customers/index.ts';
-import { buildInvoiceCalculation } from './calculationQuery.ts';
+import { calculateInvoices } from './calculateInvoices.ts';
 import {
   buildCycleEndDate,
   buildPeriodStartDate,
@@ -47,8 +47,6 @@ export async function findCycleSubtotals(
   selection: BillingSelection,
 ): Promise<Map<string, number>> {
   const periodEndDate = buildCycleEndDate(selection.month, context.today);
-  const { rows } = await context.transaction.execute<{ id: string; subtotalPaise: number }>(sql`
-    select customer_id as id, subtotal_paise as "subtotalPaise"
-    from (${buildInvoiceCalculation(context, selection, { periodEndDate })}) as calculated`);
-  return new Map(rows.map((row) => [row.id, row.subtotalPaise]));
+  const invoices = await calculateInvoices(context, selection, { periodEndDate });
+  return new Map(invoices.map(({ customerId, subtotalPaise }) => [customerId, subtotalPaise]));
 }

@@ -30,6 +30,20 @@ export function buildPeriodStartDate(month: string): SQL {
     where end_date between ${startDate} and ${getMonthEndDate(month)})`;
 }
 
+/** The monthly charge is on the month's first invoice. */
+export function buildDeliveryCharge(businessId: string | SQL): SQL {
+  return sql`(case when date_part('day', period_start_date) > 1 then 0
+    else coalesce(customers.monthly_charge_paise,
+      (select monthly_charge_paise from businesses where id = ${businessId})) end)`;
+}
+
+export function hasDraft(businessId: string, month: string): SQL {
+  // `is true` keeps this a hashed subquery. As a join, its plan would depend on statistics.
+  return sql`(customers.id in (
+    select customer_id from invoices
+    where business_id = ${businessId} and month = ${month} and status = 'draft')) is true`;
+}
+
 /** The customer's pending lines. The quantity rules out the delivered ones within the index. */
 export function isUnmarked(startDate: string | SQL, endDate: string | SQL): SQL {
   return sql`(deliveries.customer_id = customers.id and ${isDeliveryBetween(startDate, endDate)}

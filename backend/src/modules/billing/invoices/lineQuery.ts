@@ -1,10 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { buildMonthStartDate } from '../../../db/deliveryRange.ts';
 import { hasMonthlyRates } from '../../../db/monthlyRates.ts';
-import { buildMonthlyPeriods, GST_CHANGE_DATES, type MonthlyRange } from '../../catalogue/index.ts';
-import { isBillable } from './expressions.ts';
+import { buildMonthlyPeriods, GST_CHANGE_DATES } from '../../catalogue/index.ts';
+import { buildDatedCounts, buildMonthCounts, listDateBuckets } from './deliveryCountQuery.ts';
 
-// The lines of one row of `customers`, from `period_start_date` to `period_end_date` of one month.
+// The unbilled amounts of one row of `customers`, from `period_start_date` to `period_end_date` of
+// one month. They repeat `calculateInvoices` in SQL, so that a pull stays one statement.
 
 /** `getGstRatePercent` in SQL. */
 export function buildGstRatePercent(productId: SQL, date: SQL): SQL {
@@ -27,57 +28,31 @@ function buildDatedGstRate(changeDates: SQL, productId: SQL, date: SQL): SQL {
 }
 
 /** The `with` clause that the line amounts read. It starts on the 1st, for the rounding. */
-export function defineMonthlyPeriods(
-  businessId: string | SQL,
-  options: Pick<MonthlyRange, 'lastDate' | 'mayChange'>,
-): SQL {
+export function defineMonthlyPeriods(businessId: string | SQL, lastDate: SQL): SQL {
   const periods = buildMonthlyPeriods({
     fromDate: buildMonthStartDate(sql`period_start_date`),
     toDate: sql`period_end_date`,
     splitDate: sql`period_start_date`,
-    ...options,
+    lastDate,
   });
   return sql`with monthly_periods as materialized (
     select * from (${periods}) as periods where ${hasMonthlyRates(businessId)})`;
 }
 
-const DELIVERY_KEY = sql`product_id, unit_price_paise, subscription_id, delivered_thousandths`;
-
 /**
  * Counts the period's equal deliveries between the dates of the sorted arrays `changeDates`, so a
- * row's `date` stands for all of its deliveries. One branch runs for a customer. The first is an
- * index-only scan, for a whole month without such a date. `offset 0` keeps the other from starting.
+ * row's `date` stands for all of its deliveries. One branch runs for a customer: the first for a
+ * whole month without such a date. `offset 0` keeps the other from starting.
  */
 function buildDeliveryCounts(changeDates: readonly SQL[]): SQL {
-  const listBuckets = (date: SQL): SQL =>
-    sql.join(
-      changeDates.map((dates) => sql`width_bucket(${date}, ${dates})`),
-      sql`, `,
-    );
   const isUniformMonth = sql`(date_part('day', period_start_date) = 1 and date_part('day', period_end_date + 1) = 1
-    and (${listBuckets(sql`period_start_date`)}) = (${listBuckets(sql`period_end_date`)}))`;
+    and (${listDateBuckets(sql`period_start_date`, changeDates)})
+      = (${listDateBuckets(sql`period_end_date`, changeDates)}))`;
   return sql`
-    select ${DELIVERY_KEY}, count(*) as delivery_count, period_start_date as date,
-      min(unit_price_paise) over product < max(unit_price_paise) over product as needs_first_date
-    from deliveries
-    where customer_id = customers.id and delivered_thousandths > 0
-      and month_start_date = case when ${isUniformMonth} then period_start_date end
-    group by ${DELIVERY_KEY} window product as (partition by product_id)
+    ${buildMonthCounts(sql`case when ${isUniformMonth} then period_start_date end`)}
     union all
-    select * from (
-      select ${DELIVERY_KEY}, count(*), min(date), false
-      from deliveries where ${isBillable(sql`period_start_date`, sql`period_end_date`)}
-      group by ${DELIVERY_KEY}, ${listBuckets(sql`date`)} offset 0) as dated
-    where not ${isUniformMonth}`;
+    select * from (${buildDatedCounts(changeDates)} offset 0) as dated where not ${isUniformMonth}`;
 }
-
-/** Orders the lines of a product with several prices. Only then are its rows read for their dates. */
-const FIRST_DATE = sql`case when not needs_first_date then counts.date else (
-  select min(date) from deliveries
-  where customer_id = customers.id and month_start_date = period_start_date
-    and (product_id, unit_price_paise, delivered_thousandths)
-      = (counts.product_id, counts.unit_price_paise, counts.delivered_thousandths)
-    and subscription_id is not distinct from counts.subscription_id) end`;
 
 const MONTHLY_PERIOD_DATES = sql`array(
   select unnest(array[from_date, to_date + 1]) from monthly_periods
@@ -89,15 +64,14 @@ const EXCESS_THOUSANDTHS = sql`delivered_thousandths - coalesce((
 
 /**
  * One row per product, daily price and GST rate, without what monthly rates cover. With
- * `includesMonthlyRates` it reads `monthly_periods`. `round` on numeric equals `calculateLineAmountPaise`.
+ * `includesMonthlyRates` it reads `monthly_periods`.
  */
-export function buildLineAmounts(businessId: string | SQL, includesMonthlyRates: boolean): SQL {
+export function buildLineQuantities(businessId: string | SQL, includesMonthlyRates: boolean): SQL {
   const chargedThousandths = includesMonthlyRates ? EXCESS_THOUSANDTHS : sql`delivered_thousandths`;
-  const qty = sql`sum(delivery_count::integer * (${chargedThousandths})) * 0.001`;
   return sql`
-    select product_id, unit_price_paise, min(${FIRST_DATE}) as first_date, ${qty} as qty,
-      ${buildDatedGstRate(sql`gst_dates`, sql`counts.product_id`, sql`counts.date`)} as dated_rate,
-      round(${qty} * unit_price_paise)::bigint as amount_paise
+    select product_id, unit_price_paise,
+      sum(delivery_count::integer * (${chargedThousandths})) * 0.001 as qty,
+      ${buildDatedGstRate(sql`gst_dates`, sql`counts.product_id`, sql`counts.date`)} as dated_rate
     from (
       select ${buildGstChangeDates(businessId)} as gst_dates,
         ${includesMonthlyRates ? MONTHLY_PERIOD_DATES : sql`array[]::date[]`} as period_dates
@@ -107,10 +81,7 @@ export function buildLineAmounts(businessId: string | SQL, includesMonthlyRates:
     group by unit_price_paise, product_id, dated_rate`;
 }
 
-/**
- * One row per product, monthly rate, quantity and GST rate, with the columns of `buildLineAmounts`
- * and `monthly`. It rounds as `calculateUnbilledMonthlyPaise` does.
- */
+/** The `amount_paise` of each line of `calculateMonthlyLines`. It reads `monthly_periods`. */
 export function buildMonthlyLineAmounts(businessId: string | SQL): SQL {
   const isUnbilled = sql`from_date >= period_start_date`;
   const monthDayCount = sql`date_part('day',
@@ -118,19 +89,12 @@ export function buildMonthlyLineAmounts(businessId: string | SQL): SQL {
   const roundAmount = (condition: SQL): SQL =>
     sql`coalesce(round(monthly_price_paise * sum(unit_days) filter (where ${condition}) / ${monthDayCount}), 0)`;
   return sql`
-    select product_id, monthly_price_paise, min(from_date) filter (where ${isUnbilled}), day_qty, dated_rate,
-      (${roundAmount(sql`true`)} - ${roundAmount(sql`not ${isUnbilled}`)})::bigint as amount_paise,
-      json_build_object('monthDayCount', ${monthDayCount},
-        'dayCount', (sum(unit_days) filter (where ${isUnbilled}) / day_qty)::integer,
-        'periods', json_agg(printed order by from_date, subscription_id) filter (where ${isUnbilled})) as monthly
+    select (${roundAmount(sql`true`)} - ${roundAmount(sql`not ${isUnbilled}`)})::bigint as amount_paise
     from (
       select *, quantity * (to_date - from_date + 1) as unit_days,
         sum(quantity) over (partition by product_id, from_date) as day_qty,
         ${buildDatedGstRate(buildGstChangeDates(businessId), sql`rated.product_id`, sql`rated.from_date`)} as dated_rate
-      from monthly_periods as rated) as period,
-      lateral (
-        select subscription_id as "subscriptionId", from_date as "fromDate", to_date as "toDate",
-          quantity as qty) as printed
+      from monthly_periods as rated) as period
     group by product_id, monthly_price_paise, day_qty, dated_rate
     having bool_or(${isUnbilled})`;
 }

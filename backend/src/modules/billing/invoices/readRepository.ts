@@ -4,6 +4,7 @@ import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
 import { businesses, customers, invoices, routes } from '../../../db/schema/index.ts';
 import { groupBy } from '../../../domain/collections.ts';
 import type { InvoiceStatus, Language } from '../../../domain/enums.ts';
+import { toInvoiceSeller } from '../../../domain/invoiceSnapshot.ts';
 import { toLatinDigits } from '../../../domain/typedInput.ts';
 import type { RowRange } from '../../../http/pagination.ts';
 import {
@@ -11,7 +12,8 @@ import {
   searchCustomerIds,
   type CustomerFilter,
 } from '../../customers/index.ts';
-import { buildInvoiceCalculation } from './calculationQuery.ts';
+import { getBusiness } from '../../identity/index.ts';
+import { calculateInvoices } from './calculateInvoices.ts';
 import { buildDraftEndDate, hasInvoiceContent, STOP_ORDER } from './expressions.ts';
 import type { Invoice } from './schemas.ts';
 import { LATER_INVOICE_PAISE, SETTLEMENT, type Settlement } from './settlement.ts';
@@ -100,17 +102,16 @@ async function recalculateDrafts(
 ): Promise<InvoiceRecord[]> {
   const customerIds = drafts.map((draft) => draft.customerId);
   const periodEndDate = buildDraftEndDate(month, context.today);
-  const { rows } = await context.transaction.execute<Partial<InvoiceRecord>>(sql`
-    select customer_id as "customerId", period_end_date as "periodEndDate", seller, buyer, lines,
-      delivery_charge_paise as "deliveryChargePaise", subtotal_paise as "subtotalPaise",
-      previous_due_paise as "previousDuePaise", subtotal_paise + previous_due_paise as "totalPaise",
-      deposit_paise as "depositPaise", bottle_count as "bottleCount", can_count as "canCount",
-      crate_count as "crateCount"
-    from (${buildInvoiceCalculation(context, { month, customerIds }, { periodEndDate })}) as calculated`);
-  const figuresByCustomerId = new Map(rows.map((row) => [row.customerId, row]));
+  const [calculated, business] = await Promise.all([
+    calculateInvoices(context, { month, customerIds }, { periodEndDate }),
+    getBusiness(context),
+  ]);
+  const figuresByCustomerId = new Map(calculated.map((invoice) => [invoice.customerId, invoice]));
   return drafts.flatMap((draft) => {
     const figures = figuresByCustomerId.get(draft.customerId);
-    return figures ? { ...draft, ...figures } : [];
+    if (!figures) return [];
+    const totalPaise = figures.subtotalPaise + figures.previousDuePaise;
+    return { ...draft, ...figures, totalPaise, seller: toInvoiceSeller(business) };
   });
 }
 

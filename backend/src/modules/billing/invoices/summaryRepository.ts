@@ -1,7 +1,9 @@
 import { sql } from 'drizzle-orm';
+import { isAnyOf } from '../../../db/bulk.ts';
 import { getOnlyRow } from '../../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
-import { checkMonthlyRates } from '../../../db/monthlyRates.ts';
+import { products } from '../../../db/schema/index.ts';
+import { sumBy } from '../../../domain/collections.ts';
 import {
   addDays,
   addMonths,
@@ -12,14 +14,16 @@ import {
 } from '../../../domain/dates.ts';
 import { selectMonthlyRateMonths } from '../../catalogue/index.ts';
 import { matchesCustomerFilter } from '../../customers/index.ts';
+import { getBusiness } from '../../identity/index.ts';
 import { buildSettledCharges } from '../../ledger/index.ts';
 import { isDeliveryLocked, isPendingLine } from '../../rounds/index.ts';
-import { buildInvoiceCalculation } from './calculationQuery.ts';
+import { calculateInvoices, type CalculatedInvoice } from './calculateInvoices.ts';
 import {
   buildDraftEndDate,
   buildPeriodEndDate,
   buildPeriodStartDate,
   hasBillableDays,
+  hasDraft,
 } from './expressions.ts';
 import type { MonthSummary, MonthSummaryQuery } from './schemas.ts';
 
@@ -50,32 +54,42 @@ export async function sumFinalInvoices(
   return getOnlyRow(rows);
 }
 
+/** Of the drafts whose buyer and seller both have a GSTIN. */
+async function listProductsWithoutHsnCode(
+  context: ReadContext,
+  drafts: readonly CalculatedInvoice[],
+): Promise<DraftTotals['productsWithoutHsnCode']> {
+  const productIds = drafts
+    .filter(({ buyer }) => buyer.gstin !== null)
+    .flatMap(({ lines }) => lines.filter((line) => line.hsnCode === null))
+    .map((line) => line.productId);
+  if (productIds.length === 0 || (await getBusiness(context)).gstin === null) return [];
+  return context.transaction
+    .select({ id: products.id, name: products.name })
+    .from(products)
+    .where(isAnyOf(products.id, productIds))
+    .orderBy(products.name);
+}
+
 /** Adds up the drafts as Finalize would write them now. */
 export async function sumDrafts(
   context: MemberReadContext,
   { month, customerId }: MonthSummaryQuery,
 ): Promise<DraftTotals> {
-  const selection = { month, customerIds: customerId ? [customerId] : undefined };
-  const options = {
-    requiresDraft: true,
-    periodEndDate: buildDraftEndDate(month, context.today),
-    includesMonthlyRates: await checkMonthlyRates(context),
+  const { businessId, today } = context;
+  const drafts = await calculateInvoices(
+    context,
+    { month },
+    {
+      periodEndDate: buildDraftEndDate(month, today),
+      condition: sql`${hasDraft(businessId, month)} and ${matchesCustomerFilter(context, { customerId })}`,
+    },
+  );
+  return {
+    draftCount: drafts.length,
+    draftSubtotalPaise: sumBy(drafts, (draft) => draft.subtotalPaise),
+    productsWithoutHsnCode: await listProductsWithoutHsnCode(context, drafts),
   };
-  const { rows } = await context.transaction.execute<DraftTotals>(sql`
-    with drafts as (
-      select subtotal_paise,
-        case when customers.gstin is not null and seller ->> 'gstin' is not null then lines end as gst_lines
-      from (${buildInvoiceCalculation(context, selection, options)}) as calculated
-      join customers on customers.id = calculated.customer_id
-      where ${matchesCustomerFilter(context, { customerId })})
-    select count(*) as "draftCount", coalesce(sum(subtotal_paise), 0) as "draftSubtotalPaise",
-      array(
-        select json_build_object('id', "productId", 'name', name)
-        from drafts, json_to_recordset(gst_lines) as line ("productId" uuid, name text, "hsnCode" text)
-        where "hsnCode" is null
-        group by name, "productId" order by name) as "productsWithoutHsnCode"
-    from drafts`);
-  return getOnlyRow(rows);
 }
 
 export async function countUnbilledCustomers(

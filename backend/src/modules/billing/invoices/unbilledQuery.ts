@@ -6,8 +6,8 @@ import type { Customer } from '../../../domain/customer.ts';
 import { hasPermission } from '../../../domain/permissions.ts';
 import { sumUnbilledMonths } from '../../../domain/unbilled.ts';
 import { FIRST_TRACKED_DATE } from '../../catalogue/index.ts';
-import { buildDeliveryCharge } from './calculationQuery.ts';
-import { buildLineAmounts, buildMonthlyLineAmounts, defineMonthlyPeriods } from './lineQuery.ts';
+import { buildDeliveryCharge } from './expressions.ts';
+import { buildLineQuantities, buildMonthlyLineAmounts, defineMonthlyPeriods } from './lineQuery.ts';
 
 /** The date ranges before, between and after the customer's locked periods. Most are empty. */
 const UNLOCKED_RANGES = sql`
@@ -55,7 +55,7 @@ export function selectUnbilledMonths(
   const { months, withClause, monthlyPaise } = includesMonthlyRates
     ? {
         months: sql`${DELIVERED_MONTHS} union ${buildSubscribedMonths(businessId, today)}`,
-        withClause: defineMonthlyPeriods(businessId, { lastDate: today }),
+        withClause: defineMonthlyPeriods(businessId, today),
         monthlyPaise: sql`(select sum(amount_paise) from (${buildMonthlyLineAmounts(businessId)}) as rated)`,
       }
     : { months: DELIVERED_MONTHS, withClause: sql``, monthlyPaise: sql`null::bigint` };
@@ -72,7 +72,7 @@ export function selectUnbilledMonths(
             coalesce(dated_rate, (select gst_rate_percent from products where id = product_id)))
           order by product_id, unit_price_paise, dated_rate) as lines,
           ${monthlyPaise} as monthly_paise
-        from (${buildLineAmounts(businessId, includesMonthlyRates)}) as line
+        from (${buildLineQuantities(businessId, includesMonthlyRates)}) as line
         offset 0) as unbilled
     where lines is not null or monthly_paise is not null
     order by period_start_date))`;

@@ -1,130 +1,146 @@
 import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
-import { isAnyOf } from '../../../db/bulk.ts';
-import { getOnlyRow } from '../../../db/businessRows.ts';
+import { buildAssignments, isAnyOf, joinIdentifiers } from '../../../db/bulk.ts';
+import {
+  executeStatement,
+  type BindParameter,
+  type CachedStatement,
+} from '../../../db/cachedStatements.ts';
 import type { WriteContext } from '../../../db/contexts.ts';
-import { checkMonthlyRates } from '../../../db/monthlyRates.ts';
 import { customers, invoices } from '../../../db/schema/index.ts';
-import { getBusiness, updateBusiness } from '../../identity/index.ts';
-import { buildInvoiceCalculation } from './calculationQuery.ts';
-import { buildDraftEndDate } from './expressions.ts';
-import type {
-  BillingSelection,
-  ChangedTotal,
-  FinalizeResult,
-  Invoice,
-  InvoiceDetail,
-} from './schemas.ts';
+import type { InvoiceSeller } from '../../../domain/invoiceSnapshot.ts';
+import type { CalculatedInvoice } from './calculateInvoices.ts';
+import type { BillingSelection, ChangedTotal, Invoice, InvoiceDetail } from './schemas.ts';
 
-/** The columns that each Generate and Finalize copies from `buildInvoiceCalculation`. */
-const CALCULATED_COLUMNS = [
-  'period_end_date',
-  'seller',
+/** What the invoices of one Generate or Finalize share. */
+export interface SharedColumns {
+  month: string;
+  seller: InvoiceSeller;
+  ledgerCutoffNo: number;
+}
+
+export type NumberedInvoice = CalculatedInvoice & { sequenceNo: number; number: string };
+
+const ROW_KEYS = [
+  'customerId',
+  'periodStartDate',
+  'periodEndDate',
   'buyer',
   'lines',
-  'delivery_charge_paise',
-  'subtotal_paise',
-  'previous_due_paise',
-  'deposit_paise',
-  'bottle_count',
-  'can_count',
-  'crate_count',
-];
+  'deliveryChargePaise',
+  'subtotalPaise',
+  'previousDuePaise',
+  'depositPaise',
+  'bottleCount',
+  'canCount',
+  'crateCount',
+  'sequenceNo',
+  'number',
+] as const;
+
+function isJsonKey(key: (typeof ROW_KEYS)[number]): boolean {
+  return invoices[key].dataType === 'json';
+}
+
+/** Each column is one array parameter: `json_to_recordset` takes twice as long for nested JSON. */
+function listRowColumns(bind: BindParameter): SQL {
+  const columns = ROW_KEYS.map((key) =>
+    isJsonKey(key)
+      ? sql`json_array_elements(${bind(key, 'json')})`
+      : sql`unnest(${bind(key, `${invoices[key].getSQLType()}[]`)})`,
+  );
+  return sql.join(columns, sql`, `);
+}
 
 /**
- * Writes the calculated invoices over their drafts, with `values` in the named further columns.
- * An UPDATE would join the drafts, and new rows have no statistics: that join can plan quadratically.
+ * Writes the rows over their drafts, which keep their ids. An UPDATE would join the
+ * drafts, and new rows have no statistics: that join can plan quadratically.
  */
-function buildInvoiceUpsert(
-  context: WriteContext,
-  month: string,
-  calculation: SQL,
-  values: Record<string, SQL | string | number>,
-): SQL {
-  const columns = [...CALCULATED_COLUMNS, ...Object.keys(values)];
-  const valueList = sql.join(
-    Object.values(values).map((value) => sql`${value}`),
-    sql`, `,
-  );
+function buildInvoiceUpsert(bind: BindParameter, statusValues: Record<string, SQL>): SQL {
+  const values = {
+    seller: bind('seller', 'json'),
+    ledgerCutoffNo: bind('ledgerCutoffNo', 'bigint'),
+    ...statusValues,
+  };
+  const replacedKeys = [...Object.keys(values), ...ROW_KEYS];
   return sql`
-    insert into invoices (business_id, month, created_at, customer_id, period_start_date,
-      ${sql.raw(columns.join())})
-    select ${context.businessId}, ${month}, ${context.now}, customer_id, period_start_date,
-      ${sql.raw(CALCULATED_COLUMNS.join())}, ${valueList}
-    from (${calculation}) as calculated
+    insert into invoices (business_id, month, created_at, ${joinIdentifiers(replacedKeys)})
+    select ${bind('businessId', 'uuid')}, ${bind('month', 'text')}, ${bind('now', 'timestamptz')},
+      ${sql.join(Object.values(values), sql`, `)}, ${listRowColumns(bind)}
     on conflict (period_start_date, customer_id) where status <> 'void'
-    do update set ${sql.raw(columns.map((name) => `${name} = excluded.${name}`).join())}
+    do update set ${buildAssignments(replacedKeys, sql`excluded`)}
     where invoices.status = 'draft'`;
 }
 
-/** Returns the number of drafts written. A customer's existing draft keeps its id. */
-export async function upsertDrafts(
-  context: WriteContext,
-  selection: BillingSelection,
-  ledgerCutoffNo: number,
-  periodEndDate?: SQL,
-): Promise<number> {
-  const values = { status: 'draft', ledger_cutoff_no: ledgerCutoffNo };
-  const calculation = buildInvoiceCalculation(context, selection, {
-    periodEndDate,
-    includesMonthlyRates: await checkMonthlyRates(context),
-  });
-  const { rowCount } = await context.transaction.execute(
-    buildInvoiceUpsert(context, selection.month, calculation, values),
-  );
-  return rowCount ?? 0;
+const DRAFT_STATEMENT: CachedStatement = {
+  key: 'upsert drafts',
+  build: (bind) => buildInvoiceUpsert(bind, { status: sql`'draft'` }),
+};
+
+function bindFinalValues(bind: BindParameter): Record<string, SQL> {
+  return {
+    status: sql`'final'`,
+    issueDate: bind('today', 'date'),
+    finalizedVersion: bind('syncVersion', 'bigint'),
+  };
 }
 
-/**
- * Recalculates and numbers the selected drafts, debits their subtotals and locks their periods.
- * The debit is written here, not by `postLedgerEntries`, so that each customer is updated once.
- */
-export async function markDraftsFinal(
-  context: WriteContext,
-  selection: BillingSelection,
-  ledgerCutoffNo: number,
-): Promise<FinalizeResult> {
-  const { transaction, businessId, syncVersion, today, now } = context;
-  const { invoicePrefix, nextInvoiceNo } = await getBusiness(context);
-  const numberPrefix = `${invoicePrefix}-${selection.month.slice(2).replace('-', '')}-`;
-  const sequenceNo = sql`${nextInvoiceNo} + invoice_index`;
-  const calculation = buildInvoiceCalculation(context, selection, {
-    requiresDraft: true,
-    includesMonthlyRates: await checkMonthlyRates(context),
-    periodEndDate: buildDraftEndDate(selection.month, today),
-  });
-  const upsert = buildInvoiceUpsert(context, selection.month, calculation, {
-    status: 'final',
-    ledger_cutoff_no: ledgerCutoffNo,
-    issue_date: today,
-    finalized_version: syncVersion,
-    sequence_no: sequenceNo,
-    number: sql`${numberPrefix} || to_char(${sequenceNo}, 'FM9999990000')`,
-  });
+/** The debit is written here, not by `postLedgerEntries`, so that each customer is updated once. */
+const FINALIZE_STATEMENT: CachedStatement = {
+  key: 'finalize drafts',
+  needsCustomPlan: true,
   // A statement does not see its own changes, so `draft` is the row before the upsert.
-  const { rows } = await transaction.execute<FinalizeResult>(sql`
+  build: (bind) => sql`
     with finalized as (
-      ${upsert} returning id, customer_id, period_end_date, subtotal_paise, total_paise,
+      ${buildInvoiceUpsert(bind, bindFinalValues(bind))}
+      returning id, customer_id, period_end_date, subtotal_paise, total_paise,
         (select total_paise from invoices as draft
           where (draft.business_id, draft.id) = (invoices.business_id, invoices.id)) as draft_total_paise
     ), debited as (
       insert into ledger_entries (business_id, customer_id, date, kind, reason,
         debit_paise, credit_paise, ref_id, created_at)
-      select ${businessId}, customer_id, ${today}, 'invoice', 'invoice', subtotal_paise, 0, id, ${now}
+      select ${bind('businessId', 'uuid')}, customer_id, ${bind('today', 'date')}, 'invoice', 'invoice',
+        subtotal_paise, 0, id, ${bind('now', 'timestamptz')}
       from finalized
     ), locked as (
       update customers
-      set balance_paise = balance_paise + subtotal_paise, sync_version = ${syncVersion},
+      set balance_paise = balance_paise + subtotal_paise, sync_version = ${bind('syncVersion', 'bigint')},
         locked_through_dates = locked_through_dates || period_end_date
       from finalized where customers.id = finalized.customer_id
       returning finalized.id as "invoiceId", customer_id as "customerId",
         name as "customerName", draft_total_paise as "draftTotalPaise", total_paise as "totalPaise"
     )
-    select count(*) as "finalizedCount", coalesce(sum(subtotal_paise), 0) as "billedPaise",
-      array(select to_json(locked) from locked where "totalPaise" <> "draftTotalPaise") as "changedTotals"
-    from finalized`);
-  const result = getOnlyRow(rows);
-  await updateBusiness(context, { nextInvoiceNo: nextInvoiceNo + result.finalizedCount });
-  return result;
+    select * from locked where "totalPaise" <> "draftTotalPaise"`,
+};
+
+function writeInvoices<Row>(
+  { transaction, businessId, syncVersion, today, now }: WriteContext,
+  statement: CachedStatement,
+  columns: SharedColumns,
+  rows: readonly Partial<NumberedInvoice>[],
+): Promise<Row[]> {
+  const arrays = ROW_KEYS.map((key) => {
+    const values = rows.map((row) => row[key]);
+    return [key, isJsonKey(key) ? JSON.stringify(values) : values];
+  });
+  const values = { businessId, syncVersion, today, now, ...columns, ...Object.fromEntries(arrays) };
+  return executeStatement(transaction, statement, values);
+}
+
+export async function upsertDrafts(
+  context: WriteContext,
+  columns: SharedColumns,
+  drafts: readonly CalculatedInvoice[],
+): Promise<void> {
+  await writeInvoices(context, DRAFT_STATEMENT, columns, drafts);
+}
+
+/** Replaces the customers' drafts, debits the subtotals and locks the periods. */
+export function markDraftsFinal(
+  context: WriteContext,
+  columns: SharedColumns,
+  finalInvoices: readonly NumberedInvoice[],
+): Promise<ChangedTotal[]> {
+  return writeInvoices(context, FINALIZE_STATEMENT, columns, finalInvoices);
 }
 
 /** With `beforeCutoffNo`, deletes only the drafts that an earlier calculation wrote. */

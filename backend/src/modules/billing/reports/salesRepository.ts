@@ -4,7 +4,7 @@ import type { ReadContext } from '../../../db/contexts.ts';
 import { isDeliveryBetween } from '../../../db/deliveryRange.ts';
 import { getEarlierDate, getMonthEndDate } from '../../../domain/dates.ts';
 import { selectRouteIdOn } from '../../customers/index.ts';
-import { buildMonthBills } from '../invoices/monthlyLineQuery.ts';
+import { prepareMonthBills } from '../invoices/monthlyLineQuery.ts';
 import { hasMovedSince, isDateInMonth, isDeliveryInMonth } from './expressions.ts';
 import { buildDeliveredGoods, DELIVERY_CHARGE_TAX, type DeliveredGoods } from './profitQuery.ts';
 import type { MonthReport } from './schemas.ts';
@@ -121,7 +121,7 @@ export async function sumSales(
   const lastRouteId = selectRouteIdOn(periodEndDate);
   const { rows } = await context.transaction.execute<MonthSales>(sql`
     with bills as (
-      ${buildMonthBills(context, month)}
+      ${await prepareMonthBills(context, month)}
     ), corrections as (
       ${buildCorrections(context, month)}
     ), monthly_days as (

@@ -9,7 +9,7 @@ import type { Payment } from '../../../domain/payment.ts';
 import type { Packaging } from '../../../domain/quantities.ts';
 import {
   buildGstRatePercent,
-  buildMonthlyLines,
+  prepareMonthlyLines,
   CUSTOMER_ADDRESS,
   STOP_ORDER,
 } from '../../billing/index.ts';
@@ -144,7 +144,7 @@ export async function listMonthlyLines(
     MonthlyLineRecord & Record<string, unknown>
   >(sql`
     select last_day.date, ${CONTACT_COLUMNS}, routes.name as "routeName", line
-    from (${buildMonthlyLines(context, month)}) as billed
+    from (${await prepareMonthlyLines(context, month)}) as billed
     cross join lateral (select (line #>> '{monthly,periods,-1,toDate}')::date as date) as last_day
     join customers on customers.id = billed.customer_id
     left join routes on routes.id = ${selectRouteIdOn(sql`last_day.date`)}
