@@ -186,6 +186,22 @@ it.each([
   expect(await listDueQuantities(app)).toEqual(expected);
 });
 
+it('queues a moved change as its terms on the new date and a deletion on the old one', async () => {
+  const app = await startApp();
+  await app.run(changeTerms, { subscriptionId, effectiveFrom: '2026-11-11', quantity: 2 });
+
+  await app.run(changeTerms, {
+    subscriptionId,
+    previousEffectiveFrom: '2026-11-11',
+    effectiveFrom: '2026-11-13',
+  });
+
+  expect((await app.listQueuedItems()).slice(1).map((item) => item.payload)).toEqual([
+    { subscriptionId, effectiveFrom: '2026-11-13', quantity: 2 },
+    { subscriptionId, effectiveFrom: '2026-11-11', isDeleted: true },
+  ]);
+});
+
 it.each([
   ['CUSTOMER_INACTIVE', { customers: [{ ...customer, active: false }] }],
   ['PRODUCT_INACTIVE', { products: [{ ...milk, active: false }] }],

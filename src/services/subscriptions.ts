@@ -1,8 +1,10 @@
+import { getSubscriptionVersionId } from '@domain/derivedIds';
 import type { PayloadInput } from '@domain/entities';
 import { dateField } from '@domain/fields';
 import { parseInput } from '@domain/httpError';
 import { planResume, type Pause } from '@domain/pause';
 import { calculateEndDate, type newSubscriptionSchema } from '@domain/subscription';
+import { changedTermsSchema, UNCHANGED_TERMS } from '@domain/terms';
 import { hasFields, pickChangedFields } from '@domain/writes';
 import { z } from 'zod';
 
@@ -106,12 +108,26 @@ export async function endSubscriptions(
   }
 }
 
-/** Adds, edits, moves or deletes the version of one date. */
-export function changeTerms(
+/**
+ * Adds, edits, moves or deletes the version of one date. A move is queued as an edit of each of its
+ * dates, so that its result does not depend on which other edits have reached the server.
+ */
+export async function changeTerms(
   context: ServiceContext,
-  input: PayloadInput<'subscriptionVersion'>,
+  { previousEffectiveFrom, ...edit }: PayloadInput<'subscriptionVersion'>,
 ): Promise<void> {
-  return enqueueWrite(context, 'subscriptionVersion', input);
+  const { subscriptionId, effectiveFrom } = edit;
+  if (!previousEffectiveFrom || previousEffectiveFrom === effectiveFrom)
+    return enqueueWrite(context, 'subscriptionVersion', edit);
+  const movedId = getSubscriptionVersionId(subscriptionId, previousEffectiveFrom);
+  const moved = await getRow(context.transaction, 'subscriptionVersions', movedId);
+  const movedTerms = pickChangedFields(changedTermsSchema.parse(moved), UNCHANGED_TERMS);
+  await enqueueWrite(context, 'subscriptionVersion', { ...movedTerms, ...edit });
+  await enqueueWrite(context, 'subscriptionVersion', {
+    subscriptionId,
+    effectiveFrom: previousEffectiveFrom,
+    isDeleted: true,
+  });
 }
 
 /** Adds, moves or deletes the issue of one date. */

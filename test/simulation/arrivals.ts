@@ -122,11 +122,20 @@ async function applyAcceptedReviews({ simulation, model }: Exchange): Promise<vo
   );
 }
 
+/** Only a later edit supersedes these, so the model decides that for itself. */
+const TIME_ORDERED_ENTITIES = [
+  'subscription',
+  'subscriptionVersion',
+  'priceVersion',
+  'costVersion',
+];
+
 /** A line keeps a mark that does not count. */
 function isStored(entity: string, status?: string, errorCode?: string | null): boolean {
   const isKeptMark =
     entity === 'delivery' && (status === 'superseded' || errorCode === 'DELIVERY_STOPPED');
-  return status === 'applied' || isKeptMark;
+  const isOverruledEdit = status === 'superseded' && TIME_ORDERED_ENTITIES.includes(entity);
+  return status === 'applied' || isKeptMark || isOverruledEdit;
 }
 
 async function applyReleasedItems({ simulation, model }: Exchange): Promise<void> {
@@ -150,10 +159,15 @@ function applyBatch({ simulation, model, memberId, request, response }: Exchange
   const dueLines = listDueLines(model);
   const appliedItems: EntityPayload[] = [];
   results.forEach(({ clientId, status, error, syncVersion }, index) => {
-    const { entity, payload } = request.items[index];
+    const { entity, payload, madeAt } = request.items[index];
     followResentItem(simulation, { clientId, payload });
     simulation.recordEvent(`result ${error?.code ?? status}`, clientId);
-    model.arrival = { memberId, version: syncVersion, seenVersion };
+    model.arrival = {
+      memberId,
+      version: syncVersion,
+      seenVersion,
+      madeTime: madeAt && Date.parse(madeAt),
+    };
     if (status === 'applied' && simulation.intents.has(clientId))
       appliedItems.push({ entity, payload });
     if (status === 'held') simulation.heldItems.push(request.items[index]);

@@ -41,4 +41,6 @@ export interface MemberWriteContext extends WriteContext {
   member: MemberRecord;
   /** Set for an outbox batch: its sender had seen no row with a greater `syncVersion`. */
   pulledVersion?: number;
+  /** Set for an outbox batch: identifies the phone, since a member can have several. */
+  sessionId?: string;
 }

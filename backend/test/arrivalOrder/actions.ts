@@ -1,11 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '../../src/domain/dates.ts';
 import type { Delivery } from '../../src/domain/delivery.ts';
 import { isQuantityOnly } from '../../src/domain/markRanking.ts';
 import { listMarks, type LineChange } from '../../src/domain/marks.ts';
+import type { Terms } from '../../src/domain/terms.ts';
 import type { OfflinePhone } from './offlinePhone.ts';
 
 export const ROUND_DATE = '2026-11-01';
 const date = ROUND_DATE;
+
+// An action picks one by its `count`, so that two phones' edits differ. The round is on a Sunday.
+const END_DATES = ['2026-10-31', '2026-11-05', null];
+const PATTERNS: Partial<Terms>[] = [
+  { pattern: 'weekdays', weekdays: [3] },
+  { pattern: 'weekdays', weekdays: [0] },
+  { pattern: 'daily' },
+];
 
 /** A customer who takes `productId` daily. Nobody else uses their products. */
 export interface Stop {
@@ -96,25 +106,52 @@ export const EDIT_ACTIONS = {
   },
   addHoliday: ({ phone, productId }) =>
     phone.enqueueWrite('holiday', { id: randomUUID(), productId, fromDate: date, toDate: date }),
-  endSubscription: ({ phone, subscriptionId: id }) =>
-    phone.enqueueWrite('subscription', { id, endDate: '2026-10-31' }),
-  raiseQuantity: ({ phone, subscriptionId }) =>
-    phone.enqueueWrite('subscriptionVersion', { subscriptionId, effectiveFrom: date, quantity: 2 }),
-  changePattern: ({ phone, subscriptionId }) =>
+  async postponePause({ phone, subscriptionId, count }) {
+    for (const { id } of phone.listRows('pauses', { subscriptionId }))
+      await phone.enqueueWrite('pause', { id, fromDate: addDays(date, count - 1) });
+  },
+  setEndDate: ({ phone, subscriptionId: id, count }) =>
+    phone.enqueueWrite('subscription', { id, endDate: END_DATES[count - 1] }),
+  changeQuantity: ({ phone, subscriptionId, count }) =>
     phone.enqueueWrite('subscriptionVersion', {
       subscriptionId,
       effectiveFrom: date,
-      pattern: 'weekdays',
-      weekdays: [3],
+      quantity: count + 1,
     }),
-  raisePrice: ({ phone, productId, markedAt: enteredAt }) =>
+  changePattern: ({ phone, subscriptionId, count }) =>
+    phone.enqueueWrite('subscriptionVersion', {
+      subscriptionId,
+      effectiveFrom: date,
+      ...PATTERNS[count - 1],
+    }),
+  removeChange: ({ phone, subscriptionId }) =>
+    phone.enqueueWrite('subscriptionVersion', {
+      subscriptionId,
+      effectiveFrom: date,
+      isDeleted: true,
+    }),
+  changePrice: ({ phone, productId, count, markedAt: enteredAt }) =>
     phone.enqueueWrite('priceVersion', {
       productId,
       effectiveFrom: date,
-      pricePaise: 7000,
+      pricePaise: 6000 + count * 500,
       enteredAt,
       updatesDeliveries: true,
     }),
+  editProduct: ({ phone, productId: id, count, markedAt: enteredAt }) =>
+    phone.enqueueWrite('product', {
+      id,
+      name: `Milk ${count}`,
+      pricePaise: 5000 + count * 100,
+      actionDate: date,
+      enteredAt,
+      updatesDeliveries: true,
+    }),
+  renameCustomer: ({ phone, customerId: id, count }) =>
+    phone.enqueueWrite('customer', { id, name: `Asha ${count}` }),
+  activateCustomer: ({ phone, customerId: id }) =>
+    phone.listRows('customers', { id, active: false }).length > 0 &&
+    phone.enqueueWrite('customer', { id, active: true, actionDate: date }),
   deactivateCustomer: ({ phone, customerId: id }) =>
     phone.enqueueWrite('customer', { id, active: false, actionDate: date }),
   deactivateProduct: ({ phone, productId, orderProductId, count }) =>

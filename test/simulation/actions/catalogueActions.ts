@@ -1,5 +1,6 @@
 import { selectRows } from '../../../src/db/rows';
 import * as services from '../../../src/services/catalogue';
+import { recordActivation, recordEdit } from '../model/editOrder';
 import * as priceEdits from '../model/priceEdits';
 import * as products from '../model/products';
 import { deactivateProduct, transferSchedules } from '../model/scheduleEdits';
@@ -41,9 +42,11 @@ export async function addProduct(context: ActionContext): Promise<void> {
 async function toggleProduct(context: ActionContext): Promise<void> {
   const { id, active } = await pickRow(context, 'products');
   await services.saveProduct(context, { id, active: !active, name: pickName(context) });
-  await context.recordIntent((model) =>
-    active ? deactivateProduct(model, id, context.date) : model.deactivatedDates.delete(id),
-  );
+  await context.recordIntent((model) => {
+    if (!recordActivation(model, id, !active)) return;
+    if (active) deactivateProduct(model, id, context.date);
+    else model.deactivatedDates.delete(id);
+  });
 }
 
 async function toggleExchange(context: ActionContext): Promise<void> {
@@ -51,7 +54,9 @@ async function toggleExchange(context: ActionContext): Promise<void> {
     await selectRows(context.transaction, 'products', "WHERE returnableType = 'bottle'"),
   );
   await services.saveProduct(context, { id, exchangesContainers: !wasOn });
-  await context.recordIntent((model) => products.setExchange(model, id, !wasOn, context.date));
+  await context.recordIntent((model) => {
+    if (recordEdit(model, `${id} exchange`)) products.setExchange(model, id, !wasOn, context.date);
+  });
 }
 
 async function removeProduct(context: ActionContext): Promise<void> {
@@ -65,9 +70,10 @@ async function changeGstRate(context: ActionContext): Promise<void> {
   );
   const gstEffectiveFrom = pickDate(context, -3, 2);
   await services.saveProduct(context, { id, gstRatePercent, gstEffectiveFrom });
-  await context.recordIntent((model) =>
-    products.changeGstRate(model, id, gstRatePercent, gstEffectiveFrom),
-  );
+  await context.recordIntent((model) => {
+    if (recordEdit(model, `${id} GST rate`))
+      products.changeGstRate(model, id, gstRatePercent, gstEffectiveFrom);
+  });
 }
 
 async function changePackSize(context: ActionContext): Promise<void> {
@@ -75,9 +81,10 @@ async function changePackSize(context: ActionContext): Promise<void> {
   const packSize = context.random.pickItem(PACK_SIZES.filter((size) => size !== shown.packSize));
   const correctsPackaging = context.random.getBoolean();
   await services.saveProduct(context, { id, packSize, correctsPackaging });
-  await context.recordIntent((model) =>
-    products.changePackSize(model, id, packSize, correctsPackaging),
-  );
+  await context.recordIntent((model) => {
+    if (recordEdit(model, `${id} pack size`))
+      products.changePackSize(model, id, packSize, correctsPackaging);
+  });
 }
 
 async function replaceProduct(context: ActionContext): Promise<void> {

@@ -1,5 +1,6 @@
 import { deleteCustomer, saveCustomer } from '../../../src/services/customers';
 import { requestDeletion } from '../model/deletions';
+import { recordActivation, recordFieldEdits } from '../model/editOrder';
 import * as scheduleEdits from '../model/scheduleEdits';
 import { BILLING_CYCLES, getEntry } from '../model/state';
 import {
@@ -56,7 +57,9 @@ async function changeBillingTerms(context: ActionContext): Promise<void> {
     ? pickEditedValues({ monthlyChargePaise: pickAmountPaise(context) }, shown)
     : pickEditedValues({ billingCycle: random.pickItem(BILLING_CYCLES) }, shown);
   await saveCustomer(context, { ...edited, id });
-  await context.recordIntent((model) => Object.assign(getEntry(model.customers, id), edited));
+  await context.recordIntent((model) =>
+    Object.assign(getEntry(model.customers, id), recordFieldEdits(model, id, edited)),
+  );
 }
 
 async function moveCustomer(context: ActionContext): Promise<void> {
@@ -74,11 +77,11 @@ async function moveCustomer(context: ActionContext): Promise<void> {
 async function toggleCustomer(context: ActionContext): Promise<void> {
   const { id, active } = await pickRow(context, 'customers');
   await saveCustomer(context, { id, active: !active });
-  await context.recordIntent((model) =>
-    active
-      ? scheduleEdits.deactivateCustomer(model, id, context.date)
-      : model.deactivatedDates.delete(id),
-  );
+  await context.recordIntent((model) => {
+    if (!recordActivation(model, id, !active)) return;
+    if (active) scheduleEdits.deactivateCustomer(model, id, context.date);
+    else model.deactivatedDates.delete(id);
+  });
 }
 
 async function removeCustomer(context: ActionContext): Promise<void> {

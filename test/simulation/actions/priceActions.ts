@@ -172,7 +172,7 @@ async function restoreListPrice(context: ActionContext): Promise<void> {
     .map((planned) => createDeletionIntent(context, planned, updatesDeliveries))
     .concat(createPriceIntent(context, input));
   await services.endOwnPrice(context, input);
-  await context.recordIntent((model) => intents.forEach((intent) => intent(model)));
+  await context.recordIntent(...intents);
 }
 
 export const PRICE_ACTIONS: UserAction[] = [

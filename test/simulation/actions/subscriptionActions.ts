@@ -10,6 +10,7 @@ import {
   planSubscriptionEdit,
 } from '../../../src/screens/subscriptions/editor/subscriptionEditPlan';
 import * as services from '../../../src/services/subscriptions';
+import { recordEdit, recordFieldEdits } from '../model/editOrder';
 import * as scheduleEdits from '../model/scheduleEdits';
 import { getEntry, PATTERNS, type Terms as ModelTerms } from '../model/state';
 import { NoCandidateError } from '../random';
@@ -121,15 +122,17 @@ async function changeTerms(context: ActionContext): Promise<void> {
   await context.recordIntent((model) => scheduleEdits.changeTerms(model, id, date, terms));
 }
 
+/** The person means the terms that their phone shows to start on the new date instead. */
 async function moveChange(context: ActionContext): Promise<void> {
-  const { subscriptionId, effectiveFrom: previousEffectiveFrom } = await pickRow(
-    context,
-    'subscriptionVersions',
-  );
+  const version = await pickRow(context, 'subscriptionVersions');
+  const { id, subscriptionId, effectiveFrom: previousEffectiveFrom, ...shown } = version;
   const effectiveFrom = pickDate(context, -3, 4);
+  if (effectiveFrom === previousEffectiveFrom) throw new NoCandidateError('the date is unchanged');
+  const terms = Object.fromEntries(Object.entries(shown).filter(([, value]) => value !== null));
   await services.changeTerms(context, { subscriptionId, previousEffectiveFrom, effectiveFrom });
-  await context.recordIntent((model) =>
-    scheduleEdits.moveChange(model, subscriptionId, previousEffectiveFrom, effectiveFrom),
+  await context.recordIntent(
+    (model) => scheduleEdits.changeTerms(model, subscriptionId, effectiveFrom, terms),
+    (model) => scheduleEdits.removeChange(model, subscriptionId, previousEffectiveFrom),
   );
 }
 
@@ -165,7 +168,9 @@ async function editPause(context: ActionContext): Promise<void> {
   const range = random.getBoolean() ? extended : pickDateRange(context);
   const edited = pickEditedValues(range, shown);
   await services.updatePause(context, { ...range, id });
-  await context.recordIntent((model) => Object.assign(getEntry(model.pauses, id), edited));
+  await context.recordIntent((model) =>
+    Object.assign(getEntry(model.pauses, id), recordFieldEdits(model, id, edited)),
+  );
 }
 
 async function removePause(context: ActionContext): Promise<void> {
@@ -191,7 +196,8 @@ async function resumeSubscription(context: ActionContext): Promise<void> {
   await services.resumeSubscriptions(context, { subscriptionIds: [subscriptionId], resumeDate });
   await context.recordIntent((model) => {
     if (resumeDate === fromDate) model.pauses.delete(id);
-    else getEntry(model.pauses, id).toDate = addDays(resumeDate, -1);
+    else if (recordEdit(model, `${id} toDate`))
+      getEntry(model.pauses, id).toDate = addDays(resumeDate, -1);
   });
 }
 

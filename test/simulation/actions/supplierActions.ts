@@ -5,6 +5,7 @@ import type { SupplyLine } from '@domain/supplierOrder';
 
 import { selectRows } from '../../../src/db/rows';
 import * as services from '../../../src/services/suppliers';
+import { recordEdit } from '../model/editOrder';
 import { getEntry } from '../model/state';
 import {
   pickAmountPaise,
@@ -27,17 +28,19 @@ export async function changeCost(context: ActionContext): Promise<void> {
   const effectiveFrom = pickDate(context, -3, 2);
   const costPaise = pickAmountPaise(context);
   await services.saveCost(context, { productId, effectiveFrom, costPaise });
-  await context.recordIntent((model) =>
-    getEntry(model.products, productId).costs.set(effectiveFrom, costPaise),
-  );
+  await context.recordIntent((model) => {
+    if (recordEdit(model, `${productId} cost ${effectiveFrom}`))
+      getEntry(model.products, productId).costs.set(effectiveFrom, costPaise);
+  });
 }
 
 async function removeCost(context: ActionContext): Promise<void> {
   const { id, ...cost } = await pickRow(context, 'costVersions');
   await services.saveCost(context, { ...cost, isDeleted: true });
-  await context.recordIntent((model) =>
-    getEntry(model.products, cost.productId).costs.delete(cost.effectiveFrom),
-  );
+  await context.recordIntent((model) => {
+    if (recordEdit(model, `${cost.productId} cost ${cost.effectiveFrom}`))
+      getEntry(model.products, cost.productId).costs.delete(cost.effectiveFrom);
+  });
 }
 
 async function pickSupply(

@@ -6,6 +6,7 @@ import {
   MIN_DATE,
   type DateRange,
 } from './calendar';
+import { recordEdit } from './editOrder';
 import {
   findAmounts,
   findChangedPricePaise,
@@ -129,7 +130,7 @@ function convertOwnPrices(
     });
 }
 
-export function savePrice(model: Model, price: Price, options: SaveOptions): void {
+function setPrice(model: Model, price: Price, options: SaveOptions): void {
   const {
     previousDate = price.fromDate,
     movesCustomerPrices,
@@ -150,8 +151,25 @@ export function savePrice(model: Model, price: Price, options: SaveOptions): voi
   replacePrice(model, { ...price, fromDate: previousDate }, saved, answer);
 }
 
+function recordPriceEdit(model: Model, { productId, customerId, fromDate }: PriceKey): boolean {
+  return recordEdit(model, `${productId} price ${customerId} ${fromDate}`);
+}
+
+/** A later edit of either date of a move leaves only the other half of it. */
+export function savePrice(model: Model, price: Price, options: SaveOptions): void {
+  const { previousDate = price.fromDate, time, updatesDeliveries } = options;
+  const previous = { ...price, fromDate: previousDate };
+  const removesPrevious = recordPriceEdit(model, previous);
+  if (recordPriceEdit(model, price))
+    setPrice(model, price, {
+      ...options,
+      previousDate: removesPrevious ? previousDate : undefined,
+    });
+  else if (removesPrevious) replacePrice(model, previous, [], { time, updatesDeliveries });
+}
+
 export function deletePrice(model: Model, key: PriceKey, answer: PriceAnswer): void {
-  replacePrice(model, key, [], answer);
+  if (recordPriceEdit(model, key)) replacePrice(model, key, [], answer);
 }
 
 /** Gives every unbilled delivery of the product in `range` the price of its date. */

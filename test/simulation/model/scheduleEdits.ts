@@ -6,6 +6,7 @@ import {
   MIN_DATE,
   type DateRange,
 } from './calendar';
+import { recordEdit, recordFieldEdits } from './editOrder';
 import { getRouteIdOn, getTermsOn } from './schedule';
 import { getEntry, type Line, type Model, type Subscription, type Terms } from './state';
 
@@ -18,6 +19,7 @@ export function addRoute(model: Model, id: string, isAssumed: boolean, date: str
 }
 
 export function setRouteAssumed(model: Model, id: string, isAssumed: boolean, date: string): void {
+  if (!recordEdit(model, `${id} assumed ${date}`)) return;
   const route = getEntry(model.routes, id);
   if (isAssumed !== findValueOn(route.isAssumed, date)) route.isAssumed.set(date, isAssumed);
 }
@@ -29,6 +31,7 @@ export function addCustomer(model: Model, id: string, routeId: string | null): v
 }
 
 export function moveCustomer(model: Model, id: string, routeId: string | null, date: string): void {
+  if (!recordEdit(model, `${id} route ${date}`)) return;
   if (routeId === getRouteIdOn(model, id, date)) return;
   getEntry(model.customers, id).routeIds.set(date, routeId);
 }
@@ -45,23 +48,37 @@ export function editSubscription(
 ): void {
   const subscription = getEntry(model.subscriptions, id);
   const { startDate } = subscription;
-  Object.assign(subscription, fields);
+  Object.assign(subscription, recordFieldEdits(model, id, fields));
   if (subscription.startDate !== startDate) subscription.closedDate = null;
 }
 
-export function changeTerms(model: Model, id: string, date: string, terms: Partial<Terms>): void {
+/** A pattern's days belong to the term `pattern`. */
+function getTermName(field: string): string {
+  return ['productId', 'quantity', 'shift'].includes(field) ? field : 'pattern';
+}
+
+function setTerms(model: Model, id: string, date: string, terms: Partial<Terms>): void {
   const { changes } = getEntry(model.subscriptions, id);
   changes.set(date, { ...changes.get(date), ...terms });
 }
 
-export function removeChange(model: Model, id: string, date: string): void {
-  getEntry(model.subscriptions, id).changes.delete(date);
+export function changeTerms(model: Model, id: string, date: string, terms: Partial<Terms>): void {
+  const entries = Object.entries(terms).filter(([field]) =>
+    recordEdit(model, `${id} ${date} ${getTermName(field)}`),
+  );
+  if (entries.length > 0) setTerms(model, id, date, Object.fromEntries(entries));
 }
 
-export function moveChange(model: Model, id: string, fromDate: string, toDate: string): void {
-  const terms = getEntry(model.subscriptions, id).changes.get(fromDate) ?? {};
-  removeChange(model, id, fromDate);
-  changeTerms(model, id, toDate, terms);
+export function removeChange(model: Model, id: string, date: string): void {
+  const { changes } = getEntry(model.subscriptions, id);
+  const keptNames = ['productId', 'quantity', 'shift', 'pattern'].filter(
+    (name) => !recordEdit(model, `${id} ${date} ${name}`),
+  );
+  const entries = Object.entries(changes.get(date) ?? {}).filter(([field]) =>
+    keptNames.includes(getTermName(field)),
+  );
+  if (entries.length > 0) changes.set(date, Object.fromEntries(entries));
+  else changes.delete(date);
 }
 
 /** The one-off orders from `fromDate` on that no person has marked. */
@@ -134,7 +151,7 @@ export function transferSchedules(
   date: string,
 ): void {
   for (const { subscription, fromDate } of listProductPeriods(model, oldId, date)) {
-    changeTerms(model, subscription.id, fromDate, { productId });
+    setTerms(model, subscription.id, fromDate, { productId });
   }
   for (const order of listOpenOrders(model, date)) {
     if (order.scheduled.productId !== oldId || order.isAssumed) continue;

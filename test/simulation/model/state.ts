@@ -199,6 +199,8 @@ export interface Arrival {
   version: number;
   seenVersion: number;
   memberId?: string;
+  /** When an outbox item was made. Any other action is made as it arrives. */
+  madeTime?: number;
   /** True for an item that comes out of Needs review. */
   isAccepted?: boolean;
 }
@@ -206,6 +208,7 @@ export interface Arrival {
 export interface Model {
   now: number;
   arrival: Arrival;
+  latestEdits: Map<string, { time: number; version: number }>;
   routes: Map<string, { isAssumed: Timeline<boolean>; deletedDate: string | null }>;
   customers: Map<string, Customer>;
   /** The customers whom the current request deletes, unless they are in use. */
@@ -248,6 +251,7 @@ export function createModel(now: number): Model {
   return {
     now,
     arrival: { version: 0, seenVersion: 0 },
+    latestEdits: new Map(),
     routes: new Map(),
     customers: new Map(),
     deletionRequestIds: new Set(),

@@ -88,13 +88,13 @@ export const latestEdits = pgTable(
     madeAt: timestamp({ withTimezone: true }).notNull(),
     /** The version that first accepted the edit. */
     syncVersion: bigint({ mode: 'number' }).notNull(),
-    /** The phone that sent it. Null for an edit that the server made. */
+    /** The phone that sent it. Null for a replayed edit, or one that the server made. */
     sessionId: uuid(),
   },
   (table) => [primaryKey({ columns: [table.businessId, table.key] })],
 );
 
-/** After a restore: the outbox items that cannot apply yet, and the edits that have applied. */
+/** After a restore: the outbox items that cannot apply yet. */
 export const recoveryItems = pgTable(
   'recovery_items',
   {
@@ -110,13 +110,11 @@ export const recoveryItems = pgTable(
     item: jsonb()
       .$type<{ clientId: string; entity: string; payload?: unknown; subjectName?: string }>()
       .notNull(),
-    /** Edits with the same key can overwrite each other. */
-    editKey: text(),
-    /** Why the item is held. Null once it has applied. */
-    errorCode: text().$type<ErrorCode>(),
+    /** Why the item is held. */
+    errorCode: text().$type<ErrorCode>().notNull(),
   },
   (table) => [
-    index('recovery_items_edit_index').on(table.businessId, table.editKey),
+    index('recovery_items_business_index').on(table.businessId),
     index('recovery_items_member_index').on(table.memberId),
   ],
 );

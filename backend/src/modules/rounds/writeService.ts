@@ -1,5 +1,6 @@
 import type { MemberWriteContext, WriteContext } from '../../db/contexts.ts';
-import { createRowSource, planServerWrite } from '../../db/rowSource.ts';
+import { planLatestWrite } from '../../db/latestEdits.ts';
+import { createRowSource } from '../../db/rowSource.ts';
 import { saveChanges } from '../../db/saveChanges.ts';
 import type { Change } from '../../domain/changes.ts';
 import { isDateInRange } from '../../domain/dates.ts';
@@ -72,13 +73,13 @@ export function applyChanges(
   );
 }
 
-/** The caller has checked the member's flags. */
+/** The write counts as made now. The caller has checked the member's flags. */
 export async function applyWrite<Entity extends SingleEntity>(
   context: MemberWriteContext,
   entity: Entity,
   payload: Payload<Entity>,
 ): Promise<ItemOutcome> {
-  const plan = await planServerWrite(context, entity, payload);
+  const plan = await planLatestWrite(context, entity, payload);
   if (plan === 'superseded') return plan;
   await applyChanges(context, plan);
   await repriceDeliveries(context, plan);

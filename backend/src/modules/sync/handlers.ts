@@ -1,5 +1,5 @@
 import type { MemberWriteContext } from '../../db/contexts.ts';
-import { planServerWrite } from '../../db/rowSource.ts';
+import { planLatestWrite } from '../../db/latestEdits.ts';
 import type { ReviewedChange } from '../../db/schema/index.ts';
 import { customerPayloadSchema } from '../../domain/customer.ts';
 import { deliveryPayloadSchema } from '../../domain/delivery.ts';
@@ -17,7 +17,7 @@ import {
   trackRoundChanges,
   type ItemOutcome,
 } from '../rounds/index.ts';
-import { outboxEntitySchema, type OutboxItem } from './outboxSchemas.ts';
+import { getMadeAt, outboxEntitySchema, type OutboxItem } from './outboxSchemas.ts';
 import { cancelHeldEntry } from './reviewReversals.ts';
 import { holdRefusedItem } from './reviewTriage.ts';
 import { isWithdrawalChange, settleWithdrawals, trackBookedEntry } from './withdrawalService.ts';
@@ -40,10 +40,16 @@ async function runSingleHandler(
   const { member } = context;
   const payload = authorizeWrite(restoreFormerAccess(member), entity, item.payload);
   const change = { entity, payload } as ReviewedChange;
+  const origin = { madeAt: getMadeAt(item, context.now), replayVersion: item.replayVersion };
   let plan: WritePlan;
   try {
     if (member.status === 'removed') throw createRemovalError(context);
-    plan = await planServerWrite(context, entity, authorizeWrite(member, entity, item.payload));
+    plan = await planLatestWrite(
+      context,
+      entity,
+      authorizeWrite(member, entity, item.payload),
+      origin,
+    );
   } catch (error) {
     if (!(error instanceof HttpError) || UNREVIEWED_ENTITIES.includes(entity)) throw error;
     if (await cancelHeldEntry(context, change)) return 'applied';

@@ -117,7 +117,7 @@ async function applyBatch(
   const runBatch = (applyItems: typeof applyNewItems, isRetry = false): Promise<AppliedBatch> =>
     runMemberTransaction(request, async (context) => ({
       results: await runWithUnseenWrites(
-        context,
+        { sessionId: request.sessionId, ...context },
         { items, isRetry, pulledVersion: hasReplays ? undefined : pulledVersion },
         (senderContext) => applyItems(senderContext, items),
       ),

@@ -12,39 +12,6 @@ export function parseItem(item: OutboxItem): ValidItem | null {
   return payload ? ({ entity, payload } as ValidItem) : null;
 }
 
-/** Of edits with the same key, the last to arrive wins. Null if arrival order does not matter. */
-export function getEditKey({ entity, payload }: ValidItem): string | null {
-  switch (entity) {
-    case 'product':
-    case 'supplier':
-    case 'route':
-    case 'customer':
-    case 'subscription':
-    case 'pause':
-    case 'holiday':
-      return payload.id;
-    case 'priceVersion':
-      return payload.productId;
-    case 'productIssue':
-      return `${payload.productId}:issues`;
-    case 'subscriptionVersion':
-      return payload.subscriptionId;
-    case 'costVersion':
-      return `${payload.productId}:${payload.effectiveFrom}`;
-    case 'supplierOrder':
-      return `${payload.supplierId}:${payload.date}`;
-    case 'stopOrder':
-      return payload.routeId;
-    case 'delivery':
-      // A change of status is ordered by its `markedAt`.
-      return payload.lines.some((line) => line.status)
-        ? null
-        : `${payload.customerId}:${payload.date}`;
-    default:
-      return null;
-  }
-}
-
 /** True if the item is neither in the books nor in Needs review. */
 export function isRefused({ status, error }: OutboxResult): boolean {
   return status === 'rejected' && !error?.details?.isSentForReview;

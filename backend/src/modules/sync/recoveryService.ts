@@ -1,5 +1,5 @@
 // After a restore, phones send their accepted items again, in any order of phones. An item that needs
-// another phone's is held, and the edits of one row end in the order in which they were first accepted.
+// another phone's is held until that one has arrived.
 import dayjs from 'dayjs';
 import type { MemberWriteContext, WriteContext } from '../../db/contexts.ts';
 import { createRowSource } from '../../db/rowSource.ts';
@@ -13,13 +13,11 @@ import { runGroupHandler, type ItemGroup } from './handlers.ts';
 import type { OutboxItem, OutboxResult } from './outboxSchemas.ts';
 import {
   countHeldItems,
-  insertRecoveryItem,
+  insertHeldItem,
   listHeldItems,
-  listNewerEdits,
   releaseHeldItem,
-  type NewRecoveryItem,
 } from './recoveryRepository.ts';
-import { getEditKey, isRefused, parseItem, shouldHold } from './recoveryRules.ts';
+import { isRefused, parseItem, shouldHold } from './recoveryRules.ts';
 import { runWithUnseenWrites } from './unseenWrites.ts';
 
 const RECOVERY_PERIOD_DAYS = 30;
@@ -73,19 +71,6 @@ function attemptGroup(
   return applyGroup(context, group, { ...options, runHandler });
 }
 
-async function reapplyNewerEdits(
-  context: WriteContext,
-  { editKey, version }: NewRecoveryItem,
-  options: GroupOptions,
-): Promise<void> {
-  if (editKey === null) return;
-  for (const { item, member } of await listNewerEdits(context, editKey, version)) {
-    // The edit was authorized when it applied, whatever its author may do now.
-    const author = { ...member, role: 'owner', status: 'active' } as const;
-    await applyGroup({ ...context, member: author }, [item], options);
-  }
-}
-
 /** One pass is enough: an item was accepted after every item that it needs. */
 export async function retryHeldItems(
   context: WriteContext,
@@ -93,42 +78,31 @@ export async function retryHeldItems(
 ): Promise<void> {
   for (const held of await listHeldItems(context)) {
     const [result] = await runWithUnseenWrites(
-      { ...context, member: held.member },
+      { ...context, member: held.member, sessionId: undefined },
       { items: [held.item], isRetry: true },
       (senderContext) =>
         attemptGroup(senderContext, [held.item], { ...options, failsOnServerError: false }),
     );
     if (!result || isRefused(result)) continue;
     await releaseHeldItem(context, held.id, result);
-    if (result.status === 'applied') await reapplyNewerEdits(context, held, options);
   }
 }
 
-/** Holds a refused item or logs an applied edit. Returns the result for the phone. */
-async function recordResult(
+/** Returns the result for the phone. */
+async function holdIfRefused(
   context: MemberWriteContext,
   item: OutboxItem,
   result: OutboxResult,
-  options: RecoveryOptions,
 ): Promise<OutboxResult> {
-  const validItem = parseItem(item);
-  if (!validItem) return result;
-  const record = {
+  if (!result.error || !shouldHold(item, result) || !parseItem(item)) return result;
+  if ((await countHeldItems(context)) >= MAX_HELD_ITEM_COUNT) return result;
+  await insertHeldItem(context, {
     item,
-    // A claimed version cannot outrank the edits that are made after it arrives.
+    // A claimed version cannot place the item after those that are made later.
     version: Math.min(item.replayVersion ?? Infinity, context.syncVersion),
-    editKey: getEditKey(validItem),
-    errorCode: result.error?.code ?? null,
-  };
-  if (shouldHold(item, result) && (await countHeldItems(context)) < MAX_HELD_ITEM_COUNT) {
-    await insertRecoveryItem(context, record);
-    return { ...result, status: 'held', error: undefined };
-  }
-  if (result.status === 'applied' && record.editKey !== null) {
-    await insertRecoveryItem(context, record);
-    await reapplyNewerEdits(context, record, options);
-  }
-  return result;
+    errorCode: result.error.code,
+  });
+  return { ...result, status: 'held', error: undefined };
 }
 
 export async function recoverItems(
@@ -143,7 +117,7 @@ export async function recoverItems(
     for (const item of group) {
       const result = groupResults.find(({ clientId }) => clientId === item.clientId);
       if (!result) continue;
-      results.push(await recordResult(context, item, result, options));
+      results.push(await holdIfRefused(context, item, result));
       hasRestoredRows ||= item.replayVersion !== undefined && result.status === 'applied';
     }
   }

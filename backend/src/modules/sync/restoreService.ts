@@ -14,7 +14,7 @@ export async function getRestoreReport(context: ReadContext): Promise<RestoreRep
     return { restore: null };
   const heldItems = (await listHeldItems(context)).flatMap(({ item, member, errorCode }) => {
     const validItem = parseItem(item);
-    if (!validItem || !errorCode) return [];
+    if (!validItem) return [];
     return {
       item: { clientId: item.clientId, ...validItem },
       subjectName: item.subjectName ?? null,

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { isAnyOf } from '../../../db/bulk.ts';
 import type { MemberWriteContext } from '../../../db/contexts.ts';
+import { saveLatestEdits } from '../../../db/latestEdits.ts';
 import { getLastSequence } from '../../../db/rowSource.ts';
 import { tombstones, type UndoPlan } from '../../../db/schema/index.ts';
 import {
@@ -12,6 +13,7 @@ import {
 } from '../../../domain/changes.ts';
 import { planNewCustomer } from '../../../domain/customer.ts';
 import { getEarlierDate } from '../../../domain/dates.ts';
+import { listImportedKeys } from '../../../domain/editParts.ts';
 import { planOpeningEntries } from '../../../domain/openingEntries.ts';
 import { ROUTE_DEFAULTS } from '../../../domain/route.ts';
 import { moveToRoute } from '../../../domain/routeHistory.ts';
@@ -116,6 +118,7 @@ async function applyPlan(context: MemberWriteContext, plan: CustomerPlan): Promi
     isAnyOf(tombstones.id, newCustomerIds),
   );
   await applyChanges(context, changes);
+  await saveLatestEdits(context, listImportedKeys(changes, today));
   return {
     // A route is deleted by its own write, which also removes it from members.
     effects: effects.filter(({ table }) => table !== 'routes'),

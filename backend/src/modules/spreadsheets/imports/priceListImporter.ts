@@ -1,6 +1,8 @@
 import type { MemberWriteContext } from '../../../db/contexts.ts';
+import { saveLatestEdits } from '../../../db/latestEdits.ts';
 import { saveChanges } from '../../../db/saveChanges.ts';
 import type { UndoPlan } from '../../../db/schema/index.ts';
+import { listImportedKeys } from '../../../domain/editParts.ts';
 import { productRowSchema, type RowValues } from './cells/rowSchemas.ts';
 import { planCatalogueChange, planPriceList, type PriceListPlan } from './plans/planPriceList.ts';
 import { loadPlanContext } from './repository.ts';
@@ -39,6 +41,7 @@ async function applyPlan(
   const rowChanges = changes.flatMap((change) => planCatalogueChange(change, context.today));
   const effects = await invertChanges(context, rowChanges);
   await saveChanges(context, rowChanges);
+  await saveLatestEdits(context, listImportedKeys(rowChanges, context.today));
   return {
     effects,
     routeChanges: [],
