@@ -1,6 +1,5 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-
 import type { SqlConnection } from '../src/lib/device';
+import { openSqlConnection } from '../src/lib/sqlite';
 
 declare global {
   interface Window {
@@ -10,6 +9,6 @@ declare global {
 }
 
 export async function openInspectableDatabase(databaseName: string): Promise<SqlConnection> {
-  window.previewDatabase = await openDatabaseAsync(databaseName);
+  window.previewDatabase = await openSqlConnection(databaseName);
   return window.previewDatabase;
 }

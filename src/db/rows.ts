@@ -56,9 +56,13 @@ export function selectColumns<
 }
 
 /** A `selectRows` clause, then the values of its parameters, which must not be numbered. */
-type Selection = [clause?: string, ...params: SqlValue[]];
+export type Selection = [clause?: string, ...params: SqlValue[]];
 
-/** Like one `selectRows` for each table, in one statement: each statement costs four native calls. */
+export function matchIds(ids: readonly string[]): Selection {
+  return [`WHERE id IN ${JSON_LIST}`, JSON.stringify(ids)];
+}
+
+/** Like one `selectRows` for each table, in one statement: each statement costs three native calls. */
 export async function selectTables<Table extends SyncedTable>(
   reader: Reader,
   selections: Record<Table, Selection>,

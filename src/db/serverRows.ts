@@ -3,7 +3,7 @@ import { groupBy, indexById } from '@domain/collections';
 import type { SyncedTable } from '@domain/syncProtocol';
 
 import type { Transaction } from './database';
-import { deleteRows, JSON_LIST, selectRowsByIds, upsertRows } from './rows';
+import { deleteRows, JSON_LIST, matchIds, selectTables, upsertRows } from './rows';
 
 // Invariant: a row has an entry in `serverRows` exactly while it has effects of items that are not
 // rejected, and its synced table then holds that entry with those effects applied.
@@ -12,6 +12,11 @@ import { deleteRows, JSON_LIST, selectRowsByIds, upsertRows } from './rows';
 export interface RowState {
   id: string;
   row: StoredRow | null;
+}
+
+interface TableStates {
+  table: SyncedTable;
+  states: readonly RowState[];
 }
 
 async function writeVisibleRows(
@@ -33,14 +38,16 @@ async function writeVisibleRows(
 
 async function writeServerRows(
   transaction: Transaction,
-  table: SyncedTable,
-  states: readonly RowState[],
+  tables: readonly TableStates[],
   conflictResolution: 'IGNORE' | 'REPLACE',
 ): Promise<void> {
+  const entries = tables.flatMap(({ table, states }) =>
+    states.map((state) => ({ table, ...state })),
+  );
   await transaction.run(
     `INSERT OR ${conflictResolution} INTO serverRows (tableName, id, content)
-     SELECT ?, value ->> 'id', value ->> 'row' FROM json_each(?)`,
-    [table, JSON.stringify(states)],
+     SELECT value ->> 'table', value ->> 'id', value ->> 'row' FROM json_each(?)`,
+    [JSON.stringify(entries)],
   );
 }
 
@@ -57,13 +64,21 @@ export async function applyNewEffects(
   transaction: Transaction,
   effects: readonly Effect[],
 ): Promise<void> {
-  for (const [table, tableEffects] of groupBy(effects, (effect) => effect.table)) {
-    const ids = [...new Set(tableEffects.map((effect) => effect.id))];
-    const rowsById = indexById(await selectRowsByIds(transaction, table, ids));
-    const states = ids.map((id) => ({ id, row: rowsById.get(id) ?? null }));
-    await writeServerRows(transaction, table, states, 'IGNORE');
+  if (effects.length === 0) return;
+  const groups = [...groupBy(effects, (effect) => effect.table)].map(([table, tableEffects]) => ({
+    table,
+    tableEffects,
+    ids: [...new Set(tableEffects.map((effect) => effect.id))],
+  }));
+  const selections = groups.map(({ table, ids }) => [table, matchIds(ids)]);
+  const rowsByTable = await selectTables<SyncedTable>(transaction, Object.fromEntries(selections));
+  const tables = groups.map((group) => {
+    const rowsById = indexById<StoredRow>(rowsByTable[group.table]);
+    return { ...group, states: group.ids.map((id) => ({ id, row: rowsById.get(id) ?? null })) };
+  });
+  await writeServerRows(transaction, tables, 'IGNORE');
+  for (const { table, states, tableEffects } of tables)
     await writeVisibleRows(transaction, table, applyEffects(states, tableEffects));
-  }
 }
 
 /** Recomputes rows after their server copy changed or some of their effects were dropped. */
@@ -121,7 +136,7 @@ export async function storeServerRows(
   const statesWithEffects = states.filter(({ id }) => idsWithEffects.has(id));
   if (statesWithEffects.length === 0) return;
   const ids = statesWithEffects.map(({ id }) => id);
-  await writeServerRows(transaction, table, statesWithEffects, 'REPLACE');
+  await writeServerRows(transaction, [{ table, states: statesWithEffects }], 'REPLACE');
   await transaction.run(
     `DELETE FROM outboxEffects WHERE tableName = ? AND id IN ${JSON_LIST}
      AND clientId IN (SELECT clientId FROM outbox WHERE state = 'acknowledged')`,

@@ -1,7 +1,7 @@
 import { nameField } from '@domain/fields';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 
 import { parseApiUrl } from './apiUrl';
 import { defineBackgroundTask } from './backgroundTask';
@@ -17,6 +17,7 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { enableForegroundNotifications, notifications } from './notifications';
 import { secureStore } from './secureStore';
 import { shareFile, shareText } from './sharing';
+import { openSqlConnection } from './sqlite';
 import { addAppStateListener, addNetworkListener } from './systemEvents';
 
 export function createPhoneDevice(): Device {
@@ -32,7 +33,7 @@ export function createPhoneDevice(): Device {
     getMonotonicMs: () => performance.now(),
     createUuid: randomUUID,
     secureStore,
-    openDatabase: openDatabaseAsync,
+    openDatabase: openSqlConnection,
     deleteDatabase: deleteDatabaseAsync,
     addNetworkListener,
     addAppStateListener,

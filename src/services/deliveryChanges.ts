@@ -21,8 +21,8 @@ import { createRowLookup } from '@domain/writes';
 
 import { AppError } from '../api/appError';
 import type { Reader } from '../db/database';
-import { listPriceVersions, listProducts } from '../db/queries/masterData';
-import { getRow, selectRowsByIds } from '../db/rows';
+import { matchPriceVersions } from '../db/queries/masterData';
+import { getRow, matchIds, selectRowsByIds, selectTables } from '../db/rows';
 import { addExchanges } from './exchanges';
 import { enqueueChanges, type ServiceContext } from './serviceContext';
 
@@ -103,14 +103,16 @@ export async function enqueueDeliveries(
 ): Promise<void> {
   const { transaction } = context;
   const customerIds = inputs.map((input) => input.customerId);
+  const { customers, products, priceVersions } = await selectTables(transaction, {
+    customers: matchIds(customerIds),
+    products: [],
+    priceVersions: matchPriceVersions(customerIds),
+  });
   const rows = {
     linesById: indexById(currentLines),
-    getStop: createRowLookup(
-      'customers',
-      await selectRowsByIds(transaction, 'customers', customerIds),
-    ),
-    getProduct: createRowLookup('products', await listProducts(transaction)),
-    prices: buildPriceIndex(await listPriceVersions(transaction, customerIds)),
+    getStop: createRowLookup('customers', customers),
+    getProduct: createRowLookup('products', products),
+    prices: buildPriceIndex(priceVersions),
   };
   const markId = context.createUuid();
   const payloads = inputs.map((input) => {

@@ -13,7 +13,7 @@ import {
   hasMonthlyRates,
   listDeliveredSubscriptionLines,
 } from '../db/queries/monthlyRates';
-import { JSON_LIST, selectRowsByIds, selectTables } from '../db/rows';
+import { matchIds, selectRowsByIds, selectTables } from '../db/rows';
 import {
   buildRateIndex,
   getLineChargedQuantity,
@@ -97,7 +97,7 @@ export async function addUnbilledEffects<Item extends { effects: Effect[] }>(
   const { businesses, products, deliveries } = await selectTables(reader, {
     businesses: [],
     products: [],
-    deliveries: [`WHERE id IN ${JSON_LIST}`, JSON.stringify(ids)],
+    deliveries: matchIds(ids),
   });
   // Null for a member without `view_billing`.
   const defaultChargePaise = businesses[0]?.monthlyChargePaise ?? null;

@@ -6,7 +6,7 @@ import type { Product } from '@domain/product';
 import type { Route } from '@domain/route';
 
 import type { Reader } from '../database';
-import { JSON_LIST, selectRows } from '../rows';
+import { JSON_LIST, selectRows, type Selection } from '../rows';
 
 /** Includes inactive products, which past deliveries still name. */
 export function listProducts(reader: Reader): Promise<Product[]> {
@@ -41,17 +41,20 @@ export function listRouteCustomers(reader: Reader, routeId: string | null): Prom
   return selectRows(reader, 'customers', 'WHERE routeId IS ? ORDER BY sequence, id', [routeId]);
 }
 
-/** Returns every list price, and the own prices of `customerIds`. */
+/** Selects every list price, and the own prices of `customerIds`. */
+export function matchPriceVersions(customerIds: readonly string[]): Selection {
+  return [
+    `WHERE customerId IS NULL OR customerId IN ${JSON_LIST} ORDER BY effectiveFrom`,
+    JSON.stringify(customerIds),
+  ];
+}
+
 export function listPriceVersions(
   reader: Reader,
   customerIds: readonly string[] = [],
 ): Promise<PriceVersion[]> {
-  return selectRows(
-    reader,
-    'priceVersions',
-    `WHERE customerId IS NULL OR customerId IN ${JSON_LIST} ORDER BY effectiveFrom`,
-    [JSON.stringify(customerIds)],
-  );
+  const [clause, ...params] = matchPriceVersions(customerIds);
+  return selectRows(reader, 'priceVersions', clause, params);
 }
 
 /** Returns the product's list prices, and every customer's own prices for it. */
