@@ -6,8 +6,8 @@ export interface ChangeLog {
   recordChanges(ids: readonly string[]): void;
   /** Grows with each call of `recordChanges`. */
   getVersion(): number;
-  /** Also true for a `sinceVersion` that the log no longer covers. */
-  hasChanged(id: string, sinceVersion: number): boolean;
+  /** Returns null for a `sinceVersion` that the log no longer covers. */
+  getChangedIds(sinceVersion: number): Set<string> | null;
 }
 
 export function createChangeLog(): ChangeLog {
@@ -23,6 +23,42 @@ export function createChangeLog(): ChangeLog {
       clearedVersion = version;
     },
     getVersion: () => version,
-    hasChanged: (id, sinceVersion) => (versionsById.get(id) ?? clearedVersion) > sinceVersion,
+    getChangedIds(sinceVersion) {
+      if (sinceVersion < clearedVersion) return null;
+      const ids = new Set<string>();
+      versionsById.forEach((idVersion, id) => {
+        if (idVersion > sinceVersion) ids.add(id);
+      });
+      return ids;
+    },
+  };
+}
+
+interface Row {
+  id: string;
+}
+
+interface StopPartition<Stop> {
+  unchangedStops: Stop[];
+  /** Includes the id of every customer to read again. Null if all must be read. */
+  changedIds: string[] | null;
+}
+
+/** Finds the stops of an earlier result in which neither the customer nor a row has changed. */
+export function partitionStops<Stop extends { customer: Row }>(
+  changeLog: ChangeLog,
+  previous: { stopRows: readonly Stop[]; logVersion: number } | undefined,
+  listRows: (stop: Stop) => readonly Row[],
+): StopPartition<Stop> {
+  const changedIds = previous && changeLog.getChangedIds(previous.logVersion);
+  if (!changedIds) return { unchangedStops: [], changedIds: null };
+  const hasChanged = ({ id }: Row): boolean => changedIds.has(id);
+  // The log lacks the former `customerId` of a deleted or reassigned row.
+  for (const stop of previous.stopRows) {
+    if (listRows(stop).some(hasChanged)) changedIds.add(stop.customer.id);
+  }
+  return {
+    unchangedStops: previous.stopRows.filter(({ customer }) => !hasChanged(customer)),
+    changedIds: [...changedIds],
   };
 }

@@ -9,7 +9,7 @@ import { getProgressRows } from '../db/queries/today';
 import { deleteCustomer, saveCustomer } from './customers';
 import { addExtra, markStop } from './deliveries';
 import { deleteRoute, saveHoliday } from './routes';
-import { buildStop, summarizeRoutes } from './stops';
+import { buildStop, createRouteSummarizer } from './stops';
 import { changeTerms } from './subscriptions';
 
 const YESTERDAY = '2026-11-09';
@@ -42,11 +42,15 @@ async function getFirstLine(app) {
 
 async function countStopsByRoute({ database }, date) {
   const sources = {
-    rows: await database.read((reader) => getProgressRows(reader, date)),
     schedules: await database.read(getRoundSchedules),
     serverLines: [],
   };
-  const summaries = summarizeRoutes(await database.read(listAllRoutes), sources, date);
+  const { stopRows } = await database.read((reader) => getProgressRows(reader, date));
+  const summaries = createRouteSummarizer(
+    await database.read(listAllRoutes),
+    sources,
+    date,
+  )(stopRows);
   return Object.fromEntries(summaries.map(({ route, total }) => [route?.name ?? 'none', total]));
 }
 

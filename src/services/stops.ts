@@ -20,7 +20,7 @@ import type {
   StopRows,
   SubscriptionRows,
 } from '../db/queries/rounds';
-import type { ProgressRows } from '../db/queries/today';
+import type { ProgressStop } from '../db/queries/today';
 import { mergeHistory } from './history';
 
 export interface StopLine extends Delivery {
@@ -140,31 +140,53 @@ function summarizeRoute(route: Route | null, lines: readonly LineState[]): Route
   }));
 }
 
-export function summarizeRoutes(
-  routes: readonly Route[],
-  { rows, schedules: { rowsByCustomerId, holidays }, serverLines }: RoundSources<ProgressRows>,
-  date: string,
-): RouteSummary[] {
-  const customersByRouteId = groupBy(rows.customers, (customer) => getRouteIdOn(customer, date));
-  const storedByCustomerId = groupBy(rows.storedLines, (line) => line.customerId);
-  const serverByCustomerId = groupBy(serverLines, (line) => line.customerId);
+type SummarizeRoutes = (stopRows: readonly ProgressStop[]) => RouteSummary[];
 
-  return [...routes.filter((route) => !isRouteDeletedBy(route, date)), null].flatMap((route) => {
-    const customers = customersByRouteId.get(route?.id ?? null) ?? [];
-    const schedules = customers.flatMap((customer) =>
-      buildCustomerSchedules(customer, rowsByCustomerId[customer.id] ?? [], holidays),
-    );
+function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
+/** The returned function counts a route again only if its `stopRows` differ from the last call's. */
+export function createRouteSummarizer(
+  routes: readonly Route[],
+  { schedules, serverLines }: Omit<RoundSources<unknown>, 'rows'>,
+  date: string,
+): SummarizeRoutes {
+  const { rowsByCustomerId, holidays } = schedules;
+  const serverByCustomerId = groupBy(serverLines, (line) => line.customerId);
+  const resultsByRoute = new Map<
+    Route | null,
+    { stops: readonly ProgressStop[]; summaries: RouteSummary[] }
+  >();
+
+  function countRoute(route: Route | null, stops: readonly ProgressStop[]): RouteSummary[] {
     const round = {
       date,
-      schedules,
-      storedLines: customers.flatMap(({ id }) => storedByCustomerId.get(id) ?? []),
-      serverLines: customers.flatMap(({ id }) => serverByCustomerId.get(id) ?? []),
+      schedules: stops.flatMap(({ customer }) =>
+        buildCustomerSchedules(customer, rowsByCustomerId[customer.id] ?? [], holidays),
+      ),
+      storedLines: stops.flatMap((stop) => stop.storedLines),
+      serverLines: stops.flatMap(({ customer }) => serverByCustomerId.get(customer.id) ?? []),
     };
     const lines = buildRound(round, buildLineStates);
     const isListed =
-      route?.deletedDate === null || lines.length > 0 || customers.some(({ active }) => active);
+      route?.deletedDate === null ||
+      lines.length > 0 ||
+      stops.some(({ customer }) => customer.active);
     return isListed ? summarizeRoute(route, lines) : [];
-  });
+  }
+
+  return (stopRows) => {
+    const stopsByRouteId = groupBy(stopRows, ({ customer }) => getRouteIdOn(customer, date));
+    return [...routes.filter((route) => !isRouteDeletedBy(route, date)), null].flatMap((route) => {
+      const stops = stopsByRouteId.get(route?.id ?? null) ?? [];
+      const previous = resultsByRoute.get(route);
+      if (previous && hasSameItems(previous.stops, stops)) return previous.summaries;
+      const summaries = countRoute(route, stops);
+      resultsByRoute.set(route, { stops, summaries });
+      return summaries;
+    });
+  };
 }
 
 interface MonthSources {

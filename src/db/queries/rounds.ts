@@ -13,8 +13,10 @@ import { filterSubscribedIssues } from '@domain/schedule';
 import type { Subscription } from '@domain/subscription';
 import type { SubscriptionVersion } from '@domain/subscriptionVersion';
 
+import type { SqlValue } from '../../lib/device';
+import { partitionStops } from '../changeLog';
 import type { Reader } from '../database';
-import { JSON_LIST, selectColumns, selectRows, selectTables } from '../rows';
+import { JSON_LIST, selectRows, selectTables } from '../rows';
 import { listHolidays } from './masterData';
 
 /** Omits `stockBalance`, which every mark changes and which would re-render every stop. */
@@ -53,64 +55,71 @@ export interface RoundRows {
   logVersion: number;
 }
 
+/** A condition on `customers`, whose parameters are a route's id and a date. */
+export const MAY_BE_ON_ROUTE = `(routeId IS ? OR formerRoutes ->> '$[#-1].toDate' >= ?)`;
+
 function groupByCustomerId<Row extends { customerId: string }>(rows: Row[]): Map<string, Row[]> {
   return groupBy(rows, (row) => row.customerId);
 }
 
-/** Leaves `stopNumber` null. */
-async function listStopRows(
+function toProductSummary(product: Product): ProductSummary {
+  const entries = PRODUCT_SUMMARY_COLUMNS.map((name) => [name, product[name]]);
+  return Object.fromEntries(entries) as ProductSummary;
+}
+
+/** Reads the stops of the customers that `customerCondition` selects. Leaves `stopNumber` null. */
+async function selectStopRows(
   reader: Reader,
   date: string,
-  customers: readonly Customer[],
-): Promise<StopRows[]> {
-  const clause = `WHERE date = ? AND customerId IN ${JSON_LIST}`;
-  const params = [date, JSON.stringify(customers.map(({ id }) => id))];
+  customerCondition: string,
+  params: SqlValue[],
+): Promise<Omit<RoundRows, 'logVersion'>> {
+  const clause = `WHERE date = ? AND customerId IN (SELECT id FROM customers WHERE ${customerCondition})`;
   const rows = await selectTables(reader, {
-    deliveries: [clause, ...params],
-    payments: [clause, ...params],
-    returnableTxns: [clause, ...params],
+    customers: [`WHERE ${customerCondition}`, ...params],
+    deliveries: [clause, date, ...params],
+    payments: [clause, date, ...params],
+    returnableTxns: [clause, date, ...params],
     customerRequests: [`WHERE status = 'pending' AND ? BETWEEN fromDate AND date`, date],
+    products: ['ORDER BY id'],
   });
   const lines = groupByCustomerId(rows.deliveries);
   const payments = groupByCustomerId(rows.payments);
   const txns = groupByCustomerId(rows.returnableTxns);
   const requests = groupByCustomerId(rows.customerRequests);
-  return customers.map((customer) => ({
-    customer,
-    stopNumber: null,
-    storedLines: lines.get(customer.id) ?? [],
-    payments: payments.get(customer.id) ?? [],
-    returnableTxns: txns.get(customer.id) ?? [],
-    requests: requests.get(customer.id) ?? [],
-  }));
+  return {
+    products: rows.products.map(toProductSummary),
+    stopRows: rows.customers.map((customer) => ({
+      customer,
+      stopNumber: null,
+      storedLines: lines.get(customer.id) ?? [],
+      payments: payments.get(customer.id) ?? [],
+      returnableTxns: txns.get(customer.id) ?? [],
+      requests: requests.get(customer.id) ?? [],
+    })),
+  };
 }
 
-function listUnchangedStops(
-  { changeLog }: Reader,
-  { stopRows, logVersion }: RoundRows,
-): StopRows[] {
-  return stopRows.filter(({ customer, storedLines, payments, returnableTxns, requests }) =>
-    [customer, ...storedLines, ...payments, ...returnableTxns, ...requests].every(
-      ({ id }) => !changeLog.hasChanged(id, logVersion),
-    ),
-  );
-}
-
-/** Lists the customers who were on the route on `date`, in the stop order of that date. */
-async function listRouteStops(
+/** Selects the customers who were on the route on `date`, in the stop order of that date. */
+async function selectRouteRows(
   reader: Reader,
   date: string,
   routeId: string | null,
   previous?: RoundRows,
-): Promise<StopRows[]> {
-  const unchangedStops = previous ? listUnchangedStops(reader, previous) : [];
-  const candidates = await selectRows(
+): Promise<Omit<RoundRows, 'logVersion'>> {
+  const { unchangedStops, changedIds } = partitionStops(reader.changeLog, previous, (stop) => [
+    ...stop.storedLines,
+    ...stop.payments,
+    ...stop.returnableTxns,
+    ...stop.requests,
+  ]);
+  const { products, stopRows: candidates } = await selectStopRows(
     reader,
-    'customers',
-    `WHERE (routeId IS ? OR formerRoutes ->> '$[#-1].toDate' >= ?) AND id NOT IN ${JSON_LIST}`,
-    [routeId, date, JSON.stringify(unchangedStops.map(({ customer }) => customer.id))],
+    date,
+    changedIds ? `${MAY_BE_ON_ROUTE} AND id IN ${JSON_LIST}` : MAY_BE_ON_ROUTE,
+    changedIds ? [routeId, date, JSON.stringify(changedIds)] : [routeId, date],
   );
-  return [...unchangedStops, ...(await listStopRows(reader, date, candidates))]
+  const stopRows = [...unchangedStops, ...candidates]
     .map((stop) => ({ stop, position: getPositionOn(stop.customer, date) }))
     .filter(({ position }) => position.routeId === routeId)
     .sort(
@@ -119,6 +128,7 @@ async function listRouteStops(
         (first.stop.customer.id < second.stop.customer.id ? -1 : 1),
     )
     .map(({ stop }) => stop);
+  return { products, stopRows };
 }
 
 /** A stop that keeps its number keeps its identity. */
@@ -141,15 +151,11 @@ export async function getRoundRows(
   routeId: string | null | undefined,
   previous?: RoundRows,
 ): Promise<RoundRows> {
-  const stops =
+  const { products, stopRows } =
     routeId === undefined
-      ? await listStopRows(reader, date, await selectRows(reader, 'customers'))
-      : await listRouteStops(reader, date, routeId, previous);
-  return {
-    products: await selectColumns(reader, 'products', PRODUCT_SUMMARY_COLUMNS, 'ORDER BY id'),
-    stopRows: numberStops(stops),
-    logVersion: reader.changeLog.getVersion(),
-  };
+      ? await selectStopRows(reader, date, 'true', [])
+      : await selectRouteRows(reader, date, routeId, previous);
+  return { products, stopRows: numberStops(stopRows), logVersion: reader.changeLog.getVersion() };
 }
 
 export interface SubscriptionRows {

@@ -1,10 +1,12 @@
+import { groupBy } from '@domain/collections';
 import type { Customer } from '@domain/customer';
 import type { LineState } from '@domain/deliveryLines';
 import { isLowStock, type Product } from '@domain/product';
 import type { RouteHistory } from '@domain/routeHistory';
 
+import { partitionStops } from '../changeLog';
 import type { Reader } from '../database';
-import { selectColumns, selectRows } from '../rows';
+import { JSON_LIST, selectColumns, selectRows } from '../rows';
 import { listProducts, listRoutes } from './masterData';
 import { sumCashPaise } from './payments';
 
@@ -14,10 +16,18 @@ export interface SetupProgress {
   hasCustomer: boolean;
 }
 
-/** Only the columns that the counts need, because this covers every route. */
-export interface ProgressRows {
-  customers: Pick<Customer, keyof RouteHistory | 'id' | 'active'>[];
+/** Only the columns that the counts need, because every route is counted. */
+export interface ProgressStop {
+  customer: Pick<Customer, keyof RouteHistory | 'id' | 'active'>;
   storedLines: (LineState & { id: string })[];
+}
+
+export interface ProgressRows {
+  date: string;
+  /** One entry for each customer. */
+  stopRows: ProgressStop[];
+  /** The version of the change log at which the rows were read. */
+  logVersion: number;
 }
 
 export interface CollectionTotals {
@@ -42,23 +52,62 @@ export async function getSetupProgress(reader: Reader): Promise<SetupProgress> {
   };
 }
 
-export async function getProgressRows(reader: Reader, date: string): Promise<ProgressRows> {
-  return {
-    customers: await selectColumns(reader, 'customers', [
-      'id',
-      'routeId',
-      'sequence',
-      'formerRoutes',
-      'active',
-    ]),
-    storedLines: await selectColumns(
-      reader,
-      'deliveries',
-      ['id', 'customerId', 'subscriptionId', 'shift', 'status', 'expectedQty'],
-      'WHERE date = ?',
-      [date],
-    ),
-  };
+/** A null `ids` selects every customer. */
+async function listProgressCustomers(
+  reader: Reader,
+  ids: readonly string[] | null,
+): Promise<ProgressStop['customer'][]> {
+  const columns = ['id', 'routeId', 'sequence', 'formerRoutes', 'active'] as const;
+  if (!ids) return selectColumns(reader, 'customers', columns);
+  if (ids.length === 0) return [];
+  return selectColumns(reader, 'customers', columns, `WHERE id IN ${JSON_LIST}`, [
+    JSON.stringify(ids),
+  ]);
+}
+
+async function attachStoredLines(
+  reader: Reader,
+  date: string,
+  customers: readonly ProgressStop['customer'][],
+  isEveryCustomer: boolean,
+): Promise<ProgressStop[]> {
+  const lines = await selectColumns(
+    reader,
+    'deliveries',
+    ['id', 'customerId', 'subscriptionId', 'shift', 'status', 'expectedQty'],
+    isEveryCustomer ? 'WHERE date = ?' : `WHERE date = ? AND customerId IN ${JSON_LIST}`,
+    isEveryCustomer ? [date] : [date, JSON.stringify(customers.map(({ id }) => id))],
+  );
+  const linesByCustomerId = groupBy(lines, (line) => line.customerId);
+  return customers.map((customer) => ({
+    customer,
+    storedLines: linesByCustomerId.get(customer.id) ?? [],
+  }));
+}
+
+/**
+ * With `previous`, reads only the customers that have changed. If it is a result for the same
+ * `date`, the other customers keep their entries.
+ */
+export async function getProgressRows(
+  reader: Reader,
+  date: string,
+  previous?: ProgressRows,
+): Promise<ProgressRows> {
+  const { changeLog } = reader;
+  const { unchangedStops, changedIds } = partitionStops(
+    changeLog,
+    previous,
+    (stop) => stop.storedLines,
+  );
+  const changedCustomers = await listProgressCustomers(reader, changedIds);
+  const logVersion = changeLog.getVersion();
+  if (changedIds && previous?.date === date) {
+    const changedStops = await attachStoredLines(reader, date, changedCustomers, false);
+    return { date, stopRows: [...unchangedStops, ...changedStops], logVersion };
+  }
+  const customers = [...unchangedStops.map(({ customer }) => customer), ...changedCustomers];
+  return { date, stopRows: await attachStoredLines(reader, date, customers, true), logVersion };
 }
 
 export async function getCollectionTotals(reader: Reader, date: string): Promise<CollectionTotals> {

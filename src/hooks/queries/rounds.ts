@@ -3,17 +3,17 @@ import type { Customer } from '@domain/customer';
 import { addDays, getEarlierDate, getMonthEndDate, getMonthStartDate } from '@domain/dates';
 import type { Delivery } from '@domain/delivery';
 import type { Shift } from '@domain/enums';
+import type { Holiday } from '@domain/holiday';
 import { canAccessRoute } from '@domain/permissions';
 import { getRouteIdOn } from '@domain/routeHistory';
 import { getEarliestRetainedDate } from '@domain/syncProtocol';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useRef } from 'react';
 
 import type { RequestQuery } from '../../api/operations';
 import type { CustomerDetails } from '../../db/queries/customers';
 import {
-  getRoundRows,
   getRoundSchedules,
   SCHEDULE_TABLES,
   type ProductSummary,
@@ -21,31 +21,26 @@ import {
   type StopRows,
   type SubscriptionRows,
 } from '../../db/queries/rounds';
-import { getProgressRows } from '../../db/queries/today';
+import { getProgressRows, type ProgressRows } from '../../db/queries/today';
 import { buildRoundStop, type RoundStop } from '../../services/roundStops';
 import {
   buildLinesByDate,
   buildStop,
-  summarizeRoutes,
+  createRouteSummarizer,
   type RoundSources,
   type RouteSummary,
   type Stop,
 } from '../../services/stops';
 import type { QueryState, ScreenQueryOptions } from '../useFocusedQueryOptions';
-import { getLocalQueryKey, useLocalQuery } from '../useLocalQuery';
+import { useLocalQuery } from '../useLocalQuery';
 import { useServerQuery } from '../useServerQuery';
 import { useMember } from '../useSession';
 import { useToday } from '../useToday';
 import { listAllPages } from './allPages';
+import { useRoundRows, type RoundScope } from './roundRows';
 import { useAllRoutes } from './routes';
 
 export type { ProductSummary };
-
-interface RoundScope {
-  date: string;
-  /** Null selects the customers without a route, and undefined selects all. */
-  routeId?: string | null;
-}
 
 type DeliveryFilter = Omit<RequestQuery<'/deliveries'>, 'cursor' | 'limit'>;
 
@@ -69,10 +64,11 @@ function getQueryStatus(query: UseQueryResult): Omit<QueryState<unknown>, 'data'
   return { error, isPaused, refetch, isFetching: !data && error !== null && query.isFetching };
 }
 
-/** Adds the schedules and the server's lines to `rowQuery`. The status is that of a missing part. */
-function useRoundSources<Rows>(
+/** Adds the schedules and the server's lines to `rows`. The status is that of a missing part. */
+export function useRoundSources<Rows>(
   { date, routeId }: RoundScope,
   rowQuery: UseQueryResult<Rows>,
+  rows: Rows | undefined,
 ): QueryState<RoundSources<Rows>> {
   const isRetained = date >= getEarliestRetainedDate(useToday());
   const scheduleQuery = useLocalQuery(['roundSchedules'], getRoundSchedules, {
@@ -82,7 +78,6 @@ function useRoundSources<Rows>(
     { fromDate: date, toDate: date, routeId: routeId ?? undefined },
     { enabled: !isRetained },
   );
-  const rows = rowQuery.data;
   const schedules = scheduleQuery.data;
   const serverLines = isRetained ? NO_LINES : serverQuery.data;
   const data = useMemo(
@@ -113,46 +108,62 @@ function hasEarlierRound({ rows, schedules }: RoundSources<RoundRows>, date: str
   );
 }
 
-function useRoundItems<Item>(
-  { date, routeId, shift }: ShiftScope,
-  buildItem: (...args: Parameters<typeof buildRoundStop>) => Item | null,
-): QueryState<Round<Item>> {
-  const queryClient = useQueryClient();
-  const key = ['roundRows', date, { routeId }];
-  const rowQuery = useLocalQuery(key, (reader) =>
-    getRoundRows(reader, date, routeId, queryClient.getQueryData(getLocalQueryKey(key))),
-  );
-  const { data: sources, ...status } = useRoundSources({ date, routeId }, rowQuery);
-  const products = sources?.rows.products;
-  const holidays = sources?.schedules.holidays;
-  const serverLines = sources?.serverLines;
-  const isFirstRound = sources !== undefined && !hasEarlierRound(sources, date);
+type BuildItem<Item> = (...args: Parameters<typeof buildRoundStop>) => Item | null;
 
-  // A refetch keeps the identity of unchanged rows, so a mark recomputes and re-renders one stop.
-  const getStop = useMemo(() => {
-    const productsById = indexById(products ?? []);
-    const linesByCustomerId = groupBy(serverLines ?? [], (line) => line.customerId);
+/**
+ * A refetch keeps the identity of unchanged rows, so a mark or a reopened round builds only the
+ * changed stops. `products` comes first, so that the cache is freed with the round's rows.
+ */
+const getStopBuilder = weakMapMemoize(
+  <Item>(
+    products: readonly ProductSummary[],
+    holidays: readonly Holiday[],
+    serverLines: readonly Delivery[],
+    buildItem: BuildItem<Item>,
+    date: string,
+    shift: Shift | undefined,
+    isFirstRound: boolean,
+  ) => {
+    const productsById = indexById(products);
+    const linesByCustomerId = groupBy(serverLines, (line) => line.customerId);
     return weakMapMemoize((rows: StopRows, subscriptionRows: SubscriptionRows[] = []) =>
       buildItem(rows, subscriptionRows, {
         date,
         shift,
         isFirstRound,
         productsById,
-        holidays: holidays ?? [],
+        holidays,
         serverLines: linesByCustomerId.get(rows.customer.id) ?? [],
       }),
     );
-  }, [buildItem, date, shift, isFirstRound, products, holidays, serverLines]);
+  },
+);
+
+function useRoundItems<Item>(
+  { date, routeId, shift }: ShiftScope,
+  buildItem: BuildItem<Item>,
+): QueryState<Round<Item>> {
+  const { query, rows } = useRoundRows({ date, routeId });
+  const { data: sources, ...status } = useRoundSources({ date, routeId }, query, rows);
 
   const data = useMemo(() => {
     if (!sources) return undefined;
-    const { stopRows } = sources.rows;
-    const { rowsByCustomerId } = sources.schedules;
+    const { products, stopRows } = sources.rows;
+    const { holidays, rowsByCustomerId } = sources.schedules;
+    const getStop = getStopBuilder(
+      products,
+      holidays,
+      sources.serverLines,
+      buildItem,
+      date,
+      shift,
+      !hasEarlierRound(sources, date),
+    );
     return {
-      stops: stopRows.flatMap((rows) => getStop(rows, rowsByCustomerId[rows.customer.id]) ?? []),
-      customers: stopRows.map((rows) => rows.customer),
+      stops: stopRows.flatMap((stop) => getStop(stop, rowsByCustomerId[stop.customer.id]) ?? []),
+      customers: stopRows.map(({ customer }) => customer),
     };
-  }, [sources, getStop]);
+  }, [sources, buildItem, date, shift]);
 
   return { ...status, data };
 }
@@ -167,20 +178,42 @@ export function useRouteRun(scope: ShiftScope): QueryState<Round<RoundStop>> {
   return useRoundItems(scope, buildRoundStop);
 }
 
-/** Counts the stops of every route on `date`. */
-export function useRouteSummaries(date: string): QueryState<RouteSummary[]> {
+interface RouteSummaries {
+  /** The previous date until the rows of the requested one are read. */
+  date: string;
+  summaries: RouteSummary[];
+}
+
+/** Counts the stops of every route. After a write, only the changed routes are counted again. */
+export function useRouteSummaries(requestedDate: string): QueryState<RouteSummaries> {
   const routeQuery = useAllRoutes();
+  const previousRowsRef = useRef<ProgressRows>(undefined);
   const rowQuery = useLocalQuery(
-    ['progressRows', date],
-    (reader) => getProgressRows(reader, date),
-    // No row is rendered, so comparing the rows with the previous ones would save nothing.
-    { tables: ['customers', 'deliveries'], structuralSharing: false },
+    ['progressRows', requestedDate],
+    async (reader) => {
+      const rows = await getProgressRows(reader, requestedDate, previousRowsRef.current);
+      previousRowsRef.current = rows;
+      return rows;
+    },
+    // `getProgressRows` already keeps the identity of unchanged rows.
+    { tables: ['customers', 'deliveries'], structuralSharing: false, keepsPreviousData: true },
   );
-  const { data: sources, ...status } = useRoundSources({ date }, rowQuery);
+  const rows = rowQuery.data;
+  const date = rows?.date ?? requestedDate;
+  const { data: sources, ...status } = useRoundSources({ date }, rowQuery, rows);
   const routes = routeQuery.data;
+  const { schedules, serverLines } = sources ?? {};
+  const summarizeRoutes = useMemo(
+    () =>
+      routes &&
+      schedules &&
+      serverLines &&
+      createRouteSummarizer(routes, { schedules, serverLines }, date),
+    [routes, schedules, serverLines, date],
+  );
   const data = useMemo(
-    () => routes && sources && summarizeRoutes(routes, sources, date),
-    [routes, sources, date],
+    () => rows && summarizeRoutes && { date, summaries: summarizeRoutes(rows.stopRows) },
+    [rows, summarizeRoutes, date],
   );
   return { ...(routes ? status : getQueryStatus(routeQuery)), data };
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Column, EmptyListMessage, QueryFallback, ScreenLayout } from '../../components';
 import { usePermission, useSyncNow, useToday } from '../../hooks';
@@ -24,9 +25,9 @@ function RouteList({ date }: { date: string }): ReactElement | null {
   const holidays = useHolidays().data;
   const members = useStoredMembers().data;
   const query = useRouteSummaries(date);
-  const summaries = query.data;
 
-  if (!summaries) return <QueryFallback query={query} />;
+  if (!query.data) return <QueryFallback query={query} />;
+  const { date: countedDate, summaries } = query.data;
   if (summaries.length === 0) {
     // A member who sees every route gets SetupPrompts instead.
     return canViewAllRoutes ? null : (
@@ -38,12 +39,13 @@ function RouteList({ date }: { date: string }): ReactElement | null {
     );
   }
   return (
-    <Column gap="sm">
+    // The previous date's cards stay until the new counts replace them, and must not be opened.
+    <Column gap="sm" style={countedDate !== date && styles.outdated}>
       {summaries.map((summary) => (
         <RouteProgressCard
           key={`${summary.route?.id}:${summary.shift}`}
           {...summary}
-          date={date}
+          date={countedDate}
           holidays={holidays}
           members={members}
         />
@@ -87,3 +89,7 @@ export function TodayScreen(): ReactElement {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  outdated: { pointerEvents: 'none' },
+});
