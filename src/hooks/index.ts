@@ -15,3 +15,4 @@ export type { PagedItems } from './useServerQuery';
 export * from './useSession';
 export * from './useSync';
 export { useClockValue, useToday } from './useToday';
+export * from './useTranslate';

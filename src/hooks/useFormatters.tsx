@@ -6,16 +6,16 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createFormatters, type Formatters } from '../i18n/formatters';
 import { translateError } from '../i18n/translateError';
 import { useDevice } from '../lib/DeviceContext';
+import { useTranslate } from './useTranslate';
 
 const FormattersContext = createContext<Formatters | null>(null);
 
 export function FormattersProvider({ children }: PropsWithChildren): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const device = useDevice();
   const formatters = useMemo(() => createFormatters(t, () => device.getNow()), [t, device]);
   return <FormattersContext value={formatters}>{children}</FormattersContext>;
@@ -28,6 +28,6 @@ export function useFormatters(): Formatters {
 }
 
 export function useErrorMessage(): (error: unknown) => string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return useCallback((error) => translateError(t, error), [t]);
 }

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import { useForegroundColor, type ForegroundColor } from '../../hooks';
 
@@ -11,7 +12,23 @@ interface IconProps {
   color?: ForegroundColor;
 }
 
-/** Hidden from screen readers: the adjacent text or the parent's label carries the meaning. */
+/**
+ * Hidden from screen readers: the adjacent text or the parent's label carries the meaning.
+ * `UiProvider` has loaded the font, so this omits the two components that `Ionicons` adds to do so.
+ */
 export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={useForegroundColor(color)} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.glyph, { fontSize: size, color: useForegroundColor(color) }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), fontWeight: 'normal', fontStyle: 'normal' },
+});

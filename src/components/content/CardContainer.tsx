@@ -12,6 +12,7 @@ interface CardContainerProps extends ViewProps {
   action?: ReactNode;
   tone?: Tone;
   onPress?: () => void;
+  onPressIn?: () => void;
 }
 
 export function CardContainer({
@@ -19,6 +20,7 @@ export function CardContainer({
   action,
   tone,
   onPress,
+  onPressIn,
   style,
   children,
   ...viewProps
@@ -37,7 +39,7 @@ export function CardContainer({
 
   if (!onPress) return <View {...cardProps}>{content}</View>;
   return (
-    <ScalePressable {...cardProps} onPress={onPress}>
+    <ScalePressable {...cardProps} onPress={onPress} onPressIn={onPressIn}>
       {content}
     </ScalePressable>
   );

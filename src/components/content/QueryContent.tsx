@@ -1,9 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { theme } from '../../constants/theme';
-import { getErrorCode, useColors, useErrorMessage, type QueryState } from '../../hooks';
+import {
+  getErrorCode,
+  useColors,
+  useErrorMessage,
+  useTranslate,
+  type QueryState,
+} from '../../hooks';
 import { EmptyListMessage } from './EmptyListMessage';
 
 interface QueryContentProps<Data> {
@@ -17,7 +22,7 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
 }
 
 export function QueryFallback({ query }: { query: QueryState<unknown> }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const getErrorMessage = useErrorMessage();
   const retryAction = { label: t('common.retry'), onPress: (): void => void query.refetch() };

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { theme } from '../../constants/theme';
+import { useTranslate } from '../../hooks';
 import { Fill, Row } from '../basics/Flex';
 import { IconButton } from '../basics/IconButton';
 import { Typography } from '../basics/Typography';
@@ -15,7 +15,7 @@ export interface PageHeaderProps {
 }
 
 export function PageHeader({ title, subtitle, actions, onBack }: PageHeaderProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Row gap="xs" style={[styles.header, onBack && styles.headerWithBack]}>
       {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}

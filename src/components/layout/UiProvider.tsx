@@ -14,7 +14,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { darkPalette, lightPalette, theme } from '../../constants/theme';
-import { PaletteContext } from '../../hooks';
+import { PaletteContext, TranslateProvider } from '../../hooks';
 import { i18n } from '../../i18n/i18n';
 
 const FONT_SOURCES = {
@@ -37,11 +37,13 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement | null
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <StatusBar style="auto" />
-            <PaletteContext value={palette}>
-              <OverlayProvider>
-                <ToastProvider>{children}</ToastProvider>
-              </OverlayProvider>
-            </PaletteContext>
+            <TranslateProvider>
+              <PaletteContext value={palette}>
+                <OverlayProvider>
+                  <ToastProvider>{children}</ToastProvider>
+                </OverlayProvider>
+              </PaletteContext>
+            </TranslateProvider>
           </I18nextProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -1,14 +1,13 @@
 import type { Delivery } from '@domain/delivery';
 import { formatRupees } from '@domain/money';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '../../components';
-import { usePermission } from '../../hooks';
+import { usePermission, useTranslate } from '../../hooks';
 import { useSalePayments, type SalePayment } from '../../hooks/queries/doorSales';
 
 export function usePaidSaleTitle(): (payment: SalePayment) => string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showsAmounts = usePermission('view_billing');
   return (payment) => {
     if (payment === 'unknown') return t('deliveries.paidSale.unknownTitle');
@@ -22,7 +21,7 @@ export function usePaidSaleTitle(): (payment: SalePayment) => string {
 
 /** Warns that editing `lines` does not change the payments of their sales. */
 export function PaidSaleNotices({ lines }: { lines: readonly Delivery[] }): ReactElement[] {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const getTitle = usePaidSaleTitle();
   const { data: payments = [] } = useSalePayments(lines);
   return payments.map((payment) => (

@@ -1,9 +1,8 @@
 import type { Delivery } from '@domain/delivery';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '../../components';
-import { useService } from '../../hooks';
+import { useService, useTranslate } from '../../hooks';
 import type { SalePayment } from '../../hooks/queries/doorSales';
 import { findUndoPayment } from '../../services/basket';
 import { undoStop } from '../../services/deliveries';
@@ -21,7 +20,7 @@ interface StopUndo {
 }
 
 export function useStopUndo(): StopUndo {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const getTitle = usePaidSaleTitle();
   const findPayment = useService(findUndoPayment);
   const saveUndo = useService(undoStop);

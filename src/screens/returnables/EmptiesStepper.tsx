@@ -3,10 +3,9 @@ import { createExchangeTracker, type ExchangeTracker } from '@domain/exchanges';
 import { getPlannedQuantity } from '@domain/marks';
 import { createRowLookup } from '@domain/writes';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Fill, Icon, QuantityStepper, Row, Typography, useToast } from '../../components';
-import { useErrorMessage, useService } from '../../hooks';
+import { useErrorMessage, useService, useTranslate } from '../../hooks';
 import { planEmpties } from '../../services/deliveries';
 import type { Stop, StopLine } from '../../services/stops';
 
@@ -34,7 +33,7 @@ export function EmptiesRow({
   productName,
   onChange,
 }: EmptiesRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const label = [t('returnables.empties'), productName].filter(Boolean).join(' · ');
   return (
     <Row>

@@ -2,13 +2,12 @@ import { groupBy } from '@domain/collections';
 import { getPlannedQuantity } from '@domain/marks';
 import { sumQuantities } from '@domain/quantities';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Button, Fill, Icon, Row, ScalePressable, Typography, useToast } from '../../components';
 import { theme } from '../../constants/theme';
-import { useMember, useToday } from '../../hooks';
+import { useMember, useToday, useTranslate } from '../../hooks';
 import { countRoundStops, type RoundStop } from '../../services/roundStops';
 import { InlineList, ProductQuantity } from './lineParts';
 import type { BuildingItem } from './roundItems';
@@ -51,7 +50,7 @@ export const BuildingHeader = memo(function BuildingHeader({
   actions,
   onChangeCollapsed,
 }: BuildingHeaderProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useToast();
   const { markableStops, pendingStops, excludedStops, undoableStops } = getBulkTargets(
     stops,

@@ -1,10 +1,10 @@
 import { getPlannedQuantity } from '@domain/marks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, IconButton, Row, Typography } from '../../components';
 import { theme } from '../../constants/theme';
+import { useTranslate } from '../../hooks';
 import { isChangedStop } from '../../services/stopChanges';
 import { InlineList, OmittedProducts, ProductQuantity } from './lineParts';
 import type { StopRowViewProps } from './stopActions';
@@ -18,7 +18,7 @@ export function CompactStop({
   actions,
   showsAddress,
 }: StopRowViewProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { customer, lines, changes } = stop;
   return (
     <StopRow
@@ -66,7 +66,7 @@ export function CompactStop({
 }
 
 export function NoDeliveryStop({ stop, actions, showsAddress }: StopRowViewProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tone = isChangedStop(stop) ? 'warning' : 'neutral';
   return (
     <StopRow

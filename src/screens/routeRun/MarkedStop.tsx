@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon, IconButton, Typography } from '../../components';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useTranslate } from '../../hooks';
 import { STATUS_STYLES } from '../deliveries/lineDisplay';
 import type { StopRowViewProps } from './stopActions';
 import { StopMenuButton, StopRow } from './stopParts';
@@ -21,7 +20,7 @@ export function MarkedStop({
   showsAddress,
   isSaving,
 }: MarkedStopProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatQuantity } = useFormatters();
   const status = stop.status === 'skipped' ? 'skipped' : 'delivered';
   const tone = isSaving ? 'neutral' : STATUS_STYLES[status].tone;

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -12,7 +11,7 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { useColors } from '../../hooks';
+import { useColors, useTranslate } from '../../hooks';
 import { EmptiesStepper } from '../returnables/EmptiesStepper';
 import { OmittedProducts } from './lineParts';
 import type { StopViewProps } from './stopActions';
@@ -27,7 +26,7 @@ import {
 } from './stopParts';
 
 function StopHeading({ stop, access, actions }: StopViewProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const address = formatStopAddress(stop.customer);
   return (
     <Row>
@@ -58,7 +57,7 @@ function StopHeading({ stop, access, actions }: StopViewProps): ReactElement {
 
 /** The full card of the open stop. */
 export function PendingStop({ stop, access, actions }: StopViewProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const borderColor = useColors().primary;
   const [showsSteppers, setShowsSteppers] = useState(false);
 

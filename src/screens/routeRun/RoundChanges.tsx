@@ -1,6 +1,5 @@
 import type { Shift } from '@domain/enums';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -13,7 +12,7 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { useAsyncAction, useColors, useFormatters, useToday } from '../../hooks';
+import { useAsyncAction, useColors, useFormatters, useToday, useTranslate } from '../../hooks';
 import { useDevice } from '../../lib/DeviceContext';
 import type { ProductChange, RoundStop } from '../../services/roundStops';
 import { formatPreviousQuantity, getChangeTag } from './lineParts';
@@ -43,7 +42,7 @@ function ChangesSheet({
   shift,
   onClose,
 }: ChangesSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatQuantity, formatWeekdayDate } = useFormatters();
   const device = useDevice();
   const sharing = useAsyncAction();
@@ -104,7 +103,7 @@ function ChangesSheet({
 
 /** A button that counts the changed stops and lists them. Renders nothing when there is none. */
 export function RoundChanges(props: RoundChangesProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isToday = props.date === useToday();
   const backgroundColor = useColors().tones.warning.background;
   const [isOpen, setIsOpen] = useState(false);

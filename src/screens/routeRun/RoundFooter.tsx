@@ -1,7 +1,6 @@
 import type { Customer } from '@domain/customer';
 import type { Shift } from '@domain/enums';
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -12,7 +11,7 @@ import {
   Row,
   SelectSheet,
 } from '../../components';
-import { useMember, usePermission, useService, useToday } from '../../hooks';
+import { useMember, usePermission, useService, useToday, useTranslate } from '../../hooks';
 import { markRestDelivered, undoMarkRest } from '../../services/deliveries';
 import type { RoundStop } from '../../services/roundStops';
 import { BasketSheet } from '../deliveries/BasketSheet';
@@ -47,7 +46,7 @@ const FooterButtons = memo(function FooterButtons({
   onToggleSearch,
   onOpenSheet,
 }: FooterButtonsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canMarkDeliveries = usePermission('mark_deliveries');
   const searchAction = {
     icon: isSearchOpen ? 'close' : 'search-outline',
@@ -82,7 +81,7 @@ const FooterButtons = memo(function FooterButtons({
   );
 });
 
-export function RoundFooter({
+export const RoundFooter = memo(function RoundFooter({
   stops,
   customers,
   date,
@@ -90,7 +89,7 @@ export function RoundFooter({
   isSearching,
   ...searchToggleProps
 }: RoundFooterProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const markRest = useService(markRestDelivered);
   const undoRest = useService(undoMarkRest);
   const [openSheet, setOpenSheet] = useState<FooterSheetName | null>(null);
@@ -164,4 +163,4 @@ export function RoundFooter({
       )}
     </>
   );
-}
+});

@@ -1,26 +1,31 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { Shift } from '@domain/enums';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Fill, ProgressBar, Row, Typography } from '../../components';
-import type { StopCounts } from '../../services/stops';
+import { useTranslate } from '../../hooks';
+import { countRoundStops, type RoundStop } from '../../services/roundStops';
+import { isChangedStop } from '../../services/stopChanges';
 import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
+import { RoundChanges } from './RoundChanges';
 
 interface RoundProgressProps {
-  counts: StopCounts;
-  /** Shown before the progress bar. */
-  children: ReactNode;
+  stops: readonly RoundStop[];
+  routeName: string;
+  date: string;
+  shift: Shift | undefined;
 }
 
-export function RoundProgress({
-  counts: { pending, total },
-  children,
+export const RoundProgress = memo(function RoundProgress({
+  stops,
+  ...changeProps
 }: RoundProgressProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
+  const { pending, total } = countRoundStops(stops);
   const markedCount = total - pending;
   return (
     <Row>
-      {children}
+      <RoundChanges stops={stops.filter(isChangedStop)} {...changeProps} />
       <Fill>
         <Typography variant="label">{t('routeRun.markedCount', { markedCount, total })}</Typography>
         <ProgressBar label={t('routeRun.progress')} value={markedCount / total} />
@@ -30,7 +35,7 @@ export function RoundProgress({
       </View>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Wide enough for "1 unsynced", so that the bar keeps its length from one mark to the next.

@@ -1,7 +1,6 @@
 import type { Shift } from '@domain/enums';
 import { getCustomerSearchTexts } from '@domain/search/searchIndex';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -14,13 +13,11 @@ import {
   type DoubleTapGuardHandle,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { useSearchFilter } from '../../hooks';
+import { useSearchFilter, useTranslate } from '../../hooks';
 import type { Round } from '../../hooks/queries/rounds';
-import { countRoundStops, type RoundStop } from '../../services/roundStops';
-import { isChangedStop } from '../../services/stopChanges';
+import type { RoundStop } from '../../services/roundStops';
 import { useStopUndo } from '../deliveries/useStopUndo';
 import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
-import { RoundChanges } from './RoundChanges';
 import { RoundFooter } from './RoundFooter';
 import { RoundProgress } from './RoundProgress';
 import type { StopSheetName } from './stopActions';
@@ -58,7 +55,7 @@ export function RoundStops({
   shift,
   assumesDelivered,
 }: RoundStopsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
   const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
@@ -82,6 +79,10 @@ export function RoundStops({
 
   const matchingStops = useSearchFilter(stops, searchText, getSearchTexts);
   const isSearching = matchingStops !== stops;
+  const listedStops = useMemo(
+    () => matchingStops.filter(({ status }) => statusFilter === 'all' || status === statusFilter),
+    [matchingStops, statusFilter],
+  );
   const orderShift = shift ?? stops.find(({ lines }) => lines.length > 0)?.lines[0]?.shift;
 
   return (
@@ -99,22 +100,13 @@ export function RoundStops({
                 onChangeStatusFilter={setStatusFilter}
               />
             )}
-            <RoundProgress counts={countRoundStops(stops)}>
-              <RoundChanges
-                stops={stops.filter(isChangedStop)}
-                routeName={routeName}
-                date={date}
-                shift={shift}
-              />
-            </RoundProgress>
+            <RoundProgress stops={stops} routeName={routeName} date={date} shift={shift} />
           </Column>
           <Fill>
             <StopList
               // Remounting starts results at the top, and returns to the open stop afterwards.
               key={`${statusFilter}:${isSearching}`}
-              stops={matchingStops.filter(
-                ({ status }) => statusFilter === 'all' || status === statusFilter,
-              )}
+              stops={listedStops}
               cursor={cursor}
               isSearching={isSearching}
               isSaving={isSaving}

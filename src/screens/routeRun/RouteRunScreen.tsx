@@ -1,12 +1,11 @@
 import { isAssumedOn } from '@domain/route';
 import { listRouteHolidays } from '@domain/schedule';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Column, QueryFallback, ScreenLayout } from '../../components';
 import { theme } from '../../constants/theme';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useTranslate } from '../../hooks';
 import { useRouteRun } from '../../hooks/queries/rounds';
 import { useDeliveryRoute, useHolidays } from '../../hooks/queries/routes';
 import { HolidayNotice } from '../holidays/HolidayNotice';
@@ -25,7 +24,7 @@ export function RouteRunScreen({
   navigation,
   route: { params },
 }: StackScreenProps<'RouteRun'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const dateText = useFormatters().formatRelativeDate(params.date);
   const { name, route, isUnavailable } = useDeliveryRoute(params.routeId, params.date);
   const holidays = listRouteHolidays(useHolidays().data ?? [], params.routeId, params.date);

@@ -1,11 +1,11 @@
 import { getPlannedQuantity } from '@domain/marks';
 import { MAX_LINE_QUANTITY } from '@domain/quantities';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, Row, StatusTag } from '../../components';
 import { theme } from '../../constants/theme';
+import { useTranslate } from '../../hooks';
 import type { StopChange } from '../../services/stopChanges';
 import type { StopLine } from '../../services/stops';
 import { STATUS_STYLES } from '../deliveries/lineDisplay';
@@ -20,7 +20,7 @@ interface StopLineRowProps {
 }
 
 export function StopLineRow({ line, change, onStep }: StopLineRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { product, status } = line;
   const quantity = getPlannedQuantity(line);
 

@@ -1,11 +1,18 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyListMessage, VirtualList } from '../../components';
 import { theme } from '../../constants/theme';
-import { useSyncNow, useToday } from '../../hooks';
+import { useSyncNow, useToday, useTranslate } from '../../hooks';
 import type { RoundStop } from '../../services/roundStops';
 import { BuildingHeader } from './BuildingHeader';
 import { buildRoundItems, findOpenStop, type RoundItem } from './roundItems';
@@ -34,14 +41,14 @@ function scrollItemIntoView(list: FlashListRef<RoundItem>, index: number): void 
   if (offset !== currentOffset) list.scrollToOffset({ offset, animated: false });
 }
 
-export function StopList({
+export const StopList = memo(function StopList({
   stops,
   cursor,
   isSearching,
   isSaving,
   actions,
 }: StopListProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const today = useToday();
   const syncNow = useSyncNow();
   const listRef = useRef<FlashListRef<RoundItem>>(null);
@@ -121,7 +128,7 @@ export function StopList({
       onRefresh={syncNow}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: theme.spacing.md, paddingBottom: theme.spacing.sm },

@@ -3,10 +3,9 @@ import type { ContainerType } from '@domain/enums';
 import { getReturnedCount } from '@domain/exchanges';
 import { formatRupees } from '@domain/money';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Typography } from '../../components';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useTranslate } from '../../hooks';
 import type { RoundStop } from '../../services/roundStops';
 
 function countReturns({ lines, returnableTxns }: RoundStop, type: ContainerType): number {
@@ -17,7 +16,7 @@ function countReturns({ lines, returnableTxns }: RoundStop, type: ContainerType)
 
 /** The money and the empties that were taken from the customer on the stop's date. */
 export function StopReceipts({ stop }: { stop: RoundStop }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const containers = useFormatters().formatContainerCounts({
     bottleCount: countReturns(stop, 'bottle'),
     canCount: countReturns(stop, 'can'),

@@ -2,7 +2,6 @@ import type { Customer } from '@domain/customer';
 import { CONTAINER_TYPES } from '@domain/enums';
 import { getHeldCount } from '@domain/returnableTxn';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -15,7 +14,7 @@ import {
   Typography,
 } from '../../components';
 import { theme, type Tone } from '../../constants/theme';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useTranslate } from '../../hooks';
 import type { RoundStop } from '../../services/roundStops';
 import { useRequestText } from '../customerPage/useRequestText';
 import { formatAddress } from '../shared/displayText';
@@ -41,7 +40,7 @@ export function StopNumber({ stop }: { stop: RoundStop }): ReactElement {
 }
 
 export function HeldContainers({ customer }: { customer: Customer }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const containers = useFormatters().formatContainerCounts(customer);
   if (containers === '') return null;
   const isNegative = CONTAINER_TYPES.some((type) => getHeldCount(customer, type) < 0);
@@ -67,7 +66,7 @@ export function DeliveryInstruction({ customer }: { customer: Customer }): React
 }
 
 function RequestRows({ stop }: { stop: RoundStop }): ReactElement[] {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatRequest = useRequestText();
   // Overlapping pause requests have one text, which is shown once. Repeated orders add up.
   const textsByKey = new Map(
@@ -93,7 +92,7 @@ export function UnansweredRequests({ stop }: { stop: RoundStop }): ReactNode {
 }
 
 export function StopMenuButton({ stop, actions }: Omit<StopViewProps, 'access'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <IconButton
       icon="ellipsis-vertical"

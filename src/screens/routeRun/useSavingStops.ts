@@ -34,11 +34,14 @@ export function useSavingStops(stops: readonly RoundStop[]): SavingStops {
     else storeMark(undefined);
   }, []);
 
-  function isSaving(stop: RoundStop): boolean {
-    const mark = marksByCustomerId[stop.customer.id];
-    if (!mark || stop.status !== 'pending') return false;
-    return mark.staleStops?.includes(stop) ?? true;
-  }
+  const isSaving = useCallback(
+    (stop: RoundStop) => {
+      const mark = marksByCustomerId[stop.customer.id];
+      if (!mark || stop.status !== 'pending') return false;
+      return mark.staleStops?.includes(stop) ?? true;
+    },
+    [marksByCustomerId],
+  );
 
   return { isSaving, trackMark };
 }

@@ -1,10 +1,9 @@
 import type { Delivery } from '@domain/delivery';
 import { getPlannedQuantity } from '@domain/marks';
 import { useMemo, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast, type DoubleTapGuardHandle } from '../../components';
-import { useErrorMessage, useService } from '../../hooks';
+import { useErrorMessage, useService, useTranslate } from '../../hooks';
 import type { HapticKind } from '../../lib/device';
 import { useDevice } from '../../lib/DeviceContext';
 import { addExtra, markRestDelivered, markStop, undoMarkRest } from '../../services/deliveries';
@@ -32,7 +31,7 @@ export function useStopActions({
   trackMark,
   saveUndo,
 }: StopActionOptions): StopActions {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const device = useDevice();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();

@@ -1,9 +1,8 @@
 import type { ProductColor } from '@domain/product';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '../../hooks';
+import { useColors, useTranslate } from '../../hooks';
 
 interface ProductSwatchProps {
   color: ProductColor | null;
@@ -12,7 +11,7 @@ interface ProductSwatchProps {
 
 /** Renders nothing for a product without a colour. */
 export function ProductSwatch({ color, size = 16 }: ProductSwatchProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   if (color === null) return null;
   return (

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ScalePressable, StatusTag, type IconName } from '../../components';
 import { theme, type Tone } from '../../constants/theme';
-import { useSyncStatus, useUpdateRequiredCode } from '../../hooks';
+import { useSyncStatus, useTranslate, useUpdateRequiredCode } from '../../hooks';
 import type { SyncStatus } from '../../store/syncSlice';
 import { IssueCountTag } from './IssueCountTag';
 import { useIsDataStale } from './useSyncTimes';
@@ -33,8 +32,8 @@ export function describeQueue(
   return { label: t('sync.synced'), tone: 'success', icon: 'cloud-done-outline' };
 }
 
-export function SyncStatusIndicator(): ReactElement {
-  const { t } = useTranslation();
+export const SyncStatusIndicator = memo(function SyncStatusIndicator(): ReactElement {
+  const t = useTranslate();
   const navigation = useNavigation();
   const status = useSyncStatus();
   const needsUpdate = useUpdateRequiredCode() !== null;
@@ -54,7 +53,7 @@ export function SyncStatusIndicator(): ReactElement {
       {hasIssues && <IssueCountTag count={status.rejectedCount} />}
     </ScalePressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   indicator: { minHeight: theme.touchTargetSize, justifyContent: 'center', gap: 2 },

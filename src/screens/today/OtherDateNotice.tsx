@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
 import { InlineNotice } from '../../components';
-import { useToday } from '../../hooks';
+import { useToday, useTranslate } from '../../hooks';
 
 interface OtherDateNoticeProps extends Pick<ViewProps, 'style'> {
   date: string;
@@ -16,7 +15,7 @@ export function OtherDateNotice({
   onChangeDate,
   style,
 }: OtherDateNoticeProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const today = useToday();
   if (date === today) return null;
 

@@ -4,7 +4,6 @@ import type { Member } from '@domain/member';
 import { listRouteHolidays } from '@domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -18,7 +17,8 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { useMember } from '../../hooks';
+import { useMember, useTranslate } from '../../hooks';
+import { useRoundPrefetch } from '../../hooks/queries/roundRows';
 import type { RouteSummary } from '../../services/stops';
 import { STATUS_STYLES } from '../deliveries/lineDisplay';
 import { getMemberName } from '../shared/displayText';
@@ -40,10 +40,12 @@ export const RouteProgressCard = memo(function RouteProgressCard({
   members = [],
   ...counts
 }: RouteProgressCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
+  const prefetchRound = useRoundPrefetch();
+  const routeId = route?.id ?? null;
   const name = route?.name ?? t('common.noRoute');
-  const [holiday] = listRouteHolidays(holidays, route?.id ?? null, date);
+  const [holiday] = listRouteHolidays(holidays, routeId, date);
   const emptyText = holiday
     ? [t('today.holiday'), holiday.note].filter(Boolean).join(': ')
     : t('routeRun.noStops');
@@ -59,7 +61,8 @@ export const RouteProgressCard = memo(function RouteProgressCard({
 
   return (
     <CardContainer
-      onPress={() => navigation.navigate('RouteRun', { routeId: route?.id ?? null, date, shift })}
+      onPressIn={() => prefetchRound({ routeId, date })}
+      onPress={() => navigation.navigate('RouteRun', { routeId, date, shift })}
       style={styles.card}
     >
       <Row gap="md">
