@@ -34,5 +34,5 @@ export async function quickAddCustomer(
 }
 
 export function deleteCustomer(context: ServiceContext, id: string): Promise<void> {
-  return enqueueWrite(context, 'customer', { id, isDeleted: true });
+  return enqueueWrite(context, 'customer', { id, isDeleted: true, actionDate: context.today });
 }

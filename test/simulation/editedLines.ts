@@ -1,5 +1,5 @@
 import type { EntityPayload } from '../../src/db/outbox';
-import { addDays, getDate, MIN_DATE } from './model/calendar';
+import { addDays, MIN_DATE } from './model/calendar';
 import type { Model } from './model/state';
 import type { EditedLines } from './model/stops';
 
@@ -29,8 +29,10 @@ export function findEditedLines(
     const { productId, deliveryDate } = payload;
     return { productId, fromDate: deliveryDate, toDate: deliveryDate };
   }
-  if (entity === 'customer' && payload.isDeleted)
-    return { customerId: payload.id, fromDate: getDate(model.now), toDate, cancelsOrders: true };
+  if (entity === 'customer' && payload.isDeleted) {
+    const { id: customerId, actionDate: fromDate = MIN_DATE } = payload;
+    return { customerId, fromDate, toDate, cancelsOrders: true };
+  }
   if (entity === 'customer' || entity === 'product') {
     const { id, active, actionDate: fromDate = MIN_DATE } = payload;
     const isMove = 'routeId' in payload && payload.routeId;

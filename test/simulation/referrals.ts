@@ -23,9 +23,9 @@ export function removeDisplacedEntries(
 }
 
 export async function finishDeletions({ model, backend, recordEvent }: Simulation): Promise<void> {
-  for (const id of model.deletionRequestIds) {
+  for (const [id, date] of model.deletionRequestDates) {
     if (await backend.database.hasCustomer(id)) recordEvent('deleted customer kept', id);
-    else removeCustomer(model, id);
+    else removeCustomer(model, id, date);
   }
-  model.deletionRequestIds.clear();
+  model.deletionRequestDates.clear();
 }

@@ -30,7 +30,7 @@ async function replayItems(simulation: Simulation, phone: Phone): Promise<void> 
 
 /**
  * Backs the database up, works a round, and restores the backup. The phones must put every item
- * back. The model follows their new order, which can change the empties of an assumed day.
+ * back. The model follows their new order.
  */
 export function runRestore(simulation: Simulation): Promise<void> {
   const { backend, phones, random, model, intents, appliedIntents } = simulation;

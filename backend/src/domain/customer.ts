@@ -273,7 +273,10 @@ function planCustomer(
   const { id, afterCustomerId, actionDate = author.today } = payload;
   if (stored) requireRouteAccess(author.member, stored.routeId);
   if (precedingStop) requireRouteAccess(author.member, precedingStop.routeId);
-  if (stored && contents) return planCustomerDeletion(stored, contents);
+  if (stored && contents) {
+    const deactivation = planActivation('customers', { id, active: false }, actionDate);
+    return [...deactivation, ...planCustomerDeletion(stored, contents)];
+  }
 
   const newFields = { ...payload, routeId: getExistingRouteId(route) };
   const hasLaterMove = stored?.formerRoutes.some(({ toDate }) => toDate >= actionDate);

@@ -27,6 +27,10 @@ export function getOpeningDepositId(customerId: string): string {
   return createUuidV5('openingDeposit', customerId);
 }
 
+export function getOpeningContainersId(holder: { customerId: string; type: string }): string {
+  return createUuidV5(`openingContainers:${holder.type}`, holder.customerId);
+}
+
 export function getDueFollowUpId(customerId: string, type: string): string {
   return createUuidV5(`followUp:${type}`, customerId);
 }

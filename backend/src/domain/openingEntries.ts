@@ -1,7 +1,7 @@
 import type { Change } from './changes.ts';
 import type { CustomerPayload } from './customer.ts';
 import { planDepositEntry } from './depositEntry.ts';
-import { getOpeningDepositId } from './derivedIds.ts';
+import { getOpeningContainersId, getOpeningDepositId } from './derivedIds.ts';
 import { CONTAINER_TYPES } from './enums.ts';
 import { planLedgerEntry } from './ledgerEntry.ts';
 import { planContainerIssue } from './returnableTxn.ts';
@@ -13,6 +13,7 @@ export function planOpeningEntries(
 ): Change[] {
   const changes = CONTAINER_TYPES.flatMap((type) =>
     planContainerIssue({
+      id: getOpeningContainersId({ customerId, type }),
       customerId,
       date,
       type,

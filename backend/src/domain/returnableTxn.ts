@@ -80,6 +80,8 @@ export interface ContainerIssue extends Pick<
   ReturnableTxn,
   'customerId' | 'type' | 'issued' | 'date'
 > {
+  /** Random by default. */
+  id?: string;
   /** Null for the containers that a new customer already holds. */
   deliveryId: string | null;
   /** The empties that the delivery took in exchange. */

@@ -161,7 +161,7 @@ export const EDIT_ACTIONS = {
       actionDate: date,
     }),
   deleteCustomer: ({ phone, customerId: id }) =>
-    phone.enqueueWrite('customer', { id, isDeleted: true }),
+    phone.enqueueWrite('customer', { id, isDeleted: true, actionDate: date }),
   deleteProduct: ({ phone, orderProductId: id }) =>
     phone.enqueueWrite('product', { id, isDeleted: true }),
 } satisfies Actions;

@@ -102,7 +102,12 @@ it(
       let firstOutcome;
 
       for (const order of ARRIVAL_ORDERS) {
-        for (const sender of order) await phones[sender].pushQueue(!scenario.omitsPulledVersion);
+        for (const [index, sender] of order.entries()) {
+          server.clock.setDate(
+            index < scenario.pushCountBeforeMidnight ? ROUND_DATE : '2026-11-02',
+          );
+          await phones[sender].pushQueue(!scenario.omitsPulledVersion);
+        }
         const outcome = await fetchBooksAndReviews(owner);
         firstOutcome ??= outcome;
         const storedIds = [

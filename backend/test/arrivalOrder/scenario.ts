@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { HttpError } from '../../src/domain/httpError.ts';
+import { PERMISSIONS, type Permission } from '../../src/domain/permissions.ts';
 import { createMember, createOwner, type MemberClient } from '../support/accounts.ts';
 import { createProduct, createRoute, createSubscribedCustomer } from '../support/factories.ts';
 import type { TestServer } from '../support/testServer.ts';
@@ -65,8 +66,10 @@ export const scenarioArbitrary = fc.record({
     }),
     { freq: 2 },
   ),
-  /** The queues arrive after midnight has assumed the unmarked stops. */
   isAssumed: fc.boolean(),
+  exchangesContainers: fc.boolean(),
+  /** The other queues arrive on the next day. */
+  pushCountBeforeMidnight: fc.nat(SENDERS.length - 1),
   omitsPulledVersion: fc.boolean(),
 });
 
@@ -76,9 +79,9 @@ export type Scenario = Value<typeof scenarioArbitrary>;
 async function createStop(
   owner: MemberClient,
   routeId: string,
-  hasBalances: boolean,
+  { hasBalances, exchangesContainers }: { hasBalances: boolean; exchangesContainers: boolean },
 ): Promise<Stop> {
-  const product = { returnableType: 'bottle' } as const;
+  const product = { returnableType: 'bottle', exchangesContainers } as const;
   const balances = hasBalances ? { openingContainers: { bottle: 3 }, depositPaise: 30_000 } : {};
   const { subscription } = await createSubscribedCustomer(owner, {
     product,
@@ -96,6 +99,7 @@ async function performStep(
   stepIndex: number,
 ): Promise<void> {
   const markedAt = new Date(START_TIME + stepIndex * 1000).toISOString();
+  phone.setTime(markedAt);
   try {
     const lines = phone.listLines(stop.customerId, ROUND_DATE);
     await ACTIONS[action]({
@@ -117,12 +121,12 @@ export async function recordQueues(server: TestServer, scenario: Scenario) {
   const { id: routeId } = await createRoute(owner, { assumeDelivered: scenario.isAssumed });
   const stops = [];
   for (const steps of scenario.stops)
-    stops.push({ ...steps, ...(await createStop(owner, routeId, steps.hasBalances)) });
-  const createPhone = async (role: 'manager' | 'staff') =>
-    createOfflinePhone(await createMember(owner, { role, routeIds: [routeId] }));
+    stops.push({ ...steps, ...(await createStop(owner, routeId, { ...scenario, ...steps })) });
+  const createPhone = async (role: 'manager' | 'staff', perms?: Permission[]) =>
+    createOfflinePhone(await createMember(owner, { role, perms, routeIds: [routeId] }));
   const phones = {
     owner: await createOfflinePhone(owner),
-    manager: await createPhone('manager'),
+    manager: await createPhone('manager', [...PERMISSIONS]),
     staff: await createPhone('staff'),
   };
 
@@ -142,6 +146,5 @@ export async function recordQueues(server: TestServer, scenario: Scenario) {
   const { accessChange } = scenario;
   if (accessChange)
     await ACCESS_CHANGES[accessChange.change](owner, phones[accessChange.sender].memberId);
-  if (scenario.isAssumed) server.clock.setDate('2026-11-02');
   return { owner, phones };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { addDays } from '../../src/domain/dates.ts';
 import { midnightJob } from '../../src/modules/rounds/index.ts';
 import { buildSync, MARK_DATE, SYNC_ORDERS } from '../deliveries/markSyncs.ts';
 import { importCustomers } from '../imports/importRequests.ts';
@@ -70,6 +71,18 @@ describe.each(SYNC_ORDERS)('when %s', (_order, arrangeSyncs) => {
 
     expect(await pullRows(owner, 'customers')).toMatchObject([{ unbilledPaise: 0 }]);
     expect(await fetchReviewItems(owner)).toMatchObject([{ reason: 'DELIVERY_STOPPED' }]);
+  });
+
+  it('a deletion that arrives on the next day stops the day on which it was made', async () => {
+    const stop = await createStaffedStop(server);
+    const deletion = { id: stop.customerId, isDeleted: true, actionDate: MARK_DATE } as const;
+    const pushDeletion = await queueItem(stop.owner, 'customer', deletion);
+    const pushMark = buildSync('staff', ['05:20', { markSource: 'bulk' }]);
+    server.clock.setDate(addDays(MARK_DATE, 1));
+
+    for (const sync of arrangeSyncs(pushDeletion, pushMark)) await sync(stop);
+
+    expect(await fetchReviewItems(stop.owner)).toMatchObject([{ reason: 'DELIVERY_STOPPED' }]);
   });
 
   it('an order that a deactivation cancels does not keep a deleted product', async () => {

@@ -24,6 +24,7 @@ async function createAccount() {
   return {
     ...stop,
     manager: await createMember(stop.owner, { role: 'manager', name: 'Meena' }),
+    staff: await createMember(stop.owner, { routeIds: [stop.routeId] }),
     buildReturn: (fields: object) => buildEntry('returnableTxn', { type: 'bottle', ...fields }),
     buildDeposit: (kind: string, amountPaise: number) =>
       buildEntry('depositEntry', { kind, amountPaise }),
@@ -32,16 +33,21 @@ async function createAccount() {
 }
 type Account = Awaited<ReturnType<typeof createAccount>>;
 
+function setMadeTime(item: TestItem, time: string): TestItem {
+  return { ...item, madeAt: new Date(`2026-11-01T${time}+05:30`).toISOString() };
+}
+
 describe.each(['owner', 'manager'])('when the %s syncs first', (firstSender) => {
+  /** The owner's item is made first. */
   async function syncQueues(account: Account, ownerItem: TestItem, managerItem: TestItem) {
     const pushes = [
-      await queueItems(account.owner, [ownerItem]),
-      await queueItems(account.manager, [managerItem]),
+      await queueItems(account.owner, [setMadeTime(ownerItem, '05:00')]),
+      await queueItems(account.manager, [setMadeTime(managerItem, '05:10')]),
     ];
     for (const pushQueue of firstSender === 'owner' ? pushes : pushes.reverse()) await pushQueue();
   }
 
-  it('the larger of two returns that exceed the held count goes to review', async () => {
+  it('the later of two returns that exceed the held count goes to review', async () => {
     const account = await createAccount();
     const { owner, buildReturn, fetchCustomer } = account;
 
@@ -53,13 +59,19 @@ describe.each(['owner', 'manager'])('when the %s syncs first', (firstSender) => 
     ]);
   });
 
-  it("the owner's is booked of two equal returns", async () => {
-    const account = await createAccount();
-    const { owner, buildReturn } = account;
+  it('a return that only one phone had pulled stays, since it is the earliest', async () => {
+    const { owner, manager, staff, buildReturn, fetchCustomer } = await createAccount();
+    const buildTimedReturn = (returned: number, time: string) => [
+      setMadeTime(buildReturn({ returned }), time),
+    ];
+    const pushOwnerQueue = await queueItems(owner, buildTimedReturn(1, '05:20'));
+    await pushItems(staff, buildTimedReturn(2, '05:00'));
+    const pushes = [pushOwnerQueue, await queueItems(manager, buildTimedReturn(1, '05:10'))];
 
-    await syncQueues(account, buildReturn({ returned: 3 }), buildReturn({ returned: 3 }));
+    for (const pushQueue of firstSender === 'owner' ? pushes : pushes.reverse()) await pushQueue();
 
-    expect(await fetchReviewItems(owner)).toMatchObject([{ memberName: 'Meena' }]);
+    expect(await fetchCustomer()).toMatchObject({ bottleCount: 0 });
+    expect(await fetchReviewItems(owner)).toMatchObject([{ memberId: owner.memberId }]);
   });
 
   it('a loss that goes to review is not charged', async () => {
@@ -123,18 +135,17 @@ it('removes a displaced return from a phone that had pulled it', async () => {
   const replica = createReplica(manager);
   await replica.pullAllPages();
 
-  const results = await pushItems(owner, [buildReturn({ returned: 2 })]);
+  const results = await pushItems(owner, [setMadeTime(buildReturn({ returned: 2 }), '05:00')]);
 
   expect(results).toMatchObject([{ status: 'applied' }]);
   expect(await replica.pullAllPages()).toEqual(await createReplica(manager).pullAllPages());
 });
 
-it('keeps a return that the sender of a smaller one had pulled', async () => {
+it('keeps the return that arrived first if neither states its time', async () => {
   const { owner, manager, buildReturn } = await createAccount();
   await pushItems(manager, [buildReturn({ returned: 3 })]);
-  const pushReturn = await queueItems(owner, [buildReturn({ returned: 2 })]);
 
-  await pushReturn();
+  await pushItems(owner, [buildReturn({ returned: 2 })]);
 
   expect(await fetchReviewItems(owner)).toMatchObject([{ subject: { returned: 2 } }]);
 });
@@ -145,7 +156,7 @@ it('keeps a loss whose charge is on a final bill', async () => {
   await markDelivery(owner, subscription);
   await billMonth(owner);
 
-  await pushItems(owner, [buildReturn({ returned: 2 })]);
+  await pushItems(owner, [setMadeTime(buildReturn({ returned: 2 }), '05:00')]);
 
   expect(await fetchReviewItems(owner)).toMatchObject([{ subject: { returned: 2 } }]);
 });
@@ -156,7 +167,18 @@ it('keeps a return that has been in the books for over 30 days', async () => {
   server.clock.setDate('2026-12-02');
   await midnightJob.run(server.dependencies, undefined);
 
-  await pushItems(owner, [buildReturn({ returned: 2 })]);
+  await pushItems(owner, [setMadeTime(buildReturn({ returned: 2 }), '05:00')]);
 
   expect(await fetchReviewItems(owner)).toMatchObject([{ subject: { returned: 2 } }]);
+});
+
+it('reviews a return once the delivery that issued its bottles is skipped', async () => {
+  const { owner, subscription, buildReturn, fetchCustomer } = await createAccount();
+  await markDelivery(owner, subscription);
+  await pushItems(owner, [buildReturn({ returned: 4 })]);
+
+  await markDelivery(owner, subscription, { status: 'skipped' });
+
+  expect(await fetchCustomer()).toMatchObject({ bottleCount: 3 });
+  expect(await fetchReviewItems(owner)).toMatchObject([{ subject: { returned: 4 } }]);
 });

@@ -87,7 +87,7 @@ async function toggleCustomer(context: ActionContext): Promise<void> {
 async function removeCustomer(context: ActionContext): Promise<void> {
   const id = await pickId(context, 'customers');
   await deleteCustomer(context, id);
-  await context.recordIntent((model) => requestDeletion(model, id));
+  await context.recordIntent((model) => requestDeletion(model, id, context.date));
 }
 
 export const CUSTOMER_ACTIONS: UserAction[] = [

@@ -94,7 +94,7 @@ async function recordEntry(context: ActionContext, entry: AccountEntry): Promise
   const [item] = await context.listNewItems();
   if (!item || !('id' in item.payload)) throw new Error('the action queued no entry');
   const { id } = item.payload;
-  await context.recordIntent((model) => model.entries.set(id, entry));
+  await context.recordIntent((model) => model.entries.set(id, { ...entry, date: context.date }));
 }
 
 export function recordPaymentIntent(

@@ -190,7 +190,7 @@ export function closeAccount(
   const appliedPaise = Math.min(depositPaise, Math.max(0, balancePaise + unbilledPaise));
   model.entries.set(closureId, {
     customerId,
-
+    date: today,
     balancePaise: -appliedPaise,
     depositPaise: -depositPaise,
     bottleCount: -Math.max(0, bottleCount),

@@ -54,8 +54,8 @@ export function countExchanged(model: Model, line: Line, outcome: Outcome): numb
     const wasDefault = previous.returnedCount === getDefaultCount(previous);
     return wasDefault ? getDefaultCount(outcome) : previous.returnedCount;
   }
-  const isExchanged = exchangeFromDate !== null && line.date >= exchangeFromDate;
-  return isExchanged ? getDefaultCount(outcome) : undefined;
+  const isOptionOn = exchangeFromDate !== null && line.date >= exchangeFromDate;
+  return isOptionOn ? getDefaultCount(outcome) : undefined;
 }
 
 /** Oldest visit first. The lines of one visit follow their ids. */
@@ -81,22 +81,53 @@ function isCounted({ counted, outcome }: Line): boolean {
   );
 }
 
-/** An assumed line is counted when it is made or changed, after the marks that people made. */
+/** Whether an assumed line exchanges is decided when it becomes assumed. */
+function isExchanged(model: Model, { outcome, counted, date }: Line): boolean {
+  const { hasBottle, exchangeFromDate } = getEntry(model.products, outcome.productId);
+  if (!hasBottle) return false;
+  if (outcome.returnedCount !== undefined) return true;
+  if (counted?.productId === outcome.productId && counted.plannedCount === undefined)
+    return counted.returnedCount !== undefined;
+  return exchangeFromDate !== null && date >= exchangeFromDate;
+}
+
+/** What the entries through the line's day and the earlier visits leave, less this visit's empties. */
+function countAssumedEmpties(model: Model, line: Line, otherLines: readonly Line[]): number {
+  const entries = [...model.entries.values()].filter(
+    ({ customerId, date = line.date }) => customerId === line.customerId && date <= line.date,
+  );
+  const linesChange = sumValues(otherLines, ({ date, counted }) => {
+    if (!counted || !getEntry(model.products, counted.productId).hasBottle) return 0;
+    const isSameVisit = date === line.date && counted.shift === line.outcome.shift;
+    const isEarlier = date === line.date ? counted.shift === 'morning' : date < line.date;
+    if (isSameVisit) return -countReturned(counted);
+    return isEarlier ? countIssued(model, counted) - countReturned(counted) : 0;
+  });
+  const emptyCount = Math.max(0, sumValues(entries, (entry) => entry.bottleCount) + linesChange);
+  return Math.min(line.outcome.returnedCount ?? Math.ceil(line.outcome.quantity), emptyCount);
+}
+
+function setAssumedCount(line: Line, returnedCount: number | undefined): void {
+  const plannedCount = line.outcome.returnedCount;
+  line.counted = { ...line.outcome, returnedCount, isAssumed: true, plannedCount };
+}
+
+/** The empties of an assumed line follow from the other bottles until it is billed. */
 export function countBottles(model: Model): void {
-  const lines = [...model.lines.values()];
-  for (const line of lines) {
-    if (!line.isAssumed) line.counted = { ...line.outcome, isAssumed: false };
-    else if (!line.counted?.isAssumed) line.counted = undefined;
+  const exchangedLines: Line[] = [];
+  for (const line of model.lines.values()) {
+    if (!line.isAssumed) {
+      line.counted = { ...line.outcome, isAssumed: false };
+      continue;
+    }
+    if (!line.counted?.isAssumed) line.counted = undefined;
+    if (isBilled(model, line.customerId, line.date)) {
+      if (!isCounted(line)) setAssumedCount(line, countBilledEmpties(line));
+      continue;
+    }
+    if (isExchanged(model, line)) exchangedLines.push(line);
+    setAssumedCount(line, undefined);
   }
-  for (const line of sortByVisit(lines.filter((other) => other.isAssumed && !isCounted(other)))) {
-    const returnedCount = isBilled(model, line.customerId, line.date)
-      ? countBilledEmpties(line)
-      : countExchanged(model, line, line.outcome);
-    line.counted = {
-      ...line.outcome,
-      returnedCount,
-      isAssumed: true,
-      plannedCount: line.outcome.returnedCount,
-    };
-  }
+  for (const line of sortByVisit(exchangedLines))
+    setAssumedCount(line, countAssumedEmpties(model, line, listLines(model, line.customerId)));
 }

@@ -1,10 +1,9 @@
-import { getDate } from './calendar';
 import { deactivateCustomer } from './scheduleEdits';
 import { getEntry, type Model } from './state';
 
 // A deleted customer returns for a write that names one of their rows.
 
-export function removeCustomer(model: Model, customerId: string): void {
+export function removeCustomer(model: Model, customerId: string, date: string): void {
   const isOwn = (row: { customerId: string }): boolean => row.customerId === customerId;
   const lines = [...model.lines].filter(([, line]) => isOwn(line));
   const hasCash = [...model.entries.values()].some((entry) => isOwn(entry) && entry.cash);
@@ -12,12 +11,7 @@ export function removeCustomer(model: Model, customerId: string): void {
     throw new Error(`customerId ${customerId} has cash or a marked line, and cannot be deleted`);
   const subscriptions = [...model.subscriptions.values()].filter(isOwn);
   const customer = getEntry(model.customers, customerId);
-  model.deletedCustomers.set(customerId, {
-    customer,
-    subscriptions,
-    lines,
-    date: getDate(model.now),
-  });
+  model.deletedCustomers.set(customerId, { customer, subscriptions, lines, date });
   model.customers.delete(customerId);
   model.deactivatedDates.delete(customerId);
   for (const { id } of subscriptions) model.subscriptions.delete(id);
@@ -25,9 +19,9 @@ export function removeCustomer(model: Model, customerId: string): void {
 }
 
 /** Their deliveries stop at once. `removeCustomer` follows unless they turn out to be in use. */
-export function requestDeletion(model: Model, customerId: string, date = getDate(model.now)): void {
+export function requestDeletion(model: Model, customerId: string, date: string): void {
   deactivateCustomer(model, customerId, date);
-  model.deletionRequestIds.add(customerId);
+  model.deletionRequestDates.set(customerId, date);
 }
 
 function restoreCustomer(model: Model, customerId: string): void {

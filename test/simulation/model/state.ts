@@ -172,6 +172,8 @@ export interface CashEntry {
 
 export interface AccountEntry extends Partial<Account> {
   customerId: string;
+  /** Undefined for the opening bottles, which count on every day. */
+  date?: string;
   cash?: CashEntry;
 }
 
@@ -212,7 +214,7 @@ export interface Model {
   routes: Map<string, { isAssumed: Timeline<boolean>; deletedDate: string | null }>;
   customers: Map<string, Customer>;
   /** The customers whom the current request deletes, unless they are in use. */
-  deletionRequestIds: Set<string>;
+  deletionRequestDates: Map<string, string>;
   deletedCustomers: Map<
     string,
     { customer: Customer; subscriptions: Subscription[]; lines: [string, Line][]; date: string }
@@ -254,7 +256,7 @@ export function createModel(now: number): Model {
     latestEdits: new Map(),
     routes: new Map(),
     customers: new Map(),
-    deletionRequestIds: new Set(),
+    deletionRequestDates: new Map(),
     deletedCustomers: new Map(),
     products: new Map(),
     deactivatedDates: new Map(),

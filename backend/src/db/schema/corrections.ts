@@ -88,7 +88,7 @@ export type WithdrawalChange = Extract<
   { entity: 'returnableTxn' | 'depositEntry' }
 >;
 
-/** A recent return or refund that is in the books, and that a competing entry can still displace. */
+/** A recent return or refund that is in the books, and goes to review if the balance stops covering it. */
 export const provisionalWithdrawals = pgTable(
   'provisional_withdrawals',
   {
@@ -98,8 +98,8 @@ export const provisionalWithdrawals = pgTable(
     memberId: uuid().notNull(),
     clientId: uuid(),
     change: jsonb().$type<WithdrawalChange>().notNull(),
-    /** The version that put the entry in the books. */
-    syncVersion: bigint({ mode: 'number' }).notNull(),
+    madeAt: timestamp({ withTimezone: true }).notNull(),
+    /** When the entry was put in the books. */
     createdAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [

@@ -23,6 +23,7 @@ import {
 import type { Adjustment, AdjustmentPreview } from './adjustmentSchemas.ts';
 import { findDeliveries, listStoredLines, type DatedStop } from './deliveryRepository.ts';
 import { postDeliveryEffects } from './effectsService.ts';
+import { recountAssumedEmpties } from './lineUpdateService.ts';
 
 export type LineKey = Pick<
   Delivery,
@@ -189,4 +190,5 @@ export async function postCorrection(
   await postDeliveryEffects(context, [
     { ...change, id: deliveryId, customerId, returnedDifference },
   ]);
+  await recountAssumedEmpties(context, [line]);
 }

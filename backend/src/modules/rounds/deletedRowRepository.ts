@@ -24,14 +24,14 @@ export async function readSyncedRows(
 }
 
 export function insertDeletedRows(
-  { transaction, businessId, today }: WriteContext,
-  rows: readonly Omit<DeletedRow, 'businessId' | 'deletedDate'>[],
+  { transaction, businessId }: WriteContext,
+  rows: readonly Omit<DeletedRow, 'businessId'>[],
 ): Promise<void> {
   return upsertRows(
     transaction,
     deletedRows,
     ['id', 'tableName', 'businessId', 'rootId', 'row', 'deletedDate'],
-    rows.map((row) => ({ ...row, businessId, deletedDate: today })),
+    rows.map((row) => ({ ...row, businessId })),
     ['businessId', 'id', 'tableName'],
   );
 }

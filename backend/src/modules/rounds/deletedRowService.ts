@@ -4,6 +4,7 @@ import { saveChanges } from '../../db/saveChanges.ts';
 import { createPutEffect, type Change, type Effect } from '../../domain/changes.ts';
 import { groupBy, indexById } from '../../domain/collections.ts';
 import type { Customer } from '../../domain/customer.ts';
+import { getEarlierDate } from '../../domain/dates.ts';
 import { listIds } from '../../domain/references.ts';
 import { removeFromRoute } from '../../domain/routeHistory.ts';
 import type { SyncedTable } from '../../domain/syncProtocol.ts';
@@ -44,12 +45,14 @@ export async function copyDeletedRows(
       copies.push({ id: row.id, tableName, row });
   }
   const copiesById = indexById(copies);
+  const activation = changes.find((change) => change.kind === 'activation');
+  const deletedDate = getEarlierDate(activation?.date ?? context.today, context.today);
   await insertDeletedRows(
     context,
     copies.flatMap((copy) => {
       const { row } = copiesById.get(String(copy.row.subscriptionId)) ?? copy;
       const rootId = [row.id, row.customerId, row.productId].find((id) => rootIds.has(id));
-      return typeof rootId === 'string' ? { ...copy, rootId } : [];
+      return typeof rootId === 'string' ? { ...copy, rootId, deletedDate } : [];
     }),
   );
 }

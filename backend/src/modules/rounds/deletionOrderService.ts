@@ -1,6 +1,7 @@
 import type { MemberWriteContext } from '../../db/contexts.ts';
 import { planServerWrite } from '../../db/rowSource.ts';
 import { HttpError } from '../../domain/httpError.ts';
+import type { DeletedRow } from './deletedRowRepository.ts';
 import { restoreDeletedRows } from './deletedRowService.ts';
 import { writeChanges } from './writeService.ts';
 
@@ -21,10 +22,10 @@ async function writeAsOwner(
 async function repeatDeletion(
   context: MemberWriteContext,
   entity: 'customer' | 'product',
-  id: string,
+  { id, deletedDate }: DeletedRow,
 ): Promise<void> {
   try {
-    await writeAsOwner(context, entity, { id, isDeleted: true });
+    await writeAsOwner(context, entity, { id, isDeleted: true, actionDate: deletedDate });
   } catch (error) {
     if (!(error instanceof HttpError && IN_USE_CODES.includes(error.code))) throw error;
   }
@@ -48,7 +49,7 @@ export async function runBeforeDeletions<Result>(
   const result = await write();
 
   // Customers first, since their subscriptions keep a product in use.
-  for (const { id } of customers) await repeatDeletion(context, 'customer', id);
-  for (const { id } of products) await repeatDeletion(context, 'product', id);
+  for (const row of customers) await repeatDeletion(context, 'customer', row);
+  for (const row of products) await repeatDeletion(context, 'product', row);
   return result;
 }

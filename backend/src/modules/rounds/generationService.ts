@@ -7,6 +7,7 @@ import type { MemberRequestContext } from '../../http/requestContext.ts';
 import { getBusiness, updateBusiness } from '../identity/index.ts';
 import { clearExpiredSyncVersions, listAssumedCustomerIds } from './generationRepository.ts';
 import { applySchedules } from './reconciliationService.ts';
+import { settleWaitingWithdrawals } from './withdrawalService.ts';
 
 /**
  * Creates the lines of every date through today, with assumed marks on the days that have ended.
@@ -25,6 +26,7 @@ export async function catchUpDeliveries(context: WriteContext): Promise<void> {
     await applySchedules(context, { customerIds }, { fromDate: lastDate, toDate: lastDate });
   }
   await applySchedules(context, {}, { fromDate: addDays(lastDate, 1), toDate: today });
+  await settleWaitingWithdrawals(context);
   await resyncMonthlyAmounts(context);
   await clearExpiredSyncVersions(context);
   await updateBusiness(context, { generatedThroughDate: today });

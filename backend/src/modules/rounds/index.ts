@@ -15,6 +15,7 @@ export { isDeliveryLocked, isPendingLine } from './deliveryRepository.ts';
 export { deliveryEndpoints } from './deliveryRoutes.ts';
 export { dormancyEndpoints } from './dormancyRoutes.ts';
 export { catchUpDeliveries, ensureDeliveriesGenerated } from './generationService.ts';
+export { recountAssumedEmpties } from './lineUpdateService.ts';
 export { applyAcceptedMarks, applyDeliveryItems, clampMarkedAt } from './markService.ts';
 export { reviewStoppedMarks } from './markStopService.ts';
 export { midnightJob, startBusinessDayJob } from './midnightJob.ts';
@@ -28,6 +29,7 @@ export {
   holdItems,
   MAX_PENDING_REVIEWS_PER_MEMBER,
   restoreFormerAccess,
+  setReviewStatus,
   type ItemOutcome,
 } from './reviewIntake.ts';
 export { getRequestFilter, roundChangePushJob, trackRoundChanges } from './roundChangeService.ts';
@@ -38,4 +40,6 @@ export {
   selectDailyBalances,
   sumExpensesByCategory,
 } from './settlementRepository.ts';
+export { confirmWithdrawals, listChangedCustomerIds } from './withdrawalRepository.ts';
+export { isWithdrawalChange, settleWithdrawals, trackBookedEntry } from './withdrawalService.ts';
 export { applyChanges, applyWrite, closeSubscriptions } from './writeService.ts';

@@ -5,9 +5,9 @@ import type { Delivery } from '../../domain/delivery.ts';
 import { listQuantityChanges } from '../../domain/deliveryEffects.ts';
 import { isBulkDelivery } from '../../domain/markRanking.ts';
 import { getEarliestRetainedDate } from '../../domain/syncProtocol.ts';
-import type { StoredDelivery } from './deliveryRepository.ts';
+import { addAssumedEmpties, planRecount } from './assumedEmpties.ts';
+import type { DatedStop, StoredDelivery } from './deliveryRepository.ts';
 import { postDeliveryEffects, reverseDeliveryAdjustments } from './effectsService.ts';
-import { addAssumedExchanges } from './exchangeService.ts';
 import { saveDisputes } from './markDisputes.ts';
 import type { MarkRows } from './markRepository.ts';
 
@@ -113,17 +113,14 @@ function toNewRow(context: RowContext, update: LineUpdate): DeliveryRow {
   return { businessId, customerId, subscriptionId, date, ...changedColumns };
 }
 
-/**
- * Writes delivery rows together with their stock and container differences, and their disputes.
- * `loadedRows`, if the caller has read them for these lines, spare two statements.
- */
-export async function saveLineUpdates(
+type LoadedRows = Pick<MarkRows, 'products' | 'hasAdjustments'>;
+
+async function writeLineUpdates(
   context: WriteContext,
-  plannedUpdates: readonly LineUpdate[],
-  loadedRows?: Pick<MarkRows, 'products' | 'hasAdjustments'>,
+  updates: readonly LineUpdate[],
+  loadedRows?: LoadedRows,
 ): Promise<void> {
-  if (plannedUpdates.length === 0) return;
-  const updates = await addAssumedExchanges(context, plannedUpdates);
+  if (updates.length === 0) return;
   const editedIds = updates
     .filter((update) => !update.keepsAdjustments && (update.stored ?? isSyncedLine(update)))
     .map(({ line }) => line.id);
@@ -147,4 +144,24 @@ export async function saveLineUpdates(
     currentProducts: mayHaveAdjustments ? [] : loadedRows?.products,
   });
   await saveDisputes(context, updates);
+}
+
+/**
+ * Writes delivery rows together with their stock and container differences, and their disputes.
+ * `loadedRows`, if the caller has read them for these lines, spare two statements.
+ */
+export async function saveLineUpdates(
+  context: WriteContext,
+  updates: readonly LineUpdate[],
+  loadedRows?: LoadedRows,
+): Promise<void> {
+  await writeLineUpdates(context, await addAssumedEmpties(context, updates), loadedRows);
+}
+
+/** Call after changing the containers of `stops` other than through `saveLineUpdates`. */
+export async function recountAssumedEmpties(
+  context: WriteContext,
+  stops: readonly DatedStop[],
+): Promise<void> {
+  await writeLineUpdates(context, await planRecount(context, stops));
 }

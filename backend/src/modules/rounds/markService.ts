@@ -158,11 +158,13 @@ function saveLastUpdates(
   return saveLineUpdates(context, [...updatesByLineId.values()], rows);
 }
 
-function lowersHeldCount({ rows }: MarkInputs, { stored, line }: LineUpdate): boolean {
+/** A past delivery also changes the empties of the assumed days from then on. */
+function canLowerHeldCount({ rows, today }: MarkInputs, { stored, line }: LineUpdate): boolean {
   return listQuantityChanges(stored, line).some(
     ({ productId, previousQty, deliveredQty, returnedDifference }) =>
-      countIssuedContainers(deliveredQty) - countIssuedContainers(previousQty) <
-        returnedDifference &&
+      (line.date < today ||
+        countIssuedContainers(deliveredQty) - countIssuedContainers(previousQty) <
+          returnedDifference) &&
       !rows.products.some(
         ({ id, returnableType }) => id === productId && returnableType === 'none',
       ),
@@ -171,7 +173,7 @@ function lowersHeldCount({ rows }: MarkInputs, { stored, line }: LineUpdate): bo
 
 export interface DeliveryOutcomes {
   outcomesByClientId: Map<string, ItemOutcome>;
-  /** The customers who have a return in review, or whose held containers the items lowered. */
+  /** The customers who have a return in review, or whose held count the items can have lowered. */
   unsettledCustomerIds: string[];
 }
 
@@ -214,7 +216,7 @@ export async function applyDeliveryItems(
     unsettledCustomerIds: [
       ...customerIds.filter((id) => inputs.getStop(id).hasWaitingReturn),
       ...updates
-        .filter((update) => lowersHeldCount(inputs, update))
+        .filter((update) => canLowerHeldCount(inputs, update))
         .map(({ line }) => line.customerId),
     ],
   };

@@ -29,6 +29,7 @@ import { catchUpDeliveries } from './generationService.ts';
 import { createMarkRules, isStopLocked, listMarkTimes } from './lineRules.ts';
 import { saveLineUpdates, type LineUpdate } from './lineUpdateService.ts';
 import { loadPauseRequestCheck } from './pauseRequestRepository.ts';
+import { settleWaitingWithdrawals } from './withdrawalService.ts';
 
 /** Bounds the memory of a chunk of dates, and the time for which it blocks the event loop. */
 const STOPS_PER_CHUNK = 4000;
@@ -116,5 +117,6 @@ export async function markRestDelivered(
     );
     markedStopCount += await markLinesDelivered(context, lines, hasAdjustments);
   }
+  await settleWaitingWithdrawals(context);
   return { markedStopCount };
 }

@@ -1,11 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import { v5 as createUuidV5 } from 'uuid';
-import { upsertRows } from '../../db/bulk.ts';
+import { isAnyOf, upsertRows } from '../../db/bulk.ts';
 import type { MemberRecord, MemberWriteContext, WriteContext } from '../../db/contexts.ts';
 import { reviewItems, type ReviewedChange } from '../../db/schema/index.ts';
 import { indexById } from '../../domain/collections.ts';
 import type { OutboxEntity } from '../../domain/entities.ts';
-import type { ReviewReason } from '../../domain/enums.ts';
+import type { ReviewReason, ReviewStatus } from '../../domain/enums.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import type { RouteHistory } from '../../domain/routeHistory.ts';
 
@@ -72,6 +72,18 @@ export function createReviewItems(
     [...indexById(items).values()].map((item) => ({ ...item, businessId, createdAt: now })),
     ['id'],
   );
+}
+
+export async function setReviewStatus(
+  { transaction, businessId }: WriteContext,
+  records: readonly { id: string }[],
+  status: ReviewStatus,
+): Promise<void> {
+  const ids = records.map((record) => record.id);
+  await transaction
+    .update(reviewItems)
+    .set({ status })
+    .where(and(eq(reviewItems.businessId, businessId), isAnyOf(reviewItems.id, ids)));
 }
 
 export interface HeldItem {

@@ -35,8 +35,7 @@ function getVersionScope(payload: Payload<'subscriptionVersion'>): StopScope | u
 /** A move stops the lines on the holidays of the new route. */
 function getCustomerScope(payload: Payload<'customer'>, today: string): StopScope | undefined {
   const { id: customerId, active, routeId, actionDate: fromDate = today } = payload;
-  if (payload.isDeleted) return { customerId, fromDate: today, cancelsOrders: true };
-  if (active === false) return { customerId, fromDate, cancelsOrders: true };
+  if (payload.isDeleted || active === false) return { customerId, fromDate, cancelsOrders: true };
   return routeId ? { customerId, fromDate } : undefined;
 }
 

@@ -5,6 +5,7 @@ import { saveChanges } from '../../db/saveChanges.ts';
 import type { Change } from '../../domain/changes.ts';
 import { isDateInRange } from '../../domain/dates.ts';
 import type { Payload, SingleEntity } from '../../domain/entities.ts';
+import type { ReturnableTxn } from '../../domain/returnableTxn.ts';
 import type { LineFilter } from '../../domain/schedule.ts';
 import { planSubscriptionClosure } from '../../domain/subscription.ts';
 import { raiseLowStockAlerts } from '../catalogue/index.ts';
@@ -16,6 +17,7 @@ import {
 } from '../identity/index.ts';
 import { saveDeactivatedDate } from './deactivationRepository.ts';
 import { copyDeletedRows } from './deletedRowService.ts';
+import { recountAssumedEmpties } from './lineUpdateService.ts';
 import { repriceDeliveries } from './priceCorrectionService.ts';
 import { reconcileDeliveries } from './reconciliationService.ts';
 import type { ItemOutcome } from './reviewIntake.ts';
@@ -30,6 +32,12 @@ async function updateRouteAccess(context: WriteContext, change: Change): Promise
   } else if (change.kind === 'revokeRoute') {
     await removeRouteFromMembers(context, change.routeId);
   }
+}
+
+function listContainerEntries(changes: readonly Change[]): ReturnableTxn[] {
+  return changes.flatMap((change) =>
+    change.kind === 'put' && change.table === 'returnableTxns' ? (change.row as ReturnableTxn) : [],
+  );
 }
 
 /** `applyChanges` without its push about today's round. */
@@ -50,6 +58,7 @@ export async function writeChanges(
     if (change.kind === 'reconcile')
       await reconcileDeliveries(context, change.filter, change.range, change);
   }
+  await recountAssumedEmpties(context, listContainerEntries(changes));
   await refreshChangedSettlements(context, changes);
 }
 

@@ -12,15 +12,17 @@ import {
   applyDeliveryItems,
   clampMarkedAt,
   getRequestFilter,
+  isWithdrawalChange,
   repriceDeliveries,
   restoreFormerAccess,
+  settleWithdrawals,
+  trackBookedEntry,
   trackRoundChanges,
   type ItemOutcome,
 } from '../rounds/index.ts';
 import { getMadeAt, outboxEntitySchema, type OutboxItem } from './outboxSchemas.ts';
 import { cancelHeldEntry } from './reviewReversals.ts';
 import { holdRefusedItem } from './reviewTriage.ts';
-import { isWithdrawalChange, settleWithdrawals, trackBookedEntry } from './withdrawalService.ts';
 
 /** One item of any entity, or consecutive `delivery` items. */
 export type ItemGroup = [OutboxItem, ...OutboxItem[]];
@@ -67,8 +69,11 @@ async function runSingleHandler(
     plan.length > 0
   )
     return fulfillRequest(context, change.payload.id);
-  if (isWithdrawalChange(change) && plan.length > 0)
-    await trackBookedEntry(context, item.clientId, change);
+  if (isWithdrawalChange(change) && plan.length > 0) {
+    const { clientId } = item;
+    const madeAt = getMadeAt(item, context.now);
+    await trackBookedEntry(context, { memberId: member.id, clientId, change, madeAt });
+  }
   return 'applied';
 }
 
@@ -83,8 +88,9 @@ async function runItemHandler(
   } catch (error) {
     // This refusal precedes any write.
     if (!(error instanceof HttpError && error.code === 'CUSTOMER_IN_USE')) throw error;
-    const { id } = parseInput(customerPayloadSchema, item.payload);
-    return runSingleHandler(context, 'customer', { ...item, payload: { id, active: false } });
+    const { id, actionDate } = parseInput(customerPayloadSchema, item.payload);
+    const payload = { id, active: false, actionDate };
+    return runSingleHandler(context, 'customer', { ...item, payload });
   }
 }
 

@@ -1,20 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { requireRow } from '../../db/businessRows.ts';
 import type { MemberWriteContext } from '../../db/contexts.ts';
-import { saveChanges } from '../../db/saveChanges.ts';
 import { members } from '../../db/schema/index.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import { planContainerEntry } from '../../domain/returnableTxn.ts';
 import {
   applyAcceptedMarks,
+  applyChanges,
   applyWrite,
   loadAdjustedLines,
   postCorrection,
+  setReviewStatus,
 } from '../rounds/index.ts';
 import { listAcceptedMarks, listLineKeys, planReviewedLines } from './reviewedLines.ts';
 import { canDecide, isLockedMark, type ReviewGroup } from './reviewGroups.ts';
 import { listDependencies } from './reviewReferences.ts';
-import { setReviewStatus, type ReviewItemRecord } from './reviewRepository.ts';
+import type { ReviewItemRecord } from './reviewRepository.ts';
 import { createFormerContext } from './reviewTriage.ts';
 
 async function adjustLockedLines(context: MemberWriteContext, group: ReviewGroup): Promise<void> {
@@ -58,7 +59,7 @@ export async function acceptWrite(
     const exceedsHeld = error instanceof HttpError && error.code === 'RETURN_EXCEEDS_HELD';
     if (entity !== 'returnableTxn' || !exceedsHeld) throw error;
     // The containers did come back, so the count is negative until their deliveries are recorded.
-    await saveChanges(context, planContainerEntry(payload, context.now));
+    await applyChanges(context, planContainerEntry(payload, context.now));
   }
   await setReviewStatus(context, [record], 'accepted');
 }

@@ -45,10 +45,10 @@ async function loadHeldNames(
   );
 }
 
-function getItemDate({ change: { payload }, createdAt }: ReviewItemRecord): string {
+function getItemDate({ change: { payload }, madeAt, createdAt }: ReviewItemRecord): string {
   if ('date' in payload) return payload.date;
   if ('paidDate' in payload) return payload.paidDate;
-  return ('actionDate' in payload && payload.actionDate) || getBusinessDate(createdAt);
+  return ('actionDate' in payload && payload.actionDate) || getBusinessDate(madeAt ?? createdAt);
 }
 
 function getEntryAmountPaise({ payload }: ReviewedChange, sources: ItemSources): number {

@@ -1,9 +1,9 @@
 import { and, desc, eq, getTableColumns, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
-import type { MemberReadContext, ReadContext, WriteContext } from '../../db/contexts.ts';
+import type { MemberReadContext, ReadContext } from '../../db/contexts.ts';
 import { customers, members, reviewItems } from '../../db/schema/index.ts';
 import { isCustomerInScope } from '../../db/scope.ts';
-import { BALANCE_REASONS, type ReviewStatus } from '../../domain/enums.ts';
+import type { ReviewStatus } from '../../domain/enums.ts';
 import { memberDisplayName } from '../ledger/index.ts';
 import { MAX_PENDING_REVIEWS_PER_MEMBER } from '../rounds/index.ts';
 import type { ReviewOutcome } from './reviewSchemas.ts';
@@ -58,18 +58,6 @@ export function listUnacceptedWrites(
   return selectReviewItems(context, ne(reviewItems.status, 'accepted'), isAnyOf(ROW_ID, rowIds));
 }
 
-export function listWaitingWithdrawals(
-  context: ReadContext,
-  customerIds: readonly string[],
-): Promise<ReviewItemRecord[]> {
-  return selectReviewItems(
-    context,
-    isAnyOf(reviewItems.customerId, customerIds),
-    eq(reviewItems.status, 'pending'),
-    isAnyOf(reviewItems.reason, BALANCE_REASONS),
-  );
-}
-
 export async function loadMemberNames({
   transaction,
   businessId,
@@ -96,16 +84,4 @@ export function listOwnOutcomes({
     )
     .orderBy(desc(entryNo))
     .limit(MAX_PENDING_REVIEWS_PER_MEMBER);
-}
-
-export async function setReviewStatus(
-  { transaction, businessId }: WriteContext,
-  records: readonly { id: string }[],
-  status: ReviewStatus,
-): Promise<void> {
-  const ids = records.map((record) => record.id);
-  await transaction
-    .update(reviewItems)
-    .set({ status })
-    .where(and(eq(reviewItems.businessId, businessId), isAnyOf(reviewItems.id, ids)));
 }

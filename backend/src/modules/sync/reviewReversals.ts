@@ -2,8 +2,8 @@ import type { MemberWriteContext } from '../../db/contexts.ts';
 import type { ReviewedChange } from '../../db/schema/index.ts';
 import { canUndoPayment } from '../../domain/paymentReversal.ts';
 import { requirePermission } from '../../domain/permissions.ts';
-import { restoreFormerAccess } from '../rounds/index.ts';
-import { listUnacceptedWrites, setReviewStatus } from './reviewRepository.ts';
+import { restoreFormerAccess, setReviewStatus } from '../rounds/index.ts';
+import { listUnacceptedWrites } from './reviewRepository.ts';
 
 /** The other reversals repeat their entry's fields, so they apply before or after it. */
 function findReversedEntry({

@@ -2,12 +2,18 @@ import type { MemberWriteContext } from '../../db/contexts.ts';
 import { runInSavepoint } from '../../db/transactions.ts';
 import type { ReviewStatus } from '../../domain/enums.ts';
 import { HttpError } from '../../domain/httpError.ts';
-import { catchUpDeliveries, ENTRY_ENTITIES, runBeforeDeletions } from '../rounds/index.ts';
+import {
+  catchUpDeliveries,
+  confirmWithdrawals,
+  ENTRY_ENTITIES,
+  runBeforeDeletions,
+  setReviewStatus,
+  settleWithdrawals,
+} from '../rounds/index.ts';
 import { acceptGroup, acceptMarkGroups } from './reviewAcceptance.ts';
 import { canDecide, groupRecords, type ReviewGroup } from './reviewGroups.ts';
-import { listItemsInScope, setReviewStatus, type ReviewItemRecord } from './reviewRepository.ts';
+import { listItemsInScope, type ReviewItemRecord } from './reviewRepository.ts';
 import type { ReviewDecision } from './reviewSchemas.ts';
-import { settleWithdrawals } from './withdrawalService.ts';
 
 async function listDecidableItems(
   context: MemberWriteContext,
@@ -42,6 +48,8 @@ async function runAcceptance(
   const payloads = groups.flat().map(({ change }) => change.payload);
   await runBeforeDeletions(context, payloads, acceptGroups);
   const customerIds = groups.flatMap(([record]) => record.customerId ?? []);
+  // A decision must not send another entry to review.
+  await confirmWithdrawals(context, customerIds);
   await settleWithdrawals(context, customerIds);
 }
 

@@ -1,9 +1,13 @@
 import type { MemberWriteContext } from '../../db/contexts.ts';
-import { ENTRY_ENTITIES, reviewStoppedMarks, runBeforeDeletions } from '../rounds/index.ts';
+import {
+  ENTRY_ENTITIES,
+  listChangedCustomerIds,
+  reviewStoppedMarks,
+  runBeforeDeletions,
+  settleWithdrawals,
+} from '../rounds/index.ts';
 import type { OutboxItem, OutboxResult } from './outboxSchemas.ts';
 import { parseItem } from './recoveryRules.ts';
-import { listChangedCustomerIds } from './withdrawalRepository.ts';
-import { settleWithdrawals } from './withdrawalService.ts';
 
 interface SentBatch {
   items: readonly OutboxItem[];
@@ -42,8 +46,8 @@ async function reviewAppliedEdits(
 }
 
 /**
- * Runs `applyItems`, so that the books end as if the batch had arrived before the marks, returns and
- * deletions that its sender had not pulled. A first attempt without edits costs no further statement.
+ * Runs `applyItems`, so that the books end as if the batch had arrived before the marks and deletions
+ * that its sender had not pulled. A first attempt without edits costs no further statement.
  */
 export function runWithUnseenWrites(
   context: MemberWriteContext,

@@ -8,6 +8,7 @@ import {
   catchUpDeliveries,
   convertAdjustmentsToMarks,
   reconcileDeliveries,
+  recountAssumedEmpties,
 } from '../../rounds/index.ts';
 import { getInvoiceDetail } from './readService.ts';
 import type { InvoiceDetail, VoidRequest } from './schemas.ts';
@@ -63,5 +64,6 @@ export async function voidInvoice(
     { customerIds },
     { fromDate: invoice.periodStartDate, toDate: invoice.periodEndDate },
   );
+  await recountAssumedEmpties(context, [{ customerId, date: invoice.periodStartDate }]);
   return getInvoiceDetail(context, invoiceId);
 }

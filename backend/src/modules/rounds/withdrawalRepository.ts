@@ -1,36 +1,39 @@
-import { and, eq, gt, gte, ne, notExists, or } from 'drizzle-orm';
+import { and, eq, gte, notExists, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk.ts';
-import type { MemberWriteContext, WriteContext } from '../../db/contexts.ts';
-import { customers, ledgerEntries, provisionalWithdrawals } from '../../db/schema/index.ts';
+import type { ReadContext, WriteContext } from '../../db/contexts.ts';
+import {
+  customers,
+  ledgerEntries,
+  provisionalWithdrawals,
+  reviewItems,
+  type WithdrawalChange,
+} from '../../db/schema/index.ts';
+import { BALANCE_REASONS } from '../../domain/enums.ts';
 
 /** A return or a refund, with the id of its review item. */
 export type Withdrawal = Pick<
   typeof provisionalWithdrawals.$inferSelect,
-  'id' | 'memberId' | 'clientId' | 'change'
+  'id' | 'memberId' | 'clientId' | 'change' | 'madeAt'
 >;
 
 const table = provisionalWithdrawals;
 
 export async function insertProvisionalWithdrawal(
-  { transaction, businessId, syncVersion, now }: WriteContext,
-  { id, memberId, clientId, change }: Withdrawal,
+  { transaction, businessId, now }: WriteContext,
+  { id, memberId, clientId, change, madeAt }: Withdrawal,
 ): Promise<void> {
   const { customerId } = change.payload;
   await transaction
     .insert(table)
-    .values({ id, businessId, customerId, memberId, clientId, change, syncVersion, createdAt: now })
+    .values({ id, businessId, customerId, memberId, clientId, change, madeAt, createdAt: now })
     .onConflictDoNothing();
 }
 
-/**
- * The entries of this transaction, and the other members' that its sender had not pulled. One that
- * was in the books when a bill was finalized is left out, since that bill includes it.
- */
-export function listDisplaceableWithdrawals(
-  context: MemberWriteContext,
+/** Omits an entry that was in the books when a bill was finalized, since that bill includes it. */
+export function listProvisionalWithdrawals(
+  { transaction, businessId }: ReadContext,
   customerIds: readonly string[],
 ): Promise<Withdrawal[]> {
-  const { transaction, businessId, member, syncVersion, pulledVersion = syncVersion } = context;
   const laterInvoices = transaction
     .select({ id: ledgerEntries.id })
     .from(ledgerEntries)
@@ -48,11 +51,37 @@ export function listDisplaceableWithdrawals(
       and(
         eq(table.businessId, businessId),
         isAnyOf(table.customerId, customerIds),
-        gt(table.syncVersion, pulledVersion),
-        or(ne(table.memberId, member.id), eq(table.syncVersion, syncVersion)),
         notExists(laterInvoices),
       ),
-    );
+    )
+    .orderBy(table.id);
+}
+
+/** In order of arrival. Without `customerIds`, those of every customer. */
+export function listWaitingWithdrawals(
+  { transaction, businessId }: ReadContext,
+  customerIds?: readonly string[],
+): Promise<Withdrawal[]> {
+  const { id, memberId, clientId, change, madeAt, createdAt } = reviewItems;
+  return transaction
+    .select({
+      id,
+      memberId,
+      clientId,
+      change: sql<WithdrawalChange>`${change}`,
+      madeAt: sql`coalesce(${madeAt}, ${createdAt})`.mapWith(createdAt),
+    })
+    .from(reviewItems)
+    .where(
+      and(
+        eq(reviewItems.businessId, businessId),
+        customerIds && isAnyOf(reviewItems.customerId, customerIds),
+        eq(reviewItems.status, 'pending'),
+        isAnyOf(reviewItems.reason, BALANCE_REASONS),
+        sql`${change} ->> 'entity' in ('returnableTxn', 'depositEntry')`,
+      ),
+    )
+    .orderBy(reviewItems.entryNo);
 }
 
 /** Deletes the entry's ledger row too, and returns that row's debit minus its credit, or 0. */
@@ -73,6 +102,16 @@ export async function deleteProvisionalWithdrawal(
     )
     .returning();
   return entry ? entry.debitPaise - entry.creditPaise : 0;
+}
+
+/** The customers' booked returns and refunds then stay, whatever their balances become. */
+export async function confirmWithdrawals(
+  { transaction, businessId }: WriteContext,
+  customerIds: readonly string[],
+): Promise<void> {
+  await transaction
+    .delete(table)
+    .where(and(eq(table.businessId, businessId), isAnyOf(table.customerId, customerIds)));
 }
 
 /** The customers whose rows this transaction has changed. */
