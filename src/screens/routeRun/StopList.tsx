@@ -1,13 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyListMessage, VirtualList } from '../../components';
@@ -59,18 +51,16 @@ export const StopList = memo(function StopList({
   const openStop = findOpenStop(stops, cursor?.stop.customer.id, isPending);
   const openIndex = items.findIndex(({ key }) => key === openStop?.customer.id);
   // The item above the open stop is its building's header, or the stop that was marked last.
-  const [initial] = useState({
-    cursor,
-    index: isSearching || openIndex < 2 ? undefined : openIndex - 1,
-  });
+  const [initialIndex] = useState(isSearching || openIndex < 2 ? undefined : openIndex - 1);
 
-  const showOpenStop = useEffectEvent(() => {
-    if (listRef.current && openStop) scrollItemIntoView(listRef.current, openIndex);
-  });
-  // Only a tap on a pending stop scrolls the list. An Undo or a sync does not.
+  // Not `useEffectEvent`: inside `memo`, React 19.2 keeps the closure of the first render.
+  const shownCursorRef = useRef(cursor);
   useEffect(() => {
-    if (cursor !== initial.cursor && cursor?.stop.status === 'pending') showOpenStop();
-  }, [cursor, initial]);
+    // Only a tap on a pending stop scrolls the list. An Undo or a sync does not.
+    const isTap = cursor !== shownCursorRef.current && cursor?.stop.status === 'pending';
+    shownCursorRef.current = cursor;
+    if (isTap && openIndex >= 0 && listRef.current) scrollItemIntoView(listRef.current, openIndex);
+  }, [cursor, openIndex]);
 
   const setCollapsed = useCallback((key: string, isCollapsed: boolean) => {
     setCollapsedKeys((keys) =>
@@ -115,7 +105,7 @@ export const StopList = memo(function StopList({
       keyExtractor={(item) => item.key}
       getItemType={getItemType}
       renderItem={renderItem}
-      initialScrollIndex={initial.index}
+      initialScrollIndex={initialIndex}
       ItemSeparatorComponent={null}
       contentContainerStyle={styles.content}
       empty={
