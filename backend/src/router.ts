@@ -10,7 +10,7 @@ import type { Endpoint } from './http/defineEndpoint.ts';
 import { consumeRateLimit, getClientNetwork } from './http/rateLimit.ts';
 import type { PublicRequestContext } from './http/requestContext.ts';
 import { formatHeadersSchema, memberHeadersSchema } from './http/schemas.ts';
-import { createIdentityLoader, verifyAccessToken } from './modules/identity/index.ts';
+import { loadIdentity, verifyAccessToken } from './modules/identity/index.ts';
 import type { Dependencies } from './runtime/dependencies.ts';
 
 type RequestContext = PublicRequestContext & { member?: MemberRecord | null };
@@ -58,7 +58,6 @@ export function createEndpointRouter(
   endpoints: readonly Endpoint[],
   dependencies: Dependencies,
 ): Router {
-  const loadIdentity = createIdentityLoader(dependencies);
   // Counted per process: a shared counter would add a database write to every request.
   const requestLimiter = new RateLimiterMemory({
     points: dependencies.config.REQUESTS_PER_MINUTE,
@@ -87,7 +86,7 @@ export function createEndpointRouter(
     };
     if (sessionId === null) return context;
     const memberId = parseInput(memberHeadersSchema, request.headers)['x-member-id'];
-    const identity = await loadIdentity(sessionId, memberId);
+    const identity = await loadIdentity(dependencies, sessionId, memberId);
     if (endpoint.access !== 'user') {
       authorizeMember(endpoint, identity.member, identity.business);
     }

@@ -3,6 +3,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { groupBy } from '../domain/collections.ts';
 import { HttpError } from '../domain/httpError.ts';
+import { addQuantities } from '../domain/quantities.ts';
 import type { ReadContext, WriteContext } from './contexts.ts';
 import type { Queryable } from './database.ts';
 import { executeStatement, type CachedStatement } from './cachedStatements.ts';
@@ -17,6 +18,8 @@ export type BulkRow<Table extends PgTable, Row = Table['$inferInsert']> = {
 
 /** Above what one outbox batch writes. A plan that was kept for a few rows can be slow for more. */
 const MAX_PREPARED_ROW_COUNT = 500;
+/** PostgreSQL expects a tenth of the rows to pass a LIMIT parameter, so 1 of this many. */
+const FEW_ROW_COUNT = 10;
 
 /** Like Drizzle's `inArray`, but binds one array parameter, so `values` may be any length. */
 export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[] | SQL): SQL {
@@ -106,7 +109,6 @@ const INCREMENT_KEYS = ['id', 'syncVersion'];
 
 const buildIncrement: WriteBuilder = ({ table, keys }, recordset, businessId) => {
   const columns = keys.filter((key) => !INCREMENT_KEYS.includes(key)).map(toIdentifier);
-  const sums = columns.map((column) => sql`, sum(${column}) as ${column}`);
   const assignments = columns.map(
     (column) => sql`, ${column} = ${table}.${column} + coalesce(totals.${column}, 0)`,
   );
@@ -116,8 +118,7 @@ const buildIncrement: WriteBuilder = ({ table, keys }, recordset, businessId) =>
   );
   return sql`
     update ${table} set sync_version = totals.sync_version ${sql.join(assignments)}
-    from (select id, sync_version ${sql.join(sums)}
-      from (${recordset}) as amounts (${joinIdentifiers(keys)}) group by id, sync_version) as totals
+    from (${recordset}) as totals (${joinIdentifiers(keys)})
     where ${table}.business_id = ${businessId} and ${table}.id = totals.id and ${changesRow}`;
 };
 
@@ -143,11 +144,20 @@ export function planUpdate<Table extends IdentifiedTable>(
   return { kind: 'update', build: buildUpdate, table, keys: ['id', ...keys], rows };
 }
 
+type Increment = { id: string; syncVersion: number };
+
+/** Merges the increments of one row. Each amount is an integer or a quantity. */
+function sumIncrements([first, ...others]: readonly [Increment, ...Increment[]]): object {
+  const total: Record<string, unknown> = { ...first };
+  for (const [key, amount] of others.flatMap(Object.entries)) {
+    if (!INCREMENT_KEYS.includes(key)) total[key] = addQuantities(Number(total[key] ?? 0), amount);
+  }
+  return total;
+}
+
 /** Sets each row's `syncVersion`, and adds its other properties to their columns. `id` may repeat. */
-export function planIncrement(
-  table: IdentifiedTable,
-  rows: readonly { id: string; syncVersion: number }[],
-): BulkWrite {
+export function planIncrement(table: IdentifiedTable, increments: readonly Increment[]): BulkWrite {
+  const rows = [...groupBy(increments, ({ id }) => id).values()].map(sumIncrements);
   const keys = [...new Set(rows.flatMap((row) => Object.keys(row)))].sort();
   return { kind: 'increment', build: buildIncrement, table, keys, rows };
 }
@@ -159,13 +169,18 @@ export async function runWrites(
 ): Promise<void> {
   const writes = plannedWrites.filter(({ rows }) => rows.length > 0);
   if (writes.length === 0) return;
+  const maxRowCount = Math.max(...writes.map(({ rows }) => rows.length));
+  const hasFewRows = maxRowCount <= FEW_ROW_COUNT;
+  const writeKeys = writes.map(({ kind, table, keys }) => `${kind} ${getTableName(table)} ${keys}`);
   const statement: CachedStatement = {
-    key: writes.map(({ kind, table, keys }) => `${kind} ${getTableName(table)} ${keys}`).join(';'),
-    needsCustomPlan: writes.some(({ rows }) => rows.length > MAX_PREPARED_ROW_COUNT),
+    key: `${writeKeys.join(';')} ${hasFewRows}`,
+    needsCustomPlan: maxRowCount > MAX_PREPARED_ROW_COUNT,
     build(bind) {
       const definitions = writes.map((write, index) => {
+        const rows = buildRecordset(write.table, write.keys, bind(`rows${index}`, 'json'));
         // Without LIMIT, PostgreSQL expects 100 rows and scans all of the business's to match them.
-        const recordset = sql`${buildRecordset(write.table, write.keys, bind(`rows${index}`, 'json'))}
+        const recordset = sql`
+          ${hasFewRows ? sql`select * from (${rows} limit ${sql.raw(String(FEW_ROW_COUNT))}) as few` : rows}
           limit ${bind(`rowCount${index}`, 'bigint')}`;
         const query = write.build(write, recordset, bind('businessId', 'uuid'));
         return sql`${sql.identifier(`write_${index}`)} as (${query})`;

@@ -36,17 +36,37 @@ export function selectIsoTimestamp(timestamp: SQLWrapper): SQL<string | null> {
   return sql`to_char(${timestamp} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
+export function joinAliasedColumns(columns: Record<string, SQLWrapper>): SQL {
+  const fields = Object.entries(columns).map(
+    ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
+  );
+  return sql.join(fields, sql`, `);
+}
+
 /** Selects the matching rows as one JSON array, so that a statement can read several tables. */
 export function selectJsonRows(
   columns: Record<string, SQLWrapper>,
   table: PgTable,
   condition: SQL | undefined,
 ): SQL {
-  const fields = Object.entries(columns).map(
-    ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
-  );
   return sql`to_json(array(
-    select selected from (select ${sql.join(fields, sql`, `)} from ${table} where ${condition}) as selected))`;
+    select selected from (select ${joinAliasedColumns(columns)} from ${table} where ${condition}) as selected))`;
+}
+
+/**
+ * `selectJsonRows` for the business's rows with the distinct `ids`. OFFSET keeps one lookup for
+ * each id. With `= any(ids)`, a prepared plan expects 10 and scans hundreds of rows instead.
+ */
+export function selectJsonRowsById(
+  columns: Record<string, SQLWrapper>,
+  table: IdentifiedTable,
+  businessId: SQL,
+  ids: SQL,
+): SQL {
+  const condition = sql`${table.businessId} = ${businessId} and ${table.id} = listed_id`;
+  return sql`to_json(array(
+    select selected from unnest(${ids}) as listed_id,
+      lateral (select ${joinAliasedColumns(columns)} from ${table} where ${condition} offset 0) as selected))`;
 }
 
 /**

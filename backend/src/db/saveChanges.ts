@@ -162,13 +162,13 @@ function planDailyStockTotals({ now }: WriteContext, changes: readonly Change[])
   return {
     kind: 'add to daily totals',
     table: stockMovements,
-    keys: ['createdAt', 'date', 'productId', 'qty'],
+    keys: ['id', 'createdAt', 'date', 'productId', 'qty'],
     rows: changes
       .filter((change) => change.kind === 'stockEntry')
-      .map(({ entry }) => ({ ...entry, createdAt })),
+      .map(({ entry }) => ({ id: randomUUID(), createdAt, ...entry })),
     build: (_write, recordset, businessId) => sql`
-      insert into stock_movements (id, business_id, type, created_at, date, product_id, qty)
-      select gen_random_uuid(), ${businessId}, 'delivered', * from (${recordset}) as totals
+      insert into stock_movements (business_id, type, id, created_at, date, product_id, qty)
+      select ${businessId}, 'delivered', * from (${recordset}) as totals
       on conflict (product_id, date) where ${IS_DAILY_STOCK_TOTAL}
       do update set qty = stock_movements.qty + excluded.qty`,
   };

@@ -104,6 +104,13 @@ const LOCK_STATEMENT: CachedStatement = {
     returning sync_version as "syncVersion", last_settlement_date as "lastSettlementDate"`,
 };
 
+/** Sends reads directly behind the lock statement, which saves them a round trip. */
+type Prefetch = (context: ReadContext, pipeline: Pipeline) => void;
+
+function createReadContext(transaction: Transaction, businessId: string, now: Date): ReadContext {
+  return { transaction, businessId, now, today: getBusinessDate(now) };
+}
+
 /**
  * Increments the business's `syncVersion` first. That row lock serializes the business's writes,
  * so versions commit in order and a sync cursor never passes an uncommitted row. Not reentrant.
@@ -112,24 +119,23 @@ export function runBusinessTransaction<Result>(
   { database, writeQueue, clock }: TransactionDependencies,
   businessId: string,
   callback: (context: WriteContext) => Promise<Result>,
+  prefetch?: Prefetch,
 ): Promise<Result> {
   return writeQueue.enqueueWrite(businessId, () =>
     runAndCommit(database, async (transaction, pipeline) => {
-      const [, [business]] = await Promise.all([
+      const lock = Promise.all([
         transaction.$client.query('begin'),
         executeStatement<LockedBusiness>(transaction, LOCK_STATEMENT, { businessId }),
       ]);
+      pipeline.addStatement(lock);
+      prefetch?.(createReadContext(transaction, businessId, clock.getNow()), pipeline);
+      const [, [business]] = await lock;
       if (!business) throw new HttpError(404, 'NOT_FOUND', `business ${businessId} does not exist`);
-      const now = clock.getNow();
-      const { syncVersion } = business;
       return callback({
-        transaction,
         pipeline,
-        businessId,
-        syncVersion,
+        syncVersion: business.syncVersion,
         lastSettlement: { date: business.lastSettlementDate },
-        now,
-        today: getBusinessDate(now),
+        ...createReadContext(transaction, businessId, clock.getNow()),
       });
     }),
   );
@@ -138,10 +144,14 @@ export function runBusinessTransaction<Result>(
 export function runMemberTransaction<Result>(
   dependencies: MemberDependencies,
   callback: (context: MemberWriteContext) => Promise<Result>,
+  prefetch?: Prefetch,
 ): Promise<Result> {
   const { member } = dependencies;
-  return runBusinessTransaction(dependencies, member.businessId, (context) =>
-    callback({ member, ...context }),
+  return runBusinessTransaction(
+    dependencies,
+    member.businessId,
+    (context) => callback({ member, ...context }),
+    prefetch,
   );
 }
 
@@ -154,7 +164,7 @@ export function runBusinessRead<Result>(
   const now = clock.getNow();
   return runTransaction(
     database,
-    (transaction) => callback({ transaction, businessId, now, today: getBusinessDate(now) }),
+    (transaction) => callback(createReadContext(transaction, businessId, now)),
     'begin isolation level repeatable read read only',
   );
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { insertRows, updateRows, upsertRows } from '../../src/db/bulk.ts';
-import { routes } from '../../src/db/schema/customers.ts';
+import { insertRows, planIncrement, updateRows, upsertRows } from '../../src/db/bulk.ts';
+import { customers, routes } from '../../src/db/schema/customers.ts';
 import { indexById } from '../../src/domain/collections.ts';
 import { createOwner } from '../support/accounts.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -128,4 +128,19 @@ it('leaves 900 rows of another business unchanged', async () => {
   );
 
   expect(await listRouteNames(businessId)).not.toContain('Renamed');
+});
+
+it('sums the increments of each row by column', () => {
+  const { rows } = planIncrement(customers, [
+    { id: 'first', syncVersion: 7, bottleCount: 2 },
+    { id: 'second', syncVersion: 7, bottleCount: 1 },
+    { id: 'first', syncVersion: 7, balancePaise: -500 },
+    { id: 'first', syncVersion: 7, bottleCount: 3 },
+    { id: 'first', syncVersion: 7 },
+  ]);
+
+  expect(rows).toEqual([
+    { id: 'first', syncVersion: 7, bottleCount: 5, balancePaise: -500 },
+    { id: 'second', syncVersion: 7, bottleCount: 1 },
+  ]);
 });

@@ -37,6 +37,20 @@ it('lets a later read see a pipelined write', async () => {
   expect(rows).toMatchObject([{ clientId: FIRST_ID }]);
 });
 
+it('returns a prefetched read only once', async () => {
+  const { businessId } = await createOwner(server);
+
+  const results = await runBusinessTransaction(
+    server.dependencies,
+    businessId,
+    async ({ pipeline }) => [await pipeline.takePrefetch('key'), pipeline.takePrefetch('key')],
+    ({ transaction }, pipeline) =>
+      pipeline.addPrefetch('key', transaction.$client.query('select 7 as value')),
+  );
+
+  expect(results).toMatchObject([{ rows: [{ value: 7 }] }, undefined]);
+});
+
 it('rolls everything back when the last pipelined write fails', async () => {
   const owner = await createOwner(server);
 

@@ -10,6 +10,7 @@ import {
   createSubscription,
   markDelivery,
 } from '../support/factories.ts';
+import { applyItem } from '../support/outbox.ts';
 import { buildOrder, createStop, getBalances } from '../support/stops.ts';
 import { pullPage } from '../support/sync.ts';
 import { setUpTestServer } from '../support/testServer.ts';
@@ -25,8 +26,8 @@ async function pushBatch(client, since, items) {
 }
 
 /** The sender has synced, and `item` marks the second stop of the day. */
-async function createRound(role = 'staff') {
-  const { owner, routeId, productId, subscription } = await createStop(server);
+async function createRound(role = 'staff', product = {}) {
+  const { owner, routeId, productId, subscription } = await createStop(server, { product });
   await markDelivery(owner, subscription);
   const { id: customerId } = await createCustomer(owner, { routeId });
   const nextSubscription = await createSubscription(owner, { customerId, productId });
@@ -49,6 +50,27 @@ it.each(['owner', 'staff'])('takes 8 statements for one mark by the %s', async (
     customers: [{ bottleCount: 1 }],
     products: [{ stockBalance: -2 }],
   });
+});
+
+it('takes 8 statements for a mark of a product that already has its low-stock alert', async () => {
+  const { sender, cursor, item } = await createRound('staff', { lowStockThreshold: 5 });
+  const querySpy = vi.spyOn(pg.Client.prototype, 'query');
+  onTestFinished(() => querySpy.mockRestore());
+
+  const { page } = await pushBatch(sender, cursor, [item]);
+
+  expect(querySpy).toHaveBeenCalledTimes(8);
+  expect(page.changes).toMatchObject({ products: [{ stockBalance: -2 }], alerts: [] });
+});
+
+it('answers a mark with the low-stock alert that it raises', async () => {
+  const { owner, sender, item, subscription } = await createRound();
+  await applyItem(owner, 'product', { id: subscription.productId, lowStockThreshold: 5 });
+  const { cursor } = await pullPage(sender);
+
+  const { page } = await pushBatch(sender, cursor, [item]);
+
+  expect(page.changes.alerts).toMatchObject([{ productId: subscription.productId }]);
 });
 
 it.each(['owner', 'staff'])('answers the %s with the page that a pull returns', async (role) => {

@@ -40,19 +40,24 @@ function formatLowStockPush(product: Product, language: Language): PushText {
   return TEMPLATES[language](product.name, balance);
 }
 
-/** Raises an alert, and queues its push, for each low product that has none today. */
+/**
+ * Raises an alert, and queues its push, for each low product that has none today. Those in
+ * `alertedProductIds` are known to have one, and cost no statement.
+ */
 export async function raiseLowStockAlerts(
   context: WriteContext,
   changes: readonly Change[],
+  alertedProductIds: readonly string[] = [],
 ): Promise<void> {
   const lowProducts = changes
     .filter((change) => change.kind === 'lowStock')
-    .map((change) => change.product);
-  const alertedIds = await insertLowStockAlerts(
+    .map((change) => change.product)
+    .filter(({ id }) => !alertedProductIds.includes(id));
+  const newlyAlertedIds = await insertLowStockAlerts(
     context,
     lowProducts.map((product) => product.id),
   );
-  for (const product of lowProducts.filter(({ id }) => alertedIds.includes(id))) {
+  for (const product of lowProducts.filter(({ id }) => newlyAlertedIds.includes(id))) {
     await enqueuePush(context, ['owner', 'manager'], (language) =>
       formatLowStockPush(product, language),
     );

@@ -17,5 +17,5 @@ export {
   transferRouteAssignment,
 } from './scopeService.ts';
 export { sessionEndpoints } from './sessionRoutes.ts';
-export { createIdentityLoader } from './sessionService.ts';
+export { loadIdentity } from './sessionService.ts';
 export { computeHmac, verifyAccessToken } from './tokens.ts';

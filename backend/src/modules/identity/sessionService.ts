@@ -11,16 +11,15 @@ import { HttpError } from '../../domain/httpError.ts';
 import { findOrCreateUser } from './accountRepository.ts';
 import type { SessionList, SignInInput, TokenPair } from './authSchemas.ts';
 import { consumeCode } from './codeService.ts';
+import { findIdentity, type Identity } from './identityRepository.ts';
 import { getCurrentMember } from './scopeService.ts';
 import {
   deleteSession,
   deleteUserSession,
   insertSession,
   listUnexpiredSessions,
-  prepareIdentityQuery,
   recordCodeEntry,
   rotateRefreshToken,
-  type Identity,
 } from './sessionRepository.ts';
 import { computeHmac, RECENT_CODE_PERIOD_MS, signAccessToken } from './tokens.ts';
 
@@ -138,14 +137,13 @@ export async function endSession({ database }: Dependencies, refreshToken: strin
   await deleteSession(database, hashRefreshToken(refreshToken));
 }
 
-/** The loader runs on every request, so sign-out, removal and changed flags take effect at once. */
-export function createIdentityLoader({
-  database,
-}: Dependencies): (sessionId: string, memberId?: string) => Promise<Identity> {
-  const findIdentity = prepareIdentityQuery(database);
-  return async (sessionId, memberId) => {
-    const identity = await findIdentity(sessionId, memberId ?? null);
-    if (!identity) throw new HttpError(401, 'UNAUTHENTICATED', 'session has ended');
-    return identity;
-  };
+/** Runs on every request, so sign-out, removal and changed flags take effect at once. */
+export async function loadIdentity(
+  { database }: Dependencies,
+  sessionId: string,
+  memberId?: string,
+): Promise<Identity> {
+  const identity = await findIdentity(database, sessionId, memberId ?? null);
+  if (!identity) throw new HttpError(401, 'UNAUTHENTICATED', 'session has ended');
+  return identity;
 }

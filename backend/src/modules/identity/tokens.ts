@@ -1,4 +1,4 @@
-import { createHmac, createSecretKey } from 'node:crypto';
+import { createHmac, createSecretKey, type KeyObject } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import type { ServerConfig } from '../../platform/config.ts';
 import type { Dependencies } from '../../runtime/dependencies.ts';
@@ -11,9 +11,20 @@ const ALGORITHM = 'HS256';
 
 type TokenDependencies = Pick<Dependencies, 'config' | 'clock'>;
 
+/** Importing a key takes as long as using it. Every secret is, or derives from, `AUTH_SECRET`. */
+const keysBySecret = new Map<string, KeyObject>();
+
+function getSecretKey(secret: string): KeyObject {
+  const key = keysBySecret.get(secret) ?? createSecretKey(secret, 'utf8');
+  keysBySecret.set(secret, key);
+  return key;
+}
+
 /** `purpose` separates the uses of the one secret, so a value of one kind is useless as another. */
 export function computeHmac(config: ServerConfig, purpose: string, value: string): string {
-  return createHmac('sha256', config.AUTH_SECRET).update(`${purpose}:${value}`).digest('base64url');
+  return createHmac('sha256', getSecretKey(config.AUTH_SECRET))
+    .update(`${purpose}:${value}`)
+    .digest('base64url');
 }
 
 function toEpochSeconds(epochMs: number): number {
@@ -23,12 +34,12 @@ function toEpochSeconds(epochMs: number): number {
 function signToken(secret: string, claims: object, expiryMs: number): string {
   const payload = { ...claims, exp: toEpochSeconds(expiryMs) };
   const options = { algorithm: ALGORITHM, noTimestamp: true } as const;
-  return jwt.sign(payload, createSecretKey(secret, 'utf8'), options);
+  return jwt.sign(payload, getSecretKey(secret), options);
 }
 
 function verifyToken<Claims>(secret: string, token: string, now: Date): Claims {
   try {
-    return jwt.verify(token, createSecretKey(secret, 'utf8'), {
+    return jwt.verify(token, getSecretKey(secret), {
       algorithms: [ALGORITHM],
       clockTimestamp: toEpochSeconds(now.getTime()),
     }) as Claims;

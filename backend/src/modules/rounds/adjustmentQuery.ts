@@ -13,9 +13,8 @@ export const isCorrected = sql`exists (select from delivery_adjustments as corre
 
 /** Also true for an adjusted line that has no row. */
 export function isAnyCorrected(businessId: SQL, deliveryIds: SQL): SQL {
-  return sql`exists (
-    select from (select ${businessId} as business_id, unnest(${deliveryIds}) as id) as deliveries
-    where ${isCorrected})`;
+  return sql`exists (select from delivery_adjustments
+    where business_id = ${businessId} and delivery_id = any(${deliveryIds}) and reversed_at is null)`;
 }
 
 /** A delivery's `corrections`. With `viewer`, their amounts need `view_billing`. */

@@ -20,12 +20,14 @@ interface EffectOptions {
   writes?: readonly BulkWrite[];
   /** These are not read again. */
   currentProducts?: readonly Product[];
+  /** As for `raiseLowStockAlerts`. */
+  alertedProductIds?: readonly string[];
 }
 
 export async function postDeliveryEffects(
   context: WriteContext,
   quantityChanges: readonly QuantityChange[],
-  { writes, currentProducts = [] }: EffectOptions = {},
+  { writes, currentProducts = [], alertedProductIds }: EffectOptions = {},
 ): Promise<void> {
   const missingIds = quantityChanges
     .filter(movesGoods)
@@ -44,7 +46,7 @@ export async function postDeliveryEffects(
     writes,
     resyncedCustomerIds: [...new Set(resyncedCustomerIds)],
   });
-  await raiseLowStockAlerts(context, changes);
+  await raiseLowStockAlerts(context, changes, alertedProductIds);
   await refreshSettlements(
     context,
     quantityChanges.map((change) => change.date),

@@ -18,6 +18,7 @@ export { catchUpDeliveries, ensureDeliveriesGenerated } from './generationServic
 export { recountAssumedEmpties } from './lineUpdateService.ts';
 export { applyAcceptedMarks, applyDeliveryItems, clampMarkedAt } from './markService.ts';
 export { reviewStoppedMarks } from './markStopService.ts';
+export { prefetchMarkRows } from './markRepository.ts';
 export { midnightJob, startBusinessDayJob } from './midnightJob.ts';
 export { priceCorrectionEndpoints } from './priceCorrectionRoutes.ts';
 export { repriceDeliveries } from './priceCorrectionService.ts';

@@ -113,7 +113,7 @@ function toNewRow(context: RowContext, update: LineUpdate): DeliveryRow {
   return { businessId, customerId, subscriptionId, date, ...changedColumns };
 }
 
-type LoadedRows = Pick<MarkRows, 'products' | 'hasAdjustments'>;
+type LoadedRows = Partial<Pick<MarkRows, 'products' | 'hasAdjustments' | 'alertedProductIds'>>;
 
 async function writeLineUpdates(
   context: WriteContext,
@@ -142,13 +142,14 @@ async function writeLineUpdates(
     ],
     // Reversing an adjustment changes the stock balance.
     currentProducts: mayHaveAdjustments ? [] : loadedRows?.products,
+    alertedProductIds: loadedRows?.alertedProductIds,
   });
   await saveDisputes(context, updates);
 }
 
 /**
  * Writes delivery rows together with their stock and container differences, and their disputes.
- * `loadedRows`, if the caller has read them for these lines, spare two statements.
+ * `loadedRows`, if the caller has read them for these lines, spare up to three statements.
  */
 export async function saveLineUpdates(
   context: WriteContext,

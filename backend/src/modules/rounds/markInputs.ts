@@ -39,8 +39,7 @@ export async function loadMarkInputs(
   const lines = payloads.flatMap(({ lines, date, markSource }) =>
     lines.map((line) => ({ ...line, date, markSource, id: getLineId(line, date) })),
   );
-  const lineIds = lines.map((line) => line.id);
-  const rows = await readMarkRows(context, payloads, lineIds);
+  const rows = await readMarkRows(context, payloads);
   const { storedLines } = rows;
   const storedLinesById = indexById(storedLines);
 

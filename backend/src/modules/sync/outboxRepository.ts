@@ -1,5 +1,5 @@
 import { and, lt, ne, sql, type SQL } from 'drizzle-orm';
-import { isAnyOf, planInsert, runWrites } from '../../db/bulk.ts';
+import { isAnyOf, planInsert, runWrites, type BulkWrite } from '../../db/bulk.ts';
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
 import type { Queryable } from '../../db/database.ts';
 import { outboxResults } from '../../db/schema/index.ts';
@@ -32,6 +32,24 @@ export function insertResults(
   const rows = results.map((result) => ({ ...result, businessId, createdAt: now }));
   const keys = ['businessId', 'clientId', 'status', 'error', 'syncVersion', 'createdAt'] as const;
   return runWrites(context, [planInsert(outboxResults, keys, rows)]);
+}
+
+/** Replaces the `status` and `error` of stored results. */
+export function updateResults(
+  context: WriteContext,
+  results: readonly OutboxResult[],
+): Promise<void> {
+  const update: BulkWrite = {
+    kind: 'update results',
+    table: outboxResults,
+    keys: ['clientId', 'status', 'error'],
+    rows: results,
+    build: (_write, recordset, businessId) => sql`
+      update outbox_results set status = results.status, error = results.error
+      from (${recordset}) as results
+      where (business_id = ${businessId}) is true and client_id = results."clientId"`,
+  };
+  return runWrites(context, [update]);
 }
 
 /** Keeps a `held` result, whose item is still to be decided. */

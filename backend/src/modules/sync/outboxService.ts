@@ -1,12 +1,19 @@
 import dayjs from 'dayjs';
 import type { Logger } from 'pino';
-import type { MemberWriteContext } from '../../db/contexts.ts';
+import type { MemberWriteContext, ReadContext } from '../../db/contexts.ts';
 import { isTransientDatabaseError } from '../../db/errors.ts';
+import type { Pipeline } from '../../db/pipeline.ts';
 import { runMemberTransaction } from '../../db/transactions.ts';
+import { deliveryPayloadSchema } from '../../domain/delivery.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
-import { ensureDeliveriesGenerated } from '../rounds/index.ts';
+import { ensureDeliveriesGenerated, prefetchMarkRows } from '../rounds/index.ts';
 import { applyGroups, applyGroupsOrThrow, groupConsecutiveDeliveries } from './groupService.ts';
-import { deleteResults, findStoredResults, insertResults } from './outboxRepository.ts';
+import {
+  deleteResults,
+  findStoredResults,
+  insertResults,
+  updateResults,
+} from './outboxRepository.ts';
 import type { OutboxBatch, OutboxItem, OutboxResponse, OutboxResult } from './outboxSchemas.ts';
 import type { SyncPage } from './pullSchemas.ts';
 import { pullAfterPush, pullMarksInPush } from './pullService.ts';
@@ -74,8 +81,17 @@ async function applyNewItems(
   items: readonly OutboxItem[],
 ): Promise<OutboxResult[]> {
   const pipelinedContext = { pipelinesWrites: true, ...context };
+  const { syncVersion } = context;
+  // The usual result is sent first, so that PostgreSQL stores it while the items are planned.
+  await insertResults(
+    pipelinedContext,
+    items.map(({ clientId }) => ({ clientId, status: 'applied', syncVersion })),
+  );
   const results = await applyGroupsOrThrow(pipelinedContext, groupConsecutiveDeliveries(items));
-  await insertResults(pipelinedContext, results);
+  await updateResults(
+    pipelinedContext,
+    results.filter(({ status }) => status !== 'applied'),
+  );
   return results;
 }
 
@@ -93,13 +109,25 @@ interface AppliedBatch {
   markPage?: Promise<SyncPage | undefined>;
 }
 
+function hasOnlyMarks(items: readonly OutboxItem[]): boolean {
+  return items.length > 0 && items.every((item) => item.entity === 'delivery');
+}
+
+/** An invalid payload is left to the handler, which rejects its item. */
+function prefetchMarks(context: ReadContext, pipeline: Pipeline, { items }: OutboxBatch): void {
+  if (!hasOnlyMarks(items)) return;
+  const payloads = items.map((item) => deliveryPayloadSchema.safeParse(item.payload).data);
+  if (payloads.every((payload) => payload !== undefined))
+    prefetchMarkRows(context, pipeline, payloads);
+}
+
 /** A batch of marks reads its page ahead of COMMIT, so the page is built while the disk writes. */
 function startMarkPull(
   request: MemberRequestContext,
   { transaction, pipeline }: MemberWriteContext,
   { items, since }: OutboxBatch,
 ): AppliedBatch['markPage'] {
-  if (!pipeline || !since || items.some((item) => item.entity !== 'delivery')) return undefined;
+  if (!pipeline || !since || !hasOnlyMarks(items)) return undefined;
   const markPage = pullMarksInPush(request, since, transaction);
   pipeline.addStatement(markPage);
   return markPage;
@@ -115,14 +143,18 @@ async function applyBatch(
   const needsRecovery = hasReplays || isRecovering(restoredAt, request.clock.getNow());
   const options = { failsOnServerError, recovery: needsRecovery ? { isTeamConfirmed } : undefined };
   const runBatch = (applyItems: typeof applyNewItems, isRetry = false): Promise<AppliedBatch> =>
-    runMemberTransaction(request, async (context) => ({
-      results: await runWithUnseenWrites(
-        { sessionId: request.sessionId, ...context },
-        { items, isRetry, pulledVersion: hasReplays ? undefined : pulledVersion },
-        (senderContext) => applyItems(senderContext, items),
-      ),
-      markPage: isRetry ? undefined : startMarkPull(request, context, batch),
-    }));
+    runMemberTransaction(
+      request,
+      async (context) => ({
+        results: await runWithUnseenWrites(
+          { sessionId: request.sessionId, ...context },
+          { items, isRetry, pulledVersion: hasReplays ? undefined : pulledVersion },
+          (senderContext) => applyItems(senderContext, items),
+        ),
+        markPage: isRetry ? undefined : startMarkPull(request, context, batch),
+      }),
+      isRetry ? undefined : (context, pipeline) => prefetchMarks(context, pipeline, batch),
+    );
 
   await ensureDeliveriesGenerated(request);
   const hasDistinctIds = new Set(items.map((item) => item.clientId)).size === items.length;
