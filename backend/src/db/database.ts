@@ -18,7 +18,7 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
 /** PostgreSQL settings in milliseconds. They are sent when connecting, so they cost no statement. */
-type SessionTimeouts = Record<string, number>;
+export type SessionTimeouts = Record<string, number>;
 
 /** Below the 180 s for which a proxy waits. */
 const STATEMENT_TIMEOUT_MS = 170_000;

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { HttpError } from '../domain/httpError.ts';
 
 /** Returns PostgreSQL's error, with its SQLSTATE `code` and `constraint`. Drizzle wraps it. */
 export function findDatabaseError(error: unknown): pg.DatabaseError | undefined {
@@ -35,4 +36,21 @@ export function isTransientDatabaseError(error: unknown): boolean {
     CONNECTION_FAILURE_MESSAGE.test(error.message) ||
     isTransientDatabaseError(error.cause)
   );
+}
+
+const NUMERIC_VALUE_OUT_OF_RANGE = '22003';
+
+/** Returns undefined unless `error` is a database error that a correct server can meet. */
+export function convertDatabaseError(error: unknown): HttpError | undefined {
+  // Valid inputs can still add up to more than a stored balance holds.
+  if (findDatabaseError(error)?.code === NUMERIC_VALUE_OUT_OF_RANGE) {
+    return new HttpError(
+      422,
+      'VALIDATION_FAILED',
+      'a resulting amount or quantity is out of range',
+    );
+  }
+  return isTransientDatabaseError(error)
+    ? new HttpError(503, 'SERVER_BUSY', 'database is unavailable; retry the request')
+    : undefined;
 }

@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { findDatabaseError, isTransientDatabaseError } from '../db/errors.ts';
+import { convertDatabaseError } from '../db/errors.ts';
 import { ERROR_CODES } from '../domain/errorCodes.ts';
 import { HttpError } from '../domain/httpError.ts';
 
@@ -15,8 +15,6 @@ export const errorResponseSchema = z
   .meta({ id: 'ErrorResponse' });
 
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
-
-const NUMERIC_VALUE_OUT_OF_RANGE = '22003';
 
 /** The shape of the errors that Express and its body parsers raise for a malformed request. */
 const clientErrorSchema = z.object({
@@ -32,18 +30,9 @@ export function toHttpError(error: unknown): HttpError {
     return new HttpError(413, 'PAYLOAD_TOO_LARGE', `body exceeds ${maxBytes} bytes`, { maxBytes });
   }
   if (clientError) return new HttpError(400, 'VALIDATION_FAILED', 'malformed URL or body');
-  // Valid inputs can still add up to more than a stored balance holds.
-  if (findDatabaseError(error)?.code === NUMERIC_VALUE_OUT_OF_RANGE) {
-    return new HttpError(
-      422,
-      'VALIDATION_FAILED',
-      'a resulting amount or quantity is out of range',
-    );
-  }
-  if (isTransientDatabaseError(error)) {
-    return new HttpError(503, 'SERVER_BUSY', 'database is unavailable; retry the request');
-  }
-  return new HttpError(500, 'INTERNAL_ERROR', 'unexpected server error');
+  return (
+    convertDatabaseError(error) ?? new HttpError(500, 'INTERNAL_ERROR', 'unexpected server error')
+  );
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {

@@ -1,5 +1,5 @@
 // The entry point of each worker thread.
-import { isTransientDatabaseError } from '../db/errors.ts';
+import { convertDatabaseError } from '../db/errors.ts';
 import { HttpError } from '../domain/httpError.ts';
 
 export interface WorkerCall {
@@ -20,9 +20,7 @@ export default async function handleCall(call: WorkerCall): Promise<WorkerReply<
   try {
     return { result: await callExport(call) };
   } catch (cause) {
-    const error = isTransientDatabaseError(cause)
-      ? new HttpError(503, 'SERVER_BUSY', 'database is unavailable to the worker thread')
-      : cause;
+    const error = convertDatabaseError(cause) ?? cause;
     if (!(error instanceof HttpError)) throw error;
     const { status, code, message, details } = error;
     return { httpError: { status, code, message, details } };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createOwner, type MemberClient } from '../support/accounts.ts';
+import { billMonth } from '../support/billing.ts';
 import {
   createCustomer,
   createProduct,
@@ -165,3 +166,73 @@ it.each(['2026-11-01', '2026-11-05'])(
     expect(await pullBooks()).toEqual(expected);
   },
 );
+
+describe('with a monthly rate', () => {
+  let productId: string;
+
+  beforeEach(async () => {
+    productId = (await createProduct(owner, { name: 'Sakal' })).id;
+    await applyItem(owner, 'priceVersion', {
+      productId,
+      effectiveFrom: '2026-11-01',
+      monthlyPricePaise: 19_900,
+    });
+    await importCustomers(owner, 'Name,Product,Qty,Due\nLata,Sakal,1,700');
+  });
+
+  async function passMidnight(date = '2026-11-03') {
+    server.clock.setDate(date);
+    await pullRows(owner, 'customers');
+  }
+
+  it.each([
+    ['midnight', () => passMidnight()],
+    [
+      'a list price change',
+      () =>
+        applyItem(owner, 'priceVersion', {
+          productId,
+          effectiveFrom: '2026-11-10',
+          monthlyPricePaise: 21_000,
+        }),
+    ],
+    [
+      'a holiday',
+      () =>
+        applyItem(owner, 'holiday', {
+          id: randomUUID(),
+          fromDate: '2026-11-09',
+          toDate: '2026-11-09',
+        }),
+    ],
+    ['a new GST rate', () => applyItem(owner, 'product', { id: productId, gstRatePercent: 5 })],
+    [
+      'a new delivery charge',
+      () =>
+        owner.patch(`/businesses/${owner.businessId}`, { monthlyChargePaise: 1000 }).expect(200),
+    ],
+  ])('removes the customer after %s', async (_event, applyEvent) => {
+    await applyEvent();
+
+    expect((await undoLatest()).status).toBe(204);
+    expect(await pullRows(owner, 'customers')).toEqual([]);
+  });
+
+  it.each([
+    ['an edit', (id) => applyItem(owner, 'customer', { id, notes: 'Dog' })],
+    [
+      'a reversed payment',
+      async (customerId) => {
+        const id = randomUUID();
+        await recordPayment(owner, { id, customerId, amountPaise: 100 });
+        await owner.post(`/payments/${id}/reverse`, { reason: 'Mistyped' }).expect(200);
+      },
+    ],
+    ['a bill', () => passMidnight('2026-11-02').then(() => billMonth(owner))],
+  ])('is refused after %s and then midnight', async (_write, applyWrite) => {
+    await applyWrite((await pullRows(owner, 'customers'))[0]?.id);
+    await passMidnight();
+
+    expect(await fetchLatest()).toMatchObject({ canUndo: false });
+  });
+});

@@ -22,6 +22,8 @@ export interface UndoPlan {
   customerIds: string[];
   productIds: string[];
   newRouteIds: string[];
+  /** `hashCustomers` of `customerIds`, directly after the import. */
+  customerHash?: string;
 }
 
 /** Each confirmed import that changed something and was not undone. */

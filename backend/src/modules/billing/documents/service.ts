@@ -4,7 +4,7 @@ import { runMemberRead } from '../../../db/transactions.ts';
 import type { FileResult } from '../../../http/defineEndpoint.ts';
 import { HttpError } from '../../../domain/httpError.ts';
 import type { MemberRequestContext } from '../../../http/requestContext.ts';
-import { runWorkerRead } from '../../../http/workerReads.ts';
+import { runWorkerRead } from '../../../http/workerTransactions.ts';
 import type { Dependencies } from '../../../runtime/dependencies.ts';
 import { createTemporaryFile, fillTemporaryFile } from '../../../runtime/temporaryFile.ts';
 import { getBusiness } from '../../identity/index.ts';

@@ -4,7 +4,7 @@ import { XLSX_CONTENT_TYPE } from '../../../domain/importFields.ts';
 import { requirePermission } from '../../../domain/permissions.ts';
 import type { FileResult } from '../../../http/defineEndpoint.ts';
 import type { MemberRequestContext } from '../../../http/requestContext.ts';
-import { runWorkerRead } from '../../../http/workerReads.ts';
+import { runWorkerRead } from '../../../http/workerTransactions.ts';
 import { createTemporaryFile, fillTemporaryFile } from '../../../runtime/temporaryFile.ts';
 import { ensureDeliveriesGenerated } from '../../rounds/index.ts';
 import { defineCustomersSheet } from './customerSheet.ts';

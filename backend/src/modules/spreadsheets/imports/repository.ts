@@ -42,7 +42,7 @@ async function listAccounts({ transaction, businessId }: ReadContext): Promise<S
       select customer_id, opening_paise, 'charge' as kind from charges
       union all select distinct customer_id, 0, 'deposit' from deposit_entries where business_id = ${businessId}
       union all select id, 0, 'container' from customers where business_id = ${businessId}
-        and (select true from returnable_txns where customer_id = customers.id limit 1))
+        and (select min(date) from returnable_txns where customer_id = customers.id) is not null)
     select customer_id as id, coalesce(sum(opening_paise), 0)::integer as "openingBalancePaise",
       bool_or(kind = 'charge') as "hasCharges", bool_or(kind = 'deposit') as "hasDeposits",
       bool_or(kind = 'container') as "hasContainers"

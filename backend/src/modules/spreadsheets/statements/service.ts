@@ -9,7 +9,7 @@ import { planPayment } from '../../../domain/payment.ts';
 import { requirePermission } from '../../../domain/permissions.ts';
 import { STATEMENT_PERMISSIONS } from '../../../domain/statements.ts';
 import type { MemberRequestContext } from '../../../http/requestContext.ts';
-import { runWorkerRead } from '../../../http/workerReads.ts';
+import { runWorkerRead } from '../../../http/workerTransactions.ts';
 import type { ServerConfig } from '../../../platform/config.ts';
 import { computeHmac } from '../../identity/index.ts';
 import { matchCredits } from './matching/matchCredits.ts';

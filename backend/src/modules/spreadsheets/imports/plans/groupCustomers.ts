@@ -1,6 +1,5 @@
 import { v5 as createUuidV5 } from 'uuid';
 
-import { mapInSlices } from '../../shared/mapInSlices.ts';
 import type { CustomerValues } from '../cells/rowSchemas.ts';
 import { buildError } from '../tables/diagnostics.ts';
 import type { ParsedRow } from '../tables/parseRows.ts';
@@ -91,10 +90,10 @@ function isSameCustomer(
 }
 
 /** Groups rows by name, phone, address and customer code, and asks where those are not enough. */
-export async function groupCustomers(
+export function groupCustomers(
   context: CustomerPlanContext,
   rows: readonly CustomerRow[],
-): Promise<CustomerRows[]> {
+): CustomerRows[] {
   const groups: CustomerRows[] = [];
   const latestGroupsByKey = new Map<string, CustomerRows>();
   const groupsByRowNumber = new Map<number, CustomerRows>();
@@ -125,11 +124,11 @@ export async function groupCustomers(
     return group;
   }
 
-  await mapInSlices(rows, (row) => {
+  for (const row of rows) {
     // A sheet row with several quantity columns arrives as several rows.
     const group = groupsByRowNumber.get(row.rowNumber);
     if (group) group.rows.push(row);
     else groupsByRowNumber.set(row.rowNumber, addRow(row));
-  });
+  }
   return groups;
 }

@@ -1,7 +1,6 @@
 import { groupBy } from '../../../../domain/collections.ts';
 import type { Customer } from '../../../../domain/customer.ts';
 import { hasFields } from '../../../../domain/writes.ts';
-import { mapInSlices } from '../../shared/mapInSlices.ts';
 import { buildError } from '../tables/diagnostics.ts';
 import { askQuestion, toOptions } from '../tables/questions.ts';
 import type { CustomerPlanContext } from './context.ts';
@@ -103,11 +102,11 @@ function matchCandidates(
 }
 
 /** Finds the stored customer of each group that has one. A stored customer matches one group at most. */
-export async function matchCustomers(
+export function matchCustomers(
   context: CustomerPlanContext,
   groups: readonly CustomerRows[],
-): Promise<Map<CustomerRows, CustomerMatch>> {
-  const entries = await mapInSlices(context.customers, (stored) => ({
+): Map<CustomerRows, CustomerMatch> {
+  const entries = context.customers.map((stored) => ({
     stored,
     identity: buildIdentity(stored),
   }));
@@ -115,18 +114,16 @@ export async function matchCustomers(
   const isUnmatched = ({ stored }: StoredEntry): boolean => unmatchedById.has(stored.id);
   const matches = new Map<CustomerRows, CustomerMatch>();
 
-  async function runPass(
-    findMatch: (group: CustomerRows) => CustomerMatch | null | undefined,
-  ): Promise<void> {
-    await mapInSlices(groups, (group) => {
+  function runPass(findMatch: (group: CustomerRows) => CustomerMatch | null | undefined): void {
+    for (const group of groups) {
       const match = unmatchedById.size > 0 && !matches.has(group) && findMatch(group);
-      if (!match) return;
+      if (!match) continue;
       matches.set(group, match);
       unmatchedById.delete(match.stored.id);
-    });
+    }
   }
 
-  await runPass(({ id }) => {
+  runPass(({ id }) => {
     const stored = unmatchedById.get(id)?.stored;
     return stored && { stored, contactChanges: {}, isUncertain: false };
   });
@@ -134,13 +131,13 @@ export async function matchCustomers(
   const entriesByIdentity = groupBy(entries.filter(isUnmatched), ({ identity }) =>
     getIdentityKey(identity),
   );
-  await runPass(({ identity }) => {
+  runPass(({ identity }) => {
     const equalEntries = entriesByIdentity.get(getIdentityKey(identity)) ?? [];
     const stored = equalEntries.find(isUnmatched)?.stored;
     return stored && { stored, contactChanges: {}, isUncertain: equalEntries.length > 1 };
   });
 
-  const keyedEntries = await mapInSlices(unmatchedById.values(), (entry) =>
+  const keyedEntries = [...unmatchedById.values()].map((entry) =>
     listCandidateKeys(entry.identity).map((key) => ({ key, entry })),
   );
   const candidatesByKey = groupBy(keyedEntries.flat(), ({ key }) => key);
@@ -152,14 +149,14 @@ export async function matchCustomers(
   };
   // A row that agrees on two parts takes its customer before a row that is only similar can.
   const askedGroups = new Set<CustomerRows>();
-  await runPass((group) => {
+  runPass((group) => {
     const candidates = listCandidates(group).filter(
       ({ identity }) => compareIdentities(group.identity, identity) === 'same',
     );
     if (candidates.length > 0) askedGroups.add(group);
     return matchCandidates(context, group, candidates);
   });
-  await runPass((group) =>
+  runPass((group) =>
     askedGroups.has(group) ? null : matchCandidates(context, group, listCandidates(group)),
   );
   return matches;

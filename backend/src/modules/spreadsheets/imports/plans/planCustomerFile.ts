@@ -1,7 +1,6 @@
 import { groupBy } from '../../../../domain/collections.ts';
 import { hasPermission } from '../../../../domain/permissions.ts';
 import { toThousandths } from '../../../../domain/quantities.ts';
-import { mapInSlices } from '../../shared/mapInSlices.ts';
 import type { CustomerValues } from '../cells/rowSchemas.ts';
 import type { ParsedRow } from '../tables/parseRows.ts';
 import type { CustomerPlanContext } from './context.ts';
@@ -45,12 +44,12 @@ function planStepChanges(
   });
 }
 
-export async function planCustomerFile(
+export function planCustomerFile(
   context: CustomerPlanContext,
   rows: readonly ParsedRow<CustomerValues>[],
-): Promise<CustomerPlan> {
-  const groups = await groupCustomers(context, rows);
-  const matches = await matchCustomers(context, groups);
+): CustomerPlan {
+  const groups = groupCustomers(context, rows);
+  const matches = matchCustomers(context, groups);
   const subscribedRows = [...matches].flatMap(([group, { stored }]) =>
     context.historiesByCustomerId.has(stored.id) ? group.rows : [],
   );
@@ -65,15 +64,14 @@ export async function planCustomerFile(
   const soleContainerType = findSoleContainerType([...context.products, ...products]);
   const resolvedContext = { ...context, productsByRow, routesByRow, soleContainerType };
 
-  const customers = await mapInSlices(
-    groups.filter((group) => !matches.has(group)),
-    (group) => planCustomer(resolvedContext, group),
-  );
-  const matchedCustomers = await mapInSlices(matches, ([group, match]) => ({
+  const customers = groups
+    .filter((group) => !matches.has(group))
+    .map((group) => planCustomer(resolvedContext, group));
+  const matchedCustomers = [...matches].map(([group, match]) => ({
     ...match,
     planned: planCustomer(resolvedContext, { ...group, id: match.stored.id }),
   }));
-  const repairs = await planRepairs(context, matchedCustomers);
+  const repairs = planRepairs(context, matchedCustomers);
 
   const subscriptions = [...customers, ...repairs].flatMap((planned) => planned.subscriptions);
   const usedProductIds = new Set([

@@ -3,7 +3,6 @@ import { followsDailyListPrice } from '../../../../domain/prices.ts';
 import type { PriceVersion } from '../../../../domain/priceVersion.ts';
 import { getTermsInForce, type Terms, type TermsHistory } from '../../../../domain/terms.ts';
 import { hasFields } from '../../../../domain/writes.ts';
-import { mapInSlices } from '../../shared/mapInSlices.ts';
 import { isSamePrice, toPrice } from '../cells/amounts.ts';
 import { buildError, reportWarning } from '../tables/diagnostics.ts';
 import { askQuestion, toOptions } from '../tables/questions.ts';
@@ -184,11 +183,11 @@ function planRepair(context: CustomerPlanContext, match: MatchedCustomer): Custo
   return Object.values(additions).some(hasFields) ? { ...additions, stored: match.stored } : null;
 }
 
-export async function planRepairs(
+export function planRepairs(
   context: CustomerPlanContext,
   matches: readonly MatchedCustomer[],
-): Promise<CustomerRepair[]> {
-  const repairs = await mapInSlices(matches, (match) => {
+): CustomerRepair[] {
+  const repairs = matches.map((match) => {
     const repair = planRepair(context, match);
     for (const row of repair ? [] : match.planned.rows)
       reportWarning(context.diagnostics, 'CUSTOMER_EXISTS', row);

@@ -5,7 +5,6 @@ import type { z } from 'zod';
 import { isBlankCell, parseNumberCell } from '../cells/numbers.ts';
 import type { RowValues } from '../cells/rowSchemas.ts';
 import type { SheetRow } from '../files/sheet.ts';
-import { mapInSlices } from '../../shared/mapInSlices.ts';
 import type { RowErrorCode } from '../../shared/schemas.ts';
 import {
   type Diagnostics,
@@ -131,10 +130,10 @@ function parseRow<Values>(
 }
 
 /** Returns the valid rows. Every other row of the sheet is reported as an error or a warning. */
-export async function parseRows<Values>(
+export function parseRows<Values>(
   diagnostics: Diagnostics,
   schema: z.ZodType<Values>,
-): Promise<ParsedRow<Values>[]> {
+): ParsedRow<Values>[] {
   const { table } = diagnostics;
   if (!table.isHeaderRecognized) reportWarning(diagnostics, 'HEADER_UNRECOGNIZED', table.header);
   for (const row of table.titleRows) reportWarning(diagnostics, 'TITLE_ROW_SKIPPED', row);
@@ -142,7 +141,7 @@ export async function parseRows<Values>(
   if (diagnostics.errors.length > 0) return [];
 
   const isTotalRow = createTotalRowDetector(diagnostics);
-  const rows = await mapInSlices(table.rows, (row) => {
+  const rows = table.rows.map((row) => {
     if (isHeadingRow(table, row)) reportWarning(diagnostics, 'TITLE_ROW_SKIPPED', row);
     else if (isTotalRow(row)) reportWarning(diagnostics, 'TOTAL_ROW_SKIPPED', row);
     else return parseRow(diagnostics, schema, row);

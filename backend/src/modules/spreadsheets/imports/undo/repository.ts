@@ -1,7 +1,8 @@
-import { and, eq, gt, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { isAnyOf } from '../../../../db/bulk.ts';
+import { getOnlyRow } from '../../../../db/businessRows.ts';
 import type { ReadContext, WriteContext } from '../../../../db/contexts.ts';
 import * as tables from '../../../../db/schema/index.ts';
 import { getBusinessDate } from '../../../../domain/dates.ts';
@@ -17,6 +18,35 @@ function isUndoable(businessId: string, kind: ImportKind): SQL | undefined {
     eq(imports.kind, kind),
     isNotNull(imports.undoPlan),
   );
+}
+
+/** A payment and its reversal leave the balance as it was, so these rows are counted too. */
+const CUSTOMER_ENTRY_TABLES = [
+  tables.ledgerEntries,
+  tables.depositEntries,
+  tables.returnableTxns,
+  tables.accountClosures,
+];
+
+/**
+ * Changes when one of the customers is edited, gets an entry or opens their page. Their `syncVersion`
+ * cannot show that: it also changes whenever their unbilled amounts are recalculated.
+ */
+export async function hashCustomers(
+  { transaction }: ReadContext,
+  customerIds: readonly string[],
+): Promise<string> {
+  const entryCounts = CUSTOMER_ENTRY_TABLES.map(
+    (table) => sql`(select count(*) from ${table} where ${isAnyOf(table.customerId, customerIds)})`,
+  );
+  const { rows } = await transaction.execute<{ hash: string }>(sql`
+    select md5(json_build_array(
+      array(select md5((to_jsonb(customers) - 'sync_version')::text) from customers
+        where ${isAnyOf(sql`id`, customerIds)} order by id),
+      array(select customer_links from customer_links
+        where ${isAnyOf(sql`customer_id`, customerIds)} order by customer_id),
+      ${sql.join(entryCounts, sql`, `)})::text) as hash`);
+  return getOnlyRow(rows).hash;
 }
 
 /** Only the latest import of each kind keeps its undo plan. */
@@ -59,13 +89,15 @@ function isExpiredLineAfter(time: Date): SQL {
 
 /** Whether a row of the import's customers, products or routes was written after it. */
 export async function hasDependentRows(
-  { transaction, businessId }: ReadContext,
+  context: ReadContext,
   { syncVersion, createdAt }: ImportRecord,
-  { customerIds, productIds, newRouteIds, effects }: tables.UndoPlan,
+  { customerIds, customerHash, productIds, newRouteIds, effects }: tables.UndoPlan,
 ): Promise<boolean> {
+  const { transaction, businessId } = context;
   const { customers, subscriptions, subscriptionVersions, pauses, deliveries, priceVersions } =
     tables;
   const { products, productIssues, holidays, stockMovements, reviewItems } = tables;
+  const { paymentClaims, customerRequests } = tables;
   const newSubscriptionIds = effects
     .filter(({ table }) => table === 'subscriptions')
     .map(({ id }) => id);
@@ -78,15 +110,23 @@ export async function hasDependentRows(
   const isOfCustomers = (subscriptionId: PgColumn): SQL =>
     sql`${subscriptionId} in (select ${subscriptions.id} from ${subscriptions} where ${isAnyOf(subscriptions.customerId, customerIds)})`;
 
-  // A payment, bill, deposit or container entry changes a balance on the customer's row.
-  const conditionsByTable: [PgTable & { businessId: PgColumn }, SQL | undefined][] = [
+  const hasRow = async (
+    table: PgTable & { businessId: PgColumn },
+    condition: SQL | undefined,
+  ): Promise<boolean> => {
+    const { rows } = await transaction.execute(
+      sql`select 1 from ${table} where ${and(eq(table.businessId, businessId), condition)} limit 1`,
+    );
+    return rows.length > 0;
+  };
+
+  const isImported = isAnyOf(customers.id, customerIds);
+  const conditionsByTable: Parameters<typeof hasRow>[] = [
+    [customers, isLater(customers, and(isAnyOf(customers.routeId, newRouteIds), not(isImported)))],
+    [paymentClaims, isLater(paymentClaims, isAnyOf(paymentClaims.customerId, customerIds))],
     [
-      customers,
-      isLater(
-        customers,
-        isAnyOf(customers.id, customerIds),
-        isAnyOf(customers.routeId, newRouteIds),
-      ),
+      customerRequests,
+      isLater(customerRequests, isAnyOf(customerRequests.customerId, customerIds)),
     ],
     [deliveries, isLater(deliveries, refersToImport(deliveries))],
     [deliveries, and(isExpiredLineAfter(createdAt), refersToImport(deliveries))],
@@ -126,12 +166,12 @@ export async function hasDependentRows(
     ],
   ];
   for (const [table, condition] of conditionsByTable) {
-    const { rows } = await transaction.execute(
-      sql`select 1 from ${table} where ${and(eq(table.businessId, businessId), condition)} limit 1`,
-    );
-    if (rows.length > 0) return true;
+    if (await hasRow(table, condition)) return true;
   }
-  return false;
+  return (
+    (await hasRow(customers, isLater(customers, isImported))) &&
+    (await hashCustomers(context, customerIds)) !== customerHash
+  );
 }
 
 export async function listContainerEntryIds(
