@@ -14,6 +14,7 @@ import {
   createDeliveredAccount,
   finalizeDrafts,
   generateDrafts,
+  getInvoice,
   listInvoices,
   listLedgerEntries,
   NOVEMBER,
@@ -21,6 +22,7 @@ import {
 import { createProduct, createRoute, markDelivery, recordPayment } from '../support/factories.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 import { createOrderCustomer } from './factories.ts';
+import { createReader } from './monthlyReader.ts';
 
 const server = setUpTestServer();
 
@@ -111,6 +113,29 @@ describe('POST /invoices/finalize', () => {
           totalPaise: 170_000,
         },
       ],
+    });
+  });
+
+  it('adds the days at a monthly rate that passed since Generate, without any write', async () => {
+    const { owner } = await createReader(server, {}, '2026-11-11');
+    await generateDrafts(owner);
+    server.clock.setDate('2026-11-16');
+
+    // ₹199 for 10 of 30 days, then for 15: today's stop is pending.
+    expect(await finalizeDrafts(owner)).toMatchObject({
+      changedTotals: [{ draftTotalPaise: 6633, totalPaise: 9950 }],
+    });
+  });
+
+  it('prints business details that changed since Generate', async () => {
+    const { owner } = await createDeliveredAccount(server);
+    const [draft] = await generateDrafts(owner);
+    await owner.patch(`/businesses/${owner.businessId}`, { name: 'Amul Centre' }).expect(200);
+
+    await finalizeDrafts(owner);
+
+    expect(await getInvoice(owner, String(draft?.id))).toMatchObject({
+      seller: { name: 'Amul Centre' },
     });
   });
 

@@ -34,7 +34,9 @@ export const invoices = pgTable(
     status: text().$type<InvoiceStatus>().notNull(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
 
-    // Calculated by Generate, and once more by Finalize. A draft's are recalculated on each read.
+    // Calculated by Generate. After any later write, Finalize and each read of a draft recalculate them.
+    /** The business's last `syncVersion` at which these columns are known to be right. */
+    calculatedVersion: bigint({ mode: 'number' }),
     periodStartDate: date().notNull(),
     periodEndDate: date().notNull(),
     seller: json().$type<InvoiceSeller>().notNull(),

@@ -45,7 +45,7 @@ export interface CalculationOptions extends CustomerOptions {
 }
 
 /** Other requests run between batches. One takes a few milliseconds of the event loop. */
-const BATCH_SIZE = 150;
+export const INVOICE_BATCH_SIZE = 150;
 
 /** What the invoices of one month share. */
 interface MonthCalculation extends Pick<CalculationOptions, 'getLastMonthlyDate'> {
@@ -180,7 +180,7 @@ export async function* calculateInvoiceBatches(
     ],
     getLastMonthlyDate: options.getLastMonthlyDate,
   };
-  const batches = splitIntoBatches(customers, BATCH_SIZE);
+  const batches = splitIntoBatches(customers, INVOICE_BATCH_SIZE);
   for await (const rows of prefetchEach(batches, (batch) =>
     loadBatchRows(context, calculation, batch),
   )) {

@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
+import type { ReadContext } from '../../../db/contexts.ts';
 import { isDeliveryBetween } from '../../../db/deliveryRange.ts';
 import { BILLING_CYCLES, getLastCycleEndDate } from '../../../domain/billingCycles.ts';
 import {
@@ -37,6 +38,18 @@ export function buildDeliveryCharge(businessId: string | SQL): SQL {
       (select monthly_charge_paise from businesses where id = ${businessId})) end)`;
 }
 
+/**
+ * Whether a row of `invoices` was calculated today, at `version` of its business. Every input of an
+ * invoice changes only under the business's lock, which increments `sync_version`.
+ */
+export function isCalculationCurrent(
+  { businessId, today }: ReadContext,
+  version = sql`sync_version`,
+): SQL<boolean> {
+  return sql`coalesce(invoices.calculated_version = (
+    select ${version} from businesses where id = ${businessId} and generated_through_date = ${today}), false)`;
+}
+
 export function hasDraft(businessId: string, month: string): SQL {
   // `is true` keeps this a hashed subquery. As a join, its plan would depend on statistics.
   return sql`(customers.id in (
@@ -65,10 +78,19 @@ export function isBillable(startDate: SQL, endDate: SQL): SQL {
     and deliveries.delivered_thousandths > 0)`;
 }
 
+export interface RateOptions {
+  /** False gives a business without monthly rates the same result from a much smaller plan. */
+  includesMonthlyRates?: boolean;
+}
+
 /** Whether an invoice for this period would have a line. */
-export function hasBillableDays(startDate: SQL, endDate: SQL): SQL {
+export function hasBillableDays(
+  startDate: SQL,
+  endDate: SQL,
+  { includesMonthlyRates = true }: RateOptions = {},
+): SQL {
   return sql`(exists (select from deliveries where ${isBillable(startDate, endDate)})
-    or ${hasMonthlyDays(startDate, endDate)})`;
+    or ${includesMonthlyRates ? hasMonthlyDays(startDate, endDate) : sql`false`})`;
 }
 
 function buildLastCycleEndDate(date: string): SQL {
@@ -108,11 +130,13 @@ export function buildDraftEndDate(month: string, today: string): SQL {
 }
 
 /** False for a draft whose deliveries were all undone: it is hidden until Generate or Finalize deletes it. */
-export function hasInvoiceContent(today: string): SQL {
+export function hasInvoiceContent(context: ReadContext, options?: RateOptions): SQL {
+  const { today } = context;
   const currentMonth = getMonth(today);
   const periodEndDate = sql`case when invoices.month = ${currentMonth}
     then ${buildPeriodEndDate(currentMonth, today)}
     else (to_date(invoices.month, 'YYYY-MM') + interval '1 month')::date - 1 end`;
   const endDate = limitDraftEndDate(periodEndDate, sql`invoices.period_end_date`);
-  return sql`(invoices.status <> 'draft' or ${hasBillableDays(sql`invoices.period_start_date`, endDate)})`;
+  return sql`(invoices.status <> 'draft' or ${isCalculationCurrent(context)}
+    or ${hasBillableDays(sql`invoices.period_start_date`, endDate, options)})`;
 }

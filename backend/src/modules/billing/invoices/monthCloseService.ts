@@ -1,19 +1,23 @@
-import type { SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../../../db/bulk.ts';
 import type { WriteContext } from '../../../db/contexts.ts';
-import { sumBy } from '../../../domain/collections.ts';
+import { splitIntoBatches, sumBy } from '../../../domain/collections.ts';
 import { getMonthStartDate } from '../../../domain/dates.ts';
 import { toInvoiceSeller } from '../../../domain/invoiceSnapshot.ts';
 import { requireDateNotInFuture } from '../../../domain/writes.ts';
 import { getBusiness, updateBusiness } from '../../identity/index.ts';
 import { reserveEntryNo } from '../../ledger/index.ts';
 import { catchUpDeliveries, convertAdjustmentsToMarks } from '../../rounds/index.ts';
-import { calculateInvoiceBatches } from './calculateInvoices.ts';
+import { calculateInvoiceBatches, INVOICE_BATCH_SIZE } from './calculateInvoices.ts';
+import { findCurrentDrafts } from './draftRepository.ts';
 import { buildDraftEndDate, buildPeriodEndDate, hasDraft } from './expressions.ts';
 import type { BillingSelection, ChangedTotal, FinalizeResult, GenerateResult } from './schemas.ts';
 import {
   deleteDrafts,
-  markDraftsFinal,
+  finalizeCurrentDrafts,
+  finalizeRecalculatedDrafts,
   upsertDrafts,
+  type InvoiceNumber,
   type SharedColumns,
 } from './writeRepository.ts';
 
@@ -45,6 +49,29 @@ export async function generateInvoices(
   return { draftCount };
 }
 
+/** Numbers the drafts in their order, and passes each batch to `finalizeBatch`. */
+async function numberAndFinalize<Draft extends { subtotalPaise: number }>(
+  context: WriteContext,
+  month: string,
+  batches: Iterable<Draft[]> | AsyncIterable<Draft[]>,
+  finalizeBatch: (invoices: (Draft & InvoiceNumber)[]) => Promise<ChangedTotal[]>,
+): Promise<FinalizeResult> {
+  const { invoicePrefix, nextInvoiceNo } = await getBusiness(context);
+  const numberPrefix = `${invoicePrefix}-${month.slice(2).replace('-', '')}-`;
+  const result: FinalizeResult = { finalizedCount: 0, billedPaise: 0, changedTotals: [] };
+  for await (const drafts of batches) {
+    const invoices = drafts.map((draft, index) => {
+      const sequenceNo = nextInvoiceNo + result.finalizedCount + index;
+      return { sequenceNo, number: numberPrefix + String(sequenceNo).padStart(4, '0'), ...draft };
+    });
+    result.changedTotals.push(...(await finalizeBatch(invoices)));
+    result.finalizedCount += invoices.length;
+    result.billedPaise += sumBy(invoices, (invoice) => invoice.subtotalPaise);
+  }
+  await updateBusiness(context, { nextInvoiceNo: nextInvoiceNo + result.finalizedCount });
+  return result;
+}
+
 /** Only drafts are finalized, so a repeated call finds none and changes nothing. */
 export async function finalizeInvoices(
   context: WriteContext,
@@ -56,21 +83,32 @@ export async function finalizeInvoices(
     periodEndDate: buildDraftEndDate(month, context.today),
     condition: hasDraft(context.businessId, month),
   });
-  const { invoicePrefix, nextInvoiceNo } = await getBusiness(context);
-  const numberPrefix = `${invoicePrefix}-${month.slice(2).replace('-', '')}-`;
-  const changedTotals: ChangedTotal[] = [];
-  let finalizedCount = 0;
-  let billedPaise = 0;
-  for await (const drafts of batches) {
-    const invoices = drafts.map((draft, index) => {
-      const sequenceNo = nextInvoiceNo + finalizedCount + index;
-      return { sequenceNo, number: numberPrefix + String(sequenceNo).padStart(4, '0'), ...draft };
-    });
-    changedTotals.push(...(await markDraftsFinal(context, columns, invoices)));
-    finalizedCount += invoices.length;
-    billedPaise += sumBy(invoices, (invoice) => invoice.subtotalPaise);
-  }
-  await updateBusiness(context, { nextInvoiceNo: nextInvoiceNo + finalizedCount });
+  const result = await numberAndFinalize(context, month, batches, (invoices) =>
+    finalizeRecalculatedDrafts(context, columns, invoices),
+  );
   const emptyDrafts = await deleteDrafts(context, selection);
-  return { finalizedCount, billedPaise, changedTotals: [...changedTotals, ...emptyDrafts] };
+  return { ...result, changedTotals: [...result.changedTotals, ...emptyDrafts] };
+}
+
+/**
+ * `finalizeInvoices`, without the recalculation if nothing was written since Generate. It must be
+ * its transaction's first write.
+ */
+export async function finalizeGeneratedInvoices(
+  context: WriteContext,
+  selection: BillingSelection,
+): Promise<FinalizeResult> {
+  const { month, customerIds } = selection;
+  const drafts = await findCurrentDrafts(context, {
+    month,
+    condition: customerIds && isAnyOf(sql`customers.id`, customerIds),
+    version: sql`${context.syncVersion - 1}::bigint`,
+  });
+  if (!drafts?.length) return finalizeInvoices(context, selection);
+  return numberAndFinalize(
+    context,
+    month,
+    splitIntoBatches(drafts, INVOICE_BATCH_SIZE),
+    (invoices) => finalizeCurrentDrafts(context, invoices),
+  );
 }

@@ -1,6 +1,7 @@
 import { and, desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../../db/bulk.ts';
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
+import { checkMonthlyRates } from '../../../db/monthlyRates.ts';
 import { businesses, customers, invoices, routes } from '../../../db/schema/index.ts';
 import { groupBy } from '../../../domain/collections.ts';
 import type { InvoiceStatus, Language } from '../../../domain/enums.ts';
@@ -14,7 +15,12 @@ import {
 } from '../../customers/index.ts';
 import { getBusiness } from '../../identity/index.ts';
 import { calculateInvoices } from './calculateInvoices.ts';
-import { buildDraftEndDate, hasInvoiceContent, STOP_ORDER } from './expressions.ts';
+import {
+  buildDraftEndDate,
+  hasInvoiceContent,
+  isCalculationCurrent,
+  STOP_ORDER,
+} from './expressions.ts';
 import type { Invoice } from './schemas.ts';
 import { LATER_INVOICE_PAISE, SETTLEMENT, type Settlement } from './settlement.ts';
 
@@ -22,7 +28,7 @@ export type InvoiceRecord = typeof invoices.$inferSelect &
   Pick<
     Invoice,
     'customerName' | 'customerPhone' | 'language' | 'routeId' | 'routeName' | 'laterInvoicePaise'
-  > & { currentUpiId: string | null; settlement: Settlement | null };
+  > & { currentUpiId: string | null; settlement: Settlement | null; isCurrent: boolean };
 
 export interface InvoiceFilter extends CustomerFilter {
   month?: string;
@@ -61,7 +67,7 @@ export async function selectInvoiceIds(
         statuses && isAnyOf(invoices.status, statuses),
         matchesCustomerFilter(context, customerFilter),
         search ? await buildSearchCondition(context, search) : undefined,
-        hasInvoiceContent(context.today),
+        hasInvoiceContent(context, { includesMonthlyRates: await checkMonthlyRates(context) }),
         condition,
       ),
     )
@@ -71,10 +77,8 @@ export async function selectInvoiceIds(
   return rows.map((row) => row.id);
 }
 
-function findStoredRecords(
-  { transaction, businessId }: ReadContext,
-  ids: readonly string[],
-): Promise<InvoiceRecord[]> {
+function findStoredRecords(context: ReadContext, ids: readonly string[]): Promise<InvoiceRecord[]> {
+  const { transaction, businessId } = context;
   return transaction
     .select({
       ...getTableColumns(invoices),
@@ -86,6 +90,7 @@ function findStoredRecords(
       currentUpiId: businesses.upiId,
       laterInvoicePaise: LATER_INVOICE_PAISE,
       settlement: SETTLEMENT,
+      isCurrent: sql<boolean>`invoices.status <> 'draft' or ${isCalculationCurrent(context)}`,
     })
     .from(invoices)
     .innerJoin(businesses, eq(businesses.id, invoices.businessId))
@@ -115,14 +120,14 @@ async function recalculateDrafts(
   });
 }
 
-/** In no particular order. A draft is calculated as it is read, so no write has to update it. */
+/** In no particular order. An outdated draft is calculated as it is read, so no write has to update it. */
 export async function findInvoiceRecords(
   context: ReadContext,
   ids: readonly string[],
 ): Promise<InvoiceRecord[]> {
   const storedRecords = await findStoredRecords(context, ids);
-  const drafts = storedRecords.filter((record) => record.status === 'draft');
-  const records = storedRecords.filter((record) => record.status !== 'draft');
+  const drafts = storedRecords.filter((record) => !record.isCurrent);
+  const records = storedRecords.filter((record) => record.isCurrent);
   for (const [month, monthDrafts] of groupBy(drafts, (draft) => draft.month)) {
     records.push(...(await recalculateDrafts(context, month, monthDrafts)));
   }

@@ -18,6 +18,8 @@ function toInvoice(record: InvoiceRecord): Invoice {
   const {
     businessId,
     sequenceNo,
+    calculatedVersion,
+    isCurrent,
     finalizedVersion,
     ledgerCutoffNo,
     seller,

@@ -4,7 +4,7 @@ import { createPageSchema } from '../../../http/pagination.ts';
 import { idParamsSchema } from '../../../http/schemas.ts';
 import { ensureDeliveriesGenerated } from '../../rounds/index.ts';
 import { finalizeDueCycles, generateInvoicesByCycle, listDueCycles } from './cycleService.ts';
-import { finalizeInvoices } from './monthCloseService.ts';
+import { finalizeGeneratedInvoices } from './monthCloseService.ts';
 import { getInvoiceDetail, listInvoices } from './readService.ts';
 import {
   billingSelectionSchema,
@@ -45,7 +45,7 @@ export const invoiceEndpoints = [
     body: billingSelectionSchema,
     response: finalizeResultSchema,
     handle: ({ body }, request) =>
-      runMemberTransaction(request, (context) => finalizeInvoices(context, body)),
+      runMemberTransaction(request, (context) => finalizeGeneratedInvoices(context, body)),
   }),
   defineEndpoint({
     method: 'get',

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../../db/bulk.ts';
 import { getOnlyRow } from '../../../db/businessRows.ts';
 import type { MemberReadContext, ReadContext } from '../../../db/contexts.ts';
@@ -17,16 +17,19 @@ import { matchesCustomerFilter } from '../../customers/index.ts';
 import { getBusiness } from '../../identity/index.ts';
 import { buildSettledCharges } from '../../ledger/index.ts';
 import { isDeliveryLocked, isPendingLine } from '../../rounds/index.ts';
-import { calculateInvoices, type CalculatedInvoice } from './calculateInvoices.ts';
+import { calculateInvoices } from './calculateInvoices.ts';
+import { findCurrentDrafts, type StoredDraft } from './draftRepository.ts';
 import {
   buildDraftEndDate,
   buildPeriodEndDate,
   buildPeriodStartDate,
   hasBillableDays,
   hasDraft,
+  type RateOptions,
 } from './expressions.ts';
 import type { MonthSummary, MonthSummaryQuery } from './schemas.ts';
 
+type DraftFigures = Omit<StoredDraft, 'id'>;
 type FinalTotals = Pick<
   MonthSummary,
   'finalCount' | 'billedPaise' | 'collectedPaise' | 'roundOffPaise' | 'outstandingPaise'
@@ -57,11 +60,11 @@ export async function sumFinalInvoices(
 /** Of the drafts whose buyer and seller both have a GSTIN. */
 async function listProductsWithoutHsnCode(
   context: ReadContext,
-  drafts: readonly CalculatedInvoice[],
+  drafts: readonly DraftFigures[],
 ): Promise<DraftTotals['productsWithoutHsnCode']> {
   const productIds = drafts
-    .filter(({ buyer }) => buyer.gstin !== null)
-    .flatMap(({ lines }) => lines.filter((line) => line.hsnCode === null))
+    .flatMap(({ gstLines }) => gstLines ?? [])
+    .filter((line) => line.hsnCode === null)
     .map((line) => line.productId);
   if (productIds.length === 0 || (await getBusiness(context)).gstin === null) return [];
   return context.transaction
@@ -71,20 +74,34 @@ async function listProductsWithoutHsnCode(
     .orderBy(products.name);
 }
 
+async function calculateDrafts(
+  context: ReadContext,
+  month: string,
+  condition: SQL,
+): Promise<DraftFigures[]> {
+  const drafts = await calculateInvoices(
+    context,
+    { month },
+    {
+      periodEndDate: buildDraftEndDate(month, context.today),
+      condition: sql`${hasDraft(context.businessId, month)} and ${condition}`,
+    },
+  );
+  return drafts.map(({ subtotalPaise, buyer, lines }) => ({
+    subtotalPaise,
+    gstLines: buyer.gstin === null ? null : lines,
+  }));
+}
+
 /** Adds up the drafts as Finalize would write them now. */
 export async function sumDrafts(
   context: MemberReadContext,
   { month, customerId }: MonthSummaryQuery,
 ): Promise<DraftTotals> {
-  const { businessId, today } = context;
-  const drafts = await calculateInvoices(
-    context,
-    { month },
-    {
-      periodEndDate: buildDraftEndDate(month, today),
-      condition: sql`${hasDraft(businessId, month)} and ${matchesCustomerFilter(context, { customerId })}`,
-    },
-  );
+  const condition = matchesCustomerFilter(context, { customerId });
+  const drafts =
+    (await findCurrentDrafts(context, { month, condition })) ??
+    (await calculateDrafts(context, month, condition));
   return {
     draftCount: drafts.length,
     draftSubtotalPaise: sumBy(drafts, (draft) => draft.subtotalPaise),
@@ -95,10 +112,12 @@ export async function sumDrafts(
 export async function countUnbilledCustomers(
   context: MemberReadContext,
   { month, customerId }: MonthSummaryQuery,
+  options: RateOptions,
 ): Promise<number> {
   const isUnbilled = hasBillableDays(
     buildPeriodStartDate(month),
     buildPeriodEndDate(month, context.today),
+    options,
   );
   const { rows } = await context.transaction.execute<{ customerCount: number }>(sql`
     select count(*) as "customerCount"

@@ -18,7 +18,10 @@ export interface SharedColumns {
   ledgerCutoffNo: number;
 }
 
-export type NumberedInvoice = CalculatedInvoice & { sequenceNo: number; number: string };
+export interface InvoiceNumber {
+  sequenceNo: number;
+  number: string;
+}
 
 const ROW_KEYS = [
   'customerId',
@@ -59,6 +62,7 @@ function buildInvoiceUpsert(bind: BindParameter, statusValues: Record<string, SQ
   const values = {
     seller: bind('seller', 'json'),
     ledgerCutoffNo: bind('ledgerCutoffNo', 'bigint'),
+    calculatedVersion: bind('syncVersion', 'bigint'),
     ...statusValues,
   };
   const replacedKeys = [...Object.keys(values), ...ROW_KEYS];
@@ -84,17 +88,16 @@ function bindFinalValues(bind: BindParameter): Record<string, SQL> {
   };
 }
 
-/** The debit is written here, not by `postLedgerEntries`, so that each customer is updated once. */
-const FINALIZE_STATEMENT: CachedStatement = {
-  key: 'finalize drafts',
-  needsCustomPlan: true,
-  // A statement does not see its own changes, so `draft` is the row before the upsert.
-  build: (bind) => sql`
+/**
+ * Also debits the subtotals and locks the periods of the invoices that `write` finalizes. The debit is
+ * written here, not by `postLedgerEntries`, so that each customer is updated once.
+ */
+function buildFinalization(bind: BindParameter, write: SQL, draftTotalPaise: SQL): SQL {
+  return sql`
     with finalized as (
-      ${buildInvoiceUpsert(bind, bindFinalValues(bind))}
+      ${write}
       returning id, customer_id, period_end_date, subtotal_paise, total_paise,
-        (select total_paise from invoices as draft
-          where (draft.business_id, draft.id) = (invoices.business_id, invoices.id)) as draft_total_paise
+        ${draftTotalPaise} as draft_total_paise
     ), debited as (
       insert into ledger_entries (business_id, customer_id, date, kind, reason,
         debit_paise, credit_paise, ref_id, created_at)
@@ -109,14 +112,45 @@ const FINALIZE_STATEMENT: CachedStatement = {
       returning finalized.id as "invoiceId", customer_id as "customerId",
         name as "customerName", draft_total_paise as "draftTotalPaise", total_paise as "totalPaise"
     )
-    select * from locked where "totalPaise" <> "draftTotalPaise"`,
+    select * from locked where "totalPaise" <> "draftTotalPaise"`;
+}
+
+const RECALCULATED_STATEMENT: CachedStatement = {
+  key: 'finalize recalculated drafts',
+  needsCustomPlan: true,
+  build: (bind) =>
+    buildFinalization(
+      bind,
+      buildInvoiceUpsert(bind, bindFinalValues(bind)),
+      // A statement does not see its own changes, so `draft` is the row before the upsert.
+      sql`(select total_paise from invoices as draft
+        where (draft.business_id, draft.id) = (invoices.business_id, invoices.id))`,
+    ),
+};
+
+const CURRENT_STATEMENT: CachedStatement = {
+  key: 'finalize current drafts',
+  needsCustomPlan: true,
+  build(bind) {
+    const ids = bind('ids', 'uuid[]');
+    const values = {
+      ...bindFinalValues(bind),
+      calculatedVersion: bind('syncVersion', 'bigint'),
+      sequenceNo: sql`(${bind('sequenceNos', 'integer[]')})[array_position(${ids}, id)]`,
+      number: sql`(${bind('numbers', 'text[]')})[array_position(${ids}, id)]`,
+    };
+    const update = sql`
+      update invoices set (${joinIdentifiers(Object.keys(values))}) = (${sql.join(Object.values(values), sql`, `)})
+      where business_id = ${bind('businessId', 'uuid')} and ${isAnyOf(invoices.id, ids)}`;
+    return buildFinalization(bind, update, sql`total_paise`);
+  },
 };
 
 function writeInvoices<Row>(
   { transaction, businessId, syncVersion, today, now }: WriteContext,
   statement: CachedStatement,
   columns: SharedColumns,
-  rows: readonly Partial<NumberedInvoice>[],
+  rows: readonly Partial<CalculatedInvoice & InvoiceNumber>[],
 ): Promise<Row[]> {
   const arrays = ROW_KEYS.map((key) => {
     const values = rows.map((row) => row[key]);
@@ -134,13 +168,29 @@ export async function upsertDrafts(
   await writeInvoices(context, DRAFT_STATEMENT, columns, drafts);
 }
 
-/** Replaces the customers' drafts, debits the subtotals and locks the periods. */
-export function markDraftsFinal(
+/** Replaces the customers' drafts with `finalInvoices`. */
+export function finalizeRecalculatedDrafts(
   context: WriteContext,
   columns: SharedColumns,
-  finalInvoices: readonly NumberedInvoice[],
+  finalInvoices: readonly (CalculatedInvoice & InvoiceNumber)[],
 ): Promise<ChangedTotal[]> {
-  return writeInvoices(context, FINALIZE_STATEMENT, columns, finalInvoices);
+  return writeInvoices(context, RECALCULATED_STATEMENT, columns, finalInvoices);
+}
+
+/** Keeps the stored figures, so no total changes. */
+export function finalizeCurrentDrafts(
+  { transaction, businessId, syncVersion, today, now }: WriteContext,
+  drafts: readonly (InvoiceNumber & { id: string })[],
+): Promise<ChangedTotal[]> {
+  return executeStatement(transaction, CURRENT_STATEMENT, {
+    businessId,
+    syncVersion,
+    today,
+    now,
+    ids: drafts.map((draft) => draft.id),
+    sequenceNos: drafts.map((draft) => draft.sequenceNo),
+    numbers: drafts.map((draft) => draft.number),
+  });
 }
 
 /** With `beforeCutoffNo`, deletes only the drafts that an earlier calculation wrote. */

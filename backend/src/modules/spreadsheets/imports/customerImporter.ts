@@ -10,7 +10,9 @@ import {
   createReconciliation,
   createRouteReconciliation,
   type Change,
+  type Effect,
 } from '../../../domain/changes.ts';
+import { splitIntoBatches } from '../../../domain/collections.ts';
 import { planNewCustomer } from '../../../domain/customer.ts';
 import { getEarlierDate } from '../../../domain/dates.ts';
 import { listImportedKeys } from '../../../domain/editParts.ts';
@@ -30,6 +32,11 @@ import { loadCustomerPlanContext } from './repository.ts';
 import { invertChanges } from './undo/invertChanges.ts';
 import { deleteBusinessRows } from './undo/repository.ts';
 
+type CustomerBatch = Pick<CustomerPlan, 'customers' | 'repairs' | 'today'>;
+
+/** Bounds the memory that the changes, their statements and their deliveries need. */
+const CUSTOMERS_PER_BATCH = 1000;
+
 function planSchedules(planned: readonly PlannedSubscription[], today: string): Change[] {
   const subscriptions = planned.map(({ subscription }) => subscription);
   const fromDate = subscriptions.map(getFirstTrackedDate).reduce(getEarlierDate, today);
@@ -46,7 +53,7 @@ function planSchedules(planned: readonly PlannedSubscription[], today: string): 
 /** A customer who gets a route joins its end, in the file's order. */
 async function planCustomerRows(
   context: MemberWriteContext,
-  { customers, repairs, today }: CustomerPlan,
+  { customers, repairs, today }: CustomerBatch,
 ): Promise<Change[]> {
   const lastSequences = new Map<string | null, number>();
   async function reserveSequence(routeId: string | null): Promise<number> {
@@ -71,7 +78,7 @@ async function planCustomerRows(
   return changes;
 }
 
-function planRouteChanges({ repairs, today }: CustomerPlan): Change[] {
+function planRouteChanges({ repairs, today }: CustomerBatch): Change[] {
   const moved = repairs.filter(({ fields }) => fields.routeId);
   if (moved.length === 0) return [];
   return [
@@ -83,33 +90,52 @@ function planRouteChanges({ repairs, today }: CustomerPlan): Change[] {
   ];
 }
 
+async function planBatch(context: MemberWriteContext, batch: CustomerBatch): Promise<Change[]> {
+  const allCustomers = [...batch.customers, ...batch.repairs];
+  return [
+    ...(await planCustomerRows(context, batch)),
+    ...allCustomers
+      .flatMap(({ ownPrices }) => ownPrices)
+      .map((price) => createPutEffect('priceVersions', price)),
+    ...planRouteChanges(batch),
+    ...planSchedules(
+      allCustomers.flatMap(({ subscriptions }) => subscriptions),
+      batch.today,
+    ),
+  ];
+}
+
+function listBatches({ customers, repairs, today }: CustomerPlan): CustomerBatch[] {
+  return [
+    ...splitIntoBatches(repairs, CUSTOMERS_PER_BATCH).map((batch) => ({
+      customers: [],
+      repairs: batch,
+      today,
+    })),
+    ...splitIntoBatches(customers, CUSTOMERS_PER_BATCH).map((batch) => ({
+      customers: batch,
+      repairs: [],
+      today,
+    })),
+  ];
+}
+
+/** Returns the effects that undo `changes`. */
+async function saveImportedChanges(
+  context: MemberWriteContext,
+  changes: readonly Change[],
+): Promise<Effect[]> {
+  const effects = await invertChanges(context, changes);
+  await applyChanges(context, changes);
+  await saveLatestEdits(context, listImportedKeys(changes, context.today));
+  return effects;
+}
+
 async function applyPlan(context: MemberWriteContext, plan: CustomerPlan): Promise<UndoPlan> {
   const { customers, repairs, stepChanges, today } = plan;
   const newProducts = plan.products.filter(({ isNew }) => isNew);
   const newRoutes = plan.routes.filter(({ isNew }) => isNew);
   const newCustomerIds = customers.map(({ customer }) => customer.id);
-  const routeChanges = planRouteChanges(plan);
-  const allCustomers = [...customers, ...repairs];
-  const changes = [
-    ...newProducts.flatMap((product) =>
-      planCatalogueChange({ product, listPrice: product.listPrice }, today),
-    ),
-    ...stepChanges.map(({ product, quantityStep }) =>
-      createPatchEffect('products', product.id, { quantityStep }),
-    ),
-    ...newRoutes.map(({ id, name }) => createPutEffect('routes', { ...ROUTE_DEFAULTS, id, name })),
-    ...(await planCustomerRows(context, plan)),
-    ...allCustomers
-      .flatMap(({ ownPrices }) => ownPrices)
-      .map((price) => createPutEffect('priceVersions', price)),
-    ...routeChanges,
-    ...planSchedules(
-      allCustomers.flatMap(({ subscriptions }) => subscriptions),
-      today,
-    ),
-  ];
-  const effects = await invertChanges(context, changes);
-
   // Ids are derived from the file, so a customer who was deleted returns under the same one.
   await deleteBusinessRows(
     context,
@@ -117,12 +143,22 @@ async function applyPlan(context: MemberWriteContext, plan: CustomerPlan): Promi
     eq(tombstones.tableName, 'customers'),
     isAnyOf(tombstones.id, newCustomerIds),
   );
-  await applyChanges(context, changes);
-  await saveLatestEdits(context, listImportedKeys(changes, today));
+  const effects = await saveImportedChanges(context, [
+    ...newProducts.flatMap((product) =>
+      planCatalogueChange({ product, listPrice: product.listPrice }, today),
+    ),
+    ...stepChanges.map(({ product, quantityStep }) =>
+      createPatchEffect('products', product.id, { quantityStep }),
+    ),
+    ...newRoutes.map(({ id, name }) => createPutEffect('routes', { ...ROUTE_DEFAULTS, id, name })),
+  ]);
+  for (const batch of listBatches(plan)) {
+    effects.push(...(await saveImportedChanges(context, await planBatch(context, batch))));
+  }
   return {
     // A route is deleted by its own write, which also removes it from members.
     effects: effects.filter(({ table }) => table !== 'routes'),
-    routeChanges,
+    routeChanges: planRouteChanges(plan),
     customerIds: [...newCustomerIds, ...repairs.map(({ stored }) => stored.id)],
     productIds: newProducts.map(({ id }) => id),
     newRouteIds: newRoutes.map(({ id }) => id),

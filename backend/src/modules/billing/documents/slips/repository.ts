@@ -27,7 +27,7 @@ export async function findSlipRecipients(
     left join lateral (
       select id from invoices
       where customer_id = customers.id and month = ${month} and status <> 'void'
-        and ${hasInvoiceContent(context.today)}
+        and ${hasInvoiceContent(context)}
       order by period_end_date desc limit 1) as last_invoice on true
     where customers.business_id = ${context.businessId}
       and ${matchesCustomerFilter(context, { routeId })}
