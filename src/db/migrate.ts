@@ -21,6 +21,7 @@ import { CUSTOMER_REQUESTS } from './migrations/015-customerRequests';
 import { SUPPLIERS } from './migrations/016-suppliers';
 import { SETTLEMENTS } from './migrations/017-settlements';
 import { DORMANCY } from './migrations/018-dormancy';
+import { STOCK_HISTORY_INDEX } from './migrations/019-stockHistoryIndex';
 import type { Migration, StoredItem } from './migrations/migration';
 import { applyNewEffects } from './serverRows';
 
@@ -44,6 +45,7 @@ export const MIGRATIONS: readonly Migration[] = [
   SUPPLIERS,
   SETTLEMENTS,
   DORMANCY,
+  STOCK_HISTORY_INDEX,
 ];
 
 /** Uses the columns that `table` has now, which can differ from those of its row schema. */

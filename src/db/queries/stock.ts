@@ -23,13 +23,15 @@ export function listLocalStockHistory(
   return reader.getAll<StockHistoryEntry>(
     `SELECT id, productId, type, qty, date, note, sourceId FROM (
       SELECT id, productId, type, qty, date, note, sourceId, createdAt FROM stockMovements
+      WHERE productId = coalesce(?1, productId)
       UNION ALL
-      SELECT min(id), productId, 'delivered', -round(sum(deliveredQty), 3), date, NULL, NULL, max(markedAt)
+      SELECT productId || ':' || date, productId, 'delivered', -round(sum(deliveredQty), 3), date,
+        NULL, NULL, max(markedAt)
       FROM deliveries
-      WHERE deliveredQty > 0 AND productId IN (SELECT id FROM products WHERE tracksStock)
+      WHERE deliveredQty > 0
+        AND productId IN (SELECT id FROM products WHERE tracksStock AND id = coalesce(?1, id))
       GROUP BY productId, date
     )
-    WHERE productId = coalesce(?, productId)
     ORDER BY date DESC, createdAt DESC`,
     [productId],
   );
