@@ -47,10 +47,15 @@ export function createSubscriptionLine(
 }
 
 /** A quantity requested for the line's date stays the same, so `extraQty` takes up the difference. */
+function getRescheduledExtraQty(
+  { requestedQty, extraQty }: PlannedLine,
+  expectedQty: number,
+): number {
+  return requestedQty === null ? extraQty : subtractQuantities(requestedQty, expectedQty);
+}
+
 export function rescheduleLine(line: Delivery, fields: ScheduledFields): Delivery {
-  const { requestedQty } = line;
-  const extraQty =
-    requestedQty === null ? line.extraQty : subtractQuantities(requestedQty, fields.expectedQty);
+  const extraQty = getRescheduledExtraQty(line, fields.expectedQty);
   return { ...replaceProduct(line, fields.productId), ...fields, extraQty };
 }
 
@@ -74,6 +79,9 @@ export type LineState = Pick<
   Delivery,
   'customerId' | 'subscriptionId' | 'shift' | 'status' | 'expectedQty'
 >;
+
+/** The fields that decide how much of which product a line needs. */
+export type PlannedLine = LineState & Pick<Delivery, 'productId' | 'extraQty' | 'requestedQty'>;
 
 /**
  * Returns the lines of `date`: marked rows and one-off orders as stored, and pending subscription
@@ -124,6 +132,27 @@ export function buildLineStates(
       shift,
       status: 'pending',
       expectedQty,
+    }),
+  );
+}
+
+/** For totalling quantities. Like `buildLineStates`, it computes no ids. */
+export function buildPlannedLines(
+  schedules: readonly Schedule[],
+  storedLines: readonly PlannedLine[],
+  date: string,
+): PlannedLine[] {
+  return mergeScheduledLines(
+    schedules,
+    storedLines,
+    date,
+    ({ id, customerId }, fields, stored) => ({
+      customerId,
+      subscriptionId: id,
+      status: 'pending',
+      requestedQty: stored?.requestedQty ?? null,
+      extraQty: stored ? getRescheduledExtraQty(stored, fields.expectedQty) : 0,
+      ...fields,
     }),
   );
 }

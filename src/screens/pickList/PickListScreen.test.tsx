@@ -91,3 +91,32 @@ it('shows a notice when sharing fails', async () => {
 
   expect(await screen.findByText('The list could not be shared. Try again.')).toBeOnTheScreen();
 });
+
+it('keeps a requested quantity after the regular quantity has changed', async () => {
+  const rows = buildRoundRows();
+  const line = buildDelivery(rows.subscriptions[0], {
+    status: 'pending',
+    extraQty: 2,
+    requestedQty: 3,
+  });
+  rows.subscriptions[0].quantity = 2;
+
+  await renderPickList({ ...rows, deliveries: [line] });
+
+  expect(await screen.findByText('3 L')).toBeOnTheScreen();
+});
+
+it.each([
+  { description: 'counts', toDate: TODAY, expectedText: '2 L' },
+  { description: 'omits', toDate: '2026-11-09', expectedText: '1 L' },
+])(
+  '$description a customer whose last date on the route is $toDate',
+  async ({ toDate, expectedText }) => {
+    const rows = buildRoundRows([{}, { routeId: null }]);
+    rows.customers[1].formerRoutes = [{ routeId: rows.routes[0].id, sequence: 2, toDate }];
+
+    await renderPickList(rows);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);

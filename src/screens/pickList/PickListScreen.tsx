@@ -16,7 +16,7 @@ import {
   Typography,
 } from '../../components';
 import { useAsyncAction, useFormatters, useSyncNow } from '../../hooks';
-import { useRound } from '../../hooks/queries/rounds';
+import { usePlannedLines } from '../../hooks/queries/plannedLines';
 import { useDeliveryRoute } from '../../hooks/queries/routes';
 import { useDevice } from '../../lib/DeviceContext';
 import { hasBothShifts } from '../../services/stops';
@@ -60,9 +60,9 @@ export function PickListScreen({ route: { params } }: StackScreenProps<'PickList
   const [date, setDate] = useState(params.date);
   const routeName = useDeliveryRoute(params.routeId, date).name;
   const [selectedShift, setSelectedShift] = useState<Shift | 'all'>(params.shift ?? 'all');
-  const round = useRound({ date, routeId: params.routeId });
+  const query = usePlannedLines({ date, routeId: params.routeId });
 
-  const lines = round.data?.stops.flatMap((stop) => stop.lines) ?? [];
+  const lines = query.data ?? [];
   const isSplitByShift = hasBothShifts(lines);
   const shift = isSplitByShift && selectedShift !== 'all' ? selectedShift : undefined;
   const sections = calculatePickList(
@@ -114,8 +114,8 @@ export function PickListScreen({ route: { params } }: StackScreenProps<'PickList
           onChange={setSelectedShift}
         />
       )}
-      {!round.data && <QueryFallback query={round} />}
-      {round.data && sections.length === 0 && (
+      {!query.data && <QueryFallback query={query} />}
+      {query.data && sections.length === 0 && (
         <EmptyListMessage
           icon="clipboard-outline"
           title={t('pickList.emptyTitle')}

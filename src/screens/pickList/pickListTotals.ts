@@ -3,7 +3,7 @@ import { getPlannedQuantity } from '@domain/marks';
 import { sumQuantities } from '@domain/quantities';
 
 import type { ProductSummary } from '../../hooks/queries/rounds';
-import type { StopLine } from '../../services/stops';
+import type { ProductLine } from '../../services/plannedLines';
 
 export interface ProductTotal {
   product: ProductSummary;
@@ -20,12 +20,12 @@ export interface PickListSection {
   isSkipped: boolean;
 }
 
-function sumPlannedQuantities(lines: readonly StopLine[]): number {
+function sumPlannedQuantities(lines: readonly ProductLine[]): number {
   return sumQuantities(lines.map(getPlannedQuantity));
 }
 
 /** Sorted by category, then by product name. */
-function calculateProductTotals(lines: readonly StopLine[]): ProductTotal[] {
+function calculateProductTotals(lines: readonly ProductLine[]): ProductTotal[] {
   const linesByProductId = groupBy(lines, (line) => line.productId);
   return [...indexById(lines.map((line) => line.product)).values()]
     .sort(
@@ -47,7 +47,7 @@ function calculateProductTotals(lines: readonly StopLine[]): ProductTotal[] {
 
 /** One section for each category, then one titled `skippedTitle` if any line was skipped. */
 export function calculatePickList(
-  lines: readonly StopLine[],
+  lines: readonly ProductLine[],
   skippedTitle: string,
 ): PickListSection[] {
   const productTotals = calculateProductTotals(lines.filter(({ status }) => status !== 'skipped'));

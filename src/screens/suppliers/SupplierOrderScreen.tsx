@@ -12,7 +12,7 @@ import {
   SegmentedControl,
 } from '../../components';
 import { useFormatters, usePermission, useSyncNow, useToday } from '../../hooks';
-import { useRound } from '../../hooks/queries/rounds';
+import { usePlannedLines } from '../../hooks/queries/plannedLines';
 import { useSupplyRows, type SupplyRows } from '../../hooks/queries/suppliers';
 import { OrderCard } from './OrderCard';
 import { calculateOrderLine, sumProductQuantity, type Demand } from './orderLines';
@@ -82,15 +82,14 @@ export function SupplierOrderScreen(): ReactElement {
   const isForTomorrow = day === 'tomorrow';
   const date = isForTomorrow ? addDays(today, 1) : today;
   const supplyQuery = useSupplyRows();
-  const round = useRound({ date });
-  const todayRound = useRound({ date: today });
+  const dateQuery = usePlannedLines({ date });
+  const todayQuery = usePlannedLines({ date: today });
 
   const rows = supplyQuery.data;
-  const pendingQuery = [supplyQuery, round, todayRound].find((query) => !query.data);
-  const earlierStops = isForTomorrow ? todayRound.data?.stops : [];
+  const pendingQuery = [supplyQuery, dateQuery, todayQuery].find((query) => !query.data);
   const demand = {
-    deliveries: round.data?.stops.flatMap((stop) => stop.lines) ?? [],
-    earlierDeliveries: earlierStops?.flatMap((stop) => stop.lines) ?? [],
+    deliveries: dateQuery.data ?? [],
+    earlierDeliveries: isForTomorrow ? (todayQuery.data ?? []) : [],
     incomingLines:
       rows?.orders
         .filter((order) => isForTomorrow && order.date === today)

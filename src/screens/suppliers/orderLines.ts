@@ -1,5 +1,5 @@
 import { addDays } from '@domain/dates';
-import type { Delivery } from '@domain/delivery';
+import type { PlannedLine } from '@domain/deliveryLines';
 import { getPlannedQuantity } from '@domain/marks';
 import type { Product } from '@domain/product';
 import { listReceivedLines, type Purchase } from '@domain/purchase';
@@ -16,9 +16,9 @@ export interface OrderLine {
 
 export interface Demand {
   /** The lines of the order's date. */
-  deliveries: readonly Delivery[];
+  deliveries: readonly PlannedLine[];
   /** The lines from today until the order's date, which take stock first. */
-  earlierDeliveries: readonly Delivery[];
+  earlierDeliveries: readonly PlannedLine[];
   /** Ordered for those earlier dates, and not received yet. */
   incomingLines: readonly SupplyLine[];
 }
@@ -27,7 +27,7 @@ export function sumProductQuantity(lines: readonly SupplyLine[], productId: stri
   return sumQuantities(lines.flatMap((line) => (line.productId === productId ? line.qty : [])));
 }
 
-function sumPendingQuantity(deliveries: readonly Delivery[], productId: string): number {
+function sumPendingQuantity(deliveries: readonly PlannedLine[], productId: string): number {
   return sumQuantities(
     deliveries
       .filter((line) => line.productId === productId && line.status === 'pending')
