@@ -7,7 +7,6 @@ import {
   BottomSheet,
   Button,
   ErrorNotice,
-  InlineNotice,
   LabelValueRow,
   ListRow,
   Typography,
@@ -17,6 +16,7 @@ import { useAsyncAction, useFormatters } from '../../hooks';
 import type { DueCycle } from '../../hooks/queries/invoices';
 import { ReviewWarning } from './MonthWarnings';
 import { RequestWarning } from './RequestWarning';
+import { UnmarkedStopsNotice } from './UnmarkedStopsNotice';
 
 interface DueCyclesSheetProps {
   cycles: DueCycle[];
@@ -58,13 +58,10 @@ export function DueCyclesSheet({
     <>
       <RequestWarning customerIds={cycles.map((cycle) => cycle.customerId)} />
       <ReviewWarning onNavigate={onClose} />
-      {unmarkedStopCount > 0 && (
-        <InlineNotice
-          tone="warning"
-          message={t('billing.unmarkedStops', { count: unmarkedStopCount })}
-          action={{ label: t('billing.markRest.label'), onPress: onMarkRest }}
-        />
-      )}
+      <UnmarkedStopsNotice
+        stopCount={unmarkedStopCount}
+        action={{ label: t('billing.markRest.label'), onPress: onMarkRest }}
+      />
       <Typography variant="caption" color="textSecondary">
         {t('billing.finalize.message')}
       </Typography>

@@ -6,6 +6,7 @@ import { InlineNotice } from '../../components';
 import { useFormatters } from '../../hooks';
 import type { MonthSummary } from '../../hooks/queries/invoices';
 import { usePendingReviewCount } from '../../hooks/queries/reviews';
+import { UnmarkedStopsNotice } from './UnmarkedStopsNotice';
 
 interface MonthWarningsProps {
   summary: MonthSummary;
@@ -59,13 +60,10 @@ export function MonthWarnings({
   return (
     <>
       <ReviewWarning onNavigate={onNavigate} />
-      {summary.unmarkedStopCount > 0 && (
-        <InlineNotice
-          tone="warning"
-          message={t('billing.unmarkedStops', { count: summary.unmarkedStopCount })}
-          action={{ label: t('billing.markRest.label'), onPress: onMarkRest }}
-        />
-      )}
+      <UnmarkedStopsNotice
+        stopCount={summary.unmarkedStopCount}
+        action={{ label: t('billing.markRest.label'), onPress: onMarkRest }}
+      />
       {earlierMonth !== undefined && (
         <InlineNotice
           tone="warning"

@@ -1,11 +1,11 @@
-import { buildCallUrl } from '@domain/phoneLinks';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenuSheet, useOpenUrl } from '../../components';
+import { ActionMenuSheet } from '../../components';
 import { useBusiness, useMember, useToday } from '../../hooks';
 import type { RoundStop } from '../../services/roundStops';
+import { useCallAction } from '../shared/useCallAction';
 import { getStopAccess, type StopSheetName } from './stopActions';
 
 interface StopMenuSheetProps {
@@ -17,21 +17,17 @@ interface StopMenuSheetProps {
 export function StopMenuSheet({ stop, onOpenSheet, onClose }: StopMenuSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openUrl = useOpenUrl();
   const { upiId } = useBusiness();
   const access = getStopAccess(stop, useMember(), useToday());
   const { id: customerId, name, phone } = stop.customer;
+  const callAction = useCallAction(phone);
 
   return (
     <ActionMenuSheet
       title={name}
       onClose={onClose}
       actions={[
-        phone !== null && {
-          icon: 'call-outline',
-          label: t('common.call'),
-          onPress: () => openUrl(buildCallUrl(phone)),
-        },
+        callAction,
         access.canRecordReturn && {
           icon: 'return-down-back-outline',
           label: t('returnables.recordReturn'),

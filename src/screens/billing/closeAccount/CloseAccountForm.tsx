@@ -15,13 +15,13 @@ import {
   FormScreen,
   FormStepperField,
   FormSwitchField,
-  InlineNotice,
   LabelValueRow,
   Typography,
   useZodForm,
 } from '../../../components';
 import type { ClosureInput, ClosurePreview } from '../../../hooks/queries/accountClosure';
 import { RequestWarning } from '../RequestWarning';
+import { UnmarkedStopsNotice } from '../UnmarkedStopsNotice';
 import {
   closureFormSchema,
   DEFAULT_CLOSURE_VALUES,
@@ -126,9 +126,8 @@ export function CloseAccountForm({
       <RequestWarning customerIds={[customer.id]} />
       {unmarkedStopCount > 0 && (
         <Column gap="xs">
-          <InlineNotice
-            tone="warning"
-            message={t('billing.unmarkedStops', { count: unmarkedStopCount })}
+          <UnmarkedStopsNotice
+            stopCount={unmarkedStopCount}
             action={{ label: t('billing.view'), onPress: openDeliveries }}
           />
           <FormSwitchField
