@@ -12,9 +12,17 @@ interface MetricTileProps {
   icon?: IconName;
   tone?: Tone;
   onPress?: () => void;
+  onPressIn?: () => void;
 }
 
-export function MetricTile({ label, value, icon, tone, onPress }: MetricTileProps): ReactElement {
+export function MetricTile({
+  label,
+  value,
+  icon,
+  tone,
+  onPress,
+  onPressIn,
+}: MetricTileProps): ReactElement {
   return (
     <CardContainer
       accessible
@@ -22,6 +30,7 @@ export function MetricTile({ label, value, icon, tone, onPress }: MetricTileProp
       aria-label={`${label}: ${value}`}
       tone={tone}
       onPress={onPress}
+      onPressIn={onPressIn}
       style={styles.tile}
     >
       {icon && <Icon name={icon} color={tone ?? 'primary'} />}

@@ -1,10 +1,9 @@
 import { addQuantities, formatNumber, MAX_LINE_QUANTITY } from '@domain/quantities';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { theme } from '../../constants/theme';
-import { useColors } from '../../hooks';
+import { useColors, useTranslate } from '../../hooks';
 import { useDevice } from '../../lib/DeviceContext';
 import { Row } from '../basics/Flex';
 import { IconButton } from '../basics/IconButton';
@@ -31,7 +30,7 @@ export function QuantityStepper({
   max = MAX_LINE_QUANTITY,
   formatValue = formatNumber,
 }: QuantityStepperProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const device = useDevice();
 

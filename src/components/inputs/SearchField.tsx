@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { useColors } from '../../hooks';
+import { useColors, useTranslate } from '../../hooks';
 import { Icon } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 import { InputBox, inputStyles } from './InputBox';
@@ -14,7 +13,7 @@ interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus'> {
 }
 
 export function SearchField(inputProps: SearchFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (

@@ -7,8 +7,7 @@ import { CUSTOMER_SEARCH_FIELDS } from '@domain/search/searchIndex';
 
 import type { Reader } from '../database';
 import { JSON_LIST, selectColumns, selectTables } from '../rows';
-import { listProducts } from './masterData';
-import { listCustomerSchedules } from './schedules';
+import { buildSelectedSchedules, getScheduleSelections, type CustomerIdQuery } from './schedules';
 
 export interface ProductDayItem extends DayItem {
   product: Product;
@@ -47,24 +46,24 @@ function attachItemProducts(
     .sort((first, second) => SHIFTS.indexOf(first.shift) - SHIFTS.indexOf(second.shift));
 }
 
-/** Follows the order of `customerIds`. */
-export async function listCustomerDays(
+/** Reads with one statement, and sorts by name. */
+async function selectCustomerDays(
   reader: Reader,
   date: string,
-  customerIds: readonly string[],
+  idQuery: CustomerIdQuery,
 ): Promise<CustomerDay[]> {
-  if (customerIds.length === 0) return [];
-  const idList = JSON.stringify(customerIds);
-  const { customers, deliveries } = await selectTables(reader, {
-    customers: ['JOIN json_each(?) ON value = customers.id ORDER BY key', idList],
-    deliveries: [`WHERE date = ? AND customerId IN ${JSON_LIST}`, date, idList],
+  const [idSql, ...params] = idQuery;
+  const { customers, deliveries, products, ...scheduleRows } = await selectTables(reader, {
+    ...getScheduleSelections(idQuery),
+    customers: [`WHERE id IN ${idSql} ORDER BY name COLLATE NOCASE`, ...params],
+    deliveries: [`WHERE date = ? AND customerId IN ${idSql}`, date, ...params],
+    products: ['ORDER BY name COLLATE NOCASE'],
   });
   const schedulesByCustomerId = groupBy(
-    await listCustomerSchedules(reader, customers),
+    buildSelectedSchedules(customers, scheduleRows),
     ({ subscription }) => subscription.customerId,
   );
   const linesByCustomerId = groupBy(deliveries, (line) => line.customerId);
-  const products = await listProducts(reader);
   return customers.map((customer) => {
     const items = buildDayItems({
       customerId: customer.id,
@@ -76,25 +75,29 @@ export async function listCustomerDays(
   });
 }
 
+/** Follows the order of `customerIds`. */
+export async function listCustomerDays(
+  reader: Reader,
+  date: string,
+  customerIds: readonly string[],
+): Promise<CustomerDay[]> {
+  if (customerIds.length === 0) return [];
+  const days = await selectCustomerDays(reader, date, [JSON_LIST, JSON.stringify(customerIds)]);
+  const daysByCustomerId = new Map(days.map((day) => [day.customer.id, day]));
+  return customerIds.flatMap((id) => daysByCustomerId.get(id) ?? []);
+}
+
 /** Lists, by name, the customers with at least one changed item on `date`. */
 export async function listChangedCustomerDays(
   reader: Reader,
   date: string,
 ): Promise<CustomerDay[]> {
-  const candidates = await reader.getAll<{ id: string }>(
-    `SELECT id FROM customers WHERE id IN (
-      SELECT customerId FROM deliveries WHERE date = ?1 AND status = 'pending'
-        AND (subscriptionId IS NULL OR extraQty <> 0 OR requestedQty IS NOT NULL)
-      UNION
-      SELECT customerId FROM pauses JOIN subscriptions ON subscriptions.id = subscriptionId
-      WHERE fromDate = ?1
-    ) ORDER BY name COLLATE NOCASE`,
-    [date],
-  );
-  const days = await listCustomerDays(
-    reader,
-    date,
-    candidates.map(({ id }) => id),
-  );
+  const candidateIds = `(
+    SELECT customerId FROM deliveries WHERE date = ? AND status = 'pending'
+      AND (subscriptionId IS NULL OR extraQty <> 0 OR requestedQty IS NOT NULL)
+    UNION
+    SELECT customerId FROM pauses JOIN subscriptions ON subscriptions.id = subscriptionId
+    WHERE fromDate = ?)`;
+  const days = await selectCustomerDays(reader, date, [candidateIds, date, date]);
   return days.filter(({ items }) => items.some(hasDayChange));
 }

@@ -1,11 +1,11 @@
 import { groupBy } from '@domain/collections';
 import type { Customer } from '@domain/customer';
-import type { FollowUpType } from '@domain/dueFollowUp';
+import type { DueFollowUp } from '@domain/dueFollowUp';
 import type { Payment } from '@domain/payment';
 import type { PaymentClaim } from '@domain/paymentClaim';
 
 import type { Reader } from '../database';
-import { selectRows } from '../rows';
+import { selectRows, selectTables } from '../rows';
 import { listCustomersWithDues } from './customers';
 
 /** Undefined selects every route, and null the customers without one. */
@@ -35,6 +35,13 @@ export interface CollectionStop extends Omit<Debtor, 'remindedDate'> {
   deferredDate: string | undefined;
 }
 
+export interface CollectionRound {
+  routes: DueRoute[];
+  routeId: string | null;
+  /** In stop order. Includes inactive customers, whose dues remain. */
+  stops: CollectionStop[];
+}
+
 /** A customer who pays in full stays on the round for the day. The parameter is today. */
 const IS_ON_COLLECTION_ROUND = `(balancePaise > 0 OR customers.id IN (
   SELECT customerId FROM payments WHERE date = ? AND reversalReason IS NULL))`;
@@ -55,9 +62,7 @@ async function getClaimsByCustomerId(reader: Reader): Promise<Map<string, NamedC
   return new Map((await listPendingClaims(reader)).map((claim) => [claim.customerId, claim]));
 }
 
-/** By customer id. */
-async function getFollowUpDates(reader: Reader, type: FollowUpType): Promise<Map<string, string>> {
-  const followUps = await selectRows(reader, 'dueFollowUps', 'WHERE type = ?', [type]);
+function getLastDatesByCustomerId(followUps: readonly DueFollowUp[]): Map<string, string> {
   return new Map(followUps.map(({ customerId, lastDate }) => [customerId, lastDate]));
 }
 
@@ -75,7 +80,9 @@ export async function listDebtors(reader: Reader, routeId: RouteFilter): Promise
     (customer) => routeId === undefined || customer.routeId === routeId,
   );
   const claims = await getClaimsByCustomerId(reader);
-  const remindedDates = await getFollowUpDates(reader, 'reminder');
+  const remindedDates = getLastDatesByCustomerId(
+    await selectRows(reader, 'dueFollowUps', `WHERE type = 'reminder'`),
+  );
   return customers.map((customer) => ({
     customer,
     claim: claims.get(customer.id),
@@ -83,30 +90,38 @@ export async function listDebtors(reader: Reader, routeId: RouteFilter): Promise
   }));
 }
 
-/** In stop order. Includes inactive customers, whose dues remain. */
-export async function listCollectionStops(
+async function listCollectionStops(
   reader: Reader,
-  { routeId, today }: { routeId: string | null; today: string },
+  routeId: string | null,
+  today: string,
 ): Promise<CollectionStop[]> {
-  const customers = await selectRows(
-    reader,
-    'customers',
-    `WHERE routeId IS ? AND ${IS_ON_COLLECTION_ROUND} ORDER BY sequence, id`,
-    [routeId, today],
-  );
-  const payments = await selectRows(
-    reader,
-    'payments',
-    'WHERE date = ? AND reversalReason IS NULL ORDER BY createdAt DESC',
-    [today],
-  );
+  const { customers, payments, dueFollowUps } = await selectTables(reader, {
+    customers: [
+      `WHERE routeId IS ? AND ${IS_ON_COLLECTION_ROUND} ORDER BY sequence, id`,
+      routeId,
+      today,
+    ],
+    payments: ['WHERE date = ? AND reversalReason IS NULL ORDER BY createdAt DESC', today],
+    dueFollowUps: [`WHERE type = 'deferral'`],
+  });
   const paymentsByCustomerId = groupBy(payments, (payment) => payment.customerId);
   const claims = await getClaimsByCustomerId(reader);
-  const deferredDates = await getFollowUpDates(reader, 'deferral');
+  const deferredDates = getLastDatesByCustomerId(dueFollowUps);
   return customers.map((customer) => ({
     customer,
     payments: paymentsByCustomerId.get(customer.id) ?? [],
     claim: claims.get(customer.id),
     deferredDate: deferredDates.get(customer.id),
   }));
+}
+
+/** An undefined `selectedRouteId` selects the first of `routes`. */
+export async function getCollectionRound(
+  reader: Reader,
+  selectedRouteId: string | null | undefined,
+  today: string,
+): Promise<CollectionRound> {
+  const routes = await listDueRoutes(reader, today);
+  const routeId = selectedRouteId === undefined ? (routes[0]?.id ?? null) : selectedRouteId;
+  return { routes, routeId, stops: await listCollectionStops(reader, routeId, today) };
 }

@@ -1,36 +1,60 @@
 import type { Customer } from '@domain/customer';
 import type { Pause } from '@domain/pause';
 import { buildSchedules, type Schedule } from '@domain/schedule';
+import type { SyncedRow } from '@domain/syncProtocol';
 import { createRowLookup } from '@domain/writes';
 
+import type { SqlValue } from '../../lib/device';
 import type { Reader } from '../database';
-import { JSON_LIST, selectRows, selectTables } from '../rows';
-import { listHolidays } from './masterData';
+import { JSON_LIST, selectRows, selectTables, type Selection } from '../rows';
+
+type ScheduleTable =
+  'subscriptions' | 'subscriptionVersions' | 'pauses' | 'holidays' | 'productIssues';
+
+/** A parenthesized subquery that gives customer ids, then the values of its unnumbered parameters. */
+export type CustomerIdQuery = [sql: string, ...params: SqlValue[]];
+
+/** The `selectTables` selections that `buildSelectedSchedules` needs for these customers. */
+export function getScheduleSelections([idSql, ...params]: CustomerIdQuery): Record<
+  ScheduleTable,
+  Selection
+> {
+  const byCustomer = `WHERE customerId IN ${idSql}`;
+  const bySubscription = `JOIN subscriptions ON subscriptions.id = subscriptionId ${byCustomer}`;
+  return {
+    subscriptions: [`${byCustomer} ORDER BY startDate`, ...params],
+    subscriptionVersions: [bySubscription, ...params],
+    pauses: [bySubscription, ...params],
+    holidays: ['ORDER BY fromDate DESC'],
+    productIssues: [],
+  };
+}
+
+export function buildSelectedSchedules(
+  customers: readonly Customer[],
+  rows: { [Table in ScheduleTable]: SyncedRow<Table>[] },
+): Schedule[] {
+  const getCustomer = createRowLookup('customers', customers);
+  return buildSchedules({
+    ...rows,
+    subscribers: rows.subscriptions.map((subscription) => ({
+      subscription,
+      customer: getCustomer(subscription.customerId),
+    })),
+    versions: rows.subscriptionVersions,
+  });
+}
 
 /** Lists the schedules of `customers`, with those that have ended. */
 export async function listCustomerSchedules(
   reader: Reader,
   customers: readonly Customer[],
 ): Promise<Schedule[]> {
-  const idList = JSON.stringify(customers.map(({ id }) => id));
-  const byCustomer = `WHERE customerId IN ${JSON_LIST}`;
-  const bySubscription = `JOIN subscriptions ON subscriptions.id = subscriptionId ${byCustomer}`;
-  const { subscriptions, subscriptionVersions, ...rows } = await selectTables(reader, {
-    subscriptions: [`${byCustomer} ORDER BY startDate`, idList],
-    subscriptionVersions: [bySubscription, idList],
-    pauses: [bySubscription, idList],
-    productIssues: [],
-  });
-  const getCustomer = createRowLookup('customers', customers);
-  return buildSchedules({
-    ...rows,
-    subscribers: subscriptions.map((subscription) => ({
-      subscription,
-      customer: getCustomer(subscription.customerId),
-    })),
-    versions: subscriptionVersions,
-    holidays: await listHolidays(reader),
-  });
+  const selections = getScheduleSelections([
+    JSON_LIST,
+    JSON.stringify(customers.map(({ id }) => id)),
+  ]);
+  return buildSelectedSchedules(customers, await selectTables(reader, selections));
 }
 
 export function listSchedules(reader: Reader, customer: Customer): Promise<Schedule[]> {

@@ -1,12 +1,19 @@
 import { sumBy } from '@domain/collections';
 import { getCustomerSearchTexts, type SearchTexts } from '@domain/search/searchIndex';
-import type { UseQueryResult } from '@tanstack/react-query';
-
 import {
-  listCollectionStops,
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Reader } from '../../db/database';
+import {
+  getCollectionRound,
   listDebtors,
   listDueRoutes,
   listPendingClaims,
+  type CollectionRound,
   type CollectionStop,
   type Debtor,
   type DueRoute,
@@ -14,7 +21,8 @@ import {
   type RouteFilter,
 } from '../../db/queries/dues';
 import type { QueryState, ScreenQueryOptions } from '../useFocusedQueryOptions';
-import { useLocalQuery } from '../useLocalQuery';
+import { useLocalPrefetch } from '../useLocalPrefetch';
+import { getLocalQueryKey, useLocalQuery } from '../useLocalQuery';
 import { useSearchResults, useServerSearchText } from '../useSearchResults';
 import { usePagedServerQuery } from '../useServerQuery';
 import { useToday } from '../useToday';
@@ -83,16 +91,33 @@ export function useDueRoutes(): UseQueryResult<DueRoute[]> {
   return useLocalQuery(['dueRoutes', today], (reader) => listDueRoutes(reader, today));
 }
 
-/** Does not run while `routeId` is undefined. */
-export function useCollectionStops(
+function defineRoundQuery(
+  queryClient: QueryClient,
   routeId: string | null | undefined,
-): UseQueryResult<CollectionStop[]> {
+  today: string,
+): [key: QueryKey, readData: (reader: Reader) => Promise<CollectionRound>] {
+  const key = ['collectionRound', { routeId }, today];
+  function readRound(reader: Reader): Promise<CollectionRound> {
+    // The route of the previous result stays, so that a sync does not switch the round.
+    const previous = queryClient.getQueryData<CollectionRound>(getLocalQueryKey(key));
+    return getCollectionRound(reader, previous ? previous.routeId : routeId, today);
+  }
+  return [key, readRound];
+}
+
+/** An undefined `routeId` selects the route that is first when the screen opens. */
+export function useCollectionRound(
+  routeId: string | null | undefined,
+): UseQueryResult<CollectionRound> {
+  const [key, readRound] = defineRoundQuery(useQueryClient(), routeId, useToday());
+  return useLocalQuery(key, readRound, { keepsPreviousData: true });
+}
+
+export function useCollectionPrefetch(): (routeId?: string | null) => void {
+  const queryClient = useQueryClient();
   const today = useToday();
-  return useLocalQuery(
-    ['collectionStops', { routeId }, today],
-    (reader) => listCollectionStops(reader, { routeId: routeId ?? null, today }),
-    { enabled: routeId !== undefined, keepsPreviousData: true },
-  );
+  const prefetchQuery = useLocalPrefetch();
+  return (routeId) => prefetchQuery(...defineRoundQuery(queryClient, routeId, today));
 }
 
 export function usePendingClaims(options?: ScreenQueryOptions): UseQueryResult<NamedClaim[]> {

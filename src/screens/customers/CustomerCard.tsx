@@ -2,7 +2,6 @@ import type { Customer } from '@domain/customer';
 import { isAdvanceLow } from '@domain/unbilled';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -14,7 +13,7 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { usePermission } from '../../hooks';
+import { usePermission, useTranslate } from '../../hooks';
 import { formatLabeledAmounts, listRunningAmounts } from '../../i18n/customerMessages';
 import { formatAddress } from '../shared/displayText';
 
@@ -23,7 +22,7 @@ export const CustomerCard = memo(function CustomerCard({
 }: {
   customer: Customer;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const canViewBilling = usePermission('view_billing');
   const subtitle = formatAddress(customer) || customer.phone;

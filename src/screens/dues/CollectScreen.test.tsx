@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 
 import { renderStackScreen } from '../../../test/support/render';
 import { buildCustomer, buildRoute, TODAY } from '../../../test/support/rowFactories';
@@ -102,4 +102,19 @@ it('offers no payment without collect_cash', async () => {
   await screen.findByText('₹2,295');
 
   expect(screen.queryByRole('button', { name: /Full|Part|Says paid/ })).toBeNull();
+});
+
+it('stays on its route when a sync adds a route that sorts first', async () => {
+  const app = await renderStackScreen(CollectScreen, undefined, {
+    rows: { routes: [route], customers },
+  });
+  await screen.findByText('Asha Patil');
+  const firstRoute = buildRoute({ name: 'Aundh' });
+  const debtor = buildCustomer({ name: 'Ravi Kale', routeId: firstRoute.id, balancePaise: 100 });
+
+  app.server.sync.putRows({ routes: [firstRoute], customers: [debtor] });
+  await act(() => app.sync());
+
+  expect(await screen.findByRole('radio', { name: 'Aundh' })).not.toBeChecked();
+  expect(screen.getByText('Asha Patil')).toBeOnTheScreen();
 });

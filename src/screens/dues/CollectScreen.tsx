@@ -4,37 +4,20 @@ import type { Payment } from '@domain/payment';
 import { formatNumber } from '@domain/quantities';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Column,
   DoubleTapGuard,
-  EmptyListMessage,
   ErrorNotice,
   ProgressBar,
   QueryFallback,
   Row,
   ScreenLayout,
-  SearchField,
   Typography,
-  VirtualList,
   type DoubleTapGuardHandle,
 } from '../../components';
-import {
-  useAsyncAction,
-  useSearchFilter,
-  useService,
-  useSyncNow,
-  useSyncOnMount,
-  useToday,
-} from '../../hooks';
-import {
-  getDebtorSearchTexts,
-  useCollectionStops,
-  useDueRoutes,
-  type CollectionStop,
-  type DueRoute,
-} from '../../hooks/queries/dues';
+import { useAsyncAction, useService, useSyncOnMount, useToday, useTranslate } from '../../hooks';
+import { useCollectionRound, type CollectionStop } from '../../hooks/queries/dues';
 import { dismissClaim, recordFollowUp, undoPayment } from '../../services/ledger';
 import { ClaimSheet } from '../payments/ClaimSheet';
 import { PaymentFormSheet } from '../payments/PaymentForm';
@@ -42,13 +25,12 @@ import { usePaymentSaver } from '../payments/usePaymentSaver';
 import { useReversalQuestion } from '../payments/useReversalQuestion';
 import type { StackScreenProps } from '../shared/params';
 import { SyncStatusIndicator } from '../syncIssues/SyncStatusIndicator';
-import { CollectionCard, isStopVisited, type CollectionActions } from './CollectionCard';
+import { isStopVisited, type CollectionActions } from './CollectionCard';
+import { CollectionList } from './CollectionList';
 import { RouteChips } from './RouteChips';
 
-const MIN_SEARCHABLE_STOP_COUNT = 8;
-
 function CollectionProgress({ stops }: { stops: readonly CollectionStop[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const payments = stops.flatMap((stop) => stop.payments);
   const paidPaise = sumBy(payments, (payment) => payment.amountPaise);
   const duePaise = sumBy(stops, ({ customer }) => Math.max(0, customer.balancePaise ?? 0));
@@ -68,23 +50,14 @@ function CollectionProgress({ stops }: { stops: readonly CollectionStop[] }): Re
   );
 }
 
-interface CollectionRoundProps {
-  routes: readonly DueRoute[];
-  routeId: string | null;
-  stops: readonly CollectionStop[];
-  onChangeRoute: (routeId: string | null) => void;
-}
-
-function CollectionRound({
-  routes,
-  routeId,
-  stops,
-  onChangeRoute,
-}: CollectionRoundProps): ReactElement {
-  const { t } = useTranslation();
+export function CollectScreen({ route }: StackScreenProps<'Collect'>): ReactElement {
+  const t = useTranslate();
   const navigation = useNavigation();
   const today = useToday();
-  const syncNow = useSyncNow();
+  const [selectedRouteId, setSelectedRouteId] = useState(route.params?.routeId);
+  const query = useCollectionRound(selectedRouteId);
+  const round = query.data;
+  const stops = round?.stops ?? [];
   const saveFollowUp = useService(recordFollowUp);
   const saveDismissal = useService(dismissClaim);
   const saveUndo = useService(undoPayment);
@@ -92,11 +65,10 @@ function CollectionRound({
   const { savePayment, questionSheet } = usePaymentSaver();
   const { run, error } = useAsyncAction();
   const guardRef = useRef<DoubleTapGuardHandle>(null);
-  const [searchText, setSearchText] = useState('');
   const [reopenedId, setReopenedId] = useState<string | null>(null);
   const [sheet, setSheet] = useState<{ type: 'part' | 'claim'; customerId: string } | null>(null);
-  const matchingStops = useSearchFilter<CollectionStop>(stops, searchText, getDebtorSearchTexts);
   const sheetCustomer = stops.find(({ customer }) => customer.id === sheet?.customerId)?.customer;
+  useSyncOnMount();
 
   /** The card changes its buttons, so another one is now under the thumb. */
   function finishStop(): void {
@@ -133,29 +105,16 @@ function CollectionRound({
     },
   };
 
-  const header = (
+  const summary = round && (
     <>
-      <RouteChips routes={routes} value={routeId} onChange={(id) => onChangeRoute(id ?? null)} />
+      <RouteChips
+        routes={round.routes}
+        value={selectedRouteId === undefined ? round.routeId : selectedRouteId}
+        onChange={setSelectedRouteId}
+      />
       {stops.length > 0 && <CollectionProgress stops={stops} />}
-      {(stops.length >= MIN_SEARCHABLE_STOP_COUNT || searchText !== '') && (
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t('billing.search')}
-        />
-      )}
     </>
   );
-  const emptyMessage =
-    stops.length > 0 ? (
-      <EmptyListMessage icon="search-outline" title={t('common.noResults')} />
-    ) : (
-      <EmptyListMessage
-        icon="checkmark-circle-outline"
-        title={t('dues.collect.emptyTitle')}
-        message={t('dues.emptyMessage')}
-      />
-    );
   const progressText = t('dues.collect.progress', {
     visitedCount: formatNumber(stops.filter((stop) => isStopVisited(stop, today)).length),
     stopCount: formatNumber(stops.length),
@@ -169,20 +128,11 @@ function CollectionRound({
       footer={error ? <ErrorNotice error={error} /> : null}
       isScrollable={false}
     >
-      <VirtualList
-        header={header}
-        data={matchingStops}
-        keyExtractor={({ customer }) => customer.id}
-        renderItem={({ item: stop }) => (
-          <CollectionCard
-            stop={stop}
-            isOpen={stop.customer.id === reopenedId || !isStopVisited(stop, today)}
-            actions={actions}
-          />
-        )}
-        empty={emptyMessage}
-        onRefresh={syncNow}
-      />
+      {round ? (
+        <CollectionList summary={summary} stops={stops} reopenedId={reopenedId} actions={actions} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
       <DoubleTapGuard ref={guardRef} />
       {sheetCustomer && sheet?.type === 'part' && (
         <PaymentFormSheet
@@ -203,33 +153,5 @@ function CollectionRound({
       {questionSheet}
       {reversalSheet}
     </ScreenLayout>
-  );
-}
-
-export function CollectScreen({ route }: StackScreenProps<'Collect'>): ReactElement {
-  const { t } = useTranslation();
-  const routesQuery = useDueRoutes();
-  const routes = routesQuery.data;
-  const [routeId, setRouteId] = useState(route.params?.routeId);
-  // The default is stored, so that a sync that changes `routes` does not switch the round.
-  if (routes && routeId === undefined) setRouteId(routes[0]?.id ?? null);
-  const stopsQuery = useCollectionStops(routeId);
-  const stops = stopsQuery.data;
-  useSyncOnMount();
-
-  if (!routes || !stops) {
-    return (
-      <ScreenLayout title={t('dues.collect.title')} isScrollable={false}>
-        <QueryFallback query={routes ? stopsQuery : routesQuery} />
-      </ScreenLayout>
-    );
-  }
-  return (
-    <CollectionRound
-      routes={routes}
-      routeId={routeId ?? null}
-      stops={stops}
-      onChangeRoute={setRouteId}
-    />
   );
 }

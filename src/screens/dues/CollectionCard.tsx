@@ -6,7 +6,6 @@ import { canUndoPayment } from '@domain/paymentReversal';
 import { hasPermission } from '@domain/permissions';
 import { getEarliestRetainedDate } from '@domain/syncProtocol';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -20,7 +19,7 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { useClockValue, useFormatters, useMember, useToday } from '../../hooks';
+import { useClockValue, useFormatters, useMember, useToday, useTranslate } from '../../hooks';
 import type { CollectionStop, NamedClaim } from '../../hooks/queries/dues';
 import { listAllowedModes } from '../payments/PaymentForm';
 import { ReceiptButton } from '../payments/ReceiptButton';
@@ -50,7 +49,7 @@ export function isStopVisited(
 }
 
 function StopTags({ stop }: Pick<StopProps, 'stop'>): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatRelativeDate } = useFormatters();
   const earliestDate = getEarliestRetainedDate(useToday());
   const { payments, claim, deferredDate } = stop;
@@ -93,7 +92,7 @@ function StopTags({ stop }: Pick<StopProps, 'stop'>): ReactElement | null {
 }
 
 function OpenStopButtons({ stop: { customer, claim }, actions }: StopProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canRecordPayment = listAllowedModes(useMember()).length > 0;
   return (
     <>
@@ -141,7 +140,7 @@ function OpenStopButtons({ stop: { customer, claim }, actions }: StopProps): Rea
 }
 
 function VisitedStopButtons({ stop, actions }: StopProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const member = useMember();
   const { customer, claim } = stop;
   const [lastPayment] = stop.payments;
@@ -190,7 +189,7 @@ export function CollectionCard({
   isOpen,
   ...props
 }: StopProps & { isOpen: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { customer } = props.stop;
   const duePaise = customer.balancePaise ?? 0;
   const details = [!customer.active && t('common.inactive'), formatAddress(customer)];

@@ -1,11 +1,11 @@
 import type { Customer } from '@domain/customer';
 import { formatRupees } from '@domain/money';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CardContainer, Fill, IconButton, ListRow, Typography } from '../../components';
 import { theme } from '../../constants/theme';
+import { useTranslate } from '../../hooks';
 
 interface DueCardProps {
   customer: Customer;
@@ -15,7 +15,7 @@ interface DueCardProps {
 }
 
 export function DueCard({ customer, description, onPress, onRemind }: DueCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <CardContainer style={styles.card}>
       <Fill>

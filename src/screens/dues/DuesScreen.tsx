@@ -1,7 +1,6 @@
 import type { Customer } from '@domain/customer';
 import { countDaysBetween } from '@domain/dates';
 import { formatRupees } from '@domain/money';
-import { buildCallUrl } from '@domain/phoneLinks';
 import { formatNumber } from '@domain/quantities';
 import { canImportStatement } from '@domain/statements';
 import { useNavigation } from '@react-navigation/native';
@@ -11,16 +10,13 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionMenuSheet,
   Button,
-  EmptyListMessage,
   Fill,
   MetricTile,
   QueryContent,
   Row,
   ScreenLayout,
-  SearchField,
   SegmentedControl,
   SharingErrorNotice,
-  useOpenUrl,
   VirtualList,
   type MenuAction,
 } from '../../components';
@@ -34,6 +30,7 @@ import {
 } from '../../hooks';
 import {
   DUE_SORT_ORDERS,
+  useCollectionPrefetch,
   useDueRoutes,
   useDues,
   type DueItem,
@@ -42,6 +39,8 @@ import {
 } from '../../hooks/queries/dues';
 import { listAllowedModes } from '../payments/PaymentForm';
 import { formatAddress } from '../shared/displayText';
+import { useCallAction } from '../shared/useCallAction';
+import { DebtorSearchField, NoDebtorsMessage } from './debtorSearch';
 import { DueCard } from './DueCard';
 import { RouteChips } from './RouteChips';
 import { useReminder } from './useReminder';
@@ -55,9 +54,9 @@ function DueActionsSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openUrl = useOpenUrl();
   const canRecordPayment = listAllowedModes(useMember()).length > 0;
-  const { id: customerId, phone } = customer;
+  const callAction = useCallAction(customer.phone);
+  const customerId = customer.id;
 
   const actions: (MenuAction | false)[] = [
     canRecordPayment && {
@@ -70,11 +69,7 @@ function DueActionsSheet({
       label: t('payments.upi.show'),
       onPress: () => navigation.navigate('UpiQr', { customerId }),
     },
-    phone !== null && {
-      icon: 'call-outline',
-      label: t('common.call'),
-      onPress: () => openUrl(buildCallUrl(phone)),
-    },
+    callAction,
     {
       icon: 'book-outline',
       label: t('ledger.open'),
@@ -92,6 +87,7 @@ export function DuesScreen(): ReactElement {
   const navigation = useNavigation();
   const { formatRelativeDate } = useFormatters();
   const openReminder = useReminder();
+  const prefetchCollection = useCollectionPrefetch();
   const { data: routes = [] } = useDueRoutes();
   const [routeId, setRouteId] = useState<RouteFilter>();
   const { run, error } = useAsyncAction();
@@ -139,6 +135,7 @@ export function DuesScreen(): ReactElement {
           <Button
             label={t('dues.collect.title')}
             icon="walk-outline"
+            onPressIn={() => prefetchCollection(routeId)}
             onPress={() => navigation.navigate('Collect', { routeId })}
           />
         </Fill>
@@ -158,23 +155,12 @@ export function DuesScreen(): ReactElement {
         value={sortOrder}
         onChange={setSortOrder}
       />
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t('billing.search')}
-      />
+      <DebtorSearchField value={searchText} onChangeText={setSearchText} />
     </>
   );
-  const emptyMessage =
-    customerCount > 0 ? (
-      <EmptyListMessage icon="search-outline" title={t('common.noResults')} />
-    ) : (
-      <EmptyListMessage
-        icon="checkmark-circle-outline"
-        title={t('dues.emptyTitle')}
-        message={t('dues.emptyMessage')}
-      />
-    );
+  const emptyMessage = (
+    <NoDebtorsMessage hasDebtors={customerCount > 0} title={t('dues.emptyTitle')} />
+  );
 
   return (
     <ScreenLayout title={t('dues.title')} actions={actions} footer={footer} isScrollable={false}>

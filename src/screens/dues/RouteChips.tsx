@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '../../components/inputs/ChipGroup';
+import { useTranslate } from '../../hooks';
 import type { DueRoute, RouteFilter } from '../../hooks/queries/dues';
 
 const ALL_ROUTES = 'all';
@@ -20,7 +20,7 @@ export function RouteChips({
   value,
   onChange,
 }: RouteChipsProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasChoice = value === undefined ? routes.length > 1 : routes.some(({ id }) => id !== value);
   if (!hasChoice) return null;
   const options = routes.map(({ id, name }) => ({ value: id, label: name ?? t('common.noRoute') }));

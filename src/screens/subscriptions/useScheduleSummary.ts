@@ -1,8 +1,7 @@
 import type { Pause } from '@domain/pause';
 import type { ChangedTerms, PatternDays, Terms } from '@domain/terms';
-import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks';
+import { useFormatters, useTranslate } from '../../hooks';
 
 /** Returns text such as "Daily" or "Mon, Thu", or null without a pattern. */
 export function usePatternText({
@@ -11,7 +10,7 @@ export function usePatternText({
   intervalDays,
   monthDays,
 }: PatternDays & Pick<ChangedTerms, 'pattern'>): string | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatWeekday } = useFormatters();
   if (pattern === 'weekdays' && weekdays) return weekdays.map(formatWeekday).join(', ');
   if (pattern === 'interval' && intervalDays)
@@ -23,13 +22,13 @@ export function usePatternText({
 
 /** Returns text such as "Daily" or "Mon, Thu · Evening". The default morning shift is omitted. */
 export function useScheduleSummary(terms: PatternDays & Pick<Terms, 'pattern' | 'shift'>): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const days = usePatternText(terms) ?? '';
   return terms.shift === 'morning' ? days : `${days} · ${t(`common.shifts.${terms.shift}`)}`;
 }
 
 export function usePauseText(): (pause: Pause) => string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDay } = useFormatters();
   return (pause) => {
     const fromDate = formatDay(pause.fromDate);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MetricTile, Row } from '../../components';
 import { usePermission } from '../../hooks';
+import { useCollectionPrefetch } from '../../hooks/queries/dues';
 import { useCollectionTotals } from '../../hooks/queries/today';
 
 export function CollectionTiles(): ReactElement | null {
@@ -13,6 +14,7 @@ export function CollectionTiles(): ReactElement | null {
   const canViewBilling = usePermission('view_billing');
   const canViewDues = usePermission('view_dues');
   const canCollectCash = usePermission('collect_cash');
+  const prefetchCollection = useCollectionPrefetch();
   const { data: totals } = useCollectionTotals();
   if (!totals || !(canViewDues || canCollectCash)) return null;
 
@@ -23,6 +25,7 @@ export function CollectionTiles(): ReactElement | null {
           icon="wallet-outline"
           label={t('today.pendingCollection')}
           value={formatRupees(totals.pendingPaise)}
+          onPressIn={canViewBilling ? undefined : () => prefetchCollection()}
           onPress={() => navigation.navigate(canViewBilling ? 'Dues' : 'Collect')}
         />
       )}

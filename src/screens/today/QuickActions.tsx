@@ -15,14 +15,20 @@ import {
 } from '../../components';
 import { theme } from '../../constants/theme';
 import { useColors, useMember, useToday } from '../../hooks';
+import { useChangedDaysPrefetch } from '../../hooks/queries/customerDays';
 
 /** Beyond this scale, a word no longer fits in a third of a 360 dp screen. */
 const MAX_FONT_SCALE = 1.5;
 
-function ActionTile({ icon, label, onPress }: LabeledAction & { icon: IconName }): ReactElement {
+interface ActionTileProps extends LabeledAction {
+  icon: IconName;
+  onPressIn?: () => void;
+}
+
+function ActionTile({ icon, label, ...handlers }: ActionTileProps): ReactElement {
   const backgroundColor = useColors().tones.primary.background;
   return (
-    <ScalePressable onPress={onPress} style={[styles.tile, { backgroundColor }]}>
+    <ScalePressable {...handlers} style={[styles.tile, { backgroundColor }]}>
       <Icon name={icon} color="primary" />
       <Typography
         variant="label"
@@ -41,6 +47,7 @@ export function QuickActions(): ReactElement {
   const navigation = useNavigation();
   const member = useMember();
   const tomorrow = addDays(useToday(), 1);
+  const prefetchChanges = useChangedDaysPrefetch();
   // A pause needs the first flag, and a one-day quantity the second.
   const canChangeDay =
     hasPermission(member, 'manage_subscriptions') && hasPermission(member, 'mark_deliveries');
@@ -51,6 +58,7 @@ export function QuickActions(): ReactElement {
         <ActionTile
           icon="moon-outline"
           label={t('today.openTomorrow')}
+          onPressIn={() => prefetchChanges(tomorrow)}
           onPress={() => navigation.navigate('Tomorrow')}
         />
       ) : (

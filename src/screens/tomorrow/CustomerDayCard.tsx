@@ -3,7 +3,6 @@ import { getDayItemId, hasDayChange } from '@domain/dayItems';
 import { subtractQuantities } from '@domain/quantities';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -19,7 +18,7 @@ import {
   Typography,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useTranslate } from '../../hooks';
 import type { CustomerDay, ProductDayItem } from '../../hooks/queries/customerDays';
 import { formatAddress } from '../shared/displayText';
 import { DayItemStatus, DayItemTitle, getDayItemTitle, type DayItemProps } from './dayItemLabels';
@@ -31,7 +30,7 @@ function DayItemEditor({
   item,
   onChange,
 }: DayItemProps & { onChange: DayChangeHandler }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatQuantity } = useFormatters();
   const title = getDayItemTitle(t, { day, item });
   return (
@@ -88,7 +87,7 @@ interface CustomerDayCardProps {
 }
 
 export function CustomerDayCard({ day, onChange, onPause }: CustomerDayCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const { customer, items } = day;
   return (

@@ -3,8 +3,7 @@ import type { DayChange } from '@domain/dayChanges';
 import { startsLongerPause } from '@domain/dayItems';
 import { getSubscriptionStatus } from '@domain/schedule';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -19,7 +18,7 @@ import {
   SearchField,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { useFormatters, useService, useToday } from '../../hooks';
+import { useFormatters, useService, useToday, useTranslate } from '../../hooks';
 import type { ProductDayItem } from '../../hooks/queries/customerDays';
 import { useCustomerDetails } from '../../hooks/queries/customers';
 import { changeDayItem } from '../../services/dayChanges';
@@ -52,8 +51,24 @@ function CustomerPauseSheet({
   );
 }
 
+interface DateChipsProps {
+  value: string;
+  onChange: (date: string) => void;
+}
+
+const DateChips = memo(function DateChips(props: DateChipsProps): ReactElement {
+  const t = useTranslate();
+  const { formatRelativeDate } = useFormatters();
+  const today = useToday();
+  const options = listDates(today, addDays(today, DATE_CHIP_COUNT - 1)).map((value) => ({
+    value,
+    label: formatRelativeDate(value),
+  }));
+  return <ChipGroup {...props} isScrollable label={t('common.date')} options={options} />;
+});
+
 export function TomorrowScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatFullDate, formatRelativeDate } = useFormatters();
   const navigation = useNavigation();
   const today = useToday();
@@ -66,15 +81,19 @@ export function TomorrowScreen(): ReactElement {
   const [isPickingDate, setIsPickingDate] = useState(false);
   const [pausedCustomerId, setPausedCustomerId] = useState<string | null>(null);
   const [resumedItem, setResumedItem] = useState<ProductDayItem | null>(null);
-  const isSearching = searchText.trim() !== '';
+  const trimmedText = searchText.trim();
+  const isSearching = trimmedText !== '';
 
   // Not `useAsyncAction`, which would drop a second tap on + while the first is being saved.
-  function changeItem(item: ProductDayItem, change: DayChange): void {
-    setError(null);
-    if (change.kind === 'reset' && item.lines.some(startsLongerPause)) setResumedItem(item);
-    // `item` can be of the previous date, whose rows stay on screen until the new ones load.
-    else saveChange({ key: { ...item, date }, change }).catch(setError);
-  }
+  const changeItem = useCallback(
+    (item: ProductDayItem, change: DayChange): void => {
+      setError(null);
+      if (change.kind === 'reset' && item.lines.some(startsLongerPause)) setResumedItem(item);
+      // `item` can be of the previous date, whose rows stay on screen until the new ones load.
+      else saveChange({ key: { ...item, date }, change }).catch(setError);
+    },
+    [date, saveChange],
+  );
 
   return (
     <ScreenLayout
@@ -100,16 +119,7 @@ export function TomorrowScreen(): ReactElement {
       isScrollable={false}
     >
       <Column gap="xs" style={styles.controls}>
-        <ChipGroup
-          isScrollable
-          label={t('common.date')}
-          options={listDates(today, addDays(today, DATE_CHIP_COUNT - 1)).map((value) => ({
-            value,
-            label: formatRelativeDate(value),
-          }))}
-          value={date}
-          onChange={setSelectedDate}
-        />
+        <DateChips value={date} onChange={setSelectedDate} />
         <SearchField
           autoFocus
           value={searchText}
@@ -120,7 +130,7 @@ export function TomorrowScreen(): ReactElement {
       </Column>
       <DayList
         date={date}
-        searchText={searchText}
+        searchText={trimmedText}
         onChange={changeItem}
         onPause={setPausedCustomerId}
         onSearch={setSearchText}

@@ -4,11 +4,10 @@ import { formatNumber } from '@domain/quantities';
 import { findHolidayOn } from '@domain/schedule';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Row, StatusTag, Typography } from '../../components';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useTranslate } from '../../hooks';
 import type { CustomerDay, ProductDayItem } from '../../hooks/queries/customerDays';
 import { ProductSwatch } from '../shared/ProductSwatch';
 import { usePauseText } from '../subscriptions/useScheduleSummary';
@@ -28,7 +27,7 @@ export function getDayItemTitle(t: TFunction, { day, item }: DayItemProps): stri
 
 /** Returns why the subscription is not due, unless the reason is a one-day pause. */
 function useNotDueReason({ schedules, date, lines }: DayItem): string | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const getPauseText = usePauseText();
   const longerPause = schedules
     .flatMap(({ pauses }) => pauses)
@@ -39,7 +38,7 @@ function useNotDueReason({ schedules, date, lines }: DayItem): string | null {
 }
 
 export function DayItemTitle({ day, item }: DayItemProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Row style={styles.shrinkable}>
       <ProductSwatch color={item.product.color} />
@@ -50,7 +49,7 @@ export function DayItemTitle({ day, item }: DayItemProps): ReactElement {
 
 /** Shows a change, such as "1 → 3 L", and why the subscription is not due. */
 export function DayItemStatus({ item }: Pick<DayItemProps, 'item'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatQuantity } = useFormatters();
   const notDueReason = useNotDueReason(item);
   const { product, quantity, regularQty } = item;

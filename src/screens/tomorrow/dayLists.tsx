@@ -1,6 +1,5 @@
 import { getDayItemId, hasDayChange } from '@domain/dayItems';
-import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -18,11 +17,13 @@ import {
   type DoubleTapGuardHandle,
 } from '../../components';
 import { theme } from '../../constants/theme';
-import { useSyncNow } from '../../hooks';
+import { useSyncNow, useTranslate } from '../../hooks';
 import {
   useChangedCustomerDays,
   useCustomerDaySearch,
-  type CustomerDaySearch,
+  useCustomerIndex,
+  type CustomerDay,
+  type CustomerIndex,
 } from '../../hooks/queries/customerDays';
 import { usePendingRequests } from '../../hooks/queries/customerPage';
 import { AcceptAllButton, RequestList } from '../customerPage/RequestList';
@@ -30,21 +31,42 @@ import { formatAddress } from '../shared/displayText';
 import { CustomerDayCard, type DayChangeHandler } from './CustomerDayCard';
 import { DayItemStatus, DayItemTitle, type DayItemProps } from './dayItemLabels';
 
-interface SearchResultListProps extends CustomerDaySearch {
+interface DayListProps {
+  date: string;
+  /** Trimmed. */
+  searchText: string;
   onChange: DayChangeHandler;
   onPause: (customerId: string) => void;
+  onSearch: (searchText: string) => void;
 }
 
-function SearchResultList({ query, matchCount, ...handlers }: SearchResultListProps): ReactElement {
-  const { t } = useTranslation();
-  if (!query.data) return <QueryFallback query={query} />;
-  const omittedCount = query.isPlaceholderData ? 0 : (matchCount ?? 0) - query.data.length;
+interface SearchResultListProps extends Omit<DayListProps, 'onSearch'> {
+  index: CustomerIndex;
+}
+
+function SearchResultList({
+  date,
+  index,
+  searchText,
+  onChange,
+  onPause,
+}: SearchResultListProps): ReactElement | null {
+  const t = useTranslate();
+  const { query, matchCount } = useCustomerDaySearch(date, index, searchText);
+  const renderDay = useCallback(
+    ({ item }: { item: CustomerDay }) => (
+      <CustomerDayCard day={item} onChange={onChange} onPause={onPause} />
+    ),
+    [onChange, onPause],
+  );
+  if (!query.data) return query.error && <QueryFallback query={query} />;
+  const omittedCount = query.isPlaceholderData ? 0 : matchCount - query.data.length;
   return (
     <VirtualList
       data={query.data}
       keyExtractor={({ customer }) => customer.id}
       keyboardDismissMode="on-drag"
-      renderItem={({ item }) => <CustomerDayCard day={item} {...handlers} />}
+      renderItem={renderDay}
       empty={
         matchCount === 0 ? (
           <EmptyListMessage icon="search-outline" title={t('common.noResults')} />
@@ -67,7 +89,7 @@ interface ChangeRowProps extends DayItemProps {
 }
 
 function ChangeRow({ day, item, onEdit, onUndo }: ChangeRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const address = formatAddress(day.customer);
   return (
     <CardContainer role="group" aria-label={day.customer.name} style={styles.changeRow}>
@@ -88,21 +110,31 @@ function ChangeRow({ day, item, onEdit, onUndo }: ChangeRowProps): ReactElement 
   );
 }
 
-interface ChangeListProps {
-  date: string;
-  onChange: DayChangeHandler;
-  onSearch: (searchText: string) => void;
+interface ChangeListProps extends Pick<DayListProps, 'onChange' | 'onSearch'> {
+  days: readonly CustomerDay[];
 }
 
-function ChangeList({ date, onChange, onSearch }: ChangeListProps): ReactElement {
-  const { t } = useTranslation();
+function ChangeList({ days, onChange, onSearch }: ChangeListProps): ReactElement {
+  const t = useTranslate();
   const syncNow = useSyncNow();
   const guardRef = useRef<DoubleTapGuardHandle>(null);
-  const query = useChangedCustomerDays(date);
   const requests = usePendingRequests();
-  if (!query.data) return <QueryFallback query={query} />;
-  const rows = query.data.flatMap((day) =>
-    day.items.filter(hasDayChange).map((item) => ({ day, item })),
+  const rows = useMemo(
+    () => days.flatMap((day) => day.items.filter(hasDayChange).map((item) => ({ day, item }))),
+    [days],
+  );
+  const renderRow = useCallback(
+    ({ item: row }: { item: DayItemProps }) => (
+      <ChangeRow
+        {...row}
+        onEdit={() => onSearch(row.day.customer.name)}
+        onUndo={() => {
+          guardRef.current?.blockSecondTap();
+          onChange(row.item, { kind: 'reset' });
+        }}
+      />
+    ),
+    [onChange, onSearch],
   );
 
   return (
@@ -115,25 +147,20 @@ function ChangeList({ date, onChange, onSearch }: ChangeListProps): ReactElement
         header={
           <>
             {requests.length > 0 && (
-              <SectionTitle title={t('customerPage.requests.count', { count: requests.length })} />
+              <>
+                <SectionTitle
+                  title={t('customerPage.requests.count', { count: requests.length })}
+                />
+                <AcceptAllButton requests={requests} />
+                <RequestList requests={requests} />
+              </>
             )}
-            <AcceptAllButton requests={requests} />
-            <RequestList requests={requests} />
             {rows.length > 0 && (
               <SectionTitle title={t('tomorrow.changeCount', { count: rows.length })} />
             )}
           </>
         }
-        renderItem={({ item: row }) => (
-          <ChangeRow
-            {...row}
-            onEdit={() => onSearch(row.day.customer.name)}
-            onUndo={() => {
-              guardRef.current?.blockSecondTap();
-              onChange(row.item, { kind: 'reset' });
-            }}
-          />
-        )}
+        renderItem={renderRow}
         empty={
           <EmptyListMessage
             icon="moon-outline"
@@ -147,16 +174,16 @@ function ChangeList({ date, onChange, onSearch }: ChangeListProps): ReactElement
   );
 }
 
-interface DayListProps extends ChangeListProps, Pick<SearchResultListProps, 'onPause'> {
-  searchText: string;
-}
-
-/** Separate from the screen, so that the steps of a search do not re-render the header. */
-export function DayList({ searchText, onPause, ...props }: DayListProps): ReactElement {
-  const search = useCustomerDaySearch(props.date, searchText);
-  if (searchText.trim() === '') return <ChangeList {...props} />;
-  return <SearchResultList {...search} onChange={props.onChange} onPause={onPause} />;
-}
+export const DayList = memo(function DayList(props: DayListProps): ReactElement | null {
+  const { date, searchText, onChange, onSearch } = props;
+  const isSearching = searchText !== '';
+  const changeQuery = useChangedCustomerDays(isSearching ? null : date);
+  // Every customer is read after the changes, which are shown first.
+  const index = useCustomerIndex({ enabled: isSearching || changeQuery.data !== undefined });
+  if (isSearching) return index ? <SearchResultList {...props} index={index} /> : null;
+  if (!changeQuery.data) return <QueryFallback query={changeQuery} />;
+  return <ChangeList days={changeQuery.data} onChange={onChange} onSearch={onSearch} />;
+});
 
 const styles = StyleSheet.create({
   changeRow: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },

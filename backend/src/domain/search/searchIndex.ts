@@ -1,5 +1,5 @@
 import type { Customer } from '../customer.ts';
-import { parseWord, splitWords, type Word } from './words.ts';
+import { getWordKeys, isDigitString, parseWord, splitWords, type Word } from './words.ts';
 
 /** An item's name, then its other texts. */
 export type SearchTexts = readonly (string | null | undefined)[];
@@ -63,4 +63,16 @@ export function buildSearchIndex<Item>(
   parseText: ParseText = createTextParser(),
 ): SearchIndex<Item> {
   return { entries: items.map((item) => ({ item, texts: getTexts(item) })), parseText };
+}
+
+/** Does for the entries in [`startIndex`, `endIndex`) the parsing that their first search would do. */
+export function parseEntries(
+  { entries, parseText }: SearchIndex<unknown>,
+  startIndex: number,
+  endIndex: number,
+): void {
+  for (const { texts } of entries.slice(startIndex, endIndex)) {
+    for (const text of texts)
+      if (text && !isDigitString(text)) parseText(text).forEach(getWordKeys);
+  }
 }

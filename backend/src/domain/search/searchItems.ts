@@ -1,6 +1,6 @@
 import { parsePhone } from '../typedInput.ts';
 import type { IndexEntry, ParseText, SearchIndex, SearchTexts } from './searchIndex.ts';
-import { extractNumbers, parseWord, splitWords, type Word } from './words.ts';
+import { extractNumbers, isDigitString, parseWord, splitWords, type Word } from './words.ts';
 import { getNumberSimilarity, getWordSimilarity, MIN_STRONG_SIMILARITY } from './wordSimilarity.ts';
 
 const MAX_TERM_COUNT = 12;
@@ -12,8 +12,6 @@ const MIN_DISTINCTIVE_TERM_LENGTH = 3;
 
 /** Ranks a match in the name above an equal match in the address. */
 const DETAIL_WEIGHT = 0.99;
-
-const DIGITS_PATTERN = /^\d+$/;
 
 /** Returns the similarity of one term to the closest word of `text`. */
 type ScoreText = (text: string) => number;
@@ -52,7 +50,7 @@ function createNumberScorer(term: Word): ScoreText {
 function createWordScorer(term: Word, isWing: boolean, parseText: ParseText): ScoreText {
   const similarityByWord = new Map<Word, number>();
   return (text) => {
-    if (DIGITS_PATTERN.test(text)) return 0;
+    if (isDigitString(text)) return 0;
     let bestSimilarity = 0;
     for (const word of parseText(text)) {
       if (isWing && word.letter !== term.letter) continue;

@@ -31,8 +31,12 @@ export function splitWords(text: string): string[] {
   return normalizedText.match(/\d+|[\p{L}\p{M}]+/gu) ?? [];
 }
 
+export function isDigitString(text: string): boolean {
+  return /^\d+$/.test(text);
+}
+
 export function extractNumbers(text: string): string[] {
-  if (/^\d+$/.test(text)) return [text];
+  if (isDigitString(text)) return [text];
   return text.match(/[\d०-९]+/g)?.map(toLatinDigits) ?? [];
 }
 
