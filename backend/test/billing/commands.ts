@@ -19,6 +19,7 @@ import {
 } from '../support/billing.ts';
 import { buildMark, recordPayment, type TestSubscription } from '../support/factories.ts';
 import { pushItem } from '../support/outbox.ts';
+import { decideItems, fetchReviewItems } from '../support/reviews.ts';
 
 export const FIRST_DATE = '2026-11-28';
 
@@ -58,8 +59,7 @@ async function markLine({ owner, account, date, quantity }: CommandInput) {
   const { error } = await pushItem(owner, 'delivery', mark);
   if (error) {
     expect(error.code).toBe('PERIOD_LOCKED');
-    const { body } = await owner.get('/reviews').expect(200);
-    await owner.post(`/reviews/${body.items[0].id}/accept`).expect(200);
+    await decideItems(owner, await fetchReviewItems(owner), 'accept');
   }
   account.quantityByDate.set(date, quantity);
 }

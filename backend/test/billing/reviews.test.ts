@@ -119,9 +119,10 @@ describe('a mark that arrives after its period was locked', () => {
 
   it("loses to the owner's later adjustment", async () => {
     const { owner, customer, subscription } = await createLateMark();
+    const items = await fetchReviewItems(owner);
     await adjustDelivery(owner, subscription, '2026-11-10', 0);
 
-    await acceptAllItems(owner);
+    await decideItems(owner, items, 'accept');
 
     expect(await getBalancePaise(owner, customer.id)).toBe(174_000);
   });

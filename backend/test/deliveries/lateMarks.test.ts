@@ -105,32 +105,89 @@ it('books a late door quantity on a corrected line that Mark the rest had delive
   expect(await getBalancePaise(owner, customerId)).toBe(12_000);
 });
 
-describe('a pause that arrives after Mark the rest was billed', () => {
-  async function pauseBilledDay({ hasSeenBill }: { hasSeenBill: boolean }) {
-    const { owner, staff, subscription, subscriptionId, customerId } =
-      await createStaffedStop(server);
-    const pause = { id: randomUUID(), subscriptionId, fromDate: '2026-11-01' };
-    const pushStalePause = await queueItem(owner, 'pause', pause);
-    await markDelivery(staff, subscription, { markSource: 'bulk' });
-    await billMonth(owner);
-    const pushPause = hasSeenBill ? await queueItem(owner, 'pause', pause) : pushStalePause;
-    await pushPause();
-    return { owner, customerId };
-  }
+it.each([
+  ['order', { id: randomUUID(), subscriptionId: null, status: undefined }, 18_000],
+  ['quantity', { status: undefined, extraQty: 2 }, 24_000],
+])('charges a late %s for an assumed day once it is accepted', async (_kind, mark, balance) => {
+  const { owner, customerId, pushLateMark } = await createBilledStop({ assumeDelivered: true });
+  await pushLateMark(mark);
 
+  await acceptAllItems(owner);
+
+  expect(await getBalancePaise(owner, customerId)).toBe(balance);
+});
+
+it('charges the assumed quantity once the late Undo of a billed tap is accepted', async () => {
+  const stop = await createStaffedStop(server, { route: { assumeDelivered: true } });
+  const { owner, staff, subscription, customerId } = stop;
+  const markId = randomUUID();
+  await markDelivery(staff, subscription, { markId, extraQty: 2 });
+  const undo = buildMark(staff, subscription, { status: 'pending', withdrawnMarkIds: [markId] });
+  server.clock.setDate(date);
+  await billMonth(owner);
+  await pushItem(staff, 'delivery', undo);
+
+  await acceptAllItems(owner);
+
+  expect(await getBalancePaise(owner, customerId)).toBe(6000);
+});
+
+/** 1 November is billed, and then a pause from that day arrives. */
+async function pauseBilledDay({ assumeDelivered = false, hasSeenBill = false }) {
+  const stop = await createStaffedStop(server, { route: { assumeDelivered } });
+  const { owner, staff, subscription, subscriptionId } = stop;
+  if (!assumeDelivered) await markDelivery(staff, subscription, { markSource: 'bulk' });
+  server.clock.setDate(date);
+  const pause = { id: randomUUID(), subscriptionId, fromDate: '2026-11-01' };
+  const pushStalePause = await queueItem(owner, 'pause', pause);
+  const invoice = await billMonth(owner);
+  const pushPause = hasSeenBill ? await queueItem(owner, 'pause', pause) : pushStalePause;
+  await pushPause();
+  return { ...stop, invoice, pauseId: pause.id };
+}
+
+describe.each([
+  ['by Mark the rest', false],
+  ['as assumed', true],
+])('a pause that arrives after its day was billed %s', (_title, assumeDelivered) => {
   it('goes to review as a skip, which credits the day', async () => {
-    const { owner, customerId } = await pauseBilledDay({ hasSeenBill: false });
+    const { owner, customerId } = await pauseBilledDay({ assumeDelivered });
     const items = await fetchReviewItems(owner);
 
     await acceptAllItems(owner);
 
     expect(items).toMatchObject([{ reason: 'PERIOD_LOCKED', amountPaise: -6000 }]);
     expect(await getBalancePaise(owner, customerId)).toBe(0);
+    expect(await fetchReviewItems(owner)).toEqual([]);
   });
 
-  it('needs no review if its sender had seen the mark', async () => {
-    const { owner } = await pauseBilledDay({ hasSeenBill: true });
+  it('needs no review if its sender had seen the bill', async () => {
+    const { owner } = await pauseBilledDay({ assumeDelivered, hasSeenBill: true });
 
     expect(await fetchReviewItems(owner)).toEqual([]);
   });
+
+  it('has no card once the pause is deleted', async () => {
+    const { owner, pauseId } = await pauseBilledDay({ assumeDelivered });
+
+    await applyItem(owner, 'pause', { id: pauseId, isDeleted: true });
+
+    expect(await fetchReviewItems(owner)).toEqual([]);
+  });
+
+  it('gives way to a tap that arrives later', async () => {
+    const { owner, staff, subscription } = await pauseBilledDay({ assumeDelivered });
+
+    await pushItem(staff, 'delivery', buildMark(staff, subscription, { date: '2026-11-01' }));
+
+    expect(await fetchReviewItems(owner)).toEqual([]);
+  });
+});
+
+it('has no card for the pause of an assumed day after a void, which applies the pause', async () => {
+  const { owner, invoice } = await pauseBilledDay({ assumeDelivered: true });
+
+  await voidInvoice(owner, invoice.id);
+
+  expect(await fetchReviewItems(owner)).toEqual([]);
 });

@@ -142,5 +142,6 @@ export const REVIEW_COUNTS = {
   ...previous.REVIEW_COUNTS,
   MARK_CONFLICT: 1,
   // 28 entities - 3 that are never reviewed + a second product, customer and subscription
-  FORBIDDEN: 28,
+  // - the reversal of a payment that the owner has reversed, which has no card
+  FORBIDDEN: 27,
 };

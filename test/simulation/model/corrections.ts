@@ -60,7 +60,7 @@ function correctLine(model: Model, billed: Line, marked: Line, corrector: Correc
 
 function removeMarks(line: Line): Line {
   const outcome = { ...line.scheduled, status: 'pending' as const };
-  return { ...line, marks: [], withdrawnTimes: [], outcome, counted: undefined };
+  return { ...line, marks: [], withdrawnTimes: [], isAssumed: false, outcome, counted: undefined };
 }
 
 /** A billed line keeps none of the marks of `acceptMarks`. What they change becomes a correction. */

@@ -1,7 +1,8 @@
 import { countExchanged, sortByVisit } from './bottles';
-import { describeGoods, findShownMark, findWinningMark, getOutcome, listMarks } from './marks';
-import { followSchedule, getLine, isPending, type LineKey } from './rounds';
-import { getScheduledGoods } from './schedule';
+import { getDate } from './calendar';
+import { findShownMark, findWinningMark, getOutcome, listMarks } from './marks';
+import { getLine, isPending, type LineKey } from './rounds';
+import { getRouteIdOn, getScheduledGoods, isAssumedRoute } from './schedule';
 import { isBilled, listLines, type Line, type Mark, type Model } from './state';
 
 // What people record on a line.
@@ -22,24 +23,25 @@ function openLine(
   const isLate = isBilled(model, key.customerId, key.date);
   const { isAccepted } = model.arrival;
   if (isOrder && scheduledQuantity === 0) line.scheduled.quantity = 0;
-  // An assumed day stays due after Close account.
+  // An assumed day stays due after Close account, and a billed one after any edit.
   const { quantity } =
-    key.subscriptionId && !line.isAssumed
+    key.subscriptionId && !line.isAssumed && !isLate
       ? getScheduledGoods(model, key.subscriptionId, key.date)
       : line.scheduled;
-  const isConfirmed = isLate && (isAccepted || line.outcome.status === 'delivered');
-  line.isStopped = (quantity === 0 || (isOrder && isDeactivated(model, line))) && !isConfirmed;
+  const isStopped = quantity === 0 || (isOrder && isDeactivated(model, line));
+  const isCancelled = quantity === 0 && line.outcome.status === 'pending';
+  line.isStopped =
+    isLate && (isAccepted || line.outcome.status === 'delivered') ? isCancelled : isStopped;
   line.version = model.arrival.version;
   if (isLate && isAccepted) line.acceptedTime = time;
   return line;
 }
 
-/** True if `changed` has no mark that counts, and an assumed one would hand over the billed goods. */
-function isAssumedAsBilled(model: Model, line: Line, changed: Line): boolean {
-  const keepsMark = findShownMark(changed) === findShownMark(line) && !findWinningMark(line);
-  if (keepsMark || findWinningMark(changed) || line.outcome.status !== 'delivered') return false;
-  followSchedule(model, changed);
-  return changed.isAssumed && describeGoods(getOutcome(changed)) === describeGoods(line.outcome);
+/** On an assumed route, an accepted item that leaves a billed line unmarked leaves it delivered. */
+function assumeBilledLine(model: Model, line: Line): void {
+  const { customerId, date, scheduled } = line;
+  const isDue = scheduled.quantity > 0 && date < getDate(model.now);
+  line.isAssumed = isDue && isAssumedRoute(model, getRouteIdOn(model, customerId, date), date);
 }
 
 function addOverrulingMark(line: Line, mark: Mark): void {
@@ -48,8 +50,7 @@ function addOverrulingMark(line: Line, mark: Mark): void {
 }
 
 /** A billed line keeps a late mark that agrees with its bill, beneath the owner's corrections. */
-function changeBilledMarks(model: Model, line: Line, fields: Partial<Line>): void {
-  if (isAssumedAsBilled(model, line, { ...line, ...fields })) return;
+function changeBilledMarks(line: Line, fields: Partial<Line>): void {
   const { marks } = Object.assign(line, fields);
   line.marks = marks.filter((mark) => !mark.isCorrection);
   if (line.acceptedTime === undefined) line.markerId = findWinningMark(line)?.memberId;
@@ -57,8 +58,8 @@ function changeBilledMarks(model: Model, line: Line, fields: Partial<Line>): voi
 }
 
 function changeMarks(model: Model, line: Line, fields: Partial<Line>): void {
-  const isLate = isBilled(model, line.customerId, line.date) && !model.arrival.isAccepted;
-  if (isLate) changeBilledMarks(model, line, fields);
+  const isLate = isBilled(model, line.customerId, line.date);
+  if (isLate && !model.arrival.isAccepted) changeBilledMarks(line, fields);
   else Object.assign(line, fields);
   // An order that a person cancelled stays cancelled, even when Mark the rest is accepted after its bill.
   line.isStopped ||=
@@ -67,9 +68,10 @@ function changeMarks(model: Model, line: Line, fields: Partial<Line>): void {
       ({ status, scheduledQuantity }) => status === 'pending' && scheduledQuantity === 0,
     );
   if (!line.subscriptionId && line.isStopped && !findWinningMark(line)) line.scheduled.quantity = 0;
+  if (isLate && model.arrival.isAccepted) assumeBilledLine(model, line);
 }
 
-/** Also places an order, unless it is accepted after its bill, or cancels one with a `scheduledQuantity` of 0. */
+/** Also places an order, or cancels one with a `scheduledQuantity` of 0. */
 export function addMark(model: Model, key: LineKey, mark: Mark): void {
   const lineCount = model.lines.size;
   const line = openLine(model, key, mark);
@@ -77,7 +79,7 @@ export function addMark(model: Model, key: LineKey, mark: Mark): void {
   if (isNewOrder) line.salePricePaise = mark.salePricePaise;
   if (!isNewOrder || mark.status !== 'pending' || mark.quantity !== mark.scheduledQuantity)
     changeMarks(model, line, { marks: [...line.marks, mark] });
-  else if (line.acceptedTime !== undefined) model.lines.delete(`${line.id} ${line.date}`);
+  else if (line.acceptedTime !== undefined) assumeBilledLine(model, line);
   else if (line.isStopped) line.scheduled.quantity = 0;
 }
 

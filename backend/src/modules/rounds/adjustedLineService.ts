@@ -11,6 +11,7 @@ import { calculateLineAmountPaise } from '../../domain/money.ts';
 import { getChargedQuantity } from '../../domain/monthlyRates.ts';
 import { addQuantities } from '../../domain/quantities.ts';
 import { resolveMarkPricePaise } from '../../domain/repricing.ts';
+import { createRowLookup } from '../../domain/writes.ts';
 import { loadPriceHistory } from '../catalogue/index.ts';
 import {
   findActiveAdjustments,
@@ -21,9 +22,16 @@ import {
   type DeliveryAdjustment,
 } from './adjustmentRepository.ts';
 import type { Adjustment, AdjustmentPreview } from './adjustmentSchemas.ts';
-import { findDeliveries, listStoredLines, type DatedStop } from './deliveryRepository.ts';
+import {
+  findDeliveries,
+  listStopPolicies,
+  listStoredLines,
+  type DatedStop,
+} from './deliveryRepository.ts';
 import { postDeliveryEffects } from './effectsService.ts';
 import { recountAssumedEmpties } from './lineUpdateService.ts';
+import { listAssumedRoutes } from './generationRepository.ts';
+import { isOnAssumedRoute } from './lineRules.ts';
 
 export type LineKey = Pick<
   Delivery,
@@ -40,7 +48,13 @@ export type LineKey = Pick<
 };
 
 /** A delivery as its adjustments have left it, with the price that a further one would use. */
-export type AdjustedLine = Delivery & Pick<AdjustmentPreview, 'unitPricePaise' | 'coveredQty'>;
+export type AdjustedLine = Delivery &
+  Pick<AdjustmentPreview, 'unitPricePaise' | 'coveredQty'> & {
+    /** Undefined if the line has no row. */
+    stored: Delivery | undefined;
+    /** True if the line counts as delivered while it has no mark. */
+    isAssumedDay: boolean;
+  };
 
 function applyAdjustment(line: Delivery, adjustment: DeliveryAdjustment): Delivery {
   const { customerId, productId, date, deliveredQty, unitPricePaise, markedAt } = adjustment;
@@ -66,7 +80,7 @@ function applyAdjustment(line: Delivery, adjustment: DeliveryAdjustment): Delive
   return { ...corrected, marks: [...bulkMarks, ...listMarks(corrected)] };
 }
 
-/** Loads what `keys` need in four queries, and returns a lookup for any one of them. */
+/** Loads what `keys` need in a fixed number of queries, and returns a lookup for any one of them. */
 export async function loadAdjustedLines(
   context: ReadContext,
   keys: readonly LineKey[],
@@ -81,6 +95,12 @@ export async function loadAdjustedLines(
     keys.map((key) => key.customerId),
     keys.flatMap((key) => key.markedAt ?? []),
   );
+  const stops = await listStopPolicies(context, { customerIds: keys.map((key) => key.customerId) });
+  const stopIds = new Set(stops.map((stop) => stop.id));
+  const routeRules = {
+    getStop: createRowLookup('customers', stops),
+    assumedRoutesById: indexById(await listAssumedRoutes(context)),
+  };
 
   return (key) => {
     const stored =
@@ -95,6 +115,11 @@ export async function loadAdjustedLines(
     const salePricePaise = line.salePricePaise ?? key.salePricePaise ?? null;
     return {
       ...line,
+      stored: storedById.get(key.id),
+      isAssumedDay:
+        key.date < context.today &&
+        stopIds.has(key.customerId) &&
+        isOnAssumedRoute(key, routeRules),
       salePricePaise,
       coveredQty: coveredQuantities.get(key.id) ?? 0,
       unitPricePaise:

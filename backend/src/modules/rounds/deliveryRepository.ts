@@ -127,9 +127,9 @@ export function listStopPolicies(
     );
 }
 
-/** Lists every date on which a customer of `stops` has had a delivery sent to Needs review. */
+/** The dates of `stops`' customers with a review item: the member's own mark, or an accepted one. */
 export async function listReviewedStops(
-  { transaction, businessId }: ReadContext,
+  { transaction, businessId, member }: MemberReadContext,
   stops: readonly DatedStop[],
 ): Promise<DatedStop[]> {
   if (stops.length === 0) return [];
@@ -146,6 +146,7 @@ export async function listReviewedStops(
         eq(reviewItems.businessId, businessId),
         isAnyOf(customerId, customerIds),
         isNull(reviewItems.deliveryId),
+        or(eq(reviewItems.memberId, member.id), eq(reviewItems.status, 'accepted')),
         sql`${change} ->> 'entity' = 'delivery'`,
       ),
     );

@@ -79,12 +79,15 @@ function followSchedule(line: Delivery, { schedulesById }: LineRules): Delivery 
   return isCurrent ? line : rescheduleLine(line, fields);
 }
 
-function isOnAssumedRoute({ customerId, date }: DatedStop, rules: LineRules): boolean {
+export function isOnAssumedRoute(
+  { customerId, date }: DatedStop,
+  rules: Pick<LineRules, 'getStop' | 'assumedRoutesById'>,
+): boolean {
   const route = rules.assumedRoutesById.get(getRouteIdOn(rules.getStop(customerId), date));
   return route !== undefined && isAssumedOn(route, date);
 }
 
-function isAssumedDelivered(line: Delivery, rules: LineRules): boolean {
+export function isAssumedDelivered(line: Delivery, rules: LineRules): boolean {
   const isWithdrawn = line.withdrawnMarkIds?.includes(ASSUMED_MARK_ID);
   return line.date < rules.today && !isWithdrawn && isOnAssumedRoute(line, rules);
 }

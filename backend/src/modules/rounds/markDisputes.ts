@@ -5,7 +5,7 @@ import type { WriteContext } from '../../db/contexts.ts';
 import { reviewItems } from '../../db/schema/index.ts';
 import type { Delivery, DeliveryPayload } from '../../domain/delivery.ts';
 import { listDisputes, type Mark } from '../../domain/markRanking.ts';
-import { createReviewItems, type NewReviewItem } from './reviewIntake.ts';
+import { createReviewItems } from './reviewIntake.ts';
 
 function toPayload(
   { id, subscriptionId, customerId, date }: Delivery,
@@ -35,8 +35,13 @@ function toPayload(
   };
 }
 
+export type DisputeItem = Pick<
+  typeof reviewItems.$inferSelect,
+  'id' | 'customerId' | 'memberId' | 'clientId' | 'deliveryId' | 'reason' | 'change'
+>;
+
 /** The id follows from the dispute, so one that was decided is never raised again. */
-function listDisputeItems(line: Delivery, clientId?: string): NewReviewItem[] {
+function listDisputeItems(line: Delivery, clientId: string | null = null): DisputeItem[] {
   return listDisputes(line).flatMap(({ reason, mark }) =>
     mark.markedBy === null
       ? []
@@ -53,11 +58,16 @@ function listDisputeItems(line: Delivery, clientId?: string): NewReviewItem[] {
 }
 
 function subtractItems(
-  items: readonly NewReviewItem[],
-  others: readonly NewReviewItem[],
-): NewReviewItem[] {
+  items: readonly DisputeItem[],
+  others: readonly DisputeItem[],
+): DisputeItem[] {
   const otherIds = new Set(others.map((item) => item.id));
   return items.filter((item) => !otherIds.has(item.id));
+}
+
+/** The disputes of `line` that `previous` does not have. */
+export function listNewDisputes(previous: Delivery, line: Delivery): DisputeItem[] {
+  return subtractItems(listDisputeItems(line), listDisputeItems(previous));
 }
 
 /** Keeps Needs review equal to the lines' disputes. Runs no statement unless they changed. */

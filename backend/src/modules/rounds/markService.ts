@@ -6,10 +6,10 @@ import {
   type DeliveryPayload,
   type SentMark,
 } from '../../domain/delivery.ts';
-import { changesQuantity, listQuantityChanges, movesGoods } from '../../domain/deliveryEffects.ts';
+import { listQuantityChanges } from '../../domain/deliveryEffects.ts';
 import type { ReviewReason } from '../../domain/enums.ts';
 import { listDisputes } from '../../domain/markRanking.ts';
-import { getLineId, getPlannedReturnedCount, showsSameMark } from '../../domain/marks.ts';
+import { getLineId } from '../../domain/marks.ts';
 import {
   canAccessRoute,
   hasPermission,
@@ -19,6 +19,7 @@ import {
 import { countIssuedContainers } from '../../domain/returnableTxn.ts';
 import { getRouteIdOn } from '../../domain/routeHistory.ts';
 import { listReviewedStops, type DatedStop, type StopPolicy } from './deliveryRepository.ts';
+import { agreesWithBill, ignoreLateEdits, keepsShownMark } from './lateMarks.ts';
 import { isStopLocked, reconcileLine } from './lineRules.ts';
 import { saveLineUpdates, type LineUpdate } from './lineUpdateService.ts';
 import { loadMarkInputs, type MarkInputs } from './markInputs.ts';
@@ -57,33 +58,19 @@ function allowInactiveOrders(inputs: MarkInputs): MarkInputs {
   return { ...inputs, allowsInactive: () => true };
 }
 
-function changesDeliveredGoods(inputs: MarkInputs, line: Delivery): boolean {
-  const reconciledLine = reconcileLine(line, inputs);
-  const changes = listQuantityChanges(inputs.storedLinesById.get(line.id), reconciledLine);
-  // Unless a person set them, the empties of an assumed mark are only calculated as it is saved.
-  const isUncounted =
-    reconciledLine.markSource === 'assumed' && getPlannedReturnedCount(reconciledLine) === null;
-  return changes.some(isUncounted ? changesQuantity : movesGoods);
-}
-
-function findLockViolation(
+/** `lines` are the locked lines that `sent` changes. */
+function needsLateReview(
   inputs: MarkInputs,
-  { customerId, date }: DatedStop,
+  sent: SentMark,
   lines: readonly Delivery[],
   reviewedStops: readonly DatedStop[],
-): 'PERIOD_LOCKED' | null {
-  if (!isStopLocked(inputs.getStop, { customerId, date })) return null;
+): boolean {
+  const { customerId, date } = sent.payload;
   // A late mark that agrees with the invoice matters only if it corrects an earlier late mark.
-  const needsReview =
-    lines.some((line) => changesDeliveredGoods(inputs, line)) ||
-    (lines.length > 0 &&
-      reviewedStops.some((stop) => stop.customerId === customerId && stop.date === date));
-  return needsReview ? 'PERIOD_LOCKED' : null;
-}
-
-function keepsShownMark({ linesById }: MarkInputs, line: Delivery): boolean {
-  const previous = linesById.get(line.id);
-  return previous?.salePricePaise === line.salePricePaise && showsSameMark(previous, line);
+  const isReviewed = reviewedStops.some(
+    (stop) => stop.customerId === customerId && stop.date === date,
+  );
+  return !agreesWithBill(inputs, sent, lines) || (isReviewed && lines.length > 0);
 }
 
 /** Call before `lines` are stored in `inputs`. */
@@ -111,29 +98,14 @@ function classifyStoredMark(
   return takesEffect || wasAlreadyShown ? 'applied' : 'superseded';
 }
 
-/** True if `line` can replace a locked line without changing its bill or its correction. */
-function keepsBilledTerms(inputs: MarkInputs, line: Delivery): boolean {
-  if (keepsShownMark(inputs, line)) return true;
-  const previous = inputs.linesById.get(line.id);
-  if (!previous) return line.status !== 'delivered';
-  return (
-    previous.salePricePaise === line.salePricePaise &&
-    (previous.productId === line.productId || !inputs.rows.hasAdjustments) &&
-    // Saving an assumed line counts its empties again.
-    line.markSource !== 'assumed' &&
-    !listQuantityChanges(previous, line).some(movesGoods)
-  );
-}
-
 /** Stores the lines in `inputs`. A locked line keeps a mark that agrees with its bill, for a void. */
 function stageLines(
   inputs: MarkInputs,
   lines: readonly Delivery[],
   clientId?: string,
 ): LineUpdate[] {
-  return lines.flatMap((changedLine) => {
+  return lines.map((changedLine) => {
     const isLocked = isStopLocked(inputs.getStop, changedLine);
-    if (isLocked && !keepsBilledTerms(inputs, changedLine)) return [];
     const line = isLocked ? changedLine : reconcileLine(changedLine, inputs);
     inputs.linesById.set(line.id, line);
     return {
@@ -196,9 +168,15 @@ export async function applyDeliveryItems(
     const { customerId } = payload;
     const sent = { markId: payload.markId ?? clientId, memberId: member.id, payload };
     const accessLoss = findAccessLoss(member, inputs.getStop(customerId), payload);
-    const rows = accessLoss ? allowInactiveOrders(inputs) : inputs;
-    const lines = planLineChanges(rows, sent, context.today);
-    const reason = accessLoss ?? findLockViolation(inputs, payload, lines, reviewedStops);
+    const isLocked = isStopLocked(inputs.getStop, payload);
+    const rows = isLocked ? ignoreLateEdits(inputs) : inputs;
+    const lines = planLineChanges(
+      accessLoss ? allowInactiveOrders(rows) : rows,
+      sent,
+      context.today,
+    );
+    const isLate = isLocked && needsLateReview(inputs, sent, lines, reviewedStops);
+    const reason = accessLoss ?? (isLate ? 'PERIOD_LOCKED' : null);
     outcomesByClientId.set(clientId, reason ?? classifyStoredMark(inputs, sent, lines));
     if (reason) {
       heldItems.push({ clientId, customerId, reason, change: { entity: 'delivery', payload } });

@@ -22,22 +22,21 @@ function isLineOf(subscriptionId: string): SQL | undefined {
   );
 }
 
-export type BulkLine = StoredDelivery & { isLocked: boolean };
+type LineScope = Omit<StopScope, 'productId'>;
 
-/** The uncorrected lines in `scope` that Mark the rest delivered, and whose marks changed after `syncVersion`. */
-export function listBulkLines(
+function listUncorrectedLines(
   { transaction, businessId }: ReadContext,
-  { fromDate, toDate, subscriptionId, customerId, routeId }: Omit<StopScope, 'productId'>,
-  syncVersion: number,
-): Promise<BulkLine[]> {
+  { fromDate, toDate, subscriptionId, customerId, routeId }: LineScope,
+  ...conditions: SQL[]
+): Promise<StoredDelivery[]> {
   return transaction
-    .select({ ...STORED_DELIVERY_COLUMNS, isLocked: sql<boolean>`${isDeliveryLocked}` })
+    .select(STORED_DELIVERY_COLUMNS)
     .from(deliveries)
     .innerJoin(customers, eq(customers.id, deliveries.customerId))
     .where(
       and(
         eq(deliveries.businessId, businessId),
-        gt(deliveries.bulkMarkVersion, syncVersion),
+        ...conditions,
         not(isCorrected),
         isDeliveryBetween(fromDate ?? '-infinity', toDate ?? 'infinity'),
         subscriptionId ? isLineOf(subscriptionId) : undefined,
@@ -45,4 +44,28 @@ export function listBulkLines(
         routeId ? eq(selectRouteIdOn(sql`deliveries.date`), routeId) : undefined,
       ),
     );
+}
+
+/** The unbilled lines in `scope` that Mark the rest delivered, and whose marks changed after `syncVersion`. */
+export function listBulkLines(
+  context: ReadContext,
+  scope: LineScope,
+  syncVersion: number,
+): Promise<StoredDelivery[]> {
+  const isUnseen = gt(deliveries.bulkMarkVersion, syncVersion);
+  return listUncorrectedLines(context, scope, isUnseen, not(isDeliveryLocked));
+}
+
+/** The delivered lines in `scope` whose bill was finalized after `syncVersion`. */
+export function listNewlyBilledLines(
+  context: ReadContext,
+  scope: LineScope,
+  syncVersion: number,
+): Promise<StoredDelivery[]> {
+  const isNewlyBilled = sql`exists (
+    select from invoices
+    where invoices.business_id = deliveries.business_id and invoices.customer_id = deliveries.customer_id
+      and invoices.status = 'final' and invoices.finalized_version > ${syncVersion}
+      and deliveries.date between invoices.period_start_date and invoices.period_end_date)`;
+  return listUncorrectedLines(context, scope, eq(deliveries.status, 'delivered'), isNewlyBilled);
 }

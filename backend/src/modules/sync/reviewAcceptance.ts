@@ -8,6 +8,7 @@ import {
   applyAcceptedMarks,
   applyChanges,
   applyWrite,
+  createReviewItems,
   loadAdjustedLines,
   postCorrection,
   setReviewStatus,
@@ -20,9 +21,14 @@ import { createFormerContext } from './reviewTriage.ts';
 
 async function adjustLockedLines(context: MemberWriteContext, group: ReviewGroup): Promise<void> {
   const getAdjustedLine = await loadAdjustedLines(context, group.flatMap(listLineKeys));
-  for (const { current, correction } of planReviewedLines(group, getAdjustedLine)) {
+  const lines = planReviewedLines(group, getAdjustedLine);
+  for (const { current, correction } of lines) {
     await postCorrection(context, current, { ...correction, id: randomUUID(), note: null });
   }
+  await createReviewItems(
+    context,
+    lines.flatMap((line) => line.newDisputes),
+  );
 }
 
 /** Accepts groups of marks. Those on unlocked dates share one set of statements. */

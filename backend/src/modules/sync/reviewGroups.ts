@@ -10,9 +10,15 @@ import type { ReviewItemRecord } from './reviewRepository.ts';
 /** The records that are listed and decided as one item, oldest first. It has the id of the first. */
 export type ReviewGroup = [ReviewItemRecord, ...ReviewItemRecord[]];
 
+/** The server's skip of a billed line that an edit stopped. Only it has the id of its mark. */
+export function isLateStop({ id, change }: ReviewItemRecord): boolean {
+  return change.entity === 'delivery' && change.payload.markId === id;
+}
+
 /** A member's marks for one stop form a group. Their disputes there form one for each reason. */
-function getGroupKey({ id, memberId, deliveryId, reason, change }: ReviewItemRecord): string {
-  if (change.entity !== 'delivery') return id;
+function getGroupKey(record: ReviewItemRecord): string {
+  const { id, memberId, deliveryId, reason, change } = record;
+  if (change.entity !== 'delivery' || isLateStop(record)) return id;
   return [memberId, change.payload.customerId, change.payload.date, deliveryId && reason].join();
 }
 

@@ -1,16 +1,21 @@
-import { findRows } from '../../db/businessRows.ts';
 import type { MemberReadContext } from '../../db/contexts.ts';
-import { payments, type ReviewedChange } from '../../db/schema/index.ts';
-import { indexById, sumBy } from '../../domain/collections.ts';
+import type { ReviewedChange } from '../../db/schema/index.ts';
+import { sumBy } from '../../domain/collections.ts';
 import { getBusinessDate } from '../../domain/dates.ts';
 import { getPlannedQuantity } from '../../domain/marks.ts';
 import { loadEntryNoPage, type PageQuery } from '../../http/pagination.ts';
-import { loadAdjustedLines } from '../rounds/index.ts';
-import { listLineKeys, planReviewedLines, type AdjustedLineLookup } from './reviewedLines.ts';
-import { canDecide, groupRecords, isLockedMark, type ReviewGroup } from './reviewGroups.ts';
 import {
-  listItemsInScope,
+  listCards,
+  listPendingRecords,
+  listShownRecords,
+  loadReviewedRows,
+  type ReviewedRows,
+} from './reviewCards.ts';
+import { planReviewedLines } from './reviewedLines.ts';
+import { groupRecords, isLockedMark, type ReviewGroup } from './reviewGroups.ts';
+import {
   listOwnOutcomes,
+  listOwnPendingItems,
   listUnacceptedWrites,
   loadMemberNames,
   type ReviewItemRecord,
@@ -22,12 +27,10 @@ import {
   type ReviewPage,
 } from './reviewSchemas.ts';
 
-interface ItemSources {
-  getAdjustedLine: AdjustedLineLookup;
+interface ItemSources extends ReviewedRows {
   memberNames: ReadonlyMap<string | null, string>;
   /** The names of the customers who exist only in Needs review, by id. */
   heldNames: ReadonlyMap<string | null, string>;
-  reversedPaymentsById: ReadonlyMap<string, typeof payments.$inferSelect>;
 }
 
 async function loadHeldNames(
@@ -103,8 +106,9 @@ export async function listReviewItems(
   context: MemberReadContext,
   query: PageQuery,
 ): Promise<ReviewPage> {
-  const pendingRecords = await listItemsInScope(context, { status: 'pending' });
-  const groups = groupRecords(pendingRecords.filter((record) => canDecide(context.member, record)));
+  const pendingRecords = await listPendingRecords(context);
+  const rows = await loadReviewedRows(context, pendingRecords);
+  const groups = listCards(pendingRecords, rows);
   const page = await loadEntryNoPage(query, async (afterEntryNo = 0, limit) =>
     groups
       .map((group) => ({ group, entryNo: group[0].entryNo }))
@@ -112,14 +116,10 @@ export async function listReviewItems(
       .slice(0, limit),
   );
   const records = page.items.flatMap(({ group }) => group);
-  const paymentIds = records.flatMap(({ change: { payload } }) =>
-    'paymentId' in payload ? payload.paymentId : [],
-  );
   const sources = {
-    getAdjustedLine: await loadAdjustedLines(context, records.flatMap(listLineKeys)),
+    ...rows,
     memberNames: await loadMemberNames(context),
     heldNames: await loadHeldNames(context, records),
-    reversedPaymentsById: indexById(await findRows(context, payments, paymentIds)),
   };
   return {
     items: page.items.map(({ group }) => toReviewItem(group, sources)),
@@ -128,8 +128,22 @@ export async function listReviewItems(
   };
 }
 
+/** An item that has no card counts as accepted, since the books are as accepting would leave them. */
 export async function getOwnOutcomes(
   context: MemberReadContext,
 ): Promise<{ items: ReviewOutcome[] }> {
-  return { items: await listOwnOutcomes(context) };
+  const records = await listOwnPendingItems(context);
+  const rows = await loadReviewedRows(context, records);
+  const settledClientIds = new Set(
+    groupRecords(records)
+      .filter((group) => listShownRecords(group, rows).length === 0)
+      .flatMap((group) => group.map((record) => record.clientId)),
+  );
+  const outcomes = await listOwnOutcomes(context);
+  return {
+    items: outcomes.map(({ clientId, status }) => ({
+      clientId,
+      status: settledClientIds.has(clientId) ? 'accepted' : status,
+    })),
+  };
 }

@@ -50,6 +50,11 @@ export function listItemsInScope(
   );
 }
 
+export function listOwnPendingItems(context: MemberReadContext): Promise<ReviewItemRecord[]> {
+  const { memberId, status } = reviewItems;
+  return selectReviewItems(context, eq(memberId, context.member.id), eq(status, 'pending'));
+}
+
 /** The pending and dismissed items that write one of the rows `rowIds`. */
 export function listUnacceptedWrites(
   context: ReadContext,

@@ -1,6 +1,5 @@
 import type { MemberWriteContext } from '../../db/contexts.ts';
 import { runInSavepoint } from '../../db/transactions.ts';
-import type { ReviewStatus } from '../../domain/enums.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import {
   catchUpDeliveries,
@@ -11,6 +10,7 @@ import {
   settleWithdrawals,
 } from '../rounds/index.ts';
 import { acceptGroup, acceptMarkGroups } from './reviewAcceptance.ts';
+import { listPendingRecords, listShownRecords, loadReviewedRows } from './reviewCards.ts';
 import { canDecide, groupRecords, type ReviewGroup } from './reviewGroups.ts';
 import { listItemsInScope, type ReviewItemRecord } from './reviewRepository.ts';
 import type { ReviewDecision } from './reviewSchemas.ts';
@@ -23,14 +23,33 @@ async function listDecidableItems(
   return records.filter((record) => canDecide(context.member, record));
 }
 
-/** Returns the groups with `status` that hold one of `ids`, oldest first. */
-async function findGroups(
+/** Returns the groups of `records` that hold one of `ids`, oldest first. */
+function findGroups(records: readonly ReviewItemRecord[], ids: readonly string[]): ReviewGroup[] {
+  return groupRecords(records).filter((group) => group.some(({ id }) => ids.includes(id)));
+}
+
+/** A listed dispute on a billed line has no row until the marks that raise it are accepted. */
+async function storeListedDisputes(
   context: MemberWriteContext,
   ids: readonly string[],
-  status: ReviewStatus,
+): Promise<void> {
+  const storedIds = (await listItemsInScope(context, { ids })).map(({ id }) => id);
+  const missingIds = ids.filter((id) => !storedIds.includes(id));
+  if (missingIds.length === 0) return;
+  const records = await listPendingRecords(context);
+  const rows = await loadReviewedRows(context, records);
+  const groups = groupRecords(records).filter((group) =>
+    listShownRecords(group, rows).some(({ id }) => missingIds.includes(id)),
+  );
+  await acceptMarkGroups(context, groups);
+}
+
+async function findPendingGroups(
+  context: MemberWriteContext,
+  ids: readonly string[],
 ): Promise<ReviewGroup[]> {
-  const groups = groupRecords(await listDecidableItems(context, { status }));
-  return groups.filter((group) => group.some(({ id }) => ids.includes(id)));
+  await storeListedDisputes(context, ids);
+  return findGroups(await listPendingRecords(context), ids);
 }
 
 async function getDecision(context: MemberWriteContext, id: string): Promise<ReviewDecision> {
@@ -59,7 +78,7 @@ export async function acceptReviewItem(
   id: string,
 ): Promise<ReviewDecision> {
   await catchUpDeliveries(context);
-  const groups = await findGroups(context, [id], 'pending');
+  const groups = await findPendingGroups(context, [id]);
   await runAcceptance(context, groups, async () => {
     for (const group of groups) await acceptGroup(context, group);
   });
@@ -70,7 +89,7 @@ export async function dismissReviewItem(
   context: MemberWriteContext,
   id: string,
 ): Promise<ReviewDecision> {
-  await setReviewStatus(context, (await findGroups(context, [id], 'pending')).flat(), 'dismissed');
+  await setReviewStatus(context, (await findPendingGroups(context, [id])).flat(), 'dismissed');
   return getDecision(context, id);
 }
 
@@ -78,7 +97,8 @@ export async function reopenReviewItem(
   context: MemberWriteContext,
   id: string,
 ): Promise<ReviewDecision> {
-  await setReviewStatus(context, (await findGroups(context, [id], 'dismissed')).flat(), 'pending');
+  const records = await listDecidableItems(context, { status: 'dismissed' });
+  await setReviewStatus(context, findGroups(records, [id]).flat(), 'pending');
   return getDecision(context, id);
 }
 
@@ -119,7 +139,7 @@ export async function acceptReviewItems(
   ids: readonly string[],
 ): Promise<ReviewDecision[]> {
   await catchUpDeliveries(context);
-  const groups = await findGroups(context, ids, 'pending');
+  const groups = await findPendingGroups(context, ids);
   const refusalsById = new Map<string, HttpError | null>();
   await runAcceptance(context, groups, async () => {
     for (const batch of batchGroups(groups)) {

@@ -6,17 +6,28 @@ import {
   type DeliveryPayload,
   type SentMark,
 } from '../../domain/delivery.ts';
-import { createPendingLine } from '../../domain/deliveryLines.ts';
+import { listQuantityChanges, movesGoods } from '../../domain/deliveryEffects.ts';
+import { createPendingLine, isCancelledLine } from '../../domain/deliveryLines.ts';
 import { getSubstituteLineId } from '../../domain/derivedIds.ts';
-import { applyLineChange, getLineId, listMarks, showsSameMark } from '../../domain/marks.ts';
+import {
+  applyLineChange,
+  ASSUMED_MARK_ID,
+  getLineId,
+  getPlannedQuantity,
+  listMarks,
+  setAssumed,
+  showsSameMark,
+} from '../../domain/marks.ts';
 import { countIssuedContainers } from '../../domain/returnableTxn.ts';
 import {
+  listNewDisputes,
   previewCorrection,
   type AdjustedLine,
   type AdjustmentPreview,
+  type DisputeItem,
   type LineKey,
 } from '../rounds/index.ts';
-import type { ReviewGroup } from './reviewGroups.ts';
+import { isLockedMark, type ReviewGroup } from './reviewGroups.ts';
 import type { ReviewItemRecord } from './reviewRepository.ts';
 
 export type AdjustedLineLookup = (key: LineKey) => AdjustedLine;
@@ -28,6 +39,10 @@ export interface ReviewedLine {
   recorded: Delivery;
   status: Delivery['status'];
   correction: AdjustmentPreview & Pick<Delivery, 'returnedCount'> & { markedAt: Date };
+  /** False if accepting leaves the line as it shows now. */
+  isChanged: boolean;
+  /** Raised by the item's marks that lose. */
+  newDisputes: DisputeItem[];
 }
 
 function toLineKey(
@@ -96,8 +111,8 @@ interface LineStep {
   sent: SentMark;
 }
 
-function applySteps(line: Delivery, steps: readonly LineStep[]): Delivery {
-  const rules = { getPricePaise: () => null };
+function applySteps(line: Delivery, steps: readonly LineStep[], isStopped = false): Delivery {
+  const rules = { getPricePaise: () => null, isStopped };
   return steps.reduce(
     (result, { change, sent }) => applyLineChange(result, change, getMarkOrigin(sent), rules),
     line,
@@ -114,11 +129,38 @@ function keepAssumedEmpties({ returnedCount }: Delivery, marked: Delivery): Deli
   };
 }
 
+function assumeUnmarkedLine(current: AdjustedLine, marked: Delivery): Delivery {
+  const isUnmarked = marked.status === 'pending' && !isCancelledLine(marked);
+  const isAssumed = current.isAssumedDay && !marked.withdrawnMarkIds?.includes(ASSUMED_MARK_ID);
+  return isUnmarked && isAssumed ? setAssumed(marked, current) : marked;
+}
+
+function isMarkedByPerson({ status, markSource }: Delivery): boolean {
+  return status !== 'pending' && markSource !== 'assumed';
+}
+
+/** A locked line takes only a correction. Any other also takes a mark, a quantity or an order. */
+function isLineChanged(current: AdjustedLine, marked: Delivery, isLocked: boolean): boolean {
+  if (isLocked)
+    return !showsSameMark(current, marked) && listQuantityChanges(current, marked).some(movesGoods);
+  if (!current.stored && current.subscriptionId === null) return !isCancelledLine(marked);
+  if (current.stored && current.stored.salePricePaise !== current.salePricePaise) return true;
+  if (current.stored && isCancelledLine(current) && marked.status === 'skipped') return false;
+  if (isMarkedByPerson(current) || isMarkedByPerson(marked)) return !showsSameMark(current, marked);
+  return (
+    current.status !== marked.status ||
+    isCancelledLine(current) !== isCancelledLine(marked) ||
+    getPlannedQuantity(current) !== getPlannedQuantity(marked) ||
+    current.returnedCount !== marked.returnedCount
+  );
+}
+
 /** Applies the same rules as to marks that arrive in time. */
 export function planReviewedLines(
   group: ReviewGroup,
   getAdjustedLine: AdjustedLineLookup,
 ): ReviewedLine[] {
+  const isLocked = isLockedMark(group[0]);
   const allSteps = listAcceptedMarks(group, getAdjustedLine).flatMap((sent) =>
     // A mark is added once, and the last of a payload's entries for one line is the one that counts.
     [
@@ -131,7 +173,13 @@ export function planReviewedLines(
     const { key } = steps[0];
     const current = getAdjustedLine(key);
     const recorded = applySteps(createPendingLine(current), steps);
-    const marked = keepAssumedEmpties(current, applySteps(current, steps));
+    const isStopped = isLocked && isCancelledLine(current);
+    const applied = applySteps(current, steps, isStopped);
+    const marked = keepAssumedEmpties(current, assumeUnmarkedLine(current, applied));
+    const isChanged = isLineChanged(current, marked, isLocked);
+    const newDisputes = listNewDisputes(current, marked).filter(({ change: { payload } }) =>
+      steps.some(({ sent }) => 'markId' in payload && payload.markId === sent.markId),
+    );
     const markedAt = new Date(
       Math.max(...steps.map(({ sent }) => Date.parse(sent.payload.markedAt))),
     );
@@ -148,6 +196,8 @@ export function planReviewedLines(
         current: line,
         recorded,
         status,
+        isChanged,
+        newDisputes,
         correction: {
           ...previewCorrection(line, deliveredQty),
           returnedCount: status === 'pending' ? null : returnedCount,

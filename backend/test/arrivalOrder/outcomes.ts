@@ -1,0 +1,67 @@
+import type { ReviewItem } from '../../src/modules/sync/reviewSchemas.ts';
+import type { MemberClient } from '../support/accounts.ts';
+import { fetchReviewItems } from '../support/reviews.ts';
+import { fetchDeliveries, pullPage } from '../support/sync.ts';
+import { ROUND_DATE } from './actions.ts';
+import type { Sender } from './scenario.ts';
+
+const TIMEOUT_PER_RUN_MS = 30_000;
+
+export const PROPERTY_OPTIONS = {
+  seed: Number(process.env.ARRIVAL_SEED ?? 1),
+  numRuns: Number(process.env.ARRIVAL_RUNS ?? 10),
+  unbiased: true,
+};
+export const TIMEOUT_MS = PROPERTY_OPTIONS.numRuns * TIMEOUT_PER_RUN_MS;
+
+export const ARRIVAL_ORDERS: Sender[][] = [
+  ['owner', 'manager', 'staff'],
+  ['owner', 'staff', 'manager'],
+  ['manager', 'owner', 'staff'],
+  ['manager', 'staff', 'owner'],
+  ['staff', 'owner', 'manager'],
+  ['staff', 'manager', 'owner'],
+];
+
+/** One sorted line of JSON for each row, with only `keys`. */
+function describeRows(rows: readonly object[], ...keys: string[]): string[] {
+  return rows.map((row) => JSON.stringify(row, keys)).sort();
+}
+
+/** Omits the id and the order of the lines, which depend on arrival. */
+export function describeReview({ id, lines, ...item }: ReviewItem): string {
+  return [item, ...lines]
+    .map((part) => JSON.stringify(part))
+    .sort()
+    .join();
+}
+
+export async function fetchBooksAndReviews(owner: MemberClient) {
+  const { changes } = await pullPage(owner);
+  const lines = await fetchDeliveries(owner, ROUND_DATE);
+  const reviews = (await fetchReviewItems(owner)).map(describeReview);
+  return {
+    lines: describeRows(
+      lines,
+      'id',
+      'status',
+      'expectedQty',
+      'extraQty',
+      'returnedCount',
+      'markedBy',
+    ),
+    products: describeRows(changes.products, 'id', 'active', 'stockBalance'),
+    customers: describeRows(
+      changes.customers,
+      'id',
+      'active',
+      'balancePaise',
+      'unbilledPaise',
+      'depositPaise',
+      'bottleCount',
+    ),
+    payments: describeRows(changes.payments, 'id', 'reversalReason'),
+    containerEntries: describeRows(changes.returnableTxns, 'id'),
+    reviews: reviews.sort(),
+  };
+}
