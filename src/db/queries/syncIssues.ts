@@ -1,3 +1,4 @@
+import type { Payment } from '@domain/payment';
 import type { Product } from '@domain/product';
 
 import type { Reader, Transaction } from '../database';
@@ -5,10 +6,14 @@ import { listOutboxItems, type EntityPayload, type OutboxItem } from '../outbox'
 import { findRow } from '../rows';
 import { listProducts } from './masterData';
 
+type PaymentSummary = Pick<Payment, 'amountPaise' | 'mode'>;
+
 export interface SyncIssue {
   item: OutboxItem;
   /** The customer, product or route that the item is about. */
   subjectName: string | null;
+  /** For a reversal, if the phone still has its payment. */
+  reversedPayment?: PaymentSummary;
 }
 
 export interface SyncIssueList {
@@ -108,10 +113,28 @@ export async function saveSubjectNames(transaction: Transaction): Promise<void> 
   }
 }
 
+/** A payment that was rejected too is only among `rejectedItems`. */
+async function findReversedPayment(
+  reader: Reader,
+  { entity, payload }: EntityPayload,
+  rejectedItems: readonly OutboxItem[],
+): Promise<PaymentSummary | undefined> {
+  if (entity !== 'paymentReversal') return undefined;
+  const rejectedPayment = rejectedItems
+    .flatMap((item) => (item.entity === 'payment' ? item.payload : []))
+    .find(({ id }) => id === payload.paymentId);
+  return (await findRow(reader, 'payments', payload.paymentId)) ?? rejectedPayment;
+}
+
 export async function listSyncIssues(reader: Reader): Promise<SyncIssueList> {
   const issues: SyncIssue[] = [];
-  for (const item of await listOutboxItems(reader, 'rejected')) {
-    issues.push({ item, subjectName: item.subjectName ?? (await findSubjectName(reader, item)) });
+  const items = await listOutboxItems(reader, 'rejected');
+  for (const item of items) {
+    issues.push({
+      item,
+      subjectName: item.subjectName ?? (await findSubjectName(reader, item)),
+      reversedPayment: await findReversedPayment(reader, item, items),
+    });
   }
   return { issues, products: await listProducts(reader) };
 }

@@ -37,7 +37,7 @@ interface SyncIssueCardProps {
 }
 
 export function SyncIssueCard({
-  issue: { item, subjectName },
+  issue: { item, subjectName, reversedPayment },
   products,
   reviewOutcome = 'pending',
   onDiscard,
@@ -45,7 +45,7 @@ export function SyncIssueCard({
   const { clientId, entity, lastError } = item;
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const details = useItemDetails(item, products);
+  const details = useItemDetails(item, products, reversedPayment);
   const retryItem = useService(retryRejectedItem);
   const discardItems = useService(discardRejectedItems);
   const { run, error } = useAsyncAction();

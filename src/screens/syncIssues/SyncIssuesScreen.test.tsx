@@ -3,14 +3,15 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { ErrorResponse } from '../../../dev/inMemoryServer';
 import { pressButton } from '../../../test/support/interactions';
 import { renderScreen } from '../../../test/support/render';
-import { buildCustomer, TODAY } from '../../../test/support/rowFactories';
-import { recordPayment } from '../../services/ledger';
+import { buildCustomer, buildPayment, TODAY } from '../../../test/support/rowFactories';
+import { recordPayment, undoPayment } from '../../services/ledger';
 import { SyncIssuesScreen } from './SyncIssuesScreen';
 import { SyncNotices } from './syncNotices';
 import { SyncStatusIndicator } from './SyncStatusIndicator';
 
 const customer = buildCustomer();
 const payment = { customerId: customer.id, amountPaise: 50_000, mode: 'cash', date: TODAY };
+const reversal = { customerId: customer.id, reason: 'Undo' };
 const FORBIDDEN = new ErrorResponse(403, 'FORBIDDEN');
 
 async function renderWithPayment(element, options = {}) {
@@ -33,6 +34,27 @@ describe('Sync issues', () => {
     expect(await screen.findByText('Asha Patil')).toBeOnTheScreen();
     expect(screen.getByText('10 Nov · ₹500 · Cash')).toBeOnTheScreen();
     expect(screen.getByText(/You do not have permission/)).toBeOnTheScreen();
+  });
+
+  it('gives the amount of the payment that a rejected reversal names', async () => {
+    const booked = buildPayment({ customerId: customer.id, amountPaise: 37_800 });
+    const rows = { customers: [customer], payments: [booked] };
+    const app = await renderScreen(<SyncIssuesScreen />, { rows });
+    await act(() => app.run(undoPayment, { ...reversal, paymentId: booked.id }));
+
+    await rejectQueuedItems(app);
+
+    expect(await screen.findByText('10 Nov · ₹378 · Cash')).toBeOnTheScreen();
+  });
+
+  it('gives the amount of a reversal whose payment was rejected too', async () => {
+    const app = await renderWithPayment(<SyncIssuesScreen />);
+    const [{ id: paymentId }] = await app.listRows('payments');
+    await act(() => app.run(undoPayment, { ...reversal, paymentId }));
+
+    await rejectQueuedItems(app);
+
+    expect(await screen.findAllByText('10 Nov · ₹500 · Cash')).toHaveLength(2);
   });
 
   it('queues the entry again on Retry', async () => {

@@ -2,17 +2,19 @@ import { getBusinessDate } from '@domain/dates';
 import type { DeliveryLinePayload } from '@domain/delivery';
 import { getPlannedQuantity } from '@domain/marks';
 import { formatRupees } from '@domain/money';
+import type { Payment } from '@domain/payment';
 import type { Product } from '@domain/product';
 import { formatNumber } from '@domain/quantities';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks';
-import type { EntityPayload } from '../../hooks/queries/syncIssues';
+import type { EntityPayload, SyncIssue } from '../../hooks/queries/syncIssues';
 
 /** Describes what the user entered, such as "10 Nov · ₹500 · Cash", so that they can enter it again. */
 export function useItemDetails(
   item: EntityPayload & { createdAt?: string },
   products: readonly Product[],
+  reversedPayment?: SyncIssue['reversedPayment'],
 ): string {
   const { t } = useTranslation();
   const { formatDay, formatQuantity } = useFormatters();
@@ -31,12 +33,18 @@ export function useItemDetails(
       : [quantityText];
   }
 
+  function describePayment({ amountPaise, mode }: Pick<Payment, 'amountPaise' | 'mode'>): string[] {
+    return [formatRupees(amountPaise), t(`common.paymentModes.${mode}`)];
+  }
+
   function listFacts({ entity, payload }: EntityPayload): string[] {
     switch (entity) {
       case 'delivery':
         return payload.lines.flatMap(describeLine);
       case 'payment':
-        return [formatRupees(payload.amountPaise), t(`common.paymentModes.${payload.mode}`)];
+        return describePayment(payload);
+      case 'paymentReversal':
+        return reversedPayment ? describePayment(reversedPayment) : [];
       case 'paymentClaim':
       case 'supplierEntry':
       case 'depositEntry':
