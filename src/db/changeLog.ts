@@ -39,7 +39,7 @@ interface Row {
 }
 
 interface StopPartition<Stop> {
-  unchangedStops: Stop[];
+  unchangedStops: readonly Stop[];
   /** Includes the id of every customer to read again. Null if all must be read. */
   changedIds: string[] | null;
 }
@@ -52,6 +52,7 @@ export function partitionStops<Stop extends { customer: Row }>(
 ): StopPartition<Stop> {
   const changedIds = previous && changeLog.getChangedIds(previous.logVersion);
   if (!changedIds) return { unchangedStops: [], changedIds: null };
+  if (changedIds.size === 0) return { unchangedStops: previous.stopRows, changedIds: [] };
   const hasChanged = ({ id }: Row): boolean => changedIds.has(id);
   // The log lacks the former `customerId` of a deleted or reassigned row.
   for (const stop of previous.stopRows) {

@@ -96,7 +96,14 @@ export function buildCustomerSchedules(
   subscriptionRows: readonly SubscriptionRows[],
   holidays: readonly Holiday[],
 ): Schedule[] {
-  return subscriptionRows.map((rows) => ({ ...rows, customer, holidays }));
+  return subscriptionRows.map(({ subscription, versions, pauses, issues }) => ({
+    subscription,
+    versions,
+    pauses,
+    issues,
+    customer,
+    holidays,
+  }));
 }
 
 /** Returns null when the customer has no line on `date` in `shift`. */

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { useForegroundColor, type ForegroundColor } from '../../hooks';
@@ -16,7 +16,11 @@ interface IconProps {
  * Hidden from screen readers: the adjacent text or the parent's label carries the meaning.
  * `UiProvider` has loaded the font, so this omits the two components that `Ionicons` adds to do so.
  */
-export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'textSecondary',
+}: IconProps): ReactElement {
   return (
     <Text
       aria-hidden
@@ -27,7 +31,7 @@ export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): R
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glyph: { fontFamily: Ionicons.getFontFamily(), fontWeight: 'normal', fontStyle: 'normal' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { theme, type TypographyVariant } from '../../constants/theme';
@@ -10,7 +10,7 @@ interface TypographyProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
-export function Typography({
+export const Typography = memo(function Typography({
   variant = 'body',
   color = 'text',
   align,
@@ -24,4 +24,4 @@ export function Typography({
       style={[theme.typography[variant], { color: foreground, textAlign: align }, style]}
     />
   );
-}
+});

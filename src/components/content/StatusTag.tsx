@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { theme, type Tone } from '../../constants/theme';
@@ -13,7 +13,11 @@ interface StatusTagProps {
   icon?: IconName;
 }
 
-export function StatusTag({ label, tone, icon }: StatusTagProps): ReactElement {
+export const StatusTag = memo(function StatusTag({
+  label,
+  tone,
+  icon,
+}: StatusTagProps): ReactElement {
   const backgroundColor = useColors().tones[tone].background;
   // The outer Row keeps the tag at its content width inside a column.
   return (
@@ -26,7 +30,7 @@ export function StatusTag({ label, tone, icon }: StatusTagProps): ReactElement {
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: { paddingHorizontal: theme.spacing.sm, paddingVertical: 2, borderRadius: theme.radii.lg },

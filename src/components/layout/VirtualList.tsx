@@ -19,13 +19,11 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** FlashList's default on a phone. */
 const DRAW_DISTANCE = 250;
-/** Not 0: FlashList positions the rows after `initialScrollIndex` once it measures the row before. */
-const INITIAL_DRAW_DISTANCE = 2;
 const OFFSCREEN_ROW_DELAY_MS = 200;
 
 /**
  * FlashList mounts every row within `drawDistance` before its first paint. This keeps the distance
- * small until the layout stops changing, which takes several passes with an `initialScrollIndex`.
+ * at 0 until the layout stops changing, which takes several passes with an `initialScrollIndex`.
  */
 function useDelayedDrawDistance(): { drawDistance: number; onCommitLayoutEffect?: () => void } {
   const [isSettled, setIsSettled] = useState(false);
@@ -39,7 +37,7 @@ function useDelayedDrawDistance(): { drawDistance: number; onCommitLayoutEffect?
 
   return isSettled
     ? { drawDistance: DRAW_DISTANCE }
-    : { drawDistance: INITIAL_DRAW_DISTANCE, onCommitLayoutEffect: restartTimer };
+    : { drawDistance: 0, onCommitLayoutEffect: restartTimer };
 }
 
 function RowSeparator(): ReactElement {

@@ -15,8 +15,6 @@ import { getBulkTargets, listLines, type StopActions } from './stopActions';
 
 interface BuildingHeaderProps {
   building: BuildingItem;
-  /** Every stop is marked, but not every mark is committed. */
-  isSaving: boolean;
   actions: StopActions;
   onChangeCollapsed: (key: string, isCollapsed: boolean) => void;
 }
@@ -39,14 +37,14 @@ function PendingTotals({ stops }: { stops: readonly RoundStop[] }): ReactNode {
 function arePropsEqual(previous: BuildingHeaderProps, next: BuildingHeaderProps): boolean {
   return (
     shallowEqual({ ...previous, building: null }, { ...next, building: null }) &&
+    previous.building.isSaving === next.building.isSaving &&
     previous.building.isCollapsed === next.building.isCollapsed &&
     shallowEqual(previous.building.stops, next.building.stops)
   );
 }
 
 export const BuildingHeader = memo(function BuildingHeader({
-  building: { key, name, stops, isCollapsed },
-  isSaving,
+  building: { key, name, stops, isCollapsed, isSaving },
   actions,
   onChangeCollapsed,
 }: BuildingHeaderProps): ReactElement {

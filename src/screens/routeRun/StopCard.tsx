@@ -1,7 +1,5 @@
 import { memo, useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { theme } from '../../constants/theme';
 import { useMember } from '../../hooks';
 import type { RoundStop } from '../../services/roundStops';
 import { CompactStop, NoDeliveryStop } from './CompactStop';
@@ -46,14 +44,8 @@ export const StopCard = memo(function StopCard({
   }
 
   return (
-    <View role="group" aria-label={stop.customer.name} style={styles.container}>
-      <StopSwipeArea access={access} onSwipe={openSheet}>
-        {renderContent()}
-      </StopSwipeArea>
-    </View>
+    <StopSwipeArea role="group" aria-label={stop.customer.name} access={access} onSwipe={openSheet}>
+      {renderContent()}
+    </StopSwipeArea>
   );
-});
-
-const styles = StyleSheet.create({
-  container: { paddingBottom: theme.spacing.xs },
 });

@@ -33,6 +33,11 @@ function scrollItemIntoView(list: FlashListRef<RoundItem>, index: number): void 
   if (offset !== currentOffset) list.scrollToOffset({ offset, animated: false });
 }
 
+/** FlashList estimates heights by type. Marked and pending rows are about equally tall. */
+function getItemType(item: RoundItem): string {
+  return item.type === 'stop' && item.isOpen ? 'open' : item.type;
+}
+
 export const StopList = memo(function StopList({
   stops,
   cursor,
@@ -47,8 +52,8 @@ export const StopList = memo(function StopList({
   const [collapsedKeys, setCollapsedKeys] = useState<string[]>([]);
 
   const isPending = (stop: RoundStop): boolean => stop.status === 'pending' && !isSaving(stop);
-  const items = buildRoundItems(stops, collapsedKeys, isPending);
   const openStop = findOpenStop(stops, cursor?.stop.customer.id, isPending);
+  const items = buildRoundItems(stops, collapsedKeys, isPending, openStop);
   const openIndex = items.findIndex(({ key }) => key === openStop?.customer.id);
   // The item above the open stop is its building's header, or the stop that was marked last.
   const [initialIndex] = useState(isSearching || openIndex < 2 ? undefined : openIndex - 1);
@@ -68,35 +73,22 @@ export const StopList = memo(function StopList({
     );
   }, []);
 
-  /**
-   * FlashList estimates heights by type. With one type for all stops, each measured row would change
-   * the estimate, and with it the offset of `initialScrollIndex`.
-   */
-  function getItemType(item: RoundItem): string {
-    if (item.type === 'building') return item.type;
-    if (item.stop === openStop) return 'open';
-    return isPending(item.stop) ? 'pending' : 'marked';
-  }
-
-  function renderItem({ item }: { item: RoundItem }): ReactElement {
-    return item.type === 'building' ? (
-      <BuildingHeader
-        building={item}
-        isSaving={item.stops.some(isSaving) && !item.stops.some(isPending)}
-        actions={actions}
-        onChangeCollapsed={setCollapsed}
-      />
-    ) : (
-      <StopCard
-        stop={item.stop}
-        today={today}
-        hasHeader={item.hasHeader}
-        isOpen={item.stop === openStop}
-        isSaving={isSaving(item.stop)}
-        actions={actions}
-      />
-    );
-  }
+  const renderItem = useCallback(
+    ({ item }: { item: RoundItem }): ReactElement =>
+      item.type === 'building' ? (
+        <BuildingHeader building={item} actions={actions} onChangeCollapsed={setCollapsed} />
+      ) : (
+        <StopCard
+          stop={item.stop}
+          today={today}
+          hasHeader={item.hasHeader}
+          isOpen={item.isOpen}
+          isSaving={item.isSaving}
+          actions={actions}
+        />
+      ),
+    [actions, setCollapsed, today],
+  );
 
   return (
     <VirtualList

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -28,7 +28,7 @@ const ACTIVATION_DISTANCE = 24;
 /** A release counts as if the finger kept its velocity for this long, so a short flick completes. */
 const PROJECTION_SECONDS = 0.05;
 
-interface StopSwipeAreaProps {
+interface StopSwipeAreaProps extends Pick<ViewProps, 'role' | 'aria-label'> {
   access: StopAccess;
   onSwipe: (panelName: PanelName) => void;
   children: ReactNode;
@@ -53,7 +53,12 @@ function SwipePanel({ name }: { name: PanelName }): ReactElement {
  * A swipe to the right records returned containers, and a swipe to the left records cash.
  * ReanimatedSwipeable would mount two gestures, six animated views and both panels for every stop.
  */
-export function StopSwipeArea({ access, onSwipe, children }: StopSwipeAreaProps): ReactElement {
+export function StopSwipeArea({
+  access,
+  onSwipe,
+  children,
+  ...viewProps
+}: StopSwipeAreaProps): ReactElement {
   const { canRecordReturn, canCollectCash } = access;
   const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
@@ -79,7 +84,7 @@ export function StopSwipeArea({ access, onSwipe, children }: StopSwipeAreaProps)
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View style={styles.container}>
+      <View {...viewProps} style={styles.container}>
         {isSwiping && canRecordReturn && <SwipePanel name="containers" />}
         {isSwiping && canCollectCash && <SwipePanel name="cash" />}
         <Animated.View style={cardStyle}>{children}</Animated.View>
@@ -89,7 +94,7 @@ export function StopSwipeArea({ access, onSwipe, children }: StopSwipeAreaProps)
 }
 
 const styles = StyleSheet.create({
-  container: { borderRadius: theme.radii.lg, overflow: 'hidden' },
+  container: { marginBottom: theme.spacing.xs, borderRadius: theme.radii.lg, overflow: 'hidden' },
   panel: {
     position: 'absolute',
     top: 0,

@@ -1,4 +1,5 @@
 import { toMatchKey } from '@domain/matchKey';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { RoundStop } from '../../services/roundStops';
 
@@ -8,6 +9,8 @@ export interface BuildingItem {
   name: string;
   stops: RoundStop[];
   isCollapsed: boolean;
+  /** Every stop is marked, but not every mark is committed. */
+  isSaving: boolean;
 }
 
 interface StopItem {
@@ -15,6 +18,8 @@ interface StopItem {
   key: string;
   stop: RoundStop;
   hasHeader: boolean;
+  isOpen: boolean;
+  isSaving: boolean;
 }
 
 export type RoundItem = BuildingItem | StopItem;
@@ -38,6 +43,18 @@ function groupConsecutiveStops(stops: readonly RoundStop[]): StopGroup[] {
   return groups;
 }
 
+/** FlashList skips a row whose item keeps its identity. */
+const getStopItem = weakMapMemoize(
+  (stop: RoundStop, hasHeader: boolean, isOpen: boolean, isSaving: boolean): StopItem => ({
+    type: 'stop',
+    key: stop.customer.id,
+    stop,
+    hasHeader,
+    isOpen,
+    isSaving,
+  }),
+);
+
 /**
  * Puts a header above two or more consecutive stops in one building. A building in `collapsedKeys`
  * omits its stops, unless one of them is pending.
@@ -46,20 +63,27 @@ export function buildRoundItems(
   stops: readonly RoundStop[],
   collapsedKeys: readonly string[],
   isPending: StopPredicate,
+  openStop?: RoundStop,
 ): RoundItem[] {
+  const isSaving: StopPredicate = (stop) => stop.status === 'pending' && !isPending(stop);
   return groupConsecutiveStops(stops).flatMap((group): RoundItem[] => {
     const { id, building: name } = group[0].customer;
     const hasHeader = name !== null && group.length > 1;
-    const stopItems = group.map((stop): StopItem => ({
-      type: 'stop',
-      key: stop.customer.id,
-      stop,
-      hasHeader,
-    }));
+    const stopItems = group.map((stop) =>
+      getStopItem(stop, hasHeader, stop === openStop, isSaving(stop)),
+    );
     if (!hasHeader) return stopItems;
     const key = `building:${id}`;
-    const isCollapsed = collapsedKeys.includes(key) && !group.some(isPending);
-    const header: BuildingItem = { type: 'building', key, name, stops: group, isCollapsed };
+    const isMarked = !group.some(isPending);
+    const isCollapsed = collapsedKeys.includes(key) && isMarked;
+    const header: BuildingItem = {
+      type: 'building',
+      key,
+      name,
+      stops: group,
+      isCollapsed,
+      isSaving: isMarked && group.some(isSaving),
+    };
     return isCollapsed ? [header] : [header, ...stopItems];
   });
 }

@@ -121,23 +121,28 @@ export function StopRow({
   onPress,
   children,
 }: StopRowProps): ReactElement {
+  const name = (
+    <Typography numberOfLines={1} style={styles.name}>
+      {stop.customer.name}
+    </Typography>
+  );
   return (
     <CardContainer tone={tone} style={styles.row}>
       <ScalePressable onPress={onPress} style={styles.summary}>
         <StopNumber stop={stop} />
         <Fill>
-          <Row>
-            <Typography numberOfLines={1} style={styles.name}>
-              {stop.customer.name}
-            </Typography>
-            {showsAddress && (
+          {showsAddress ? (
+            <Row>
+              {name}
               <Fill>
                 <Typography variant="caption" color="neutral" numberOfLines={1}>
                   {formatStopAddress(stop.customer)}
                 </Typography>
               </Fill>
-            )}
-          </Row>
+            </Row>
+          ) : (
+            name
+          )}
           {children}
         </Fill>
       </ScalePressable>

@@ -32,25 +32,34 @@ export function describeQueue(
   return { label: t('sync.synced'), tone: 'success', icon: 'cloud-done-outline' };
 }
 
-export const SyncStatusIndicator = memo(function SyncStatusIndicator(): ReactElement {
+function SyncTags(): ReactElement {
   const t = useTranslate();
-  const navigation = useNavigation();
   const status = useSyncStatus();
   const needsUpdate = useUpdateRequiredCode() !== null;
   const isStale = useIsDataStale();
   const hasIssues = status.rejectedCount > 0;
   const showsQueue = !needsUpdate && (status.unsyncedCount > 0 || !hasIssues);
   return (
-    <ScalePressable
-      accessibilityHint={t('sync.title')}
-      onPress={() => navigation.navigate('SyncIssues')}
-      style={styles.indicator}
-    >
+    <>
       {needsUpdate && (
         <StatusTag label={t('sync.updateNeeded')} tone="warning" icon="download-outline" />
       )}
       {showsQueue && <StatusTag {...describeQueue(t, status, isStale)} />}
       {hasIssues && <IssueCountTag count={status.rejectedCount} />}
+    </>
+  );
+}
+
+export const SyncStatusIndicator = memo(function SyncStatusIndicator(): ReactElement {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  return (
+    <ScalePressable
+      accessibilityHint={t('sync.title')}
+      onPress={() => navigation.navigate('SyncIssues')}
+      style={styles.indicator}
+    >
+      <SyncTags />
     </ScalePressable>
   );
 });
