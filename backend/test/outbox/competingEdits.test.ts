@@ -148,6 +148,46 @@ describe.each(['manager', 'owner'])(
       expect(await fetchPricesByDate()).toEqual({ [TODAY]: 6000, ...expected });
     });
 
+    it('keeps the later cost over one typed in Edit product', async () => {
+      const { productId } = stop;
+
+      await pushEdits(
+        buildEdit('product', { id: productId, costPaise: 4000 }),
+        buildEdit('costVersion', { productId, effectiveFrom: TODAY, costPaise: 4500 }),
+      );
+
+      expect(await pullRows(stop.owner, 'costVersions')).toMatchObject([{ costPaise: 4500 }]);
+    });
+
+    it('leaves an issue that was deleted later deleted', async () => {
+      const issue = { productId: stop.productId, deliveryDate: MONDAY };
+
+      await pushEdits(
+        buildEdit('productIssue', issue),
+        buildEdit('productIssue', { ...issue, isDeleted: true }),
+      );
+
+      expect(await pullRows(stop.owner, 'productIssues')).toEqual([]);
+    });
+
+    it('keeps both of two moves on different days', async () => {
+      const [earlier, later] = [await createRoute(stop.owner), await createRoute(stop.owner)];
+      server.clock.setDate(TUESDAY);
+
+      await pushEdits(
+        editCustomer({ routeId: earlier.id, actionDate: MONDAY }),
+        editCustomer({ routeId: later.id, actionDate: TUESDAY }),
+      );
+
+      const formerRoutes = [
+        { routeId: stop.routeId, toDate: TODAY },
+        { routeId: earlier.id, toDate: MONDAY },
+      ];
+      expect(await pullRows(stop.owner, 'customers')).toMatchObject([
+        { routeId: later.id, formerRoutes },
+      ]);
+    });
+
     it('keeps the later of two moves on one day', async () => {
       const [earlier, later] = [await createRoute(stop.owner), await createRoute(stop.owner)];
 

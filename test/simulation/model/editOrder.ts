@@ -1,6 +1,17 @@
 // Of two edits of one value, the one that was made later counts, whichever arrives first.
 import type { Model } from './state';
 
+/** Places an action in the server's order, and says how much of that order its sender had seen. */
+export interface Arrival {
+  version: number;
+  seenVersion: number;
+  memberId?: string;
+  /** When an outbox item was made. Any other action is made as it arrives. */
+  madeTime?: number;
+  /** True for an item that comes out of Needs review. */
+  isAccepted?: boolean;
+}
+
 /** Returns false if a later edit, which the sender had not seen, has set `conflictingKey`. */
 export function recordEdit(model: Model, key: string, conflictingKey = key): boolean {
   const { madeTime = model.now, version, seenVersion, isAccepted } = model.arrival;

@@ -1,5 +1,6 @@
 import { getDate } from './calendar';
-import type { Arrival, Line, Mark, Outcome } from './state';
+import type { Arrival } from './editOrder';
+import type { Line, Mark, Outcome } from './state';
 
 // Which of a line's marks counts, and which the owner must be shown.
 

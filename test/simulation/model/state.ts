@@ -1,6 +1,7 @@
 // The model predicts each round, bill and account from what people meant and did, in the order in
 // which the server heard of it. It follows docs/business-rules.md and imports nothing from the app.
 import { isInRange, type DateRange, type Timeline } from './calendar';
+import type { Arrival } from './editOrder';
 
 export const PATTERNS = [
   'daily',
@@ -194,17 +195,6 @@ export interface StockEntry {
   productId: string;
   date: string;
   qty: number;
-}
-
-/** Places an action in the server's order, and says how much of that order its sender had seen. */
-export interface Arrival {
-  version: number;
-  seenVersion: number;
-  memberId?: string;
-  /** When an outbox item was made. Any other action is made as it arrives. */
-  madeTime?: number;
-  /** True for an item that comes out of Needs review. */
-  isAccepted?: boolean;
 }
 
 export interface Model {
