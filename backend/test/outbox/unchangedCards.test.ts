@@ -59,6 +59,14 @@ describe("a removed member's items", () => {
     expect(await fetchReviewItems(owner)).toMatchObject([{ lines: [{ recordedQty: 1 }] }]);
   });
 
+  it('have a card for a skip of a day that was paused since', async () => {
+    const { owner, subscriptionId } = await pushAfterRemoval([{ status: 'skipped' }]);
+
+    await applyItem(owner, 'pause', { id: randomUUID(), subscriptionId, fromDate: date });
+
+    expect(await fetchReviewItems(owner)).toMatchObject([{ lines: [{ status: 'skipped' }] }]);
+  });
+
   it("have a card again once the owner's later tap is undone", async () => {
     const { owner, subscription } = await pushAfterRemoval([{}]);
     await markDelivery(owner, subscription, { date, markId });

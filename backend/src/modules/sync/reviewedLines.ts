@@ -145,7 +145,9 @@ function isLineChanged(current: AdjustedLine, marked: Delivery, isLocked: boolea
     return !showsSameMark(current, marked) && listQuantityChanges(current, marked).some(movesGoods);
   if (!current.stored && current.subscriptionId === null) return !isCancelledLine(marked);
   if (current.stored && current.stored.salePricePaise !== current.salePricePaise) return true;
-  if (current.stored && isCancelledLine(current) && marked.status === 'skipped') return false;
+  // After a void, the edit behind a late stop has stopped the line itself.
+  const isBulkSkip = marked.status === 'skipped' && marked.markSource === 'bulk';
+  if (isBulkSkip && isCancelledLine(current)) return false;
   if (isMarkedByPerson(current) || isMarkedByPerson(marked)) return !showsSameMark(current, marked);
   return (
     current.status !== marked.status ||
