@@ -40,6 +40,15 @@ export async function fetchBooksAndReviews(owner: MemberClient) {
   const { changes } = await pullPage(owner);
   const lines = await fetchDeliveries(owner, ROUND_DATE);
   const reviews = (await fetchReviewItems(owner)).map(describeReview);
+  // Whether a deleted product stays can depend on the order, if nothing in the books names it.
+  const products = changes.products.filter(
+    ({ id, stockBalance }) =>
+      stockBalance !== 0 ||
+      [...lines, ...changes.subscriptions].some((row) => row.productId === id),
+  );
+  const prices = changes.priceVersions.filter(({ productId }) =>
+    products.some(({ id }) => id === productId),
+  );
   return {
     lines: describeRows(
       lines,
@@ -50,10 +59,15 @@ export async function fetchBooksAndReviews(owner: MemberClient) {
       'returnedCount',
       'markedBy',
     ),
-    products: describeRows(changes.products, 'id', 'active', 'stockBalance'),
+    products: describeRows(products, 'id', 'name', 'active', 'stockBalance'),
+    prices: describeRows(prices, 'id', 'pricePaise'),
+    subscriptions: describeRows(changes.subscriptions, 'id', 'endDate'),
+    versions: describeRows(changes.subscriptionVersions, 'id', 'quantity', 'pattern', 'weekdays'),
+    pauses: describeRows(changes.pauses, 'id', 'fromDate'),
     customers: describeRows(
       changes.customers,
       'id',
+      'name',
       'active',
       'balancePaise',
       'unbilledPaise',
