@@ -14,6 +14,7 @@ export {
   loadPriceHistory,
   loadPriceIndex,
   selectPriceRows,
+  selectPriceVersions,
   type PriceRows,
 } from './priceRepository.ts';
 export { stockEndpoints } from './stockRoutes.ts';

@@ -89,11 +89,16 @@ export interface PriceRows {
   firstEntryNo: number | null;
 }
 
+/** The versions of `loadPriceIndex` as JSON, for the parameters `businessId` and `customerIds`. */
+export function selectPriceVersions(bind: BindParameter): SQL {
+  const isSelected = isListOrOwnPrice(bind('businessId', 'uuid'), bind('customerIds', 'uuid[]'));
+  return selectJsonRows(VERSION_COLUMNS, priceVersions, isSelected);
+}
+
 /** Selects `PriceRows`, for the values that `getPriceParameters` returns. */
 export function selectPriceRows(bind: BindParameter): SQL {
   const businessId = bind('businessId', 'uuid');
-  const isSelected = isListOrOwnPrice(businessId, bind('customerIds', 'uuid[]'));
-  return sql`${selectJsonRows(VERSION_COLUMNS, priceVersions, isSelected)} as "priceVersions",
+  return sql`${selectPriceVersions(bind)} as "priceVersions",
     (select min(entry_no) from price_changes
       where business_id = ${businessId} and entered_at > ${bind('earliestMarkTime', 'timestamptz')}) as "firstEntryNo"`;
 }

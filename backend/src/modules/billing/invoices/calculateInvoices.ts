@@ -14,18 +14,17 @@ import {
   type MonthlyLine,
   type RatedSchedule,
 } from '../../../domain/monthlyRates.ts';
-import type { PriceIndex } from '../../../domain/prices.ts';
 import { createRowLookup, type RowLookup } from '../../../domain/writes.ts';
-import { loadPriceIndex } from '../../catalogue/index.ts';
 import {
   countDatedDeliveries,
   countMonthDeliveries,
-  loadRatedSchedules,
   listBilledCustomers,
   listBilledProducts,
+  loadRateRows,
   type BilledCustomer,
   type DatedPeriod,
   type CustomerOptions,
+  type RateRows,
 } from './calculationRepository.ts';
 import {
   buildInvoiceLines,
@@ -63,11 +62,11 @@ function limitSchedule(schedule: RatedSchedule, lastDate: string): RatedSchedule
   return { ...schedule, subscription: { ...subscription, endDate } };
 }
 
-/** The maps are by customer id. */
 interface BatchRows {
   customers: readonly BilledCustomer[];
-  schedules?: Map<string, RatedSchedule[]>;
-  prices?: PriceIndex;
+  /** Undefined for a business without monthly rates. */
+  rateRows: RateRows | undefined;
+  /** By customer id, for those whose period is the whole month. */
   monthCounts: Map<string, DeliveryCount[]>;
 }
 
@@ -88,27 +87,23 @@ async function loadBatchRows(
   const wholeMonthIds = customers
     .filter((customer) => isWholeMonth(calculation, customer))
     .map((customer) => customer.customerId);
-  const [schedules, prices, monthCounts] = await Promise.all([
-    hasMonthlyRates ? loadRatedSchedules(context, customerIds, monthStartDate) : undefined,
-    hasMonthlyRates ? loadPriceIndex(context, customerIds) : undefined,
+  const [rateRows, monthCounts] = await Promise.all([
+    hasMonthlyRates ? loadRateRows(context, customerIds, monthStartDate) : undefined,
     countMonthDeliveries(context, wholeMonthIds, monthStartDate),
   ]);
-  return { customers, schedules, prices, monthCounts };
+  return { customers, rateRows, monthCounts };
 }
 
 function listMonthlyLines(
   { monthDayCount, productsById, getLastMonthlyDate }: MonthCalculation,
-  { schedules: schedulesByCustomerId, prices }: BatchRows,
+  { schedulesByCustomerId, prices }: RateRows,
   { customerId, periodStartDate: fromDate, periodEndDate: toDate }: BilledCustomer,
 ): MonthlyLine[] {
-  const schedules = schedulesByCustomerId
-    ?.get(customerId)
-    ?.map((schedule) =>
-      getLastMonthlyDate
-        ? limitSchedule(schedule, getLastMonthlyDate(schedule.subscription.id))
-        : schedule,
-    );
-  if (!schedules || !prices) return [];
+  const schedules = (schedulesByCustomerId.get(customerId) ?? []).map((schedule) =>
+    getLastMonthlyDate
+      ? limitSchedule(schedule, getLastMonthlyDate(schedule.subscription.id))
+      : schedule,
+  );
   return calculateMonthlyLines(
     { schedules, prices, productsById },
     { fromDate, toDate, monthDayCount },
@@ -125,7 +120,9 @@ async function calculateBatch(
   const datedPeriods: DatedPeriod[] = [];
   const bills = rows.customers.map((customer) => {
     const { customerId, periodStartDate: fromDate, periodEndDate: toDate } = customer;
-    const monthlyLines = listMonthlyLines(calculation, rows, customer);
+    const monthlyLines = rows.rateRows
+      ? listMonthlyLines(calculation, rows.rateRows, customer)
+      : [];
     const coveredPeriods = monthlyLines.flatMap(({ monthly }) => monthly.periods);
     const changeDates = gstChangeDates
       .concat(listCoverageChangeDates(coveredPeriods, { fromDate, toDate }))

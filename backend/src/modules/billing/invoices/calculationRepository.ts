@@ -1,4 +1,4 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../../db/bulk.ts';
 import { executeStatement, type CachedStatement } from '../../../db/cachedStatements.ts';
 import type { ReadContext } from '../../../db/contexts.ts';
@@ -12,9 +12,15 @@ import {
 import { groupBy } from '../../../domain/collections.ts';
 import type { DateRange } from '../../../domain/dates.ts';
 import type { RatedSchedule } from '../../../domain/monthlyRates.ts';
-import { pauseSchema } from '../../../domain/pause.ts';
+import { pauseSchema, type Pause } from '../../../domain/pause.ts';
+import { buildPriceIndex, type PriceIndex } from '../../../domain/prices.ts';
+import type { PriceVersion } from '../../../domain/priceVersion.ts';
 import { subscriptionSchema, type Subscription } from '../../../domain/subscription.ts';
-import { subscriptionVersionSchema } from '../../../domain/subscriptionVersion.ts';
+import {
+  subscriptionVersionSchema,
+  type SubscriptionVersion,
+} from '../../../domain/subscriptionVersion.ts';
+import { selectPriceVersions } from '../../catalogue/index.ts';
 import { buildDatedCounts, buildMonthCounts } from './deliveryCountQuery.ts';
 import {
   buildDeliveryCharge,
@@ -87,49 +93,57 @@ export function listBilledProducts({
   return executeStatement(transaction, PRODUCTS_STATEMENT, { businessId });
 }
 
-const SCHEDULES_STATEMENT: CachedStatement = {
-  key: 'list rated schedules',
+interface StoredRateRows {
+  subscriptions: Subscription[];
+  versions: SubscriptionVersion[];
+  pauses: Pause[];
+  priceVersions: PriceVersion[];
+}
+
+const RATE_ROWS_STATEMENT: CachedStatement = {
+  key: 'read monthly rate rows',
   needsCustomPlan: true,
   build(bind) {
     const startDate = bind('startDate', 'date');
-    const versionRows = selectJsonRows(
-      selectRowColumns(subscriptionVersions, subscriptionVersionSchema),
-      subscriptionVersions,
-      eq(subscriptionVersions.subscriptionId, subscriptions.id),
-    );
-    const pauseRows = selectJsonRows(
-      selectRowColumns(pauses, pauseSchema),
-      pauses,
-      sql`subscription_id = subscriptions.id and coalesce(to_date, 'infinity') >= ${startDate}`,
-    );
-    const columns = selectRowColumns(subscriptions, subscriptionSchema);
-    const rows = selectJsonRows(
-      { versions: versionRows, pauses: pauseRows, ...columns },
-      subscriptions,
-      sql`${isAnyOf(subscriptions.customerId, bind('customerIds', 'uuid[]'))}
-        and coalesce(end_date, 'infinity') >= ${startDate}`,
-    );
-    return sql`select ${rows} as rows`;
+    const isRunning = sql`${isAnyOf(subscriptions.customerId, bind('customerIds', 'uuid[]'))}
+      and coalesce(end_date, 'infinity') >= ${startDate}`;
+    const isOfRunning = sql`subscription_id = any(array(select id from running))`;
+    const isUnfinished = sql`${isOfRunning} and coalesce(to_date, 'infinity') >= ${startDate}`;
+    return sql`
+      with running as (select id from subscriptions where ${isRunning})
+      select ${selectJsonRows(selectRowColumns(subscriptions, subscriptionSchema), subscriptions, isRunning)} as subscriptions,
+        ${selectJsonRows(selectRowColumns(subscriptionVersions, subscriptionVersionSchema), subscriptionVersions, isOfRunning)} as versions,
+        ${selectJsonRows(selectRowColumns(pauses, pauseSchema), pauses, isUnfinished)} as pauses,
+        ${selectPriceVersions(bind)} as "priceVersions"`;
   },
 };
 
-/** By customer id. The schedules are complete from `startDate` on. */
-export async function loadRatedSchedules(
-  { transaction }: ReadContext,
+export interface RateRows {
+  schedulesByCustomerId: Map<string, RatedSchedule[]>;
+  prices: PriceIndex;
+}
+
+/** What the customers' monthly rates depend on, from `startDate` on. */
+export async function loadRateRows(
+  { transaction, businessId }: ReadContext,
   customerIds: readonly string[],
   startDate: string,
-): Promise<Map<string, RatedSchedule[]>> {
-  const { rows } = getOnlyRow(
-    await executeStatement<{ rows: (Subscription & Omit<RatedSchedule, 'subscription'>)[] }>(
-      transaction,
-      SCHEDULES_STATEMENT,
-      { customerIds, startDate },
-    ),
+): Promise<RateRows> {
+  const values = { businessId, customerIds, startDate };
+  const rows = getOnlyRow(
+    await executeStatement<StoredRateRows>(transaction, RATE_ROWS_STATEMENT, values),
   );
-  return groupBy(
-    rows.map((row) => ({ subscription: row, versions: row.versions, pauses: row.pauses })),
-    ({ subscription }) => subscription.customerId,
-  );
+  const versionsBySubscriptionId = groupBy(rows.versions, (row) => row.subscriptionId);
+  const pausesBySubscriptionId = groupBy(rows.pauses, (row) => row.subscriptionId);
+  const schedules = rows.subscriptions.map((subscription) => ({
+    subscription,
+    versions: versionsBySubscriptionId.get(subscription.id) ?? [],
+    pauses: pausesBySubscriptionId.get(subscription.id) ?? [],
+  }));
+  return {
+    schedulesByCustomerId: groupBy(schedules, ({ subscription }) => subscription.customerId),
+    prices: buildPriceIndex(rows.priceVersions),
+  };
 }
 
 /** Each customer's deliveries are one index range, so the plan does not depend on statistics. */

@@ -26,8 +26,11 @@ async function prepareMonth(context: WriteContext, month: string): Promise<Share
   await catchUpDeliveries(context);
   // An invoice that release 1.0 voided left its adjustments in force.
   await convertAdjustmentsToMarks(context, month);
-  const seller = toInvoiceSeller(await getBusiness(context));
-  return { month, seller, ledgerCutoffNo: await reserveEntryNo(context) };
+  const [business, ledgerCutoffNo] = await Promise.all([
+    getBusiness(context),
+    reserveEntryNo(context),
+  ]);
+  return { month, seller: toInvoiceSeller(business), ledgerCutoffNo };
 }
 
 /**
@@ -40,11 +43,13 @@ export async function generateInvoices(
   periodEndDate: SQL = buildPeriodEndDate(selection.month, context.today),
 ): Promise<GenerateResult> {
   const columns = await prepareMonth(context, selection.month);
+  const writes: Promise<unknown>[] = [];
   let draftCount = 0;
   for await (const drafts of calculateInvoiceBatches(context, selection, { periodEndDate })) {
-    await upsertDrafts(context, columns, drafts);
+    writes.push(upsertDrafts(context, columns, drafts));
     draftCount += drafts.length;
   }
+  await Promise.all(writes);
   await deleteDrafts(context, selection, columns.ledgerCutoffNo);
   return { draftCount };
 }
@@ -58,18 +63,21 @@ async function numberAndFinalize<Draft extends { subtotalPaise: number }>(
 ): Promise<FinalizeResult> {
   const { invoicePrefix, nextInvoiceNo } = await getBusiness(context);
   const numberPrefix = `${invoicePrefix}-${month.slice(2).replace('-', '')}-`;
-  const result: FinalizeResult = { finalizedCount: 0, billedPaise: 0, changedTotals: [] };
+  let finalizedCount = 0;
+  let billedPaise = 0;
+  const writes: Promise<ChangedTotal[]>[] = [];
   for await (const drafts of batches) {
     const invoices = drafts.map((draft, index) => {
-      const sequenceNo = nextInvoiceNo + result.finalizedCount + index;
+      const sequenceNo = nextInvoiceNo + finalizedCount + index;
       return { sequenceNo, number: numberPrefix + String(sequenceNo).padStart(4, '0'), ...draft };
     });
-    result.changedTotals.push(...(await finalizeBatch(invoices)));
-    result.finalizedCount += invoices.length;
-    result.billedPaise += sumBy(invoices, (invoice) => invoice.subtotalPaise);
+    writes.push(finalizeBatch(invoices));
+    finalizedCount += invoices.length;
+    billedPaise += sumBy(invoices, (invoice) => invoice.subtotalPaise);
   }
-  await updateBusiness(context, { nextInvoiceNo: nextInvoiceNo + result.finalizedCount });
-  return result;
+  const changedTotals = (await Promise.all(writes)).flat();
+  await updateBusiness(context, { nextInvoiceNo: nextInvoiceNo + finalizedCount });
+  return { finalizedCount, billedPaise, changedTotals };
 }
 
 /** Only drafts are finalized, so a repeated call finds none and changes nothing. */

@@ -146,26 +146,33 @@ const CURRENT_STATEMENT: CachedStatement = {
   },
 };
 
-function writeInvoices<Row>(
-  { transaction, businessId, syncVersion, today, now }: WriteContext,
+/** The caller may calculate the next batch before it awaits the result. */
+function startWrite(
+  { transaction, pipeline, businessId, syncVersion, today, now }: WriteContext,
   statement: CachedStatement,
-  columns: SharedColumns,
-  rows: readonly Partial<CalculatedInvoice & InvoiceNumber>[],
-): Promise<Row[]> {
+  values: object,
+): Promise<ChangedTotal[]> {
+  const allValues = { businessId, syncVersion, today, now, ...values };
+  const result = executeStatement<ChangedTotal>(transaction, statement, allValues);
+  pipeline?.addStatement(result);
+  return result;
+}
+
+/** The parameters of `listRowColumns`. */
+function toColumnArrays(rows: readonly Partial<CalculatedInvoice & InvoiceNumber>[]): object {
   const arrays = ROW_KEYS.map((key) => {
     const values = rows.map((row) => row[key]);
     return [key, isJsonKey(key) ? JSON.stringify(values) : values];
   });
-  const values = { businessId, syncVersion, today, now, ...columns, ...Object.fromEntries(arrays) };
-  return executeStatement(transaction, statement, values);
+  return Object.fromEntries(arrays);
 }
 
-export async function upsertDrafts(
+export function upsertDrafts(
   context: WriteContext,
   columns: SharedColumns,
   drafts: readonly CalculatedInvoice[],
-): Promise<void> {
-  await writeInvoices(context, DRAFT_STATEMENT, columns, drafts);
+): Promise<unknown> {
+  return startWrite(context, DRAFT_STATEMENT, { ...columns, ...toColumnArrays(drafts) });
 }
 
 /** Replaces the customers' drafts with `finalInvoices`. */
@@ -174,19 +181,18 @@ export function finalizeRecalculatedDrafts(
   columns: SharedColumns,
   finalInvoices: readonly (CalculatedInvoice & InvoiceNumber)[],
 ): Promise<ChangedTotal[]> {
-  return writeInvoices(context, RECALCULATED_STATEMENT, columns, finalInvoices);
+  return startWrite(context, RECALCULATED_STATEMENT, {
+    ...columns,
+    ...toColumnArrays(finalInvoices),
+  });
 }
 
 /** Keeps the stored figures, so no total changes. */
 export function finalizeCurrentDrafts(
-  { transaction, businessId, syncVersion, today, now }: WriteContext,
+  context: WriteContext,
   drafts: readonly (InvoiceNumber & { id: string })[],
 ): Promise<ChangedTotal[]> {
-  return executeStatement(transaction, CURRENT_STATEMENT, {
-    businessId,
-    syncVersion,
-    today,
-    now,
+  return startWrite(context, CURRENT_STATEMENT, {
     ids: drafts.map((draft) => draft.id),
     sequenceNos: drafts.map((draft) => draft.sequenceNo),
     numbers: drafts.map((draft) => draft.number),
