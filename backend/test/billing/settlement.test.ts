@@ -11,6 +11,7 @@ import {
   getInvoice,
   getMonthSummary,
   listInvoices,
+  NOVEMBER,
   reversePayment,
   voidInvoice,
 } from '../support/billing.ts';
@@ -127,6 +128,24 @@ describe('only money counts as paid', () => {
 
     expect(await listInvoices(owner)).toMatchObject([{ paidState: 'cleared', paidPaise: 0 }]);
   });
+
+  it.each([
+    { months: [NOVEMBER, DECEMBER], amountPaise: 100_000, collectedPaise: [100_000, 0] },
+    { months: [NOVEMBER, DECEMBER], amountPaise: 250_000, collectedPaise: [180_000, 70_000] },
+    { months: [DECEMBER, NOVEMBER], amountPaise: 250_000, collectedPaise: [180_000, 70_000] },
+    { months: [NOVEMBER, DECEMBER], amountPaise: 400_000, collectedPaise: [180_000, 186_000] },
+  ])(
+    'collects $amountPaise paise for the older month first, after billing $months',
+    async ({ months, amountPaise, collectedPaise }) => {
+      const { owner, customer } = await createTwoMonthAccount();
+      for (const month of months) await billMonth(owner, month);
+
+      await recordPayment(owner, { customerId: customer.id, amountPaise });
+
+      const summaries = [await getMonthSummary(owner), await getMonthSummary(owner, DECEMBER)];
+      expect(summaries.map((summary) => summary.collectedPaise)).toEqual(collectedPaise);
+    },
+  );
 
   it('keeps a discount in the month that it settled', async () => {
     const { owner, customer } = await createTwoMonthAccount();

@@ -84,6 +84,16 @@ it('lets the same file be imported again', async () => {
   expect(await loadStoredCustomers(owner)).toEqual(expected);
 });
 
+it('removes the customers of every batch', async () => {
+  const rows = Array.from({ length: 1001 }, (_, index) => `Reader ${index},Baner,1`);
+  await importCustomers(owner, ['Name,Route,Qty', ...rows].join('\n'));
+  expect(await fetchLatest()).toMatchObject({ changeCount: 1001, canUndo: true });
+
+  await undoLatest();
+
+  expect(await pullRows(owner, 'customers')).toEqual([]);
+});
+
 it('succeeds when it is repeated', async () => {
   await importCustomers(owner, FILE);
   const { id: importId } = await fetchLatest();

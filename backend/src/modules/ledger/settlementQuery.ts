@@ -59,6 +59,32 @@ export function buildSettledCharges(asOfDate?: string): SQL {
       greatest(end_paise - credit_paise, 0) as unpaid_through_paise)`;
 }
 
+/** True if the customer of a row of `invoices` has only invoices, money and an earlier opening due. */
+const HAS_ONLY_MONEY_CREDITS = sql`not exists (
+  select from ledger_entries
+  where customer_id = customers.id and not ${isMoneyEntry} and reason <> 'invoice'
+    and not (reason = 'opening_balance' and entry_no < invoices.ledger_cutoff_no))`;
+
+/**
+ * The `unpaid_paise`, `paid_paise` and `round_off_paise` of `buildSettledCharges` for a final row of
+ * `invoices`. Where only money settles it, the balance gives them without sorting the whole ledger.
+ */
+export const INVOICE_SETTLEMENT = sql`(
+  select amounts.* from (select ${HAS_ONLY_MONEY_CREDITS} as is_plain offset 0) as ledger, lateral (
+    select unpaid_paise, invoices.subtotal_paise - unpaid_paise as paid_paise, 0 as round_off_paise
+    from (
+      select least(invoices.subtotal_paise,
+        greatest(customers.balance_paise - coalesce(sum(later.subtotal_paise), 0), 0)) as unpaid_paise
+      from invoices as later
+      where later.customer_id = customers.id and later.status = 'final'
+        and later.period_end_date > invoices.period_end_date) as unpaid
+    where is_plain
+    union all
+    select * from (
+      select unpaid_paise, paid_paise, round_off_paise from ${buildSettledCharges()} as charges
+      where invoice_id = invoices.id limit 1) as charge
+    where not is_plain) as amounts)`;
+
 /** How much of the first `limitPaise` of `credits` meets `condition`. */
 function buildCreditWithin(condition: SQL, limitPaise: SQL): SQL {
   return sql`(

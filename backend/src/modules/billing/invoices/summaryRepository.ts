@@ -15,7 +15,7 @@ import {
 import { selectMonthlyRateMonths } from '../../catalogue/index.ts';
 import { matchesCustomerFilter } from '../../customers/index.ts';
 import { getBusiness } from '../../identity/index.ts';
-import { buildSettledCharges } from '../../ledger/index.ts';
+import { INVOICE_SETTLEMENT } from '../../ledger/index.ts';
 import { isDeliveryLocked, isPendingLine } from '../../rounds/index.ts';
 import { calculateInvoices } from './calculateInvoices.ts';
 import { findCurrentDrafts, type StoredDraft } from './draftRepository.ts';
@@ -50,8 +50,7 @@ export async function sumFinalInvoices(
       coalesce(sum(unpaid_paise), 0) as "outstandingPaise"
     from invoices
     join customers on customers.id = invoices.customer_id
-    cross join lateral (
-      select * from ${buildSettledCharges()} as charges where invoice_id = invoices.id limit 1) as charge
+    cross join lateral ${INVOICE_SETTLEMENT} as settlement
     where invoices.business_id = ${context.businessId} and invoices.month = ${month}
       and invoices.status = 'final' and ${matchesCustomerFilter(context, { customerId })}`);
   return getOnlyRow(rows);
