@@ -43,18 +43,19 @@ const bindHiddenParameter: BindParameter = (name, sqlType) =>
 const PREFERS_GENERIC_PLAN = sql`coalesce((select true),
   (select count(*) > 0 from generate_series(1, ${Number.MAX_SAFE_INTEGER}::bigint)))`;
 
-/** Selects `buildColumns` with each parameter sent once, however often they refer to it. */
+/** Runs `buildQuery` with each parameter sent once, however often it refers to it. */
 export function selectWithSharedParameters(
   bind: BindParameter,
-  buildColumns: (bind: BindParameter) => SQL,
+  buildQuery: (bind: BindParameter) => SQL,
 ): SQL {
   const definitions = new Map<string, SQL>();
-  const columns = buildColumns((name, sqlType) => {
+  const query = buildQuery((name, sqlType) => {
     definitions.set(name, sql`${bind(name, sqlType)} as ${sql.identifier(name)}`);
     return sql`parameters.${sql.identifier(name)}`;
   });
-  return sql`select ${columns}
-    from (select ${sql.join([...definitions.values()], sql`, `)} offset 0) as parameters
+  return sql`select result.*
+    from (select ${sql.join([...definitions.values()], sql`, `)} offset 0) as parameters,
+      lateral (${query}) as result
     where ${PREFERS_GENERIC_PLAN}`;
 }
 

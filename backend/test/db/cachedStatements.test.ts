@@ -12,7 +12,7 @@ const COUNT_STATEMENT = {
     selectWithSharedParameters(
       bind,
       (bindShared) =>
-        sql`(select count(*) from samples where value > ${bindShared('value', 'int')})`,
+        sql`select count(*) from samples where value > ${bindShared('value', 'int')}`,
     ),
 };
 

@@ -21,7 +21,8 @@ export function isAnyCorrected(businessId: SQL, deliveryIds: SQL): SQL {
 export function selectCorrections(viewer?: Viewer): SQL<Delivery['corrections']> {
   const hidesAmounts = viewer && !hasPermission(viewer, 'view_billing');
   const selectAmount = (column: SQL): SQL => (hidesAmounts ? sql`null` : column);
-  return sql`(
+  // The ordered aggregate starts a sort even for no rows, which EXISTS spares most lines.
+  return sql`case when ${isCorrected} then (
     select json_agg(
       json_build_object('previousQty', corrected.previous_qty, 'deliveredQty', corrected.delivered_qty,
         'returnedCount', corrected.returned_count,
@@ -32,5 +33,5 @@ export function selectCorrections(viewer?: Viewer): SQL<Delivery['corrections']>
       order by adjustments.entry_no)
     from delivery_adjustments as corrected
     join adjustments on adjustments.id = corrected.id
-    where ${IS_IN_FORCE})`;
+    where ${IS_IN_FORCE}) end`;
 }

@@ -1,6 +1,6 @@
 import { and, eq, gte, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { NIL as NIL_UUID } from 'uuid';
-import { selectJsonRows } from '../../db/businessRows.ts';
+import { joinAliasedColumns } from '../../db/businessRows.ts';
 import type { BindParameter } from '../../db/cachedStatements.ts';
 import {
   listSyncSources,
@@ -13,6 +13,7 @@ import {
 /** The tables that a mark changes. Each other source has the trigger `record_non_mark_version`. */
 export const MARK_SOURCE_NAMES: readonly SourceName[] = ['products', 'customers', 'deliveries'];
 export const MAX_MARK_ROW_COUNT = 50;
+const KEY_ORDER = sql`key_version, source_index, key_id`;
 
 export function isVersioned({ table }: SyncSource, businessId: string | SQL): SQL | undefined {
   return and(eq(table.businessId, businessId), isNotNull(table.syncVersion));
@@ -34,7 +35,13 @@ function isAtOrAfterPosition(bind: BindParameter, sourceIndex: SQL, isFullSync: 
     then sync_version >= ${minVersion} else ${isAtOrAfterKey} end`;
 }
 
-/** Finds the keys in each sync index, then reads only those rows, by their address (`ctid`). */
+// Each query below selects `"sourceName"` and `content`: one changed row, as JSON. Node parses a
+// result row while PostgreSQL builds the next, which one large JSON value would not allow.
+
+/**
+ * Selects the first `limit` changes, and the key of the next one under the name `nextKey`. It finds
+ * the keys in each sync index, then reads only those rows, by their address (`ctid`).
+ */
 export function selectChanges(viewer: SyncViewer, bind: BindParameter, isFullSync: boolean): SQL {
   const limit = bind('limit', 'bigint');
   const keyQueries: SQL[] = [];
@@ -52,17 +59,21 @@ export function selectChanges(viewer: SyncViewer, bind: BindParameter, isFullSyn
       where ${isVersioned(source, viewer.businessId)}
         and ${isAtOrAfterPosition(bind, sourceIndex, isFullSync)}
         and ${isFullSync ? isKept : sql`(${isKept}) is true`}
-      order by sync_version, id limit ${limit})`);
-    rowCases.push(
-      sql`when ${sourceIndex} then ${selectJsonRows(columns, table, sql`ctid = row_address`)}`,
-    );
+      order by sync_version, id limit ${limit} + 1)`);
+    rowCases.push(sql`when ${sourceIndex} then (
+      select to_json(selected)
+      from (select ${joinAliasedColumns(columns)} from ${table} where ctid = row_address) as selected)`);
   }
-  return sql`to_json(array(
-    select json_build_object('version', key_version, 'sourceIndex', source_index, 'id', key_id,
-      'sourceName', source_name, 'rows', case source_index ${sql.join(rowCases, sql` `)} end)
-    from (${sql.join(keyQueries, sql` union all `)}
-      order by key_version, source_index, key_id limit ${limit}) as change_keys
-    order by key_version, source_index, key_id))`;
+  const isInPage = sql`row_number() over (order by ${KEY_ORDER}) <= ${limit}`;
+  return sql`
+    select case when is_in_page then source_name else 'nextKey' end as "sourceName",
+      case when is_in_page then case source_index ${sql.join(rowCases, sql` `)} end
+        else json_build_object('version', key_version, 'sourceIndex', source_index, 'id', key_id)
+      end as content
+    from (
+      select *, ${isInPage} as is_in_page
+      from (${sql.join(keyQueries, sql` union all `)}
+        order by ${KEY_ORDER} limit ${limit} + 1) as change_keys) as numbered_keys`;
 }
 
 /**
@@ -71,13 +82,15 @@ export function selectChanges(viewer: SyncViewer, bind: BindParameter, isFullSyn
  */
 export function selectMarkChanges(viewer: SyncViewer, bind: BindParameter): SQL {
   const sources = listSyncSources(viewer).filter(({ name }) => MARK_SOURCE_NAMES.includes(name));
-  const groups = sources.map((source) => {
-    const { name, table, columns } = source;
-    const clauses = sql`business_id = ${viewer.businessId} and sync_version >= ${bind('version', 'bigint')}
-      and (${isKeptOnPhone(source, bind('earliestDate', 'date'))}) is true
-      order by ${table.syncVersion}, ${table.id} limit ${sql.raw(String(MAX_MARK_ROW_COUNT))}`;
-    return sql`json_build_object(
-      'sourceName', ${sql.raw(`'${name}'`)}, 'rows', ${selectJsonRows(columns, table, clauses)})`;
-  });
-  return sql`json_build_array(${sql.join(groups, sql`, `)})`;
+  const queries = sources.map(
+    (source) => sql`
+      select ${sql.raw(`'${source.name}'`)} as "sourceName", to_json(selected) as content
+      from (
+        select ${joinAliasedColumns(source.columns)} from ${source.table}
+        where business_id = ${viewer.businessId} and sync_version >= ${bind('version', 'bigint')}
+          and (${isKeptOnPhone(source, bind('earliestDate', 'date'))}) is true
+        order by ${source.table.syncVersion}, ${source.table.id}
+        limit ${sql.raw(String(MAX_MARK_ROW_COUNT))}) as selected`,
+  );
+  return sql.join(queries, sql` union all `);
 }

@@ -1,5 +1,5 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
-import { selectJsonRows, selectRowColumns } from '../../db/businessRows.ts';
+import { sql, type SQL } from 'drizzle-orm';
+import { joinAliasedColumns, selectRowColumns } from '../../db/businessRows.ts';
 import type { MemberRecord } from '../../db/contexts.ts';
 import type { Queryable } from '../../db/database.ts';
 import { hasMonthlyRates } from '../../db/monthlyRates.ts';
@@ -10,7 +10,7 @@ import {
   type BindParameter,
   type CachedStatement,
 } from '../../db/cachedStatements.ts';
-import { sumBy } from '../../domain/collections.ts';
+import { groupBy, sumBy } from '../../domain/collections.ts';
 import { HttpError } from '../../domain/httpError.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { getEarliestRetainedDate, SYNCED_ROW_SCHEMAS } from '../../domain/syncProtocol.ts';
@@ -38,20 +38,25 @@ export interface RowGroup {
   rows: { id: string; customerId?: string | null }[];
 }
 
-/** One statement reads all of this, so it is one snapshot. */
-interface Snapshot<Changes> {
-  /** Has the synced columns, `syncVersion` and `nonMarkVersion`. */
-  businesses: [typeof businesses.$inferSelect];
+/** Has the synced columns, `syncVersion` and `nonMarkVersion`. */
+type BusinessState = typeof businesses.$inferSelect & {
   member: Pick<MemberRecord, 'scopeVersion' | 'status'>;
   /** Not read with marks alone, which cannot change it. */
   hasMonthlyRates?: boolean;
-  changes: Changes;
-}
+};
 
-export interface ChangeSnapshot extends Snapshot<RowGroup[]> {
+/** One statement reads all of this, so it is one snapshot. */
+export interface ChangeSnapshot {
+  business: BusinessState;
+  changes: RowGroup[];
   /** The first change beyond the limit. */
   nextKey?: ChangeKey;
 }
+
+type ResultRow =
+  | { sourceName: 'businesses'; content: BusinessState }
+  | { sourceName: 'nextKey'; content: ChangeKey }
+  | { sourceName: SourceName; content: RowGroup['rows'][number] };
 
 /**
  * Returns, for each source, the version at which a full sync starts. That skips the tombstones up
@@ -89,7 +94,7 @@ function createSnapshotStatement(
   const perms = READ_PERMISSIONS.filter((permission) => hasPermission(member, permission));
   const isFullSync = kind === 'full';
 
-  function buildColumns(bind: BindParameter): SQL {
+  function buildQuery(bind: BindParameter): SQL {
     const businessId = bind('businessId', 'uuid');
     const id = bind('memberId', 'uuid');
     const routeIds = bind('routeIds', 'uuid[]');
@@ -106,45 +111,48 @@ function createSnapshotStatement(
       ...selectRowColumns(businesses, SYNCED_ROW_SCHEMAS.businesses),
       syncVersion: businesses.syncVersion,
       nonMarkVersion: businesses.nonMarkVersion,
+      member: sql`(select json_build_object('scopeVersion', scope_version, 'status', status)
+        from members where id = ${id})`,
+      ...(kind !== 'marks' && { hasMonthlyRates: hasMonthlyRates(businessId) }),
     };
-    const changeColumns =
-      kind === 'marks'
-        ? sql`${selectMarkChanges(viewer, bind)} as changes`
-        : sql`${selectChanges(viewer, bind, isFullSync)} as changes,
-          ${hasMonthlyRates(businessId)} as "hasMonthlyRates"`;
     return sql`
-      ${selectJsonRows(businessColumns, businesses, eq(businesses.id, businessId))} as businesses,
-      (select json_build_object('scopeVersion', scope_version, 'status', status)
-        from members where id = ${id}) as member,
-      ${changeColumns}`;
+      select 'businesses' as "sourceName", to_json(selected) as content
+      from (select ${joinAliasedColumns(businessColumns)} from businesses where id = ${businessId}) as selected
+      union all
+      ${kind === 'marks' ? selectMarkChanges(viewer, bind) : selectChanges(viewer, bind, isFullSync)}`;
   }
 
   return {
     key: `read ${kind} changes ${role} ${perms} ${includesMonthlyRates}`,
     needsCustomPlan: isFullSync,
-    build: (bind) =>
-      isFullSync
-        ? sql`select ${buildColumns(bind)}`
-        : selectWithSharedParameters(bind, buildColumns),
+    build: (bind) => (isFullSync ? buildQuery(bind) : selectWithSharedParameters(bind, buildQuery)),
   };
 }
 
-async function readSnapshot<Changes>(
+async function readSnapshot(
   context: PullContext,
   kind: PullKind,
   values: Record<string, unknown>,
-): Promise<Snapshot<Changes>> {
+): Promise<ChangeSnapshot> {
   const { database, member, today } = context;
   const { id: memberId, businessId, routeIds } = member;
   const earliestDate = getEarliestRetainedDate(today);
-  const [snapshot] = await executeStatement<Snapshot<Changes>>(
+  const resultRows = await executeStatement<ResultRow>(
     database,
     createSnapshotStatement(context, kind),
     { memberId, businessId, routeIds, earliestDate, ...values },
   );
-  if (!snapshot?.businesses[0])
-    throw new HttpError(404, 'NOT_FOUND', `business ${businessId} does not exist`);
-  return snapshot;
+  const business = resultRows.find((row) => row.sourceName === 'businesses')?.content;
+  if (!business) throw new HttpError(404, 'NOT_FOUND', `business ${businessId} does not exist`);
+  const changedRows = resultRows.filter(
+    (row) => row.sourceName !== 'businesses' && row.sourceName !== 'nextKey',
+  );
+  const changes = [...groupBy(changedRows, (row) => row.sourceName)].map(([sourceName, group]) => ({
+    sourceName,
+    rows: group.map((row) => row.content),
+  }));
+  const nextKey = resultRows.find((row) => row.sourceName === 'nextKey')?.content;
+  return { business, changes, nextKey };
 }
 
 /** Returns null unless a few marks are all that has changed from `position` on. */
@@ -155,9 +163,9 @@ export async function readMarkSnapshot(
 ): Promise<ChangeSnapshot | null> {
   const { version } = position.nextKey;
   if (!isVersionStart(position) || context.nonMarkVersion >= version) return null;
-  const snapshot = await readSnapshot<RowGroup[]>(context, 'marks', { version });
+  const snapshot = await readSnapshot(context, 'marks', { version });
   const isComplete =
-    snapshot.businesses[0].nonMarkVersion < version &&
+    snapshot.business.nonMarkVersion < version &&
     sumBy(snapshot.changes, ({ rows }) => rows.length) < Math.min(limit, MAX_MARK_ROW_COUNT);
   return isComplete ? snapshot : null;
 }
@@ -168,22 +176,10 @@ export async function readChangeSnapshot(
   { nextKey, minVersions }: SyncPosition,
   limit: number,
 ): Promise<ChangeSnapshot> {
-  const { changes, ...snapshot } = await readSnapshot<(ChangeKey & RowGroup)[]>(
-    context,
-    minVersions.length > 0 ? 'full' : 'incremental',
-    { ...nextKey, minVersions, limit: limit + 1 },
-  );
+  const kind = minVersions.length > 0 ? 'full' : 'incremental';
+  const snapshot = await readSnapshot(context, kind, { ...nextKey, minVersions, limit });
   // The business's first monthly rate was saved during this request.
-  if (snapshot.hasMonthlyRates && !context.includesMonthlyRates)
-    return readChangeSnapshot(
-      { ...context, includesMonthlyRates: true },
-      { nextKey, minVersions },
-      limit,
-    );
-  const next = changes[limit];
-  return {
-    ...snapshot,
-    changes: changes.slice(0, limit),
-    nextKey: next && { version: next.version, sourceIndex: next.sourceIndex, id: next.id },
-  };
+  if (snapshot.business.hasMonthlyRates && !context.includesMonthlyRates)
+    return readChangeSnapshot({ ...context, includesMonthlyRates: true }, { nextKey, minVersions }, limit);
+  return snapshot;
 }

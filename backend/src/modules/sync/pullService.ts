@@ -1,5 +1,4 @@
 import type { Transaction } from '../../db/database.ts';
-import { groupBy } from '../../domain/collections.ts';
 import { getBusinessDate } from '../../domain/dates.ts';
 import { SYNCED_TABLES } from '../../domain/syncProtocol.ts';
 import type { MemberRequestContext } from '../../http/requestContext.ts';
@@ -52,15 +51,13 @@ function sortByCustomer(rows: RowGroup['rows']): RowGroup['rows'] {
 
 function toPageContent(
   { config, member }: MemberRequestContext,
-  { businesses: [business], changes, nextKey }: ChangeSnapshot,
+  { business, changes, nextKey }: ChangeSnapshot,
   position: SyncPosition,
 ): PageContent {
   const { syncVersion } = business;
   const rowsByName: PageContent['rowsByName'] = { businesses: [toBusiness(business, member)] };
-  for (const [name, group] of groupBy(changes, (change) => change.sourceName)) {
-    const rows = sortByCustomer(group.flatMap((change) => change.rows));
-    rowsByName[name] = rows.map((row) => completeRow(config, name, row));
-  }
+  for (const { sourceName, rows } of changes)
+    rowsByName[sourceName] = sortByCustomer(rows).map((row) => completeRow(config, sourceName, row));
   const nextPosition = nextKey
     ? { ...position, nextKey }
     : getVersionStartPosition(syncVersion + 1);
@@ -130,7 +127,7 @@ async function readPushPage(
   const snapshot = position && (await readSnapshot(position));
   if (!snapshot) return undefined;
   // The push itself, or a write that it waited for, can have changed the member's access.
-  const { status, scopeVersion } = snapshot.member;
+  const { status, scopeVersion } = snapshot.business.member;
   if (status !== 'active' || scopeVersion !== request.member.scopeVersion) return undefined;
   return toSyncPage(request, toPageContent(request, snapshot, position), false);
 }
