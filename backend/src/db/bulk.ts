@@ -26,6 +26,12 @@ export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]
   return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
 }
 
+export function getColumn(table: PgTable, key: string): PgColumn {
+  const column = getTableColumns(table)[key];
+  if (!column) throw new Error(`${getTableName(table)} has no column ${key}`);
+  return column;
+}
+
 export function toIdentifier(key: string): SQLWrapper {
   return sql.identifier(toSnakeCase(key));
 }
@@ -44,12 +50,9 @@ export function buildAssignments(keys: readonly string[], source: SQL): SQL {
  * parameter avoids PostgreSQL's limit of 65,535 parameters. An undefined value is NULL.
  */
 function buildRecordset(table: PgTable, keys: readonly string[], json: SQL): SQL {
-  const columns = getTableColumns(table);
   const definitions = keys.map((key) => {
     if (key === 'ids') return sql`ids uuid[]`;
-    const column = columns[key];
-    if (!column) throw new Error(`${getTableName(table)} has no column ${key}`);
-    return sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`;
+    return sql`${sql.identifier(key)} ${sql.raw(getColumn(table, key).getSQLType())}`;
   });
   return sql`select * from json_to_recordset(${json}) as input (${sql.join(definitions, sql`, `)})`;
 }
@@ -225,12 +228,20 @@ export async function upsertRows<Table extends BusinessTable>(
   conflictKeys: readonly ColumnKey<Table>[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const { rowCount } = await transaction.execute(sql`
-    insert into ${table} (${joinIdentifiers(keys)}) ${buildRecordset(table, keys, bindRows(rows))}
-    on conflict (${joinIdentifiers(conflictKeys)})
-    do update set ${buildAssignments(keys, sql`excluded`)}
-    where ${table.businessId} = excluded.business_id`);
-  if (rowCount !== rows.length) {
+  const statement: CachedStatement = {
+    key: `upsert ${getTableName(table)} ${keys} on ${conflictKeys}`,
+    build: (bind) => sql`
+      with written as (
+        insert into ${table} (${joinIdentifiers(keys)}) ${buildRecordset(table, keys, bind('rows', 'json'))}
+        on conflict (${joinIdentifiers(conflictKeys)})
+        do update set ${buildAssignments(keys, sql`excluded`)}
+        where ${table.businessId} = excluded.business_id returning true)
+      select count(*) as "rowCount" from written`,
+  };
+  const [result] = await executeStatement<{ rowCount: number }>(transaction, statement, {
+    rows: JSON.stringify(rows),
+  });
+  if (result?.rowCount !== rows.length) {
     throw new HttpError(409, 'ID_CONFLICT', `id is already in use in ${getTableName(table)}`);
   }
 }

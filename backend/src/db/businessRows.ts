@@ -1,7 +1,6 @@
 import {
   and,
   eq,
-  getTableColumns,
   getTableName,
   sql,
   type SQL,
@@ -12,7 +11,7 @@ import type { z } from 'zod';
 import { HttpError } from '../domain/httpError.ts';
 import { hasPermission } from '../domain/permissions.ts';
 import { createRowLookup, type RowLookup } from '../domain/writes.ts';
-import { isAnyOf } from './bulk.ts';
+import { getColumn, isAnyOf } from './bulk.ts';
 import type { ReadContext, Viewer } from './contexts.ts';
 
 export type IdentifiedTable = PgTable & { id: PgColumn; businessId: PgColumn };
@@ -77,11 +76,9 @@ export function selectRowColumns<Schema extends z.ZodObject>(
   table: PgTable,
   rowSchema: Schema,
 ): RowColumns<z.output<Schema>> {
-  const columns = getTableColumns(table);
   const entries = Object.keys(rowSchema.shape).map((key) => {
     if (DERIVED_FIELDS.includes(key)) return [key, sql`null`];
-    const column = columns[key];
-    if (!column) throw new Error(`${getTableName(table)} has no column ${key}`);
+    const column = getColumn(table, key);
     return [key, column.columnType === 'PgTimestamp' ? selectIsoTimestamp(column) : column];
   });
   return Object.fromEntries(entries);

@@ -20,7 +20,7 @@ interface CompiledStatement {
 }
 
 /** Bounds the plans that each connection holds. A further statement is built and planned each time. */
-const MAX_CACHED_STATEMENT_COUNT = 200;
+const MAX_CACHED_STATEMENT_COUNT = 400;
 
 const dialect = new PgDialect(DRIZZLE_OPTIONS);
 const compiledStatements = new Map<string, CompiledStatement>();

@@ -1,18 +1,21 @@
-import { and, eq, isNull, max } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { planWrite, type Payload, type SingleEntity } from '../domain/entities.ts';
 import { requireRouteAccess } from '../domain/permissions.ts';
 import { SYNCED_ROW_SCHEMAS, type SyncedRow, type SyncedTable } from '../domain/syncProtocol.ts';
 import type { RowSource, WritePlan } from '../domain/writes.ts';
-import { toIdentifier } from './bulk.ts';
+import { getColumn } from './bulk.ts';
 import {
   findRow,
+  getOnlyRow,
   isRepeatedWrite,
+  joinAliasedColumns,
   requireRow,
   selectRowColumns,
   type IdentifiedTable,
   type VersionedTable,
 } from './businessRows.ts';
+import { executeStatement, type CachedStatement } from './cachedStatements.ts';
 import type { MemberWriteContext, ReadContext } from './contexts.ts';
 import * as tables from './schema/index.ts';
 
@@ -27,30 +30,49 @@ export async function listSyncedRows<Table extends SyncedTable>(
   tableName: Table,
   filter: Partial<SyncedRow<Table>> | { id: string } = {},
 ): Promise<SyncedRow<Table>[]> {
-  const table = tableName === 'businesses' ? tables.businesses : getVersionedTable(tableName);
-  const businessIdColumn = 'businessId' in table ? table.businessId : table.id;
-  const conditions = Object.entries(filter).map(([key, value]) =>
-    value === null ? isNull(toIdentifier(key)) : eq(toIdentifier(key), value),
-  );
-  const rows = await transaction
-    .select(selectRowColumns<z.ZodObject>(table, SYNCED_ROW_SCHEMAS[tableName]))
-    .from(table)
-    .where(and(eq(businessIdColumn, businessId), ...conditions));
-  return rows as SyncedRow<Table>[];
+  const entries = Object.entries(filter);
+  const statement: CachedStatement = {
+    key: `list ${tableName} by ${entries.map(([key, value]) => `${key} ${value === null}`)}`,
+    needsCustomPlan: entries.some(([key]) => key !== 'id'),
+    build(bind) {
+      const table = tableName === 'businesses' ? tables.businesses : getVersionedTable(tableName);
+      const conditions = entries.map(([key, value]) => {
+        const column = getColumn(table, key);
+        return value === null ? isNull(column) : eq(column, bind(key, column.getSQLType()));
+      });
+      const businessIdColumn = 'businessId' in table ? table.businessId : table.id;
+      const columns = selectRowColumns<z.ZodObject>(table, SYNCED_ROW_SCHEMAS[tableName]);
+      return sql`select to_json(selected) as content from (
+        select ${joinAliasedColumns(columns)} from ${table}
+        where ${and(eq(businessIdColumn, bind('businessId', 'uuid')), ...conditions)}) as selected`;
+    },
+  };
+  const values = { ...filter, businessId };
+  const rows = await executeStatement<{ content: SyncedRow<Table> }>(transaction, statement, values);
+  return rows.map((row) => row.content);
 }
 
 export async function getLastSequence(
   { transaction, businessId }: ReadContext,
   routeId: string | null,
 ): Promise<number> {
-  const { customers } = tables;
-  const isOnRoute = routeId === null ? isNull(customers.routeId) : eq(customers.routeId, routeId);
-  const [row] = await transaction
-    .select({ sequence: max(customers.sequence) })
-    .from(customers)
-    .where(and(eq(customers.businessId, businessId), isOnRoute));
-  return row?.sequence ?? 0;
+  const statement: CachedStatement = {
+    key: `get last sequence ${routeId === null}`,
+    build: (bind) => sql`
+      select coalesce(max(sequence), 0) as sequence from customers
+      where business_id = ${bind('businessId', 'uuid')}
+        and route_id ${routeId === null ? sql`is null` : sql`= ${bind('routeId', 'uuid')}`}`,
+  };
+  const values = { businessId, routeId };
+  return getOnlyRow(await executeStatement<{ sequence: number }>(transaction, statement, values)).sequence;
 }
+
+const TOMBSTONE_STATEMENT: CachedStatement = {
+  key: 'find tombstone',
+  build: (bind) => sql`
+    select from tombstones where business_id = ${bind('businessId', 'uuid')}
+      and table_name = ${bind('tableName', 'text')} and id = ${bind('id', 'uuid')}`,
+};
 
 export function createRowSource(context: ReadContext): RowSource {
   return {
@@ -58,13 +80,8 @@ export function createRowSource(context: ReadContext): RowSource {
     findRow: async (table, id) => (await listSyncedRows(context, table, { id }))[0] ?? null,
     getLastSequence: (routeId) => getLastSequence(context, routeId),
     async wasDeleted(tableName, id) {
-      const { tombstones } = tables;
-      const isMatch = and(
-        eq(tombstones.businessId, context.businessId),
-        eq(tombstones.tableName, tableName),
-        eq(tombstones.id, id),
-      );
-      return (await context.transaction.$count(tombstones, isMatch)) > 0;
+      const values = { businessId: context.businessId, tableName, id };
+      return (await executeStatement(context.transaction, TOMBSTONE_STATEMENT, values)).length > 0;
     },
   };
 }

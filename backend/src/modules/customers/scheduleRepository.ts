@@ -88,24 +88,18 @@ export async function loadSchedules(
     .select({ id: subscriptions.id })
     .from(subscriptions)
     .where(isRunning(businessId, filter, fromDate));
-  const subscribers = await listRunningSubscribers(context, filter, fromDate);
-  const versions = await transaction
-    .select(selectRowColumns(subscriptionVersions, subscriptionVersionSchema))
-    .from(subscriptionVersions)
-    .where(
-      and(
-        eq(subscriptionVersions.businessId, businessId),
-        inArray(subscriptionVersions.subscriptionId, subscriptionIds),
+  const [subscribers, versions, pauseRows, holidayRows] = await Promise.all([
+    listRunningSubscribers(context, filter, fromDate),
+    transaction
+      .select(selectRowColumns(subscriptionVersions, subscriptionVersionSchema))
+      .from(subscriptionVersions)
+      .where(
+        and(
+          eq(subscriptionVersions.businessId, businessId),
+          inArray(subscriptionVersions.subscriptionId, subscriptionIds),
+        ),
       ),
-    );
-  const needsIssues =
-    subscribers.some(({ subscription }) => isIssuePattern(subscription)) ||
-    versions.some(isIssuePattern);
-  return buildSchedules({
-    subscribers,
-    versions,
-    productIssues: needsIssues ? await listProductIssues(context, fromDate) : [],
-    pauses: await transaction
+    transaction
       .select(selectRowColumns(pauses, pauseSchema))
       .from(pauses)
       .where(
@@ -115,9 +109,19 @@ export async function loadSchedules(
           isOpenOrOnOrAfter(pauses.toDate, fromDate),
         ),
       ),
-    holidays: await transaction
+    transaction
       .select(selectRowColumns(holidays, holidaySchema))
       .from(holidays)
       .where(and(eq(holidays.businessId, businessId), gte(holidays.toDate, fromDate))),
+  ]);
+  const needsIssues =
+    subscribers.some(({ subscription }) => isIssuePattern(subscription)) ||
+    versions.some(isIssuePattern);
+  return buildSchedules({
+    subscribers,
+    versions,
+    productIssues: needsIssues ? await listProductIssues(context, fromDate) : [],
+    pauses: pauseRows,
+    holidays: holidayRows,
   });
 }

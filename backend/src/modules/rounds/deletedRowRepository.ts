@@ -1,7 +1,8 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { isAnyOf, upsertRows } from '../../db/bulk.ts';
-import { selectRowColumns } from '../../db/businessRows.ts';
+import { joinAliasedColumns, selectRowColumns } from '../../db/businessRows.ts';
+import { executeStatement, type CachedStatement } from '../../db/cachedStatements.ts';
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
 import { getVersionedTable } from '../../db/rowSource.ts';
 import { deletedRows, tombstones } from '../../db/schema/index.ts';
@@ -36,20 +37,25 @@ export function insertDeletedRows(
   );
 }
 
+/** Every batch of edits runs this. */
+const TAKE_ROWS_STATEMENT: CachedStatement = {
+  key: 'take deleted rows',
+  build(bind) {
+    const isInBusiness = eq(deletedRows.businessId, bind('businessId', 'uuid'));
+    return sql`
+      delete from deleted_rows
+      where ${isInBusiness} and root_id = any(array(
+        select root_id from deleted_rows where ${isInBusiness} and id = any(${bind('ids', 'uuid[]')})))
+      returning ${joinAliasedColumns(getTableColumns(deletedRows))}`;
+  },
+};
+
 /** Removes and returns the copies of the rows `ids`, and of the rows that were deleted with them. */
 export function takeDeletedRows(
   { transaction, businessId }: WriteContext,
   ids: readonly string[],
 ): Promise<DeletedRow[]> {
-  const isInBusiness = eq(deletedRows.businessId, businessId);
-  const rootIds = transaction
-    .select({ rootId: deletedRows.rootId })
-    .from(deletedRows)
-    .where(and(isInBusiness, isAnyOf(deletedRows.id, ids)));
-  return transaction
-    .delete(deletedRows)
-    .where(and(isInBusiness, inArray(deletedRows.rootId, rootIds)))
-    .returning();
+  return executeStatement(transaction, TAKE_ROWS_STATEMENT, { businessId, ids });
 }
 
 export async function deleteTombstones(

@@ -38,10 +38,12 @@ async function loadLineRules(
   filter: LineFilter,
   fromDate: string,
 ): Promise<LineRules> {
-  const stops = await listStopPolicies(context, filter);
-  const assumedRoutesById: LineRules['assumedRoutesById'] = indexById(
-    await listAssumedRoutes(context),
-  );
+  const [stops, assumedRoutes, schedules] = await Promise.all([
+    listStopPolicies(context, filter),
+    listAssumedRoutes(context),
+    loadSchedules(context, filter, fromDate),
+  ]);
+  const assumedRoutesById: LineRules['assumedRoutesById'] = indexById(assumedRoutes);
   const assumedStopIds = stops
     .filter((stop) =>
       [stop, ...stop.formerRoutes].some(({ routeId }) => assumedRoutesById.has(routeId)),
@@ -51,7 +53,7 @@ async function loadLineRules(
     now: context.now,
     today: context.today,
     getStop: createRowLookup('customers', stops),
-    schedulesById: indexSchedules(await loadSchedules(context, filter, fromDate)),
+    schedulesById: indexSchedules(schedules),
     assumedRoutesById,
     prices: await loadPriceIndex(context, assumedStopIds),
   };

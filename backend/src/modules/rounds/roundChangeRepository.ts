@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { executeStatement, type CachedStatement } from '../../db/cachedStatements.ts';
 import type { ReadContext } from '../../db/contexts.ts';
-import { customers, deliveries, members, routes, users } from '../../db/schema/index.ts';
+import { customers, deliveries } from '../../db/schema/index.ts';
 import type { Language } from '../../domain/enums.ts';
 import type { LineFilter } from '../../domain/schedule.ts';
 import { matchesLineFilter } from '../customers/index.ts';
@@ -13,22 +14,19 @@ export interface RouteMember {
   routeName: string;
 }
 
+const ROUTE_MEMBERS_STATEMENT: CachedStatement = {
+  key: 'list route members',
+  build: (bind) => sql`
+    select members.id as "memberId", users.language, routes.id as "routeId", routes.name as "routeName"
+    from members
+    join users on users.id = members.user_id
+    join routes on routes.business_id = members.business_id and routes.id = any(members.route_ids)
+    where members.business_id = ${bind('businessId', 'uuid')} and members.status = 'active'`,
+};
+
 /** One row for each route of each active member. */
 export function listRouteMembers({ transaction, businessId }: ReadContext): Promise<RouteMember[]> {
-  return transaction
-    .select({
-      memberId: members.id,
-      language: users.language,
-      routeId: routes.id,
-      routeName: routes.name,
-    })
-    .from(members)
-    .innerJoin(users, eq(users.id, members.userId))
-    .innerJoin(
-      routes,
-      and(eq(routes.businessId, businessId), sql`${routes.id} = any(${members.routeIds})`),
-    )
-    .where(and(eq(members.businessId, businessId), eq(members.status, 'active')));
+  return executeStatement(transaction, ROUTE_MEMBERS_STATEMENT, { businessId });
 }
 
 /** Hashes today's pending lines that match `filter`, by route id. */
