@@ -1,11 +1,4 @@
-import {
-  and,
-  eq,
-  getTableName,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, eq, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import { HttpError } from '../domain/httpError.ts';

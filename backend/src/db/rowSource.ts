@@ -48,7 +48,11 @@ export async function listSyncedRows<Table extends SyncedTable>(
     },
   };
   const values = { ...filter, businessId };
-  const rows = await executeStatement<{ content: SyncedRow<Table> }>(transaction, statement, values);
+  const rows = await executeStatement<{ content: SyncedRow<Table> }>(
+    transaction,
+    statement,
+    values,
+  );
   return rows.map((row) => row.content);
 }
 
@@ -64,7 +68,8 @@ export async function getLastSequence(
         and route_id ${routeId === null ? sql`is null` : sql`= ${bind('routeId', 'uuid')}`}`,
   };
   const values = { businessId, routeId };
-  return getOnlyRow(await executeStatement<{ sequence: number }>(transaction, statement, values)).sequence;
+  return getOnlyRow(await executeStatement<{ sequence: number }>(transaction, statement, values))
+    .sequence;
 }
 
 const TOMBSTONE_STATEMENT: CachedStatement = {

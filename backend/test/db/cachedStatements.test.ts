@@ -11,8 +11,7 @@ const COUNT_STATEMENT = {
   build: (bind) =>
     selectWithSharedParameters(
       bind,
-      (bindShared) =>
-        sql`select count(*) from samples where value > ${bindShared('value', 'int')}`,
+      (bindShared) => sql`select count(*) from samples where value > ${bindShared('value', 'int')}`,
     ),
 };
 

@@ -180,6 +180,10 @@ export async function readChangeSnapshot(
   const snapshot = await readSnapshot(context, kind, { ...nextKey, minVersions, limit });
   // The business's first monthly rate was saved during this request.
   if (snapshot.business.hasMonthlyRates && !context.includesMonthlyRates)
-    return readChangeSnapshot({ ...context, includesMonthlyRates: true }, { nextKey, minVersions }, limit);
+    return readChangeSnapshot(
+      { ...context, includesMonthlyRates: true },
+      { nextKey, minVersions },
+      limit,
+    );
   return snapshot;
 }

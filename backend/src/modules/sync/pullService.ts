@@ -57,7 +57,9 @@ function toPageContent(
   const { syncVersion } = business;
   const rowsByName: PageContent['rowsByName'] = { businesses: [toBusiness(business, member)] };
   for (const { sourceName, rows } of changes)
-    rowsByName[sourceName] = sortByCustomer(rows).map((row) => completeRow(config, sourceName, row));
+    rowsByName[sourceName] = sortByCustomer(rows).map((row) =>
+      completeRow(config, sourceName, row),
+    );
   const nextPosition = nextKey
     ? { ...position, nextKey }
     : getVersionStartPosition(syncVersion + 1);
