@@ -1,5 +1,6 @@
 import type { EntityPayload } from '../../src/db/outbox';
 import { addDays, MIN_DATE } from './model/calendar';
+import type { Obstacle } from './model/schedule';
 import type { Model } from './model/state';
 import type { EditedLines } from './model/stops';
 
@@ -13,17 +14,23 @@ export function findEditedLines(
 ): EditedLines | undefined {
   const changesDueDates = Object.keys(payload).some((key) => !NEUTRAL_KEYS.includes(key));
   const toDate = null;
+  const changesPattern = Object.keys(payload).some(
+    (key) => !NEUTRAL_KEYS.includes(key) && key !== 'productId',
+  );
+  const obstacles: Obstacle[] = changesPattern ? ['pattern'] : [];
   if (entity === 'pause') return model.pauses.get(payload.id);
   if (entity === 'holiday') return model.holidays.get(payload.id);
   if (entity === 'subscription') {
     const { id: subscriptionId, endDate } = payload;
-    if (changesDueDates) return { subscriptionId, fromDate: MIN_DATE, toDate };
-    if (endDate) return { subscriptionId, fromDate: addDays(endDate, 1), toDate };
+    obstacles.push('period');
+    if (changesDueDates)
+      return { subscriptionId, fromDate: MIN_DATE, toDate, obstacles, canChangeProduct: true };
+    if (endDate) return { subscriptionId, fromDate: addDays(endDate, 1), toDate, obstacles };
   }
   if (entity === 'subscriptionVersion' && changesDueDates) {
     const { subscriptionId, effectiveFrom, previousEffectiveFrom = effectiveFrom } = payload;
     const fromDate = effectiveFrom < previousEffectiveFrom ? effectiveFrom : previousEffectiveFrom;
-    return { subscriptionId, fromDate, toDate };
+    return { subscriptionId, fromDate, toDate, obstacles, canChangeProduct: true };
   }
   if (entity === 'productIssue' && payload.isDeleted) {
     const { productId, deliveryDate } = payload;
@@ -35,9 +42,9 @@ export function findEditedLines(
   }
   if (entity === 'customer' || entity === 'product') {
     const { id, active, actionDate: fromDate = MIN_DATE } = payload;
-    const isMove = 'routeId' in payload && payload.routeId;
-    if (active === false || isMove)
-      return { [`${entity}Id`]: id, fromDate, toDate, cancelsOrders: active === false };
+    if (active === false) return { [`${entity}Id`]: id, fromDate, toDate, cancelsOrders: true };
+    if ('routeId' in payload && payload.routeId)
+      return { customerId: id, fromDate, toDate, obstacles: ['route holiday'] };
   }
   return undefined;
 }

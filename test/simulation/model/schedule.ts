@@ -8,7 +8,14 @@ import {
   isInRange,
   listEntries,
 } from './calendar';
-import { getEntry, type Goods, type Model, type Subscription, type Terms } from './state';
+import {
+  getEntry,
+  type Goods,
+  type Holiday,
+  type Model,
+  type Subscription,
+  type Terms,
+} from './state';
 
 // What is due on a date, and on which route.
 
@@ -59,8 +66,13 @@ export function isPaused(model: Model, subscriptionId: string, date: string): bo
   );
 }
 
-function isHoliday(model: Model, customerId: string, productId: string, date: string): boolean {
-  return [...model.holidays.values()].some(
+function listHolidays(
+  model: Model,
+  customerId: string,
+  productId: string,
+  date: string,
+): Holiday[] {
+  return [...model.holidays.values()].filter(
     (holiday) =>
       isInRange(date, holiday) &&
       [null, productId].includes(holiday.productId) &&
@@ -68,15 +80,26 @@ function isHoliday(model: Model, customerId: string, productId: string, date: st
   );
 }
 
-/** The quantity is 0 when nothing is due. */
-export function getScheduledGoods(model: Model, subscriptionId: string, date: string): Goods {
+export type Obstacle = 'period' | 'pattern' | 'pause' | 'holiday' | 'route holiday';
+
+/** The reasons for which nothing is due. */
+export function listObstacles(model: Model, subscriptionId: string, date: string): Obstacle[] {
   const subscription = getEntry(model.subscriptions, subscriptionId);
   const { customerId, startDate, endDate, closedDate } = subscription;
   const terms = getTermsOn(subscription, date);
-  const isDue =
-    isInRange(date, { fromDate: closedDate ?? startDate, toDate: endDate }) &&
-    PATTERN_RULES[terms.pattern](terms, date, model) &&
-    !isPaused(model, subscriptionId, date) &&
-    !isHoliday(model, customerId, terms.productId, date);
+  const obstacles = listHolidays(model, customerId, terms.productId, date).map(
+    ({ routeId }): Obstacle => (routeId ? 'route holiday' : 'holiday'),
+  );
+  if (!isInRange(date, { fromDate: closedDate ?? startDate, toDate: endDate }))
+    obstacles.push('period');
+  if (!PATTERN_RULES[terms.pattern](terms, date, model)) obstacles.push('pattern');
+  if (isPaused(model, subscriptionId, date)) obstacles.push('pause');
+  return obstacles;
+}
+
+/** The quantity is 0 when nothing is due. */
+export function getScheduledGoods(model: Model, subscriptionId: string, date: string): Goods {
+  const terms = getTermsOn(getEntry(model.subscriptions, subscriptionId), date);
+  const isDue = listObstacles(model, subscriptionId, date).length === 0;
   return { productId: terms.productId, shift: terms.shift, quantity: isDue ? terms.quantity : 0 };
 }

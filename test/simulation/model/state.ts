@@ -158,6 +158,13 @@ export interface Bill {
   isVoid: boolean;
 }
 
+export type Holiday = {
+  fromDate: string;
+  toDate: string;
+  routeId: string | null;
+  productId: string | null;
+};
+
 export interface Account {
   balancePaise: number;
   depositPaise: number;
@@ -214,10 +221,7 @@ export interface Model {
   deactivatedDates: Map<string, string>;
   subscriptions: Map<string, Subscription>;
   pauses: Map<string, DateRange & { subscriptionId: string }>;
-  holidays: Map<
-    string,
-    { fromDate: string; toDate: string; routeId: string | null; productId: string | null }
-  >;
+  holidays: Map<string, Holiday>;
   prices: readonly Price[];
   priceChanges: PriceChange[];
   lines: Map<string, Line>;

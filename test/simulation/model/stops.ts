@@ -1,6 +1,6 @@
 import { isInRange, type DateRange } from './calendar';
 import { hasUnseenMarkRest } from './marks';
-import { getRouteIdOn } from './schedule';
+import { getRouteIdOn, listObstacles, type Obstacle } from './schedule';
 import { isBilled, type Line, type Model } from './state';
 
 /** The lines that one edit is about. A missing or null id does not limit them. */
@@ -10,6 +10,9 @@ export interface EditedLines extends DateRange {
   productId?: string | null;
   routeId?: string | null;
   cancelsOrders?: boolean;
+  /** If set, the edit stops a line only through these, or by giving it another product. */
+  obstacles?: Obstacle[];
+  canChangeProduct?: boolean;
 }
 
 function isEdited(model: Model, line: Line, edit: EditedLines): boolean {
@@ -21,6 +24,16 @@ function isEdited(model: Model, line: Line, edit: EditedLines): boolean {
     (edit.productId ?? scheduled.productId) === scheduled.productId &&
     (!edit.routeId || edit.routeId === getRouteIdOn(model, customerId, date))
   );
+}
+
+function isStoppedBy(
+  model: Model,
+  line: Line,
+  { obstacles, canChangeProduct }: EditedLines,
+): boolean {
+  if (!obstacles || (canChangeProduct && line.scheduled.productId !== line.outcome.productId))
+    return true;
+  return listObstacles(model, line.id, line.date).some((obstacle) => obstacles.includes(obstacle));
 }
 
 export function listDueLines(model: Model): Set<Line> {
@@ -41,7 +54,8 @@ export function stopUnseenMarks(
       continue;
     const edits = allEdits.filter((edit) => isEdited(model, line, edit));
     line.isStopped = line.subscriptionId
-      ? line.scheduled.quantity === 0 && (dueLines.has(line) || edits.length > 0)
+      ? line.scheduled.quantity === 0 &&
+        (dueLines.has(line) || edits.some((edit) => isStoppedBy(model, line, edit)))
       : edits.some((edit) => edit.cancelsOrders);
     if (line.isStopped) line.scheduled.quantity = 0;
   }

@@ -15,7 +15,7 @@ import { indexSchedules } from './lineRules.ts';
 import { saveLineUpdates } from './lineUpdateService.ts';
 import { listBulkLines, listNewlyBilledLines } from './markStopRepository.ts';
 import { createReviewItems, type NewReviewItem } from './reviewIntake.ts';
-import { findStopScope, type StopScope } from './stopScopes.ts';
+import { findStopScope, hasStopCause, type StopScope } from './stopScopes.ts';
 
 /** Loads the schedules of ended subscriptions too. */
 const MIN_DATE = '1970-01-01';
@@ -79,7 +79,9 @@ function ignoreClosure(schedule: Schedule): Schedule {
 function isStoppedIn(scope: StopScope, line: Delivery, schedule: Schedule | undefined): boolean {
   const { productId, expectedQty } = schedule ? getScheduledFields(schedule, line.date) : line;
   if (scope.productId && scope.productId !== productId) return false;
-  return schedule ? expectedQty === 0 : scope.cancelsOrders === true;
+  if (!schedule) return scope.cancelsOrders === true;
+  const isCause = scope.causes?.some((cause) => hasStopCause(cause, line, schedule)) ?? true;
+  return expectedQty === 0 && isCause;
 }
 
 function listStoppedLines(
