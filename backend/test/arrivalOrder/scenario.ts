@@ -47,6 +47,14 @@ const stepArbitrary = fc.record({
   count: fc.integer({ min: 1, max: 3 }),
 });
 
+type Step = Value<typeof stepArbitrary>;
+
+/** Whether such an order stands depends on when it arrives. */
+function hasOrderAndActivation({ offlineSteps }: { offlineSteps: Step[] }): boolean {
+  const actions = offlineSteps.map((step) => step.action);
+  return actions.includes('placeOrder') && actions.includes('activateCustomer');
+}
+
 const stopArbitrary = fc.record({
   /** Without opening bottles and a deposit, the customer can be deleted. */
   hasBalances: fc.boolean(),
@@ -56,7 +64,10 @@ const stopArbitrary = fc.record({
 
 /** Small enough for each queue to be one batch. */
 export const scenarioArbitrary = fc.record({
-  stops: fc.array(stopArbitrary, { minLength: 1, maxLength: 4, size: 'max' }),
+  stops: fc.array(
+    stopArbitrary.filter((stop) => !hasOrderAndActivation(stop)),
+    { minLength: 1, maxLength: 4, size: 'max' },
+  ),
   /** Pull once more before they go offline. The others can have missed a synced step. */
   currentSenders: fc.subarray([...SENDERS]),
   accessChange: fc.option(
@@ -95,7 +106,7 @@ async function createStop(
 async function performStep(
   phone: OfflinePhone,
   stop: Stop,
-  { action, lineIndex, count }: Value<typeof stepArbitrary>,
+  { action, lineIndex, count }: Step,
   stepIndex: number,
 ): Promise<void> {
   const markedAt = new Date(START_TIME + stepIndex * 1000).toISOString();
