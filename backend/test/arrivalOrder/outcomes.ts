@@ -1,3 +1,5 @@
+import type { Delivery } from '../../src/domain/delivery.ts';
+import type { SyncPage } from '../../src/modules/sync/pullSchemas.ts';
 import type { ReviewItem } from '../../src/modules/sync/reviewSchemas.ts';
 import type { MemberClient } from '../support/accounts.ts';
 import { fetchReviewItems } from '../support/reviews.ts';
@@ -36,19 +38,41 @@ export function describeReview({ id, lines, ...item }: ReviewItem): string {
     .join();
 }
 
-export async function fetchBooksAndReviews(owner: MemberClient) {
-  const { changes } = await pullPage(owner);
-  const lines = await fetchDeliveries(owner, ROUND_DATE);
-  const reviews = (await fetchReviewItems(owner)).map(describeReview);
-  // Whether a deleted product stays can depend on the order, if nothing in the books names it.
+function keepChildren<Row>(rows: Row[], parentKey: keyof Row, parents: { id: string }[]): Row[] {
+  return rows.filter((row) => parents.some(({ id }) => id === row[parentKey]));
+}
+
+/** Whether a deleted customer or product stays can depend on the order, if it is not in the books. */
+function omitUnusedRows(changes: SyncPage['changes'], lines: readonly Delivery[]) {
+  const customers = changes.customers.filter(
+    ({ id, active, balancePaise, unbilledPaise, depositPaise, bottleCount }) =>
+      [active, balancePaise, unbilledPaise, depositPaise, bottleCount].some(Boolean) ||
+      lines.some((line) => line.customerId === id),
+  );
+  const subscriptions = keepChildren(changes.subscriptions, 'customerId', customers);
   const products = changes.products.filter(
     ({ id, stockBalance }) =>
-      stockBalance !== 0 ||
-      [...lines, ...changes.subscriptions].some((row) => row.productId === id),
+      stockBalance !== 0 || [...lines, ...subscriptions].some((row) => row.productId === id),
   );
-  const prices = changes.priceVersions.filter(({ productId }) =>
-    products.some(({ id }) => id === productId),
-  );
+  return {
+    ...changes,
+    customers,
+    subscriptions,
+    products,
+    priceVersions: keepChildren(changes.priceVersions, 'productId', products),
+    subscriptionVersions: keepChildren(
+      changes.subscriptionVersions,
+      'subscriptionId',
+      subscriptions,
+    ),
+    pauses: keepChildren(changes.pauses, 'subscriptionId', subscriptions),
+  };
+}
+
+export async function fetchBooksAndReviews(owner: MemberClient) {
+  const lines = await fetchDeliveries(owner, ROUND_DATE);
+  const changes = omitUnusedRows((await pullPage(owner)).changes, lines);
+  const reviews = (await fetchReviewItems(owner)).map(describeReview);
   return {
     lines: describeRows(
       lines,
@@ -59,8 +83,8 @@ export async function fetchBooksAndReviews(owner: MemberClient) {
       'returnedCount',
       'markedBy',
     ),
-    products: describeRows(products, 'id', 'name', 'active', 'stockBalance'),
-    prices: describeRows(prices, 'id', 'pricePaise'),
+    products: describeRows(changes.products, 'id', 'name', 'active', 'stockBalance'),
+    prices: describeRows(changes.priceVersions, 'id', 'pricePaise'),
     subscriptions: describeRows(changes.subscriptions, 'id', 'endDate'),
     versions: describeRows(changes.subscriptionVersions, 'id', 'quantity', 'pattern', 'weekdays'),
     pauses: describeRows(changes.pauses, 'id', 'fromDate'),
