@@ -78,7 +78,7 @@ export function selectChanges(viewer: SyncViewer, bind: BindParameter, isFullSyn
 
 /**
  * Selects up to `MAX_MARK_ROW_COUNT` changed rows of each table that a mark changes. PostgreSQL
- * initializes a whole plan on each run, so this takes a third of the time of `selectChanges`.
+ * initializes a whole plan on each run, so this takes far less time than `selectChanges`.
  */
 export function selectMarkChanges(viewer: SyncViewer, bind: BindParameter): SQL {
   const sources = listSyncSources(viewer).filter(({ name }) => MARK_SOURCE_NAMES.includes(name));
