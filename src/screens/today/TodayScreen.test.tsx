@@ -14,6 +14,7 @@ import {
   MEMBER_ID,
   TODAY,
 } from '../../../test/support/rowFactories';
+import { markStop } from '../../services/deliveries';
 import { TodayScreen } from './TodayScreen';
 
 async function renderToday(rows, options = {}) {
@@ -54,6 +55,17 @@ describe('routes', () => {
     expect(screen.getByRole('button', { name: /Route A/ })).toHaveTextContent(
       /2 pending1 done1 skipped/,
     );
+  });
+
+  it('counts a route again after one of its stops is marked', async () => {
+    const rows = buildRoundRows([{}, {}]);
+    const app = await renderToday(rows);
+    const lines = [buildDelivery(rows.subscriptions[0], { status: 'pending' })];
+
+    await act(() => app.run(markStop, { lines, status: 'skipped', skipReason: 'refused' }));
+
+    await screen.findByText('1 skipped');
+    expect(screen.getByText('1 pending')).toBeOnTheScreen();
   });
 
   it.each([
