@@ -17,7 +17,7 @@ import { matchesCustomerFilter } from '../../customers/index.ts';
 import { getBusiness } from '../../identity/index.ts';
 import { INVOICE_SETTLEMENT } from '../../ledger/index.ts';
 import { isDeliveryLocked, isPendingLine } from '../../rounds/index.ts';
-import { calculateInvoices } from './calculateInvoices.ts';
+import { calculateInvoiceBatches } from './calculateInvoices.ts';
 import { findCurrentDrafts, type StoredDraft } from './draftRepository.ts';
 import {
   buildDraftEndDate,
@@ -78,7 +78,7 @@ async function calculateDrafts(
   month: string,
   condition: SQL,
 ): Promise<DraftFigures[]> {
-  const drafts = await calculateInvoices(
+  const batches = calculateInvoiceBatches(
     context,
     { month },
     {
@@ -86,10 +86,12 @@ async function calculateDrafts(
       condition: sql`${hasDraft(context.businessId, month)} and ${condition}`,
     },
   );
-  return drafts.map(({ subtotalPaise, buyer, lines }) => ({
-    subtotalPaise,
-    gstLines: buyer.gstin === null ? null : lines,
-  }));
+  const drafts: DraftFigures[] = [];
+  for await (const batch of batches) {
+    for (const { subtotalPaise, buyer, lines } of batch)
+      drafts.push({ subtotalPaise, gstLines: buyer.gstin === null ? null : lines });
+  }
+  return drafts;
 }
 
 /** Adds up the drafts as Finalize would write them now. */
