@@ -49,10 +49,18 @@ const stepArbitrary = fc.record({
 
 type Step = Value<typeof stepArbitrary>;
 
-/** Whether such an order stands depends on when it arrives. */
-function hasOrderAndActivation({ offlineSteps }: { offlineSteps: Step[] }): boolean {
-  const actions = offlineSteps.map((step) => step.action);
-  return actions.includes('placeOrder') && actions.includes('activateCustomer');
+/**
+ * An order stands or not by when it arrives around an activation, and a collector's Undo of synced
+ * cash goes to review if it arrives late.
+ */
+function dependsOnArrival(stop: { syncedSteps: Step[]; offlineSteps: Step[] }): boolean {
+  const hasStep = (steps: Step[], action: Step['action'], sender?: Sender): boolean =>
+    steps.some((step) => step.action === action && step.sender === (sender ?? step.sender));
+  const { syncedSteps, offlineSteps } = stop;
+  return (
+    (hasStep(offlineSteps, 'placeOrder') && hasStep(offlineSteps, 'activateCustomer')) ||
+    (hasStep(syncedSteps, 'collectCash', 'staff') && hasStep(offlineSteps, 'undoCash', 'staff'))
+  );
 }
 
 const stopArbitrary = fc.record({
@@ -65,7 +73,7 @@ const stopArbitrary = fc.record({
 /** Small enough for each queue to be one batch. */
 export const scenarioArbitrary = fc.record({
   stops: fc.array(
-    stopArbitrary.filter((stop) => !hasOrderAndActivation(stop)),
+    stopArbitrary.filter((stop) => !dependsOnArrival(stop)),
     { minLength: 1, maxLength: 4, size: 'max' },
   ),
   /** Pull once more before they go offline. The others can have missed a synced step. */

@@ -5,7 +5,8 @@ import { expect, it } from 'vitest';
 import { createMember, createOwner } from '../support/accounts.ts';
 import { getBalancePaise } from '../support/billing.ts';
 import { createCustomer, createRoute } from '../support/factories.ts';
-import { applyItem, pushItem } from '../support/outbox.ts';
+import { applyItem, pushItem, pushItems } from '../support/outbox.ts';
+import { fetchReviewItems } from '../support/reviews.ts';
 import { setUpTestServer } from '../support/testServer.ts';
 
 const server = setUpTestServer();
@@ -48,6 +49,20 @@ it('needs manage_payments after 10 minutes', async () => {
 
   expect((await pushItem(staff, 'paymentReversal', reversal)).error?.code).toBe('FORBIDDEN');
   expect((await pushItem(owner, 'paymentReversal', reversal)).status).toBe('applied');
+});
+
+it.each([
+  ['06:09', 1],
+  ['06:11', 0],
+])('reviews a late Undo only if it was made in time (%s)', async (time, cardCount) => {
+  const { owner, staff, reversal } = await collectCash();
+  const madeAt = new Date(`${DATE}T${time}+05:30`).toISOString();
+  server.clock.setDate(DATE, '09:00');
+
+  await pushItems(staff, [{ entity: 'paymentReversal', payload: reversal, madeAt }]);
+
+  expect(await getBalancePaise(owner, reversal.customerId)).toBe(0);
+  expect(await fetchReviewItems(owner)).toHaveLength(cardCount);
 });
 
 it("refuses to undo another member's payment", async () => {

@@ -132,6 +132,22 @@ it('charges the assumed quantity once the late Undo of a billed tap is accepted'
   expect(await getBalancePaise(owner, customerId)).toBe(6000);
 });
 
+it("charges a late order on an assumed day at that day's price, not at the price when it was placed", async () => {
+  const stop = await createStaffedStop(server, { route: { assumeDelivered: true } });
+  const { owner, staff, subscription, customerId, productId } = stop;
+  const orderFields = { id: randomUUID(), subscriptionId: null, status: undefined, date };
+  const order = buildMark(staff, subscription, orderFields);
+  server.clock.setDate('2026-11-01', '18:00');
+  await applyItem(owner, 'priceVersion', { productId, effectiveFrom: date, pricePaise: 7000 });
+  server.clock.setDate('2026-11-03');
+  await billMonth(owner);
+  await pushItem(staff, 'delivery', order);
+
+  await acceptAllItems(owner);
+
+  expect(await getBalancePaise(owner, customerId)).toBe(20_000); // 60 + 70 billed, and 70 for the order
+});
+
 /** 1 November is billed, and then a pause from that day arrives. */
 async function pauseBilledDay({ assumeDelivered = false, hasSeenBill = false }) {
   const stop = await createStaffedStop(server, { route: { assumeDelivered } });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { getBalancePaise } from '../support/billing.ts';
-import { applyItem, pushItem } from '../support/outbox.ts';
+import { applyItem, pushItem, pushItems } from '../support/outbox.ts';
 import {
   acceptAllItems,
   createStaffedStop,
@@ -57,6 +57,20 @@ it("keeps cash in review if its collector's Undo comes a day after it", async ()
   await undoCash(stop, cash.id);
 
   expect(await fetchReviewItems(stop.owner)).toMatchObject([{ amountPaise: 70_000 }]);
+});
+
+it('reviews an Undo that was made in time and arrived late, beside its cash', async () => {
+  const { owner, staff, customerId } = await createStopWithFormerStaff(['collect_cash']);
+  const cash = buildCash(customerId, 70_000);
+  await pushItem(staff, 'payment', cash);
+  const madeAt = server.clock.getNow().toISOString();
+  server.clock.setDate('2026-11-02');
+  const payload = { paymentId: cash.id, customerId, reason: 'Undo' };
+  await pushItems(staff, [{ entity: 'paymentReversal', payload, madeAt }]);
+
+  await acceptAllItems(owner);
+
+  expect(await pullRows(owner, 'payments')).toMatchObject([{ reversalReason: 'Undo' }]);
 });
 
 it('lets the owner accept, on a later day, the Undo of cash that is in the books', async () => {

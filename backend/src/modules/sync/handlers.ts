@@ -54,7 +54,7 @@ async function runSingleHandler(
     );
   } catch (error) {
     if (!(error instanceof HttpError) || UNREVIEWED_ENTITIES.includes(entity)) throw error;
-    if (await cancelHeldEntry(context, change)) return 'applied';
+    if (await cancelHeldEntry(context, change, origin.madeAt)) return 'applied';
     const reason = await holdRefusedItem(context, item, change, error);
     if (!isWithdrawalChange(change)) return reason;
     const bookedClientIds = await settleWithdrawals(context, [change.payload.customerId]);

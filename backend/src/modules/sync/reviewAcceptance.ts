@@ -54,7 +54,7 @@ export async function acceptWrite(
   const { entity, payload } = record.change;
   if (entity === 'delivery') return acceptMarkGroups(context, [[record]]);
   const sender = await requireRow(context, members, record.memberId);
-  // A collector's Undo was in time when it arrived, but only `manage_payments` allows it now.
+  // A collector's Undo was in time when it was made, but only `manage_payments` allows it now.
   const authorContext =
     entity === 'paymentReversal'
       ? context

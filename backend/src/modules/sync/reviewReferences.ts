@@ -43,9 +43,12 @@ export async function listDependencies(
 ): Promise<ReviewItemRecord[]> {
   const writes = await listUnacceptedWrites(context, listIds(change.payload));
   const source = createRowSource(context);
+  // A sale's mark has its payment's id too, and does not depend on it.
+  const parentTables: typeof PARENT_TABLES =
+    change.entity === 'paymentReversal' ? { ...PARENT_TABLES, payment: 'payments' } : PARENT_TABLES;
   const dependencies: ReviewItemRecord[] = [];
   for (const [rowId, [firstWrite]] of groupBy(writes, (write) => write.rowId)) {
-    const table = PARENT_TABLES[firstWrite.change.entity];
+    const table = parentTables[firstWrite.change.entity];
     if (table && rowId && !(await source.findRow(table, rowId))) dependencies.push(firstWrite);
   }
   return dependencies;

@@ -21,6 +21,7 @@ function findReversedEntry({
 export async function cancelHeldEntry(
   context: MemberWriteContext,
   change: ReviewedChange,
+  madeAt: Date,
 ): Promise<boolean> {
   const { member, now } = context;
   const entry = findReversedEntry(change);
@@ -31,8 +32,11 @@ export async function cancelHeldEntry(
   if (!record) return false;
 
   const arrival = { recordedBy: record.memberId, createdAt: record.createdAt.toISOString() };
-  if (entry.entity === 'payment' && !canUndoPayment(arrival, member.id, now))
+  if (entry.entity === 'payment' && !canUndoPayment(arrival, member.id, now)) {
+    // An Undo that was made in time and arrived late is reviewed beside its cash.
+    if (canUndoPayment(arrival, member.id, madeAt)) return false;
     requirePermission(restoreFormerAccess(member), 'manage_payments');
+  }
   await setReviewStatus(context, [record], 'accepted');
   return true;
 }

@@ -75,7 +75,10 @@ export async function holdRefusedItem(
   refusal: HttpError,
 ): Promise<ReviewReason> {
   const customerId = await findCustomerId(context, change);
-  const remainingRefusal = await findRemainingRefusal(context, change, customerId, refusal);
+  const madeAt = getMadeAt(item, context.now);
+  // A collector's Undo is allowed for a while. The phone's time is trusted only as far as review.
+  const senderContext = change.entity === 'paymentReversal' ? { ...context, now: madeAt } : context;
+  const remainingRefusal = await findRemainingRefusal(senderContext, change, customerId, refusal);
   const remainingCode = remainingRefusal?.code;
   if (findReason(ACCESS_LOSS_REASONS, remainingCode)) throw remainingRefusal;
 
@@ -97,7 +100,7 @@ export async function holdRefusedItem(
       customerId: customerId ?? dependency?.customerId ?? null,
       reason,
       change,
-      madeAt: getMadeAt(item, context.now),
+      madeAt,
     },
   ]);
   return reason;

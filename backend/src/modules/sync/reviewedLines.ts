@@ -57,7 +57,8 @@ function toLineKey(
     subscriptionId,
     date,
     shift,
-    markedAt,
+    // An order or an Undo leaves at most an assumed day, which takes the date's current price.
+    markedAt: line.status === 'delivered' || line.status === 'skipped' ? markedAt : undefined,
     orderedQty: subscriptionId === null ? line.expectedQty : undefined,
     salePricePaise,
   };
@@ -172,7 +173,10 @@ export function planReviewedLines(
     ].map((change) => ({ key: toLineKey(sent.payload, change), change, sent })),
   );
   return [...groupBy(allSteps, (step) => step.key.id).values()].flatMap((steps) => {
-    const { key } = steps[0];
+    const key = {
+      ...steps[0].key,
+      markedAt: steps.find((step) => step.key.markedAt)?.key.markedAt,
+    };
     const current = getAdjustedLine(key);
     const recorded = applySteps(createPendingLine(current), steps);
     const isStopped = isLocked && isCancelledLine(current);
