@@ -59,6 +59,23 @@ describe.each([
   });
 });
 
+it('takes back on an earlier day only what was held before the assumed days after it', async () => {
+  const rows = buildRoundRows([{ canCount: 6 }], {
+    returnableType: 'can',
+    exchangesContainers: true,
+  });
+  const subscription = { ...rows.subscriptions[0], quantity: 6 };
+  const assumed = { date: '2026-11-09', markSource: 'assumed', returnedCount: 2 };
+  const deliveries = [buildDelivery(subscription, assumed)];
+  const app = await startTestApp({ rows: { ...rows, subscriptions: [subscription], deliveries } });
+  const lines = await app.database.read((reader) => listDeliveryLines(reader, '2026-11-08'));
+
+  await app.run(markStop, { ...DELIVERED, lines });
+
+  const [item] = await app.listQueuedItems();
+  expect(item.payload.lines[0].returnedCount).toBe(2);
+});
+
 it.each([
   ['the option is off', { product: { exchangesContainers: false } }],
   [

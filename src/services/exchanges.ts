@@ -1,4 +1,5 @@
 import type { Customer } from '@domain/customer';
+import { getLaterDate } from '@domain/dates';
 import {
   getMarkOrigin,
   type Delivery,
@@ -13,6 +14,7 @@ import type { RowLookup } from '@domain/writes';
 
 import { AppError } from '../api/appError';
 import type { Reader } from '../db/database';
+import { listAssumedGains, subtractAssumedGains } from '../db/queries/assumedGains';
 import { JSON_LIST, selectRows } from '../db/rows';
 
 interface StopRows {
@@ -74,18 +76,18 @@ export async function addExchanges(
     );
   if (!hasExchange) return sentMarks;
 
+  const customerIds = payloads.map((payload) => payload.customerId);
   const storedLines = await selectRows(
     reader,
     'deliveries',
     `WHERE date IN ${JSON_LIST} AND customerId IN ${JSON_LIST}`,
-    [
-      JSON.stringify(payloads.map((payload) => payload.date)),
-      JSON.stringify(payloads.map((payload) => payload.customerId)),
-    ],
+    [JSON.stringify(payloads.map((payload) => payload.date)), JSON.stringify(customerIds)],
   );
+  const lastDate = payloads.map((payload) => payload.date).reduce(getLaterDate);
+  const gains = await listAssumedGains(reader, customerIds, lastDate);
   const tracker = createExchangeTracker({
     getProduct: rows.getProduct,
-    getCustomer: rows.getStop,
+    getCustomer: (id) => subtractAssumedGains(rows.getStop(id), gains),
     lines: [...storedLines, ...currentLines],
   });
   return sentMarks.map((sent) => {

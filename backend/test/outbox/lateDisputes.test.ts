@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createMember } from '../support/accounts.ts';
-import { billMonth, getBalancePaise } from '../support/billing.ts';
+import { billMonth, getBalancePaise, listInvoices, voidInvoice } from '../support/billing.ts';
 import { buildMark, markDelivery } from '../support/factories.ts';
 import { pushItem } from '../support/outbox.ts';
 import { createStaffedStop, decideItems, fetchReviewItems } from '../support/reviews.ts';
@@ -45,7 +45,7 @@ async function runSteps(steps: readonly Step[], laterQty: number) {
     ({ reason, memberName, lines: [line] }) =>
       `${reason}: ${memberName} ${line?.recordedQty}, ${line?.previousMemberId === owner.memberId ? 'owner' : line?.previousMemberName} ${line?.previousQty}`,
   );
-  return { cards: cards.sort(), chooseMark };
+  return { owner, cards: cards.sort(), chooseMark };
 }
 
 const LATE_CARDS = ['PERIOD_LOCKED: Ravi 2, owner 1', 'PERIOD_LOCKED: Sunil 3, owner 1'];
@@ -71,4 +71,21 @@ describe.each<[steps: Step[], laterQty: number, expectedCards: string[]]>([
 
     expect(await chooseMark(memberName)).toBe(balancePaise);
   });
+});
+
+it('shows the earlier late tap as one conflict after a void, once the later one is accepted', async () => {
+  const { owner } = await runSteps(['bill', 'ravi', 'sunil'], 3);
+  const [invoice] = await listInvoices(owner);
+  await voidInvoice(owner, invoice.id);
+  const laterCards = (await fetchReviewItems(owner)).filter((item) => item.memberName === 'Sunil');
+  await decideItems(owner, laterCards, 'accept');
+
+  const cards = await fetchReviewItems(owner);
+  await decideItems(owner, cards, 'accept');
+
+  expect(cards).toMatchObject([
+    { reason: 'MARK_CONFLICT', memberName: 'Ravi', amountPaise: -6000 },
+  ]);
+  expect(await fetchReviewItems(owner)).toEqual([]);
+  expect((await billMonth(owner)).subtotalPaise).toBe(12_000);
 });

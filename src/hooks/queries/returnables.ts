@@ -1,13 +1,16 @@
+import type { Customer } from '@domain/customer';
 import type { ReturnableTxn } from '@domain/returnableTxn';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { ResponseBody } from '../../api/operations';
+import { listAssumedGains, subtractAssumedGains } from '../../db/queries/assumedGains';
 import { listContainerHolders, type ContainerHolder } from '../../db/queries/containerHolders';
 import type { CustomerDetails } from '../../db/queries/customers';
 import { compareDatesDescending, mergeHistory } from '../../services/history';
 import { useLocalQuery } from '../useLocalQuery';
 import { usePagedServerQuery, useServerQuery, type PagedItems } from '../useServerQuery';
+import { useToday } from '../useToday';
 
 type DepositEntry = ResponseBody<'/customers/{id}/deposits'>['items'][number];
 
@@ -57,4 +60,14 @@ export function useContainerHolders(): { query: UseQueryResult; holders: Contain
       .sort((first, second) => (first.lastDate ?? '').localeCompare(second.lastDate ?? ''));
   }, [localHolders, response]);
   return { query, holders };
+}
+
+/** `customer` without the containers that the assumed days after `date` added. */
+export function useHolderOn(customer: Customer, date: string): Customer {
+  const { data: gains = [] } = useLocalQuery(
+    ['assumedGains', customer.id, date],
+    (reader) => listAssumedGains(reader, [customer.id], date),
+    { tables: ['deliveries'], enabled: date < useToday() },
+  );
+  return subtractAssumedGains(customer, gains);
 }

@@ -19,6 +19,7 @@ export const reviews = {
       'The customer or product was deleted. Ask {{name}}, enter it again, then dismiss this.',
     MARK_CONFLICT: 'Two people marked this stop differently. Which is right?',
   },
+  reversalReason: 'From {{name}}. Reversing this payment needs your approval.',
   facts: {
     issued: 'Given: {{containers}}',
     returned: 'Returned: {{containers}}',

@@ -23,6 +23,7 @@ export const sync = {
   },
   dateTime: '{{time}} {{day}}',
   retryAll: 'Retry all',
+  reversalWaits: 'The payment counts until the owner agrees to reverse it.',
   reviewOutcomes: {
     accepted: 'The owner accepted this',
     dismissed: 'The owner did not accept this',

@@ -19,6 +19,7 @@ export const reviews: typeof source = {
     NOT_FOUND: 'ग्राहक या सामान हटाया जा चुका है। {{name}} से पूछकर दोबारा लिखें, फिर इसे नामंज़ूर करें।',
     MARK_CONFLICT: 'दो लोगों ने इस घर की अलग-अलग एंट्री की है। कौन-सी सही है?',
   },
+  reversalReason: '{{name}} की एंट्री। यह भुगतान रद्द करने के लिए आपकी मंज़ूरी चाहिए।',
   facts: {
     issued: 'दिए: {{containers}}',
     returned: 'वापस आए: {{containers}}',

@@ -23,6 +23,7 @@ export const sync: typeof source = {
   },
   dateTime: '{{day}} {{time}}',
   retryAll: 'सब फिर भेजें',
+  reversalWaits: 'मालिक की मंज़ूरी तक यह भुगतान गिना जाएगा।',
   reviewOutcomes: {
     accepted: 'मालिक ने मंज़ूर किया',
     dismissed: 'मालिक ने मंज़ूर नहीं किया',

@@ -20,6 +20,7 @@ export const reviews: typeof source = {
     NOT_FOUND: 'ग्राहक किंवा माल हटवला आहे. {{name}} यांना विचारून पुन्हा नोंदवा, मग ही नोंद नामंजूर करा.',
     MARK_CONFLICT: 'दोघांनी या घराची वेगवेगळी नोंद केली आहे. कोणती बरोबर आहे?',
   },
+  reversalReason: '{{name}} यांची नोंद. ही जमा रद्द करण्यासाठी तुमची मंजुरी हवी.',
   facts: {
     issued: 'दिले: {{containers}}',
     returned: 'परत आले: {{containers}}',

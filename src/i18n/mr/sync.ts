@@ -23,6 +23,7 @@ export const sync: typeof source = {
   },
   dateTime: '{{day}} {{time}}',
   retryAll: 'सर्व पुन्हा पाठवा',
+  reversalWaits: 'मालकांची मंजुरी मिळेपर्यंत ही जमा धरली जाईल.',
   reviewOutcomes: {
     accepted: 'मालकांनी स्वीकारले',
     dismissed: 'मालकांनी स्वीकारले नाही',

@@ -15,6 +15,7 @@ import {
 import { Button } from '../../components/basics/Button';
 import { ErrorNotice } from '../../components/content/ErrorNotice';
 import { useAsyncAction, useFormatters, useService, useToday } from '../../hooks';
+import { useHolderOn } from '../../hooks/queries/returnables';
 import { editLines } from '../../services/deliveries';
 import type { StopLine } from '../../services/stops';
 import { createStopTracker, EmptiesRow } from '../returnables/EmptiesStepper';
@@ -68,7 +69,9 @@ export function LineEditFormSheet({
   const getLineTitle = useLineTitle(lines);
   const saveEdits = useService(editLines);
   const orderAction = useAsyncAction();
-  const { countEmpties } = createStopTracker(customer, [...lines, ...currentLines]);
+  const today = useToday();
+  const holder = useHolderOn(customer, lines[0]?.date ?? today);
+  const { countEmpties } = createStopTracker(holder, [...lines, ...currentLines]);
 
   function submitEdits(values: LineFormValues): Promise<void> {
     const edits = lines.flatMap((line, index) => {

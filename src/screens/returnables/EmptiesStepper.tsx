@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { Fill, Icon, QuantityStepper, Row, Typography, useToast } from '../../components';
 import { useErrorMessage, useService, useTranslate } from '../../hooks';
+import { useHolderOn } from '../../hooks/queries/returnables';
 import { planEmpties } from '../../services/deliveries';
 import type { Stop, StopLine } from '../../services/stops';
 
@@ -70,18 +71,26 @@ function listPlannedExchanges({ customer, lines }: ExchangeStop): PlannedExchang
     });
 }
 
-/** Renders nothing unless a pending line of the stop exchanges containers. */
-export function EmptiesStepper({
-  stop,
-  isEditable,
-}: {
+interface EmptiesStepperProps {
   stop: ExchangeStop;
   isEditable: boolean;
-}): ReactElement[] {
+}
+
+/** Renders nothing unless a pending line of the stop exchanges containers. */
+export function EmptiesStepper(props: EmptiesStepperProps): ReactElement | null {
+  const [exchange] = listPlannedExchanges(props.stop);
+  return exchange ? <ExchangeRows {...props} date={exchange.line.date} /> : null;
+}
+
+function ExchangeRows({
+  stop,
+  isEditable,
+  date,
+}: EmptiesStepperProps & { date: string }): ReactElement[] {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const saveEmpties = useService(planEmpties);
-  const exchanges = listPlannedExchanges(stop);
+  const exchanges = listPlannedExchanges({ ...stop, customer: useHolderOn(stop.customer, date) });
 
   function changeCount(exchange: PlannedExchange, count: number): void {
     saveEmpties({ ...exchange, difference: count - exchange.shownCount }).catch((error: unknown) =>

@@ -4,7 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/support/interactions';
 import { renderScreen } from '../../../test/support/render';
-import { buildCustomer, buildProduct, TODAY } from '../../../test/support/rowFactories';
+import { buildCustomer, buildProduct, MEMBER_ID, TODAY } from '../../../test/support/rowFactories';
 import { MonthWarnings } from '../billing/MonthWarnings';
 import { NeedsReviewScreen } from './NeedsReviewScreen';
 
@@ -125,6 +125,23 @@ it('shows the count that a return exceeds, and the count that accepting it leave
   expect(
     await screen.findByText('Only 1 can is with this customer. Accepting makes their count -2.'),
   ).toBeOnTheScreen();
+});
+
+it("names the member's own return as theirs", async () => {
+  const subject = { type: 'can', returned: 3 };
+  const own = { memberId: MEMBER_ID, customerId: customer.id, lines: [], subject };
+  await renderReviews([
+    buildItem({ ...own, entity: 'returnableTxn', reason: 'RETURN_EXCEEDS_HELD' }),
+  ]);
+
+  expect(await screen.findByRole('heading', { name: 'You' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^From /)).toBeNull();
+});
+
+it('says that a reversal needs approval, and not that its sender lost access', async () => {
+  await renderReviews([buildItem({ entity: 'paymentReversal', reason: 'FORBIDDEN', lines: [] })]);
+
+  expect(await screen.findByText(/Reversing this payment needs your approval/)).toBeOnTheScreen();
 });
 
 describe('dismissing cash', () => {

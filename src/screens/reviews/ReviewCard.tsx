@@ -105,9 +105,18 @@ function AmountRow({ item }: { item: ReviewItem }): ReactElement | null {
   );
 }
 
+/** A collector's Undo also needs approval if it only arrived late. */
+function getReasonText(t: TFunction, { entity, reason, memberName: name }: ReviewItem): string {
+  return entity === 'paymentReversal' && reason === 'FORBIDDEN'
+    ? t('reviews.reversalReason', { name })
+    : t(`reviews.reasons.${reason}`, { name });
+}
+
 function ItemDecision(props: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
   const { item } = props;
+  const { id: ownId } = useMember();
+  const exceedsBalance = BALANCE_REASONS.some((reason) => reason === item.reason);
   const { recordedText, bookedText } = useReviewTexts(item);
   return (
     <>
@@ -117,12 +126,14 @@ function ItemDecision(props: ReviewCardProps): ReactElement {
           <Typography>{t('reviews.booked', { marks: bookedText })}</Typography>
         )}
         <AmountRow item={item} />
-        {item.customerId && BALANCE_REASONS.some((reason) => reason === item.reason) && (
+        {item.customerId && exceedsBalance && (
           <BalanceNote customerId={item.customerId} reason={item.reason} subject={item.subject} />
         )}
-        <Typography variant="caption" color="textSecondary">
-          {t(`reviews.reasons.${item.reason}`, { name: item.memberName })}
-        </Typography>
+        {!(exceedsBalance && item.memberId === ownId) && (
+          <Typography variant="caption" color="textSecondary">
+            {getReasonText(t, item)}
+          </Typography>
+        )}
       </Column>
       <Row>
         <Fill>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Fill, Row, Typography } from '../../components';
 import { theme } from '../../constants/theme';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useMember } from '../../hooks';
 import type { ReviewSection } from './reviewRows';
 
 interface ReviewSectionHeaderProps {
@@ -20,11 +20,12 @@ export function ReviewSectionHeader({
 }: ReviewSectionHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
+  const { id: ownId } = useMember();
   return (
     <Row style={styles.row}>
       <Fill>
         <Typography variant="subheading" role="heading">
-          {section.memberName}
+          {section.memberId === ownId ? t('reviews.conflict.you') : section.memberName}
         </Typography>
         <Typography variant="caption" color="textSecondary">
           {`${formatRelativeDate(section.date)} · ${t('reviews.itemCount', { count: section.itemCount })}`}

@@ -3,7 +3,7 @@ import { groupBy, sumBy } from '@domain/collections';
 import type { ReviewItem } from '../../hooks/queries/reviews';
 
 /** One member's items of one day. */
-export interface ReviewSection extends Pick<ReviewItem, 'memberName' | 'date'> {
+export interface ReviewSection extends Pick<ReviewItem, 'memberId' | 'memberName' | 'date'> {
   id: string;
   itemCount: number;
   /** The items that Accept all accepts. */
@@ -40,9 +40,12 @@ export function sumAmountsPaise(
 export function buildReviewRows(allItems: readonly ReviewItem[]): ReviewRow[] {
   return [...groupBy(allItems, ({ memberId, date }) => `${memberId}:${date}`)].flatMap(
     ([id, items]) => {
-      const [{ memberName, date }] = items;
+      const [{ memberId, memberName, date }] = items;
       const acceptableItems = items.filter((item) => canAccept(item) && !isConflict(item));
-      return [{ id, memberName, date, itemCount: items.length, acceptableItems }, ...items];
+      return [
+        { id, memberId, memberName, date, itemCount: items.length, acceptableItems },
+        ...items,
+      ];
     },
   );
 }

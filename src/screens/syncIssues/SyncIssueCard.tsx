@@ -65,7 +65,11 @@ export function SyncIssueCard({
             <InlineNotice
               {...OUTCOME_STYLES.pending}
               title={getErrorMessage(lastError)}
-              message={getErrorMessage({ code: lastError?.code })}
+              message={
+                entity === 'paymentReversal'
+                  ? t('sync.reversalWaits')
+                  : getErrorMessage({ code: lastError?.code })
+              }
             />
           ) : (
             <InlineNotice

@@ -136,20 +136,23 @@ describe('SyncStatusIndicator', () => {
     expect(screen.getByText('Synced')).toBeOnTheScreen();
   });
 
-  it('stops counting an accepted entry, but not a dismissed or pending one', async () => {
-    const app = await renderWithPayment(<SyncStatusIndicator />);
+  it.each([
+    ['manager', ['accepted', 'dismissed', 'pending'], '2 issues'],
+    ['owner', ['dismissed', 'pending', undefined], '1 issue'],
+  ])('counts for a %s with the outcomes %j: %s', async (role, statuses, expectedText) => {
+    const member = { role, perms: ['manage_payments', 'view_all_routes'] };
+    const app = await renderWithPayment(<SyncStatusIndicator />, { member });
     await act(() => app.run(recordPayment, payment));
     await act(() => app.run(recordPayment, payment));
-    const statuses = ['accepted', 'dismissed', 'pending'];
     const items = (await app.listQueuedItems()).map(({ clientId }, index) => ({
       clientId,
       status: statuses[index],
     }));
-    app.server.responses['GET /reviews/outcomes'] = { items };
+    app.server.responses['GET /reviews/outcomes'] = { items: items.filter(({ status }) => status) };
 
     await rejectQueuedItems(app, new ErrorResponse(403, 'FORBIDDEN', { isSentForReview: true }));
 
-    expect(await screen.findByText('2 issues')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it('opens Sync issues from the count of rejected entries', async () => {

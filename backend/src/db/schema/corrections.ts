@@ -100,7 +100,7 @@ export const provisionalWithdrawals = pgTable(
     change: jsonb().$type<WithdrawalChange>().notNull(),
     madeAt: timestamp({ withTimezone: true }).notNull(),
     /** When the entry was put in the books. */
-    createdAt: timestamp({ withTimezone: true }).notNull(),
+    ...entryOrderColumns,
   },
   (table) => [
     referenceWithinBusiness(

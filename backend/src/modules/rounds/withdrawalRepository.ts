@@ -29,7 +29,7 @@ export async function insertProvisionalWithdrawal(
     .onConflictDoNothing();
 }
 
-/** Omits an entry that was in the books when a bill was finalized, since that bill includes it. */
+/** In order of booking. Omits an entry that was in the books when a bill was finalized, since that bill includes it. */
 export function listProvisionalWithdrawals(
   { transaction, businessId }: ReadContext,
   customerIds: readonly string[],
@@ -54,7 +54,7 @@ export function listProvisionalWithdrawals(
         notExists(laterInvoices),
       ),
     )
-    .orderBy(table.id);
+    .orderBy(table.entryNo);
 }
 
 /** In order of arrival. Without `customerIds`, those of every customer. */

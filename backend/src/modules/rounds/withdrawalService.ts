@@ -79,6 +79,7 @@ async function listCovered(
   const customerIds = payloads.map(({ customerId }) => customerId);
   const customersById = indexById(await findRows(context, customers, customerIds));
   const { historiesByKey } = await loadContainerHistories(context, payloads);
+  // The sort is stable, so equal times keep the booked entries first.
   const groups = groupBy(
     [...candidates].sort((first, second) => first.madeAt.getTime() - second.madeAt.getTime()),
     ({ change }) => `${change.payload.customerId}:${getBalanceField(change)}`,

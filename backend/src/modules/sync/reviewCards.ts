@@ -60,7 +60,9 @@ export function listShownRecords(group: ReviewGroup, rows: ReviewedRows): Review
   const lines = planReviewedLines(group, rows.getAdjustedLine);
   if (lines.some((line) => line.isChanged)) return group;
   const disputes = lines.flatMap((line) => line.newDisputes);
-  if (isLockedMark(record)) return disputes.map((dispute) => ({ ...record, ...dispute }));
+  // After a void, such a mark needs no decision of its own either.
+  if (isLockedMark(record) || record.reason === 'PERIOD_LOCKED')
+    return disputes.map((dispute) => ({ ...record, ...dispute }));
   return disputes.length > 0 ? group : [];
 }
 

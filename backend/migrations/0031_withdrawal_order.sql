@@ -1,0 +1,1 @@
+ALTER TABLE "provisional_withdrawals" ADD COLUMN "entry_no" bigint NOT NULL GENERATED ALWAYS AS IDENTITY (sequence name "provisional_withdrawals_entry_no_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1);
