@@ -20,20 +20,27 @@ import { recordQueues, scenarioArbitrary } from './scenario.ts';
 
 const server = setUpTestServer();
 
-/** Omits the sender of a late stop: of two members who stop one line, it is the first to sync. */
+/** Omits the names that the order can decide: the sender of a late stop, and a billed line's marker. */
 async function fetchCards(owner: MemberClient): Promise<ReviewItem[]> {
   const lateStops = await server.database
     .select()
     .from(reviewItems)
     .where(and(eq(reviewItems.reason, 'PERIOD_LOCKED'), isNull(reviewItems.clientId)));
-  return (await fetchReviewItems(owner)).map((card) =>
-    lateStops.some(({ id }) => id === card.id) ? { ...card, memberId: '', memberName: '' } : card,
-  );
+  return (await fetchReviewItems(owner)).map((card) => ({
+    ...card,
+    ...(lateStops.some(({ id }) => id === card.id) && { memberId: '', memberName: '' }),
+    lines: card.lines.map((line) => ({
+      ...line,
+      previousMemberId: null,
+      previousMemberName: null,
+    })),
+  }));
 }
 
 async function fetchOutcome(owner: MemberClient) {
   const reviews = (await fetchCards(owner)).map(describeReview).sort();
-  return { ...(await fetchBooksAndReviews(owner)), reviews };
+  const { markers, ...books } = await fetchBooksAndReviews(owner);
+  return { ...books, reviews };
 }
 
 /** Decides in an order that does not depend on arrival. A card that is refused is dismissed. */

@@ -74,15 +74,8 @@ export async function fetchBooksAndReviews(owner: MemberClient) {
   const changes = omitUnusedRows((await pullPage(owner)).changes, lines);
   const reviews = (await fetchReviewItems(owner)).map(describeReview);
   return {
-    lines: describeRows(
-      lines,
-      'id',
-      'status',
-      'expectedQty',
-      'extraQty',
-      'returnedCount',
-      'markedBy',
-    ),
+    lines: describeRows(lines, 'id', 'status', 'expectedQty', 'extraQty', 'returnedCount'),
+    markers: describeRows(lines, 'id', 'markedBy'),
     products: describeRows(changes.products, 'id', 'name', 'active', 'stockBalance'),
     prices: describeRows(changes.priceVersions, 'id', 'pricePaise'),
     subscriptions: describeRows(changes.subscriptions, 'id', 'endDate'),
