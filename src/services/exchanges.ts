@@ -83,7 +83,7 @@ export async function addExchanges(
     `WHERE date IN ${JSON_LIST} AND customerId IN ${JSON_LIST}`,
     [JSON.stringify(payloads.map((payload) => payload.date)), JSON.stringify(customerIds)],
   );
-  const lastDate = payloads.map((payload) => payload.date).reduce(getLaterDate);
+  const lastDate = payloads.map((payload) => payload.date).reduce(getLaterDate, '');
   const gains = await listAssumedGains(reader, customerIds, lastDate);
   const tracker = createExchangeTracker({
     getProduct: rows.getProduct,
