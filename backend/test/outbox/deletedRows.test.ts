@@ -104,6 +104,24 @@ describe.each(SYNC_ORDERS)('when %s', (_order, arrangeSyncs) => {
     expect(await pullRow(owner, 'products', productId)).toBeUndefined();
   });
 
+  it('an order from before its deactivation keeps a product that was then deleted', async () => {
+    const stop = await createStaffedStop(server);
+    const { owner, staff, subscription } = stop;
+    const { id: productId } = await createProduct(owner, { name: 'Curd' });
+    const order = buildOrder(staff, subscription, { productId });
+    const pushOrder = await queueItem(staff, 'delivery', order);
+    const actionDate = addDays(MARK_DATE, 1);
+    server.clock.setDate(actionDate);
+    const pushEdits = await queueItems(owner, [
+      { entity: 'product', payload: { id: productId, active: false, actionDate } },
+      { entity: 'product', payload: { id: productId, isDeleted: true } },
+    ]);
+
+    for (const sync of arrangeSyncs(pushEdits, pushOrder)) await sync(stop);
+
+    expect(await pullRow(owner, 'products', productId)).toMatchObject({ active: false });
+  });
+
   it('a sale keeps a product that the owner deleted, with its price', async () => {
     const stop = await createStaffedStop(server);
     const { owner, staff, subscription } = stop;

@@ -5,12 +5,13 @@ import { joinAliasedColumns, selectRowColumns } from '../../db/businessRows.ts';
 import { executeStatement, type CachedStatement } from '../../db/cachedStatements.ts';
 import type { ReadContext, WriteContext } from '../../db/contexts.ts';
 import { getVersionedTable } from '../../db/rowSource.ts';
-import { deletedRows, tombstones } from '../../db/schema/index.ts';
+import { deletedRows, products, tombstones } from '../../db/schema/index.ts';
 import type { StoredRow } from '../../domain/changes.ts';
 import { SYNCED_ROW_SCHEMAS, type SyncedTable } from '../../domain/syncProtocol.ts';
 
 export type DeletedRow = typeof deletedRows.$inferSelect;
 
+/** A product's copy also has its `deactivatedDate`, which phones do not receive. */
 export async function readSyncedRows(
   { transaction, businessId }: ReadContext,
   tableName: SyncedTable,
@@ -18,7 +19,10 @@ export async function readSyncedRows(
 ): Promise<StoredRow[]> {
   const table = getVersionedTable(tableName);
   const rows = await transaction
-    .select(selectRowColumns<z.ZodObject>(table, SYNCED_ROW_SCHEMAS[tableName]))
+    .select({
+      ...selectRowColumns<z.ZodObject>(table, SYNCED_ROW_SCHEMAS[tableName]),
+      ...(tableName === 'products' && { deactivatedDate: products.deactivatedDate }),
+    })
     .from(table)
     .where(and(eq(table.businessId, businessId), isAnyOf(table.id, ids)));
   return rows as StoredRow[];

@@ -8,6 +8,7 @@ import { getEarlierDate } from '../../domain/dates.ts';
 import { listIds } from '../../domain/references.ts';
 import { removeFromRoute } from '../../domain/routeHistory.ts';
 import type { SyncedTable } from '../../domain/syncProtocol.ts';
+import { saveDeactivatedDate } from './deactivationRepository.ts';
 import {
   deleteTombstones,
   insertDeletedRows,
@@ -97,5 +98,16 @@ export async function restoreDeletedRows(
   const restoredIds = effects.map(({ id }) => id);
   await deleteTombstones(context, restoredIds);
   await saveChanges(context, effects);
+  for (const { id, row } of roots) {
+    if (typeof row.deactivatedDate !== 'string') continue;
+    const date = row.deactivatedDate;
+    await saveDeactivatedDate(context, {
+      kind: 'activation',
+      tableName: 'products',
+      id,
+      active: false,
+      date,
+    });
+  }
   return roots;
 }

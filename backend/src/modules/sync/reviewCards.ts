@@ -6,13 +6,7 @@ import { payments } from '../../db/schema/index.ts';
 import { indexById } from '../../domain/collections.ts';
 import { listResumedSkips, loadAdjustedLines } from '../rounds/index.ts';
 import { listLineKeys, planReviewedLines, type AdjustedLineLookup } from './reviewedLines.ts';
-import {
-  canDecide,
-  groupRecords,
-  isLateStop,
-  isLockedMark,
-  type ReviewGroup,
-} from './reviewGroups.ts';
+import { canDecide, groupRecords, isLateStop, type ReviewGroup } from './reviewGroups.ts';
 import { listItemsInScope, type ReviewItemRecord } from './reviewRepository.ts';
 
 /** The pending records that the member can decide. A late stop waits only while its line is stopped. */
@@ -47,7 +41,7 @@ export async function loadReviewedRows(
 }
 
 /**
- * Returns `group` if accepting it changes something. If its marks only lose on billed lines, returns
+ * Returns `group` if accepting it changes something. If its late marks only lose, returns
  * the disputes that accepting it would store.
  */
 export function listShownRecords(group: ReviewGroup, rows: ReviewedRows): ReviewItemRecord[] {
@@ -60,8 +54,8 @@ export function listShownRecords(group: ReviewGroup, rows: ReviewedRows): Review
   const lines = planReviewedLines(group, rows.getAdjustedLine);
   if (lines.some((line) => line.isChanged)) return group;
   const disputes = lines.flatMap((line) => line.newDisputes);
-  // After a void, such a mark needs no decision of its own either.
-  if (isLockedMark(record) || record.reason === 'PERIOD_LOCKED')
+  // A mark that waits for another reason needs a decision of its own, and can depend on other items.
+  if (record.reason === 'PERIOD_LOCKED')
     return disputes.map((dispute) => ({ ...record, ...dispute }));
   return disputes.length > 0 ? group : [];
 }
