@@ -12,13 +12,14 @@ import {
 import { createSubscriptionLine, isCancelledLine } from '../../domain/deliveryLines.ts';
 import { isBulkDelivery } from '../../domain/markRanking.ts';
 import { getLineId } from '../../domain/marks.ts';
+import type { PriceHistory } from '../../domain/repricing.ts';
 import { createRowLookup } from '../../domain/writes.ts';
-import { completePriceHistory } from '../catalogue/index.ts';
+import { completePriceHistory, loadPriceHistory } from '../catalogue/index.ts';
 import { loadSchedules } from '../customers/index.ts';
 import { loadDeactivationChecks } from './deactivationRepository.ts';
 import type { StoredDelivery } from './deliveryRepository.ts';
 import { listAssumedRoutes } from './generationRepository.ts';
-import { indexSchedules, isUnscheduled, type LineRules } from './lineRules.ts';
+import { indexSchedules, isUnscheduled, listMarkTimes, type LineRules } from './lineRules.ts';
 import { readMarkRows, type MarkRows } from './markRepository.ts';
 
 /** Every row that a list of delivery payloads refers to. */
@@ -27,6 +28,27 @@ export interface MarkInputs extends LineRules, Omit<DeliveryRows, 'getStop'> {
   storedLinesById: ReadonlyMap<string, StoredDelivery>;
   /** The caller keeps these current as it applies the payloads. */
   linesById: Map<string, Delivery>;
+}
+
+/** Mark the rest or an Undo can make a stored mark count, which then takes the price of its own, earlier time. */
+function loadMarkPrices(
+  context: ReadContext,
+  payloads: readonly DeliveryPayload[],
+  rows: MarkRows,
+): Promise<PriceHistory> {
+  const storedTimes = listMarkTimes(
+    rows.storedLines.filter((line) => line.unitPricePaise === null),
+  );
+  const canPromote = payloads.some(
+    ({ markSource, lines }) =>
+      markSource === 'bulk' || lines.some((line) => line.status === 'pending'),
+  );
+  if (!canPromote || storedTimes.length === 0) return completePriceHistory(context, rows);
+  return loadPriceHistory(
+    context,
+    payloads.map((payload) => payload.customerId),
+    [...storedTimes, ...payloads.map((payload) => payload.markedAt)],
+  );
 }
 
 /** Runs the same number of queries for any number of payloads. */
@@ -87,6 +109,6 @@ export async function loadMarkInputs(
         : subscriptionIds.includes(line.subscriptionId) && isUnscheduled(line, schedulesById),
     allowsInactive: wasActive,
     assumedRoutesById: indexById(canBeAssumed ? await listAssumedRoutes(context) : []),
-    ...(await completePriceHistory(context, rows)),
+    ...(await loadMarkPrices(context, payloads, rows)),
   };
 }
