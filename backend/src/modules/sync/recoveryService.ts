@@ -71,11 +71,12 @@ function attemptGroup(
   return applyGroup(context, group, { ...options, runHandler });
 }
 
-/** One pass is enough: an item was accepted after every item that it needs. */
+/** Returns the results of those that it releases. One pass is enough: an item follows those that it needs. */
 export async function retryHeldItems(
   context: WriteContext,
   options: RecoveryOptions,
-): Promise<void> {
+): Promise<OutboxResult[]> {
+  const releasedResults: OutboxResult[] = [];
   for (const held of await listHeldItems(context)) {
     const [result] = await runWithUnseenWrites(
       { ...context, member: held.member, sessionId: undefined },
@@ -85,7 +86,9 @@ export async function retryHeldItems(
     );
     if (!result || isRefused(result)) continue;
     await releaseHeldItem(context, held.id, result);
+    releasedResults.push(result);
   }
+  return releasedResults;
 }
 
 /** Returns the result for the phone. */
@@ -121,6 +124,9 @@ export async function recoverItems(
       hasRestoredRows ||= item.replayVersion !== undefined && result.status === 'applied';
     }
   }
-  if (hasRestoredRows) await retryHeldItems(context, options);
-  return results;
+  // An item of this batch has no stored result yet for its release to update.
+  const releasedResults = hasRestoredRows ? await retryHeldItems(context, options) : [];
+  return results.map(
+    (result) => releasedResults.find(({ clientId }) => clientId === result.clientId) ?? result,
+  );
 }
