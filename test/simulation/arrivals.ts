@@ -90,7 +90,7 @@ function applyAcceptedItems(simulation: Simulation, items: readonly StoredReview
       simulation.recordEvent(`dispute accepted ${reason}`, JSON.stringify(change.payload));
       for (const { key, mark } of listRecordedMarks(simulation, change.payload, {
         memberId,
-        time: 0,
+        time: Date.parse(change.payload.markedAt),
       }))
         applyIntent(model, () => overruleMarks(model, key, mark));
     } else {

@@ -1,5 +1,6 @@
 import type { Effect } from '@domain/changes';
 import { getBusinessDate } from '@domain/dates';
+import { BALANCE_REASONS } from '@domain/enums';
 import { DATED_TABLES, getEarliestRetainedDate } from '@domain/syncProtocol';
 
 import type { Reader } from '../../src/db/database';
@@ -65,6 +66,13 @@ function describeAssumedLines({ model }: Simulation): string {
   );
 }
 
+async function countWaitingWithdrawals({ backend, businessId }: Simulation): Promise<number> {
+  const reviews = await backend.database.listReviewItems(businessId);
+  return reviews.filter(
+    ({ status, reason }) => status === 'pending' && BALANCE_REASONS.some((code) => code === reason),
+  ).length;
+}
+
 /** Returns the customer whom `items` delete, if Needs review has an item of theirs. No phone holds those. */
 async function findReviewedDeletion(
   { backend, businessId }: Simulation,
@@ -89,6 +97,7 @@ export async function checkPrediction(simulation: Simulation, phone: Phone): Pro
   const omittedFields = listUnpredictableFields(simulation, items);
   const predictedRows = await readPhone(phone, (reader) => readAffectedRows(reader, effects));
   const { rejectedCount } = await readPhone(phone, countOutboxItems);
+  const waitingCount = await countWaitingWithdrawals(simulation);
 
   await syncPhone(phone);
 
@@ -105,6 +114,9 @@ export async function checkPrediction(simulation: Simulation, phone: Phone): Pro
   if (changesSchedule && describeAssumedLines(simulation) !== assumedLines) return;
   // An order or an Undo can leave a past line pending on an assumed route.
   if (countAssumedLines(simulation) > assumedLineCount) omittedFields.push(...ASSUMED_MARK_FIELDS);
+  // The action can release or displace a return or a refund, and no phone holds those in review.
+  if ((await countWaitingWithdrawals(simulation)) !== waitingCount)
+    omittedFields.push('bottleCount', 'depositPaise', 'balancePaise');
   const serverRows = await readPhone(phone, (reader) => readAffectedRows(reader, effects));
   const label = `rows predicted for ${JSON.stringify(items.map((item) => item.payload))}`;
   simulation.violations.push(
